@@ -1,0 +1,81 @@
+import type { StoreProfileDetails } from './storeProfile';
+import type { AccessDenial } from '../access/accessRule';
+import type { Permission, Role } from '../access/permissions';
+import type { Plan } from '../access/plans';
+
+/** The id of the only document in `profile`. */
+export const PROFILE_ID = 'current';
+
+export interface StoreProfile extends StoreProfileDetails {
+  ownerId: string;
+  plan: Plan;
+  /** The slug stays when the storefront is unpublished, so that a shared link works again later. */
+  storefront: { isEnabled: boolean; slug: string; phoneNumber: string | null } | null;
+  /** The paired Point terminal. The access token is in a server-only document. */
+  terminal: { terminalId: string | null } | null;
+  /** The invoice issuer. The seal key is in a server-only document. */
+  issuer: {
+    rfc: string;
+    legalName: string;
+    taxRegime: string;
+    zip: string;
+    series: string;
+    certificateNumber: string;
+    certificateExpiresAtMs: number;
+  } | null;
+}
+
+/** Keyed by Firebase Auth user id. */
+export interface Member {
+  displayName: string;
+  role: Role;
+  permissions: Permission[];
+  active: boolean;
+  /** Read rules refuse a token with any other value. */
+  claimsVersion: number;
+  /** Until when a deactivated member may upload. */
+  uploadDeadlineMs: number | null;
+}
+
+export interface Invite {
+  code: string;
+  role: Role;
+  expiresAtMs: number;
+  usedBy: string | null;
+}
+
+export interface Phone {
+  /** The prefix of this phone's receipt numbers. */
+  letter: string;
+  memberIds: string[];
+}
+
+export type ReviewReason =
+  | AccessDenial
+  | 'over_credit_limit'
+  | 'payment_over_balance'
+  | 'missing_customer'
+  | 'shift_closed'
+  | 'missing_shift'
+  | 'missing_product'
+  | 'price_mismatch'
+  | 'factor_mismatch'
+  | 'discount_not_permitted'
+  | 'terminal_charge_mismatch';
+
+/** Keyed by outbox item id. */
+export interface ReviewFlag {
+  itemType: string;
+  entityId: string;
+  memberId: string;
+  reasons: ReviewReason[];
+  isResolved: boolean;
+}
+
+export interface AccountDocuments {
+  profile: StoreProfile;
+  members: Member;
+  invites: Invite;
+  phones: Phone;
+  reviewFlags: ReviewFlag;
+}

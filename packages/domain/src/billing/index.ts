@@ -1,0 +1,5 @@
+export * from './documents';
+
+export const billingCallables = {};
+
+export type BillingErrorCode = never;

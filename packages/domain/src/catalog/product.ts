@@ -1,0 +1,115 @@
+import { z } from 'zod';
+
+import { normalizeBarcode } from '../core/barcode';
+import { idSchema, nameSchema } from '../core/fieldSchemas';
+import { nonNegativeQuantitySchema, positiveQuantitySchema, priceSchema } from '../core/units';
+
+export const MAX_PRESENTATION_COUNT = 12;
+
+export const baseUnitSchema = z.enum(['piece', 'kg']);
+export type BaseUnit = z.infer<typeof baseUnitSchema>;
+
+export const taxRateSchema = z.enum(['iva16', 'iva8', 'iva0', 'exempt']);
+export type TaxRate = z.infer<typeof taxRateSchema>;
+
+/** The IEPS rate included in the price, in hundredths of a percent: 800 is 8%. */
+export const iepsBasisPointsSchema = z.int().min(0).max(20_000);
+
+export const barcodeSchema = z
+  .string()
+  .transform(normalizeBarcode)
+  .pipe(z.string().min(1, 'required').max(64, 'too_long'));
+
+/** `kilo` is sold by weight; every other kind is counted. */
+export const presentationKindSchema = z.enum(['piece', 'kilo', 'halfKilo', 'box', 'other']);
+export type PresentationKind = z.infer<typeof presentationKindSchema>;
+
+export const presentationSchema = z.object({
+  kind: presentationKindSchema,
+  label: nameSchema,
+  /** Base units per sale unit. */
+  factorMilli: positiveQuantitySchema,
+  priceCents: priceSchema,
+  barcode: barcodeSchema.nullable(),
+  /** The lowest is the default presentation. */
+  sortIndex: z.int().min(0),
+});
+export type Presentation = z.infer<typeof presentationSchema>;
+
+/** The product fields that a member edits. */
+export const productDetailsSchema = z.object({
+  /** Includes a variant's size and colour. */
+  name: nameSchema,
+  /** Empty when uncategorized. */
+  category: z.string().trim().max(60, 'too_long'),
+  barcodes: z.array(barcodeSchema).max(20),
+  sku: z.string().max(64).nullable(),
+  /** The item code on scale labels. */
+  scaleCode: z.int().min(0).max(9_999_999).nullable(),
+  baseUnit: baseUnitSchema,
+  taxRate: taxRateSchema,
+  iepsBasisPoints: iepsBasisPointsSchema,
+  lowStockMilli: nonNegativeQuantitySchema.nullable(),
+  presentations: z
+    .record(idSchema, presentationSchema)
+    .refine((presentations) => Object.keys(presentations).length > 0, 'required')
+    .refine(
+      (presentations) => Object.keys(presentations).length <= MAX_PRESENTATION_COUNT,
+      'too_long',
+    ),
+  /** Each variant is a product; the variants of one model share `groupId`. */
+  variant: z
+    .object({
+      groupId: idSchema,
+      groupName: nameSchema,
+      size: z.string().max(40),
+      color: z.string().max(40),
+    })
+    .nullable(),
+  tracksStock: z.boolean(),
+  isOpenPrice: z.boolean(),
+  isFavorite: z.boolean(),
+  isArchived: z.boolean(),
+  isPublished: z.boolean(),
+  /** Null selects the invoice defaults. */
+  satProductKey: z
+    .string()
+    .regex(/^\d{8}$/, 'invalid_sat_product_key')
+    .nullable(),
+  satUnitKey: z
+    .string()
+    .regex(/^[A-Z\d]{1,3}$/, 'invalid_sat_unit_key')
+    .nullable(),
+});
+export type ProductDetails = z.infer<typeof productDetailsSchema>;
+
+export const DEFAULT_PRODUCT_DETAILS: Omit<ProductDetails, 'name' | 'presentations'> = {
+  category: '',
+  barcodes: [],
+  sku: null,
+  scaleCode: null,
+  baseUnit: 'piece',
+  taxRate: 'iva0',
+  iepsBasisPoints: 0,
+  lowStockMilli: null,
+  variant: null,
+  tracksStock: true,
+  isOpenPrice: false,
+  isFavorite: false,
+  isArchived: false,
+  isPublished: false,
+  satProductKey: null,
+  satUnitKey: null,
+};
+
+export type IdentifiedPresentation = Presentation & { id: string };
+
+/** Returns the presentations in display order. A product always has at least one. */
+export function getPresentations(product: Pick<ProductDetails, 'presentations'>) {
+  return Object.entries(product.presentations)
+    .map(([id, presentation]) => ({ ...presentation, id }))
+    .sort((first, second) => first.sortIndex - second.sortIndex) as [
+    IdentifiedPresentation,
+    ...IdentifiedPresentation[],
+  ];
+}

@@ -1,0 +1,14 @@
+/** Returns the 10 digits of a Mexican number typed with any prefix or punctuation, or undefined. */
+export function normalizePhoneNumber(text: string): string | undefined {
+  return /^(?:521|52|044|045|01)?(\d{10})$/.exec(text.replace(/\D/g, ''))?.[1];
+}
+
+/** Formats 10 digits as `55 1234 5678`. */
+export function formatPhoneNumber(phoneNumber: string): string {
+  return phoneNumber.replace(/^(\d{2})(\d{4})(\d{4})$/, '$1 $2 $3');
+}
+
+/** Builds a WhatsApp link. Without a 10-digit `phoneNumber`, WhatsApp asks for the recipient. */
+export function buildWhatsAppUrl(phoneNumber: string | null, text: string): string {
+  return `https://wa.me/${phoneNumber ? `52${phoneNumber}` : ''}?text=${encodeURIComponent(text)}`;
+}

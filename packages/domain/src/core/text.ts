@@ -1,0 +1,28 @@
+/** Lower-cases `text` and removes its accents, for comparisons. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** Whether `text` contains every word of `query`, ignoring accents, case and word order. */
+export function matchesQuery(text: string, query: string): boolean {
+  const foldedText = foldText(text);
+  return foldText(query)
+    .split(/\s+/)
+    .every((word) => foldedText.includes(word));
+}
+
+/** Returns a stable bucket index in `[0, bucketCount)`. Stored shard keys depend on the result. */
+export function getHashBucket(text: string, bucketCount: number): number {
+  let hash = 0;
+  for (let index = 0; index < text.length; index++)
+    hash = (hash * 31 + text.charCodeAt(index)) % 1_000_003;
+  return hash % bucketCount;
+}
+
+/** Escapes `text` for HTML or XML content and quoted attributes. */
+export function escapeMarkup(text: string): string {
+  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
+}

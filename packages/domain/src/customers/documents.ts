@@ -1,0 +1,59 @@
+import type { Cents } from '../core/units';
+import type { PaymentMethod } from '../sales/payments';
+
+export interface CustomerTaxDetails {
+  rfc: string;
+  legalName: string;
+  taxRegime: string;
+  zip: string;
+  cfdiUse: string;
+}
+
+export interface Customer {
+  name: string;
+  phoneNumber: string | null;
+  priceListId: string | null;
+  creditLimitCents: Cents;
+  taxDetails: CustomerTaxDetails | null;
+  isArchived: boolean;
+}
+
+/** Keyed by customer id. A customer without this document owes nothing. */
+export interface Balance {
+  balanceCents: Cents;
+}
+
+/** Keyed by outbox item id. */
+export interface CreditMovement {
+  customerId: string;
+  memberId: string;
+  type: 'opening' | 'charge' | 'payment' | 'void' | 'return';
+  /** Positive when the customer owes more. */
+  deltaCents: Cents;
+  saleId?: string;
+  receiptNumber?: string;
+  /** Set on a payment, like `shiftId` and `isLate`. */
+  method?: PaymentMethod;
+  shiftId?: string;
+  isLate?: boolean;
+}
+
+export interface PriceList {
+  name: string;
+}
+
+/** One product's prices on one list, keyed by `getListPriceId`. */
+export interface ListPrice {
+  priceListId: string;
+  productId: string;
+  /** By presentation id. */
+  pricesCents: Record<string, Cents>;
+}
+
+export interface CustomerDocuments {
+  customers: Customer;
+  balances: Balance;
+  creditMovements: CreditMovement;
+  priceLists: PriceList;
+  listPrices: ListPrice;
+}

@@ -1,0 +1,7 @@
+export * from './creditChanges';
+export * from './documents';
+export * from './unitPrice';
+
+export const customerItemTypes = {};
+
+export type CustomerErrorCode = never;

@@ -1,0 +1,63 @@
+import type { CollectionName } from './types';
+import type { Permission } from '../access/permissions';
+
+/** A phone keeps history documents for this many days after their creation. */
+export const HISTORY_DAY_COUNT = 35;
+
+export interface CollectionPolicy {
+  /**
+   * `startup` loads before the first screen, `deferred` right after it, and `history` is deferred and
+   * limited to HISTORY_DAY_COUNT days. `none` is read online only.
+   */
+  cache: 'startup' | 'deferred' | 'history' | 'none';
+  /** Who reads every document: all active members, holders of one permission, or no client. */
+  reader: 'member' | 'server' | Permission;
+  /** Other members read the documents whose `memberId` is theirs. */
+  allowsOwnDocuments?: true;
+}
+
+/** The collections under `stores/{storeId}`. The rules tests hold firestore.rules to this table. */
+export const COLLECTIONS = {
+  profile: { cache: 'startup', reader: 'member' },
+  members: { cache: 'startup', reader: 'member' },
+  products: { cache: 'startup', reader: 'member' },
+  stock: { cache: 'startup', reader: 'member' },
+  customers: { cache: 'startup', reader: 'member' },
+  balances: { cache: 'startup', reader: 'member' },
+  priceLists: { cache: 'startup', reader: 'member' },
+  listPrices: { cache: 'startup', reader: 'member' },
+  shifts: { cache: 'startup', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  costVersions: { cache: 'deferred', reader: 'viewCost' },
+  shiftCosts: { cache: 'deferred', reader: 'viewProfit' },
+  floorPlans: { cache: 'deferred', reader: 'member' },
+  suppliers: { cache: 'deferred', reader: 'managePurchasing' },
+  purchaseOrders: { cache: 'deferred', reader: 'managePurchasing' },
+  invoices: { cache: 'deferred', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  sales: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  saleReturns: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  cashMovements: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  payments: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  saleCosts: { cache: 'history', reader: 'viewProfit' },
+  salesSummaries: { cache: 'history', reader: 'viewProfit' },
+  creditMovements: { cache: 'history', reader: 'takeCustomerPayments' },
+  stockMovements: { cache: 'history', reader: 'manageInventory' },
+  countSessions: { cache: 'history', reader: 'manageInventory' },
+  invites: { cache: 'none', reader: 'manageStore' },
+  reviewFlags: { cache: 'none', reader: 'manageStore' },
+  subscriptions: { cache: 'none', reader: 'manageStore' },
+  notifications: { cache: 'none', reader: 'server', allowsOwnDocuments: true },
+  phones: { cache: 'none', reader: 'server' },
+} as const satisfies Record<CollectionName, CollectionPolicy>;
+
+export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export type ReadScope = 'all' | 'own' | 'none';
+
+export function getReadScope(
+  collection: CollectionName,
+  permissions: readonly Permission[],
+): ReadScope {
+  const { reader, allowsOwnDocuments }: CollectionPolicy = COLLECTIONS[collection];
+  if (reader === 'member' || (reader !== 'server' && permissions.includes(reader))) return 'all';
+  return allowsOwnDocuments ? 'own' : 'none';
+}

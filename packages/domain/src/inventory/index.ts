@@ -1,0 +1,6 @@
+export * from './documents';
+export * from './stockChanges';
+
+export const inventoryItemTypes = {};
+
+export type InventoryErrorCode = never;

@@ -1,0 +1,34 @@
+import type { z } from 'zod';
+
+import type { AccessRule } from '../access/accessRule';
+import type { ReviewReason } from '../account/documents';
+import type { DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import type { ErrorCode } from '../errors';
+import type { Item } from './item';
+
+/**
+ * The rules of one kind of outbox item. Each function is pure and must accept missing documents: a phone
+ * holds only what its member may read, and the server calls them repeatedly while it loads what they read.
+ */
+export interface ItemTypeDefinition<Payload = unknown> {
+  payloadSchema: z.ZodType<Payload>;
+  access: AccessRule;
+  /** Money has changed hands, so the server flags a failed access check instead of rejecting the item. */
+  recordsMoney?: true;
+  /** Runs on the phone before the item is queued, and on the server before it is applied. */
+  getRejection?(item: Item<Payload>, documents: DocumentReader): ErrorCode | undefined;
+  /** Reasons for the owner to review an applied item. Runs on the server. */
+  getReviewReasons?(item: Item<Payload>, documents: DocumentReader): ReviewReason[];
+  /**
+   * Must not depend on whether the item is already applied: a phone can hold some of the changed
+   * documents before it hears the outcome.
+   */
+  getChanges(item: Item<Payload>, documents: DocumentReader): DocumentChange[];
+}
+
+export function defineItemType<Payload>(
+  definition: ItemTypeDefinition<Payload>,
+): ItemTypeDefinition<Payload> {
+  return definition;
+}

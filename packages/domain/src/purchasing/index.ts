@@ -1,0 +1,5 @@
+export * from './documents';
+
+export const purchasingItemTypes = {};
+
+export type PurchasingErrorCode = never;

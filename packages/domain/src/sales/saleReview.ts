@@ -1,0 +1,87 @@
+import { sumPaymentsByMethod } from './payments';
+import type { SaleInput } from './saleCreate';
+import type { SaleLineInput } from './saleLines';
+import { hasFeature } from '../access/plans';
+import { PROFILE_ID, type ReviewReason } from '../account/documents';
+import { calculateQuantityForAmount } from '../core/units';
+import { getAvailableCredit } from '../customers/creditChanges';
+import { getUnitPrice } from '../customers/unitPrice';
+import type { DocumentReader } from '../documents/types';
+import type { Item } from '../outbox/item';
+import { getShiftReviewReasons } from '../shifts/shiftTotals';
+import { hasUnmatchedCharge } from '../terminals/chargeAttachment';
+
+function matchesFixedAmount({
+  fixedAmountCents,
+  unitPriceCents,
+  quantityMilli,
+}: SaleLineInput): boolean {
+  if (fixedAmountCents === null) return true;
+  return (
+    unitPriceCents > 0 &&
+    calculateQuantityForAmount({ amountCents: fixedAmountCents, unitPriceCents }) === quantityMilli
+  );
+}
+
+function getLineReasons(
+  line: SaleLineInput,
+  customerId: string | null,
+  documents: DocumentReader,
+): ReviewReason[] {
+  if (!line.productId || !line.presentationId) return [];
+  const product = documents.getDocument('products', line.productId);
+  const presentation = product?.presentations[line.presentationId];
+  if (!product || !presentation) return ['missing_product'];
+
+  const reasons: ReviewReason[] = [];
+  const catalogPriceCents = getUnitPrice(
+    {
+      productId: product.id,
+      presentation: { ...presentation, id: line.presentationId },
+      customerId,
+    },
+    documents,
+  );
+  if (
+    !product.isOpenPrice &&
+    (line.unitPriceCents !== catalogPriceCents || !matchesFixedAmount(line))
+  )
+    reasons.push('price_mismatch');
+  if (line.factorMilli !== presentation.factorMilli || line.tracksStock !== product.tracksStock)
+    reasons.push('factor_mismatch');
+  return reasons;
+}
+
+function getCreditReasons(
+  { customerId, payments }: SaleInput,
+  documents: DocumentReader,
+): ReviewReason[] {
+  const creditCents = sumPaymentsByMethod(payments).credit;
+  if (!customerId || !creditCents) return [];
+
+  const reasons: ReviewReason[] = [];
+  const plan = documents.getDocument('profile', PROFILE_ID)?.plan ?? 'free';
+  if (!hasFeature(plan, 'credit')) reasons.push('plan_required');
+  if (!documents.getDocument('customers', customerId)) reasons.push('missing_customer');
+  else if (creditCents > getAvailableCredit(customerId, documents))
+    reasons.push('over_credit_limit');
+  return reasons;
+}
+
+export function getSaleReviewReasons(
+  { authorId, payload: sale }: Item<SaleInput>,
+  documents: DocumentReader,
+): ReviewReason[] {
+  const reasons = [
+    ...getShiftReviewReasons(sale.shiftId, documents),
+    ...sale.lines.flatMap((line) => getLineReasons(line, sale.customerId, documents)),
+    ...getCreditReasons(sale, documents),
+  ];
+  const mayDiscount = documents
+    .getDocument('members', authorId)
+    ?.permissions.includes('applyDiscounts');
+  if (!mayDiscount && sale.lines.some((line) => line.discountCents > 0))
+    reasons.push('discount_not_permitted');
+  if (hasUnmatchedCharge(sale.payments, documents)) reasons.push('terminal_charge_mismatch');
+  return reasons;
+}

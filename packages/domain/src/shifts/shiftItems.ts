@@ -1,0 +1,100 @@
+import { z } from 'zod';
+
+import {
+  calculateExpectedCash,
+  EMPTY_SHIFT_TOTALS,
+  getShiftChanges,
+  getShiftRejection,
+  getShiftReviewReasons,
+  isLateForShift,
+} from './shiftTotals';
+import { idSchema, nameSchema } from '../core/fieldSchemas';
+import { amountSchema, positiveAmountSchema, toCents } from '../core/units';
+import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import type { Item } from '../outbox/item';
+import { defineItemType } from '../outbox/itemType';
+
+export const shiftCreate = defineItemType({
+  payloadSchema: z.object({ openingCashCents: amountSchema }),
+  access: { permission: 'sell' },
+  recordsMoney: true,
+  getRejection: (item, documents) =>
+    documents.getDocument('shifts', item.entityId) ? 'duplicate_id' : undefined,
+  getChanges: (item) => [
+    createDocument('shifts', item.entityId, {
+      memberId: item.authorId,
+      phoneId: item.phoneId,
+      openingCashCents: item.payload.openingCashCents,
+      totals: EMPTY_SHIFT_TOTALS,
+      close: null,
+    }),
+  ],
+});
+
+/** `entityId` is the shift id. */
+export const shiftCloseCreate = defineItemType({
+  payloadSchema: z.object({ countedCashCents: amountSchema }),
+  access: { permission: 'sell' },
+  recordsMoney: true,
+  getRejection(item, documents) {
+    const shift = documents.getDocument('shifts', item.entityId);
+    if (!shift) return 'not_found';
+    return shift.close ? 'shift_already_closed' : getShiftRejection(item, item.entityId, documents);
+  },
+  getChanges: ({ entityId, createdAtMs, payload: { countedCashCents } }) => [
+    updateDocument('shifts', entityId, (shift) => {
+      const expectedCashCents = calculateExpectedCash(shift);
+      const differenceCents = toCents(countedCashCents - expectedCashCents);
+      return {
+        close: shift.close ?? {
+          closedAtMs: createdAtMs,
+          countedCashCents,
+          expectedCashCents,
+          differenceCents,
+        },
+      };
+    }),
+  ],
+});
+
+const cashMovementSchema = z.object({
+  shiftId: idSchema,
+  direction: z.enum(['in', 'out']),
+  amountCents: positiveAmountSchema,
+  reason: nameSchema,
+});
+
+/** Records a cash movement under the item's `entityId` and adds it to its shift. */
+export function getCashMovementChanges(
+  item: Item<z.infer<typeof cashMovementSchema>>,
+  documents: DocumentReader,
+): DocumentChange[] {
+  const { shiftId, direction, amountCents } = item.payload;
+  const isLate = isLateForShift(item, shiftId, documents);
+  return [
+    createDocument('cashMovements', item.entityId, {
+      ...item.payload,
+      memberId: item.authorId,
+      isLate,
+    }),
+    ...getShiftChanges(
+      item,
+      shiftId,
+      direction === 'in' ? { cashInCents: amountCents } : { cashOutCents: amountCents },
+      documents,
+    ),
+  ];
+}
+
+export const cashMovementCreate = defineItemType({
+  payloadSchema: cashMovementSchema,
+  access: { permission: 'moveCash' },
+  recordsMoney: true,
+  getRejection: (item, documents) =>
+    documents.getDocument('cashMovements', item.entityId)
+      ? 'duplicate_id'
+      : getShiftRejection(item, item.payload.shiftId, documents),
+  getReviewReasons: (item, documents) => getShiftReviewReasons(item.payload.shiftId, documents),
+  getChanges: getCashMovementChanges,
+});

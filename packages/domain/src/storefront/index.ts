@@ -1,0 +1,3 @@
+export const storefrontCallables = {};
+
+export type StorefrontErrorCode = never;

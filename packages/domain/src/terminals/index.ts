@@ -1,0 +1,5 @@
+export * from './documents';
+
+export const terminalCallables = {};
+
+export type TerminalErrorCode = never;
