@@ -1,0 +1,5 @@
+import { defineCallable } from '../shared/defineCallable';
+
+export const getServerTime = defineCallable('getServerTime', async () => ({
+  timestampMs: Date.now(),
+}));

@@ -1,0 +1,3 @@
+export { createStore } from './createStore';
+export { getServerTime } from './getServerTime';
+export { registerPhone } from './registerPhone';

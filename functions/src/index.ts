@@ -1,0 +1,8 @@
+import './shared/globalOptions';
+
+export * from './account';
+export * from './billing';
+export * from './invoices';
+export * from './storefront';
+export * from './terminals';
+export * from './uploads';

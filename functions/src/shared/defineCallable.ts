@@ -1,0 +1,95 @@
+import {
+  AppError,
+  CALLABLES,
+  getAccessDenial,
+  PROFILE_ID,
+  type AccessRule,
+  type CallableDefinition,
+  type CallableName,
+  type CallableOutput,
+  type ErrorCode,
+  type ParsedCallableInput,
+  type StoreDocument,
+} from '@marchante/domain';
+import {
+  HttpsError,
+  onCall,
+  type CallableOptions,
+  type CallableRequest,
+  type FunctionsErrorCode,
+} from 'firebase-functions/https';
+
+import { readDocument } from './documents';
+
+export interface MemberCaller {
+  storeId: string;
+  member: StoreDocument<'members'>;
+  profile: StoreDocument<'profile'>;
+}
+
+type Access<Name extends CallableName> = (typeof CALLABLES)[Name]['access'];
+type Caller<Name extends CallableName> =
+  Access<Name> extends 'anyone'
+    ? { request: CallableRequest }
+    : Access<Name> extends 'signedIn'
+      ? { userId: string }
+      : MemberCaller;
+
+const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
+  session_expired: 'unauthenticated',
+  member_inactive: 'permission-denied',
+  permission_denied: 'permission-denied',
+  invalid_input: 'invalid-argument',
+  not_found: 'not-found',
+  rate_limited: 'resource-exhausted',
+  provider_unavailable: 'unavailable',
+};
+
+/** Checks the member document rather than the token's claims, which can be an hour old. */
+async function authorizeMember(
+  userId: string,
+  storeId: unknown,
+  rule: AccessRule,
+): Promise<MemberCaller> {
+  if (typeof storeId !== 'string') throw new AppError('permission_denied');
+  const [member, profile] = await Promise.all([
+    readDocument({ storeId, collection: 'members', id: userId }),
+    readDocument({ storeId, collection: 'profile', id: PROFILE_ID }),
+  ]);
+  if (!member || !profile) throw new AppError('permission_denied');
+  const denial = getAccessDenial(rule, member, profile.plan);
+  if (denial) throw new AppError(denial);
+  return { storeId, member, profile };
+}
+
+async function authorizeCaller(request: CallableRequest, access: CallableDefinition['access']) {
+  if (access === 'anyone') return { request };
+  if (!request.auth) throw new AppError('session_expired');
+  if (access === 'signedIn') return { userId: request.auth.uid };
+  return authorizeMember(request.auth.uid, request.auth.token.storeId, access);
+}
+
+/** Wraps `handle` with the access rule and input schema of `CALLABLES[name]`. An AppError reaches the app with its code. */
+export function defineCallable<Name extends CallableName>(
+  name: Name,
+  handle: (input: ParsedCallableInput<Name>, caller: Caller<Name>) => Promise<CallableOutput<Name>>,
+  options: CallableOptions = {},
+) {
+  const definition: CallableDefinition = CALLABLES[name];
+  return onCall(options, async (request) => {
+    try {
+      const caller = await authorizeCaller(request, definition.access);
+      const input = definition.input.safeParse(request.data);
+      if (!input.success) throw new AppError('invalid_input');
+      return await handle(input.data as ParsedCallableInput<Name>, caller as Caller<Name>);
+    } catch (error) {
+      if (!(error instanceof AppError)) throw error;
+      const details = { code: error.code, parameters: error.parameters };
+      throw new HttpsError(
+        HTTPS_ERROR_CODES[error.code] ?? 'failed-precondition',
+        error.message,
+        details,
+      );
+    }
+  });
+}
