@@ -1,0 +1,116 @@
+import { CALLABLES, type CallableDefinition, type CallableOutput } from '@marchante/domain';
+import {
+  collection,
+  doc,
+  documentId,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  startAfter,
+  Timestamp,
+  where,
+  type QueryConstraint,
+  type QueryDocumentSnapshot,
+} from 'firebase/firestore/lite';
+import { httpsCallable } from 'firebase/functions';
+
+import { toChangeBatch, toStoreDocument } from './firestoreDocuments';
+import { createFirestoreListeners } from './firestoreListeners';
+import type { Backend, DocumentQuery } from './types';
+import { getSignedInUser, type FirebaseClients } from '../firebase/clients';
+import { REQUEST_TIMEOUT_MS, runRequest } from '../firebase/requests';
+
+const DOWNLOAD_PAGE_SIZE = 500;
+
+function buildConstraints({ filters = [], ...documentQuery }: DocumentQuery): QueryConstraint[] {
+  const constraints: QueryConstraint[] = filters.map(([field, operator, value]) =>
+    where(field === 'id' ? documentId() : field, operator, value),
+  );
+  if (documentQuery.orderBy)
+    constraints.push(
+      orderBy(...documentQuery.orderBy),
+      orderBy(documentId(), documentQuery.orderBy[1]),
+    );
+  if (documentQuery.startAfter) constraints.push(startAfter(...documentQuery.startAfter));
+  if (documentQuery.limit) constraints.push(limit(documentQuery.limit));
+  return constraints;
+}
+
+export function createFirebaseBackend(clients: FirebaseClients, storeId: string | null): Backend {
+  const storePath = `stores/${storeId}`;
+  const getReference = (name: string, id: string) =>
+    doc(clients.liteFirestore, storePath, name, id);
+
+  // The SDKs send a request without a token when its refresh fails, which would read as a denied permission.
+  const runSignedInRequest = <Result>(request: () => Promise<Result>) =>
+    runRequest(async () => {
+      await (await getSignedInUser(clients)).getIdToken();
+      return request();
+    });
+
+  async function runQuery(
+    name: string,
+    constraints: QueryConstraint[],
+  ): Promise<QueryDocumentSnapshot[]> {
+    const snapshot = await runSignedInRequest(() =>
+      getDocs(query(collection(clients.liteFirestore, storePath, name), ...constraints)),
+    );
+    return snapshot.docs;
+  }
+
+  return {
+    ...createFirestoreListeners(clients, storePath),
+
+    async callFunction(name, input) {
+      const { access, output }: CallableDefinition = CALLABLES[name];
+      const request = async () =>
+        output.parse(
+          (await httpsCallable(clients.functions, name, { timeout: REQUEST_TIMEOUT_MS })(input))
+            .data,
+        );
+      return (await (access === 'anyone'
+        ? runRequest(request)
+        : runSignedInRequest(request))) as CallableOutput<typeof name>;
+    },
+
+    sendUpload: (uploadId, upload) =>
+      runSignedInRequest(() => setDoc(getReference('uploads', uploadId), upload)),
+
+    async getUploadResult(uploadId) {
+      return (await runSignedInRequest(() => getDoc(getReference('uploads', uploadId)))).get(
+        'result',
+      );
+    },
+
+    async getDocument(name, id) {
+      const snapshot = await runSignedInRequest(() => getDoc(getReference(name, id)));
+      return snapshot.exists() ? toStoreDocument<typeof name>(snapshot) : undefined;
+    },
+
+    async queryDocuments(documentQuery) {
+      const snapshots = await runQuery(documentQuery.collection, buildConstraints(documentQuery));
+      return snapshots.map((snapshot) => toStoreDocument(snapshot));
+    },
+
+    async downloadChanges({ collection: name, filters, sinceMs }, onPage) {
+      const constraints = buildConstraints({
+        collection: name,
+        filters: [...filters, ['updatedAt', '>=', Timestamp.fromMillis(sinceMs)]],
+        orderBy: ['updatedAt', 'asc'],
+        limit: DOWNLOAD_PAGE_SIZE,
+      });
+      let page: QueryDocumentSnapshot[] = [];
+      do {
+        const lastSnapshot = page.at(-1);
+        page = await runQuery(
+          name,
+          lastSnapshot ? [...constraints, startAfter(lastSnapshot)] : constraints,
+        );
+        await onPage(toChangeBatch(page, sinceMs));
+      } while (page.length === DOWNLOAD_PAGE_SIZE);
+    },
+  };
+}

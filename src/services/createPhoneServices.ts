@@ -1,0 +1,34 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { expoCamera } from './camera/expoCamera';
+import { createExpoDevice } from './device/expoDevice';
+import { expoFiles } from './files/expoFiles';
+import type { FirebaseSettings } from './firebase/clients';
+import { createFirebaseServices } from './firebase/firebaseServices';
+import { expoSharing } from './sharing/expoSharing';
+import { secureSecretStorage } from './storage/secureSecretStorage';
+import type { Services } from './types';
+import { NativeWebView } from './webView/NativeWebView';
+
+export interface PhoneSettings {
+  firebase: Omit<FirebaseSettings, 'persistence'>;
+  storefrontBaseUrl: string;
+}
+
+export function createPhoneServices({ firebase, storefrontBaseUrl }: PhoneSettings): Services {
+  return {
+    ...createFirebaseServices({
+      ...firebase,
+      persistence: getReactNativePersistence(secureSecretStorage),
+    }),
+    storage: AsyncStorage,
+    secretStorage: secureSecretStorage,
+    device: createExpoDevice(),
+    sharing: expoSharing,
+    files: expoFiles,
+    camera: expoCamera,
+    WebView: NativeWebView,
+    storefrontBaseUrl,
+  };
+}

@@ -1,0 +1,39 @@
+import NetInfo from '@react-native-community/netinfo';
+import { randomUUID } from 'expo-crypto';
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+import { AppState } from 'react-native';
+
+import type { DeviceService } from './types';
+
+const HAPTICS = {
+  scan: () => impactAsync(ImpactFeedbackStyle.Medium),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
+};
+
+export function createExpoDevice(): DeviceService {
+  // The sync requests themselves show whether the server is reachable, so no third-party host is probed.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+
+  return {
+    getTimeMs: () => Date.now(),
+    createId: randomUUID,
+    sleep: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
+    watchConnection: (listener) =>
+      NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+    watchForeground(listener) {
+      listener(AppState.currentState !== 'background');
+      const subscription = AppState.addEventListener('change', (state) =>
+        listener(state !== 'background'),
+      );
+      return () => subscription.remove();
+    },
+    // A phone without a vibrator rejects, which needs no handling.
+    vibrate: (feedback) => void HAPTICS[feedback]().catch(() => undefined),
+  };
+}

@@ -1,0 +1,14 @@
+import type { Unsubscribe } from '../backend/types';
+
+export interface DeviceService {
+  /** The phone's own clock, which can be wrong. */
+  getTimeMs(): number;
+  /** Returns a random UUID. */
+  createId(): string;
+  sleep(durationMs: number): Promise<void>;
+  /** Calls `listener` with the current state and on each change. */
+  watchConnection(listener: (isConnected: boolean) => void): Unsubscribe;
+  /** Calls `listener` with the current state and on each change. */
+  watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  vibrate(feedback: 'scan' | 'success' | 'error'): void;
+}

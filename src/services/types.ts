@@ -1,0 +1,23 @@
+import type { AuthService } from './auth/types';
+import type { BackendFactory } from './backend/types';
+import type { CameraService } from './camera/types';
+import type { DeviceService } from './device/types';
+import type { FileService } from './files/types';
+import type { SharingService } from './sharing/types';
+import type { KeyValueStorage, SecretStorage } from './storage/types';
+import type { WebViewComponent } from './webView/types';
+
+/** Everything that the app needs from outside. An entry point creates these and passes them to `App`. */
+export interface Services {
+  auth: AuthService;
+  getBackend: BackendFactory;
+  storage: KeyValueStorage;
+  secretStorage: SecretStorage;
+  device: DeviceService;
+  sharing: SharingService;
+  files: FileService;
+  camera: CameraService;
+  WebView: WebViewComponent;
+  /** The storefront's address without a store's slug. */
+  storefrontBaseUrl: string;
+}

@@ -1,0 +1,28 @@
+import type { Member } from '@marchante/domain';
+
+import type { Backend } from '@/services/backend/types';
+import type { Services } from '@/services/types';
+
+import type { Outbox } from './Outbox';
+import type { ServerClock } from './ServerClock';
+
+export type SyncMember = Pick<Member, 'permissions' | 'active' | 'claimsVersion'> & { id: string };
+
+export interface MemberConnection {
+  member: SyncMember;
+  backend: Backend;
+}
+
+/** What the sync layer needs from the session. */
+export interface SyncContext {
+  services: Pick<Services, 'storage' | 'device'>;
+  storeId: string;
+  outbox: Outbox;
+  clock: ServerClock;
+  /** The member who is using the phone. */
+  active: MemberConnection;
+  /** Returns undefined for a member who is not enrolled on this phone. */
+  getConnection(memberId: string): MemberConnection | undefined;
+  /** Reloads a member's token and permissions, after the server refused them or reported a change. */
+  refreshMember(memberId: string): Promise<void>;
+}
