@@ -1,0 +1,42 @@
+const path = require('node:path');
+
+// Absolute, because dev/app.config.js reuses this configuration from another directory.
+const resolveFile = (relativePath) => path.join(__dirname, relativePath);
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Marchante',
+  slug: 'marchante',
+  scheme: 'marchante',
+  version: '1.0.0',
+  platforms: ['android', 'ios'],
+  userInterfaceStyle: 'automatic',
+  icon: resolveFile('assets/icon.png'),
+  ios: { bundleIdentifier: 'mx.marchante.app', supportsTablet: true },
+  android: {
+    package: 'mx.marchante.app',
+    // A restored backup would give two phones the same id, sequence and receipt letter.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: resolveFile('assets/mark.png'),
+      monochromeImage: resolveFile('assets/mark.png'),
+      backgroundColor: '#7C3AED',
+    },
+  },
+  plugins: [
+    resolveFile('plugins/withAsyncStorageSize.js'),
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      { image: resolveFile('assets/mark.png'), imageWidth: 220, backgroundColor: '#7C3AED' },
+    ],
+    [
+      'expo-camera',
+      {
+        cameraPermission: 'Marchante usa la cámara para leer códigos de barras y QR.',
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+  ],
+};

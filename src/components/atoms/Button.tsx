@@ -1,0 +1,114 @@
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import type { IconName } from '@/theme/icons';
+import { usePalette } from '@/theme/themes';
+import {
+  PRIMARY_ACTION_HEIGHT,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET_SIZE,
+  type Palette,
+} from '@/theme/tokens';
+
+import { Icon } from './Icon';
+import { getContentColor, Text, type ContentColor } from './Text';
+import { Touchable } from './Touchable';
+
+export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'inverse' | 'plain';
+
+export function getButtonColors(
+  palette: Palette,
+  variant: ButtonVariant,
+): { fill: string; border: string; content: ContentColor } {
+  const dangerFill = palette.tones.danger.fill;
+  const colors = {
+    primary: { fill: palette.primary, border: palette.primary, content: 'onPrimary' },
+    secondary: { fill: palette.surface, border: palette.border, content: 'default' },
+    danger: { fill: dangerFill, border: dangerFill, content: 'danger' },
+    inverse: { fill: palette.text, border: palette.text, content: 'inverse' },
+    plain: { fill: 'transparent', border: 'transparent', content: 'primary' },
+  } as const;
+  return colors[variant];
+}
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  /** The default is `large` for the primary variant and `regular` for the others. */
+  size?: 'regular' | 'large';
+  icon?: IconName;
+  /** Shown at the right end, such as the amount to charge. */
+  detail?: string;
+  isLoading?: boolean;
+  disabled?: boolean;
+  /** Takes the remaining width of a Row. */
+  fill?: boolean;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  size,
+  icon,
+  detail,
+  isLoading,
+  disabled,
+  fill,
+}: ButtonProps) {
+  const palette = usePalette();
+  const colors = getButtonColors(palette, variant);
+  const isLarge = size ? size === 'large' : variant === 'primary';
+  return (
+    <Touchable
+      aria-label={detail ? `${label} ${detail}` : label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      style={[
+        styles.button,
+        isLarge && styles.large,
+        fill && styles.fill,
+        { backgroundColor: colors.fill, borderColor: colors.border },
+      ]}
+    >
+      {isLoading && (
+        <ActivityIndicator size={18} color={getContentColor(palette, colors.content)} />
+      )}
+      {icon && !isLoading && <Icon name={icon} size={20} color={colors.content} />}
+      <Text
+        variant={isLarge ? 'button' : 'bodyStrong'}
+        color={colors.content}
+        align={detail ? 'left' : 'center'}
+        fill={Boolean(detail)}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="button" color={colors.content}>
+          {detail}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  large: { minHeight: PRIMARY_ACTION_HEIGHT, paddingHorizontal: SPACING.lg + SPACING.xs },
+  fill: { flex: 1 },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,72 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { usePalette } from '@/theme/themes';
+import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { Icon } from '../atoms/Icon';
+import { Column, Row } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+
+const BACKSPACE = 'backspace';
+const KEY_ROWS = [
+  ['1', '2', '3'],
+  ['4', '5', '6'],
+  ['7', '8', '9'],
+  ['.', '0', BACKSPACE],
+];
+const MAX_WHOLE_DIGIT_COUNT = 6;
+const TALL_SCREEN_MIN_HEIGHT = 760;
+
+function applyKey(text: string, key: string, decimalCount: number): string {
+  if (key === BACKSPACE) return text.slice(0, -1);
+  const nextText = `${text}${key}`.replace(/^\./, '0.').replace(/^0(?=\d)/, '');
+  const [whole = '', fraction = '', ...rest] = nextText.split('.');
+  return whole.length <= MAX_WHOLE_DIGIT_COUNT &&
+    fraction.length <= decimalCount &&
+    rest.length === 0
+    ? nextText
+    : text;
+}
+
+interface KeypadProps {
+  value: string;
+  onChange(text: string): void;
+  /** 2 for money, 3 for kilograms, 0 for whole numbers. */
+  decimalCount: number;
+}
+
+/** Drawn in the app, because a paired scanner hides the system keyboard and would type into a text field. */
+export function Keypad({ value, onChange, decimalCount }: KeypadProps) {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().muted;
+  const minHeight = useWindowDimensions().height >= TALL_SCREEN_MIN_HEIGHT ? 54 : TOUCH_TARGET_SIZE;
+  return (
+    <Column gap="sm">
+      {KEY_ROWS.map((keys) => (
+        <Row key={keys[0]}>
+          {keys.map((key) => (
+            <Touchable
+              key={key}
+              aria-label={key === BACKSPACE ? t('common.backspace') : key}
+              disabled={key === '.' && decimalCount === 0}
+              onPress={() => onChange(applyKey(value, key, decimalCount))}
+              style={[styles.key, { backgroundColor, minHeight }]}
+            >
+              {key === BACKSPACE ? (
+                <Icon name="backspace-outline" />
+              ) : (
+                <Text variant="title">{key}</Text>
+              )}
+            </Touchable>
+          ))}
+        </Row>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.key },
+});

@@ -1,0 +1,56 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useControlStyles } from './Field';
+import { Icon } from '../atoms/Icon';
+import { IconButton } from '../atoms/IconButton';
+
+interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'autoFocus'> {
+  placeholder: string;
+  value: string;
+  onChangeText(text: string): void;
+  onFocusChange?(isFocused: boolean): void;
+  /** Shown while the field is empty, such as a scan button. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function SearchField({ trailing, onFocusChange, ...inputProps }: SearchFieldProps) {
+  const { t } = useTranslation();
+  const [isFocused, setIsFocused] = useState(false);
+  const controlStyles = useControlStyles({ isFocused });
+
+  function changeFocus(hasFocus: boolean): void {
+    setIsFocused(hasFocus);
+    onFocusChange?.(hasFocus);
+  }
+
+  return (
+    <View style={controlStyles.box}>
+      <Icon name="magnify" color="secondary" />
+      <TextInput
+        aria-label={inputProps.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={120}
+        maxFontSizeMultiplier={1.6}
+        placeholderTextColor={controlStyles.placeholderColor}
+        style={controlStyles.input}
+        onFocus={() => changeFocus(true)}
+        onBlur={() => changeFocus(false)}
+        {...inputProps}
+      />
+      {inputProps.value ? (
+        <IconButton
+          icon="close"
+          label={t('common.clearSearch')}
+          onPress={() => inputProps.onChangeText('')}
+        />
+      ) : (
+        trailing
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { usePalette } from '@/theme/themes';
+import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { Icon } from '../atoms/Icon';
+import { Row } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+import { Touchable } from '../atoms/Touchable';
+
+interface StepperProps {
+  /** Names the counted thing for screen readers. */
+  label: string;
+  value: string;
+  onStep(step: 1 | -1): void;
+  /** Opens a keypad. */
+  onPressValue?(): void;
+}
+
+export function Stepper({ label, value, onStep, onPressValue }: StepperProps) {
+  const { t } = useTranslation();
+  const valueText = <Text variant="bodyStrong">{value}</Text>;
+  return (
+    <Row gap="none" style={[styles.stepper, { backgroundColor: usePalette().muted }]}>
+      <Touchable
+        aria-label={t('common.decrease', { name: label })}
+        hitSlop={{ left: 10 }}
+        onPress={() => onStep(-1)}
+        style={styles.button}
+      >
+        <Icon name="minus" size={20} />
+      </Touchable>
+      {onPressValue ? (
+        <Touchable
+          aria-label={t('common.quantityOf', { name: label, quantity: value })}
+          onPress={onPressValue}
+          style={styles.value}
+        >
+          {valueText}
+        </Touchable>
+      ) : (
+        <Row style={styles.value}>{valueText}</Row>
+      )}
+      <Touchable
+        aria-label={t('common.increase', { name: label })}
+        hitSlop={{ right: 10 }}
+        onPress={() => onStep(1)}
+        style={styles.button}
+      >
+        <Icon name="plus" size={20} />
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { borderRadius: RADIUS.key },
+  button: { width: 38, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
+  value: {
+    minWidth: 28,
+    height: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

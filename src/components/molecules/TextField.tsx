@@ -1,0 +1,60 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { Field, useControlStyles, type FieldProps } from './Field';
+import { Text } from '../atoms/Text';
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+  /** Units shown inside the box, such as `$` or `kg`. */
+  prefix?: string;
+  suffix?: string;
+  /** A control at the right end, such as an IconButton. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  fill,
+  prefix,
+  suffix,
+  trailing,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const controlStyles = useControlStyles({ hasError: Boolean(error), isFocused });
+  return (
+    <Field label={label} hint={hint} error={error} fill={fill}>
+      <View style={controlStyles.box}>
+        {prefix ? <Text color="secondary">{prefix}</Text> : null}
+        <TextInput
+          aria-label={label}
+          maxFontSizeMultiplier={1.6}
+          placeholderTextColor={controlStyles.placeholderColor}
+          style={controlStyles.input}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Text color="secondary" style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ suffix: { paddingRight: 14 } });

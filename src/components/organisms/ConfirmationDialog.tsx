@@ -1,0 +1,68 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { Button } from '../atoms/Button';
+import { Card } from '../atoms/Card';
+import { Row } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+
+interface ConfirmationDialogProps {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  onAnswer(isConfirmed: boolean): void;
+}
+
+export function ConfirmationDialog({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive,
+  onAnswer,
+}: ConfirmationDialogProps) {
+  const { t } = useTranslation();
+  return (
+    <Portal>
+      <Modal
+        visible
+        onDismiss={() => onAnswer(false)}
+        overlayAccessibilityLabel={t('common.close')}
+        contentContainerStyle={styles.modal}
+      >
+        <Card role="alertdialog" aria-label={title} style={styles.card}>
+          <Text variant="title" role="heading">
+            {title}
+          </Text>
+          <Text color="secondary">{message}</Text>
+          <Row align="stretch" style={styles.actions}>
+            <Button
+              fill
+              variant="secondary"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => onAnswer(false)}
+            />
+            <Button
+              fill
+              size="regular"
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
+          </Row>
+        </Card>
+      </Modal>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  modal: { width: '88%', maxWidth: 420, alignSelf: 'center', borderRadius: RADIUS.pill },
+  card: { padding: SPACING.lg + SPACING.xs, borderRadius: RADIUS.pill },
+  actions: { marginTop: SPACING.md },
+});

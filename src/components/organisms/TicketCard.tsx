@@ -1,0 +1,34 @@
+import type { Ticket } from '@marchante/domain';
+import { Fragment } from 'react';
+
+import { Card } from '../atoms/Card';
+import { Divider } from '../atoms/Divider';
+import { Row } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+import { ValueRow } from '../molecules/ValueRow';
+
+export function TicketCard({ ticket }: { ticket: Ticket }) {
+  return (
+    <Card>
+      <Row wrap justify="space-between">
+        <Text variant="bodyStrong">{ticket.title}</Text>
+        <Text variant="caption" color="secondary">
+          {ticket.subtitle}
+        </Text>
+      </Row>
+      {ticket.sections.map((rows, sectionIndex) => (
+        <Fragment key={sectionIndex}>
+          <Divider isDashed />
+          {rows.map((row, rowIndex) => (
+            <ValueRow key={rowIndex} {...row} />
+          ))}
+        </Fragment>
+      ))}
+      {ticket.footer ? (
+        <Text variant="caption" color="secondary" align="center">
+          {ticket.footer}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { usePalette } from '@/theme/themes';
+import { SPACING } from '@/theme/tokens';
+
+import { IconButton } from '../atoms/IconButton';
+import { Column, Row } from '../atoms/Stack';
+import { Text } from '../atoms/Text';
+
+interface ScreenProps {
+  /** Without a title the screen has no header. */
+  title?: string;
+  headerRight?: ReactNode;
+  /** `scroll` scrolls the children and keeps the focused field visible. `fill` is for a CardList. */
+  layout?: 'scroll' | 'fill';
+  /** The main action, pinned at the bottom and above the keyboard. */
+  footer?: ReactNode;
+  /** Uses a tablet's full width instead of a centred column. */
+  isWide?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({
+  title,
+  headerRight,
+  layout = 'scroll',
+  footer,
+  isWide,
+  children,
+}: ScreenProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const isTab = tabBarHeight !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
+  const column = !isWide && styles.column;
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        {
+          backgroundColor: palette.background,
+          paddingTop: insets.top,
+          paddingBottom: footer ? 0 : bottomInset,
+        },
+      ]}
+    >
+      {title !== undefined && (
+        <Row style={[styles.header, column]}>
+          {!isTab && navigation.canGoBack() && (
+            <View style={styles.backButton}>
+              <IconButton
+                icon="arrow-left"
+                label={t('common.back')}
+                onPress={() => navigation.goBack()}
+              />
+            </View>
+          )}
+          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+          {headerRight}
+        </Row>
+      )}
+      {layout === 'scroll' ? (
+        <KeyboardAwareScrollView
+          style={styles.fill}
+          bottomOffset={footerHeight + SPACING.xl}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, styles.scrollContent, column]}
+        >
+          {children}
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fill, styles.content, column]}>{children}</View>
+      )}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
+          <View
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+            style={[
+              styles.footer,
+              {
+                backgroundColor: palette.surface,
+                borderColor: palette.border,
+                paddingBottom: SPACING.md + bottomInset,
+              },
+            ]}
+          >
+            <Column gap="sm" style={[styles.content, column]}>
+              {footer}
+            </Column>
+          </View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
+  header: { minHeight: 60, paddingHorizontal: SPACING.lg },
+  backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
+  footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
+});

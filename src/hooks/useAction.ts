@@ -1,0 +1,43 @@
+import { getErrorCode } from '@marchante/domain';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/i18n/errorMessages';
+
+import { useFeedback } from './useFeedback';
+
+/**
+ * Runs what a button does. A second call is ignored while the first runs, and a failure becomes
+ * `errorMessage`. That shows as a toast, unless the screen asks to show it `inline` itself.
+ */
+export function useAction<Parameters extends unknown[]>(
+  action: (...parameters: Parameters) => Promise<unknown>,
+  errorDisplay: 'toast' | 'inline' = 'toast',
+) {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  // State alone would let a double tap through before the next render.
+  const isLocked = useRef(false);
+  const [isRunning, setIsRunning] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  async function run(...parameters: Parameters): Promise<void> {
+    if (isLocked.current) return;
+    isLocked.current = true;
+    setIsRunning(true);
+    setErrorMessage(undefined);
+    try {
+      await action(...parameters);
+    } catch (error) {
+      if (getErrorCode(error) === 'unknown') console.error(error);
+      const message = getErrorMessage(t, error);
+      setErrorMessage(message);
+      if (errorDisplay === 'toast') showToast({ message });
+    } finally {
+      isLocked.current = false;
+      setIsRunning(false);
+    }
+  }
+
+  return { run, isRunning, errorMessage };
+}

@@ -1,0 +1,18 @@
+import { buildTicketPage, formatTicketText, type Ticket } from '@marchante/domain';
+
+import { useServices } from './appContext';
+import { useAction } from './useAction';
+import { useProfile } from './useDocuments';
+
+/** Shares or prints a ticket at the store's paper width. `fileName` has no extension. */
+export function useTicketSharing(ticket: Ticket, fileName: string) {
+  const { sharing } = useServices();
+  const { paperWidthMm } = useProfile();
+  return {
+    shareText: useAction(() => sharing.shareText(formatTicketText(ticket))).run,
+    sharePdf: useAction(() =>
+      sharing.sharePdf({ ...buildTicketPage(ticket, paperWidthMm), fileName: `${fileName}.pdf` }),
+    ).run,
+    printTicket: useAction(() => sharing.print(buildTicketPage(ticket, paperWidthMm))).run,
+  };
+}

@@ -1,0 +1,6 @@
+import type { billing as spanish } from '../es/billing';
+
+export const billing: typeof spanish = {
+  errors: {},
+  itemTypes: {},
+};

@@ -1,0 +1,6 @@
+import type { inventory as spanish } from '../es/inventory';
+
+export const inventory: typeof spanish = {
+  errors: {},
+  itemTypes: {},
+};

@@ -1,0 +1,6 @@
+import type { invoices as spanish } from '../es/invoices';
+
+export const invoices: typeof spanish = {
+  errors: {},
+  itemTypes: {},
+};

@@ -1,0 +1,6 @@
+import type { notifications as spanish } from '../es/notifications';
+
+export const notifications: typeof spanish = {
+  errors: {},
+  itemTypes: {},
+};

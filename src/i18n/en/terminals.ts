@@ -1,0 +1,6 @@
+import type { terminals as spanish } from '../es/terminals';
+
+export const terminals: typeof spanish = {
+  errors: {},
+  itemTypes: {},
+};

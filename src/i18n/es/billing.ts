@@ -1,0 +1,4 @@
+export const billing = {
+  errors: {},
+  itemTypes: {},
+};

@@ -1,0 +1,4 @@
+export const checkout = {
+  errors: {},
+  itemTypes: {},
+};

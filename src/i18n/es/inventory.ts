@@ -1,0 +1,4 @@
+export const inventory = {
+  errors: {},
+  itemTypes: {},
+};

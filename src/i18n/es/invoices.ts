@@ -1,0 +1,4 @@
+export const invoices = {
+  errors: {},
+  itemTypes: {},
+};

@@ -1,0 +1,4 @@
+export const notifications = {
+  errors: {},
+  itemTypes: {},
+};

@@ -1,0 +1,4 @@
+export const purchasing = {
+  errors: {},
+  itemTypes: {},
+};

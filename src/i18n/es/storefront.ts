@@ -1,0 +1,4 @@
+export const storefront = {
+  errors: {},
+  itemTypes: {},
+};

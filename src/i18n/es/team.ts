@@ -1,0 +1,4 @@
+export const team = {
+  errors: {},
+  itemTypes: {},
+};

@@ -1,0 +1,4 @@
+export const terminals = {
+  errors: {},
+  itemTypes: {},
+};

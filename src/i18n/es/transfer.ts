@@ -1,0 +1,4 @@
+export const transfer = {
+  errors: {},
+  itemTypes: {},
+};

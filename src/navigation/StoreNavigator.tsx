@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { MoreScreen } from '@/screens/more/MoreScreen';
+
+import { GuardedScreen } from './GuardedScreen';
+import { TabBar } from './TabBar';
+import { useMemberRoutes } from './useMemberRoutes';
+
+const Stack = createNativeStackNavigator();
+const Tabs = createBottomTabNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function TabNavigator() {
+  const { tabRoutes, stackRoutes } = useMemberRoutes();
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+      {tabRoutes.map(([name, route]) => (
+        <Tabs.Screen key={name} name={name}>
+          {() => <GuardedScreen {...route} />}
+        </Tabs.Screen>
+      ))}
+      <Tabs.Screen name="More">
+        {() => <MoreScreen routes={Object.fromEntries(stackRoutes)} />}
+      </Tabs.Screen>
+    </Tabs.Navigator>
+  );
+}
+
+/** The screens of a signed-in member. */
+export function StoreNavigator() {
+  const { stackRoutes } = useMemberRoutes();
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {stackRoutes.map(([name, route]) => (
+        <Stack.Screen key={name} name={name}>
+          {() => <GuardedScreen {...route} />}
+        </Stack.Screen>
+      ))}
+    </Stack.Navigator>
+  );
+}

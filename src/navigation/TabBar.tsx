@@ -1,0 +1,69 @@
+import {
+  BottomTabBarHeightCallbackContext,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/atoms/Icon';
+import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { usePalette } from '@/theme/themes';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { TAB_ICONS, type TabName } from './useMemberRoutes';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
+  return (
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
+      style={[styles.bar, { backgroundColor: palette.surface, paddingBottom: insets.bottom }]}
+    >
+      {state.routes.map((route, index) => {
+        const name = route.name as TabName;
+        const isSelected = index === state.index;
+        const color = isSelected ? 'accent' : 'secondary';
+        const label = t(`navigation.routes.${name}`);
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-label={label}
+            aria-selected={isSelected}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View
+              style={[
+                styles.indicator,
+                { backgroundColor: isSelected ? palette.tones.accent.fill : palette.surface },
+              ]}
+            >
+              <Icon name={TAB_ICONS[name]} color={color} />
+            </View>
+            <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  indicator: {
+    width: 56,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+});

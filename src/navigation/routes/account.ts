@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeTable';
+
+export interface AccountParams {
+  Team: undefined;
+  ReviewList: undefined;
+  Settings: undefined;
+}
+
+export const accountRoutes: RouteTable<AccountParams> = {};

@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeTable';
+
+export interface PurchasingParams {
+  Suppliers: undefined;
+  PurchaseOrders: undefined;
+  PurchaseOrder: { purchaseOrderId: string };
+}
+
+export const purchasingRoutes: RouteTable<PurchasingParams> = {};

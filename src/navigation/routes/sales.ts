@@ -1,0 +1,9 @@
+import type { RouteTable } from '../routeTable';
+
+export interface SalesParams {
+  SalesHistory: undefined;
+  SaleDetail: { saleId: string };
+  Reports: undefined;
+}
+
+export const salesRoutes: RouteTable<SalesParams> = {};

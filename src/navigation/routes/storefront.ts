@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routeTable';
+
+export interface StorefrontParams {
+  StorefrontSettings: undefined;
+}
+
+export const storefrontRoutes: RouteTable<StorefrontParams> = {};

@@ -1,0 +1,7 @@
+import type { RouteTable } from '../routeTable';
+
+export interface TerminalsParams {
+  TerminalSettings: undefined;
+}
+
+export const terminalsRoutes: RouteTable<TerminalsParams> = {};

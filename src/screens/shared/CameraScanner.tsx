@@ -1,0 +1,123 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/atoms/Button';
+import { IconButton } from '@/components/atoms/IconButton';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useServices } from '@/hooks/appContext';
+import { DARK_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
+
+/** The camera repeats a code while it is in view. It counts again after being out of view for this long. */
+const REPEAT_GAP_MS = 1200;
+
+interface CameraScannerProps {
+  codeType?: 'barcode' | 'qr';
+  height?: number;
+  onScan(text: string): void;
+}
+
+/** A viewfinder that scans continuously, with a torch and the permission states. */
+export function CameraScanner({ codeType = 'barcode', height = 220, onScan }: CameraScannerProps) {
+  const { t } = useTranslation();
+  const { camera, device } = useServices();
+  const isFocused = useIsFocused();
+  const [isTorchOn, setIsTorchOn] = useState(false);
+  const lastSeenAtMs = useRef(new Map<string, number>());
+  const permission = useQuery({
+    queryKey: ['cameraPermission'],
+    queryFn: () => camera.requestPermission(),
+    gcTime: 0,
+  });
+
+  function handleCode(text: string): void {
+    const nowMs = device.getTimeMs();
+    const isRepeat = nowMs - (lastSeenAtMs.current.get(text) ?? 0) < REPEAT_GAP_MS;
+    lastSeenAtMs.current.set(text, nowMs);
+    if (!isRepeat) onScan(text);
+  }
+
+  if (!permission.isPending && permission.data !== 'granted') {
+    return (
+      <EmptyState
+        icon="camera-off-outline"
+        tone="warning"
+        title={t('common.camera.deniedTitle')}
+        message={t('common.camera.deniedMessage')}
+      >
+        {permission.data === 'blocked' && (
+          <Button
+            variant="secondary"
+            label={t('common.camera.openSettings')}
+            onPress={() => void Linking.openSettings()}
+          />
+        )}
+        <Button
+          variant="secondary"
+          label={t('common.camera.allow')}
+          onPress={() => void permission.refetch()}
+        />
+      </EmptyState>
+    );
+  }
+
+  return (
+    <View style={[styles.viewfinder, { height }]}>
+      {permission.data && isFocused && (
+        <camera.View codeType={codeType} isTorchOn={isTorchOn} onCode={handleCode} />
+      )}
+      <View style={[styles.frame, codeType === 'qr' ? styles.squareFrame : styles.wideFrame]} />
+      <View style={styles.torch}>
+        <IconButton
+          variant={isTorchOn ? 'primary' : 'secondary'}
+          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+          label={t(isTorchOn ? 'common.camera.torchOff' : 'common.camera.torchOn')}
+          onPress={() => setIsTorchOn(!isTorchOn)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Scans one code. The caller closes the sheet in `onScan`. */
+export function ScanSheet({
+  codeType,
+  onScan,
+  onClose,
+}: Omit<CameraScannerProps, 'height'> & { onClose(): void }) {
+  const { t } = useTranslation();
+  const { device } = useServices();
+
+  function handleScan(text: string): void {
+    device.vibrate('scan');
+    onScan(text);
+  }
+
+  return (
+    <Sheet title={t('common.scan')} subtitle={t('common.camera.hint')} onClose={onClose}>
+      <CameraScanner codeType={codeType} height={280} onScan={handleScan} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    backgroundColor: DARK_PALETTE.background,
+  },
+  frame: {
+    borderWidth: 2,
+    borderRadius: RADIUS.card,
+    borderColor: DARK_PALETTE.text,
+    pointerEvents: 'none',
+  },
+  wideFrame: { width: '62%', height: '52%' },
+  squareFrame: { height: '70%', aspectRatio: 1 },
+  torch: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

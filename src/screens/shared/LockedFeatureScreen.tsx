@@ -1,0 +1,31 @@
+import { getCheapestPlan, type Feature } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Screen } from '@/components/templates/Screen';
+
+/** Stands in a screen's place while the store's plan lacks its feature. */
+export function LockedFeatureScreen({ feature }: { feature: Feature }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plan = t(`common.plans.${getCheapestPlan(feature)}`);
+  return (
+    <Screen
+      title={t(`common.features.${feature}`)}
+      footer={
+        <Button
+          label={t('common.locked.action')}
+          onPress={() => navigation.navigate('Plan', { feature })}
+        />
+      }
+    >
+      <EmptyState
+        icon="lock-outline"
+        title={t('common.locked.title', { plan })}
+        message={t('common.locked.message')}
+      />
+    </Screen>
+  );
+}
