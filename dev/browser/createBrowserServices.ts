@@ -1,0 +1,36 @@
+import { i18n } from '@/i18n';
+import type { PhoneSettings } from '@/services/createPhoneServices';
+import { createExpoDevice } from '@/services/device/expoDevice';
+import { createFirebaseServices } from '@/services/firebase/firebaseServices';
+import type { Services } from '@/services/types';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { browserCamera } from './browserCamera';
+import { browserFiles } from './browserFiles';
+import { browserSharing } from './browserSharing';
+import { BrowserWebView } from './BrowserWebView';
+
+/** The real services where they run in a browser, and stand-ins where they do not. */
+export function createBrowserServices({ firebase, storefrontBaseUrl }: PhoneSettings): Services {
+  // `npm run screenshots` captures each state in both languages without leaving it.
+  Object.assign(window, {
+    changePreviewLanguage: (language: string) => i18n.changeLanguage(language),
+  });
+
+  return {
+    ...createFirebaseServices({ ...firebase, persistence: browserLocalPersistence }),
+    storage: AsyncStorage,
+    secretStorage: {
+      getItem: (key) => AsyncStorage.getItem(`secret/${key}`),
+      setItem: (key, value) => AsyncStorage.setItem(`secret/${key}`, value),
+      removeItem: (key) => AsyncStorage.removeItem(`secret/${key}`),
+    },
+    device: createExpoDevice(),
+    sharing: browserSharing,
+    files: browserFiles,
+    camera: browserCamera,
+    WebView: BrowserWebView,
+    storefrontBaseUrl,
+  };
+}

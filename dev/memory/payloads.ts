@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  buildSaleLine,
+  DEFAULT_PRODUCT_DETAILS,
+  getPresentations,
+  sumCents,
+  toCents,
+  toMilli,
+  type ItemPayload,
+  type PaymentMethod,
+  type PresentationKind,
+  type ProductDetails,
+  type SaleInput,
+  type SaleLineInput,
+  type SalePayment,
+  type StoreDocument,
+} from '@marchante/domain';
+
+const PRESENTATION_LABELS: Record<PresentationKind, string> = {
+  piece: 'Pieza',
+  kilo: 'Kilo',
+  halfKilo: 'Medio kilo',
+  box: 'Caja',
+  other: 'Paquete',
+};
+
+interface PresentationOptions {
+  kind: PresentationKind;
+  factorMilli: number;
+  priceCents: number;
+  label?: string;
+  barcode?: string;
+}
+
+export interface ProductOptions extends Partial<
+  Omit<ProductDetails, 'presentations' | 'lowStockMilli'>
+> {
+  /** The price of one base unit. */
+  priceCents?: number;
+  costCents?: number;
+  stockMilli?: number;
+  lowStockMilli?: number;
+  /** Presentations after the base unit's. */
+  otherPresentations?: PresentationOptions[];
+}
+
+export function buildProductPayload(options: ProductOptions = {}): ItemPayload<'product.create'> {
+  const {
+    name = 'Producto',
+    priceCents = 1000,
+    costCents,
+    stockMilli = 0,
+    lowStockMilli,
+    otherPresentations = [],
+    ...details
+  } = options;
+  const basePresentation: PresentationOptions = {
+    kind: details.baseUnit === 'kg' ? 'kilo' : 'piece',
+    factorMilli: 1000,
+    priceCents,
+  };
+  const presentations = [basePresentation, ...otherPresentations].map((presentation, sortIndex) => [
+    randomUUID(),
+    { label: PRESENTATION_LABELS[presentation.kind], barcode: null, sortIndex, ...presentation },
+  ]);
+  return {
+    details: {
+      ...DEFAULT_PRODUCT_DETAILS,
+      ...details,
+      name,
+      lowStockMilli: lowStockMilli === undefined ? null : toMilli(lowStockMilli),
+      presentations: Object.fromEntries(presentations),
+    },
+    cost:
+      costCents === undefined ? null : { versionId: randomUUID(), costCents: toCents(costCents) },
+    startingStockMilli: toMilli(stockMilli),
+  };
+}
+
+export interface LineOptions {
+  product: StoreDocument<'products'>;
+  quantityMilli?: number;
+  presentationIndex?: number;
+  unitPriceCents?: number;
+  fixedAmountCents?: number;
+  discountCents?: number;
+}
+
+export function buildLineInput({
+  product,
+  quantityMilli = 1000,
+  presentationIndex = 0,
+  unitPriceCents,
+  fixedAmountCents,
+  discountCents = 0,
+}: LineOptions): SaleLineInput {
+  const presentation = getPresentations(product)[presentationIndex];
+  if (!presentation)
+    throw new RangeError(`${product.name} has no presentation at index ${presentationIndex}`);
+  const { name, baseUnit, taxRate, iepsBasisPoints, costVersionId, tracksStock } = product;
+  return {
+    name,
+    baseUnit,
+    taxRate,
+    iepsBasisPoints,
+    costVersionId,
+    tracksStock,
+    productId: product.id,
+    presentationId: presentation.id,
+    presentationLabel: presentation.label,
+    presentationKind: presentation.kind,
+    factorMilli: presentation.factorMilli,
+    quantityMilli: toMilli(quantityMilli),
+    unitPriceCents: toCents(unitPriceCents ?? presentation.priceCents),
+    fixedAmountCents: fixedAmountCents === undefined ? null : toCents(fixedAmountCents),
+    discountCents: toCents(discountCents),
+  };
+}
+
+export function buildPayment(
+  method: PaymentMethod,
+  amountCents: number,
+  tenderedCents = amountCents,
+): SalePayment {
+  return {
+    method,
+    amountCents: toCents(amountCents),
+    tenderedCents: toCents(tenderedCents),
+    reference: null,
+    chargeId: null,
+  };
+}
+
+export interface SaleOptions {
+  shiftId: string;
+  lines: LineOptions[];
+  /** Pays the exact total, unless `payments` is given. */
+  method?: PaymentMethod;
+  payments?: SalePayment[];
+  customerId?: string | null;
+  receiptNumber?: string;
+}
+
+export function buildSalePayload({
+  shiftId,
+  method = 'cash',
+  payments,
+  customerId = null,
+  receiptNumber = 'Z-0001',
+  ...options
+}: SaleOptions): SaleInput {
+  const lines = options.lines.map(buildLineInput);
+  const totalCents = sumCents(lines.map((line) => buildSaleLine(line).totalCents));
+  return {
+    receiptNumber,
+    shiftId,
+    customerId,
+    lines,
+    payments: payments ?? [buildPayment(method, totalCents)],
+  };
+}

@@ -1,0 +1,54 @@
+import { spawn, type ChildProcess, type SpawnOptions } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+
+/** Keeps the tools from calling outside hosts. */
+const OFFLINE_ENVIRONMENT = {
+  METADATA_SERVER_DETECTION: 'none',
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  NO_UPDATE_NOTIFIER: '1',
+};
+
+export function startProcess(
+  command: string,
+  commandArguments: string[],
+  options: Omit<SpawnOptions, 'env'> & { env?: Record<string, string> } = {},
+): ChildProcess {
+  const env = { ...process.env, ...OFFLINE_ENVIRONMENT, ...options.env };
+  return spawn(command, commandArguments, {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+    ...options,
+    env,
+  });
+}
+
+export async function waitForExit(child: ChildProcess): Promise<number> {
+  if (child.exitCode === null && child.signalCode === null) await once(child, 'exit');
+  return child.exitCode ?? 1;
+}
+
+/** Rejects when `child` exits, or cannot start, before `readiness` resolves. */
+export async function waitUntilReady(
+  child: ChildProcess,
+  readiness: Promise<unknown>,
+  failureHint: string,
+): Promise<void> {
+  const isReady = await Promise.race([
+    readiness.then(() => true),
+    waitForExit(child).then(
+      () => false,
+      () => false,
+    ),
+  ]);
+  if (!isReady) throw new Error(`${child.spawnfile} did not start. ${failureHint}`);
+}
+
+export async function stopProcess(child: ChildProcess): Promise<void> {
+  if (child.pid === undefined) return;
+  child.kill('SIGINT');
+  await waitForExit(child);
+}

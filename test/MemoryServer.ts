@@ -1,0 +1,64 @@
+import { getPhoneLetter } from '@marchante/domain';
+
+import { MemoryStore } from '../dev/memory/MemoryStore';
+import { applyUpload } from '../functions/src/uploads/applyUpload';
+
+/** The server in memory: a MemoryStore behind the real `applyUpload`. */
+export class MemoryServer {
+  outcomes = new Map();
+  uploads = new Map();
+  updatedAtMs = new WeakMap();
+  phoneCount = 0;
+  getTimeMs = () => Date.now();
+
+  /** Callable handlers by name, as `(input, memberId) => output`. Tests add the ones that they need. */
+  callables = {
+    getServerTime: () => ({ timestampMs: this.getTimeMs() }),
+    registerPhone: ({ phoneId }, memberId) => {
+      const phone = this.store.getDocument('phones', phoneId);
+      const letter = phone?.letter ?? getPhoneLetter(this.phoneCount++);
+      this.store.setDocument('phones', phoneId, {
+        letter,
+        memberIds: [...(phone?.memberIds ?? []), memberId],
+      });
+      return { letter };
+    },
+  };
+
+  private lastTransaction = Promise.resolve();
+
+  constructor(public store = new MemoryStore()) {
+    store.subscribe((writes) =>
+      writes.forEach(({ document }) => this.updatedAtMs.set(document, this.getTimeMs())),
+    );
+  }
+
+  getUpdatedAtMs(document) {
+    return this.updatedAtMs.get(document) ?? document.createdAtMs;
+  }
+
+  /** Runs the upload trigger. Calling it again is a duplicate trigger. */
+  async processUpload(uploadId, database = this) {
+    const upload = this.uploads.get(uploadId);
+    upload.result = await applyUpload(database, upload, upload.receivedAtMs);
+  }
+
+  /** Transactions run one at a time, which is what Firestore's isolation amounts to. */
+  runTransaction(run) {
+    const result = this.lastTransaction.then(() =>
+      run({
+        getOutcome: async (outcomeId) => this.outcomes.get(outcomeId),
+        getDocuments: async (keys) =>
+          keys.map(({ collection, id }) => this.store.getStoredDocument(collection, id)),
+        getDocumentsCreatedAfter: async (collection, timestampMs) =>
+          this.store.getDocumentsCreatedAfter(collection, timestampMs),
+        write: (outcomeId, outcome, writes) => {
+          this.outcomes.set(outcomeId, outcome);
+          this.store.commitWrites(writes);
+        },
+      }),
+    );
+    this.lastTransaction = result.catch(() => {});
+    return result;
+  }
+}

@@ -1,0 +1,166 @@
+import { randomUUID } from 'node:crypto';
+
+import { AppError } from '@marchante/domain';
+
+import { createMemoryBackend } from './createMemoryBackend';
+import { MemoryStorage } from './MemoryStorage';
+import { createSessionStore } from '../src/store/session/sessionStore';
+
+/** A phone's services in memory, connected to a MemoryServer. Its storage outlives `restart`. */
+export class TestPhone {
+  storage = new MemoryStorage();
+  secretStorage = new MemoryStorage();
+  isConnected = true;
+  receivesSnapshots = true;
+  clockOffsetMs = 0;
+  /** What was shared, printed or opened, as `{ kind, value }`. */
+  sharedItems = [];
+  /** What the document picker returns next. */
+  pickedFile = undefined;
+  cameraPermission = 'granted';
+  /** Sends a code to the mounted camera view. */
+  showToCamera = undefined;
+  sessionStore = undefined;
+
+  private memberIds = new Map();
+  private connectionListeners = new Set();
+
+  /** `overrides` replaces services, such as the in-memory backend with the emulators'. */
+  constructor(
+    public server,
+    overrides = {},
+  ) {
+    this.services = { ...this.createServices(), ...overrides };
+  }
+
+  get workspace() {
+    return this.sessionStore.getState().workspace;
+  }
+
+  /** Tests replace this to delay, drop or repeat uploads. */
+  deliverUpload = async (uploadId, upload) => {
+    this.server.uploads.set(uploadId, { ...upload, receivedAtMs: this.server.getTimeMs() });
+    await this.server.processUpload(uploadId);
+  };
+
+  setConnected(isConnected) {
+    this.isConnected = isConnected;
+    this.connectionListeners.forEach((listener) => listener(isConnected));
+  }
+
+  /** Enrols a member without any screen, and waits for the first download. */
+  async signIn(memberId = this.server.store.ownerId, password = 'marchante123') {
+    this.sessionStore ??= createSessionStore(this.services);
+    const connectionId = randomUUID();
+    await this.services.auth.signIn(connectionId, {
+      email: `${memberId}@marchante.test`,
+      password,
+    });
+    await this.sessionStore.getState().enrolMember(connectionId);
+    await this.sync();
+    return this;
+  }
+
+  /** Waits for the cache to load, then for one upload and download. */
+  async sync() {
+    const { engine } = this.workspace;
+    await new Promise((resolve) => {
+      const resolveWhenLoaded = () => engine.status.getState().isCacheLoaded && setTimeout(resolve);
+      if (!resolveWhenLoaded())
+        engine.status.subscribe(
+          (status, previous) => !previous.isCacheLoaded && resolveWhenLoaded(),
+        );
+    });
+    await engine.syncNow();
+  }
+
+  async close() {
+    await this.sessionStore?.getState().workspace?.close();
+    this.sessionStore = undefined;
+  }
+
+  async restart() {
+    await this.close();
+    this.sessionStore = createSessionStore(this.services);
+    await this.sessionStore.getState().restoreSession();
+    await this.sync();
+  }
+
+  private createAuth() {
+    const assertConnected = () => {
+      if (!this.isConnected) throw new AppError('offline');
+    };
+    // The part of an e-mail before the @, like a custom token, is the member id.
+    const connect = async (connectionId, memberId) => {
+      assertConnected();
+      this.memberIds.set(connectionId, memberId);
+    };
+    return {
+      signUp: (connectionId, { email }) => connect(connectionId, email.split('@')[0]),
+      signInWithToken: connect,
+      signIn: async (connectionId, { email, password }) => {
+        if (password !== 'marchante123') throw new AppError('wrong_credentials');
+        await connect(connectionId, email.split('@')[0]);
+      },
+      sendPasswordReset: async () => assertConnected(),
+      signOut: async (connectionId) => void this.memberIds.delete(connectionId),
+      refreshIdentity: async (connectionId) => {
+        assertConnected();
+        const { store } = this.server;
+        const userId = this.memberIds.get(connectionId);
+        const member = store.getDocument('members', userId);
+        return {
+          userId,
+          email: `${userId}@marchante.test`,
+          claims: member ? { ...member, storeId: store.storeId } : null,
+        };
+      },
+    };
+  }
+
+  private createServices() {
+    const recordShare = (kind) => async (value) => this.sharedItems.push({ kind, value }) > 0;
+    return {
+      storage: this.storage,
+      secretStorage: this.secretStorage,
+      auth: this.createAuth(),
+      getBackend: ({ connectionId }) =>
+        createMemoryBackend(this.server, this, () => this.memberIds.get(connectionId)),
+      device: {
+        getTimeMs: () => (this.server?.getTimeMs() ?? Date.now()) + this.clockOffsetMs,
+        createId: randomUUID,
+        sleep: (durationMs) =>
+          this.server
+            ? Promise.resolve()
+            : new Promise((resolve) => setTimeout(resolve, durationMs)),
+        vibrate: () => {},
+        watchConnection: (listener) => {
+          this.connectionListeners.add(listener);
+          listener(this.isConnected);
+          return () => this.connectionListeners.delete(listener);
+        },
+        watchForeground: (listener) => {
+          listener(true);
+          return () => {};
+        },
+      },
+      sharing: {
+        shareText: recordShare('text'),
+        shareFile: recordShare('file'),
+        sharePdf: recordShare('pdf'),
+        print: recordShare('print'),
+        openUrl: recordShare('url'),
+      },
+      files: { pickFile: async () => this.pickedFile },
+      camera: {
+        requestPermission: async () => this.cameraPermission,
+        View: ({ onCode }) => {
+          this.showToCamera = onCode;
+          return null;
+        },
+      },
+      WebView: () => null,
+      storefrontBaseUrl: 'https://tienda.marchante.test',
+    };
+  }
+}

@@ -1,0 +1,68 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+
+import { MemoryServer } from './MemoryServer';
+import { TestPhone } from './TestPhone';
+import { MemoryStore } from '../dev/memory/MemoryStore';
+import { App } from '../src/App';
+
+/** Lets pending promises and their renders finish. */
+export const flushUpdates = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+
+/** Starts the app on `phone`'s current storage, as a launch does. */
+export async function launchApp(phone) {
+  render(<App services={phone.services} />);
+  await flushUpdates();
+}
+
+export async function relaunchApp(phone) {
+  screen.unmount();
+  await launchApp(phone);
+}
+
+/** Renders the whole app, signed in and synced with `store`. */
+export async function renderApp({
+  store = new MemoryStore(),
+  memberId = store.ownerId,
+  isConnected = true,
+} = {}) {
+  const server = new MemoryServer(store);
+  const phone = await new TestPhone(server).signIn(memberId);
+  await phone.close();
+  phone.setConnected(isConnected);
+  await launchApp(phone);
+  return { store, server, phone };
+}
+
+/** Presses the control with this accessible name. With a sheet open, that is the last match. */
+export async function press(name, role = 'button') {
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+  await flushUpdates();
+}
+
+export const openTab = (name) => press(name, 'tab');
+
+export async function openMenuEntry(name) {
+  await openTab('Más');
+  await press(name);
+}
+
+export async function fillField(label, text) {
+  const field = await screen.findByLabelText(label);
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'blur');
+  await flushUpdates();
+}
+
+export async function pressKeys(text) {
+  for (const key of text) fireEvent.press(screen.getAllByLabelText(key).at(-1));
+  await flushUpdates();
+}
+
+/** Types into the hidden field as a USB or Bluetooth scanner does. */
+export async function scanBarcode(text) {
+  const field = await screen.findByLabelText('Lector de códigos');
+  fireEvent.changeText(field, text.slice(0, 1));
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+  await flushUpdates();
+}
