@@ -1,20 +1,18 @@
-import { matchesQuery, type StoreDocument } from '@marchante/domain';
+import { SEARCH_RESULT_LIMIT, type StoreDocument } from '@marchante/domain';
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
-import { useDocuments } from '../useDocuments';
+import { createProductSearch } from '@/store/catalog/productSearch';
 
-const MAX_RESULT_COUNT = 50;
+import { useWorkspace } from '../appContext';
 
-/** The unarchived products that match `query`, best first. Empty for a blank query. */
-export function useProductSearch(query: string): StoreDocument<'products'>[] {
-  const products = useDocuments('products');
-  return useMemo(
-    () =>
-      query.trim()
-        ? products
-            .filter((product) => !product.isArchived && matchesQuery(product.name, query))
-            .slice(0, MAX_RESULT_COUNT)
-        : [],
-    [products, query],
+/** The unarchived products that match `query`, best first. A blank query matches nothing. */
+export function useProductSearch(
+  query: string,
+  limit = SEARCH_RESULT_LIMIT,
+): StoreDocument<'products'>[] {
+  const searchProducts = useStore(useWorkspace().getSingleton(createProductSearch), (state) =>
+    query.trim() ? state.searchProducts : undefined,
   );
+  return useMemo(() => searchProducts?.(query, limit) ?? [], [searchProducts, query, limit]);
 }

@@ -1,4 +1,5 @@
 export const catalog = {
+  stock: { out: 'Agotado', low_one: 'Queda {{quantity}}', low_other: 'Quedan {{quantity}}' },
   errors: {
     invalid_presentation_count: 'Un producto lleva de 1 a 12 presentaciones.',
     invalid_sat_product_key: 'La clave de producto del SAT tiene 8 dígitos.',

@@ -1,0 +1,43 @@
+import { getPresentations, type ProductDetails } from './product';
+import { foldText } from '../core/text';
+
+/** Returns a copy in alphabetical order, with numbers by value: `Talla 9` precedes `Talla 10`. */
+export function sortByText<Value>(
+  values: readonly Value[],
+  getText: (value: Value) => string,
+): Value[] {
+  // Intl.Collator crosses into the platform on every comparison in Hermes, so each value gets one key.
+  const getKey = (text: string) =>
+    foldText(text).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+  return values
+    .map((value) => ({ value, key: getKey(getText(value)) }))
+    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .map(({ value }) => value);
+}
+
+export function sortByName<Value extends { name: string }>(values: readonly Value[]): Value[] {
+  return sortByText(values, (value) => value.name);
+}
+
+/** Returns the categories of the unarchived products, in alphabetical order. */
+export function getCategories(
+  products: readonly Pick<ProductDetails, 'category' | 'isArchived'>[],
+): string[] {
+  const categories = new Set<string>();
+  for (const { category, isArchived } of products)
+    if (category && !isArchived) categories.add(category);
+  return sortByText([...categories], (category) => category);
+}
+
+/** Returns the barcodes of a product and of its presentations. */
+export function getAllBarcodes(
+  product: Pick<ProductDetails, 'barcodes' | 'presentations'>,
+): string[] {
+  const barcodes = [...product.barcodes];
+  for (const { barcode } of Object.values(product.presentations))
+    if (barcode) barcodes.push(barcode);
+  return barcodes;
+}
+
+export const getDefaultPresentation = (product: Pick<ProductDetails, 'presentations'>) =>
+  getPresentations(product)[0];

@@ -1,0 +1,89 @@
+import { matchesQuery, ProductSearchIndex, type StoreDocument } from '@marchante/domain';
+import { createStore } from 'zustand/vanilla';
+
+import { createBarcodeIndex } from './barcodeIndex';
+import type { Workspace } from '../Workspace';
+
+type Product = StoreDocument<'products'>;
+
+/** Small enough that a scan never waits noticeably for a slice. */
+const SLICE_PRODUCT_COUNT = 100;
+
+interface ProductSearchState {
+  isIndexComplete: boolean;
+  /** Replaced whenever its results may have changed. An exact barcode match comes first. */
+  searchProducts(query: string, limit: number): Product[];
+}
+
+/** Indexes the catalog in slices between frames, and then follows its changes in place. */
+export function createProductSearch(workspace: Workspace) {
+  const { documents } = workspace;
+  const index = new ProductSearchIndex();
+  const pendingIds = new Set<string>();
+  let sliceTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function indexProduct(id: string): void {
+    const product = documents.getDocument('products', id);
+    if (product && !product.isArchived) index.setName(id, product.name);
+    else index.remove(id);
+    pendingIds.delete(id);
+  }
+
+  /** Indexes out of turn the pending products that contain the query's words. */
+  function indexPendingMatches(query: string, limit: number): void {
+    let matchCount = 0;
+    for (const id of pendingIds) {
+      const product = documents.getDocument('products', id);
+      if (!product || product.isArchived || !matchesQuery(product.name, query)) continue;
+      indexProduct(id);
+      if (++matchCount === limit) return;
+    }
+  }
+
+  function searchProducts(query: string, limit: number): Product[] {
+    indexPendingMatches(query, limit);
+    const barcodeMatch = workspace.getSingleton(createBarcodeIndex).findByBarcode(query);
+    const nameMatches = index.search(query, limit).flatMap((id) => {
+      const product = documents.getDocument('products', id);
+      return product && !product.isArchived && id !== barcodeMatch?.product.id ? [product] : [];
+    });
+    return barcodeMatch ? [barcodeMatch.product, ...nameMatches].slice(0, limit) : nameMatches;
+  }
+
+  const buildState = (): ProductSearchState => ({
+    isIndexComplete: pendingIds.size === 0,
+    searchProducts: (query, limit) => searchProducts(query, limit),
+  });
+  const store = createStore(buildState);
+
+  function indexSlice(): void {
+    let productCount = 0;
+    for (const id of pendingIds) {
+      if (productCount++ === SLICE_PRODUCT_COUNT) break;
+      indexProduct(id);
+    }
+  }
+
+  function scheduleSlices(): void {
+    clearTimeout(sliceTimer);
+    if (pendingIds.size === 0) return;
+    sliceTimer = setTimeout(() => {
+      indexSlice();
+      if (pendingIds.size === 0) store.setState(buildState());
+      scheduleSlices();
+    });
+  }
+
+  function handleChanges(changedIds: readonly string[] | undefined): void {
+    if (changedIds) for (const id of changedIds) pendingIds.add(id);
+    else for (const { id } of documents.getDocuments('products')) pendingIds.add(id);
+    if (pendingIds.size <= SLICE_PRODUCT_COUNT) indexSlice();
+    store.setState(buildState());
+    scheduleSlices();
+  }
+
+  handleChanges(undefined);
+  workspace.addCleanup(documents.subscribe('products', handleChanges));
+  workspace.addCleanup(() => clearTimeout(sliceTimer));
+  return store;
+}
