@@ -1,0 +1,58 @@
+import {
+  calculateChange,
+  calculateLineSubtotal,
+  describeSaleLine,
+  formatMoney,
+  type Sale,
+  type StoreDocument,
+  type Ticket,
+  type TicketRow,
+} from '@marchante/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import { useDocument, useProfile } from '../useDocuments';
+import { useFormat } from '../useFormat';
+
+/** Returns no row for an amount of 0. */
+const buildAmountRows = (label: string, cents: number): TicketRow[] =>
+  cents === 0 ? [] : [{ label, value: formatMoney(cents) }];
+
+function buildTotalRows(t: TFunction, sale: Sale): TicketRow[] {
+  const discountCents = sale.subtotalCents - sale.totalCents;
+  return [
+    ...buildAmountRows(t('payment.ticket.subtotal'), discountCents ? sale.subtotalCents : 0),
+    ...buildAmountRows(t('payment.ticket.discount'), -discountCents),
+    { label: t('common.total'), value: formatMoney(sale.totalCents), isTotal: true },
+    ...sale.payments.map(({ method, reference, tenderedCents }) => ({
+      label: [t(`common.paymentMethods.${method}`), reference].filter(Boolean).join(' · '),
+      value: formatMoney(tenderedCents),
+    })),
+    ...buildAmountRows(t('payment.change'), calculateChange(sale.payments)),
+    ...buildAmountRows(t('payment.ticket.refunded'), -sale.refundedCents),
+  ];
+}
+
+/** The sale's receipt, to show, share or print. */
+export function useSaleTicket(sale: StoreDocument<'sales'>): Ticket {
+  const { t } = useTranslation();
+  const { formatDateAndTime } = useFormat();
+  const { name, rfc, receiptFooter } = useProfile();
+  const customer = useDocument('customers', sale.customerId);
+
+  const sections: TicketRow[][] = [
+    sale.status === 'voided' ? [{ label: t('payment.ticket.voided'), isTotal: true }] : [],
+    sale.lines.map((line) => ({
+      label: describeSaleLine(line),
+      value: formatMoney(calculateLineSubtotal(line)),
+    })),
+    buildTotalRows(t, sale),
+    customer ? [{ label: t('payment.ticket.customer'), value: customer.name }] : [],
+  ];
+  return {
+    title: name,
+    subtitle: `${sale.receiptNumber} · ${formatDateAndTime(sale.createdAtMs)}`,
+    sections: sections.filter((rows) => rows.length > 0),
+    footer: [rfc && `RFC ${rfc}`, receiptFooter].filter(Boolean).join('\n'),
+  };
+}
