@@ -13,9 +13,13 @@ export interface Sale {
   /** Before discounts. */
   subtotalCents: Cents;
   totalCents: Cents;
-  /** What returns have paid back so far. */
+  /** What returns have paid back so far. A void does not change it. */
   refundedCents: Cents;
+  /** What returns and the void have paid back, by the method of the refund. */
+  refunds: CentsByMethod;
   status: 'completed' | 'voided';
+  /** The void's part of `refunds`. Null until the sale is voided. */
+  voidRefunds: CentsByMethod | null;
   /** The live invoice that includes this sale. */
   invoiceId: string | null;
   /** Arrived after the shift closed, so the shift's totals exclude it. */
@@ -28,9 +32,25 @@ export interface SaleCost {
   lineCostsCents: Cents[];
 }
 
+export interface ReturnLine {
+  /** The index in the sale's `lines`. */
+  lineIndex: number;
+  quantityMilli: Milli;
+  refundCents: Cents;
+}
+
+/** A partial return, or the void of whatever was not yet returned. A void is keyed by the sale id. */
 export interface SaleReturn {
+  type: 'return' | 'void';
   saleId: string;
+  receiptNumber: string;
   memberId: string;
+  /** The shift that paid the refund. Null when no cash was refunded and the author had no open shift. */
+  shiftId: string | null;
+  lines: ReturnLine[];
+  refunds: CentsByMethod;
+  /** Arrived after the shift closed, so the shift's totals exclude it. */
+  isLate: boolean;
 }
 
 export interface ProductSalesTotals {
@@ -38,7 +58,15 @@ export interface ProductSalesTotals {
   revenueCents: Cents;
 }
 
-/** One member's sales on one business day, keyed `<businessDate>_<memberId>`. Reports read only these. */
+export interface RevenueAndCost {
+  revenueCents: Cents;
+  costCents: Cents;
+}
+
+/**
+ * One member's sales on one business day, net of their voids and returns, keyed `<businessDate>_<memberId>`.
+ * Reports read only these.
+ */
 export interface SalesSummary {
   businessDate: string;
   memberId: string;
@@ -46,6 +74,8 @@ export interface SalesSummary {
   costCents: Cents;
   revenue: CentsByMethod;
   products: Record<string, ProductSalesTotals>;
+  /** By the store's local hour, `00` to `23`. */
+  hours: Record<string, RevenueAndCost>;
 }
 
 export interface SaleDocuments {

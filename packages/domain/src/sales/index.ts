@@ -1,11 +1,27 @@
 import { saleCreate } from './saleCreate';
+import { saleReturnCreate } from './saleReturn';
+import { saleVoidCreate } from './saleVoid';
 
 export * from './documents';
 export * from './payments';
+export * from './refunds';
 export * from './saleCreate';
 export * from './saleLines';
+export * from './saleReturn';
 export * from './salesSummary';
+export * from './saleVoid';
 
-export const saleItemTypes = { 'sale.create': saleCreate };
+export const saleItemTypes = {
+  'sale.create': saleCreate,
+  'saleVoid.create': saleVoidCreate,
+  'saleReturn.create': saleReturnCreate,
+};
 
-export type SaleErrorCode = 'discount_over_total' | 'payments_mismatch' | 'customer_required';
+export type SaleErrorCode =
+  | 'discount_over_total'
+  | 'payments_mismatch'
+  | 'customer_required'
+  | 'sale_already_voided'
+  | 'return_over_quantity'
+  | 'refund_mismatch'
+  | 'shift_required';

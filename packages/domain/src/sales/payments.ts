@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { idSchema } from '../core/fieldSchemas';
-import { positiveAmountSchema, sumCents, type Cents } from '../core/units';
+import { positiveAmountSchema, sumCents, toCents, type Cents } from '../core/units';
 
 export const MAX_PAYMENT_COUNT = 10;
 
@@ -38,6 +38,22 @@ export function addCentsByMethod(totals: CentsByMethod, delta: CentsByMethod): C
   for (const method of Object.keys(delta) as PaymentMethod[])
     sums[method] = sumCents([totals[method] ?? 0, delta[method] ?? 0]);
   return sums;
+}
+
+/** The methods with a non-zero amount, in display order. */
+export function listCentsByMethod(totals: CentsByMethod) {
+  return paymentMethodSchema.options.flatMap((method) => {
+    const amountCents = totals[method];
+    return amountCents ? [{ method, amountCents }] : [];
+  });
+}
+
+export const sumAllMethods = (totals: CentsByMethod) => sumCents(Object.values(totals));
+
+export function negateCentsByMethod(totals: CentsByMethod): CentsByMethod {
+  return Object.fromEntries(
+    listCentsByMethod(totals).map(({ method, amountCents }) => [method, toCents(-amountCents)]),
+  );
 }
 
 export function sumPaymentsByMethod(

@@ -11,7 +11,7 @@ import {
 } from './saleLines';
 import { getSaleReviewReasons } from './saleReview';
 import { addToSalesSummary } from './salesSummary';
-import { PROFILE_ID } from '../account/documents';
+import { getStoreTimezone } from './storeTimezone';
 import { idSchema } from '../core/fieldSchemas';
 import { getBusinessDate } from '../core/time';
 import { calculateLineTotal, sumCents, toMilli, ZERO_CENTS, type Cents } from '../core/units';
@@ -35,8 +35,7 @@ export type SaleInput = z.infer<typeof saleInputSchema>;
 
 /** The store's calendar day on which the item was created. */
 export function getItemBusinessDate(item: ItemHeader, documents: DocumentReader): string {
-  const timezone = documents.getDocument('profile', PROFILE_ID)?.timezone ?? 'America/Mexico_City';
-  return getBusinessDate({ timestampMs: item.createdAtMs, timezone });
+  return getBusinessDate({ timestampMs: item.createdAtMs, timezone: getStoreTimezone(documents) });
 }
 
 export function calculateLineCost(
@@ -64,7 +63,9 @@ function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale {
     subtotalCents: sumCents(lines.map(calculateLineSubtotal)),
     totalCents: sumCents(lines.map((line) => line.totalCents)),
     refundedCents: ZERO_CENTS,
+    refunds: {},
     status: 'completed',
+    voidRefunds: null,
     invoiceId: null,
     isLate: isLateForShift(item, item.payload.shiftId, documents),
   };
@@ -101,7 +102,11 @@ export const saleCreate = defineItemType({
     return [
       createDocument('sales', item.entityId, sale),
       createDocument('saleCosts', item.entityId, { lineCostsCents }),
-      addToSalesSummary({ businessDate, memberId, saleCount: 1, costCents, revenue, lines }),
+      addToSalesSummary(
+        { businessDate, memberId, createdAtMs: item.createdAtMs },
+        { saleCount: 1, costCents, revenue, lines },
+        documents,
+      ),
       ...getStockChanges(item, { reason: 'sale', lines: stockLines, note: receiptNumber }),
       ...getShiftChanges(
         item,

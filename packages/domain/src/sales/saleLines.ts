@@ -15,6 +15,7 @@ import {
   positiveQuantitySchema,
   priceSchema,
   toCents,
+  ZERO_CENTS,
   ZERO_MILLI,
   type Cents,
   type Milli,
@@ -52,6 +53,8 @@ export interface SaleLine extends SaleLineInput {
   totalCents: Cents;
   /** How much of `quantityMilli` has been returned. */
   returnedMilli: Milli;
+  /** How much of `totalCents` returns have paid back. */
+  refundedCents: Cents;
 }
 
 /** The line's amount before discounts. */
@@ -67,5 +70,6 @@ export function buildSaleLine(line: SaleLineInput): SaleLine {
     baseQuantityMilli: calculateBaseQuantity(line),
     totalCents: toCents(calculateLineSubtotal(line) - line.discountCents),
     returnedMilli: ZERO_MILLI,
+    refundedCents: ZERO_CENTS,
   };
 }

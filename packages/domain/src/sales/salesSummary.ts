@@ -1,41 +1,64 @@
-import { addCentsByMethod, type CentsByMethod } from './payments';
+import type { ProductSalesTotals, RevenueAndCost } from './documents';
+import { addCentsByMethod, sumAllMethods, type CentsByMethod } from './payments';
 import type { SaleLine } from './saleLines';
+import { getStoreTimezone } from './storeTimezone';
+import { getLocalDateTime } from '../core/time';
 import { sumCents, sumMilli, type Cents } from '../core/units';
 import { upsertDocument, type DocumentChange } from '../documents/changes';
+import type { DocumentReader, StoreDocument } from '../documents/types';
 
+/** Positive for a sale, negative for a void or a return. */
 interface SalesSummaryDelta {
-  businessDate: string;
-  memberId: string;
   saleCount: number;
   costCents: Cents;
   revenue: CentsByMethod;
   lines: Pick<SaleLine, 'productId' | 'baseQuantityMilli' | 'totalCents'>[];
 }
 
-export function addToSalesSummary({
-  businessDate,
-  memberId,
-  ...delta
-}: SalesSummaryDelta): DocumentChange {
+export function addRevenueAndCost(
+  totals: RevenueAndCost | undefined,
+  delta: RevenueAndCost,
+): RevenueAndCost {
+  return {
+    revenueCents: sumCents([totals?.revenueCents ?? 0, delta.revenueCents]),
+    costCents: sumCents([totals?.costCents ?? 0, delta.costCents]),
+  };
+}
+
+function addProductTotals(
+  totals: Record<string, ProductSalesTotals> | undefined,
+  lines: SalesSummaryDelta['lines'],
+): Record<string, ProductSalesTotals> {
+  const sums = { ...totals };
+  for (const { productId, baseQuantityMilli, totalCents } of lines) {
+    if (!productId) continue;
+    sums[productId] = {
+      baseQuantityMilli: sumMilli([sums[productId]?.baseQuantityMilli ?? 0, baseQuantityMilli]),
+      revenueCents: sumCents([sums[productId]?.revenueCents ?? 0, totalCents]),
+    };
+  }
+  return sums;
+}
+
+/** Adds `delta` under the day, hour and member of `sale`. */
+export function addToSalesSummary(
+  sale: Pick<StoreDocument<'sales'>, 'businessDate' | 'memberId' | 'createdAtMs'>,
+  { saleCount, costCents, revenue, lines }: SalesSummaryDelta,
+  documents: DocumentReader,
+): DocumentChange {
+  const { businessDate, memberId, createdAtMs } = sale;
+  const timezone = getStoreTimezone(documents);
   return upsertDocument('salesSummaries', `${businessDate}_${memberId}`, (summary) => {
-    const products = { ...summary?.products };
-    for (const { productId, baseQuantityMilli, totalCents } of delta.lines) {
-      if (!productId) continue;
-      products[productId] = {
-        baseQuantityMilli: sumMilli([
-          products[productId]?.baseQuantityMilli ?? 0,
-          baseQuantityMilli,
-        ]),
-        revenueCents: sumCents([products[productId]?.revenueCents ?? 0, totalCents]),
-      };
-    }
+    const hour = getLocalDateTime({ timestampMs: createdAtMs, timezone }).slice(11, 13);
+    const hourDelta = { revenueCents: sumAllMethods(revenue), costCents };
     return {
       businessDate,
       memberId,
-      saleCount: (summary?.saleCount ?? 0) + delta.saleCount,
-      costCents: sumCents([summary?.costCents ?? 0, delta.costCents]),
-      revenue: addCentsByMethod(summary?.revenue ?? {}, delta.revenue),
-      products,
+      saleCount: (summary?.saleCount ?? 0) + saleCount,
+      costCents: sumCents([summary?.costCents ?? 0, costCents]),
+      revenue: addCentsByMethod(summary?.revenue ?? {}, revenue),
+      products: addProductTotals(summary?.products, lines),
+      hours: { ...summary?.hours, [hour]: addRevenueAndCost(summary?.hours[hour], hourDelta) },
     };
   });
 }

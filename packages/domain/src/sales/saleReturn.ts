@@ -1,0 +1,128 @@
+import { z } from 'zod';
+
+import type { ReturnLine, Sale } from './documents';
+import {
+  addCentsByMethod,
+  listCentsByMethod,
+  paymentMethodSchema,
+  sumAllMethods,
+} from './payments';
+import {
+  calculateLineRefund,
+  getRefundLimit,
+  getReturnableQuantity,
+  sumReturnLines,
+} from './refunds';
+import { MAX_SALE_LINE_COUNT, type SaleLine } from './saleLines';
+import { getReversalChanges } from './saleReversal';
+import { idSchema } from '../core/fieldSchemas';
+import {
+  amountSchema,
+  positiveAmountSchema,
+  positiveQuantitySchema,
+  sumCents,
+  sumMilli,
+} from '../core/units';
+import { includesItem, updateDocument } from '../documents/changes';
+import { defineItemType } from '../outbox/itemType';
+import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
+
+const returnLineSchema = z.object({
+  lineIndex: z.int().min(0),
+  quantityMilli: positiveQuantitySchema,
+  refundCents: amountSchema,
+});
+
+const returnInputSchema = z.object({
+  saleId: idSchema,
+  /** The author's open shift. A cash refund requires one. */
+  shiftId: idSchema.nullable(),
+  lines: z
+    .array(returnLineSchema)
+    .min(1)
+    .max(MAX_SALE_LINE_COUNT)
+    .refine((lines) => new Set(lines.map((line) => line.lineIndex)).size === lines.length),
+  refunds: z.partialRecord(paymentMethodSchema, positiveAmountSchema),
+});
+export type ReturnInput = z.infer<typeof returnInputSchema>;
+
+/** `sign` 1 records `returnLines` on the sale's lines, and -1 removes them. */
+function addReturnLines(
+  lines: readonly SaleLine[],
+  returnLines: readonly ReturnLine[],
+  sign: 1 | -1,
+): SaleLine[] {
+  return lines.map((line, index) => {
+    const returnLine = returnLines.find(({ lineIndex }) => lineIndex === index);
+    if (!returnLine) return line;
+    return {
+      ...line,
+      returnedMilli: sumMilli([line.returnedMilli, sign * returnLine.quantityMilli]),
+      refundedCents: sumCents([line.refundedCents, sign * returnLine.refundCents]),
+    };
+  });
+}
+
+function getAmountRejection(sale: Sale, { lines, refunds }: ReturnInput) {
+  for (const { lineIndex, quantityMilli, refundCents } of lines) {
+    const line = sale.lines[lineIndex];
+    if (!line || quantityMilli > getReturnableQuantity(line)) return 'return_over_quantity';
+    // Not an equality: a phone that missed another phone's return can round to a centavo less.
+    if (refundCents > calculateLineRefund(line, quantityMilli)) return 'refund_mismatch';
+  }
+  const exceedsMethodLimit = listCentsByMethod(refunds).some(
+    ({ method, amountCents }) => amountCents > getRefundLimit(sale, method),
+  );
+  return exceedsMethodLimit || sumAllMethods(refunds) !== sumReturnLines(lines)
+    ? 'refund_mismatch'
+    : undefined;
+}
+
+/** Build the payload with `buildReturnLines` and `allocateRefund`. */
+export const saleReturnCreate = defineItemType({
+  payloadSchema: returnInputSchema,
+  access: { permission: 'processReturns' },
+
+  getRejection(item, documents) {
+    const { saleId, shiftId, refunds } = item.payload;
+    const sale = documents.getDocument('sales', saleId);
+    // A sale's id is reserved for the record of its void.
+    if (
+      documents.getDocument('saleReturns', item.entityId) ||
+      documents.getDocument('sales', item.entityId)
+    )
+      return 'duplicate_id';
+    if (!sale) return 'not_found';
+    if (sale.status === 'voided') return 'sale_already_voided';
+    if (!shiftId && refunds.cash) return 'shift_required';
+    return (
+      getAmountRejection(sale, item.payload) ??
+      (shiftId ? getShiftRejection(item, shiftId, documents) : undefined)
+    );
+  },
+
+  getReviewReasons: ({ payload: { shiftId } }, documents) =>
+    shiftId ? getShiftReviewReasons(shiftId, documents) : [],
+
+  getChanges(item, documents) {
+    const { saleId, shiftId, lines, refunds } = item.payload;
+    const sale = documents.getDocument('sales', saleId);
+    if (!sale) return [];
+    const saleBeforeReturn = includesItem(sale, item)
+      ? { ...sale, lines: addReturnLines(sale.lines, lines, -1) }
+      : sale;
+    return [
+      updateDocument('sales', saleId, (current) => ({
+        lines: addReturnLines(current.lines, lines, 1),
+        refundedCents: sumCents([current.refundedCents, sumReturnLines(lines)]),
+        refunds: addCentsByMethod(current.refunds, refunds),
+      })),
+      ...getReversalChanges(
+        item,
+        saleBeforeReturn,
+        { type: 'return', shiftId, lines, refunds },
+        documents,
+      ),
+    ];
+  },
+});

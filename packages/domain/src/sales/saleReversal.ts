@@ -1,0 +1,86 @@
+import type { ReturnLine, SaleReturn } from './documents';
+import { negateCentsByMethod } from './payments';
+import { addToSalesSummary } from './salesSummary';
+import { scaleInteger, sumCents, toCents, toMilli } from '../core/units';
+import { getCreditChanges } from '../customers/creditChanges';
+import { createDocument, type DocumentChange } from '../documents/changes';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import { getStockChanges } from '../inventory/stockChanges';
+import type { ItemHeader } from '../outbox/item';
+import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
+
+type Reversal = Pick<SaleReturn, 'type' | 'shiftId' | 'lines' | 'refunds'>;
+
+/** Shares are differences of running totals, so all of a line's returns add up to its quantity and cost. */
+function resolveLines(
+  sale: StoreDocument<'sales'>,
+  returnLines: readonly ReturnLine[],
+  documents: DocumentReader,
+) {
+  const lineCostsCents = documents.getDocument('saleCosts', sale.id)?.lineCostsCents ?? [];
+  return returnLines.flatMap(({ lineIndex, quantityMilli, refundCents }) => {
+    const line = sale.lines[lineIndex];
+    if (!line) return [];
+    const calculateShare = (lineValue: number) =>
+      scaleInteger(lineValue, line.returnedMilli + quantityMilli, line.quantityMilli) -
+      scaleInteger(lineValue, line.returnedMilli, line.quantityMilli);
+    return {
+      productId: line.productId,
+      tracksStock: line.tracksStock,
+      refundCents,
+      baseQuantityMilli: toMilli(calculateShare(line.baseQuantityMilli)),
+      costCents: calculateShare(lineCostsCents[lineIndex] ?? 0),
+    };
+  });
+}
+
+/**
+ * The effects that a void and a return share: on stock, credit, the shift and the reports.
+ * The `returnedMilli` of `sale`'s lines excludes this reversal.
+ */
+export function getReversalChanges(
+  item: ItemHeader,
+  sale: StoreDocument<'sales'>,
+  reversal: Reversal,
+  documents: DocumentReader,
+): DocumentChange[] {
+  const { id: saleId, customerId, receiptNumber } = sale;
+  const { type, shiftId, refunds } = reversal;
+  const lines = resolveLines(sale, reversal.lines, documents);
+  const saleCount = type === 'void' ? -1 : 0;
+  const revenue = negateCentsByMethod(refunds);
+  const costCents = sumCents(lines.map((line) => -line.costCents));
+
+  const summaryLines = lines.map(({ productId, baseQuantityMilli, refundCents }) => ({
+    productId,
+    baseQuantityMilli: toMilli(-baseQuantityMilli),
+    totalCents: toCents(-refundCents),
+  }));
+  const stockLines = lines.flatMap(({ productId, tracksStock, baseQuantityMilli }) =>
+    productId && tracksStock ? [{ productId, deltaMilli: baseQuantityMilli }] : [],
+  );
+  const removesSaleFromShift = type === 'void' && shiftId === sale.shiftId;
+  const shiftDelta = removesSaleFromShift ? { saleCount, sales: revenue } : { refunds };
+
+  return [
+    createDocument('saleReturns', item.entityId, {
+      ...reversal,
+      saleId,
+      receiptNumber,
+      memberId: item.authorId,
+      isLate: shiftId !== null && isLateForShift(item, shiftId, documents),
+    }),
+    addToSalesSummary(sale, { saleCount, costCents, revenue, lines: summaryLines }, documents),
+    ...getStockChanges(item, { reason: type, lines: stockLines, note: receiptNumber }),
+    ...(shiftId ? getShiftChanges(item, shiftId, { ...shiftDelta, costCents }, documents) : []),
+    ...(customerId && revenue.credit
+      ? getCreditChanges(item, {
+          type,
+          customerId,
+          deltaCents: revenue.credit,
+          saleId,
+          receiptNumber,
+        })
+      : []),
+  ];
+}
