@@ -1,5 +1,5 @@
 import type { CreditMovement } from './documents';
-import { sumCents, toCents, type Cents } from '../core/units';
+import { sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { ItemHeader } from '../outbox/item';
@@ -17,9 +17,13 @@ export function getCreditChanges(
   ];
 }
 
+/** Negative when the store owes the customer. */
+export function getBalance(customerId: string, documents: DocumentReader): Cents {
+  return documents.getDocument('balances', customerId)?.balanceCents ?? ZERO_CENTS;
+}
+
 /** The largest amount that the customer can still buy on credit. */
 export function getAvailableCredit(customerId: string, documents: DocumentReader): Cents {
   const limitCents = documents.getDocument('customers', customerId)?.creditLimitCents ?? 0;
-  const balanceCents = documents.getDocument('balances', customerId)?.balanceCents ?? 0;
-  return toCents(Math.max(limitCents - balanceCents, 0));
+  return toCents(Math.max(limitCents - getBalance(customerId, documents), 0));
 }

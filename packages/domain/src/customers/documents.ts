@@ -14,6 +14,8 @@ export interface Customer {
   phoneNumber: string | null;
   priceListId: string | null;
   creditLimitCents: Cents;
+  /** The debt carried over from before the app. Absent until the owner enters one. */
+  openingBalanceCents?: Cents;
   taxDetails: CustomerTaxDetails | null;
   isArchived: boolean;
 }
@@ -27,7 +29,7 @@ export interface Balance {
 export interface CreditMovement {
   customerId: string;
   memberId: string;
-  type: 'opening' | 'charge' | 'payment' | 'void' | 'return';
+  type: 'opening' | 'openingCorrection' | 'charge' | 'payment' | 'void' | 'return';
   /** Positive when the customer owes more. */
   deltaCents: Cents;
   saleId?: string;

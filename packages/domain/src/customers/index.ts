@@ -1,7 +1,40 @@
+import {
+  creditLimitUpdate,
+  customerCreate,
+  customerPriceListUpdate,
+  customerUpdate,
+  openingBalanceUpdate,
+} from './customerItems';
+import { customerPaymentCreate } from './customerPayment';
+import {
+  listPricesUpdate,
+  priceListCreate,
+  priceListDelete,
+  priceListUpdate,
+} from './priceListItems';
+
 export * from './creditChanges';
+export * from './customerItems';
+export * from './customerPayment';
+export * from './customerSearch';
 export * from './documents';
+export * from './ledger';
+export * from './listPricing';
+export * from './priceListItems';
 export * from './unitPrice';
 
-export const customerItemTypes = {};
+export const customerItemTypes = {
+  'customer.create': customerCreate,
+  'customer.update': customerUpdate,
+  'creditLimit.update': creditLimitUpdate,
+  'customerPriceList.update': customerPriceListUpdate,
+  'openingBalance.update': openingBalanceUpdate,
+  'customerPayment.create': customerPaymentCreate,
+  'priceList.create': priceListCreate,
+  'priceList.update': priceListUpdate,
+  'priceList.delete': priceListDelete,
+  'listPrices.update': listPricesUpdate,
+};
 
-export type CustomerErrorCode = never;
+export type CustomerErrorCode =
+  'customer_has_balance' | 'opening_balance_changed' | 'payment_exceeds_balance';

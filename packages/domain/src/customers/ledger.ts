@@ -1,0 +1,32 @@
+import { toCents, type Cents } from '../core/units';
+import type { StoreDocument } from '../documents/types';
+
+export interface LedgerEntry {
+  movement: StoreDocument<'creditMovements'>;
+  /** The balance after the movement. */
+  balanceCents: Cents;
+}
+
+/**
+ * Orders `movements` newest first and works the running balance back from the current `balanceCents`,
+ * so that it is right without the older movements.
+ */
+export function buildLedger(
+  movements: readonly StoreDocument<'creditMovements'>[],
+  balanceCents: Cents,
+): LedgerEntry[] {
+  let runningCents = balanceCents;
+  return [...movements]
+    .sort((first, second) => second.createdAtMs - first.createdAtMs)
+    .map((movement) => {
+      const entry = { movement, balanceCents: runningCents };
+      runningCents = toCents(runningCents - movement.deltaCents);
+      return entry;
+    });
+}
+
+/** The balance before the oldest of `entries`. */
+export function getCarriedBalance(entries: readonly LedgerEntry[], balanceCents: Cents): Cents {
+  const oldest = entries.at(-1);
+  return oldest ? toCents(oldest.balanceCents - oldest.movement.deltaCents) : balanceCents;
+}

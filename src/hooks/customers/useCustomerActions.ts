@@ -1,0 +1,18 @@
+import type { CustomerDetails } from '@marchante/domain';
+
+import { useWorkspace } from '../appContext';
+
+export function useCustomerActions() {
+  const workspace = useWorkspace();
+  return {
+    /** Resolves with the new customer's id. */
+    async createCustomer(details: CustomerDetails): Promise<string> {
+      const customerId = workspace.services.device.createId();
+      await workspace.submit('customer.create', customerId, details);
+      return customerId;
+    },
+
+    setArchived: (customerId: string, isArchived: boolean) =>
+      workspace.submit('customer.update', customerId, { isArchived }),
+  };
+}
