@@ -2,6 +2,31 @@ import type { sync as spanish } from '../es/sync';
 
 export const sync: typeof spanish = {
   unknownItem: 'Change',
+  retryAll: 'Retry all',
+  includesOpening: 'With the register opening',
+  attempts_one: '({{count}} attempt)',
+  attempts_other: '({{count}} attempts)',
+  offlineMessage:
+    'Keep selling. Everything is saved here and uploads by itself when the signal returns.',
+  incompleteCopy:
+    'This phone still has data to download. Keep it connected until it says "Up to date".',
+  wrongClock:
+    "The phone's clock is wrong. Your sales carry the right time; turn on automatic time in the phone's settings.",
+  unreadable_one:
+    '{{count}} saved change cannot be read. It stays on the phone: do not uninstall the app, and compare your last close with your receipts.',
+  unreadable_other:
+    '{{count}} saved changes cannot be read. They stay on the phone: do not uninstall the app, and compare your last close with your receipts.',
+  otherMembers_one: 'This phone holds {{count}} change by another member.',
+  otherMembers_other: 'This phone holds {{count}} changes by other members.',
+  empty: {
+    title: 'Everything is up to date',
+    message: 'What you do with no signal appears here until it uploads.',
+  },
+  discard: {
+    action: 'Discard',
+    title: 'Discard this change?',
+    message: 'It was not applied, and will be deleted from this phone. This cannot be undone.',
+  },
   badge: {
     synced: 'Up to date',
     offline: 'No signal',

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
+import { useQueuedRowCount } from '@/hooks/sync/usePendingUploads';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 
 /** The sync status for a screen's header. It opens Pending uploads. */
@@ -9,7 +10,7 @@ export function SyncBadge() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const queuedCount = useSyncStatus((status) => status.queuedCount);
+  const queuedCount = useQueuedRowCount();
   const failedCount = useSyncStatus((status) => status.rejectedCount + status.unreadableCount);
   const isDownloading = useSyncStatus((status) => status.isCacheLoaded && !status.hasDownloaded);
   const needsAttention = useSyncStatus(

@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+
+import { MemoryStore } from '@dev/memory/MemoryStore';
+import { buildProductPayload, buildSalePayload } from '@dev/memory/payloads';
+import { MemoryServer } from '@test/MemoryServer';
+import { flushUpdates, launchApp, openMenuEntry, press, renderApp } from '@test/renderApp';
+import { TestPhone } from '@test/TestPhone';
+import { act, screen } from '@testing-library/react-native';
+
+async function openPendingUploads(phone) {
+  await phone.close();
+  await launchApp(phone);
+  await openMenuEntry('Pendientes por subir');
+}
+
+async function createPhoneWithOfflineSale() {
+  const store = new MemoryStore();
+  const product = store.addProduct({ priceCents: 1900 });
+  const phone = await new TestPhone(new MemoryServer(store)).signIn();
+  phone.setConnected(false);
+  const shiftId = randomUUID();
+  await phone.workspace.submit('shift.create', shiftId, { openingCashCents: 0 });
+  await phone.workspace.submit(
+    'sale.create',
+    randomUUID(),
+    buildSalePayload({ shiftId, receiptNumber: 'A-0001', lines: [{ product }] }),
+  );
+  return phone;
+}
+
+/** The server rejects the product because the phone is no longer registered. */
+async function createPhoneWithRejectedProduct(role) {
+  const store = new MemoryStore();
+  const memberId =
+    role === 'owner'
+      ? store.ownerId
+      : store.addMember('cashier', { permissions: ['sell', 'editCatalog'] });
+  const phone = await new TestPhone(new MemoryServer(store)).signIn(memberId);
+  const setPhoneMembers = (memberIds) =>
+    store.setDocument('phones', phone.workspace.outbox.getPhoneId(), { memberIds });
+  setPhoneMembers([]);
+  await phone.workspace.submit(
+    'product.create',
+    randomUUID(),
+    buildProductPayload({ name: 'Bolillo' }),
+  );
+  await phone.sync();
+  setPhoneMembers([memberId]);
+  return { phone, store };
+}
+
+test('says that everything is up to date when nothing is queued', async () => {
+  await renderApp();
+  await openMenuEntry('Pendientes por subir');
+
+  expect(screen.getByText('Todo está al día')).toBeOnTheScreen();
+});
+
+test("lists a register's opening within its first sale's row", async () => {
+  await openPendingUploads(await createPhoneWithOfflineSale());
+
+  expect(screen.getByText('Venta A-0001')).toBeOnTheScreen();
+  expect(screen.getByText(/Con la apertura de caja/)).toBeOnTheScreen();
+  expect(screen.queryByText('Apertura de caja')).toBeNull();
+});
+
+test('counts an opening and its first sale as one in the header', async () => {
+  const phone = await createPhoneWithOfflineSale();
+  await phone.close();
+  await launchApp(phone);
+
+  expect(await screen.findByText('Sin señal · 1 por subir')).toBeOnTheScreen();
+});
+
+test('empties when the connection returns', async () => {
+  const phone = await createPhoneWithOfflineSale();
+  await openPendingUploads(phone);
+
+  act(() => phone.setConnected(true));
+
+  expect(await screen.findByText('Todo está al día')).toBeOnTheScreen();
+});
+
+test('shows why an item was rejected', async () => {
+  await openPendingUploads((await createPhoneWithRejectedProduct('owner')).phone);
+
+  expect(screen.getByText(/Este teléfono no está registrado.*1 intento/)).toBeOnTheScreen();
+});
+
+test('Retry all uploads a rejected item again', async () => {
+  const { phone, store } = await createPhoneWithRejectedProduct('owner');
+  await openPendingUploads(phone);
+
+  await press('Reintentar todo');
+  await flushUpdates();
+
+  expect(store.getDocuments('products')).toMatchObject([{ name: 'Bolillo' }]);
+});
+
+test('the owner discards a rejected item after confirming', async () => {
+  await openPendingUploads((await createPhoneWithRejectedProduct('owner')).phone);
+
+  await press('Descartar');
+  await press('Descartar');
+
+  expect(await screen.findByText('Todo está al día')).toBeOnTheScreen();
+});
+
+test('a cashier cannot discard a rejected item', async () => {
+  await openPendingUploads((await createPhoneWithRejectedProduct('cashier')).phone);
+
+  expect(screen.getByText('Producto nuevo')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Descartar' })).toBeNull();
+});
+
+test("a cashier on a shared phone sees only the count of the owner's items", async () => {
+  const phone = await createPhoneWithOfflineSale();
+  const cashierId = phone.server.store.addMember('cashier');
+  phone.deliverUpload = () => Promise.reject(new Error('The request was lost'));
+  phone.setConnected(true);
+  await phone.signIn(cashierId);
+  await openPendingUploads(phone);
+
+  expect(screen.getByText(/1 cambio de otra persona/)).toBeOnTheScreen();
+  expect(screen.queryByText('Venta A-0001')).toBeNull();
+});

@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { usePendingUploads } from '@/hooks/sync/usePendingUploads';
+import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { PendingUploadRow } from './PendingUploadRow';
+import { SyncNotices } from './SyncNotices';
+
+export function PendingUploadsScreen() {
+  const { t } = useTranslation();
+  const { askConfirmation } = useFeedback();
+  const { rows, hiddenRowCount, canDiscard, discardItem, retryAll } = usePendingUploads();
+  const isConnected = useSyncStatus((status) => status.isConnected);
+  const hasDownloadError = useSyncStatus((status) => status.downloadError !== null);
+  const retry = useAction(retryAll);
+
+  const discard = useAction(async (itemId: string) => {
+    const request = {
+      title: t('sync.discard.title'),
+      message: t('sync.discard.message'),
+      confirmLabel: t('sync.discard.action'),
+      isDestructive: true,
+    };
+    if (await askConfirmation(request)) await discardItem(itemId);
+  });
+
+  const hasItems = rows.length + hiddenRowCount > 0;
+  return (
+    <Screen
+      title={t('navigation.routes.PendingUploads')}
+      layout="fill"
+      footer={
+        (hasItems || hasDownloadError) && (
+          <Button
+            icon="refresh"
+            label={t('sync.retryAll')}
+            disabled={!isConnected}
+            isLoading={retry.isRunning}
+            onPress={retry.run}
+          />
+        )
+      }
+    >
+      <CardList
+        items={rows}
+        getKey={(row) => row.item.id}
+        renderRow={(row) => (
+          <PendingUploadRow
+            row={row}
+            onDiscard={canDiscard ? () => discard.run(row.item.id) : undefined}
+          />
+        )}
+        header={<SyncNotices hiddenRowCount={hiddenRowCount} />}
+        empty={
+          hasItems ? null : (
+            <EmptyState
+              icon="cloud-check-outline"
+              tone="success"
+              title={t('sync.empty.title')}
+              message={t('sync.empty.message')}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Column } from '@/components/atoms/Stack';
+import { Notice } from '@/components/molecules/Notice';
+import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
+import { translateErrorCode } from '@/i18n/errorMessages';
+
+/** Says what holds the sync up, and what to do about it. */
+export function SyncNotices({ hiddenRowCount }: { hiddenRowCount: number }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const {
+    uploadError,
+    downloadError,
+    unreadableCount,
+    isClockWrong,
+    isCacheLoaded,
+    hasDownloaded,
+  } = useSyncStatus((status) => status);
+  const error = isOnline && (uploadError ?? downloadError);
+
+  return (
+    <Column gap="sm">
+      {!isOnline && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          title={t('sync.badge.offline')}
+          message={t('sync.offlineMessage')}
+        />
+      )}
+      {error ? <Notice tone="danger" message={translateErrorCode(t, error)} /> : null}
+      {unreadableCount > 0 && (
+        <Notice tone="danger" message={t('sync.unreadable', { count: unreadableCount })} />
+      )}
+      {isCacheLoaded && !hasDownloaded && (
+        <Notice icon="cloud-download-outline" message={t('sync.incompleteCopy')} />
+      )}
+      {isClockWrong && (
+        <Notice tone="warning" icon="clock-alert-outline" message={t('sync.wrongClock')} />
+      )}
+      {hiddenRowCount > 0 && (
+        <Notice
+          icon="account-multiple-outline"
+          message={t('sync.otherMembers', { count: hiddenRowCount })}
+        />
+      )}
+    </Column>
+  );
+}
