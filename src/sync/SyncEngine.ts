@@ -160,7 +160,7 @@ export class SyncEngine {
   private async loadCollections(
     isIncluded: (collection: CollectionName) => boolean,
   ): Promise<void> {
-    await this.cache.load(isIncluded, this.context.clock.getTimeMs());
+    await this.cache.load(isIncluded, this.context.clock.getLastServerTimeMs());
     const queuedItems = [...this.context.outbox.getItems()].filter((item) => !item.isRejected);
     this.documents.resetItems(queuedItems, [...this.cache.collections.keys()].filter(isIncluded));
   }

@@ -128,7 +128,7 @@ export class Uploader {
       versionsByCollection.has(collection) && !isSharedCollection(collection);
     const authorCache = new MemberCache(services.storage, storeId, author.member);
     this.authorCache = authorCache;
-    await authorCache.load(isAffected, clock.getTimeMs());
+    await authorCache.load(isAffected, clock.getLastServerTimeMs());
     for (const [collection, cache] of authorCache.collections) {
       if (!isAffected(collection)) continue;
       cache.merge(

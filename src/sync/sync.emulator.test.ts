@@ -1,9 +1,13 @@
-import { randomUUID } from 'node:crypto';
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
-import { buildSalePayload } from '@dev/memory/payloads';
-import { createEmulatorPhone, publishTestStore } from '@test/emulatorPhone';
+import {
+  admin,
+  createEmulatorPhone,
+  publishTestStore,
+  readServerDocument,
+} from '@test/emulatorPhone';
+import { getDisplayedStock, getSyncStatus, submitSale } from '@test/phoneActions';
 import { waitUntil } from '@test/waitUntil';
+import { Timestamp } from 'firebase-admin/firestore';
 
 test("a cashier's offline sale reaches the owner's phone", async () => {
   const store = new MemoryStore();
@@ -14,25 +18,66 @@ test("a cashier's offline sale reaches the owner's phone", async () => {
   const ownerPhone = await createEmulatorPhone().signIn(store.ownerId);
 
   cashierPhone.setConnected(false);
-  const [shiftId, saleId] = [randomUUID(), randomUUID()];
-  await cashierPhone.workspace.submit('shift.create', shiftId, { openingCashCents: 0 });
-  await cashierPhone.workspace.submit(
-    'sale.create',
-    saleId,
-    buildSalePayload({ shiftId, lines: [{ product }] }),
-  );
+  const saleId = await submitSale(cashierPhone, { lines: [{ product }] });
   cashierPhone.setConnected(true);
   await cashierPhone.sync();
 
-  expect(cashierPhone.workspace.engine.status.getState()).toMatchObject({
+  expect(getSyncStatus(cashierPhone)).toMatchObject({
     queuedCount: 0,
     uploadError: null,
     downloadError: null,
   });
-  expect(cashierPhone.workspace.documents.getDocument('stock', product.id).quantityMilli).toBe(
-    47_000,
-  );
+  expect(getDisplayedStock(cashierPhone, product)).toBe(47_000);
   expect(
     await waitUntil(() => ownerPhone.workspace.documents.getDocument('sales', saleId)),
   ).toMatchObject({ totalCents: 1000 });
 });
+
+test('a download keeps documents that share one timestamp across pages', async () => {
+  const store = new MemoryStore();
+  await publishTestStore(store);
+  const updatedAt = Timestamp.now();
+  const batch = admin.firestore.batch();
+  for (let index = 0; index < 520; index++) {
+    const document = {
+      id: `stock-${index}`,
+      version: 1,
+      createdAtMs: 0,
+      quantityMilli: 0,
+      countedAtMs: null,
+      updatedAt,
+    };
+    batch.set(admin.firestore.doc(`stores/${store.storeId}/stock/${document.id}`), document);
+  }
+  await batch.commit();
+  const phone = await createEmulatorPhone().signIn(store.ownerId);
+  const downloadedIds = [];
+
+  await phone.workspace.backend.downloadChanges(
+    { collection: 'stock', filters: [], sinceMs: 0 },
+    async ({ documents }) => {
+      downloadedIds.push(...documents.map((document) => document.id));
+    },
+  );
+
+  expect([downloadedIds.length, new Set(downloadedIds).size]).toEqual([520, 520]);
+});
+
+test('20 phones that sell one product at once end with exact stock', async () => {
+  const store = new MemoryStore();
+  const product = store.addProduct({ stockMilli: 100_000 });
+  const cashierIds = Array.from({ length: 20 }, () => store.addMember('cashier'));
+  await publishTestStore(store);
+  const phones = [];
+  for (const cashierId of cashierIds) {
+    const phone = await createEmulatorPhone().signIn(cashierId);
+    phone.setConnected(false);
+    await submitSale(phone, { lines: [{ product, quantityMilli: 3000 }] });
+    phones.push(phone);
+  }
+
+  phones.forEach((phone) => phone.setConnected(true));
+  await waitUntil(() => phones.every((phone) => getSyncStatus(phone).queuedCount === 0), 400_000);
+
+  expect((await readServerDocument(store, 'stock', product.id)).quantityMilli).toBe(40_000);
+}, 600_000);
