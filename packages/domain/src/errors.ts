@@ -1,6 +1,7 @@
 import type { AccessDenial } from './access/accessRule';
 import type { AccountErrorCode } from './account';
 import type { BillingErrorCode } from './billing';
+import type { CartErrorCode } from './cart';
 import type { CatalogErrorCode } from './catalog';
 import type { CustomerErrorCode } from './customers';
 import type { InventoryErrorCode } from './inventory';
@@ -33,6 +34,7 @@ export type ErrorCode =
   | CommonErrorCode
   | AccountErrorCode
   | BillingErrorCode
+  | CartErrorCode
   | CatalogErrorCode
   | CustomerErrorCode
   | InventoryErrorCode
