@@ -109,7 +109,7 @@ export class MemoryStore implements ServerDocumentReader {
   setDocument<Name extends CollectionName>(
     collection: Name,
     id: string,
-    fields: Partial<DocumentFields[Name]>,
+    fields: Partial<DocumentFields[Name]> & { createdAtMs?: number },
   ): void {
     const current = this.getStoredDocument(collection, id);
     const document = {
@@ -179,10 +179,13 @@ export class MemoryStore implements ServerDocumentReader {
     );
   }
 
-  addCustomer({
-    balanceCents,
-    ...fields
-  }: Partial<DocumentFields['customers']> & { balanceCents?: number } = {}): string {
+  addCustomer(
+    {
+      balanceCents,
+      ...fields
+    }: Partial<DocumentFields['customers']> & { balanceCents?: number } = {},
+    { createdAtMs = Date.now() }: ItemOptions = {},
+  ): string {
     const customerId = randomUUID();
     const defaults = {
       name: 'Fonda del Mercado',
@@ -199,6 +202,7 @@ export class MemoryStore implements ServerDocumentReader {
         customerId,
         memberId: this.ownerId,
         type: 'opening',
+        createdAtMs,
         deltaCents: toCents(balanceCents),
       });
     }

@@ -47,8 +47,26 @@ export async function waitUntilReady(
   if (!isReady) throw new Error(`${child.spawnfile} did not start. ${failureHint}`);
 }
 
-export async function stopProcess(child: ChildProcess): Promise<void> {
+async function stopProcess(child: ChildProcess): Promise<void> {
   if (child.pid === undefined) return;
   child.kill('SIGINT');
   await waitForExit(child);
+}
+
+/** Runs a script's `main`. When it ends or is interrupted, stops the processes passed to `onSpawn` and exits. */
+export function runWithChildren(
+  main: (onSpawn: (child: ChildProcess) => void) => Promise<number>,
+): void {
+  const children: ChildProcess[] = [];
+  let shutdown: Promise<void> | undefined;
+
+  function stopAndExit(exitCode: number): void {
+    shutdown ??= Promise.all(children.map(stopProcess)).then(() => process.exit(exitCode));
+  }
+
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopAndExit(130));
+  main((child) => children.push(child)).then(stopAndExit, (error) => {
+    console.error(error);
+    stopAndExit(1);
+  });
 }

@@ -10,16 +10,15 @@ import { getTestPorts } from '../ports';
 import { startEmulators } from './emulators';
 import {
   ROOT_DIRECTORY,
+  runWithChildren,
   startProcess,
-  stopProcess,
   waitForExit,
   waitUntilReady,
 } from './processes';
 
 const ports = getTestPorts();
-const children: ChildProcess[] = [];
 
-async function startPreview(): Promise<void> {
+async function startPreview(onSpawn: (child: ChildProcess) => void): Promise<void> {
   const log = openSync(path.join(ROOT_DIRECTORY, 'test-preview.log'), 'w');
   const metro = startProcess(
     'expo',
@@ -29,7 +28,7 @@ async function startPreview(): Promise<void> {
       env: { CI: '1', EXPO_UNSTABLE_HEADLESS: '1' },
     },
   );
-  children.push(metro);
+  onSpawn(metro);
   const previewUrl = `http://localhost:${ports.metro}`;
   await waitUntilReady(
     metro,
@@ -44,7 +43,7 @@ async function startPreview(): Promise<void> {
   if (!bundle.ok) throw new Error(`The preview did not build: ${bundleText.slice(0, 2000)}`);
 }
 
-async function runCommand(): Promise<number> {
+runWithChildren(async (onSpawn) => {
   const needsPreview = process.argv[2] === '--preview';
   const [command = '', ...commandArguments] = process.argv.slice(needsPreview ? 3 : 2);
   await Promise.all([
@@ -52,23 +51,11 @@ async function runCommand(): Promise<number> {
       host: '127.0.0.1',
       ports,
       logFile: 'test-emulators.log',
-      onSpawn: (child) => children.push(child),
+      onSpawn,
     }),
-    needsPreview && startPreview(),
+    needsPreview && startPreview(onSpawn),
   ]);
   const child = startProcess(command, commandArguments);
-  children.push(child);
+  onSpawn(child);
   return waitForExit(child);
-}
-
-async function stopAndExit(exitCode: number): Promise<void> {
-  await Promise.all(children.splice(0).map(stopProcess));
-  process.exit(exitCode);
-}
-
-process.once('SIGINT', () => void stopAndExit(130));
-process.once('SIGTERM', () => void stopAndExit(143));
-runCommand().then(stopAndExit, (error) => {
-  console.error(error);
-  return stopAndExit(1);
 });

@@ -1,0 +1,56 @@
+// Starts the emulators, the fake providers and Metro, and seeds the demo shop on the first run.
+import type { Role } from '@marchante/domain';
+
+import { getPorts } from '../ports';
+import { buildDemoStore } from '../seed/demoStore';
+import { connectAdmin, publishStore, TEST_PASSWORD } from '../seed/publishStore';
+import { startEmulators } from './emulators';
+import { runWithChildren, startProcess, waitForExit } from './processes';
+
+const DEMO_EMAILS: Record<Role, string> = {
+  owner: 'dueno@marchante.test',
+  cashier: 'cajero@marchante.test',
+  stock: 'almacen@marchante.test',
+};
+
+const ports = getPorts(0);
+
+async function seedDemoStore(): Promise<void> {
+  const { users } = await connectAdmin(ports).auth.getUsers([{ email: DEMO_EMAILS.owner }]);
+  if (users.length > 0) return;
+  console.log('Seeding the demo shop…');
+  const store = buildDemoStore(Date.now());
+  await publishStore(
+    store,
+    ports,
+    (memberId) => DEMO_EMAILS[store.requireDocument('members', memberId).role],
+  );
+}
+
+runWithChildren(async (onSpawn) => {
+  console.log('Starting the Firebase emulators (log: emulators.log)…');
+  // Every interface, so that a phone on the LAN can connect.
+  await startEmulators({
+    host: '0.0.0.0',
+    ports,
+    logFile: 'emulators.log',
+    dataDirectory: '.emulator-data',
+    onSpawn,
+  });
+  await seedDemoStore();
+  console.log(
+    `\nDemo logins: ${Object.values(DEMO_EMAILS).join(', ')}\nPassword: ${TEST_PASSWORD}`,
+  );
+  console.log(`Browser preview: http://localhost:${ports.metro}\n`);
+
+  const metro = startProcess('expo', [
+    'start',
+    'dev',
+    '--dev-client',
+    '--port',
+    String(ports.metro),
+    ...process.argv.slice(2),
+  ]);
+  onSpawn(metro);
+  return waitForExit(metro);
+});
