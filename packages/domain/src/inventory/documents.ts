@@ -1,10 +1,22 @@
+import type { CountLine } from './countRules';
+import type { FloorPlanTemplate, Zones } from './floorPlan';
+import type { AdjustmentReason } from './stockAdjustment';
 import type { Milli } from '../core/units';
+
+export interface ZoneCount {
+  quantityMilli: Milli;
+  countedAtMs: number;
+}
 
 /** Keyed by product id. A product without this document has no stock. */
 export interface Stock {
   quantityMilli: Milli;
   /** The last count already reflects every movement up to this time. */
   countedAtMs: number | null;
+  /** Replaces `countedAtMs` for received goods when the last count included a storeroom. */
+  storeroomCountedAtMs?: number | null;
+  /** The counts of the current round, by zone id. A round ends when every zone of the product is in it. */
+  zoneCounts?: Record<string, ZoneCount>;
 }
 
 export type StockMovementReason =
@@ -13,6 +25,8 @@ export type StockMovementReason =
 export interface StockMovementLine {
   productId: string;
   deltaMilli: Milli;
+  /** Only in a count: the total over the product's zones. */
+  countedMilli?: Milli;
 }
 
 /** All of one outbox item's stock deltas, keyed by the item id. */
@@ -22,19 +36,27 @@ export interface StockMovement {
   referenceId: string;
   memberId: string;
   note: string | null;
+  adjustmentReason?: AdjustmentReason;
   lines: StockMovementLine[];
   /** The product ids of `lines`, for `array-contains` queries. */
   productIds: string[];
 }
 
 export interface FloorPlan {
-  template: 'table' | 'shop' | 'shop_storeroom';
-  zones: Record<string, { name: string; x: number; y: number; w: number; h: number }>;
+  template: FloorPlanTemplate;
+  zones: Zones;
 }
 
+/** One outbox item's part of an applied count. A count in progress exists only on its phone. */
 export interface CountSession {
-  zoneId: string;
+  /** Shared by the parts of one count. */
+  countId: string;
+  /** Null when each line is the product's total in the store. */
+  zoneId: string | null;
   memberId: string;
+  lines: CountLine[];
+  /** The stock movement that holds the variances. It is absent when every line awaits another zone. */
+  movementId: string;
 }
 
 export interface InventoryDocuments {

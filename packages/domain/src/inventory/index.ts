@@ -1,6 +1,30 @@
+import { countCreate } from './countItems';
+import {
+  floorPlanCreate,
+  floorPlanDelete,
+  floorPlanUpdate,
+  zoneAssignmentUpdate,
+} from './floorPlanItems';
+import { stockAdjustmentCreate } from './stockAdjustment';
+
+export * from './countItems';
+export * from './countRules';
 export * from './documents';
+export * from './floorPlan';
+export * from './floorPlanItems';
+export * from './floorPlanTemplates';
+export * from './stockAdjustment';
 export * from './stockChanges';
+export * from './stockFigures';
 
-export const inventoryItemTypes = {};
+export const inventoryItemTypes = {
+  'stockAdjustment.create': stockAdjustmentCreate,
+  'count.create': countCreate,
+  'floorPlan.create': floorPlanCreate,
+  'floorPlan.update': floorPlanUpdate,
+  'floorPlan.delete': floorPlanDelete,
+  'zoneAssignment.update': zoneAssignmentUpdate,
+};
 
-export type InventoryErrorCode = never;
+export type InventoryErrorCode =
+  'floor_plan_exists' | 'floor_plan_full' | 'zones_overlap' | 'zone_deleted' | 'count_expired';

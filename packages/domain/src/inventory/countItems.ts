@@ -1,0 +1,67 @@
+import { z } from 'zod';
+
+import { countLineSchema, evaluateCount, type CountLine } from './countRules';
+import { FLOOR_PLAN_ACCESS, getZones } from './floorPlanItems';
+import { getMovementRecordChanges } from './stockChanges';
+import { idSchema } from '../core/fieldSchemas';
+import { DAY_MS } from '../core/time';
+import { createDocument, upsertDocument } from '../documents/changes';
+import { defineItemType } from '../outbox/itemType';
+
+/** A line can write a stock document and a low-stock notification. A longer count is several items. */
+export const MAX_COUNT_LINE_COUNT = 200;
+
+/** Bounds the movements that the server reads to apply a count. */
+const MAX_COUNT_LINE_AGE_MS = 7 * DAY_MS;
+
+export const isCountLineExpired = (line: CountLine, nowMs: number) =>
+  nowMs - line.countedAtMs > MAX_COUNT_LINE_AGE_MS;
+
+export const countCreate = defineItemType({
+  payloadSchema: z.object({
+    countId: idSchema,
+    zoneId: idSchema.nullable(),
+    lines: z
+      .array(countLineSchema)
+      .min(1)
+      .max(MAX_COUNT_LINE_COUNT)
+      .refine((lines) => new Set(lines.map((line) => line.productId)).size === lines.length),
+  }),
+  access: FLOOR_PLAN_ACCESS,
+
+  getRejection({ entityId, createdAtMs, payload: { zoneId, lines } }, documents) {
+    if (documents.getDocument('countSessions', entityId)) return 'duplicate_id';
+    if (zoneId && !(zoneId in getZones(documents))) return 'zone_deleted';
+    return lines.some((line) => isCountLineExpired(line, createdAtMs))
+      ? 'count_expired'
+      : undefined;
+  },
+
+  getChanges(item, documents) {
+    const { countId, zoneId } = item.payload;
+    const lines = item.payload.lines
+      .filter((line) => !isCountLineExpired(line, item.createdAtMs))
+      // A future time would make stock ignore every sale until then.
+      .map((line) => ({ ...line, countedAtMs: Math.min(line.countedAtMs, item.createdAtMs) }));
+    const products = evaluateCount({ zoneId, lines }, documents);
+    // The variances depend on current stock, so a phone's copy is an estimate until the server's arrives.
+    const movementLines = products.flatMap(({ line: { productId }, outcome }) =>
+      outcome.status === 'applied'
+        ? [{ productId, deltaMilli: outcome.varianceMilli, countedMilli: outcome.countedMilli }]
+        : [],
+    );
+    return [
+      createDocument('countSessions', item.entityId, {
+        countId,
+        zoneId,
+        lines,
+        memberId: item.authorId,
+        movementId: item.id,
+      }),
+      ...getMovementRecordChanges(item, { reason: 'count', lines: movementLines }),
+      ...products.map(({ line, getOutcome }) =>
+        upsertDocument('stock', line.productId, (stock) => getOutcome(stock).stock),
+      ),
+    ];
+  },
+});

@@ -1,0 +1,164 @@
+import { z } from 'zod';
+
+import { idSchema } from '../core/fieldSchemas';
+
+/** The id of the only document in `floorPlans`. */
+export const FLOOR_PLAN_ID = 'current';
+/** The plan is a square with this many cells on each side. */
+export const FLOOR_GRID_SIZE = 12;
+/** Two cells are a full touch target on a 360 dp screen. */
+export const MIN_ZONE_SIZE = 2;
+export const MAX_ZONE_COUNT = (FLOOR_GRID_SIZE / MIN_ZONE_SIZE) ** 2;
+
+export const floorPlanTemplateSchema = z.enum(['table', 'shop', 'shop_storeroom']);
+export type FloorPlanTemplate = z.infer<typeof floorPlanTemplateSchema>;
+
+export const zoneDetailsSchema = z.object({
+  name: z.string().trim().min(1, 'required').max(30, 'too_long'),
+  /** Deliveries enter a storeroom, and sales leave from the other zones. */
+  isStoreroom: z.boolean(),
+});
+export type ZoneDetails = z.infer<typeof zoneDetailsSchema>;
+
+const coordinateSchema = z.int().min(0).max(FLOOR_GRID_SIZE);
+const lengthSchema = coordinateSchema.min(MIN_ZONE_SIZE);
+
+export const zoneSchema = zoneDetailsSchema.extend({
+  x: coordinateSchema,
+  y: coordinateSchema,
+  w: lengthSchema,
+  h: lengthSchema,
+});
+export type Zone = z.infer<typeof zoneSchema>;
+export type ZoneBounds = Pick<Zone, 'x' | 'y' | 'w' | 'h'>;
+/** By zone id. */
+export type Zones = Record<string, Zone>;
+
+/** By zone id: the changed fields, all fields of a new zone, or null to delete it. */
+export const zoneEditsSchema = z
+  .record(idSchema, zoneSchema.partial().nullable())
+  .refine((edits) => Object.keys(edits).length <= 2 * MAX_ZONE_COUNT);
+export type ZoneEdits = z.infer<typeof zoneEditsSchema>;
+
+const isOverlapping = (first: ZoneBounds, second: ZoneBounds) =>
+  first.x < second.x + second.w &&
+  second.x < first.x + first.w &&
+  first.y < second.y + second.h &&
+  second.y < first.y + first.h;
+
+const fitsInGrid = ({ x, y, w, h }: ZoneBounds) =>
+  Math.min(x, y) >= 0 &&
+  Math.min(w, h) >= MIN_ZONE_SIZE &&
+  Math.max(x + w, y + h) <= FLOOR_GRID_SIZE;
+
+/** Whether `bounds` is inside the grid and clear of every zone other than `zoneId`. */
+export function canPlaceZone(zones: Zones, bounds: ZoneBounds, zoneId?: string): boolean {
+  return (
+    fitsInGrid(bounds) &&
+    Object.entries(zones).every(([id, zone]) => id === zoneId || !isOverlapping(zone, bounds))
+  );
+}
+
+export const isValidZoneLayout = (zones: Zones) =>
+  Object.entries(zones).every(([id, zone]) => canPlaceZone(zones, zone, id));
+
+const NEW_ZONE_SIZES = [
+  { w: 3, h: 3 },
+  { w: 3, h: MIN_ZONE_SIZE },
+  { w: MIN_ZONE_SIZE, h: MIN_ZONE_SIZE },
+];
+
+/** Returns free bounds for a new zone, or undefined when the plan is full. */
+export function findFreeZoneBounds(zones: Zones): ZoneBounds | undefined {
+  const cells = Array.from({ length: FLOOR_GRID_SIZE ** 2 }, (_, index) => ({
+    x: index % FLOOR_GRID_SIZE,
+    y: Math.floor(index / FLOOR_GRID_SIZE),
+  }));
+  return NEW_ZONE_SIZES.flatMap((size) => cells.map((cell) => ({ ...cell, ...size }))).find(
+    (bounds) => canPlaceZone(zones, bounds),
+  );
+}
+
+export type ZoneTransform = 'move' | 'resize';
+
+export interface CellOffset {
+  dx: number;
+  dy: number;
+}
+
+const clamp = (value: number, min: number, max: number) => Math.min(Math.max(value, min), max);
+
+/** Moves a zone, or its bottom right corner, by whole cells. The result stays inside the grid. */
+export function transformZone(zone: Zone, transform: ZoneTransform, { dx, dy }: CellOffset): Zone {
+  if (transform === 'move') {
+    return {
+      ...zone,
+      x: clamp(zone.x + dx, 0, FLOOR_GRID_SIZE - zone.w),
+      y: clamp(zone.y + dy, 0, FLOOR_GRID_SIZE - zone.h),
+    };
+  }
+  return {
+    ...zone,
+    w: clamp(zone.w + dx, MIN_ZONE_SIZE, FLOOR_GRID_SIZE - zone.x),
+    h: clamp(zone.h + dy, MIN_ZONE_SIZE, FLOOR_GRID_SIZE - zone.y),
+  };
+}
+
+/**
+ * One button press: the nearest free position in the direction of `step`, or undefined. A move passes
+ * over other zones, so that the buttons reach every position that a drag can.
+ */
+export function stepZone(
+  zones: Zones,
+  zoneId: string,
+  transform: ZoneTransform,
+  step: CellOffset,
+): Zone | undefined {
+  const zone = zones[zoneId];
+  if (!zone) return undefined;
+  const maxStepCount = transform === 'move' ? FLOOR_GRID_SIZE : 1;
+  return Array.from({ length: maxStepCount }, (_, index) =>
+    transformZone(zone, transform, { dx: step.dx * (index + 1), dy: step.dy * (index + 1) }),
+  ).find((candidate) => hasZoneChanged(zone, candidate) && canPlaceZone(zones, candidate, zoneId));
+}
+
+const getChangedZoneFields = (before: Zone | undefined, after: Zone) =>
+  Object.entries(after).filter(([field, value]) => before?.[field as keyof Zone] !== value);
+
+const hasZoneChanged = (before: Zone | undefined, after: Zone) =>
+  getChangedZoneFields(before, after).length > 0;
+
+export function getZoneEdits(before: Zones, after: Zones): ZoneEdits {
+  const edits: ZoneEdits = {};
+  for (const id of Object.keys(before)) if (!after[id]) edits[id] = null;
+  for (const [id, zone] of Object.entries(after)) {
+    if (hasZoneChanged(before[id], zone))
+      edits[id] = Object.fromEntries(getChangedZoneFields(before[id], zone));
+  }
+  return edits;
+}
+
+export function applyZoneEdits(current: Zones, edits: ZoneEdits): Zones {
+  const zones = { ...current };
+  for (const [id, edit] of Object.entries(edits)) {
+    // An edit of a zone that another phone deleted is incomplete, and is dropped.
+    const zone = edit && zoneSchema.safeParse({ ...current[id], ...edit }).data;
+    if (zone) zones[id] = zone;
+    else delete zones[id];
+  }
+  return zones;
+}
+
+/** Returns the zones with their ids, from the top left to the bottom right. */
+export function listZones(zones: Zones): (Zone & { id: string })[] {
+  return Object.entries(zones)
+    .map(([id, zone]) => ({ ...zone, id }))
+    .sort((first, second) => first.y - second.y || first.x - second.x);
+}
+
+/** Deleting a zone does not rewrite its products, so their `zoneIds` can name zones that are gone. */
+export const getProductZoneIds = (product: { zoneIds: string[] }, zones: Zones) =>
+  product.zoneIds.filter((zoneId) => zoneId in zones);
+
+export const getZoneNames = (zoneIds: readonly string[], zones: Zones) =>
+  zoneIds.flatMap((zoneId) => zones[zoneId]?.name ?? []);

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+
+import {
+  baseUnitSchema,
+  presentationKindSchema,
+  type IdentifiedPresentation,
+} from '../catalog/product';
+import type { NewCost } from '../catalog/productItems';
+import { groupBy } from '../core/arrays';
+import { idSchema, nameSchema, noteSchema } from '../core/fieldSchemas';
+import {
+  calculateBaseQuantity,
+  calculateLineTotal,
+  MAX_PRICE_CENTS,
+  MAX_QUANTITY_MILLI,
+  ONE_UNIT,
+  positiveQuantitySchema,
+  priceSchema,
+  scaleInteger,
+  sumCents,
+  sumMilli,
+  toCents,
+  ZERO_CENTS,
+  type Cents,
+  type Milli,
+} from '../core/units';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import { getBaseUnitCost } from '../inventory/stockFigures';
+
+/** Receiving writes up to three documents a line: stock, a cost version and the product. */
+export const MAX_ORDER_LINE_COUNT = 140;
+
+const orderLineSchema = z.object({
+  productId: idSchema,
+  name: nameSchema,
+  baseUnit: baseUnitSchema,
+  presentationId: idSchema,
+  presentationLabel: nameSchema,
+  presentationKind: presentationKindSchema,
+  factorMilli: positiveQuantitySchema,
+  /** In units of the presentation. */
+  quantityMilli: positiveQuantitySchema,
+  /** The cost of one unit of the presentation, or null when it is unknown. */
+  unitCostCents: priceSchema.nullable(),
+});
+export type OrderLine = z.infer<typeof orderLineSchema>;
+
+export const orderLinesSchema = z.array(orderLineSchema).min(1).max(MAX_ORDER_LINE_COUNT);
+
+export const orderDetailsSchema = z.object({
+  supplierId: idSchema.nullable(),
+  lines: orderLinesSchema,
+  note: noteSchema,
+});
+export type OrderDetails = z.infer<typeof orderDetailsSchema>;
+
+export const hasOversizedOrderLine = (lines: readonly OrderLine[]) =>
+  lines.some((line) => calculateBaseQuantity(line) > MAX_QUANTITY_MILLI);
+
+export const getOrderLineKey = (line: OrderLine) => `${line.productId}/${line.presentationId}`;
+
+export const calculateOrderLineTotal = ({ unitCostCents, quantityMilli }: OrderLine): Cents =>
+  calculateLineTotal({ unitPriceCents: unitCostCents ?? ZERO_CENTS, quantityMilli });
+
+export const calculateOrderTotal = (lines: readonly OrderLine[]): Cents =>
+  sumCents(lines.map(calculateOrderLineTotal));
+
+/** The average cost of a base unit over the lines with a known cost. Undefined when nothing was charged. */
+function calculateAverageCost(lines: readonly OrderLine[]): Cents | undefined {
+  const costedLines = lines.filter((line) => line.unitCostCents !== null);
+  const totalCents = calculateOrderTotal(costedLines);
+  const baseQuantityMilli = sumMilli(costedLines.map(calculateBaseQuantity));
+  if (totalCents === 0 || baseQuantityMilli === 0) return undefined;
+  return toCents(Math.min(scaleInteger(totalCents, ONE_UNIT, baseQuantityMilli), MAX_PRICE_CENTS));
+}
+
+function estimateUnitCost(
+  costCents: Cents | undefined,
+  presentation: IdentifiedPresentation,
+  lastLine: OrderLine | undefined,
+): Cents | null {
+  if (costCents === undefined) return null;
+  // A box of 24 bought at 100.00 costs 4.17 a piece, which multiplies back to 100.08.
+  if (
+    lastLine?.factorMilli === presentation.factorMilli &&
+    calculateAverageCost([lastLine]) === costCents
+  )
+    return lastLine.unitCostCents;
+  const unitCostCents = scaleInteger(costCents, presentation.factorMilli, ONE_UNIT);
+  return toCents(Math.min(unitCostCents, MAX_PRICE_CENTS));
+}
+
+interface OrderLineSource {
+  product: StoreDocument<'products'>;
+  presentation: IdentifiedPresentation;
+  quantityMilli: Milli;
+  /** The product's line in its latest receipt. */
+  lastLine?: OrderLine;
+}
+
+/** Builds a line at the product's current cost. */
+export function buildOrderLine(
+  { product, presentation, quantityMilli, lastLine }: OrderLineSource,
+  documents: DocumentReader,
+): OrderLine {
+  return {
+    productId: product.id,
+    name: product.name,
+    baseUnit: product.baseUnit,
+    presentationId: presentation.id,
+    presentationLabel: presentation.label,
+    presentationKind: presentation.kind,
+    factorMilli: presentation.factorMilli,
+    quantityMilli,
+    unitCostCents: estimateUnitCost(getBaseUnitCost(product, documents), presentation, lastLine),
+  };
+}
+
+/** Appends `line`, or adds its quantity to the line that has the same presentation. */
+export function addOrderLine(lines: readonly OrderLine[], line: OrderLine): OrderLine[] {
+  const existing = lines.find((other) => getOrderLineKey(other) === getOrderLineKey(line));
+  if (!existing) return [...lines, line];
+  const quantityMilli = sumMilli([existing.quantityMilli, line.quantityMilli]);
+  return lines.map((other) => (other === existing ? { ...other, quantityMilli } : other));
+}
+
+/** Returns, by product id, the costs that the received `lines` change. */
+export function buildReceiptCosts(
+  lines: readonly OrderLine[],
+  documents: DocumentReader,
+  createId: () => string,
+): Record<string, NewCost> {
+  const costs: Record<string, NewCost> = {};
+  for (const [productId, productLines] of groupBy(lines, (line) => line.productId)) {
+    const product = documents.getDocument('products', productId);
+    const costCents = calculateAverageCost(productLines);
+    if (product && costCents !== undefined && costCents !== getBaseUnitCost(product, documents))
+      costs[productId] = { versionId: createId(), costCents };
+  }
+  return costs;
+}

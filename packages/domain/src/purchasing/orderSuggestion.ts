@@ -1,0 +1,109 @@
+import type { PurchaseOrder } from './documents';
+import { buildOrderLine, type OrderLine } from './orderLines';
+import type { Product } from '../catalog/documents';
+import { getPresentations, type IdentifiedPresentation } from '../catalog/product';
+import { DAY_MS } from '../core/time';
+import { calculateBaseQuantity, ONE_UNIT, toMilli } from '../core/units';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import type { StockMovementLine, StockMovementReason } from '../inventory/documents';
+import { getPackages, getStockQuantity, isInventoryProduct } from '../inventory/stockFigures';
+
+const SALES_PERIOD_DAY_COUNT = 14;
+const COVERAGE_DAY_COUNT = 7;
+const SALE_REASONS: StockMovementReason[] = ['sale', 'void', 'return'];
+
+/** Returns each product's line in its latest receipt, by product id. */
+export function getLastReceivedLines(orders: readonly PurchaseOrder[]): Map<string, OrderLine> {
+  return new Map(
+    orders
+      .flatMap((order) => order.receipt ?? [])
+      .sort((first, second) => first.receivedAtMs - second.receivedAtMs)
+      .flatMap((receipt) => receipt.lines.map((line) => [line.productId, line] as const)),
+  );
+}
+
+/** The presentation last received, else the largest package, else the default one. */
+export function getPurchasePresentation(
+  product: Product,
+  lastLine: OrderLine | undefined,
+): IdentifiedPresentation {
+  const presentations = getPresentations(product);
+  return (
+    presentations.find((presentation) => presentation.id === lastLine?.presentationId) ??
+    getPackages(product)[0] ??
+    presentations[0]
+  );
+}
+
+function sumByProduct(lines: StockMovementLine[]): Map<string, number> {
+  const totals = new Map<string, number>();
+  for (const { productId, deltaMilli } of lines)
+    totals.set(productId, (totals.get(productId) ?? 0) + deltaMilli);
+  return totals;
+}
+
+/** A supplier with receipts is offered what it has delivered; a new one, what no other supplier has. */
+function createSupplierFilter(orders: readonly PurchaseOrder[], supplierId: string | null) {
+  if (!supplierId) return () => true;
+  const delivered = getLastReceivedLines(orders.filter((order) => order.supplierId === supplierId));
+  if (delivered.size > 0) return (productId: string) => delivered.has(productId);
+  const deliveredByOthers = getLastReceivedLines(orders.filter((order) => order.supplierId));
+  return (productId: string) => !deliveredByOthers.has(productId);
+}
+
+interface SuggestionInput {
+  products: readonly StoreDocument<'products'>[];
+  orders: readonly PurchaseOrder[];
+  supplierId: string | null;
+  nowMs: number;
+}
+
+/**
+ * Suggests the products that are low or will run out within a week, most urgent first. Each quantity
+ * covers a week of sales above the low-stock level, in whole units of the purchase presentation.
+ */
+export function suggestOrderLines(
+  { products, orders, supplierId, nowMs }: SuggestionInput,
+  documents: DocumentReader,
+): OrderLine[] {
+  const saleDeltas = sumByProduct(
+    documents
+      .getDocumentsCreatedAfter('stockMovements', nowMs - SALES_PERIOD_DAY_COUNT * DAY_MS)
+      .filter((movement) => SALE_REASONS.includes(movement.reason))
+      .flatMap((movement) => movement.lines),
+  );
+  const incoming = sumByProduct(
+    orders
+      .filter((order) => order.status === 'sent')
+      .flatMap((order) => order.lines)
+      .map((line) => ({ productId: line.productId, deltaMilli: calculateBaseQuantity(line) })),
+  );
+  const isSupplied = createSupplierFilter(orders, supplierId);
+  const lastLines = getLastReceivedLines(orders);
+
+  return products
+    .filter((product) => isInventoryProduct(product) && isSupplied(product.id))
+    .flatMap((product) => {
+      const { id, lowStockMilli } = product;
+      const soldMilli = Math.max(-(saleDeltas.get(id) ?? 0), 0);
+      const demandMilli = (soldMilli * COVERAGE_DAY_COUNT) / SALES_PERIOD_DAY_COUNT;
+      const availableMilli = Math.max(getStockQuantity(id, documents), 0) + (incoming.get(id) ?? 0);
+      const isLow = lowStockMilli !== null && availableMilli <= lowStockMilli;
+      if (!isLow && availableMilli >= demandMilli) return [];
+
+      const reserveMilli = lowStockMilli ?? 0;
+      const targetMilli = reserveMilli + Math.max(demandMilli, reserveMilli, ONE_UNIT);
+      return [{ product, shortfallMilli: targetMilli - availableMilli, targetMilli }];
+    })
+    .sort(
+      (first, second) =>
+        second.shortfallMilli / second.targetMilli - first.shortfallMilli / first.targetMilli,
+    )
+    .map(({ product, shortfallMilli }) => {
+      const lastLine = lastLines.get(product.id);
+      const presentation = getPurchasePresentation(product, lastLine);
+      const unitCount = Math.ceil(shortfallMilli / presentation.factorMilli);
+      const quantityMilli = toMilli(unitCount * ONE_UNIT);
+      return buildOrderLine({ product, presentation, quantityMilli, lastLine }, documents);
+    });
+}

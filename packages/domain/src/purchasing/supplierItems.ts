@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+import {
+  allowBlank,
+  emailSchema,
+  nameSchema,
+  noteSchema,
+  phoneNumberSchema,
+} from '../core/fieldSchemas';
+import { createDocument, updateDocument } from '../documents/changes';
+import { defineItemType } from '../outbox/itemType';
+
+export const PURCHASING_ACCESS = { permission: 'managePurchasing', feature: 'suppliers' } as const;
+
+export const supplierDetailsSchema = z.object({
+  name: nameSchema,
+  phoneNumber: allowBlank(phoneNumberSchema),
+  email: allowBlank(emailSchema),
+  note: noteSchema,
+});
+export type SupplierDetails = z.infer<typeof supplierDetailsSchema>;
+
+export const supplierCreate = defineItemType({
+  payloadSchema: supplierDetailsSchema,
+  access: PURCHASING_ACCESS,
+  getRejection: (item, documents) =>
+    documents.getDocument('suppliers', item.entityId) ? 'duplicate_id' : undefined,
+  getChanges: ({ entityId, payload }) => [
+    createDocument('suppliers', entityId, { ...payload, isArchived: false }),
+  ],
+});
+
+export const supplierUpdate = defineItemType({
+  payloadSchema: supplierDetailsSchema.extend({ isArchived: z.boolean() }).partial(),
+  access: PURCHASING_ACCESS,
+  getRejection: (item, documents) =>
+    documents.getDocument('suppliers', item.entityId) ? undefined : 'not_found',
+  getChanges: ({ entityId, payload }) => [updateDocument('suppliers', entityId, () => payload)],
+});
