@@ -1,4 +1,5 @@
-import { foldText, matchesQuery } from '../core/text';
+import { sortByName } from '../catalog/productLists';
+import { matchesQuery } from '../core/text';
 import { ZERO_CENTS, type Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 
@@ -19,14 +20,6 @@ export function buildCustomerAccounts(
     customer,
     balanceCents: balancesById.get(customer.id) ?? ZERO_CENTS,
   }));
-}
-
-/** Ignores case and accents. Much faster on Hermes than `localeCompare`. */
-export function sortByName<Value extends { name: string }>(values: readonly Value[]): Value[] {
-  return values
-    .map((value) => ({ value, key: foldText(value.name) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
-    .map(({ value }) => value);
 }
 
 /** An offline phone can charge an archived customer, who then shows again until the debt is paid. */
