@@ -1,0 +1,228 @@
+import { z } from 'zod';
+
+import { buildNamedConcepts, calculateInvoiceTotals, isWithholdingApplicable } from './concepts';
+import { MAX_NAMED_INVOICE_SALE_COUNT, type Invoice, type InvoiceContent } from './documents';
+import {
+  getInvoiceableAmount,
+  getSaleInvoicingError,
+  sumInvoiceableAmounts,
+} from './invoiceableSales';
+import { getInvoicePeriod, getPeriodicities, periodRequestSchema } from './periods';
+import { paymentFormSchema } from './satCatalogs';
+import { customerTaxDetailsSchema } from './taxDetails';
+import type { AccessRule } from '../access/accessRule';
+import type { Permission } from '../access/permissions';
+import { PROFILE_ID } from '../account/documents';
+import { idSchema } from '../core/fieldSchemas';
+import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import type { ErrorCode } from '../errors';
+import type { ItemHeader } from '../outbox/item';
+import { defineItemType } from '../outbox/itemType';
+import { getItemBusinessDate } from '../sales/saleCreate';
+
+const NAMED_INVOICE_ACCESS: AccessRule = { permission: 'issueInvoices', feature: 'invoicing' };
+export const OWNER_INVOICE_ACCESS: AccessRule = { permission: 'manageStore', feature: 'invoicing' };
+
+export const namedInvoiceDetailsSchema = z.object({
+  customerId: idSchema.nullable(),
+  receiver: customerTaxDetailsSchema,
+  paymentForm: paymentFormSchema,
+  itemizesIeps: z.boolean(),
+  withholdsIsr: z.boolean(),
+});
+export type NamedInvoiceDetails = z.output<typeof namedInvoiceDetailsSchema>;
+
+const getIssuer = (documents: DocumentReader) =>
+  documents.getDocument('profile', PROFILE_ID)?.issuer ?? null;
+
+const getSales = (saleIds: string[], documents: DocumentReader) =>
+  saleIds.flatMap((saleId) => documents.getDocument('sales', saleId) ?? []);
+
+function authorHasPermission(item: ItemHeader, permission: Permission, documents: DocumentReader) {
+  return documents.getDocument('members', item.authorId)?.permissions.includes(permission) ?? false;
+}
+
+function canAuthorRead(item: ItemHeader, owned: { memberId: string }, documents: DocumentReader) {
+  return owned.memberId === item.authorId || authorHasPermission(item, 'viewAllShifts', documents);
+}
+
+function buildDraft(item: ItemHeader, content: InvoiceContent): Invoice {
+  return {
+    memberId: item.authorId,
+    content,
+    saleIds: [],
+    status: 'draft',
+    revision: 1,
+    amounts: null,
+    number: null,
+    stamp: null,
+    error: null,
+    cancellation: null,
+    replacedInvoiceId: null,
+    replacementInvoiceId: null,
+  };
+}
+
+function buildNamedFields(
+  details: NamedInvoiceDetails,
+  saleIds: string[],
+  documents: DocumentReader,
+) {
+  const withholdsIsr =
+    details.withholdsIsr && isWithholdingApplicable(getIssuer(documents), details.receiver.rfc);
+  const content = { ...details, kind: 'named', withholdsIsr } as const;
+  const sales = getSales(saleIds, documents).filter((sale) => getInvoiceableAmount(sale) > 0);
+  const amounts = {
+    saleCount: sales.length,
+    salesTotalCents: sumInvoiceableAmounts(sales),
+    totalCents: calculateInvoiceTotals(buildNamedConcepts(sales, content, documents)).totalCents,
+  };
+  return { content, saleIds, amounts };
+}
+
+function rememberReceiver({ customerId, receiver }: NamedInvoiceDetails): DocumentChange[] {
+  return customerId
+    ? [updateDocument('customers', customerId, () => ({ taxDetails: receiver }))]
+    : [];
+}
+
+function getNewInvoiceRejection(item: ItemHeader, documents: DocumentReader) {
+  if (documents.getDocument('invoices', item.entityId)) return 'duplicate_id';
+  return getIssuer(documents) ? undefined : 'issuer_missing';
+}
+
+function getReplacementRejection(
+  item: ItemHeader,
+  replacedInvoiceId: string,
+  documents: DocumentReader,
+): ErrorCode | undefined {
+  const replaced = documents.getDocument('invoices', replacedInvoiceId);
+  if (!authorHasPermission(item, 'manageStore', documents)) return 'permission_denied';
+  const isReplaceable =
+    replaced?.status === 'stamped' &&
+    replaced.content.kind === 'named' &&
+    !replaced.replacementInvoiceId;
+  return isReplaceable ? undefined : 'invoice_status_changed';
+}
+
+function getFailedInvoiceRejection(
+  item: ItemHeader,
+  documents: DocumentReader,
+  kind?: InvoiceContent['kind'],
+): ErrorCode | undefined {
+  const invoice = documents.getDocument('invoices', item.entityId);
+  if (!invoice || (kind && invoice.content.kind !== kind)) return 'not_found';
+  if (!canAuthorRead(item, invoice, documents)) return 'permission_denied';
+  return invoice.status === 'failed' ? undefined : 'invoice_status_changed';
+}
+
+const getRedraftFields = (invoice: Invoice) =>
+  ({ status: 'draft', error: null, revision: invoice.revision + 1 }) as const;
+
+/** Writes the draft and reserves its sales. The server stamps it afterwards. */
+export const invoiceCreate = defineItemType({
+  payloadSchema: z.object({
+    details: namedInvoiceDetailsSchema,
+    saleIds: z
+      .array(idSchema)
+      .min(1)
+      .max(MAX_NAMED_INVOICE_SALE_COUNT)
+      .refine((saleIds) => new Set(saleIds).size === saleIds.length),
+    replacedInvoiceId: idSchema.nullable(),
+  }),
+  access: NAMED_INVOICE_ACCESS,
+
+  getRejection(item, documents) {
+    const { saleIds, replacedInvoiceId } = item.payload;
+    const sales = getSales(saleIds, documents);
+    if (sales.length < saleIds.length) return 'not_found';
+    if (!sales.every((sale) => canAuthorRead(item, sale, documents))) return 'permission_denied';
+    return (
+      getNewInvoiceRejection(item, documents) ??
+      (replacedInvoiceId
+        ? getReplacementRejection(item, replacedInvoiceId, documents)
+        : undefined) ??
+      getSaleInvoicingError(sales, replacedInvoiceId, documents)
+    );
+  },
+
+  getChanges(item, documents) {
+    const { details, saleIds, replacedInvoiceId } = item.payload;
+    const invoiceId = item.entityId;
+    const fields = buildNamedFields(details, saleIds, documents);
+    return [
+      createDocument('invoices', invoiceId, {
+        ...buildDraft(item, fields.content),
+        ...fields,
+        replacedInvoiceId,
+      }),
+      ...saleIds.map((saleId) => updateDocument('sales', saleId, () => ({ invoiceId }))),
+      ...rememberReceiver(details),
+      ...(replacedInvoiceId
+        ? [
+            updateDocument('invoices', replacedInvoiceId, () => ({
+              replacementInvoiceId: invoiceId,
+            })),
+          ]
+        : []),
+    ];
+  },
+});
+
+/** Corrects a failed named invoice, which the server then seals anew. */
+export const invoiceUpdate = defineItemType({
+  payloadSchema: namedInvoiceDetailsSchema,
+  access: NAMED_INVOICE_ACCESS,
+  getRejection: (item, documents) => getFailedInvoiceRejection(item, documents, 'named'),
+  getChanges: ({ entityId, payload }, documents) => [
+    updateDocument('invoices', entityId, (invoice) => ({
+      ...buildNamedFields(payload, invoice.saleIds, documents),
+      ...getRedraftFields(invoice),
+    })),
+    ...rememberReceiver(payload),
+  ],
+});
+
+/** Discards a failed invoice of either kind. The server then releases its sales. */
+export const invoiceDelete = defineItemType({
+  payloadSchema: z.object({}),
+  access: { permission: 'issueInvoices' },
+  getRejection: (item, documents) => getFailedInvoiceRejection(item, documents),
+  getChanges: ({ entityId }) => [
+    updateDocument('invoices', entityId, () => ({ status: 'discarded' as const })),
+  ],
+});
+
+/** Writes only the draft. The period's sales exceed one transaction, so the server reserves them in batches. */
+export const globalInvoiceCreate = defineItemType({
+  payloadSchema: periodRequestSchema,
+  access: OWNER_INVOICE_ACCESS,
+
+  getRejection(item, documents) {
+    const { periodicity, endDate } = getInvoicePeriod(item.payload);
+    const isValidPeriod =
+      endDate <= getItemBusinessDate(item, documents) &&
+      getPeriodicities(getIssuer(documents)?.taxRegime).includes(periodicity);
+    return (
+      getNewInvoiceRejection(item, documents) ??
+      (isValidPeriod ? undefined : 'invalid_invoice_period')
+    );
+  },
+
+  getChanges: (item) => [
+    createDocument(
+      'invoices',
+      item.entityId,
+      buildDraft(item, { kind: 'global', period: getInvoicePeriod(item.payload) }),
+    ),
+  ],
+});
+
+/** Tries a failed global invoice again. */
+export const globalInvoiceUpdate = defineItemType({
+  payloadSchema: z.object({}),
+  access: OWNER_INVOICE_ACCESS,
+  getRejection: (item, documents) => getFailedInvoiceRejection(item, documents, 'global'),
+  getChanges: ({ entityId }) => [updateDocument('invoices', entityId, getRedraftFields)],
+});

@@ -1,0 +1,137 @@
+import type { StampedCfdi } from './cfdi';
+import { calculateUnitValueMicros, type InvoiceConcept, type InvoiceTotals } from './concepts';
+import { formatInvoiceNumber } from './documents';
+import { formatCfdiUse, formatPaymentForm, formatTaxRegime } from './satCatalogs';
+import { formatTaxName } from './taxes';
+import { formatMoney, formatMoneyInput, formatQuantityInput } from '../core/numberText';
+import { escapeMarkup } from '../core/text';
+
+// The printed representation is a fiscal document, so it is in Spanish whatever the app's language.
+
+const VERIFICATION_URL = 'https://verificacfdi.facturaelectronica.sat.gob.mx/default.aspx';
+
+const STYLES = `
+@page { margin: 12mm }
+body { margin: 0; font: 9pt/1.4 Helvetica, Arial, sans-serif; color: #111827 }
+h1 { margin: 0; font-size: 15pt } p { margin: 0; overflow-wrap: anywhere }
+h2 { margin: 0 0 2pt; font-size: 7.5pt; letter-spacing: .5pt; text-transform: uppercase; color: #5B21B6 }
+section { display: flex; gap: 18pt; padding: 10pt 0; break-inside: avoid }
+section > div { flex: 1; min-width: 0 } span { color: #4B5563 }
+header { display: flex; justify-content: space-between; gap: 18pt; padding-bottom: 8pt; border-bottom: 2pt solid #7C3AED }
+table { width: 100%; border-collapse: collapse } tr { break-inside: avoid }
+th, td { padding: 4pt; text-align: left; vertical-align: top; border-bottom: .5pt solid #E5E7EB }
+th { font-size: 7.5pt; color: #4B5563 } .amount { text-align: right; white-space: nowrap }
+.totals tr:last-child { font-size: 12pt; font-weight: bold }
+.qr { flex: 0 0 34mm } .seals p { margin-bottom: 4pt; font: 6pt/1.3 monospace; word-break: break-all }
+.cancelled { margin-bottom: 8pt; padding: 6pt; border: 2pt solid; font-size: 14pt; font-weight: bold; text-align: center; color: #B91C1C }`;
+
+/** The content of the QR code, which opens SAT's verification page. */
+export function buildVerificationUrl({ stamp, issuer, receiver, totals }: StampedCfdi): string {
+  const total = formatMoneyInput(totals.totalCents).replace(/0$/, '');
+  const [issuerRfc, receiverRfc] = [issuer.rfc, receiver.rfc].map(encodeURIComponent);
+  return `${VERIFICATION_URL}?id=${stamp.uuid}&re=${issuerRfc}&rr=${receiverRfc}&tt=${total}&fe=${stamp.issuerSeal.slice(-8)}`;
+}
+
+const renderField = (label: string, value: string) =>
+  `<p><span>${label}:</span> ${escapeMarkup(value)}</p>`;
+
+const renderName = (name: string) => `<p><b>${escapeMarkup(name)}</b></p>`;
+
+const renderBlock = (title: string, lines: string[]) =>
+  `<div><h2>${title}</h2>${lines.join('')}</div>`;
+
+const renderSeal = (title: string, text: string) => `<h2>${title}</h2><p>${escapeMarkup(text)}</p>`;
+
+function renderRow(tag: 'th' | 'td', texts: string[], amounts: string[]): string {
+  const textCells = texts.map((text) => `<${tag}>${escapeMarkup(text)}</${tag}>`);
+  const amountCells = amounts.map((amount) => `<${tag} class="amount">${amount}</${tag}>`);
+  return `<tr>${textCells.join('')}${amountCells.join('')}</tr>`;
+}
+
+function renderConcept(concept: InvoiceConcept): string {
+  const unitValue = (calculateUnitValueMicros(concept) / 1e6).toFixed(6).replace(/0{1,4}$/, '');
+  return renderRow(
+    'td',
+    [
+      concept.productKey,
+      concept.receiptNumber,
+      `${formatQuantityInput(concept.quantityMilli)} ${concept.unitKey}`,
+      concept.description,
+      concept.transfers.map(formatTaxName).join(', '),
+    ],
+    [`$${unitValue}`, formatMoney(concept.discountCents), formatMoney(concept.amountCents)],
+  );
+}
+
+function renderTotals(totals: InvoiceTotals): string {
+  const renderTotal = (label: string, cents: number) =>
+    renderRow('td', [label], [formatMoney(cents)]);
+  return [
+    renderTotal('Subtotal', totals.subtotalCents),
+    totals.discountCents > 0 ? renderTotal('Descuento', -totals.discountCents) : '',
+    ...totals.transfers.map((tax) => renderTotal(formatTaxName(tax), tax.amountCents)),
+    ...totals.withholdings.map((tax) =>
+      renderTotal(`Retención de ${formatTaxName(tax)}`, -tax.amountCents),
+    ),
+    renderTotal('Total', totals.totalCents),
+  ].join('');
+}
+
+function renderPaymentBlock({ paymentForm, globalInformation, replacedUuid }: StampedCfdi): string {
+  const period =
+    globalInformation &&
+    `periodicidad ${globalInformation.periodicityKey}, meses ${globalInformation.monthsKey}, año ${globalInformation.year}`;
+  return renderBlock('Pago', [
+    renderField('Forma de pago', formatPaymentForm(paymentForm)),
+    renderField('Método de pago', 'PUE · Pago en una sola exhibición'),
+    renderField('Moneda', 'MXN'),
+    period ? renderField('Factura global', period) : '',
+    replacedUuid ? renderField('Sustituye a (relación 04)', replacedUuid) : '',
+  ]);
+}
+
+/** Returns the HTML of the printed representation. `qrSvg` encodes `buildVerificationUrl(cfdi)`. */
+export function buildInvoicePage(
+  cfdi: StampedCfdi,
+  options: { storeName: string; qrSvg: string; isCancelled: boolean },
+): string {
+  const { issuer, receiver, stamp } = cfdi;
+  const issuerBlock = renderBlock('Emisor', [
+    renderName(issuer.legalName),
+    renderField('RFC', issuer.rfc),
+    renderField('Régimen', formatTaxRegime(issuer.taxRegime)),
+    renderField('Lugar de expedición', issuer.zip),
+  ]);
+  const receiverBlock = renderBlock('Receptor', [
+    renderName(receiver.legalName),
+    renderField('RFC', receiver.rfc),
+    renderField('Régimen', formatTaxRegime(receiver.taxRegime)),
+    renderField('Código postal', receiver.zip),
+    renderField('Uso del CFDI', formatCfdiUse(receiver.cfdiUse)),
+  ]);
+  const stampBlock = renderBlock('Timbre fiscal', [
+    renderField('Folio fiscal', stamp.uuid),
+    renderField('Fecha de emisión', cfdi.issuedAt),
+    renderField('Fecha de certificación', stamp.stampedAt),
+    renderField('Certificado del emisor', cfdi.certificateNumber),
+    renderField('Certificado del SAT', stamp.satCertificateNumber),
+    renderField('RFC del proveedor de certificación', stamp.providerRfc),
+  ]);
+  const conceptHeadings = renderRow(
+    'th',
+    ['Clave', 'Ticket', 'Cantidad', 'Descripción', 'Impuestos'],
+    ['Valor unitario', 'Descuento', 'Importe'],
+  );
+  return `<!DOCTYPE html><html lang="es"><head><meta charset="utf-8"><style>${STYLES}</style></head><body>
+${options.isCancelled ? '<p class="cancelled">CANCELADA</p>' : ''}
+<header><h1>${escapeMarkup(options.storeName)}</h1>
+<div class="amount"><h1>Factura ${escapeMarkup(formatInvoiceNumber(cfdi))}</h1><span>CFDI 4.0 de ingreso</span></div></header>
+<section>${issuerBlock}${receiverBlock}</section>
+<table><thead>${conceptHeadings}</thead><tbody>${cfdi.concepts.map(renderConcept).join('')}</tbody></table>
+<section>${renderPaymentBlock(cfdi)}<div><table class="totals">${renderTotals(cfdi.totals)}</table></div></section>
+<section><div class="qr">${options.qrSvg}</div>${stampBlock}</section>
+<div class="seals">${renderSeal('Sello digital del CFDI', stamp.issuerSeal)}${renderSeal('Sello del SAT', stamp.satSeal)}
+${renderSeal('Cadena original del complemento de certificación digital del SAT', stamp.cadena)}</div>
+<p>Este documento es una representación impresa de un CFDI</p>
+</body></html>`;
+}

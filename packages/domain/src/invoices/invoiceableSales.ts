@@ -1,0 +1,93 @@
+import type { PaymentForm } from './satCatalogs';
+import { groupBy } from '../core/arrays';
+import { sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import type { Sale } from '../sales/documents';
+import { sumPaymentsByMethod, type PaymentMethod } from '../sales/payments';
+
+type StoredSale = StoreDocument<'sales'>;
+type StoredMovement = StoreDocument<'creditMovements'>;
+
+/** A sale does not record the type of card, and debit is the more common one. */
+const PAYMENT_FORMS: Record<PaymentMethod, PaymentForm> = {
+  cash: '01',
+  transfer: '03',
+  card: '28',
+  terminal_point: '28',
+  terminal_clip: '28',
+  credit: '01',
+};
+
+/** What the customer kept and was charged for. */
+export function getInvoiceableAmount(sale: Sale): Cents {
+  return sale.status === 'voided' ? ZERO_CENTS : toCents(sale.totalCents - sale.refundedCents);
+}
+
+export const sumInvoiceableAmounts = (sales: readonly Sale[]) =>
+  sumCents(sales.map(getInvoiceableAmount));
+
+export const isCreditSale = (sale: Sale) =>
+  sale.payments.some((payment) => payment.method === 'credit');
+
+export const getEarliestTimeMs = (sales: readonly StoredSale[]) =>
+  sales.reduce((earliestMs, sale) => Math.min(earliestMs, sale.createdAtMs), Infinity);
+
+/** The customer's charges after `sale`, less their voids and returns. */
+function sumLaterCharges(sale: StoredSale, customerMovements: StoredMovement[]): Cents {
+  const laterSaleIds = new Set(
+    customerMovements
+      .filter(({ type, createdAtMs }) => type === 'charge' && createdAtMs > sale.createdAtMs)
+      .map((movement) => movement.saleId),
+  );
+  return sumCents(
+    customerMovements
+      .filter(({ saleId }) => saleId !== undefined && laterSaleIds.has(saleId))
+      .map((movement) => movement.deltaCents),
+  );
+}
+
+/**
+ * Payments settle the oldest debt first, so a credit sale is paid when later charges account for the whole
+ * balance. A phone that lacks some movements can only err towards unpaid.
+ */
+export function findUnpaidSaleIds(
+  sales: readonly StoredSale[],
+  documents: DocumentReader,
+): Set<string> {
+  const getBalance = ({ customerId }: Sale) =>
+    (customerId && documents.getDocument('balances', customerId)?.balanceCents) || 0;
+  const debtorSales = sales.filter((sale) => isCreditSale(sale) && getBalance(sale) > 0);
+  if (debtorSales.length === 0) return new Set();
+
+  const movementsByCustomer = groupBy<StoredMovement, string | null>(
+    documents.getDocumentsCreatedAfter('creditMovements', getEarliestTimeMs(debtorSales)),
+    (movement) => movement.customerId,
+  );
+  const isUnpaid = (sale: StoredSale) =>
+    getBalance(sale) > sumLaterCharges(sale, movementsByCustomer.get(sale.customerId) ?? []);
+  return new Set(debtorSales.filter(isUnpaid).map((sale) => sale.id));
+}
+
+/** The form of the method that paid the most. */
+export function getMainPaymentForm(sales: readonly Sale[]): PaymentForm {
+  const totals = sumPaymentsByMethod(sales.flatMap((sale) => sale.payments));
+  const [mainMethod = 'cash'] = (Object.keys(totals) as PaymentMethod[]).sort(
+    (first, second) => (totals[second] ?? 0) - (totals[first] ?? 0),
+  );
+  return PAYMENT_FORMS[mainMethod];
+}
+
+export type SaleInvoicingError =
+  'sale_not_invoiceable' | 'sale_already_invoiced' | 'credit_sale_unpaid';
+
+/** `holderInvoiceId` is the invoice that may already hold the sales: the one being corrected or replaced. */
+export function getSaleInvoicingError(
+  sales: readonly StoredSale[],
+  holderInvoiceId: string | null,
+  documents: DocumentReader,
+): SaleInvoicingError | undefined {
+  if (sales.some((sale) => getInvoiceableAmount(sale) <= 0)) return 'sale_not_invoiceable';
+  if (sales.some(({ invoiceId }) => invoiceId !== null && invoiceId !== holderInvoiceId))
+    return 'sale_already_invoiced';
+  return findUnpaidSaleIds(sales, documents).size > 0 ? 'credit_sale_unpaid' : undefined;
+}
