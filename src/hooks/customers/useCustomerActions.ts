@@ -1,4 +1,11 @@
-import type { CustomerDetails } from '@marchante/domain';
+import {
+  AppError,
+  exceedsBalance,
+  formatMoney,
+  getBalance,
+  type CustomerDetails,
+  type CustomerPayment,
+} from '@marchante/domain';
 
 import { useWorkspace } from '../appContext';
 
@@ -14,5 +21,14 @@ export function useCustomerActions() {
 
     setArchived: (customerId: string, isArchived: boolean) =>
       workspace.submit('customer.update', customerId, { isArchived }),
+
+    async recordPayment(customerId: string, payment: CustomerPayment): Promise<void> {
+      const { documents } = workspace;
+      if (exceedsBalance({ customerId, amountCents: payment.amountCents }, documents)) {
+        const balance = formatMoney(getBalance(customerId, documents));
+        throw new AppError('payment_exceeds_balance', { parameters: { balance } });
+      }
+      await workspace.submit('customerPayment.create', customerId, payment);
+    },
   };
 }

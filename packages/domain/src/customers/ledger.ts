@@ -1,3 +1,4 @@
+import { formatMoney } from '../core/numberText';
 import { toCents, type Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 
@@ -30,3 +31,7 @@ export function getCarriedBalance(entries: readonly LedgerEntry[], balanceCents:
   const oldest = entries.at(-1);
   return oldest ? toCents(oldest.balanceCents - oldest.movement.deltaCents) : balanceCents;
 }
+
+/** `+ $360.00` or `− $200.00`. */
+export const formatBalanceChange = (deltaCents: Cents) =>
+  `${deltaCents < 0 ? '−' : '+'} ${formatMoney(Math.abs(deltaCents))}`;

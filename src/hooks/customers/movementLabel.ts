@@ -1,0 +1,8 @@
+import type { CreditMovement } from '@marchante/domain';
+import type { TFunction } from 'i18next';
+
+export function getMovementLabel(t: TFunction, movement: CreditMovement): string {
+  const { type, method, receiptNumber = '' } = movement;
+  if (type === 'payment') return t('customers.movements.payment', { context: method });
+  return t(`customers.movements.${type}`, { receiptNumber });
+}

@@ -1,0 +1,141 @@
+import type { StoreDocument } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { IconButton } from '@/components/atoms/IconButton';
+import { Column } from '@/components/atoms/Stack';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Notice } from '@/components/molecules/Notice';
+import { Section } from '@/components/molecules/Section';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
+import { useLedger, type Ledger } from '@/hooks/customers/useLedger';
+import { useStatementSharing } from '@/hooks/customers/useStatementSharing';
+import { usePermission } from '@/hooks/useAccess';
+import { useAction } from '@/hooks/useAction';
+import { useDocument } from '@/hooks/useDocuments';
+import { useScreenParams } from '@/hooks/useScreenParams';
+import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { getErrorMessage } from '@/i18n/errorMessages';
+
+import { BalanceCard } from './BalanceCard';
+import { CustomerFacts } from './CustomerFacts';
+import { CustomerPaymentFlow } from './CustomerPaymentFlow';
+import { MovementRow } from './MovementRow';
+
+export function CustomerDetailScreen() {
+  const { t } = useTranslation();
+  const { customerId } = useScreenParams<'CustomerDetail'>();
+  const customer = useDocument('customers', customerId);
+  if (customer) return <CustomerDetail key={customer.id} customer={customer} />;
+  return (
+    <Screen title={t('customers.picker.title')}>
+      <EmptyState icon="account-off-outline" title={t('customers.detail.missing')} />
+    </Screen>
+  );
+}
+
+function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEdit = usePermission('editCustomers');
+  const isLoading = useIsLoadingDocuments();
+  const ledger = useLedger(customer);
+  const sendStatement = useStatementSharing(customer, ledger);
+  const { setArchived } = useCustomerActions();
+  const restore = useAction(() => setArchived(customer.id, false));
+  const [isPaying, setIsPaying] = useState(false);
+  const { balanceCents, entries, older } = ledger;
+
+  const header = (
+    <Column>
+      {customer.isArchived && (
+        <Notice
+          tone="neutral"
+          icon="archive-outline"
+          message={t('customers.detail.archived')}
+          action={
+            canEdit ? { label: t('customers.detail.restore'), onPress: restore.run } : undefined
+          }
+        />
+      )}
+      <BalanceCard customer={customer} balanceCents={balanceCents} />
+      {(entries.length > 0 || balanceCents !== 0) && (
+        <Button
+          variant="secondary"
+          icon="whatsapp"
+          label={t('customers.detail.sendStatement')}
+          onPress={sendStatement}
+        />
+      )}
+      <CustomerFacts customer={customer} />
+      <Section title={t('customers.detail.movements')} />
+    </Column>
+  );
+  const emptyState = isLoading ? (
+    <SkeletonRows rowCount={3} />
+  ) : (
+    <EmptyState
+      icon="notebook-outline"
+      title={t('customers.detail.noMovements')}
+      message={t('customers.detail.noMovementsMessage')}
+    />
+  );
+
+  return (
+    <Screen
+      layout="fill"
+      title={customer.name}
+      headerRight={
+        canEdit && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('customers.editor.editTitle')}
+            onPress={() => navigation.navigate('CustomerEditor', { customerId: customer.id })}
+          />
+        )
+      }
+      footer={
+        balanceCents > 0 && (
+          <Button label={t('customers.payment.action')} onPress={() => setIsPaying(true)} />
+        )
+      }
+    >
+      <CardList
+        items={entries}
+        getKey={({ movement }) => movement.id}
+        renderRow={(entry) => <MovementRow entry={entry} />}
+        header={header}
+        empty={emptyState}
+        footer={<OlderMovements older={older} />}
+      />
+      {isPaying && (
+        <CustomerPaymentFlow
+          customer={customer}
+          balanceCents={balanceCents}
+          onClose={() => setIsPaying(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function OlderMovements({ older }: Pick<Ledger, 'older'>) {
+  const { t } = useTranslation();
+  if (older.isLoading) return <SkeletonRows rowCount={2} />;
+  if (older.error) {
+    return (
+      <Notice
+        tone="warning"
+        message={getErrorMessage(t, older.error)}
+        action={{ label: t('common.retry'), onPress: older.retry }}
+      />
+    );
+  }
+  if (!older.isAvailable) return null;
+  return <Button variant="plain" label={t('customers.detail.loadOlder')} onPress={older.load} />;
+}

@@ -1,0 +1,51 @@
+import { formatPhoneNumber, type Customer } from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Row } from '@/components/atoms/Stack';
+import { ValueRow } from '@/components/molecules/ValueRow';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useServices } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+
+const TAX_FIELDS = ['rfc', 'legalName', 'taxRegime', 'zip', 'cfdiUse'] as const;
+
+/** The phone number, which dials, and the RFC, which opens the tax details. */
+export function CustomerFacts({ customer }: { customer: Customer }) {
+  const { t } = useTranslation();
+  const { sharing } = useServices();
+  const [isTaxSheetOpen, setIsTaxSheetOpen] = useState(false);
+  const { name, phoneNumber, taxDetails } = customer;
+  const call = useAction(() => sharing.openUrl(`tel:${phoneNumber}`));
+  if (!phoneNumber && !taxDetails) return null;
+  return (
+    <Row wrap>
+      {phoneNumber ? (
+        <Badge icon="phone-outline" label={formatPhoneNumber(phoneNumber)} onPress={call.run} />
+      ) : null}
+      {taxDetails && (
+        <Badge
+          icon="file-document-outline"
+          label={t('customers.detail.taxDetails')}
+          onPress={() => setIsTaxSheetOpen(true)}
+        />
+      )}
+      {taxDetails && isTaxSheetOpen && (
+        <Sheet
+          title={t('customers.detail.taxDetails')}
+          subtitle={name}
+          onClose={() => setIsTaxSheetOpen(false)}
+        >
+          {TAX_FIELDS.map((field) => (
+            <ValueRow
+              key={field}
+              label={t(`customers.detail.${field}`)}
+              value={taxDetails[field]}
+            />
+          ))}
+        </Sheet>
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  formatBalanceChange,
+  formatMoney,
+  type CreditMovement,
+  type LedgerEntry,
+} from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { useWorkspace } from '@/hooks/appContext';
+import { getMovementLabel } from '@/hooks/customers/movementLabel';
+import { usePermission } from '@/hooks/useAccess';
+import { useFormat } from '@/hooks/useFormat';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/tokens';
+
+const APPEARANCES: Record<CreditMovement['type'], { icon: IconName; tone: Tone }> = {
+  opening: { icon: 'notebook-outline', tone: 'warning' },
+  openingCorrection: { icon: 'notebook-edit-outline', tone: 'warning' },
+  charge: { icon: 'cart-outline', tone: 'accent' },
+  payment: { icon: 'cash', tone: 'success' },
+  void: { icon: 'cancel', tone: 'danger' },
+  return: { icon: 'arrow-u-left-top', tone: 'info' },
+};
+
+export function MovementRow({ entry: { movement, balanceCents } }: { entry: LedgerEntry }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDayAndTime } = useFormat();
+  const { member } = useWorkspace();
+  const readsAllSales = usePermission('viewAllShifts');
+  const readsOwnSales = usePermission('sell');
+  const { saleId, type, memberId } = movement;
+  // The author of a void or return can differ from the author of its sale.
+  const isOwnSale = type === 'charge' && memberId === member.id;
+  const canOpenSale = saleId && (readsAllSales || (readsOwnSales && isOwnSale));
+  return (
+    <ListRow
+      title={getMovementLabel(t, movement)}
+      subtitle={formatDayAndTime(movement.createdAtMs)}
+      leading={<IconTile {...APPEARANCES[type]} />}
+      value={formatBalanceChange(movement.deltaCents)}
+      detail={t('customers.detail.balanceAfter', { amount: formatMoney(balanceCents) })}
+      onPress={canOpenSale ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
+    />
+  );
+}

@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  applyPercentage,
+  buildPercentageEdits,
+  formatMoney,
+  getCategories,
+  getPresentations,
+  percentageTextSchema,
+  type ListPrice,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useMemo } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/atoms/Button';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { Notice } from '@/components/molecules/Notice';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { FormSelectField } from '@/components/organisms/SelectField';
+import { Sheet } from '@/components/organisms/Sheet';
+import { usePriceListActions } from '@/hooks/customers/usePriceLists';
+import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
+
+const DIRECTIONS = ['discount', 'markup'] as const;
+
+/** A null category selects every product. */
+const formSchema = z
+  .object({
+    category: z.string().nullable(),
+    direction: z.enum(DIRECTIONS),
+    percentage: percentageTextSchema,
+  })
+  .transform(({ direction, percentage }) => ({
+    basisPoints: direction === 'discount' ? -percentage : percentage,
+  }));
+
+interface PercentageSheetProps {
+  priceListId: string;
+  products: StoreDocument<'products'>[];
+  /** The list's current prices, by product id. */
+  listPrices: ReadonlyMap<string, ListPrice>;
+  onClose(): void;
+}
+
+/** Prices a whole category at a percentage below or above the regular prices. */
+export function PercentageSheet(props: PercentageSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isProtected
+      title={t('customers.priceLists.percentageAction')}
+      subtitle={t('customers.priceLists.percentageHint')}
+      onClose={props.onClose}
+    >
+      <PercentageForm {...props} />
+    </Sheet>
+  );
+}
+
+function PercentageForm({ priceListId, products, listPrices, onClose }: PercentageSheetProps) {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const { editListPrices } = usePriceListActions();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    mode: 'onTouched',
+    defaultValues: { category: null, direction: 'discount', percentage: '' },
+  });
+  const direction = useController({ control, name: 'direction' }).field;
+  const values = useWatch({ control });
+  const categories = useMemo(() => getCategories(products), [products]);
+  const targets = products.filter(
+    ({ category }) => !values.category || category === values.category,
+  );
+  const replacedCount = targets.filter(({ id }) => listPrices.has(id)).length;
+
+  function describeExample(): string | undefined {
+    const basisPoints = formSchema.safeParse(values).data?.basisPoints;
+    const [product] = targets;
+    if (!product || !basisPoints) return undefined;
+    const [{ priceCents }] = getPresentations(product);
+    return `${product.name}: ${formatMoney(priceCents)} → ${formatMoney(applyPercentage(priceCents, basisPoints))}`;
+  }
+
+  const apply = useAction(
+    handleSubmit(async ({ basisPoints }) => {
+      await editListPrices(priceListId, buildPercentageEdits(targets, basisPoints));
+      onClose();
+      showToast({ message: t('customers.priceLists.applied', { count: targets.length }) });
+    }),
+    'inline',
+  );
+
+  return (
+    <>
+      <FormSelectField
+        control={control}
+        name="category"
+        label={t('customers.priceLists.category')}
+        choices={[
+          { value: null, label: t('customers.priceLists.allCategories') },
+          ...categories.map((category) => ({ value: category, label: category })),
+        ]}
+      />
+      <SegmentedControl
+        value={direction.value}
+        onChange={direction.onChange}
+        choices={DIRECTIONS.map((value) => ({ value, label: t(`customers.priceLists.${value}`) }))}
+      />
+      <FormTextField
+        control={control}
+        name="percentage"
+        label={t('customers.priceLists.percentage')}
+        hint={describeExample()}
+        suffix="%"
+        inputMode="decimal"
+      />
+      {replacedCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('customers.priceLists.replaces', { count: replacedCount })}
+        />
+      )}
+      {apply.errorMessage ? <Notice tone="danger" message={apply.errorMessage} /> : null}
+      <Button
+        label={t('customers.priceLists.apply', { count: targets.length })}
+        isLoading={apply.isRunning}
+        onPress={apply.run}
+      />
+    </>
+  );
+}
