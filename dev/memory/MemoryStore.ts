@@ -195,7 +195,13 @@ export class MemoryStore implements ServerDocumentReader {
       taxDetails: null,
       isArchived: false,
     };
-    this.setDocument('customers', customerId, { ...defaults, ...fields });
+    const openingBalanceCents = balanceCents === undefined ? undefined : toCents(balanceCents);
+    this.setDocument('customers', customerId, {
+      ...defaults,
+      openingBalanceCents,
+      createdAtMs,
+      ...fields,
+    });
     if (balanceCents) {
       this.setDocument('balances', customerId, { balanceCents: toCents(balanceCents) });
       this.setDocument('creditMovements', randomUUID(), {

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import { randomUUID } from 'expo-crypto';
+import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import {
   impactAsync,
   ImpactFeedbackStyle,
@@ -23,6 +23,7 @@ export function createExpoDevice(): DeviceService {
   return {
     getTimeMs: () => Date.now(),
     createId: randomUUID,
+    hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     sleep: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),
     watchConnection: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),

@@ -5,6 +5,8 @@ export interface DeviceService {
   getTimeMs(): number;
   /** Returns a random UUID. */
   createId(): string;
+  /** Returns the SHA-256 digest of `text` in hexadecimal. */
+  hashText(text: string): Promise<string>;
   sleep(durationMs: number): Promise<void>;
   /** Calls `listener` with the current state and on each change. */
   watchConnection(listener: (isConnected: boolean) => void): Unsubscribe;
