@@ -1,5 +1,7 @@
 import { AppError, CALLABLES, getReadScope } from '@marchante/domain';
 
+import { assertIndexed } from './assertIndexed';
+
 const OPERATORS = {
   '==': (actual, value) => actual === value,
   '<': (actual, value) => actual < value,
@@ -18,7 +20,7 @@ const matchesFilters = (document, filters = []) =>
     OPERATORS[operator](getField(document, field), value),
   );
 
-/** One member's Backend on a MemoryServer. It refuses the reads that the rules refuse. */
+/** One member's Backend on a MemoryServer. It refuses the reads that the rules refuse or that lack an index. */
 export function createMemoryBackend(server, phone, getMemberId) {
   const { store } = server;
 
@@ -93,12 +95,9 @@ export function createMemoryBackend(server, phone, getMemberId) {
       else assertReadable(collection, document?.memberId === getMemberId());
       return clone(document);
     },
-    async queryDocuments({
-      orderBy: [field, direction] = ['id', 'asc'],
-      startAfter,
-      limit,
-      ...query
-    }) {
+    async queryDocuments(query) {
+      assertIndexed(query);
+      const { orderBy: [field, direction] = ['id', 'asc'], startAfter, limit } = query;
       const sign = direction === 'asc' ? 1 : -1;
       const compare = (document, [value, id]) =>
         sign * (compareValues(document[field], value) || compareValues(document.id, id));
@@ -108,9 +107,11 @@ export function createMemoryBackend(server, phone, getMemberId) {
       return clone(documents.slice(0, limit));
     },
     async downloadChanges(query, onPage) {
+      assertIndexed({ ...query, orderBy: ['updatedAt', 'asc'] });
       await onPage(toChangeBatch(selectDocuments(query), query.sinceMs));
     },
     listenToChanges({ collection, filters, sinceMs }, observer) {
+      assertIndexed({ collection, filters, orderBy: ['updatedAt', 'asc'] });
       return listen(
         collection,
         (document) => matchesFilters(document, filters),
