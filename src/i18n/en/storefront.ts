@@ -1,6 +1,44 @@
 import type { storefront as spanish } from '../es/storefront';
 
 export const storefront: typeof spanish = {
+  settings: {
+    publish: 'Publish my store',
+    published: 'Anyone with the link can see it',
+    unpublished: 'Nobody can see it for now',
+    introTitle: 'Your catalog, in one link',
+    introMessage:
+      'Customers see your prices and order by WhatsApp. They never see your costs or your stock.',
+    offline:
+      'Publishing or changing the number requires a connection. You can still choose products.',
+    products: 'Published products',
+    productCount: '{{publishedCount}} of {{totalCount}}',
+    noProducts: 'Your store looks empty. Choose the products that you want to show.',
+    phoneNumber: 'WhatsApp for orders',
+    phoneNumberMissing: 'No number',
+    phoneNumberHint: 'It shows in your store, for everyone to see.',
+    qrCode: "Your store's QR code",
+    qrHint: 'Show it at the counter for customers to scan.',
+    share: 'Share link',
+    shareText: 'See what {{name}} sells and order by WhatsApp: {{url}}',
+    delayHint: 'Prices and sold-out marks update one minute after your changes upload.',
+  },
+  products: {
+    publishAll: 'Publish all',
+    publishCategory: 'Publish the whole category',
+    uncategorized: 'No category',
+    published_one: '{{count}} product published',
+    published_other: '{{count}} products published',
+    hidden_one: '{{count}} product hidden',
+    hidden_other: '{{count}} products hidden',
+    soldOut: 'Shows as sold out',
+    emptyTitle: 'No products yet',
+    emptyMessage: 'Add them in Products, then come back to publish them.',
+  },
+  preview: {
+    title: 'Preview',
+  },
   errors: {},
-  itemTypes: {},
+  itemTypes: {
+    'publication.update': 'Online store products',
+  },
 };

@@ -1,4 +1,9 @@
-import { formatPhoneNumber, type Customer } from '@marchante/domain';
+import {
+  formatCfdiUse,
+  formatTaxRegime,
+  formatPhoneNumber,
+  type Customer,
+} from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,9 +14,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 
-const TAX_FIELDS = ['rfc', 'legalName', 'taxRegime', 'zip', 'cfdiUse'] as const;
-
-/** The phone number, which dials, and the RFC, which opens the tax details. */
+/** Shortcuts to dial the customer and to read their tax details. */
 export function CustomerFacts({ customer }: { customer: Customer }) {
   const { t } = useTranslation();
   const { sharing } = useServices();
@@ -37,13 +40,17 @@ export function CustomerFacts({ customer }: { customer: Customer }) {
           subtitle={name}
           onClose={() => setIsTaxSheetOpen(false)}
         >
-          {TAX_FIELDS.map((field) => (
-            <ValueRow
-              key={field}
-              label={t(`customers.detail.${field}`)}
-              value={taxDetails[field]}
-            />
-          ))}
+          <ValueRow label={t('invoices.fields.rfc')} value={taxDetails.rfc} />
+          <ValueRow label={t('invoices.fields.legalName')} value={taxDetails.legalName} />
+          <ValueRow label={t('invoices.fields.zip')} value={taxDetails.zip} />
+          <ValueRow
+            label={t('invoices.fields.taxRegime')}
+            value={formatTaxRegime(taxDetails.taxRegime)}
+          />
+          <ValueRow
+            label={t('invoices.fields.cfdiUse')}
+            value={formatCfdiUse(taxDetails.cfdiUse)}
+          />
         </Sheet>
       )}
     </Row>

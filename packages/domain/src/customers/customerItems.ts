@@ -5,6 +5,7 @@ import { allowBlank, idSchema, nameSchema, phoneNumberSchema } from '../core/fie
 import { priceSchema, toCents, ZERO_CENTS } from '../core/units';
 import { createDocument, updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
+import { customerTaxDetailsSchema } from '../invoices/taxDetails';
 import type { ItemHeader } from '../outbox/item';
 import { defineItemType } from '../outbox/itemType';
 
@@ -12,15 +13,7 @@ import { defineItemType } from '../outbox/itemType';
 export const customerDetailsSchema = z.object({
   name: nameSchema,
   phoneNumber: allowBlank(phoneNumberSchema),
-  taxDetails: z
-    .object({
-      rfc: nameSchema,
-      legalName: nameSchema,
-      taxRegime: nameSchema,
-      zip: nameSchema,
-      cfdiUse: nameSchema,
-    })
-    .nullable(),
+  taxDetails: customerTaxDetailsSchema.nullable(),
 });
 export type CustomerDetails = z.infer<typeof customerDetailsSchema>;
 

@@ -14,6 +14,7 @@ import {
 } from './priceListItems';
 
 export * from './creditChanges';
+export * from './customerForm';
 export * from './customerItems';
 export * from './customerPayment';
 export * from './customerSearch';

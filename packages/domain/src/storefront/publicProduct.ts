@@ -1,0 +1,57 @@
+import { getPresentations, type ProductDetails } from '../catalog/product';
+import type { Cents } from '../core/units';
+import type { StoreDocument } from '../documents/types';
+
+export interface PublicPresentation {
+  label: string;
+  /** Null for an open price. */
+  priceCents: Cents | null;
+  isWeighed: boolean;
+}
+
+/** All that the storefront knows about a product: no cost, barcode or stock figure. */
+export interface PublicProduct extends Pick<ProductDetails, 'name' | 'category' | 'variant'> {
+  id: string;
+  presentations: PublicPresentation[];
+  tracksStock: boolean;
+  hasStock: boolean;
+}
+
+export const isPublicProduct = (product: StoreDocument<'products'>) =>
+  product.isPublished && !product.isArchived && !product.isDeleted;
+
+function toPublicProduct(product: StoreDocument<'products'>, hasStock: boolean): PublicProduct {
+  const { id, name, category, variant, tracksStock, isOpenPrice } = product;
+  const presentations = getPresentations(product).map(({ label, priceCents, kind }) => ({
+    label,
+    priceCents: isOpenPrice ? null : priceCents,
+    isWeighed: kind === 'kilo',
+  }));
+  return { id, name, category, variant, presentations, tracksStock, hasStock };
+}
+
+export interface CatalogChanges {
+  /** Tombstones included. */
+  products: readonly StoreDocument<'products'>[];
+  /** Includes the stock of each product that enters the public catalog. */
+  stock: readonly StoreDocument<'stock'>[];
+}
+
+/** Returns the public products by id after `changes`. Applying the same changes again has no effect. */
+export function applyCatalogChanges(
+  current: ReadonlyMap<string, PublicProduct>,
+  changes: CatalogChanges,
+): Map<string, PublicProduct> {
+  const products = new Map(current);
+  for (const product of changes.products) {
+    const hasStock = current.get(product.id)?.hasStock ?? false;
+    if (isPublicProduct(product)) products.set(product.id, toPublicProduct(product, hasStock));
+    else products.delete(product.id);
+  }
+  for (const { id, quantityMilli } of changes.stock) {
+    const product = products.get(id);
+    const hasStock = quantityMilli > 0;
+    if (product && product.hasStock !== hasStock) products.set(id, { ...product, hasStock });
+  }
+  return products;
+}
