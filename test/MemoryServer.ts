@@ -10,6 +10,7 @@ export class MemoryServer {
   updatedAtMs = new WeakMap();
   phoneCount = 0;
   getTimeMs = () => Date.now();
+  onOutcome = (_itemId, _outcome, _writes) => {};
 
   /** Callable handlers by name, as `(input, memberId) => output`. Tests add the ones that they need. */
   callables = {
@@ -38,9 +39,9 @@ export class MemoryServer {
   }
 
   /** Runs the upload trigger. Calling it again is a duplicate trigger. */
-  async processUpload(uploadId, database = this) {
+  async processUpload(uploadId) {
     const upload = this.uploads.get(uploadId);
-    upload.result = await applyUpload(database, upload, upload.receivedAtMs);
+    upload.result = await applyUpload(this, upload, upload.receivedAtMs);
   }
 
   /** Transactions run one at a time, which is what Firestore's isolation amounts to. */
@@ -55,6 +56,7 @@ export class MemoryServer {
         write: (outcomeId, outcome, writes) => {
           this.outcomes.set(outcomeId, outcome);
           this.store.commitWrites(writes);
+          this.onOutcome(outcomeId.split('_').at(-1), outcome, writes);
         },
       }),
     );
