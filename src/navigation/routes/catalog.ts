@@ -1,3 +1,7 @@
+import { CatalogScreen } from '@/screens/catalog/CatalogScreen';
+import { ProductEditorScreen } from '@/screens/catalog/ProductEditorScreen';
+import { QuickPricesScreen } from '@/screens/catalog/QuickPricesScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface CatalogParams {
@@ -8,4 +12,8 @@ export interface CatalogParams {
   DataExport: undefined;
 }
 
-export const catalogRoutes: RouteTable<CatalogParams> = {};
+export const catalogRoutes: RouteTable<CatalogParams> = {
+  Catalog: { component: CatalogScreen, permission: 'editCatalog' },
+  ProductEditor: { component: ProductEditorScreen, permission: 'editCatalog' },
+  QuickPrices: { component: QuickPricesScreen, permission: 'editCatalog' },
+};

@@ -1,7 +1,12 @@
-import { productCreate, productUpdate } from './productItems';
+import { productBatchCreate, productCreate, productUpdate } from './productItems';
 
 export * from './documents';
+export * from './pricing';
 export * from './product';
+export * from './productChanges';
+export * from './productForm';
+export * from './productFormChanges';
+export * from './productFormValues';
 export * from './productItems';
 export * from './productLists';
 export * from './ProductSearchIndex';
@@ -10,6 +15,14 @@ export * from './variants';
 export const catalogItemTypes = {
   'product.create': productCreate,
   'product.update': productUpdate,
+  'productBatch.create': productBatchCreate,
 };
 
-export type CatalogErrorCode = 'invalid_presentation_count';
+export type CatalogErrorCode =
+  | 'invalid_presentation_count'
+  | 'barcode_in_use'
+  | 'file_too_large'
+  | 'file_too_many_rows'
+  | 'file_empty'
+  | 'file_unreadable'
+  | 'file_unclosed_quote';

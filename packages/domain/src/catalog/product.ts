@@ -5,6 +5,8 @@ import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { nonNegativeQuantitySchema, positiveQuantitySchema, priceSchema } from '../core/units';
 
 export const MAX_PRESENTATION_COUNT = 12;
+export const MAX_BARCODE_COUNT = 20;
+export const MAX_VARIANT_OPTION_LENGTH = 40;
 
 export const baseUnitSchema = z.enum(['piece', 'kg']);
 export type BaseUnit = z.infer<typeof baseUnitSchema>;
@@ -24,6 +26,8 @@ export const barcodeSchema = z
 export const presentationKindSchema = z.enum(['piece', 'kilo', 'halfKilo', 'box', 'other']);
 export type PresentationKind = z.infer<typeof presentationKindSchema>;
 
+export const BASE_PRESENTATION_KINDS = { piece: 'piece', kg: 'kilo' } as const;
+
 export const presentationSchema = z.object({
   kind: presentationKindSchema,
   label: nameSchema,
@@ -42,7 +46,7 @@ export const productDetailsSchema = z.object({
   name: nameSchema,
   /** Empty when uncategorized. */
   category: z.string().trim().max(60, 'too_long'),
-  barcodes: z.array(barcodeSchema).max(20),
+  barcodes: z.array(barcodeSchema).max(MAX_BARCODE_COUNT),
   sku: z.string().max(64).nullable(),
   /** The item code on scale labels. */
   scaleCode: z.int().min(0).max(9_999_999).nullable(),
@@ -62,8 +66,8 @@ export const productDetailsSchema = z.object({
     .object({
       groupId: idSchema,
       groupName: nameSchema,
-      size: z.string().max(40),
-      color: z.string().max(40),
+      size: z.string().max(MAX_VARIANT_OPTION_LENGTH),
+      color: z.string().max(MAX_VARIANT_OPTION_LENGTH),
     })
     .nullable(),
   tracksStock: z.boolean(),

@@ -5,9 +5,13 @@ import { idSchema } from '../core/fieldSchemas';
 import { priceSchema, signedQuantitySchema } from '../core/units';
 import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
+import type { ErrorCode } from '../errors';
 import { getStockChanges } from '../inventory/stockChanges';
-import type { Item } from '../outbox/item';
+import type { ItemHeader } from '../outbox/item';
 import { defineItemType } from '../outbox/itemType';
+
+/** A product writes up to three documents, and a transaction about 450. */
+export const MAX_BATCH_PRODUCT_COUNT = 120;
 
 export const newCostSchema = z.object({ versionId: idSchema, costCents: priceSchema });
 export type NewCost = z.infer<typeof newCostSchema>;
@@ -22,36 +26,6 @@ export function getCostChanges(
     updateDocument('products', productId, () => ({ costVersionId: versionId })),
   ];
 }
-
-function setsHiddenCost(item: Item<{ cost: NewCost | null }>, documents: DocumentReader): boolean {
-  const author = documents.getDocument('members', item.authorId);
-  return item.payload.cost !== null && !author?.permissions.includes('viewCost');
-}
-
-export const productCreate = defineItemType({
-  payloadSchema: z.object({
-    details: productDetailsSchema,
-    cost: newCostSchema.nullable(),
-    startingStockMilli: signedQuantitySchema,
-  }),
-  access: { permission: 'editCatalog' },
-  getRejection(item, documents) {
-    if (documents.getDocument('products', item.entityId)) return 'duplicate_id';
-    return setsHiddenCost(item, documents) ? 'permission_denied' : undefined;
-  },
-  getChanges(item) {
-    const { details, cost, startingStockMilli } = item.payload;
-    const productId = item.entityId;
-    return [
-      createDocument('products', productId, { ...details, costVersionId: null, zoneIds: [] }),
-      ...(cost ? getCostChanges(productId, cost) : []),
-      ...getStockChanges(item, {
-        reason: 'initial',
-        lines: [{ productId, deltaMilli: startingStockMilli }],
-      }),
-    ];
-  },
-});
 
 /** By presentation id: the changed fields, all fields of a new presentation, or null to remove it. */
 const presentationEditsSchema = z.record(idSchema, presentationSchema.partial().nullable());
@@ -70,27 +44,111 @@ function editPresentations(
   return productDetailsSchema.shape.presentations.safeParse(presentations).data;
 }
 
-export const productUpdate = defineItemType({
-  payloadSchema: z.object({
-    /** Only the changed fields. The base unit is fixed because stock and costs are measured in it. */
-    details: productDetailsSchema.omit({ presentations: true, baseUnit: true }).partial(),
-    presentations: presentationEditsSchema,
-    cost: newCostSchema.nullable(),
-  }),
-  access: { permission: 'editCatalog' },
-  getRejection(item, documents) {
-    const product = documents.getDocument('products', item.entityId);
-    if (!product) return 'not_found';
-    if (!editPresentations(product.presentations, item.payload.presentations))
-      return 'invalid_presentation_count';
-    return setsHiddenCost(item, documents) ? 'permission_denied' : undefined;
-  },
-  getChanges: ({ entityId, payload }) => [
-    updateDocument('products', entityId, (product) => ({
-      ...payload.details,
-      presentations:
-        editPresentations(product.presentations, payload.presentations) ?? product.presentations,
-    })),
-    ...(payload.cost ? getCostChanges(entityId, payload.cost) : []),
-  ],
+const newProductSchema = z.object({
+  details: productDetailsSchema,
+  cost: newCostSchema.nullable(),
+  startingStockMilli: signedQuantitySchema,
 });
+export type NewProduct = z.infer<typeof newProductSchema>;
+
+const productEditSchema = z.object({
+  /** Only the changed fields. The base unit is fixed because stock and costs are measured in it. */
+  details: productDetailsSchema.omit({ presentations: true, baseUnit: true }).partial(),
+  presentations: presentationEditsSchema,
+  cost: newCostSchema.nullable(),
+});
+export type ProductEdit = z.infer<typeof productEditSchema>;
+
+const productChangeSchema = z.discriminatedUnion('op', [
+  newProductSchema.extend({ op: z.literal('create'), productId: idSchema }),
+  productEditSchema.extend({ op: z.literal('update'), productId: idSchema }),
+]);
+export type ProductChange = z.infer<typeof productChangeSchema>;
+
+function getStateRejection(
+  change: ProductChange,
+  documents: DocumentReader,
+): ErrorCode | undefined {
+  const product = documents.getDocument('products', change.productId);
+  if (change.op === 'create') return product && 'duplicate_id';
+  if (!product) return 'not_found';
+  const presentations = editPresentations(product.presentations, change.presentations);
+  return presentations ? undefined : 'invalid_presentation_count';
+}
+
+function getRejection(
+  item: ItemHeader,
+  changes: ProductChange[],
+  documents: DocumentReader,
+): ErrorCode | undefined {
+  const author = documents.getDocument('members', item.authorId);
+  const setsHiddenCost =
+    changes.some((change) => change.cost) && !author?.permissions.includes('viewCost');
+  // Every product is read before the first verdict, so that the server loads them in one batch.
+  const rejection = changes.map((change) => getStateRejection(change, documents)).find(Boolean);
+  return rejection ?? (setsHiddenCost ? 'permission_denied' : undefined);
+}
+
+function getDetailsChange(change: ProductChange): DocumentChange {
+  if (change.op === 'create')
+    return createDocument('products', change.productId, {
+      ...change.details,
+      costVersionId: null,
+      zoneIds: [],
+    });
+  return updateDocument('products', change.productId, (product) => ({
+    ...change.details,
+    presentations:
+      editPresentations(product.presentations, change.presentations) ?? product.presentations,
+  }));
+}
+
+function getChanges(item: ItemHeader, changes: ProductChange[]): DocumentChange[] {
+  return [
+    ...changes.map(getDetailsChange),
+    ...changes.flatMap(({ productId, cost }) => (cost ? getCostChanges(productId, cost) : [])),
+    ...getStockChanges(item, {
+      reason: 'initial',
+      lines: changes.flatMap((change) =>
+        change.op === 'create'
+          ? [{ productId: change.productId, deltaMilli: change.startingStockMilli }]
+          : [],
+      ),
+    }),
+  ];
+}
+
+function defineProductItemType<Payload>(
+  payloadSchema: z.ZodType<Payload>,
+  listChanges: (payload: Payload, entityId: string) => ProductChange[],
+) {
+  return defineItemType({
+    payloadSchema,
+    access: { permission: 'editCatalog' },
+    getRejection: (item, documents) =>
+      getRejection(item, listChanges(item.payload, item.entityId), documents),
+    getChanges: (item) => getChanges(item, listChanges(item.payload, item.entityId)),
+  });
+}
+
+export const productCreate = defineProductItemType(newProductSchema, (payload, productId) => [
+  { ...payload, op: 'create', productId },
+]);
+
+export const productUpdate = defineProductItemType(productEditSchema, (payload, productId) => [
+  { ...payload, op: 'update', productId },
+]);
+
+/** Creates and updates several products at once: a model's variants, or a part of an import. */
+export const productBatchCreate = defineProductItemType(
+  z.object({
+    changes: z
+      .array(productChangeSchema)
+      .min(1)
+      .max(MAX_BATCH_PRODUCT_COUNT)
+      .refine(
+        (changes) => new Set(changes.map(({ productId }) => productId)).size === changes.length,
+      ),
+  }),
+  (payload) => payload.changes,
+);

@@ -1,5 +1,7 @@
 import { getPresentations, type ProductDetails } from './product';
+import { formatQuantity } from '../core/numberText';
 import { foldText } from '../core/text';
+import { ONE_UNIT } from '../core/units';
 
 /** Returns a copy in alphabetical order, with numbers by value: `Talla 9` precedes `Talla 10`. */
 export function sortByText<Value>(
@@ -41,3 +43,6 @@ export function getAllBarcodes(
 
 export const getDefaultPresentation = (product: Pick<ProductDetails, 'presentations'>) =>
   getPresentations(product)[0];
+
+/** Formats a count of products or rows as `1,248`. */
+export const formatCount = (count: number) => formatQuantity(count * ONE_UNIT, 'piece');

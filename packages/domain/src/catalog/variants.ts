@@ -1,5 +1,8 @@
-import type { ProductDetails } from './product';
+import { MAX_VARIANT_OPTION_LENGTH, type ProductDetails } from './product';
 import { sortByText } from './productLists';
+import { foldText } from '../core/text';
+
+export const MAX_VARIANT_COUNT = 100;
 
 const LETTER_SIZES = ['XXS', 'XCH', 'XS', 'CH', 'S', 'M', 'G', 'L', 'XG', 'EG', 'XL', 'XXG', 'XXL'];
 
@@ -26,4 +29,17 @@ export function sortVariants<Value extends Pick<ProductDetails, 'variant'>>(
     products,
     ({ variant }) => `${variant?.color}\n${getSizeSortText(variant?.size ?? '')}`,
   );
+}
+
+export const sortSizes = (sizes: readonly string[]) => sortByText(sizes, getSizeSortText);
+
+/** Adds the comma-separated sizes or colours in `text`, except those that `options` already has. */
+export function addVariantOptions(options: readonly string[], text: string): string[] {
+  const optionsByKey = new Map<string, string>();
+  const typedOptions = text
+    .split(/[,;]/)
+    .map((option) => option.trim().slice(0, MAX_VARIANT_OPTION_LENGTH));
+  for (const option of [...options, ...typedOptions.filter(Boolean)])
+    if (!optionsByKey.has(foldText(option))) optionsByKey.set(foldText(option), option);
+  return [...optionsByKey.values()];
 }

@@ -1,0 +1,44 @@
+import type { ProductDetails } from './product';
+import { getDefaultPresentation } from './productLists';
+import { calculateLineTotal, scaleInteger, toCents, type Cents, type Milli } from '../core/units';
+
+export interface Margin {
+  profitCents: Cents;
+  /** The profit as a whole percentage of the price. */
+  percent: number;
+}
+
+/** The margin on one sale unit. `costCents` is per base unit, and `priceCents` is positive. */
+export function calculateMargin(unit: {
+  priceCents: Cents;
+  factorMilli: Milli;
+  costCents: Cents;
+}): Margin {
+  const profitCents = toCents(
+    unit.priceCents -
+      calculateLineTotal({ unitPriceCents: unit.costCents, quantityMilli: unit.factorMilli }),
+  );
+  return { profitCents, percent: scaleInteger(profitCents, 100, unit.priceCents) };
+}
+
+/**
+ * Sets the default presentation's price. A presentation that was priced in proportion to it, such as a half
+ * kilo at half the price, stays in proportion; one with a price of its own keeps it.
+ */
+export function repricePresentations(
+  product: Pick<ProductDetails, 'presentations'>,
+  priceCents: Cents,
+): ProductDetails['presentations'] {
+  const base = getDefaultPresentation(product);
+  return Object.fromEntries(
+    Object.entries(product.presentations).map(([id, presentation]) => {
+      const scalePrice = (cents: Cents) =>
+        toCents(scaleInteger(cents, presentation.factorMilli, base.factorMilli));
+      const isProportional = presentation.priceCents === scalePrice(base.priceCents);
+      return [
+        id,
+        isProportional ? { ...presentation, priceCents: scalePrice(priceCents) } : presentation,
+      ];
+    }),
+  );
+}

@@ -1,0 +1,141 @@
+import { DEFAULT_PRODUCT_DETAILS, type ProductDetails } from './product';
+import {
+  buildNewCost,
+  buildProductCreate,
+  buildProductUpdates,
+  pickChangedFields,
+  type CreateId,
+} from './productChanges';
+import type { ProductForm } from './productForm';
+import type { EditedProduct, ProductFormContext } from './productFormValues';
+import type { ProductChange } from './productItems';
+import { getDefaultPresentation } from './productLists';
+import { formatVariantName } from './variants';
+import { ZERO_CENTS, type Cents } from '../core/units';
+
+/** The fields that all variants of a model have in common. */
+function getSharedFields(form: ProductForm) {
+  return {
+    category: form.category,
+    baseUnit: form.baseUnit,
+    taxRate: form.taxRate,
+    iepsBasisPoints: form.iepsBasisPoints,
+    lowStockMilli: form.lowStock,
+    tracksStock: form.tracksStock,
+    isOpenPrice: form.isOpenPrice,
+    isFavorite: form.isFavorite,
+    isPublished: form.isPublished,
+    satProductKey: form.satProductKey,
+    satUnitKey: form.satUnitKey,
+  };
+}
+
+function buildPresentations(
+  entries: ProductForm['presentations'],
+): ProductDetails['presentations'] {
+  return Object.fromEntries(
+    entries.map(({ presentationId, kind, label, factor, price, barcode }, sortIndex) => [
+      presentationId,
+      { kind, label, factorMilli: factor, priceCents: price, barcode, sortIndex },
+    ]),
+  );
+}
+
+function buildUpdates(
+  saved: EditedProduct,
+  { costCents, ...fields }: Partial<ProductDetails> & { costCents: Cents | null },
+  createId: CreateId,
+): ProductChange[] {
+  // Cost versions cannot be removed, so a cleared cost becomes 0.
+  const isCostChanged = costCents !== saved.costCents;
+  const cost = buildNewCost(isCostChanged ? (costCents ?? ZERO_CENTS) : null, createId);
+  return buildProductUpdates(saved.product, fields, cost);
+}
+
+function buildSingleChanges(
+  form: ProductForm,
+  { edited }: ProductFormContext,
+  createId: CreateId,
+): ProductChange[] {
+  const fields = {
+    ...getSharedFields(form),
+    name: form.name,
+    barcodes: form.barcodes.flatMap(({ text }) => text ?? []),
+    sku: form.sku,
+    scaleCode: form.scaleCode,
+    presentations: buildPresentations(form.presentations),
+  };
+  if (edited) return buildUpdates(edited, { ...fields, costCents: form.cost }, createId);
+  const details = { ...DEFAULT_PRODUCT_DETAILS, ...fields };
+  return [
+    buildProductCreate({ details, costCents: form.cost, stockMilli: form.startingStock }, createId),
+  ];
+}
+
+function buildVariantChanges(
+  form: ProductForm,
+  { edited, variants }: ProductFormContext,
+  createId: CreateId,
+): ProductChange[] {
+  const groupId = edited?.product.variant?.groupId ?? createId();
+  const sharedFields = getSharedFields(form);
+  const changedFields = edited && pickChangedFields<ProductDetails>(edited.product, sharedFields);
+  const offeredCells = form.variants.filter((cell) => cell.isOffered);
+
+  const cellChanges = offeredCells.flatMap(({ size, color, ...cell }) => {
+    const fields = {
+      name: formatVariantName(form.name, { size, color }),
+      variant: { groupId, groupName: form.name, size, color },
+    };
+    const barcodes = cell.barcode ? [cell.barcode] : [];
+    const costCents = cell.cost ?? form.cost;
+    const priceCents = cell.price ?? form.presentations[0]?.price ?? ZERO_CENTS;
+    const saved = variants.find(({ product }) => product.id === cell.productId);
+
+    if (!saved) {
+      const presentations = buildPresentations(
+        form.presentations.map((entry) => ({
+          ...entry,
+          presentationId: createId(),
+          price: priceCents,
+          barcode: null,
+        })),
+      );
+      const details = {
+        ...DEFAULT_PRODUCT_DETAILS,
+        ...sharedFields,
+        ...fields,
+        barcodes,
+        presentations,
+      };
+      return buildProductCreate({ details, costCents, stockMilli: cell.startingStock }, createId);
+    }
+
+    const { id, ...presentation } = getDefaultPresentation(saved.product);
+    const updatedFields = {
+      ...changedFields,
+      ...fields,
+      barcodes: [...new Set([...barcodes, ...saved.product.barcodes.slice(1)])],
+      presentations: { ...saved.product.presentations, [id]: { ...presentation, priceCents } },
+      isArchived: false,
+      costCents,
+    };
+    return buildUpdates(saved, updatedFields, createId);
+  });
+
+  const archivings = variants
+    .filter(({ product }) => !offeredCells.some((cell) => cell.productId === product.id))
+    .flatMap(({ product }) => buildProductUpdates(product, { isArchived: true }));
+  return [...cellChanges, ...archivings];
+}
+
+/** Returns what saving the editor changes. A variant that is no longer offered is archived. */
+export function buildProductFormChanges(
+  form: ProductForm,
+  context: ProductFormContext,
+  createId: CreateId,
+): ProductChange[] {
+  return form.hasVariants
+    ? buildVariantChanges(form, context, createId)
+    : buildSingleChanges(form, context, createId);
+}

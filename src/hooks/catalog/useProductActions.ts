@@ -1,0 +1,52 @@
+import {
+  AppError,
+  buildProductUpdates,
+  getAllBarcodes,
+  repricePresentations,
+  type Cents,
+  type ProductDetails,
+  type StoreDocument,
+} from '@marchante/domain';
+
+import { submitProductChanges } from '@/store/catalog/submitProductChanges';
+
+import { useBarcodeLookup } from './useBarcodeLookup';
+import { useWorkspace } from '../appContext';
+
+type Product = StoreDocument<'products'>;
+
+export function useProductActions() {
+  const workspace = useWorkspace();
+  const findByBarcode = useBarcodeLookup();
+
+  /** Compares `fields` with the current products, since an Undo holds older copies. */
+  function updateProducts(products: readonly Product[], fields: Partial<ProductDetails>) {
+    const changes = products.flatMap((product) =>
+      buildProductUpdates(
+        workspace.documents.getDocument('products', product.id) ?? product,
+        fields,
+      ),
+    );
+    return submitProductChanges(workspace, changes);
+  }
+
+  return {
+    archiveProducts: (products: readonly Product[]) =>
+      updateProducts(products, { isArchived: true }),
+    async restoreProducts(products: readonly Product[]) {
+      for (const product of products) {
+        for (const barcode of getAllBarcodes(product)) {
+          const owner = findByBarcode(barcode)?.product;
+          if (owner && owner.id !== product.id)
+            throw new AppError('barcode_in_use', { parameters: { barcode, name: owner.name } });
+        }
+      }
+      await updateProducts(products, { isArchived: false });
+    },
+    setPrice: (product: Product, priceCents: Cents) =>
+      updateProducts([product], { presentations: repricePresentations(product, priceCents) }),
+    /** Undoes `setPrice`, given the same `product`. */
+    restorePrices: (product: Product) =>
+      updateProducts([product], { presentations: product.presentations }),
+  };
+}

@@ -1,0 +1,50 @@
+import { matchesQuery, sortByName, type StoreDocument } from '@marchante/domain';
+import { useMemo } from 'react';
+
+import { useProductSearch } from './useProductSearch';
+import { useDocuments } from '../useDocuments';
+
+type Product = StoreDocument<'products'>;
+
+/** Large, because the chip's filter applies after the search. */
+const SEARCH_LIMIT = 1000;
+
+/** A chip of a product list: a fixed selection, or one category. */
+export type ProductFilter = 'all' | 'weighed' | 'archived' | `category:${string}`;
+
+function matchesFilter(product: Product, filter: ProductFilter): boolean {
+  if (product.isArchived) return filter === 'archived';
+  if (filter === 'weighed') return product.baseUnit === 'kg';
+  return filter === 'all' || filter === `category:${product.category}`;
+}
+
+/** The products of a filter: by name, or best first while there is a query. */
+export function useProductList(query: string, filter: ProductFilter) {
+  const allProducts = useDocuments('products');
+  const searchResults = useProductSearch(query, SEARCH_LIMIT);
+  const filteredProducts = useMemo(
+    () => sortByName(allProducts.filter((product) => matchesFilter(product, filter))),
+    [allProducts, filter],
+  );
+
+  return useMemo(() => {
+    if (!query.trim()) return filteredProducts;
+    // The search index leaves out archived products.
+    return filter === 'archived'
+      ? filteredProducts.filter((product) => matchesQuery(product.name, query))
+      : searchResults.filter((product) => matchesFilter(product, filter));
+  }, [filteredProducts, searchResults, query, filter]);
+}
+
+export function useProductCounts() {
+  const products = useDocuments('products');
+  return useMemo(() => {
+    const countProducts = (filter: ProductFilter) =>
+      products.filter((product) => matchesFilter(product, filter)).length;
+    return {
+      all: countProducts('all'),
+      weighed: countProducts('weighed'),
+      archived: countProducts('archived'),
+    };
+  }, [products]);
+}

@@ -1,0 +1,129 @@
+import type { StoreDocument } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Column } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Notice } from '@/components/molecules/Notice';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { Screen } from '@/components/templates/Screen';
+import { useProductActions } from '@/hooks/catalog/useProductActions';
+import { useProductForm } from '@/hooks/catalog/useProductForm';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenParams } from '@/hooks/useScreenParams';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+import { ArchivedProduct } from './ArchivedProduct';
+import { IdentitySection } from './editor/IdentitySection';
+import { OptionsSection } from './editor/OptionsSection';
+import { PresentationsSection } from './editor/PresentationsSection';
+import { PriceSection } from './editor/PriceSection';
+import { StockSection } from './editor/StockSection';
+import { VariantsSection } from './editor/VariantsSection';
+
+type Product = StoreDocument<'products'>;
+
+export function ProductEditorScreen() {
+  const { t } = useTranslation();
+  const { productId, barcode } = useScreenParams<'ProductEditor'>() ?? {};
+  const product = useDocument('products', productId);
+  // Costs load after the first screen, and the form reads the cost once.
+  const isCacheLoaded = useSyncStatus((status) => status.isCacheLoaded);
+  const [wasArchived] = useState(product?.isArchived);
+
+  if (product && wasArchived) return <ArchivedProduct product={product} />;
+  if (!productId || (product && isCacheLoaded))
+    return <ProductForm key={productId} product={product} barcode={barcode} />;
+  return (
+    <Screen title={t('catalog.editor.editTitle')}>
+      {isCacheLoaded ? (
+        <EmptyState icon="tag-off-outline" title={t('errors.not_found')} />
+      ) : (
+        <SkeletonRows />
+      )}
+    </Screen>
+  );
+}
+
+function ProductForm({ product, barcode }: { product?: Product; barcode?: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const { archiveProducts, restoreProducts } = useProductActions();
+  const { editor, saveProduct } = useProductForm(product, barcode);
+  const { control, formState, handleSubmit } = editor.form;
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+  const hasVariants = useWatch({ control, name: 'hasVariants' });
+  const hasErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0;
+
+  function leaveEditor(): void {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const save = useAction(() =>
+    handleSubmit(async (values) => {
+      await saveProduct(values);
+      showToast({ message: t('catalog.editor.saved', { name: values.name }) });
+      leaveEditor();
+    })(),
+  );
+
+  const restore = useAction(restoreProducts);
+  const archive = useAction(async (editedProduct: Product) => {
+    const variants = editor.context.variants.map((saved) => saved.product);
+    const products = hasVariants
+      ? variants.filter(({ isArchived }) => !isArchived)
+      : [editedProduct];
+    await archiveProducts(products);
+    showToast({
+      message: t('catalog.editor.archived', {
+        name: editedProduct.variant?.groupName ?? editedProduct.name,
+      }),
+      action: { label: t('common.undo'), onPress: () => void restore.run(products) },
+    });
+    leaveEditor();
+  });
+
+  return (
+    <Screen
+      title={t(product ? 'catalog.editor.editTitle' : 'catalog.editor.newTitle')}
+      footer={
+        <>
+          {hasErrors && (
+            <Text variant="caption" color="danger" align="center">
+              {t('catalog.editor.hasErrors')}
+            </Text>
+          )}
+          <Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />
+        </>
+      }
+    >
+      <Column gap="xl">
+        {product?.variant && <Notice message={t('catalog.variants.editingModel')} />}
+        <IdentitySection editor={editor} />
+        <PriceSection editor={editor} />
+        {!hasVariants && <PresentationsSection editor={editor} />}
+        <StockSection editor={editor} />
+        <VariantsSection editor={editor} />
+        <OptionsSection editor={editor} />
+        {product && (
+          <Button
+            variant="danger"
+            icon="archive-outline"
+            label={t(hasVariants ? 'catalog.editor.archiveModel' : 'catalog.editor.archive')}
+            isLoading={archive.isRunning}
+            onPress={() => void archive.run(product)}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { formatMoney, getPresentations, type StoreDocument } from '@marchante/domain';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { getCategoryAppearance } from '@/theme/categoryAppearance';
+
+import { StockLabel } from '../shared/StockLabel';
+
+interface ProductRowProps {
+  product: StoreDocument<'products'>;
+  onPress(product: StoreDocument<'products'>): void;
+}
+
+export const ProductRow = memo(function ProductRow({ product, onPress }: ProductRowProps) {
+  const { t } = useTranslation();
+  const presentations = getPresentations(product);
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={presentations.map(({ label }) => label).join(' · ')}
+      leading={<IconTile {...getCategoryAppearance(product.category)} />}
+      value={
+        product.isOpenPrice ? t('catalog.list.openPrice') : formatMoney(presentations[0].priceCents)
+      }
+      trailing={<StockLabel product={product} />}
+      onPress={() => onPress(product)}
+    />
+  );
+});

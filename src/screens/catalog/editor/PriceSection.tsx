@@ -1,0 +1,57 @@
+import { taxRateSchema } from '@marchante/domain';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Row } from '@/components/atoms/Stack';
+import { Field } from '@/components/molecules/Field';
+import { Section } from '@/components/molecules/Section';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { usePermission } from '@/hooks/useAccess';
+
+import { MoneyField, type EditorProps } from './fields';
+import { MarginLabel } from './MarginLabel';
+
+export function PriceSection({ editor }: EditorProps) {
+  const { t } = useTranslation();
+  const canViewCost = usePermission('viewCost');
+  const { control, setValue } = editor.form;
+  const [baseUnit, isOpenPrice, taxRate, label] = useWatch({
+    control,
+    name: ['baseUnit', 'isOpenPrice', 'taxRate', 'presentations.0.label'],
+  });
+  return (
+    <Section title={t('catalog.editor.priceSection')}>
+      <Column>
+        <Row gap="md" align="flex-start">
+          <MoneyField
+            editor={editor}
+            name="presentations.0.price"
+            label={t('catalog.editor.priceOf', { label: label.toLowerCase() })}
+            placeholder={isOpenPrice ? t('catalog.list.openPrice') : '0.00'}
+            fill
+          />
+          {canViewCost && (
+            <MoneyField
+              editor={editor}
+              name="cost"
+              label={t(`catalog.editor.costPer.${baseUnit}`)}
+              placeholder={t('catalog.editor.optional')}
+              fill
+            />
+          )}
+        </Row>
+        <MarginLabel editor={editor} index={0} />
+        <Field label={t('catalog.editor.taxRate')} hint={t(`catalog.editor.taxHints.${taxRate}`)}>
+          <SegmentedControl
+            choices={taxRateSchema.options.map((rate) => ({
+              value: rate,
+              label: t(`catalog.taxRates.${rate}`),
+            }))}
+            value={taxRate}
+            onChange={(rate) => setValue('taxRate', rate, { shouldDirty: true })}
+          />
+        </Field>
+      </Column>
+    </Section>
+  );
+}
