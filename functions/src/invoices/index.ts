@@ -1,1 +1,3 @@
-export {};
+export * from './invoiceCallables';
+export { processInvoice, reconcileInvoices } from './processInvoice';
+export * from './saveIssuer';

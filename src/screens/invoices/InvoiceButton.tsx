@@ -1,4 +1,4 @@
-import { getInvoiceableAmount, type StoreDocument } from '@marchante/domain';
+import { calculateNetTotal, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -19,7 +19,7 @@ export function InvoiceButton({ sale, fill }: InvoiceButtonProps) {
   const { isIncluded, runOrOpenPlan } = useFeature('invoicing');
   const { invoiceId } = sale;
 
-  if (!canIssueInvoices || (!invoiceId && getInvoiceableAmount(sale) <= 0)) return null;
+  if (!canIssueInvoices || (!invoiceId && calculateNetTotal(sale) <= 0)) return null;
   return (
     <Button
       variant="secondary"

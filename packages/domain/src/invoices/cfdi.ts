@@ -6,7 +6,7 @@ import {
   type InvoiceTotals,
 } from './concepts';
 import type { InvoiceContent } from './documents';
-import { getInvoiceableAmount, getMainPaymentForm } from './invoiceableSales';
+import { getMainPaymentForm } from './invoiceableSales';
 import type { InvoicePeriod, Periodicity } from './periods';
 import {
   GENERAL_PUBLIC_NAME,
@@ -20,6 +20,7 @@ import type { Taxpayer } from './taxDetails';
 import type { CustomerTaxDetails } from '../customers/documents';
 import type { DocumentReader } from '../documents/types';
 import type { Sale } from '../sales/documents';
+import { calculateNetTotal } from '../sales/refunds';
 
 const PERIODICITY_KEYS: Record<Periodicity, string> = {
   daily: '01',
@@ -80,7 +81,7 @@ function getGlobalInformation({ periodicity, endDate }: InvoicePeriod) {
 
 function buildGlobalBody(period: InvoicePeriod, sales: readonly Sale[], issuer: Taxpayer) {
   const largestSale = sales.reduce((largest, sale) =>
-    getInvoiceableAmount(sale) > getInvoiceableAmount(largest) ? sale : largest,
+    calculateNetTotal(sale) > calculateNetTotal(largest) ? sale : largest,
   );
   return {
     receiver: {
@@ -96,7 +97,7 @@ function buildGlobalBody(period: InvoicePeriod, sales: readonly Sale[], issuer: 
   };
 }
 
-/** `sales` is not empty, and each has an invoiceable amount. `documents` supplies the products' SAT keys. */
+/** `sales` is not empty, and each has a positive net total. `documents` supplies the products' SAT keys. */
 export function buildCfdi(
   header: CfdiHeader,
   content: InvoiceContent,

@@ -6,7 +6,6 @@ import {
   extractTaxes,
   summarizeTaxes,
   sumTaxAmounts,
-  type GrossAmount,
   type TaxAmount,
 } from './taxes';
 import type { PresentationKind } from '../catalog/product';
@@ -21,7 +20,7 @@ import {
 } from '../core/units';
 import type { DocumentReader } from '../documents/types';
 import type { Sale } from '../sales/documents';
-import { calculateLineSubtotal, type SaleLine } from '../sales/saleLines';
+import type { SaleLine } from '../sales/saleLines';
 
 const DEFAULT_SAT_PRODUCT_KEY = '01010101';
 
@@ -66,25 +65,29 @@ export function isWithholdingApplicable(
   );
 }
 
-/** The part of a line's `amountCents` that has not been returned. */
-function getKeptAmount(line: SaleLine, amountCents: Cents): Cents {
-  return toCents(amountCents - scaleInteger(amountCents, line.returnedMilli, line.quantityMilli));
-}
+const getKeptTotal = (line: SaleLine) => toCents(line.totalCents - line.refundedCents);
 
-/** SAT refuses concepts without a value, so free and fully returned lines are left out. */
-const getChargedLines = (sale: Sale) =>
-  sale.lines.filter((line) => getKeptAmount(line, line.totalCents) > 0);
+/** What the unreturned quantity cost before its discount. */
+const getKeptSubtotal = (line: SaleLine) =>
+  toCents(
+    getKeptTotal(line) +
+      scaleInteger(line.discountCents, line.quantityMilli - line.returnedMilli, line.quantityMilli),
+  );
+
+/** SAT refuses concepts without a value, so free and fully refunded lines are left out. */
+const getChargedLines = (sale: Sale) => sale.lines.filter((line) => getKeptTotal(line) > 0);
 
 function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
-  const toGrossAmount = (line: SaleLine, amountCents: Cents): GrossAmount => ({
-    grossCents: getKeptAmount(line, amountCents),
-    taxRate: line.taxRate,
-    iepsBasisPoints: itemizesIeps ? line.iepsBasisPoints : 0,
-  });
-  const charged = extractTaxes(lines.map((line) => toGrossAmount(line, line.totalCents)));
-  const undiscounted = extractTaxes(
-    lines.map((line) => toGrossAmount(line, calculateLineSubtotal(line))),
-  );
+  const extractLineTaxes = (getGrossCents: (line: SaleLine) => Cents) =>
+    extractTaxes(
+      lines.map((line) => ({
+        grossCents: getGrossCents(line),
+        taxRate: line.taxRate,
+        iepsBasisPoints: itemizesIeps ? line.iepsBasisPoints : 0,
+      })),
+    );
+  const charged = extractLineTaxes(getKeptTotal);
+  const undiscounted = extractLineTaxes(getKeptSubtotal);
   const amountCents = toCents(Math.max(undiscounted.netCents, charged.netCents));
   return {
     amountCents,
@@ -93,23 +96,21 @@ function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
   };
 }
 
-/** A package is described by its label. Any other line is counted in base units, so a half kilo is 0.5 KGM. */
+/** A package is described by its label. A weight is counted in kilos, so a half kilo is 0.5 KGM. */
 function describeLine(line: SaleLine, documents: Pick<DocumentReader, 'getDocument'>) {
   const product = line.productId ? documents.getDocument('products', line.productId) : undefined;
   const isPackage = line.presentationKind === 'box' || line.presentationKind === 'other';
   const defaultUnitKey = DEFAULT_SAT_UNIT_KEYS[line.presentationKind];
-  const isCountedByWeight = !isPackage && line.baseUnit === 'kg' && defaultUnitKey === 'KGM';
-  const keptMilli = line.quantityMilli - line.returnedMilli;
+  const factorMilli =
+    defaultUnitKey === 'KGM' && line.baseUnit === 'kg' ? line.factorMilli : ONE_UNIT;
+  const keptMilli = scaleInteger(line.quantityMilli - line.returnedMilli, factorMilli, ONE_UNIT);
   const description = isPackage ? `${line.name} (${line.presentationLabel})` : line.name;
   return {
     productKey: product?.satProductKey ?? DEFAULT_SAT_PRODUCT_KEY,
     unitKey: (isPackage ? null : product?.satUnitKey) ?? defaultUnitKey,
     description: normalizeCfdiText(description) || 'Artículo',
-    quantityMilli: toMilli(
-      isCountedByWeight
-        ? Math.max(scaleInteger(keptMilli, line.factorMilli, ONE_UNIT), 1)
-        : keptMilli,
-    ),
+    // Returns on two phones can round to a centavo short of a full refund, and SAT refuses a zero quantity.
+    quantityMilli: toMilli(Math.max(keptMilli, 1)),
   };
 }
 

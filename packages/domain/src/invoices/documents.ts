@@ -4,7 +4,7 @@ import type { InvoicePeriod } from './periods';
 import type { PaymentForm } from './satCatalogs';
 import type { Cents } from '../core/units';
 import type { CustomerTaxDetails } from '../customers/documents';
-import type { ErrorCode } from '../errors';
+import type { ErrorCode, ErrorParameters } from '../errors';
 
 /** Keeps the request's transaction within Firestore's 10 MB, with the largest sales. */
 export const MAX_NAMED_INVOICE_SALE_COUNT = 50;
@@ -33,7 +33,8 @@ export type InvoiceStatus =
   'draft' | 'stamped' | 'failed' | 'cancelling' | 'cancelled' | 'discarded';
 
 /** The certification service's own text, or the code of a failure on our side. */
-export type InvoiceError = { providerMessage: string } | { code: ErrorCode };
+export type InvoiceError =
+  { providerMessage: string } | { code: ErrorCode; parameters?: ErrorParameters };
 
 export interface Invoice {
   memberId: string;

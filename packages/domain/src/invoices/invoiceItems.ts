@@ -2,11 +2,7 @@ import { z } from 'zod';
 
 import { buildNamedConcepts, calculateInvoiceTotals, isWithholdingApplicable } from './concepts';
 import { MAX_NAMED_INVOICE_SALE_COUNT, type Invoice, type InvoiceContent } from './documents';
-import {
-  getInvoiceableAmount,
-  getSaleInvoicingError,
-  sumInvoiceableAmounts,
-} from './invoiceableSales';
+import { getSaleInvoicingError, sumNetTotals } from './invoiceableSales';
 import { getInvoicePeriod, getPeriodicities, periodRequestSchema } from './periods';
 import { paymentFormSchema } from './satCatalogs';
 import { customerTaxDetailsSchema } from './taxDetails';
@@ -19,6 +15,7 @@ import type { DocumentReader } from '../documents/types';
 import type { ErrorCode } from '../errors';
 import type { ItemHeader } from '../outbox/item';
 import { defineItemType } from '../outbox/itemType';
+import { calculateNetTotal } from '../sales/refunds';
 import { getItemBusinessDate } from '../sales/saleCreate';
 
 const NAMED_INVOICE_ACCESS: AccessRule = { permission: 'issueInvoices', feature: 'invoicing' };
@@ -72,10 +69,10 @@ function buildNamedFields(
   const withholdsIsr =
     details.withholdsIsr && isWithholdingApplicable(getIssuer(documents), details.receiver.rfc);
   const content = { ...details, kind: 'named', withholdsIsr } as const;
-  const sales = getSales(saleIds, documents).filter((sale) => getInvoiceableAmount(sale) > 0);
+  const sales = getSales(saleIds, documents).filter((sale) => calculateNetTotal(sale) > 0);
   const amounts = {
     saleCount: sales.length,
-    salesTotalCents: sumInvoiceableAmounts(sales),
+    salesTotalCents: sumNetTotals(sales),
     totalCents: calculateInvoiceTotals(buildNamedConcepts(sales, content, documents)).totalCents,
   };
   return { content, saleIds, amounts };

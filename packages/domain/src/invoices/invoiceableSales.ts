@@ -1,9 +1,10 @@
 import type { PaymentForm } from './satCatalogs';
 import { groupBy } from '../core/arrays';
-import { sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
+import { sumCents, type Cents } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import type { Sale } from '../sales/documents';
 import { sumPaymentsByMethod, type PaymentMethod } from '../sales/payments';
+import { calculateNetTotal } from '../sales/refunds';
 
 type StoredSale = StoreDocument<'sales'>;
 type StoredMovement = StoreDocument<'creditMovements'>;
@@ -18,13 +19,7 @@ const PAYMENT_FORMS: Record<PaymentMethod, PaymentForm> = {
   credit: '01',
 };
 
-/** What the customer kept and was charged for. */
-export function getInvoiceableAmount(sale: Sale): Cents {
-  return sale.status === 'voided' ? ZERO_CENTS : toCents(sale.totalCents - sale.refundedCents);
-}
-
-export const sumInvoiceableAmounts = (sales: readonly Sale[]) =>
-  sumCents(sales.map(getInvoiceableAmount));
+export const sumNetTotals = (sales: readonly Sale[]) => sumCents(sales.map(calculateNetTotal));
 
 export const isCreditSale = (sale: Sale) =>
   sale.payments.some((payment) => payment.method === 'credit');
@@ -86,7 +81,7 @@ export function getSaleInvoicingError(
   holderInvoiceId: string | null,
   documents: DocumentReader,
 ): SaleInvoicingError | undefined {
-  if (sales.some((sale) => getInvoiceableAmount(sale) <= 0)) return 'sale_not_invoiceable';
+  if (sales.some((sale) => calculateNetTotal(sale) <= 0)) return 'sale_not_invoiceable';
   if (sales.some(({ invoiceId }) => invoiceId !== null && invoiceId !== holderInvoiceId))
     return 'sale_already_invoiced';
   return findUnpaidSaleIds(sales, documents).size > 0 ? 'credit_sale_unpaid' : undefined;

@@ -1,0 +1,125 @@
+import { generateKeyPairSync, randomUUID, sign } from 'node:crypto';
+
+import { cancellationReasonSchema, getLocalDateTime } from '@marchante/domain';
+import { SignedXml } from 'xml-crypto';
+
+import { checkComprobante, requireRule } from './stampRules';
+import type { StatusQuery } from '../../../functions/src/invoices/certification/types';
+import { buildCadena } from '../../../functions/src/invoices/cfdi/cadena';
+import {
+  appendElement,
+  findElements,
+  getAttribute,
+  parseXml,
+  serializeXml,
+  setAttributes,
+} from '../../../functions/src/invoices/cfdi/xml';
+
+const STAMP_NAMESPACE = 'http://www.sat.gob.mx/TimbreFiscalDigital';
+
+export interface StampRecord extends StatusQuery {
+  sealedXml: string;
+  stampedXml: string;
+  replacedUuid: string;
+  status: 'Vigente' | 'Cancelado';
+  cancellationStatus: string;
+}
+
+export const getIssuerRfc = (root: Element) =>
+  getAttribute(root, 'RfcEmisor') || getAttribute(findElements(root, 'Emisor')[0], 'Rfc');
+
+function hasValidSignature(xml: string, root: Element): boolean {
+  const [signature] = findElements(root, 'Signature');
+  if (!signature) return false;
+  const verifier = new SignedXml({ getCertFromKeyInfo: SignedXml.getCertFromKeyInfo });
+  verifier.loadSignature(signature);
+  return verifier.checkSignature(xml);
+}
+
+/** A certification provider and SAT's registry, in memory. */
+export class FakeCertifier {
+  readonly records: StampRecord[] = [];
+  private readonly satKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
+
+  findBySealedXml(sealedXml: string) {
+    return this.records.find((record) => record.sealedXml === sealedXml);
+  }
+
+  findByUuid(uuid: string) {
+    return this.records.find((record) => record.uuid === uuid);
+  }
+
+  /** Returns the stamped XML. Throws a RefusalError. */
+  stamp(sealedXml: string): string {
+    const root = parseXml(sealedXml);
+    checkComprobante(root);
+    const uuid = randomUUID().toUpperCase();
+    const stamp = root.ownerDocument.createElementNS(STAMP_NAMESPACE, 'tfd:TimbreFiscalDigital');
+    setAttributes(stamp, {
+      Version: '1.1',
+      UUID: uuid,
+      FechaTimbrado: getLocalDateTime({ timestampMs: Date.now(), timezone: 'America/Mexico_City' }),
+      RfcProvCertif: 'SPR190613I52',
+      SelloCFD: getAttribute(root, 'Sello'),
+      NoCertificadoSAT: '30001000000500003456',
+    });
+    const satSeal = sign('sha256', Buffer.from(buildCadena(stamp)), this.satKey);
+    stamp.setAttribute('SelloSAT', satSeal.toString('base64'));
+    appendElement(root, 'Complemento').appendChild(stamp);
+
+    const stampedXml = serializeXml(root);
+    this.records.push({
+      uuid,
+      sealedXml,
+      stampedXml,
+      issuerRfc: getIssuerRfc(root),
+      receiverRfc: getAttribute(findElements(root, 'Receptor')[0], 'Rfc'),
+      total: getAttribute(root, 'Total'),
+      replacedUuid: getAttribute(findElements(root, 'CfdiRelacionados/CfdiRelacionado')[0], 'UUID'),
+      status: 'Vigente',
+      cancellationStatus: '',
+    });
+    return stampedXml;
+  }
+
+  /** Throws a RefusalError. A repeated request changes nothing. */
+  cancel(cancellationXml: string, needsAcceptance: boolean): void {
+    const root = parseXml(cancellationXml);
+    const [folio] = findElements(root, 'Folios/Folio');
+    const record = this.findByUuid(getAttribute(folio, 'UUID'));
+    const reason = getAttribute(folio, 'Motivo');
+    const replacement = this.findByUuid(getAttribute(folio, 'FolioSustitucion'));
+    requireRule(hasValidSignature(cancellationXml, root), '302', 'Sello mal formado o inválido.');
+    requireRule(record !== undefined, '205', 'UUID no encontrado.');
+    requireRule(record.issuerRfc === getIssuerRfc(root), '203', 'El UUID es de otro emisor.');
+    requireRule(
+      cancellationReasonSchema.safeParse(reason).success &&
+        (reason === '01') === (replacement?.replacedUuid === record.uuid),
+      '207',
+      'Motivo de cancelación o folio de sustitución inválido.',
+    );
+    if (record.status === 'Cancelado') return;
+    record.status = needsAcceptance ? 'Vigente' : 'Cancelado';
+    record.cancellationStatus = needsAcceptance ? 'En proceso' : 'Cancelado sin aceptación';
+  }
+
+  /** Plays the receiver, who answers a pending cancellation in SAT's portal. */
+  answerCancellation(uuid: string, isAccepted: boolean): void {
+    const record = this.findByUuid(uuid);
+    requireRule(record?.cancellationStatus === 'En proceso', '205', 'No hay solicitud en proceso.');
+    record.status = isAccepted ? 'Cancelado' : 'Vigente';
+    record.cancellationStatus = isAccepted ? 'Cancelado con aceptación' : 'Solicitud rechazada';
+  }
+
+  /** Like SAT, it finds an invoice only when all four values match. */
+  getStatus(query: StatusQuery) {
+    const record = this.findByUuid(query.uuid);
+    const isMatch =
+      record?.issuerRfc === query.issuerRfc &&
+      record.receiverRfc === query.receiverRfc &&
+      record.total === query.total;
+    return isMatch
+      ? { status: record.status, cancellationStatus: record.cancellationStatus }
+      : { status: 'No Encontrado', cancellationStatus: '' };
+  }
+}
