@@ -2,7 +2,7 @@ import type { Cents } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { AmountSheet } from '@/components/organisms/KeypadSheet';
-import { useWorkspace } from '@/hooks/appContext';
+import { useShiftActions } from '@/hooks/shifts/useShiftActions';
 import { useAction } from '@/hooks/useAction';
 
 /** Asks for the starting cash and opens the member's shift on this phone. */
@@ -14,23 +14,18 @@ export function OpenShiftSheet({
   onClose(): void;
 }) {
   const { t } = useTranslation();
-  const workspace = useWorkspace();
-  const openShift = useAction(async (openingCashCents: Cents) => {
-    const { entityId } = await workspace.submit(
-      'shift.create',
-      workspace.services.device.createId(),
-      { openingCashCents },
-    );
-    onOpened(entityId);
-  });
+  const { openShift } = useShiftActions();
+  const opening = useAction(async (openingCashCents: Cents) =>
+    onOpened(await openShift(openingCashCents)),
+  );
   return (
     <AmountSheet
       allowsZero
       title={t('common.openShift.title')}
       subtitle={t('common.openShift.hint')}
       confirmLabel={t('common.openShift.confirm')}
-      isLoading={openShift.isRunning}
-      onConfirm={openShift.run}
+      isLoading={opening.isRunning}
+      onConfirm={opening.run}
       onClose={onClose}
     />
   );

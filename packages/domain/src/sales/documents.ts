@@ -49,6 +49,8 @@ export interface SaleReturn {
   shiftId: string | null;
   lines: ReturnLine[];
   refunds: CentsByMethod;
+  /** In an exchange, the id that the replacement sale gets when it is paid. */
+  exchangeSaleId?: string;
   /** Arrived after the shift closed, so the shift's totals exclude it. */
   isLate: boolean;
 }

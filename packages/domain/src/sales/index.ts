@@ -4,12 +4,16 @@ import { saleVoidCreate } from './saleVoid';
 
 export * from './documents';
 export * from './payments';
+export * from './periods';
 export * from './refunds';
 export * from './saleCreate';
 export * from './saleLines';
 export * from './saleReturn';
+export * from './saleSearch';
+export * from './salesReport';
 export * from './salesSummary';
 export * from './saleVoid';
+export * from './sortNewestFirst';
 
 export const saleItemTypes = {
   'sale.create': saleCreate,

@@ -43,6 +43,7 @@ const returnInputSchema = z.object({
     .max(MAX_SALE_LINE_COUNT)
     .refine((lines) => new Set(lines.map((line) => line.lineIndex)).size === lines.length),
   refunds: z.partialRecord(paymentMethodSchema, positiveAmountSchema),
+  exchangeSaleId: idSchema.optional(),
 });
 export type ReturnInput = z.infer<typeof returnInputSchema>;
 
@@ -105,7 +106,8 @@ export const saleReturnCreate = defineItemType({
     shiftId ? getShiftReviewReasons(shiftId, documents) : [],
 
   getChanges(item, documents) {
-    const { saleId, shiftId, lines, refunds } = item.payload;
+    const { saleId, ...reversal } = item.payload;
+    const { lines, refunds } = reversal;
     const sale = documents.getDocument('sales', saleId);
     if (!sale) return [];
     const saleBeforeReturn = includesItem(sale, item)
@@ -120,7 +122,7 @@ export const saleReturnCreate = defineItemType({
       ...getReversalChanges(
         item,
         saleBeforeReturn,
-        { type: 'return', shiftId, lines, refunds },
+        { type: 'return', ...reversal },
         documents,
       ),
     ];

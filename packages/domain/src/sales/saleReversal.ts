@@ -9,7 +9,7 @@ import { getStockChanges } from '../inventory/stockChanges';
 import type { ItemHeader } from '../outbox/item';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
 
-type Reversal = Pick<SaleReturn, 'type' | 'shiftId' | 'lines' | 'refunds'>;
+type Reversal = Pick<SaleReturn, 'type' | 'shiftId' | 'lines' | 'refunds' | 'exchangeSaleId'>;
 
 /** Shares are differences of running totals, so all of a line's returns add up to its quantity and cost. */
 function resolveLines(

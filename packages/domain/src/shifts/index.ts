@@ -1,7 +1,10 @@
 import { cashMovementCreate, shiftCloseCreate, shiftCreate } from './shiftItems';
 
+export * from './denominations';
 export * from './documents';
+export * from './shiftActivity';
 export * from './shiftItems';
+export * from './shiftSummary';
 export * from './shiftTotals';
 
 export const shiftItemTypes = {
@@ -10,4 +13,4 @@ export const shiftItemTypes = {
   'cashMovement.create': cashMovementCreate,
 };
 
-export type ShiftErrorCode = 'shift_of_other_member' | 'shift_already_closed';
+export type ShiftErrorCode = 'shift_of_other_member' | 'shift_already_closed' | 'cash_amount_required';

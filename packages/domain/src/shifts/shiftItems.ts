@@ -8,7 +8,7 @@ import {
   getShiftReviewReasons,
   isLateForShift,
 } from './shiftTotals';
-import { idSchema, nameSchema } from '../core/fieldSchemas';
+import { idSchema, moneyTextSchema, nameSchema } from '../core/fieldSchemas';
 import { amountSchema, positiveAmountSchema, toCents } from '../core/units';
 import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
@@ -63,6 +63,11 @@ const cashMovementSchema = z.object({
   direction: z.enum(['in', 'out']),
   amountCents: positiveAmountSchema,
   reason: nameSchema,
+});
+
+export const cashMovementFormSchema = z.object({
+  amountCents: moneyTextSchema.refine((cents) => cents > 0, 'cash_amount_required'),
+  reason: cashMovementSchema.shape.reason,
 });
 
 /** Records a cash movement under the item's `entityId` and adds it to its shift. */

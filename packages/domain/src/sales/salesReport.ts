@@ -1,0 +1,112 @@
+import type { RevenueAndCost, SalesSummary } from './documents';
+import { addCentsByMethod, sumAllMethods, type CentsByMethod } from './payments';
+import { listPeriodDates, type Period } from './periods';
+import { addRevenueAndCost } from './salesSummary';
+import { groupBy } from '../core/arrays';
+import { scaleInteger, sumCents, ZERO_CENTS } from '../core/units';
+
+const BEST_SELLER_COUNT = 10;
+/** A day's chart spans at least these hours, and more when there are sales outside them. */
+const USUAL_HOURS = [8, 20];
+
+export interface SalesTotals {
+  saleCount: number;
+  revenueCents: number;
+  profitCents: number;
+}
+
+export interface ReportPoint extends Omit<SalesTotals, 'saleCount'> {
+  /** An hour (`08`) in a day's report, and a business date in the others. */
+  key: string;
+}
+
+export interface BestSeller {
+  productId: string;
+  baseQuantityMilli: number;
+  revenueCents: number;
+}
+
+export interface SalesReport extends SalesTotals {
+  averageSaleCents: number;
+  /** Profit as a whole percentage of revenue. */
+  marginPercent: number;
+  points: ReportPoint[];
+  revenueByMethod: CentsByMethod;
+  /** In descending order of revenue, like `members`. */
+  bestSellers: BestSeller[];
+  members: (SalesTotals & { memberId: string })[];
+}
+
+const compareByRevenue = (first: { revenueCents: number }, second: { revenueCents: number }) =>
+  second.revenueCents - first.revenueCents;
+
+function sumSummaries(summaries: readonly SalesSummary[]): SalesTotals {
+  const revenueCents = sumCents(summaries.map((summary) => sumAllMethods(summary.revenue)));
+  return {
+    saleCount: summaries.reduce((count, summary) => count + summary.saleCount, 0),
+    revenueCents,
+    profitCents: revenueCents - sumCents(summaries.map((summary) => summary.costCents)),
+  };
+}
+
+function buildHourlyPoints(summaries: readonly SalesSummary[]): ReportPoint[] {
+  const hours = [
+    ...USUAL_HOURS,
+    ...summaries.flatMap((summary) => Object.keys(summary.hours).map(Number)),
+  ];
+  const firstHour = Math.min(...hours);
+  return Array.from({ length: Math.max(...hours) - firstHour + 1 }, (_, index) => {
+    const key = String(firstHour + index).padStart(2, '0');
+    const { revenueCents, costCents } = summaries
+      .flatMap((summary) => summary.hours[key] ?? [])
+      .reduce<RevenueAndCost>(addRevenueAndCost, { revenueCents: ZERO_CENTS, costCents: ZERO_CENTS });
+    return { key, revenueCents, profitCents: revenueCents - costCents };
+  });
+}
+
+function buildDailyPoints(summaries: readonly SalesSummary[], period: Period): ReportPoint[] {
+  const summariesByDate = groupBy(summaries, (summary) => summary.businessDate);
+  return listPeriodDates(period).map((key) => {
+    const { revenueCents, profitCents } = sumSummaries(summariesByDate.get(key) ?? []);
+    return { key, revenueCents, profitCents };
+  });
+}
+
+function findBestSellers(summaries: readonly SalesSummary[]): BestSeller[] {
+  const sellers = new Map<string, BestSeller>();
+  for (const { products } of summaries) {
+    for (const [productId, totals] of Object.entries(products)) {
+      const seller = sellers.get(productId);
+      if (seller) {
+        seller.baseQuantityMilli += totals.baseQuantityMilli;
+        seller.revenueCents += totals.revenueCents;
+      } else sellers.set(productId, { productId, ...totals });
+    }
+  }
+  return [...sellers.values()]
+    .filter((seller) => seller.baseQuantityMilli > 0)
+    .sort(compareByRevenue)
+    .slice(0, BEST_SELLER_COUNT);
+}
+
+/** `allSummaries` can include days outside `period`. */
+export function buildSalesReport(allSummaries: readonly SalesSummary[], period: Period): SalesReport {
+  const summaries = allSummaries.filter(
+    ({ businessDate }) => businessDate >= period.startDate && businessDate <= period.endDate,
+  );
+  const totals = sumSummaries(summaries);
+  const { saleCount, revenueCents, profitCents } = totals;
+  return {
+    ...totals,
+    averageSaleCents: saleCount > 0 ? scaleInteger(revenueCents, 1, saleCount) : 0,
+    marginPercent: revenueCents > 0 ? scaleInteger(profitCents, 100, revenueCents) : 0,
+    points:
+      period.unit === 'day' ? buildHourlyPoints(summaries) : buildDailyPoints(summaries, period),
+    revenueByMethod: summaries.map((summary) => summary.revenue).reduce(addCentsByMethod, {}),
+    bestSellers: findBestSellers(summaries),
+    members: [...groupBy(summaries, (summary) => summary.memberId)]
+      .map(([memberId, memberSummaries]) => ({ memberId, ...sumSummaries(memberSummaries) }))
+      .filter((member) => member.saleCount > 0 || member.revenueCents !== 0)
+      .sort(compareByRevenue),
+  };
+}

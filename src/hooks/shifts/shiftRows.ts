@@ -1,0 +1,63 @@
+import {
+  calculateExpectedCash,
+  formatMoney,
+  getExpectedCashParts,
+  listCentsByMethod,
+  ZERO_CENTS,
+  type Shift,
+  type ShiftTotals,
+  type TicketRow,
+} from '@marchante/domain';
+import type { TFunction } from 'i18next';
+
+// The screens and the shared ticket show the same rows.
+
+/** `+ $200.00` or `− $850.00`. */
+export const formatSignedMoney = (cents: number) =>
+  `${cents < 0 ? '−' : '+'} ${formatMoney(Math.abs(cents))}`;
+
+/** `Faltan $10.00`, `Sobran $5.00` or `Caja exacta`. */
+export function describeDifference(t: TFunction, differenceCents: number): string {
+  if (differenceCents === 0) return t('shifts.difference.exact');
+  const amount = formatMoney(Math.abs(differenceCents));
+  return t(differenceCents < 0 ? 'shifts.difference.short' : 'shifts.difference.over', { amount });
+}
+
+/** Refunds and customer payments by method, which follow the sales by method. */
+export function buildOtherPaymentRows(t: TFunction, totals: ShiftTotals): TicketRow[] {
+  return [
+    ...listCentsByMethod(totals.refunds).map(({ method, amountCents }) => ({
+      label: t('shifts.refundBy', { method: t(`common.paymentMethods.${method}`) }),
+      value: formatSignedMoney(-amountCents),
+    })),
+    ...listCentsByMethod(totals.customerPayments).map(({ method, amountCents }) => ({
+      label: t('shifts.customerPaymentBy', { method: t(`common.paymentMethods.${method}`) }),
+      value: formatSignedMoney(amountCents),
+    })),
+  ];
+}
+
+function buildCashFlowRows(t: TFunction, totals: ShiftTotals): TicketRow[] {
+  const { opening, ...flows } = getExpectedCashParts({ openingCashCents: ZERO_CENTS, totals });
+  return (Object.keys(flows) as (keyof typeof flows)[])
+    .filter((part) => part === 'sales' || flows[part] !== 0)
+    .map((part) => ({ label: t(`shifts.cash.${part}`), value: formatSignedMoney(flows[part]) }));
+}
+
+/** From the starting cash to the expected cash. */
+export function buildShiftCashRows(t: TFunction, shift: Shift): TicketRow[] {
+  return [
+    { label: t('shifts.cash.opening'), value: formatMoney(shift.openingCashCents) },
+    ...buildCashFlowRows(t, shift.totals),
+    { label: t('shifts.cash.expected'), value: formatMoney(calculateExpectedCash(shift)), isTotal: true },
+  ];
+}
+
+/** Omits the starting cash, since one shift often starts with the cash of the one before. */
+export function buildDayCashRows(t: TFunction, totals: ShiftTotals): TicketRow[] {
+  const netCashCents = calculateExpectedCash({ openingCashCents: ZERO_CENTS, totals });
+  return [
+    ...buildCashFlowRows(t, totals),
+    { label: t('shifts.cash.net'), value: formatMoney(netCashCents), isTotal: true },
+  ];
+}

@@ -1,0 +1,98 @@
+import {
+  formatMoney,
+  listCentsByMethod,
+  type ShiftActivity,
+  type StoreDocument,
+  type Ticket,
+  type TicketRow,
+} from '@marchante/domain';
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+
+import {
+  buildDayCashRows,
+  buildOtherPaymentRows,
+  buildShiftCashRows,
+  describeDifference,
+  formatSignedMoney,
+} from './shiftRows';
+import { useShiftActivity } from './useShiftActivity';
+import { useShiftSummary, type VisibleShiftSummary } from './useShiftSummary';
+import { useProfile } from '../useDocuments';
+import { useFormat } from '../useFormat';
+import { useMemberNames } from '../useMemberNames';
+
+function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[] {
+  const { totals, netSalesCents, profitCents } = summary;
+  return [
+    { label: t('shifts.salesCount', { count: totals.saleCount }), value: formatMoney(netSalesCents), isTotal: true },
+    ...(profitCents === null ? [] : [{ label: t('shifts.profit'), value: formatMoney(profitCents) }]),
+    ...listCentsByMethod(totals.sales).map(({ method, amountCents }) => ({
+      label: t(`common.paymentMethods.${method}`),
+      value: formatMoney(amountCents),
+    })),
+    ...buildOtherPaymentRows(t, totals),
+  ];
+}
+
+function buildActivityRows(t: TFunction, title: string, activity: ShiftActivity[]): TicketRow[] {
+  if (activity.length === 0) return [];
+  return [
+    { label: title, isTotal: true },
+    ...activity.map(({ type, description, amountCents }) => ({
+      label: [t(`shifts.activity.${type}`), description].filter(Boolean).join(' · '),
+      value: formatSignedMoney(amountCents),
+    })),
+  ];
+}
+
+export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
+  const { t } = useTranslation();
+  const { formatDateAndTime } = useFormat();
+  const getMemberName = useMemberNames();
+  const summary = useShiftSummary([shift]);
+  const activity = useShiftActivity(shift.id);
+  const { close } = shift;
+
+  const sections: TicketRow[][] = [
+    [
+      { label: t('shifts.member'), value: getMemberName(shift.memberId) },
+      { label: t('shifts.openedAt'), value: formatDateAndTime(shift.createdAtMs) },
+      ...(close ? [{ label: t('shifts.closedAt'), value: formatDateAndTime(close.closedAtMs) }] : []),
+    ],
+    buildSalesRows(t, summary),
+    buildShiftCashRows(t, shift),
+    close
+      ? [
+          { label: t('shifts.cash.counted'), value: formatMoney(close.countedCashCents) },
+          { label: describeDifference(t, close.differenceCents), isTotal: true },
+        ]
+      : [],
+    buildActivityRows(t, t('shifts.activity.title'), activity.filter((entry) => !entry.isLate)),
+    buildActivityRows(t, t('shifts.activity.lateTitle'), activity.filter((entry) => entry.isLate)),
+  ];
+  return {
+    title: useProfile().name,
+    subtitle: t(close ? 'shifts.close' : 'shifts.openShift'),
+    sections: sections.filter((rows) => rows.length > 0),
+  };
+}
+
+export function useDayTicket(businessDate: string, shifts: readonly StoreDocument<'shifts'>[]): Ticket {
+  const { t } = useTranslation();
+  const { formatDate, formatTime } = useFormat();
+  const getMemberName = useMemberNames();
+  const summary = useShiftSummary(shifts);
+  return {
+    title: useProfile().name,
+    subtitle: `${t('shifts.day.title')} · ${formatDate(businessDate)}`,
+    sections: [
+      buildSalesRows(t, summary),
+      buildDayCashRows(t, summary.totals),
+      shifts.map(({ memberId, createdAtMs, close }) => ({
+        label: `${getMemberName(memberId)} · ${formatTime(createdAtMs)}`,
+        value: close ? describeDifference(t, close.differenceCents) : t('shifts.isOpen'),
+      })),
+    ],
+  };
+}

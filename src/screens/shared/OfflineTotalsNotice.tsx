@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/molecules/Notice';
+import { useIsOnline } from '@/hooks/useSyncStatus';
+
+/** Warns, while offline, that store-wide totals can lack the sales of other phones. */
+export function OfflineTotalsNotice() {
+  const { t } = useTranslation();
+  if (useIsOnline()) return null;
+  return <Notice tone="warning" icon="cloud-off-outline" message={t('sales.offlineTotals')} />;
+}

@@ -1,0 +1,75 @@
+import {
+  formatMoney,
+  listCentsByMethod,
+  type CentsByMethod,
+  type PaymentMethod,
+  type TicketRow,
+} from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/atoms/Card';
+import { Divider } from '@/components/atoms/Divider';
+import { Column, Row } from '@/components/atoms/Stack';
+import { getContentColor, type ContentColor } from '@/components/atoms/Text';
+import { Section } from '@/components/molecules/Section';
+import { ValueRow } from '@/components/molecules/ValueRow';
+import { usePalette } from '@/theme/themes';
+
+const METHOD_COLORS: Record<PaymentMethod, ContentColor> = {
+  cash: 'primary',
+  card: 'info',
+  transfer: 'success',
+  terminal_point: 'danger',
+  terminal_clip: 'neutral',
+  credit: 'warning',
+};
+
+interface PaymentMethodsCardProps {
+  amounts: CentsByMethod;
+  /** Listed under the methods, outside the bar. */
+  otherRows?: TicketRow[];
+}
+
+/** Each method's amount and its share of the total. Renders nothing without amounts. */
+export function PaymentMethodsCard({ amounts, otherRows = [] }: PaymentMethodsCardProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const methods = listCentsByMethod(amounts).map((entry) => ({
+    ...entry,
+    backgroundColor: getContentColor(palette, METHOD_COLORS[entry.method]),
+  }));
+  const segments = methods.filter(({ amountCents }) => amountCents > 0);
+  if (methods.length === 0 && otherRows.length === 0) return null;
+
+  return (
+    <Card>
+      <Section title={t('shifts.paymentMethods')} />
+      {segments.length > 0 && (
+        <Row aria-hidden align="stretch" style={styles.bar}>
+          {segments.map(({ method, amountCents, backgroundColor }) => (
+            <View key={method} style={[styles.segment, { flexGrow: amountCents, backgroundColor }]} />
+          ))}
+        </Row>
+      )}
+      {methods.map(({ method, amountCents, backgroundColor }) => (
+        <Row key={method}>
+          <View style={[styles.dot, { backgroundColor }]} />
+          <Column fill>
+            <ValueRow label={t(`common.paymentMethods.${method}`)} value={formatMoney(amountCents)} />
+          </Column>
+        </Row>
+      ))}
+      {methods.length > 0 && otherRows.length > 0 && <Divider isDashed />}
+      {otherRows.map((row) => (
+        <ValueRow key={row.label} {...row} />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { height: 8, gap: 2, marginVertical: 2, borderRadius: 4, overflow: 'hidden' },
+  segment: { minWidth: 3 },
+  dot: { width: 8, height: 8, borderRadius: 4 },
+});

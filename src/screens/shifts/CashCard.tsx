@@ -1,0 +1,21 @@
+import type { TicketRow } from '@marchante/domain';
+import { Fragment } from 'react';
+
+import { Card } from '@/components/atoms/Card';
+import { Divider } from '@/components/atoms/Divider';
+import { Section } from '@/components/molecules/Section';
+import { ValueRow } from '@/components/molecules/ValueRow';
+
+export function CashCard({ title, rows }: { title: string; rows: TicketRow[] }) {
+  return (
+    <Card>
+      <Section title={title} />
+      {rows.map((row) => (
+        <Fragment key={row.label}>
+          {row.isTotal && <Divider isDashed />}
+          <ValueRow {...row} />
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

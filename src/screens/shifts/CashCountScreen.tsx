@@ -1,0 +1,82 @@
+import { formatMoney, parseMoney, sumDenominations, type Cents } from '@marchante/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Column } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Keypad } from '@/components/molecules/Keypad';
+import { MainFigure } from '@/components/molecules/MainFigure';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { Screen } from '@/components/templates/Screen';
+import { useShiftActions } from '@/hooks/shifts/useShiftActions';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenParams } from '@/hooks/useScreenParams';
+
+import { DenominationCounter } from './DenominationCounter';
+
+const COUNT_MODES = ['byTotal', 'byDenomination'] as const;
+
+export function CashCountScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { shiftId } = useScreenParams<'CashCount'>();
+  const { closeShift } = useShiftActions();
+  const { askConfirmation } = useFeedback();
+  const [mode, setMode] = useState<(typeof COUNT_MODES)[number]>('byTotal');
+  const [totalText, setTotalText] = useState('');
+  const [counts, setCounts] = useState<Record<string, number>>({});
+  const denominationsCents = sumDenominations(counts);
+  const { allowLeaving } = useDiscardGuard(totalText !== '' || denominationsCents > 0);
+
+  // Undefined until something is typed, so that a count of 0 is deliberate.
+  const countedCents = mode === 'byTotal' ? parseMoney(totalText) : denominationsCents;
+
+  const closing = useAction(async (countedCashCents: Cents) => {
+    const isConfirmed = await askConfirmation({
+      title: t('shifts.count.confirmTitle', { amount: formatMoney(countedCashCents) }),
+      message: t('shifts.count.confirmMessage'),
+      confirmLabel: t('shifts.count.confirm'),
+    });
+    if (!isConfirmed) return;
+    await closeShift(shiftId, countedCashCents);
+    allowLeaving();
+    navigation.dispatch(StackActions.replace('ShiftDetail', { shiftId }));
+  });
+
+  return (
+    <Screen
+      title={t('shifts.count.title')}
+      footer={
+        <Button
+          label={t('shifts.count.submit')}
+          detail={formatMoney(countedCents ?? 0)}
+          disabled={countedCents === undefined || closing.isRunning}
+          onPress={() => countedCents !== undefined && closing.run(countedCents)}
+        />
+      }
+    >
+      <SegmentedControl
+        choices={COUNT_MODES.map((value) => ({ value, label: t(`shifts.count.${value}`) }))}
+        value={mode}
+        onChange={setMode}
+      />
+      {mode === 'byTotal' ? (
+        <>
+          <Column fill gap="xs" justify="center">
+            <MainFigure label={t('shifts.count.counted')} value={formatMoney(countedCents ?? 0)} color={totalText ? 'default' : 'secondary'} />
+            <Text variant="caption" color="secondary" align="center">
+              {t('shifts.count.hint')}
+            </Text>
+          </Column>
+          <Keypad value={totalText} onChange={setTotalText} decimalCount={2} />
+        </>
+      ) : (
+        <DenominationCounter counts={counts} onChange={setCounts} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,62 @@
+import { getPeriod } from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Notice } from '@/components/molecules/Notice';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Section } from '@/components/molecules/Section';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { Screen } from '@/components/templates/Screen';
+import { buildDayCashRows } from '@/hooks/shifts/shiftRows';
+import { useDayShifts } from '@/hooks/shifts/useShifts';
+import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
+import { useDayTicket } from '@/hooks/shifts/useShiftTickets';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+
+import { CashCard } from './CashCard';
+import { DifferenceBanner } from './DifferenceBanner';
+import { ShiftRow } from './ShiftRow';
+import { ShiftSales } from './ShiftSales';
+import { TicketFooter } from './TicketFooter';
+import { OfflineTotalsNotice } from '../shared/OfflineTotalsNotice';
+import { PeriodPicker } from '../shared/PeriodPicker';
+
+export function DaySummaryScreen() {
+  const { t } = useTranslation();
+  const [businessDate, setBusinessDate] = useState(useFormat().getToday);
+  const isLoading = useIsLoadingDocuments();
+  const shifts = useDayShifts(businessDate);
+  const { totals, count } = useShiftSummary(shifts);
+  const ticket = useDayTicket(businessDate, shifts);
+  const openCount = shifts.filter((shift) => !shift.close).length;
+  const hasShifts = !isLoading && shifts.length > 0;
+  const title = t('shifts.day.title');
+
+  return (
+    <Screen title={title} footer={hasShifts && <TicketFooter ticket={ticket} fileName={`${title} ${businessDate}`} />}>
+      <PeriodPicker period={getPeriod('day', businessDate)} onChange={setBusinessDate} />
+      <OfflineTotalsNotice />
+      {isLoading && <SkeletonRows />}
+      {!isLoading && !hasShifts && (
+        <EmptyState icon="calendar-today-outline" title={t('shifts.day.emptyTitle')} message={t('shifts.day.emptyMessage')} />
+      )}
+      {hasShifts && (
+        <>
+          {count && <DifferenceBanner count={count} />}
+          {openCount > 0 && <Notice message={t('shifts.day.openCount', { count: openCount })} />}
+          <ShiftSales shifts={shifts} />
+          <Section title={t('shifts.day.shifts')}>
+            <RowGroup>
+              {shifts.map((shift) => (
+                <ShiftRow key={shift.id} shift={shift} />
+              ))}
+            </RowGroup>
+          </Section>
+          <CashCard title={t('shifts.cash.dayTitle')} rows={buildDayCashRows(t, totals)} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,86 @@
+import { formatMoney, sumCents, type ShiftActivity } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Notice } from '@/components/molecules/Notice';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Section } from '@/components/molecules/Section';
+import { formatSignedMoney } from '@/hooks/shifts/shiftRows';
+import { useShiftActivity } from '@/hooks/shifts/useShiftActivity';
+import { useFormat } from '@/hooks/useFormat';
+import type { IconName } from '@/theme/icons';
+
+const COLLAPSED_ROW_COUNT = 8;
+
+const ACTIVITY_ICONS: Record<ShiftActivity['type'], IconName> = {
+  sale: 'cart-outline',
+  void: 'cancel',
+  return: 'arrow-u-left-top',
+  customerPayment: 'hand-coin-outline',
+  cashIn: 'cash-plus',
+  cashOut: 'cash-minus',
+};
+
+function ActivityRow({ type, description, amountCents, createdAtMs, saleId }: ShiftActivity) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatTime } = useFormat();
+  const typeLabel = t(`shifts.activity.${type}`);
+  return (
+    <ListRow
+      title={description ?? typeLabel}
+      subtitle={[description && typeLabel, formatTime(createdAtMs)].filter(Boolean).join(' · ')}
+      value={formatSignedMoney(amountCents)}
+      leading={<IconTile icon={ACTIVITY_ICONS[type]} tone={amountCents < 0 ? 'warning' : 'success'} />}
+      onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
+    />
+  );
+}
+
+interface ActivitySectionProps {
+  title: string;
+  activity: ShiftActivity[];
+  /** Shown above the rows. */
+  children?: ReactNode;
+}
+
+function ActivitySection({ title, activity, children }: ActivitySectionProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (activity.length === 0) return null;
+
+  const visibleActivity = isExpanded ? activity : activity.slice(0, COLLAPSED_ROW_COUNT);
+  return (
+    <Section title={title}>
+      {children}
+      <RowGroup>
+        {visibleActivity.map((entry) => (
+          <ActivityRow key={`${entry.type}_${entry.id}`} {...entry} />
+        ))}
+      </RowGroup>
+      {visibleActivity.length < activity.length && (
+        <Button variant="plain" label={t('shifts.activity.showAll', { count: activity.length })} onPress={() => setIsExpanded(true)} />
+      )}
+    </Section>
+  );
+}
+
+/** What arrived after the shift closed, then the movements that its totals include. */
+export function ShiftActivityList({ shiftId }: { shiftId: string }) {
+  const { t } = useTranslation();
+  const activity = useShiftActivity(shiftId);
+  const lateActivity = activity.filter((entry) => entry.isLate);
+  const lateCashCents = sumCents(lateActivity.map((entry) => entry.cashCents));
+  return (
+    <>
+      <ActivitySection title={t('shifts.activity.lateTitle')} activity={lateActivity}>
+        <Notice tone="warning" icon="clock-alert-outline" message={t('shifts.activity.lateMessage', { amount: formatMoney(lateCashCents) })} />
+      </ActivitySection>
+      <ActivitySection title={t('shifts.activity.title')} activity={activity.filter((entry) => !entry.isLate)} />
+    </>
+  );
+}

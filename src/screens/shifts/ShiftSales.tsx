@@ -1,0 +1,20 @@
+import type { StoreDocument } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { buildOtherPaymentRows } from '@/hooks/shifts/shiftRows';
+import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
+
+import { PaymentMethodsCard } from '../shared/PaymentMethodsCard';
+import { SalesTiles } from '../shared/SalesTiles';
+
+/** The sales, profit and payment methods of one shift or several. */
+export function ShiftSales({ shifts }: { shifts: readonly StoreDocument<'shifts'>[] }) {
+  const { t } = useTranslation();
+  const { totals, netSalesCents, profitCents } = useShiftSummary(shifts);
+  return (
+    <>
+      <SalesTiles saleCount={totals.saleCount} revenueCents={netSalesCents} profitCents={profitCents} />
+      <PaymentMethodsCard amounts={totals.sales} otherRows={buildOtherPaymentRows(t, totals)} />
+    </>
+  );
+}
