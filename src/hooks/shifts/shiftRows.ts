@@ -49,7 +49,11 @@ export function buildShiftCashRows(t: TFunction, shift: Shift): TicketRow[] {
   return [
     { label: t('shifts.cash.opening'), value: formatMoney(shift.openingCashCents) },
     ...buildCashFlowRows(t, shift.totals),
-    { label: t('shifts.cash.expected'), value: formatMoney(calculateExpectedCash(shift)), isTotal: true },
+    {
+      label: t('shifts.cash.expected'),
+      value: formatMoney(calculateExpectedCash(shift)),
+      isTotal: true,
+    },
   ];
 }
 

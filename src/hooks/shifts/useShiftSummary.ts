@@ -5,7 +5,9 @@ import { useDocuments } from '../useDocuments';
 import { useIsLoadingDocuments } from '../useSyncStatus';
 
 /** `profitCents` is null for a member who may not see it, and while the costs load. */
-export type VisibleShiftSummary = Omit<ShiftSummary, 'profitCents'> & { profitCents: number | null };
+export type VisibleShiftSummary = Omit<ShiftSummary, 'profitCents'> & {
+  profitCents: number | null;
+};
 
 export function useShiftSummary(shifts: readonly StoreDocument<'shifts'>[]): VisibleShiftSummary {
   const summary = summarizeShifts(shifts, useDocuments('shiftCosts'));

@@ -25,8 +25,14 @@ import { useMemberNames } from '../useMemberNames';
 function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[] {
   const { totals, netSalesCents, profitCents } = summary;
   return [
-    { label: t('shifts.salesCount', { count: totals.saleCount }), value: formatMoney(netSalesCents), isTotal: true },
-    ...(profitCents === null ? [] : [{ label: t('shifts.profit'), value: formatMoney(profitCents) }]),
+    {
+      label: t('shifts.salesCount', { count: totals.saleCount }),
+      value: formatMoney(netSalesCents),
+      isTotal: true,
+    },
+    ...(profitCents === null
+      ? []
+      : [{ label: t('shifts.profit'), value: formatMoney(profitCents) }]),
     ...listCentsByMethod(totals.sales).map(({ method, amountCents }) => ({
       label: t(`common.paymentMethods.${method}`),
       value: formatMoney(amountCents),
@@ -58,7 +64,9 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
     [
       { label: t('shifts.member'), value: getMemberName(shift.memberId) },
       { label: t('shifts.openedAt'), value: formatDateAndTime(shift.createdAtMs) },
-      ...(close ? [{ label: t('shifts.closedAt'), value: formatDateAndTime(close.closedAtMs) }] : []),
+      ...(close
+        ? [{ label: t('shifts.closedAt'), value: formatDateAndTime(close.closedAtMs) }]
+        : []),
     ],
     buildSalesRows(t, summary),
     buildShiftCashRows(t, shift),
@@ -68,8 +76,16 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
           { label: describeDifference(t, close.differenceCents), isTotal: true },
         ]
       : [],
-    buildActivityRows(t, t('shifts.activity.title'), activity.filter((entry) => !entry.isLate)),
-    buildActivityRows(t, t('shifts.activity.lateTitle'), activity.filter((entry) => entry.isLate)),
+    buildActivityRows(
+      t,
+      t('shifts.activity.title'),
+      activity.filter((entry) => !entry.isLate),
+    ),
+    buildActivityRows(
+      t,
+      t('shifts.activity.lateTitle'),
+      activity.filter((entry) => entry.isLate),
+    ),
   ];
   return {
     title: useProfile().name,
@@ -78,7 +94,10 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   };
 }
 
-export function useDayTicket(businessDate: string, shifts: readonly StoreDocument<'shifts'>[]): Ticket {
+export function useDayTicket(
+  businessDate: string,
+  shifts: readonly StoreDocument<'shifts'>[],
+): Ticket {
   const { t } = useTranslation();
   const { formatDate, formatTime } = useFormat();
   const getMemberName = useMemberNames();

@@ -35,7 +35,9 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
   return (
     <Sheet
       title={t('sales.period.chooseDate')}
-      headerRight={<Badge tone="accent" label={t('common.today')} onPress={() => onSelect(today)} />}
+      headerRight={
+        <Badge tone="accent" label={t('common.today')} onPress={() => onSelect(today)} />
+      }
       onClose={onClose}
     >
       <PeriodArrows period={month} onChange={setVisibleDate}>

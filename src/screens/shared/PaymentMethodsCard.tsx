@@ -10,8 +10,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
 import { Divider } from '@/components/atoms/Divider';
-import { Column, Row } from '@/components/atoms/Stack';
+import { Row } from '@/components/atoms/Stack';
 import { getContentColor, type ContentColor } from '@/components/atoms/Text';
+import { LegendRow } from '@/components/molecules/LegendRow';
 import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { usePalette } from '@/theme/themes';
@@ -35,10 +36,7 @@ interface PaymentMethodsCardProps {
 export function PaymentMethodsCard({ amounts, otherRows = [] }: PaymentMethodsCardProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const methods = listCentsByMethod(amounts).map((entry) => ({
-    ...entry,
-    backgroundColor: getContentColor(palette, METHOD_COLORS[entry.method]),
-  }));
+  const methods = listCentsByMethod(amounts);
   const segments = methods.filter(({ amountCents }) => amountCents > 0);
   if (methods.length === 0 && otherRows.length === 0) return null;
 
@@ -47,18 +45,27 @@ export function PaymentMethodsCard({ amounts, otherRows = [] }: PaymentMethodsCa
       <Section title={t('shifts.paymentMethods')} />
       {segments.length > 0 && (
         <Row aria-hidden align="stretch" style={styles.bar}>
-          {segments.map(({ method, amountCents, backgroundColor }) => (
-            <View key={method} style={[styles.segment, { flexGrow: amountCents, backgroundColor }]} />
+          {segments.map(({ method, amountCents }) => (
+            <View
+              key={method}
+              style={[
+                styles.segment,
+                {
+                  flexGrow: amountCents,
+                  backgroundColor: getContentColor(palette, METHOD_COLORS[method]),
+                },
+              ]}
+            />
           ))}
         </Row>
       )}
-      {methods.map(({ method, amountCents, backgroundColor }) => (
-        <Row key={method}>
-          <View style={[styles.dot, { backgroundColor }]} />
-          <Column fill>
-            <ValueRow label={t(`common.paymentMethods.${method}`)} value={formatMoney(amountCents)} />
-          </Column>
-        </Row>
+      {methods.map(({ method, amountCents }) => (
+        <LegendRow
+          key={method}
+          color={METHOD_COLORS[method]}
+          label={t(`common.paymentMethods.${method}`)}
+          value={formatMoney(amountCents)}
+        />
       ))}
       {methods.length > 0 && otherRows.length > 0 && <Divider isDashed />}
       {otherRows.map((row) => (
@@ -71,5 +78,4 @@ export function PaymentMethodsCard({ amounts, otherRows = [] }: PaymentMethodsCa
 const styles = StyleSheet.create({
   bar: { height: 8, gap: 2, marginVertical: 2, borderRadius: 4, overflow: 'hidden' },
   segment: { minWidth: 3 },
-  dot: { width: 8, height: 8, borderRadius: 4 },
 });

@@ -35,10 +35,20 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps) {
   return (
     <>
       <PeriodArrows period={period} onChange={onChange}>
-        <Button fill variant="secondary" icon="calendar-outline" label={labels[unit]} onPress={() => setIsCalendarOpen(true)} />
+        <Button
+          fill
+          variant="secondary"
+          icon="calendar-outline"
+          label={labels[unit]}
+          onPress={() => setIsCalendarOpen(true)}
+        />
       </PeriodArrows>
       {isCalendarOpen && (
-        <CalendarSheet selectedDate={startDate} onSelect={selectDate} onClose={() => setIsCalendarOpen(false)} />
+        <CalendarSheet
+          selectedDate={startDate}
+          onSelect={selectDate}
+          onClose={() => setIsCalendarOpen(false)}
+        />
       )}
     </>
   );

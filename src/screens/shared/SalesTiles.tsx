@@ -15,7 +15,10 @@ export function SalesTiles({ saleCount, revenueCents, profitCents }: SalesTilesP
   const { t } = useTranslation();
   return (
     <Row gap="md">
-      <FigureTile label={t('shifts.salesCount', { count: saleCount })} value={formatMoney(revenueCents)} />
+      <FigureTile
+        label={t('shifts.salesCount', { count: saleCount })}
+        value={formatMoney(revenueCents)}
+      />
       {profitCents !== null && (
         <FigureTile
           label={t('shifts.profit')}

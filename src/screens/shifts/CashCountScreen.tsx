@@ -67,7 +67,11 @@ export function CashCountScreen() {
       {mode === 'byTotal' ? (
         <>
           <Column fill gap="xs" justify="center">
-            <MainFigure label={t('shifts.count.counted')} value={formatMoney(countedCents ?? 0)} color={totalText ? 'default' : 'secondary'} />
+            <MainFigure
+              label={t('shifts.count.counted')}
+              value={formatMoney(countedCents ?? 0)}
+              color={totalText ? 'default' : 'secondary'}
+            />
             <Text variant="caption" color="secondary" align="center">
               {t('shifts.count.hint')}
             </Text>

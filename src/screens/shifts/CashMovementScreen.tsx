@@ -44,20 +44,35 @@ export function CashMovementScreen() {
   return (
     <Screen
       title={t(`shifts.movement.${direction}.title`)}
-      footer={<Button label={t(`shifts.movement.${direction}.submit`)} isLoading={saving.isRunning} onPress={saving.run} />}
+      footer={
+        <Button
+          label={t(`shifts.movement.${direction}.submit`)}
+          isLoading={saving.isRunning}
+          onPress={saving.run}
+        />
+      }
     >
       <FormTextField
         autoFocus
         control={control}
         name="amountCents"
         label={t('shifts.movement.amount')}
-        hint={shift && t('shifts.movement.available', { amount: formatMoney(calculateExpectedCash(shift)) })}
+        hint={
+          shift &&
+          t('shifts.movement.available', { amount: formatMoney(calculateExpectedCash(shift)) })
+        }
         prefix="$"
         inputMode="decimal"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('reason')}
       />
-      <FormTextField control={control} name="reason" label={t('shifts.movement.reason')} enterKeyHint="done" onSubmitEditing={() => saving.run()} />
+      <FormTextField
+        control={control}
+        name="reason"
+        label={t('shifts.movement.reason')}
+        enterKeyHint="done"
+        onSubmitEditing={() => saving.run()}
+      />
       <Row wrap gap="md">
         {t(`shifts.movement.${direction}.reasons`, { returnObjects: true }).map((reason) => (
           <Chip

@@ -35,12 +35,19 @@ export function DaySummaryScreen() {
   const title = t('shifts.day.title');
 
   return (
-    <Screen title={title} footer={hasShifts && <TicketFooter ticket={ticket} fileName={`${title} ${businessDate}`} />}>
+    <Screen
+      title={title}
+      footer={hasShifts && <TicketFooter ticket={ticket} fileName={`${title} ${businessDate}`} />}
+    >
       <PeriodPicker period={getPeriod('day', businessDate)} onChange={setBusinessDate} />
       <OfflineTotalsNotice />
       {isLoading && <SkeletonRows />}
       {!isLoading && !hasShifts && (
-        <EmptyState icon="calendar-today-outline" title={t('shifts.day.emptyTitle')} message={t('shifts.day.emptyMessage')} />
+        <EmptyState
+          icon="calendar-today-outline"
+          title={t('shifts.day.emptyTitle')}
+          message={t('shifts.day.emptyMessage')}
+        />
       )}
       {hasShifts && (
         <>

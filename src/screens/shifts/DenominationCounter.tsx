@@ -1,4 +1,10 @@
-import { DENOMINATIONS, formatMoney, groupBy, ONE_UNIT, type Denomination } from '@marchante/domain';
+import {
+  DENOMINATIONS,
+  formatMoney,
+  groupBy,
+  ONE_UNIT,
+  type Denomination,
+} from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

@@ -21,13 +21,20 @@ export function DifferenceBanner({ count }: { count: CashCount }) {
   const backgroundColor = usePalette().tones[tone].fill;
   return (
     <Row gap="md" accessible style={[styles.banner, { backgroundColor }]}>
-      <Icon name={differenceCents === 0 ? 'check-circle-outline' : 'alert-circle-outline'} size={32} color={tone} />
+      <Icon
+        name={differenceCents === 0 ? 'check-circle-outline' : 'alert-circle-outline'}
+        size={32}
+        color={tone}
+      />
       <Column gap="none" fill>
         <Text variant="figure" color={tone}>
           {describeDifference(t, differenceCents)}
         </Text>
         <Text variant="caption" color={tone}>
-          {t('shifts.difference.detail', { expected: formatMoney(expectedCashCents), counted: formatMoney(countedCashCents) })}
+          {t('shifts.difference.detail', {
+            expected: formatMoney(expectedCashCents),
+            counted: formatMoney(countedCashCents),
+          })}
         </Text>
       </Column>
     </Row>

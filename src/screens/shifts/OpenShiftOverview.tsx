@@ -26,7 +26,9 @@ export function OpenShiftOverview({ shift }: { shift: StoreDocument<'shifts'> })
 
   return (
     <>
-      {getDate(shift.createdAtMs) < getToday() && <Notice tone="warning" message={t('shifts.openForDays')} />}
+      {getDate(shift.createdAtMs) < getToday() && (
+        <Notice tone="warning" message={t('shifts.openForDays')} />
+      )}
       <Card>
         <Row justify="center">
           <Badge
@@ -35,7 +37,10 @@ export function OpenShiftOverview({ shift }: { shift: StoreDocument<'shifts'> })
             label={t('shifts.openSince', { time: formatDayAndTime(shift.createdAtMs) })}
           />
         </Row>
-        <MainFigure label={t('shifts.expectedCash')} value={formatMoney(calculateExpectedCash(shift))} />
+        <MainFigure
+          label={t('shifts.expectedCash')}
+          value={formatMoney(calculateExpectedCash(shift))}
+        />
         {mayMoveCash && (
           <Row>
             {MOVEMENT_BUTTONS.map(({ direction, icon }) => (
@@ -45,7 +50,9 @@ export function OpenShiftOverview({ shift }: { shift: StoreDocument<'shifts'> })
                 variant="secondary"
                 icon={icon}
                 label={t(`shifts.movement.${direction}.action`)}
-                onPress={() => navigation.navigate('CashMovement', { shiftId: shift.id, direction })}
+                onPress={() =>
+                  navigation.navigate('CashMovement', { shiftId: shift.id, direction })
+                }
               />
             ))}
           </Row>

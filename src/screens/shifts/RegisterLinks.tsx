@@ -7,10 +7,25 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { useWorkspace } from '@/hooks/appContext';
 
 const LINKS = [
-  { route: 'SalesHistory', title: 'navigation.routes.SalesHistory', icon: 'receipt-text-outline', permission: 'sell' },
-  { route: 'DaySummary', title: 'shifts.day.title', icon: 'calendar-today-outline', permission: 'viewAllShifts' },
+  {
+    route: 'SalesHistory',
+    title: 'navigation.routes.SalesHistory',
+    icon: 'receipt-text-outline',
+    permission: 'sell',
+  },
+  {
+    route: 'DaySummary',
+    title: 'shifts.day.title',
+    icon: 'calendar-today-outline',
+    permission: 'viewAllShifts',
+  },
   { route: 'ShiftHistory', title: 'shifts.history.title', icon: 'history', permission: 'sell' },
-  { route: 'Reports', title: 'navigation.routes.Reports', icon: 'chart-bar', permission: 'viewProfit' },
+  {
+    route: 'Reports',
+    title: 'navigation.routes.Reports',
+    icon: 'chart-bar',
+    permission: 'viewProfit',
+  },
 ] as const;
 
 export function RegisterLinks() {
@@ -19,15 +34,17 @@ export function RegisterLinks() {
   const { permissions } = useWorkspace().member;
   return (
     <RowGroup>
-      {LINKS.filter(({ permission }) => permissions.includes(permission)).map(({ route, title, icon }) => (
-        <ListRow
-          key={route}
-          hasChevron
-          title={t(title)}
-          leading={<IconTile icon={icon} size={36} />}
-          onPress={() => navigation.navigate(route)}
-        />
-      ))}
+      {LINKS.filter(({ permission }) => permissions.includes(permission)).map(
+        ({ route, title, icon }) => (
+          <ListRow
+            key={route}
+            hasChevron
+            title={t(title)}
+            leading={<IconTile icon={icon} size={36} />}
+            onPress={() => navigation.navigate(route)}
+          />
+        ),
+      )}
     </RowGroup>
   );
 }

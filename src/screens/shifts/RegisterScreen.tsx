@@ -26,7 +26,10 @@ export function RegisterScreen() {
       headerRight={<SyncBadge />}
       footer={
         shift ? (
-          <Button label={t('shifts.startClose')} onPress={() => navigation.navigate('CashCount', { shiftId: shift.id })} />
+          <Button
+            label={t('shifts.startClose')}
+            onPress={() => navigation.navigate('CashCount', { shiftId: shift.id })}
+          />
         ) : (
           <Button label={t('common.openShift.confirm')} onPress={() => setIsOpening(true)} />
         )
@@ -35,7 +38,11 @@ export function RegisterScreen() {
       {shift ? (
         <OpenShiftOverview shift={shift} />
       ) : (
-        <EmptyState icon="cash-register" title={t('shifts.closedTitle')} message={t('shifts.closedMessage')} />
+        <EmptyState
+          icon="cash-register"
+          title={t('shifts.closedTitle')}
+          message={t('shifts.closedMessage')}
+        />
       )}
       <RegisterLinks />
       {shift && <ShiftActivityList shiftId={shift.id} />}

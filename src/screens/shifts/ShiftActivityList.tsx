@@ -35,7 +35,9 @@ function ActivityRow({ type, description, amountCents, createdAtMs, saleId }: Sh
       title={description ?? typeLabel}
       subtitle={[description && typeLabel, formatTime(createdAtMs)].filter(Boolean).join(' · ')}
       value={formatSignedMoney(amountCents)}
-      leading={<IconTile icon={ACTIVITY_ICONS[type]} tone={amountCents < 0 ? 'warning' : 'success'} />}
+      leading={
+        <IconTile icon={ACTIVITY_ICONS[type]} tone={amountCents < 0 ? 'warning' : 'success'} />
+      }
       onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
     />
   );
@@ -63,7 +65,11 @@ function ActivitySection({ title, activity, children }: ActivitySectionProps) {
         ))}
       </RowGroup>
       {visibleActivity.length < activity.length && (
-        <Button variant="plain" label={t('shifts.activity.showAll', { count: activity.length })} onPress={() => setIsExpanded(true)} />
+        <Button
+          variant="plain"
+          label={t('shifts.activity.showAll', { count: activity.length })}
+          onPress={() => setIsExpanded(true)}
+        />
       )}
     </Section>
   );
@@ -78,9 +84,16 @@ export function ShiftActivityList({ shiftId }: { shiftId: string }) {
   return (
     <>
       <ActivitySection title={t('shifts.activity.lateTitle')} activity={lateActivity}>
-        <Notice tone="warning" icon="clock-alert-outline" message={t('shifts.activity.lateMessage', { amount: formatMoney(lateCashCents) })} />
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          message={t('shifts.activity.lateMessage', { amount: formatMoney(lateCashCents) })}
+        />
       </ActivitySection>
-      <ActivitySection title={t('shifts.activity.title')} activity={activity.filter((entry) => !entry.isLate)} />
+      <ActivitySection
+        title={t('shifts.activity.title')}
+        activity={activity.filter((entry) => !entry.isLate)}
+      />
     </>
   );
 }

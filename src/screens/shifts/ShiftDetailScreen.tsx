@@ -36,7 +36,9 @@ function ShiftDetail({ shift }: { shift: StoreDocument<'shifts'> }) {
           {formatShiftHours(shift, formatTime)}
         </Text>
       }
-      footer={<TicketFooter ticket={ticket} fileName={`${t('shifts.close')} ${getDate(createdAtMs)}`} />}
+      footer={
+        <TicketFooter ticket={ticket} fileName={`${t('shifts.close')} ${getDate(createdAtMs)}`} />
+      }
     >
       {close ? <DifferenceBanner count={close} /> : <Notice message={t('shifts.notClosed')} />}
       <ShiftSales shifts={[shift]} />
@@ -45,7 +47,9 @@ function ShiftDetail({ shift }: { shift: StoreDocument<'shifts'> }) {
       <Card>
         <ValueRow label={t('shifts.member')} value={getMemberName(shift.memberId)} />
         <ValueRow label={t('shifts.openedAt')} value={formatDayAndTime(createdAtMs)} />
-        {close && <ValueRow label={t('shifts.closedAt')} value={formatDayAndTime(close.closedAtMs)} />}
+        {close && (
+          <ValueRow label={t('shifts.closedAt')} value={formatDayAndTime(close.closedAtMs)} />
+        )}
       </Card>
     </Screen>
   );
@@ -57,7 +61,11 @@ export function ShiftDetailScreen() {
   if (shift) return <ShiftDetail shift={shift} />;
   return (
     <Screen title={t('shifts.close')}>
-      <EmptyState icon="cash-register" title={t('shifts.missingTitle')} message={t('shifts.missingMessage')} />
+      <EmptyState
+        icon="cash-register"
+        title={t('shifts.missingTitle')}
+        message={t('shifts.missingMessage')}
+      />
     </Screen>
   );
 }

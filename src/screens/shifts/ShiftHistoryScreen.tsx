@@ -23,7 +23,11 @@ export function ShiftHistoryScreen() {
           isLoading ? (
             <SkeletonRows />
           ) : (
-            <EmptyState icon="history" title={t('shifts.history.emptyTitle')} message={t('shifts.history.emptyMessage')} />
+            <EmptyState
+              icon="history"
+              title={t('shifts.history.emptyTitle')}
+              message={t('shifts.history.emptyMessage')}
+            />
           )
         }
       />

@@ -27,12 +27,17 @@ export function ShiftRow({ shift }: { shift: StoreDocument<'shifts'> }) {
   const { close } = shift;
   return (
     <ListRow
-      title={[formatDay(getDate(shift.createdAtMs)), member?.displayName].filter(Boolean).join(' · ')}
+      title={[formatDay(getDate(shift.createdAtMs)), member?.displayName]
+        .filter(Boolean)
+        .join(' · ')}
       subtitle={formatShiftHours(shift, formatTime)}
       value={formatMoney(calculateNetSales(shift.totals))}
       trailing={
         close ? (
-          <Badge tone={getDifferenceTone(close.differenceCents)} label={describeDifference(t, close.differenceCents)} />
+          <Badge
+            tone={getDifferenceTone(close.differenceCents)}
+            label={describeDifference(t, close.differenceCents)}
+          />
         ) : (
           <Badge tone="info" label={t('shifts.isOpen')} />
         )

@@ -13,7 +13,11 @@ export function ShiftSales({ shifts }: { shifts: readonly StoreDocument<'shifts'
   const { totals, netSalesCents, profitCents } = useShiftSummary(shifts);
   return (
     <>
-      <SalesTiles saleCount={totals.saleCount} revenueCents={netSalesCents} profitCents={profitCents} />
+      <SalesTiles
+        saleCount={totals.saleCount}
+        revenueCents={netSalesCents}
+        profitCents={profitCents}
+      />
       <PaymentMethodsCard amounts={totals.sales} otherRows={buildOtherPaymentRows(t, totals)} />
     </>
   );

@@ -23,13 +23,28 @@ export function TicketFooter({ ticket, fileName }: { ticket: Ticket; fileName: s
 
   return (
     <Row>
-      <IconButton size="large" variant="secondary" icon="share-variant-outline" label={t('common.share')} onPress={() => setIsSharing(true)} />
-      <IconButton size="large" variant="secondary" icon="printer-outline" label={t('common.print')} onPress={sharing.printTicket} />
+      <IconButton
+        size="large"
+        variant="secondary"
+        icon="share-variant-outline"
+        label={t('common.share')}
+        onPress={() => setIsSharing(true)}
+      />
+      <IconButton
+        size="large"
+        variant="secondary"
+        icon="printer-outline"
+        label={t('common.print')}
+        onPress={sharing.printTicket}
+      />
       <Button fill label={t('common.done')} onPress={() => navigation.goBack()} />
       {isSharing && (
         <ChoiceSheet
           title={t('common.share')}
-          choices={(['shareText', 'sharePdf'] as const).map((value) => ({ value, label: t(`payment.receipt.${value}`) }))}
+          choices={(['shareText', 'sharePdf'] as const).map((value) => ({
+            value,
+            label: t(`payment.receipt.${value}`),
+          }))}
           onSelect={shareTicket}
           onClose={() => setIsSharing(false)}
         />

@@ -86,3 +86,13 @@ export function allocateRefund(
 export function getVoidRefunds(sale: Sale): CentsByMethod {
   return sale.voidRefunds ?? allocateRefund(sale, calculateNetTotal(sale));
 }
+
+/** Credit while the customer owes something. Once the debt is paid, the money goes back as it came in. */
+export function getDefaultRefundMethod(sale: Sale, balanceCents: number): PaymentMethod {
+  return getRefundMethods(sale).find((method) => method !== 'credit' || balanceCents > 0) ?? 'cash';
+}
+
+/** An exchange turns the refund into cash for the new sale, unless it reduces a debt. */
+export function getDefaultExchangeMethod(sale: Sale, balanceCents: number): PaymentMethod {
+  return getDefaultRefundMethod(sale, balanceCents) === 'credit' ? 'credit' : 'cash';
+}

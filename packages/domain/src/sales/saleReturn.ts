@@ -119,12 +119,7 @@ export const saleReturnCreate = defineItemType({
         refundedCents: sumCents([current.refundedCents, sumReturnLines(lines)]),
         refunds: addCentsByMethod(current.refunds, refunds),
       })),
-      ...getReversalChanges(
-        item,
-        saleBeforeReturn,
-        { type: 'return', ...reversal },
-        documents,
-      ),
+      ...getReversalChanges(item, saleBeforeReturn, { type: 'return', ...reversal }, documents),
     ];
   },
 });

@@ -59,7 +59,10 @@ function buildHourlyPoints(summaries: readonly SalesSummary[]): ReportPoint[] {
     const key = String(firstHour + index).padStart(2, '0');
     const { revenueCents, costCents } = summaries
       .flatMap((summary) => summary.hours[key] ?? [])
-      .reduce<RevenueAndCost>(addRevenueAndCost, { revenueCents: ZERO_CENTS, costCents: ZERO_CENTS });
+      .reduce<RevenueAndCost>(addRevenueAndCost, {
+        revenueCents: ZERO_CENTS,
+        costCents: ZERO_CENTS,
+      });
     return { key, revenueCents, profitCents: revenueCents - costCents };
   });
 }
@@ -90,7 +93,10 @@ function findBestSellers(summaries: readonly SalesSummary[]): BestSeller[] {
 }
 
 /** `allSummaries` can include days outside `period`. */
-export function buildSalesReport(allSummaries: readonly SalesSummary[], period: Period): SalesReport {
+export function buildSalesReport(
+  allSummaries: readonly SalesSummary[],
+  period: Period,
+): SalesReport {
   const summaries = allSummaries.filter(
     ({ businessDate }) => businessDate >= period.startDate && businessDate <= period.endDate,
   );

@@ -13,4 +13,5 @@ export const shiftItemTypes = {
   'cashMovement.create': cashMovementCreate,
 };
 
-export type ShiftErrorCode = 'shift_of_other_member' | 'shift_already_closed' | 'cash_amount_required';
+export type ShiftErrorCode =
+  'shift_of_other_member' | 'shift_already_closed' | 'cash_amount_required';

@@ -1,0 +1,30 @@
+import { buildSalesReport, isCachedDate, type Period } from '@marchante/domain';
+import { useMemo } from 'react';
+
+import { useOlderDocuments } from './useOlderDocuments';
+import { useDocuments } from '../useDocuments';
+import { useFormat } from '../useFormat';
+import { useIsLoadingDocuments } from '../useSyncStatus';
+
+/** A busy day's summary lists thousands of products, so pages are small. */
+const PAGE_SIZE = 20;
+
+/** `period` must keep its identity between renders. */
+export function useSalesReport(period: Period) {
+  const summaries = useDocuments('salesSummaries');
+  const isLoadingDocuments = useIsLoadingDocuments();
+  const download = useOlderDocuments(
+    {
+      collection: 'salesSummaries',
+      filters: [
+        ['businessDate', '>=', period.startDate],
+        ['businessDate', '<=', period.endDate],
+      ],
+      orderBy: ['businessDate', 'asc'],
+      limit: PAGE_SIZE,
+    },
+    !isCachedDate(period.startDate, useFormat().getToday()),
+  );
+  const report = useMemo(() => buildSalesReport(summaries, period), [summaries, period]);
+  return { ...download, report, isLoading: isLoadingDocuments || download.isLoading };
+}

@@ -1,0 +1,51 @@
+import { describeSaleLine, formatMoney, listCentsByMethod } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { Divider } from '@/components/atoms/Divider';
+import { Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { ValueRow } from '@/components/molecules/ValueRow';
+import { useSaleReturns } from '@/hooks/sales/useSaleReturns';
+import { useFormat } from '@/hooks/useFormat';
+import { useMemberNames } from '@/hooks/useMemberNames';
+
+import type { SaleProps } from './SaleLoader';
+
+/** A card for each of the sale's returns and for its void. */
+export function SaleReturnList({ sale }: SaleProps) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormat();
+  const getMemberName = useMemberNames();
+  return useSaleReturns(sale.id).map(({ id, type, createdAtMs, memberId, lines, refunds }) => (
+    <Card key={id}>
+      <Row wrap justify="space-between">
+        <Text variant="bodyStrong">{t(`shifts.activity.${type}`)}</Text>
+        <Text variant="caption" color="secondary">
+          {getMemberName(memberId)} · {formatDayAndTime(createdAtMs)}
+        </Text>
+      </Row>
+      <Divider isDashed />
+      {lines.map(({ lineIndex, quantityMilli, refundCents }) => {
+        const line = sale.lines[lineIndex];
+        return (
+          line && (
+            <ValueRow
+              key={lineIndex}
+              label={describeSaleLine({ ...line, quantityMilli })}
+              value={formatMoney(refundCents)}
+            />
+          )
+        );
+      })}
+      {listCentsByMethod(refunds).map(({ method, amountCents }) => (
+        <ValueRow
+          key={method}
+          label={t('shifts.refundBy', { method: t(`common.paymentMethods.${method}`) })}
+          value={formatMoney(-amountCents)}
+          valueColor="danger"
+        />
+      ))}
+    </Card>
+  ));
+}

@@ -1,0 +1,53 @@
+import { formatMoney, type PeriodUnit, type ReportPoint } from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { Text } from '@/components/atoms/Text';
+import { LegendRow } from '@/components/molecules/LegendRow';
+import { Section } from '@/components/molecules/Section';
+import { useFormat } from '@/hooks/useFormat';
+
+import { SalesChart } from './SalesChart';
+
+function findPeakIndex(points: ReportPoint[]): number {
+  const revenuesCents = points.map((point) => point.revenueCents);
+  return revenuesCents.indexOf(Math.max(...revenuesCents));
+}
+
+/** The chart, and the figures of its selected bar. The tallest is selected at first. */
+export function SalesChartCard({ unit, points }: { unit: PeriodUnit; points: ReportPoint[] }) {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+  const [pressedIndex, setPressedIndex] = useState<number>();
+  const selectedIndex = pressedIndex ?? findPeakIndex(points);
+  const isHourly = unit === 'day';
+
+  const bars = points.map(({ key, revenueCents, profitCents }) => {
+    const name = isHourly
+      ? `${key}:00 – ${key}:59`
+      : formatDate(key, `EEE ${t('common.dayPattern')}`);
+    const amounts = { revenue: formatMoney(revenueCents), profit: formatMoney(profitCents) };
+    return {
+      ...amounts,
+      name,
+      revenueCents,
+      profitCents,
+      axisLabel: isHourly ? `${Number(key)}h` : formatDate(key, unit === 'week' ? 'EEE' : 'd'),
+      accessibilityLabel: t('sales.reports.pointLabel', { name, ...amounts }),
+    };
+  });
+  const selectedBar = bars[selectedIndex];
+
+  return (
+    <Card>
+      <Section
+        title={t(isHourly ? 'sales.reports.byHour' : 'sales.reports.byDay')}
+        action={<Text variant="captionStrong">{selectedBar?.name}</Text>}
+      />
+      <SalesChart bars={bars} selectedIndex={selectedIndex} onSelect={setPressedIndex} />
+      <LegendRow color="primary" label={t('sales.reports.sales')} value={selectedBar?.revenue} />
+      <LegendRow color="success" label={t('shifts.profit')} value={selectedBar?.profit} />
+    </Card>
+  );
+}

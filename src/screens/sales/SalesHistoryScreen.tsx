@@ -1,0 +1,88 @@
+import { formatMoney, getPeriod, HISTORY_DAY_COUNT } from '@marchante/domain';
+import { useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/atoms/Text';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ErrorState } from '@/components/molecules/ErrorState';
+import { SearchField } from '@/components/molecules/SearchField';
+import { Section } from '@/components/molecules/Section';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { useDaySales, useSaleSearch } from '@/hooks/sales/useSalesHistory';
+import { useFormat } from '@/hooks/useFormat';
+
+import { SaleRow } from './SaleRow';
+import { PeriodPicker } from '../shared/PeriodPicker';
+
+function DaySales({ businessDate }: { businessDate: string }) {
+  const { t } = useTranslation();
+  const { sales, saleCount, totalCents, isLoading, error, refetch } = useDaySales(businessDate);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (isLoading) return <SkeletonRows />;
+  if (sales.length === 0)
+    return (
+      <EmptyState
+        icon="receipt-text-outline"
+        title={t('sales.history.emptyTitle')}
+        message={t('sales.history.emptyMessage')}
+      />
+    );
+  return (
+    <>
+      <Section
+        title={t('sales.saleCount', { count: saleCount })}
+        action={<Text variant="button">{formatMoney(totalCents)}</Text>}
+      />
+      <CardList
+        items={sales}
+        getKey={(sale) => sale.id}
+        renderRow={(sale) => <SaleRow sale={sale} />}
+      />
+    </>
+  );
+}
+
+function SearchResults({ query }: { query: string }) {
+  const { t } = useTranslation();
+  const { sales, isLoading } = useSaleSearch(query);
+  return (
+    <CardList
+      items={sales}
+      getKey={(sale) => sale.id}
+      renderRow={(sale) => <SaleRow showsDay sale={sale} />}
+      empty={
+        isLoading ? (
+          <SkeletonRows />
+        ) : (
+          <EmptyState
+            icon="magnify"
+            title={t('common.noResults')}
+            message={t('sales.history.searchHint', { dayCount: HISTORY_DAY_COUNT })}
+          />
+        )
+      }
+    />
+  );
+}
+
+export function SalesHistoryScreen() {
+  const { t } = useTranslation();
+  const [businessDate, setBusinessDate] = useState(useFormat().getToday);
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  return (
+    <Screen title={t('navigation.routes.SalesHistory')} layout="fill">
+      <SearchField placeholder={t('sales.history.search')} value={query} onChangeText={setQuery} />
+      {deferredQuery ? (
+        <SearchResults query={deferredQuery} />
+      ) : (
+        <>
+          <PeriodPicker period={getPeriod('day', businessDate)} onChange={setBusinessDate} />
+          <DaySales key={businessDate} businessDate={businessDate} />
+        </>
+      )}
+    </Screen>
+  );
+}
