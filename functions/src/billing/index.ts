@@ -1,1 +1,2 @@
-export {};
+export { checkDueSubscriptions } from './checkDueSubscriptions';
+export * from './planCallables';

@@ -1,7 +1,27 @@
 import type { Plan } from '../access/plans';
+import type { Cents } from '../core/units';
 
+export type PaidPlan = Exclude<Plan, 'free'>;
+
+/** Monthly prices. */
+export type PlanPrices = Record<PaidPlan, Cents>;
+
+/** Keyed by the provider's subscription id. */
 export interface Subscription {
-  plan: Plan;
+  /** The prices when it was created. The amount of each payment says which plan it bought. */
+  prices: PlanPrices;
+  /** The plan that the next payment buys. */
+  renewalPlan: PaidPlan;
+  /** The plan that it gives the store at `checkedAtMs`. */
+  grantedPlan: Plan;
+  providerStatus: 'pending' | 'authorized' | 'paused' | 'cancelled';
+  /** The end of the last paid month. Null before the first approved payment. */
+  paidUntilMs: number | null;
+  isLastPaymentRejected: boolean;
+  /** When the provider was last read. */
+  checkedAtMs: number;
+  /** Null once it can neither charge nor grant a plan. */
+  nextCheckAtMs: number | null;
 }
 
 export interface BillingDocuments {

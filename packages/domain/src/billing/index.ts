@@ -1,5 +1,6 @@
+export * from './callables';
 export * from './documents';
+export * from './subscription';
 
-export const billingCallables = {};
-
-export type BillingErrorCode = never;
+export type BillingErrorCode =
+  'purchase_refused' | 'purchase_pending' | 'purchase_incomplete' | 'payer_email_refused';

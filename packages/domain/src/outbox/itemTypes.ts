@@ -10,6 +10,7 @@ import { invoiceItemTypes } from '../invoices';
 import { purchasingItemTypes } from '../purchasing';
 import { saleItemTypes } from '../sales';
 import { shiftItemTypes } from '../shifts';
+import { terminalItemTypes } from '../terminals';
 import type { Item, ItemHeader } from './item';
 import type { ItemTypeDefinition } from './itemType';
 
@@ -23,6 +24,7 @@ export const ITEM_TYPES = {
   ...purchasingItemTypes,
   ...saleItemTypes,
   ...shiftItemTypes,
+  ...terminalItemTypes,
 };
 
 export type ItemType = keyof typeof ITEM_TYPES;

@@ -1,6 +1,42 @@
+import { z } from 'zod';
+
+import type { TerminalCharge } from './documents';
+import { idSchema } from '../core/fieldSchemas';
 import { updateDocument, type DocumentChange } from '../documents/changes';
-import type { DocumentReader } from '../documents/types';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import { defineItemType } from '../outbox/itemType';
+import type { Sale } from '../sales/documents';
 import type { SalePayment } from '../sales/payments';
+
+/** Whether the card was charged and no sale has used the money. */
+export const isChargeUnattached = (charge: TerminalCharge) =>
+  charge.status === 'approved' &&
+  charge.saleId === null &&
+  charge.refundedCents < charge.amountCents;
+
+/** A partly refunded charge can no longer pay a sale. */
+export const isChargeUsable = (charge: TerminalCharge) =>
+  isChargeUnattached(charge) && charge.refundedCents === 0;
+
+export function buildChargePayment({ id, amountCents, orderId }: StoreDocument<'payments'>) {
+  return {
+    method: 'terminal_point',
+    amountCents,
+    tenderedCents: amountCents,
+    reference: orderId,
+    chargeId: id,
+  } satisfies SalePayment;
+}
+
+/** Whether the cashier recorded `charge` as a manual card payment while its result was unknown. */
+export function isRecordedAsCard(charge: TerminalCharge, sale: Sale): boolean {
+  return (
+    sale.status === 'completed' &&
+    sale.payments.some(
+      ({ method, amountCents }) => method === 'card' && amountCents === charge.amountCents,
+    )
+  );
+}
 
 /** Marks the charges of `payments` as used by the sale. */
 export function getChargeAttachments(
@@ -24,8 +60,36 @@ export function hasUnmatchedCharge(
     return true;
   return pointPayments.some(({ chargeId, amountCents }) => {
     const charge = chargeId ? documents.getDocument('payments', chargeId) : undefined;
-    return (
-      charge?.status !== 'approved' || charge.saleId !== null || charge.amountCents !== amountCents
-    );
+    return !charge || !isChargeUsable(charge) || charge.amountCents !== amountCents;
   });
 }
+
+export function mayManageCharge(
+  charge: TerminalCharge,
+  member: Pick<StoreDocument<'members'>, 'id' | 'permissions'>,
+): boolean {
+  return charge.memberId === member.id || member.permissions.includes('viewAllShifts');
+}
+
+/** Moves an unattached charge to another cart, or attaches it to the sale that recorded it as a card payment. */
+export const chargeUpdate = defineItemType({
+  payloadSchema: z.union([
+    z.strictObject({ cartSaleId: idSchema }),
+    z.strictObject({ saleId: idSchema }),
+  ]),
+  access: { permission: 'sell' },
+
+  getRejection({ entityId, authorId, payload }, documents) {
+    const charge = documents.getDocument('payments', entityId);
+    const author = documents.getDocument('members', authorId);
+    if (!charge) return 'not_found';
+    if (!author || !mayManageCharge(charge, author)) return 'permission_denied';
+    if (!isChargeUsable(charge)) return 'charge_not_usable';
+    if (!('saleId' in payload)) return undefined;
+    const sale = documents.getDocument('sales', payload.saleId);
+    const isSameSale = payload.saleId === charge.cartSaleId;
+    return sale && isSameSale && isRecordedAsCard(charge, sale) ? undefined : 'charge_not_usable';
+  },
+
+  getChanges: ({ entityId, payload }) => [updateDocument('payments', entityId, () => payload)],
+});

@@ -1,0 +1,131 @@
+import type { SubscriptionPayment, SubscriptionReceipt } from '@marchante/domain';
+import { z } from 'zod';
+
+import {
+  pesosToCentsSchema,
+  readAllPages,
+  requestMercadoPago,
+  type MercadoPagoRequest,
+} from '../mercadoPago/client';
+import { platformAccessToken, readSetting } from '../mercadoPago/settings';
+
+const CURRENCY = 'MXN';
+const REJECTED_STATUSES = ['rejected', 'cancelled', 'refunded', 'charged_back'];
+
+const preapprovalSchema = z.object({
+  status: z
+    .enum(['pending', 'authorized', 'paused', 'cancelled', 'canceled'])
+    .transform((status) => (status === 'canceled' ? 'cancelled' : status)),
+  external_reference: z.coerce.string(),
+  auto_recurring: z.object({ transaction_amount: pesosToCentsSchema }),
+});
+
+const installmentSchema = z.object({
+  preapproval_id: z.string(),
+  transaction_amount: pesosToCentsSchema,
+  currency_id: z.string(),
+  debit_date: z.iso.datetime({ offset: true }),
+  payment: z.object({ status: z.string().nullish() }).nullish(),
+});
+
+const installmentPageSchema = z
+  .object({ results: z.array(installmentSchema), paging: z.object({ total: z.int() }) })
+  .transform(({ results, paging }) => ({ rows: results, total: paging.total }));
+
+const requestAsPlatform = <Output>(request: MercadoPagoRequest<Output>) =>
+  requestMercadoPago({ ...request, accessToken: platformAccessToken.value() });
+
+const toAmountFields = (amountCents: number) => ({
+  transaction_amount: amountCents / 100,
+  currency_id: CURRENCY,
+});
+
+/** An installment's own `processed` status also means that its retries ran out, so only its payment counts. */
+function toPayment(installment: z.infer<typeof installmentSchema>): SubscriptionPayment {
+  const paymentStatus = installment.payment?.status ?? '';
+  const undecided = REJECTED_STATUSES.includes(paymentStatus) ? 'rejected' : 'pending';
+  return {
+    status: paymentStatus === 'approved' ? 'approved' : undecided,
+    amountCents: installment.transaction_amount,
+    dueAtMs: Date.parse(installment.debit_date),
+  };
+}
+
+export function createPreapproval(subscription: {
+  storeId: string;
+  title: string;
+  payerEmail: string;
+  amountCents: number;
+}) {
+  return requestAsPlatform({
+    method: 'POST',
+    path: '/preapproval',
+    body: {
+      status: 'pending',
+      reason: subscription.title,
+      external_reference: subscription.storeId,
+      payer_email: subscription.payerEmail,
+      back_url: readSetting('MERCADO_PAGO_RETURN_URL'),
+      auto_recurring: {
+        frequency: 1,
+        frequency_type: 'months',
+        ...toAmountFields(subscription.amountCents),
+      },
+    },
+    responseSchema: z.object({ id: z.string(), init_point: z.url() }),
+  });
+}
+
+export function readPreapproval(subscriptionId: string) {
+  return requestAsPlatform({
+    method: 'GET',
+    path: `/preapproval/${subscriptionId}`,
+    responseSchema: preapprovalSchema,
+  });
+}
+
+async function updatePreapproval(subscriptionId: string, body: object): Promise<void> {
+  await requestAsPlatform({
+    method: 'PUT',
+    path: `/preapproval/${subscriptionId}`,
+    body,
+    responseSchema: z.unknown(),
+  });
+}
+
+/** Mercado Pago refuses to change a cancelled subscription, so that one is left alone. */
+export async function cancelPreapproval(subscriptionId: string): Promise<void> {
+  if ((await readPreapproval(subscriptionId)).status !== 'cancelled')
+    await updatePreapproval(subscriptionId, { status: 'cancelled' });
+}
+
+export const setRenewalAmount = (subscriptionId: string, amountCents: number) =>
+  updatePreapproval(subscriptionId, { auto_recurring: toAmountFields(amountCents) });
+
+export function readInstallment(installmentId: string) {
+  return requestAsPlatform({
+    method: 'GET',
+    path: `/authorized_payments/${installmentId}`,
+    responseSchema: installmentSchema,
+  });
+}
+
+export async function readReceipt(
+  subscriptionId: string,
+): Promise<SubscriptionReceipt & { storeId: string }> {
+  const preapproval = await readPreapproval(subscriptionId);
+  const installments = await readAllPages((offset) =>
+    requestAsPlatform({
+      method: 'GET',
+      path: '/authorized_payments/search',
+      query: { preapproval_id: subscriptionId, offset: String(offset) },
+      responseSchema: installmentPageSchema,
+    }),
+  );
+  return {
+    storeId: preapproval.external_reference,
+    status: preapproval.status,
+    renewalAmountCents: preapproval.auto_recurring.transaction_amount,
+    payments: installments.filter(({ currency_id }) => currency_id === CURRENCY).map(toPayment),
+  };
+}

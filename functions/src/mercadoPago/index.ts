@@ -1,0 +1,2 @@
+export { mercadoPagoReturn } from './mercadoPagoReturn';
+export { mercadoPagoWebhook } from './mercadoPagoWebhook';
