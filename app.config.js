@@ -3,6 +3,12 @@ const path = require('node:path');
 // Absolute, because dev/app.config.js reuses this configuration from another directory.
 const resolveFile = (relativePath) => path.join(__dirname, relativePath);
 
+// notifee ships its Android core as a local Maven repository, which Gradle must know before it resolves the app.
+const notifeeRepository = path.join(
+  path.dirname(require.resolve('@notifee/react-native/package.json')),
+  'android/libs',
+);
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Marchante',
@@ -17,6 +23,7 @@ module.exports = {
     package: 'mx.marchante.app',
     // A restored backup would give two phones the same id, sequence and receipt letter.
     allowBackup: false,
+    permissions: ['android.permission.POST_NOTIFICATIONS'],
     adaptiveIcon: {
       foregroundImage: resolveFile('assets/mark.png'),
       monochromeImage: resolveFile('assets/mark.png'),
@@ -26,6 +33,8 @@ module.exports = {
   plugins: [
     resolveFile('plugins/withAsyncStorageSize.js'),
     'expo-secure-store',
+    'expo-web-browser',
+    ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepository] } }],
     [
       'expo-splash-screen',
       { image: resolveFile('assets/mark.png'), imageWidth: 220, backgroundColor: '#7C3AED' },

@@ -5,6 +5,7 @@ import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
 
+import { FakeBilling, payFakeCheckout } from './billing/FakeBilling';
 import { getEmulatorSettings } from './emulatorSettings';
 import { getPortsBesideMetro } from './ports';
 
@@ -16,12 +17,18 @@ const metroUrl = new URL(
 const settings = getEmulatorSettings(metroUrl.hostname, getPortsBesideMetro(Number(metroUrl.port)));
 
 /* eslint-disable @typescript-eslint/no-require-imports -- Each set of services throws on the other platform when imported. */
-const services: Services = isBrowser
+const platformServices = isBrowser
   ? (
       require('./browser/createBrowserServices') as typeof import('./browser/createBrowserServices')
     ).createBrowserServices(settings)
   : (
       require('@/services/createPhoneServices') as typeof import('@/services/createPhoneServices')
     ).createPhoneServices(settings);
+
+// A purchase is steered from the JavaScript console, such as with `fakeBilling.delayMs = 5000`.
+const fakeBilling = new FakeBilling((url) => payFakeCheckout(url, metroUrl.hostname));
+Object.assign(globalThis, { fakeBilling });
+
+const services: Services = { ...platformServices, createBilling: fakeBilling.createService };
 
 registerRootComponent(() => createElement(App, { services }));

@@ -20,6 +20,7 @@ import {
   type AppContextValue,
 } from './hooks/appContext';
 import { i18n } from './i18n';
+import { NotificationHost } from './navigation/NotificationHost';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FeedbackHost } from './screens/shared/FeedbackHost';
 import { RecoveryScreen } from './screens/shared/RecoveryScreen';
@@ -133,6 +134,7 @@ function ThemedApp() {
             ) : (
               <RootNavigator />
             )}
+            {workspace && <NotificationHost />}
             <FeedbackHost />
           </PaperProvider>
         </ErrorBoundary>

@@ -1,9 +1,12 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 
 import { AppError } from '@marchante/domain';
 
 import { createMemoryBackend } from './createMemoryBackend';
+import { MemoryNotifier } from './MemoryNotifier';
 import { MemoryStorage } from './MemoryStorage';
+import { FakeBilling } from '../dev/billing/FakeBilling';
+import { FakePush } from '../dev/push/FakePush';
 import { createSessionStore } from '../src/store/session/sessionStore';
 
 /** A phone's services in memory, connected to a MemoryServer. Its storage outlives `restart`. */
@@ -21,6 +24,11 @@ export class TestPhone {
   /** Sends a code to the mounted camera view. */
   showToCamera = undefined;
   sessionStore = undefined;
+  /** Stands for what the user does on a provider's page. */
+  visitPage = async (_url) => {};
+  billing = new FakeBilling((url) => this.visitPage(url));
+  push = new FakePush();
+  notifier = new MemoryNotifier();
 
   private memberIds = new Map();
   private connectionListeners = new Set();
@@ -129,6 +137,7 @@ export class TestPhone {
       device: {
         getTimeMs: () => (this.server?.getTimeMs() ?? Date.now()) + this.clockOffsetMs,
         createId: randomUUID,
+        hashText: async (text) => createHash('sha256').update(text).digest('hex'),
         sleep: (durationMs) =>
           this.server
             ? Promise.resolve()
@@ -159,6 +168,10 @@ export class TestPhone {
           return null;
         },
       },
+      browser: { openSession: (url) => this.visitPage(url) },
+      createBilling: this.billing.createService,
+      createPush: () => this.push,
+      notifier: this.notifier,
       WebView: () => null,
       storefrontBaseUrl: 'https://tienda.marchante.test',
     };

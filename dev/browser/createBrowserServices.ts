@@ -1,18 +1,24 @@
 import { i18n } from '@/i18n';
+import { expoBrowser } from '@/services/browser/expoBrowser';
 import type { PhoneSettings } from '@/services/createPhoneServices';
 import { createExpoDevice } from '@/services/device/expoDevice';
 import { createFirebaseServices } from '@/services/firebase/firebaseServices';
+import { createFirestorePush } from '@/services/push/firestorePush';
 import type { Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserCamera } from './browserCamera';
 import { browserFiles } from './browserFiles';
+import { createBrowserNotifier } from './browserNotifier';
 import { browserSharing } from './browserSharing';
 import { BrowserWebView } from './BrowserWebView';
 
 /** The real services where they run in a browser, and stand-ins where they do not. */
-export function createBrowserServices({ firebase, storefrontBaseUrl }: PhoneSettings): Services {
+export function createBrowserServices({
+  firebase,
+  storefrontBaseUrl,
+}: PhoneSettings): Omit<Services, 'createBilling'> {
   // `npm run screenshots` captures each state in both languages without leaving it.
   Object.assign(window, {
     changePreviewLanguage: (language: string) => i18n.changeLanguage(language),
@@ -30,6 +36,9 @@ export function createBrowserServices({ firebase, storefrontBaseUrl }: PhoneSett
     sharing: browserSharing,
     files: browserFiles,
     camera: browserCamera,
+    browser: expoBrowser,
+    createPush: createFirestorePush,
+    notifier: createBrowserNotifier(),
     WebView: BrowserWebView,
     storefrontBaseUrl,
   };

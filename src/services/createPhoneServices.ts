@@ -1,11 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { createMercadoPagoBilling } from './billing/mercadoPagoBilling';
+import { expoBrowser } from './browser/expoBrowser';
 import { expoCamera } from './camera/expoCamera';
 import { createExpoDevice } from './device/expoDevice';
 import { expoFiles } from './files/expoFiles';
 import type { FirebaseSettings } from './firebase/clients';
 import { createFirebaseServices } from './firebase/firebaseServices';
+import { createNotifeeNotifier } from './notifier/notifeeNotifier';
+import { createFirestorePush } from './push/firestorePush';
 import { expoSharing } from './sharing/expoSharing';
 import { secureSecretStorage } from './storage/secureSecretStorage';
 import type { Services } from './types';
@@ -28,6 +32,10 @@ export function createPhoneServices({ firebase, storefrontBaseUrl }: PhoneSettin
     sharing: expoSharing,
     files: expoFiles,
     camera: expoCamera,
+    browser: expoBrowser,
+    createBilling: (backend) => createMercadoPagoBilling(backend, expoBrowser),
+    createPush: createFirestorePush,
+    notifier: createNotifeeNotifier(),
     WebView: NativeWebView,
     storefrontBaseUrl,
   };

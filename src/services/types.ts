@@ -1,8 +1,12 @@
 import type { AuthService } from './auth/types';
 import type { BackendFactory } from './backend/types';
+import type { BillingFactory } from './billing/types';
+import type { BrowserService } from './browser/types';
 import type { CameraService } from './camera/types';
 import type { DeviceService } from './device/types';
 import type { FileService } from './files/types';
+import type { Notifier } from './notifier/types';
+import type { PushFactory } from './push/types';
 import type { SharingService } from './sharing/types';
 import type { KeyValueStorage, SecretStorage } from './storage/types';
 import type { WebViewComponent } from './webView/types';
@@ -17,6 +21,10 @@ export interface Services {
   sharing: SharingService;
   files: FileService;
   camera: CameraService;
+  browser: BrowserService;
+  createBilling: BillingFactory;
+  createPush: PushFactory;
+  notifier: Notifier;
   WebView: WebViewComponent;
   /** The storefront's address without a store's slug. */
   storefrontBaseUrl: string;

@@ -1,6 +1,66 @@
 import type { billing as spanish } from '../es/billing';
 
 export const billing: typeof spanish = {
-  errors: {},
+  errors: {
+    purchase_refused: 'Mercado Pago refused the payment. Your plan is unchanged; try another card.',
+    purchase_pending: 'Mercado Pago is still processing your payment.',
+    purchase_incomplete:
+      'The payment was not completed. Nothing was charged and your plan is unchanged.',
+    payer_email_refused: 'Mercado Pago refused that e-mail. Use the one of your Mexican account.',
+  },
   itemTypes: {},
+  planName: '{{plan}} plan',
+  current: 'Your plan',
+  perMonth: ' / month',
+  freeFeatures: 'Checkout, catalog and cash close',
+  includesPlan: 'Everything in {{plan}}',
+  members_one: 'You and {{count}} employee',
+  members_other: 'You and up to {{count}} employees',
+  unlimitedMembers: 'Unlimited employees',
+  featureGate: '{{feature}} comes with the {{plan}} plan.',
+  memberGate: 'To add more people you need the {{plan}} plan.',
+  ownerOnly: 'Only the owner can change the plan.',
+  keepsData: 'Prices are in Mexican pesos. A downgrade deletes nothing.',
+  pricesFailed: 'The prices did not load',
+  subscribe: 'Get {{plan}}',
+  activated: 'Done. You now have the {{plan}} plan.',
+  restore: 'Restore purchase',
+  restored: 'Your active plan is {{plan}}.',
+  nothingToRestore: 'There is no approved payment yet.',
+  purchase: {
+    monthly: 'Every month',
+    terms: 'You pay today and it renews every month. Cancel at any time.',
+    replacementTerms:
+      'You pay today and it replaces your current subscription. Its remaining days are not refunded.',
+    email: 'Mercado Pago e-mail',
+    emailHint: 'That of the account you will pay with.',
+    submit: 'Pay with Mercado Pago',
+    waiting: 'Waiting for the payment',
+  },
+  pending: {
+    title: 'Payment in progress',
+    message: 'The {{plan}} plan starts by itself as soon as Mercado Pago confirms the payment.',
+    check: 'Check the payment',
+  },
+  change: {
+    action: 'Renew with {{plan}}',
+    title: 'Renew with {{plan}}?',
+    message: 'You pay nothing today. Your next payment is for the {{plan}} plan.',
+    confirm: 'Change',
+  },
+  cancel: {
+    action: 'Cancel subscription',
+    title: 'Cancel the subscription?',
+    message: 'You keep your plan until the paid month ends. Nothing is deleted.',
+    confirm: 'Yes, cancel',
+    keep: 'Keep it',
+  },
+  status: {
+    renews: 'Your {{plan}} plan renews on {{date}}.',
+    changes: 'You have {{plan}} until {{date}}. Then you move to {{nextPlan}}.',
+    ends: 'There will be no more payments. You have {{plan}} until {{date}}.',
+    renewalFailed: 'The renewal could not be charged',
+    grace: 'Check your card in Mercado Pago. You keep {{plan}} until {{graceDate}}.',
+    lapsed: 'Subscribe again to get your plan back. Your data is still saved.',
+  },
 };

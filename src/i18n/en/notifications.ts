@@ -3,4 +3,24 @@ import type { notifications as spanish } from '../es/notifications';
 export const notifications: typeof spanish = {
   errors: {},
   itemTypes: {},
+  channel: 'Store alerts',
+  blocked: 'This phone blocks notifications from Marchante.',
+  allow: 'Allow',
+  lowStock: {
+    title: 'Running low: {{name}}',
+    remaining: 'In stock: {{stock}}.',
+    soldOut: 'None left in stock.',
+  },
+  itemRejected: 'Upload failed: {{item}}',
+  orderReceived: {
+    title: 'Order received',
+    fromSupplier: 'The goods from {{name}} are now in your stock.',
+    withoutSupplier: 'The goods are now in your stock.',
+  },
+  summaries: {
+    lowStock: '{{total}} products are running low',
+    itemRejected: '{{total}} changes failed to upload',
+    orderReceived: '{{total}} orders received',
+    body: 'Tap to see them.',
+  },
 };

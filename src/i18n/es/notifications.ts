@@ -1,4 +1,24 @@
 export const notifications = {
   errors: {},
   itemTypes: {},
+  channel: 'Avisos de la tienda',
+  blocked: 'El teléfono tiene bloqueadas las notificaciones de Marchante.',
+  allow: 'Permitir',
+  lowStock: {
+    title: 'Por agotarse: {{name}}',
+    remaining: 'Existencias: {{stock}}.',
+    soldOut: 'Ya no quedan existencias.',
+  },
+  itemRejected: 'No se pudo subir: {{item}}',
+  orderReceived: {
+    title: 'Pedido recibido',
+    fromSupplier: 'La mercancía de {{name}} ya está en tus existencias.',
+    withoutSupplier: 'La mercancía ya está en tus existencias.',
+  },
+  summaries: {
+    lowStock: '{{total}} productos por agotarse',
+    itemRejected: '{{total}} cambios no se pudieron subir',
+    orderReceived: '{{total}} pedidos recibidos',
+    body: 'Toca para verlos.',
+  },
 };

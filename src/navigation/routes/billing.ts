@@ -1,5 +1,7 @@
 import type { Feature } from '@marchante/domain';
 
+import { PlanScreen } from '@/screens/billing/PlanScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface BillingParams {
@@ -7,4 +9,4 @@ export interface BillingParams {
   Plan: { feature?: Feature; needsMoreMembers?: boolean } | undefined;
 }
 
-export const billingRoutes: RouteTable<BillingParams> = {};
+export const billingRoutes: RouteTable<BillingParams> = { Plan: { component: PlanScreen } };

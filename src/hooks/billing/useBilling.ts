@@ -1,0 +1,66 @@
+import {
+  AppError,
+  getSubscriptionStatus,
+  PROFILE_ID,
+  type PaidPlan,
+  type Plan,
+} from '@marchante/domain';
+import { useQuery } from '@tanstack/react-query';
+
+import type { BillingService } from '@/services/billing/types';
+
+import { useWorkspace } from '../appContext';
+import { usePermission } from '../useAccess';
+import { useProfile } from '../useDocuments';
+import { useOnlineDocuments } from '../useOnlineDocuments';
+import { useRefreshDocument } from '../useRefreshDocument';
+import { useSyncStatus } from '../useSyncStatus';
+
+export function usePlanPrices() {
+  const { services, backend } = useWorkspace();
+  const isConnected = useSyncStatus((status) => status.isConnected);
+  return useQuery({
+    queryKey: ['planPrices'],
+    enabled: isConnected,
+    queryFn: () => services.createBilling(backend).getPlans(),
+  });
+}
+
+/** The store's subscription and the actions on it. A member who cannot manage the store sees none. */
+export function useBilling() {
+  const { services, backend, engine } = useWorkspace();
+  const { plan } = useProfile();
+  const refreshDocument = useRefreshDocument();
+  const canManage = usePermission('manageStore');
+  const { documents, refetch } = useOnlineDocuments(
+    { collection: 'subscriptions', orderBy: ['createdAtMs', 'desc'], limit: 20 },
+    { enabled: canManage },
+  );
+
+  async function runRequest(request: (billing: BillingService) => Promise<Plan>): Promise<Plan> {
+    if (!engine.status.getState().isConnected) throw new AppError('offline');
+    try {
+      const activePlan = await request(services.createBilling(backend));
+      await refreshDocument('profile', PROFILE_ID);
+      return activePlan;
+    } finally {
+      refetch();
+    }
+  }
+
+  const [newest] = documents;
+  // The webhook can confirm a payment after the list was read.
+  const isPending =
+    newest && getSubscriptionStatus(newest) === 'paymentPending' && newest.renewalPlan !== plan;
+  return {
+    canManage,
+    /** The newest subscription that was ever paid. */
+    subscription: documents.find(({ paidUntilMs }) => paidUntilMs !== null),
+    /** The plan whose first payment the provider is still processing. */
+    pendingPlan: isPending ? newest.renewalPlan : undefined,
+    purchasePlan: (planId: PaidPlan, payerEmail: string) =>
+      runRequest((billing) => billing.purchase(planId, payerEmail)),
+    restorePlan: () => runRequest((billing) => billing.restore()),
+    cancelSubscription: () => runRequest((billing) => billing.cancel()),
+  };
+}

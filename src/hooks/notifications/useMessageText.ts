@@ -1,0 +1,45 @@
+import type { PushMessage } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { translateErrorCode } from '@/i18n/errorMessages';
+import { getItemTypeLabel } from '@/i18n/itemTypeLabels';
+
+import { useFormat } from '../useFormat';
+
+/** Returns a function that words a message in the app's language. */
+export function useMessageText() {
+  const { t } = useTranslation();
+  const { formatStock } = useFormat();
+
+  return function getMessageText(message: PushMessage): { title: string; body: string } {
+    switch (message.type) {
+      case 'lowStock':
+        return {
+          title: t('notifications.lowStock.title', { name: message.productName }),
+          body:
+            message.quantityMilli > 0
+              ? t('notifications.lowStock.remaining', {
+                  stock: formatStock(message.quantityMilli, message.baseUnit),
+                })
+              : t('notifications.lowStock.soldOut'),
+        };
+      case 'itemRejected':
+        return {
+          title: t('notifications.itemRejected', { item: getItemTypeLabel(t, message.itemType) }),
+          body: translateErrorCode(t, message.rejection),
+        };
+      case 'orderReceived':
+        return {
+          title: t('notifications.orderReceived.title'),
+          body: message.supplierName
+            ? t('notifications.orderReceived.fromSupplier', { name: message.supplierName })
+            : t('notifications.orderReceived.withoutSupplier'),
+        };
+      case 'summary':
+        return {
+          title: t(`notifications.summaries.${message.eventType}`, { total: message.count }),
+          body: t('notifications.summaries.body'),
+        };
+    }
+  };
+}

@@ -1,0 +1,43 @@
+import { getSubscriptionStatus, RENEWAL_GRACE_MS, type Subscription } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/molecules/Notice';
+import { useFormat } from '@/hooks/useFormat';
+
+/** Says what happens at the end of the paid month. */
+export function SubscriptionNotice({ subscription }: { subscription: Subscription }) {
+  const { t } = useTranslation();
+  const { formatDate, getDate } = useFormat();
+  const { paidUntilMs, grantedPlan, renewalPlan } = subscription;
+  if (paidUntilMs === null) return null;
+
+  const values = {
+    date: formatDate(getDate(paidUntilMs)),
+    graceDate: formatDate(getDate(paidUntilMs + RENEWAL_GRACE_MS)),
+    plan: t(`common.plans.${grantedPlan}`),
+    nextPlan: t(`common.plans.${renewalPlan}`),
+  };
+  switch (getSubscriptionStatus(subscription)) {
+    case 'active':
+      return renewalPlan === grantedPlan ? (
+        <Notice tone="success" message={t('billing.status.renews', values)} />
+      ) : (
+        <Notice icon="calendar-outline" message={t('billing.status.changes', values)} />
+      );
+    case 'ending':
+      return <Notice icon="calendar-outline" message={t('billing.status.ends', values)} />;
+    case 'renewalFailed':
+      return (
+        <Notice
+          tone="warning"
+          title={t('billing.status.renewalFailed')}
+          message={t(
+            grantedPlan === 'free' ? 'billing.status.lapsed' : 'billing.status.grace',
+            values,
+          )}
+        />
+      );
+    default:
+      return null;
+  }
+}

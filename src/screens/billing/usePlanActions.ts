@@ -1,0 +1,57 @@
+import { getErrorCode, type PaidPlan } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { useWorkspace } from '@/hooks/appContext';
+import type { useBilling } from '@/hooks/billing/useBilling';
+import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
+
+/** The Plan screen's actions, with their confirmations and result messages. */
+export function usePlanActions(billing: ReturnType<typeof useBilling>) {
+  const { t } = useTranslation();
+  const { member } = useWorkspace();
+  const { showToast, askConfirmation } = useFeedback();
+
+  return {
+    /** Resolves for a pending payment too, which the screen then shows. */
+    async purchase(plan: PaidPlan, payerEmail: string) {
+      try {
+        const activePlan = await billing.purchasePlan(plan, payerEmail);
+        showToast({ message: t('billing.activated', { plan: t(`common.plans.${activePlan}`) }) });
+      } catch (error) {
+        if (getErrorCode(error) !== 'purchase_pending') throw error;
+      }
+    },
+
+    changeRenewal: useAction(async (plan: PaidPlan) => {
+      const values = { plan: t(`common.plans.${plan}`) };
+      const isConfirmed = await askConfirmation({
+        title: t('billing.change.title', values),
+        message: t('billing.change.message', values),
+        confirmLabel: t('billing.change.confirm'),
+      });
+      if (isConfirmed) await billing.purchasePlan(plan, member.email ?? '');
+    }),
+
+    cancel: useAction(async () => {
+      const isConfirmed = await askConfirmation({
+        title: t('billing.cancel.title'),
+        message: t('billing.cancel.message'),
+        confirmLabel: t('billing.cancel.confirm'),
+        cancelLabel: t('billing.cancel.keep'),
+        isDestructive: true,
+      });
+      if (isConfirmed) await billing.cancelSubscription();
+    }),
+
+    restore: useAction(async () => {
+      const plan = await billing.restorePlan();
+      showToast({
+        message:
+          plan === 'free'
+            ? t('billing.nothingToRestore')
+            : t('billing.restored', { plan: t(`common.plans.${plan}`) }),
+      });
+    }),
+  };
+}

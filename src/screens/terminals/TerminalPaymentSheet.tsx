@@ -1,0 +1,99 @@
+import { buildChargePayment, formatMoney, type Cents, type SalePayment } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MainFigure } from '@/components/molecules/MainFigure';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useChargeRequests } from '@/hooks/terminals/useChargeRequests';
+import { usePointCharge } from '@/hooks/terminals/usePointCharge';
+import { useAction } from '@/hooks/useAction';
+import { useProfile } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { ClipPayment } from './ClipPayment';
+import { PointPayment } from './PointPayment';
+
+/** How long the approval stays on screen before the payment is handed over. */
+const APPROVAL_DISPLAY_MS = 900;
+
+const BRANDS = [
+  { value: 'point', label: 'Point' },
+  { value: 'clip', label: 'Clip' },
+] as const;
+
+interface TerminalPaymentSheetProps {
+  amountCents: Cents;
+  /** The cart's sale id. */
+  saleId: string;
+  onPaid(payment: SalePayment): void;
+  onClose(): void;
+}
+
+export function TerminalPaymentSheet({
+  amountCents,
+  saleId,
+  onPaid,
+  onClose,
+}: TerminalPaymentSheetProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const { cancelCharge } = useChargeRequests();
+  const hasPoint = Boolean(useProfile().terminal?.terminalId);
+  const point = usePointCharge(saleId, amountCents);
+  const { charge, state } = point;
+  const [brand, setBrand] = useState<'point' | 'clip'>(hasPoint || charge ? 'point' : 'clip');
+
+  const reportApproval = useEffectEvent(() => charge && onPaid(buildChargePayment(charge)));
+  useEffect(() => {
+    if (state.phase !== 'approved') return undefined;
+    const timer = setTimeout(() => reportApproval(), APPROVAL_DISPLAY_MS);
+    return () => clearTimeout(timer);
+  }, [state.phase]);
+
+  const cancel = useAction(async () => {
+    const isWaiting = state.phase === 'sending' || state.phase === 'waiting';
+    if (!charge || !isWaiting) return onClose();
+    try {
+      // The card can win the race, and then the sheet stays to show the result.
+      if ((await cancelCharge(charge.id)).status === 'declined') onClose();
+    } catch {
+      showToast({ message: t('terminals.point.cancelFailed') });
+      onClose();
+    }
+  });
+
+  return (
+    <Sheet isProtected title={t('terminals.sheetTitle')} onClose={cancel.run}>
+      {state.phase === 'idle' && (
+        <SegmentedControl choices={BRANDS} value={brand} onChange={setBrand} />
+      )}
+      <MainFigure value={formatMoney(charge?.amountCents ?? amountCents)} />
+      {brand === 'clip' && state.phase === 'idle' ? (
+        <ClipPayment
+          onConfirm={(reference) =>
+            onPaid({
+              method: 'terminal_clip',
+              amountCents,
+              tenderedCents: amountCents,
+              reference,
+              chargeId: null,
+            })
+          }
+        />
+      ) : (
+        <PointPayment
+          point={point}
+          isCancelling={cancel.isRunning}
+          onCancel={cancel.run}
+          onOpenSettings={() => {
+            onClose();
+            navigation.navigate('TerminalSettings');
+          }}
+        />
+      )}
+    </Sheet>
+  );
+}
