@@ -1,7 +1,6 @@
 import { hasFeature, type Plan, type PushMessage } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { useSession } from '@/hooks/appContext';
 import {
   useNotificationDisplay,
   useNotificationPress,
@@ -50,7 +49,6 @@ function NotificationNavigator() {
 
 /** Shows notifications and opens the screen of a pressed one. On a locked phone the press waits for the PIN. */
 export function NotificationHost() {
-  const isLocked = useSession((state) => state.session?.isLocked);
   useNotificationDisplay();
-  return isLocked ? null : <NotificationNavigator />;
+  return <NotificationNavigator />;
 }
