@@ -38,7 +38,7 @@ export const payment: typeof spanish = {
   credit: {
     needsCustomer: 'Whose account is it?',
     chooseCustomer: 'Choose customer',
-    changeCustomer: 'Change customer',
+    changeCustomer: 'Change',
     balance: 'Owes',
     limit: 'Limit',
     available: 'Available',

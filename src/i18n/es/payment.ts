@@ -36,7 +36,7 @@ export const payment = {
   credit: {
     needsCustomer: '¿A quién le fías?',
     chooseCustomer: 'Elegir cliente',
-    changeCustomer: 'Cambiar de cliente',
+    changeCustomer: 'Cambiar',
     balance: 'Debe',
     limit: 'Límite',
     available: 'Disponible',

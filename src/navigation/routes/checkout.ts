@@ -1,3 +1,7 @@
+import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
+import { PaymentScreen } from '@/screens/payment/PaymentScreen';
+import { ReceiptScreen } from '@/screens/payment/ReceiptScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface CheckoutParams {
@@ -6,4 +10,8 @@ export interface CheckoutParams {
   Receipt: { saleId: string };
 }
 
-export const checkoutRoutes: RouteTable<CheckoutParams> = {};
+export const checkoutRoutes: RouteTable<CheckoutParams> = {
+  Checkout: { component: CheckoutScreen, permission: 'sell' },
+  Payment: { component: PaymentScreen, permission: 'sell' },
+  Receipt: { component: ReceiptScreen, permission: 'sell' },
+};

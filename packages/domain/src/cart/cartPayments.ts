@@ -1,0 +1,84 @@
+import { calculateCartTotal, type Cart } from './cart';
+import { formatMoney } from '../core/numberText';
+import { sumCents, toCents, type Cents } from '../core/units';
+import { getAvailableCredit } from '../customers/creditChanges';
+import type { DocumentReader } from '../documents/types';
+import { AppError } from '../errors';
+import {
+  salePaymentSchema,
+  sumPaymentsByMethod,
+  type PaymentMethod,
+  type SalePayment,
+} from '../sales/payments';
+
+export interface PaymentProgress {
+  saleId: string;
+  totalCents: Cents;
+  payments: SalePayment[];
+  /** Negative when the cart shrank below what was already paid. */
+  remainingCents: Cents;
+}
+
+export const sumPayments = (payments: readonly SalePayment[]) =>
+  sumCents(payments.map((payment) => payment.amountCents));
+
+/** A repeated charge counts once. A charge that no longer fits in the total is left out, to be refunded. */
+function selectCharges(charges: readonly SalePayment[], totalCents: Cents): SalePayment[] {
+  const selected: SalePayment[] = [];
+  for (const charge of charges) {
+    const isRepeat = selected.some(({ chargeId }) => chargeId === charge.chargeId);
+    if (!isRepeat && sumPayments([...selected, charge]) <= totalCents) selected.push(charge);
+  }
+  return selected;
+}
+
+/** `charges` are the cart's approved Point charges. */
+export function getPaymentProgress(cart: Cart, charges: readonly SalePayment[]): PaymentProgress {
+  const totalCents = calculateCartTotal(cart);
+  const payments = [...cart.payments, ...selectCharges(charges, totalCents)];
+  const remainingCents = toCents(totalCents - sumPayments(payments));
+  return { saleId: cart.saleId, totalCents, payments, remainingCents };
+}
+
+/** Covers `dueCents`, or as much of it as `tenderedCents` does. */
+export function buildCashPayment(dueCents: Cents, tenderedCents: Cents): SalePayment {
+  const amountCents = toCents(Math.min(dueCents, tenderedCents));
+  return { method: 'cash', amountCents, tenderedCents, reference: null, chargeId: null };
+}
+
+export function buildExactPayment(
+  method: PaymentMethod,
+  amountCents: Cents,
+  reference = '',
+): SalePayment {
+  return {
+    method,
+    amountCents,
+    tenderedCents: amountCents,
+    reference: reference.trim() || null,
+    chargeId: null,
+  };
+}
+
+export function addCartPayment(cart: Cart, payment: SalePayment): Cart {
+  const parsed = salePaymentSchema.safeParse(payment);
+  if (!parsed.success) throw new AppError('invalid_item', { cause: parsed.error });
+  return { ...cart, payments: [...cart.payments, parsed.data] };
+}
+
+export function removeCartPayment(cart: Cart, payment: SalePayment): Cart {
+  return { ...cart, payments: cart.payments.filter((other) => other !== payment) };
+}
+
+/** The customer's available credit less this cart's credit payments. Negative when they exceed it. */
+export function getUnusedCredit(cart: Cart, documents: DocumentReader): Cents {
+  const availableCents = cart.customerId ? getAvailableCredit(cart.customerId, documents) : 0;
+  return toCents(availableCents - (sumPaymentsByMethod(cart.payments).credit ?? 0));
+}
+
+/** Throws `credit_limit_exceeded`. Only the credit part of a split payment counts against the limit. */
+export function assertCreditAvailable(cart: Cart, documents: DocumentReader): void {
+  if (!cart.customerId || getUnusedCredit(cart, documents) >= 0) return;
+  const amount = formatMoney(getAvailableCredit(cart.customerId, documents));
+  throw new AppError('credit_limit_exceeded', { parameters: { amount } });
+}

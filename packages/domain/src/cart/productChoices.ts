@@ -1,0 +1,24 @@
+import { groupBy } from '../core/arrays';
+import type { StoreDocument } from '../documents/types';
+
+/** One tile or search result: a product, or a model whose variant is still to be picked. */
+export interface ProductChoice {
+  name: string;
+  /** For a model, the first of its variants. */
+  product: StoreDocument<'products'>;
+  variantGroupId: string | null;
+}
+
+/** Collapses the variants of each model into one choice. A model's only listed variant stays a product. */
+export function getProductChoices(products: readonly StoreDocument<'products'>[]): ProductChoice[] {
+  const groups = groupBy(products, (product) => product.variant?.groupId ?? product.id);
+  return [...groups.values()].flatMap(([product, ...siblings]) => {
+    if (!product) return [];
+    const variant = siblings.length > 0 ? product.variant : null;
+    return {
+      name: variant?.groupName ?? product.name,
+      product,
+      variantGroupId: variant?.groupId ?? null,
+    };
+  });
+}

@@ -1,0 +1,36 @@
+import { calculateSaleDiscount, formatMoney, sumPayments } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/molecules/Notice';
+import { useCart } from '@/hooks/cart/useCart';
+import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+
+import { UnattachedChargeNotice } from '../terminals/UnattachedChargeNotice';
+
+export function CartNotices() {
+  const { t } = useTranslation();
+  const { openSheet } = useCheckoutActions();
+  const hasSaveFailed = useCart((state) => state.hasSaveFailed);
+  const paidCents = useCart(({ cart }) => sumPayments(cart.payments));
+  const discountCents = useCart(({ cart }) => calculateSaleDiscount(cart));
+  return (
+    <>
+      <UnattachedChargeNotice />
+      {hasSaveFailed && <Notice tone="danger" message={t('checkout.draftNotSaved')} />}
+      {paidCents > 0 && (
+        <Notice
+          icon="cash-check"
+          message={t('checkout.paymentsTaken', { amount: formatMoney(paidCents) })}
+        />
+      )}
+      {discountCents > 0 && (
+        <Notice
+          tone="success"
+          icon="sale-outline"
+          message={`${t('checkout.discount.sale')}: ${formatMoney(-discountCents)}`}
+          action={{ label: t('common.edit'), onPress: () => openSheet({ type: 'discount' }) }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import {
+  calculateCartLineTotal,
+  calculateLineSubtotal,
+  formatLineQuantity,
+  formatMoney,
+  isWeighedLine,
+  ONE_UNIT,
+  setLineQuantity,
+  type CartLine,
+} from '@marchante/domain';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/atoms/Icon';
+import { Column, Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { Stepper } from '@/components/molecules/Stepper';
+import { useStockShortage } from '@/hooks/cart/useStockShortage';
+import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useFormat } from '@/hooks/useFormat';
+import { usePalette } from '@/theme/themes';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { formatLinePrice } from './formatUnitPrice';
+
+export const CartRow = memo(function CartRow({ line }: { line: CartLine }) {
+  const { t } = useTranslation();
+  const { openSheet } = useCheckoutActions();
+  return (
+    <Row style={styles.row}>
+      <Touchable
+        aria-label={t('checkout.line.edit', { name: line.name })}
+        onPress={() => openSheet({ type: 'line', line })}
+        style={styles.description}
+      >
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {line.name}
+        </Text>
+        <Text variant="caption" color="secondary">
+          {formatLinePrice(t, line)}
+        </Text>
+        <StockWarning line={line} />
+      </Touchable>
+      <QuantityControl line={line} />
+      <Column gap="none" align="flex-end" style={styles.total}>
+        {line.discount && (
+          <Text variant="caption" color="secondary" style={styles.formerAmount}>
+            {formatMoney(calculateLineSubtotal(line))}
+          </Text>
+        )}
+        <Text variant="bodyStrong" color={line.discount ? 'success' : 'default'}>
+          {formatMoney(calculateCartLineTotal(line))}
+        </Text>
+      </Column>
+    </Row>
+  );
+});
+
+function StockWarning({ line }: { line: CartLine }) {
+  const { t } = useTranslation();
+  const { formatStock } = useFormat();
+  const stockMilli = useStockShortage(line);
+  if (stockMilli === undefined) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="alert-outline" size={14} color="warning" />
+      <Text variant="label" color="warning" fill>
+        {stockMilli > 0
+          ? t('checkout.line.lowStock', { stock: formatStock(stockMilli, line.baseUnit) })
+          : t('checkout.line.outOfStock')}
+      </Text>
+    </Row>
+  );
+}
+
+function QuantityControl({ line }: { line: CartLine }) {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().muted;
+  const { openSheet, saveLine, removeLine } = useCheckoutActions();
+  const quantity = formatLineQuantity(line);
+  const openKeypad = () => openSheet({ type: 'quantity', line });
+
+  function stepQuantity(step: 1 | -1): void {
+    const steppedLine = setLineQuantity(line, line.quantityMilli + step * ONE_UNIT);
+    if (steppedLine) saveLine(steppedLine);
+    else if (step < 0) removeLine(line);
+  }
+
+  if (!isWeighedLine(line))
+    return (
+      <Stepper label={line.name} value={quantity} onStep={stepQuantity} onPressValue={openKeypad} />
+    );
+  return (
+    <Touchable
+      aria-label={t('common.quantityOf', { name: line.name, quantity })}
+      onPress={openKeypad}
+      style={[styles.weight, { backgroundColor }]}
+    >
+      <Text variant="bodyStrong">{quantity}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  description: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  total: { minWidth: 66 },
+  formerAmount: { textDecorationLine: 'line-through' },
+  weight: {
+    minWidth: 104,
+    minHeight: TOUCH_TARGET_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADIUS.key,
+  },
+});

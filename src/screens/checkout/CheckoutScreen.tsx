@@ -1,0 +1,71 @@
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Column, Row } from '@/components/atoms/Stack';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { Screen } from '@/components/templates/Screen';
+import { useCart } from '@/hooks/cart/useCart';
+import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
+import { SPACING, TABLET_MIN_WIDTH } from '@/theme/tokens';
+
+import { CartActions } from './CartActions';
+import { CartPanel } from './CartPanel';
+import { CheckoutSheets } from './CheckoutSheets';
+import { FavoriteGrid, FavoriteStrip } from './FavoriteTiles';
+import { ProductEntry } from './ProductEntry';
+import { SyncBadge } from '../shared/SyncBadge';
+
+const SIDE_PANEL_WIDTH = 384;
+
+export function CheckoutScreen() {
+  const { t } = useTranslation();
+  const isFocused = useIsFocused();
+  const isTablet = useWindowDimensions().width >= TABLET_MIN_WIDTH;
+  const isLoaded = useCart((state) => state.isLoaded);
+  const refreshPrices = useCart((state) => state.refreshPrices);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  useFocusedKeepAwake();
+  // Prices change only here, never while the cashier is taking the payment.
+  useFocusEffect(refreshPrices);
+
+  const camera = { isCameraOpen, onCameraChange: setIsCameraOpen };
+  const cartPanel = (
+    <CartPanel onOpenCamera={isCameraOpen ? undefined : () => setIsCameraOpen(true)} />
+  );
+
+  return (
+    <Screen
+      isWide
+      layout="fill"
+      title={t('navigation.routes.Checkout')}
+      headerRight={<SyncBadge />}
+      footer={!isTablet && <CartActions />}
+    >
+      {!isLoaded && <SkeletonRows />}
+      {isLoaded && !isTablet && (
+        <ProductEntry {...camera}>
+          {!isCameraOpen && <FavoriteStrip />}
+          {cartPanel}
+        </ProductEntry>
+      )}
+      {isLoaded && isTablet && (
+        <Row fill gap="xl" align="stretch">
+          <ProductEntry {...camera}>
+            <FavoriteGrid />
+          </ProductEntry>
+          <Column style={styles.sidePanel}>
+            {cartPanel}
+            <CartActions />
+          </Column>
+        </Row>
+      )}
+      {isFocused && <CheckoutSheets />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidePanel: { width: SIDE_PANEL_WIDTH, paddingBottom: SPACING.lg },
+});

@@ -1,0 +1,85 @@
+import { isWeighedLine, setLinePrice, setLineQuantity, type CartLine } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { AmountSheet, QuantitySheet } from '@/components/organisms/KeypadSheet';
+import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
+
+import { CartCustomerSheet } from './CartCustomerSheet';
+import { DiscountSheet } from './DiscountSheet';
+import { formatLinePrice } from './formatUnitPrice';
+import { HeldCartsSheet } from './HeldCartsSheet';
+import { LineSheet } from './LineSheet';
+import { NewProductSheet } from './NewProductSheet';
+import { SaleMenuSheet } from './SaleMenuSheet';
+import { VariantSheet } from './VariantSheet';
+import { WeightSheet } from './WeightSheet';
+
+export function CheckoutSheets() {
+  const sheet = useCheckout((state) => state.sheet);
+  const { closeSheet, addPricedLine, saveLine } = useCheckoutActions();
+  switch (sheet?.type) {
+    case undefined:
+      return null;
+    case 'newLinePrice':
+      return <PriceSheet line={sheet.line} onPriced={addPricedLine} />;
+    case 'price':
+      return <PriceSheet line={sheet.line} onPriced={saveLine} />;
+    case 'quantity':
+      return isWeighedLine(sheet.line) ? (
+        <WeightSheet line={sheet.line} />
+      ) : (
+        <CountSheet line={sheet.line} />
+      );
+    case 'line':
+      return <LineSheet line={sheet.line} />;
+    case 'discount':
+      return <DiscountSheet line={sheet.line} />;
+    case 'variants':
+      return <VariantSheet groupId={sheet.groupId} groupName={sheet.groupName} />;
+    case 'newProduct':
+      return <NewProductSheet barcode={sheet.barcode} name={sheet.name} />;
+    case 'customer':
+      return <CartCustomerSheet onClose={closeSheet} />;
+    case 'menu':
+      return <SaleMenuSheet />;
+    case 'heldCarts':
+      return <HeldCartsSheet />;
+  }
+}
+
+function PriceSheet({ line, onPriced }: { line: CartLine; onPriced(line: CartLine): void }) {
+  const { t } = useTranslation();
+  const { closeSheet } = useCheckoutActions();
+  return (
+    <AmountSheet
+      title={line.name}
+      subtitle={t(isWeighedLine(line) ? 'checkout.line.pricePerKilo' : 'checkout.line.price')}
+      confirmLabel={t('common.done')}
+      onConfirm={(priceCents) => onPriced(setLinePrice(line, priceCents))}
+      onClose={closeSheet}
+    />
+  );
+}
+
+function CountSheet({ line }: { line: CartLine }) {
+  const { t } = useTranslation();
+  const { closeSheet, saveLine, removeLine } = useCheckoutActions();
+
+  function saveCount(quantityMilli: number): void {
+    const countedLine = setLineQuantity(line, quantityMilli);
+    if (countedLine) saveLine(countedLine);
+    else removeLine(line);
+  }
+
+  return (
+    <QuantitySheet
+      allowsZero
+      unit="piece"
+      title={line.name}
+      subtitle={formatLinePrice(t, line)}
+      confirmLabel={t('common.done')}
+      onConfirm={saveCount}
+      onClose={closeSheet}
+    />
+  );
+}

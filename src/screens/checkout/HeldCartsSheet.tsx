@@ -1,0 +1,54 @@
+import { calculateCartTotal, formatMoney, isCartEmpty, type Cart } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useCart } from '@/hooks/cart/useCart';
+import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFormat } from '@/hooks/useFormat';
+
+export function HeldCartsSheet() {
+  const { t } = useTranslation();
+  const { closeSheet, holdSale } = useCheckoutActions();
+  const heldCarts = useCart((state) => state.heldCarts);
+  const hasCurrentSale = useCart(({ cart }) => !isCartEmpty(cart));
+  return (
+    <Sheet
+      title={t('checkout.held.title')}
+      subtitle={t(hasCurrentSale ? 'checkout.held.swapHint' : 'checkout.held.resumeHint')}
+      onClose={closeSheet}
+    >
+      <RowGroup>
+        {heldCarts.map((heldCart) => (
+          <HeldCartRow key={heldCart.cart.saleId} {...heldCart} />
+        ))}
+      </RowGroup>
+      {hasCurrentSale && <Button icon="pause" label={t('checkout.held.hold')} onPress={holdSale} />}
+    </Sheet>
+  );
+}
+
+function HeldCartRow({ cart, heldAtMs }: { cart: Cart; heldAtMs: number }) {
+  const { formatDayAndTime } = useFormat();
+  const { closeSheet } = useCheckoutActions();
+  const resumeCart = useCart((state) => state.resumeCart);
+  const customer = useDocument('customers', cart.customerId);
+
+  function resumeSale(): void {
+    resumeCart(cart);
+    closeSheet();
+  }
+
+  return (
+    <ListRow
+      hasChevron
+      title={cart.lines.map((line) => line.name).join(', ')}
+      subtitle={[customer?.name, formatDayAndTime(heldAtMs)].filter(Boolean).join(' · ')}
+      value={formatMoney(calculateCartTotal(cart))}
+      onPress={resumeSale}
+    />
+  );
+}

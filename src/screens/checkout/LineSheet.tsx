@@ -1,0 +1,79 @@
+import {
+  formatLineQuantity,
+  formatMoney,
+  getPresentations,
+  setLinePresentation,
+  type CartLine,
+} from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Chip } from '@/components/atoms/Chip';
+import { Row } from '@/components/atoms/Stack';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Section } from '@/components/molecules/Section';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { usePermission } from '@/hooks/useAccess';
+import { useDocument } from '@/hooks/useDocuments';
+
+import { formatDiscount } from './formatDiscount';
+import { formatLinePrice } from './formatUnitPrice';
+
+export function LineSheet({ line }: { line: CartLine }) {
+  const { t } = useTranslation();
+  const { openSheet, closeSheet, saveLine, removeLine } = useCheckoutActions();
+  const canDiscount = usePermission('applyDiscounts');
+  const product = useDocument('products', line.productId);
+  const presentations = product ? getPresentations(product) : [];
+
+  return (
+    <Sheet title={line.name} subtitle={formatLinePrice(t, line)} onClose={closeSheet}>
+      {presentations.length > 1 && (
+        <Section title={t('checkout.line.presentation')}>
+          <Row wrap gap="md">
+            {presentations.map((presentation) => (
+              <Chip
+                key={presentation.id}
+                label={presentation.label}
+                isSelected={presentation.id === line.presentationId}
+                onPress={() => saveLine(setLinePresentation(line, presentation))}
+              />
+            ))}
+          </Row>
+        </Section>
+      )}
+      <RowGroup>
+        <ListRow
+          hasChevron
+          title={t('checkout.line.quantity')}
+          value={formatLineQuantity(line)}
+          onPress={() => openSheet({ type: 'quantity', line })}
+        />
+        {line.isOpenPrice && (
+          <ListRow
+            hasChevron
+            title={t('checkout.line.price')}
+            value={formatMoney(line.unitPriceCents)}
+            onPress={() => openSheet({ type: 'price', line })}
+          />
+        )}
+        {canDiscount && (
+          <ListRow
+            hasChevron
+            title={t('checkout.discount.title')}
+            value={formatDiscount(t, line.discount)}
+            onPress={() => openSheet({ type: 'discount', line })}
+          />
+        )}
+      </RowGroup>
+      <Button
+        variant="danger"
+        icon="trash-can-outline"
+        label={t('checkout.line.remove')}
+        onPress={() => removeLine(line)}
+      />
+    </Sheet>
+  );
+}

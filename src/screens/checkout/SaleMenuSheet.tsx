@@ -1,0 +1,45 @@
+import { isCartEmpty } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useCart } from '@/hooks/cart/useCart';
+import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { usePermission } from '@/hooks/useAccess';
+
+import { formatDiscount } from './formatDiscount';
+
+export function SaleMenuSheet() {
+  const { t } = useTranslation();
+  const { openSheet, closeSheet, clearSale } = useCheckoutActions();
+  const canDiscount = usePermission('applyDiscounts');
+  const cart = useCart((state) => state.cart);
+  return (
+    <Sheet title={t('checkout.menu.title')} onClose={closeSheet}>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="tag-plus-outline" />}
+          title={t('checkout.menu.addUnlisted')}
+          onPress={() => openSheet({ type: 'newProduct', barcode: null, name: '' })}
+        />
+        {canDiscount && cart.lines.length > 0 && (
+          <ListRow
+            leading={<IconTile icon="sale-outline" tone="success" />}
+            title={t('checkout.discount.sale')}
+            detail={formatDiscount(t, cart.discount)}
+            onPress={() => openSheet({ type: 'discount' })}
+          />
+        )}
+        {!isCartEmpty(cart) && (
+          <ListRow
+            leading={<IconTile icon="trash-can-outline" tone="danger" />}
+            title={t('checkout.menu.clear')}
+            onPress={clearSale}
+          />
+        )}
+      </RowGroup>
+    </Sheet>
+  );
+}

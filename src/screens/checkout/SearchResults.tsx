@@ -1,0 +1,120 @@
+import { getPresentations, getProductChoices, type ProductChoice } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/atoms/Button';
+import { IconTile } from '@/components/atoms/IconTile';
+import { Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ListRow } from '@/components/molecules/ListRow';
+import { CardList } from '@/components/organisms/CardList';
+import { useProductSearch } from '@/hooks/catalog/useProductSearch';
+import { useVariantLookup } from '@/hooks/catalog/useVariantLookup';
+import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { getCategoryAppearance } from '@/theme/categoryAppearance';
+import { usePalette } from '@/theme/themes';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { formatProductPrice, formatUnitPrice } from './formatUnitPrice';
+import { StockLabel } from '../shared/StockLabel';
+
+interface SearchResultsProps {
+  query: string;
+  onSelected(): void;
+}
+
+export function SearchResults({ query, onSelected }: SearchResultsProps) {
+  const { t } = useTranslation();
+  const { openSheet } = useCheckoutActions();
+  const choices = getProductChoices(useProductSearch(query));
+
+  function sellUnlisted(): void {
+    onSelected();
+    openSheet({ type: 'newProduct', barcode: null, name: query.trim() });
+  }
+
+  return (
+    <CardList
+      items={choices}
+      getKey={(choice) => choice.product.id}
+      renderRow={(choice) => <SearchResultRow choice={choice} onSelected={onSelected} />}
+      empty={
+        <EmptyState
+          icon="magnify"
+          title={t('common.noResults')}
+          message={t('checkout.noResultsMessage')}
+        >
+          <Button variant="secondary" label={t('checkout.sellUnlisted')} onPress={sellUnlisted} />
+        </EmptyState>
+      }
+    />
+  );
+}
+
+function SearchResultRow({ choice, onSelected }: { choice: ProductChoice; onSelected(): void }) {
+  const { t } = useTranslation();
+  const backgroundColor = usePalette().tones.accent.fill;
+  const { addProduct, selectChoice } = useCheckoutActions();
+  const findVariants = useVariantLookup();
+  const { name, product, variantGroupId } = choice;
+  const [defaultPresentation, ...otherPresentations] = getPresentations(product);
+  const label = t('checkout.addProduct', { name });
+
+  return (
+    <>
+      <Touchable
+        aria-label={label}
+        onPress={() => {
+          onSelected();
+          selectChoice(choice);
+        }}
+      >
+        <ListRow
+          title={name}
+          subtitle={
+            variantGroupId
+              ? t('checkout.variantCount', { count: findVariants(variantGroupId).length })
+              : defaultPresentation.label
+          }
+          leading={<IconTile {...getCategoryAppearance(product.category)} />}
+          value={formatProductPrice(t, product)}
+          trailing={!variantGroupId && <StockLabel product={product} />}
+        />
+      </Touchable>
+      {!variantGroupId && otherPresentations.length > 0 && (
+        <Row wrap style={styles.presentations}>
+          {otherPresentations.map((presentation) => (
+            <Touchable
+              key={presentation.id}
+              aria-label={`${label}, ${presentation.label}`}
+              hitSlop={4}
+              style={[styles.presentation, { backgroundColor }]}
+              onPress={() => {
+                onSelected();
+                addProduct(product, presentation);
+              }}
+            >
+              <Text variant="captionStrong" color="accent">
+                {`${presentation.label} · ${formatUnitPrice(t, presentation.kind, presentation.priceCents)}`}
+              </Text>
+            </Touchable>
+          ))}
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Aligned with the row's title.
+  presentations: { paddingLeft: 66, paddingRight: SPACING.md, paddingBottom: SPACING.md },
+  presentation: {
+    minHeight: 40,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.key,
+  },
+});

@@ -1,0 +1,27 @@
+import {
+  formatMoney,
+  getPresentations,
+  isWeighedLine,
+  type CartLine,
+  type PresentationKind,
+  type StoreDocument,
+} from '@marchante/domain';
+import type { TFunction } from 'i18next';
+
+/** `$30.00 / kg` for a weighed presentation, `$19.00` for a counted one. */
+export function formatUnitPrice(t: TFunction, kind: PresentationKind, priceCents: number): string {
+  const price = formatMoney(priceCents);
+  return kind === 'kilo' ? t('checkout.pricePerKilo', { price }) : price;
+}
+
+/** The shelf price of the default presentation. */
+export function formatProductPrice(t: TFunction, product: StoreDocument<'products'>): string {
+  const [{ kind, priceCents }] = getPresentations(product);
+  return product.isOpenPrice ? t('checkout.openPrice') : formatUnitPrice(t, kind, priceCents);
+}
+
+/** `$30.00 / kg` or `Caja de 24 · $96.00`. */
+export function formatLinePrice(t: TFunction, line: CartLine): string {
+  const price = formatUnitPrice(t, line.presentationKind, line.unitPriceCents);
+  return isWeighedLine(line) ? price : `${line.presentationLabel} · ${price}`;
+}

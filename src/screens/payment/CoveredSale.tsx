@@ -1,0 +1,44 @@
+import { formatMoney } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Notice } from '@/components/molecules/Notice';
+import type { PaymentController } from '@/hooks/payment/usePayment';
+
+import { PaymentLayout } from './PaymentLayout';
+
+interface CoveredSaleProps {
+  controller: PaymentController;
+  hasSheet: boolean;
+}
+
+/** Payment with nothing left to take: after a failed save, a late approval, a full discount or a smaller cart. */
+export function CoveredSale({ controller, hasSheet }: CoveredSaleProps) {
+  const { t } = useTranslation();
+  const { progress, submitPayment, isSubmitting } = controller;
+  const isOverpaid = progress.remainingCents < 0;
+  return (
+    <PaymentLayout
+      controller={controller}
+      amountCents={progress.totalCents}
+      isFocusTaken={hasSheet}
+      footer={
+        <Button
+          label={t('payment.finish')}
+          disabled={isOverpaid}
+          isLoading={isSubmitting}
+          onPress={submitPayment}
+        />
+      }
+    >
+      {isOverpaid ? (
+        <Notice
+          tone="warning"
+          message={t('payment.overpaid', { amount: formatMoney(-progress.remainingCents) })}
+        />
+      ) : (
+        <Notice message={t('payment.fullyPaid')} />
+      )}
+    </PaymentLayout>
+  );
+}

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '@/components/atoms/Icon';
+import { Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { useFeature } from '@/hooks/useAccess';
+import { usePalette } from '@/theme/themes';
+import { RADIUS } from '@/theme/tokens';
+
+import { useIsShortScreen } from './PaymentLayout';
+
+const METHOD_ICONS = {
+  cash: 'cash',
+  card: 'credit-card-outline',
+  transfer: 'bank-outline',
+  terminal: 'contactless-payment',
+  credit: 'notebook-outline',
+} as const;
+
+/** `terminal` leaves the choice of Point or Clip to the terminal sheet. */
+export type MethodChoice = keyof typeof METHOD_ICONS;
+
+const METHODS = Object.keys(METHOD_ICONS) as MethodChoice[];
+
+interface MethodPickerProps {
+  value: MethodChoice | undefined;
+  onChange(method: MethodChoice): void;
+}
+
+export function MethodPicker({ value, onChange }: MethodPickerProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const credit = useFeature('credit');
+  const minHeight = useIsShortScreen() ? 52 : 64;
+  const restingColors = { backgroundColor: palette.surface, borderColor: palette.border };
+  const selectedColors = {
+    backgroundColor: palette.tones.accent.fill,
+    borderColor: palette.primary,
+  };
+
+  return (
+    <Row role="radiogroup" align="stretch" style={styles.group}>
+      {METHODS.map((method) => {
+        const isSelected = method === value;
+        const isLocked = method === 'credit' && !credit.isIncluded;
+        const color = isSelected ? 'accent' : 'default';
+        const label = t(
+          method === 'terminal' ? 'payment.terminal' : `common.paymentMethods.${method}`,
+        );
+        const selectMethod = () => onChange(method);
+        return (
+          <Touchable
+            key={method}
+            role="radio"
+            aria-label={label}
+            aria-checked={isSelected}
+            onPress={isLocked ? () => credit.runOrOpenPlan(selectMethod) : selectMethod}
+            style={[styles.method, { minHeight }, isSelected ? selectedColors : restingColors]}
+          >
+            <Icon name={isLocked ? 'lock-outline' : METHOD_ICONS[method]} color={color} />
+            <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+              {method === 'transfer' ? t('payment.transferShort') : label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: 6 },
+  method: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+});

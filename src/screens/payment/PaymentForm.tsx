@@ -1,0 +1,173 @@
+import {
+  buildCashPayment,
+  buildExactPayment,
+  formatMoney,
+  MAX_PAYMENT_COUNT,
+  parseMoney,
+  toCents,
+  ZERO_CENTS,
+  type Cents,
+  type SalePayment,
+} from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Button } from '@/components/atoms/Button';
+import { Text } from '@/components/atoms/Text';
+import { Notice } from '@/components/molecules/Notice';
+import { TextField } from '@/components/molecules/TextField';
+import { AmountSheet } from '@/components/organisms/KeypadSheet';
+import { useCartCredit } from '@/hooks/payment/useCartCredit';
+import type { PaymentController } from '@/hooks/payment/usePayment';
+
+import { CashPanel } from './CashPanel';
+import { CreditPanel } from './CreditPanel';
+import { MethodPicker, type MethodChoice } from './MethodPicker';
+import { PaymentLayout } from './PaymentLayout';
+import { CartCustomerSheet } from '../checkout/CartCustomerSheet';
+
+const MAX_REFERENCE_LENGTH = 60;
+
+interface PaymentFormProps {
+  controller: PaymentController;
+  hasSheet: boolean;
+  onChargeTerminal(amountCents: Cents): void;
+}
+
+/** Takes one payment: all that remains, or one part of a split. */
+export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentFormProps) {
+  const { t } = useTranslation();
+  const { progress, submitPayment, isSubmitting } = controller;
+  const { payments, remainingCents } = progress;
+  const credit = useCartCredit();
+  // After a part is paid no method is selected, so that a double tap cannot pay the rest.
+  const [method, setMethod] = useState<MethodChoice | undefined>(
+    payments.length === 0 ? 'cash' : undefined,
+  );
+  const [partCents, setPartCents] = useState<Cents>();
+  const [tenderedText, setTenderedText] = useState('');
+  const [reference, setReference] = useState('');
+  const [focusOwner, setFocusOwner] = useState<'splitSheet' | 'customerSheet' | 'reference'>();
+  const releaseFocus = () => setFocusOwner(undefined);
+
+  const dueCents = toCents(Math.min(partCents ?? remainingCents, remainingCents));
+  const isSplit = dueCents < remainingCents;
+  const canSplit = payments.length < MAX_PAYMENT_COUNT - 1;
+  const tenderedCents = parseMoney(tenderedText) ?? ZERO_CENTS;
+
+  function buildPayment(): SalePayment | undefined {
+    if (method === 'card' || method === 'transfer')
+      return buildExactPayment(method, dueCents, reference);
+    if (method === 'credit' && credit && dueCents <= credit.availableCents)
+      return buildExactPayment(method, dueCents);
+    if (method === 'cash' && tenderedCents > 0 && (canSplit || tenderedCents >= dueCents))
+      return buildCashPayment(dueCents, tenderedCents);
+    return undefined;
+  }
+
+  function getAmountLabel(): string | undefined {
+    if (isSplit) return t('payment.partOf', { amount: formatMoney(remainingCents) });
+    return payments.length > 0 ? t('payment.remaining') : undefined;
+  }
+
+  function selectMethod(nextMethod: MethodChoice): void {
+    setMethod(nextMethod);
+    releaseFocus();
+  }
+
+  function splitAt(amountCents: Cents): void {
+    setPartCents(amountCents);
+    setTenderedText('');
+    releaseFocus();
+  }
+
+  const payment = buildPayment();
+  const isPartial = (payment?.amountCents ?? dueCents) < remainingCents;
+
+  return (
+    <>
+      <PaymentLayout
+        controller={controller}
+        amountCents={dueCents}
+        amountLabel={getAmountLabel()}
+        isFocusTaken={hasSheet || focusOwner !== undefined}
+        headerRight={
+          canSplit && (
+            <Badge
+              tone="accent"
+              label={t(isSplit ? 'payment.split.cancel' : 'payment.split.action')}
+              onPress={() => (isSplit ? setPartCents(undefined) : setFocusOwner('splitSheet'))}
+            />
+          )
+        }
+        footer={
+          method === 'terminal' ? (
+            <Button
+              label={t('payment.chargeOnTerminal')}
+              isLoading={isSubmitting}
+              onPress={() => onChargeTerminal(dueCents)}
+            />
+          ) : (
+            <Button
+              label={t(isPartial ? 'payment.addPayment' : 'payment.finish')}
+              detail={payment && isPartial ? formatMoney(payment.amountCents) : undefined}
+              disabled={!payment}
+              isLoading={isSubmitting}
+              onPress={() => submitPayment(payment)}
+            />
+          )
+        }
+      >
+        <MethodPicker value={method} onChange={selectMethod} />
+        {method === undefined && (
+          <Text color="secondary" align="center">
+            {t('payment.chooseMethod')}
+          </Text>
+        )}
+        {method === 'cash' && (
+          <CashPanel
+            dueCents={dueCents}
+            tenderedText={tenderedText}
+            onChangeText={setTenderedText}
+            onTender={(cents) => submitPayment(buildCashPayment(dueCents, cents))}
+          />
+        )}
+        {method && method !== 'cash' && method !== 'credit' && (
+          <Notice message={t(`payment.hints.${method}`)} />
+        )}
+        {(method === 'card' || method === 'transfer') && (
+          <TextField
+            label={t('payment.reference')}
+            value={reference}
+            maxLength={MAX_REFERENCE_LENGTH}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            onChangeText={setReference}
+            onFocus={() => setFocusOwner('reference')}
+            onBlur={() => setFocusOwner((owner) => (owner === 'reference' ? undefined : owner))}
+          />
+        )}
+        {method === 'credit' && (
+          <CreditPanel
+            dueCents={dueCents}
+            onChooseCustomer={() => setFocusOwner('customerSheet')}
+            onSplit={
+              canSplit ? (cents) => submitPayment(buildExactPayment('credit', cents)) : undefined
+            }
+          />
+        )}
+      </PaymentLayout>
+      {focusOwner === 'customerSheet' && <CartCustomerSheet onClose={releaseFocus} />}
+      {focusOwner === 'splitSheet' && (
+        <AmountSheet
+          title={t('payment.split.action')}
+          subtitle={t('payment.split.hint', { amount: formatMoney(remainingCents) })}
+          confirmLabel={t('payment.split.confirm')}
+          onConfirm={splitAt}
+          onClose={releaseFocus}
+        />
+      )}
+    </>
+  );
+}

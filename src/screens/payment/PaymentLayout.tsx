@@ -1,0 +1,83 @@
+import { formatMoney, type Cents, type SalePayment } from '@marchante/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Column, Row } from '@/components/atoms/Stack';
+import { MainFigure } from '@/components/molecules/MainFigure';
+import { Notice } from '@/components/molecules/Notice';
+import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
+import { Screen } from '@/components/templates/Screen';
+import type { PaymentController } from '@/hooks/payment/usePayment';
+import { useFeedback } from '@/hooks/useFeedback';
+
+const ROOMY_SCREEN_MIN_HEIGHT = 760;
+
+/** On a short screen Payment tightens, so that the whole keypad stays in view. */
+export const useIsShortScreen = () => useWindowDimensions().height < ROOMY_SCREEN_MIN_HEIGHT;
+
+interface PaymentLayoutProps {
+  controller: PaymentController;
+  amountCents: Cents;
+  /** Absent when `amountCents` is the sale's total. */
+  amountLabel?: string;
+  /** Whether a sheet or a text field needs the focus. */
+  isFocusTaken: boolean;
+  headerRight?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The amount due and the payments taken so far, above the controls of one payment. */
+export function PaymentLayout({
+  controller,
+  amountCents,
+  amountLabel,
+  isFocusTaken,
+  headerRight,
+  footer,
+  children,
+}: PaymentLayoutProps) {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const isShortScreen = useIsShortScreen();
+  const { progress, errorMessage, removePayment } = controller;
+  return (
+    <Screen title={t('payment.title')} headerRight={headerRight} footer={footer}>
+      <Column gap={isShortScreen ? 'sm' : 'md'}>
+        <MainFigure
+          label={amountLabel ?? (isShortScreen ? undefined : t('common.total'))}
+          value={formatMoney(amountCents)}
+        />
+        {progress.payments.length > 0 && (
+          <Row wrap justify="center">
+            {progress.payments.map((payment, index) => (
+              <PaymentBadge key={index} payment={payment} onRemove={removePayment} />
+            ))}
+          </Row>
+        )}
+        {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+        {children}
+        {/* It takes a stray scan, whose Enter would otherwise press the focused button. */}
+        <HardwareScannerField
+          isActive={!isFocusTaken}
+          onScan={() => showToast({ message: t('payment.scanIgnored') })}
+        />
+      </Column>
+    </Screen>
+  );
+}
+
+interface PaymentBadgeProps {
+  payment: SalePayment;
+  onRemove(payment: SalePayment): void;
+}
+
+function PaymentBadge({ payment, onRemove }: PaymentBadgeProps) {
+  const { t } = useTranslation();
+  const label = `${t(`common.paymentMethods.${payment.method}`)} ${formatMoney(payment.amountCents)}`;
+  // A Point charge is undone only by a refund.
+  if (payment.chargeId) return <Badge tone="success" icon="check" label={label} />;
+  return <Badge tone="success" icon="close" label={label} onPress={() => onRemove(payment)} />;
+}

@@ -1,0 +1,252 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { BARCODES, createCounterStore } from '@test/counterStore';
+import {
+  fillField,
+  flushUpdates,
+  press,
+  pressKeys,
+  relaunchApp,
+  renderApp,
+  scanBarcode,
+} from '@test/renderApp';
+
+/** Opens Payment for an open-price product at `price`, with a new shift. */
+async function openPayment(price, { plan = 'pro', isConnected = true } = {}) {
+  const app = await renderApp({ store: createCounterStore({ plan }), isConnected });
+  await fillField('Buscar o escanear', 'despensa');
+  await press('Agregar Despensa armada');
+  await pressKeys(price);
+  await press('Listo');
+  await press(/^Cobrar \$/);
+  await press('Abrir caja');
+  return app;
+}
+
+const selectMethod = (method) => press(method, 'radio');
+const getSavedPayments = (store) => store.getDocuments('sales').flatMap((sale) => sale.payments);
+
+async function selectCreditCustomer() {
+  await selectMethod('Fiado');
+  await press('Elegir cliente');
+  await press(/Fonda del Mercado/);
+}
+
+async function payPartInCash(amount) {
+  await pressKeys(amount);
+  await press(/^Agregar pago/);
+}
+
+describe('cash', () => {
+  test('a likely bill completes the sale and shows the change', async () => {
+    await openPayment('185');
+    await press('$200');
+
+    expect(screen.getByLabelText('Entrega de cambio: $15.00')).toBeOnTheScreen();
+  });
+
+  test('a typed amount is saved as tendered', async () => {
+    const { store } = await openPayment('749');
+    await pressKeys('1000');
+    await press('Terminar venta');
+
+    expect(getSavedPayments(store)).toMatchObject([
+      { method: 'cash', amountCents: 74_900, tenderedCents: 100_000 },
+    ]);
+  });
+
+  test('a double tap saves one sale', async () => {
+    const { store } = await openPayment('185');
+    const exactButton = screen.getByRole('button', { name: 'Exacto' });
+
+    fireEvent.press(exactButton);
+    fireEvent.press(exactButton);
+    await flushUpdates();
+
+    expect(getSavedPayments(store)).toHaveLength(1);
+  });
+
+  test('a scan leaves the amount tendered unchanged', async () => {
+    await openPayment('185');
+    await pressKeys('200');
+    await scanBarcode(BARCODES.soda);
+
+    expect(screen.getByLabelText('Recibido: $200.00')).toBeOnTheScreen();
+  });
+});
+
+test('leaving the starting cash unanswered keeps the cart', async () => {
+  await renderApp({ store: createCounterStore() });
+  await scanBarcode(BARCODES.soda);
+  await press('Cobrar $19.00');
+  await press('Cerrar');
+
+  expect(screen.getByRole('button', { name: 'Cobrar $19.00' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['Tarjeta', 'card'],
+  ['Transferencia', 'transfer'],
+])('%s saves its reference', async (label, method) => {
+  const { store } = await openPayment('185');
+  await selectMethod(label);
+  await fillField('Referencia (opcional)', ' 048213 ');
+  await press('Terminar venta');
+
+  expect(getSavedPayments(store)).toMatchObject([{ method, reference: '048213' }]);
+});
+
+describe('full storage', () => {
+  test('tells the cashier and keeps the cart', async () => {
+    const { phone } = await openPayment('185');
+    phone.storage.simulateFullDisk();
+    await press('Exacto');
+
+    expect(screen.getByText(/No se pudo guardar en el teléfono/)).toBeOnTheScreen();
+    await press('Atrás');
+    expect(screen.getByLabelText('Editar Despensa armada')).toBeOnTheScreen();
+  });
+
+  test('saves the sale once after space is freed', async () => {
+    const { store, phone } = await openPayment('185');
+    phone.storage.simulateFullDisk();
+    await press('Exacto');
+    phone.storage.beforeWrite = () => {};
+    await press('Terminar venta');
+
+    expect(getSavedPayments(store)).toMatchObject([{ amountCents: 18_500 }]);
+  });
+});
+
+describe('split', () => {
+  test('takes a card part and then the rest in cash', async () => {
+    const { store } = await openPayment('185');
+    await press('Dividir pago');
+    await pressKeys('100');
+    await press('Elegir forma de pago');
+    await selectMethod('Tarjeta');
+    await press('Agregar pago $100.00');
+    await selectMethod('Efectivo');
+    await press('$100');
+
+    expect(getSavedPayments(store)).toMatchObject([
+      { method: 'card', amountCents: 10_000 },
+      { method: 'cash', amountCents: 8500, tenderedCents: 10_000 },
+    ]);
+  });
+
+  test('a payment survives a restart', async () => {
+    const { phone } = await openPayment('185');
+    await payPartInCash('100');
+    await relaunchApp(phone);
+    await press('Cobrar $185.00');
+
+    expect(screen.getByLabelText('Falta por pagar: $85.00')).toBeOnTheScreen();
+  });
+
+  test('a payment can be removed', async () => {
+    await openPayment('185');
+    await payPartInCash('100');
+    await press('Efectivo $100.00');
+    await press('Quitar');
+
+    expect(screen.getByLabelText('Total: $185.00')).toBeOnTheScreen();
+  });
+
+  test('payments over a smaller total cannot finish the sale', async () => {
+    await openPayment('185');
+    await payPartInCash('100');
+    await press('Atrás');
+    await scanBarcode(BARCODES.soda);
+    await press('Restar Despensa armada');
+    await press('Cobrar $19.00');
+
+    expect(screen.getByText(/pasan del total por \$81\.00/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
+  });
+});
+
+describe('credit, with a limit of 1,000 and a balance of 900', () => {
+  test('needs a customer', async () => {
+    await openPayment('100');
+    await selectMethod('Fiado');
+
+    expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
+  });
+
+  test('100 passes', async () => {
+    const { store } = await openPayment('100');
+    await selectCreditCustomer();
+    await press('Terminar venta');
+
+    expect(store.getDocuments('balances')).toMatchObject([{ balanceCents: 100_000 }]);
+  });
+
+  test('200 is blocked, with the available amount', async () => {
+    await openPayment('200');
+    await selectCreditCustomer();
+
+    expect(screen.getByText('Solo tiene $100.00 disponibles.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
+  });
+
+  test('100 on credit and 100 in cash pass', async () => {
+    const { store } = await openPayment('200');
+    await selectCreditCustomer();
+    await press('Fiar $100.00 y cobrar el resto');
+    await selectMethod('Efectivo');
+    await press('Exacto');
+
+    expect(getSavedPayments(store)).toMatchObject([
+      { method: 'credit', amountCents: 10_000 },
+      { method: 'cash', amountCents: 10_000 },
+    ]);
+  });
+});
+
+describe('receipt', () => {
+  test('says that an offline sale is saved', async () => {
+    await openPayment('185', { isConnected: false });
+    await press('Exacto');
+
+    expect(screen.getByText('Guardada. Se subirá al volver la señal')).toBeOnTheScreen();
+  });
+
+  test('a scan starts the next sale', async () => {
+    await openPayment('185');
+    await press('Exacto');
+    await scanBarcode(BARCODES.soda);
+
+    expect(screen.getByRole('button', { name: 'Cobrar $19.00' })).toBeOnTheScreen();
+  });
+
+  test('shares as text', async () => {
+    const { phone } = await openPayment('185');
+    await press('$200');
+    await press('Compartir');
+    await press('Como mensaje');
+
+    expect(phone.sharedItems[0].value).toContain(
+      '1 × Despensa armada: $185.00\n\nTotal: $185.00\nEfectivo: $200.00\nCambio: $15.00',
+    );
+  });
+
+  test('shares as a PDF named after the receipt number', async () => {
+    const { phone } = await openPayment('185');
+    await press('Exacto');
+    await press('Compartir');
+    await press('Como PDF');
+
+    expect(phone.sharedItems).toMatchObject([{ kind: 'pdf', value: { fileName: 'A-0001.pdf' } }]);
+  });
+
+  test('prints', async () => {
+    const { phone } = await openPayment('185');
+    await press('Exacto');
+    await press('Imprimir');
+
+    expect(phone.sharedItems).toMatchObject([
+      { kind: 'print', value: { html: expect.stringContaining('Despensa armada') } },
+    ]);
+  });
+});
