@@ -1,0 +1,79 @@
+import { expect, test } from '@playwright/test';
+
+import {
+  getButton,
+  getText,
+  openMenuEntry,
+  openSecondPhone,
+  openStore,
+  press,
+  pressKeys,
+  scanBarcode,
+  setConnected,
+  signIn,
+} from './support/app';
+import {
+  addProduct,
+  addWeighedProduct,
+  openPayment,
+  selectPaymentMethod,
+  sellProduct,
+} from './support/checkout';
+import { BARCODES, createCounterStore } from '../test/counterStore';
+
+test('0.750 kg at 30.00 totals 22.50', { tag: '@check-2' }, async ({ page }) => {
+  await openStore(page, createCounterStore());
+
+  await addWeighedProduct(page, 'Jitomate', '0.750');
+
+  await expect(getButton(page, 'Editar Jitomate').locator('..')).toContainText('0.750 kg$22.50');
+  await expect(getButton(page, 'Cobrar $22.50')).toBeVisible();
+});
+
+test('an offline sale reaches a second phone', { tag: '@check-3' }, async ({ page, browser }) => {
+  const store = createCounterStore();
+  await openStore(page, store);
+  await setConnected(page, false);
+
+  await sellProduct(page, 'Refresco 600 ml', { openingCash: '500' });
+  await press(page, /^Sin señal · 1 /);
+  await expect(getText(page, 'Venta A-0001')).toBeVisible();
+
+  await setConnected(page, true);
+  await expect(getText(page, 'Todo está al día')).toBeVisible({ timeout: 60_000 });
+
+  const secondPage = await openSecondPhone(browser);
+  await signIn(secondPage, store.ownerId);
+  await openMenuEntry(secondPage, 'Historial de ventas');
+  await expect(getButton(secondPage, /A-0001.*\$19\.00/)).toBeVisible();
+});
+
+test('200 on credit is blocked at 900 of 1,000', { tag: '@check-7' }, async ({ page }) => {
+  await openStore(page, createCounterStore());
+  await addProduct(page, 'Despensa armada');
+  await pressKeys(page, '200');
+  await press(page, 'Listo');
+  await press(page, 'Cliente');
+  await press(page, /Fonda del Mercado/);
+
+  await openPayment(page, '0');
+  await selectPaymentMethod(page, 'Fiado');
+
+  await expect(getText(page, 'Solo tiene $100.00 disponibles.')).toBeVisible();
+  await expect(getButton(page, 'Terminar venta')).toBeDisabled();
+});
+
+test('a hardware scanner keeps the focus from cart to next sale', async ({ page }) => {
+  await openStore(page, createCounterStore());
+  await scanBarcode(page, BARCODES.soda);
+  await scanBarcode(page, BARCODES.soda);
+  await openPayment(page, '0');
+
+  await pressKeys(page, '50');
+  await scanBarcode(page, BARCODES.milk);
+  await press(page, 'Terminar venta');
+  await expect(page.getByLabel('Entrega de cambio: $12.00')).toBeVisible();
+
+  await scanBarcode(page, BARCODES.milk);
+  await expect(getButton(page, 'Cobrar $28.50')).toBeVisible();
+});
