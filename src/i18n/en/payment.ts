@@ -52,7 +52,6 @@ export const payment: typeof spanish = {
     savedOffline: 'Saved. It uploads when the signal returns',
     saved: 'Sale saved',
     newSale: 'New sale',
-    shareTitle: 'Share receipt',
     shareText: 'As a message',
     sharePdf: 'As a PDF',
     missingTitle: 'This sale cannot be shown',

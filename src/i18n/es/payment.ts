@@ -50,7 +50,6 @@ export const payment = {
     savedOffline: 'Guardada. Se subirá al volver la señal',
     saved: 'Venta guardada',
     newSale: 'Nueva venta',
-    shareTitle: 'Compartir ticket',
     shareText: 'Como mensaje',
     sharePdf: 'Como PDF',
     missingTitle: 'No se puede mostrar esta venta',

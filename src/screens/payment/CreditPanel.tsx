@@ -1,8 +1,8 @@
 import { formatMoney, type Cents } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/atoms/Button';
 import { Badge } from '@/components/atoms/Badge';
+import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { Divider } from '@/components/atoms/Divider';
 import { Row } from '@/components/atoms/Stack';

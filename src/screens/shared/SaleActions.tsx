@@ -3,29 +3,19 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { IconTile } from '@/components/atoms/IconTile';
 import { Row } from '@/components/atoms/Stack';
-import { ListRow } from '@/components/molecules/ListRow';
-import { RowGroup } from '@/components/molecules/RowGroup';
-import { Sheet } from '@/components/organisms/Sheet';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
 import { useTicketSharing } from '@/hooks/useTicketSharing';
 
+import { ShareTicketSheet } from './ShareTicketSheet';
 import { InvoiceButton } from '../invoices/InvoiceButton';
 
 /** Shares, prints or invoices a sale. */
 export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
   const { t } = useTranslation();
   const [isChoosingFormat, setIsChoosingFormat] = useState(false);
-  const { shareText, sharePdf, printTicket } = useTicketSharing(
-    useSaleTicket(sale),
-    sale.receiptNumber,
-  );
-
-  function shareTicket(share: () => Promise<void>): void {
-    setIsChoosingFormat(false);
-    void share();
-  }
+  const ticket = useSaleTicket(sale);
+  const { printTicket } = useTicketSharing(ticket, sale.receiptNumber);
 
   return (
     <Row align="stretch">
@@ -47,20 +37,11 @@ export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
       />
       <InvoiceButton fill sale={sale} />
       {isChoosingFormat && (
-        <Sheet title={t('payment.receipt.shareTitle')} onClose={() => setIsChoosingFormat(false)}>
-          <RowGroup>
-            <ListRow
-              leading={<IconTile icon="message-text-outline" tone="success" />}
-              title={t('payment.receipt.shareText')}
-              onPress={() => shareTicket(shareText)}
-            />
-            <ListRow
-              leading={<IconTile icon="file-document-outline" tone="danger" />}
-              title={t('payment.receipt.sharePdf')}
-              onPress={() => shareTicket(sharePdf)}
-            />
-          </RowGroup>
-        </Sheet>
+        <ShareTicketSheet
+          ticket={ticket}
+          fileName={sale.receiptNumber}
+          onClose={() => setIsChoosingFormat(false)}
+        />
       )}
     </Row>
   );

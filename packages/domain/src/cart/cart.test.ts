@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import fc from 'fast-check';
 
 import {
   addCartLine,
