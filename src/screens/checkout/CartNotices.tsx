@@ -1,10 +1,16 @@
-import { calculateSaleDiscount, formatMoney, sumPayments } from '@marchante/domain';
+import {
+  calculateCartTotal,
+  calculateSaleDiscount,
+  formatMoney,
+  sumPayments,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useCart } from '@/hooks/cart/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 
+import { ExchangeNotice } from '../sales/ExchangeNotice';
 import { UnattachedChargeNotice } from '../terminals/UnattachedChargeNotice';
 
 export function CartNotices() {
@@ -16,6 +22,7 @@ export function CartNotices() {
   return (
     <>
       <UnattachedChargeNotice />
+      <CartExchangeNotice />
       {hasSaveFailed && <Notice tone="danger" message={t('checkout.draftNotSaved')} />}
       {paidCents > 0 && (
         <Notice
@@ -33,4 +40,10 @@ export function CartNotices() {
       )}
     </>
   );
+}
+
+function CartExchangeNotice() {
+  const saleId = useCart(({ cart }) => cart.saleId);
+  const totalCents = useCart(({ cart }) => calculateCartTotal(cart));
+  return <ExchangeNotice saleId={saleId} totalCents={totalCents} />;
 }

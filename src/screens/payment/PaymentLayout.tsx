@@ -12,6 +12,8 @@ import { Screen } from '@/components/templates/Screen';
 import type { PaymentController } from '@/hooks/payment/usePayment';
 import { useFeedback } from '@/hooks/useFeedback';
 
+import { ExchangeNotice } from '../sales/ExchangeNotice';
+
 const ROOMY_SCREEN_MIN_HEIGHT = 760;
 
 /** On a short screen Payment tightens, so that the whole keypad stays in view. */
@@ -57,6 +59,7 @@ export function PaymentLayout({
             ))}
           </Row>
         )}
+        <ExchangeNotice saleId={progress.saleId} totalCents={progress.totalCents} />
         {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
         {children}
         {/* It takes a stray scan, whose Enter would otherwise press the focused button. */}
