@@ -22,7 +22,6 @@ export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
       <Button
         fill
         variant="secondary"
-        size="compact"
         icon="share-variant-outline"
         label={t('common.share')}
         onPress={() => setIsChoosingFormat(true)}
@@ -30,7 +29,6 @@ export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
       <Button
         fill
         variant="secondary"
-        size="compact"
         icon="printer-outline"
         label={t('common.print')}
         onPress={printTicket}
