@@ -8,7 +8,7 @@ import {
   type Member,
 } from '@marchante/domain';
 
-import { setMemberClaims } from './claims';
+import { syncMemberClaims } from './claims';
 import { defineCallable } from '../shared/defineCallable';
 import { getStoreReference, insertDocument } from '../shared/documents';
 import { auth, firestore } from '../shared/firebase';
@@ -45,7 +45,7 @@ export const createStore = defineCallable(
       insertDocument(transaction, { storeId, collection: 'members', id: userId }, owner);
       return storeId;
     });
-    if (customClaims?.storeId !== storeId) await setMemberClaims(storeId, userId, owner);
+    await syncMemberClaims({ storeId, memberId: userId });
     return { storeId };
   },
 );

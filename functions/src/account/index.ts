@@ -1,3 +1,6 @@
+export * from '../team';
 export { createStore } from './createStore';
+export { deleteAccount } from './deleteAccount';
 export { getServerTime } from './getServerTime';
 export { registerPhone } from './registerPhone';
+export { repairClaims } from './repairClaims';

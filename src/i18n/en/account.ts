@@ -7,15 +7,138 @@ export const account: typeof spanish = {
     weak_password: 'Use a password of at least 8 characters.',
     store_missing: 'This account has no store yet.',
     other_store: 'This phone belongs to another store. Sign out of it first.',
-    outbox_not_empty: 'Some changes exist only on this phone. Upload them before you sign out.',
+    outbox_not_empty:
+      'Some changes exist only on this phone. Upload them first from Pending uploads.',
+    wrong_pin: 'Wrong PIN.',
+    pin_delayed: 'Too many attempts. Wait {{seconds}} seconds.',
+    pin_disabled: 'This PIN is blocked. Tap “I forgot my PIN” to create another.',
   },
   itemTypes: {
     'profile.update': 'Store details',
   },
+  tagline: 'Your shop sells, with or without signal',
   email: 'E-mail',
   password: 'Password',
+  passwordHint: 'At least 8 characters.',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
   signIn: {
-    title: 'Sign in',
     submit: 'Sign in',
+    withEmail: 'Sign in by e-mail',
+    forgotPassword: 'I forgot my password',
+    createStore: 'Create my store for free',
+    join: 'I have a code',
+  },
+  signUp: {
+    title: 'Create your store',
+    free: 'You start on the Free plan, with no card.',
+    unfinished:
+      'Your account exists, but its store was not created. Fill this in and confirm your password.',
+    storeSection: 'Your store',
+    accountSection: 'Your account',
+    ownerName: 'Your name',
+    submit: 'Create store',
+  },
+  store: {
+    name: 'Store name',
+    rfc: 'RFC (optional)',
+    timezone: 'Time zone',
+  },
+  timezones: {
+    central: {
+      label: 'Central time',
+      places: 'Mexico City, Guadalajara, Monterrey and most of the country',
+    },
+    southeast: {
+      label: 'Southeast time',
+      places: 'Quintana Roo',
+    },
+    pacific: {
+      label: 'Pacific time',
+      places: 'Sonora, Sinaloa, Nayarit and Baja California Sur',
+    },
+    northwest: {
+      label: 'Northwest time',
+      places: 'Baja California',
+    },
+    northeastBorder: {
+      label: 'Northeast border',
+      places: 'Matamoros, Reynosa, Nuevo Laredo, Piedras Negras and Ojinaga',
+    },
+    juarez: {
+      label: 'Ciudad Juárez',
+      places: 'Northwest border of Chihuahua',
+    },
+  },
+  reset: {
+    title: 'Reset password',
+    hint: 'We will send you a link to choose a new password.',
+    submit: 'Send link',
+    sentTitle: 'Check your e-mail',
+    sent: 'If {{email}} has an account, the link will arrive in a few minutes. Look in your spam folder too.',
+  },
+  join: {
+    title: 'Join with a code',
+    hint: 'Type or scan the code that the owner created for you in More › Team.',
+    code: 'Invite code',
+    scan: 'Scan QR',
+    type: 'Type the code',
+    submit: 'Join',
+  },
+  signInAgain: {
+    title: 'Sign in again',
+    passwordHint: 'Confirm your password. Your sales and changes are still saved on this phone.',
+    codeHint:
+      'Ask the owner for a new code: More › Team › {{name}}. Your sales are still saved on this phone.',
+  },
+  pin: {
+    title: 'Your PIN',
+    greeting: 'Hello, {{name}}',
+    choose: 'Choose a 4-digit PIN',
+    repeat: 'Repeat your PIN',
+    enter: 'Enter your PIN',
+    current: 'Enter your current PIN',
+    hint: 'It opens your user on this phone, even with no signal.',
+    joinHint: 'It lets you into {{store}} on this phone, even with no signal.',
+    sharingHint: 'Before you share the phone, protect your user so that nobody else opens it.',
+    mismatch: 'The PINs do not match. Choose it again.',
+    delay: 'Too many attempts. Try again in {{time}}.',
+    progress: '{{typed}} of {{total}} digits',
+    forgot: 'I forgot my PIN',
+    saved: 'PIN saved',
+  },
+  lock: {
+    title: 'Who is working?',
+    switchUser: 'Switch user',
+    addMember: 'Add someone else',
+  },
+  deactivated: {
+    title: 'Your user is deactivated',
+    message:
+      '{{name}}, you no longer have access to {{store}}. If this is a mistake, talk to the owner.',
+    uploaded: 'All your sales are uploaded. You can sign out.',
+    remaining_one: '{{count}} change left to upload',
+    remaining_other: '{{count}} changes left to upload',
+    uploading: 'Keep the app open until it finishes.',
+    offline: 'Connect to the internet so that the owner receives them.',
+    undeliverable:
+      'The store did not accept them. They stay on this phone; ask the owner to check your access in Team.',
+  },
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign {{name}} out?',
+    message: 'Their data and cart are removed from this phone; the sales stay in the store.',
+    undeliverable_one:
+      '{{count}} change could not be uploaded. It stays on this phone until they sign in again.',
+    undeliverable_other:
+      '{{count}} changes could not be uploaded. They stay on this phone until they sign in again.',
+    needsPassword: 'Signing in again takes the password and a connection.',
+    needsCode: 'Signing in again takes a new code from the owner.',
+    blockedTitle: 'You cannot sign out yet',
+    blocked_one:
+      '{{count}} change exists only on this phone. Upload it first so that it is not lost.',
+    blocked_other:
+      '{{count}} changes exist only on this phone. Upload them first so that they are not lost.',
+    viewPending: 'View pending',
   },
 };

@@ -6,15 +6,136 @@ export const account = {
     store_missing: 'Esta cuenta todavía no tiene tienda.',
     other_store: 'Este teléfono ya está en otra tienda. Cierra esa sesión primero.',
     outbox_not_empty:
-      'Hay cambios que solo están en este teléfono. Súbelos antes de cerrar sesión.',
+      'Hay cambios que solo están en este teléfono. Súbelos primero desde Pendientes por subir.',
+    wrong_pin: 'PIN incorrecto.',
+    pin_delayed: 'Demasiados intentos. Espera {{seconds}} segundos.',
+    pin_disabled: 'Este PIN quedó bloqueado. Toca «Olvidé mi PIN» para crear otro.',
   },
   itemTypes: {
     'profile.update': 'Datos de la tienda',
   },
+  tagline: 'Tu tienda vende, con o sin señal',
   email: 'Correo',
   password: 'Contraseña',
+  passwordHint: 'Al menos 8 caracteres.',
+  showPassword: 'Mostrar contraseña',
+  hidePassword: 'Ocultar contraseña',
   signIn: {
-    title: 'Inicia sesión',
     submit: 'Entrar',
+    withEmail: 'Entrar con correo',
+    forgotPassword: 'Olvidé mi contraseña',
+    createStore: 'Crear mi tienda gratis',
+    join: 'Tengo un código',
+  },
+  signUp: {
+    title: 'Crea tu tienda',
+    free: 'Empiezas con el plan Gratis, sin tarjeta.',
+    unfinished:
+      'Tu cuenta ya existe, pero falta crear la tienda. Completa estos datos y confirma tu contraseña.',
+    storeSection: 'Tu tienda',
+    accountSection: 'Tu cuenta',
+    ownerName: 'Tu nombre',
+    submit: 'Crear tienda',
+  },
+  store: {
+    name: 'Nombre de la tienda',
+    rfc: 'RFC (opcional)',
+    timezone: 'Zona horaria',
+  },
+  timezones: {
+    central: {
+      label: 'Hora del Centro',
+      places: 'CDMX, Guadalajara, Monterrey y casi todo el país',
+    },
+    southeast: {
+      label: 'Hora del Sureste',
+      places: 'Quintana Roo',
+    },
+    pacific: {
+      label: 'Hora del Pacífico',
+      places: 'Sonora, Sinaloa, Nayarit y Baja California Sur',
+    },
+    northwest: {
+      label: 'Hora del Noroeste',
+      places: 'Baja California',
+    },
+    northeastBorder: {
+      label: 'Frontera noreste',
+      places: 'Matamoros, Reynosa, Nuevo Laredo, Piedras Negras y Ojinaga',
+    },
+    juarez: {
+      label: 'Ciudad Juárez',
+      places: 'Frontera noroeste de Chihuahua',
+    },
+  },
+  reset: {
+    title: 'Recuperar contraseña',
+    hint: 'Te enviamos un enlace para que elijas una contraseña nueva.',
+    submit: 'Enviar enlace',
+    sentTitle: 'Revisa tu correo',
+    sent: 'Si {{email}} tiene una cuenta, el enlace llegará en unos minutos. Busca también en correo no deseado.',
+  },
+  join: {
+    title: 'Entrar con código',
+    hint: 'Escribe o escanea el código que el dueño creó para ti en Más › Equipo.',
+    code: 'Código de invitación',
+    scan: 'Escanear QR',
+    type: 'Escribir el código',
+    submit: 'Unirme',
+  },
+  signInAgain: {
+    title: 'Volver a entrar',
+    passwordHint: 'Confirma tu contraseña. Tus ventas y cambios siguen guardados en este teléfono.',
+    codeHint:
+      'Pide al dueño un código nuevo: Más › Equipo › {{name}}. Tus ventas siguen guardadas en este teléfono.',
+  },
+  pin: {
+    title: 'Tu PIN',
+    greeting: 'Hola, {{name}}',
+    choose: 'Elige un PIN de 4 dígitos',
+    repeat: 'Repite tu PIN',
+    enter: 'Escribe tu PIN',
+    current: 'Escribe tu PIN actual',
+    hint: 'Con él abres tu usuario en este teléfono, aun sin señal.',
+    joinHint: 'Con él entras a {{store}} en este teléfono, aun sin señal.',
+    sharingHint: 'Antes de prestar el teléfono, protege tu usuario para que nadie más lo abra.',
+    mismatch: 'Los PIN no coinciden. Elígelo de nuevo.',
+    delay: 'Demasiados intentos. Prueba de nuevo en {{time}}.',
+    progress: '{{typed}} de {{total}} dígitos',
+    forgot: 'Olvidé mi PIN',
+    saved: 'PIN guardado',
+  },
+  lock: {
+    title: '¿Quién atiende?',
+    switchUser: 'Cambiar de usuario',
+    addMember: 'Agregar a alguien más',
+  },
+  deactivated: {
+    title: 'Tu usuario está desactivado',
+    message: '{{name}}, ya no tienes acceso a {{store}}. Si es un error, habla con el dueño.',
+    uploaded: 'Todas tus ventas ya se subieron. Puedes cerrar sesión.',
+    remaining_one: 'Falta subir {{count}} cambio',
+    remaining_other: 'Faltan subir {{count}} cambios',
+    uploading: 'Deja la app abierta hasta que termine.',
+    offline: 'Conéctate a internet para que le lleguen al dueño.',
+    undeliverable:
+      'La tienda no los aceptó. Siguen en este teléfono; pide al dueño que revise tu acceso en Equipo.',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar la sesión de {{name}}?',
+    message: 'Sus datos y su carrito se borran de este teléfono; las ventas siguen en la tienda.',
+    undeliverable_one:
+      '{{count}} cambio no se ha podido subir. Se queda en este teléfono hasta que vuelva a entrar.',
+    undeliverable_other:
+      '{{count}} cambios no se han podido subir. Se quedan en este teléfono hasta que vuelva a entrar.',
+    needsPassword: 'Para volver hacen falta la contraseña y conexión.',
+    needsCode: 'Para volver hace falta un código nuevo del dueño.',
+    blockedTitle: 'Aún no puedes cerrar sesión',
+    blocked_one:
+      'Hay {{count}} cambio que solo está en este teléfono. Súbelo primero para no perderlo.',
+    blocked_other:
+      'Hay {{count}} cambios que solo están en este teléfono. Súbelos primero para no perderlos.',
+    viewPending: 'Ver pendientes',
   },
 };

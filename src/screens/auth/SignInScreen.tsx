@@ -1,61 +1,73 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emailSchema } from '@marchante/domain';
+import { credentialsSchema, getErrorCode, type Credentials } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { Button } from '@/components/atoms/Button';
-import { FormTextField } from '@/components/molecules/FormTextField';
-import { Notice } from '@/components/molecules/Notice';
+import { Column } from '@/components/atoms/Stack';
 import { Screen } from '@/components/templates/Screen';
-import { useServices, useSession } from '@/hooks/appContext';
+import { useSession } from '@/hooks/appContext';
+import { useAuthentication } from '@/hooks/auth/useAuthentication';
 import { useAction } from '@/hooks/useAction';
 
-const credentialsSchema = z.object({ email: emailSchema, password: z.string().min(1, 'required') });
+import { BrandHeader } from './BrandHeader';
+import { EmailField, PasswordField } from './CredentialFields';
+import { SubmitButton } from './SubmitButton';
 
+/** The first signed-out screen. On a locked phone it adds a member who has an e-mail. */
 export function SignInScreen() {
   const { t } = useTranslation();
-  const { auth, device } = useServices();
-  const enrolMember = useSession((state) => state.enrolMember);
-  const { control, handleSubmit } = useForm({
+  const navigation = useNavigation();
+  const hasSession = useSession((state) => Boolean(state.session));
+  const authentication = useAuthentication({ requiresNewPin: hasSession });
+  const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(credentialsSchema),
     mode: 'onTouched',
     defaultValues: { email: '', password: '' },
   });
 
-  const signIn = useAction(async (credentials: z.output<typeof credentialsSchema>) => {
-    const connectionId = device.createId();
-    await auth.signIn(connectionId, credentials);
-    await enrolMember(connectionId);
+  const signIn = useAction(async (credentials: Credentials) => {
+    try {
+      await authentication.signIn(credentials);
+    } catch (error) {
+      if (hasSession || getErrorCode(error) !== 'store_missing') throw error;
+      navigation.navigate('SignUp', { unfinishedEmail: credentials.email });
+    }
   }, 'inline');
+  const submit = handleSubmit(signIn.run);
 
   return (
     <Screen
-      title={t('account.signIn.title')}
-      footer={
-        <Button
-          label={t('account.signIn.submit')}
-          isLoading={signIn.isRunning}
-          onPress={handleSubmit(signIn.run)}
-        />
-      }
+      title={hasSession ? t('account.signIn.withEmail') : undefined}
+      footer={<SubmitButton label={t('account.signIn.submit')} action={signIn} onPress={submit} />}
     >
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('account.email')}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label={t('account.password')}
-        secureTextEntry
-        autoComplete="current-password"
-      />
-      {signIn.errorMessage ? <Notice tone="danger" message={signIn.errorMessage} /> : null}
+      {!hasSession && <BrandHeader />}
+      <EmailField control={control} name="email" onSubmit={() => setFocus('password')} />
+      <Column gap="none">
+        <PasswordField control={control} name="password" onSubmit={submit} />
+        <Button
+          variant="plain"
+          label={t('account.signIn.forgotPassword')}
+          onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
+        />
+      </Column>
+      {!hasSession && (
+        <Column gap="sm">
+          <Button
+            variant="secondary"
+            icon="storefront-plus-outline"
+            label={t('account.signIn.createStore')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+          <Button
+            variant="secondary"
+            icon="qrcode-scan"
+            label={t('account.signIn.join')}
+            onPress={() => navigation.navigate('Join')}
+          />
+        </Column>
+      )}
     </Screen>
   );
 }

@@ -1,18 +1,31 @@
-import { IconTile } from '@/components/atoms/IconTile';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useWorkspace } from '@/hooks/appContext';
+import { useSwitchUser } from '@/hooks/auth/useSwitchUser';
 import { useProfile } from '@/hooks/useDocuments';
 
+import { MemberAvatar } from './MemberAvatar';
+
 export function ActiveMemberCard() {
+  const { t } = useTranslation();
   const { member } = useWorkspace();
   const profile = useProfile();
+  const switchUser = useSwitchUser();
   return (
     <RowGroup>
       <ListRow
         title={profile.name}
-        subtitle={member.displayName}
-        leading={<IconTile icon="storefront-outline" />}
+        subtitle={`${member.displayName} · ${t(`common.roles.${member.role}`)}`}
+        leading={<MemberAvatar member={member} />}
+      />
+      <Button
+        variant="plain"
+        icon="account-switch-outline"
+        label={t('account.lock.switchUser')}
+        onPress={switchUser}
       />
     </RowGroup>
   );

@@ -1,115 +1,127 @@
-import { AppError, PROFILE_ID } from '@marchante/domain';
+import { AppError, getMemberOutboxStatus } from '@marchante/domain';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services/types';
 import { Outbox } from '@/sync/Outbox';
-import { ServerClock } from '@/sync/ServerClock';
 import { readStoredValue, runStorageWrite, writeStoredValue } from '@/sync/storage';
-import { SyncEngine } from '@/sync/SyncEngine';
 
-import { Workspace } from '../Workspace';
+import type { Workspace } from '../Workspace';
+import { fetchMember, registerPhone } from './enrolmentRequests';
+import { loadWorkspace } from './loadWorkspace';
+import { createPinStorage } from './pinStorage';
+import { removeAllStoreData, removeMemberData, removeStoreCache } from './removeStoredData';
+import type { SessionState } from './sessionState';
 import {
   enrolmentSchema,
+  findEnrolment,
+  getActiveEnrolment,
+  lockIfShared,
+  mergeMember,
+  removeEnrolment,
   SESSION_KEY,
   storedSessionSchema,
+  upsertEnrolment,
   type Enrolment,
   type StoredSession,
 } from './storedSession';
 
-export interface SessionState {
-  isLoaded: boolean;
-  session: StoredSession | undefined;
-  /** The active member's workspace. Undefined while nobody is signed in. */
-  workspace: Workspace | undefined;
-  /** Opens the stored session. Needs no connection. */
-  restoreSession(): Promise<void>;
-  /** Enrols the user who just signed in on `connectionId`, and makes them the active member. */
-  enrolMember(connectionId: string): Promise<void>;
-  activateMember(memberId: string): Promise<void>;
-  /** Signs out every member. Refuses while the outbox holds items. */
-  signOut(): Promise<void>;
-}
-
+export type { SessionState };
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
+export const getMemberItems = (outbox: Outbox, memberId: string) =>
+  [...outbox.getItems()].filter((item) => item.authorId === memberId);
+
+/** A workspace is bound to one member's connection and permissions. */
+const getWorkspaceKey = ({ id, connectionId, claimsVersion }: Enrolment) =>
+  `${id}/${connectionId}/${claimsVersion}`;
+
 export function createSessionStore(services: Services) {
-  // Each change replaces the sync engine, so changes run one at a time.
+  const { storage, auth } = services;
+  const pins = createPinStorage(services);
+  // A change can replace the sync engine, so changes run one at a time.
   const changeQueue = new PQueue({ concurrency: 1 });
+  let openWorkspaceKey: string | undefined;
 
   return createStore<SessionState>((set, get) => {
-    const getBackend = (connectionId: string, storeId: string) =>
-      services.getBackend({ connectionId, storeId });
     const loadOutbox = async (storeId: string) =>
       get().workspace?.outbox ?? Outbox.load(services, storeId);
 
+    /** Queues `change`, which is skipped when nobody is signed in. */
+    const changeSession = (
+      change: (session: StoredSession, workspace: Workspace) => Promise<void>,
+    ) =>
+      changeQueue.add(async () => {
+        const { session, workspace } = get();
+        if (session && workspace) await change(session, workspace);
+      });
+
     function getConnection(memberId: string) {
       const { session } = get();
-      const member = session?.enrolments.find((enrolment) => enrolment.id === memberId);
-      return (
-        session && member && { member, backend: getBackend(member.connectionId, session.storeId) }
-      );
+      const member = findEnrolment(session, memberId);
+      if (!session || !member) return undefined;
+      const { connectionId } = member;
+      return { member, backend: services.getBackend({ connectionId, storeId: session.storeId }) };
     }
 
-    async function openWorkspace(session: StoredSession): Promise<void> {
-      const { storeId } = session;
-      const member = session.enrolments.find(
-        (enrolment) => enrolment.id === session.activeMemberId,
-      );
-      if (!member) throw new Error(`activeMemberId ${session.activeMemberId} has no enrolment`);
-
+    async function closeWorkspace(): Promise<void> {
+      openWorkspaceKey = undefined;
       await get().workspace?.close();
-      const [outbox, clock] = await Promise.all([loadOutbox(storeId), ServerClock.load(services)]);
-      const active = { member, backend: getBackend(member.connectionId, storeId) };
-      const engine = new SyncEngine({
+    }
+
+    async function openSession(session: StoredSession): Promise<void> {
+      const workspaceKey = getWorkspaceKey(getActiveEnrolment(session));
+      if (workspaceKey === openWorkspaceKey) return set({ session });
+
+      await closeWorkspace();
+      const outbox = await loadOutbox(session.storeId);
+      const workspace = await loadWorkspace({
         services,
-        storeId,
+        session,
         outbox,
-        clock,
-        active,
         getConnection,
         refreshMember,
       });
-      await engine.loadStartupCollections();
-      set({
-        isLoaded: true,
-        session,
-        workspace: new Workspace({ services, session, ...active, engine, outbox, clock }),
-      });
-      void engine.start();
+      // A failed write is repeated by the next change of a member, or by the refresh on activation.
+      const handleMembersChange = () => void refreshOtherMembers().catch(() => undefined);
+      workspace.addCleanup(workspace.documents.subscribe('members', handleMembersChange));
+      openWorkspaceKey = workspaceKey;
+      set({ isLoaded: true, session, workspace });
+      void workspace.engine.start();
     }
 
-    async function saveAndOpen(session: StoredSession): Promise<void> {
-      await writeStoredValue(services.storage, SESSION_KEY, session);
-      await openWorkspace(session);
-    }
-
-    async function fetchEnrolment(
-      connectionId: string,
-    ): Promise<{ storeId: string; enrolment: Enrolment }> {
-      const { userId, email, claims } = await services.auth.refreshIdentity(connectionId);
-      if (!claims) throw new AppError('store_missing');
-      const member = await getBackend(connectionId, claims.storeId).getDocument('members', userId);
-      if (!member) throw new AppError('store_missing');
-      return {
-        storeId: claims.storeId,
-        enrolment: enrolmentSchema.parse({ ...member, connectionId, email }),
-      };
+    async function saveSession(session: StoredSession | undefined): Promise<void> {
+      if (session === get().session) return;
+      if (session) {
+        await writeStoredValue(storage, SESSION_KEY, session);
+        return openSession(session);
+      }
+      await runStorageWrite(storage.removeItem(SESSION_KEY));
+      await closeWorkspace();
+      set({ session: undefined, workspace: undefined });
     }
 
     async function refreshMember(memberId: string): Promise<void> {
-      const connectionId = getConnection(memberId)?.member.connectionId;
-      if (!connectionId) return;
-      const { enrolment } = await fetchEnrolment(connectionId);
-      await changeQueue.add(async () => {
-        const { session } = get();
-        const previous = getConnection(memberId)?.member;
-        if (!session || !previous || enrolment.claimsVersion <= previous.claimsVersion) return;
-        await saveAndOpen({
-          ...session,
-          enrolments: replaceEnrolment(session.enrolments, enrolment),
-        });
-      });
+      const enrolment = findEnrolment(get().session, memberId);
+      if (!enrolment) return;
+      const { member } = await fetchMember(services, enrolment.connectionId);
+      await changeSession((session) => saveSession(mergeMember(session, member)));
+    }
+
+    /** Applies the cached member documents, so that an edit also holds after an offline switch. */
+    function refreshOtherMembers(): Promise<void> {
+      return changeSession((session, { documents }) =>
+        saveSession(
+          session.enrolments
+            .filter(({ id }) => id !== session.activeMemberId)
+            .map(({ id }) => documents.getDocument('members', id))
+            .reduce(mergeMember, session),
+        ),
+      );
+    }
+
+    async function removeSecrets({ id, connectionId }: Enrolment): Promise<void> {
+      await Promise.all([auth.signOut(connectionId), pins.removePin(id)]);
     }
 
     return {
@@ -119,57 +131,70 @@ export function createSessionStore(services: Services) {
 
       restoreSession: () =>
         changeQueue.add(async () => {
-          const session = await readStoredValue(services.storage, SESSION_KEY, storedSessionSchema);
-          if (session) await openWorkspace(session);
+          const session = await readStoredValue(storage, SESSION_KEY, storedSessionSchema);
+          if (session) await openSession(lockIfShared(session));
           else set({ isLoaded: true });
         }),
 
-      enrolMember: (connectionId) =>
+      enrolMember: (connectionId, options) =>
         changeQueue.add(async () => {
-          const { storeId, enrolment } = await fetchEnrolment(connectionId);
+          const { storeId, email, member, backend } = await fetchMember(services, connectionId);
           const { session } = get();
           if (session && session.storeId !== storeId) throw new AppError('other_store');
+          const previous = findEnrolment(session, member.id);
 
-          const backend = getBackend(connectionId, storeId);
-          const phoneId = (await loadOutbox(storeId)).getPhoneId();
-          const { letter } = await backend.callFunction('registerPhone', { phoneId });
-          const fallbackProfile = await backend.getDocument('profile', PROFILE_ID);
-          if (!fallbackProfile) throw new AppError('store_missing');
+          // A deactivated member can sign in again only to upload what this phone already holds.
+          const registration = member.active
+            ? await registerPhone(backend, (await loadOutbox(storeId)).getPhoneId())
+            : previous && session;
+          if (!registration) throw new AppError('member_inactive');
 
-          const enrolments = replaceEnrolment(session?.enrolments ?? [], enrolment);
-          await saveAndOpen({
-            storeId,
-            phoneLetter: letter,
-            fallbackProfile,
-            enrolments,
-            activeMemberId: enrolment.id,
-          });
+          const pinStatus = options?.requiresNewPin ? 'required' : previous?.pinStatus;
+          const enrolments = session?.enrolments ?? [];
+          await saveSession(
+            upsertEnrolment(
+              { ...registration, storeId, enrolments, activeMemberId: member.id, isLocked: false },
+              enrolmentSchema.parse({ ...member, connectionId, email, pinStatus }),
+            ),
+          );
+          if (previous && previous.connectionId !== connectionId)
+            await auth.signOut(previous.connectionId);
         }),
 
       activateMember: (activeMemberId) =>
-        changeQueue.add(async () => {
-          const { session } = get();
-          if (session) await saveAndOpen({ ...session, activeMemberId });
+        changeSession((session) => saveSession({ ...session, activeMemberId, isLocked: false })),
+
+      lockPhone: () => changeSession((session) => saveSession({ ...session, isLocked: true })),
+
+      savePin: (pin) =>
+        changeSession(async (session) => {
+          const member = getActiveEnrolment(session);
+          await pins.savePin(member.id, pin);
+          await saveSession(upsertEnrolment(session, { ...member, pinStatus: 'set' }));
         }),
 
-      signOut: () =>
-        changeQueue.add(async () => {
-          const { session, workspace } = get();
-          if (!session || !workspace) return;
-          const { queuedCount, rejectedCount } = workspace.outbox.getCounts();
-          if (queuedCount + rejectedCount > 0) throw new AppError('outbox_not_empty');
+      verifyPin: (memberId, pin) => changeQueue.add(() => pins.verifyPin(memberId, pin)),
 
-          await runStorageWrite(services.storage.removeItem(SESSION_KEY));
-          await workspace.close();
-          set({ session: undefined, workspace: undefined });
-          await Promise.all(
-            session.enrolments.map((enrolment) => services.auth.signOut(enrolment.connectionId)),
-          );
+      signOut: (memberId) =>
+        changeSession(async (session, { outbox }) => {
+          const member = findEnrolment(session, memberId);
+          if (!member) return;
+          if (getMemberOutboxStatus(member, getMemberItems(outbox, memberId)) === 'pending')
+            throw new AppError('outbox_not_empty');
+
+          const nextSession = removeEnrolment(session, memberId);
+          await saveSession(nextSession);
+          await removeSecrets(member);
+          if (nextSession) await removeMemberData(storage, session.storeId, memberId);
+          else await removeStoreCache(storage, session.storeId);
+        }),
+
+      removeStore: () =>
+        changeSession(async ({ storeId, enrolments }) => {
+          await saveSession(undefined);
+          await Promise.all(enrolments.map(removeSecrets));
+          await removeAllStoreData(storage, storeId);
         }),
     };
   });
-}
-
-function replaceEnrolment(enrolments: Enrolment[], enrolment: Enrolment): Enrolment[] {
-  return [...enrolments.filter(({ id }) => id !== enrolment.id), enrolment];
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { storeProfileDetailsSchema } from './storeProfile';
+import { newStoreSchema } from './signUp';
 import type { CallableTable } from '../callables/callable';
-import { idSchema, nameSchema } from '../core/fieldSchemas';
+import { idSchema, memberIdSchema } from '../core/fieldSchemas';
+import { teamCallables } from '../team/callables';
 
 export const accountCallables = {
   getServerTime: {
@@ -12,9 +13,7 @@ export const accountCallables = {
   },
   createStore: {
     access: 'signedIn',
-    input: storeProfileDetailsSchema
-      .pick({ name: true, rfc: true, timezone: true })
-      .extend({ ownerName: nameSchema }),
+    input: newStoreSchema,
     output: z.object({ storeId: z.string() }),
   },
   registerPhone: {
@@ -22,4 +21,19 @@ export const accountCallables = {
     input: z.object({ phoneId: idSchema }),
     output: z.object({ letter: z.string() }),
   },
+  /** Copies the caller's member document into their claims. */
+  repairClaims: { access: 'signedIn', input: z.object({}), output: z.object({}) },
+  /** For staff. `memberId` must be the caller's. */
+  deleteAccount: {
+    access: {},
+    input: z.object({ memberId: memberIdSchema }),
+    output: z.object({}),
+  },
+  /** Also deletes every member's account. `storeId` must be the caller's. */
+  deleteStore: {
+    access: { permission: 'manageStore' },
+    input: z.object({ storeId: idSchema }),
+    output: z.object({}),
+  },
+  ...teamCallables,
 } satisfies CallableTable;

@@ -39,6 +39,9 @@ export interface Member {
 
 export interface Invite {
   code: string;
+  /** The member whom the code signs in. Redemption creates that member when they do not exist yet. */
+  memberId: string;
+  displayName: string;
   role: Role;
   expiresAtMs: number;
   usedBy: string | null;

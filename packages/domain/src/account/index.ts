@@ -1,8 +1,10 @@
 import { profileUpdate } from './storeProfile';
 
+export * from '../team';
 export * from './callables';
 export * from './documents';
 export * from './phoneLetter';
+export * from './signUp';
 export * from './storeProfile';
 
 export const accountItemTypes = { 'profile.update': profileUpdate };
@@ -13,4 +15,13 @@ export type AccountErrorCode =
   | 'weak_password'
   | 'store_missing'
   | 'other_store'
-  | 'outbox_not_empty';
+  | 'outbox_not_empty'
+  | 'invite_not_found'
+  | 'invite_expired'
+  | 'invite_used'
+  | 'invite_for_other_member'
+  | 'member_limit_reached'
+  | 'owner_not_editable'
+  | 'wrong_pin'
+  | 'pin_delayed'
+  | 'pin_disabled';

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { inviteCodeSchema } from './inviteCode';
+import { memberAccessSchema, staffRoleSchema } from './memberAccess';
+import { memberStatusSchema } from './memberStatus';
+import type { CallableTable } from '../callables/callable';
+import { idSchema, memberIdSchema, nameSchema } from '../core/fieldSchemas';
+
+const OWNER_ACCESS = { permission: 'manageStore' } as const;
+
+export const newMemberSchema = z.object({ displayName: nameSchema, role: staffRoleSchema });
+
+export const teamCallables = {
+  inviteMember: {
+    access: OWNER_ACCESS,
+    input: newMemberSchema,
+    output: z.object({ inviteId: z.string() }),
+  },
+  /** Issues a code that signs an existing member in, and revokes their earlier codes. */
+  reinviteMember: {
+    access: OWNER_ACCESS,
+    input: z.object({ memberId: memberIdSchema }),
+    output: z.object({ inviteId: z.string() }),
+  },
+  revokeInvite: {
+    access: OWNER_ACCESS,
+    input: z.object({ inviteId: idSchema }),
+    output: z.object({}),
+  },
+  redeemInvite: {
+    access: 'anyone',
+    input: z.object({
+      code: inviteCodeSchema,
+      /** A random id. Repeating it repeats a redemption whose response was lost. */
+      attemptId: idSchema,
+      /** When given, a code for another store or member is refused and stays unused. */
+      expectedStoreId: idSchema.nullable(),
+      expectedMemberId: memberIdSchema.nullable(),
+    }),
+    output: z.object({ customToken: z.string() }),
+  },
+  updateMember: {
+    access: OWNER_ACCESS,
+    input: z.object({
+      memberId: memberIdSchema,
+      displayName: nameSchema,
+      /** Null leaves the role and permissions as they are. */
+      access: memberAccessSchema.nullable(),
+    }),
+    output: z.object({}),
+  },
+  setMemberStatus: {
+    access: OWNER_ACCESS,
+    input: z.object({ memberId: memberIdSchema, status: memberStatusSchema }),
+    output: z.object({}),
+  },
+  updateReviewFlag: {
+    access: OWNER_ACCESS,
+    input: z.object({ flagId: idSchema, isResolved: z.boolean() }),
+    output: z.object({}),
+  },
+} satisfies CallableTable;

@@ -1,0 +1,7 @@
+export * from './callables';
+export * from './inviteCode';
+export * from './memberAccess';
+export * from './memberLimit';
+export * from './memberStatus';
+export * from './pin';
+export * from './signOut';

@@ -1,0 +1,29 @@
+import { AppError } from '@marchante/domain';
+
+import { useSession, useWorkspace } from '../appContext';
+import { useMemberOutbox } from '../auth/useSignOut';
+import { useCallable } from '../useCallable';
+
+export function useAccountDeletion() {
+  const { member, storeId, services } = useWorkspace();
+  const signOut = useSession((state) => state.signOut);
+  const removeStore = useSession((state) => state.removeStore);
+  const outboxStatus = useMemberOutbox(member).status;
+  const deleteAccount = useCallable('deleteAccount');
+  const deleteStore = useCallable('deleteStore');
+
+  return {
+    /** The password shows that the owner is holding the phone, and not someone who found it unlocked. */
+    verifyPassword: (password: string) =>
+      services.auth.signIn(member.connectionId, { email: member.email ?? '', password }),
+    async deleteStore(): Promise<void> {
+      await deleteStore.mutateAsync({ storeId });
+      await removeStore();
+    },
+    async deleteStaffAccount(): Promise<void> {
+      if (outboxStatus !== 'empty') throw new AppError('outbox_not_empty');
+      await deleteAccount.mutateAsync({ memberId: member.id });
+      await signOut(member.id);
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/templates/Screen';
+import { useWorkspace } from '@/hooks/appContext';
+import { useProfile } from '@/hooks/useDocuments';
+
+import { NewPinEntry } from './NewPinEntry';
+
+/** The step between joining and the first screen of the store. */
+export function RequiredPinScreen() {
+  const { t } = useTranslation();
+  const { member } = useWorkspace();
+  const profile = useProfile();
+  return (
+    <Screen title={t('account.pin.greeting', { name: member.displayName })}>
+      <NewPinEntry hint={t('account.pin.joinHint', { store: profile.name })} />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { Field } from '@/components/molecules/Field';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Section } from '@/components/molecules/Section';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { usePreferences } from '@/hooks/appContext';
+import { useAction } from '@/hooks/useAction';
+
+const THEME_NAMES = ['light', 'dark', 'system'] as const;
+
+/** Each language is named in itself, so that anyone can find their own. */
+const LANGUAGE_CHOICES = [
+  { value: 'es', label: 'Español' },
+  { value: 'en', label: 'English' },
+] as const;
+
+export function PreferenceSection() {
+  const { t } = useTranslation();
+  const preferences = usePreferences((state) => state);
+  const update = useAction(preferences.updatePreferences).run;
+  return (
+    <Section title={t('settings.sections.phone')}>
+      <RowGroup>
+        <SwitchRow
+          label={t('settings.notifications')}
+          description={t('settings.notificationsHint')}
+          value={preferences.notificationsOn}
+          onChange={(notificationsOn) => update({ notificationsOn })}
+        />
+      </RowGroup>
+      <Card>
+        <Field label={t('settings.theme')}>
+          <SegmentedControl
+            choices={THEME_NAMES.map((value) => ({ value, label: t(`settings.themes.${value}`) }))}
+            value={preferences.theme}
+            onChange={(theme) => update({ theme })}
+          />
+        </Field>
+        <Field label={t('settings.language')}>
+          <SegmentedControl
+            choices={LANGUAGE_CHOICES}
+            value={preferences.language}
+            onChange={(language) => update({ language })}
+          />
+        </Field>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Text } from '@/components/atoms/Text';
+import { Screen } from '@/components/templates/Screen';
+import { useProfileForm } from '@/hooks/settings/useProfileForm';
+
+import { StoreFields } from '../auth/StoreFields';
+
+export function StoreDetailsScreen() {
+  const { t } = useTranslation();
+  const { control, save, isSaving } = useProfileForm();
+  return (
+    <Screen
+      title={t('settings.links.StoreDetails.title')}
+      footer={<Button label={t('common.save')} isLoading={isSaving} onPress={save} />}
+    >
+      <StoreFields control={control} />
+      <Text variant="caption" color="secondary">
+        {t('settings.timezoneHint')}
+      </Text>
+    </Screen>
+  );
+}

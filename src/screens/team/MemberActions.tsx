@@ -1,0 +1,70 @@
+import { getMemberStatus, UPLOAD_PERIOD_DAY_COUNT, type StoreDocument } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Text } from '@/components/atoms/Text';
+import { Section } from '@/components/molecules/Section';
+import { useWorkspace } from '@/hooks/appContext';
+import { useInviteRefresh } from '@/hooks/team/useTeam';
+import { useAction } from '@/hooks/useAction';
+import { useCallable } from '@/hooks/useCallable';
+import { useFeedback } from '@/hooks/useFeedback';
+
+/** The status change that is offered in each status, besides reactivation. */
+const STATUS_CHANGES = {
+  active: { name: 'deactivate', nextStatus: 'uploadOnly', isDestructive: true },
+  uploadOnly: { name: 'endUploads', nextStatus: 'blocked', isDestructive: true },
+  blocked: { name: 'allowUploads', nextStatus: 'uploadOnly', isDestructive: false },
+} as const;
+
+export function MemberActions({ member }: { member: StoreDocument<'members'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { askConfirmation } = useFeedback();
+  const reinviteMember = useCallable('reinviteMember');
+  const setMemberStatus = useCallable('setMemberStatus');
+  const refreshInvites = useInviteRefresh();
+  const status = getMemberStatus(member, useWorkspace().clock.getTimeMs());
+  const { name, nextStatus, isDestructive } = STATUS_CHANGES[status];
+
+  const reinvite = useAction(async () => {
+    const { inviteId } = await reinviteMember.mutateAsync({ memberId: member.id });
+    await refreshInvites();
+    navigation.navigate('Invite', { inviteId });
+  });
+  const changeStatus = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: t(`team.statusChanges.${name}.title`, { name: member.displayName }),
+      message: t(`team.statusChanges.${name}.message`, { days: UPLOAD_PERIOD_DAY_COUNT }),
+      confirmLabel: t(`team.statusChanges.${name}.action`),
+      isDestructive,
+    });
+    if (isConfirmed) await setMemberStatus.mutateAsync({ memberId: member.id, status: nextStatus });
+  });
+
+  return (
+    <Section title={t('team.sections.access')}>
+      {status !== 'blocked' && (
+        <>
+          <Button
+            variant="secondary"
+            icon="qrcode"
+            label={t('team.reinvite')}
+            isLoading={reinvite.isRunning}
+            onPress={reinvite.run}
+          />
+          <Text variant="caption" color="secondary">
+            {t(member.active ? 'team.reinviteHint' : 'team.reinviteInactiveHint')}
+          </Text>
+        </>
+      )}
+      <Button
+        variant={isDestructive ? 'danger' : 'secondary'}
+        label={t(`team.statusChanges.${name}.action`)}
+        isLoading={changeStatus.isRunning}
+        onPress={changeStatus.run}
+      />
+    </Section>
+  );
+}

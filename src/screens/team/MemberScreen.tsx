@@ -1,0 +1,91 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { CALLABLES, type CallableInput, type StoreDocument } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { Notice } from '@/components/molecules/Notice';
+import { Screen } from '@/components/templates/Screen';
+import { useAction } from '@/hooks/useAction';
+import { useCallable } from '@/hooks/useCallable';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenParams } from '@/hooks/useScreenParams';
+
+import { ConnectionNotice } from './ConnectionNotice';
+import { InactiveMember } from './InactiveMember';
+import { MemberAccessFields } from './MemberAccessFields';
+import { MemberActions } from './MemberActions';
+
+export function MemberScreen() {
+  const { t } = useTranslation();
+  const member = useDocument('members', useScreenParams<'Member'>().memberId);
+  if (!member) {
+    return (
+      <Screen title={t('navigation.routes.Team')}>
+        <EmptyState icon="account-question-outline" title={t('errors.not_found')} />
+      </Screen>
+    );
+  }
+  return member.active ? <MemberEditor member={member} /> : <InactiveMember member={member} />;
+}
+
+function MemberEditor({ member }: { member: StoreDocument<'members'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const updateMember = useCallable('updateMember');
+  const { id: memberId, displayName, role, permissions } = member;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(CALLABLES.updateMember.input),
+    mode: 'onTouched',
+    defaultValues: {
+      memberId,
+      displayName,
+      access: role === 'owner' ? null : { role, permissions },
+    },
+  });
+  const accessField = useController({ control, name: 'access' }).field;
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+
+  const save = useAction(async (changes: CallableInput<'updateMember'>) => {
+    await updateMember.mutateAsync(changes);
+    showToast({ message: t('settings.saved') });
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={displayName}
+      footer={
+        <Button
+          label={t('common.save')}
+          disabled={!formState.isDirty}
+          isLoading={save.isRunning}
+          onPress={handleSubmit(save.run)}
+        />
+      }
+    >
+      <ConnectionNotice />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('team.name')}
+        autoCapitalize="words"
+      />
+      {accessField.value ? (
+        <>
+          <MemberAccessFields value={accessField.value} onChange={accessField.onChange} />
+          <MemberActions member={member} />
+        </>
+      ) : (
+        <Notice message={t('team.roleDescriptions.owner')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  newMemberSchema,
+  staffRoleSchema,
+  type CallableInput,
+  type StaffRole,
+} from '@marchante/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Icon } from '@/components/atoms/Icon';
+import { IconTile } from '@/components/atoms/IconTile';
+import { Touchable } from '@/components/atoms/Touchable';
+import { Field } from '@/components/molecules/Field';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Screen } from '@/components/templates/Screen';
+import { useSeatAction } from '@/hooks/team/useSeatAction';
+import { useInviteRefresh } from '@/hooks/team/useTeam';
+import { useCallable } from '@/hooks/useCallable';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+
+import { ConnectionNotice } from './ConnectionNotice';
+
+const ROLE_TILES = {
+  cashier: { icon: 'cash-register', tone: 'success' },
+  stock: { icon: 'package-variant-closed', tone: 'info' },
+} as const;
+
+export function NewMemberScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const inviteMember = useCallable('inviteMember');
+  const refreshInvites = useInviteRefresh();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(newMemberSchema),
+    mode: 'onTouched',
+    defaultValues: { displayName: '', role: 'cashier' },
+  });
+  const roleField = useController({ control, name: 'role' }).field;
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+
+  const invite = useSeatAction(async (newMember: CallableInput<'inviteMember'>) => {
+    const { inviteId } = await inviteMember.mutateAsync(newMember);
+    await refreshInvites();
+    allowLeaving();
+    navigation.dispatch(StackActions.replace('Invite', { inviteId }));
+  });
+
+  return (
+    <Screen
+      title={t('team.add')}
+      footer={
+        <Button
+          label={t('team.invite.create')}
+          isLoading={invite.isRunning}
+          onPress={handleSubmit(invite.run)}
+        />
+      }
+    >
+      <ConnectionNotice />
+      <FormTextField
+        control={control}
+        name="displayName"
+        label={t('team.name')}
+        autoCapitalize="words"
+      />
+      <Field label={t('team.role')} hint={t('team.roleHint')}>
+        <RowGroup>
+          {staffRoleSchema.options.map((role) => (
+            <RoleOption
+              key={role}
+              role={role}
+              isSelected={role === roleField.value}
+              onPress={() => roleField.onChange(role)}
+            />
+          ))}
+        </RowGroup>
+      </Field>
+    </Screen>
+  );
+}
+
+function RoleOption({
+  role,
+  isSelected,
+  onPress,
+}: {
+  role: StaffRole;
+  isSelected: boolean;
+  onPress(): void;
+}) {
+  const { t } = useTranslation();
+  const label = t(`common.roles.${role}`);
+  return (
+    <Touchable role="radio" aria-label={label} aria-checked={isSelected} onPress={onPress}>
+      <ListRow
+        title={label}
+        subtitle={t(`team.roleDescriptions.${role}`)}
+        leading={<IconTile {...ROLE_TILES[role]} />}
+        trailing={
+          <Icon
+            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+            color={isSelected ? 'primary' : 'secondary'}
+          />
+        }
+      />
+    </Touchable>
+  );
+}

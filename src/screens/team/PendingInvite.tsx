@@ -1,0 +1,124 @@
+import { buildWhatsAppUrl, formatInviteCode, type StoreDocument } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import { Button } from '@/components/atoms/Button';
+import { Card } from '@/components/atoms/Card';
+import { IconButton } from '@/components/atoms/IconButton';
+import { Column, Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Notice } from '@/components/molecules/Notice';
+import { Screen } from '@/components/templates/Screen';
+import { useServices } from '@/hooks/appContext';
+import { useInviteRefresh } from '@/hooks/team/useTeam';
+import { useAction } from '@/hooks/useAction';
+import { useCallable } from '@/hooks/useCallable';
+import { useProfile } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormat } from '@/hooks/useFormat';
+import { LIGHT_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
+
+const QR_TO_SCREEN_HEIGHT_RATIO = 0.24;
+
+/** An unused invite's QR and code, to show, share or revoke. */
+export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { sharing } = useServices();
+  const { askConfirmation } = useFeedback();
+  const { formatDateAndTime } = useFormat();
+  const profile = useProfile();
+  const revokeInvite = useCallable('revokeInvite');
+  const refreshInvites = useInviteRefresh();
+  const qrSize = Math.round(useWindowDimensions().height * QR_TO_SCREEN_HEIGHT_RATIO);
+
+  const code = formatInviteCode(invite.code);
+  const time = formatDateAndTime(invite.expiresAtMs);
+  const message = t('team.invite.message', {
+    name: invite.displayName,
+    store: profile.name,
+    time,
+    code,
+  });
+  const sendByWhatsApp = useAction(() => sharing.openUrl(buildWhatsAppUrl(null, message)));
+  const share = useAction(() => sharing.shareText(message));
+  const revoke = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('team.invite.revokeTitle'),
+      message: t('team.invite.revokeMessage', { name: invite.displayName }),
+      confirmLabel: t('team.invite.revoke'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await revokeInvite.mutateAsync({ inviteId: invite.id });
+    navigation.goBack();
+    await refreshInvites();
+  });
+
+  return (
+    <Screen
+      title={t('team.invite.title')}
+      footer={
+        <Row>
+          <IconButton
+            variant="secondary"
+            size="large"
+            icon="share-variant-outline"
+            label={t('common.share')}
+            onPress={share.run}
+          />
+          <Button
+            fill
+            icon="whatsapp"
+            label={t('team.invite.whatsApp')}
+            onPress={sendByWhatsApp.run}
+          />
+        </Row>
+      }
+    >
+      <Card style={styles.card}>
+        <Text variant="bodyStrong" align="center">
+          {`${invite.displayName} · ${t(`common.roles.${invite.role}`)}`}
+        </Text>
+        {/* Scanners need dark modules on a light ground, so the QR ignores the theme. */}
+        <View accessible role="img" aria-label={t('team.invite.qr')} style={styles.qr}>
+          <QRCode
+            value={code}
+            size={qrSize}
+            color={LIGHT_PALETTE.text}
+            backgroundColor={LIGHT_PALETTE.surface}
+          />
+        </View>
+        <Column gap="none" align="center">
+          <Text
+            variant="display"
+            selectable
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.code}
+          >
+            {code}
+          </Text>
+          <Text variant="caption" color="secondary" align="center">
+            {t('team.invite.validity', { time })}
+          </Text>
+        </Column>
+      </Card>
+      <Notice message={t('team.invite.instructions')} />
+      <Button
+        variant="danger"
+        label={t('team.invite.revoke')}
+        isLoading={revoke.isRunning}
+        onPress={revoke.run}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  qr: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: LIGHT_PALETTE.surface },
+  code: { fontSize: 36, lineHeight: 44, letterSpacing: 1 },
+});
