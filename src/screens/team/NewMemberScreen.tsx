@@ -38,7 +38,7 @@ export function NewMemberScreen() {
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(newMemberSchema),
     mode: 'onTouched',
-    defaultValues: { displayName: '', role: 'cashier' },
+    defaultValues: { displayName: '', role: 'cashier' as StaffRole },
   });
   const roleField = useController({ control, name: 'role' }).field;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
