@@ -3,6 +3,7 @@ import {
   DAY_MS,
   getHashBucket,
   HISTORY_DAY_COUNT,
+  splitIntoChunks,
   type CollectionName,
   type StoreDocument,
 } from '@marchante/domain';
@@ -10,13 +11,14 @@ import PQueue from 'p-queue';
 
 import type { KeyValueStorage } from '@/services/storage/types';
 
+import { getDayIndex, getFirstKeptDayIndex } from './historyWindow';
 import { readStoredValues, removeStoredValues, writeStoredValue } from './storage';
 
 // Android cannot read a row over about 2 MB.
 const SHARD_COUNT = 64;
 const SHARDS_PER_HISTORY_DAY = 8;
 
-const getDayIndex = (timestampMs: number) => Math.floor(timestampMs / DAY_MS);
+const SHARDS_PER_READ = 16;
 
 /** The server's documents of one collection, in memory and in storage shards, with the download cursor. */
 export class CollectionCache {
@@ -26,6 +28,8 @@ export class CollectionCache {
   private readonly unsavedShards = new Set<string>();
   private readonly writeQueue = new PQueue({ concurrency: 1 });
   private readonly cursorKey: string;
+  private readonly prunedBeforeKey: string;
+  private prunedBeforeMs = 0;
   private cursorMs: number | undefined;
   private isClosed = false;
 
@@ -35,6 +39,7 @@ export class CollectionCache {
     readonly prefix: string,
   ) {
     this.cursorKey = `${prefix}cursor`;
+    this.prunedBeforeKey = `${prefix}prunedBefore`;
   }
 
   /** Every server write before this time is stored. Undefined until the first download. */
@@ -42,27 +47,31 @@ export class CollectionCache {
     return this.cursorMs;
   }
 
-  async load(storageKeys: readonly string[], nowMs: number): Promise<void> {
+  /** This history collection holds every readable document created at or after the returned time. */
+  getHistoryStartMs(nowMs: number): number {
+    return Math.max(this.prunedBeforeMs, nowMs - HISTORY_DAY_COUNT * DAY_MS);
+  }
+
+  async load(storageKeys: readonly string[]): Promise<void> {
     const keys = storageKeys.filter((key) => key.startsWith(this.prefix));
-    const expiredKeys = keys.filter((key) => this.isExpiredShard(key, nowMs));
     const unreadableKeys: string[] = [];
 
-    await readStoredValues(
-      this.storage,
-      keys.filter((key) => !expiredKeys.includes(key)),
-      (key, value) => {
+    // Each batch is parsed in one go, so small batches keep the screen responsive.
+    for (const batch of splitIntoChunks(keys, SHARDS_PER_READ)) {
+      await readStoredValues(this.storage, batch, (key, value) => {
         if (key === this.cursorKey && typeof value === 'number') this.cursorMs = value;
+        else if (key === this.prunedBeforeKey && typeof value === 'number')
+          this.prunedBeforeMs = value;
         else if (isShard(value)) this.loadShard(key, value);
         else unreadableKeys.push(key);
-      },
-    );
+      });
+    }
+    if (unreadableKeys.length === 0) return;
 
     // Without its cursor the collection is downloaded again, which restores an unreadable shard.
-    if (unreadableKeys.length > 0) {
-      this.cursorMs = undefined;
-      await removeStoredValues(this.storage, [this.cursorKey]);
-    }
-    await removeStoredValues(this.storage, [...unreadableKeys, ...expiredKeys]);
+    this.cursorMs = undefined;
+    await removeStoredValues(this.storage, [this.cursorKey]);
+    await removeStoredValues(this.storage, unreadableKeys);
   }
 
   /** Keeps the documents that are newer than the cached ones, and returns their ids. */
@@ -84,8 +93,7 @@ export class CollectionCache {
 
   /** Stores every merged document, and only then advances the cursor to `cursorMs`. */
   save(cursorMs?: number): Promise<void> {
-    return this.writeQueue.add(async () => {
-      if (this.isClosed) throw new Error(`The cache at ${this.prefix} is closed`);
+    return this.queueWrite(async () => {
       for (const shardKey of [...this.unsavedShards]) await this.saveShard(shardKey);
       if (cursorMs === undefined || cursorMs <= (this.cursorMs ?? -1)) return;
       await writeStoredValue(this.storage, this.cursorKey, cursorMs);
@@ -93,10 +101,43 @@ export class CollectionCache {
     });
   }
 
+  /** Deletes the history days that are too old or too many. Resolves with whether there were any. */
+  pruneHistory(nowMs: number): Promise<boolean> {
+    return this.queueWrite(async () => {
+      const shards = [...this.idsByShard].flatMap(([key, ids]) => {
+        const dayIndex = /\/day\/(\d+)\//.exec(key)?.[1];
+        return dayIndex ? [{ key, ids, dayIndex: Number(dayIndex), documentCount: ids.size }] : [];
+      });
+      const firstKeptDayIndex = getFirstKeptDayIndex(shards, nowMs);
+      const prunedShards = shards.filter((shard) => shard.dayIndex < firstKeptDayIndex);
+      if (prunedShards.length === 0) return false;
+
+      this.prunedBeforeMs = Math.max(this.prunedBeforeMs, firstKeptDayIndex * DAY_MS);
+      await writeStoredValue(this.storage, this.prunedBeforeKey, this.prunedBeforeMs);
+      for (const { key, ids } of prunedShards) {
+        for (const id of ids) this.documents.delete(id);
+        this.idsByShard.delete(key);
+        this.unsavedShards.delete(key);
+      }
+      await removeStoredValues(
+        this.storage,
+        prunedShards.map((shard) => shard.key),
+      );
+      return true;
+    });
+  }
+
   /** Resolves when this instance has made its last write, so that another can take over its keys. */
   close(): Promise<void> {
     this.isClosed = true;
     return this.writeQueue.onIdle();
+  }
+
+  private queueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    return this.writeQueue.add(() => {
+      if (this.isClosed) throw new Error(`The cache at ${this.prefix} is closed`);
+      return write();
+    });
   }
 
   private loadShard(shardKey: string, documents: StoreDocument[]): void {
@@ -126,11 +167,6 @@ export class CollectionCache {
     return COLLECTIONS[this.collection].cache === 'history'
       ? `${this.prefix}day/${getDayIndex(createdAtMs)}/${getHashBucket(id, SHARDS_PER_HISTORY_DAY)}`
       : `${this.prefix}${getHashBucket(id, SHARD_COUNT)}`;
-  }
-
-  private isExpiredShard(key: string, nowMs: number): boolean {
-    const dayIndex = /\/day\/(\d+)\//.exec(key)?.[1];
-    return dayIndex !== undefined && Number(dayIndex) < getDayIndex(nowMs) - HISTORY_DAY_COUNT;
   }
 }
 

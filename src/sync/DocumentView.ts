@@ -103,7 +103,7 @@ export class DocumentView implements DocumentReader {
     }
     for (const collection of changedCollections) this.clearList(collection);
     this.notifyKeys([...previousKeys, ...items.flatMap((item) => this.addOverlays(item))]);
-    for (const collection of changedCollections) this.notify(collection, undefined);
+    for (const collection of changedCollections) this.refreshCollection(collection);
   }
 
   /** Merges server documents into the cache in memory. The caller saves the cache. */
@@ -116,6 +116,12 @@ export class DocumentView implements DocumentReader {
     }
     this.clearList(collection);
     this.notify(collection, changedIds);
+  }
+
+  /** Call after documents have left the cache. */
+  refreshCollection(collection: CollectionName): void {
+    this.clearList(collection);
+    this.notify(collection, undefined);
   }
 
   private addOverlays(item: Item): DocumentKey[] {

@@ -1,4 +1,4 @@
-import { COLLECTIONS, DAY_MS, getErrorCode, HISTORY_DAY_COUNT, MINUTE_MS } from '@marchante/domain';
+import { COLLECTIONS, getErrorCode, MINUTE_MS } from '@marchante/domain';
 
 import type { ChangeQuery, Unsubscribe } from '@/services/backend/types';
 
@@ -67,23 +67,28 @@ export class Downloader {
 
   private async downloadCollection(cache: CollectionCache, startedAtMs: number): Promise<void> {
     const finalCursorMs = startedAtMs - CURSOR_OVERLAP_MS;
+    const saveProgress = async (cursorMs: number) => {
+      // Pruning goes by the server's time, because the phone's clock can jump ahead.
+      if (await cache.pruneHistory(startedAtMs)) this.view.refreshCollection(cache.collection);
+      await cache.save(cursorMs);
+    };
     let pageCount = 0;
     await this.context.active.backend.downloadChanges(
       this.getChangeQuery(cache),
       async ({ documents, lastUpdatedAtMs }) => {
         this.view.mergeDocuments(cache.collection, documents);
         if (++pageCount % PAGES_PER_SAVE === 0)
-          await cache.save(Math.min(lastUpdatedAtMs, finalCursorMs));
+          await saveProgress(Math.min(lastUpdatedAtMs, finalCursorMs));
       },
     );
-    await cache.save(finalCursorMs);
+    await saveProgress(finalCursorMs);
   }
 
   private getChangeQuery(cache: CollectionCache): ChangeQuery {
     const { collection } = cache;
     const oldestMs =
       COLLECTIONS[collection].cache === 'history'
-        ? this.context.clock.getTimeMs() - HISTORY_DAY_COUNT * DAY_MS
+        ? cache.getHistoryStartMs(this.context.clock.getTimeMs())
         : 0;
     return {
       collection,

@@ -57,10 +57,10 @@ export class MemberCache {
     }
   }
 
-  async load(isIncluded: (collection: CollectionName) => boolean, nowMs: number): Promise<void> {
+  async load(isIncluded: (collection: CollectionName) => boolean): Promise<void> {
     const storageKeys = await this.storage.getAllKeys();
     for (const [collection, cache] of this.collections) {
-      if (isIncluded(collection)) await cache.load(storageKeys, nowMs);
+      if (isIncluded(collection)) await cache.load(storageKeys);
     }
   }
 

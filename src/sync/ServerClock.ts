@@ -29,11 +29,6 @@ export class ServerClock {
     return phoneTimeMs + this.state.offsetMs;
   }
 
-  /** Safe to delete old data by, unlike the phone's clock, which can jump ahead. */
-  getLastServerTimeMs(): number {
-    return this.state.lastServerTimeMs;
-  }
-
   getOffsetMs(): number {
     return this.state.offsetMs;
   }

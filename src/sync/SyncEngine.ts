@@ -152,6 +152,12 @@ export class SyncEngine {
     await this.cache.collections.get(collection)?.save();
   }
 
+  /** The phone holds this history collection's documents from the returned time on. Earlier ones load online. */
+  getHistoryStartMs(collection: CollectionName): number {
+    const nowMs = this.context.clock.getTimeMs();
+    return this.cache.collections.get(collection)?.getHistoryStartMs(nowMs) ?? nowMs;
+  }
+
   /** Uploads and downloads at once, without waiting for a retry delay. Failures show in `status`. */
   async syncNow(): Promise<void> {
     await Promise.all([this.uploadTask.runNow(), this.downloadTask.runNow()]);
@@ -160,7 +166,7 @@ export class SyncEngine {
   private async loadCollections(
     isIncluded: (collection: CollectionName) => boolean,
   ): Promise<void> {
-    await this.cache.load(isIncluded, this.context.clock.getLastServerTimeMs());
+    await this.cache.load(isIncluded);
     const queuedItems = [...this.context.outbox.getItems()].filter((item) => !item.isRejected);
     this.documents.resetItems(queuedItems, [...this.cache.collections.keys()].filter(isIncluded));
   }

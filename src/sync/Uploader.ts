@@ -109,7 +109,7 @@ export class Uploader {
     author: MemberConnection,
     changedDocuments: DocumentVersion[],
   ): Promise<void> {
-    const { active, services, storeId, clock } = this.context;
+    const { active, services, storeId } = this.context;
     const versionsByCollection = groupBy(changedDocuments, (document) => document.collection);
 
     const sharedReader = active.member.active ? active : author;
@@ -128,7 +128,7 @@ export class Uploader {
       versionsByCollection.has(collection) && !isSharedCollection(collection);
     const authorCache = new MemberCache(services.storage, storeId, author.member);
     this.authorCache = authorCache;
-    await authorCache.load(isAffected, clock.getLastServerTimeMs());
+    await authorCache.load(isAffected);
     for (const [collection, cache] of authorCache.collections) {
       if (!isAffected(collection)) continue;
       cache.merge(

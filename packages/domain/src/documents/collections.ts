@@ -1,7 +1,7 @@
 import type { CollectionName } from './types';
 import type { Permission } from '../access/permissions';
 
-/** A phone keeps history documents for this many days after their creation. */
+/** A phone keeps history documents for at most this many days after their creation. */
 export const HISTORY_DAY_COUNT = 35;
 
 export interface CollectionPolicy {

@@ -1,0 +1,21 @@
+import { DAY_MS } from '@marchante/domain';
+
+import { getFirstKeptDayIndex } from './historyWindow';
+
+const TODAY_INDEX = 100;
+
+test.each([
+  [200, 35],
+  [2000, 5],
+  [50_000, 2],
+])(
+  'a shop with %i sales a day keeps the %i days before today',
+  (documentCount, expectedDayCount) => {
+    const shards = Array.from({ length: 40 }, (_, age) => ({
+      dayIndex: TODAY_INDEX - age,
+      documentCount,
+    }));
+
+    expect(TODAY_INDEX - getFirstKeptDayIndex(shards, TODAY_INDEX * DAY_MS)).toBe(expectedDayCount);
+  },
+);
