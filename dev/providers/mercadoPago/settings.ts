@@ -4,4 +4,7 @@ export const WEBHOOK_SECRET = 'fake-webhook-secret';
 export const PLATFORM_ACCESS_TOKEN = 'fake-platform-token';
 
 /** Every account has both. The first accepts orders at once; the second starts in STANDALONE mode. */
-export const TERMINAL_IDS = ['NEWLAND_N950__N950NCB801293324', 'PAX_A910__SMARTPOS1495357742'];
+export const TERMINAL_IDS: [string, string] = [
+  'NEWLAND_N950__N950NCB801293324',
+  'PAX_A910__SMARTPOS1495357742',
+];

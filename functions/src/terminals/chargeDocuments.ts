@@ -1,6 +1,7 @@
 import {
   AppError,
   applyOrderResult,
+  linkOrder,
   mayManageCharge,
   type ChargeUpdate,
   type StoreDocument,
@@ -56,7 +57,7 @@ export function saveOrder(
       order.user_id === sellerId &&
       (charge.orderId === null || charge.orderId === order.id);
     if (!isMatch) return undefined;
-    const update = applyOrderResult(charge, getOrderResult(order));
-    return charge.orderId ? update : { ...update, orderId: order.id };
+    const result = getOrderResult(order);
+    return charge.orderId ? applyOrderResult(charge, result) : linkOrder(charge, order.id, result);
   });
 }

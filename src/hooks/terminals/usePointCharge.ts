@@ -52,10 +52,6 @@ export function usePointCharge(cartSaleId: string, amountCents: Cents) {
   const [chargeId, setChargeId] = useState(pendingCharge?.id);
   const charge = useDocument('payments', chargeId);
   const nowMs = useTimeMs(charge?.status !== 'declined');
-  const { isUnreachable } = useChargePolling(
-    charge && isOrderOpen(charge) ? [charge] : [],
-    POLL_INTERVAL_MS,
-  );
 
   const send = useAction(async () => {
     // A request without an answer may have arrived, so its retry keeps the id.
@@ -63,6 +59,10 @@ export function usePointCharge(cartSaleId: string, amountCents: Cents) {
     setChargeId(id);
     setChargeId((await requests.createCharge({ chargeId: id, cartSaleId, amountCents })).id);
   }, 'inline');
+  const { isUnreachable } = useChargePolling(
+    charge && isOrderOpen(charge) && !send.isRunning ? [charge] : [],
+    POLL_INTERVAL_MS,
+  );
 
   const state: PointChargeState = charge
     ? getChargeState(charge, nowMs)

@@ -47,6 +47,16 @@ export function applyOrderResult(charge: TerminalCharge, result: OrderResult): C
   }
 }
 
+/** Records a charge's order. A charge that was closed for lack of one opens again, so that it gets cancelled. */
+export function linkOrder(
+  charge: TerminalCharge,
+  orderId: string,
+  result: OrderResult,
+): ChargeUpdate {
+  const orderState = charge.status === 'declined' ? 'sending' : charge.orderState;
+  return { ...applyOrderResult({ ...charge, orderState }, result), orderId };
+}
+
 /** Declines a charge that is waiting for the card. Its order stays open until the provider ends it. */
 export function abandonCharge(
   charge: TerminalCharge,

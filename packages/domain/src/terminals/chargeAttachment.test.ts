@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+
+import { addApprovedCharge } from '@dev/memory/charges';
+import { MemoryStore } from '@dev/memory/MemoryStore';
+
+import { calculateRefundTotal } from './chargeRefund';
+
+let store, shiftId, lines;
+
+beforeEach(() => {
+  store = new MemoryStore();
+  shiftId = store.openShift();
+  lines = [{ product: store.addProduct({ priceCents: 2500 }), quantityMilli: 4000 }];
+});
+
+const getCharge = ({ chargeId }) => store.getDocument('payments', chargeId);
+const getReviewReasons = () => store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
+
+function getRefundTotal(payment) {
+  const charge = getCharge(payment);
+  return calculateRefundTotal(charge, store.getDocument('sales', charge.saleId));
+}
+
+function returnPieces(sale, pieceCount, method) {
+  const refundCents = pieceCount * 2500;
+  store.applyItem('saleReturn.create', randomUUID(), {
+    saleId: sale.id,
+    shiftId,
+    lines: [{ lineIndex: 0, quantityMilli: pieceCount * 1000, refundCents }],
+    refunds: { [method]: refundCents },
+  });
+}
+
+describe('attachment', () => {
+  test('a sale attaches its charge', () => {
+    const payment = addApprovedCharge(store);
+    const sale = store.addSale({ shiftId, lines, payments: [payment] });
+
+    expect(getCharge(payment).saleId).toBe(sale.id);
+    expect(getReviewReasons()).toEqual([]);
+  });
+
+  test('a sale that uses a refunded charge is flagged', () => {
+    const payment = addApprovedCharge(store, { refundedCents: 10_000 });
+    store.addSale({ shiftId, lines, payments: [payment] });
+
+    expect(getReviewReasons()).toEqual(['terminal_charge_mismatch']);
+  });
+
+  test('an unattached charge moves to another cart', () => {
+    const payment = addApprovedCharge(store);
+    const cartSaleId = randomUUID();
+    store.applyItem('charge.update', payment.chargeId, { cartSaleId });
+
+    expect(getCharge(payment).cartSaleId).toBe(cartSaleId);
+  });
+
+  test("a cashier cannot move another member's charge", () => {
+    const { chargeId } = addApprovedCharge(store);
+    const options = { authorId: store.addMember('cashier') };
+
+    expect(store.tryItem('charge.update', chargeId, { cartSaleId: randomUUID() }, options)).toBe(
+      'permission_denied',
+    );
+  });
+
+  test('an item cannot write the status', () => {
+    const { chargeId } = addApprovedCharge(store, { status: 'declined' });
+    const payload = { cartSaleId: randomUUID(), status: 'approved' };
+
+    expect(store.tryItem('charge.update', chargeId, payload)).toBe('invalid_item');
+  });
+
+  test.each([
+    ['card', null],
+    ['cash', 'charge_not_usable'],
+  ])('attaching to a sale paid by %s has the rejection %s', (method, expectedRejection) => {
+    const saleId = store.addSale({ shiftId, lines, method }).id;
+    const { chargeId } = addApprovedCharge(store, { cartSaleId: saleId });
+
+    expect(store.tryItem('charge.update', chargeId, { saleId })).toBe(expectedRejection);
+  });
+});
+
+describe('refund total', () => {
+  test('is the whole of an unattached charge', () => {
+    expect(getRefundTotal(addApprovedCharge(store))).toBe(10_000);
+  });
+
+  test('is the whole charge of a voided sale', () => {
+    const payment = addApprovedCharge(store);
+    const sale = store.addSale({ shiftId, lines, payments: [payment] });
+    store.applyItem('saleVoid.create', sale.id, { shiftId });
+
+    expect(getRefundTotal(payment)).toBe(10_000);
+  });
+
+  test('excludes a return that was paid in cash', () => {
+    const payment = addApprovedCharge(store);
+    returnPieces(store.addSale({ shiftId, lines, payments: [payment] }), 1, 'cash');
+
+    expect(getRefundTotal(payment)).toBe(0);
+  });
+
+  test('spreads a return over the charges of a split payment', () => {
+    const payments = [6000, 4000].map((amountCents) => addApprovedCharge(store, { amountCents }));
+    returnPieces(store.addSale({ shiftId, lines, payments }), 3, 'terminal_point');
+
+    expect(payments.map(getRefundTotal)).toEqual([6000, 1500]);
+  });
+});
