@@ -10,8 +10,9 @@ const shared = {
 const nodeProject = {
   ...shared,
   testEnvironment: 'node',
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
   transform: {
-    '\\.ts$': [
+    '\\.[jt]s$': [
       'babel-jest',
       { caller: { name: 'metro', bundler: 'metro', platform: 'ios', isServer: true } },
     ],
@@ -32,7 +33,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
       transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|react-error-boundary|intl-pluralrules))',
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|react-error-boundary|intl-pluralrules|@exodus/bytes))',
       ],
     },
   ],

@@ -3,6 +3,7 @@ import './shared/globalOptions';
 export * from './account';
 export * from './billing';
 export * from './invoices';
+export * from './mercadoPago';
 export * from './storefront';
 export * from './terminals';
 export * from './uploads';

@@ -9,6 +9,7 @@ export * from './cart';
 export * from './catalog';
 export * from './core/arrays';
 export * from './core/barcode';
+export * from './core/categoryAppearance';
 export * from './core/fieldSchemas';
 export * from './core/numberText';
 export * from './core/phoneNumber';

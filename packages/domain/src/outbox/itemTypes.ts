@@ -10,6 +10,7 @@ import { invoiceItemTypes } from '../invoices';
 import { purchasingItemTypes } from '../purchasing';
 import { saleItemTypes } from '../sales';
 import { shiftItemTypes } from '../shifts';
+import { storefrontItemTypes } from '../storefront';
 import { terminalItemTypes } from '../terminals';
 import type { Item, ItemHeader } from './item';
 import type { ItemTypeDefinition } from './itemType';
@@ -24,6 +25,7 @@ export const ITEM_TYPES = {
   ...purchasingItemTypes,
   ...saleItemTypes,
   ...shiftItemTypes,
+  ...storefrontItemTypes,
   ...terminalItemTypes,
 };
 
