@@ -32,12 +32,18 @@ export function getButtonColors(
   return colors[variant];
 }
 
+const SIZES = {
+  compact: { text: 'captionStrong', iconSize: 18 },
+  regular: { text: 'bodyStrong', iconSize: 20 },
+  large: { text: 'button', iconSize: 20 },
+} as const;
+
 interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;
-  /** The default is `large` for the primary variant and `regular` for the others. */
-  size?: 'regular' | 'large';
+  /** The default is `large` for the primary variant, otherwise `regular`. `compact` fits three in a row. */
+  size?: keyof typeof SIZES;
   icon?: IconName;
   /** Shown at the right end, such as the amount to charge. */
   detail?: string;
@@ -51,7 +57,7 @@ export function Button({
   label,
   onPress,
   variant = 'primary',
-  size,
+  size = variant === 'primary' ? 'large' : 'regular',
   icon,
   detail,
   isLoading,
@@ -60,7 +66,6 @@ export function Button({
 }: ButtonProps) {
   const palette = usePalette();
   const colors = getButtonColors(palette, variant);
-  const isLarge = size ? size === 'large' : variant === 'primary';
   return (
     <Touchable
       aria-label={detail ? `${label} ${detail}` : label}
@@ -69,7 +74,7 @@ export function Button({
       onPress={() => onPress()}
       style={[
         styles.button,
-        isLarge && styles.large,
+        styles[size],
         fill && styles.fill,
         { backgroundColor: colors.fill, borderColor: colors.border },
       ]}
@@ -77,9 +82,11 @@ export function Button({
       {isLoading && (
         <ActivityIndicator size={18} color={getContentColor(palette, colors.content)} />
       )}
-      {icon && !isLoading && <Icon name={icon} size={20} color={colors.content} />}
+      {icon && !isLoading && (
+        <Icon name={icon} size={SIZES[size].iconSize} color={colors.content} />
+      )}
       <Text
-        variant={isLarge ? 'button' : 'bodyStrong'}
+        variant={SIZES[size].text}
         color={colors.content}
         align={detail ? 'left' : 'center'}
         fill={Boolean(detail)}
@@ -102,13 +109,17 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  large: { minHeight: PRIMARY_ACTION_HEIGHT, paddingHorizontal: SPACING.lg + SPACING.xs },
+  compact: { gap: SPACING.xs, paddingHorizontal: SPACING.xs },
+  regular: { gap: SPACING.sm, paddingHorizontal: SPACING.md },
+  large: {
+    gap: SPACING.sm,
+    minHeight: PRIMARY_ACTION_HEIGHT,
+    paddingHorizontal: SPACING.lg + SPACING.xs,
+  },
   fill: { flex: 1 },
   label: { flexShrink: 1 },
 });

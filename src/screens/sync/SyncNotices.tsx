@@ -5,6 +5,8 @@ import { Notice } from '@/components/molecules/Notice';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
+import { SignInAgainButton } from '../auth/SignInAgainButton';
+
 /** Says what holds the sync up, and what to do about it. */
 export function SyncNotices({ hiddenRowCount }: { hiddenRowCount: number }) {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ export function SyncNotices({ hiddenRowCount }: { hiddenRowCount: number }) {
         />
       )}
       {error ? <Notice tone="danger" message={translateErrorCode(t, error)} /> : null}
+      {error === 'session_expired' && <SignInAgainButton />}
       {unreadableCount > 0 && (
         <Notice tone="danger" message={t('sync.unreadable', { count: unreadableCount })} />
       )}
