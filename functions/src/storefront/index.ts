@@ -1,1 +1,2 @@
-export {};
+export * from './callables';
+export * from './serveStorefront';

@@ -3,6 +3,7 @@ import type { storefront as spanish } from '../es/storefront';
 export const storefront: typeof spanish = {
   settings: {
     publish: 'Publish my store',
+    isPublished: 'Store published',
     published: 'Anyone with the link can see it',
     unpublished: 'Nobody can see it for now',
     introTitle: 'Your catalog, in one link',
@@ -36,6 +37,7 @@ export const storefront: typeof spanish = {
   },
   preview: {
     title: 'Preview',
+    reload: 'Reload',
   },
   errors: {},
   itemTypes: {

@@ -1,6 +1,7 @@
 export const storefront = {
   settings: {
     publish: 'Publicar mi tienda',
+    isPublished: 'Tienda publicada',
     published: 'Cualquiera con el enlace puede verla',
     unpublished: 'Nadie puede verla por ahora',
     introTitle: 'Tu catálogo, en un enlace',
@@ -33,6 +34,7 @@ export const storefront = {
   },
   preview: {
     title: 'Vista previa',
+    reload: 'Actualizar',
   },
   errors: {},
   itemTypes: {

@@ -1,7 +1,17 @@
+import { StorefrontPreviewScreen } from '@/screens/storefront/StorefrontPreviewScreen';
+import { StorefrontProductsScreen } from '@/screens/storefront/StorefrontProductsScreen';
+import { StorefrontSettingsScreen } from '@/screens/storefront/StorefrontSettingsScreen';
+
 import type { RouteTable } from '../routeTable';
 
 export interface StorefrontParams {
   StorefrontSettings: undefined;
+  StorefrontProducts: undefined;
+  StorefrontPreview: undefined;
 }
 
-export const storefrontRoutes: RouteTable<StorefrontParams> = {};
+export const storefrontRoutes: RouteTable<StorefrontParams> = {
+  StorefrontSettings: { component: StorefrontSettingsScreen, permission: 'manageStore' },
+  StorefrontProducts: { component: StorefrontProductsScreen, permission: 'manageStore' },
+  StorefrontPreview: { component: StorefrontPreviewScreen, permission: 'manageStore' },
+};

@@ -1,0 +1,66 @@
+import {
+  mdiBarley,
+  mdiBasketOutline,
+  mdiBottleSodaClassicOutline,
+  mdiBreadSliceOutline,
+  mdiCandyOutline,
+  mdiCarrot,
+  mdiChevronDown,
+  mdiClose,
+  mdiCloudAlertOutline,
+  mdiCupOutline,
+  mdiEggOutline,
+  mdiFoodAppleOutline,
+  mdiFoodDrumstickOutline,
+  mdiGlassMugVariant,
+  mdiHandWashOutline,
+  mdiMagnify,
+  mdiMinus,
+  mdiPawOutline,
+  mdiPeanutOutline,
+  mdiPlus,
+  mdiShoeSneaker,
+  mdiSprayBottle,
+  mdiStoreSearchOutline,
+  mdiStorefrontOutline,
+  mdiTagOutline,
+  mdiTshirtCrewOutline,
+  mdiWhatsapp,
+} from '@mdi/js';
+
+import { html } from './html';
+
+const ICON_PATHS = {
+  barley: mdiBarley,
+  'basket-outline': mdiBasketOutline,
+  'bottle-soda-classic-outline': mdiBottleSodaClassicOutline,
+  'bread-slice-outline': mdiBreadSliceOutline,
+  'candy-outline': mdiCandyOutline,
+  carrot: mdiCarrot,
+  'chevron-down': mdiChevronDown,
+  close: mdiClose,
+  'cloud-alert-outline': mdiCloudAlertOutline,
+  'cup-outline': mdiCupOutline,
+  'egg-outline': mdiEggOutline,
+  'food-apple-outline': mdiFoodAppleOutline,
+  'food-drumstick-outline': mdiFoodDrumstickOutline,
+  'glass-mug-variant': mdiGlassMugVariant,
+  'hand-wash-outline': mdiHandWashOutline,
+  magnify: mdiMagnify,
+  minus: mdiMinus,
+  'paw-outline': mdiPawOutline,
+  'peanut-outline': mdiPeanutOutline,
+  plus: mdiPlus,
+  'shoe-sneaker': mdiShoeSneaker,
+  'spray-bottle': mdiSprayBottle,
+  'store-search-outline': mdiStoreSearchOutline,
+  'storefront-outline': mdiStorefrontOutline,
+  'tag-outline': mdiTagOutline,
+  'tshirt-crew-outline': mdiTshirtCrewOutline,
+  whatsapp: mdiWhatsapp,
+};
+
+export type IconName = keyof typeof ICON_PATHS;
+
+export const renderIcon = (name: IconName) =>
+  html`<svg viewBox="0 0 24 24" aria-hidden="true"><path d="${ICON_PATHS[name]}" /></svg>`;

@@ -1,0 +1,101 @@
+const spanish = {
+  description: (storeName: string) => `Mira los productos y precios de ${storeName}.`,
+  tagline: 'Elige y pide por WhatsApp',
+  search: 'Buscar productos',
+  categories: 'Categorías',
+  all: 'Todo',
+  uncategorized: 'Más productos',
+  productCount: (count: number) =>
+    `${count.toLocaleString('en-US')} ${count === 1 ? 'producto' : 'productos'}`,
+  soldOut: 'Agotado',
+  openPrice: 'Precio a consultar',
+  from: 'Desde',
+  showOffers: (count: number) => `Ver ${count} opciones`,
+  add: 'Agregar',
+  remove: 'Quitar',
+  pages: 'Páginas',
+  previous: 'Anterior',
+  next: 'Siguiente',
+  pagePosition: (pageNumber: number, pageCount: number) => `${pageNumber} de ${pageCount}`,
+  showAll: 'Ver todos los productos',
+  order: 'Pedir por WhatsApp',
+  greeting: 'Hola, quiero hacer un pedido:',
+  showOrder: 'Ver pedido',
+  orderTitle: 'Tu pedido',
+  estimatedTotal: 'Total estimado',
+  orderHint: 'La tienda te confirma el total y la entrega por WhatsApp.',
+  sendOrder: 'Enviar por WhatsApp',
+  clearOrder: 'Vaciar pedido',
+  close: 'Cerrar',
+  priceNotice: 'Precios en pesos mexicanos, con impuestos incluidos.',
+  otherLanguage: { code: 'en' as 'es' | 'en', name: 'English' },
+  noResults: {
+    title: 'No encontramos ese producto',
+    message: 'Prueba con otra palabra o mira todo el catálogo.',
+  },
+  empty: {
+    title: 'Aún no hay productos',
+    message: 'La tienda está preparando su catálogo. Vuelve pronto.',
+  },
+  notFound: {
+    title: 'No encontramos esta tienda',
+    message: 'Revisa el enlace o pídeselo de nuevo a la tienda. Puede que no esté publicada.',
+  },
+  unavailable: {
+    title: 'No pudimos abrir la tienda',
+    message: 'Inténtalo de nuevo en un momento.',
+  },
+};
+
+export type Messages = typeof spanish;
+
+const english: Messages = {
+  description: (storeName) => `See the products and prices of ${storeName}.`,
+  tagline: 'Choose and order by WhatsApp',
+  search: 'Search products',
+  categories: 'Categories',
+  all: 'All',
+  uncategorized: 'More products',
+  productCount: (count) =>
+    `${count.toLocaleString('en-US')} ${count === 1 ? 'product' : 'products'}`,
+  soldOut: 'Sold out',
+  openPrice: 'Ask for the price',
+  from: 'From',
+  showOffers: (count) => `Show ${count} options`,
+  add: 'Add',
+  remove: 'Remove',
+  pages: 'Pages',
+  previous: 'Previous',
+  next: 'Next',
+  pagePosition: (pageNumber, pageCount) => `${pageNumber} of ${pageCount}`,
+  showAll: 'Show all products',
+  order: 'Order by WhatsApp',
+  greeting: 'Hello, I would like to order:',
+  showOrder: 'View order',
+  orderTitle: 'Your order',
+  estimatedTotal: 'Estimated total',
+  orderHint: 'The store confirms the total and the delivery by WhatsApp.',
+  sendOrder: 'Send by WhatsApp',
+  clearOrder: 'Clear order',
+  close: 'Close',
+  priceNotice: 'Prices are in Mexican pesos and include tax.',
+  otherLanguage: { code: 'es', name: 'Español' },
+  noResults: {
+    title: 'We could not find that product',
+    message: 'Try another word, or look through the whole catalog.',
+  },
+  empty: {
+    title: 'No products yet',
+    message: 'The store is preparing its catalog. Come back soon.',
+  },
+  notFound: {
+    title: 'We could not find this store',
+    message: 'Check the link, or ask the store for it again. It may not be published.',
+  },
+  unavailable: {
+    title: 'We could not open the store',
+    message: 'Try again in a moment.',
+  },
+};
+
+export const MESSAGES = { es: spanish, en: english };

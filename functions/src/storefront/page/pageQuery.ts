@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export const MAX_SEARCH_LENGTH = 80;
+
+// A shared link can be cut or mistyped, so an invalid parameter falls back to its default.
+const pageQuerySchema = z.object({
+  q: z
+    .string()
+    .transform((text) => text.trim().slice(0, MAX_SEARCH_LENGTH))
+    .catch(''),
+  category: z.string().max(60).catch(''),
+  page: z.coerce.number().int().min(1).catch(1),
+  /** Overrides the browser's colour scheme. */
+  theme: z.enum(['light', 'dark']).optional().catch(undefined),
+  lang: z.enum(['es', 'en']).catch('es'),
+  /** Changes the URL of the owner's preview, so that no cache answers it. */
+  preview: z.string().max(20).catch(''),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+const DEFAULT_QUERY = pageQuerySchema.parse({});
+
+export const parsePageQuery = (parameters: unknown) => pageQuerySchema.parse(parameters);
+
+/** The parameters of `query` with `changes` that differ from their defaults. The page restarts at 1. */
+export function getLinkParameters(
+  query: PageQuery,
+  changes: Partial<PageQuery>,
+): [string, string][] {
+  return Object.entries({ ...query, page: 1, ...changes })
+    .filter(([name, value]) => value !== DEFAULT_QUERY[name as keyof PageQuery])
+    .map(([name, value]) => [name, String(value)]);
+}
+
+export const buildLink = (query: PageQuery, changes: Partial<PageQuery>) =>
+  `?${new URLSearchParams(getLinkParameters(query, changes))}`;

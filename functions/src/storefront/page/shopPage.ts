@@ -1,0 +1,132 @@
+import {
+  buildWhatsAppUrl,
+  formatPhoneNumber,
+  getListingPage,
+  groupBy,
+  type ListingCatalog,
+  type ListingPage,
+} from '@marchante/domain';
+
+import { html, type Markup } from './html';
+import { renderIcon } from './icons';
+import { renderDocument, renderEmptyState } from './layout';
+import { renderListingCard } from './listingCard';
+import { MESSAGES } from './messages';
+import { renderOrderPanel } from './orderPanel';
+import { buildLink, getLinkParameters, MAX_SEARCH_LENGTH, type PageQuery } from './pageQuery';
+
+export interface Shop {
+  slug: string;
+  name: string;
+  phoneNumber: string | null;
+}
+
+function renderHeader({ name, phoneNumber }: Shop, query: PageQuery): Markup {
+  const messages = MESSAGES[query.lang];
+  const contact =
+    phoneNumber &&
+    html`<p>${messages.tagline}</p>
+      <a class="contact" href="${buildWhatsAppUrl(phoneNumber, messages.greeting)}">
+        ${renderIcon('whatsapp')} ${formatPhoneNumber(phoneNumber)}
+      </a>`;
+  return html`<header>
+    <div class="column">
+      <h1><a href="${buildLink(query, { q: '', category: '' })}">${name}</a></h1>
+      ${contact}
+    </div>
+  </header>`;
+}
+
+/** A search covers every category, and choosing a category clears the search. */
+function renderFilters({ categories }: ListingCatalog, query: PageQuery): Markup {
+  const messages = MESSAGES[query.lang];
+  const keptParameters = getLinkParameters(query, { q: '', category: '' }).map(
+    ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
+  );
+  const chips = ['', ...categories].map(
+    (category) =>
+      html`<a
+        href="${buildLink(query, { category, q: '' })}"
+        aria-current="${String(category === query.category && !query.q)}"
+        >${category || messages.all}</a
+      >`,
+  );
+  return html`<div class="filters">
+    <form role="search" class="column">
+      <label class="search">
+        ${renderIcon('magnify')}
+        <input
+          type="search"
+          name="q"
+          value="${query.q}"
+          maxlength="${MAX_SEARCH_LENGTH}"
+          placeholder="${messages.search}"
+          aria-label="${messages.search}"
+        />
+      </label>
+      ${keptParameters}
+    </form>
+    ${
+      categories.length > 0 &&
+      html`<nav class="chips column" aria-label="${messages.categories}">${chips}</nav>`
+    }
+  </div>`;
+}
+
+function renderPager({ pageNumber, pageCount }: ListingPage, query: PageQuery): Markup {
+  const messages = MESSAGES[query.lang];
+  const renderPageLink = (page: number, label: string) =>
+    page >= 1 && page <= pageCount
+      ? html`<a class="button" href="${buildLink(query, { page })}">${label}</a>`
+      : html`<span class="button" aria-disabled="true">${label}</span>`;
+  return html`<nav class="pager" aria-label="${messages.pages}">
+    ${renderPageLink(pageNumber - 1, messages.previous)}
+    <span>${messages.pagePosition(pageNumber, pageCount)}</span>
+    ${renderPageLink(pageNumber + 1, messages.next)}
+  </nav>`;
+}
+
+function renderListings(catalog: ListingCatalog, query: PageQuery): Markup {
+  const messages = MESSAGES[query.lang];
+  if (catalog.listings.length === 0) return renderEmptyState('storefront-outline', messages.empty);
+
+  const page = getListingPage(catalog, {
+    query: query.q,
+    category: query.category,
+    pageNumber: query.page,
+  });
+  if (page.matchCount === 0) {
+    const link = buildLink(query, { q: '', category: '' });
+    const action = html`<a class="button" href="${link}">${messages.showAll}</a>`;
+    return renderEmptyState('magnify', messages.noResults, action);
+  }
+
+  const sections = [...groupBy(page.listings, (listing) => listing.category)].map(
+    ([category, listings]) =>
+      html`<section>
+        ${catalog.categories.length > 0 && html`<h2>${category || messages.uncategorized}</h2>`}
+        <div class="listings">
+          ${listings.map((listing) => renderListingCard(listing, messages))}
+        </div>
+      </section>`,
+  );
+  return html`${query.q && html`<p class="hint">${messages.productCount(page.matchCount)}</p>`}
+  ${sections} ${page.pageCount > 1 && renderPager(page, query)}`;
+}
+
+export function renderShopPage(shop: Shop, catalog: ListingCatalog, query: PageQuery): string {
+  const messages = MESSAGES[query.lang];
+  const { slug, name, phoneNumber } = shop;
+  const { code, name: languageName } = messages.otherLanguage;
+  const body = html`${renderHeader(shop, query)}
+    ${catalog.listings.length > 0 && renderFilters(catalog, query)}
+    <main class="column">${renderListings(catalog, query)}</main>
+    <footer class="column">
+      <p>${messages.priceNotice}</p>
+      <a lang="${code}" href="${buildLink(query, { lang: code, page: query.page })}"
+        >${languageName}</a
+      >
+    </footer>
+    ${phoneNumber && renderOrderPanel({ slug, phoneNumber }, messages)}`;
+  return renderDocument({ title: name, description: messages.description(name), body }, query);
+}

@@ -1,0 +1,28 @@
+import {
+  MAX_PUBLICATION_PRODUCT_COUNT,
+  splitIntoChunks,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useMemo } from 'react';
+
+import { useWorkspace } from '../appContext';
+import { useDocuments } from '../useDocuments';
+
+/** The unarchived products, in no particular order. */
+export function usePublishableProducts(): StoreDocument<'products'>[] {
+  const products = useDocuments('products');
+  return useMemo(() => products.filter((product) => !product.isArchived), [products]);
+}
+
+/** Returns the action that shows or hides products on the storefront. It works offline. */
+export function useSetPublished() {
+  const workspace = useWorkspace();
+  return async (productIds: string[], isPublished: boolean): Promise<void> => {
+    for (const batch of splitIntoChunks(productIds, MAX_PUBLICATION_PRODUCT_COUNT)) {
+      await workspace.submit('publication.update', workspace.storeId, {
+        productIds: batch,
+        isPublished,
+      });
+    }
+  };
+}
