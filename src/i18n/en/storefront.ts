@@ -18,7 +18,6 @@ export const storefront: typeof spanish = {
     phoneNumberMissing: 'No number',
     phoneNumberHint: 'It shows in your store, for everyone to see.',
     qrCode: "Your store's QR code",
-    qrHint: 'Show it at the counter for customers to scan.',
     share: 'Share link',
     shareText: 'See what {{name}} sells and order by WhatsApp: {{url}}',
     delayHint: 'Prices and sold-out marks update one minute after your changes upload.',

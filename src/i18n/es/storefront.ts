@@ -15,7 +15,6 @@ export const storefront = {
     phoneNumberMissing: 'Sin número',
     phoneNumberHint: 'Aparece en tu tienda, a la vista de todos.',
     qrCode: 'Código QR de tu tienda',
-    qrHint: 'Muéstralo en el mostrador para que lo escaneen.',
     share: 'Compartir enlace',
     shareText: 'Mira los productos de {{name}} y pide por WhatsApp: {{url}}',
     delayHint: 'Los precios y los agotados se actualizan un minuto después de subir tus cambios.',

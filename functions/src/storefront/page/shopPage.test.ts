@@ -1,0 +1,46 @@
+import { parsePageQuery } from './pageQuery';
+import { renderShopPage } from './shopPage';
+
+const shop = { slug: 'la-esquina', name: 'La Esquina', phoneNumber: '5512345678' };
+const MARKUP_TEXT = '"><img src=x>';
+
+function buildCatalog(text, listingCount = 1) {
+  const offers = [{ label: text, priceCents: 1900, isWeighed: false, isSoldOut: false }];
+  const listing = { name: text, category: text, searchText: text, offers };
+  return { listings: Array(listingCount).fill(listing), categories: [text] };
+}
+
+const getLinks = (page) => [...page.matchAll(/href="([^"]*)"/g)].map((match) => match[1]);
+
+test('the store name, the catalog and the search stay text', () => {
+  const query = parsePageQuery({ q: MARKUP_TEXT, preview: MARKUP_TEXT });
+  const page = renderShopPage({ ...shop, name: MARKUP_TEXT }, buildCatalog(MARKUP_TEXT), query);
+
+  expect(page).toContain('<h3>&#34;&#62;&#60;img src=x&#62;</h3>');
+  expect(page).not.toContain('<img');
+});
+
+test('every link but WhatsApp is a query string that keeps the theme', () => {
+  const page = renderShopPage(shop, buildCatalog('Pan', 70), parsePageQuery({ theme: 'dark' }));
+  const links = getLinks(page).filter((link) => !link.startsWith('https://wa.me/525512345678?'));
+
+  expect(links).toContain('?page=2&#38;theme=dark');
+  expect(links.filter((link) => !/^\?.*theme=dark/.test(link))).toEqual([]);
+});
+
+test('a store without a phone number offers no order', () => {
+  const page = renderShopPage(
+    { ...shop, phoneNumber: null },
+    buildCatalog('Pan'),
+    parsePageQuery({}),
+  );
+
+  expect(page).not.toContain('wa.me');
+});
+
+test.each([{ page: '-1' }, { page: 'x' }, { q: ['a', 'b'] }, { theme: 'blue' }, { lang: 'fr' }])(
+  'the invalid query %j gives the default page',
+  (parameters) => {
+    expect(parsePageQuery(parameters)).toEqual(parsePageQuery({}));
+  },
+);
