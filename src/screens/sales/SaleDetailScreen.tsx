@@ -16,6 +16,7 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 import { SaleLoader, type SaleProps } from './SaleLoader';
 import { SaleReturnList } from './SaleReturnList';
 import { VoidSaleButton } from './VoidSaleButton';
+import { TerminalRefundNotice } from '../terminals/TerminalRefundNotice';
 
 function VoidedNotices({ sale: { invoiceId } }: SaleProps) {
   const { t } = useTranslation();
@@ -67,6 +68,7 @@ function SaleDetail({ sale }: SaleProps) {
     >
       {isVoided && <VoidedNotices sale={sale} />}
       {sale.isLate && <Notice icon="clock-alert-outline" message={t('sales.detail.late')} />}
+      <TerminalRefundNotice sale={sale} />
       <TicketCard ticket={ticket} />
       <SaleReturnList sale={sale} />
       <Card>
