@@ -1,6 +1,7 @@
 import {
   allocateRefund,
   buildReturnLines,
+  createEmptyCart,
   getDefaultExchangeMethod,
   getDefaultRefundMethod,
   getReturnableQuantity,
@@ -20,6 +21,7 @@ export type ReturnDraft = ReturnType<typeof useReturnDraft>;
 /** The return or exchange being prepared for `sale`. */
 export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const workspace = useWorkspace();
+  const { resumeCart } = workspace.getSingleton(createCartStore).getState();
   const balanceCents = useDocument('balances', sale.customerId)?.balanceCents ?? 0;
   const [mode, setMode] = useState<'refund' | 'exchange'>('refund');
   const [quantitiesMilli, setQuantitiesMilli] = useState<Record<number, number>>({});
@@ -31,11 +33,19 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const totalCents = sumReturnLines(lines);
   const refunds = allocateRefund(sale, totalCents, method);
 
-  /** Returns the sale id of an empty cart for the same customer. A sale in progress is put on hold. */
-  function startExchangeSale(): string {
-    const cartStore = workspace.getSingleton(createCartStore);
-    cartStore.getState().setCustomer(sale.customerId);
-    return cartStore.getState().cart.saleId;
+  /** An exchange also starts a cart for the same customer, which puts a sale in progress on hold. */
+  async function submitReturn(shiftId: string | null): Promise<void> {
+    const { createId } = workspace.services.device;
+    const exchangeSaleId = mode === 'exchange' ? createId() : undefined;
+    await workspace.submit('saleReturn.create', createId(), {
+      saleId: sale.id,
+      shiftId,
+      lines,
+      refunds,
+      exchangeSaleId,
+    });
+    if (exchangeSaleId)
+      resumeCart({ ...createEmptyCart(exchangeSaleId), customerId: sale.customerId });
   }
 
   return {
@@ -49,13 +59,6 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
     setQuantity: (lineIndex: number, quantityMilli: number) =>
       setQuantitiesMilli((current) => ({ ...current, [lineIndex]: quantityMilli })),
     selectAllLines: () => setQuantitiesMilli(sale.lines.map(getReturnableQuantity)),
-    submitReturn: (shiftId: string | null) =>
-      workspace.submit('saleReturn.create', workspace.services.device.createId(), {
-        saleId: sale.id,
-        shiftId,
-        lines,
-        refunds,
-        exchangeSaleId: mode === 'exchange' ? startExchangeSale() : undefined,
-      }),
+    submitReturn,
   };
 }

@@ -1,15 +1,14 @@
 import {
   buildSaleSearchIndex,
-  isCachedDate,
   parseReceiptNumber,
   searchSales,
   selectDaySales,
 } from '@marchante/domain';
 import { useMemo } from 'react';
 
+import { useLastUncachedDate } from './useLastUncachedDate';
 import { useOlderDocuments } from './useOlderDocuments';
 import { useDocuments } from '../useDocuments';
-import { useFormat } from '../useFormat';
 import { useIsLoadingDocuments } from '../useSyncStatus';
 
 const PAGE_SIZE = 300;
@@ -24,7 +23,7 @@ export function useDaySales(businessDate: string) {
       orderBy: ['createdAtMs', 'desc'],
       limit: PAGE_SIZE,
     },
-    !isCachedDate(businessDate, useFormat().getToday()),
+    businessDate <= useLastUncachedDate('sales'),
   );
   const daySales = useMemo(() => selectDaySales(allSales, businessDate), [allSales, businessDate]);
   return { ...daySales, ...download, isLoading: isLoadingDocuments || download.isLoading };

@@ -1,9 +1,9 @@
-import { buildSalesReport, isCachedDate, type Period } from '@marchante/domain';
+import { buildSalesReport, type Period } from '@marchante/domain';
 import { useMemo } from 'react';
 
+import { useLastUncachedDate } from './useLastUncachedDate';
 import { useOlderDocuments } from './useOlderDocuments';
 import { useDocuments } from '../useDocuments';
-import { useFormat } from '../useFormat';
 import { useIsLoadingDocuments } from '../useSyncStatus';
 
 /** A busy day's summary lists thousands of products, so pages are small. */
@@ -23,7 +23,7 @@ export function useSalesReport(period: Period) {
       orderBy: ['businessDate', 'asc'],
       limit: PAGE_SIZE,
     },
-    !isCachedDate(period.startDate, useFormat().getToday()),
+    period.startDate <= useLastUncachedDate('salesSummaries'),
   );
   const report = useMemo(() => buildSalesReport(summaries, period), [summaries, period]);
   return { ...download, report, isLoading: isLoadingDocuments || download.isLoading };

@@ -57,7 +57,7 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   const { formatDateAndTime } = useFormat();
   const getMemberName = useMemberNames();
   const summary = useShiftSummary([shift]);
-  const activity = useShiftActivity(shift.id);
+  const { activity } = useShiftActivity(shift);
   const { close } = shift;
 
   const sections: TicketRow[][] = [

@@ -15,7 +15,7 @@ export const sales: typeof spanish = {
   history: {
     search: 'Receipt, customer or product',
     searchHint:
-      'Search covers the last {{dayCount}} days. For an earlier sale, type its whole receipt number (A-0142) while online.',
+      'Search covers sales after {{date}}. For an earlier sale, type its whole receipt number (A-0142) while online.',
     emptyTitle: 'No sales on this day',
     emptyMessage: 'Choose another day, or search by receipt, customer or product.',
     voided: 'Voided',
@@ -68,7 +68,8 @@ export const sales: typeof spanish = {
   },
   exchange: {
     title: 'Exchange from {{receiptNumber}}: {{amount}} to use',
-    empty: 'Add what they are taking.',
+    empty: 'Add what they are taking. If they take nothing, hand back the cash.',
+    dismiss: 'Handed back',
     collect: 'Choose exact cash and collect only {{amount}}.',
     refund: 'Choose exact cash and hand back {{amount}}.',
     even: 'Choose exact cash. There is no difference.',

@@ -79,6 +79,7 @@ export const shifts: typeof spanish = {
     title: 'Movements',
     lateTitle: 'Arrived after the close',
     lateMessage: 'The close does not include them. Their cash adds up to {{amount}}.',
+    loadFailed: 'Some movements may be missing',
     showAll: 'Show all {{count}}',
     sale: 'Sale',
     void: 'Void',

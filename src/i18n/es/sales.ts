@@ -13,7 +13,7 @@ export const sales = {
   history: {
     search: 'Ticket, cliente o producto',
     searchHint:
-      'Se busca en los últimos {{dayCount}} días. Para una venta anterior, escribe su ticket completo (A-0142) con conexión.',
+      'Se busca en las ventas posteriores al {{date}}. Para una más antigua, escribe su ticket completo (A-0142) con conexión.',
     emptyTitle: 'No hay ventas este día',
     emptyMessage: 'Elige otro día o busca por ticket, cliente o producto.',
     voided: 'Cancelada',
@@ -66,7 +66,8 @@ export const sales = {
   },
   exchange: {
     title: 'Cambio de {{receiptNumber}}: {{amount}} a favor',
-    empty: 'Agrega lo que se lleva.',
+    empty: 'Agrega lo que se lleva. Si no lleva nada, entrégale el efectivo.',
+    dismiss: 'Entregado',
     collect: 'Marca Efectivo exacto y cobra solo {{amount}}.',
     refund: 'Marca Efectivo exacto y entrégale {{amount}}.',
     even: 'Marca Efectivo exacto. No hay diferencia.',

@@ -77,6 +77,7 @@ export const shifts = {
     title: 'Movimientos',
     lateTitle: 'Llegaron después del corte',
     lateMessage: 'No están en las cifras del corte. En efectivo suman {{amount}}.',
+    loadFailed: 'Pueden faltar movimientos',
     showAll: 'Ver los {{count}}',
     sale: 'Venta',
     void: 'Cancelación',

@@ -2,6 +2,7 @@ import { formatMoney } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
+import { useCart } from '@/hooks/cart/useCart';
 import { useExchangedReturn } from '@/hooks/sales/useSaleReturns';
 
 interface ExchangeNoticeProps {
@@ -14,6 +15,7 @@ interface ExchangeNoticeProps {
 export function ExchangeNotice({ saleId, totalCents }: ExchangeNoticeProps) {
   const { t } = useTranslation();
   const saleReturn = useExchangedReturn(saleId);
+  const clearCart = useCart((state) => state.clearCart);
   const refundCents = saleReturn?.refunds.cash;
   if (!saleReturn || !refundCents) return null;
 
@@ -33,6 +35,9 @@ export function ExchangeNotice({ saleId, totalCents }: ExchangeNoticeProps) {
         amount: formatMoney(refundCents),
       })}
       message={describeNextStep(totalCents - refundCents)}
+      action={
+        totalCents === 0 ? { label: t('sales.exchange.dismiss'), onPress: clearCart } : undefined
+      }
     />
   );
 }

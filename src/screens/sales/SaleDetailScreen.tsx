@@ -16,6 +16,7 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 import { SaleLoader, type SaleProps } from './SaleLoader';
 import { SaleReturnList } from './SaleReturnList';
 import { VoidSaleButton } from './VoidSaleButton';
+import { SaleActions } from '../shared/SaleActions';
 import { TerminalRefundNotice } from '../terminals/TerminalRefundNotice';
 
 function VoidedNotices({ sale: { invoiceId } }: SaleProps) {
@@ -70,6 +71,7 @@ function SaleDetail({ sale }: SaleProps) {
       {sale.isLate && <Notice icon="clock-alert-outline" message={t('sales.detail.late')} />}
       <TerminalRefundNotice sale={sale} />
       <TicketCard ticket={ticket} />
+      <SaleActions sale={sale} />
       <SaleReturnList sale={sale} />
       <Card>
         <ValueRow label={t('sales.detail.seller')} value={getMemberName(sale.memberId)} />

@@ -1,4 +1,4 @@
-import { formatMoney, getPeriod, HISTORY_DAY_COUNT } from '@marchante/domain';
+import { formatMoney, getPeriod } from '@marchante/domain';
 import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,6 +10,7 @@ import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
+import { useLastUncachedDate } from '@/hooks/sales/useLastUncachedDate';
 import { useDaySales, useSaleSearch } from '@/hooks/sales/useSalesHistory';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -46,7 +47,9 @@ function DaySales({ businessDate }: { businessDate: string }) {
 
 function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
+  const { formatDate } = useFormat();
   const { sales, isLoading } = useSaleSearch(query);
+  const lastUncachedDate = useLastUncachedDate('sales');
   return (
     <CardList
       items={sales}
@@ -59,7 +62,7 @@ function SearchResults({ query }: { query: string }) {
           <EmptyState
             icon="magnify"
             title={t('common.noResults')}
-            message={t('sales.history.searchHint', { dayCount: HISTORY_DAY_COUNT })}
+            message={t('sales.history.searchHint', { date: formatDate(lastUncachedDate) })}
           />
         )
       }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@marchante/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -171,6 +172,18 @@ test('late items are listed beside a close that stays the same', async () => {
   expect(screen.getByLabelText('Esperado: $200.00')).toBeOnTheScreen();
 });
 
+test('the late items of a close older than the history load online', async () => {
+  const options = { createdAtMs: Date.now() - 60 * DAY_MS };
+  store.addSale({ shiftId: addClosedShift(options), lines: [{ product }] }, options);
+  await renderApp({ store });
+
+  await openTab('Caja');
+  await press('Cortes anteriores');
+  await press(/Lupita/);
+
+  expect(await screen.findByText(/En efectivo suman \$200.00/)).toBeOnTheScreen();
+});
+
 test("a cashier's past closes omit other members'", async () => {
   addClosedShift();
   await renderApp({ store, memberId: store.addMember('cashier') });
@@ -184,7 +197,7 @@ test("a cashier's past closes omit other members'", async () => {
 test("the day summary adds up all of the day's shifts", async () => {
   addClosedShift({ countedCashCents: 19_000 });
   addClosedShift({ countedCashCents: 19_500, authorId: store.addMember('cashier') });
-  addClosedShift({ createdAtMs: Date.now() - 86_400_000 });
+  addClosedShift({ createdAtMs: Date.now() - DAY_MS });
   await renderApp({ store });
 
   await openTab('Caja');

@@ -45,7 +45,7 @@ export function RegisterScreen() {
         />
       )}
       <RegisterLinks />
-      {shift && <ShiftActivityList shiftId={shift.id} />}
+      {shift && <ShiftActivityList shift={shift} />}
       {isOpening && <OpenShiftSheet onOpened={closeSheet} onClose={closeSheet} />}
     </Screen>
   );

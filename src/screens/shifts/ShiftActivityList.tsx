@@ -1,4 +1,4 @@
-import { formatMoney, sumCents, type ShiftActivity } from '@marchante/domain';
+import { formatMoney, sumCents, type ShiftActivity, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,9 +9,11 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { formatSignedMoney } from '@/hooks/shifts/shiftRows';
 import { useShiftActivity } from '@/hooks/shifts/useShiftActivity';
 import { useFormat } from '@/hooks/useFormat';
+import { getErrorMessage } from '@/i18n/errorMessages';
 import type { IconName } from '@/theme/icons';
 
 const COLLAPSED_ROW_COUNT = 8;
@@ -76,13 +78,22 @@ function ActivitySection({ title, activity, children }: ActivitySectionProps) {
 }
 
 /** What arrived after the shift closed, then the movements that its totals include. */
-export function ShiftActivityList({ shiftId }: { shiftId: string }) {
+export function ShiftActivityList({ shift }: { shift: StoreDocument<'shifts'> }) {
   const { t } = useTranslation();
-  const activity = useShiftActivity(shiftId);
+  const { activity, isLoading, error, refetch } = useShiftActivity(shift);
   const lateActivity = activity.filter((entry) => entry.isLate);
   const lateCashCents = sumCents(lateActivity.map((entry) => entry.cashCents));
+  if (isLoading) return <SkeletonRows rowCount={2} />;
   return (
     <>
+      {error && (
+        <Notice
+          tone="warning"
+          title={t('shifts.activity.loadFailed')}
+          message={getErrorMessage(t, error)}
+          action={{ label: t('common.retry'), onPress: refetch }}
+        />
+      )}
       <ActivitySection title={t('shifts.activity.lateTitle')} activity={lateActivity}>
         <Notice
           tone="warning"

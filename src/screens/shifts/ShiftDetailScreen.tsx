@@ -43,7 +43,7 @@ function ShiftDetail({ shift }: { shift: StoreDocument<'shifts'> }) {
       {close ? <DifferenceBanner count={close} /> : <Notice message={t('shifts.notClosed')} />}
       <ShiftSales shifts={[shift]} />
       <CashCard title={t('shifts.cash.title')} rows={buildShiftCashRows(t, shift)} />
-      <ShiftActivityList shiftId={shift.id} />
+      <ShiftActivityList shift={shift} />
       <Card>
         <ValueRow label={t('shifts.member')} value={getMemberName(shift.memberId)} />
         <ValueRow label={t('shifts.openedAt')} value={formatDayAndTime(createdAtMs)} />

@@ -6,21 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
-import { ChoiceSheet } from '@/components/organisms/SelectField';
 import { useTicketSharing } from '@/hooks/useTicketSharing';
+
+import { ShareTicketSheet } from '../shared/ShareTicketSheet';
 
 /** Share, print and Done, under a close or a day summary. */
 export function TicketFooter({ ticket, fileName }: { ticket: Ticket; fileName: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const sharing = useTicketSharing(ticket, fileName);
+  const { printTicket } = useTicketSharing(ticket, fileName);
   const [isSharing, setIsSharing] = useState(false);
-
-  function shareTicket(action: 'shareText' | 'sharePdf'): void {
-    setIsSharing(false);
-    void sharing[action]();
-  }
-
   return (
     <Row>
       <IconButton
@@ -35,19 +30,11 @@ export function TicketFooter({ ticket, fileName }: { ticket: Ticket; fileName: s
         variant="secondary"
         icon="printer-outline"
         label={t('common.print')}
-        onPress={sharing.printTicket}
+        onPress={printTicket}
       />
       <Button fill label={t('common.done')} onPress={() => navigation.goBack()} />
       {isSharing && (
-        <ChoiceSheet
-          title={t('common.share')}
-          choices={(['shareText', 'sharePdf'] as const).map((value) => ({
-            value,
-            label: t(`payment.receipt.${value}`),
-          }))}
-          onSelect={shareTicket}
-          onClose={() => setIsSharing(false)}
-        />
+        <ShareTicketSheet ticket={ticket} fileName={fileName} onClose={() => setIsSharing(false)} />
       )}
     </Row>
   );

@@ -1,5 +1,4 @@
 import { addBusinessDays, DAY_MS } from '../core/time';
-import { HISTORY_DAY_COUNT } from '../documents/collections';
 
 export type PeriodUnit = 'day' | 'week' | 'month';
 
@@ -39,7 +38,3 @@ export function listPeriodDates({ startDate, endDate }: Period): string[] {
   const dayCount = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
   return Array.from({ length: dayCount }, (_, index) => addBusinessDays(startDate, index));
 }
-
-/** Whether a phone keeps all of `businessDate`'s history. */
-export const isCachedDate = (businessDate: string, today: string) =>
-  businessDate > addBusinessDays(today, -HISTORY_DAY_COUNT);
