@@ -6,21 +6,25 @@ import { FieldValue, getFirestore, Timestamp } from 'firebase-admin/firestore';
 import type { MemoryStore } from '../memory/MemoryStore';
 import { PROJECT_ID, type Ports } from '../ports';
 
+/** Leaves the default app to the functions' code, for tests that load both. */
+const APP_NAME = 'seed';
+
 export const TEST_PASSWORD = 'marchante123';
 
 export const getTestEmail = (memberId: string) => `${memberId}@marchante.test`;
 
 /** The Admin SDK, connected to the emulators at `ports`. */
 export function connectAdmin(ports: Ports) {
-  if (getApps().length === 0) {
+  let app = getApps().find(({ name }) => name === APP_NAME);
+  if (!app) {
     process.env.FIRESTORE_EMULATOR_HOST = `127.0.0.1:${ports.firestore}`;
     process.env.FIREBASE_AUTH_EMULATOR_HOST = `127.0.0.1:${ports.auth}`;
     process.env.METADATA_SERVER_DETECTION = 'none';
-    getFirestore(initializeApp({ projectId: PROJECT_ID })).settings({
-      ignoreUndefinedProperties: true,
-    });
+    process.env.GCLOUD_PROJECT = PROJECT_ID;
+    app = initializeApp({ projectId: PROJECT_ID }, APP_NAME);
+    getFirestore(app).settings({ ignoreUndefinedProperties: true });
   }
-  return { auth: getAuth(), firestore: getFirestore() };
+  return { auth: getAuth(app), firestore: getFirestore(app) };
 }
 
 /** Writes a MemoryStore to the emulators, with an e-mail login and TEST_PASSWORD for every member. */

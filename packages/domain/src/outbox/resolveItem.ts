@@ -4,6 +4,7 @@ import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { ErrorCode } from '../errors';
 import type { Item } from './item';
+import type { ItemTypeDefinition } from './itemType';
 import { getItemType, getItemTypeDefinition } from './itemTypes';
 
 export interface ItemResolution {
@@ -21,22 +22,34 @@ function createReviewFlag(item: Item, reasons: ReviewReason[]): DocumentChange {
   });
 }
 
+function evaluateItem(
+  uncheckedItem: Item,
+  definition: ItemTypeDefinition,
+  documents: DocumentReader,
+) {
+  const payload = definition.payloadSchema.safeParse(uncheckedItem.payload);
+  if (!payload.success)
+    return { rejection: 'invalid_item' as const, reviewReasons: [], changes: [] };
+  const item = { ...uncheckedItem, payload: payload.data };
+  return {
+    rejection: definition.getRejection?.(item, documents),
+    reviewReasons: definition.getReviewReasons?.(item, documents) ?? [],
+    changes: definition.getChanges(item, documents),
+  };
+}
+
 /** The server's decision on an item whose payload is not yet validated. */
-export function resolveItem(uncheckedItem: Item, documents: DocumentReader): ItemResolution {
+export function resolveItem(item: Item, documents: DocumentReader): ItemResolution {
   const reject = (rejection: ErrorCode) => ({ rejection, changes: [] });
 
-  const definition = getItemTypeDefinition(uncheckedItem);
-  const payload = definition?.payloadSchema.safeParse(uncheckedItem.payload);
-  if (!definition || !payload?.success) return reject('invalid_item');
-  const item = { ...uncheckedItem, payload: payload.data };
+  const definition = getItemTypeDefinition(item);
+  if (!definition) return reject('invalid_item');
 
   // Everything is evaluated before the first verdict, so that the server loads these reads in one batch.
   const profile = documents.getDocument('profile', PROFILE_ID);
   const author = documents.getDocument('members', item.authorId);
   const phone = documents.getDocument('phones', item.phoneId);
-  const rejection = definition.getRejection?.(item, documents);
-  const reviewReasons = definition.getReviewReasons?.(item, documents) ?? [];
-  const changes = definition.getChanges(item, documents);
+  const { rejection, reviewReasons, changes } = evaluateItem(item, definition, documents);
 
   if (!profile || !author) return reject('permission_denied');
   if (!phone?.memberIds.includes(item.authorId)) return reject('phone_not_registered');
