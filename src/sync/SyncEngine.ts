@@ -89,9 +89,13 @@ export class SyncEngine {
   /** Loads the remaining collections, then syncs whenever there is a connection. */
   async start(): Promise<void> {
     const { device } = this.context.services;
-    await this.loadCollections((collection) => !isStartupCollection(collection));
-    if (this.isStopped) return;
-    await this.cache.removeRevokedCollections();
+    try {
+      await this.loadCollections((collection) => !isStartupCollection(collection));
+      if (!this.isStopped) await this.cache.removeRevokedCollections();
+    } catch {
+      // Sales must still upload. A collection that did not load has no cursor, so it is downloaded again.
+      this.status.setState({ downloadError: 'storage_failed' });
+    }
     this.status.setState({ isCacheLoaded: true, hasDownloaded: this.hasAllCursors() });
     if (this.isStopped) return;
 

@@ -72,7 +72,7 @@ export class Uploader {
     await this.authorCache?.close();
   }
 
-  private async uploadBatch({ itemIds, upload }: UploadBatch): Promise<void> {
+  private async uploadBatch({ upload }: UploadBatch): Promise<void> {
     const { outbox, services, getConnection } = this.context;
     const author = getConnection(upload.authorId);
     if (!author) throw new AppError('session_expired');
@@ -91,8 +91,7 @@ export class Uploader {
     await outbox.remove(
       outcomes.filter((outcome) => !outcome.rejection).map((outcome) => outcome.itemId),
     );
-    if (outcomes.length === 0 && itemIds.length > 0)
-      throw new AppError('unsupported_schema_version');
+    if (outcomes.length === 0) throw new AppError('unsupported_schema_version');
   }
 
   private async waitForResult(backend: Backend, uploadId: string): Promise<UploadResult> {

@@ -11,6 +11,9 @@ export interface UploadBatch {
   upload: Upload;
 }
 
+/** A full upload can be too large to ever finish in time on a weak signal. */
+const MAX_ITEM_COUNT_AFTER_TIMEOUT = 10;
+
 const textEncoder = new TextEncoder();
 
 function serializeItem(outboxItem: Item & Partial<OutboxItem>): string {
@@ -45,9 +48,10 @@ export function buildUploadBatch(
     authorId ??= item.authorId;
     const itemJson = serializeItem(item);
     byteCount += getByteCount(itemJson);
+    const maxItemCount =
+      item.lastError === 'timeout' ? MAX_ITEM_COUNT_AFTER_TIMEOUT : MAX_UPLOAD_ITEM_COUNT;
     const isFull =
-      itemIds.length === MAX_UPLOAD_ITEM_COUNT ||
-      (itemIds.length > 0 && byteCount > MAX_UPLOAD_BYTE_COUNT);
+      itemIds.length >= maxItemCount || (itemIds.length > 0 && byteCount > MAX_UPLOAD_BYTE_COUNT);
     if (isFull || item.authorId !== authorId) break;
     itemIds.push(item.id);
     itemJsons.push(itemJson);
