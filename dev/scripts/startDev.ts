@@ -20,6 +20,7 @@ async function seedDemoStore(): Promise<void> {
   if (users.length > 0) return;
   console.log('Seeding the demo shop…');
   const store = buildDemoStore(Date.now());
+  await publishStorefront(store, ports);
   await publishStore(
     store,
     ports,
