@@ -2,8 +2,13 @@
 import type { Role } from '@marchante/domain';
 
 import { getPorts } from '../ports';
+import {
+  connectTestTerminal,
+  getMercadoPagoUrl,
+} from '../providers/mercadoPago/connectTestTerminal';
 import { buildDemoStore } from '../seed/demoStore';
 import { connectAdmin, publishStore, TEST_PASSWORD } from '../seed/publishStore';
+import { publishStorefront } from '../seed/publishStorefront';
 import { startEmulators } from './emulators';
 import { runWithChildren, startProcess, waitForExit } from './processes';
 
@@ -26,6 +31,7 @@ async function seedDemoStore(): Promise<void> {
     ports,
     (memberId) => DEMO_EMAILS[store.requireDocument('members', memberId).role],
   );
+  await connectTestTerminal(store.storeId, ports);
 }
 
 runWithChildren(async (onSpawn) => {
@@ -42,6 +48,7 @@ runWithChildren(async (onSpawn) => {
   console.log(
     `\nDemo logins: ${Object.values(DEMO_EMAILS).join(', ')}\nPassword: ${TEST_PASSWORD}`,
   );
+  console.log(`Fake card terminal: ${getMercadoPagoUrl(ports)}/`);
   console.log(`Browser preview: http://localhost:${ports.metro}\n`);
 
   const metro = startProcess('expo', [
