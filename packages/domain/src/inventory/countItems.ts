@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getCountMovementLines } from './countReview';
 import { countLineSchema, evaluateCount, type CountLine } from './countRules';
 import { FLOOR_PLAN_ACCESS, getZones } from './floorPlanItems';
 import { getMovementRecordChanges } from './stockChanges';
@@ -45,11 +46,7 @@ export const countCreate = defineItemType({
       .map((line) => ({ ...line, countedAtMs: Math.min(line.countedAtMs, item.createdAtMs) }));
     const products = evaluateCount({ zoneId, lines }, documents);
     // The variances depend on current stock, so a phone's copy is an estimate until the server's arrives.
-    const movementLines = products.flatMap(({ line: { productId }, outcome }) =>
-      outcome.status === 'applied'
-        ? [{ productId, deltaMilli: outcome.varianceMilli, countedMilli: outcome.countedMilli }]
-        : [],
-    );
+    const movementLines = getCountMovementLines(products);
     return [
       createDocument('countSessions', item.entityId, {
         countId,

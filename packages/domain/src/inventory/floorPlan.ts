@@ -162,3 +162,18 @@ export const getProductZoneIds = (product: { zoneIds: string[] }, zones: Zones) 
 
 export const getZoneNames = (zoneIds: readonly string[], zones: Zones) =>
   zoneIds.flatMap((zoneId) => zones[zoneId]?.name ?? []);
+
+/** Each list keeps the order of `products`. */
+export function groupProductsByZone<Product extends { zoneIds: string[] }>(
+  products: readonly Product[],
+  zones: Zones,
+) {
+  const productsByZone = new Map(Object.keys(zones).map((zoneId) => [zoneId, [] as Product[]]));
+  let unassignedCount = 0;
+  for (const product of products) {
+    const zoneIds = getProductZoneIds(product, zones);
+    for (const zoneId of zoneIds) productsByZone.get(zoneId)?.push(product);
+    if (zoneIds.length === 0) unassignedCount++;
+  }
+  return { productsByZone, unassignedCount };
+}

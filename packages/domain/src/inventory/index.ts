@@ -8,11 +8,13 @@ import {
 import { stockAdjustmentCreate } from './stockAdjustment';
 
 export * from './countItems';
+export * from './countReview';
 export * from './countRules';
 export * from './documents';
 export * from './floorPlan';
 export * from './floorPlanItems';
 export * from './floorPlanTemplates';
+export * from './movementHistory';
 export * from './stockAdjustment';
 export * from './stockChanges';
 export * from './stockFigures';
@@ -27,4 +29,4 @@ export const inventoryItemTypes = {
 };
 
 export type InventoryErrorCode =
-  'floor_plan_exists' | 'floor_plan_full' | 'zones_overlap' | 'zone_deleted' | 'count_expired';
+  'floor_plan_exists' | 'zones_overlap' | 'zone_deleted' | 'count_expired' | 'count_too_long' | 'count_quantity_too_large';

@@ -1,15 +1,38 @@
 import { z } from 'zod';
 
 import { getStockChanges } from './stockChanges';
-import { idSchema, noteSchema } from '../core/fieldSchemas';
-import { signedQuantitySchema } from '../core/units';
+import type { BaseUnit } from '../catalog/product';
+import { idSchema, noteSchema, quantityTextSchema } from '../core/fieldSchemas';
+import { ONE_UNIT, signedQuantitySchema, toMilli } from '../core/units';
 import { defineItemType } from '../outbox/itemType';
+
+export const INVENTORY_ACCESS = { permission: 'manageInventory', feature: 'inventory' } as const;
 
 export const adjustmentReasonSchema = z.enum(['waste', 'expiry', 'theft', 'ownUse', 'correction']);
 export type AdjustmentReason = z.infer<typeof adjustmentReasonSchema>;
 
 /** Every other reason is a loss. */
 export const canIncreaseStock = (reason: AdjustmentReason) => reason === 'correction';
+
+/** A typed quantity above zero: kilograms to three decimals, or whole units. */
+export const createQuantityFieldSchema = (unit: BaseUnit) =>
+  quantityTextSchema
+    .refine((milli) => milli > 0, 'quantity_not_positive')
+    .refine((milli) => unit === 'kg' || milli % ONE_UNIT === 0, 'quantity_not_whole');
+
+export const createAdjustmentFormSchema = (unit: BaseUnit) =>
+  z
+    .object({
+      reason: z.string().pipe(z.enum(adjustmentReasonSchema.options, 'reason_required')),
+      isIncrease: z.boolean(),
+      quantity: createQuantityFieldSchema(unit),
+      note: noteSchema,
+    })
+    .transform(({ reason, isIncrease, quantity, note }) => ({
+      reason,
+      note,
+      deltaMilli: toMilli(isIncrease && canIncreaseStock(reason) ? quantity : -quantity),
+    }));
 
 export const stockAdjustmentCreate = defineItemType({
   payloadSchema: z
@@ -22,7 +45,7 @@ export const stockAdjustmentCreate = defineItemType({
     .refine(
       ({ deltaMilli, reason }) => deltaMilli < 0 || (deltaMilli > 0 && canIncreaseStock(reason)),
     ),
-  access: { permission: 'manageInventory', feature: 'inventory' },
+  access: INVENTORY_ACCESS,
   getRejection: (item, documents) =>
     documents.getDocument('products', item.payload.productId) ? undefined : 'not_found',
   getChanges(item) {

@@ -1,6 +1,7 @@
 import { getStockLevel, type StockLevel } from './stockChanges';
 import type { Product } from '../catalog/documents';
 import { getPresentations, type IdentifiedPresentation } from '../catalog/product';
+import { sortByName } from '../catalog/productLists';
 import {
   calculateLineTotal,
   ONE_UNIT,
@@ -13,6 +14,15 @@ import {
 import type { DocumentReader, StoreDocument } from '../documents/types';
 
 export const isInventoryProduct = (product: Product) => product.tracksStock && !product.isArchived;
+
+const sortedProductsCache = new WeakMap<object, StoreDocument<'products'>[]>();
+
+/** Returns the inventory products by name. Screens that pass the same immutable array share one sort. */
+export function listInventoryProducts(products: readonly StoreDocument<'products'>[]) {
+  const sorted = sortedProductsCache.get(products) ?? sortByName(products.filter(isInventoryProduct));
+  sortedProductsCache.set(products, sorted);
+  return sorted;
+}
 
 export const getStockQuantity = (productId: string, documents: DocumentReader): Milli =>
   documents.getDocument('stock', productId)?.quantityMilli ?? ZERO_MILLI;

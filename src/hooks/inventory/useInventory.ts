@@ -1,0 +1,43 @@
+import {
+  getStockLevel,
+  getStockQuantity,
+  isInventoryProduct,
+  listInventoryProducts,
+  summarizeInventory,
+  type StockLevel,
+} from '@marchante/domain';
+import { useMemo } from 'react';
+
+import { useProductSearch } from '../catalog/useProductSearch';
+import { useDocuments } from '../useDocuments';
+import { useDocumentReader } from './useDocumentReader';
+
+export type InventoryFilter = 'all' | Exclude<StockLevel, 'normal'>;
+
+const SUMMARY_COLLECTIONS = ['stock', 'costVersions'] as const;
+const SEARCH_RESULT_COUNT = 300;
+
+/** The unarchived products that track stock, by name. */
+export const useInventoryProducts = () => listInventoryProducts(useDocuments('products'));
+
+export function useInventory(query: string, filter: InventoryFilter) {
+  const allProducts = useInventoryProducts();
+  const matches = useProductSearch(query, SEARCH_RESULT_COUNT);
+  const documents = useDocumentReader(SUMMARY_COLLECTIONS);
+  const summary = useMemo(
+    () => summarizeInventory(allProducts, documents),
+    [allProducts, documents],
+  );
+
+  function getVisibleProducts() {
+    if (!query.trim()) return filter === 'all' ? allProducts : summary.productsByLevel[filter];
+    return matches.filter(
+      (product) =>
+        isInventoryProduct(product) &&
+        (filter === 'all' ||
+          filter === getStockLevel(getStockQuantity(product.id, documents), product.lowStockMilli)),
+    );
+  }
+
+  return { products: getVisibleProducts(), productCount: allProducts.length, summary };
+}

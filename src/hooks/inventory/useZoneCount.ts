@@ -1,0 +1,88 @@
+import {
+  COUNT_ROUND_DURATION_MS,
+  evaluateCount,
+  listAppliedCounts,
+  WHOLE_STORE_KEY,
+  type AppliedCount,
+  type CountedProduct,
+  type CountLine,
+} from '@marchante/domain';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import {
+  createCountDraftStore,
+  getCountZoneId,
+  type CountDraftState,
+} from '@/store/inventory/countDraftStore';
+
+import { useWorkspace } from '../appContext';
+import { useDocuments } from '../useDocuments';
+import { useDocumentReader } from './useDocumentReader';
+import { useFloorPlan, useZoneProducts } from './useFloorPlan';
+
+export type ZoneCountStatus = 'counting' | 'counted' | 'uncounted';
+
+const COUNT_COLLECTIONS = ['products', 'stock', 'stockMovements', 'floorPlans'] as const;
+const HISTORY_COLLECTIONS = ['stockMovements'] as const;
+const NO_LINES: CountLine[] = [];
+
+export function useCountDraft<Selection>(select: (state: CountDraftState) => Selection): Selection {
+  return useStore(useWorkspace().getSingleton(createCountDraftStore), select);
+}
+
+/** The count in progress in one zone, with the outcome that applying it would have. */
+export function useCountedProducts(zoneKey: string) {
+  const lines = useCountDraft((state) => state.linesByZone[zoneKey] ?? NO_LINES);
+  const documents = useDocumentReader(COUNT_COLLECTIONS);
+  return useMemo(
+    () => evaluateCount({ zoneId: getCountZoneId(zoneKey), lines }, documents),
+    [zoneKey, lines, documents],
+  );
+}
+
+/** The zone's products by name, followed by any counted product that is not assigned to it. */
+export function useCountProducts(zoneKey: string, countedProducts: readonly CountedProduct[]) {
+  const { documents } = useWorkspace();
+  const { products, productsByZone } = useZoneProducts();
+  const assignedProducts = zoneKey === WHOLE_STORE_KEY ? products : productsByZone.get(zoneKey);
+  const assignedIds = useMemo(
+    () => new Set(assignedProducts?.map((product) => product.id)),
+    [assignedProducts],
+  );
+  const otherProducts = countedProducts
+    .filter(({ line }) => !assignedIds.has(line.productId))
+    .flatMap(({ line }) => documents.getDocument('products', line.productId) ?? []);
+  return (assignedProducts ?? []).concat(otherProducts);
+}
+
+export function useZoneCountStatus(): (zoneKey: string) => ZoneCountStatus {
+  const { clock } = useWorkspace();
+  const sessions = useDocuments('countSessions');
+  const linesByZone = useCountDraft((state) => state.linesByZone);
+  return (zoneKey) => {
+    if (linesByZone[zoneKey]?.length) return 'counting';
+    const sinceMs = clock.getTimeMs() - COUNT_ROUND_DURATION_MS;
+    const isCounted = sessions.some(
+      (session) => session.zoneId === zoneKey && session.createdAtMs > sinceMs,
+    );
+    return isCounted ? 'counted' : 'uncounted';
+  };
+}
+
+/** Names a zone, or the whole store for null and WHOLE_STORE_KEY. */
+export function useZoneName(): (zoneKey: string | null) => string {
+  const { t } = useTranslation();
+  const { zones } = useFloorPlan();
+  return (zoneKey) =>
+    zoneKey === null || zoneKey === WHOLE_STORE_KEY
+      ? t('inventory.count.wholeStore')
+      : (zones[zoneKey]?.name ?? t('inventory.count.deletedZone'));
+}
+
+export function useAppliedCounts(): AppliedCount[] {
+  const sessions = useDocuments('countSessions');
+  const documents = useDocumentReader(HISTORY_COLLECTIONS);
+  return useMemo(() => listAppliedCounts(sessions, documents), [sessions, documents]);
+}

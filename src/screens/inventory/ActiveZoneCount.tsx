@@ -1,0 +1,174 @@
+import { hasVariance, WHOLE_STORE_KEY } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Button } from '@/components/atoms/Button';
+import { IconButton } from '@/components/atoms/IconButton';
+import { Column, Row } from '@/components/atoms/Stack';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Section } from '@/components/molecules/Section';
+import { CardList } from '@/components/organisms/CardList';
+import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
+import { Screen } from '@/components/templates/Screen';
+import { useCountEntry } from '@/hooks/inventory/useCountEntry';
+import {
+  useCountedProducts,
+  useCountProducts,
+  useZoneName,
+} from '@/hooks/inventory/useZoneCount';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { CountEntryRow } from './CountEntryRow';
+import { CountFloorMap } from './CountFloorMap';
+import { CountKeypadSheet } from './CountKeypadSheet';
+import { CameraScanner } from '../shared/CameraScanner';
+import { ProductSearchSheet } from '../shared/ProductSearchSheet';
+import { SyncBadge } from '../shared/SyncBadge';
+
+interface ActiveZoneCountProps {
+  zoneKey: string;
+  onSelectZone(zoneKey: string | null): void;
+}
+
+export function ActiveZoneCount({ zoneKey, onSelectZone }: ActiveZoneCountProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { askConfirmation } = useFeedback();
+  const zoneName = useZoneName()(zoneKey);
+  const entry = useCountEntry(zoneKey);
+  const countedProducts = useCountedProducts(zoneKey);
+  const products = useCountProducts(zoneKey, countedProducts);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
+
+  const countedById = useMemo(
+    () => new Map(countedProducts.map((counted) => [counted.line.productId, counted])),
+    [countedProducts],
+  );
+  const foundProduct = products.find((product) => product.id === entry.foundProductId);
+  const rows = foundProduct
+    ? [foundProduct, ...products.filter((product) => product !== foundProduct)]
+    : products;
+  const differenceCount = countedProducts.filter(hasVariance).length;
+  const isSheetOpen = isSearching || entry.keypadProduct !== undefined;
+  // Scanning needs the room for the row that was just scanned.
+  const isMapVisible = zoneKey !== WHOLE_STORE_KEY && !isCameraOpen && !entry.foundProductId;
+
+  async function discardCount(): Promise<void> {
+    const isConfirmed = await askConfirmation({
+      title: t('inventory.count.discardTitle', { name: zoneName }),
+      message: t('inventory.count.discardMessage'),
+      confirmLabel: t('inventory.count.discardConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) entry.discardCount();
+  }
+
+  const header = (
+    <Column>
+      {isMapVisible && <CountFloorMap activeZoneKey={zoneKey} onSelectZone={onSelectZone} />}
+      <Section
+        title={t('inventory.count.progress', {
+          name: zoneName,
+          counted: countedProducts.length,
+          total: products.length,
+        })}
+        action={
+          <Badge
+            tone="accent"
+            icon={isCameraOpen ? 'close' : 'barcode-scan'}
+            label={t(isCameraOpen ? 'inventory.count.closeCamera' : 'common.scan')}
+            onPress={() => setIsCameraOpen(!isCameraOpen)}
+          />
+        }
+      />
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={t('navigation.routes.ZoneCounts')}
+      layout="fill"
+      headerRight={
+        <>
+          <SyncBadge />
+          <IconButton
+            icon="magnify"
+            label={t('common.searchProduct')}
+            onPress={() => setIsSearching(true)}
+          />
+        </>
+      }
+      footer={
+        <Row align="stretch">
+          <IconButton
+            size="large"
+            variant="secondary"
+            icon="floor-plan"
+            label={t('inventory.count.changeZone')}
+            onPress={() => onSelectZone(null)}
+          />
+          <Button
+            fill
+            label={
+              differenceCount > 0
+                ? t('inventory.count.reviewDifferences', { count: differenceCount })
+                : t('inventory.review.title')
+            }
+            disabled={countedProducts.length === 0}
+            onPress={() => navigation.navigate('CountReview', { zoneKey })}
+          />
+        </Row>
+      }
+    >
+      <HardwareScannerField isActive={!isSheetOpen} onScan={entry.scanBarcode} />
+      {isCameraOpen && !isSearching && (
+        <CameraScanner height={170} onScan={(text) => isSheetOpen || entry.scanBarcode(text)} />
+      )}
+      <CardList
+        items={rows}
+        getKey={(product) => product.id}
+        renderRow={(product) => (
+          <CountEntryRow
+            product={product}
+            zoneKey={zoneKey}
+            counted={countedById.get(product.id)}
+            entry={entry}
+          />
+        )}
+        header={header}
+        empty={
+          <EmptyState
+            icon="barcode-scan"
+            title={t('inventory.zone.emptyTitle')}
+            message={t('inventory.count.emptyMessage')}
+          />
+        }
+        footer={
+          countedProducts.length > 0 ? (
+            <Button variant="plain" label={t('inventory.count.discard')} onPress={discardCount} />
+          ) : null
+        }
+      />
+      {isSearching && (
+        <ProductSearchSheet
+          title={t('inventory.count.searchTitle')}
+          onSelect={({ product }) => {
+            setIsSearching(false);
+            entry.countFoundProduct(product);
+          }}
+          onClose={() => setIsSearching(false)}
+        />
+      )}
+      {entry.keypadProduct && (
+        <CountKeypadSheet
+          product={entry.keypadProduct}
+          line={countedById.get(entry.keypadProduct.id)?.line}
+          entry={entry}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import {
+  calculateVarianceValue,
+  formatMoney,
+  formatQuantity,
+  type StockMovementLine,
+} from '@marchante/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Column, Row } from '@/components/atoms/Stack';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FigureTile } from '@/components/molecules/FigureTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Section } from '@/components/molecules/Section';
+import { CardList } from '@/components/organisms/CardList';
+import { useDocumentReader } from '@/hooks/inventory/useDocumentReader';
+import { usePermission } from '@/hooks/useAccess';
+import { useDocument } from '@/hooks/useDocuments';
+
+import { VarianceBadge } from './VarianceBadge';
+
+const COST_COLLECTIONS = ['products', 'costVersions'] as const;
+
+interface CountDifferencesProps {
+  productCount: number;
+  differences: StockMovementLine[];
+  /** Shown between the figures and the list. */
+  children?: ReactNode;
+}
+
+/** A count's figures and the products that differ from the system, before or after it is applied. */
+export function CountDifferences({ productCount, differences, children }: CountDifferencesProps) {
+  const { t } = useTranslation();
+  const canViewCost = usePermission('viewCost');
+  const valueCents = calculateVarianceValue(differences, useDocumentReader(COST_COLLECTIONS));
+  return (
+    <CardList
+      items={differences}
+      getKey={(line) => line.productId}
+      renderRow={(line) => <DifferenceRow {...line} />}
+      header={
+        <Column>
+          <Row gap="md">
+            <FigureTile label={t('inventory.review.counted')} value={String(productCount)} />
+            {canViewCost && valueCents !== 0 ? (
+              <FigureTile
+                label={t(valueCents < 0 ? 'inventory.review.shortage' : 'inventory.review.surplus')}
+                value={formatMoney(Math.abs(valueCents))}
+                color={valueCents < 0 ? 'danger' : 'warning'}
+              />
+            ) : (
+              <FigureTile
+                label={t('inventory.review.differences')}
+                value={String(differences.length)}
+              />
+            )}
+          </Row>
+          {children}
+          {differences.length > 0 && (
+            <Section title={t('inventory.differenceCount', { count: differences.length })} />
+          )}
+        </Column>
+      }
+      empty={<EmptyState icon="check" tone="success" title={t('inventory.review.noDifferences')} />}
+    />
+  );
+}
+
+function DifferenceRow({ productId, deltaMilli, countedMilli = deltaMilli }: StockMovementLine) {
+  const { t } = useTranslation();
+  const product = useDocument('products', productId);
+  const unit = product?.baseUnit ?? 'piece';
+  return (
+    <ListRow
+      title={product?.name ?? t('inventory.missingDocument')}
+      subtitle={t('inventory.review.systemAndCounted', {
+        system: formatQuantity(countedMilli - deltaMilli, unit),
+        counted: formatQuantity(countedMilli, unit),
+      })}
+      trailing={<VarianceBadge varianceMilli={deltaMilli} unit={unit} />}
+    />
+  );
+}

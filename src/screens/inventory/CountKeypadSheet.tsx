@@ -1,0 +1,64 @@
+import { getPackages, type CountLine, type StoreDocument } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Row } from '@/components/atoms/Stack';
+import { QuantitySheet } from '@/components/organisms/KeypadSheet';
+import type { CountEntry } from '@/hooks/inventory/useCountEntry';
+import { useFormat } from '@/hooks/useFormat';
+
+interface CountKeypadSheetProps {
+  product: StoreDocument<'products'>;
+  line: CountLine | undefined;
+  entry: CountEntry;
+}
+
+export function CountKeypadSheet({ product, line, entry }: CountKeypadSheetProps) {
+  const { t } = useTranslation();
+  const { formatStock } = useFormat();
+  const packages = getPackages(product);
+
+  function runAndClose(action: () => void): void {
+    action();
+    entry.closeKeypad();
+  }
+
+  return (
+    <QuantitySheet
+      allowsZero
+      title={product.name}
+      subtitle={
+        line
+          ? t('inventory.count.soFar', {
+              quantity: formatStock(line.quantityMilli, product.baseUnit),
+            })
+          : t('inventory.count.keypadHint')
+      }
+      unit={product.baseUnit}
+      confirmLabel={t('inventory.count.record')}
+      onConfirm={(milli) => runAndClose(() => entry.setQuantity(product, milli))}
+      onClose={entry.closeKeypad}
+    >
+      {(line || packages.length > 0) && (
+        <Row wrap justify="center" gap="md">
+          {packages.map(({ id, label, factorMilli }) => (
+            <Badge
+              key={id}
+              tone="accent"
+              icon="plus"
+              label={`${label} (${formatStock(factorMilli, product.baseUnit)})`}
+              onPress={() => runAndClose(() => entry.addQuantity(product, factorMilli))}
+            />
+          ))}
+          {line && (
+            <Badge
+              icon="close"
+              label={t('inventory.count.leaveUncounted')}
+              onPress={() => runAndClose(() => entry.removeLine(product))}
+            />
+          )}
+        </Row>
+      )}
+    </QuantitySheet>
+  );
+}

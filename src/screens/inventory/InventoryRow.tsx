@@ -1,0 +1,36 @@
+import {
+  calculateStockValue,
+  formatMoney,
+  ZERO_MILLI,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { useStockFormat } from '@/hooks/inventory/useStockFormat';
+import { useDocument } from '@/hooks/useDocuments';
+import { getCategoryAppearance } from '@/theme/categoryAppearance';
+
+import { StockLevelBadge } from './StockLevelBadge';
+
+export function InventoryRow({ product }: { product: StoreDocument<'products'> }) {
+  const navigation = useNavigation();
+  const { formatStockWithEquivalent } = useStockFormat();
+  const quantityMilli = useDocument('stock', product.id)?.quantityMilli ?? ZERO_MILLI;
+  const cost = useDocument('costVersions', product.costVersionId);
+  return (
+    <ListRow
+      title={product.name}
+      subtitle={formatStockWithEquivalent(product, quantityMilli)}
+      leading={<IconTile {...getCategoryAppearance(product.category)} />}
+      detail={
+        cost && quantityMilli > 0
+          ? formatMoney(calculateStockValue(quantityMilli, cost.costCents))
+          : undefined
+      }
+      trailing={<StockLevelBadge product={product} quantityMilli={quantityMilli} />}
+      onPress={() => navigation.navigate('ProductStock', { productId: product.id })}
+    />
+  );
+}

@@ -1,0 +1,100 @@
+import { formatMoney } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Card } from '@/components/atoms/Card';
+import { Text } from '@/components/atoms/Text';
+import { ChipBar } from '@/components/molecules/ChipBar';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ValueRow } from '@/components/molecules/ValueRow';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { useInventory, type InventoryFilter } from '@/hooks/inventory/useInventory';
+import { usePermission } from '@/hooks/useAccess';
+
+import { InventoryRow } from './InventoryRow';
+import { ListPlaceholder } from './ListPlaceholder';
+import { ProductScanSearchField } from './ProductScanSearchField';
+import { SyncBadge } from '../shared/SyncBadge';
+
+const LEVEL_FILTERS = ['low', 'out', 'negative'] as const;
+
+export function InventoryScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canViewCost = usePermission('viewCost');
+  const canEditCatalog = usePermission('editCatalog');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<InventoryFilter>('all');
+  const { products, productCount, summary } = useInventory(query, filter);
+  const isFiltered = query.trim() !== '' || filter !== 'all';
+
+  function renderEmptyState() {
+    if (productCount > 0 && query.trim())
+      return <EmptyState icon="magnify" title={t('common.noResults')} />;
+    if (productCount > 0 && filter !== 'all')
+      return (
+        <EmptyState icon="check" tone="success" title={t(`inventory.list.none.${filter}`)} />
+      );
+    return (
+      <EmptyState
+        icon="package-variant-closed"
+        title={t('inventory.list.emptyTitle')}
+        message={t('inventory.list.emptyMessage')}
+      >
+        {canEditCatalog && (
+          <Button
+            variant="secondary"
+            icon="plus"
+            label={t('inventory.list.addProduct')}
+            onPress={() => navigation.navigate('ProductEditor')}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+
+  const valueCard = (
+    <Card>
+      <ValueRow isTotal label={t('inventory.stockValue')} value={formatMoney(summary.valueCents)} />
+      {summary.missingCostCount > 0 && (
+        <Text variant="caption" color="secondary">
+          {t('inventory.list.missingCost', { count: summary.missingCostCount })}
+        </Text>
+      )}
+    </Card>
+  );
+
+  return (
+    <Screen title={t('navigation.routes.Inventory')} headerRight={<SyncBadge />} layout="fill">
+      <ProductScanSearchField
+        placeholder={t('common.searchProduct')}
+        query={query}
+        onChangeQuery={setQuery}
+        onScanProduct={({ id }) => navigation.navigate('ProductStock', { productId: id })}
+      />
+      <ChipBar<InventoryFilter>
+        value={filter}
+        onChange={setFilter}
+        choices={[
+          { value: 'all', label: t('common.all') },
+          ...LEVEL_FILTERS.map((level) => ({
+            value: level,
+            label: t(`inventory.list.filters.${level}`, {
+              total: summary.productsByLevel[level].length,
+            }),
+          })),
+        ]}
+      />
+      <CardList
+        items={products}
+        getKey={(product) => product.id}
+        renderRow={(product) => <InventoryRow product={product} />}
+        header={canViewCost && productCount > 0 && !isFiltered ? valueCard : null}
+        empty={<ListPlaceholder>{renderEmptyState()}</ListPlaceholder>}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type { BaseUnit, ProductMovement, StockMovementReason } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { useStockFormat } from '@/hooks/inventory/useStockFormat';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFormat } from '@/hooks/useFormat';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/tokens';
+
+const APPEARANCES: Record<StockMovementReason, { icon: IconName; tone: Tone }> = {
+  initial: { icon: 'package-variant-closed', tone: 'neutral' },
+  sale: { icon: 'cart-outline', tone: 'accent' },
+  void: { icon: 'cancel', tone: 'neutral' },
+  return: { icon: 'keyboard-return', tone: 'neutral' },
+  count: { icon: 'clipboard-check-outline', tone: 'info' },
+  receive: { icon: 'truck-outline', tone: 'success' },
+  adjust: { icon: 'tune-variant', tone: 'warning' },
+};
+
+export function MovementRow({ movement, line, unit }: ProductMovement & { unit: BaseUnit }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime, formatStock } = useFormat();
+  const { formatDelta } = useStockFormat();
+  const author = useDocument('members', movement.memberId);
+  const { reason, adjustmentReason, note, createdAtMs } = movement;
+  return (
+    <ListRow
+      title={
+        adjustmentReason
+          ? t(`inventory.adjustmentReasons.${adjustmentReason}`)
+          : t(`inventory.movementReasons.${reason}`)
+      }
+      subtitle={[formatDayAndTime(createdAtMs), author?.displayName, note]
+        .filter(Boolean)
+        .join(' · ')}
+      leading={<IconTile {...APPEARANCES[reason]} />}
+      value={
+        line.deltaMilli === 0 ? t('inventory.count.equal') : formatDelta(line.deltaMilli, unit)
+      }
+      detail={
+        line.countedMilli === undefined
+          ? undefined
+          : t('inventory.product.counted', { quantity: formatStock(line.countedMilli, unit) })
+      }
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import type { StoreDocument } from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/atoms/IconButton';
+import { SearchField } from '@/components/molecules/SearchField';
+import { useBarcodeLookup } from '@/hooks/catalog/useBarcodeLookup';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { ScanSheet } from '../shared/CameraScanner';
+
+interface ProductScanSearchFieldProps {
+  placeholder: string;
+  query: string;
+  onChangeQuery(query: string): void;
+  /** Called for a barcode from the camera, or one that a scanner typed into the field. */
+  onScanProduct(product: StoreDocument<'products'>): void;
+}
+
+export function ProductScanSearchField({
+  placeholder,
+  query,
+  onChangeQuery,
+  onScanProduct,
+}: ProductScanSearchFieldProps) {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const findByBarcode = useBarcodeLookup();
+  const [isScanning, setIsScanning] = useState(false);
+
+  function selectBarcode(barcode: string): boolean {
+    const match = findByBarcode(barcode);
+    if (!match) return false;
+    onChangeQuery('');
+    onScanProduct(match.product);
+    return true;
+  }
+
+  function handleCameraScan(barcode: string): void {
+    setIsScanning(false);
+    if (!selectBarcode(barcode)) showToast({ message: t('common.unknownBarcode', { barcode }) });
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder={placeholder}
+        value={query}
+        onChangeText={onChangeQuery}
+        onSubmitEditing={(event) => selectBarcode(event.nativeEvent.text)}
+        trailing={
+          <IconButton
+            icon="barcode-scan"
+            label={t('common.scan')}
+            onPress={() => setIsScanning(true)}
+          />
+        }
+      />
+      {isScanning && <ScanSheet onScan={handleCameraScan} onClose={() => setIsScanning(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import type { Milli, StoreDocument } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Column, Row } from '@/components/atoms/Stack';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { Notice } from '@/components/molecules/Notice';
+import { Section } from '@/components/molecules/Section';
+import { CardList } from '@/components/organisms/CardList';
+import { QuantitySheet } from '@/components/organisms/KeypadSheet';
+import { Screen } from '@/components/templates/Screen';
+import { useProductMovements } from '@/hooks/inventory/useProductMovements';
+import { useStockActions } from '@/hooks/inventory/useStockActions';
+import { useAction } from '@/hooks/useAction';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenParams } from '@/hooks/useScreenParams';
+import { getErrorMessage } from '@/i18n/errorMessages';
+
+import { ListPlaceholder } from './ListPlaceholder';
+import { MissingDocumentScreen } from './MissingDocumentScreen';
+import { MovementRow } from './MovementRow';
+import { ProductStockSummary } from './ProductStockSummary';
+
+export function ProductStockScreen() {
+  const { t } = useTranslation();
+  const product = useDocument('products', useScreenParams<'ProductStock'>().productId);
+  if (!product) return <MissingDocumentScreen title={t('inventory.product.stock')} />;
+  if (product.tracksStock) return <ProductStock product={product} />;
+  return (
+    <Screen title={product.name}>
+      <EmptyState icon="infinity" title={t('inventory.untracked', { name: product.name })} />
+    </Screen>
+  );
+}
+
+function ProductStock({ product }: { product: StoreDocument<'products'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const { countProduct } = useStockActions(product.id);
+  const history = useProductMovements(product.id);
+  const [isCounting, setIsCounting] = useState(false);
+
+  const saveCount = useAction(async (quantityMilli: Milli) => {
+    await countProduct(quantityMilli);
+    setIsCounting(false);
+    showToast({ message: t('inventory.review.applied') });
+  });
+
+  return (
+    <Screen
+      title={product.name}
+      layout="fill"
+      footer={
+        <Row align="stretch">
+          <Button
+            fill
+            size="large"
+            variant="secondary"
+            label={t('inventory.product.count')}
+            onPress={() => setIsCounting(true)}
+          />
+          <Button
+            fill
+            label={t('inventory.product.adjust')}
+            onPress={() => navigation.navigate('StockAdjustment', { productId: product.id })}
+          />
+        </Row>
+      }
+    >
+      <CardList
+        items={history.movements}
+        getKey={({ movement }) => movement.id}
+        renderRow={(entry) => <MovementRow {...entry} unit={product.baseUnit} />}
+        header={
+          <Column gap="lg">
+            <ProductStockSummary product={product} />
+            <Section title={t('inventory.product.movements')} />
+          </Column>
+        }
+        empty={
+          <ListPlaceholder>
+            <EmptyState icon="history" title={t('inventory.product.noMovements')} />
+          </ListPlaceholder>
+        }
+        footer={
+          <Column gap="sm">
+            {history.olderError && (
+              <Notice tone="warning" message={getErrorMessage(t, history.olderError)} />
+            )}
+            {history.hasOlder && (
+              <Button
+                variant="plain"
+                label={t('inventory.product.loadOlder')}
+                isLoading={history.isLoadingOlder}
+                onPress={history.loadOlder}
+              />
+            )}
+          </Column>
+        }
+      />
+      {isCounting && (
+        <QuantitySheet
+          allowsZero
+          title={product.name}
+          subtitle={t('inventory.product.countHint')}
+          unit={product.baseUnit}
+          confirmLabel={t('inventory.review.apply')}
+          isLoading={saveCount.isRunning}
+          onConfirm={saveCount.run}
+          onClose={() => setIsCounting(false)}
+        />
+      )}
+    </Screen>
+  );
+}

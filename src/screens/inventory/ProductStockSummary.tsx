@@ -1,0 +1,82 @@
+import {
+  calculateStockValue,
+  formatMoney,
+  getZoneNames,
+  ZERO_MILLI,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { Divider } from '@/components/atoms/Divider';
+import { Column } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { MainFigure } from '@/components/molecules/MainFigure';
+import { Notice } from '@/components/molecules/Notice';
+import { ValueRow } from '@/components/molecules/ValueRow';
+import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
+import { useStockFormat } from '@/hooks/inventory/useStockFormat';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFormat } from '@/hooks/useFormat';
+
+import { StockLevelBadge } from './StockLevelBadge';
+
+export function ProductStockSummary({ product }: { product: StoreDocument<'products'> }) {
+  const { t } = useTranslation();
+  const { formatStock, formatDayAndTime } = useFormat();
+  const { formatEquivalent } = useStockFormat();
+  const { zones } = useFloorPlan();
+  const stock = useDocument('stock', product.id);
+  const cost = useDocument('costVersions', product.costVersionId);
+  const { baseUnit, lowStockMilli } = product;
+  const quantityMilli = stock?.quantityMilli ?? ZERO_MILLI;
+  const equivalent = formatEquivalent(product, quantityMilli);
+
+  return (
+    <Column>
+      <Card>
+        <Column gap="xs" align="center">
+          <MainFigure
+            label={t('inventory.product.stock')}
+            value={formatStock(quantityMilli, baseUnit)}
+            color={quantityMilli < 0 ? 'danger' : 'default'}
+          />
+          {equivalent ? <Text color="secondary">{equivalent}</Text> : null}
+          <StockLevelBadge product={product} quantityMilli={quantityMilli} />
+        </Column>
+        <Divider isDashed />
+        <ValueRow
+          label={t('inventory.product.location')}
+          value={getZoneNames(product.zoneIds, zones).join(', ') || t('inventory.plan.noZone')}
+        />
+        {lowStockMilli !== null && (
+          <ValueRow
+            label={t('inventory.product.minimum')}
+            value={formatStock(lowStockMilli, baseUnit)}
+          />
+        )}
+        <ValueRow
+          label={t('inventory.product.lastCount')}
+          value={
+            stock?.countedAtMs
+              ? formatDayAndTime(stock.countedAtMs)
+              : t('inventory.product.neverCounted')
+          }
+        />
+        {cost && (
+          <>
+            <ValueRow
+              label={t(`inventory.product.cost.${baseUnit}`)}
+              value={formatMoney(cost.costCents)}
+            />
+            <ValueRow
+              label={t('inventory.stockValue')}
+              value={formatMoney(calculateStockValue(quantityMilli, cost.costCents))}
+            />
+          </>
+        )}
+      </Card>
+      {quantityMilli < 0 && <Notice tone="warning" message={t('inventory.product.negativeHint')} />}
+    </Column>
+  );
+}

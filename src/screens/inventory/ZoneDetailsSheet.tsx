@@ -1,0 +1,61 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { zoneDetailsSchema, type ZoneDetails } from '@marchante/domain';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { Sheet } from '@/components/organisms/Sheet';
+
+interface ZoneDetailsSheetProps {
+  details: ZoneDetails;
+  onSave(details: ZoneDetails): void;
+  onClose(): void;
+}
+
+export function ZoneDetailsSheet({ onClose, ...formProps }: ZoneDetailsSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isProtected
+      title={formProps.details.name || t('inventory.editor.newZone')}
+      onClose={onClose}
+    >
+      <ZoneDetailsForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function ZoneDetailsForm({ details, onSave }: Omit<ZoneDetailsSheetProps, 'onClose'>) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    mode: 'onTouched',
+    resolver: zodResolver(zoneDetailsSchema),
+    defaultValues: { name: details.name, isStoreroom: details.isStoreroom },
+  });
+  const { field } = useController({ control, name: 'isStoreroom' });
+  const save = handleSubmit((values) => onSave(values));
+  return (
+    <>
+      <FormTextField
+        autoFocus
+        control={control}
+        name="name"
+        label={t('inventory.editor.zoneName')}
+        placeholder={t('inventory.editor.zoneNameExample')}
+        onSubmitEditing={() => void save()}
+      />
+      <RowGroup>
+        <SwitchRow
+          label={t('inventory.editor.isStoreroom')}
+          description={t('inventory.editor.isStoreroomHint')}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      </RowGroup>
+      <Button label={t('common.done')} onPress={save} />
+    </>
+  );
+}

@@ -1,0 +1,132 @@
+import {
+  AppError,
+  countLineSchema,
+  isCountLineExpired,
+  MAX_COUNT_LINE_COUNT,
+  MAX_QUANTITY_MILLI,
+  splitIntoChunks,
+  toMilli,
+  WHOLE_STORE_KEY,
+  type CountLine,
+} from '@marchante/domain';
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { readStoredValue, writeStoredValue } from '@/sync/storage';
+
+import type { Workspace } from '../Workspace';
+
+/** Keeps the stored draft well under the 2 MB that Android can read from one row. */
+const MAX_DRAFT_LINE_COUNT = 5000;
+
+const draftSchema = z.object({
+  activeZoneKey: z.string().nullable(),
+  /** By zone id, or by WHOLE_STORE_KEY. */
+  linesByZone: z.record(z.string(), z.array(countLineSchema)),
+});
+type CountDraft = z.infer<typeof draftSchema>;
+
+/** Each action shows its change at once, and rejects with an AppError when it cannot be stored. */
+export interface CountDraftState extends CountDraft {
+  isLoaded: boolean;
+  selectZone(zoneKey: string | null): Promise<void>;
+  setQuantity(zoneKey: string, productId: string, quantityMilli: number): Promise<void>;
+  addQuantity(zoneKey: string, productId: string, deltaMilli: number): Promise<void>;
+  removeLines(zoneKey: string, productIds: readonly string[]): Promise<void>;
+  discardCount(zoneKey: string): Promise<void>;
+  /** Submits the zone's lines, removing them from the draft as their items are saved. */
+  applyCount(zoneKey: string): Promise<void>;
+}
+
+export const getCountZoneId = (zoneKey: string) => (zoneKey === WHOLE_STORE_KEY ? null : zoneKey);
+
+async function readDraft(workspace: Workspace, storageKey: string): Promise<CountDraft> {
+  const draft = await readStoredValue(workspace.services.storage, storageKey, draftSchema);
+  const nowMs = workspace.clock.getTimeMs();
+  return {
+    activeZoneKey: draft?.activeZoneKey ?? null,
+    linesByZone: Object.fromEntries(
+      Object.entries(draft?.linesByZone ?? {}).map(([zoneKey, lines]) => [
+        zoneKey,
+        lines.filter((line) => !isCountLineExpired(line, nowMs)),
+      ]),
+    ),
+  };
+}
+
+/** The member's counts in progress on this phone, one for each zone. */
+export function createCountDraftStore(workspace: Workspace) {
+  const { storage, device } = workspace.services;
+  const storageKey = workspace.getDraftKey('count');
+
+  const store = createStore<CountDraftState>((set, get) => {
+    const getLines = (zoneKey: string) => get().linesByZone[zoneKey] ?? [];
+
+    function saveDraft(changes: Partial<CountDraft>): Promise<void> {
+      set(changes);
+      const { activeZoneKey, linesByZone } = get();
+      return writeStoredValue(storage, storageKey, { activeZoneKey, linesByZone });
+    }
+
+    const saveLines = (zoneKey: string, lines: CountLine[]) =>
+      saveDraft({ linesByZone: { ...get().linesByZone, [zoneKey]: lines } });
+
+    return {
+      isLoaded: false,
+      activeZoneKey: null,
+      linesByZone: {},
+
+      selectZone: (activeZoneKey) => saveDraft({ activeZoneKey }),
+
+      async setQuantity(zoneKey, productId, quantityMilli) {
+        if (quantityMilli > MAX_QUANTITY_MILLI) throw new AppError('count_quantity_too_large');
+        const otherLines = getLines(zoneKey).filter((line) => line.productId !== productId);
+        const isNewLine = otherLines.length === getLines(zoneKey).length;
+        if (isNewLine && Object.values(get().linesByZone).flat().length >= MAX_DRAFT_LINE_COUNT)
+          throw new AppError('count_too_long');
+        const line = {
+          productId,
+          quantityMilli: toMilli(quantityMilli),
+          countedAtMs: workspace.clock.getTimeMs(),
+        };
+        await saveLines(zoneKey, [...otherLines, line]);
+      },
+
+      addQuantity(zoneKey, productId, deltaMilli) {
+        const line = getLines(zoneKey).find((candidate) => candidate.productId === productId);
+        const quantityMilli = Math.max((line?.quantityMilli ?? 0) + deltaMilli, 0);
+        return get().setQuantity(zoneKey, productId, quantityMilli);
+      },
+
+      removeLines(zoneKey, productIds) {
+        const removedIds = new Set(productIds);
+        return saveLines(
+          zoneKey,
+          getLines(zoneKey).filter((line) => !removedIds.has(line.productId)),
+        );
+      },
+
+      discardCount: (zoneKey) => saveLines(zoneKey, []),
+
+      async applyCount(zoneKey) {
+        const countId = device.createId();
+        const zoneId = getCountZoneId(zoneKey);
+        // After a crash between these two writes the lines are submitted again, and then change nothing.
+        for (const lines of splitIntoChunks(getLines(zoneKey), MAX_COUNT_LINE_COUNT)) {
+          await workspace.submit('count.create', device.createId(), { countId, zoneId, lines });
+          await get().removeLines(
+            zoneKey,
+            lines.map((line) => line.productId),
+          );
+        }
+        await get().selectZone(null);
+      },
+    };
+  });
+
+  readDraft(workspace, storageKey).then(
+    (draft) => store.setState({ ...draft, isLoaded: true }),
+    () => store.setState({ isLoaded: true }),
+  );
+  return store;
+}
