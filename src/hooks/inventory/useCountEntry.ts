@@ -1,9 +1,4 @@
-import {
-  ONE_UNIT,
-  WHOLE_STORE_KEY,
-  type Milli,
-  type StoreDocument,
-} from '@marchante/domain';
+import { ONE_UNIT, WHOLE_STORE_KEY, type Milli, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

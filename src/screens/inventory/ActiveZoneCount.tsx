@@ -13,11 +13,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
 import { Screen } from '@/components/templates/Screen';
 import { useCountEntry } from '@/hooks/inventory/useCountEntry';
-import {
-  useCountedProducts,
-  useCountProducts,
-  useZoneName,
-} from '@/hooks/inventory/useZoneCount';
+import { useCountedProducts, useCountProducts, useZoneName } from '@/hooks/inventory/useZoneCount';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { CountEntryRow } from './CountEntryRow';

@@ -35,9 +35,7 @@ export function InventoryScreen() {
     if (productCount > 0 && query.trim())
       return <EmptyState icon="magnify" title={t('common.noResults')} />;
     if (productCount > 0 && filter !== 'all')
-      return (
-        <EmptyState icon="check" tone="success" title={t(`inventory.list.none.${filter}`)} />
-      );
+      return <EmptyState icon="check" tone="success" title={t(`inventory.list.none.${filter}`)} />;
     return (
       <EmptyState
         icon="package-variant-closed"

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { hasChangedFields, pickChangedFields } from '../core/changedFields';
 import { idSchema } from '../core/fieldSchemas';
 
 /** The id of the only document in `floorPlans`. */
@@ -119,21 +120,16 @@ export function stepZone(
   const maxStepCount = transform === 'move' ? FLOOR_GRID_SIZE : 1;
   return Array.from({ length: maxStepCount }, (_, index) =>
     transformZone(zone, transform, { dx: step.dx * (index + 1), dy: step.dy * (index + 1) }),
-  ).find((candidate) => hasZoneChanged(zone, candidate) && canPlaceZone(zones, candidate, zoneId));
+  ).find(
+    (candidate) => hasChangedFields(zone, candidate) && canPlaceZone(zones, candidate, zoneId),
+  );
 }
-
-const getChangedZoneFields = (before: Zone | undefined, after: Zone) =>
-  Object.entries(after).filter(([field, value]) => before?.[field as keyof Zone] !== value);
-
-const hasZoneChanged = (before: Zone | undefined, after: Zone) =>
-  getChangedZoneFields(before, after).length > 0;
 
 export function getZoneEdits(before: Zones, after: Zones): ZoneEdits {
   const edits: ZoneEdits = {};
   for (const id of Object.keys(before)) if (!after[id]) edits[id] = null;
   for (const [id, zone] of Object.entries(after)) {
-    if (hasZoneChanged(before[id], zone))
-      edits[id] = Object.fromEntries(getChangedZoneFields(before[id], zone));
+    if (hasChangedFields(before[id], zone)) edits[id] = pickChangedFields(before[id], zone);
   }
   return edits;
 }

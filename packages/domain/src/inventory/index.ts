@@ -29,4 +29,9 @@ export const inventoryItemTypes = {
 };
 
 export type InventoryErrorCode =
-  'floor_plan_exists' | 'zones_overlap' | 'zone_deleted' | 'count_expired' | 'count_too_long' | 'count_quantity_too_large';
+  | 'floor_plan_exists'
+  | 'zones_overlap'
+  | 'zone_deleted'
+  | 'count_expired'
+  | 'count_too_long'
+  | 'count_quantity_too_large';

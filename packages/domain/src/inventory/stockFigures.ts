@@ -19,7 +19,8 @@ const sortedProductsCache = new WeakMap<object, StoreDocument<'products'>[]>();
 
 /** Returns the inventory products by name. Screens that pass the same immutable array share one sort. */
 export function listInventoryProducts(products: readonly StoreDocument<'products'>[]) {
-  const sorted = sortedProductsCache.get(products) ?? sortByName(products.filter(isInventoryProduct));
+  const sorted =
+    sortedProductsCache.get(products) ?? sortByName(products.filter(isInventoryProduct));
   sortedProductsCache.set(products, sorted);
   return sorted;
 }

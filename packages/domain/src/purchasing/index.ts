@@ -7,8 +7,11 @@ import {
 } from './orderItems';
 import { supplierCreate, supplierUpdate } from './supplierItems';
 
+export * from '../core/changedFields';
 export * from './documents';
+export * from './mailUrl';
 export * from './orderLines';
+export * from './orderLists';
 export * from './orderSuggestion';
 export * from './supplierItems';
 

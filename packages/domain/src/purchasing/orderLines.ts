@@ -2,12 +2,19 @@ import { z } from 'zod';
 
 import {
   baseUnitSchema,
+  type BaseUnit,
   presentationKindSchema,
   type IdentifiedPresentation,
 } from '../catalog/product';
 import type { NewCost } from '../catalog/productItems';
 import { groupBy } from '../core/arrays';
-import { idSchema, nameSchema, noteSchema } from '../core/fieldSchemas';
+import {
+  allowBlank,
+  idSchema,
+  moneyTextSchema,
+  nameSchema,
+  noteSchema,
+} from '../core/fieldSchemas';
 import {
   calculateBaseQuantity,
   calculateLineTotal,
@@ -25,6 +32,7 @@ import {
   type Milli,
 } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import { createQuantityFieldSchema } from '../inventory/stockAdjustment';
 import { getBaseUnitCost } from '../inventory/stockFigures';
 
 /** Receiving writes up to three documents a line: stock, a cost version and the product. */
@@ -53,6 +61,16 @@ export const orderDetailsSchema = z.object({
   note: noteSchema,
 });
 export type OrderDetails = z.infer<typeof orderDetailsSchema>;
+
+/** A line by the kilo takes decimals, and every other line takes whole units. */
+export const getOrderLineUnit = (line: OrderLine): BaseUnit =>
+  line.presentationKind === 'kilo' ? 'kg' : 'piece';
+
+export const createOrderLineFormSchema = (line: OrderLine) =>
+  z.object({
+    quantityMilli: createQuantityFieldSchema(getOrderLineUnit(line)),
+    unitCostCents: allowBlank(moneyTextSchema),
+  });
 
 export const hasOversizedOrderLine = (lines: readonly OrderLine[]) =>
   lines.some((line) => calculateBaseQuantity(line) > MAX_QUANTITY_MILLI);
@@ -116,12 +134,26 @@ export function buildOrderLine(
   };
 }
 
-/** Appends `line`, or adds its quantity to the line that has the same presentation. */
+export const findMatchingOrderLine = (lines: readonly OrderLine[], line: OrderLine) =>
+  lines.find((other) => getOrderLineKey(other) === getOrderLineKey(line));
+
+/** Appends `line`, or merges it with the line of the same presentation: quantities add, and its cost wins. */
 export function addOrderLine(lines: readonly OrderLine[], line: OrderLine): OrderLine[] {
-  const existing = lines.find((other) => getOrderLineKey(other) === getOrderLineKey(line));
+  const existing = findMatchingOrderLine(lines, line);
   if (!existing) return [...lines, line];
   const quantityMilli = sumMilli([existing.quantityMilli, line.quantityMilli]);
-  return lines.map((other) => (other === existing ? { ...other, quantityMilli } : other));
+  return lines.map((other) => (other === existing ? { ...line, quantityMilli } : other));
+}
+
+/** Replaces a line in its position. When another line has the new presentation, the two become one. */
+export function replaceOrderLine(
+  lines: readonly OrderLine[],
+  previous: OrderLine,
+  replacement: OrderLine,
+): OrderLine[] {
+  return lines
+    .map((line) => (getOrderLineKey(line) === getOrderLineKey(previous) ? replacement : line))
+    .reduce<OrderLine[]>(addOrderLine, []);
 }
 
 /** Returns, by product id, the costs that the received `lines` change. */

@@ -56,6 +56,8 @@ interface SuggestionInput {
   orders: readonly PurchaseOrder[];
   supplierId: string | null;
   nowMs: number;
+  /** The maximum number of lines. */
+  limit: number;
 }
 
 /**
@@ -63,7 +65,7 @@ interface SuggestionInput {
  * covers a week of sales above the low-stock level, in whole units of the purchase presentation.
  */
 export function suggestOrderLines(
-  { products, orders, supplierId, nowMs }: SuggestionInput,
+  { products, orders, supplierId, nowMs, limit }: SuggestionInput,
   documents: DocumentReader,
 ): OrderLine[] {
   const saleDeltas = sumByProduct(
@@ -99,6 +101,7 @@ export function suggestOrderLines(
       (first, second) =>
         second.shortfallMilli / second.targetMilli - first.shortfallMilli / first.targetMilli,
     )
+    .slice(0, limit)
     .map(({ product, shortfallMilli }) => {
       const lastLine = lastLines.get(product.id);
       const presentation = getPurchasePresentation(product, lastLine);

@@ -1,0 +1,84 @@
+import {
+  calculateOrderLineTotal,
+  calculateOrderTotal,
+  formatMoney,
+  formatQuantity,
+  getCurrentOrderLines,
+  getOrderLineUnit,
+  getUndeliveredLines,
+  type OrderLine,
+  type StoreDocument,
+  type Ticket,
+  type TicketRow,
+} from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { usePermission } from '../useAccess';
+import { useDocument, useProfile } from '../useDocuments';
+import { useFormat } from '../useFormat';
+
+/** Names a line's presentation for a supplier, who may not know its size: `Caja, 24 pzas`. */
+export function usePresentationFormat(): (line: OrderLine) => string {
+  const { formatStock } = useFormat();
+  return ({ presentationKind, presentationLabel, factorMilli, baseUnit }) =>
+    (presentationKind === 'box' || presentationKind === 'other') && !/\d/.test(presentationLabel)
+      ? `${presentationLabel}, ${formatStock(factorMilli, baseUnit)}`
+      : presentationLabel;
+}
+
+/** The order as it is shown and sent. After it is received, the ticket lists what arrived. */
+export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
+  const { t } = useTranslation();
+  const { formatDate, getDate } = useFormat();
+  const formatPresentation = usePresentationFormat();
+  const storeName = useProfile().name;
+  const supplier = useDocument('suppliers', order.supplierId);
+  const lines = getCurrentOrderLines(order);
+  const { receipt } = order;
+  const hasCosts = usePermission('viewCost') && lines.some((line) => line.unitCostCents !== null);
+
+  function formatLine(line: OrderLine): string {
+    const quantity = formatQuantity(line.quantityMilli, getOrderLineUnit(line));
+    if (line.presentationKind === 'kilo') return `${quantity} kg ${line.name}`;
+    if (line.presentationKind === 'piece') return `${quantity} × ${line.name}`;
+    return `${quantity} × ${line.name} (${formatPresentation(line)})`;
+  }
+
+  function getTotalRows(): TicketRow[] {
+    const rows: TicketRow[] = [
+      { label: t('common.total'), value: formatMoney(calculateOrderTotal(lines)), isTotal: true },
+    ];
+    if (lines.some((line) => line.unitCostCents === null))
+      rows.push({ label: t('purchasing.order.missingCosts') });
+    if (receipt?.paidCents)
+      rows.push({
+        label: t('purchasing.order.paidFromDrawer'),
+        value: formatMoney(receipt.paidCents),
+      });
+    return rows;
+  }
+
+  const sections: TicketRow[][] = [
+    supplier ? [{ label: t('purchasing.supplier'), value: supplier.name }] : [],
+    lines.map((line) => ({
+      label: formatLine(line),
+      value:
+        hasCosts && line.unitCostCents !== null
+          ? formatMoney(calculateOrderLineTotal(line))
+          : undefined,
+    })),
+    getUndeliveredLines(order).map((line) => ({
+      label: formatLine(line),
+      value: t('purchasing.order.notDelivered'),
+    })),
+    hasCosts ? getTotalRows() : [],
+  ];
+  return {
+    title: receipt
+      ? t('purchasing.order.receiptTitle')
+      : t('purchasing.order.ticketTitle', { storeName }),
+    subtitle: formatDate(getDate(receipt?.receivedAtMs ?? order.createdAtMs)),
+    sections: sections.filter((rows) => rows.length > 0),
+    footer: order.note,
+  };
+}

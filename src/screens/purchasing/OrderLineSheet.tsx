@@ -1,0 +1,132 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  calculateOrderLineTotal,
+  createOrderLineFormSchema,
+  formatMoney,
+  formatMoneyInput,
+  formatQuantityInput,
+  getOrderLineUnit,
+  getPresentations,
+  type OrderLine,
+} from '@marchante/domain';
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Chip } from '@/components/atoms/Chip';
+import { IconButton } from '@/components/atoms/IconButton';
+import { Row } from '@/components/atoms/Stack';
+import { Field } from '@/components/molecules/Field';
+import { FormTextField } from '@/components/molecules/FormTextField';
+import { Sheet } from '@/components/organisms/Sheet';
+import type { OrderLinesEditor } from '@/hooks/purchasing/useOrderLines';
+import { usePermission } from '@/hooks/useAccess';
+import { useDocument } from '@/hooks/useDocuments';
+
+interface OrderLineSheetProps {
+  line: OrderLine;
+  createLine: OrderLinesEditor['createLine'];
+  onSave(line: OrderLine): void;
+  /** Undefined for a line that is not yet in the order. */
+  onRemove?(): void;
+  onClose(): void;
+}
+
+const formatCostInput = ({ unitCostCents }: OrderLine) =>
+  unitCostCents === null ? '' : formatMoneyInput(unitCostCents);
+
+export function OrderLineSheet({ onClose, onRemove, ...formProps }: OrderLineSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isProtected
+      title={formProps.line.name}
+      headerRight={
+        onRemove && (
+          <IconButton icon="trash-can-outline" label={t('common.remove')} onPress={onRemove} />
+        )
+      }
+      onClose={onClose}
+    >
+      <OrderLineForm {...formProps} />
+    </Sheet>
+  );
+}
+
+function OrderLineForm({
+  line: initialLine,
+  createLine,
+  onSave,
+}: Omit<OrderLineSheetProps, 'onClose' | 'onRemove'>) {
+  const { t } = useTranslation();
+  const canViewCost = usePermission('viewCost');
+  const product = useDocument('products', initialLine.productId);
+  const [line, setLine] = useState(initialLine);
+  const presentations = product ? getPresentations(product) : [];
+  const isByWeight = getOrderLineUnit(line) === 'kg';
+
+  const schema = createOrderLineFormSchema(line);
+  const { control, handleSubmit, setValue } = useForm({
+    mode: 'onTouched',
+    resolver: zodResolver(schema),
+    defaultValues: {
+      quantityMilli: formatQuantityInput(line.quantityMilli),
+      unitCostCents: formatCostInput(line),
+    },
+  });
+  const values = schema.safeParse(useWatch({ control })).data;
+  const hasTotal = canViewCost && values && values.unitCostCents !== null;
+
+  function selectPresentation(selectedLine: OrderLine): void {
+    if (selectedLine.presentationId === line.presentationId) return;
+    setLine(selectedLine);
+    setValue('unitCostCents', formatCostInput(selectedLine));
+  }
+
+  return (
+    <>
+      {product && presentations.length > 1 && (
+        <Field label={t('purchasing.lines.presentation')}>
+          <Row wrap gap="md">
+            {presentations.map((presentation) => (
+              <Chip
+                key={presentation.id}
+                label={presentation.label}
+                isSelected={presentation.id === line.presentationId}
+                onPress={() => selectPresentation(createLine(product, presentation))}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
+      <Row align="flex-start" gap="md">
+        <FormTextField
+          fill
+          selectTextOnFocus
+          control={control}
+          name="quantityMilli"
+          label={t('inventory.quantity')}
+          suffix={isByWeight ? t('inventory.units.kg') : undefined}
+          inputMode={isByWeight ? 'decimal' : 'numeric'}
+        />
+        {canViewCost && (
+          <FormTextField
+            fill
+            selectTextOnFocus
+            control={control}
+            name="unitCostCents"
+            label={t('purchasing.lines.unitCost', { label: line.presentationLabel.toLowerCase() })}
+            prefix="$"
+            inputMode="decimal"
+          />
+        )}
+      </Row>
+      <Button
+        label={t('common.done')}
+        detail={hasTotal ? formatMoney(calculateOrderLineTotal({ ...line, ...values })) : undefined}
+        onPress={handleSubmit((fields) => onSave({ ...line, ...fields }))}
+      />
+    </>
+  );
+}

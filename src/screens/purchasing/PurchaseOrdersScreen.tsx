@@ -1,0 +1,139 @@
+import {
+  calculateOrderTotal,
+  formatMoney,
+  getCurrentOrderLines,
+  getOrderTimeMs,
+  sortOrders,
+  type PurchaseOrderStatus,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { IconButton } from '@/components/atoms/IconButton';
+import { IconTile } from '@/components/atoms/IconTile';
+import { ChipBar } from '@/components/molecules/ChipBar';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FloatingButton } from '@/components/molecules/FloatingButton';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { useOrderSuggestion } from '@/hooks/purchasing/useOrderLines';
+import { usePermission } from '@/hooks/useAccess';
+import { useDocument, useDocuments } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormat } from '@/hooks/useFormat';
+
+import { ORDER_APPEARANCES } from './orderAppearance';
+import { ListPlaceholder } from '../inventory/ListPlaceholder';
+import { SyncBadge } from '../shared/SyncBadge';
+
+const STATUS_FILTERS = ['sent', 'draft', 'received'] as const;
+
+export function PurchaseOrdersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const suggestLines = useOrderSuggestion();
+  const orders = useDocuments('purchaseOrders');
+  const [filter, setFilter] = useState<PurchaseOrderStatus | 'all'>('all');
+
+  function openSuggestedOrder(): void {
+    const lines = suggestLines(null);
+    if (lines.length > 0) navigation.navigate('PurchaseOrderEditor', { lines });
+    else showToast({ message: t('purchasing.editor.nothingToSuggest') });
+  }
+
+  const shortcuts = (
+    <RowGroup>
+      <ListRow
+        hasChevron
+        title={t('purchasing.editor.suggest')}
+        subtitle={t('purchasing.list.suggestHint')}
+        leading={<IconTile icon="lightbulb-outline" />}
+        onPress={openSuggestedOrder}
+      />
+      <ListRow
+        hasChevron
+        title={t('purchasing.list.receiveWithoutOrder')}
+        subtitle={t('purchasing.list.receiveHint')}
+        leading={<IconTile icon="truck-outline" />}
+        onPress={() => navigation.navigate('GoodsReceipt')}
+      />
+    </RowGroup>
+  );
+
+  return (
+    <Screen
+      title={t('navigation.routes.PurchaseOrders')}
+      layout="fill"
+      headerRight={
+        <>
+          <SyncBadge />
+          <IconButton
+            icon="account-tie-outline"
+            label={t('navigation.routes.Suppliers')}
+            onPress={() => navigation.navigate('Suppliers')}
+          />
+        </>
+      }
+    >
+      {orders.length > 0 && (
+        <ChipBar<typeof filter>
+          value={filter}
+          onChange={setFilter}
+          choices={[
+            { value: 'all', label: t('common.all') },
+            ...STATUS_FILTERS.map((value) => ({
+              value,
+              label: t(`purchasing.list.filters.${value}`),
+            })),
+          ]}
+        />
+      )}
+      <CardList
+        hasFloatingButton
+        items={sortOrders(orders).filter((order) => filter === 'all' || order.status === filter)}
+        getKey={(order) => order.id}
+        renderRow={(order) => <OrderRow order={order} />}
+        header={shortcuts}
+        empty={
+          <ListPlaceholder>
+            <EmptyState
+              icon="clipboard-text-outline"
+              title={t(`purchasing.list.${orders.length > 0 ? 'noneInFilter' : 'emptyTitle'}`)}
+              message={t('purchasing.list.emptyMessage')}
+            />
+          </ListPlaceholder>
+        }
+      />
+      <FloatingButton
+        label={t('purchasing.list.newOrder')}
+        onPress={() => navigation.navigate('PurchaseOrderEditor')}
+      />
+    </Screen>
+  );
+}
+
+function OrderRow({ order }: { order: StoreDocument<'purchaseOrders'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay, getDate } = useFormat();
+  const canViewCost = usePermission('viewCost');
+  const supplier = useDocument('suppliers', order.supplierId);
+  const lines = getCurrentOrderLines(order);
+  const appearance = ORDER_APPEARANCES[order.status];
+  return (
+    <ListRow
+      title={supplier?.name ?? t('purchasing.noSupplier')}
+      subtitle={`${formatDay(getDate(getOrderTimeMs(order)))} · ${t('inventory.productCount', { count: lines.length })}`}
+      leading={<IconTile {...appearance} />}
+      value={canViewCost ? formatMoney(calculateOrderTotal(lines)) : undefined}
+      trailing={<Badge tone={appearance.tone} label={t(`purchasing.statuses.${order.status}`)} />}
+      onPress={() => navigation.navigate('PurchaseOrder', { purchaseOrderId: order.id })}
+    />
+  );
+}

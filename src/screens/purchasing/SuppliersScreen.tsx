@@ -1,0 +1,92 @@
+import { formatPhoneNumber, matchesQuery, sortByName, type Supplier } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { ChipBar } from '@/components/molecules/ChipBar';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FloatingButton } from '@/components/molecules/FloatingButton';
+import { ListRow } from '@/components/molecules/ListRow';
+import { SearchField } from '@/components/molecules/SearchField';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { useDocuments } from '@/hooks/useDocuments';
+
+import { ListPlaceholder } from '../inventory/ListPlaceholder';
+
+export function SuppliersScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const suppliers = useDocuments('suppliers');
+  const [query, setQuery] = useState('');
+  const [isArchiveSelected, setIsArchiveSelected] = useState(false);
+  const hasArchived = suppliers.some((supplier) => supplier.isArchived);
+  const visibleSuppliers = sortByName(suppliers).filter(
+    ({ name, phoneNumber, isArchived }) =>
+      isArchived === (isArchiveSelected && hasArchived) &&
+      matchesQuery(`${name} ${phoneNumber ?? ''}`, query),
+  );
+
+  const formatContact = ({ phoneNumber, email, note }: Supplier) =>
+    [phoneNumber ? formatPhoneNumber(phoneNumber) : email, note].filter(Boolean).join(' · ') ||
+    t('purchasing.suppliers.noContact');
+
+  return (
+    <Screen title={t('navigation.routes.Suppliers')} layout="fill">
+      {suppliers.length > 0 && (
+        <SearchField
+          placeholder={t('purchasing.suppliers.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
+      )}
+      {hasArchived && (
+        <ChipBar
+          value={isArchiveSelected}
+          onChange={setIsArchiveSelected}
+          choices={[
+            { value: false, label: t('purchasing.suppliers.active') },
+            { value: true, label: t('purchasing.suppliers.archived') },
+          ]}
+        />
+      )}
+      <CardList
+        hasFloatingButton
+        items={visibleSuppliers}
+        getKey={(supplier) => supplier.id}
+        renderRow={(supplier) => (
+          <ListRow
+            hasChevron
+            title={supplier.name}
+            subtitle={formatContact(supplier)}
+            leading={
+              <IconTile
+                icon="account-tie-outline"
+                tone={supplier.isArchived ? 'neutral' : 'info'}
+              />
+            }
+            onPress={() => navigation.navigate('SupplierEditor', { supplierId: supplier.id })}
+          />
+        )}
+        empty={
+          <ListPlaceholder>
+            {query.trim() ? (
+              <EmptyState icon="magnify" title={t('common.noResults')} />
+            ) : (
+              <EmptyState
+                icon="account-tie-outline"
+                title={t('purchasing.suppliers.emptyTitle')}
+                message={t('purchasing.suppliers.emptyMessage')}
+              />
+            )}
+          </ListPlaceholder>
+        }
+      />
+      <FloatingButton
+        label={t('purchasing.supplier')}
+        onPress={() => navigation.navigate('SupplierEditor')}
+      />
+    </Screen>
+  );
+}
