@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { hasChangedFields, pickChangedFields } from '../core/changedFields';
+import { hasChangedFields } from '../catalog/hasChangedFields';
+import { pickChangedFields } from '../catalog/productChanges';
 import { idSchema } from '../core/fieldSchemas';
 
 /** The id of the only document in `floorPlans`. */
@@ -129,7 +130,9 @@ export function getZoneEdits(before: Zones, after: Zones): ZoneEdits {
   const edits: ZoneEdits = {};
   for (const id of Object.keys(before)) if (!after[id]) edits[id] = null;
   for (const [id, zone] of Object.entries(after)) {
-    if (hasChangedFields(before[id], zone)) edits[id] = pickChangedFields(before[id], zone);
+    const previous = before[id];
+    if (!previous) edits[id] = zone;
+    else if (hasChangedFields(previous, zone)) edits[id] = pickChangedFields(previous, zone);
   }
   return edits;
 }
