@@ -1,0 +1,177 @@
+import { calculateExpectedCash, getBaseUnitCost, getStockQuantity } from '@marchante/domain';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  addOrder,
+  addSupplier,
+  buildPurchaseLine,
+  buildReceiptPayload,
+} from '@dev/memory/inventoryFixtures';
+import { MemoryStore } from '@dev/memory/MemoryStore';
+import { fillField, openMenuEntry, openTab, press, pressKeys, renderApp } from '@test/renderApp';
+
+let store, soda, lines, supplierId;
+
+beforeEach(() => {
+  store = new MemoryStore({ plan: 'basic' });
+  soda = store.addProduct({
+    name: 'Refresco',
+    costCents: 1000,
+    stockMilli: 6000,
+    lowStockMilli: 12_000,
+    otherPresentations: [{ kind: 'box', factorMilli: 24_000, priceCents: 1 }],
+  });
+  lines = [buildPurchaseLine(store, { product: soda, presentationIndex: 1, quantityMilli: 2000 })];
+  supplierId = addSupplier(store, { phoneNumber: '5512345678', email: 'ventas@valle.mx' });
+});
+
+const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+const getOrder = () => store.getDocuments('purchaseOrders')[0];
+
+async function openPurchases({ memberFields, ...options } = {}) {
+  const memberId = store.addMember('stock', memberFields);
+  const { phone } = await renderApp({ store, memberId, ...options });
+  await openTab('Compras');
+  return phone;
+}
+
+async function openOrder(options) {
+  addOrder(store, { supplierId, lines });
+  const phone = await openPurchases(options);
+  await press(/Distribuidora del Valle/);
+  return phone;
+}
+
+describe('suppliers', () => {
+  async function openSuppliers() {
+    await openPurchases();
+    await press('Proveedores');
+  }
+
+  test('accept a phone number with a country code', async () => {
+    await openSuppliers();
+    await press('Proveedor');
+    await fillField('Nombre', 'Panadería Rosa');
+    await fillField('WhatsApp (opcional)', '+52 (33) 1111-2222');
+    await press('Guardar');
+
+    await expectText('33 1111 2222');
+  });
+
+  test('explain an incomplete phone number', async () => {
+    await openSuppliers();
+    await press('Proveedor');
+    await fillField('WhatsApp (opcional)', '1234');
+
+    await expectText('Escribe los 10 dígitos del teléfono.');
+  });
+
+  test('can be archived', async () => {
+    await openSuppliers();
+    await press(/Distribuidora del Valle/);
+    await press('Archivar proveedor');
+
+    await waitFor(() => expect(store.getDocument('suppliers', supplierId).isArchived).toBe(true));
+  });
+});
+
+describe('an order', () => {
+  test('is suggested with one tap', async () => {
+    await openPurchases();
+    await press(/^Sugerir pedido/);
+    await press('Guardar pedido $240.00');
+
+    await expectText('1 × Refresco (Caja, 24 pzas)');
+  });
+
+  test.each([
+    [/^WhatsApp/, /^https:\/\/wa\.me\/525512345678\?text=.*2 × Refresco/s],
+    [/^Correo/, /^mailto:ventas@valle\.mx\?subject=.*2 × Refresco/s],
+  ])('opens the link for %s', async (channel, expectedUrl) => {
+    const phone = await openOrder();
+    await press('Enviar pedido');
+    await press(channel);
+
+    expect(decodeURIComponent(phone.sharedItems[0].value)).toMatch(expectedUrl);
+  });
+
+  test('stays a draft when the share sheet is dismissed', async () => {
+    const phone = await openOrder();
+    phone.services.sharing.shareText = async () => false;
+    await press('Enviar pedido');
+    await press(/^Compartir/);
+
+    await expectText('Aún no se envía al proveedor.');
+  });
+
+  test('explains that no app opens its link', async () => {
+    const phone = await openOrder();
+    phone.services.sharing.openUrl = () => Promise.reject(new Error('No activity found'));
+    await press('Enviar pedido');
+    await press(/^Correo/);
+
+    await expectText(/No hay una app que abra el pedido/);
+  });
+
+  test('shows no amounts without the cost permission', async () => {
+    await openOrder({ memberFields: { permissions: ['managePurchasing'] } });
+    await expectText('2 × Refresco (Caja, 24 pzas)');
+
+    expect(screen.queryByText(/\$/)).toBeNull();
+  });
+});
+
+describe('receiving', () => {
+  test('takes the quantity and cost that arrived', async () => {
+    await openOrder();
+    await press('Recibir mercancía');
+    await press('Editar Refresco');
+    await fillField('Cantidad', '1');
+    await fillField('Costo por caja', '264');
+    await press('Listo $264.00');
+    await press('Recibir $264.00');
+
+    await waitFor(() => expect(getStockQuantity(soda.id, store)).toBe(30_000));
+    expect(getBaseUnitCost(store.getDocument('products', soda.id), store)).toBe(1100);
+  });
+
+  test('works with no order', async () => {
+    await openPurchases();
+    await press(/^Recibir sin pedido/);
+    await press('Agregar producto');
+    await fillField('Buscar producto', 'refresco');
+    await press(/Refresco/);
+    await press('Listo $240.00');
+    await press('Recibir $240.00');
+
+    await waitFor(() => expect(getStockQuantity(soda.id, store)).toBe(30_000));
+  });
+
+  test('pays from the open drawer', async () => {
+    addOrder(store, { supplierId, lines });
+    await renderApp({ store });
+    await openTab('Caja');
+    await press('Abrir caja');
+    await pressKeys('500');
+    await press('Abrir caja');
+    await openMenuEntry(/^Compras/);
+    await press(/Distribuidora del Valle/);
+    await press('Recibir mercancía');
+    await press('Pagar de la caja', 'switch');
+    await press('Recibir $480.00');
+
+    await waitFor(() => expect(calculateExpectedCash(store.getDocuments('shifts')[0])).toBe(2000));
+  });
+
+  test('tells the second phone that the order was already received', async () => {
+    const phone = await openOrder({ isConnected: false });
+    await press('Recibir mercancía');
+    await press('Recibir $480.00');
+    await press('Listo');
+    store.applyItem('goodsReceipt.create', getOrder().id, buildReceiptPayload(store, lines));
+    await act(async () => phone.setConnected(true));
+    await openMenuEntry(/^Pendientes por subir/);
+
+    await expectText(/Este pedido ya se recibió en otro teléfono/);
+  });
+});
