@@ -23,6 +23,7 @@ export function InvoiceButton({ sale, fill }: InvoiceButtonProps) {
   return (
     <Button
       variant="secondary"
+      size="compact"
       fill={fill}
       icon={invoiceId || isIncluded ? 'file-document-outline' : 'lock-outline'}
       label={t(invoiceId ? 'invoices.open' : 'invoices.create')}

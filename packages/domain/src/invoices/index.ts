@@ -13,6 +13,7 @@ export * from './concepts';
 export * from './documents';
 export * from './invoiceableSales';
 export * from './invoiceItems';
+export * from './invoiceLookup';
 export * from './invoicePage';
 export * from './periods';
 export * from './satCatalogs';

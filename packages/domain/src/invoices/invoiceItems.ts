@@ -18,7 +18,10 @@ import { defineItemType } from '../outbox/itemType';
 import { calculateNetTotal } from '../sales/refunds';
 import { getItemBusinessDate } from '../sales/saleCreate';
 
-const NAMED_INVOICE_ACCESS: AccessRule = { permission: 'issueInvoices', feature: 'invoicing' };
+export const NAMED_INVOICE_ACCESS: AccessRule = {
+  permission: 'issueInvoices',
+  feature: 'invoicing',
+};
 export const OWNER_INVOICE_ACCESS: AccessRule = { permission: 'manageStore', feature: 'invoicing' };
 
 export const namedInvoiceDetailsSchema = z.object({

@@ -81,7 +81,8 @@ export function getSaleInvoicingError(
   holderInvoiceId: string | null,
   documents: DocumentReader,
 ): SaleInvoicingError | undefined {
-  if (sales.some((sale) => calculateNetTotal(sale) <= 0)) return 'sale_not_invoiceable';
+  if (sales.length === 0 || sales.some((sale) => calculateNetTotal(sale) <= 0))
+    return 'sale_not_invoiceable';
   if (sales.some(({ invoiceId }) => invoiceId !== null && invoiceId !== holderInvoiceId))
     return 'sale_already_invoiced';
   return findUnpaidSaleIds(sales, documents).size > 0 ? 'credit_sale_unpaid' : undefined;

@@ -1,0 +1,79 @@
+import { getReceiverRfc } from './cfdi';
+import { formatInvoiceNumber, type Invoice, type InvoiceStatus } from './documents';
+import { sumNetTotals } from './invoiceableSales';
+import { GENERAL_PUBLIC_NAME, getPersonType } from './satCatalogs';
+import { matchesQuery } from '../core/text';
+import type { Customer, CustomerTaxDetails } from '../customers/documents';
+import type { StoreDocument } from '../documents/types';
+import type { Sale } from '../sales/documents';
+
+type StoredInvoice = StoreDocument<'invoices'>;
+
+export const INVOICE_FILTERS = {
+  all: ['draft', 'failed', 'stamped', 'cancelling', 'cancelled'],
+  pending: ['draft', 'failed', 'cancelling'],
+  stamped: ['stamped'],
+  cancelled: ['cancelled'],
+} satisfies Record<string, InvoiceStatus[]>;
+export type InvoiceFilter = keyof typeof INVOICE_FILTERS;
+
+const sortNewestFirst = (invoices: StoredInvoice[]) =>
+  invoices.sort((first, second) => second.createdAtMs - first.createdAtMs);
+
+function getSearchText({ content, number, stamp }: Invoice): string {
+  return [
+    content.kind === 'named' ? content.receiver.legalName : `global ${GENERAL_PUBLIC_NAME}`,
+    getReceiverRfc(content),
+    number && formatInvoiceNumber(number),
+    stamp?.uuid,
+  ].join(' ');
+}
+
+export function searchInvoices(
+  invoices: readonly StoredInvoice[],
+  filter: InvoiceFilter,
+  query: string,
+): StoredInvoice[] {
+  const statuses: InvoiceStatus[] = INVOICE_FILTERS[filter];
+  return sortNewestFirst(
+    invoices.filter(
+      (invoice) =>
+        statuses.includes(invoice.status) &&
+        (!query || matchesQuery(getSearchText(invoice), query)),
+    ),
+  );
+}
+
+/** The options of the named invoices that SAT accepted, newest first. */
+const getStampedContents = (invoices: readonly StoredInvoice[]) =>
+  sortNewestFirst(invoices.filter((invoice) => invoice.stamp)).flatMap(({ content }) =>
+    content.kind === 'named' ? [content] : [],
+  );
+
+/** Finds the details of `rfc` on a customer or, for a walk-in buyer, on an earlier invoice. */
+export function findKnownReceiver(
+  rfc: string,
+  customers: readonly Customer[],
+  invoices: readonly StoredInvoice[],
+): CustomerTaxDetails | undefined {
+  return (
+    customers.find((customer) => customer.taxDetails?.rfc === rfc)?.taxDetails ??
+    getStampedContents(invoices).find(({ receiver }) => receiver.rfc === rfc)?.receiver
+  );
+}
+
+/** SAT requires or forbids the withholding per issuer, so the last accepted invoice to a company predicts it. */
+export function getDefaultIsrWithholding(invoices: readonly StoredInvoice[]): boolean {
+  const lastToCompany = getStampedContents(invoices).find(
+    ({ receiver }) => getPersonType(receiver.rfc) === 'company',
+  );
+  return lastToCompany?.withholdsIsr ?? true;
+}
+
+/** Whether a sale was voided or returned after sealing. `heldSales` can be a subset, as on a phone. */
+export function haveSalesChanged({ amounts }: Invoice, heldSales: readonly Sale[]): boolean {
+  return (
+    heldSales.some((sale) => sale.status === 'voided') ||
+    (heldSales.length === amounts?.saleCount && sumNetTotals(heldSales) !== amounts.salesTotalCents)
+  );
+}

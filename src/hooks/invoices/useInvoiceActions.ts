@@ -1,0 +1,52 @@
+import {
+  buildInvoicePage,
+  buildVerificationUrl,
+  formatInvoiceNumber,
+  getReceiverRfc,
+  type CancellationReason,
+  type StoreDocument,
+} from '@marchante/domain';
+import { toString as renderQrCode } from 'qrcode';
+
+import { useServices, useWorkspace } from '../appContext';
+import { useCallable } from '../useCallable';
+import { useProfile } from '../useDocuments';
+
+/** What can be done with one invoice. Each action rejects with an AppError. */
+export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
+  const workspace = useWorkspace();
+  const { sharing } = useServices();
+  const storeName = useProfile().name;
+  const getStampedCfdi = useCallable('getStampedCfdi').mutateAsync;
+  const getInvoiceXml = useCallable('getInvoiceXml').mutateAsync;
+  const refreshInvoice = useCallable('refreshInvoice').mutateAsync;
+  const cancelInvoice = useCallable('cancelInvoice').mutateAsync;
+
+  const invoiceId = invoice.id;
+  const numberText = invoice.number ? formatInvoiceNumber(invoice.number) : '';
+  const fileName = `Factura-${numberText}-${getReceiverRfc(invoice.content)}`;
+
+  return {
+    async sharePdf() {
+      const cfdi = await getStampedCfdi({ invoiceId });
+      const qrSvg = await renderQrCode(buildVerificationUrl(cfdi), { type: 'svg', margin: 2 });
+      const isCancelled = invoice.status === 'cancelled';
+      const html = buildInvoicePage(cfdi, { storeName, qrSvg, isCancelled });
+      await sharing.sharePdf({ html, fileName: `${fileName}.pdf` });
+    },
+    async shareXml() {
+      const { xml } = await getInvoiceXml({ invoiceId });
+      await sharing.shareFile({ content: xml, fileName: `${fileName}.xml`, mimeType: 'text/xml' });
+    },
+    /** Resolves with the status after the server's attempt. */
+    async refreshStatus() {
+      await refreshInvoice({ invoiceId });
+      const refreshed = await workspace.backend.getDocument('invoices', invoiceId);
+      if (refreshed) await workspace.engine.cacheDocuments('invoices', [refreshed]);
+      return refreshed?.status;
+    },
+    requestCancellation: (reason: CancellationReason) => cancelInvoice({ invoiceId, reason }),
+    retryGlobalInvoice: () => workspace.submit('globalInvoice.update', invoiceId, {}),
+    discardInvoice: () => workspace.submit('invoice.delete', invoiceId, {}),
+  };
+}

@@ -1,0 +1,131 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  BLANK_TAX_DETAILS,
+  buildNamedConcepts,
+  calculateInvoiceTotals,
+  findKnownReceiver,
+  getDefaultIsrWithholding,
+  getMainPaymentForm,
+  getSaleInvoicingError,
+  isWithholdingApplicable,
+  namedInvoiceDetailsSchema,
+  rfcSchema,
+  type NamedInvoiceDetails,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useEffect, useMemo, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import type { Workspace } from '@/store/Workspace';
+
+import { useWorkspace } from '../appContext';
+import { useProfile } from '../useDocuments';
+
+/** An error shows once typing pauses, rather than from the first character. */
+const ERROR_DELAY_MS = 900;
+
+export interface InvoiceFormSource {
+  sales: StoreDocument<'sales'>[];
+  /** A failed invoice to correct, or a stamped one to replace. */
+  baseInvoice: StoreDocument<'invoices'> | undefined;
+}
+
+function getMode(baseInvoice: InvoiceFormSource['baseInvoice']): 'create' | 'correct' | 'replace' {
+  if (!baseInvoice) return 'create';
+  return baseInvoice.stamp ? 'replace' : 'correct';
+}
+
+function buildDefaultDetails(
+  { sales, baseInvoice }: InvoiceFormSource,
+  { documents }: Workspace,
+): NamedInvoiceDetails {
+  if (baseInvoice?.content.kind === 'named') return baseInvoice.content;
+  const [customerId, ...otherIds] = new Set(sales.flatMap((sale) => sale.customerId ?? []));
+  const customer =
+    customerId && otherIds.length === 0
+      ? documents.getDocument('customers', customerId)
+      : undefined;
+  return {
+    customerId: customer?.id ?? null,
+    receiver: customer?.taxDetails ?? BLANK_TAX_DETAILS,
+    paymentForm: getMainPaymentForm(sales),
+    itemizesIeps: false,
+    withholdsIsr: getDefaultIsrWithholding(documents.getDocuments('invoices')),
+  };
+}
+
+/** The named invoice form, with its live totals. */
+export function useInvoiceForm(source: InvoiceFormSource) {
+  const { sales, baseInvoice } = source;
+  const workspace = useWorkspace();
+  const { documents } = workspace;
+  const { issuer } = useProfile();
+  const [defaultValues] = useState(() => buildDefaultDetails(source, workspace));
+  const mode = getMode(baseInvoice);
+  const [newInvoiceId] = useState(() => workspace.services.device.createId());
+  const form = useForm({
+    resolver: zodResolver(namedInvoiceDetailsSchema),
+    mode: 'all',
+    delayError: ERROR_DELAY_MS,
+    defaultValues,
+  });
+  const { control, getValues, setValue } = form;
+  const [rfcText, customerId, itemizesIeps, requestsWithholding] = useWatch({
+    control,
+    name: ['receiver.rfc', 'customerId', 'itemizesIeps', 'withholdsIsr'],
+  });
+  const rfc = rfcSchema.safeParse(rfcText).data;
+  const canWithhold = rfc !== undefined && isWithholdingApplicable(issuer, rfc);
+  const withholdsIsr = canWithhold && requestsWithholding;
+
+  useEffect(() => {
+    if (!rfc || getValues('receiver.legalName')) return;
+    const customers = documents.getDocuments('customers');
+    const receiver = findKnownReceiver(rfc, customers, documents.getDocuments('invoices'));
+    if (receiver) setValue('receiver', receiver, { shouldDirty: true, shouldValidate: true });
+  }, [rfc, documents, getValues, setValue]);
+
+  const totals = useMemo(
+    () =>
+      calculateInvoiceTotals(buildNamedConcepts(sales, { itemizesIeps, withholdsIsr }, documents)),
+    [sales, itemizesIeps, withholdsIsr, documents],
+  );
+
+  function selectCustomer(selectedId: string | null): void {
+    const customer = selectedId ? documents.getDocument('customers', selectedId) : undefined;
+    setValue('customerId', selectedId, { shouldDirty: true });
+    if (customer?.taxDetails)
+      setValue('receiver', customer.taxDetails, { shouldDirty: true, shouldValidate: true });
+  }
+
+  /** Queues the request and returns the invoice's id. */
+  async function submitInvoice(details: NamedInvoiceDetails): Promise<string> {
+    if (baseInvoice && mode === 'correct') {
+      await workspace.submit('invoice.update', baseInvoice.id, details);
+      return baseInvoice.id;
+    }
+    await workspace.submit('invoice.create', newInvoiceId, {
+      details,
+      saleIds: sales.map((sale) => sale.id),
+      replacedInvoiceId: baseInvoice?.id ?? null,
+    });
+    return newInvoiceId;
+  }
+
+  // Between submitting and leaving the screen, the sales already belong to the new invoice.
+  const isSubmitted = sales.some((sale) => sale.invoiceId === newInvoiceId);
+  return {
+    form,
+    mode,
+    customerId,
+    totals,
+    canWithhold,
+    hasIeps: sales.some((sale) => sale.lines.some((line) => line.iepsBasisPoints > 0)),
+    hasInvalidRfc: rfcText.trim() !== '' && rfc === undefined,
+    saleError: isSubmitted
+      ? undefined
+      : getSaleInvoicingError(sales, baseInvoice?.id ?? null, documents),
+    selectCustomer,
+    submitInvoice,
+  };
+}

@@ -1,0 +1,37 @@
+import {
+  formatInvoiceNumber,
+  type Invoice,
+  type InvoiceError,
+  type InvoicePeriod,
+} from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { translateErrorCode } from '@/i18n/errorMessages';
+
+import { useFormat } from '../useFormat';
+
+export function useInvoiceText() {
+  const { t } = useTranslation();
+  const { formatDate } = useFormat();
+
+  /** `9 ene 2027`, or `1 dic – 31 dic 2026`. */
+  const formatPeriod = ({ startDate, endDate }: InvoicePeriod) =>
+    startDate === endDate
+      ? formatDate(endDate)
+      : `${formatDate(startDate, t('common.dayPattern'))} – ${formatDate(endDate)}`;
+
+  return {
+    formatPeriod,
+    getTitle: ({ number }: Invoice) =>
+      number
+        ? t('invoices.numberedInvoice', { number: formatInvoiceNumber(number) })
+        : t('invoices.invoice'),
+    getReceiverName: ({ content }: Invoice) =>
+      content.kind === 'named' ? content.receiver.legalName : t('invoices.globalInvoice'),
+    /** The provider's text is shown verbatim. */
+    getErrorText: (error: InvoiceError) =>
+      'providerMessage' in error
+        ? error.providerMessage
+        : translateErrorCode(t, error.code, { parameters: error.parameters }),
+  };
+}

@@ -1,0 +1,79 @@
+import {
+  getCancellationReasons,
+  type CancellationReason,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Icon } from '@/components/atoms/Icon';
+import { Touchable } from '@/components/atoms/Touchable';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Notice } from '@/components/molecules/Notice';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
+import { useAction } from '@/hooks/useAction';
+
+interface CancelInvoiceSheetProps {
+  invoice: StoreDocument<'invoices'>;
+  /** Reason 01 starts with the replacement invoice. */
+  onReplace(): void;
+  onClose(): void;
+}
+
+export function CancelInvoiceSheet({ invoice, onReplace, onClose }: CancelInvoiceSheetProps) {
+  const { t } = useTranslation();
+  const { requestCancellation } = useInvoiceActions(invoice);
+  const [selectedReason, setSelectedReason] = useState<CancellationReason>();
+  const needsReplacement = selectedReason === '01' && !invoice.replacementInvoiceId;
+
+  const confirm = useAction(async (reason: CancellationReason) => {
+    if (needsReplacement) onReplace();
+    else await requestCancellation(reason);
+    onClose();
+  }, 'inline');
+
+  return (
+    <Sheet
+      title={t('invoices.cancellation.action')}
+      subtitle={t('invoices.cancellation.subtitle')}
+      onClose={onClose}
+    >
+      <RowGroup>
+        {getCancellationReasons(invoice).map((reason) => {
+          const isSelected = reason === selectedReason;
+          return (
+            <Touchable
+              key={reason}
+              role="radio"
+              aria-checked={isSelected}
+              onPress={() => setSelectedReason(reason)}
+            >
+              <ListRow
+                leading={
+                  <Icon
+                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+                    color={isSelected ? 'primary' : 'secondary'}
+                  />
+                }
+                title={t(`invoices.cancellation.reasons.${reason}`)}
+                subtitle={t('invoices.cancellation.reasonKey', { reason })}
+              />
+            </Touchable>
+          );
+        })}
+      </RowGroup>
+      {confirm.errorMessage ? <Notice tone="danger" message={confirm.errorMessage} /> : null}
+      <Button
+        variant={needsReplacement ? 'primary' : 'danger'}
+        size="large"
+        label={t(`invoices.cancellation.${needsReplacement ? 'replace' : 'confirm'}`)}
+        disabled={!selectedReason}
+        isLoading={confirm.isRunning}
+        onPress={() => selectedReason && confirm.run(selectedReason)}
+      />
+    </Sheet>
+  );
+}

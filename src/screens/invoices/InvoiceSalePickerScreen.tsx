@@ -1,0 +1,117 @@
+import {
+  calculateNetTotal,
+  formatMoney,
+  HISTORY_DAY_COUNT,
+  MAX_NAMED_INVOICE_SALE_COUNT,
+  sumNetTotals,
+  type StoreDocument,
+} from '@marchante/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Button } from '@/components/atoms/Button';
+import { Icon } from '@/components/atoms/Icon';
+import { Touchable } from '@/components/atoms/Touchable';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ListRow } from '@/components/molecules/ListRow';
+import { SearchField } from '@/components/molecules/SearchField';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { useUninvoicedSales } from '@/hooks/invoices/useInvoiceSales';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+
+type StoredSale = StoreDocument<'sales'>;
+
+export function InvoiceSalePickerScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const { formatDayAndTime } = useFormat();
+  const isLoading = useIsLoadingDocuments();
+  const [query, setQuery] = useState('');
+  const [selectedSales, setSelectedSales] = useState<StoredSale[]>([]);
+  const { sales, unpaidSaleIds, customerNames } = useUninvoicedSales(query);
+  const saleIds = selectedSales.map((sale) => sale.id);
+
+  function toggleSale(sale: StoredSale): void {
+    if (saleIds.includes(sale.id))
+      setSelectedSales(selectedSales.filter(({ id }) => id !== sale.id));
+    else if (unpaidSaleIds.has(sale.id)) showToast({ message: t('errors.credit_sale_unpaid') });
+    else if (saleIds.length < MAX_NAMED_INVOICE_SALE_COUNT)
+      setSelectedSales([...selectedSales, sale]);
+    else
+      showToast({ message: t('invoices.picker.limit', { count: MAX_NAMED_INVOICE_SALE_COUNT }) });
+  }
+
+  function renderSale(sale: StoredSale) {
+    const isSelected = saleIds.includes(sale.id);
+    const isUnpaid = unpaidSaleIds.has(sale.id);
+    const customerName = customerNames.get(sale.customerId);
+    const unselectedIcon = isUnpaid ? 'lock-outline' : 'checkbox-blank-outline';
+    return (
+      <Touchable role="checkbox" aria-checked={isSelected} onPress={() => toggleSale(sale)}>
+        <ListRow
+          leading={
+            <Icon
+              name={isSelected ? 'checkbox-marked' : unselectedIcon}
+              size={26}
+              color={isSelected ? 'primary' : 'secondary'}
+            />
+          }
+          title={customerName ? `${sale.receiptNumber} · ${customerName}` : sale.receiptNumber}
+          subtitle={formatDayAndTime(sale.createdAtMs)}
+          value={formatMoney(calculateNetTotal(sale))}
+          trailing={isUnpaid && <Badge tone="warning" label={t('invoices.picker.unpaid')} />}
+        />
+      </Touchable>
+    );
+  }
+
+  const emptyState = query ? (
+    <EmptyState icon="magnify" title={t('common.noResults')} />
+  ) : (
+    <EmptyState
+      icon="receipt-text-outline"
+      title={t('invoices.picker.emptyTitle')}
+      message={t('invoices.picker.emptyMessage', { dayCount: HISTORY_DAY_COUNT })}
+    />
+  );
+
+  const hasSelection = saleIds.length > 0;
+  return (
+    <Screen
+      title={t('invoices.picker.title')}
+      layout="fill"
+      footer={
+        <Button
+          label={
+            hasSelection
+              ? t('invoices.picker.nextWithCount', { count: saleIds.length })
+              : t('invoices.picker.next')
+          }
+          detail={hasSelection ? formatMoney(sumNetTotals(selectedSales)) : undefined}
+          disabled={!hasSelection}
+          onPress={() => navigation.dispatch(StackActions.replace('InvoiceEditor', { saleIds }))}
+        />
+      }
+    >
+      <SearchField
+        placeholder={t('invoices.picker.search')}
+        value={query}
+        onChangeText={setQuery}
+      />
+      <CardList
+        items={sales}
+        extraData={selectedSales}
+        getKey={(sale) => sale.id}
+        renderRow={renderSale}
+        empty={isLoading ? <SkeletonRows /> : emptyState}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,164 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Card } from '@/components/atoms/Card';
+import { IconTile } from '@/components/atoms/IconTile';
+import { Column } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Field } from '@/components/molecules/Field';
+import { FormTextField, useFormField } from '@/components/molecules/FormTextField';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Notice } from '@/components/molecules/Notice';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Section } from '@/components/molecules/Section';
+import { Screen } from '@/components/templates/Screen';
+import {
+  useIssuerForm,
+  type IssuerFormValues,
+  type SealFileField,
+} from '@/hooks/invoices/useIssuerForm';
+import { useSealExpiry } from '@/hooks/invoices/useSealExpiry';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useProfile } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { OfflineNotice } from './OfflineNotice';
+import { TaxpayerFields } from '../shared/TaxDetailsFields';
+
+interface SealFileButtonProps {
+  control: Control<IssuerFormValues>;
+  name: SealFileField;
+  label: string;
+  pickLabel: string;
+  onPick(name: SealFileField): void;
+}
+
+function SealFileButton({ control, name, label, pickLabel, onPick }: SealFileButtonProps) {
+  const { value, error } = useFormField({ control, name });
+  const fileName = (value as { name: string }).name;
+  return (
+    <Field label={label} error={error}>
+      <Button
+        variant="secondary"
+        icon={fileName ? 'check-circle-outline' : 'file-upload-outline'}
+        label={fileName || pickLabel}
+        onPress={() => onPick(name)}
+      />
+    </Field>
+  );
+}
+
+function StoredSeal({ onReplace }: { onReplace(): void }) {
+  const { t } = useTranslation();
+  const { issuer } = useProfile();
+  const expiry = useSealExpiry();
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          leading={
+            <IconTile
+              icon="certificate-outline"
+              tone={expiry?.needsRenewal ? 'warning' : 'success'}
+            />
+          }
+          title={t(`invoices.issuer.${expiry?.isExpired ? 'expiredTitle' : 'expiringTitle'}`, {
+            date: expiry?.date,
+          })}
+          subtitle={t('invoices.settings.sealNumber', { number: issuer?.certificateNumber })}
+        />
+      </RowGroup>
+      <Button variant="secondary" label={t('invoices.settings.replaceSeal')} onPress={onReplace} />
+    </>
+  );
+}
+
+export function InvoiceSettingsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const { form, isUploadingSeal, startSealUpload, pickSealFile, saveValues } = useIssuerForm();
+  const { control } = form;
+  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const pickFile = useAction(pickSealFile);
+
+  const save = useAction(async (values: IssuerFormValues) => {
+    await saveValues(values);
+    showToast({ message: t('invoices.settings.saved') });
+    allowLeaving();
+    navigation.goBack();
+  }, 'inline');
+
+  return (
+    <Screen
+      title={t('invoices.settings.title')}
+      footer={
+        <>
+          {save.errorMessage ? <Notice tone="danger" message={save.errorMessage} /> : null}
+          <Button
+            label={t('common.save')}
+            isLoading={save.isRunning}
+            onPress={form.handleSubmit(save.run)}
+          />
+        </>
+      }
+    >
+      <OfflineNotice message={t('invoices.settings.offline')} />
+      <Section title={t('invoices.settings.issuer')}>
+        <Card>
+          <Column>
+            <TaxpayerFields control={control} name="details" />
+            <FormTextField
+              control={control}
+              name="details.series"
+              label={t('invoices.settings.series')}
+              hint={t('invoices.settings.seriesHint')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+          </Column>
+        </Card>
+      </Section>
+
+      <Section title={t('invoices.settings.seal')}>
+        {isUploadingSeal ? (
+          <Card>
+            <Column>
+              <Text variant="caption" color="secondary">
+                {t('invoices.settings.sealHint')}
+              </Text>
+              <SealFileButton
+                control={control}
+                name="seal.certificate"
+                label={t('invoices.settings.certificateFile')}
+                pickLabel={t('invoices.settings.pickFile', { extension: '.cer' })}
+                onPick={pickFile.run}
+              />
+              <SealFileButton
+                control={control}
+                name="seal.key"
+                label={t('invoices.settings.keyFile')}
+                pickLabel={t('invoices.settings.pickFile', { extension: '.key' })}
+                onPick={pickFile.run}
+              />
+              <FormTextField
+                control={control}
+                name="seal.password"
+                label={t('invoices.settings.password')}
+                secureTextEntry
+                autoCapitalize="none"
+                autoComplete="off"
+              />
+            </Column>
+          </Card>
+        ) : (
+          <StoredSeal onReplace={startSealUpload} />
+        )}
+      </Section>
+      <Notice message={t('invoices.settings.productKeys')} />
+    </Screen>
+  );
+}

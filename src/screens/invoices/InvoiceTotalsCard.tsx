@@ -1,0 +1,37 @@
+import { formatMoney, formatTaxName, type InvoiceTotals } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/atoms/Card';
+import { Divider } from '@/components/atoms/Divider';
+import { ValueRow } from '@/components/molecules/ValueRow';
+
+export function InvoiceTotalsCard({ totals }: { totals: InvoiceTotals }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <ValueRow label={t('invoices.editor.subtotal')} value={formatMoney(totals.subtotalCents)} />
+      {totals.discountCents > 0 && (
+        <ValueRow
+          label={t('invoices.editor.discount')}
+          value={formatMoney(-totals.discountCents)}
+        />
+      )}
+      {totals.transfers.map((tax) => (
+        <ValueRow
+          key={formatTaxName(tax)}
+          label={formatTaxName(tax)}
+          value={formatMoney(tax.amountCents)}
+        />
+      ))}
+      {totals.withholdings.map((tax) => (
+        <ValueRow
+          key={tax.tax}
+          label={t('invoices.editor.withholding', { tax: formatTaxName(tax) })}
+          value={formatMoney(-tax.amountCents)}
+        />
+      ))}
+      <Divider />
+      <ValueRow isTotal label={t('common.total')} value={formatMoney(totals.totalCents)} />
+    </Card>
+  );
+}

@@ -1,0 +1,110 @@
+import { INVOICE_FILTERS, searchInvoices, type InvoiceFilter } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/atoms/IconButton';
+import { IconTile } from '@/components/atoms/IconTile';
+import { Column } from '@/components/atoms/Stack';
+import { ChipBar } from '@/components/molecules/ChipBar';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { FloatingButton } from '@/components/molecules/FloatingButton';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { SearchField } from '@/components/molecules/SearchField';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { usePermission } from '@/hooks/useAccess';
+import { useDocuments } from '@/hooks/useDocuments';
+import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+
+import { InvoiceRow } from './InvoiceRow';
+import { IssuerNotice } from './IssuerNotice';
+
+const FILTERS = Object.keys(INVOICE_FILTERS) as InvoiceFilter[];
+
+export function InvoicesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwner = usePermission('manageStore');
+  const isLoading = useIsLoadingDocuments();
+  const allInvoices = useDocuments('invoices');
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<InvoiceFilter>('all');
+  const invoices = useMemo(
+    () => searchInvoices(allInvoices, filter, query),
+    [allInvoices, filter, query],
+  );
+  const isFiltered = query !== '' || filter !== 'all';
+
+  const emptyState = isFiltered ? (
+    <EmptyState icon="magnify" title={t('common.noResults')} />
+  ) : (
+    <EmptyState
+      icon="file-document-outline"
+      title={t('invoices.list.emptyTitle')}
+      message={t('invoices.list.emptyMessage')}
+    />
+  );
+
+  const header = (
+    <Column>
+      <IssuerNotice />
+      {isOwner && (
+        <RowGroup>
+          <ListRow
+            leading={<IconTile icon="account-group-outline" />}
+            title={t('invoices.globalInvoice')}
+            subtitle={t('invoices.list.globalHint')}
+            hasChevron
+            onPress={() => navigation.navigate('GlobalInvoice')}
+          />
+        </RowGroup>
+      )}
+    </Column>
+  );
+
+  return (
+    <Screen
+      title={t('navigation.routes.Invoices')}
+      layout="fill"
+      headerRight={
+        isOwner && (
+          <IconButton
+            icon="cog-outline"
+            label={t('invoices.settings.title')}
+            onPress={() => navigation.navigate('InvoiceSettings')}
+          />
+        )
+      }
+    >
+      {(isFiltered || invoices.length > 0) && (
+        <>
+          <SearchField
+            placeholder={t('invoices.list.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+          <ChipBar
+            choices={FILTERS.map((value) => ({ value, label: t(`invoices.list.${value}`) }))}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
+      )}
+      <CardList
+        items={invoices}
+        getKey={(invoice) => invoice.id}
+        renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
+        header={isFiltered ? null : header}
+        empty={isLoading ? <SkeletonRows /> : emptyState}
+        hasFloatingButton
+      />
+      <FloatingButton
+        label={t('invoices.invoice')}
+        onPress={() => navigation.navigate('InvoiceSalePicker')}
+      />
+    </Screen>
+  );
+}

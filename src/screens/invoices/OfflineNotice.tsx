@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/molecules/Notice';
+import { useIsOnline } from '@/hooks/useSyncStatus';
+
+export function OfflineNotice({ message }: { message: string }) {
+  const { t } = useTranslation();
+  return useIsOnline() ? null : (
+    <Notice
+      tone="warning"
+      icon="cloud-off-outline"
+      title={t('common.requiresConnection')}
+      message={message}
+    />
+  );
+}

@@ -1,0 +1,28 @@
+import { formatMoney, type Cents } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { useProfile } from '@/hooks/useDocuments';
+import { useIsOnline } from '@/hooks/useSyncStatus';
+
+interface StampButtonProps {
+  totalCents: Cents | undefined;
+  isLoading: boolean;
+  disabled: boolean;
+  onPress(): void;
+}
+
+/** Requests the stamp, now or when the connection returns. It is disabled until the store has an issuer. */
+export function StampButton({ totalCents, disabled, ...props }: StampButtonProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { issuer } = useProfile();
+  return (
+    <Button
+      {...props}
+      label={t(isOnline ? 'invoices.stamp' : 'invoices.editor.queue')}
+      detail={totalCents ? formatMoney(totalCents) : undefined}
+      disabled={disabled || !issuer}
+    />
+  );
+}
