@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import {
   buildCfdi,
@@ -31,6 +31,10 @@ export const TEST_RECEIVER: CustomerTaxDetails = {
   zip: '06700',
   cfdiUse: 'G01',
 };
+
+/** The fake certification server keeps its behavior and stamps per RFC, so each test takes its own. */
+export const createIssuerRfc = () =>
+  `MUPG${randomInt(10, 100)}03${randomInt(10, 29)}${randomInt(100, 1000)}`;
 
 export const buildInvoiceDetails = (
   fields: Partial<NamedInvoiceDetails> = {},

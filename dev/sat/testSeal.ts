@@ -54,3 +54,10 @@ export function createTestSeal(
     password: TEST_SEAL_PASSWORD,
   };
 }
+
+/** The `seal` input of the `saveIssuer` callable. */
+export const encodeSealFiles = ({ certificate, key, password }: SealFiles) => ({
+  certificateBase64: certificate.toString('base64'),
+  keyBase64: key.toString('base64'),
+  password,
+});

@@ -13,8 +13,7 @@ export function useGlobalInvoice({ periodicity, startDate }: InvoicePeriod) {
     enabled: isOnline,
     queryKey: ['globalInvoicePreview', workspace.storeId, request],
     queryFn: () => workspace.backend.callFunction('previewGlobalInvoice', request),
-    // Each preview reads the period's sales, and its figures are stale once the screen closes.
-    retry: false,
+    // The figures are stale once the screen closes.
     gcTime: 0,
   });
 

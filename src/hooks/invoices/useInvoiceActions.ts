@@ -11,11 +11,13 @@ import { toString as renderQrCode } from 'qrcode';
 import { useServices, useWorkspace } from '../appContext';
 import { useCallable } from '../useCallable';
 import { useProfile } from '../useDocuments';
+import { useRefreshDocument } from '../useRefreshDocument';
 
 /** What can be done with one invoice. Each action rejects with an AppError. */
 export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
   const workspace = useWorkspace();
   const { sharing } = useServices();
+  const refreshDocument = useRefreshDocument();
   const storeName = useProfile().name;
   const getStampedCfdi = useCallable('getStampedCfdi').mutateAsync;
   const getInvoiceXml = useCallable('getInvoiceXml').mutateAsync;
@@ -41,11 +43,12 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
     /** Resolves with the status after the server's attempt. */
     async refreshStatus() {
       await refreshInvoice({ invoiceId });
-      const refreshed = await workspace.backend.getDocument('invoices', invoiceId);
-      if (refreshed) await workspace.engine.cacheDocuments('invoices', [refreshed]);
-      return refreshed?.status;
+      return (await refreshDocument('invoices', invoiceId))?.status;
     },
-    requestCancellation: (reason: CancellationReason) => cancelInvoice({ invoiceId, reason }),
+    async requestCancellation(reason: CancellationReason) {
+      await cancelInvoice({ invoiceId, reason });
+      await refreshDocument('invoices', invoiceId);
+    },
     retryGlobalInvoice: () => workspace.submit('globalInvoice.update', invoiceId, {}),
     discardInvoice: () => workspace.submit('invoice.delete', invoiceId, {}),
   };

@@ -4,6 +4,7 @@ import {
   findUnpaidSaleIds,
   formatMoneyInput,
   matchesQuery,
+  sortNewestFirst,
   type StoreDocument,
 } from '@marchante/domain';
 import { useQuery } from '@tanstack/react-query';
@@ -13,7 +14,7 @@ import { useWorkspace } from '../appContext';
 import { useDocuments } from '../useDocuments';
 import { useSyncStatus } from '../useSyncStatus';
 
-/** The given sales, oldest first. Those older than the phone's history are downloaded. */
+/** The given sales, newest first. Those older than the phone's history are downloaded. */
 export function useSalesById(saleIds: readonly string[]) {
   const { backend, engine } = useWorkspace();
   const isConnected = useSyncStatus((status) => status.isConnected);
@@ -21,9 +22,7 @@ export function useSalesById(saleIds: readonly string[]) {
   const cachedSales = useDocuments('sales');
   const sales = useMemo(() => {
     const idSet = new Set(saleIds);
-    return cachedSales
-      .filter((sale) => idSet.has(sale.id))
-      .sort((first, second) => first.createdAtMs - second.createdAtMs);
+    return sortNewestFirst(cachedSales.filter((sale) => idSet.has(sale.id)));
   }, [cachedSales, saleIds]);
   const missingIds = saleIds.filter((saleId) => !sales.some((sale) => sale.id === saleId));
 
@@ -52,10 +51,7 @@ export function useSalesById(saleIds: readonly string[]) {
 export function useHeldSales(invoiceId: string) {
   const sales = useDocuments('sales');
   return useMemo(
-    () =>
-      sales
-        .filter((sale) => sale.invoiceId === invoiceId)
-        .sort((first, second) => first.createdAtMs - second.createdAtMs),
+    () => sortNewestFirst(sales.filter((sale) => sale.invoiceId === invoiceId)),
     [sales, invoiceId],
   );
 }
@@ -67,9 +63,9 @@ export function useUninvoicedSales(query: string) {
   const customers = useDocuments('customers');
   const uninvoicedSales = useMemo(
     () =>
-      allSales
-        .filter((sale) => sale.invoiceId === null && calculateNetTotal(sale) > 0)
-        .sort((first, second) => second.createdAtMs - first.createdAtMs),
+      sortNewestFirst(
+        allSales.filter((sale) => sale.invoiceId === null && calculateNetTotal(sale) > 0),
+      ),
     [allSales],
   );
   const unpaidSaleIds = useMemo(

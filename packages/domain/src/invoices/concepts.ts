@@ -20,6 +20,7 @@ import {
 } from '../core/units';
 import type { DocumentReader } from '../documents/types';
 import type { Sale } from '../sales/documents';
+import { getReturnableQuantity } from '../sales/refunds';
 import type { SaleLine } from '../sales/saleLines';
 
 const DEFAULT_SAT_PRODUCT_KEY = '01010101';
@@ -71,7 +72,7 @@ const getKeptTotal = (line: SaleLine) => toCents(line.totalCents - line.refunded
 const getKeptSubtotal = (line: SaleLine) =>
   toCents(
     getKeptTotal(line) +
-      scaleInteger(line.discountCents, line.quantityMilli - line.returnedMilli, line.quantityMilli),
+      scaleInteger(line.discountCents, getReturnableQuantity(line), line.quantityMilli),
   );
 
 /** SAT refuses concepts without a value, so free and fully refunded lines are left out. */
@@ -103,7 +104,7 @@ function describeLine(line: SaleLine, documents: Pick<DocumentReader, 'getDocume
   const defaultUnitKey = DEFAULT_SAT_UNIT_KEYS[line.presentationKind];
   const factorMilli =
     defaultUnitKey === 'KGM' && line.baseUnit === 'kg' ? line.factorMilli : ONE_UNIT;
-  const keptMilli = scaleInteger(line.quantityMilli - line.returnedMilli, factorMilli, ONE_UNIT);
+  const keptMilli = scaleInteger(getReturnableQuantity(line), factorMilli, ONE_UNIT);
   const description = isPackage ? `${line.name} (${line.presentationLabel})` : line.name;
   return {
     productKey: product?.satProductKey ?? DEFAULT_SAT_PRODUCT_KEY,

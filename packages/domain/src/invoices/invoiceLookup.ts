@@ -6,6 +6,7 @@ import { matchesQuery } from '../core/text';
 import type { Customer, CustomerTaxDetails } from '../customers/documents';
 import type { StoreDocument } from '../documents/types';
 import type { Sale } from '../sales/documents';
+import { sortNewestFirst } from '../sales/sortNewestFirst';
 
 type StoredInvoice = StoreDocument<'invoices'>;
 
@@ -16,9 +17,6 @@ export const INVOICE_FILTERS = {
   cancelled: ['cancelled'],
 } satisfies Record<string, InvoiceStatus[]>;
 export type InvoiceFilter = keyof typeof INVOICE_FILTERS;
-
-const sortNewestFirst = (invoices: StoredInvoice[]) =>
-  invoices.sort((first, second) => second.createdAtMs - first.createdAtMs);
 
 function getSearchText({ content, number, stamp }: Invoice): string {
   return [

@@ -1,0 +1,225 @@
+import { AppError, DAY_MS } from '@marchante/domain';
+import { screen } from '@testing-library/react-native';
+
+import { MemoryStore } from '@dev/memory/MemoryStore';
+import { addInvoice, markStamped, setTestIssuer, TEST_RECEIVER } from '@dev/sat/testInvoices';
+import { fillField, openMenuEntry, press, renderApp } from '@test/renderApp';
+
+let store, shiftId, product;
+
+beforeEach(() => {
+  store = new MemoryStore();
+  setTestIssuer(store);
+  shiftId = store.openShift();
+  product = store.addProduct({ priceCents: 11_600, taxRate: 'iva16' });
+});
+
+const addSale = (options = {}, itemOptions) =>
+  store.addSale({ shiftId, lines: [{ product }], ...options }, itemOptions);
+
+function addStampedInvoice(sale = addSale(), details) {
+  const invoiceId = addInvoice(store, [sale], details);
+  markStamped(store, invoiceId);
+  return invoiceId;
+}
+
+function addFailedInvoice(sale = addSale()) {
+  const invoiceId = addInvoice(store, [sale]);
+  const error = { providerMessage: 'CFDI40147: El código postal no coincide.' };
+  store.setDocument('invoices', invoiceId, { status: 'failed', error });
+  return invoiceId;
+}
+
+async function openInvoices(options) {
+  const app = await renderApp({ store, ...options });
+  await openMenuEntry(/^Facturas/);
+  return app;
+}
+
+async function openEditor(sales, options) {
+  const app = await openInvoices(options);
+  await press('Factura');
+  for (const sale of sales) await press(new RegExp(sale.receiptNumber), 'checkbox');
+  await press(/^Facturar \d/);
+  return app;
+}
+
+async function openInvoice(options) {
+  const app = await openInvoices(options);
+  await press(/FONDA DEL MERCADO/);
+  return app;
+}
+
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+describe('the editor', () => {
+  test('requests one invoice for several sales from typed details', async () => {
+    await openEditor([addSale(), addSale()]);
+    await fillField('RFC', 'fme 150620 kt4');
+    await fillField('Nombre o razón social', 'Fonda del Mercado SA de CV');
+    await fillField('Código postal fiscal', '06700');
+    await press(/^Régimen fiscal/);
+    await press(/^601/);
+    await press(/^Uso del CFDI/);
+    await press(/^G01/);
+    await press('Timbrar $232.00');
+
+    await expectText('Timbrando');
+    expect(store.getDocuments('invoices')).toMatchObject([
+      { content: { receiver: TEST_RECEIVER }, amounts: { saleCount: 2 } },
+    ]);
+  });
+
+  test('disables stamping for an RFC of 11 characters', async () => {
+    await openEditor([addSale()]);
+    await fillField('RFC', 'FME150620KT');
+
+    await expectText(/El RFC tiene 12 o 13 caracteres/);
+    expect(screen.getByRole('button', { name: /^Timbrar/ })).toBeDisabled();
+  });
+
+  test("starts from the details of the sale's customer", async () => {
+    await openEditor([addSale({ customerId: store.addCustomer({ taxDetails: TEST_RECEIVER }) })]);
+
+    expect(screen.getByLabelText('RFC')).toHaveDisplayValue(TEST_RECEIVER.rfc);
+  });
+
+  test('completes the details of an RFC that was invoiced before', async () => {
+    addStampedInvoice();
+    await openEditor([addSale()]);
+    await fillField('RFC', TEST_RECEIVER.rfc.toLowerCase());
+
+    expect(screen.getByLabelText('Código postal fiscal')).toHaveDisplayValue(TEST_RECEIVER.zip);
+  });
+
+  test('withholds ISR when an individual under regime 626 invoices a company', async () => {
+    setTestIssuer(store, { taxRegime: '626' });
+    await openEditor([addSale()]);
+    await fillField('RFC', TEST_RECEIVER.rfc);
+
+    expect(screen.getByRole('button', { name: 'Timbrar $114.75' })).toBeOnTheScreen();
+  });
+
+  test('queues the request without a connection', async () => {
+    const customerId = store.addCustomer({ taxDetails: TEST_RECEIVER });
+    await openEditor([addSale({ customerId })], { isConnected: false });
+    await press(/^Timbrar después/);
+
+    await expectText(/Se timbra sola al volver la señal/);
+    expect(store.getDocuments('invoices')).toEqual([]);
+  });
+
+  test('asks for the tax details of a store without an issuer', async () => {
+    store.setDocument('profile', 'current', { issuer: null });
+    await openEditor([addSale()]);
+
+    await expectText('Faltan tus datos fiscales');
+    expect(screen.getByRole('button', { name: /^Timbrar/ })).toBeDisabled();
+  });
+});
+
+test('the picker says why an unpaid credit sale cannot be invoiced', async () => {
+  addSale({ method: 'credit', customerId: store.addCustomer({ creditLimitCents: 50_000 }) });
+  await openInvoices();
+  await press('Factura');
+  await press(/Fiado sin pagar/, 'checkbox');
+
+  await expectText(/Se podrá facturar cuando el cliente la pague/);
+  expect(screen.getByRole('button', { name: 'Continuar' })).toBeDisabled();
+});
+
+describe('the detail', () => {
+  test("shows the provider's error verbatim", async () => {
+    addFailedInvoice();
+    await openInvoice();
+
+    await expectText('CFDI40147: El código postal no coincide.');
+  });
+
+  test('corrects a failed invoice whose sale is older than the history on the phone', async () => {
+    const invoiceId = addFailedInvoice(addSale({}, { createdAtMs: Date.now() - 60 * DAY_MS }));
+    await openInvoice();
+    await press('Corregir');
+    await fillField('Código postal fiscal', '01000');
+    await press(/^Timbrar/);
+
+    await expectText('Timbrando');
+    expect(store.requireDocument('invoices', invoiceId).content.receiver.zip).toBe('01000');
+  });
+
+  test('asks to cancel an invoice whose sale was voided', async () => {
+    const sale = addSale();
+    addStampedInvoice(sale);
+    store.applyItem('saleVoid.create', sale.id, { shiftId });
+    await openInvoice();
+
+    await expectText('Una venta cambió');
+  });
+
+  test('starts reason 01 with the replacement', async () => {
+    const invoiceId = addStampedInvoice();
+    await openInvoice();
+    await press('Cancelar factura');
+    await press(/la sustituyo/, 'radio');
+    await press('Hacer la sustituta');
+    await press(/^Timbrar/);
+
+    await expectText('Sustituye a');
+    expect(store.requireDocument('invoices', invoiceId).replacementInvoiceId).not.toBeNull();
+  });
+
+  test('says that sharing requires a connection', async () => {
+    addStampedInvoice();
+    const { phone } = await openInvoice({ isConnected: false });
+    await press('Compartir PDF');
+
+    await expectText(/Inténtalo cuando vuelva la señal/);
+    expect(phone.sharedItems).toEqual([]);
+  });
+});
+
+test('the list finds an invoice by its RFC', async () => {
+  addStampedInvoice();
+  const receiver = { ...TEST_RECEIVER, rfc: 'TSO991022PB6', legalName: 'TORTILLAS DEL SOL' };
+  addStampedInvoice(addSale(), { receiver });
+  await openInvoices();
+  await fillField('Buscar nombre, RFC o folio', 'tso99');
+
+  await expectText('TORTILLAS DEL SOL');
+  expect(screen.queryByText('FONDA DEL MERCADO')).toBeNull();
+});
+
+test('the global invoice refuses a period with too many sales', async () => {
+  const { server } = await openInvoices();
+  server.callables.previewGlobalInvoice = () => {
+    throw new AppError('too_many_sales');
+  };
+  await press(/^Factura global/);
+
+  await expectText(/hasta 10,000 ventas/);
+  expect(screen.getByRole('button', { name: /^Timbrar/ })).toBeDisabled();
+});
+
+describe('the settings', () => {
+  async function openSealUpload() {
+    const app = await openInvoices();
+    await press('Datos fiscales');
+    await press('Cambiar sello');
+    return app;
+  }
+
+  test('ask for each missing part of a new seal', async () => {
+    await openSealUpload();
+    await press('Guardar');
+
+    expect(await screen.findAllByText('Falta este dato.')).toHaveLength(3);
+  });
+
+  test('refuse a file that is too large for a seal', async () => {
+    const { phone } = await openSealUpload();
+    phone.pickedFile = { name: 'foto.jpg', byteCount: 3_000_000 };
+    await press('Elegir archivo .cer');
+
+    await expectText(/demasiado grande para ser de un sello/);
+  });
+});
