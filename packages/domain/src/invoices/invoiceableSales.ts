@@ -1,6 +1,7 @@
 import type { PaymentForm } from './satCatalogs';
 import { groupBy } from '../core/arrays';
 import { sumCents, type Cents } from '../core/units';
+import { getBalance } from '../customers/creditChanges';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import type { Sale } from '../sales/documents';
 import { sumPaymentsByMethod, type PaymentMethod } from '../sales/payments';
@@ -49,9 +50,8 @@ export function findUnpaidSaleIds(
   sales: readonly StoredSale[],
   documents: DocumentReader,
 ): Set<string> {
-  const getBalance = ({ customerId }: Sale) =>
-    (customerId && documents.getDocument('balances', customerId)?.balanceCents) || 0;
-  const debtorSales = sales.filter((sale) => isCreditSale(sale) && getBalance(sale) > 0);
+  const getDebt = ({ customerId }: Sale) => (customerId ? getBalance(customerId, documents) : 0);
+  const debtorSales = sales.filter((sale) => isCreditSale(sale) && getDebt(sale) > 0);
   if (debtorSales.length === 0) return new Set();
 
   const movementsByCustomer = groupBy<StoredMovement, string | null>(
@@ -59,7 +59,7 @@ export function findUnpaidSaleIds(
     (movement) => movement.customerId,
   );
   const isUnpaid = (sale: StoredSale) =>
-    getBalance(sale) > sumLaterCharges(sale, movementsByCustomer.get(sale.customerId) ?? []);
+    getDebt(sale) > sumLaterCharges(sale, movementsByCustomer.get(sale.customerId) ?? []);
   return new Set(debtorSales.filter(isUnpaid).map((sale) => sale.id));
 }
 

@@ -36,8 +36,9 @@ const taxpayerSchema = z.object({
 });
 export type Taxpayer = z.output<typeof taxpayerSchema>;
 
+/** Refinements also run on a malformed RFC, which must not blame the regime. */
 const hasCompatibleRegime = ({ rfc, taxRegime }: Taxpayer) =>
-  getCompatibleRegimes(rfc).includes(taxRegime);
+  getCompatibleRegimes(rfcSchema.safeParse(rfc).data).includes(taxRegime);
 const REGIME_ISSUE = { path: ['taxRegime'], message: 'incompatible_tax_regime' };
 
 /** SAT's registry holds a company's name without its company form. */
