@@ -1,0 +1,159 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import {
+  admin,
+  fillField,
+  getButton,
+  getText,
+  openMenuEntry,
+  openStore,
+  press,
+  pressKeys,
+  setConnected,
+} from './support/app';
+import { captureScreen } from './support/captureScreen';
+import { choosePin, inviteMember, submitInviteCode } from './support/team';
+import { MemoryStore } from '../dev/memory/MemoryStore';
+
+async function captureWhenShown(page: Page, text: string | RegExp, name: string) {
+  await expect(getText(page, text)).toBeVisible();
+  await captureScreen(page, name);
+}
+
+function buildStaffedStore() {
+  const store = new MemoryStore({ plan: 'basic' });
+  const cashierId = store.addMember('cashier', { displayName: 'Beto Ramírez' });
+  store.addMember('stock', { displayName: 'Rosa María Hernández' });
+  store.addMember('cashier', {
+    displayName: 'Chuy',
+    active: false,
+    uploadDeadlineMs: Date.now() + 1_500_000_000,
+  });
+  const product = store.addProduct({ name: 'Huevo', baseUnit: 'kg', priceCents: 4800 });
+  const options = { authorId: cashierId };
+  const shiftId = store.openShift(0, options);
+  store.addSale({ shiftId, lines: [{ product, unitPriceCents: 4500 }] }, options);
+  store.addSale(
+    { shiftId, lines: [{ product, quantityMilli: 2500, discountCents: 1000 }] },
+    options,
+  );
+  return store;
+}
+
+test('signed out', async ({ page }) => {
+  await page.goto('/');
+  await captureWhenShown(page, 'Marchante', 'account-sign-in');
+  await fillField(page, 'Correo', 'lupita@correo.mx');
+  await fillField(page, 'Contraseña', 'incorrecta');
+  await press(page, 'Entrar');
+  await captureWhenShown(page, /no coinciden/, 'account-sign-in-error');
+  await press(page, 'Olvidé mi contraseña');
+  await captureWhenShown(page, /Te enviamos un enlace/, 'account-password-reset');
+  await press(page, 'Enviar enlace');
+  await captureWhenShown(page, 'Revisa tu correo', 'account-password-reset-sent');
+  await press(page, 'Listo');
+  await press(page, 'Tengo un código');
+  await submitInviteCode(page, 'K7MP-29XQ');
+  await captureWhenShown(page, /Ese código no existe/, 'account-join-error');
+  await press(page, 'Escanear QR');
+  await captureWhenShown(page, 'Escribir el código', 'account-join-scan');
+  await press(page, 'Atrás');
+  await press(page, 'Crear mi tienda gratis');
+  await fillField(page, 'Nombre de la tienda', 'Abarrotes La Esquina');
+  await captureScreen(page, 'account-sign-up');
+  await press(page, /^Zona horaria/);
+  await captureWhenShown(page, 'Hora del Sureste', 'account-timezone');
+});
+
+test('team', async ({ page }) => {
+  await openStore(page, buildStaffedStore());
+  await openMenuEntry(page, 'Equipo');
+  await press(page, 'Agregar persona');
+  await captureWhenShown(page, 'Puesto', 'team-new-member');
+  await press(page, 'Atrás');
+  await inviteMember(page, 'Toño');
+  await captureScreen(page, 'team-invite');
+  await press(page, 'Atrás');
+  await captureWhenShown(page, 'Códigos sin usar', 'team-list');
+  await press(page, /^Beto/);
+  await captureWhenShown(page, 'En el mostrador', 'team-member');
+  await press(page, 'Desactivar');
+  await captureWhenShown(page, /¿Desactivar a/, 'team-deactivate');
+  await press(page, 'Cancelar');
+  await press(page, 'Atrás');
+  await press(page, /^Chuy/);
+  await captureWhenShown(page, 'Reactivar', 'team-member-inactive');
+  await press(page, 'Atrás');
+  await press(page, 'Atrás');
+  await openMenuEntry(page, 'Por revisar');
+  await captureWhenShown(page, /precio distinto al/, 'team-review');
+  await page.getByRole('radio', { name: 'Revisados' }).click();
+  await captureWhenShown(page, 'Aún no has revisado nada', 'team-review-empty');
+  await setConnected(page, false);
+  await captureWhenShown(page, 'No se pudo cargar', 'team-review-offline');
+  await press(page, 'Atrás');
+  await openMenuEntry(page, 'Equipo');
+  await captureWhenShown(page, 'Requiere conexión', 'team-offline');
+});
+
+test('shared phone', async ({ page }) => {
+  const store = new MemoryStore({ plan: 'free' });
+  await openStore(page, store);
+  await openMenuEntry(page, 'Equipo');
+  await captureWhenShown(page, 'Invita a quien te ayuda', 'team-empty');
+  const code = await inviteMember(page, 'Beto');
+  await press(page, 'Atrás');
+  await press(page, 'Atrás');
+  await captureWhenShown(page, 'Cambiar de usuario', 'account-member-card');
+  await press(page, 'Cambiar de usuario');
+  await choosePin(page, '1357');
+  await press(page, 'Agregar a alguien más');
+  await submitInviteCode(page, code);
+  await captureWhenShown(page, 'Hola, Beto', 'account-pin-new');
+  await choosePin(page, '2468');
+  await openMenuEntry(page, 'Cambiar de usuario');
+  await captureWhenShown(page, '¿Quién atiende?', 'account-lock');
+  await press(page, /^Beto/);
+  await pressKeys(page, '0000');
+  await captureWhenShown(page, 'PIN incorrecto.', 'account-pin-wrong');
+  await press(page, 'Olvidé mi PIN');
+  await captureWhenShown(page, /Pide al dueño un código nuevo/, 'account-sign-in-again');
+  await press(page, 'Cerrar');
+  await pressKeys(page, '2468');
+  await expect(page.getByRole('tab', { name: 'Más' })).toBeVisible();
+
+  const cashiers = await admin.firestore
+    .collection(`stores/${store.storeId}/members`)
+    .where('role', '==', 'cashier')
+    .get();
+  await cashiers.docs[0]?.ref.update({ active: false, claimsVersion: 2 });
+  await captureWhenShown(page, 'Tu usuario está desactivado', 'account-deactivated');
+});
+
+test('settings', async ({ page }) => {
+  await openStore(page, new MemoryStore({ plan: 'basic' }));
+  await openMenuEntry(page, 'Ajustes');
+  await captureWhenShown(page, 'Notificaciones', 'settings-top');
+  await getButton(page, 'Eliminar tienda y cuenta').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'settings-bottom');
+  for (const [title, name] of [
+    [/^Datos de la tienda/, 'settings-store'],
+    [/^Etiquetas de báscula/, 'settings-scale'],
+    [/^Eliminar tienda y cuenta/, 'settings-deletion'],
+  ] as const) {
+    await press(page, title);
+    await captureScreen(page, name);
+    await press(page, 'Atrás');
+  }
+  await setConnected(page, false);
+  await press(page, /^Ticket/);
+  await fillField(
+    page,
+    'Mensaje al final del ticket',
+    '¡Gracias por su compra! Abrimos de 7 a 22 h.',
+  );
+  await captureScreen(page, 'settings-receipt');
+  await press(page, 'Guardar');
+  await press(page, /^Cerrar sesión/);
+  await captureWhenShown(page, 'Aún no puedes cerrar sesión', 'settings-sign-out-refused');
+});
