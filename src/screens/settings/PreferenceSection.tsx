@@ -9,6 +9,8 @@ import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { usePreferences } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 
+import { NotificationPermissionNotice } from '../notifications/NotificationPermissionNotice';
+
 const THEME_NAMES = ['light', 'dark', 'system'] as const;
 
 /** Each language is named in itself, so that anyone can find their own. */
@@ -31,6 +33,7 @@ export function PreferenceSection() {
           onChange={(notificationsOn) => update({ notificationsOn })}
         />
       </RowGroup>
+      <NotificationPermissionNotice />
       <Card>
         <Field label={t('settings.theme')}>
           <SegmentedControl
