@@ -1,6 +1,7 @@
 import { hasFeature, type Plan, type PushMessage } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
+import { useSessionStage } from '@/hooks/auth/useSessionStage';
 import {
   useNotificationDisplay,
   useNotificationPress,
@@ -49,6 +50,7 @@ function NotificationNavigator() {
 
 /** Shows notifications and opens the screen of a pressed one. On a locked phone the press waits for the PIN. */
 export function NotificationHost() {
+  const stage = useSessionStage();
   useNotificationDisplay();
-  return <NotificationNavigator />;
+  return stage === 'active' ? <NotificationNavigator /> : null;
 }

@@ -6,6 +6,7 @@ import {
   type Plan,
 } from '@marchante/domain';
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { BillingService } from '@/services/billing/types';
 
@@ -48,10 +49,12 @@ export function useBilling() {
     }
   }
 
+  // A webhook can change the plan while the screen is open.
+  const reloadSubscriptions = useEffectEvent(() => canManage && refetch());
+  useEffect(() => void reloadSubscriptions(), [plan]);
+
   const [newest] = documents;
-  // The webhook can confirm a payment after the list was read.
-  const isPending =
-    newest && getSubscriptionStatus(newest) === 'paymentPending' && newest.renewalPlan !== plan;
+  const isPending = newest && getSubscriptionStatus(newest) === 'paymentPending';
   return {
     canManage,
     /** The newest subscription that was ever paid. */

@@ -1,18 +1,15 @@
 import {
-  calculateCartTotal,
+  getPaymentProgress,
   isChargeUnattached,
   isChargeUsable,
   isOrderOpen,
   isRecordedAsCard,
   MINUTE_MS,
-  sumCents,
   type StoreDocument,
 } from '@marchante/domain';
-import { useStore } from 'zustand';
-
-import { createCartStore } from '@/store/cart/cartStore';
 
 import { useWorkspace } from '../appContext';
+import { useCart } from '../cart/useCart';
 import { useDocument } from '../useDocuments';
 import { useChargePolling } from './useChargeRequests';
 import { useSaleCharges, useUnresolvedCharges } from './useSaleCharges';
@@ -41,19 +38,18 @@ export function useUnattachedCharges() {
 /** Where an unattached charge can go. */
 export function useChargeAttachment(charge: StoreDocument<'payments'>) {
   const workspace = useWorkspace();
-  const cart = useStore(workspace.getSingleton(createCartStore), (state) => state.cart);
+  const cart = useCart((state) => state.cart);
   const sale = useDocument('sales', charge.cartSaleId);
   const otherPayments = useSaleCharges(cart.saleId).filter(
     ({ chargeId }) => chargeId !== charge.id,
   );
-  const unpaidCents =
-    calculateCartTotal(cart) - sumCents(otherPayments.map(({ amountCents }) => amountCents));
+  const { remainingCents } = getPaymentProgress(cart, otherPayments);
   const isUsable = isChargeUsable(charge);
   return {
     /** The sale that its cart became, paid in some other way. */
     sale,
     isInCart: charge.cartSaleId === cart.saleId,
-    fitsCart: isUsable && charge.amountCents <= unpaidCents,
+    fitsCart: isUsable && charge.amountCents <= remainingCents,
     canAttachToSale: isUsable && sale !== undefined && isRecordedAsCard(charge, sale),
     moveToCart: () => workspace.submit('charge.update', charge.id, { cartSaleId: cart.saleId }),
     attachToSale: () => workspace.submit('charge.update', charge.id, { saleId: charge.cartSaleId }),

@@ -1,4 +1,10 @@
-import { buildChargePayment, formatMoney, type Cents, type SalePayment } from '@marchante/domain';
+import {
+  buildChargePayment,
+  buildExactPayment,
+  formatMoney,
+  type Cents,
+  type SalePayment,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -74,13 +80,7 @@ export function TerminalPaymentSheet({
       {brand === 'clip' && state.phase === 'idle' ? (
         <ClipPayment
           onConfirm={(reference) =>
-            onPaid({
-              method: 'terminal_clip',
-              amountCents,
-              tenderedCents: amountCents,
-              reference,
-              chargeId: null,
-            })
+            onPaid(buildExactPayment('terminal_clip', amountCents, reference))
           }
         />
       ) : (
