@@ -2,6 +2,7 @@ import type { SubscriptionPayment, SubscriptionReceipt } from '@marchante/domain
 import { z } from 'zod';
 
 import {
+  isRefusal,
   pesosToCentsSchema,
   readAllPages,
   requestMercadoPago,
@@ -93,10 +94,14 @@ async function updatePreapproval(subscriptionId: string, body: object): Promise<
   });
 }
 
-/** Mercado Pago refuses to change a cancelled subscription, so that one is left alone. */
 export async function cancelPreapproval(subscriptionId: string): Promise<void> {
-  if ((await readPreapproval(subscriptionId)).status !== 'cancelled')
+  try {
     await updatePreapproval(subscriptionId, { status: 'cancelled' });
+  } catch (error) {
+    // Mercado Pago refuses to change a subscription that the payer or a concurrent check has cancelled.
+    if (!isRefusal(error) || (await readPreapproval(subscriptionId)).status !== 'cancelled')
+      throw error;
+  }
 }
 
 export const setRenewalAmount = (subscriptionId: string, amountCents: number) =>

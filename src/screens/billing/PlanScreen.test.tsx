@@ -66,7 +66,7 @@ test('a gated feature names and selects its plan', async () => {
   await openPlan({ entry: /Listas de precios/ });
 
   expect(screen.getByText('Listas de precios viene con el plan Pro.')).toBeOnTheScreen();
-  expect(await screen.findByRole('radio', { name: /^Pro/ })).toBeChecked();
+  expect(await screen.findByRole('radio', { name: /^Pro,/ })).toBeChecked();
 });
 
 test('a purchase activates the plan', async () => {
