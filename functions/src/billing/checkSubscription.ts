@@ -8,7 +8,6 @@ import {
   type StoreDocument,
   type SubscriptionReceipt,
 } from '@marchante/domain';
-import type { Transaction } from 'firebase-admin/firestore';
 
 import { cancelPreapproval, readReceipt } from './subscriptionApi';
 import {
@@ -27,10 +26,9 @@ export interface SubscriptionLocation {
 }
 
 /** The subscriptions that can still charge or grant a plan. */
-export function readLiveSubscriptions(storeId: string, transaction?: Transaction) {
+export function readLiveSubscriptions(storeId: string) {
   return readQuery<'subscriptions'>(
     getCollectionReference(storeId, 'subscriptions').where('nextCheckAtMs', '>', 0),
-    transaction,
   );
 }
 
@@ -47,14 +45,19 @@ function saveReceipt(
 ): Promise<Subscription> {
   const location = { storeId, collection: 'subscriptions', id } as const;
   return firestore.runTransaction(async (transaction) => {
-    const current = await readDocument(location, transaction);
+    // One read takes all the locks, since the webhook and the app check a purchase at the same time.
+    const subscriptions = await readQuery<'subscriptions'>(
+      getCollectionReference(storeId, 'subscriptions'),
+      transaction,
+    );
+    const current = subscriptions.find((subscription) => subscription.id === id);
     if (!current) throw new AppError('not_found');
     // A concurrent check has saved a newer receipt.
     if (current.checkedAtMs > readAtMs) return current;
 
     const fields = evaluateReceipt(current, receipt, readAtMs);
     if (fields.grantedPlan !== current.grantedPlan) {
-      const otherPlans = (await readLiveSubscriptions(storeId, transaction))
+      const otherPlans = subscriptions
         .filter((other) => other.id !== id)
         .map((other) => other.grantedPlan);
       patchDocument(
