@@ -1,17 +1,18 @@
-import {
-  MAX_PUBLICATION_PRODUCT_COUNT,
-  splitIntoChunks,
-  type StoreDocument,
-} from '@marchante/domain';
+import { isPublicProduct, MAX_PUBLICATION_PRODUCT_COUNT, splitIntoChunks } from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '../appContext';
 import { useDocuments } from '../useDocuments';
 
-/** The unarchived products, in no particular order. */
-export function usePublishableProducts(): StoreDocument<'products'>[] {
+export function usePublicationCounts() {
   const products = useDocuments('products');
-  return useMemo(() => products.filter((product) => !product.isArchived), [products]);
+  return useMemo(
+    () => ({
+      publishedCount: products.filter(isPublicProduct).length,
+      totalCount: products.filter((product) => !product.isArchived).length,
+    }),
+    [products],
+  );
 }
 
 /** Returns the action that shows or hides products on the storefront. It works offline. */

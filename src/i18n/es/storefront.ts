@@ -17,12 +17,13 @@ export const storefront = {
     qrCode: 'Código QR de tu tienda',
     share: 'Compartir enlace',
     shareText: 'Mira los productos de {{name}} y pide por WhatsApp: {{url}}',
-    delayHint: 'Los precios y los agotados se actualizan un minuto después de subir tus cambios.',
+    delayHint:
+      'Los precios y los agotados tardan hasta un minuto en actualizarse, ya subidos tus cambios.',
   },
   products: {
     publishAll: 'Publicar todos',
-    publishCategory: 'Publicar toda la categoría',
-    uncategorized: 'Sin categoría',
+    hideAll: 'Ocultar todos',
+    publishedCount: 'Publicados: {{publishedCount}} de {{totalCount}}',
     published_one: 'Se publicó {{count}} producto',
     published_other: 'Se publicaron {{count}} productos',
     hidden_one: 'Se ocultó {{count}} producto',

@@ -24,7 +24,7 @@ export function StorefrontPreviewScreen() {
         <IconButton icon="refresh" label={t('storefront.preview.reload')} onPress={reload} />
       }
     >
-      {url ? <PreviewPage key={url} url={url} onRetry={reload} /> : null}
+      {url ? <PreviewPage url={url} onRetry={reload} /> : null}
       {error && <ErrorState error={error} onRetry={reload} />}
       {!url && !error && <SkeletonRows />}
     </Screen>

@@ -1,35 +1,39 @@
-import { getCategories, sortByName, type StoreDocument } from '@marchante/domain';
-import { useMemo, useState } from 'react';
+import type { StoreDocument } from '@marchante/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/atoms/Button';
+import { Row } from '@/components/atoms/Stack';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import type { Choice } from '@/components/molecules/choice';
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { RowGroup } from '@/components/molecules/RowGroup';
 import { SearchField } from '@/components/molecules/SearchField';
+import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
-import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
-import { useProductSearch } from '@/hooks/catalog/useProductSearch';
-import { usePublishableProducts, useSetPublished } from '@/hooks/storefront/usePublication';
+import { useCategories } from '@/hooks/catalog/useCategories';
+import {
+  useProductCounts,
+  useProductList,
+  type ProductFilter,
+} from '@/hooks/catalog/useProductList';
+import { useSetPublished } from '@/hooks/storefront/usePublication';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { PublicationRow } from './PublicationRow';
 
-type Products = StoreDocument<'products'>[];
-
 export function StorefrontProductsScreen() {
   const { t } = useTranslation();
-  const products = usePublishableProducts();
+  const hasProducts = useProductCounts().all > 0;
   const isLoading = useIsLoadingDocuments();
   return (
     <Screen layout="fill" title={t('storefront.settings.products')}>
-      {products.length > 0 && <PublicationList products={products} />}
-      {products.length === 0 && isLoading && <SkeletonRows />}
-      {products.length === 0 && !isLoading && (
+      {hasProducts && <PublicationList />}
+      {!hasProducts && isLoading && <SkeletonRows />}
+      {!hasProducts && !isLoading && (
         <EmptyState
           icon="tag-outline"
           title={t('storefront.products.emptyTitle')}
@@ -40,42 +44,24 @@ export function StorefrontProductsScreen() {
   );
 }
 
-function PublicationList({ products }: { products: Products }) {
+function PublicationList() {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  // Null selects every category, and the empty string selects the uncategorized products.
-  const [category, setCategory] = useState<string | null>(null);
-  const searchResults = useProductSearch(query);
-  const isSearching = query.trim() !== '';
-
-  const categoryProducts = useMemo(
-    () =>
-      sortByName(products.filter((product) => category === null || product.category === category)),
-    [products, category],
-  );
-  const categoryChoices = useMemo(() => {
-    const choices: Choice<string | null>[] = [
-      { value: null, label: t('common.all') },
-      ...getCategories(products).map((name) => ({ value: name, label: name })),
-    ];
-    if (products.some((product) => !product.category))
-      choices.push({ value: '', label: t('storefront.products.uncategorized') });
-    return choices;
-  }, [products, t]);
-
-  const groupLabel = t(
-    `storefront.products.${category === null ? 'publishAll' : 'publishCategory'}`,
-  );
+  const [filter, setFilter] = useState<ProductFilter>('all');
+  const products = useProductList(query, filter);
+  const categories = useCategories();
+  const filterChoices: Choice<ProductFilter>[] = [
+    { value: 'all', label: t('common.all') },
+    ...categories.map((name) => ({ value: `category:${name}` as const, label: name })),
+  ];
   return (
     <>
       <SearchField placeholder={t('common.searchProduct')} value={query} onChangeText={setQuery} />
-      {!isSearching && (
-        <ChipBar choices={categoryChoices} value={category} onChange={setCategory} />
-      )}
+      <ChipBar choices={filterChoices} value={filter} onChange={setFilter} />
       <CardList
-        items={isSearching ? searchResults : categoryProducts}
+        items={products}
         getKey={(product) => product.id}
-        header={isSearching ? null : <GroupSwitch label={groupLabel} products={categoryProducts} />}
+        header={query.trim() ? null : <GroupActions products={products} />}
         empty={<EmptyState icon="magnify" title={t('common.noResults')} />}
         renderRow={(product) => <PublicationRow product={product} />}
       />
@@ -83,15 +69,16 @@ function PublicationList({ products }: { products: Products }) {
   );
 }
 
-/** On only while all of `products` are published. Undo restores the ones that it changed. */
-function GroupSwitch({ label, products }: { label: string; products: Products }) {
+/** Publishes or hides all of `products`. Undo restores only the ones that changed. */
+function GroupActions({ products }: { products: StoreDocument<'products'>[] }) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const setPublished = useSetPublished();
   const publishedCount = products.filter((product) => product.isPublished).length;
+  const hiddenCount = products.length - publishedCount;
 
   const undo = useAction(setPublished);
-  const toggle = useAction(async (isPublished: boolean) => {
+  const setAllPublished = useAction(async (isPublished: boolean) => {
     const productIds = products
       .filter((product) => product.isPublished !== isPublished)
       .map((product) => product.id);
@@ -105,17 +92,28 @@ function GroupSwitch({ label, products }: { label: string; products: Products })
   });
 
   return (
-    <RowGroup>
-      <SwitchRow
-        label={label}
-        description={t('storefront.settings.productCount', {
-          publishedCount,
-          totalCount: products.length,
-        })}
-        value={publishedCount === products.length}
-        disabled={toggle.isRunning}
-        onChange={toggle.run}
-      />
-    </RowGroup>
+    <Section
+      title={t('storefront.products.publishedCount', {
+        publishedCount,
+        totalCount: products.length,
+      })}
+    >
+      <Row align="stretch">
+        <Button
+          fill
+          variant="secondary"
+          label={t('storefront.products.publishAll')}
+          disabled={hiddenCount === 0 || setAllPublished.isRunning}
+          onPress={() => setAllPublished.run(true)}
+        />
+        <Button
+          fill
+          variant="secondary"
+          label={t('storefront.products.hideAll')}
+          disabled={publishedCount === 0 || setAllPublished.isRunning}
+          onPress={() => setAllPublished.run(false)}
+        />
+      </Row>
+    </Section>
   );
 }

@@ -13,7 +13,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Screen } from '@/components/templates/Screen';
 import { useServices } from '@/hooks/appContext';
-import { usePublishableProducts } from '@/hooks/storefront/usePublication';
+import { usePublicationCounts } from '@/hooks/storefront/usePublication';
 import { useStorefront } from '@/hooks/storefront/useStorefront';
 import { useAction } from '@/hooks/useAction';
 import { useProfile } from '@/hooks/useDocuments';
@@ -29,9 +29,8 @@ export function StorefrontSettingsScreen() {
   const { name } = useProfile();
   const isOnline = useIsOnline();
   const { url, phoneNumber, updateStorefront } = useStorefront();
-  const products = usePublishableProducts();
+  const { publishedCount, totalCount } = usePublicationCounts();
   const [phoneSheetPurpose, setPhoneSheetPurpose] = useState<'publish' | 'edit'>();
-  const publishedCount = products.filter((product) => product.isPublished).length;
   const openProducts = () => navigation.navigate('StorefrontProducts');
 
   const share = useAction(() =>
@@ -92,10 +91,7 @@ export function StorefrontSettingsScreen() {
         <ListRow
           hasChevron
           title={t('storefront.settings.products')}
-          subtitle={t('storefront.settings.productCount', {
-            publishedCount,
-            totalCount: products.length,
-          })}
+          subtitle={t('storefront.settings.productCount', { publishedCount, totalCount })}
           leading={<IconTile icon="tag-outline" />}
           onPress={openProducts}
         />

@@ -69,14 +69,21 @@ describe('choosing products offline', () => {
 
   test('by category', async () => {
     await press('Bebidas');
-    await press('Publicar toda la categoría', 'switch');
+    await press('Publicar todos');
     await press('Todos');
 
     expect(getPublishedNames()).toEqual(['Agua', 'Refresco']);
   });
 
+  test('hiding a partly published category', async () => {
+    await press('Bebidas');
+    await press('Ocultar todos');
+
+    expect(getPublishedNames()).toEqual([]);
+  });
+
   test('Undo keeps the products that were already published', async () => {
-    await press('Publicar todos', 'switch');
+    await press('Publicar todos');
     await press('Deshacer');
 
     expect(getPublishedNames()).toEqual(['Agua']);

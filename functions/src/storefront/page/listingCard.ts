@@ -9,7 +9,7 @@ const MAX_EXPANDED_OFFER_COUNT = 4;
 
 function renderPrice({ priceCents }: Offer, messages: Messages): Markup {
   return priceCents === null
-    ? html`<span>${messages.openPrice}</span>`
+    ? html`<i>${messages.openPrice}</i>`
     : html`<b>${formatMoney(priceCents)}</b>`;
 }
 
@@ -17,6 +17,7 @@ function renderPrice({ priceCents }: Offer, messages: Messages): Markup {
 function renderOfferAction(listing: Listing, offer: Offer, messages: Messages): Markup {
   if (offer.isSoldOut) return html`<span class="badge danger">${messages.soldOut}</span>`;
   return html`<span
+    data-id="${offer.id}"
     data-name="${listing.name} (${offer.label})"
     data-price-cents="${offer.priceCents}"
     data-unit="${offer.isWeighed && 'kg'}"
@@ -27,7 +28,8 @@ function renderOffers(listing: Listing, messages: Messages): Markup {
   const rows = listing.offers.map(
     (offer) =>
       html`<li class="row ${offer.isSoldOut && 'sold-out'}">
-        <p class="price">${renderPrice(offer, messages)} <span>${offer.label}</span></p>
+        <span class="fill">${offer.label}</span>
+        <p class="price">${renderPrice(offer, messages)}</p>
         ${renderOfferAction(listing, offer, messages)}
       </li>`,
   );

@@ -8,7 +8,7 @@ const dialog = getElement('order');
 const storageKey = 'order/' + dialog.dataset.slug;
 const money = new Intl.NumberFormat('es-MX', { style: 'currency', currency: 'MXN' });
 const offerElements = [...document.querySelectorAll('[data-name]')];
-// By offer name: { name, priceCents, unit, quantity }. priceCents is empty for an open price.
+// By offer id: { id, name, priceCents, unit, quantity }. priceCents is empty for an open price.
 let lines = new Map();
 
 // A browser that blocks storage throws on access. The order then lasts for one page.
@@ -17,7 +17,7 @@ function loadLines() {
     lines = new Map(JSON.parse(sessionStorage.getItem(storageKey)));
   } catch {}
   for (const { dataset } of offerElements) {
-    if (lines.has(dataset.name)) lines.get(dataset.name).priceCents = dataset.priceCents;
+    if (lines.has(dataset.id)) Object.assign(lines.get(dataset.id), dataset);
   }
 }
 
@@ -32,16 +32,16 @@ const calculateTotal = (line) => Math.round(line.priceCents * line.quantity);
 
 function changeQuantity(offer, direction) {
   const step = offer.unit ? 0.5 : 1;
-  const quantity = (lines.get(offer.name)?.quantity ?? 0) + direction * step;
-  if (quantity > 0) lines.set(offer.name, { ...offer, quantity });
-  else lines.delete(offer.name);
+  const quantity = (lines.get(offer.id)?.quantity ?? 0) + direction * step;
+  if (quantity > 0) lines.set(offer.id, { ...offer, quantity });
+  else lines.delete(offer.id);
   saveLines();
   renderOrder();
 }
 
 function createStepper(offer) {
   const stepper = getElement('stepper').content.firstElementChild.cloneNode(true);
-  stepper.dataset.offerName = offer.name;
+  stepper.dataset.offerId = offer.id;
   stepper.querySelectorAll('button').forEach((button, index) => {
     button.setAttribute('aria-label', button.getAttribute('aria-label') + ' ' + offer.name);
     button.onclick = () => changeQuantity(offer, index === 0 ? -1 : 1);
@@ -68,7 +68,7 @@ function buildOrderUrl(total) {
 
 function renderOrder() {
   for (const stepper of document.querySelectorAll('.stepper')) {
-    const line = lines.get(stepper.dataset.offerName);
+    const line = lines.get(stepper.dataset.offerId);
     stepper.classList.toggle('active', Boolean(line));
     stepper.querySelector('output').textContent = line ? formatQuantity(line) : '';
   }

@@ -32,7 +32,7 @@ export const STYLES = `
 body {
   display: flex; flex-direction: column; min-height: 100vh;
   background: var(--page); color: var(--text); overflow-wrap: anywhere;
-  font: 0.9375rem/1.4 Inter, system-ui, -apple-system, Roboto, sans-serif;
+  font: 0.9375rem/1.4 Inter, -apple-system, Roboto, 'Segoe UI', Arial, sans-serif;
   font-variant-numeric: tabular-nums; -webkit-tap-highlight-color: transparent;
 }
 a { color: inherit; text-decoration: none }
@@ -57,7 +57,7 @@ header::after {
     radial-gradient(circle at 54px 0, var(--awning-stripe) 17.5px, transparent 18px) center 12px / 72px 18px repeat-x;
 }
 header .column { display: flex; flex-wrap: wrap; align-items: center; gap: 4px 12px }
-header p { flex: 1; color: #ddd6fe; font-size: 0.875rem }
+header p { flex: auto; color: #ddd6fe; font-size: 0.875rem }
 h1 { width: 100%; font-size: 1.75rem; line-height: 1.15; letter-spacing: -0.02em }
 .contact { display: flex; align-items: center; gap: 6px; min-height: 48px; margin-block: -12px; font-size: 0.875rem; font-weight: 600 }
 .contact svg { width: 18px }
@@ -89,12 +89,12 @@ article { padding: 12px; border: 1px solid var(--border); border-radius: 12px; b
 .price span { margin-left: 2px; color: var(--secondary); font-size: 0.8125rem }
 .price span:first-child { margin-left: 0 }
 .price b { font-size: 1rem }
+.price i { font-size: 0.8125rem; font-style: normal; font-weight: 600 }
 .sold-out .tile { background: var(--muted); color: var(--secondary) }
-.sold-out h3, .sold-out b { color: var(--secondary) }
+.sold-out .fill, .sold-out b { color: var(--secondary) }
 .badge { flex: none; padding: 3px 10px; border-radius: 20px; font-size: 0.75rem; font-weight: 600 }
 article > .offers { margin: 12px 0 -8px }
-.offers li { min-height: 56px; padding-left: 4px; border-top: 1px solid var(--border) }
-.offers .price { flex: 1 }
+.offers li { min-height: 60px; padding-left: 4px; border-top: 1px solid var(--border) }
 summary {
   display: flex; align-items: center; justify-content: space-between; min-height: 48px; padding-inline: 4px 12px;
   border-top: 1px solid var(--border); color: var(--primary); font-weight: 600; list-style: none;

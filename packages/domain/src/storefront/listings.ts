@@ -8,6 +8,7 @@ export const LISTINGS_PER_PAGE = 30;
 
 /** One thing that a shopper can order. */
 export interface Offer extends PublicPresentation {
+  id: string;
   isSoldOut: boolean;
 }
 
@@ -25,10 +26,12 @@ export interface ListingCatalog {
   categories: string[];
 }
 
-function buildOffers({ variant, presentations, tracksStock, hasStock }: PublicProduct): Offer[] {
+function buildOffers(product: PublicProduct): Offer[] {
+  const { variant, presentations, tracksStock, hasStock } = product;
   const needsPresentationLabel = !variant || presentations.length > 1;
-  return presentations.map((presentation) => ({
+  return presentations.map((presentation, index) => ({
     ...presentation,
+    id: `${product.id}_${index}`,
     label: [variant?.color, variant?.size, needsPresentationLabel && presentation.label]
       .filter(Boolean)
       .join(' · '),

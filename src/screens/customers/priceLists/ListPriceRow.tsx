@@ -1,11 +1,16 @@
-import { formatMoney, getPresentations, type ListPrice, type Product } from '@marchante/domain';
+import {
+  formatMoney,
+  getCategoryAppearance,
+  getPresentations,
+  type ListPrice,
+  type Product,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 interface ListPriceRowProps {
   product: Product;

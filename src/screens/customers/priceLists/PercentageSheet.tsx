@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  acceptsListPrice,
   applyPercentage,
   buildPercentageEdits,
   formatMoney,
@@ -7,7 +8,6 @@ import {
   getPresentations,
   percentageTextSchema,
   type ListPrice,
-  type StoreDocument,
 } from '@marchante/domain';
 import { useMemo } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
@@ -22,6 +22,7 @@ import { FormSelectField } from '@/components/organisms/SelectField';
 import { Sheet } from '@/components/organisms/Sheet';
 import { usePriceListActions } from '@/hooks/customers/usePriceLists';
 import { useAction } from '@/hooks/useAction';
+import { useDocuments } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
 const DIRECTIONS = ['discount', 'markup'] as const;
@@ -39,7 +40,6 @@ const formSchema = z
 
 interface PercentageSheetProps {
   priceListId: string;
-  products: StoreDocument<'products'>[];
   /** The list's current prices, by product id. */
   listPrices: ReadonlyMap<string, ListPrice>;
   onClose(): void;
@@ -60,7 +60,7 @@ export function PercentageSheet(props: PercentageSheetProps) {
   );
 }
 
-function PercentageForm({ priceListId, products, listPrices, onClose }: PercentageSheetProps) {
+function PercentageForm({ priceListId, listPrices, onClose }: PercentageSheetProps) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const { editListPrices } = usePriceListActions();
@@ -71,6 +71,8 @@ function PercentageForm({ priceListId, products, listPrices, onClose }: Percenta
   });
   const direction = useController({ control, name: 'direction' }).field;
   const values = useWatch({ control });
+  const allProducts = useDocuments('products');
+  const products = useMemo(() => allProducts.filter(acceptsListPrice), [allProducts]);
   const categories = useMemo(() => getCategories(products), [products]);
   const targets = products.filter(
     ({ category }) => !values.category || category === values.category,

@@ -1,4 +1,4 @@
-import type { StoreDocument } from '@marchante/domain';
+import { acceptsListPrice, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
-import { useListableProducts } from '@/hooks/customers/useListableProducts';
+import { useProductList } from '@/hooks/catalog/useProductList';
 import { useListPrices, usePriceListActions } from '@/hooks/customers/usePriceLists';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
@@ -40,7 +40,7 @@ function PriceListEditor({ priceList }: { priceList: StoreDocument<'priceLists'>
   const [showsListedOnly, setShowsListedOnly] = useState(false);
   const [openSheet, setOpenSheet] = useState<'details' | 'percentage'>();
   const [editedProduct, setEditedProduct] = useState<StoreDocument<'products'>>();
-  const { products, matches } = useListableProducts(query);
+  const products = useProductList(query, 'all').filter(acceptsListPrice);
   const listPrices = useListPrices(priceList.id);
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -87,7 +87,7 @@ function PriceListEditor({ priceList }: { priceList: StoreDocument<'priceLists'>
         ]}
       />
       <CardList
-        items={showsListedOnly ? matches.filter(({ id }) => listPrices.has(id)) : matches}
+        items={showsListedOnly ? products.filter(({ id }) => listPrices.has(id)) : products}
         getKey={(product) => product.id}
         extraData={listPrices}
         empty={renderEmptyState()}
@@ -108,12 +108,7 @@ function PriceListEditor({ priceList }: { priceList: StoreDocument<'priceLists'>
         />
       )}
       {openSheet === 'percentage' && (
-        <PercentageSheet
-          priceListId={priceList.id}
-          products={products}
-          listPrices={listPrices}
-          onClose={closeSheet}
-        />
+        <PercentageSheet priceListId={priceList.id} listPrices={listPrices} onClose={closeSheet} />
       )}
       {openSheet === 'details' && <DetailsSheet priceList={priceList} onClose={closeSheet} />}
     </Screen>
