@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { getPresentations, HOUR_MS } from '@marchante/domain';
-import { Query, Timestamp } from 'firebase-admin/firestore';
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildSalePayload } from '@dev/memory/payloads';
 import { getFunctionsUrl } from '@dev/ports';
+import { getPresentations, HOUR_MS } from '@marchante/domain';
 import { admin, createEmulatorPhone, ports, publishTestStore } from '@test/emulatorPhone';
+import { Query, Timestamp } from 'firebase-admin/firestore';
 
 import { getPublicCatalog, refreshPublicCatalog } from './publicCatalog';
 import { getManifestReference } from './references';

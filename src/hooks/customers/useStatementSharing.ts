@@ -1,6 +1,6 @@
 import {
   buildWhatsAppUrl,
-  formatBalanceChange,
+  formatSignedMoney,
   formatMoney,
   formatTicketText,
   getCarriedBalance,
@@ -36,7 +36,7 @@ export function useStatementSharing(customer: StoreDocument<'customers'>, ledger
     };
     const movementRows = entries.reverse().map(({ movement }) => ({
       label: `${formatDate(getDate(movement.createdAtMs), t('common.dayPattern'))} · ${getMovementLabel(t, movement)}`,
-      value: formatBalanceChange(movement.deltaCents),
+      value: formatSignedMoney(movement.deltaCents),
     }));
     const totalRow = {
       label: t(balanceCents < 0 ? 'customers.statement.inFavor' : 'customers.statement.owes'),

@@ -1,5 +1,5 @@
 import {
-  formatBalanceChange,
+  formatSignedMoney,
   formatMoney,
   type CreditMovement,
   type LedgerEntry,
@@ -41,7 +41,7 @@ export function MovementRow({ entry: { movement, balanceCents } }: { entry: Ledg
       title={getMovementLabel(t, movement)}
       subtitle={formatDayAndTime(movement.createdAtMs)}
       leading={<IconTile {...APPEARANCES[type]} />}
-      value={formatBalanceChange(movement.deltaCents)}
+      value={formatSignedMoney(movement.deltaCents)}
       detail={t('customers.detail.balanceAfter', { amount: formatMoney(balanceCents) })}
       onPress={canOpenSale ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
     />

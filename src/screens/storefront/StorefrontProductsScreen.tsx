@@ -4,15 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
-import { ChipBar } from '@/components/molecules/ChipBar';
-import type { Choice } from '@/components/molecules/choice';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SearchField } from '@/components/molecules/SearchField';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
-import { useCategories } from '@/hooks/catalog/useCategories';
 import {
   useProductCounts,
   useProductList,
@@ -24,6 +21,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { PublicationRow } from './PublicationRow';
+import { ProductFilterBar } from '../catalog/ProductFilterBar';
 
 export function StorefrontProductsScreen() {
   const { t } = useTranslation();
@@ -49,15 +47,14 @@ function PublicationList() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ProductFilter>('all');
   const products = useProductList(query, filter);
-  const categories = useCategories();
-  const filterChoices: Choice<ProductFilter>[] = [
-    { value: 'all', label: t('common.all') },
-    ...categories.map((name) => ({ value: `category:${name}` as const, label: name })),
-  ];
   return (
     <>
       <SearchField placeholder={t('common.searchProduct')} value={query} onChangeText={setQuery} />
-      <ChipBar choices={filterChoices} value={filter} onChange={setFilter} />
+      <ProductFilterBar
+        leading={[{ value: 'all', label: t('common.all') }]}
+        value={filter}
+        onChange={setFilter}
+      />
       <CardList
         items={products}
         getKey={(product) => product.id}

@@ -15,6 +15,9 @@ import { MESSAGES } from './messages';
 import { renderOrderPanel } from './orderPanel';
 import { buildLink, getLinkParameters, MAX_SEARCH_LENGTH, type PageQuery } from './pageQuery';
 
+/** Bounds the page's size. The search finds the products of any further category. */
+const MAX_CATEGORY_LINK_COUNT = 100;
+
 export interface Shop {
   slug: string;
   name: string;
@@ -43,7 +46,7 @@ function renderFilters({ categories }: ListingCatalog, query: PageQuery): Markup
   const keptParameters = getLinkParameters(query, { q: '', category: '' }).map(
     ([name, value]) => html`<input type="hidden" name="${name}" value="${value}" />`,
   );
-  const chips = ['', ...categories].map(
+  const chips = ['', ...categories.slice(0, MAX_CATEGORY_LINK_COUNT)].map(
     (category) =>
       html`<a
         href="${buildLink(query, { category, q: '' })}"

@@ -1,6 +1,5 @@
-import fc from 'fast-check';
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import fc from 'fast-check';
 
 import { getBalance } from './creditChanges';
 import { buildLedger, getCarriedBalance } from './ledger';

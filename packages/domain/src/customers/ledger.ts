@@ -33,5 +33,5 @@ export function getCarriedBalance(entries: readonly LedgerEntry[], balanceCents:
 }
 
 /** `+ $360.00` or `− $200.00`. */
-export const formatBalanceChange = (deltaCents: Cents) =>
-  `${deltaCents < 0 ? '−' : '+'} ${formatMoney(Math.abs(deltaCents))}`;
+export const formatSignedMoney = (cents: number) =>
+  `${cents < 0 ? '−' : '+'} ${formatMoney(Math.abs(cents))}`;
