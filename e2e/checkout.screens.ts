@@ -1,6 +1,14 @@
 import { test, type Page } from '@playwright/test';
 
-import { fillField, openStore, press, pressKeys, scanBarcode, setConnected } from './support/app';
+import {
+  fillField,
+  getButton,
+  openStore,
+  press,
+  pressKeys,
+  scanBarcode,
+  setConnected,
+} from './support/app';
 import { captureScreen } from './support/captureScreen';
 import {
   addProduct,
@@ -21,6 +29,7 @@ async function fillCart(page: Page) {
 
 test('new store', async ({ page }) => {
   await openStore(page, new MemoryStore({ plan: 'free' }));
+  await getButton(page, 'Escanear un producto').waitFor();
   await captureScreen(page, 'checkout-new-store');
   await press(page, 'Escanear un producto');
   await page.getByLabel('Camera stand-in').fill('7501000111206');

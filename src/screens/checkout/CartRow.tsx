@@ -35,7 +35,7 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }) {
         onPress={() => openSheet({ type: 'line', line })}
         style={styles.description}
       >
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {line.name}
         </Text>
         <Text variant="caption" color="secondary">
@@ -104,9 +104,9 @@ function QuantityControl({ line }: { line: CartLine }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  row: { gap: 6, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   description: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
-  total: { minWidth: 66 },
+  total: { minWidth: 62 },
   formerAmount: { textDecorationLine: 'line-through' },
   weight: {
     minWidth: 104,

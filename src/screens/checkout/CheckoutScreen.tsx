@@ -26,11 +26,14 @@ export function CheckoutScreen() {
   const isLoaded = useCart((state) => state.isLoaded);
   const refreshPrices = useCart((state) => state.refreshPrices);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [query, setQuery] = useState('');
   useFocusedKeepAwake();
   // Prices change only here, never while the cashier is taking the payment.
   useFocusEffect(refreshPrices);
 
-  const camera = { isCameraOpen, onCameraChange: setIsCameraOpen };
+  const entry = { query, onQueryChange: setQuery, isCameraOpen, onCameraChange: setIsCameraOpen };
+  // The footer rides on the keyboard, where it would cover the search results.
+  const hasFooter = !isTablet && !query.trim();
   const cartPanel = (
     <CartPanel onOpenCamera={isCameraOpen ? undefined : () => setIsCameraOpen(true)} />
   );
@@ -41,18 +44,18 @@ export function CheckoutScreen() {
       layout="fill"
       title={t('navigation.routes.Checkout')}
       headerRight={<SyncBadge />}
-      footer={!isTablet && <CartActions />}
+      footer={hasFooter && <CartActions />}
     >
       {!isLoaded && <SkeletonRows />}
       {isLoaded && !isTablet && (
-        <ProductEntry {...camera}>
+        <ProductEntry {...entry}>
           {!isCameraOpen && <FavoriteStrip />}
           {cartPanel}
         </ProductEntry>
       )}
       {isLoaded && isTablet && (
         <Row fill gap="xl" align="stretch">
-          <ProductEntry {...camera}>
+          <ProductEntry {...entry}>
             <FavoriteGrid />
           </ProductEntry>
           <Column style={styles.sidePanel}>

@@ -1,4 +1,4 @@
-import { getProductChoices, type ProductChoice } from '@marchante/domain';
+import { getCategoryAppearance, getProductChoices, type ProductChoice } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
@@ -9,7 +9,6 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { useFavoriteProducts } from '@/hooks/catalog/useFavoriteProducts';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 import { SPACING } from '@/theme/tokens';
 
 import { formatProductPrice } from './formatUnitPrice';

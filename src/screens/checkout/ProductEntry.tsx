@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { BackHandler, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -16,6 +17,8 @@ const VIEWFINDER_HEIGHT = 160;
 const TRAILING_BARCODE = /\d{8,}$/;
 
 interface ProductEntryProps {
+  query: string;
+  onQueryChange(query: string): void;
   isCameraOpen: boolean;
   onCameraChange(isOpen: boolean): void;
   /** Replaced by the results during a search. */
@@ -23,16 +26,34 @@ interface ProductEntryProps {
 }
 
 /** The three ways to find a product: search, camera and hardware scanner. */
-export function ProductEntry({ isCameraOpen, onCameraChange, children }: ProductEntryProps) {
+export function ProductEntry({
+  query,
+  onQueryChange,
+  isCameraOpen,
+  onCameraChange,
+  children,
+}: ProductEntryProps) {
   const { t } = useTranslation();
   const { addByBarcode, scanBarcode } = useCheckoutActions();
   const hasSheet = useCheckout((state) => state.sheet !== null);
   const searchRef = useRef<TextInput>(null);
-  const [query, setQuery] = useState('');
   const [isTyping, setIsTyping] = useState(false);
+  const isSearching = query.trim() !== '';
+
+  // Android's back button returns to the cart instead of leaving the app.
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSearching) return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onQueryChange('');
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSearching, onQueryChange]),
+  );
 
   function endSearch(): void {
-    setQuery('');
+    onQueryChange('');
     searchRef.current?.blur();
   }
 
@@ -61,7 +82,7 @@ export function ProductEntry({ isCameraOpen, onCameraChange, children }: Product
             ref={searchRef}
             placeholder={t('checkout.search')}
             value={query}
-            onChangeText={setQuery}
+            onChangeText={onQueryChange}
             onFocusChange={setIsTyping}
             onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
           />
@@ -73,7 +94,7 @@ export function ProductEntry({ isCameraOpen, onCameraChange, children }: Product
           onPress={toggleCamera}
         />
       </Row>
-      {query.trim() ? (
+      {isSearching ? (
         <SearchResults query={query} onSelected={endSearch} />
       ) : (
         <>

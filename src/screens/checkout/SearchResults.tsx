@@ -1,4 +1,9 @@
-import { getPresentations, getProductChoices, type ProductChoice } from '@marchante/domain';
+import {
+  getCategoryAppearance,
+  getPresentations,
+  getProductChoices,
+  type ProductChoice,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -13,7 +18,6 @@ import { CardList } from '@/components/organisms/CardList';
 import { useProductSearch } from '@/hooks/catalog/useProductSearch';
 import { useVariantLookup } from '@/hooks/catalog/useVariantLookup';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

@@ -75,7 +75,7 @@ export function WeightSheet({ line }: { line: CartLine }) {
       ) : (
         <MainFigure
           value={formatMoney(amountCents)}
-          unit={sizedLine && formatLineQuantity(sizedLine)}
+          unit={sizedLine && `≈ ${formatLineQuantity(sizedLine)}`}
           color={figureColor}
         />
       )}

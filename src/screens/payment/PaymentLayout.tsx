@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Column, Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
@@ -48,10 +49,7 @@ export function PaymentLayout({
   return (
     <Screen title={t('payment.title')} headerRight={headerRight} footer={footer}>
       <Column gap={isShortScreen ? 'sm' : 'md'}>
-        <MainFigure
-          label={amountLabel ?? (isShortScreen ? undefined : t('common.total'))}
-          value={formatMoney(amountCents)}
-        />
+        <AmountDue cents={amountCents} label={amountLabel} />
         {progress.payments.length > 0 && (
           <Row wrap justify="center">
             {progress.payments.map((payment, index) => (
@@ -69,6 +67,22 @@ export function PaymentLayout({
         />
       </Column>
     </Screen>
+  );
+}
+
+function AmountDue({ cents, label }: { cents: Cents; label?: string }) {
+  const { t } = useTranslation();
+  const isShortScreen = useIsShortScreen();
+  const amount = formatMoney(cents);
+  if (!isShortScreen) return <MainFigure label={label ?? t('common.total')} value={amount} />;
+  if (!label) return <MainFigure value={amount} />;
+  return (
+    <Row accessible aria-label={`${label}: ${amount}`}>
+      <Text variant="overline" color="secondary" fill>
+        {label}
+      </Text>
+      <Text variant="figure">{amount}</Text>
+    </Row>
   );
 }
 

@@ -1,4 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { BARCODES, createCounterStore } from '@test/counterStore';
 import {
@@ -164,6 +166,61 @@ describe('split', () => {
     expect(screen.getByText(/pasan del total por \$81\.00/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
   });
+});
+
+describe('terminal', () => {
+  /** Writes the charge that the server keeps after a Point approval. */
+  async function approveCharge({ store, phone }, amountCents) {
+    const draftKey = [...phone.storage.values.keys()].find((key) => key.endsWith('/drafts/carts'));
+    const chargeId = randomUUID();
+    await act(async () =>
+      store.setDocument('payments', chargeId, {
+        memberId: store.ownerId,
+        cartSaleId: JSON.parse(phone.storage.values.get(draftKey)).cart.saleId,
+        amountCents,
+        status: 'approved',
+        orderState: 'closed',
+        saleId: null,
+        refundedCents: 0,
+      }),
+    );
+    return chargeId;
+  }
+
+  test('Clip pays the rest of a split', async () => {
+    const { store } = await openPayment('185');
+    await payPartInCash('100');
+    await selectMethod('Terminal');
+    await press('Cobrar en terminal');
+    await fillField('Referencia', 'A1B2');
+    await press('Clip aprobó el pago');
+
+    expect(getSavedPayments(store)).toMatchObject([
+      { method: 'cash', amountCents: 10_000 },
+      { method: 'terminal_clip', amountCents: 8500, reference: 'A1B2' },
+    ]);
+  });
+
+  test('an approved Point charge counts toward the sale after a restart', async () => {
+    const app = await openPayment('185');
+    const chargeId = await approveCharge(app, 10_000);
+    await relaunchApp(app.phone);
+    await press('Cobrar $185.00');
+    await selectMethod('Efectivo');
+    await press('Exacto');
+
+    expect(getSavedPayments(app.store)).toMatchObject([
+      { method: 'cash', amountCents: 8500 },
+      { method: 'terminal_point', amountCents: 10_000, chargeId },
+    ]);
+  });
+});
+
+test('credit on the Free plan opens Plan', async () => {
+  await openPayment('100', { plan: 'free' });
+  await selectMethod('Fiado');
+
+  expect(screen.getByRole('heading', { name: 'Plan' })).toBeOnTheScreen();
 });
 
 describe('credit, with a limit of 1,000 and a balance of 900', () => {

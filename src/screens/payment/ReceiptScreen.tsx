@@ -37,7 +37,12 @@ export function ReceiptScreen() {
 
   return (
     <Screen
-      footer={<Button label={t('payment.receipt.newSale')} onPress={() => navigation.goBack()} />}
+      footer={
+        <>
+          {sale && <SaleActions sale={sale} />}
+          <Button label={t('payment.receipt.newSale')} onPress={() => navigation.goBack()} />
+        </>
+      }
     >
       {sale ? (
         <Receipt sale={sale} />
@@ -79,7 +84,6 @@ function Receipt({ sale }: { sale: StoreDocument<'sales'> }) {
         )}
       </Column>
       <TicketCard ticket={ticket} />
-      <SaleActions sale={sale} />
     </>
   );
 }

@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.card,
     overflow: 'hidden',
-    backgroundColor: DARK_PALETTE.background,
+    backgroundColor: DARK_PALETTE.muted,
   },
   frame: {
     borderWidth: 2,

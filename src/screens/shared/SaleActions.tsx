@@ -22,6 +22,7 @@ export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
       <Button
         fill
         variant="secondary"
+        size="compact"
         icon="share-variant-outline"
         label={t('common.share')}
         onPress={() => setIsChoosingFormat(true)}
@@ -29,6 +30,7 @@ export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
       <Button
         fill
         variant="secondary"
+        size="compact"
         icon="printer-outline"
         label={t('common.print')}
         onPress={printTicket}

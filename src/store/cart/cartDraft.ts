@@ -1,4 +1,4 @@
-import { cartSchema, isItemOfType, timestampSchema } from '@marchante/domain';
+import { cartSchema, isItemOfType, timestampSchema, type Cart } from '@marchante/domain';
 import { z } from 'zod';
 
 import { readStoredValue, writeStoredValue } from '@/sync/storage';
@@ -42,13 +42,14 @@ async function isSaleCommitted(workspace: Workspace, saleId: string): Promise<bo
   return workspace.documents.getDocument('sales', saleId) !== undefined;
 }
 
-/** Returns the stored carts, without the current one when its sale was committed. */
-export async function readCartDraft(workspace: Workspace): Promise<Partial<CartDraft>> {
+/** Returns the stored draft, with `emptyCart` in place of a cart whose sale was committed. */
+export async function readCartDraft(
+  workspace: Workspace,
+  emptyCart: Cart,
+): Promise<CartDraft | undefined> {
   const key = workspace.getDraftKey(DRAFT_NAME);
   const draft = await readStoredValue(workspace.services.storage, key, cartDraftSchema);
-  if (!draft) return {};
-  const { cart, heldCarts, isCommitting } = draft;
-  return isCommitting && (await isSaleCommitted(workspace, cart.saleId))
-    ? { heldCarts }
-    : { cart, heldCarts };
+  if (!draft?.isCommitting) return draft;
+  const isCommitted = await isSaleCommitted(workspace, draft.cart.saleId);
+  return { ...draft, cart: isCommitted ? emptyCart : draft.cart, isCommitting: false };
 }

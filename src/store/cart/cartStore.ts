@@ -128,9 +128,13 @@ export function createCartStore(workspace: Workspace) {
   }));
 
   // An unreadable draft must not stop the shop from selling.
-  const loading = readCartDraft(workspace)
-    .catch(() => ({}))
-    .then((draft) => store.setState({ ...draft, isLoaded: true }));
+  const loading = readCartDraft(workspace, createCart())
+    .catch(() => undefined)
+    .then((draft) => {
+      // Saved again at once, because a committed sale eventually leaves the cache.
+      if (draft) updateDraft(draft);
+      store.setState({ isLoaded: true });
+    });
 
   return store;
 }
