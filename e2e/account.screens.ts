@@ -1,3 +1,4 @@
+import { DAY_MS } from '@marchante/domain';
 import { expect, test, type Page } from '@playwright/test';
 
 import {
@@ -7,6 +8,7 @@ import {
   getText,
   openMenuEntry,
   openStore,
+  openTab,
   press,
   pressKeys,
   setConnected,
@@ -27,7 +29,7 @@ function buildStaffedStore() {
   store.addMember('cashier', {
     displayName: 'Chuy',
     active: false,
-    uploadDeadlineMs: Date.now() + 1_500_000_000,
+    uploadDeadlineMs: Date.now() + 17 * DAY_MS,
   });
   const product = store.addProduct({ name: 'Huevo', baseUnit: 'kg', priceCents: 4800 });
   const options = { authorId: cashierId };
@@ -120,20 +122,35 @@ test('shared phone', async ({ page }) => {
   await captureWhenShown(page, /Pide al dueño un código nuevo/, 'account-sign-in-again');
   await press(page, 'Cerrar');
   await pressKeys(page, '2468');
-  await expect(page.getByRole('tab', { name: 'Más' })).toBeVisible();
+  await openMenuEntry(page, 'Ajustes');
+  await captureWhenShown(page, 'Cambiar PIN', 'settings-cashier');
+  await press(page, 'Eliminar mi cuenta');
+  await captureWhenShown(page, 'Eliminar para siempre', 'settings-account-deletion');
+  await press(page, 'Atrás');
+  await press(page, 'Atrás');
+  await setConnected(page, false);
+  await openTab(page, 'Caja');
+  await press(page, 'Abrir caja');
+  await pressKeys(page, '500');
+  await press(page, 'Abrir caja');
+  await expect(getButton(page, 'Hacer corte')).toBeVisible();
 
   const cashiers = await admin.firestore
     .collection(`stores/${store.storeId}/members`)
     .where('role', '==', 'cashier')
     .get();
   await cashiers.docs[0]?.ref.update({ active: false, claimsVersion: 2 });
-  await captureWhenShown(page, 'Tu usuario está desactivado', 'account-deactivated');
+  await setConnected(page, true);
+  await captureWhenShown(page, /La tienda no los aceptó/, 'account-deactivated-blocked');
+  await cashiers.docs[0]?.ref.update({ uploadDeadlineMs: Date.now() + DAY_MS, claimsVersion: 3 });
+  await captureWhenShown(page, /Todas tus ventas ya se subieron/, 'account-deactivated');
 });
 
 test('settings', async ({ page }) => {
   await openStore(page, new MemoryStore({ plan: 'basic' }));
   await openMenuEntry(page, 'Ajustes');
   await captureWhenShown(page, 'Notificaciones', 'settings-top');
+  await page.setViewportSize({ width: 360, height: 640 });
   await getButton(page, 'Eliminar tienda y cuenta').scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-bottom');
   for (const [title, name] of [

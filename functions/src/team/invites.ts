@@ -10,6 +10,7 @@ import {
 import { Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import { inviteCodes } from './inviteCodes';
+import { assertStaff } from './members';
 import { assertFreeSeat, readUnexpiredInvites } from './seats';
 import { requireMember } from '../account/claims';
 import { defineCallable } from '../shared/defineCallable';
@@ -55,7 +56,7 @@ export const inviteMember = defineCallable('inviteMember', (newMember, { storeId
 export const reinviteMember = defineCallable('reinviteMember', ({ memberId }, { storeId }) =>
   firestore.runTransaction(async (transaction) => {
     const member = await requireMember({ storeId, memberId }, transaction);
-    if (member.role === 'owner') throw new AppError('owner_not_editable');
+    assertStaff(member);
     for (const invite of await readUnexpiredInvites(transaction, storeId)) {
       if (invite.memberId === memberId && !invite.usedBy)
         deleteInvite(transaction, storeId, invite.id);

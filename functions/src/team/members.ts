@@ -1,19 +1,34 @@
-import { AppError, buildStatusFields } from '@marchante/domain';
+import { AppError, buildStatusFields, type Member } from '@marchante/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { assertFreeSeat } from './seats';
-import { patchMember, requireMember, syncMemberClaims } from '../account/claims';
+import { patchMember, requireMember, syncMemberClaims, type MemberKey } from '../account/claims';
 import { defineCallable } from '../shared/defineCallable';
-import { firestore } from '../shared/firebase';
+import { auth, firestore } from '../shared/firebase';
+
+export function assertStaff(member: Member): void {
+  if (member.role === 'owner') throw new AppError('owner_not_editable');
+}
+
+/** Writes the fields that `getFields` returns, raises `claimsVersion`, and then updates the claims. */
+async function editMember(
+  key: MemberKey,
+  getFields: (member: Member, transaction: Transaction) => Promise<Partial<Member>>,
+): Promise<void> {
+  await firestore.runTransaction(async (transaction) => {
+    const member = await requireMember(key, transaction);
+    patchMember(transaction, key.storeId, member, await getFields(member, transaction));
+  });
+  await syncMemberClaims(key);
+}
 
 export const updateMember = defineCallable(
   'updateMember',
   async ({ memberId, displayName, access }, { storeId }) => {
-    await firestore.runTransaction(async (transaction) => {
-      const member = await requireMember({ storeId, memberId }, transaction);
-      if (access && member.role === 'owner') throw new AppError('owner_not_editable');
-      patchMember(transaction, storeId, member, { displayName, ...access });
+    await editMember({ storeId, memberId }, async (member) => {
+      if (access) assertStaff(member);
+      return { displayName, ...access };
     });
-    await syncMemberClaims({ storeId, memberId });
     return {};
   },
 );
@@ -22,14 +37,23 @@ export const updateMember = defineCallable(
 export const setMemberStatus = defineCallable(
   'setMemberStatus',
   async ({ memberId, status }, { storeId }) => {
-    await firestore.runTransaction(async (transaction) => {
-      const member = await requireMember({ storeId, memberId }, transaction);
-      if (member.role === 'owner') throw new AppError('owner_not_editable');
+    await editMember({ storeId, memberId }, async (member, transaction) => {
+      assertStaff(member);
       if (status === 'active' && !member.active)
         await assertFreeSeat(transaction, storeId, { includesInvites: true });
-      patchMember(transaction, storeId, member, buildStatusFields(status, Date.now()));
+      return buildStatusFields(status, Date.now());
     });
-    await syncMemberClaims({ storeId, memberId });
+    return {};
+  },
+);
+
+export const revokeMemberSessions = defineCallable(
+  'revokeMemberSessions',
+  async ({ memberId }, { storeId }) => {
+    assertStaff(await requireMember({ storeId, memberId }));
+    await auth.revokeRefreshTokens(memberId);
+    // ID tokens outlive the revocation by up to an hour. A new claimsVersion ends their reads at once.
+    await editMember({ storeId, memberId }, async () => ({}));
     return {};
   },
 );

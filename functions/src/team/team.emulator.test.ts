@@ -291,6 +291,20 @@ describe('deactivation', () => {
   });
 });
 
+test("revoking a member's sessions invalidates their refresh tokens and claims", async () => {
+  const { cashierId, callAsOwner } = await openStoreWithCashier();
+  const readRevocationMs = async () =>
+    Date.parse((await admin.auth.getUser(cashierId)).tokensValidAfterTime);
+  const previousRevocationMs = await readRevocationMs();
+  // The revocation time has a resolution of one second.
+  await waitUntil(() => Date.now() >= previousRevocationMs + 1000);
+
+  await callAsOwner('revokeMemberSessions', { memberId: cashierId });
+
+  expect(await readRevocationMs()).toBeGreaterThan(previousRevocationMs);
+  expect((await admin.auth.getUser(cashierId)).customClaims.claimsVersion).toBe(2);
+});
+
 test('a sale queued under a lost token arrives after signing in again', async () => {
   const { store, product, cashierId } = await openStoreWithCashier();
   const phone = await createEmulatorPhone().signIn(cashierId);

@@ -139,6 +139,6 @@ export const account: typeof spanish = {
       '{{count}} change exists only on this phone. Upload it first so that it is not lost.',
     blocked_other:
       '{{count}} changes exist only on this phone. Upload them first so that they are not lost.',
-    viewPending: 'View pending',
+    viewPending: 'View list',
   },
 };

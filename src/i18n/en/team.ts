@@ -79,6 +79,14 @@ export const team: typeof spanish = {
   reinvite: 'Create a new code',
   reinviteHint: 'To sign in on another phone, or after a forgotten PIN.',
   reinviteInactiveHint: 'Only if their phone asks them to sign in again to upload their sales.',
+  revokeSessions: {
+    action: 'Sign out everywhere',
+    title: 'Sign {{name}} out everywhere?',
+    message:
+      'Use this for a lost phone. Every phone will need a new code; their pending sales upload when they sign in again.',
+    confirm: 'Sign out',
+    done: 'Signed out. Create a new code so that they can sign in again.',
+  },
   reactivate: 'Reactivate',
   uploadPeriod:
     'They can no longer view or sell. Their phone can still upload pending sales until {{date}}.',

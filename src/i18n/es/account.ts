@@ -136,6 +136,6 @@ export const account = {
       'Hay {{count}} cambio que solo está en este teléfono. Súbelo primero para no perderlo.',
     blocked_other:
       'Hay {{count}} cambios que solo están en este teléfono. Súbelos primero para no perderlos.',
-    viewPending: 'Ver pendientes',
+    viewPending: 'Ver lista',
   },
 };

@@ -77,6 +77,14 @@ export const team = {
   reinvite: 'Crear código nuevo',
   reinviteHint: 'Para entrar en otro teléfono, o si olvidó su PIN.',
   reinviteInactiveHint: 'Solo si su teléfono le pide volver a entrar para subir sus ventas.',
+  revokeSessions: {
+    action: 'Cerrar sus sesiones',
+    title: '¿Cerrar las sesiones de {{name}}?',
+    message:
+      'Úsalo si perdió un teléfono. En todos necesitará un código nuevo; sus ventas pendientes se subirán cuando vuelva a entrar.',
+    confirm: 'Sí, cerrar',
+    done: 'Sesiones cerradas. Crea un código nuevo para que vuelva a entrar.',
+  },
   reactivate: 'Reactivar',
   uploadPeriod:
     'Ya no puede ver ni vender. Su teléfono aún puede subir ventas pendientes hasta el {{date}}.',

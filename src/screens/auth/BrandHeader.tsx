@@ -52,7 +52,7 @@ export function BrandHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 1, maxHeight: 300, marginTop: SPACING.lg },
+  header: { flexGrow: 1, maxHeight: 400, marginTop: SPACING.lg },
   awning: {
     flexGrow: 1,
     padding: SPACING.lg,

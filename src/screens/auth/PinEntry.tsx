@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { usePalette } from '@/theme/themes';
-import { SPACING } from '@/theme/tokens';
+import { RADIUS, SPACING } from '@/theme/tokens';
 
 const DIGIT_ROWS = ['123', '456', '789'];
 const TALL_SCREEN_MIN_HEIGHT = 760;
@@ -28,8 +28,8 @@ export function PinEntry({ figure, title, hint, error, disabled, onComplete }: P
   const { t } = useTranslation();
   const palette = usePalette();
   const [pin, setPin] = useState('');
-  const keySize = useWindowDimensions().height >= TALL_SCREEN_MIN_HEIGHT ? 76 : 58;
-  const keyStyle = [styles.key, { height: keySize, borderRadius: keySize / 2 }];
+  const height = useWindowDimensions().height >= TALL_SCREEN_MIN_HEIGHT ? 68 : 56;
+  const keyStyle = [styles.key, { height }];
   const visibleError = pin === '' ? error : undefined;
 
   function appendDigit(digit: string): void {
@@ -112,6 +112,7 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: 'transparent',
   },

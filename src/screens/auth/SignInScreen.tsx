@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Column } from '@/components/atoms/Stack';
+import { Column, Row } from '@/components/atoms/Stack';
 import { Screen } from '@/components/templates/Screen';
 import { useSession } from '@/hooks/appContext';
 import { useAuthentication } from '@/hooks/auth/useAuthentication';
@@ -13,6 +13,7 @@ import { useAction } from '@/hooks/useAction';
 
 import { BrandHeader } from './BrandHeader';
 import { EmailField, PasswordField } from './CredentialFields';
+import { LanguageButton } from './LanguageButton';
 import { SubmitButton } from './SubmitButton';
 
 /** The first signed-out screen. On a locked phone it adds a member who has an e-mail. */
@@ -46,11 +47,14 @@ export function SignInScreen() {
       <EmailField control={control} name="email" onSubmit={() => setFocus('password')} />
       <Column gap="none">
         <PasswordField control={control} name="password" onSubmit={submit} />
-        <Button
-          variant="plain"
-          label={t('account.signIn.forgotPassword')}
-          onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
-        />
+        <Row wrap justify="space-between">
+          <Button
+            variant="plain"
+            label={t('account.signIn.forgotPassword')}
+            onPress={() => navigation.navigate('PasswordReset', { email: getValues('email') })}
+          />
+          <LanguageButton />
+        </Row>
       </Column>
       {!hasSession && (
         <Column gap="sm">

@@ -111,6 +111,29 @@ describe('signing in', () => {
   });
 });
 
+describe('an expired session', () => {
+  test('uploads its queue after the password is entered again', async () => {
+    const { phone, store } = await renderApp();
+    const { deliverUpload } = phone;
+    phone.deliverUpload = () => Promise.reject(new AppError('session_expired'));
+    await openMenuEntry('Ajustes');
+    await press(/^Datos de la tienda/);
+    await fillField('Nombre de la tienda', 'Minisúper Lupita');
+    await press('Guardar');
+    await press('Atrás');
+    await openMenuEntry('Pendientes por subir');
+    await press('Volver a entrar');
+    phone.deliverUpload = deliverUpload;
+
+    await fillField('Contraseña', PASSWORD);
+    await press('Entrar');
+
+    await waitFor(() =>
+      expect(store.getDocument('profile', 'current').name).toBe('Minisúper Lupita'),
+    );
+  });
+});
+
 describe('signing up', () => {
   test('shows a malformed RFC and a short password beside their fields', async () => {
     await launchSignedOut();
@@ -137,6 +160,17 @@ describe('joining', () => {
 
     expect(await findMoreTab()).toBeOnTheScreen();
     expect(server.callables.redeemInvite.mock.calls[0][0].code).toBe('K7MP29XQ');
+  });
+
+  test('a stock clerk lands on Inventory', async () => {
+    const { server, store } = await launchSignedOut();
+    server.callables.redeemInvite = () => ({ customToken: store.addMember('stock') });
+    await press('Tengo un código');
+
+    await submitCode('K7MP29XQ');
+    await choosePin('0420');
+
+    expect(await screen.findByRole('tab', { name: 'Inventario' })).toBeSelected();
   });
 
   test('a retry after a lost response repeats the attempt id', async () => {

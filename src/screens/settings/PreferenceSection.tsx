@@ -9,15 +9,10 @@ import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { usePreferences } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 
+import { LANGUAGE_CHOICES } from './languageChoices';
 import { NotificationPermissionNotice } from '../notifications/NotificationPermissionNotice';
 
 const THEME_NAMES = ['light', 'dark', 'system'] as const;
-
-/** Each language is named in itself, so that anyone can find their own. */
-const LANGUAGE_CHOICES = [
-  { value: 'es', label: 'Español' },
-  { value: 'en', label: 'English' },
-] as const;
 
 export function PreferenceSection() {
   const { t } = useTranslation();

@@ -21,9 +21,10 @@ const STATUS_CHANGES = {
 export function MemberActions({ member }: { member: StoreDocument<'members'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { askConfirmation } = useFeedback();
+  const { askConfirmation, showToast } = useFeedback();
   const reinviteMember = useCallable('reinviteMember');
   const setMemberStatus = useCallable('setMemberStatus');
+  const revokeMemberSessions = useCallable('revokeMemberSessions');
   const refreshInvites = useInviteRefresh();
   const status = getMemberStatus(member, useWorkspace().clock.getTimeMs());
   const { name, nextStatus, isDestructive } = STATUS_CHANGES[status];
@@ -32,6 +33,17 @@ export function MemberActions({ member }: { member: StoreDocument<'members'> }) 
     const { inviteId } = await reinviteMember.mutateAsync({ memberId: member.id });
     await refreshInvites();
     navigation.navigate('Invite', { inviteId });
+  });
+  const revokeSessions = useAction(async () => {
+    const isConfirmed = await askConfirmation({
+      title: t('team.revokeSessions.title', { name: member.displayName }),
+      message: t('team.revokeSessions.message'),
+      confirmLabel: t('team.revokeSessions.confirm'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await revokeMemberSessions.mutateAsync({ memberId: member.id });
+    showToast({ message: t('team.revokeSessions.done') });
   });
   const changeStatus = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -59,10 +71,19 @@ export function MemberActions({ member }: { member: StoreDocument<'members'> }) 
           </Text>
         </>
       )}
+      {member.active && (
+        <Button
+          variant="secondary"
+          icon="cellphone-remove"
+          label={t('team.revokeSessions.action')}
+          isLoading={revokeMemberSessions.isPending}
+          onPress={revokeSessions.run}
+        />
+      )}
       <Button
         variant={isDestructive ? 'danger' : 'secondary'}
         label={t(`team.statusChanges.${name}.action`)}
-        isLoading={changeStatus.isRunning}
+        isLoading={setMemberStatus.isPending}
         onPress={changeStatus.run}
       />
     </Section>

@@ -1,12 +1,12 @@
 import { buildWhatsAppUrl, formatInviteCode, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { IconButton } from '@/components/atoms/IconButton';
+import { QrCode } from '@/components/atoms/QrCode';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Notice } from '@/components/molecules/Notice';
@@ -18,7 +18,6 @@ import { useCallable } from '@/hooks/useCallable';
 import { useProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
-import { LIGHT_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
 
 const QR_TO_SCREEN_HEIGHT_RATIO = 0.24;
 
@@ -82,15 +81,7 @@ export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) 
         <Text variant="bodyStrong" align="center">
           {`${invite.displayName} · ${t(`common.roles.${invite.role}`)}`}
         </Text>
-        {/* Scanners need dark modules on a light ground, so the QR ignores the theme. */}
-        <View accessible role="img" aria-label={t('team.invite.qr')} style={styles.qr}>
-          <QRCode
-            value={code}
-            size={qrSize}
-            color={LIGHT_PALETTE.text}
-            backgroundColor={LIGHT_PALETTE.surface}
-          />
-        </View>
+        <QrCode value={code} size={qrSize} label={t('team.invite.qr')} />
         <Column gap="none" align="center">
           <Text
             variant="display"
@@ -110,7 +101,7 @@ export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) 
       <Button
         variant="danger"
         label={t('team.invite.revoke')}
-        isLoading={revoke.isRunning}
+        isLoading={revokeInvite.isPending}
         onPress={revoke.run}
       />
     </Screen>
@@ -119,6 +110,5 @@ export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) 
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
-  qr: { padding: SPACING.lg, borderRadius: RADIUS.card, backgroundColor: LIGHT_PALETTE.surface },
   code: { fontSize: 36, lineHeight: 44, letterSpacing: 1 },
 });

@@ -122,6 +122,18 @@ describe('members', () => {
   });
 });
 
+test('reactivating at the member limit opens the Plan screen', async () => {
+  const store = new MemoryStore({ plan: 'free' });
+  store.addMember('cashier', { displayName: 'Toño', active: false });
+  const { server } = await openTeam(store);
+  server.callables.setMemberStatus = () => Promise.reject(new AppError('member_limit_reached'));
+  await press(/^Toño/);
+
+  await press('Reactivar');
+
+  expect(await screen.findByText(/necesitas el plan Básico/)).toBeOnTheScreen();
+});
+
 describe('the review list', () => {
   test('a resolved flag leaves the open list', async () => {
     const store = new MemoryStore();

@@ -54,6 +54,12 @@ export const teamCallables = {
     input: z.object({ memberId: memberIdSchema, status: memberStatusSchema }),
     output: z.object({}),
   },
+  /** Signs a member out of every phone, such as a lost one. */
+  revokeMemberSessions: {
+    access: OWNER_ACCESS,
+    input: z.object({ memberId: memberIdSchema }),
+    output: z.object({}),
+  },
   updateReviewFlag: {
     access: OWNER_ACCESS,
     input: z.object({ flagId: idSchema, isResolved: z.boolean() }),
