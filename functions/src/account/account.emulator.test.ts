@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { PROFILE_ID } from '@marchante/domain';
-
 import { payFakeCheckout } from '@dev/billing/FakeBilling';
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import { PROFILE_ID } from '@marchante/domain';
 import {
   admin,
   createEmulatorPhone,

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_PERMISSIONS, INVITE_LIFETIME_MS, PROFILE_ID } from '@marchante/domain';
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildSalePayload } from '@dev/memory/payloads';
+import { DEFAULT_PERMISSIONS, INVITE_LIFETIME_MS, PROFILE_ID } from '@marchante/domain';
 import {
   admin,
   createEmulatorPhone,
