@@ -39,7 +39,7 @@ async function openStore() {
   await publishTestStore(store);
   phone = await createEmulatorPhone().signIn(store.ownerId);
   await saveIssuer(createTestSeal(rfc));
-  await waitUntil(() => phone.workspace.getProfile().issuer);
+  await phone.sync();
 }
 
 async function submitItem(type, entityId, payload, author = phone) {
@@ -62,12 +62,15 @@ const requestGlobalInvoice = () =>
     date: sale.businessDate,
   });
 
-/** Resolves with the invoice once the phone holds a version for which `isMatch` is true. */
-const waitForInvoice = (invoiceId, isMatch) =>
-  waitUntil(() => {
-    const invoice = phone.workspace.documents.getDocument('invoices', invoiceId);
+/** Resolves with the server's invoice once `isMatch` is true for it, and the phone has downloaded it. */
+async function waitForInvoice(invoiceId, isMatch) {
+  const matchingInvoice = await waitUntil(async () => {
+    const invoice = await readInvoice(invoiceId);
     return invoice && isMatch(invoice) && invoice;
   }, 50_000);
+  await phone.sync();
+  return matchingInvoice;
+}
 
 const waitForStatus = (invoiceId, status) =>
   waitForInvoice(invoiceId, (invoice) => invoice.status === status);

@@ -51,7 +51,7 @@ export const invoices: typeof spanish = {
     title: 'Pick the sales',
     search: 'Search receipt, customer or amount',
     emptyTitle: 'No sales to invoice',
-    emptyMessage: 'Sales without an invoice from the last {{dayCount}} days appear here.',
+    emptyMessage: 'Recent ones appear here. Invoice an earlier one from the sales history.',
     unpaid: 'Unpaid credit',
     limit: 'An invoice holds up to {{count}} sales.',
     next: 'Continue',

@@ -49,7 +49,7 @@ export const invoices = {
     title: 'Elige las ventas',
     search: 'Buscar ticket, cliente o importe',
     emptyTitle: 'No hay ventas por facturar',
-    emptyMessage: 'Aquí aparecen las ventas sin factura de los últimos {{dayCount}} días.',
+    emptyMessage: 'Aquí salen las recientes. Factura una anterior desde el Historial de ventas.',
     unpaid: 'Fiado sin pagar',
     limit: 'Una factura lleva hasta {{count}} ventas.',
     next: 'Continuar',

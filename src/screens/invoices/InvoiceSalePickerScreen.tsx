@@ -1,7 +1,6 @@
 import {
   calculateNetTotal,
   formatMoney,
-  HISTORY_DAY_COUNT,
   MAX_NAMED_INVOICE_SALE_COUNT,
   sumNetTotals,
   type StoreDocument,
@@ -78,7 +77,7 @@ export function InvoiceSalePickerScreen() {
     <EmptyState
       icon="receipt-text-outline"
       title={t('invoices.picker.emptyTitle')}
-      message={t('invoices.picker.emptyMessage', { dayCount: HISTORY_DAY_COUNT })}
+      message={t('invoices.picker.emptyMessage')}
     />
   );
 

@@ -190,7 +190,7 @@ export const invoiceDelete = defineItemType({
   access: { permission: 'issueInvoices' },
   getRejection: (item, documents) => getFailedInvoiceRejection(item, documents),
   getChanges: ({ entityId }) => [
-    updateDocument('invoices', entityId, () => ({ status: 'discarded' as const })),
+    updateDocument('invoices', entityId, () => ({ status: 'discarded' as const, error: null })),
   ],
 });
 
