@@ -103,6 +103,10 @@ const CATEGORIES: DemoCategory[] = [
       ['Nopales', 30, 18],
       ['Pepino', 24, 14],
       ['Chayote', 26, 15],
+      ['Ejote', 44, 29],
+      ['Ajo', 120, 82],
+      ['Champiñón', 88, 62],
+      ['Col blanca', 19, 11],
     ],
   },
   {
@@ -117,6 +121,10 @@ const CATEGORIES: DemoCategory[] = [
       ['Piña', 28, 17],
       ['Guayaba', 42, 27],
       ['Mandarina', 34, 21],
+      ['Melón', 29, 18],
+      ['Sandía', 17, 10],
+      ['Uva verde', 96, 70],
+      ['Pera', 58, 41],
     ],
   },
   {

@@ -13,6 +13,7 @@ import {
 } from '@marchante/domain';
 
 import { MemoryStore } from '../memory/MemoryStore';
+import { addBackOffice } from './demoBackOffice';
 import { DEMO_PRODUCTS } from './demoProducts';
 import { createRandom, type Random } from './random';
 
@@ -123,8 +124,9 @@ export function buildDemoStore(nowMs: number): MemoryStore {
       { createdAtMs: firstOpeningMs - HOUR_MS },
     );
   }
-  for (const customer of CUSTOMERS)
-    store.addCustomer(customer, { createdAtMs: firstOpeningMs - HOUR_MS });
+  const [wholesaleCustomerId = ''] = CUSTOMERS.map((customer) =>
+    store.addCustomer(customer, { createdAtMs: firstOpeningMs - HOUR_MS }),
+  );
 
   for (let dayIndex = 0; dayIndex <= DAY_COUNT; dayIndex++) {
     const openedAtMs = firstOpeningMs + dayIndex * DAY_MS;
@@ -135,6 +137,7 @@ export function buildDemoStore(nowMs: number): MemoryStore {
     for (const shift of shifts)
       if (shift.openedAtMs + SHIFT_DURATION_MS < nowMs) addShift(store, random, shift);
   }
+  addBackOffice(store, wholesaleCustomerId);
   // Otherwise the first launch would show two weeks of low-stock alerts.
   store.collections.delete('notifications');
   return store;
