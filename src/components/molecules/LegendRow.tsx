@@ -9,7 +9,7 @@ import { getContentColor, type ContentColor } from '../atoms/Text';
 interface LegendRowProps {
   color: ContentColor;
   label: string;
-  value?: string;
+  value: string;
 }
 
 /** A ValueRow that starts with the colour of its part in a chart. */

@@ -35,7 +35,7 @@ export const sales: typeof spanish = {
   },
   void: {
     action: 'Void sale',
-    title: 'Void sale {{receiptNumber}}?',
+    title: 'Void this sale?',
     message: 'The goods go back into stock. This cannot be undone.',
     refund: 'Refund the customer:',
     fromSaleShift: 'The cash comes from the register that took it.',

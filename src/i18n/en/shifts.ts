@@ -25,7 +25,7 @@ export const shifts: typeof spanish = {
     short: '{{amount}} short',
     over: '{{amount}} over',
     exact: 'Exact count',
-    detail: 'Expected {{expected}} · Counted {{counted}}',
+    detail: 'Expected {{expected}} · Counted\u00A0{{counted}}',
   },
   cash: {
     title: 'Cash in the drawer',

@@ -33,7 +33,7 @@ export const sales = {
   },
   void: {
     action: 'Cancelar venta',
-    title: '¿Cancelar la venta {{receiptNumber}}?',
+    title: '¿Cancelar esta venta?',
     message: 'La mercancía vuelve a existencias. No se puede deshacer.',
     refund: 'Devuelve al cliente:',
     fromSaleShift: 'El efectivo sale de la caja donde se cobró.',

@@ -23,7 +23,7 @@ export const shifts = {
     short: 'Faltan {{amount}}',
     over: 'Sobran {{amount}}',
     exact: 'Caja exacta',
-    detail: 'Esperado {{expected}} · Contado {{counted}}',
+    detail: 'Esperado {{expected}} · Contado\u00A0{{counted}}',
   },
   cash: {
     title: 'Efectivo en caja',

@@ -13,6 +13,8 @@ const HEIGHT = 176;
 const PLOT_TOP = 10;
 const PLOT_BOTTOM = HEIGHT - 22;
 const AXIS_WIDTH = 46;
+/** Room for the half of the last label that extends past its bar. */
+const RIGHT_INSET = 8;
 const MAX_BAR_WIDTH = 26;
 const MAX_AXIS_LABEL_COUNT = 7;
 
@@ -36,7 +38,7 @@ export function SalesChart({ bars, selectedIndex, onSelect }: SalesChartProps) {
   const ticks = getAxisTicks(bars.flatMap((bar) => [bar.revenueCents, bar.profitCents]));
   const minCents = Math.min(...ticks);
   const maxCents = Math.max(...ticks);
-  const slotWidth = (width - AXIS_WIDTH) / bars.length;
+  const slotWidth = (width - AXIS_WIDTH - RIGHT_INSET) / bars.length;
   const barWidth = Math.min(slotWidth * 0.68, MAX_BAR_WIDTH);
   const labelInterval = Math.ceil(bars.length / MAX_AXIS_LABEL_COUNT);
   const labelStyle = { fill: palette.secondaryText, fontFamily: FONTS.regular, fontSize: 12 };
@@ -108,6 +110,6 @@ export function SalesChart({ bars, selectedIndex, onSelect }: SalesChartProps) {
 
 const styles = StyleSheet.create({
   chart: { height: HEIGHT },
-  targets: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: 0 },
+  targets: { position: 'absolute', top: 0, bottom: 0, left: AXIS_WIDTH, right: RIGHT_INSET },
   target: { flex: 1 },
 });

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
-import { Text } from '@/components/atoms/Text';
 import { LegendRow } from '@/components/molecules/LegendRow';
 import { Section } from '@/components/molecules/Section';
 import { useFormat } from '@/hooks/useFormat';
@@ -25,7 +24,7 @@ export function SalesChartCard({ unit, points }: { unit: PeriodUnit; points: Rep
 
   const bars = points.map(({ key, revenueCents, profitCents }) => {
     const name = isHourly
-      ? `${key}:00 – ${key}:59`
+      ? `${Number(key)}–${Number(key) + 1} h`
       : formatDate(key, `EEE ${t('common.dayPattern')}`);
     const amounts = { revenue: formatMoney(revenueCents), profit: formatMoney(profitCents) };
     return {
@@ -41,13 +40,18 @@ export function SalesChartCard({ unit, points }: { unit: PeriodUnit; points: Rep
 
   return (
     <Card>
-      <Section
-        title={t(isHourly ? 'sales.reports.byHour' : 'sales.reports.byDay')}
-        action={<Text variant="captionStrong">{selectedBar?.name}</Text>}
-      />
+      <Section title={t(isHourly ? 'sales.reports.byHour' : 'sales.reports.byDay')} />
       <SalesChart bars={bars} selectedIndex={selectedIndex} onSelect={setPressedIndex} />
-      <LegendRow color="primary" label={t('sales.reports.sales')} value={selectedBar?.revenue} />
-      <LegendRow color="success" label={t('shifts.profit')} value={selectedBar?.profit} />
+      {selectedBar && (
+        <>
+          <LegendRow
+            color="primary"
+            label={`${t('sales.reports.sales')} · ${selectedBar.name}`}
+            value={selectedBar.revenue}
+          />
+          <LegendRow color="success" label={t('shifts.profit')} value={selectedBar.profit} />
+        </>
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { addReturn } from '@dev/memory/reversals';
+import { addInvoice, markStamped, setTestIssuer } from '@dev/sat/testInvoices';
 import { fillField, openMenuEntry, press, pressKeys, renderApp } from '@test/renderApp';
 
 const SEARCH_LABEL = 'Ticket, cliente o producto';
@@ -152,6 +153,17 @@ describe('void', () => {
 
     expect(screen.getByText(/Ya no cuenta en tus ventas/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /Cancelar venta|Devolver/ })).toBeNull();
+  });
+
+  test('of an invoiced sale opens its invoice', async () => {
+    setTestIssuer(store);
+    markStamped(store, addInvoice(store, [addSale()]));
+    await openSale();
+
+    await voidSale();
+
+    expect(screen.queryByRole('heading', { name: 'Venta Z-0001' })).toBeNull();
+    expect(screen.getByRole('heading', { name: /^Factura/ })).toBeOnTheScreen();
   });
 
   test("of a closed shift's cash sale opens the owner's register first", async () => {

@@ -36,11 +36,12 @@ export function VoidSaleButton({ sale }: SaleProps) {
     const paragraphs = [
       t('sales.void.message'),
       refundLines.length > 0 && [t('sales.void.refund'), ...refundLines].join('\n'),
+      refunds.credit && t('sales.return.creditHint'),
       refunds.cash && describeCashSource(shiftId),
       sale.invoiceId && t('sales.void.invoice'),
     ];
     const isConfirmed = await askConfirmation({
-      title: t('sales.void.title', { receiptNumber: sale.receiptNumber }),
+      title: t('sales.void.title'),
       message: paragraphs.filter(Boolean).join('\n\n'),
       confirmLabel: t('sales.void.confirm'),
       cancelLabel: t('sales.void.keep'),
