@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildPayment } from '@dev/memory/payloads';
 import { addReturn, addVoid, buildReturnPayload } from '@dev/memory/reversals';
+import fc from 'fast-check';
 
 import {
   calculateExpectedCash,

@@ -1,8 +1,8 @@
 import { calculateNetTotal } from './refunds';
+import { sortNewestFirst } from './sortNewestFirst';
 import { formatReceiptNumber } from '../account/phoneLetter';
 import { foldText } from '../core/text';
 import { sumCents } from '../core/units';
-import { sortNewestFirst } from './sortNewestFirst';
 import type { StoreDocument } from '../documents/types';
 
 type SaleDocument = StoreDocument<'sales'>;

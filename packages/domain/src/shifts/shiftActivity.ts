@@ -1,6 +1,6 @@
-import { sortNewestFirst } from '../sales/sortNewestFirst';
 import type { StoreDocument } from '../documents/types';
 import { sumAllMethods, sumPaymentsByMethod } from '../sales/payments';
+import { sortNewestFirst } from '../sales/sortNewestFirst';
 
 /** One money movement of a shift. Amounts are negative when the money left the shop. */
 export interface ShiftActivity {
