@@ -1,6 +1,8 @@
 import { CatalogScreen } from '@/screens/catalog/CatalogScreen';
 import { ProductEditorScreen } from '@/screens/catalog/ProductEditorScreen';
 import { QuickPricesScreen } from '@/screens/catalog/QuickPricesScreen';
+import { CatalogImportScreen } from '@/screens/transfer/CatalogImportScreen';
+import { DataExportScreen } from '@/screens/transfer/DataExportScreen';
 
 import type { RouteTable } from '../routeTable';
 
@@ -16,4 +18,6 @@ export const catalogRoutes: RouteTable<CatalogParams> = {
   Catalog: { component: CatalogScreen, permission: 'editCatalog' },
   ProductEditor: { component: ProductEditorScreen, permission: 'editCatalog' },
   QuickPrices: { component: QuickPricesScreen, permission: 'editCatalog' },
+  CatalogImport: { component: CatalogImportScreen, permission: 'editCatalog' },
+  DataExport: { component: DataExportScreen, permission: 'manageStore' },
 };

@@ -11,6 +11,7 @@ export * from './productItems';
 export * from './productLists';
 export * from './ProductSearchIndex';
 export * from './variants';
+export * from '../transfer';
 
 export const catalogItemTypes = {
   'product.create': productCreate,

@@ -6,6 +6,9 @@ import { nonNegativeQuantitySchema, positiveQuantitySchema, priceSchema } from '
 
 export const MAX_PRESENTATION_COUNT = 12;
 export const MAX_BARCODE_COUNT = 20;
+export const MAX_CODE_LENGTH = 64;
+export const MAX_CATEGORY_LENGTH = 60;
+export const MAX_IEPS_BASIS_POINTS = 20_000;
 export const MAX_VARIANT_OPTION_LENGTH = 40;
 
 export const baseUnitSchema = z.enum(['piece', 'kg']);
@@ -15,12 +18,12 @@ export const taxRateSchema = z.enum(['iva16', 'iva8', 'iva0', 'exempt']);
 export type TaxRate = z.infer<typeof taxRateSchema>;
 
 /** The IEPS rate included in the price, in hundredths of a percent: 800 is 8%. */
-export const iepsBasisPointsSchema = z.int().min(0).max(20_000);
+export const iepsBasisPointsSchema = z.int().min(0).max(MAX_IEPS_BASIS_POINTS);
 
 export const barcodeSchema = z
   .string()
   .transform(normalizeBarcode)
-  .pipe(z.string().min(1, 'required').max(64, 'too_long'));
+  .pipe(z.string().min(1, 'required').max(MAX_CODE_LENGTH, 'too_long'));
 
 /** `kilo` is sold by weight; every other kind is counted. */
 export const presentationKindSchema = z.enum(['piece', 'kilo', 'halfKilo', 'box', 'other']);
@@ -45,9 +48,9 @@ export const productDetailsSchema = z.object({
   /** Includes a variant's size and colour. */
   name: nameSchema,
   /** Empty when uncategorized. */
-  category: z.string().trim().max(60, 'too_long'),
+  category: z.string().trim().max(MAX_CATEGORY_LENGTH, 'too_long'),
   barcodes: z.array(barcodeSchema).max(MAX_BARCODE_COUNT),
-  sku: z.string().max(64).nullable(),
+  sku: z.string().max(MAX_CODE_LENGTH).nullable(),
   /** The item code on scale labels. */
   scaleCode: z.int().min(0).max(9_999_999).nullable(),
   baseUnit: baseUnitSchema,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   barcodeSchema,
   baseUnitSchema,
+  MAX_CODE_LENGTH,
   presentationKindSchema,
   productDetailsSchema,
 } from './product';
@@ -50,7 +51,7 @@ const fieldsSchema = z.object({
   cost: allowBlank(moneyTextSchema),
   startingStock: allowBlank(quantityTextSchema),
   lowStock: allowBlank(quantityTextSchema),
-  sku: allowBlank(trimmedTextSchema.max(64, 'too_long')),
+  sku: allowBlank(trimmedTextSchema.max(MAX_CODE_LENGTH, 'too_long')),
   scaleCode: allowBlank(scaleCodeTextSchema),
   satProductKey: allowBlank(trimmedTextSchema.pipe(shape.satProductKey.unwrap())),
   satUnitKey: allowBlank(trimmedTextSchema.toUpperCase().pipe(shape.satUnitKey.unwrap())),

@@ -1,0 +1,150 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import {
+  fillField,
+  getButton,
+  getText,
+  openMenuEntry,
+  openStore,
+  openTab,
+  press,
+  pressKeys,
+  setConnected,
+} from './support/app';
+import { captureScreen } from './support/captureScreen';
+import { pickImportFile } from './support/catalog';
+import { MemoryStore } from '../dev/memory/MemoryStore';
+import { DEMO_PRODUCTS } from '../dev/seed/demoProducts';
+
+function createStore() {
+  const store = new MemoryStore();
+  const stockLevelsMilli = [24_000, 1000, 86_000, 14_000, 0, 58_000];
+  DEMO_PRODUCTS.forEach((product, index) =>
+    store.addProduct({ ...product, stockMilli: stockLevelsMilli[index % stockLevelsMilli.length] }),
+  );
+  store.addProduct({ name: 'Rosca de Reyes', priceCents: 28_000, barcodes: ['7500000000017'] });
+  store.addProduct({ name: 'Ponche navideño 1 L', isArchived: true });
+  return store;
+}
+
+const scrollToTop = (page: Page, text: string) =>
+  getText(page, new RegExp(`^${text}$`)).evaluate((element) => element.scrollIntoView());
+
+async function discardEdits(page: Page) {
+  await press(page, 'Atrás');
+  await press(page, 'Salir');
+}
+
+test('catalog list and prices', async ({ page }) => {
+  await openStore(page, createStore());
+  await openTab(page, 'Productos');
+  await captureScreen(page, 'catalog-list');
+  await page.getByLabel(/^Buscar en/).fill('tornillo');
+  await captureScreen(page, 'catalog-no-results');
+  await press(page, 'Borrar búsqueda');
+  await press(page, 'Archivados');
+  await press(page, /^Ponche/);
+  await captureScreen(page, 'catalog-archived');
+  await press(page, 'Atrás');
+
+  await press(page, 'Más acciones');
+  await captureScreen(page, 'catalog-menu');
+  await press(page, /^Cambiar precios/);
+  await press(page, /^Aguacate/);
+  await pressKeys(page, '74.5');
+  await captureScreen(page, 'catalog-prices-keypad');
+  await press(page, 'Guardar precio');
+  await captureScreen(page, 'catalog-prices');
+});
+
+test('product editor', async ({ page }) => {
+  await openStore(page, createStore());
+  await openTab(page, 'Productos');
+  await press(page, 'Producto');
+  await captureScreen(page, 'catalog-editor-new');
+  await fillField(page, 'Código de barras', '7500000000017');
+  await press(page, 'Guardar');
+  await captureScreen(page, 'catalog-editor-errors');
+
+  await fillField(page, 'Nombre', 'Agua mineral 600 ml');
+  await fillField(page, 'Código de barras', '7500000000024');
+  await fillField(page, 'Precio por pieza', '18');
+  await fillField(page, 'Costo por pieza', '12.50');
+  await press(page, 'Caja');
+  await fillField(page, 'Contiene', '24');
+  await fillField(page, 'Precio', '384');
+  await scrollToTop(page, 'Precio por pieza');
+  await captureScreen(page, 'catalog-editor-presentations');
+  await press(page, 'Báscula, SKU y facturación');
+  await scrollToTop(page, 'Opciones');
+  await captureScreen(page, 'catalog-editor-options');
+  await discardEdits(page);
+
+  await press(page, 'Producto');
+  await fillField(page, 'Nombre', 'Tenis escolar');
+  await fillField(page, 'Precio por pieza', '349');
+  await page.getByRole('switch', { name: 'Viene en tallas o colores' }).click();
+  await press(page, '22, 23, 24, 25, 26');
+  await press(page, 'Negro, Blanco');
+  await fillField(page, 'Existencias de 22 Negro', '3');
+  await fillField(page, 'Existencias de 23 Negro', '120');
+  await scrollToTop(page, 'Tallas');
+  await captureScreen(page, 'catalog-editor-variants');
+  await press(page, 'Código y precio de 22 Negro');
+  await captureScreen(page, 'catalog-editor-variant');
+  await press(page, 'Listo');
+  await press(page, 'Guardar');
+
+  await page.getByLabel(/^Buscar en/).fill('rosca');
+  await press(page, /^Rosca/);
+  await scrollToTop(page, 'Existencias');
+  await captureScreen(page, 'catalog-editor-saved');
+});
+
+test('import and export', async ({ page }) => {
+  await openStore(page, new MemoryStore({ plan: 'free' }));
+  await openTab(page, 'Productos');
+  await captureScreen(page, 'catalog-empty');
+  await press(page, 'Importar archivo');
+  await captureScreen(page, 'transfer-import-start');
+  await pickImportFile(page, [['Nombre', 'Precio']]);
+  await expect(getText(page, /no tiene filas/)).toBeVisible();
+  await captureScreen(page, 'transfer-import-refused');
+
+  await pickImportFile(page, [
+    ['Código', 'Producto', 'P. Venta', 'Departamento', 'Existencia', 'Tipo de Venta'],
+    ...DEMO_PRODUCTS.map(({ barcodes, name, priceCents, category, baseUnit }) => [
+      barcodes?.[0] ?? '',
+      name,
+      (priceCents ?? 0) / 100,
+      category,
+      18,
+      baseUnit === 'kg' ? 'Granel' : 'Unidad',
+    ]),
+    ['7.50106E+12', 'Veladora de vaso', 24, 'Hogar', 12, 'Unidad'],
+    ['', 'Escoba de mijo', '', 'Hogar', 4, 'Unidad'],
+  ]);
+  await expect(getButton(page, /^Importar \d+/)).toBeVisible();
+  await captureScreen(page, 'transfer-import-preview');
+  await press(page, 'Ver por qué');
+  await captureScreen(page, 'transfer-import-skipped');
+  await press(page, 'Columnas');
+  await captureScreen(page, 'transfer-import-columns');
+  await press(page, 'Revisar productos');
+  await setConnected(page, false);
+  await press(page, /^Importar \d+/);
+  await expect(getButton(page, 'Listo')).toBeVisible();
+  await captureScreen(page, 'transfer-import-done');
+  await press(page, 'Listo');
+
+  await openMenuEntry(page, 'Exportar datos');
+  await page.getByRole('radio', { name: 'Ventas' }).click();
+  await captureScreen(page, 'transfer-export');
+  await press(page, /^Mes/);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /\d{4}$/ })
+    .nth(3)
+    .click();
+  await captureScreen(page, 'transfer-export-offline');
+});

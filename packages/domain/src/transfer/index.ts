@@ -1,0 +1,4 @@
+export * from './importColumns';
+export * from './importPlan';
+export * from './importTable';
+export type { SkippedRow, SkipReason } from './skippedRow';

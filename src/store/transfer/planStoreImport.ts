@@ -1,0 +1,30 @@
+import {
+  planImport,
+  type ColumnMapping,
+  type ImportPlan,
+  type ImportTable,
+} from '@marchante/domain';
+import type { TFunction } from 'i18next';
+
+import { getProductCost } from '../catalog/productCost';
+import type { Workspace } from '../Workspace';
+
+export const getUnitLabels = (t: TFunction) => ({
+  piece: t('catalog.kinds.piece'),
+  kg: t('catalog.kinds.kilo'),
+});
+
+/** Plans an import against the catalog as it is now. Costs are ignored for a member who may not see them. */
+export function planStoreImport(
+  workspace: Workspace,
+  { table, mapping }: { table: ImportTable; mapping: ColumnMapping },
+  t: TFunction,
+): ImportPlan {
+  const canViewCost = workspace.member.permissions.includes('viewCost');
+  return planImport(table, canViewCost ? mapping : { ...mapping, cost: undefined }, {
+    products: workspace.documents.getDocuments('products'),
+    getCost: (product) => getProductCost(workspace, product),
+    createId: workspace.services.device.createId,
+    unitLabels: getUnitLabels(t),
+  });
+}
