@@ -5,6 +5,7 @@ import { test } from '@playwright/test';
 
 import {
   fillField,
+  getButton,
   openMenuEntry,
   openStore,
   openTab,
@@ -99,7 +100,10 @@ function buildShop() {
   return store;
 }
 
-const openAsClerk = (page, store) => openStore(page, store, store.addMember('stock'));
+async function openAsClerk(page, store) {
+  await openStore(page, store, store.addMember('stock'));
+  await getButton(page, 'Al día').waitFor();
+}
 
 async function enterCount(page, name, quantity) {
   await press(page, new RegExp(`^Cantidad de ${name}`));
@@ -160,6 +164,7 @@ test('zone count', async ({ page }) => {
   await openTab(page, 'Conteo');
   await captureScreen(page, 'count-zones');
   await press(page, /^Pasillo 1/);
+  await captureScreen(page, 'count-start');
   await setConnected(page, false);
   await enterCount(page, 'Aceite', '7');
   await enterCount(page, 'Arroz', '8');
@@ -177,6 +182,8 @@ test('zone count', async ({ page }) => {
   await press(page, 'Aplicar conteo');
   await press(page, 'Conteos anteriores');
   await captureScreen(page, 'count-history');
+  await press(page, /2 diferencias$/);
+  await captureScreen(page, 'count-detail');
 });
 
 test('purchasing', async ({ page }) => {

@@ -79,6 +79,6 @@ export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
       : t('purchasing.order.ticketTitle', { storeName }),
     subtitle: formatDate(getDate(receipt?.receivedAtMs ?? order.createdAtMs)),
     sections: sections.filter((rows) => rows.length > 0),
-    footer: order.note,
+    footer: receipt ? undefined : order.note,
   };
 }

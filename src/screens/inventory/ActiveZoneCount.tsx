@@ -1,7 +1,9 @@
-import { hasVariance, WHOLE_STORE_KEY } from '@marchante/domain';
+import { hasVariance, WHOLE_STORE_KEY, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -23,6 +25,9 @@ import { CameraScanner } from '../shared/CameraScanner';
 import { ProductSearchSheet } from '../shared/ProductSearchSheet';
 import { SyncBadge } from '../shared/SyncBadge';
 
+/** On a shorter screen the map would leave no room for the rows. */
+const MAP_MIN_SCREEN_HEIGHT = 720;
+
 interface ActiveZoneCountProps {
   zoneKey: string;
   onSelectZone(zoneKey: string | null): void;
@@ -38,6 +43,13 @@ export function ActiveZoneCount({ zoneKey, onSelectZone }: ActiveZoneCountProps)
   const products = useCountProducts(zoneKey, countedProducts);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [isSearching, setIsSearching] = useState(false);
+  const hasRoomForMap = useWindowDimensions().height >= MAP_MIN_SCREEN_HEIGHT;
+  const listRef = useRef<FlashListRef<StoreDocument<'products'>>>(null);
+
+  // The product last scanned or searched for is the first row.
+  useEffect(() => {
+    if (entry.foundProductId) listRef.current?.scrollToTop();
+  }, [entry.foundProductId]);
 
   const countedById = useMemo(
     () => new Map(countedProducts.map((counted) => [counted.line.productId, counted])),
@@ -49,8 +61,8 @@ export function ActiveZoneCount({ zoneKey, onSelectZone }: ActiveZoneCountProps)
     : products;
   const differenceCount = countedProducts.filter(hasVariance).length;
   const isSheetOpen = isSearching || entry.keypadProduct !== undefined;
-  // Scanning needs the room for the row that was just scanned.
-  const isMapVisible = zoneKey !== WHOLE_STORE_KEY && !isCameraOpen && !entry.foundProductId;
+  const isScanning = isCameraOpen || entry.foundProductId !== undefined;
+  const isMapVisible = hasRoomForMap && zoneKey !== WHOLE_STORE_KEY && !isScanning;
 
   async function discardCount(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -124,6 +136,7 @@ export function ActiveZoneCount({ zoneKey, onSelectZone }: ActiveZoneCountProps)
         <CameraScanner height={170} onScan={(text) => isSheetOpen || entry.scanBarcode(text)} />
       )}
       <CardList
+        ref={listRef}
         items={rows}
         getKey={(product) => product.id}
         renderRow={(product) => (

@@ -1,5 +1,5 @@
 import {
-  calculateVarianceValue,
+  calculateVarianceValues,
   formatMoney,
   formatQuantity,
   type StockMovementLine,
@@ -7,14 +7,14 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Card } from '@/components/atoms/Card';
 import { Column, Row } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FigureTile } from '@/components/molecules/FigureTile';
 import { ListRow } from '@/components/molecules/ListRow';
-import { Section } from '@/components/molecules/Section';
+import { ValueRow } from '@/components/molecules/ValueRow';
 import { CardList } from '@/components/organisms/CardList';
 import { useDocumentReader } from '@/hooks/inventory/useDocumentReader';
-import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
 
 import { VarianceBadge } from './VarianceBadge';
@@ -31,8 +31,11 @@ interface CountDifferencesProps {
 /** A count's figures and the products that differ from the system, before or after it is applied. */
 export function CountDifferences({ productCount, differences, children }: CountDifferencesProps) {
   const { t } = useTranslation();
-  const canViewCost = usePermission('viewCost');
-  const valueCents = calculateVarianceValue(differences, useDocumentReader(COST_COLLECTIONS));
+  // Both are 0 for a member whose phone holds no costs.
+  const { shortageCents, surplusCents } = calculateVarianceValues(
+    differences,
+    useDocumentReader(COST_COLLECTIONS),
+  );
   return (
     <CardList
       items={differences}
@@ -42,23 +45,22 @@ export function CountDifferences({ productCount, differences, children }: CountD
         <Column>
           <Row gap="md">
             <FigureTile label={t('inventory.review.counted')} value={String(productCount)} />
-            {canViewCost && valueCents !== 0 ? (
-              <FigureTile
-                label={t(valueCents < 0 ? 'inventory.review.shortage' : 'inventory.review.surplus')}
-                value={formatMoney(Math.abs(valueCents))}
-                color={valueCents < 0 ? 'danger' : 'warning'}
-              />
-            ) : (
-              <FigureTile
-                label={t('inventory.review.differences')}
-                value={String(differences.length)}
-              />
-            )}
+            <FigureTile
+              label={t('inventory.review.differences')}
+              value={String(differences.length)}
+            />
           </Row>
-          {children}
-          {differences.length > 0 && (
-            <Section title={t('inventory.differenceCount', { count: differences.length })} />
+          {(shortageCents > 0 || surplusCents > 0) && (
+            <Card>
+              <ValueRow
+                label={t('inventory.review.shortage')}
+                value={formatMoney(shortageCents)}
+                valueColor={shortageCents > 0 ? 'danger' : 'default'}
+              />
+              <ValueRow label={t('inventory.review.surplus')} value={formatMoney(surplusCents)} />
+            </Card>
           )}
+          {children}
         </Column>
       }
       empty={<EmptyState icon="check" tone="success" title={t('inventory.review.noDifferences')} />}

@@ -28,11 +28,11 @@ export const getZoneFrame = ({ x, y, w, h }: ZoneBounds, cell: CellSize) => ({
   height: Math.max(h * cell.height - 2 * ZONE_INSET, 0),
 });
 
-/** A dot at each inner corner of the cells, drawn as a very short line with round caps. */
+/** A dot at the centre of each cell, drawn as a very short line with round caps. */
 function buildDotPath(cell: CellSize): string {
-  const indexes = Array.from({ length: FLOOR_GRID_SIZE - 1 }, (_, index) => index + 1);
-  return indexes
-    .flatMap((row) => indexes.map((column) => `M${column * cell.width} ${row * cell.height}h0.1`))
+  const centres = Array.from({ length: FLOOR_GRID_SIZE }, (_, index) => index + 0.5);
+  return centres
+    .flatMap((row) => centres.map((column) => `M${column * cell.width} ${row * cell.height}h0.1`))
     .join('');
 }
 

@@ -1,4 +1,9 @@
-import { getZoneNames, listZones, type StoreDocument } from '@marchante/domain';
+import {
+  getCategoryAppearance,
+  getZoneNames,
+  listZones,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +20,6 @@ import { Screen } from '@/components/templates/Screen';
 import { useProductSearch } from '@/hooks/catalog/useProductSearch';
 import { useFloorPlan, useZoneProducts } from '@/hooks/inventory/useFloorPlan';
 import { useDocument } from '@/hooks/useDocuments';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 import type { ZoneAppearance } from './FloorGrid';
 import { FloorMap } from './FloorMap';

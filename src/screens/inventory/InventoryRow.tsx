@@ -1,4 +1,5 @@
 import {
+  getCategoryAppearance,
   calculateStockValue,
   formatMoney,
   ZERO_MILLI,
@@ -10,7 +11,6 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useStockFormat } from '@/hooks/inventory/useStockFormat';
 import { useDocument } from '@/hooks/useDocuments';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 import { StockLevelBadge } from './StockLevelBadge';
 

@@ -25,16 +25,15 @@ export function MovementRow({ movement, line, unit }: ProductMovement & { unit: 
   const { formatDelta } = useStockFormat();
   const author = useDocument('members', movement.memberId);
   const { reason, adjustmentReason, note, createdAtMs } = movement;
+  const caption = [formatDayAndTime(createdAtMs), author?.displayName].filter(Boolean).join(' · ');
+  // An adjustment's note is free text. Any other movement's is a receipt number.
+  const [titleParts, subtitleParts] = adjustmentReason
+    ? [[t(`inventory.adjustmentReasons.${adjustmentReason}`)], [caption, note]]
+    : [[t(`inventory.movementReasons.${reason}`), note], [caption]];
   return (
     <ListRow
-      title={
-        adjustmentReason
-          ? t(`inventory.adjustmentReasons.${adjustmentReason}`)
-          : t(`inventory.movementReasons.${reason}`)
-      }
-      subtitle={[formatDayAndTime(createdAtMs), author?.displayName, note]
-        .filter(Boolean)
-        .join(' · ')}
+      title={titleParts.filter(Boolean).join(' ')}
+      subtitle={subtitleParts.filter(Boolean).join('\n')}
       leading={<IconTile {...APPEARANCES[reason]} />}
       value={
         line.deltaMilli === 0 ? t('inventory.count.equal') : formatDelta(line.deltaMilli, unit)

@@ -40,7 +40,7 @@ function ZoneDetailsForm({ details, onSave }: Omit<ZoneDetailsSheetProps, 'onClo
   return (
     <>
       <FormTextField
-        autoFocus
+        autoFocus={!details.name}
         control={control}
         name="name"
         label={t('inventory.editor.zoneName')}

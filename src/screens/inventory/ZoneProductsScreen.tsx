@@ -1,4 +1,9 @@
-import { getCategories, getZoneNames, type StoreDocument } from '@marchante/domain';
+import {
+  getCategoryAppearance,
+  getCategories,
+  getZoneNames,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +21,6 @@ import { Screen } from '@/components/templates/Screen';
 import { useFloorPlan, useZoneProducts } from '@/hooks/inventory/useFloorPlan';
 import { useZoneAssignment } from '@/hooks/inventory/useZoneAssignment';
 import { useScreenParams } from '@/hooks/useScreenParams';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 import { MissingDocumentScreen } from './MissingDocumentScreen';
 import { ProductSearchSheet } from '../shared/ProductSearchSheet';

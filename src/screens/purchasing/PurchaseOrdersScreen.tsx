@@ -99,7 +99,7 @@ export function PurchaseOrdersScreen() {
         items={sortOrders(orders).filter((order) => filter === 'all' || order.status === filter)}
         getKey={(order) => order.id}
         renderRow={(order) => <OrderRow order={order} />}
-        header={shortcuts}
+        header={filter === 'all' ? shortcuts : null}
         empty={
           <ListPlaceholder>
             <EmptyState

@@ -17,18 +17,20 @@ export function getCountMovementLines(products: readonly CountedProduct[]): Stoc
   );
 }
 
-/** The net value of the variances at current cost. Products without a cost add nothing. */
-export function calculateVarianceValue(
+/** What is missing and what is extra, at current cost. Products without a cost add nothing. */
+export function calculateVarianceValues(
   lines: readonly StockMovementLine[],
   documents: DocumentReader,
-): Cents {
-  return sumCents(
-    lines.map(({ productId, deltaMilli }) => {
-      const product = documents.getDocument('products', productId);
-      const unitPriceCents = product && getBaseUnitCost(product, documents);
-      return unitPriceCents ? calculateLineTotal({ unitPriceCents, quantityMilli: deltaMilli }) : 0;
-    }),
-  );
+): { shortageCents: Cents; surplusCents: Cents } {
+  const valuesCents = lines.map(({ productId, deltaMilli }) => {
+    const product = documents.getDocument('products', productId);
+    const unitPriceCents = product && getBaseUnitCost(product, documents);
+    return unitPriceCents ? calculateLineTotal({ unitPriceCents, quantityMilli: deltaMilli }) : 0;
+  });
+  return {
+    shortageCents: sumCents(valuesCents.map((cents) => Math.max(-cents, 0))),
+    surplusCents: sumCents(valuesCents.map((cents) => Math.max(cents, 0))),
+  };
 }
 
 export interface AppliedCount {

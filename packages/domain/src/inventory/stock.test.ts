@@ -2,7 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
-import { createAdjustmentFormSchema, getPackageEquivalent, summarizeInventory } from '..';
+import {
+  calculateVarianceValues,
+  createAdjustmentFormSchema,
+  getPackageEquivalent,
+  summarizeInventory,
+} from '..';
 
 function adjustStock(fields, role = 'stock') {
   const store = new MemoryStore();
@@ -93,5 +98,18 @@ test('the stock value omits negative stock and products without a cost', () => {
   expect(summarizeInventory(products, store)).toMatchObject({
     valueCents: 802,
     missingCostCount: 1,
+  });
+});
+
+test('a surplus does not hide a shortage in the value of a count', () => {
+  const store = new MemoryStore();
+  const lines = [-2000, 1000].map((deltaMilli) => ({
+    productId: store.addProduct({ costCents: 1500 }).id,
+    deltaMilli,
+  }));
+
+  expect(calculateVarianceValues(lines, store)).toEqual({
+    shortageCents: 3000,
+    surplusCents: 1500,
   });
 });

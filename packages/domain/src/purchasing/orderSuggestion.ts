@@ -8,8 +8,8 @@ import type { DocumentReader, StoreDocument } from '../documents/types';
 import type { StockMovementLine, StockMovementReason } from '../inventory/documents';
 import { getPackages, getStockQuantity, isInventoryProduct } from '../inventory/stockFigures';
 
-const SALES_PERIOD_DAY_COUNT = 14;
-const COVERAGE_DAY_COUNT = 7;
+const MAX_SALES_PERIOD_MS = 14 * DAY_MS;
+const COVERAGE_PERIOD_MS = 7 * DAY_MS;
 const SALE_REASONS: StockMovementReason[] = ['sale', 'void', 'return'];
 
 /** Returns each product's line in its latest receipt, by product id. */
@@ -56,6 +56,8 @@ interface SuggestionInput {
   orders: readonly PurchaseOrder[];
   supplierId: string | null;
   nowMs: number;
+  /** `documents` holds no movements from before this time. */
+  historyStartMs: number;
   /** The maximum number of lines. */
   limit: number;
 }
@@ -65,12 +67,13 @@ interface SuggestionInput {
  * covers a week of sales above the low-stock level, in whole units of the purchase presentation.
  */
 export function suggestOrderLines(
-  { products, orders, supplierId, nowMs, limit }: SuggestionInput,
+  { products, orders, supplierId, nowMs, historyStartMs, limit }: SuggestionInput,
   documents: DocumentReader,
 ): OrderLine[] {
+  const salesPeriodMs = Math.min(Math.max(nowMs - historyStartMs, DAY_MS), MAX_SALES_PERIOD_MS);
   const saleDeltas = sumByProduct(
     documents
-      .getDocumentsCreatedAfter('stockMovements', nowMs - SALES_PERIOD_DAY_COUNT * DAY_MS)
+      .getDocumentsCreatedAfter('stockMovements', nowMs - salesPeriodMs)
       .filter((movement) => SALE_REASONS.includes(movement.reason))
       .flatMap((movement) => movement.lines),
   );
@@ -88,7 +91,7 @@ export function suggestOrderLines(
     .flatMap((product) => {
       const { id, lowStockMilli } = product;
       const soldMilli = Math.max(-(saleDeltas.get(id) ?? 0), 0);
-      const demandMilli = (soldMilli * COVERAGE_DAY_COUNT) / SALES_PERIOD_DAY_COUNT;
+      const demandMilli = (soldMilli * COVERAGE_PERIOD_MS) / salesPeriodMs;
       const availableMilli = Math.max(getStockQuantity(id, documents), 0) + (incoming.get(id) ?? 0);
       const isLow = lowStockMilli !== null && availableMilli <= lowStockMilli;
       if (!isLow && availableMilli >= demandMilli) return [];

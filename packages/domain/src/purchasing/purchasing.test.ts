@@ -46,14 +46,16 @@ function createFixture(productOptions = {}) {
         authorId,
       }),
     getCost: () => getBaseUnitCost(store.getDocument('products', product.id), store),
-    suggest: (supplierId = null) =>
+    suggest: (fields = {}) =>
       suggestOrderLines(
         {
           products: store.getDocuments('products'),
           orders: store.getDocuments('purchaseOrders'),
-          supplierId,
+          supplierId: null,
           nowMs: Date.now(),
+          historyStartMs: 0,
           limit: 10,
+          ...fields,
         },
         store,
       ),
@@ -232,6 +234,16 @@ describe('a suggested order', () => {
     expect(suggest()).toMatchObject([{ quantityMilli: 21_000 - 8000 }]);
   });
 
+  test('averages sales over the days that the phone holds', () => {
+    const { store, product, suggest } = createFixture({ otherPresentations: [] });
+    store.addSale({ shiftId: store.openShift(), lines: [{ product, quantityMilli: 6000 }] });
+    const nowMs = Date.now();
+
+    expect(suggest({ nowMs, historyStartMs: nowMs - 2 * DAY_MS })).toMatchObject([
+      { quantityMilli: 21_000 },
+    ]);
+  });
+
   test('ignores sales older than two weeks', () => {
     const { store, product, suggest } = createFixture();
     store.addSale(
@@ -253,7 +265,7 @@ describe('a suggested order', () => {
     const { store, buildBoxes, receive, suggest } = createFixture({ lowStockMilli: 90_000 });
     receive([buildBoxes(1)], { supplierId: addSupplier(store) });
 
-    expect(suggest(addSupplier(store))).toEqual([]);
+    expect(suggest({ supplierId: addSupplier(store) })).toEqual([]);
   });
 });
 
