@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import fc from 'fast-check';
 
 import {
   addFloorPlan,
@@ -10,6 +9,7 @@ import {
   buildReceiptPayload,
 } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import fc from 'fast-check';
 
 import { DAY_MS, listAppliedCounts, MINUTE_MS } from '..';
 

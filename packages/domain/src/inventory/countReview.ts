@@ -1,9 +1,9 @@
 import type { CountedProduct } from './countRules';
+import type { StockMovementLine } from './documents';
 import { getBaseUnitCost } from './stockFigures';
 import { groupBy } from '../core/arrays';
 import { calculateLineTotal, sumCents, type Cents } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
-import type { StockMovementLine } from './documents';
 
 export const hasVariance = ({ outcome }: CountedProduct) =>
   outcome.status === 'applied' && outcome.varianceMilli !== 0;
