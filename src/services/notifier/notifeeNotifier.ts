@@ -62,6 +62,8 @@ export function createNotifeeNotifier(): Notifier {
         data: { payload },
         android: {
           channelId: CHANNEL_ID,
+          // Expo generates this resource from `android.adaptiveIcon.monochromeImage`.
+          smallIcon: 'ic_launcher_monochrome',
           pressAction: { id: 'default' },
           onlyAlertOnce: true,
           style: { type: AndroidStyle.BIGTEXT, text: toNotificationText(body) },

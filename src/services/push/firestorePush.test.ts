@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, HOUR_MS } from '@marchante/domain';
+
 import { createMemoryBackend } from '@test/createMemoryBackend';
 import { MemoryServer } from '@test/MemoryServer';
 
