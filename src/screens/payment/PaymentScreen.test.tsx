@@ -179,6 +179,7 @@ describe('terminal', () => {
         cartSaleId: JSON.parse(phone.storage.values.get(draftKey)).cart.saleId,
         amountCents,
         status: 'approved',
+        orderId: 'ORD01',
         orderState: 'closed',
         saleId: null,
         refundedCents: 0,

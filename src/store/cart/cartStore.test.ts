@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   buildExactPayment,
   calculateCartTotal,
+  getListPriceId,
   getPresentations,
   PROFILE_ID,
 } from '@marchante/domain';
@@ -141,6 +144,21 @@ describe('held carts', () => {
 
     expect(calculateCartTotal(getCartState().cart)).toBe(2100);
   });
+});
+
+test("a scan takes the price on the list of the cart's customer", async () => {
+  const priceListId = randomUUID();
+  store.setDocument('priceLists', priceListId, { name: 'Mayoreo' });
+  store.setDocument('listPrices', getListPriceId(priceListId, soda.id), {
+    pricesCents: { [getPresentations(soda)[0].id]: 1700 },
+  });
+  const customerId = store.addCustomer({ priceListId });
+  await openPhone();
+
+  getCartState().setCustomer(customerId);
+  scanSoda();
+
+  expect(calculateCartTotal(getCartState().cart)).toBe(1700);
 });
 
 describe('scans', () => {
