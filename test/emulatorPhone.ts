@@ -12,13 +12,25 @@ export const admin = connectAdmin(ports);
 
 const phones = [];
 
-/** A TestPhone whose auth and backend are the production adapters, connected to the emulators. */
-export function createEmulatorPhone() {
+/**
+ * A TestPhone whose auth and backend are the production adapters, connected to the emulators. It listens only
+ * to `listenedCollections`, because the emulator corrupts Node's gRPC stream when many listeners answer at
+ * once. The browser tests run every listener, over the transport that a phone uses.
+ */
+export function createEmulatorPhone({ listenedCollections = [] } = {}) {
   const { firebase } = getEmulatorSettings('127.0.0.1', ports);
-  const phone = new TestPhone(
-    undefined,
-    createFirebaseServices({ ...firebase, persistence: inMemoryPersistence }),
-  );
+  const services = createFirebaseServices({ ...firebase, persistence: inMemoryPersistence });
+  const phone = new TestPhone(undefined, {
+    ...services,
+    getBackend(connection) {
+      const backend = services.getBackend(connection);
+      const listenToChanges = (query, observer) =>
+        listenedCollections.includes(query.collection)
+          ? backend.listenToChanges(query, observer)
+          : () => {};
+      return { ...backend, listenToChanges };
+    },
+  });
   phones.push(phone);
   return phone;
 }

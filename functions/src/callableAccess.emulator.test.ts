@@ -27,6 +27,7 @@ const MEMBER_CALLABLES = expandGroups([
       'revokeInvite',
       'updateMember',
       'setMemberStatus',
+      'revokeMemberSessions',
       'updateReviewFlag',
       'deleteStore',
     ],

@@ -15,7 +15,9 @@ test("a cashier's offline sale reaches the owner's phone", async () => {
   const cashierId = store.addMember('cashier');
   await publishTestStore(store);
   const cashierPhone = await createEmulatorPhone().signIn(cashierId);
-  const ownerPhone = await createEmulatorPhone().signIn(store.ownerId);
+  const ownerPhone = await createEmulatorPhone({ listenedCollections: ['sales'] }).signIn(
+    store.ownerId,
+  );
 
   cashierPhone.setConnected(false);
   const saleId = await submitSale(cashierPhone, { lines: [{ product }] });
