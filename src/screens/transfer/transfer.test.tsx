@@ -4,6 +4,20 @@ import { MemoryStore } from '@dev/memory/MemoryStore';
 import { createPickedFile } from '@test/pickedFile';
 import { openMenuEntry, openTab, press, renderApp } from '@test/renderApp';
 
+// Hermes has no Buffer. The parsers look for one as they load, and then take Expo's TextDecoder for Node's.
+beforeAll(() => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  require('@/store/transfer/readSpreadsheet');
+  globalThis.Buffer = Buffer;
+});
+
+function buildWorkbook(rows) {
+  const { utils, write } = require('@e965/xlsx');
+  const workbook = utils.book_new(utils.aoa_to_sheet(rows));
+  return write(workbook, { type: 'array', bookType: 'xlsx', compression: true });
+}
+
 async function pickFile(content, options) {
   const app = await renderApp({ store: new MemoryStore({ plan: 'free' }), ...options });
   app.phone.pickedFile = createPickedFile(content);
@@ -20,6 +34,23 @@ describe('import', () => {
     await press('Listo');
 
     expect(await screen.findByLabelText('Buscar en 2 productos')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Windows-1252', () => Buffer.from('Nombre;Precio\nPiña;26,50', 'latin1')],
+    ['UTF-16', () => Buffer.from('\ufeffNombre\tPrecio\nPiña\t26.50', 'utf16le')],
+    [
+      '.xlsx',
+      () =>
+        buildWorkbook([
+          ['Nombre', 'Precio'],
+          ['Piña', 26.5],
+        ]),
+    ],
+  ])('reads %s with the TextDecoder that the phone has', async (_, buildContent) => {
+    await pickFile(buildContent());
+
+    expect(await screen.findByText('Piña')).toBeOnTheScreen();
   });
 
   test('lists a skipped row with its number and cause', async () => {
