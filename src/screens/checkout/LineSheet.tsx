@@ -8,8 +8,6 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Chip } from '@/components/atoms/Chip';
-import { Row } from '@/components/atoms/Stack';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
@@ -20,6 +18,7 @@ import { useDocument } from '@/hooks/useDocuments';
 
 import { formatDiscount } from './formatDiscount';
 import { formatLinePrice } from './formatUnitPrice';
+import { PresentationChips } from '../shared/PresentationChips';
 
 export function LineSheet({ line }: { line: CartLine }) {
   const { t } = useTranslation();
@@ -32,16 +31,11 @@ export function LineSheet({ line }: { line: CartLine }) {
     <Sheet title={line.name} subtitle={formatLinePrice(t, line)} onClose={closeSheet}>
       {presentations.length > 1 && (
         <Section title={t('checkout.line.presentation')}>
-          <Row wrap gap="md">
-            {presentations.map((presentation) => (
-              <Chip
-                key={presentation.id}
-                label={presentation.label}
-                isSelected={presentation.id === line.presentationId}
-                onPress={() => saveLine(setLinePresentation(line, presentation))}
-              />
-            ))}
-          </Row>
+          <PresentationChips
+            presentations={presentations}
+            selectedId={line.presentationId}
+            onSelect={(presentation) => saveLine(setLinePresentation(line, presentation))}
+          />
         </Section>
       )}
       <RowGroup>
