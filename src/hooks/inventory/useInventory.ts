@@ -1,13 +1,9 @@
-import {
-  getStockLevel,
-  getStockQuantity,
-  isInventoryProduct,
-  listInventoryProducts,
-  summarizeInventory,
-  type StockLevel,
-} from '@marchante/domain';
+import { getStockStatus, isInventoryProduct, type StockLevel } from '@marchante/domain';
 import { useMemo } from 'react';
 
+import { createInventoryIndex } from '@/store/inventory/inventoryIndex';
+
+import { useWorkspace } from '../appContext';
 import { useProductSearch } from '../catalog/useProductSearch';
 import { useDocuments } from '../useDocuments';
 import { useDocumentReader } from './useDocumentReader';
@@ -18,15 +14,18 @@ const SUMMARY_COLLECTIONS = ['stock', 'costVersions'] as const;
 const SEARCH_RESULT_COUNT = 300;
 
 /** The unarchived products that track stock, by name. */
-export const useInventoryProducts = () => listInventoryProducts(useDocuments('products'));
+export function useInventoryProducts() {
+  return useWorkspace().getSingleton(createInventoryIndex).listProducts(useDocuments('products'));
+}
 
 export function useInventory(query: string, filter: InventoryFilter) {
+  const index = useWorkspace().getSingleton(createInventoryIndex);
   const allProducts = useInventoryProducts();
   const matches = useProductSearch(query, SEARCH_RESULT_COUNT);
   const documents = useDocumentReader(SUMMARY_COLLECTIONS);
   const summary = useMemo(
-    () => summarizeInventory(allProducts, documents),
-    [allProducts, documents],
+    () => index.summarizeProducts(allProducts, documents),
+    [index, allProducts, documents],
   );
 
   function getVisibleProducts() {
@@ -34,8 +33,7 @@ export function useInventory(query: string, filter: InventoryFilter) {
     return matches.filter(
       (product) =>
         isInventoryProduct(product) &&
-        (filter === 'all' ||
-          filter === getStockLevel(getStockQuantity(product.id, documents), product.lowStockMilli)),
+        (filter === 'all' || filter === getStockStatus(product, documents).level),
     );
   }
 

@@ -1,6 +1,6 @@
 import {
   COUNT_ROUND_DURATION_MS,
-  evaluateCount,
+  createCountEvaluator,
   listAppliedCounts,
   WHOLE_STORE_KEY,
   type AppliedCount,
@@ -36,10 +36,11 @@ export function useCountDraft<Selection>(select: (state: CountDraftState) => Sel
 export function useCountedProducts(zoneKey: string) {
   const lines = useCountDraft((state) => state.linesByZone[zoneKey] ?? NO_LINES);
   const documents = useDocumentReader(COUNT_COLLECTIONS);
-  return useMemo(
-    () => evaluateCount({ zoneId: getCountZoneId(zoneKey), lines }, documents),
-    [zoneKey, lines, documents],
+  const evaluateLines = useMemo(
+    () => createCountEvaluator(getCountZoneId(zoneKey), documents),
+    [zoneKey, documents],
   );
+  return useMemo(() => evaluateLines(lines), [evaluateLines, lines]);
 }
 
 /** The zone's products by name, followed by any counted product that is not assigned to it. */

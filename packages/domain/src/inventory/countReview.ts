@@ -1,4 +1,4 @@
-import type { CountedProduct } from './countRules';
+import { evaluateCount, type CountedProduct, type CountLine } from './countRules';
 import type { StockMovementLine } from './documents';
 import { getBaseUnitCost } from './stockFigures';
 import { groupBy } from '../core/arrays';
@@ -61,4 +61,15 @@ export function listAppliedCounts(
       })),
     )
     .sort((first, second) => second.createdAtMs - first.createdAtMs);
+}
+
+/** Like `evaluateCount`, but decides each line object once. It is valid until `documents` changes. */
+export function createCountEvaluator(zoneId: string | null, documents: DocumentReader) {
+  const results = new WeakMap<CountLine, CountedProduct>();
+  return (lines: readonly CountLine[]): CountedProduct[] => {
+    const newLines = lines.filter((line) => !results.has(line));
+    for (const counted of evaluateCount({ zoneId, lines: newLines }, documents))
+      results.set(counted.line, counted);
+    return lines.flatMap((line) => results.get(line) ?? []);
+  };
 }

@@ -6,6 +6,7 @@ import {
   calculateVarianceValues,
   createAdjustmentFormSchema,
   getPackageEquivalent,
+  getStockStatus,
   summarizeInventory,
 } from '..';
 
@@ -95,7 +96,7 @@ test('the stock value omits negative stock and products without a cost', () => {
     store.addProduct({ stockMilli: 4000 }),
   ];
 
-  expect(summarizeInventory(products, store)).toMatchObject({
+  expect(summarizeInventory(products, (product) => getStockStatus(product, store))).toMatchObject({
     valueCents: 802,
     missingCostCount: 1,
   });

@@ -1,12 +1,12 @@
 import { getStockLevel, type StockLevel } from './stockChanges';
 import type { Product } from '../catalog/documents';
 import { getPresentations, type IdentifiedPresentation } from '../catalog/product';
-import { sortByName } from '../catalog/productLists';
 import {
   calculateLineTotal,
   ONE_UNIT,
   toCents,
   toMilli,
+  ZERO_CENTS,
   ZERO_MILLI,
   type Cents,
   type Milli,
@@ -14,16 +14,6 @@ import {
 import type { DocumentReader, StoreDocument } from '../documents/types';
 
 export const isInventoryProduct = (product: Product) => product.tracksStock && !product.isArchived;
-
-const sortedProductsCache = new WeakMap<object, StoreDocument<'products'>[]>();
-
-/** Returns the inventory products by name. Screens that pass the same immutable array share one sort. */
-export function listInventoryProducts(products: readonly StoreDocument<'products'>[]) {
-  const sorted =
-    sortedProductsCache.get(products) ?? sortByName(products.filter(isInventoryProduct));
-  sortedProductsCache.set(products, sorted);
-  return sorted;
-}
 
 export const getStockQuantity = (productId: string, documents: DocumentReader): Milli =>
   documents.getDocument('stock', productId)?.quantityMilli ?? ZERO_MILLI;
@@ -60,6 +50,23 @@ export const calculateStockValue = (quantityMilli: Milli, costCents: Cents): Cen
     quantityMilli: toMilli(Math.max(quantityMilli, 0)),
   });
 
+export interface StockStatus {
+  level: StockLevel;
+  /** Undefined for a product in stock that has no cost. */
+  valueCents: Cents | undefined;
+}
+
+export function getStockStatus(
+  product: StoreDocument<'products'>,
+  documents: DocumentReader,
+): StockStatus {
+  const quantityMilli = getStockQuantity(product.id, documents);
+  const level = getStockLevel(quantityMilli, product.lowStockMilli);
+  if (quantityMilli <= 0) return { level, valueCents: ZERO_CENTS };
+  const costCents = getBaseUnitCost(product, documents);
+  return { level, valueCents: costCents && calculateStockValue(quantityMilli, costCents) };
+}
+
 export interface InventorySummary {
   /** Each list keeps the order of the input. */
   productsByLevel: Record<StockLevel, StoreDocument<'products'>[]>;
@@ -70,7 +77,7 @@ export interface InventorySummary {
 
 export function summarizeInventory(
   products: readonly StoreDocument<'products'>[],
-  documents: DocumentReader,
+  getStatus: (product: StoreDocument<'products'>) => StockStatus,
 ): InventorySummary {
   const productsByLevel: InventorySummary['productsByLevel'] = {
     negative: [],
@@ -81,11 +88,10 @@ export function summarizeInventory(
   let valueCents = 0;
   let missingCostCount = 0;
   for (const product of products) {
-    const quantityMilli = getStockQuantity(product.id, documents);
-    const costCents = getBaseUnitCost(product, documents);
-    productsByLevel[getStockLevel(quantityMilli, product.lowStockMilli)].push(product);
-    if (costCents !== undefined) valueCents += calculateStockValue(quantityMilli, costCents);
-    else if (quantityMilli > 0) missingCostCount++;
+    const status = getStatus(product);
+    productsByLevel[status.level].push(product);
+    if (status.valueCents === undefined) missingCostCount++;
+    else valueCents += status.valueCents;
   }
   return { productsByLevel, valueCents: toCents(valueCents), missingCostCount };
 }
