@@ -14,7 +14,6 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Chip } from '@/components/atoms/Chip';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
 import { Field } from '@/components/molecules/Field';
@@ -23,6 +22,8 @@ import { Sheet } from '@/components/organisms/Sheet';
 import type { OrderLinesEditor } from '@/hooks/purchasing/useOrderLines';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
+
+import { PresentationChips } from '../shared/PresentationChips';
 
 interface OrderLineSheetProps {
   line: OrderLine;
@@ -88,16 +89,11 @@ function OrderLineForm({
     <>
       {product && presentations.length > 1 && (
         <Field label={t('purchasing.lines.presentation')}>
-          <Row wrap gap="md">
-            {presentations.map((presentation) => (
-              <Chip
-                key={presentation.id}
-                label={presentation.label}
-                isSelected={presentation.id === line.presentationId}
-                onPress={() => selectPresentation(createLine(product, presentation))}
-              />
-            ))}
-          </Row>
+          <PresentationChips
+            presentations={presentations}
+            selectedId={line.presentationId}
+            onSelect={(presentation) => selectPresentation(createLine(product, presentation))}
+          />
         </Field>
       )}
       <Row align="flex-start" gap="md">
