@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getText, openMenuEntry, openStore, press, setConnected } from './support/app';
+import { fillField, getText, openMenuEntry, openStore, press, setConnected } from './support/app';
 import { captureScreen } from './support/captureScreen';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import {
@@ -24,6 +24,7 @@ test('plan', async ({ page }) => {
   await setConnected(page, true);
 
   await press(page, /^Contratar Pro/);
+  await fillField(page, 'Correo de Mercado Pago', 'lupita@correo.com');
   await captureState('Correo de Mercado Pago', 'purchase');
   await setProviderMode(store, 'decline');
   await press(page, 'Pagar con Mercado Pago');

@@ -6,7 +6,7 @@ import { MemoryStore } from '../dev/memory/MemoryStore';
 test('buying the plan of a locked feature unlocks it', async ({ page }) => {
   await openStore(page, new MemoryStore({ plan: 'free' }));
   await openMenuEntry(page, 'Listas de precios');
-  await expect(getText(page, 'Listas de precios viene con el plan Pro.')).toBeVisible();
+  await expect(getText(page, 'Para usar Listas de precios necesitas el plan Pro.')).toBeVisible();
 
   await press(page, 'Contratar Pro $199.00');
   await press(page, 'Pagar con Mercado Pago');

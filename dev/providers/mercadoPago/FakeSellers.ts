@@ -9,6 +9,7 @@ import { renderForm, renderPage } from './pages';
 import { CLIENT_ID, CLIENT_SECRET, TERMINAL_IDS } from './settings';
 
 const TOKEN_LIFETIME_SECONDS = 15_552_000;
+const SHORT_TOKEN_LIFETIME_SECONDS = 86_400;
 
 // A token names its store, so a connected shop keeps working after this server restarts.
 const ACCESS_TOKEN_PATTERN = /^APP_USR-fake-(.+)$/;
@@ -97,11 +98,12 @@ export class FakeSellers {
         const storeId = this.grants.get(grantId);
         if (!storeId) throw new ApiError(400, 'invalid_grant');
         this.grants.delete(grantId);
+        const isShortLived = this.modes.getMode(storeId) === 'expiring';
         response.json({
           access_token: `APP_USR-fake-${storeId}`,
           refresh_token: this.createGrant(storeId),
           user_id: Number(getSellerId(storeId)),
-          expires_in: TOKEN_LIFETIME_SECONDS,
+          expires_in: isShortLived ? SHORT_TOKEN_LIFETIME_SECONDS : TOKEN_LIFETIME_SECONDS,
         });
       })
       .get('/terminals/v1/list', (request, response) => {

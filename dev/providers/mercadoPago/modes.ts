@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
-export const modeSchema = z.enum(['approve', 'decline', 'check', 'stall', 'stuck', 'lose', 'fail']);
+export const modeSchema = z.enum([
+  'approve',
+  'decline',
+  'check',
+  'stall',
+  'stuck',
+  'lose',
+  'expiring',
+  'fail',
+]);
 export type Mode = z.infer<typeof modeSchema>;
 
 export const MODE_DESCRIPTIONS: Record<Mode, string> = {
@@ -10,6 +19,7 @@ export const MODE_DESCRIPTIONS: Record<Mode, string> = {
   stall: 'Nobody presents a card or finishes the checkout.',
   stuck: 'As stall, and the terminal neither cancels nor expires the order.',
   lose: 'As stall, and each new order is created but answered with 500.',
+  expiring: 'As stall, and new OAuth tokens last one day.',
   fail: 'Every API request is answered with 500.',
 };
 

@@ -86,6 +86,21 @@ describe('account', () => {
     ).rejects.toMatchObject({ code: 'permission_denied' });
   });
 
+  test('a token near its expiry is renewed once', async () => {
+    async function callAndReadCredentials() {
+      await callFunction('listTerminals');
+      return readServerDocument(store, 'credentials', 'mercadoPago');
+    }
+    await setProviderMode(store, 'expiring');
+    await authorizeAccount(await startConnection());
+    const expiringCredentials = await readServerDocument(store, 'credentials', 'mercadoPago');
+    await setProviderMode(store, 'stall');
+    const renewedCredentials = await callAndReadCredentials();
+
+    expect(renewedCredentials).not.toEqual(expiringCredentials);
+    expect(await callAndReadCredentials()).toEqual(renewedCredentials);
+  });
+
   test('a used authorization link connects nothing', async () => {
     const authorizationUrl = await startConnection();
     await authorizeAccount(authorizationUrl);

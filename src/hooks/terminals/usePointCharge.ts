@@ -5,7 +5,7 @@ import {
   type DeclineReason,
   type StoreDocument,
 } from '@marchante/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useWorkspace } from '../appContext';
 import { useAction } from '../useAction';
@@ -53,11 +53,14 @@ export function usePointCharge(cartSaleId: string, amountCents: Cents) {
   const charge = useDocument('payments', chargeId);
   const nowMs = useTimeMs(charge?.status !== 'declined');
 
+  const isCancelRequested = useRef(false);
   const send = useAction(async () => {
     // A request without an answer may have arrived, so its retry keeps the id.
     const id = chargeId && !charge ? chargeId : services.device.createId();
     setChargeId(id);
-    setChargeId((await requests.createCharge({ chargeId: id, cartSaleId, amountCents })).id);
+    const created = await requests.createCharge({ chargeId: id, cartSaleId, amountCents });
+    setChargeId(created.id);
+    if (isCancelRequested.current) await requests.cancelCharge(created.id);
   }, 'inline');
   const { isUnreachable } = useChargePolling(
     charge && isOrderOpen(charge) && !send.isRunning ? [charge] : [],
@@ -67,7 +70,15 @@ export function usePointCharge(cartSaleId: string, amountCents: Cents) {
   const state: PointChargeState = charge
     ? getChargeState(charge, nowMs)
     : { phase: send.isRunning ? 'sending' : 'idle' };
-  return { charge, state, send, isUnreachable };
+
+  /** Resolves with undefined when the server has yet to confirm the charge, which is then cancelled on arrival. */
+  async function cancelCharge() {
+    if (charge) return requests.cancelCharge(charge.id);
+    isCancelRequested.current = true;
+    return undefined;
+  }
+
+  return { charge, state, send, cancelCharge, isUnreachable };
 }
 
 export type PointCharge = ReturnType<typeof usePointCharge>;

@@ -30,6 +30,7 @@ export const terminals: typeof spanish = {
     approvedMessage: 'The customer can take their card.',
     unreachable: 'We cannot check the charge. Look at the terminal before taking another payment.',
     cancel: 'Cancel charge',
+    cancelRequested: 'If the terminal still asks for the card, cancel the charge there too.',
     cancelFailed: 'It could not be cancelled from here. Cancel the charge on the terminal.',
     offline: 'The amount cannot be sent without a signal. Take another payment or wait.',
     missingTitle: 'No Point is connected',

@@ -28,6 +28,7 @@ export const terminals = {
     approvedMessage: 'El cliente ya puede retirar su tarjeta.',
     unreachable: 'No podemos consultar el cobro. Mira la terminal antes de cobrar de otra forma.',
     cancel: 'Cancelar cobro',
+    cancelRequested: 'Si la terminal aún pide la tarjeta, cancela el cobro también allí.',
     cancelFailed: 'No se pudo cancelar desde aquí. Cancela el cobro en la terminal.',
     offline: 'Sin señal no se puede enviar el importe. Cobra de otra forma o espera.',
     missingTitle: 'No hay una Point conectada',

@@ -64,11 +64,11 @@ export function PlanScreen() {
     if (!canManage) return <Notice icon="account-key-outline" message={t('billing.ownerOnly')} />;
     if (!isConnected)
       return (
-        <Button
-          disabled
+        <Notice
+          tone="warning"
           icon="cloud-off-outline"
-          label={t('common.requiresConnection')}
-          onPress={() => undefined}
+          title={t('common.requiresConnection')}
+          message={t('billing.offline')}
         />
       );
     if (pendingPlan)
@@ -79,7 +79,16 @@ export function PlanScreen() {
           onPress={actions.restore.run}
         />
       );
-    if (plan === 'free') return null;
+    if (plan === 'free')
+      return (
+        isRenewing && (
+          <Button
+            label={t('billing.cancel.moveToFree')}
+            isLoading={actions.cancel.isRunning}
+            onPress={actions.cancel.run}
+          />
+        )
+      );
 
     const values = { plan: t(`common.plans.${plan}`) };
     if (subscription && canRenewAs(subscription, plan))

@@ -1,8 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { IconTile } from '@/components/atoms/IconTile';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import type { IconName } from '@/theme/icons';
-import type { Tone } from '@/theme/tokens';
+import { SPACING, type Tone } from '@/theme/tokens';
 
 interface ChargeMessageProps {
   icon: IconName;
@@ -14,7 +16,7 @@ interface ChargeMessageProps {
 /** The state of a charge, under its amount. Screen readers announce each change. */
 export function ChargeMessage({ icon, tone, title, message }: ChargeMessageProps) {
   return (
-    <Column gap="sm" align="center" aria-live="polite">
+    <Column gap="sm" align="center" aria-live="polite" style={styles.container}>
       <IconTile icon={icon} tone={tone} size={64} isRound />
       <Column gap="xs">
         <Text variant="button" align="center">
@@ -27,3 +29,5 @@ export function ChargeMessage({ icon, tone, title, message }: ChargeMessageProps
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ container: { padding: SPACING.sm } });

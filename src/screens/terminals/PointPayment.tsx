@@ -41,10 +41,7 @@ function Countdown({ remainingMs }: { remainingMs: number }) {
 }
 
 /** The state before a charge is sent. */
-function PointStart({
-  point,
-  onOpenSettings,
-}: Pick<PointPaymentProps, 'point' | 'onOpenSettings'>) {
+function PointStart({ point, onCancel, onOpenSettings }: PointPaymentProps) {
   const { t } = useTranslation();
   const terminalId = useProfile().terminal?.terminalId;
   const isConnected = useSyncStatus((status) => status.isConnected);
@@ -52,12 +49,15 @@ function PointStart({
 
   if (!isConnected)
     return (
-      <ChargeMessage
-        icon="cloud-off-outline"
-        tone="warning"
-        title={t('common.requiresConnection')}
-        message={t('terminals.point.offline')}
-      />
+      <>
+        <ChargeMessage
+          icon="cloud-off-outline"
+          tone="warning"
+          title={t('common.requiresConnection')}
+          message={t('terminals.point.offline')}
+        />
+        <Button variant="secondary" label={t('terminals.point.otherMethod')} onPress={onCancel} />
+      </>
     );
   if (!terminalId)
     return (
@@ -87,13 +87,14 @@ function PointStart({
   );
 }
 
-export function PointPayment({ point, isCancelling, onCancel, onOpenSettings }: PointPaymentProps) {
+export function PointPayment(props: PointPaymentProps) {
   const { t } = useTranslation();
+  const { point, isCancelling, onCancel } = props;
   const { state, charge, send, isUnreachable } = point;
 
   switch (state.phase) {
     case 'idle':
-      return <PointStart point={point} onOpenSettings={onOpenSettings} />;
+      return <PointStart {...props} />;
     case 'needsCheck':
       return charge && <TerminalCheck chargeId={charge.id} />;
     case 'approved':

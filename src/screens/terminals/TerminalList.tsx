@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -21,9 +22,11 @@ export function TerminalList({ account }: { account: ReturnType<typeof useTermin
   const { data, error, isLoading, isFetching, refetch } = account.terminals;
   const selectedId = account.terminal?.terminalId;
   const [needsRestart, setNeedsRestart] = useState(false);
-  const select = useAction(async (terminalId: string) =>
-    setNeedsRestart((await account.selectTerminal(terminalId)).needsRestart),
-  );
+  const [pressedId, setPressedId] = useState<string>();
+  const select = useAction(async (terminalId: string) => {
+    setPressedId(terminalId);
+    setNeedsRestart((await account.selectTerminal(terminalId)).needsRestart);
+  });
 
   if (isLoading) return <SkeletonRows rowCount={2} />;
   if (error) return <ErrorState error={error} onRetry={() => void refetch()} />;
@@ -49,6 +52,7 @@ export function TerminalList({ account }: { account: ReturnType<typeof useTermin
         {(data ?? (selectedId ? [selectedId] : [])).map((terminalId) => {
           const { model, serialNumber } = parseTerminalId(terminalId);
           const isSelected = terminalId === selectedId;
+          const isSelecting = select.isRunning && terminalId === pressedId;
           return (
             <ListRow
               key={terminalId}
@@ -58,11 +62,15 @@ export function TerminalList({ account }: { account: ReturnType<typeof useTermin
                 <IconTile icon="contactless-payment" tone={isSelected ? 'accent' : 'neutral'} />
               }
               trailing={
-                isSelected && (
-                  <Badge tone="success" icon="check" label={t('terminals.settings.inUse')} />
+                isSelecting ? (
+                  <ActivityIndicator size={20} />
+                ) : (
+                  isSelected && (
+                    <Badge tone="success" icon="check" label={t('terminals.settings.inUse')} />
+                  )
                 )
               }
-              hasChevron={!isSelected}
+              hasChevron={!isSelected && !isSelecting}
               onPress={() => select.run(terminalId)}
             />
           );

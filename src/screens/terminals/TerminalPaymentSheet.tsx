@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useChargeRequests } from '@/hooks/terminals/useChargeRequests';
 import { usePointCharge } from '@/hooks/terminals/usePointCharge';
 import { useAction } from '@/hooks/useAction';
 import { useProfile } from '@/hooks/useDocuments';
@@ -46,7 +45,6 @@ export function TerminalPaymentSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const { cancelCharge } = useChargeRequests();
   const hasPoint = Boolean(useProfile().terminal?.terminalId);
   const point = usePointCharge(saleId, amountCents);
   const { charge, state } = point;
@@ -60,15 +58,17 @@ export function TerminalPaymentSheet({
   }, [state.phase]);
 
   const cancel = useAction(async () => {
-    const isWaiting = state.phase === 'sending' || state.phase === 'waiting';
-    if (!charge || !isWaiting) return onClose();
+    if (state.phase !== 'sending' && state.phase !== 'waiting') return onClose();
     try {
+      const result = await point.cancelCharge();
       // The card can win the race, and then the sheet stays to show the result.
-      if ((await cancelCharge(charge.id)).status === 'declined') onClose();
+      if (result && result.status !== 'declined') return;
+      if (result?.orderState !== 'closed')
+        showToast({ message: t('terminals.point.cancelRequested') });
     } catch {
       showToast({ message: t('terminals.point.cancelFailed') });
-      onClose();
     }
+    onClose();
   });
 
   return (

@@ -174,6 +174,23 @@ describe('Point', () => {
     expect(screen.getByRole('button', { name: 'Cobrar $100.00' })).toBeOnTheScreen();
   });
 
+  test('closing the sheet while the request is in flight cancels the charge on arrival', async () => {
+    const { store, callables } = await openPayment();
+    const { createTerminalCharge } = callables;
+    let deliverRequest;
+    callables.createTerminalCharge = (...parameters) =>
+      new Promise((resolve) => {
+        deliverRequest = () => resolve(createTerminalCharge(...parameters));
+      });
+    await openTerminalSheet();
+    await press('Enviar a la terminal');
+    await press('Cerrar');
+    await act(async () => deliverRequest());
+    await flushUpdates();
+
+    expect(store.getDocuments('payments')).toMatchObject([{ declineReason: 'cancelled' }]);
+  });
+
   test('a pending charge resumes after a restart', async () => {
     const { phone } = await sendCharge();
     await relaunchApp(phone);
