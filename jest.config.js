@@ -21,6 +21,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The Firebase SDKs can keep a reconnect timer alive after their app is deleted.
+  forceExit: true,
   projects: [
     { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
     { ...nodeProject, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },

@@ -41,5 +41,11 @@ export async function readServerDocument(store, collection, id) {
   return (await admin.firestore.doc(`stores/${store.storeId}/${collection}/${id}`).get()).data();
 }
 
-afterEach(() => Promise.all(phones.splice(0).map((phone) => phone.close())));
+afterEach(async () => {
+  for (const phone of phones.splice(0)) {
+    // A member refresh that is still in flight reopens the workspace, which must then stay idle.
+    phone.setConnected(false);
+    await phone.close();
+  }
+});
 afterAll(() => Promise.all([...getApps().map(deleteApp), admin.firestore.terminate()]));
