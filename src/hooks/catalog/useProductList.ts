@@ -22,9 +22,10 @@ function matchesFilter(product: Product, filter: ProductFilter): boolean {
 export function useProductList(query: string, filter: ProductFilter) {
   const allProducts = useDocuments('products');
   const searchResults = useProductSearch(query, SEARCH_LIMIT);
+  const sortedProducts = useMemo(() => sortByName(allProducts), [allProducts]);
   const filteredProducts = useMemo(
-    () => sortByName(allProducts.filter((product) => matchesFilter(product, filter))),
-    [allProducts, filter],
+    () => sortedProducts.filter((product) => matchesFilter(product, filter)),
+    [sortedProducts, filter],
   );
 
   return useMemo(() => {

@@ -31,7 +31,7 @@ export const catalog: typeof spanish = {
     editTitle: 'Edit product',
     optional: 'Optional',
     name: 'Name',
-    namePlaceholder: 'Whole milk 1 L',
+    namePlaceholder: 'For example, Whole milk 1 L',
     barcode: 'Barcode',
     otherBarcode: 'Barcode {{number}}',
     addBarcode: 'Another barcode',
@@ -129,6 +129,7 @@ export const catalog: typeof spanish = {
     isOfferedHint: 'Turn it off if you do not sell this combination',
     price: 'Own price',
     cost: 'Own cost',
+    sameAsModel: 'Same as model',
   },
   archived: {
     title: 'Archived product',

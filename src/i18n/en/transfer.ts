@@ -56,7 +56,7 @@ export const transfer: typeof spanish = {
     unit_mismatch: 'You already have it with another unit. Piece and kilo cannot be swapped.',
     duplicate_code: '{{field}}: “{{value}}” is already in row {{otherRow}}.',
     duplicate_product: 'It repeats the product in row {{otherRow}}.',
-    code_in_use: 'The barcode {{value}} already belongs to {{otherName}}.',
+    code_in_use: 'The code {{value}} already belongs to {{otherName}}.',
     too_many_values: '{{field}}: a product has up to 20 barcodes and 12 presentations.',
     related_row_skipped: 'It belongs to the same product as row {{otherRow}}, which is skipped.',
   },

@@ -29,7 +29,7 @@ export const catalog = {
     editTitle: 'Editar producto',
     optional: 'Opcional',
     name: 'Nombre',
-    namePlaceholder: 'Leche entera 1 L',
+    namePlaceholder: 'Por ejemplo, Leche entera 1 L',
     barcode: 'Código de barras',
     otherBarcode: 'Código de barras {{number}}',
     addBarcode: 'Otro código',
@@ -127,6 +127,7 @@ export const catalog = {
     isOfferedHint: 'Apágalo si no vendes esta combinación',
     price: 'Precio propio',
     cost: 'Costo propio',
+    sameAsModel: 'El del modelo',
   },
   archived: {
     title: 'Producto archivado',

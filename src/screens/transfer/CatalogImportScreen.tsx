@@ -1,4 +1,4 @@
-import { formatCount, type ImportPlan } from '@marchante/domain';
+import { formatCount, hasRequiredColumns, type ImportPlan } from '@marchante/domain';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -31,8 +31,12 @@ const TIPS = [
 
 export function CatalogImportScreen() {
   const { state, pickFile, editColumns, applyColumns, saveProducts } = useCatalogImport();
-  // The saved products would otherwise keep arriving after the member has left.
-  usePreventRemove(state.step === 'saving', () => undefined);
+  const previewSource =
+    state.step === 'columns' && hasRequiredColumns(state.source.mapping) ? state.source : undefined;
+  // Back returns from the columns to their preview, and does nothing while products are being saved.
+  usePreventRemove(state.step === 'saving' || previewSource !== undefined, () => {
+    if (previewSource) void applyColumns(previewSource);
+  });
 
   switch (state.step) {
     case 'start':
@@ -138,20 +142,24 @@ function DoneStep({ plan }: { plan: ImportPlan }) {
       title={t('transfer.import.title')}
       footer={<Button label={t('common.done')} onPress={() => navigation.goBack()} />}
     >
-      <EmptyState
-        icon="check"
-        tone="success"
-        title={t('transfer.import.doneTitle')}
-        message={t(isOnline ? 'transfer.import.doneMessage' : 'transfer.import.doneOffline')}
-      />
-      <Card>
-        <ValueRow label={t('transfer.import.created')} value={countChanges('create')} />
-        <ValueRow label={t('transfer.import.updated')} value={countChanges('update')} />
-        <ValueRow
-          label={t('transfer.import.skippedRows')}
-          value={formatCount(plan.skippedRows.length)}
-        />
-      </Card>
+      <Column fill justify="center">
+        <Column gap="none">
+          <EmptyState
+            icon="check"
+            tone="success"
+            title={t('transfer.import.doneTitle')}
+            message={t(isOnline ? 'transfer.import.doneMessage' : 'transfer.import.doneOffline')}
+          />
+          <Card>
+            <ValueRow label={t('transfer.import.created')} value={countChanges('create')} />
+            <ValueRow label={t('transfer.import.updated')} value={countChanges('update')} />
+            <ValueRow
+              label={t('transfer.import.skippedRows')}
+              value={formatCount(plan.skippedRows.length)}
+            />
+          </Card>
+        </Column>
+      </Column>
     </Screen>
   );
 }

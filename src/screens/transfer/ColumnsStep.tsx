@@ -19,7 +19,6 @@ import { Screen } from '@/components/templates/Screen';
 import type { ImportSource } from '@/hooks/transfer/useCatalogImport';
 import { usePermission } from '@/hooks/useAccess';
 
-const SAMPLE_ROW_COUNT = 2;
 const MAX_SAMPLE_LENGTH = 48;
 
 export function ColumnsStep({
@@ -39,11 +38,8 @@ export function ColumnsStep({
   const columns = headers.map((header, columnIndex) => ({
     value: columnIndex,
     label: header || t('transfer.import.unnamedColumn', { number: columnIndex + 1 }),
-    description: rows
-      .slice(0, SAMPLE_ROW_COUNT)
-      .map(({ cells }) => String(cells[columnIndex] ?? '').trim())
-      .filter(Boolean)
-      .join(' · ')
+    description: String(rows[0]?.cells[columnIndex] ?? '')
+      .trim()
       .slice(0, MAX_SAMPLE_LENGTH),
   }));
   const commonFields: readonly ImportField[] = COMMON_IMPORT_FIELDS;

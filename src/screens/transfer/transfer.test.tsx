@@ -71,6 +71,14 @@ describe('import', () => {
     expect(store.getDocuments('products')).toMatchObject([{ name: 'Sal' }]);
   });
 
+  test('Back returns from the columns to the preview', async () => {
+    await pickFile('Nombre,Precio\nSal,9');
+    await press('Columnas');
+    await press('Atrás');
+
+    expect(await screen.findByRole('button', { name: 'Importar 1 producto' })).toBeOnTheScreen();
+  });
+
   test('says why a file is refused', async () => {
     await pickFile('Nombre,Precio\n');
 

@@ -1,9 +1,13 @@
 import { utils, write } from '@e965/xlsx';
 import {
   getDefaultPresentation,
+  IMPORT_FIELDS,
+  productBatchCreate,
   MAX_IMPORT_BYTE_COUNT,
   MAX_IMPORT_ROW_COUNT,
 } from '@marchante/domain';
+import fc from 'fast-check';
+import Papa from 'papaparse';
 
 import { i18n } from '@/i18n';
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -85,6 +89,7 @@ describe('files as people save them', () => {
     ],
     ['spaces after separators', CLEAN_FILE.replace(',"', ', "').replace(',8', ', 8')],
     ['a currency format', CLEAN_FILE.replace('1234.50', '"$1,234.50"').replace('-2', '(2)')],
+    ['a barcode with thousands separators', CLEAN_FILE.replace('036000291452', '"36,000,291,452"')],
     ['a lost leading zero', CLEAN_FILE.replace('036000291452', '36000291452')],
     [
       'semicolons and decimal commas',
@@ -119,6 +124,12 @@ describe('files as people save them', () => {
     const products = await previewProducts('Código,Nombre,Precio\n012,Lima,5\n12,Pera,6');
 
     expect(products.map(({ barcodes }) => barcodes)).toEqual([['012'], ['12']]);
+  });
+
+  test('a placeholder is not a barcode', async () => {
+    const products = await previewProducts('Código,Nombre,Precio\nS/C,Lima,5\n0,Pera,6');
+
+    expect(products.map(({ barcodes }) => barcodes)).toEqual([[], []]);
   });
 
   test('a weight with a decimal comma follows the prices', async () => {
@@ -304,6 +315,12 @@ describe('importing into a store', () => {
     ]);
   });
 
+  test('the scale code of another product is refused', async () => {
+    store.addProduct({ name: 'Jamón', scaleCode: 12 });
+
+    expect(await getSkipReasons('Nombre,Precio,PLU\nQueso,90,12')).toEqual([[2, 'code_in_use']]);
+  });
+
   test('a product cannot change between piece and kilo', async () => {
     store.addProduct({ name: 'Papa' });
 
@@ -329,4 +346,37 @@ describe('importing into a store', () => {
 
     expect(phone.workspace.outbox.getCounts().queuedCount).toBe(3);
   });
+});
+
+test('whatever a cell holds, its row is either a valid product or listed as skipped', async () => {
+  const oddTexts = [
+    '-1',
+    '1e400',
+    '0.0001',
+    '9'.repeat(70),
+    '1,250',
+    '200%',
+    '|',
+    "'",
+    '=""',
+    'ß'.repeat(60),
+    'ñ'.repeat(119),
+  ];
+  const cellText = fc.oneof(fc.constantFrom(...oddTexts), fc.string({ unit: 'grapheme' }));
+  const cells = fc.dictionary(fc.constantFrom(...IMPORT_FIELDS), cellText, { maxKeys: 2 });
+
+  const property = fc.asyncProperty(cells, async (fields) => {
+    const entries = Object.entries({ name: 'Sal', price: '9', stock: '1', ...fields });
+    const headers = entries.map(([field]) => i18n.t(`transfer.fields.${field}`));
+    const { products, skippedRows } = await planFile(
+      Papa.unparse([headers, entries.map(([, text]) => text)]),
+    );
+
+    expect(products.length + skippedRows.length).toBe(1);
+    for (const { change } of products)
+      expect(
+        productBatchCreate.payloadSchema.safeParse({ changes: [change] }).error,
+      ).toBeUndefined();
+  });
+  await fc.assert(property, { seed: 1, numRuns: 500 });
 });

@@ -20,6 +20,8 @@ export type Keywords<Value> = readonly (readonly [Value, RegExp])[];
 
 export const YES_PATTERN = /^(y|yes|s|si|1|x|true|verdadero)$/;
 export const NO_PATTERN = /^(n|no|0|false|falso)$/;
+/** What people write for a product without a code. */
+const NO_CODE_PATTERN = /^(0|-+|n\/a|s\/[cn]|sin c[oó]digo)$/i;
 const BOOLEAN_KEYWORDS: Keywords<boolean> = [
   [true, YES_PATTERN],
   [false, NO_PATTERN],
@@ -92,12 +94,13 @@ export class RowReader {
     return this.readKeyword(field, BOOLEAN_KEYWORDS);
   }
 
-  /** Reads a code as it was before a spreadsheet marked it as text (`'015`, `="015"`) or as a number (`15.0`). */
+  /** Reads a code as it was before a spreadsheet marked it as text (`'015`, `="015"`) or as a number (`15.0`, `1,015`). */
   readCode(field: ImportField): string | undefined {
     const code = this.getText(field)
       ?.replace(/^'(?=\d)|^="(.*)"$/, '$1')
+      .replace(/^\d{1,3}(,\d{3})+$/, (digits) => digits.replace(/,/g, ''))
       .replace(/^(\d+)[.,]0+$/, '$1');
-    if (!code) return undefined;
+    if (!code || NO_CODE_PATTERN.test(code)) return undefined;
     // A workbook keeps 15 digits of a number.
     const hasLostDigits = typeof this.getCell(field) === 'number' && code.length > 15;
     if (hasLostDigits || isTruncatedCode(code)) throw this.createError('truncated_code', field);

@@ -108,13 +108,14 @@ function checkDetails(
     throw new SkipError({ reason: 'unit_mismatch' });
   if (details.isArchived) return;
 
-  for (const barcode of getAllBarcodes(details)) {
-    const owner = index.byBarcode
-      .get(barcode)
-      ?.find((product) => product !== current && !product.isArchived);
+  function checkCode(code: string | number, owners: Product[] | undefined): void {
+    const owner = owners?.find((product) => product !== current && !product.isArchived);
     if (owner)
-      throw new SkipError({ reason: 'code_in_use', value: barcode, otherName: owner.name });
+      throw new SkipError({ reason: 'code_in_use', value: String(code), otherName: owner.name });
   }
+  for (const barcode of getAllBarcodes(details)) checkCode(barcode, index.byBarcode.get(barcode));
+  if (details.scaleCode !== null)
+    checkCode(details.scaleCode, index.byScaleCode.get(details.scaleCode));
 }
 
 function buildChange(

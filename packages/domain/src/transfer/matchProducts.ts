@@ -19,6 +19,7 @@ export function indexCatalog(catalog: readonly Product[]) {
     byBarcode,
     byId: groupBy(products, (product) => product.id),
     bySku: groupBy(products, (product) => product.sku),
+    byScaleCode: groupBy(products, (product) => product.scaleCode),
     byName: groupBy(products, (product) => foldText(product.name)),
   };
 }

@@ -82,8 +82,9 @@ function readBarcodes(reader: RowReader, field: 'barcode' | 'presentationBarcode
   const codes = (reader.readCode(field)?.split(/[|,;]/) ?? [])
     .map((code) => code.trim())
     .filter(Boolean);
-  for (const code of codes) reader.readText(field, MAX_CODE_LENGTH, code);
-  return [...new Set(codes.flatMap(restoreBarcodes))];
+  const barcodes = [...new Set(codes.flatMap(restoreBarcodes))];
+  for (const barcode of barcodes) reader.readText(field, MAX_CODE_LENGTH, barcode);
+  return barcodes;
 }
 
 function readOptions(reader: RowReader, modelReader: RowReader): VariantOptions {

@@ -56,6 +56,11 @@ function createDuplicateCheck() {
       `barcode:${value}`,
       { reason: 'duplicate_code', field: 'barcode', value },
     ]);
+    if (typeof fields.scaleCode === 'number')
+      entries.push([
+        `scale:${fields.scaleCode}`,
+        { reason: 'duplicate_code', field: 'scaleCode', value: String(fields.scaleCode) },
+      ]);
     // Without a barcode, only the SKU or else the name tells two products apart.
     if (!sourceId && codes.length === 0 && fields.sku)
       entries.push([

@@ -147,13 +147,7 @@ function PresentationCard({ editor, index, kind, onRemove }: PresentationCardPro
           onBlur={factorField.onBlur}
           fill
         />
-        <MoneyField
-          editor={editor}
-          name={`${path}.price`}
-          label={t('catalog.editor.price')}
-          placeholder="0.00"
-          fill
-        />
+        <MoneyField editor={editor} name={`${path}.price`} label={t('catalog.editor.price')} fill />
       </Row>
       <MarginLabel editor={editor} index={index} />
       <BarcodeField

@@ -27,7 +27,7 @@ export function PriceSection({ editor }: EditorProps) {
             editor={editor}
             name="presentations.0.price"
             label={t('catalog.editor.priceOf', { label: label.toLowerCase() })}
-            placeholder={isOpenPrice ? t('catalog.list.openPrice') : '0.00'}
+            placeholder={isOpenPrice ? t('catalog.list.openPrice') : undefined}
             fill
           />
           {canViewCost && (

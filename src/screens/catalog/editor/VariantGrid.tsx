@@ -131,10 +131,7 @@ function VariantSheet({ editor, cell, index, onClose }: CellProps & { onClose():
   const { t } = useTranslation();
   const canViewCost = usePermission('viewCost');
   const path = `variants.${index}` as const;
-  const [isOffered, modelPrice, modelCost] = useWatch({
-    control: editor.form.control,
-    name: [`${path}.isOffered`, 'presentations.0.price', 'cost'],
-  });
+  const isOffered = useWatch({ control: editor.form.control, name: `${path}.isOffered` });
   return (
     <Sheet title={formatCellName(cell)} onClose={onClose}>
       <RowGroup>
@@ -158,7 +155,7 @@ function VariantSheet({ editor, cell, index, onClose }: CellProps & { onClose():
               editor={editor}
               name={`${path}.price`}
               label={t('catalog.variants.price')}
-              placeholder={modelPrice}
+              placeholder={t('catalog.variants.sameAsModel')}
               fill
             />
             {canViewCost && (
@@ -166,7 +163,7 @@ function VariantSheet({ editor, cell, index, onClose }: CellProps & { onClose():
                 editor={editor}
                 name={`${path}.cost`}
                 label={t('catalog.variants.cost')}
-                placeholder={modelCost ?? ''}
+                placeholder={t('catalog.variants.sameAsModel')}
                 fill
               />
             )}
