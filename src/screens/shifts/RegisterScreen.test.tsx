@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@marchante/domain';
 import { act, screen } from '@testing-library/react-native';
 
+import { DocumentView } from '@/sync/DocumentView';
 import { MemoryStore } from '@dev/memory/MemoryStore';
-import { fillField, openTab, press, pressKeys, renderApp } from '@test/renderApp';
+import { fillField, flushUpdates, openTab, press, pressKeys, renderApp } from '@test/renderApp';
 
 let store;
 let product;
@@ -13,6 +14,8 @@ beforeEach(() => {
   store = new MemoryStore();
   product = store.addProduct({ priceCents: 20_000, costCents: 15_000 });
 });
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Opens the register with 500.00 through the screens. */
 async function openRegister(options = {}) {
@@ -50,6 +53,31 @@ test('opens offline with the starting cash', async () => {
   await openRegister({ isConnected: false });
 
   expect(screen.getByLabelText('Debe haber en caja: $500.00')).toBeOnTheScreen();
+});
+
+test('a sale lists no history while the register is in the background', async () => {
+  await openRegister();
+  await openTab('Vender');
+  const getDocuments = jest.spyOn(DocumentView.prototype, 'getDocuments');
+
+  await act(async () => {
+    store.addSale({ shiftId: store.getDocuments('shifts')[0].id, lines: [{ product }] });
+  });
+  await flushUpdates();
+
+  expect(getDocuments).not.toHaveBeenCalledWith('sales');
+});
+
+test('shows the sales made while the register was in the background', async () => {
+  await openRegister();
+  await openTab('Vender');
+  await act(async () => {
+    store.addSale({ shiftId: store.getDocuments('shifts')[0].id, lines: [{ product }] });
+  });
+
+  await openTab('Caja');
+
+  expect(screen.getByLabelText('Debe haber en caja: $700.00')).toBeOnTheScreen();
 });
 
 test('cash out lowers the expected cash and lists its reason', async () => {

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Screen } from '@/components/templates/Screen';
-import { useOpenShift } from '@/hooks/shifts/useOpenShift';
+import { useFocusedOpenShift } from '@/hooks/shifts/useOpenShift';
 
 import { OpenShiftOverview } from './OpenShiftOverview';
 import { RegisterLinks } from './RegisterLinks';
@@ -16,7 +16,7 @@ import { SyncBadge } from '../shared/SyncBadge';
 export function RegisterScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const shift = useOpenShift();
+  const shift = useFocusedOpenShift();
   const [isOpening, setIsOpening] = useState(false);
   const closeSheet = () => setIsOpening(false);
 
