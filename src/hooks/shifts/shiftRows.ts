@@ -1,6 +1,7 @@
 import {
   calculateExpectedCash,
   formatMoney,
+  formatSignedMoney,
   getExpectedCashParts,
   listCentsByMethod,
   ZERO_CENTS,
@@ -11,10 +12,6 @@ import {
 import type { TFunction } from 'i18next';
 
 // The screens and the shared ticket show the same rows.
-
-/** `+ $200.00` or `− $850.00`. */
-export const formatSignedMoney = (cents: number) =>
-  `${cents < 0 ? '−' : '+'} ${formatMoney(Math.abs(cents))}`;
 
 /** `Faltan $10.00`, `Sobran $5.00` or `Caja exacta`. */
 export function describeDifference(t: TFunction, differenceCents: number): string {

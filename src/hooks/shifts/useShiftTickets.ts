@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  formatSignedMoney,
   listCentsByMethod,
   type ShiftActivity,
   type StoreDocument,
@@ -14,7 +15,6 @@ import {
   buildOtherPaymentRows,
   buildShiftCashRows,
   describeDifference,
-  formatSignedMoney,
 } from './shiftRows';
 import { useShiftActivity } from './useShiftActivity';
 import { useShiftSummary, type VisibleShiftSummary } from './useShiftSummary';

@@ -1,4 +1,10 @@
-import { formatMoney, sumCents, type ShiftActivity, type StoreDocument } from '@marchante/domain';
+import {
+  formatMoney,
+  formatSignedMoney,
+  sumCents,
+  type ShiftActivity,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +16,6 @@ import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
-import { formatSignedMoney } from '@/hooks/shifts/shiftRows';
 import { useShiftActivity } from '@/hooks/shifts/useShiftActivity';
 import { useFormat } from '@/hooks/useFormat';
 import { getErrorMessage } from '@/i18n/errorMessages';
