@@ -74,7 +74,7 @@ describe('signing in', () => {
     const { store, phone } = await launchSignedOut();
     await submitSignIn(store.ownerId);
     await findMoreTab();
-    phone.setConnected(false);
+    act(() => phone.setConnected(false));
 
     await relaunchApp(phone);
     await openMenuEntry('Equipo');

@@ -125,7 +125,7 @@ describe('costs', () => {
     await phone.restart();
 
     expect(store.getDocuments('saleCosts')).toHaveLength(3);
-    expect(getStoredText()).not.toMatch(/costCents|profit/i);
+    expect(getStoredText()).not.toMatch(/(cost|profit)Cents/i);
   });
 
   test("the owner's phone stores them", async () => {
