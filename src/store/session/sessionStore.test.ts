@@ -113,6 +113,24 @@ describe('enrolling', () => {
   });
 });
 
+test('a member refresh in flight does not reopen a closed workspace', async () => {
+  await phone.signIn(cashierId);
+  const { sessionStore, workspace } = phone;
+  const { refreshIdentity } = phone.services.auth;
+  const refreshSpy = jest
+    .spyOn(phone.services.auth, 'refreshIdentity')
+    .mockImplementation(async (connectionId) => {
+      await workspace.close();
+      return refreshIdentity(connectionId);
+    });
+
+  store.setDocument('members', cashierId, { claimsVersion: 2 });
+  await waitUntil(() => refreshSpy.mock.calls.length > 0);
+  await new Promise((resolve) => setTimeout(resolve));
+
+  expect(sessionStore.getState().workspace).toBe(workspace);
+});
+
 describe('costs', () => {
   test("a cashier's phone stores none after a day of sales", async () => {
     await phone.signIn(cashierId);

@@ -64,16 +64,11 @@ export function createSessionStore(services: Services) {
       return { member, backend: services.getBackend({ connectionId, storeId: session.storeId }) };
     }
 
-    async function closeWorkspace(): Promise<void> {
-      openWorkspaceKey = undefined;
-      await get().workspace?.close();
-    }
-
     async function openSession(session: StoredSession): Promise<void> {
       const workspaceKey = getWorkspaceKey(getActiveEnrolment(session));
       if (workspaceKey === openWorkspaceKey) return set({ session });
 
-      await closeWorkspace();
+      await get().workspace?.close();
       const outbox = await loadOutbox(session.storeId);
       const workspace = await loadWorkspace({
         services,
@@ -86,6 +81,7 @@ export function createSessionStore(services: Services) {
       const handleMembersChange = () => void refreshOtherMembers().catch(() => undefined);
       workspace.addCleanup(workspace.documents.subscribe('members', handleMembersChange));
       openWorkspaceKey = workspaceKey;
+      workspace.addCleanup(() => (openWorkspaceKey = undefined));
       set({ isLoaded: true, session, workspace });
       void workspace.engine.start();
     }
@@ -97,7 +93,7 @@ export function createSessionStore(services: Services) {
         return openSession(session);
       }
       await runStorageWrite(storage.removeItem(SESSION_KEY));
-      await closeWorkspace();
+      await get().workspace?.close();
       set({ session: undefined, workspace: undefined });
     }
 
@@ -105,7 +101,10 @@ export function createSessionStore(services: Services) {
       const enrolment = findEnrolment(get().session, memberId);
       if (!enrolment) return;
       const { member } = await fetchMember(services, enrolment.connectionId);
-      await changeSession((session) => saveSession(mergeMember(session, member)));
+      await changeSession(async (session) => {
+        // The app can have closed the workspace during the request, and it must then stay closed.
+        if (openWorkspaceKey) await saveSession(mergeMember(session, member));
+      });
     }
 
     /** Applies the cached member documents, so that an edit also holds after an offline switch. */
