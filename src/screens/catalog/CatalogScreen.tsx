@@ -81,6 +81,8 @@ function ProductBrowser() {
   const [isScanning, setIsScanning] = useState(false);
   const products = useProductList(query, filter);
   const counts = useProductCounts();
+  // Restoring the last archived product removes that chip.
+  if (filter === 'archived' && counts.archived === 0) setFilter('all');
 
   const openProduct = useCallback(
     ({ id }: StoreDocument<'products'>) => navigation.navigate('ProductEditor', { productId: id }),
