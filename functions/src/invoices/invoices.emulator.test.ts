@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { DEFAULT_PERMISSIONS } from '@marchante/domain';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { createCertificationControl } from '@dev/providers/certification/control';
@@ -11,6 +10,7 @@ import {
   TEST_RECEIVER,
 } from '@dev/sat/testInvoices';
 import { createTestSeal, encodeSealFiles } from '@dev/sat/testSeal';
+import { DEFAULT_PERMISSIONS } from '@marchante/domain';
 import {
   admin,
   createEmulatorPhone,

@@ -1,14 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  buildInvoicePage,
-  buildVerificationUrl,
-  calculateLineRefund,
-  calculateLineTotal,
-  getInvoicePeriod,
-  parseMoney,
-} from '@marchante/domain';
-import fc from 'fast-check';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { findAmountViolation } from '@dev/providers/certification/amountRules';
@@ -20,6 +11,15 @@ import {
   TEST_RECEIVER,
 } from '@dev/sat/testInvoices';
 import { createTestSeal } from '@dev/sat/testSeal';
+import {
+  buildInvoicePage,
+  buildVerificationUrl,
+  calculateLineRefund,
+  calculateLineTotal,
+  getInvoicePeriod,
+  parseMoney,
+} from '@marchante/domain';
+import fc from 'fast-check';
 
 import { readStamp } from './cfdiXml';
 import { openSeal } from './seal';
