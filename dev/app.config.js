@@ -1,5 +1,6 @@
 const config = require('../app.config');
 
+// Autolinking follows this package's own dependencies, so package.json adds the app's through `searchPaths`.
 module.exports = {
   ...config,
   name: 'Marchante Dev',
