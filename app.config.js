@@ -18,12 +18,27 @@ module.exports = {
   platforms: ['android', 'ios'],
   userInterfaceStyle: 'automatic',
   icon: resolveFile('assets/icon.png'),
-  ios: { bundleIdentifier: 'mx.marchante.app', supportsTablet: true },
+  ios: {
+    bundleIdentifier: 'mx.marchante.app',
+    supportsTablet: true,
+    // iOS shows its share, print and file dialogs only in a language that the app declares.
+    infoPlist: { CFBundleDevelopmentRegion: 'es', CFBundleLocalizations: ['es', 'en'] },
+  },
   android: {
     package: 'mx.marchante.app',
     // A restored backup would give two phones the same id, sequence and receipt letter.
     allowBackup: false,
     permissions: ['android.permission.POST_NOTIFICATIONS'],
+    // Expo's template and the libraries request these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: resolveFile('assets/mark.png'),
       monochromeImage: resolveFile('assets/mark.png'),
@@ -32,7 +47,8 @@ module.exports = {
   },
   plugins: [
     resolveFile('plugins/withAsyncStorageSize.js'),
-    'expo-secure-store',
+    resolveFile('plugins/withScannerConfigChanges.js'),
+    ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepository] } }],
     [
