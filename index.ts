@@ -1,10 +1,21 @@
 import { registerRootComponent } from 'expo';
-import { createElement } from 'react';
+import { createElement, type ReactElement } from 'react';
 
 import { App } from './src/App';
+import { SettingsErrorScreen } from './src/screens/shared/SettingsErrorScreen';
 import { createPhoneServices } from './src/services/createPhoneServices';
-import { readPhoneSettings } from './src/services/readPhoneSettings';
+import { MissingSettingError, readPhoneSettings } from './src/services/readPhoneSettings';
 
-const services = createPhoneServices(readPhoneSettings());
+function createRootElement(): ReactElement {
+  try {
+    return createElement(App, { services: createPhoneServices(readPhoneSettings()) });
+  } catch (error) {
+    // Uncaught, the error would close a release build without showing its message.
+    if (!(error instanceof MissingSettingError)) throw error;
+    return createElement(SettingsErrorScreen, { message: error.message });
+  }
+}
 
-registerRootComponent(() => createElement(App, { services }));
+const rootElement = createRootElement();
+
+registerRootComponent(() => rootElement);

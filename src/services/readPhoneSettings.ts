@@ -1,8 +1,12 @@
 import type { PhoneSettings } from './createPhoneServices';
 
+export class MissingSettingError extends Error {}
+
 function requireSetting(name: string, value: string | undefined): string {
   if (!value)
-    throw new Error(`${name} is not set. Copy .env.example to .env, fill it in and build again.`);
+    throw new MissingSettingError(
+      `${name} is not set. Copy .env.example to .env, fill it in and build again.`,
+    );
   return value;
 }
 
