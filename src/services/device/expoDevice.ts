@@ -19,6 +19,10 @@ const HAPTICS = {
 export function createExpoDevice(): DeviceService {
   // The sync requests themselves show whether the server is reachable, so no third-party host is probed.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS reports no network change while the app is in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
 
   return {
     getTimeMs: () => Date.now(),

@@ -10,6 +10,8 @@ const toPrintOptions = ({ html, widthPoints, heightPoints }: PrintableDocument) 
   html,
   width: widthPoints,
   height: heightPoints,
+  // Android's WebView otherwise applies the system font scale, and the text overflows the paper.
+  textZoom: 100,
 });
 
 async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {

@@ -1,16 +1,19 @@
 import { secureSecretStorage } from './secureSecretStorage';
 
 const mockValues = new Map();
+const mockKeychainClasses = new Set();
 let mockRemainingWriteCount;
 
 // Enforces SecureStore's key alphabet and the iOS value limit.
 jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlock',
   getItemAsync: async (key) => mockValues.get(key) ?? null,
   deleteItemAsync: async (key) => mockValues.delete(key),
-  setItemAsync: async (key, value) => {
+  setItemAsync: async (key, value, options) => {
     if (!/^[\w.-]+$/.test(key) || Buffer.byteLength(value) > 2048 || mockRemainingWriteCount-- <= 0)
       throw new Error(`Cannot write ${key}`);
     mockValues.set(key, value);
+    mockKeychainClasses.add(options?.keychainAccessible);
   },
 }));
 
@@ -18,6 +21,7 @@ const KEY = 'firebase:authUser:key:[DEFAULT]';
 
 beforeEach(() => {
   mockValues.clear();
+  mockKeychainClasses.clear();
   mockRemainingWriteCount = Infinity;
 });
 
@@ -26,6 +30,12 @@ test('stores a long value under a Firebase key', async () => {
   await secureSecretStorage.setItem(KEY, value);
 
   expect(await secureSecretStorage.getItem(KEY)).toBe(value);
+});
+
+test('every keychain item stays readable while the phone is locked', async () => {
+  await secureSecretStorage.setItem(KEY, 'a'.repeat(2100));
+
+  expect([...mockKeychainClasses]).toEqual(['afterFirstUnlock']);
 });
 
 test('an interrupted write leaves the previous value', async () => {

@@ -5,6 +5,10 @@ import type { SecretStorage } from './types';
 // iOS can refuse values over 2,048 bytes, and a code point takes at most 4 bytes in UTF-8.
 const CHUNK_PATTERN = /[^]{1,500}/gu;
 
+// With the default, iOS refuses a locked phone, where an upload can still refresh its token.
+// THIS_DEVICE_ONLY keeps the secrets out of a backup that another phone restores.
+const WRITE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
 /** Says which of two chunk sets is current, so that an interrupted write leaves the old value readable. */
 interface Manifest {
   generation: 0 | 1;
@@ -50,10 +54,10 @@ export const secureSecretStorage: SecretStorage = {
     };
     await Promise.all(
       getChunkKeys(key, manifest).map((chunkKey, index) =>
-        SecureStore.setItemAsync(chunkKey, chunks[index] ?? ''),
+        SecureStore.setItemAsync(chunkKey, chunks[index] ?? '', WRITE_OPTIONS),
       ),
     );
-    await SecureStore.setItemAsync(encodeKey(key), JSON.stringify(manifest));
+    await SecureStore.setItemAsync(encodeKey(key), JSON.stringify(manifest), WRITE_OPTIONS);
     await deleteChunks(key, previous);
   },
 
