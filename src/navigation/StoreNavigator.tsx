@@ -4,18 +4,19 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 
 import { GuardedScreen } from './GuardedScreen';
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 import { TabBar } from './TabBar';
 import { useMemberRoutes } from './useMemberRoutes';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createBottomTabNavigator();
 
-const SCREEN_OPTIONS = { headerShown: false };
+const TAB_SCREEN_OPTIONS = { headerShown: false };
 
 function TabNavigator() {
   const { tabRoutes, stackRoutes } = useMemberRoutes();
   return (
-    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       {tabRoutes.map(([name, route]) => (
         <Tabs.Screen key={name} name={name}>
           {() => <GuardedScreen {...route} />}
@@ -32,7 +33,7 @@ function TabNavigator() {
 export function StoreNavigator() {
   const { stackRoutes } = useMemberRoutes();
   return (
-    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {stackRoutes.map(([name, route]) => (
         <Stack.Screen key={name} name={name}>

@@ -8,6 +8,7 @@ import { Button } from '../atoms/Button';
 import { Card } from '../atoms/Card';
 import { Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { useKeyboardDismissOnMount } from '../keyboard';
 
 interface ConfirmationDialogProps {
   title: string;
@@ -27,6 +28,7 @@ export function ConfirmationDialog({
   onAnswer,
 }: ConfirmationDialogProps) {
   const { t } = useTranslation();
+  useKeyboardDismissOnMount();
   return (
     <Portal>
       <Modal

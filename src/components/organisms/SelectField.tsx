@@ -2,7 +2,7 @@ import { matchesQuery } from '@marchante/domain';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
@@ -29,21 +29,29 @@ interface ChoiceSheetProps<Value> {
   onClose(): void;
 }
 
-export function ChoiceSheet<Value>({
-  title,
+export function ChoiceSheet<Value>({ title, onClose, ...listProps }: ChoiceSheetProps<Value>) {
+  const isSearchable = listProps.choices.length > MAX_CHOICES_WITHOUT_SEARCH;
+  return (
+    <Sheet title={title} onClose={onClose} isTall={isSearchable}>
+      <ChoiceList {...listProps} isSearchable={isSearchable} />
+    </Sheet>
+  );
+}
+
+/** Holds the query inside the sheet: a Portal renders one commit late, which resets a native text field. */
+function ChoiceList<Value>({
   choices,
   value,
   onSelect,
-  onClose,
-}: ChoiceSheetProps<Value>) {
+  isSearchable,
+}: Omit<ChoiceSheetProps<Value>, 'title' | 'onClose'> & { isSearchable: boolean }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const isSearchable = choices.length > MAX_CHOICES_WITHOUT_SEARCH;
   const matches = choices
     .filter((choice) => matchesQuery(choice.label, query))
     .slice(0, MAX_VISIBLE_CHOICES);
   return (
-    <Sheet title={title} onClose={onClose} isTall={isSearchable}>
+    <>
       {isSearchable && (
         <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />
       )}
@@ -59,7 +67,7 @@ export function ChoiceSheet<Value>({
           />
         ))}
       </RowGroup>
-    </Sheet>
+    </>
   );
 }
 
@@ -86,11 +94,6 @@ export function SelectField<Value>({
   const selectedLabel = choices.find((choice) => choice.value === value)?.label;
   const text = selectedLabel ?? t('common.choose');
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectValue(selectedValue: Value): void {
     setIsOpen(false);
     onChange(selectedValue);
@@ -101,7 +104,7 @@ export function SelectField<Value>({
       <Touchable
         aria-label={`${fieldProps.label}: ${text}`}
         disabled={disabled}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         style={[controlStyles.box, styles.box]}
       >
         <Text color={selectedLabel ? 'default' : 'secondary'} fill>

@@ -1,21 +1,25 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { useEffect, type ReactNode } from 'react';
+import BottomSheet from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { usePalette } from '@/theme/themes';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
+import {
+  DismissingBackdrop,
+  InertBackdrop,
+  SheetBackground,
+  SheetHandle,
+  UNANNOUNCED_PROPS,
+} from './sheetParts';
+import { SheetScrollView } from './SheetScrollView';
 import { IconButton } from '../atoms/IconButton';
 import { Column, Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { useKeyboardDismissOnMount } from '../keyboard';
 
 interface SheetProps {
   title: string;
@@ -32,22 +36,17 @@ interface SheetProps {
 
 const TALL_SNAP_POINTS = ['100%'];
 
-function DismissingBackdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop {...props} accessible={false} appearsOnIndex={0} disappearsOnIndex={-1} />
-  );
-}
-
-function InertBackdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior="none"
-    />
-  );
+/** Android calls the newest listener first, so a re-render must not subscribe again above a later overlay. */
+function useBackButton(isEnabled: boolean, onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+  useEffect(() => {
+    if (!isEnabled) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handlePress();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled]);
 }
 
 /** A bottom sheet that is open while it is mounted. Its content scrolls and stays above the keyboard. */
@@ -61,68 +60,60 @@ export function Sheet({
   children,
 }: SheetProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
-
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  // The Portal is above every screen, also one that a notification opens over this sheet's.
+  const isFocused = useIsFocused();
+  useBackButton(isFocused, onClose);
+  useKeyboardDismissOnMount();
 
   return (
     <Portal>
-      <BottomSheet
-        accessible={false}
-        topInset={insets.top + SPACING.sm}
-        snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
-        enableDynamicSizing={!isTall}
-        enablePanDownToClose={!isProtected}
-        enableContentPanningGesture={false}
-        onClose={onClose}
-        backdropComponent={isProtected ? InertBackdrop : DismissingBackdrop}
-        backgroundStyle={[styles.background, { backgroundColor: palette.surface }]}
-        handleStyle={styles.handle}
-        handleIndicatorStyle={{ backgroundColor: palette.border }}
+      <View
+        aria-hidden={!isFocused}
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[StyleSheet.absoluteFill, isFocused ? styles.visible : styles.hidden]}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={[
-              styles.content,
-              { paddingBottom: SPACING.lg + Math.max(insets.bottom, keyboardHeight) },
-            ]}
-          >
-            <Row style={styles.header}>
-              <Column gap="none" fill>
-                <Text variant="title" role="heading" numberOfLines={2}>
-                  {title}
-                </Text>
-                {subtitle ? (
-                  <Text variant="caption" color="secondary">
-                    {subtitle}
+        <BottomSheet
+          {...UNANNOUNCED_PROPS}
+          topInset={insets.top + SPACING.sm}
+          snapPoints={isTall ? TALL_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isTall}
+          enablePanDownToClose={!isProtected}
+          enableContentPanningGesture={false}
+          onClose={onClose}
+          backdropComponent={isProtected ? InertBackdrop : DismissingBackdrop}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
+        >
+          <SheetScrollView>
+            <View role="dialog" aria-modal aria-label={title} style={styles.content}>
+              <Row style={styles.header}>
+                <Column gap="none" fill>
+                  <Text variant="title" role="heading" numberOfLines={2}>
+                    {title}
                   </Text>
-                ) : null}
-              </Column>
-              {headerRight}
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
-            </Row>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+                  {subtitle ? (
+                    <Text variant="caption" color="secondary">
+                      {subtitle}
+                    </Text>
+                  ) : null}
+                </Column>
+                {headerRight}
+                <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              </Row>
+              {children}
+            </View>
+          </SheetScrollView>
+        </BottomSheet>
+      </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: RADIUS.pill },
-  handle: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
+  visible: { pointerEvents: 'box-none' },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   header: { marginRight: -SPACING.md },
   content: {
     gap: SPACING.md,

@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,7 @@ import { SPACING } from '@/theme/tokens';
 import { IconButton } from '../atoms/IconButton';
 import { Column, Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { useKeyboardHeight } from '../keyboard';
 
 interface ScreenProps {
   /** Without a title the screen has no header. */
@@ -43,6 +44,7 @@ export function Screen({
 
   const isTab = tabBarHeight !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
+  const bottomOffset = tabBarHeight ?? bottomInset;
   const column = !isWide && styles.column;
 
   return (
@@ -83,10 +85,15 @@ export function Screen({
           {children}
         </KeyboardAwareScrollView>
       ) : (
-        <View style={[styles.fill, styles.content, column]}>{children}</View>
+        <KeyboardPaddedView
+          bottomOffset={bottomOffset}
+          style={[styles.fill, styles.content, column]}
+        >
+          {children}
+        </KeyboardPaddedView>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: tabBarHeight ?? bottomInset }}>
+        <KeyboardStickyView offset={{ opened: bottomOffset }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
             style={[
@@ -106,6 +113,16 @@ export function Screen({
       ) : null}
     </View>
   );
+}
+
+/** Ends its content above the keyboard, whose lowest `bottomOffset` dp cover the tab bar or the safe area. */
+function KeyboardPaddedView({
+  bottomOffset,
+  style,
+  ...props
+}: ViewProps & { bottomOffset: number }) {
+  const paddingBottom = Math.max(0, useKeyboardHeight() - bottomOffset);
+  return <View style={[style, { paddingBottom }]} {...props} />;
 }
 
 const styles = StyleSheet.create({
