@@ -156,6 +156,7 @@ test('register', async ({ page }) => {
 test('sales', async ({ page }) => {
   await openStore(page, buildStore());
   await openMenuEntry(page, 'Reportes');
+  await expect(getText(page, 'No hay ventas en este periodo')).toBeVisible();
   await captureScreen(page, 'sales-report-empty');
   await press(page, 'Día anterior');
   await captureScreen(page, 'sales-report-day');
