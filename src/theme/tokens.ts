@@ -4,6 +4,8 @@ export interface Palette {
   background: string;
   surface: string;
   muted: string;
+  /** A selected part of a `muted` control. It is lighter than `muted` in both themes. */
+  raised: string;
   border: string;
   text: string;
   secondaryText: string;
@@ -16,6 +18,7 @@ export const LIGHT_PALETTE: Palette = {
   background: '#F9FAFB',
   surface: '#FFFFFF',
   muted: '#F3F4F6',
+  raised: '#FFFFFF',
   border: '#E5E7EB',
   text: '#111827',
   secondaryText: '#4B5563',
@@ -35,6 +38,7 @@ export const DARK_PALETTE: Palette = {
   background: '#0B0F19',
   surface: '#161B28',
   muted: '#1F2637',
+  raised: '#3A445E',
   border: '#2B3347',
   text: '#F3F4F6',
   secondaryText: '#A9B1C2',

@@ -31,11 +31,16 @@ export function EmptyState({ icon, title, message, tone, children }: EmptyStateP
           </Text>
         ) : null}
       </Column>
-      {children ? <Column gap="sm">{children}</Column> : null}
+      {children ? (
+        <Column gap="sm" style={styles.actions}>
+          {children}
+        </Column>
+      ) : null}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
+  actions: { minWidth: 200, marginTop: SPACING.xs },
 });

@@ -39,7 +39,7 @@ export function SegmentedControl<Value>({
             onPress={() => onChange(choice.value)}
             style={[
               styles.segment,
-              isSelected && { backgroundColor: palette.surface, borderColor: palette.border },
+              isSelected && { backgroundColor: palette.raised, borderColor: palette.border },
             ]}
           >
             <Text

@@ -81,6 +81,9 @@ export function Sheet({
           enableDynamicSizing={!isTall}
           enablePanDownToClose={!isProtected}
           enableContentPanningGesture={false}
+          // Over-drag pads the sheet below the screen, and a field's autoFocus can scroll that into view.
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           onClose={onClose}
           backdropComponent={isProtected ? InertBackdrop : DismissingBackdrop}
           backgroundComponent={SheetBackground}
