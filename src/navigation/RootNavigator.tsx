@@ -13,6 +13,7 @@ import { SignUpScreen } from '@/screens/auth/SignUpScreen';
 import { UnlockScreen } from '@/screens/auth/UnlockScreen';
 
 import type { AuthParams } from './routes/account';
+import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 import { StoreNavigator } from './StoreNavigator';
 
 const AuthStack = createNativeStackNavigator();
@@ -39,7 +40,7 @@ export function RootNavigator() {
   const memberId = useSession((state) => state.session?.activeMemberId);
   if (stage === 'active') return <StoreNavigator key={memberId} />;
   return (
-    <AuthStack.Navigator key={stage} screenOptions={{ headerShown: false }}>
+    <AuthStack.Navigator key={stage} screenOptions={STACK_SCREEN_OPTIONS}>
       {Object.entries(STAGE_SCREENS[stage]).map(([name, component]) => (
         <AuthStack.Screen key={name} name={name} component={component} />
       ))}
