@@ -79,6 +79,8 @@ test('invoices', async ({ page, context }) => {
   await captureWhenVisible(page, 'La contraseña no abre la llave', 'settings-error');
   await fillField(page, 'Contraseña de la llave', '12345678a');
   await press(page, 'Guardar');
+  await expect(getText(page, 'Datos fiscales guardados')).toBeVisible();
+  await expect(getText(page, 'Datos fiscales guardados')).toBeHidden();
 
   await press(page, 'Factura');
   await selectSale(page, 'Z-0007');

@@ -5,7 +5,7 @@ import forge from 'node-forge';
 
 import type { SealFiles } from '../../functions/src/invoices/cfdi/seal';
 
-export const TEST_SEAL_PASSWORD = '12345678a';
+const TEST_SEAL_PASSWORD = '12345678a';
 
 const UNIQUE_IDENTIFIER_OID = '2.5.4.45';
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { createCertificationControl } from '@dev/providers/certification/control';
 import {

@@ -62,8 +62,8 @@ export function InvoiceSalePickerScreen() {
               color={isSelected ? 'primary' : 'secondary'}
             />
           }
-          title={customerName ? `${sale.receiptNumber} · ${customerName}` : sale.receiptNumber}
-          subtitle={formatDayAndTime(sale.createdAtMs)}
+          title={sale.receiptNumber}
+          subtitle={[formatDayAndTime(sale.createdAtMs), customerName].filter(Boolean).join(' · ')}
           value={formatMoney(calculateNetTotal(sale))}
           trailing={isUnpaid && <Badge tone="warning" label={t('invoices.picker.unpaid')} />}
         />

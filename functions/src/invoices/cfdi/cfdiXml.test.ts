@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { findAmountViolation } from '@dev/providers/certification/amountRules';
 import { FakeCertifier } from '@dev/providers/certification/FakeCertifier';

@@ -10,9 +10,10 @@ import { escapeMarkup } from '../core/text';
 
 const VERIFICATION_URL = 'https://verificacfdi.facturaelectronica.sat.gob.mx/default.aspx';
 
+// The side margins are padding, because printing on iOS ignores @page.
 const STYLES = `
-@page { margin: 12mm }
-body { margin: 0; font: 9pt/1.4 Helvetica, Arial, sans-serif; color: #111827 }
+@page { margin: 8mm 0 }
+body { margin: 0; padding: 4mm 12mm; font: 9pt/1.4 Helvetica, Arial, sans-serif; color: #111827 }
 h1 { margin: 0; font-size: 15pt } p { margin: 0; overflow-wrap: anywhere }
 h2 { margin: 0 0 2pt; font-size: 7.5pt; letter-spacing: .5pt; text-transform: uppercase; color: #5B21B6 }
 section { display: flex; gap: 18pt; padding: 10pt 0; break-inside: avoid }

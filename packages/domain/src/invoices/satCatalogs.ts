@@ -32,7 +32,7 @@ const defineRegime = (name: string, useGroups: UseGroup[], personType?: PersonTy
 });
 
 // prettier-ignore
-export const TAX_REGIMES: Record<string, TaxRegime> = {
+const TAX_REGIMES: Record<string, TaxRegime> = {
   601: defineRegime('General de Ley Personas Morales', BUSINESS, 'company'),
   603: defineRegime('Personas Morales con Fines no Lucrativos', BUSINESS, 'company'),
   605: defineRegime('Sueldos y Salarios e Ingresos Asimilados a Salarios', PERSONAL, 'individual'),
@@ -54,7 +54,7 @@ export const TAX_REGIMES: Record<string, TaxRegime> = {
 };
 
 // prettier-ignore
-export const CFDI_USES: Record<string, { name: string; group: UseGroup }> = {
+const CFDI_USES: Record<string, { name: string; group: UseGroup }> = {
   G01: { group: 'business', name: 'Adquisición de mercancías' },
   G02: { group: 'returns', name: 'Devoluciones, descuentos o bonificaciones' },
   G03: { group: 'business', name: 'Gastos en general' },
@@ -82,7 +82,7 @@ export const CFDI_USES: Record<string, { name: string; group: UseGroup }> = {
 export const paymentFormSchema = z.enum(['01', '28', '04', '03', '02', '08']);
 export type PaymentForm = z.infer<typeof paymentFormSchema>;
 
-export const PAYMENT_FORM_NAMES: Record<PaymentForm, string> = {
+const PAYMENT_FORM_NAMES: Record<PaymentForm, string> = {
   '01': 'Efectivo',
   '02': 'Cheque nominativo',
   '03': 'Transferencia electrónica de fondos',

@@ -80,14 +80,19 @@ export function calculateIsrWithholding(baseCents: Cents): TaxAmount {
   };
 }
 
-/** Returns one sum per tax and rate. */
+/** Returns one sum per tax and rate: IVA before IEPS, and the highest rate first. */
 export function summarizeTaxes(taxes: readonly TaxAmount[]): TaxAmount[] {
   const groups = groupBy(taxes, ({ tax, rateBasisPoints }) => `${tax}/${rateBasisPoints}`);
-  return [...groups.values()].map((group) => ({
+  const sums = [...groups.values()].map((group) => ({
     ...(group[0] as TaxAmount),
     baseCents: sumCents(group.map((tax) => tax.baseCents)),
     amountCents: sumTaxAmounts(group),
   }));
+  return sums.sort(
+    (first, second) =>
+      second.tax.localeCompare(first.tax) ||
+      (second.rateBasisPoints ?? -1) - (first.rateBasisPoints ?? -1),
+  );
 }
 
 /** `IVA 16%`, `IEPS 26.5%` or `IVA exento`. */
