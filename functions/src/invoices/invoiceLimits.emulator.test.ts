@@ -5,7 +5,6 @@ import {
   MAX_GLOBAL_INVOICE_SALE_COUNT,
   splitIntoChunks,
 } from '@marchante/domain';
-
 import { admin } from '@test/emulatorPhone';
 
 import { getInvoiceLocation } from './invoiceDocument';
