@@ -65,7 +65,11 @@ export function Button({
   fill,
 }: ButtonProps) {
   const palette = usePalette();
-  const colors = getButtonColors(palette, variant);
+  // A disabled primary button often says why, so it turns grey instead of fading.
+  const isGrey = variant === 'primary' && disabled && !isLoading;
+  const colors = isGrey
+    ? ({ fill: palette.border, border: palette.border, content: 'secondary' } as const)
+    : getButtonColors(palette, variant);
   return (
     <Touchable
       aria-label={detail ? `${label} ${detail}` : label}
@@ -76,6 +80,7 @@ export function Button({
         styles.button,
         styles[size],
         fill && styles.fill,
+        isGrey && styles.opaque,
         { backgroundColor: colors.fill, borderColor: colors.border },
       ]}
     >
@@ -121,5 +126,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg + SPACING.xs,
   },
   fill: { flex: 1 },
+  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

@@ -16,7 +16,7 @@ export function Touchable({ style, disabled, ...props }: TouchableProps) {
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

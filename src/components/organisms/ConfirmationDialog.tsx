@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -41,7 +41,9 @@ export function ConfirmationDialog({
           <Text variant="title" role="heading">
             {title}
           </Text>
-          <Text color="secondary">{message}</Text>
+          <ScrollView style={styles.message}>
+            <Text color="secondary">{message}</Text>
+          </ScrollView>
           <Row align="stretch" style={styles.actions}>
             <Button
               fill
@@ -64,7 +66,14 @@ export function ConfirmationDialog({
 }
 
 const styles = StyleSheet.create({
-  modal: { width: '88%', maxWidth: 420, alignSelf: 'center', borderRadius: RADIUS.pill },
-  card: { padding: SPACING.lg + SPACING.xs, borderRadius: RADIUS.pill },
+  modal: {
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '92%',
+    alignSelf: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  message: { flexGrow: 0 },
+  card: { flexShrink: 1, padding: SPACING.lg + SPACING.xs, borderRadius: RADIUS.pill },
   actions: { marginTop: SPACING.md },
 });

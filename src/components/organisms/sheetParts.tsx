@@ -50,6 +50,6 @@ export function SheetHandle(props: BottomSheetHandleProps) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: RADIUS.pill },
+  background: { borderTopLeftRadius: RADIUS.pill, borderTopRightRadius: RADIUS.pill },
   handle: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs },
 });

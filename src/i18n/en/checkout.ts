@@ -21,7 +21,7 @@ export const checkout: typeof spanish = {
   noResultsMessage: 'Check the name, or sell it with a name and a price.',
   empty: {
     title: 'Scan or search for a product',
-    favoritesTitle: 'Your favourites go here',
+    favoritesTitle: 'Your favorites go here',
     favoritesMessage: 'Mark them in Products to sell them with one tap.',
   },
   firstProduct: {
@@ -32,7 +32,7 @@ export const checkout: typeof spanish = {
   },
   line: {
     edit: 'Edit {{name}}',
-    presentation: 'Presentation',
+    presentation: 'Selling unit',
     quantity: 'Quantity',
     price: 'Price',
     pricePerKilo: 'Price per kilo',

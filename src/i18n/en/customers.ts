@@ -63,7 +63,7 @@ export const customers: typeof spanish = {
     subtitle: 'Statement for {{name}} as of {{date}}',
     carried: 'Previous balance',
     owes: 'Balance due',
-    inFavor: 'Balance in your favour',
+    inFavor: 'Balance in your favor',
     footer: 'Thank you for your business.',
   },
   payment: {

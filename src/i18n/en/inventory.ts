@@ -100,7 +100,7 @@ export const inventory: typeof spanish = {
   },
   templateZones: {
     tableLeft: 'Left',
-    tableCenter: 'Centre',
+    tableCenter: 'Center',
     tableRight: 'Right',
     crates: 'Crates',
     storeroom: 'Storeroom',

@@ -3,7 +3,7 @@ import type { navigation as spanish } from '../es/navigation';
 export const navigation: typeof spanish = {
   sections: {
     sales: 'Sales',
-    goods: 'Goods',
+    goods: 'Stock',
     store: 'Your store',
   },
   routes: {
@@ -19,7 +19,7 @@ export const navigation: typeof spanish = {
     Reports: 'Reports',
     Invoices: 'Invoices',
     PriceLists: 'Price lists',
-    StorefrontSettings: 'Online storefront',
+    StorefrontSettings: 'Online store',
     FloorPlan: 'Floor plan',
     Suppliers: 'Suppliers',
     Team: 'Team',

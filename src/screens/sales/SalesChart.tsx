@@ -65,7 +65,7 @@ export function SalesChart({ bars, selectedIndex, onSelect }: SalesChartProps) {
               width={slotWidth}
               height={PLOT_BOTTOM}
               rx={4}
-              fill={palette.tones.accent.fill}
+              fill={palette.muted}
             />
             {ticks.map((cents) => (
               <G key={cents} transform={`translate(0 ${getY(cents)})`}>

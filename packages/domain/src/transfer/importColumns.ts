@@ -93,10 +93,10 @@ const HEADER_PATTERNS: [ImportField, string][] = [
   ['isFavorite', 'favorito|favou?rite'],
   ['isPublished', 'publicado|published'],
   ['isArchived', 'archivado|archived'],
-  ['presentationLabel', 'nombre presentacion|presentation name'],
-  ['presentationKind', 'tipo presentacion|presentation type'],
-  ['factor', 'contenido presentacion|presentation contents'],
-  ['presentationBarcode', 'codigo presentacion|presentation barcode'],
+  ['presentationLabel', 'nombre presentacion|selling unit name'],
+  ['presentationKind', 'tipo presentacion|selling unit type'],
+  ['factor', 'contenido presentacion|selling unit contents'],
+  ['presentationBarcode', 'codigo presentacion|selling unit barcode'],
 ];
 
 const HEADER_MATCHERS = HEADER_PATTERNS.map(
