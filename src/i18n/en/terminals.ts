@@ -17,7 +17,7 @@ export const terminals: typeof spanish = {
   sheetTitle: 'Terminal payment',
   point: {
     readyTitle: 'Have your Point at hand',
-    readyMessage: 'The amount goes to the terminal with serial {{serialNumber}}.',
+    readyMessage: 'The amount goes to the terminal whose serial ends in {{serialNumber}}.',
     send: 'Send to the terminal',
     sendAgain: 'Send again',
     otherMethod: 'Take another payment',
@@ -124,7 +124,7 @@ export const terminals: typeof spanish = {
     ready: 'When you charge, choose Terminal.',
     chooseTerminal: 'Choose your terminal. The serial number is on its label.',
     terminals: 'Point terminals',
-    serialNumber: 'Serial {{serialNumber}}',
+    serialNumber: 'Serial …{{serialNumber}}',
     inUse: 'In use',
     emptyTitle: 'Your account has no terminals',
     emptyMessage: 'Sign in on your Point with this account and assign it a store and a register.',

@@ -15,7 +15,7 @@ export const terminals = {
   sheetTitle: 'Cobro con terminal',
   point: {
     readyTitle: 'Ten a la mano tu Point',
-    readyMessage: 'El importe se envía a la terminal con serie {{serialNumber}}.',
+    readyMessage: 'El importe se envía a la terminal cuya serie termina en {{serialNumber}}.',
     send: 'Enviar a la terminal',
     sendAgain: 'Enviar de nuevo',
     otherMethod: 'Cobrar de otra forma',
@@ -125,7 +125,7 @@ export const terminals = {
     ready: 'Al cobrar, elige Terminal.',
     chooseTerminal: 'Elige tu terminal. El número de serie está en su etiqueta.',
     terminals: 'Terminales Point',
-    serialNumber: 'Serie {{serialNumber}}',
+    serialNumber: 'Serie …{{serialNumber}}',
     inUse: 'En uso',
     emptyTitle: 'Tu cuenta no tiene terminales',
     emptyMessage: 'Inicia sesión en tu Point con esta cuenta y asígnale una sucursal y una caja.',

@@ -6,6 +6,6 @@ export function parseTerminalId(terminalId: string) {
   const [model = '', serialNumber = ''] = terminalId.split('__');
   return {
     model: model.replace(/_/g, ' '),
-    serialNumber: `…${serialNumber.slice(-SERIAL_SUFFIX_LENGTH)}`,
+    serialNumber: serialNumber.slice(-SERIAL_SUFFIX_LENGTH),
   };
 }
