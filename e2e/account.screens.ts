@@ -141,7 +141,7 @@ test('shared phone', async ({ page }) => {
     .get();
   await cashiers.docs[0]?.ref.update({ active: false, claimsVersion: 2 });
   await setConnected(page, true);
-  await captureWhenShown(page, /La tienda no los aceptó/, 'account-deactivated-blocked');
+  await captureWhenShown(page, /La tienda rechazó el envío/, 'account-deactivated-blocked');
   await cashiers.docs[0]?.ref.update({ uploadDeadlineMs: Date.now() + DAY_MS, claimsVersion: 3 });
   await captureWhenShown(page, /Todas tus ventas ya se subieron/, 'account-deactivated');
 });

@@ -122,7 +122,7 @@ export const account: typeof spanish = {
     uploading: 'Keep the app open until it finishes.',
     offline: 'Connect to the internet so that the owner receives them.',
     undeliverable:
-      'The store did not accept them. They stay on this phone; ask the owner to check your access in Team.',
+      'The store refused the upload. Everything stays on this phone; ask the owner to check your access in Team.',
   },
   signOut: {
     action: 'Sign out',

@@ -119,7 +119,7 @@ export const account = {
     uploading: 'Deja la app abierta hasta que termine.',
     offline: 'Conéctate a internet para que le lleguen al dueño.',
     undeliverable:
-      'La tienda no los aceptó. Siguen en este teléfono; pide al dueño que revise tu acceso en Equipo.',
+      'La tienda rechazó el envío. Todo sigue en este teléfono; pide al dueño que revise tu acceso en Equipo.',
   },
   signOut: {
     action: 'Cerrar sesión',
