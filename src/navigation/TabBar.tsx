@@ -10,7 +10,7 @@ import { Icon } from '@/components/atoms/Icon';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { usePalette } from '@/theme/themes';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens';
 
 import { TAB_ICONS, type TabName } from './useMemberRoutes';
 
@@ -46,7 +46,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <Icon name={TAB_ICONS[name]} color={color} />
             </View>
-            <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {label}
             </Text>
           </Touchable>

@@ -9,6 +9,7 @@ export interface Palette {
   border: string;
   text: string;
   secondaryText: string;
+  placeholder: string;
   primary: string;
   onPrimary: string;
   tones: Record<Tone, { text: string; fill: string }>;
@@ -22,6 +23,7 @@ export const LIGHT_PALETTE: Palette = {
   border: '#E5E7EB',
   text: '#111827',
   secondaryText: '#4B5563',
+  placeholder: '#6B7280',
   primary: '#7C3AED',
   onPrimary: '#FFFFFF',
   tones: {
@@ -42,6 +44,7 @@ export const DARK_PALETTE: Palette = {
   border: '#2B3347',
   text: '#F3F4F6',
   secondaryText: '#A9B1C2',
+  placeholder: '#838DA3',
   primary: '#A78BFA',
   onPrimary: '#1E1145',
   tones: {
@@ -62,6 +65,9 @@ export const RADIUS = { key: 10, card: 12, pill: 20 } as const;
 export const TOUCH_TARGET_SIZE = 48;
 export const PRIMARY_ACTION_HEIGHT = 56;
 export const TABLET_MIN_WIDTH = 768;
+
+/** Caps system text scaling for one-line labels that share a row equally, such as tabs. */
+export const COMPACT_MAX_FONT_SCALE = 1.1;
 
 export const FONTS = {
   regular: 'Inter_400Regular',

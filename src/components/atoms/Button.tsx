@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import type { IconName } from '@/theme/icons';
 import { usePalette } from '@/theme/themes';
 import {
+  COMPACT_MAX_FONT_SCALE,
   PRIMARY_ACTION_HEIGHT,
   RADIUS,
   SPACING,
@@ -96,6 +97,7 @@ export function Button({
         align={detail ? 'left' : 'center'}
         fill={Boolean(detail)}
         style={styles.label}
+        {...(size === 'compact' && { maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE })}
       >
         {label}
       </Text>

@@ -62,7 +62,7 @@ export function useControlStyles({
       },
     ],
     input: [styles.input, { color: palette.text }],
-    placeholderColor: palette.secondaryText,
+    placeholderColor: palette.placeholder,
   };
 }
 

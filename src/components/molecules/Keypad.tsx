@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { usePalette } from '@/theme/themes';
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { Icon } from '../atoms/Icon';
 import { Column, Row } from '../atoms/Stack';
@@ -17,7 +18,6 @@ const KEY_ROWS = [
   ['.', '0', BACKSPACE],
 ];
 const MAX_WHOLE_DIGIT_COUNT = 6;
-const TALL_SCREEN_MIN_HEIGHT = 760;
 
 function applyKey(text: string, key: string, decimalCount: number): string {
   if (key === BACKSPACE) return text.slice(0, -1);
@@ -41,7 +41,7 @@ interface KeypadProps {
 export function Keypad({ value, onChange, decimalCount }: KeypadProps) {
   const { t } = useTranslation();
   const backgroundColor = usePalette().muted;
-  const minHeight = useWindowDimensions().height >= TALL_SCREEN_MIN_HEIGHT ? 54 : TOUCH_TARGET_SIZE;
+  const minHeight = useIsShortScreen() ? TOUCH_TARGET_SIZE : 54;
   return (
     <Column gap="sm">
       {KEY_ROWS.map((keys) => (

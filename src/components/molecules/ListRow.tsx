@@ -31,6 +31,7 @@ export function ListRow({
   hasChevron,
   onPress,
 }: ListRowProps) {
+  const hasTrailingColumn = Boolean(value || detail || trailing);
   const content = (
     <>
       {leading}
@@ -44,15 +45,17 @@ export function ListRow({
           </Text>
         ) : null}
       </Column>
-      <Column gap="none" align="flex-end" style={styles.trailing}>
-        {value ? <Text variant="bodyStrong">{value}</Text> : null}
-        {detail ? (
-          <Text variant="caption" color="secondary" align="right">
-            {detail}
-          </Text>
-        ) : null}
-        {trailing}
-      </Column>
+      {hasTrailingColumn && (
+        <Column gap="none" align="flex-end" style={styles.trailing}>
+          {value ? <Text variant="bodyStrong">{value}</Text> : null}
+          {detail ? (
+            <Text variant="caption" color="secondary" align="right">
+              {detail}
+            </Text>
+          ) : null}
+          {trailing}
+        </Column>
+      )}
       {hasChevron && <Icon name="chevron-right" color="secondary" />}
     </>
   );

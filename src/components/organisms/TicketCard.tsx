@@ -1,5 +1,6 @@
 import type { Ticket } from '@marchante/domain';
 import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../atoms/Card';
 import { Divider } from '../atoms/Divider';
@@ -10,7 +11,7 @@ import { ValueRow } from '../molecules/ValueRow';
 export function TicketCard({ ticket }: { ticket: Ticket }) {
   return (
     <Card>
-      <Row wrap justify="space-between">
+      <Row wrap justify="space-between" style={styles.header}>
         <Text variant="bodyStrong">{ticket.title}</Text>
         <Text variant="caption" color="secondary">
           {ticket.subtitle}
@@ -32,3 +33,5 @@ export function TicketCard({ ticket }: { ticket: Ticket }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ header: { rowGap: 0 } });

@@ -69,7 +69,14 @@ export function Screen({
               />
             </View>
           )}
-          <Text variant="title" role="heading" numberOfLines={1} style={styles.title}>
+          <Text
+            variant="title"
+            role="heading"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            minimumFontScale={0.7}
+            style={styles.title}
+          >
             {title}
           </Text>
           {headerRight}

@@ -6,7 +6,8 @@ export const billing: typeof spanish = {
     purchase_pending: 'Mercado Pago is still processing your payment.',
     purchase_incomplete:
       'The payment was not completed. Nothing was charged and your plan is unchanged.',
-    payer_email_refused: 'Mercado Pago refused that e-mail. Use the one of your Mexican account.',
+    payer_email_refused:
+      'Mercado Pago refused that email. Use the email of your account in Mexico.',
   },
   itemTypes: {},
   planName: '{{plan}} plan',
@@ -33,8 +34,8 @@ export const billing: typeof spanish = {
     terms: 'You pay today and it renews every month. Cancel at any time.',
     replacementTerms:
       'You pay today and it replaces your current subscription. Its remaining days are not refunded.',
-    email: 'Mercado Pago e-mail',
-    emailHint: 'That of the account you will pay with.',
+    email: 'Mercado Pago email',
+    emailHint: 'The email of the account you will pay with.',
     submit: 'Pay with Mercado Pago',
     waiting: 'Waiting for the payment',
   },

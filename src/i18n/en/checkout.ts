@@ -18,7 +18,7 @@ export const checkout: typeof spanish = {
   draftNotSaved: 'The phone is out of space. If you close the app, this sale is lost.',
   lastSale: 'Last sale',
   sellUnlisted: 'Sell it anyway',
-  noResultsMessage: 'Check the name, or sell it with a name and a price.',
+  noResultsMessage: 'Check the spelling, or sell it as a custom item.',
   empty: {
     title: 'Scan or search for a product',
     favoritesTitle: 'Your favorites go here',
@@ -26,7 +26,7 @@ export const checkout: typeof spanish = {
   },
   firstProduct: {
     title: 'Add your first product',
-    message: 'Scan it, give it a name and a price, and you can charge for it.',
+    message: 'Scan it, enter its name and price, and start selling.',
     scan: 'Scan a product',
     import: 'Import a file',
   },
@@ -47,7 +47,7 @@ export const checkout: typeof spanish = {
   },
   discount: {
     title: 'Discount',
-    sale: 'Discount on the sale',
+    sale: 'Sale discount',
     percent: 'Percent',
     amount: 'Pesos',
     none: 'None',
@@ -57,7 +57,7 @@ export const checkout: typeof spanish = {
   },
   menu: {
     title: 'Sale options',
-    addUnlisted: 'Add something with no barcode',
+    addUnlisted: 'Add a custom item',
     clear: 'Clear the sale',
     cleared: 'Sale cleared',
     clearPaidTitle: 'Clear a sale with payments?',

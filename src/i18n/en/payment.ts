@@ -1,11 +1,11 @@
 import type { payment as spanish } from '../es/payment';
 
 export const payment: typeof spanish = {
-  title: 'Charge',
+  title: 'Payment',
   finish: 'Finish sale',
   addPayment: 'Add payment',
   remaining: 'Left to pay',
-  partOf: 'This payment, of {{amount}}',
+  partOf: 'This part of {{amount}}',
   exact: 'Exact',
   tendered: 'Received',
   change: 'Change',
@@ -27,7 +27,7 @@ export const payment: typeof spanish = {
   },
   split: {
     action: 'Split payment',
-    cancel: 'Do not split',
+    cancel: 'Undo split',
     hint: 'How much of {{amount}} is paid first?',
     confirm: 'Choose how to pay',
   },
@@ -44,12 +44,12 @@ export const payment: typeof spanish = {
     available: 'Available',
     overLimitTitle: 'Over their credit limit',
     overLimit: 'Only {{amount}} is available.',
-    useAvailable: 'Put {{amount}} on credit and charge the rest',
+    useAvailable: 'Put only {{amount}} on credit',
   },
   receipt: {
     giveChange: 'Change due',
     completed: 'Sale finished',
-    savedOffline: 'Saved. It uploads when the signal returns',
+    savedOffline: 'Saved. Uploads when back online',
     saved: 'Sale saved',
     newSale: 'New sale',
     shareText: 'As a message',

@@ -127,7 +127,7 @@ export const catalog = {
     isOfferedHint: 'Apágalo si no vendes esta combinación',
     price: 'Precio propio',
     cost: 'Costo propio',
-    sameAsModel: 'El del modelo',
+    sameAsModel: 'El mismo',
   },
   archived: {
     title: 'Producto archivado',

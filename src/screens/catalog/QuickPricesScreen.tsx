@@ -142,7 +142,6 @@ function PriceRow({ product, previousCents, onPress }: PriceRowProps) {
           />
         )
       }
-      hasChevron
       onPress={onPress}
     />
   );

@@ -1,6 +1,6 @@
 import { getCategoryAppearance, getProductChoices, type ProductChoice } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -10,6 +10,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { useFavoriteProducts } from '@/hooks/catalog/useFavoriteProducts';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { SPACING } from '@/theme/tokens';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { formatProductPrice } from './formatUnitPrice';
 
@@ -20,6 +21,7 @@ const NEXT_TILE_HINT_WIDTH = 16;
 function FavoriteTile({ choice, style }: { choice: ProductChoice; style: ViewStyle }) {
   const { t } = useTranslation();
   const { selectChoice } = useCheckoutActions();
+  const isShortScreen = useIsShortScreen();
   const price = formatProductPrice(t, choice.product);
   return (
     <Touchable
@@ -28,8 +30,12 @@ function FavoriteTile({ choice, style }: { choice: ProductChoice; style: ViewSty
       style={style}
     >
       <Card style={styles.tile}>
-        <IconTile {...getCategoryAppearance(choice.product.category)} size={32} />
-        <Text variant="captionStrong" numberOfLines={1} style={styles.name}>
+        {!isShortScreen && (
+          <View style={styles.icon}>
+            <IconTile {...getCategoryAppearance(choice.product.category)} size={32} />
+          </View>
+        )}
+        <Text variant="captionStrong" numberOfLines={1}>
           {choice.name}
         </Text>
         <Text variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
@@ -87,7 +93,7 @@ export function FavoriteGrid() {
 
 const styles = StyleSheet.create({
   tile: { padding: 10, gap: 0 },
-  name: { marginTop: 6 },
+  icon: { marginBottom: 6 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   stripContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs, paddingBottom: SPACING.lg },

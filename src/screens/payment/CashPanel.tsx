@@ -8,8 +8,7 @@ import { Text, type ContentColor } from '@/components/atoms/Text';
 import { Keypad } from '@/components/molecules/Keypad';
 import { PresetKeys } from '@/components/molecules/PresetKeys';
 import { SPACING } from '@/theme/tokens';
-
-import { useIsShortScreen } from './PaymentLayout';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 interface CashPanelProps {
   dueCents: Cents;

@@ -7,9 +7,8 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useFeature } from '@/hooks/useAccess';
 import { usePalette } from '@/theme/themes';
-import { RADIUS } from '@/theme/tokens';
-
-import { useIsShortScreen } from './PaymentLayout';
+import { COMPACT_MAX_FONT_SCALE, RADIUS } from '@/theme/tokens';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 const METHOD_ICONS = {
   cash: 'cash',
@@ -60,7 +59,13 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
             style={[styles.method, { minHeight }, isSelected ? selectedColors : restingColors]}
           >
             <Icon name={isLocked ? 'lock-outline' : METHOD_ICONS[method]} color={color} />
-            <Text variant="label" color={color} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {method === 'transfer' ? t('payment.transferShort') : label}
             </Text>
           </Touchable>

@@ -1,7 +1,6 @@
 import { formatMoney, type Cents, type SalePayment } from '@marchante/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -12,13 +11,9 @@ import { HardwareScannerField } from '@/components/organisms/HardwareScannerFiel
 import { Screen } from '@/components/templates/Screen';
 import type { PaymentController } from '@/hooks/payment/usePayment';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { ExchangeNotice } from '../sales/ExchangeNotice';
-
-const ROOMY_SCREEN_MIN_HEIGHT = 760;
-
-/** On a short screen Payment tightens, so that the whole keypad stays in view. */
-export const useIsShortScreen = () => useWindowDimensions().height < ROOMY_SCREEN_MIN_HEIGHT;
 
 interface PaymentLayoutProps {
   controller: PaymentController;

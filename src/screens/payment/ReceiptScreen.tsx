@@ -19,8 +19,8 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { SPACING } from '@/theme/tokens';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
-import { useIsShortScreen } from './PaymentLayout';
 import { SaleActions } from '../shared/SaleActions';
 
 export function ReceiptScreen() {
