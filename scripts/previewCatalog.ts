@@ -69,6 +69,8 @@ async function previewCatalog(): Promise<void> {
   const mapping = table.detectedMapping;
   if (!hasRequiredColumns(mapping))
     throw new Error(`${t('transfer.import.missingColumns')} (${table.headers.join(', ')})`);
+  if (table.unreadSheetNames.length > 0)
+    console.warn(t('transfer.import.unreadSheets', { names: table.unreadSheetNames.join(', ') }));
 
   const plan = planImport(table, mapping, {
     products: [],

@@ -160,6 +160,9 @@ export const catalog: typeof spanish = {
     file_too_many_rows: 'The file has over 50,000 rows. Split it into parts.',
     file_empty: 'The file has no product rows.',
     file_unreadable: 'The file could not be read. Save it as .xlsx or .csv, without a password.',
+    file_unsupported_encoding:
+      'The accents cannot be read because the file was saved as a Macintosh or MS-DOS CSV. Save it as .xlsx or “CSV UTF-8”.',
+    file_several_tables: 'The file has several lists side by side. Put them one below the other.',
     file_unclosed_quote:
       'Row {{row}} has an unclosed quote ("). Correct it, or save the file as .xlsx.',
   },

@@ -83,6 +83,7 @@ export const transfer: typeof spanish = {
     reading: 'Reading the file…',
     columns: 'Columns',
     columnsHint: 'Tap a field to choose the column it comes from.',
+    unreadSheets: 'Only one sheet is read. Save these as separate files to import them: {{names}}.',
     missingColumns: 'The name or price column was not found',
     missingColumnsHint:
       'Choose them below. Without them, only products you already have are updated.',

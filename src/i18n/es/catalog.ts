@@ -159,6 +159,10 @@ export const catalog = {
     file_too_many_rows: 'El archivo tiene más de 50,000 filas. Divídelo en partes.',
     file_empty: 'El archivo no tiene filas de productos.',
     file_unreadable: 'No se pudo leer el archivo. Guárdalo como .xlsx o .csv, sin contraseña.',
+    file_unsupported_encoding:
+      'Los acentos no se pueden leer porque el archivo se guardó como CSV de Macintosh o MS-DOS. Guárdalo como .xlsx o «CSV UTF-8».',
+    file_several_tables:
+      'El archivo tiene varias listas, una al lado de otra. Ponlas una debajo de otra.',
     file_unclosed_quote:
       'La fila {{row}} tiene comillas (") sin cerrar. Corrígela o guarda el archivo como .xlsx.',
   },

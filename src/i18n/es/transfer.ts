@@ -82,6 +82,8 @@ export const transfer = {
     reading: 'Leyendo el archivo…',
     columns: 'Columnas',
     columnsHint: 'Toca un dato para elegir de qué columna se toma.',
+    unreadSheets:
+      'Solo se lee una hoja. Guarda estas en archivos aparte para importarlas: {{names}}.',
     missingColumns: 'No se encontró la columna del nombre o la del precio',
     missingColumnsHint: 'Elígelas abajo. Sin ellas solo se actualizan productos que ya tienes.',
     unnamedColumn: 'Columna {{number}}',

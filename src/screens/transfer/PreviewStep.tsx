@@ -54,6 +54,7 @@ export function PreviewStep({
   const outcomes = OUTCOMES.filter(countEntries);
   const [outcome, setOutcome] = useState(outcomes[0] ?? 'create');
   const changeCount = countEntries('create') + countEntries('update');
+  const { unreadSheetNames } = source.table;
   const withTotal = (count: number) => ({ count, total: formatCount(count) });
 
   return (
@@ -108,6 +109,12 @@ export function PreviewStep({
                 }
               />
             </RowGroup>
+            {unreadSheetNames.length > 0 && (
+              <Notice
+                tone="warning"
+                message={t('transfer.import.unreadSheets', { names: unreadSheetNames.join(', ') })}
+              />
+            )}
             {countEntries('skip') > 0 && outcome !== 'skip' && (
               <Notice
                 tone="warning"

@@ -90,6 +90,14 @@ describe('files as people save them', () => {
     ['spaces after separators', CLEAN_FILE.replace(',"', ', "').replace(',8', ', 8')],
     ['a currency format', CLEAN_FILE.replace('1234.50', '"$1,234.50"').replace('-2', '(2)')],
     ['a barcode with thousands separators', CLEAN_FILE.replace('036000291452', '"36,000,291,452"')],
+    [
+      'a barcode with points between thousands',
+      CLEAN_FILE.replace('036000291452', '36.000.291.452'),
+    ],
+    [
+      'codes under a header that usually means the name',
+      CLEAN_FILE.replace('Código,Nombre', 'Artículo,Descripción'),
+    ],
     ['a lost leading zero', CLEAN_FILE.replace('036000291452', '36000291452')],
     [
       'semicolons and decimal commas',
@@ -130,6 +138,48 @@ describe('files as people save them', () => {
     const products = await previewProducts('Código,Nombre,Precio\nS/C,Lima,5\n0,Pera,6');
 
     expect(products.map(({ barcodes }) => barcodes)).toEqual([[], []]);
+  });
+
+  test.each([' ', '/', ' / '])('two barcodes separated by "%s" stay two', async (separator) => {
+    const barcodes = ['7501000000012', '7501000000029'];
+
+    expect(
+      await previewProducts(`Código,Nombre,Precio\n${barcodes.join(separator)},Sal,9`),
+    ).toMatchObject([{ barcodes }]);
+  });
+
+  test('brackets tell the sale price from the cost and the wholesale price', async () => {
+    const products = await previewProducts(
+      'Producto,Precio (compra),Precio (mayoreo),Precio (venta)\nSal,5,7,9',
+    );
+
+    expect(products).toMatchObject([{ costCents: 500, priceCents: 900 }]);
+  });
+
+  test.each(['Precio por kilo,Existencia', 'Precio,Existencia (kg)'])(
+    'the headers %s mean that products are sold by weight',
+    async (headers) => {
+      expect(await previewProducts(`Producto,${headers}\nFrijol,38,12`)).toMatchObject([
+        { baseUnit: 'kg', stockMilli: 12_000 },
+      ]);
+    },
+  );
+
+  test('Existencia is the stock when the file also has Inventario', async () => {
+    const products = await previewProducts('Nombre,Precio,Inventario,Existencia\nSal,9,1,30');
+
+    expect(products).toMatchObject([{ stockMilli: 30_000 }]);
+  });
+
+  test('a workbook names its other sheets with products, which are not read', async () => {
+    const sheet = [
+      ['Nombre', 'Precio'],
+      ['Sal', 9],
+    ];
+
+    const table = await readSpreadsheet(createPickedFile(buildWorkbook(sheet, [['Notas']], sheet)));
+
+    expect(table.unreadSheetNames).toEqual(['Sheet3']);
   });
 
   test('a weight with a decimal comma follows the prices', async () => {
@@ -191,6 +241,15 @@ describe('other programs', () => {
     expect(products).toMatchObject([{ sku: '7', isOpenPrice: true, tracksStock: false }]);
   });
 
+  test("Loyverse's tax column sets the IVA of a model's variants", async () => {
+    const products = await previewProducts(
+      'Handle,Nombre,Opción 1 valor,Precio [Centro],"Impuesto - ""IVA"" (16%)"\n' +
+        'polo,Polo,M,199.00,Y\npolo,,G,199.00,\npan,Pan,,3.00,N',
+    );
+
+    expect(products.map(({ taxRate }) => taxRate)).toEqual(['iva16', 'iva16', 'iva0']);
+  });
+
   test('Square', async () => {
     const products = await previewProducts(
       'Token,Item Name,Variation Name,SKU,Description,Price,Online Sale Price,Current Quantity Main\n' +
@@ -225,6 +284,7 @@ describe('skipped rows', () => {
     ['2,Tela,19.50,1,yarda', 'unsupported_unit'],
     ['1,Atún,19.50,1,', 'duplicate_code'],
     [`2,${'a'.repeat(121)},19.50,1,`, 'too_long'],
+    ['2,AtÃºn,19.50,1,', 'damaged_text'],
     [',Total,99.00,7,', 'total_row'],
   ])('%s is listed with %s', async (line, expectedReason) => {
     const content = `Código,Nombre,Precio,Existencia,Unidad\n1,Sal,9.00,1,\n${line}\n3,Pan,3.00,1,`;
@@ -254,6 +314,10 @@ describe('refused files', () => {
     ['file_empty', 'Nombre,Precio\n'],
     ['file_unreadable', '%PDF-1.7'],
     ['file_unreadable', Buffer.from([0x50, 0x4b, 3, 4, 0, 0])],
+    // "Piña" as Excel's CSV (Macintosh) and CSV (MS-DOS) write it.
+    ['file_unsupported_encoding', Buffer.from('Nombre,Precio\rPi\x96a,9', 'latin1')],
+    ['file_unsupported_encoding', Buffer.from('Nombre,Precio\r\nPi\xa4a,9', 'latin1')],
+    ['file_several_tables', 'Producto,Precio,,Producto,Precio\nSal,9,,Pan,3'],
     ['file_unclosed_quote', 'Nombre,Precio\n"Sal,9\nPan,3'],
   ])('%s', async (code, content) => {
     await expect(planFile(content)).rejects.toMatchObject({ code });

@@ -5,6 +5,7 @@ import {
   buildImportTable,
   findHighestScoring,
   HEADER_SEARCH_ROW_COUNT,
+  isCatalogSheet,
   MAX_IMPORT_BYTE_COUNT,
   MAX_IMPORT_ROW_COUNT,
   scoreSheet,
@@ -38,26 +39,44 @@ function readWorksheet(worksheet: WorkSheet): SheetCell[][] {
   return rows.map((cells) => Array.from({ length }, (_, index) => readCell(cells?.[index])));
 }
 
-function readWorkbook(bytes: Uint8Array): SheetCell[][] {
+function readSheets(bytes: Uint8Array) {
   try {
     const { Sheets } = read(bytes, {
       dense: true,
       cellDates: true,
       sheetRows: MAX_PARSED_ROW_COUNT,
     });
-    return findHighestScoring(Object.values(Sheets).map(readWorksheet), scoreSheet) ?? [];
+    return Object.entries(Sheets).map(([name, sheet]) => ({ name, rows: readWorksheet(sheet) }));
   } catch (error) {
     throw new AppError('file_unreadable', { cause: error });
   }
 }
 
+function readWorkbook(bytes: Uint8Array): ImportTable {
+  const sheets = readSheets(bytes);
+  const chosenSheet = findHighestScoring(sheets, ({ rows }) => scoreSheet(rows));
+  const unreadSheets = sheets.filter(
+    (sheet) => sheet !== chosenSheet && isCatalogSheet(sheet.rows),
+  );
+  return buildImportTable(
+    chosenSheet?.rows ?? [],
+    unreadSheets.map(({ name }) => name),
+  );
+}
+
+/** Read as Windows-1252, the accents of Excel's Macintosh and MS-DOS formats are symbols inside words. */
+const hasMisreadAccents = (text: string) =>
+  !/[áíóúñÁÓÑ]/.test(text) && /[a-z][‡Ž‚„¢£¤¥]|[a-z][–—œ¡][a-z]/i.test(text);
+
 function readDelimitedText(bytes: Uint8Array): SheetCell[][] {
+  const isUtf8Text = isUtf8(bytes);
   // A byte order mark overrides the label, which covers Excel's UTF-16.
-  const text = legacyHookDecode(bytes, isUtf8(bytes) ? 'utf-8' : 'windows-1252')
+  const text = legacyHookDecode(bytes, isUtf8Text ? 'utf-8' : 'windows-1252')
     .replace(/\r\n?/g, '\n')
     // Papa Parse takes a quote after a space as text.
     .replace(/(^|[,;\t|]) *("[^"]*(?:""[^"]*)*")/gm, '$1$2');
   if (/^%PDF|[\u0001-\u0008]/.test(text.slice(0, 1000))) throw new AppError('file_unreadable');
+  if (!isUtf8Text && hasMisreadAccents(text)) throw new AppError('file_unsupported_encoding');
 
   const parseRows = (delimiter: string | undefined, preview: number) =>
     Papa.parse<string[]>(text, { delimiter, preview, newline: '\n', fastMode: false });
@@ -79,5 +98,5 @@ export async function readSpreadsheet(file: PickedFile): Promise<ImportTable> {
   const isWorkbook = WORKBOOK_SIGNATURES.some((signature) =>
     signature.every((byte, index) => bytes[index] === byte),
   );
-  return buildImportTable(isWorkbook ? readWorkbook(bytes) : readDelimitedText(bytes));
+  return isWorkbook ? readWorkbook(bytes) : buildImportTable(readDelimitedText(bytes));
 }

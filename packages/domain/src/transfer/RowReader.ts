@@ -22,6 +22,8 @@ export const YES_PATTERN = /^(y|yes|s|si|1|x|true|verdadero)$/;
 export const NO_PATTERN = /^(n|no|0|false|falso)$/;
 /** What people write for a product without a code. */
 const NO_CODE_PATTERN = /^(0|-+|n\/a|s\/[cn]|sin c[oó]digo)$/i;
+/** An undecodable byte, or UTF-8 that Excel opened as Windows-1252 and saved again (`PiÃ±a`). */
+const DAMAGED_TEXT_PATTERN = /\ufffd|Ã[¡©\u00ad³º±¼‰“š‘]/;
 const BOOLEAN_KEYWORDS: Keywords<boolean> = [
   [true, YES_PATTERN],
   [false, NO_PATTERN],
@@ -67,7 +69,7 @@ export class RowReader {
   readText(field: ImportField, maxLength: number, text = this.getText(field)): string | undefined {
     if (text === undefined) return undefined;
     if (text.length > maxLength) throw this.createError('too_long', field);
-    if (text.includes('\ufffd')) throw this.createError('damaged_text', field);
+    if (DAMAGED_TEXT_PATTERN.test(text)) throw this.createError('damaged_text', field);
     return text;
   }
 
@@ -98,7 +100,7 @@ export class RowReader {
   readCode(field: ImportField): string | undefined {
     const code = this.getText(field)
       ?.replace(/^'(?=\d)|^="(.*)"$/, '$1')
-      .replace(/^\d{1,3}(,\d{3})+$/, (digits) => digits.replace(/,/g, ''))
+      .replace(/^\d{1,3}((,\d{3})+|(\.\d{3}){3,})$/, (digits) => digits.replace(/\D/g, ''))
       .replace(/^(\d+)[.,]0+$/, '$1');
     if (!code || NO_CODE_PATTERN.test(code)) return undefined;
     // A workbook keeps 15 digits of a number.

@@ -58,7 +58,7 @@ const HEADER_PATTERNS: [ImportField, string][] = [
   ['price', 'default price|precio (defecto|predeterminado)'],
   [
     'price',
-    '(precio|price|precio venta) 1|precio (unitario|menudeo|neto|con iva)|unit price|venta',
+    '(precio|price|precio venta) 1|precio (unitario|menudeo|neto|con iva|kg|kilo)|unit price|venta',
   ],
   ['cost', 'cost[oe]?|(precio|p) (cost[oe]|compra)|(default )?unit cost|cost price'],
   ['cost', 'costo (unitario|compra|promedio)|ultimo costo|purchase cost|compra'],
@@ -66,7 +66,8 @@ const HEADER_PATTERNS: [ImportField, string][] = [
   ['barcode', 'codigo|cod|code|codigo (producto|articulo)'],
   ['sku', 'sku|ref|referencia|codigo interno'],
   ['sku', 'clave|clave (producto|articulo)|codigo'],
-  ['stock', 'existencias?|inventario|(in )?stock|(existencias?|stock|inventario) (actual|inicial)'],
+  ['stock', 'existencias?|(in )?stock|(existencias?|stock|inventario) (actual|inicial)'],
+  ['stock', 'inventario'],
   ['stock', 'cantidad|quantity|qty|current quantity.*'],
   [
     'lowStock',
@@ -84,7 +85,7 @@ const HEADER_PATTERNS: [ImportField, string][] = [
   ['firstOptionName', 'opcion 1 nombre|option 1 name'],
   ['groupKey', 'handle|id modelo|model id'],
   ['groupName', 'nombre modelo|model name'],
-  ['taxRate', '(tasa )?iva|iva rate'],
+  ['taxRate', '(tasa )?iva|iva rate|(impuesto |tax )?iva 16'],
   ['ieps', '(tasa )?ieps|ieps rate'],
   ['satProductKey', 'clave (producto )?sat|clave prod serv|sat product key'],
   ['satUnitKey', 'clave unidad( sat)?|unidad sat|sat unit key'],
@@ -105,9 +106,16 @@ const HEADER_MATCHERS = HEADER_PATTERNS.map(
 
 const FILLER_WORDS = new Set(['a', 'al', 'de', 'del', 'el', 'en', 'la', 'por']);
 
+/** Brackets with these words change a column's meaning, as in `Precio (mayoreo)`. Any others hold a remark. */
+const QUALIFIER_PATTERN =
+  /compra|cost|mayoreo|wholesale|sin iva|oferta|anterior|m[ií]nim|m[aá]xim|\d%/i;
+
 /** `Precio de venta [Mi Tienda]`, `precio_venta` and `PrecioVenta` all become `precio venta`. */
 function normalizeHeader(header: string): string {
-  const text = header.replace(/\[.*\]|\(.*\)/g, ' ').replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
+  const text = header
+    .replace(/\[.*\]/g, ' ')
+    .replace(/\(.*\)/g, (remark) => (QUALIFIER_PATTERN.test(remark) ? remark : ' '))
+    .replace(/([a-z])([A-Z][a-z])/g, '$1 $2');
   return (foldText(text).match(/[a-z]+|\d+/g) ?? [])
     .filter((word) => !FILLER_WORDS.has(word))
     .join(' ');
@@ -125,6 +133,15 @@ export function detectColumns(headers: readonly string[]): ColumnMapping {
     freeHeaders[columnIndex] = undefined;
   }
   return mapping;
+}
+
+/** Whether a price or stock header, such as `Precio por kilo`, says that the products are sold by weight. */
+export function hasWeightHeader(headers: readonly string[], { price, stock }: ColumnMapping) {
+  return headers.some(
+    (header, columnIndex) =>
+      (columnIndex === price || columnIndex === stock) &&
+      /^(?!.*(pz|pieza|unidad|\[)).*\b(kg|kilo)s?\b/i.test(header),
+  );
 }
 
 /** Points `field` at a column, or at none, and frees that column from the field that had it. */

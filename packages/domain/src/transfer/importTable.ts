@@ -1,4 +1,4 @@
-import { detectColumns, type ColumnMapping } from './importColumns';
+import { detectColumns, hasRequiredColumns, type ColumnMapping } from './importColumns';
 import { groupBy } from '../core/arrays';
 import { AppError } from '../errors';
 
@@ -24,6 +24,8 @@ export interface ImportTable {
   /** The non-empty rows under the header. */
   rows: ImportRow[];
   detectedMapping: ColumnMapping;
+  /** The other sheets of a workbook that have a name and a price column. */
+  unreadSheetNames: string[];
 }
 
 type SheetRows = readonly (readonly SheetCell[])[];
@@ -51,17 +53,40 @@ const findHeader = (sheet: SheetRows) =>
 /** How much `sheet` looks like a catalog, to choose among a workbook's sheets or a text's separators. */
 export const scoreSheet = (sheet: SheetRows) => scoreHeader(findHeader(sheet));
 
+export const isCatalogSheet = (sheet: SheetRows) =>
+  hasRequiredColumns(detectColumns(findHeader(sheet).map(String)));
+
+/** `Artículo` and `Producto` head the codes in some files, and the names are then under `Descripción`. */
+function detectMapping(headers: string[], rows: readonly Pick<ImportRow, 'cells'>[]) {
+  const mapping = detectColumns(headers);
+  const { name: nameIndex } = mapping;
+  if (nameIndex === undefined) return mapping;
+  const codeRows = rows.filter(({ cells }) => /^\d+$/.test(`${cells[nameIndex]}`.trim()));
+  if (codeRows.length <= rows.length / 2) return mapping;
+  const codeMapping = detectColumns(
+    headers.map((header, columnIndex) => (columnIndex === nameIndex ? 'codigo' : header)),
+  );
+  return codeMapping.name === undefined ? mapping : codeMapping;
+}
+
+/** A printed price list can repeat its columns side by side. */
+function hasSeveralTables(headers: string[], { name, price }: ColumnMapping): boolean {
+  return [name, price].every(
+    (columnIndex) =>
+      columnIndex !== undefined && headers.includes(headers[columnIndex] ?? '', columnIndex + 1),
+  );
+}
+
 function getCommonCellCount(rows: readonly Pick<ImportRow, 'cells'>[]): number {
   const groups = [...groupBy(rows, ({ cells }) => cells.length)];
   return findHighestScoring(groups, ([, group]) => group.length)?.[0] ?? 0;
 }
 
-/** Finds the header under any title rows. Throws an AppError for a sheet with no rows or too many. */
-export function buildImportTable(sheet: SheetRows): ImportTable {
+/** Finds the header under any title rows. Throws an AppError for a sheet with no rows, too many, or several tables. */
+export function buildImportTable(sheet: SheetRows, unreadSheetNames: string[] = []): ImportTable {
   const header = findHeader(sheet);
-  const detectedMapping = detectColumns(header.map(String));
   const hasHeader =
-    Object.keys(detectedMapping).length > 1 ||
+    Object.keys(detectColumns(header.map(String))).length > 1 ||
     !header.some((cell) => /^[$\d.,]+$/.test(`${cell}`.trim()));
   const firstRow = hasHeader ? sheet.indexOf(header) + 2 : 1;
 
@@ -72,11 +97,16 @@ export function buildImportTable(sheet: SheetRows): ImportTable {
   if (lastRow === undefined) throw new AppError('file_empty');
   if (lastRow - firstRow >= MAX_IMPORT_ROW_COUNT) throw new AppError('file_too_many_rows');
 
+  const headers = header.map((cell) => (hasHeader ? String(cell).trim() : ''));
+  const detectedMapping = detectMapping(headers, rows);
+  if (hasSeveralTables(headers, detectedMapping)) throw new AppError('file_several_tables');
+
   // Some programs end every row but the header with a separator.
   const maxCellCount = Math.max(header.length, getCommonCellCount(rows));
   return {
-    headers: header.map((cell) => (hasHeader ? String(cell).trim() : '')),
-    detectedMapping: hasHeader ? detectedMapping : {},
+    headers,
+    detectedMapping,
+    unreadSheetNames,
     rows: rows.map(({ row, cells }) => ({
       row,
       cells,

@@ -38,6 +38,9 @@ export interface ImportedProduct {
 const { shape } = productDetailsSchema;
 const MAX_NAME_LENGTH = nameSchema.maxLength ?? Infinity;
 
+/** A space or a slash can also be part of one code, so it separates only two whole barcodes. */
+const BARCODE_SEPARATOR = /[|,;]|(?<=\d{8})[ /]+(?=\d{8})/;
+
 const UNIT_KEYWORDS: Keywords<BaseUnit> = [
   ['kg', /^(a |por )?(kgs?|kgm|kilos?|kilogramo?s?|granel|peso|weight)( [\d.]+)?$/],
   [
@@ -79,7 +82,7 @@ function readBaseUnit(reader: RowReader): BaseUnit | undefined {
 }
 
 function readBarcodes(reader: RowReader, field: 'barcode' | 'presentationBarcode'): string[] {
-  const codes = (reader.readCode(field)?.split(/[|,;]/) ?? [])
+  const codes = (reader.readCode(field)?.split(BARCODE_SEPARATOR) ?? [])
     .map((code) => code.trim())
     .filter(Boolean);
   const barcodes = [...new Set(codes.flatMap(restoreBarcodes))];
@@ -131,10 +134,14 @@ export function readPresentation(reader: RowReader): ImportedPresentation {
 }
 
 /** `modelReader` is the first row of the product's model: Loyverse writes the shared fields only there. */
-export function readProduct(reader: RowReader, modelReader: RowReader): ImportedProduct {
+export function readProduct(
+  reader: RowReader,
+  modelReader: RowReader,
+  headerUnit: BaseUnit | undefined,
+): ImportedProduct {
   const presentation = readPresentation(reader);
   const { name, variant } = readIdentity(reader, modelReader);
-  const baseUnit = readBaseUnit(reader) ?? readBaseUnit(modelReader);
+  const baseUnit = readBaseUnit(reader) ?? readBaseUnit(modelReader) ?? headerUnit;
   const sourceId = reader.getText('productId');
   const sku = reader.readText('sku', MAX_CODE_LENGTH, reader.readCode('sku'));
   const barcodes = readBarcodes(reader, 'barcode');
@@ -172,7 +179,9 @@ export function readProduct(reader: RowReader, modelReader: RowReader): Imported
         reader.getText('category') ?? modelReader.getText('category'),
       ),
       lowStockMilli: readStock('lowStock', 0),
-      taxRate: reader.readKeyword('taxRate', TAX_KEYWORDS),
+      taxRate:
+        reader.readKeyword('taxRate', TAX_KEYWORDS) ??
+        modelReader.readKeyword('taxRate', TAX_KEYWORDS),
       iepsBasisPoints: reader.readBasisPoints('ieps', MAX_IEPS_BASIS_POINTS),
       scaleCode: reader.readValue('scaleCode', scaleCodeTextSchema),
       satProductKey: reader.readValue(

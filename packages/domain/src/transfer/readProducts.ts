@@ -1,4 +1,4 @@
-import type { ColumnMapping } from './importColumns';
+import { hasWeightHeader, type ColumnMapping } from './importColumns';
 import type { ImportTable } from './importTable';
 import { readPresentation, readProduct, type ImportedProduct } from './readProduct';
 import { RowReader } from './RowReader';
@@ -80,6 +80,7 @@ function createDuplicateCheck() {
 export function readProducts(table: ImportTable, mapping: ColumnMapping) {
   const allReaders = createReaders(table, mapping);
   const readersByModel = groupBy(allReaders, (reader) => reader.getWord('groupKey') ?? reader);
+  const headerUnit = hasWeightHeader(table.headers, mapping) ? 'kg' : undefined;
   const checkDuplicate = createDuplicateCheck();
   const products: ProductRows[] = [];
   const skippedRows: SkippedRow[] = [];
@@ -95,6 +96,7 @@ export function readProducts(table: ImportTable, mapping: ColumnMapping) {
       const product = readProduct(
         firstReader,
         readersByModel.get(groupKey ?? '')?.[0] ?? firstReader,
+        headerUnit,
       );
       for (currentReader of otherReaders)
         product.presentations.push(readPresentation(currentReader));
