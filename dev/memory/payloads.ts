@@ -87,7 +87,7 @@ export interface LineOptions {
   discountCents?: number;
 }
 
-export function buildLineInput({
+function buildLineInput({
   product,
   quantityMilli = 1000,
   presentationIndex = 0,

@@ -8,7 +8,7 @@ import { createTestSeal } from '../../dev/sat/testSeal';
 export const certification = createCertificationControl(ports.providers);
 
 /** Picks a SAT key, such as `601`, in the select field with this label. */
-export async function selectSatKey(page: Page, label: string, key: string) {
+async function selectSatKey(page: Page, label: string, key: string) {
   await press(page, new RegExp(`^${label}:`));
   await page
     .getByRole('dialog')

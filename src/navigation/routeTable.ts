@@ -6,4 +6,4 @@ export interface RouteDefinition extends AccessRule {
   component: ComponentType;
 }
 
-export type RouteTable<Params> = Partial<Record<keyof Params, RouteDefinition>>;
+export type RouteTable<Params> = Record<keyof Params, RouteDefinition>;

@@ -24,7 +24,7 @@ const SHARDS_PER_READ = 16;
 export class CollectionCache {
   /** Includes tombstones, whose version keeps a late older copy from reviving the document. */
   readonly documents = new Map<string, StoreDocument>();
-  private readonly idsByShard = new Map<string, Set<string>>();
+  private readonly idsByShard = new Map<string, string[]>();
   private readonly unsavedShards = new Set<string>();
   private readonly writeQueue = new PQueue({ concurrency: 1 });
   private readonly cursorKey: string;
@@ -80,11 +80,10 @@ export class CollectionCache {
     for (const document of documents) {
       if (document.version <= (this.documents.get(document.id)?.version ?? 0)) continue;
       const shardKey = this.getShardKey(document);
+      const shardIds = this.idsByShard.get(shardKey) ?? [];
+      if (!this.documents.has(document.id)) shardIds.push(document.id);
+      this.idsByShard.set(shardKey, shardIds);
       this.documents.set(document.id, document);
-      this.idsByShard.set(
-        shardKey,
-        (this.idsByShard.get(shardKey) ?? new Set<string>()).add(document.id),
-      );
       this.unsavedShards.add(shardKey);
       changedIds.push(document.id);
     }
@@ -106,7 +105,9 @@ export class CollectionCache {
     return this.queueWrite(async () => {
       const shards = [...this.idsByShard].flatMap(([key, ids]) => {
         const dayIndex = /\/day\/(\d+)\//.exec(key)?.[1];
-        return dayIndex ? [{ key, ids, dayIndex: Number(dayIndex), documentCount: ids.size }] : [];
+        return dayIndex
+          ? [{ key, ids, dayIndex: Number(dayIndex), documentCount: ids.length }]
+          : [];
       });
       const firstKeptDayIndex = getFirstKeptDayIndex(shards, nowMs);
       const prunedShards = shards.filter((shard) => shard.dayIndex < firstKeptDayIndex);
@@ -141,18 +142,16 @@ export class CollectionCache {
   }
 
   private loadShard(shardKey: string, documents: StoreDocument[]): void {
-    const ids = new Set<string>();
+    const ids: string[] = [];
     for (const document of documents) {
       this.documents.set(document.id, document);
-      ids.add(document.id);
+      ids.push(document.id);
     }
     this.idsByShard.set(shardKey, ids);
   }
 
   private async saveShard(shardKey: string): Promise<void> {
-    const documents = [...(this.idsByShard.get(shardKey) ?? [])].map((id) =>
-      this.documents.get(id),
-    );
+    const documents = (this.idsByShard.get(shardKey) ?? []).map((id) => this.documents.get(id));
     // Cleared before the write, so that a merge during the write marks the shard again.
     this.unsavedShards.delete(shardKey);
     try {

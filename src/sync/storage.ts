@@ -12,7 +12,7 @@ export const getStorePrefix = (storeId: string) => `${STORAGE_PREFIX}stores/${st
 const READ_BATCH_SIZE = 200;
 
 /** Returns undefined for text that is not JSON. */
-export function parseJson(text: string | null): unknown {
+function parseJson(text: string | null): unknown {
   try {
     return JSON.parse(text ?? '');
   } catch {

@@ -10,6 +10,7 @@ export * from './catalog';
 export * from './core/arrays';
 export * from './core/barcode';
 export * from './core/categoryAppearance';
+export * from './core/changedFields';
 export * from './core/fieldSchemas';
 export * from './core/numberText';
 export * from './core/phoneNumber';

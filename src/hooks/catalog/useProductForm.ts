@@ -3,6 +3,7 @@ import {
   buildProductFormChanges,
   buildProductFormValues,
   createProductFormSchema,
+  getBaseUnitCost,
   sortVariants,
   type CodeOwners,
   type ProductForm,
@@ -14,7 +15,6 @@ import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getProductCost } from '@/store/catalog/productCost';
 import { submitProductChanges } from '@/store/catalog/submitProductChanges';
 import type { Workspace } from '@/store/Workspace';
 
@@ -33,7 +33,7 @@ export interface ProductEditor {
 function readContext(workspace: Workspace, product: Product | undefined): ProductFormContext {
   const addCost = (saved: Product) => ({
     product: saved,
-    costCents: getProductCost(workspace, saved),
+    costCents: getBaseUnitCost(saved, workspace.documents) ?? null,
   });
   const groupId = product?.variant?.groupId;
   const variants = groupId

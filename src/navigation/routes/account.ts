@@ -41,7 +41,7 @@ export interface AccountParams extends AuthParams {
   AccountDeletion: undefined;
 }
 
-export const accountRoutes: RouteTable<AccountParams> = {
+export const accountRoutes: RouteTable<Omit<AccountParams, keyof AuthParams>> = {
   Team: { component: TeamScreen, permission: 'manageStore' },
   NewMember: { component: NewMemberScreen, permission: 'manageStore' },
   Member: { component: MemberScreen, permission: 'manageStore' },

@@ -1,10 +1,14 @@
-import { formatMoney, getPresentations, type StoreDocument } from '@marchante/domain';
+import {
+  formatMoney,
+  getCategoryAppearance,
+  getPresentations,
+  type StoreDocument,
+} from '@marchante/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 import { StockLabel } from '../shared/StockLabel';
 

@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  getCategoryAppearance,
   getDefaultPresentation,
   type Cents,
   type StoreDocument,
@@ -26,7 +27,6 @@ import {
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 import { ProductFilterBar } from './ProductFilterBar';
 

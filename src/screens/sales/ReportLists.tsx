@@ -1,4 +1,9 @@
-import { formatMoney, type BestSeller, type SalesReport } from '@marchante/domain';
+import {
+  formatMoney,
+  getCategoryAppearance,
+  type BestSeller,
+  type SalesReport,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
@@ -8,7 +13,6 @@ import { Section } from '@/components/molecules/Section';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 function BestSellerRow({ productId, baseQuantityMilli, revenueCents }: BestSeller) {
   const { t } = useTranslation();

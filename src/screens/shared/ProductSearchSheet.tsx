@@ -1,4 +1,4 @@
-import { getPresentations } from '@marchante/domain';
+import { getCategoryAppearance, getPresentations } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +12,6 @@ import { SearchField } from '@/components/molecules/SearchField';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useBarcodeLookup, type BarcodeMatch } from '@/hooks/catalog/useBarcodeLookup';
 import { useProductSearch } from '@/hooks/catalog/useProductSearch';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 import { CameraScanner } from './CameraScanner';
 

@@ -1,5 +1,6 @@
 import {
   formatMoney,
+  getCategoryAppearance,
   getDefaultPresentation,
   type PlannedProduct,
   type ProductEdit,
@@ -12,7 +13,6 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { getSkipMessage } from '@/i18n/skipReasons';
-import { getCategoryAppearance } from '@/theme/categoryAppearance';
 
 function describeEdit(t: TFunction, { details, presentations, cost }: ProductEdit): string {
   const { name, barcodes, category, ...otherDetails } = details;

@@ -1,6 +1,7 @@
 import {
   formatMoneyInput,
   formatQuantityInput,
+  getBaseUnitCost,
   getPresentations,
   sortByName,
   type ImportField,
@@ -10,7 +11,6 @@ import {
 import type { TFunction } from 'i18next';
 
 import { formatCodeCell, formatCsv, type CsvColumn } from './csv';
-import { getProductCost } from '../catalog/productCost';
 import type { Workspace } from '../Workspace';
 
 type Product = StoreDocument<'products'>;
@@ -40,7 +40,7 @@ export function exportProducts(workspace: Workspace, t: TFunction): string {
     category: onFirstRow(({ category }) => category),
     price: ({ presentation }) => formatMoneyInput(presentation.priceCents),
     cost: onFirstRow((product) => {
-      const costCents = getProductCost(workspace, product);
+      const costCents = getBaseUnitCost(product, workspace.documents) ?? null;
       return costCents ? formatMoneyInput(costCents) : null;
     }),
     stock: onFirstRow(({ id, tracksStock }) =>

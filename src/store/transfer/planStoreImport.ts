@@ -1,4 +1,5 @@
 import {
+  getBaseUnitCost,
   planImport,
   type ColumnMapping,
   type ImportPlan,
@@ -6,7 +7,6 @@ import {
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 
-import { getProductCost } from '../catalog/productCost';
 import type { Workspace } from '../Workspace';
 
 export const getUnitLabels = (t: TFunction) => ({
@@ -23,7 +23,7 @@ export function planStoreImport(
   const canViewCost = workspace.member.permissions.includes('viewCost');
   return planImport(table, canViewCost ? mapping : { ...mapping, cost: undefined }, {
     products: workspace.documents.getDocuments('products'),
-    getCost: (product) => getProductCost(workspace, product),
+    getCost: (product) => getBaseUnitCost(product, workspace.documents) ?? null,
     createId: workspace.services.device.createId,
     unitLabels: getUnitLabels(t),
   });

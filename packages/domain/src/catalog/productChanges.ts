@@ -5,6 +5,7 @@ import {
   type ProductChange,
   type ProductEdit,
 } from './productItems';
+import { pickChangedFields } from '../core/changedFields';
 import { ZERO_MILLI, type Cents, type Milli } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 import { MAX_UPLOAD_BYTE_COUNT } from '../outbox/upload';
@@ -13,25 +14,6 @@ import { MAX_UPLOAD_BYTE_COUNT } from '../outbox/upload';
 const MAX_BATCH_BYTE_COUNT = MAX_UPLOAD_BYTE_COUNT - 2_000;
 
 export type CreateId = () => string;
-
-/** Compares JSON values. Firestore does not keep the order of an object's keys. */
-function isEqual(first: unknown, second: unknown): boolean {
-  if (!first || !second || typeof first !== 'object' || typeof second !== 'object')
-    return first === second;
-  return (
-    Object.keys(first).length === Object.keys(second).length &&
-    Object.entries(first).every(([key, value]) => isEqual(value, Reflect.get(second, key)))
-  );
-}
-
-export function pickChangedFields<Fields extends object>(
-  current: Fields,
-  fields: Partial<Fields>,
-): Partial<Fields> {
-  return Object.fromEntries(
-    Object.entries(fields).filter(([key, value]) => !isEqual(value, Reflect.get(current, key))),
-  ) as Partial<Fields>;
-}
 
 function getPresentationEdits(
   current: ProductDetails['presentations'],

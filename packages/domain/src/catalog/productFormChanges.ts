@@ -3,7 +3,6 @@ import {
   buildNewCost,
   buildProductCreate,
   buildProductUpdates,
-  pickChangedFields,
   type CreateId,
 } from './productChanges';
 import type { ProductForm } from './productForm';
@@ -11,6 +10,7 @@ import type { EditedProduct, ProductFormContext } from './productFormValues';
 import type { ProductChange } from './productItems';
 import { getDefaultPresentation } from './productLists';
 import { formatVariantName } from './variants';
+import { pickChangedFields } from '../core/changedFields';
 import { ZERO_CENTS, type Cents } from '../core/units';
 
 /** The fields that all variants of a model have in common. */

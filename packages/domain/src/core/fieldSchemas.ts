@@ -53,10 +53,10 @@ export const moneyTextSchema = createParsingSchema(parseMoney, 'invalid_amount')
   .refine((cents) => cents <= MAX_PRICE_CENTS, 'amount_too_large');
 
 /** A typed quantity of either sign to Milli. */
-export const signedQuantityTextSchema = createParsingSchema(
-  parseQuantity,
-  'invalid_quantity',
-).refine((milli) => Math.abs(milli) <= MAX_QUANTITY_MILLI, 'quantity_too_large');
+const signedQuantityTextSchema = createParsingSchema(parseQuantity, 'invalid_quantity').refine(
+  (milli) => Math.abs(milli) <= MAX_QUANTITY_MILLI,
+  'quantity_too_large',
+);
 
 export const quantityTextSchema = signedQuantityTextSchema.refine(
   (milli) => milli >= 0,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const MAX_PRICE_CENTS = 99_999_999;
-export const MAX_AMOUNT_CENTS = 99_999_999_999;
+const MAX_AMOUNT_CENTS = 99_999_999_999;
 export const MAX_QUANTITY_MILLI = 999_999_999;
 
 const signedCentsSchema = z.int().brand<'Cents'>();

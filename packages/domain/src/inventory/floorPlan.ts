@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { hasChangedFields } from '../catalog/hasChangedFields';
-import { pickChangedFields } from '../catalog/productChanges';
+import { hasChangedFields, pickChangedFields } from '../core/changedFields';
 import { idSchema } from '../core/fieldSchemas';
 
 /** The id of the only document in `floorPlans`. */

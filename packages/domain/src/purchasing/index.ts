@@ -7,7 +7,6 @@ import {
 } from './orderItems';
 import { supplierCreate, supplierUpdate } from './supplierItems';
 
-export * from '../catalog/hasChangedFields';
 export * from './documents';
 export * from './mailUrl';
 export * from './orderLines';

@@ -38,7 +38,7 @@ export function getItemBusinessDate(item: ItemHeader, documents: DocumentReader)
   return getBusinessDate({ timestampMs: item.createdAtMs, timezone: getStoreTimezone(documents) });
 }
 
-export function calculateLineCost(
+function calculateLineCost(
   line: Pick<SaleLine, 'costVersionId' | 'baseQuantityMilli'>,
   documents: DocumentReader,
 ): Cents {

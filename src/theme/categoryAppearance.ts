@@ -1,1 +1,0 @@
-export { getCategoryAppearance } from '@marchante/domain';
