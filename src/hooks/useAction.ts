@@ -19,25 +19,25 @@ export function useAction<Parameters extends unknown[]>(
   // State alone would let a double tap through before the next render.
   const isLocked = useRef(false);
   const [isRunning, setIsRunning] = useState(false);
-  const [errorMessage, setErrorMessage] = useState<string>();
+  // The error is kept untranslated, so that its message follows a change of language.
+  const [failure, setFailure] = useState<{ error: unknown }>();
 
   async function run(...parameters: Parameters): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
     setIsRunning(true);
-    setErrorMessage(undefined);
+    setFailure(undefined);
     try {
       await action(...parameters);
     } catch (error) {
       if (getErrorCode(error) === 'unknown') console.error(error);
-      const message = getErrorMessage(t, error);
-      setErrorMessage(message);
-      if (errorDisplay === 'toast') showToast({ message });
+      setFailure({ error });
+      if (errorDisplay === 'toast') showToast({ message: getErrorMessage(t, error) });
     } finally {
       isLocked.current = false;
       setIsRunning(false);
     }
   }
 
-  return { run, isRunning, errorMessage };
+  return { run, isRunning, errorMessage: failure && getErrorMessage(t, failure.error) };
 }

@@ -23,4 +23,6 @@ export function FigureTile({ label, value, color }: FigureTileProps) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 0, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({
+  tile: { flex: 1, gap: 0, alignSelf: 'stretch', justifyContent: 'space-between', padding: 14 },
+});

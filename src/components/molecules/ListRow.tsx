@@ -36,7 +36,7 @@ export function ListRow({
     <>
       {leading}
       <Column gap="none" fill>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {title}
         </Text>
         {subtitle ? (

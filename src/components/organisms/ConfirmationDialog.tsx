@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -44,20 +44,22 @@ export function ConfirmationDialog({
           <ScrollView style={styles.message}>
             <Text color="secondary">{message}</Text>
           </ScrollView>
-          <Row align="stretch" style={styles.actions}>
-            <Button
-              fill
-              variant="secondary"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={() => onAnswer(false)}
-            />
-            <Button
-              fill
-              size="regular"
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
-            />
+          <Row wrap style={styles.actions}>
+            <View style={styles.action}>
+              <Button
+                variant="secondary"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => onAnswer(false)}
+              />
+            </View>
+            <View style={styles.action}>
+              <Button
+                size="regular"
+                variant={isDestructive ? 'danger' : 'primary'}
+                label={confirmLabel}
+                onPress={() => onAnswer(true)}
+              />
+            </View>
           </Row>
         </Card>
       </Modal>
@@ -75,5 +77,7 @@ const styles = StyleSheet.create({
   },
   message: { flexGrow: 0 },
   card: { flexShrink: 1, padding: SPACING.lg + SPACING.xs, borderRadius: RADIUS.pill },
+  // The buttons stack when their labels do not fit side by side.
+  action: { flexGrow: 1, minWidth: '40%', maxWidth: '100%' },
   actions: { marginTop: SPACING.md },
 });

@@ -18,7 +18,7 @@ export const billing: typeof spanish = {
   members_one: 'You and {{count}} employee',
   members_other: 'You and up to {{count}} employees',
   unlimitedMembers: 'Unlimited employees',
-  featureGate: 'To use {{feature}} you need the {{plan}} plan.',
+  featureGate: '{{feature}}: included in the {{plan}} plan.',
   memberGate: 'To add more people you need the {{plan}} plan.',
   ownerOnly: 'Only the owner can change the plan.',
   offline: 'You can change your plan when the signal returns.',
@@ -41,7 +41,7 @@ export const billing: typeof spanish = {
   },
   pending: {
     title: 'Payment in progress',
-    message: 'The {{plan}} plan starts by itself as soon as Mercado Pago confirms the payment.',
+    message: 'The {{plan}} plan starts automatically as soon as Mercado Pago confirms the payment.',
     check: 'Check the payment',
   },
   change: {

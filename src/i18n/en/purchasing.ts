@@ -19,7 +19,7 @@ export const purchasing: typeof spanish = {
     receiveHint: 'When a delivery truck comes',
     suggestHint: 'From low stock and recent sales',
     emptyTitle: 'No orders yet',
-    emptyMessage: 'Build one and send it by WhatsApp or email.',
+    emptyMessage: 'Create one and send it by WhatsApp or email.',
     noneInFilter: 'No orders here',
   },
   editor: {

@@ -76,10 +76,10 @@ export const shifts: typeof spanish = {
     },
   },
   activity: {
-    title: 'Movements',
+    title: 'Activity',
     lateTitle: 'Arrived after the close',
     lateMessage: 'The close does not include them. Their cash adds up to {{amount}}.',
-    loadFailed: 'Some movements may be missing',
+    loadFailed: 'Some activity may be missing',
     showAll: 'Show all {{count}}',
     sale: 'Sale',
     void: 'Void',

@@ -153,7 +153,7 @@ export const transfer: typeof spanish = {
       },
       closes: {
         title: 'Cash closes',
-        hint: 'Sales, profit and difference of each',
+        hint: 'Sales, profit and cash difference',
         fileName: 'closes',
       },
     },

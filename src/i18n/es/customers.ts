@@ -89,7 +89,7 @@ export const customers = {
     openingBalance: 'Saldo de la libreta',
     openingBalanceHint: 'Lo que ya te debía antes de usar la app.',
     priceList: 'Lista de precios',
-    priceListHint: 'Crea listas en Más → Listas de precios.',
+    priceListHint: 'Crea listas en Más › Listas de precios.',
     regularPrices: 'Precios normales',
     hasTaxDetails: 'Pide factura',
     hasTaxDetailsHint: 'Guarda sus datos fiscales',

@@ -50,7 +50,6 @@ function PurchaseForm({ plan, priceCents, replacesPaidPlan, onPurchase }: Purcha
       />
       {purchase.errorMessage && <Notice tone="danger" message={purchase.errorMessage} />}
       <Button
-        icon="lock-outline"
         label={t(purchase.isRunning ? 'billing.purchase.waiting' : 'billing.purchase.submit')}
         isLoading={purchase.isRunning}
         onPress={purchase.run}

@@ -5,7 +5,6 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Card } from '@/components/atoms/Card';
 import { Column } from '@/components/atoms/Stack';
 import { Screen } from '@/components/templates/Screen';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
@@ -59,11 +58,9 @@ export function CustomerEditorScreen() {
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
       <FormProvider {...form}>
-        <Card>
-          <Column>
-            <ContactFields customerId={customerId} />
-          </Column>
-        </Card>
+        <Column>
+          <ContactFields customerId={customerId} />
+        </Column>
         {canSetTerms && <TermsSection />}
         <TaxDetailsSection />
       </FormProvider>

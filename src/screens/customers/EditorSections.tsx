@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card } from '@/components/atoms/Card';
 import { Column } from '@/components/atoms/Stack';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Notice } from '@/components/molecules/Notice';
@@ -26,27 +25,25 @@ export function TermsSection() {
   return (
     <Section title={t('customers.editor.terms')}>
       {hasCredit ? (
-        <Card>
-          <Column>
-            <FormTextField
-              control={control}
-              name="creditLimitCents"
-              label={t('customers.editor.creditLimit')}
-              hint={t('customers.editor.creditLimitHint')}
-              prefix="$"
-              inputMode="decimal"
-            />
-            <FormTextField
-              control={control}
-              name="openingBalanceCents"
-              label={t('customers.editor.openingBalance')}
-              hint={t('customers.editor.openingBalanceHint')}
-              prefix="$"
-              inputMode="decimal"
-            />
-            <PriceListField />
-          </Column>
-        </Card>
+        <Column>
+          <FormTextField
+            control={control}
+            name="creditLimitCents"
+            label={t('customers.editor.creditLimit')}
+            hint={t('customers.editor.creditLimitHint')}
+            prefix="$"
+            inputMode="decimal"
+          />
+          <FormTextField
+            control={control}
+            name="openingBalanceCents"
+            label={t('customers.editor.openingBalance')}
+            hint={t('customers.editor.openingBalanceHint')}
+            prefix="$"
+            inputMode="decimal"
+          />
+          <PriceListField />
+        </Column>
       ) : (
         <Notice
           tone="accent"
@@ -104,11 +101,9 @@ export function TaxDetailsSection() {
         />
       </RowGroup>
       {taxDetails && (
-        <Card>
-          <Column>
-            <TaxDetailsFields control={control} name="taxDetails" />
-          </Column>
-        </Card>
+        <Column>
+          <TaxDetailsFields control={control} name="taxDetails" />
+        </Column>
       )}
     </>
   );
