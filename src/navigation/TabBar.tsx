@@ -22,7 +22,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="tablist"
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-      style={[styles.bar, { backgroundColor: palette.surface, paddingBottom: insets.bottom }]}
+      style={[
+        styles.bar,
+        {
+          backgroundColor: palette.surface,
+          borderColor: palette.border,
+          paddingBottom: insets.bottom,
+        },
+      ]}
     >
       {state.routes.map((route, index) => {
         const name = route.name as TabName;
@@ -63,7 +70,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row' },
+  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
   indicator: {
     width: 56,

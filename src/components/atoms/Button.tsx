@@ -125,7 +125,7 @@ const styles = StyleSheet.create({
   large: {
     gap: SPACING.sm,
     minHeight: PRIMARY_ACTION_HEIGHT,
-    paddingHorizontal: SPACING.lg + SPACING.xs,
+    paddingHorizontal: SPACING.lg,
   },
   fill: { flex: 1 },
   opaque: { opacity: 1 },

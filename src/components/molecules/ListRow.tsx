@@ -56,7 +56,11 @@ export function ListRow({
           {trailing}
         </Column>
       )}
-      {hasChevron && <Icon name="chevron-right" color="secondary" />}
+      {hasChevron && (
+        <View style={styles.chevron}>
+          <Icon name="chevron-right" color="secondary" />
+        </View>
+      )}
     </>
   );
   if (!onPress) return <View style={styles.row}>{content}</View>;
@@ -76,5 +80,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  // The glyph is much narrower than its box.
+  chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
   trailing: { maxWidth: '60%' },
 });

@@ -11,10 +11,10 @@ import { Icon } from '../atoms/Icon';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 import type { Choice } from '../molecules/choice';
-import { EmptyState } from '../molecules/EmptyState';
 import { Field, useControlStyles, type FieldProps } from '../molecules/Field';
 import { useFormField, type FormBinding } from '../molecules/FormTextField';
 import { ListRow } from '../molecules/ListRow';
+import { NoResults } from '../molecules/NoResults';
 import { RowGroup } from '../molecules/RowGroup';
 import { SearchField } from '../molecules/SearchField';
 
@@ -55,7 +55,7 @@ function ChoiceList<Value>({
       {isSearchable && (
         <SearchField placeholder={t('common.search')} value={query} onChangeText={setQuery} />
       )}
-      {matches.length === 0 && <EmptyState icon="magnify" title={t('common.noResults')} />}
+      {matches.length === 0 && <NoResults />}
       <RowGroup>
         {matches.map((choice) => (
           <ListRow

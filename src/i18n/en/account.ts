@@ -2,8 +2,8 @@ import type { account as spanish } from '../es/account';
 
 export const account: typeof spanish = {
   errors: {
-    wrong_credentials: 'The e-mail or password is wrong.',
-    email_in_use: 'That e-mail already has an account. Sign in.',
+    wrong_credentials: 'The email or password is wrong.',
+    email_in_use: 'That email already has an account. Sign in.',
     weak_password: 'Use a password of at least 8 characters.',
     store_missing: 'This account has no store yet.',
     other_store: 'This phone belongs to another store. Sign out of it first.',
@@ -16,22 +16,22 @@ export const account: typeof spanish = {
   itemTypes: {
     'profile.update': 'Store details',
   },
-  tagline: 'Your shop sells, with or without signal',
-  email: 'E-mail',
+  tagline: 'Keep selling, with or without signal',
+  email: 'Email',
   password: 'Password',
   passwordHint: 'At least 8 characters.',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   signIn: {
     submit: 'Sign in',
-    withEmail: 'Sign in by e-mail',
+    withEmail: 'Sign in by email',
     forgotPassword: 'I forgot my password',
     createStore: 'Create my store for free',
     join: 'I have a code',
   },
   signUp: {
     title: 'Create your store',
-    free: 'You start on the Free plan, with no card.',
+    free: 'Start on the Free plan. No card needed.',
     unfinished:
       'Your account exists, but its store was not created. Fill this in and confirm your password.',
     storeSection: 'Your store',
@@ -74,7 +74,7 @@ export const account: typeof spanish = {
     title: 'Reset password',
     hint: 'We will send you a link to choose a new password.',
     submit: 'Send link',
-    sentTitle: 'Check your e-mail',
+    sentTitle: 'Check your email',
     sent: 'If {{email}} has an account, the link will arrive in a few minutes. Look in your spam folder too.',
   },
   join: {
@@ -98,9 +98,9 @@ export const account: typeof spanish = {
     repeat: 'Repeat your PIN',
     enter: 'Enter your PIN',
     current: 'Enter your current PIN',
-    hint: 'It opens your user on this phone, even with no signal.',
+    hint: 'It unlocks your account on this phone, even with no signal.',
     joinHint: 'It lets you into {{store}} on this phone, even with no signal.',
-    sharingHint: 'Before you share the phone, protect your user so that nobody else opens it.',
+    sharingHint: 'Before you share the phone, protect your account so that nobody else opens it.',
     mismatch: 'The PINs do not match. Choose it again.',
     delay: 'Too many attempts. Try again in {{time}}.',
     progress: '{{typed}} of {{total}} digits',
@@ -113,7 +113,7 @@ export const account: typeof spanish = {
     addMember: 'Add someone else',
   },
   deactivated: {
-    title: 'Your user is deactivated',
+    title: 'Your account is deactivated',
     message:
       '{{name}}, you no longer have access to {{store}}. If this is a mistake, talk to the owner.',
     uploaded: 'All your sales are uploaded. You can sign out.',

@@ -21,6 +21,7 @@ export const common: typeof spanish = {
   scan: 'Scan',
   clearSearch: 'Clear search',
   noResults: 'No results',
+  noResultsHint: 'Check the spelling or try another word.',
   loading: 'Loading',
   loadFailed: 'Could not load',
   requiresConnection: 'Requires connection',

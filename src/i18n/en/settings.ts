@@ -75,14 +75,14 @@ export const settings: typeof spanish = {
   },
   deletion: {
     irreversible: 'This cannot be undone.',
-    submit: 'Delete for good',
+    submit: 'Delete permanently',
     store: {
       title: 'Delete store and account',
       question: 'Delete {{store}}?',
       consequences: [
         'Products, sales, customers, debts and invoices are erased, including anything not yet uploaded.',
         'Your account and your team’s are deleted.',
-        'Your paid plan is cancelled and your online store is taken down.',
+        'Your paid plan is canceled and your online store is taken down.',
       ],
       export: 'Export my data first',
       done: 'Your store and account were deleted',

@@ -16,7 +16,7 @@ export const storefront: typeof spanish = {
     noProducts: 'Your store looks empty. Choose the products that you want to show.',
     phoneNumber: 'WhatsApp for orders',
     phoneNumberMissing: 'No number',
-    phoneNumberHint: 'It shows in your store, for everyone to see.',
+    phoneNumberHint: 'Anyone who visits your store can see it.',
     qrCode: "Your store's QR code",
     share: 'Share link',
     shareText: 'See what {{name}} sells and order by WhatsApp: {{url}}',

@@ -16,7 +16,7 @@ export const team: typeof spanish = {
   role: 'Role',
   roleHint: 'You can adjust their permissions once they join.',
   inactive: 'Deactivated',
-  offline: 'You need the internet to invite or change someone.',
+  offline: 'Go online to invite or edit members.',
   invitesFailed: 'The invites could not be loaded.',
   sections: {
     active: 'Members',
@@ -25,7 +25,7 @@ export const team: typeof spanish = {
     access: 'Access',
   },
   empty: {
-    title: 'Invite your helpers',
+    title: 'Invite your staff',
     message: 'Each joins with their own code and sees only what they need.',
   },
   seats: {
@@ -33,7 +33,7 @@ export const team: typeof spanish = {
     used_other: '{{used}} of {{count}} seats',
     unlimited: 'Unlimited members',
     plan: '{{plan}} plan',
-    hint: 'Active and invited members count. You do not take a seat.',
+    hint: 'Members and invites each use a seat. You do not.',
   },
   roleDescriptions: {
     owner: 'The owner always has every permission.',

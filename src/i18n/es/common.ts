@@ -19,6 +19,7 @@ export const common = {
   scan: 'Escanear',
   clearSearch: 'Borrar búsqueda',
   noResults: 'Sin resultados',
+  noResultsHint: 'Revisa cómo está escrito o prueba con otra palabra.',
   loading: 'Cargando',
   loadFailed: 'No se pudo cargar',
   requiresConnection: 'Requiere conexión',

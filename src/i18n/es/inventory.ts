@@ -158,7 +158,7 @@ export const inventory = {
   zone: {
     emptyTitle: 'Aún no hay productos aquí',
     emptyMessage: 'Búscalos, escanéalos o agrega una categoría completa.',
-    addCategory: 'Categoría',
+    addCategory: 'Por categoría',
     addTo: 'Agregar a {{name}}',
     remove: 'Quitar {{name}} de la zona',
     added_one: 'Se agregó {{name}}',

@@ -1,7 +1,7 @@
 import { PIN_LENGTH } from '@marchante/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -9,9 +9,9 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 const DIGIT_ROWS = ['123', '456', '789'];
-const TALL_SCREEN_MIN_HEIGHT = 760;
 
 interface PinEntryProps {
   /** Shown above the title, such as an avatar. */
@@ -28,7 +28,7 @@ export function PinEntry({ figure, title, hint, error, disabled, onComplete }: P
   const { t } = useTranslation();
   const palette = usePalette();
   const [pin, setPin] = useState('');
-  const height = useWindowDimensions().height >= TALL_SCREEN_MIN_HEIGHT ? 68 : 56;
+  const height = useIsShortScreen() ? 56 : 68;
   const keyStyle = [styles.key, { height }];
   const visibleError = pin === '' ? error : undefined;
 

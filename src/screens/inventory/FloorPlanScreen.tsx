@@ -11,8 +11,8 @@ import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { IconTile } from '@/components/atoms/IconTile';
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
+import { NoResults } from '@/components/molecules/NoResults';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
@@ -64,7 +64,7 @@ function FloorPlanOverview() {
 
   const searchResults =
     matches.length === 0 ? (
-      <EmptyState icon="magnify" title={t('common.noResults')} />
+      <NoResults />
     ) : (
       <RowGroup>
         {matches.map((product) => (

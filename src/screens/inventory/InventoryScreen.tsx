@@ -8,6 +8,7 @@ import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { NoResults } from '@/components/molecules/NoResults';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
@@ -32,8 +33,7 @@ export function InventoryScreen() {
   const isFiltered = query.trim() !== '' || filter !== 'all';
 
   function renderEmptyState() {
-    if (productCount > 0 && query.trim())
-      return <EmptyState icon="magnify" title={t('common.noResults')} />;
+    if (productCount > 0 && query.trim()) return <NoResults />;
     if (productCount > 0 && filter !== 'all')
       return <EmptyState icon="check" tone="success" title={t(`inventory.list.none.${filter}`)} />;
     return (

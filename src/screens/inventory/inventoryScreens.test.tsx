@@ -160,7 +160,7 @@ describe('the floor plan', () => {
     const { fridgesId } = addFloorPlan(store);
     await openPlan();
     await press('Refris, 0 prod.');
-    await press('Categoría');
+    await press('Por categoría');
     await press('Bebidas');
 
     await waitFor(() => expect(getZoneIds(soda)).toEqual([fridgesId]));

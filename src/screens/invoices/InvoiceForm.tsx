@@ -5,7 +5,6 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
-import { Card } from '@/components/atoms/Card';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Notice } from '@/components/molecules/Notice';
@@ -97,22 +96,20 @@ export function InvoiceForm(source: InvoiceFormSource) {
           />
         }
       >
-        <Card>
-          <Column>
-            <TaxDetailsFields control={control} name="receiver" />
-            <FormSelectField
-              control={control}
-              name="paymentForm"
-              label={t('invoices.fields.paymentForm')}
-              choices={PAYMENT_FORM_CHOICES}
-            />
-            {customer && (
-              <Text variant="caption" color="secondary">
-                {t('invoices.editor.remembered', { name: customer.name })}
-              </Text>
-            )}
-          </Column>
-        </Card>
+        <Column>
+          <TaxDetailsFields control={control} name="receiver" />
+          <FormSelectField
+            control={control}
+            name="paymentForm"
+            label={t('invoices.fields.paymentForm')}
+            choices={PAYMENT_FORM_CHOICES}
+          />
+          {customer && (
+            <Text variant="caption" color="secondary">
+              {t('invoices.editor.remembered', { name: customer.name })}
+            </Text>
+          )}
+        </Column>
       </Section>
 
       <RowGroup>

@@ -15,6 +15,7 @@ import { Icon } from '@/components/atoms/Icon';
 import { Touchable } from '@/components/atoms/Touchable';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
+import { NoResults } from '@/components/molecules/NoResults';
 import { SearchField } from '@/components/molecules/SearchField';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
@@ -72,7 +73,7 @@ export function InvoiceSalePickerScreen() {
   }
 
   const emptyState = query ? (
-    <EmptyState icon="magnify" title={t('common.noResults')} />
+    <NoResults />
   ) : (
     <EmptyState
       icon="receipt-text-outline"

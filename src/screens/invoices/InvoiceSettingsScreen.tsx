@@ -3,7 +3,6 @@ import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Card } from '@/components/atoms/Card';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
@@ -108,52 +107,48 @@ export function InvoiceSettingsScreen() {
     >
       <OfflineNotice message={t('invoices.settings.offline')} />
       <Section title={t('invoices.settings.issuer')}>
-        <Card>
-          <Column>
-            <TaxpayerFields control={control} name="details" />
-            <FormTextField
-              control={control}
-              name="details.series"
-              label={t('invoices.settings.series')}
-              hint={t('invoices.settings.seriesHint')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-          </Column>
-        </Card>
+        <Column>
+          <TaxpayerFields control={control} name="details" />
+          <FormTextField
+            control={control}
+            name="details.series"
+            label={t('invoices.settings.series')}
+            hint={t('invoices.settings.seriesHint')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Column>
       </Section>
 
       <Section title={t('invoices.settings.seal')}>
         {isUploadingSeal ? (
-          <Card>
-            <Column>
-              <Text variant="caption" color="secondary">
-                {t('invoices.settings.sealHint')}
-              </Text>
-              <SealFileButton
-                control={control}
-                name="seal.certificate"
-                label={t('invoices.settings.certificateFile')}
-                pickLabel={t('invoices.settings.pickFile', { extension: '.cer' })}
-                onPick={pickFile.run}
-              />
-              <SealFileButton
-                control={control}
-                name="seal.key"
-                label={t('invoices.settings.keyFile')}
-                pickLabel={t('invoices.settings.pickFile', { extension: '.key' })}
-                onPick={pickFile.run}
-              />
-              <FormTextField
-                control={control}
-                name="seal.password"
-                label={t('invoices.settings.password')}
-                secureTextEntry
-                autoCapitalize="none"
-                autoComplete="off"
-              />
-            </Column>
-          </Card>
+          <Column>
+            <Text variant="caption" color="secondary">
+              {t('invoices.settings.sealHint')}
+            </Text>
+            <SealFileButton
+              control={control}
+              name="seal.certificate"
+              label={t('invoices.settings.certificateFile')}
+              pickLabel={t('invoices.settings.pickFile', { extension: '.cer' })}
+              onPick={pickFile.run}
+            />
+            <SealFileButton
+              control={control}
+              name="seal.key"
+              label={t('invoices.settings.keyFile')}
+              pickLabel={t('invoices.settings.pickFile', { extension: '.key' })}
+              onPick={pickFile.run}
+            />
+            <FormTextField
+              control={control}
+              name="seal.password"
+              label={t('invoices.settings.password')}
+              secureTextEntry
+              autoCapitalize="none"
+              autoComplete="off"
+            />
+          </Column>
         ) : (
           <StoredSeal onReplace={startSealUpload} />
         )}

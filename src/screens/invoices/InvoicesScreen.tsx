@@ -10,6 +10,7 @@ import { ChipBar } from '@/components/molecules/ChipBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FloatingButton } from '@/components/molecules/FloatingButton';
 import { ListRow } from '@/components/molecules/ListRow';
+import { NoResults } from '@/components/molecules/NoResults';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SearchField } from '@/components/molecules/SearchField';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
@@ -39,7 +40,7 @@ export function InvoicesScreen() {
   const isFiltered = query !== '' || filter !== 'all';
 
   const emptyState = isFiltered ? (
-    <EmptyState icon="magnify" title={t('common.noResults')} />
+    <NoResults />
   ) : (
     <EmptyState
       icon="file-document-outline"

@@ -8,6 +8,7 @@ import { ChipBar } from '@/components/molecules/ChipBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FloatingButton } from '@/components/molecules/FloatingButton';
 import { ListRow } from '@/components/molecules/ListRow';
+import { NoResults } from '@/components/molecules/NoResults';
 import { SearchField } from '@/components/molecules/SearchField';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
@@ -72,7 +73,7 @@ export function SuppliersScreen() {
         empty={
           <ListPlaceholder>
             {query.trim() ? (
-              <EmptyState icon="magnify" title={t('common.noResults')} />
+              <NoResults />
             ) : (
               <EmptyState
                 icon="account-tie-outline"

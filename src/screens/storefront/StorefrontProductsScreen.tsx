@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { NoResults } from '@/components/molecules/NoResults';
 import { SearchField } from '@/components/molecules/SearchField';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
@@ -59,7 +60,7 @@ function PublicationList() {
         items={products}
         getKey={(product) => product.id}
         header={query.trim() ? null : <GroupActions products={products} />}
-        empty={<EmptyState icon="magnify" title={t('common.noResults')} />}
+        empty={<NoResults />}
         renderRow={(product) => <PublicationRow product={product} />}
       />
     </>

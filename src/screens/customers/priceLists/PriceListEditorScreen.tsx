@@ -7,6 +7,7 @@ import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { NoResults } from '@/components/molecules/NoResults';
 import { SearchField } from '@/components/molecules/SearchField';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
@@ -45,7 +46,7 @@ function PriceListEditor({ priceList }: { priceList: StoreDocument<'priceLists'>
   const closeSheet = () => setOpenSheet(undefined);
 
   function renderEmptyState() {
-    if (query.trim()) return <EmptyState icon="magnify" title={t('common.noResults')} />;
+    if (query.trim()) return <NoResults />;
     const state = products.length === 0 ? 'noProducts' : 'noListedProducts';
     return (
       <EmptyState
