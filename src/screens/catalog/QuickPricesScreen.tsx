@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -59,11 +58,6 @@ export function QuickPricesScreen() {
     });
   });
 
-  function selectProduct(product: Product): void {
-    Keyboard.dismiss();
-    setSelectedProduct(product);
-  }
-
   return (
     <Screen title={t('catalog.menu.prices')} layout="fill">
       <SearchField placeholder={t('common.searchProduct')} value={query} onChangeText={setQuery} />
@@ -85,7 +79,7 @@ export function QuickPricesScreen() {
           <PriceRow
             product={product}
             previousCents={previousPrices[product.id]}
-            onPress={() => selectProduct(product)}
+            onPress={() => setSelectedProduct(product)}
           />
         )}
         empty={

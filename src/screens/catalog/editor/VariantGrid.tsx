@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -41,11 +41,6 @@ export function VariantGrid({
   );
   if (cells.length === 0) return null;
 
-  function openDetails(index: number): void {
-    Keyboard.dismiss();
-    setOpenIndex(index);
-  }
-
   return (
     <>
       <Text variant="caption" color="secondary">
@@ -61,7 +56,7 @@ export function VariantGrid({
                   editor={editor}
                   cell={cell}
                   index={index}
-                  onOpen={() => openDetails(index)}
+                  onOpen={() => setOpenIndex(index)}
                 />
               </View>
             ))}

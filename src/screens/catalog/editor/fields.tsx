@@ -2,7 +2,6 @@ import type { ProductFormValues } from '@marchante/domain';
 import { useState } from 'react';
 import { useController, useWatch, type FieldPathByValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { FormTextField, useFormField } from '@/components/molecules/FormTextField';
@@ -51,11 +50,6 @@ export function BarcodeField({ editor, name, ...props }: EditorFieldProps) {
   const text = (value as string | null) ?? '';
   const ownerName = editor.codeOwners.findBarcodeOwner(text);
 
-  function openCamera(): void {
-    Keyboard.dismiss();
-    setIsScanning(true);
-  }
-
   function fillBarcode(barcode: string): void {
     setIsScanning(false);
     onChange(barcode);
@@ -72,7 +66,13 @@ export function BarcodeField({ editor, name, ...props }: EditorFieldProps) {
         autoCapitalize="characters"
         autoCorrect={false}
         error={ownerName ? t('catalog.editor.codeOwner', { name: ownerName }) : error}
-        trailing={<IconButton icon="barcode-scan" label={t('common.scan')} onPress={openCamera} />}
+        trailing={
+          <IconButton
+            icon="barcode-scan"
+            label={t('common.scan')}
+            onPress={() => setIsScanning(true)}
+          />
+        }
       />
       {isScanning && <ScanSheet onScan={fillBarcode} onClose={() => setIsScanning(false)} />}
     </>
