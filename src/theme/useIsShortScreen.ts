@@ -1,6 +1,10 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-const TALL_SCREEN_MIN_HEIGHT = 760;
+const TALL_SCREEN_MIN_HEIGHT = 740;
 
-/** On a short screen layouts tighten, so that a whole keypad or more of the cart stays in view. */
-export const useIsShortScreen = () => useWindowDimensions().height < TALL_SCREEN_MIN_HEIGHT;
+/** Whether a layout must tighten to keep its controls in view. The window's height includes the system bars. */
+export function useIsShortScreen(): boolean {
+  const { top, bottom } = useSafeAreaInsets();
+  return useWindowDimensions().height - top - bottom < TALL_SCREEN_MIN_HEIGHT;
+}
