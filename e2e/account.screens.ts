@@ -106,6 +106,7 @@ test('shared phone', async ({ page }) => {
   const code = await inviteMember(page, 'Beto');
   await press(page, 'Atrás');
   await press(page, 'Atrás');
+  await getText(page, 'Cambiar de usuario').scrollIntoViewIfNeeded();
   await captureWhenShown(page, 'Cambiar de usuario', 'account-member-card');
   await press(page, 'Cambiar de usuario');
   await choosePin(page, '1357');

@@ -76,7 +76,7 @@ export const invoices: typeof spanish = {
     withholding: '{{tax}} withheld',
   },
   global: {
-    intro: "Gathers a period's sales that have no invoice, made out to the general public.",
+    intro: "One invoice to the general public for a period's uninvoiced sales.",
     periodicity: 'Frequency',
     period: 'Period',
     periodicities: {
@@ -118,7 +118,7 @@ export const invoices: typeof spanish = {
     replacedBy: 'Replaced by',
     sharePdf: 'Share PDF',
     shareXml: 'XML',
-    correct: 'Correct',
+    correct: 'Fix and retry',
     checkStatus: 'Check',
     stillPending: 'SAT has not confirmed the cancellation yet.',
     discard: 'Discard',

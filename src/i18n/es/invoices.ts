@@ -47,7 +47,7 @@ export const invoices = {
   },
   picker: {
     title: 'Elige las ventas',
-    search: 'Buscar ticket, cliente o importe',
+    search: 'Ticket, cliente o importe',
     emptyTitle: 'No hay ventas por facturar',
     emptyMessage: 'Aquí salen las recientes. Factura una anterior desde el Historial de ventas.',
     unpaid: 'Fiado sin pagar',
