@@ -26,6 +26,7 @@ export class CollectionCache {
   readonly documents = new Map<string, StoreDocument>();
   private readonly idsByShard = new Map<string, string[]>();
   private readonly unsavedShards = new Set<string>();
+  private readonly pinnedShards = new Set<string>();
   private readonly writeQueue = new PQueue({ concurrency: 1 });
   private readonly cursorKey: string;
   private readonly prunedBeforeKey: string;
@@ -90,6 +91,11 @@ export class CollectionCache {
     return changedIds;
   }
 
+  /** Exempts the shards of `documents` from pruning, for the lifetime of this instance. */
+  pinDocuments(documents: readonly StoreDocument[]): void {
+    for (const document of documents) this.pinnedShards.add(this.getShardKey(document));
+  }
+
   /** Stores every merged document, and only then advances the cursor to `cursorMs`. */
   save(cursorMs?: number): Promise<void> {
     return this.queueWrite(async () => {
@@ -110,7 +116,9 @@ export class CollectionCache {
           : [];
       });
       const firstKeptDayIndex = getFirstKeptDayIndex(shards, nowMs);
-      const prunedShards = shards.filter((shard) => shard.dayIndex < firstKeptDayIndex);
+      const prunedShards = shards.filter(
+        ({ key, dayIndex }) => dayIndex < firstKeptDayIndex && !this.pinnedShards.has(key),
+      );
       if (prunedShards.length === 0) return false;
 
       this.prunedBeforeMs = Math.max(this.prunedBeforeMs, firstKeptDayIndex * DAY_MS);

@@ -41,18 +41,21 @@ export class DocumentView implements DocumentReader {
   private readonly views = new Map<CollectionName, CollectionView>();
   private readonly keysByItemId = new Map<string, DocumentKey[]>();
 
+  /** Also reads other members' queued documents, on which their later items can depend. */
+  private readonly itemReader: DocumentReader = {
+    getDocument: (collection, id) => this.getUnfilteredDocument(collection, id),
+    getDocumentsCreatedAfter: (collection, timestampMs) =>
+      this.getDocumentsCreatedAfter(collection, timestampMs),
+  };
+
   constructor(private readonly cache: MemberCache) {
     for (const collection of cache.collections.keys())
       this.views.set(collection, { overlays: new Map(), listeners: new Set(), list: undefined });
   }
 
   getDocument<Name extends CollectionName>(collection: Name, id: string) {
-    const cached = this.cache.collections.get(collection)?.documents.get(id);
-    const overlay = this.views.get(collection)?.overlays.get(id);
-    const document = overlay
-      ? this.omitUnreadable(collection, applyOverlay(overlay, cached))
-      : cached;
-    return omitTombstone(document) as StoreDocument<Name> | undefined;
+    const document = this.getUnfilteredDocument(collection, id);
+    return document && this.isReadable(collection, document) ? document : undefined;
   }
 
   /** Returns the same array until the collection changes. */
@@ -124,9 +127,16 @@ export class DocumentView implements DocumentReader {
     this.notify(collection, undefined);
   }
 
+  private getUnfilteredDocument<Name extends CollectionName>(collection: Name, id: string) {
+    const cached = this.cache.collections.get(collection)?.documents.get(id);
+    const overlay = this.views.get(collection)?.overlays.get(id);
+    const document = overlay ? applyOverlay(overlay, cached) : cached;
+    return omitTombstone(document) as StoreDocument<Name> | undefined;
+  }
+
   private addOverlays(item: Item): DocumentKey[] {
     const keys: DocumentKey[] = [];
-    for (const change of getDocumentChanges(item, this)) {
+    for (const change of getDocumentChanges(item, this.itemReader)) {
       const view = this.views.get(change.collection);
       if (!view) continue;
       const overlay = view.overlays.get(change.id) ?? {
@@ -156,10 +166,10 @@ export class DocumentView implements DocumentReader {
   }
 
   /** On a shared phone the outbox also holds the items of other members. */
-  private omitUnreadable(collection: CollectionName, document: StoreDocument | undefined) {
+  private isReadable(collection: CollectionName, document: StoreDocument): boolean {
     const { id, permissions } = this.cache.member;
-    const isOtherMembers = document && 'memberId' in document && document.memberId !== id;
-    return isOtherMembers && getReadScope(collection, permissions) === 'own' ? undefined : document;
+    const isOtherMembers = 'memberId' in document && document.memberId !== id;
+    return !isOtherMembers || getReadScope(collection, permissions) !== 'own';
   }
 
   private clearList(collection: CollectionName): void {

@@ -4,7 +4,7 @@ import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildProductPayload } from '@dev/memory/payloads';
 import { AppError, DAY_MS, getPresentations } from '@marchante/domain';
 import { MemoryServer } from '@test/MemoryServer';
-import { getDisplayedStock, getSyncStatus, submitSale } from '@test/phoneActions';
+import { getDisplayedStock, getOrOpenShiftId, getSyncStatus, submitSale } from '@test/phoneActions';
 import { TestPhone } from '@test/TestPhone';
 
 let store, server, product, phones;
@@ -202,6 +202,17 @@ describe('a shared phone', () => {
     ]).toEqual([[], 47_000]);
   });
 
+  test('restores the stock of a sale that the owner made and voided offline', async () => {
+    await switchMember(store.ownerId);
+    const saleId = await sellPieces(phone);
+    await phone.workspace.submit('saleVoid.create', saleId, {
+      shiftId: await getOrOpenShiftId(phone),
+    });
+    await switchMember(cashierId);
+
+    expect(getDisplayedStock(phone, product)).toBe(48_000);
+  });
+
   test("keeps the cashier's shift totals when their sales upload under the owner", async () => {
     await sellPieces(phone);
     await switchMember(store.ownerId);
@@ -228,6 +239,35 @@ describe('a shared phone', () => {
 
     expect(store.getDocuments('sales')).toMatchObject([{ memberId: store.ownerId }]);
     expect(getSyncStatus(phone)).toMatchObject({ queuedCount: 2, uploadError: 'session_expired' });
+  });
+});
+
+describe('a sale older than the history that was read online', () => {
+  let phone, sale;
+
+  beforeEach(async () => {
+    sale = store.addSale(
+      { shiftId: store.openShift(), lines: [{ product, quantityMilli: 1000 }] },
+      { createdAtMs: Date.now() - 90 * DAY_MS },
+    );
+    // Moves the download cursor past the sale's write.
+    server.getTimeMs = () => Date.now() + DAY_MS;
+    phone = await openPhone();
+    await phone.workspace.engine.cacheDocuments('sales', [sale]);
+  });
+
+  const getCachedSale = () => phone.workspace.documents.getDocument('sales', sale.id);
+
+  test('stays available through the next download', async () => {
+    await phone.sync();
+
+    expect(getCachedSale()).toBeDefined();
+  });
+
+  test('is pruned after a restart', async () => {
+    await phone.restart();
+
+    expect(getCachedSale()).toBeUndefined();
   });
 });
 

@@ -152,8 +152,11 @@ export class SyncEngine {
     collection: Name,
     documents: readonly StoreDocument<Name>[],
   ): Promise<void> {
+    const cache = this.cache.collections.get(collection);
+    // Every return to the foreground prunes the history, while an open screen can still be showing these.
+    cache?.pinDocuments(documents);
     this.documents.mergeDocuments(collection, documents);
-    await this.cache.collections.get(collection)?.save();
+    await cache?.save();
   }
 
   /** The phone holds this history collection's documents from the returned time on. Earlier ones load online. */
