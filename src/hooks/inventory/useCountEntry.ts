@@ -1,11 +1,10 @@
-import { ONE_UNIT, WHOLE_STORE_KEY, type Milli, type StoreDocument } from '@marchante/domain';
+import { ONE_UNIT, type Milli, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createCountDraftStore } from '@/store/inventory/countDraftStore';
 
 import { useWorkspace } from '../appContext';
-import { useFloorPlanActions } from './useFloorPlan';
 import { useScanFeedback } from './useScanFeedback';
 
 type Product = StoreDocument<'products'>;
@@ -15,21 +14,13 @@ export function useCountEntry(zoneKey: string) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { refuseInput, reportFailure, createScanHandler } = useScanFeedback();
-  const { setZoneAssignment } = useFloorPlanActions();
   const [keypadProduct, setKeypadProduct] = useState<Product>();
   /** The product last scanned or searched for. */
   const [foundProductId, setFoundProductId] = useState<string>();
   const draft = workspace.getSingleton(createCountDraftStore).getState();
 
-  /** A product counted in a zone belongs to it, so that later counts wait for this zone too. */
-  function saveEntry(product: Product, write: Promise<void>): void {
-    reportFailure(write);
-    if (zoneKey === WHOLE_STORE_KEY || product.zoneIds.includes(zoneKey)) return;
-    reportFailure(setZoneAssignment(zoneKey, [product.id], true));
-  }
-
   const addQuantity = (product: Product, deltaMilli: number) =>
-    saveEntry(product, draft.addQuantity(zoneKey, product.id, deltaMilli));
+    reportFailure(draft.addQuantity(zoneKey, product.id, deltaMilli));
 
   /** Adds `factorMilli`, or asks for the quantity when it is undefined. */
   function countFoundProduct(product: Product, factorMilli?: Milli): void {
@@ -48,7 +39,7 @@ export function useCountEntry(zoneKey: string) {
     closeKeypad: () => setKeypadProduct(undefined),
     stepQuantity: (product: Product, step: 1 | -1) => addQuantity(product, step * ONE_UNIT),
     setQuantity: (product: Product, quantityMilli: number) =>
-      saveEntry(product, draft.setQuantity(zoneKey, product.id, quantityMilli)),
+      reportFailure(draft.setQuantity(zoneKey, product.id, quantityMilli)),
     removeLine: (product: Product) => reportFailure(draft.removeLines(zoneKey, [product.id])),
     discardCount: () => reportFailure(draft.discardCount(zoneKey)),
     scanBarcode: createScanHandler(({ product, presentation: { kind, factorMilli } }) =>

@@ -247,11 +247,11 @@ describe('a zone count', () => {
     await expectText(/Falta contar Pasillo 1/);
   });
 
-  test('assigns a scanned product to the zone', async () => {
+  test('leaves the zones of a scanned product unchanged until it is applied', async () => {
     await startCount(/^Bodega/);
     await scanBarcode('222');
 
-    await waitFor(() => expect(getZoneIds(soda)).toEqual([zoneIds.aisleId, zoneIds.storeroomId]));
+    expect(getZoneIds(soda)).toEqual([zoneIds.aisleId]);
   });
 
   test('reports an unknown barcode', async () => {

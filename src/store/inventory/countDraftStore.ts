@@ -54,8 +54,22 @@ async function readDraft(workspace: Workspace, storageKey: string): Promise<Coun
   };
 }
 
+/** A product counted in a zone belongs to it, so that later counts wait for that zone too. */
+async function assignCountedProducts(
+  workspace: Workspace,
+  zoneId: string,
+  lines: readonly CountLine[],
+): Promise<void> {
+  const productIds = lines
+    .map((line) => line.productId)
+    .filter((id) => !workspace.documents.getDocument('products', id)?.zoneIds.includes(zoneId));
+  if (productIds.length > 0)
+    await workspace.submit('zoneAssignment.update', zoneId, { productIds, isAssigned: true });
+}
+
 /** The member's counts in progress on this phone, one for each zone. */
 export function createCountDraftStore(workspace: Workspace) {
+  const { clock } = workspace;
   const { storage, device } = workspace.services;
   const storageKey = workspace.getDraftKey('count');
 
@@ -71,6 +85,15 @@ export function createCountDraftStore(workspace: Workspace) {
     const saveLines = (zoneKey: string, lines: CountLine[]) =>
       saveDraft({ linesByZone: { ...get().linesByZone, [zoneKey]: lines } });
 
+    async function saveLine(zoneKey: string, line: CountLine): Promise<void> {
+      if (line.quantityMilli > MAX_QUANTITY_MILLI) throw new AppError('count_quantity_too_large');
+      const otherLines = getLines(zoneKey).filter(({ productId }) => productId !== line.productId);
+      const isNewLine = otherLines.length === getLines(zoneKey).length;
+      if (isNewLine && Object.values(get().linesByZone).flat().length >= MAX_DRAFT_LINE_COUNT)
+        throw new AppError('count_too_long');
+      await saveLines(zoneKey, [...otherLines, line]);
+    }
+
     return {
       isLoaded: false,
       activeZoneKey: null,
@@ -78,24 +101,19 @@ export function createCountDraftStore(workspace: Workspace) {
 
       selectZone: (activeZoneKey) => saveDraft({ activeZoneKey }),
 
-      async setQuantity(zoneKey, productId, quantityMilli) {
-        if (quantityMilli > MAX_QUANTITY_MILLI) throw new AppError('count_quantity_too_large');
-        const otherLines = getLines(zoneKey).filter((line) => line.productId !== productId);
-        const isNewLine = otherLines.length === getLines(zoneKey).length;
-        if (isNewLine && Object.values(get().linesByZone).flat().length >= MAX_DRAFT_LINE_COUNT)
-          throw new AppError('count_too_long');
-        const line = {
+      setQuantity: (zoneKey, productId, quantityMilli) =>
+        saveLine(zoneKey, {
           productId,
           quantityMilli: toMilli(quantityMilli),
-          countedAtMs: workspace.clock.getTimeMs(),
-        };
-        await saveLines(zoneKey, [...otherLines, line]);
-      },
+          countedAtMs: clock.getTimeMs(),
+        }),
 
       addQuantity(zoneKey, productId, deltaMilli) {
         const line = getLines(zoneKey).find((candidate) => candidate.productId === productId);
-        const quantityMilli = Math.max((line?.quantityMilli ?? 0) + deltaMilli, 0);
-        return get().setQuantity(zoneKey, productId, quantityMilli);
+        const quantityMilli = toMilli(Math.max((line?.quantityMilli ?? 0) + deltaMilli, 0));
+        // An increment keeps `countedAtMs`, so that sales of the units already counted are still deducted.
+        const countedAtMs = line && deltaMilli > 0 ? line.countedAtMs : clock.getTimeMs();
+        return saveLine(zoneKey, { productId, quantityMilli, countedAtMs });
       },
 
       removeLines(zoneKey, productIds) {
@@ -111,8 +129,9 @@ export function createCountDraftStore(workspace: Workspace) {
       async applyCount(zoneKey) {
         const countId = device.createId();
         const zoneId = getCountZoneId(zoneKey);
-        // After a crash between these two writes the lines are submitted again, and then change nothing.
+        // After a crash between these writes the lines are submitted again, and then change nothing.
         for (const lines of splitIntoChunks(getLines(zoneKey), MAX_COUNT_LINE_COUNT)) {
+          if (zoneId) await assignCountedProducts(workspace, zoneId, lines);
           await workspace.submit('count.create', device.createId(), { countId, zoneId, lines });
           await get().removeLines(
             zoneKey,

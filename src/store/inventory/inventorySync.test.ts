@@ -154,6 +154,42 @@ describe('a count in progress', () => {
     expect(await getShelfLines()).toMatchObject([{ productId: product.id, quantityMilli: 10_000 }]);
   });
 
+  async function sellTwoLater() {
+    advanceTime(60_000);
+    const cashier = await openOfflinePhone('cashier');
+    await submitSale(cashier, { lines: [{ product, quantityMilli: 2000 }] });
+    advanceTime(60_000);
+  }
+
+  test('deducts a sale made before 30 more were added to its line', async () => {
+    const draft = await getDraft(clerk);
+    await sellTwoLater();
+    await draft.addQuantity(zoneIds.shelfId, product.id, 30_000);
+    await draft.applyCount(zoneIds.shelfId);
+    await syncInOrder(...phones);
+
+    expectStockEverywhere(38_000);
+  });
+
+  test('does not deduct a sale that the clerk already subtracted from its line', async () => {
+    const draft = await getDraft(clerk);
+    await sellTwoLater();
+    await draft.addQuantity(zoneIds.shelfId, product.id, -2000);
+    await draft.applyCount(zoneIds.shelfId);
+    await syncInOrder(...phones);
+
+    expectStockEverywhere(8000);
+  });
+
+  test('assigns its products to the zone when it is applied', async () => {
+    await countZone(clerk, zoneIds.storeroomId, 30_000);
+
+    expect(clerk.workspace.documents.getDocument('products', product.id).zoneIds).toEqual([
+      zoneIds.shelfId,
+      zoneIds.storeroomId,
+    ]);
+  });
+
   test('loses the lines that are older than seven days', async () => {
     advanceTime(8 * DAY_MS);
     await clerk.restart();
