@@ -4,7 +4,10 @@ import type { Workspace } from '../Workspace';
 
 type Product = StoreDocument<'products'>;
 
-/** Returns a constant-time lookup of the unarchived products that have a key. It follows the catalog's changes. */
+/**
+ * Returns a constant-time lookup of the unarchived products that have a key. It follows the catalog's changes.
+ * The oldest product is first, so that all phones agree on a code that two of them created offline.
+ */
 export function createProductIndex<Key>(
   workspace: Workspace,
   getKeys: (product: Product) => readonly Key[],
@@ -31,10 +34,12 @@ export function createProductIndex<Key>(
   workspace.addCleanup(documents.subscribe('products', addProducts));
 
   return (key) =>
-    (productIdsByKey.get(key) ?? []).flatMap((id) => {
-      const product = documents.getDocument('products', id);
-      return product && !product.isArchived && getKeys(product).includes(key) ? [product] : [];
-    });
+    (productIdsByKey.get(key) ?? [])
+      .flatMap((id) => {
+        const product = documents.getDocument('products', id);
+        return product && !product.isArchived && getKeys(product).includes(key) ? [product] : [];
+      })
+      .sort((first, second) => first.createdAtMs - second.createdAtMs);
 }
 
 export const createScaleCodeIndex = (workspace: Workspace) =>
