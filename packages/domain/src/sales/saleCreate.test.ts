@@ -195,6 +195,13 @@ describe('review flags', () => {
     );
   });
 
+  test('a line that deducts stock without naming a presentation', () => {
+    const payload = buildPayload();
+    payload.lines[0].presentationId = null;
+
+    expectAppliedWithReasons(trySale(payload), ['missing_product']);
+  });
+
   test('a Point payment without an approved charge', () => {
     expectAppliedWithReasons(trySale(buildPayload({ method: 'terminal_point' })), [
       'terminal_charge_mismatch',

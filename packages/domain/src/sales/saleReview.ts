@@ -28,7 +28,8 @@ function getLineReasons(
   customerId: string | null,
   documents: DocumentReader,
 ): ReviewReason[] {
-  if (!line.productId || !line.presentationId) return [];
+  if (!line.productId) return [];
+  if (!line.presentationId) return ['missing_product'];
   const product = documents.getDocument('products', line.productId);
   const presentation = product?.presentations[line.presentationId];
   if (!product || !presentation) return ['missing_product'];
