@@ -29,3 +29,8 @@ export function useIsLoadingDocuments(): boolean {
       (!status.hasDownloaded && status.isConnected && !status.downloadError),
   );
 }
+
+/** True until the first download has finished, also when it was interrupted. Any document can be missing. */
+export function useIsCopyIncomplete(): boolean {
+  return useSyncStatus((status) => status.isCacheLoaded && !status.hasDownloaded);
+}

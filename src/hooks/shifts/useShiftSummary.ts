@@ -2,9 +2,9 @@ import { summarizeShifts, type ShiftSummary, type StoreDocument } from '@marchan
 
 import { usePermission } from '../useAccess';
 import { useDocuments } from '../useDocuments';
-import { useIsLoadingDocuments } from '../useSyncStatus';
+import { useSyncStatus } from '../useSyncStatus';
 
-/** `profitCents` is null for a member who may not see it, and while the costs load. */
+/** `profitCents` is null for a member who may not see it, and until the costs have downloaded. */
 export type VisibleShiftSummary = Omit<ShiftSummary, 'profitCents'> & {
   profitCents: number | null;
 };
@@ -12,6 +12,6 @@ export type VisibleShiftSummary = Omit<ShiftSummary, 'profitCents'> & {
 export function useShiftSummary(shifts: readonly StoreDocument<'shifts'>[]): VisibleShiftSummary {
   const summary = summarizeShifts(shifts, useDocuments('shiftCosts'));
   const mayViewProfit = usePermission('viewProfit');
-  const isLoading = useIsLoadingDocuments();
-  return mayViewProfit && !isLoading ? summary : { ...summary, profitCents: null };
+  const hasCosts = useSyncStatus((status) => status.hasDownloaded);
+  return mayViewProfit && hasCosts ? summary : { ...summary, profitCents: null };
 }

@@ -15,6 +15,9 @@ import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useNewProduct } from '@/hooks/checkout/useNewProduct';
 import { usePermission } from '@/hooks/useAccess';
 import { useProfile } from '@/hooks/useDocuments';
+import { useIsCopyIncomplete } from '@/hooks/useSyncStatus';
+
+import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
 interface NewProductSheetProps {
   barcode: string | null;
@@ -34,6 +37,7 @@ export function NewProductSheet({ barcode, name }: NewProductSheetProps) {
       subtitle={barcode ? t('checkout.newProduct.barcode', { barcode }) : undefined}
       onClose={closeSheet}
     >
+      <IncompleteCopyNotice />
       {barcode ? <BarcodeHint barcode={barcode} /> : null}
       <NewProductForm barcode={barcode} name={name} />
     </Sheet>
@@ -53,7 +57,9 @@ function BarcodeHint({ barcode }: { barcode: string }) {
 function NewProductForm({ barcode, name }: NewProductSheetProps) {
   const { t } = useTranslation();
   const canEditCatalog = usePermission('editCatalog');
-  const [savesToCatalog, setSavesToCatalog] = useState(canEditCatalog);
+  // The product can be among those that have not downloaded yet.
+  const isCopyIncomplete = useIsCopyIncomplete();
+  const [savesToCatalog, setSavesToCatalog] = useState(canEditCatalog && !isCopyIncomplete);
   const { run, isRunning, errorMessage } = useNewProduct(barcode);
   const { control, handleSubmit, setFocus } = useForm({
     mode: 'onTouched',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { useQueuedRowCount } from '@/hooks/sync/usePendingUploads';
-import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsCopyIncomplete, useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 
 /** The sync status for a screen's header. It opens Pending uploads. */
 export function SyncBadge() {
@@ -12,7 +12,7 @@ export function SyncBadge() {
   const isOnline = useIsOnline();
   const queuedCount = useQueuedRowCount();
   const failedCount = useSyncStatus((status) => status.rejectedCount + status.unreadableCount);
-  const isDownloading = useSyncStatus((status) => status.isCacheLoaded && !status.hasDownloaded);
+  const isDownloading = useIsCopyIncomplete();
   const needsAttention = useSyncStatus(
     (status) => Boolean(status.uploadError ?? status.downloadError) || status.isClockWrong,
   );

@@ -6,19 +6,15 @@ import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
 import { SignInAgainButton } from '../auth/SignInAgainButton';
+import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
 /** Says what holds the sync up, and what to do about it. */
 export function SyncNotices({ hiddenRowCount }: { hiddenRowCount: number }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const {
-    uploadError,
-    downloadError,
-    unreadableCount,
-    isClockWrong,
-    isCacheLoaded,
-    hasDownloaded,
-  } = useSyncStatus((status) => status);
+  const { uploadError, downloadError, unreadableCount, isClockWrong } = useSyncStatus(
+    (status) => status,
+  );
   const error = isOnline && (uploadError ?? downloadError);
 
   return (
@@ -36,9 +32,7 @@ export function SyncNotices({ hiddenRowCount }: { hiddenRowCount: number }) {
       {unreadableCount > 0 && (
         <Notice tone="danger" message={t('sync.unreadable', { count: unreadableCount })} />
       )}
-      {isCacheLoaded && !hasDownloaded && (
-        <Notice icon="cloud-download-outline" message={t('sync.incompleteCopy')} />
-      )}
+      <IncompleteCopyNotice />
       {isClockWrong && (
         <Notice tone="warning" icon="clock-alert-outline" message={t('sync.wrongClock')} />
       )}

@@ -18,10 +18,11 @@ import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { useCatalogImport } from '@/hooks/transfer/useCatalogImport';
-import { useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
+import { useIsCopyIncomplete, useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
 
 import { ColumnsStep } from './ColumnsStep';
 import { PreviewStep } from './PreviewStep';
+import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
 const TIPS = [
   { name: 'programs', icon: 'swap-horizontal' },
@@ -65,17 +66,20 @@ export function CatalogImportScreen() {
 function StartStep({ errorMessage, onPickFile }: { errorMessage?: string; onPickFile(): void }) {
   const { t } = useTranslation();
   // Against a partial catalog, existing products would be planned as new.
+  const isCopyIncomplete = useIsCopyIncomplete();
   const isLoading = useIsLoadingDocuments();
   return (
     <Screen
       title={t('transfer.import.title')}
       footer={
         <>
+          <IncompleteCopyNotice />
           {errorMessage && <Notice tone="danger" message={errorMessage} />}
           <Button
             icon="folder-open-outline"
             label={t('transfer.import.pickFile')}
             isLoading={isLoading}
+            disabled={isCopyIncomplete}
             onPress={onPickFile}
           />
         </>

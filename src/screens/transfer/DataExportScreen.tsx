@@ -17,7 +17,9 @@ import { Screen } from '@/components/templates/Screen';
 import { useDataExport, type ExportKind } from '@/hooks/transfer/useDataExport';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
+import { useIsCopyIncomplete, useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
+
+import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
 const KINDS = [
   { kind: 'products', icon: 'tag-outline', tone: 'info' },
@@ -34,6 +36,7 @@ export function DataExportScreen() {
   const { getToday, formatDate } = useFormat();
   const isOnline = useIsOnline();
   const isLoading = useIsLoadingDocuments();
+  const isCopyIncomplete = useIsCopyIncomplete();
   const [selectedKind, setSelectedKind] = useState<ExportKind>('products');
   const [month, setMonth] = useState(getToday().slice(0, 7));
   const { shareExport, isMonthCached } = useDataExport(month);
@@ -51,6 +54,7 @@ export function DataExportScreen() {
       title={t('navigation.routes.DataExport')}
       footer={
         <>
+          <IncompleteCopyNotice />
           {needsConnection && (
             <Notice
               tone="warning"
@@ -63,7 +67,7 @@ export function DataExportScreen() {
             icon="share-variant-outline"
             label={t('transfer.export.share')}
             isLoading={share.isRunning || isLoading}
-            disabled={needsConnection}
+            disabled={needsConnection || isCopyIncomplete}
             onPress={() => void share.run(selectedKind)}
           />
         </>
