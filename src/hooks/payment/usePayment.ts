@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../appContext';
 import { useCart, useCartStore } from '../cart/useCart';
+import { useExchangedReturn } from '../sales/useSaleReturns';
 import { useOpenShift } from '../shifts/useOpenShift';
 import { useSaleCharges } from '../terminals/useSaleCharges';
 import { useAction } from '../useAction';
@@ -27,10 +28,11 @@ export function usePayment(onCompleted: (saleId: string) => void) {
   const cartStore = useCartStore();
   const cart = useCart((state) => state.cart);
   const charges = useSaleCharges(cart.saleId);
+  const exchangedReturn = useExchangedReturn(cart.saleId);
   const shift = useOpenShift();
   // The commit empties the cart while the screen is still visible.
   const [progressBeforeCommit, setProgressBeforeCommit] = useState<PaymentProgress>();
-  const progress = progressBeforeCommit ?? getPaymentProgress(cart, charges);
+  const progress = progressBeforeCommit ?? getPaymentProgress(cart, charges, exchangedReturn);
 
   async function commitSale(shiftId: string, payments: SalePayment[]): Promise<void> {
     setProgressBeforeCommit(progress);
@@ -54,6 +56,7 @@ export function usePayment(onCompleted: (saleId: string) => void) {
     const { payments, remainingCents } = getPaymentProgress(
       cartStore.getState().cart,
       payment?.chargeId ? [...charges, payment] : charges,
+      exchangedReturn,
     );
     if (shift && remainingCents === 0) await commitSale(shift.id, payments);
   }, 'inline');
@@ -78,6 +81,8 @@ export function usePayment(onCompleted: (saleId: string) => void) {
     submitPayment: submission.run,
     isSubmitting: submission.isRunning,
     errorMessage: submission.errorMessage,
+    /** False for a Point charge, which only a refund undoes, and for an exchange's refund. */
+    canRemovePayment: (payment: SalePayment) => cart.payments.includes(payment),
     removePayment,
   };
 }

@@ -70,9 +70,9 @@ export const sales: typeof spanish = {
     title: 'Exchange from {{receiptNumber}}: {{amount}} to use',
     empty: 'Add what they are taking. If they take nothing, hand back the cash.',
     dismiss: 'Handed back',
-    collect: 'Choose exact cash and collect only {{amount}}.',
-    refund: 'Choose exact cash and hand back {{amount}}.',
-    even: 'Choose exact cash. There is no difference.',
+    collect: 'The difference to collect is {{amount}}.',
+    refund: 'When you finish the sale, hand back {{amount}}.',
+    even: 'There is no difference.',
   },
   reports: {
     averageSale: 'Average sale',

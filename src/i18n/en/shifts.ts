@@ -54,6 +54,8 @@ export const shifts: typeof spanish = {
     submit: 'Close register',
     confirmTitle: 'Close with {{amount}}?',
     confirmMessage: 'The close cannot be changed afterwards.',
+    unfinishedSales:
+      'You took {{amount}} in cash for unfinished sales. Finish them before closing, or that cash will show as a surplus.',
     confirm: 'Yes, close',
   },
   movement: {

@@ -68,9 +68,9 @@ export const sales = {
     title: 'Cambio de {{receiptNumber}}: {{amount}} a favor',
     empty: 'Agrega lo que se lleva. Si no lleva nada, entrégale el efectivo.',
     dismiss: 'Entregado',
-    collect: 'Marca Efectivo exacto y cobra solo {{amount}}.',
-    refund: 'Marca Efectivo exacto y entrégale {{amount}}.',
-    even: 'Marca Efectivo exacto. No hay diferencia.',
+    collect: 'La diferencia por cobrar es {{amount}}.',
+    refund: 'Al terminar la venta, entrégale {{amount}}.',
+    even: 'No hay diferencia.',
   },
   reports: {
     averageSale: 'Ticket promedio',

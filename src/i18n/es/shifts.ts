@@ -52,6 +52,8 @@ export const shifts = {
     submit: 'Cerrar caja',
     confirmTitle: '¿Cerrar con {{amount}}?',
     confirmMessage: 'El corte ya no se podrá cambiar.',
+    unfinishedSales:
+      'Recibiste {{amount}} en efectivo de ventas sin terminar. Termínalas antes de cerrar, o ese dinero saldrá como sobrante.',
     confirm: 'Sí, cerrar',
   },
   movement: {

@@ -40,7 +40,7 @@ export function PaymentLayout({
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const isShortScreen = useIsShortScreen();
-  const { progress, errorMessage, removePayment } = controller;
+  const { progress, errorMessage, canRemovePayment, removePayment } = controller;
   return (
     <Screen title={t('payment.title')} headerRight={headerRight} footer={footer}>
       <Column gap={isShortScreen ? 'sm' : 'md'}>
@@ -48,7 +48,11 @@ export function PaymentLayout({
         {progress.payments.length > 0 && (
           <Row wrap justify="center">
             {progress.payments.map((payment, index) => (
-              <PaymentBadge key={index} payment={payment} onRemove={removePayment} />
+              <PaymentBadge
+                key={index}
+                payment={payment}
+                onRemove={canRemovePayment(payment) ? removePayment : undefined}
+              />
             ))}
           </Row>
         )}
@@ -83,13 +87,12 @@ function AmountDue({ cents, label }: { cents: Cents; label?: string }) {
 
 interface PaymentBadgeProps {
   payment: SalePayment;
-  onRemove(payment: SalePayment): void;
+  onRemove?(payment: SalePayment): void;
 }
 
 function PaymentBadge({ payment, onRemove }: PaymentBadgeProps) {
   const { t } = useTranslation();
   const label = `${t(`common.paymentMethods.${payment.method}`)} ${formatMoney(payment.amountCents)}`;
-  // A Point charge is undone only by a refund.
-  if (payment.chargeId) return <Badge tone="success" icon="check" label={label} />;
+  if (!onRemove) return <Badge tone="success" icon="check" label={label} />;
   return <Badge tone="success" icon="close" label={label} onPress={() => onRemove(payment)} />;
 }

@@ -6,6 +6,7 @@ import { BARCODES, createCounterStore } from '@test/counterStore';
 import {
   fillField,
   flushUpdates,
+  openTab,
   press,
   pressKeys,
   relaunchApp,
@@ -307,4 +308,16 @@ describe('receipt', () => {
       { kind: 'print', value: { html: expect.stringContaining('Despensa armada') } },
     ]);
   });
+});
+
+test('closing the register names the cash taken for an unfinished sale', async () => {
+  const { phone } = await openPayment('185');
+  await payPartInCash('100');
+  await relaunchApp(phone);
+  await openTab('Caja');
+  await press('Hacer corte');
+  await pressKeys('100');
+  await press(/^Cerrar caja/);
+
+  expect(screen.getByText(/\$100\.00 en efectivo de ventas sin terminar/)).toBeOnTheScreen();
 });

@@ -37,12 +37,22 @@ function ReturnForm({ sale }: SaleProps) {
   const isExchange = draft.mode === 'exchange';
   const amount = formatMoney(draft.totalCents);
 
+  /** Checkout is a tab for most members, and a stack screen for a stock clerk. */
+  function openCheckout(): void {
+    const isStackScreen = navigation.getState()?.routeNames.includes('Checkout');
+    navigation.dispatch(
+      isStackScreen
+        ? StackActions.popTo('Checkout')
+        : StackActions.popTo('Tabs', { screen: 'Checkout' }),
+    );
+  }
+
   const saving = useAction(async (shiftId: string | null) => {
     setIsOpeningShift(false);
     await draft.submitReturn(shiftId);
     allowLeaving();
     showToast({ message: t('sales.return.done', { amount }) });
-    if (isExchange) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Checkout' }));
+    if (isExchange) openCheckout();
     else navigation.goBack();
   });
 

@@ -10,6 +10,7 @@ import { Keypad } from '@/components/molecules/Keypad';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
+import { useUnfinishedCash } from '@/hooks/cart/useUnfinishedCash';
 import { useShiftActions } from '@/hooks/shifts/useShiftActions';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -26,6 +27,7 @@ export function CashCountScreen() {
   const { shiftId } = useScreenParams<'CashCount'>();
   const { closeShift } = useShiftActions();
   const { askConfirmation } = useFeedback();
+  const unfinishedCents = useUnfinishedCash();
   const [mode, setMode] = useState<(typeof COUNT_MODES)[number]>('byTotal');
   const [totalText, setTotalText] = useState('');
   const [counts, setCounts] = useState<Record<string, number>>({});
@@ -38,7 +40,13 @@ export function CashCountScreen() {
   const closing = useAction(async (countedCashCents: Cents) => {
     const isConfirmed = await askConfirmation({
       title: t('shifts.count.confirmTitle', { amount: formatMoney(countedCashCents) }),
-      message: t('shifts.count.confirmMessage'),
+      message: [
+        unfinishedCents > 0 &&
+          t('shifts.count.unfinishedSales', { amount: formatMoney(unfinishedCents) }),
+        t('shifts.count.confirmMessage'),
+      ]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('shifts.count.confirm'),
     });
     if (!isConfirmed) return;

@@ -4,6 +4,7 @@ import { sumCents, toCents, type Cents } from '../core/units';
 import { getAvailableCredit } from '../customers/creditChanges';
 import type { DocumentReader } from '../documents/types';
 import { AppError } from '../errors';
+import type { SaleReturn } from '../sales/documents';
 import {
   salePaymentSchema,
   sumPaymentsByMethod,
@@ -32,10 +33,28 @@ function selectCharges(charges: readonly SalePayment[], totalCents: Cents): Sale
   return selected;
 }
 
-/** `charges` are the cart's approved Point charges. */
-export function getPaymentProgress(cart: Cart, charges: readonly SalePayment[]): PaymentProgress {
+type ExchangedReturn = Pick<SaleReturn, 'receiptNumber' | 'refunds'>;
+
+/** An exchange's cash refund stays in the drawer, so it counts as tendered. Any excess becomes change. */
+function getExchangePayments(
+  saleReturn: ExchangedReturn | undefined,
+  dueCents: Cents,
+): SalePayment[] {
+  const refundCents = saleReturn?.refunds.cash;
+  if (!refundCents || dueCents <= 0) return [];
+  return [{ ...buildCashPayment(dueCents, refundCents), reference: saleReturn.receiptNumber }];
+}
+
+/** `charges` are the cart's approved Point charges, and `exchangedReturn` is the return that it replaces. */
+export function getPaymentProgress(
+  cart: Cart,
+  charges: readonly SalePayment[],
+  exchangedReturn?: ExchangedReturn,
+): PaymentProgress {
   const totalCents = calculateCartTotal(cart);
-  const payments = [...cart.payments, ...selectCharges(charges, totalCents)];
+  const takenPayments = [...cart.payments, ...selectCharges(charges, totalCents)];
+  const dueCents = toCents(totalCents - sumPayments(takenPayments));
+  const payments = [...getExchangePayments(exchangedReturn, dueCents), ...takenPayments];
   const remainingCents = toCents(totalCents - sumPayments(payments));
   return { saleId: cart.saleId, totalCents, payments, remainingCents };
 }
