@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 import { Switch } from 'react-native-paper';
 
+import { usePalette } from '@/theme/themes';
+
 import { ListRow } from './ListRow';
 import { Touchable } from '../atoms/Touchable';
 
@@ -14,6 +16,9 @@ interface SwitchRowProps {
 
 /** A row of a RowGroup. The whole row is the touch target. */
 export function SwitchRow({ label, description, value, onChange, disabled }: SwitchRowProps) {
+  const palette = usePalette();
+  // Paper's greys make an off switch brighter than an on switch in the dark theme.
+  const offColors = { thumbColor: palette.placeholder, trackColor: { false: palette.border } };
   return (
     <Touchable
       role="switch"
@@ -27,7 +32,7 @@ export function SwitchRow({ label, description, value, onChange, disabled }: Swi
         subtitle={description}
         trailing={
           <View aria-hidden style={{ pointerEvents: 'none' }}>
-            <Switch value={value} />
+            <Switch value={value} {...(!value && offColors)} />
           </View>
         }
       />

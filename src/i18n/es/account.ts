@@ -70,7 +70,7 @@ export const account = {
   },
   reset: {
     title: 'Recuperar contraseña',
-    hint: 'Te enviamos un enlace para que elijas una contraseña nueva.',
+    hint: 'Te enviaremos un enlace para que elijas una contraseña nueva.',
     submit: 'Enviar enlace',
     sentTitle: 'Revisa tu correo',
     sent: 'Si {{email}} tiene una cuenta, el enlace llegará en unos minutos. Busca también en correo no deseado.',

@@ -71,9 +71,9 @@ export const catalog = {
     invoiceSection: 'Facturación',
     satProductKey: 'Clave de producto del SAT',
     satProductKeyHint:
-      'Vacía, se factura con 01010101. Refrescos: 50202306. Botanas: 50192100. Calzado: 53111600.',
+      'Si la dejas vacía, se factura con 01010101. Refrescos: 50202306. Botanas: 50192100. Calzado: 53111600.',
     satUnitKey: 'Clave de unidad del SAT',
-    satUnitKeyHint: 'Vacía, se elige según cómo se vendió. Par: PR. Litro: LTR.',
+    satUnitKeyHint: 'Si la dejas vacía, se elige según cómo se vendió. Par: PR. Litro: LTR.',
     ieps: 'IEPS incluido en el precio',
     noIeps: 'Sin IEPS',
     iepsGoods: {

@@ -85,7 +85,7 @@ export const customers = {
     terms: 'Fiado y precios',
     termsLocked: 'El fiado y las listas de precios vienen con el plan Pro.',
     creditLimit: 'Límite de fiado',
-    creditLimitHint: 'Lo más que puede deber. Vacío si no le fías.',
+    creditLimitHint: 'Lo más que puede deber. Déjalo vacío si no le fías.',
     openingBalance: 'Saldo de la libreta',
     openingBalanceHint: 'Lo que ya te debía antes de usar la app.',
     priceList: 'Lista de precios',

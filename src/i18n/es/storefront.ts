@@ -18,7 +18,7 @@ export const storefront = {
     share: 'Compartir enlace',
     shareText: 'Mira los productos de {{name}} y pide por WhatsApp: {{url}}',
     delayHint:
-      'Los precios y los agotados tardan hasta un minuto en actualizarse, ya subidos tus cambios.',
+      'Cuando se suben tus cambios, los precios y los agotados se actualizan en un minuto.',
   },
   products: {
     publishAll: 'Publicar todos',

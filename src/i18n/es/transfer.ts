@@ -128,7 +128,7 @@ export const transfer = {
     skippedRows: 'Filas omitidas',
   },
   export: {
-    hint: 'Un archivo CSV que abre en Excel, para ti o para tu contador.',
+    hint: 'Un archivo CSV que se abre en Excel, para ti o para tu contador.',
     share: 'Compartir archivo',
     month: 'Mes',
     oldMonth: 'Las ventas de ese mes no están en el teléfono.',
