@@ -50,7 +50,7 @@ test('signed out', async ({ page }) => {
   await press(page, 'Entrar');
   await captureWhenShown(page, /no coinciden/, 'account-sign-in-error');
   await press(page, 'Olvidé mi contraseña');
-  await captureWhenShown(page, /Te enviamos un enlace/, 'account-password-reset');
+  await captureWhenShown(page, /Te enviaremos un enlace/, 'account-password-reset');
   await press(page, 'Enviar enlace');
   await captureWhenShown(page, 'Revisa tu correo', 'account-password-reset-sent');
   await press(page, 'Listo');

@@ -20,7 +20,7 @@ export const shifts: typeof spanish = {
   profit: 'Profit',
   paymentMethods: 'Payment methods',
   refundBy: 'Refunded · {{method}}',
-  customerPaymentBy: 'Debt payments · {{method}}',
+  customerPaymentBy: 'Customer payments · {{method}}',
   difference: {
     short: '{{amount}} short',
     over: '{{amount}} over',

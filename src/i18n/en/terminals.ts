@@ -16,7 +16,7 @@ export const terminals: typeof spanish = {
   },
   sheetTitle: 'Terminal payment',
   point: {
-    readyTitle: 'Have your Point at hand',
+    readyTitle: 'Get your Point ready',
     readyMessage: 'The amount goes to the terminal whose serial ends in {{serialNumber}}.',
     send: 'Send to the terminal',
     sendAgain: 'Send again',
@@ -32,7 +32,7 @@ export const terminals: typeof spanish = {
     cancel: 'Cancel charge',
     cancelRequested: 'If the terminal still asks for the card, cancel the charge there too.',
     cancelFailed: 'It could not be canceled from here. Cancel the charge on the terminal.',
-    offline: 'The amount cannot be sent without a signal. Take another payment or wait.',
+    offline: 'The amount cannot be sent without a signal. Use another method or wait.',
     missingTitle: 'No Point is connected',
     missingOwner: 'Connect your Mercado Pago account and choose your terminal.',
     missingStaff: 'Ask the owner to connect it in More › Card terminal.',
@@ -114,10 +114,10 @@ export const terminals: typeof spanish = {
     refunded: "{{amount}} was refunded to the customer's card.",
   },
   settings: {
-    introTitle: 'Charge with your Point without typing',
+    introTitle: 'Send charges to your Point',
     expiredTitle: 'The Mercado Pago connection expired',
     introMessage:
-      'Connect your Mercado Pago account. The amount reaches the terminal by itself, and the money goes straight to your account.',
+      'Connect your Mercado Pago account. The amount reaches the terminal automatically, and the money goes straight to your account.',
     connect: 'Connect Mercado Pago',
     notConnected: 'The account was not connected. Try again.',
     connected: 'Mercado Pago connected',

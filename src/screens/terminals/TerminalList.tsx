@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
+import { IconTile } from '@/components/atoms/IconTile';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -57,11 +58,16 @@ export function TerminalList({ account }: { account: ReturnType<typeof useTermin
               key={terminalId}
               title={model}
               subtitle={t('terminals.settings.serialNumber', { serialNumber })}
+              leading={
+                <IconTile icon="contactless-payment" tone={isSelected ? 'accent' : 'neutral'} />
+              }
               trailing={
                 isSelecting ? (
                   <ActivityIndicator size={20} />
                 ) : (
-                  isSelected && <Badge tone="success" label={t('terminals.settings.inUse')} />
+                  isSelected && (
+                    <Badge tone="success" icon="check" label={t('terminals.settings.inUse')} />
+                  )
                 )
               }
               hasChevron={!isSelected && !isSelecting}
