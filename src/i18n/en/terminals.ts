@@ -54,7 +54,8 @@ export const terminals: typeof spanish = {
     cancelled: { title: 'Charge canceled', message: 'The sale is still open.' },
     timeout: {
       title: 'Time ran out',
-      message: 'We asked to cancel the charge. If the card still goes through, Sell will show it.',
+      message:
+        'We asked to cancel the charge. If the card still goes through, you will see it on the Sell screen.',
     },
     terminal_busy: {
       title: 'The terminal is busy',
@@ -82,7 +83,7 @@ export const terminals: typeof spanish = {
     confirm: 'Clip approved the payment',
   },
   unattached: {
-    approvedTitle: '{{amount}} charged without a sale',
+    approvedTitle: '{{amount}} has no sale',
     approvedMessage: 'The terminal approved this payment.',
     pendingTitle: '{{amount}} charge has no result',
     pendingMessage: 'Check the terminal.',
@@ -94,7 +95,7 @@ export const terminals: typeof spanish = {
     noSale: 'Add the products to the sale to use it, or refund the customer.',
     recordedAsCard: 'Sale {{receiptNumber}} has a card payment of the same amount.',
     paidTwice: 'Sale {{receiptNumber}} was paid another way, so the customer paid twice.',
-    attach: 'It paid {{receiptNumber}}',
+    attach: 'Apply to {{receiptNumber}}',
     useInCart: 'Use in the current sale',
   },
   refund: {
