@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { AppError, DAY_MS, getPresentations } from '@marchante/domain';
+
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildProductPayload } from '@dev/memory/payloads';
-import { AppError, DAY_MS, getPresentations } from '@marchante/domain';
 import { MemoryServer } from '@test/MemoryServer';
 import { getDisplayedStock, getOrOpenShiftId, getSyncStatus, submitSale } from '@test/phoneActions';
 import { TestPhone } from '@test/TestPhone';
