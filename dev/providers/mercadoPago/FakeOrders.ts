@@ -80,6 +80,7 @@ function serializeOrder(order: FakeOrder) {
     id: getPaymentId(order),
     amount: formatPesos(order.amountCents),
     refunded_amount: order.refundedCents > 0 ? formatPesos(order.refundedCents) : undefined,
+    payment_method: order.status === 'processed' ? { type: 'credit_card', id: 'visa' } : undefined,
     status: order.status,
     status_detail: STATUS_DETAILS[order.status as OrderResult] ?? order.status,
   };

@@ -5,7 +5,6 @@ import {
   CHARGE_TIMEOUT_MS,
   getErrorCode,
   isChargeUsable,
-  isOrderOpen,
   ZERO_CENTS,
   type ParsedCallableInput,
 } from '@marchante/domain';
@@ -28,15 +27,16 @@ type ChargeRequest = ParsedCallableInput<'createTerminalCharge'>;
 
 /** Returns an earlier charge of the cart that a new one would duplicate. */
 async function findUnfinishedCharge(
-  { cartSaleId }: ChargeRequest,
+  { cartSaleId, knownChargeIds }: ChargeRequest,
   { storeId, member }: MemberCaller,
 ): Promise<Charge | undefined> {
   const charges = await readQuery<'payments'>(
     getCollectionReference(storeId, 'payments').where('cartSaleId', '==', cartSaleId),
   );
-  for (const earlier of charges.filter(({ memberId }) => memberId === member.id)) {
-    if (earlier.status === 'pending' && !isOrderOpen(earlier)) return earlier;
-    if (!isOrderOpen(earlier)) continue;
+  const unknownCharges = charges.filter(
+    ({ id, memberId }) => memberId === member.id && !knownChargeIds.includes(id),
+  );
+  for (const earlier of unknownCharges) {
     const charge = await reconcileCharge(storeId, earlier);
     if (charge.status === 'pending' || isChargeUsable(charge)) return charge;
   }

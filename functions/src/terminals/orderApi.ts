@@ -4,6 +4,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
   toCents,
+  type CardType,
   type DeclineReason,
   type OrderResult,
   type TerminalCharge,
@@ -25,6 +26,7 @@ const orderSchema = z.object({
         amount: pesosToCentsSchema,
         refunded_amount: pesosToCentsSchema.nullish(),
         status_detail: z.string().nullish(),
+        payment_method: z.object({ type: z.string().nullish() }).nullish(),
       }),
     ]),
   }),
@@ -41,11 +43,17 @@ const DECLINE_REASONS: Record<string, DeclineReason> = {
   processing_error: 'processing_error',
 };
 
+const CARD_TYPES: Record<string, CardType> = { credit_card: 'credit', debit_card: 'debit' };
+
 export function getOrderResult({ status, transactions }: Order): OrderResult {
   const [payment] = transactions.payments;
   switch (status) {
     case 'processed':
-      return { outcome: 'paid', refundedCents: toCents(payment.refunded_amount ?? 0) };
+      return {
+        outcome: 'paid',
+        refundedCents: toCents(payment.refunded_amount ?? 0),
+        cardType: CARD_TYPES[payment.payment_method?.type ?? ''],
+      };
     case 'refunded':
       return { outcome: 'paid', refundedCents: toCents(payment.amount) };
     case 'failed':

@@ -40,8 +40,8 @@ async function createCharge(fields = {}) {
   return (await callFunction('createTerminalCharge', input)).chargeId;
 }
 
-async function createApprovedCharge() {
-  const chargeId = await createCharge();
+async function createApprovedCharge(fields) {
+  const chargeId = await createCharge(fields);
   await finishLastOrder(store, 'processed');
   return chargeId;
 }
@@ -204,6 +204,27 @@ describe('with a terminal', () => {
 
       expect(await createCharge({ cartSaleId })).toBe(chargeId);
       expect(await readCharge(chargeId)).toMatchObject({ status: 'approved' });
+    });
+
+    test('a retry returns an approval that the webhook saved and the phone has not seen', async () => {
+      const cartSaleId = randomUUID();
+      const chargeId = await createApprovedCharge({ cartSaleId });
+
+      expect(await createCharge({ cartSaleId })).toBe(chargeId);
+      expect(await readOrders()).toHaveLength(1);
+    });
+
+    test('a split payment charges a second card for the same cart', async () => {
+      const cartSaleId = randomUUID();
+      const knownChargeIds = [await createApprovedCharge({ cartSaleId })];
+
+      await createCharge({ cartSaleId, knownChargeIds });
+
+      expect(await readOrders()).toHaveLength(2);
+    });
+
+    test('it records the type of card', async () => {
+      expect(await readCharge(await createApprovedCharge())).toMatchObject({ cardType: 'credit' });
     });
 
     test('the cashier reports a result that only the terminal shows', async () => {

@@ -11,7 +11,7 @@ import { useWorkspace } from '../appContext';
 import { useAction } from '../useAction';
 import { useDocument } from '../useDocuments';
 import { useChargePolling, useChargeRequests } from './useChargeRequests';
-import { useUnresolvedCharges } from './useSaleCharges';
+import { useSaleCharges, useUnresolvedCharges } from './useSaleCharges';
 
 const POLL_INTERVAL_MS = 4000;
 
@@ -49,6 +49,9 @@ export function usePointCharge(cartSaleId: string, amountCents: Cents) {
   const pendingCharge = useUnresolvedCharges().find(
     (candidate) => candidate.cartSaleId === cartSaleId && candidate.status === 'pending',
   );
+  const saleCharges = useSaleCharges(cartSaleId);
+  // Fixed together with amountCents, so that a retry resumes a later approval instead of charging again.
+  const [knownChargeIds] = useState(() => saleCharges.flatMap((payment) => payment.chargeId ?? []));
   const [chargeId, setChargeId] = useState(pendingCharge?.id);
   const charge = useDocument('payments', chargeId);
   const nowMs = useTimeMs(charge?.status !== 'declined');
@@ -58,7 +61,12 @@ export function usePointCharge(cartSaleId: string, amountCents: Cents) {
     // A request without an answer may have arrived, so its retry keeps the id.
     const id = chargeId && !charge ? chargeId : services.device.createId();
     setChargeId(id);
-    const created = await requests.createCharge({ chargeId: id, cartSaleId, amountCents });
+    const created = await requests.createCharge({
+      chargeId: id,
+      cartSaleId,
+      amountCents,
+      knownChargeIds,
+    });
     setChargeId(created.id);
     if (isCancelRequested.current) await requests.cancelCharge(created.id);
   }, 'inline');

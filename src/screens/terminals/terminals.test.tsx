@@ -7,7 +7,7 @@ import {
   applyOrderResult,
   CHARGE_TIMEOUT_MS,
 } from '@marchante/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
 import { addApprovedCharge, buildCharge } from '@dev/memory/charges';
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -39,8 +39,8 @@ function updateCharge(store, chargeId, getUpdate) {
 async function renderShop({ store = createStore(), ...options } = {}) {
   const app = await renderApp({ store, ...options });
   const callables = Object.assign(app.server.callables, {
-    createTerminalCharge: ({ chargeId, ...fields }, memberId) =>
-      updateCharge(store, chargeId, () => buildCharge({ ...fields, memberId })),
+    createTerminalCharge: ({ chargeId, cartSaleId, amountCents }, memberId) =>
+      updateCharge(store, chargeId, () => buildCharge({ cartSaleId, amountCents, memberId })),
     refreshTerminalCharge: ({ chargeId }) => ({ chargeId }),
     cancelTerminalCharge: ({ chargeId, reason }) =>
       updateCharge(store, chargeId, (charge) => abandonCharge(charge, reason)),
@@ -98,6 +98,24 @@ describe('Point', () => {
     expect(screen.getByRole('timer')).toHaveTextContent(/^(2:00|1:\d\d)$/);
   });
 
+  test("a second card's request names the charge of the first", async () => {
+    const { store, callables } = await openPayment();
+    await press('Terminal', 'radio');
+    await pressKeys('40');
+    await press('Cobrar en terminal');
+    await press('Enviar a la terminal');
+    await receiveResult(store, PAID);
+    const [firstCharge] = store.getDocuments('payments');
+    callables.createTerminalCharge = jest.fn(callables.createTerminalCharge);
+    await waitForElementToBeRemoved(() => screen.queryByText('Pago aprobado'), { timeout: 10_000 });
+    await openTerminalSheet();
+    await press('Enviar a la terminal');
+
+    expect(callables.createTerminalCharge.mock.calls[0][0].knownChargeIds).toEqual([
+      firstCharge.id,
+    ]);
+  });
+
   test('an approval completes a split payment', async () => {
     const { store } = await openPayment();
     await pressKeys('40');
@@ -135,6 +153,25 @@ describe('Point', () => {
       'declined',
       'pending',
     ]);
+  });
+
+  test('sending again does not count a late approval as a split payment', async () => {
+    const { store, callables } = await sendCharge();
+    const [lateCharge] = store.getDocuments('payments');
+    await act(async () =>
+      updateCharge(store, lateCharge.id, (charge) => abandonCharge(charge, 'timeout')),
+    );
+    await flushUpdates();
+    await press('Enviar de nuevo');
+    await receiveResult(store, { outcome: 'failed', reason: 'terminal_busy' });
+    await act(async () =>
+      updateCharge(store, lateCharge.id, (charge) => applyOrderResult(charge, PAID)),
+    );
+    await flushUpdates();
+    callables.createTerminalCharge = jest.fn(callables.createTerminalCharge);
+    await press('Enviar de nuevo');
+
+    expect(callables.createTerminalCharge.mock.calls[0][0].knownChargeIds).toEqual([]);
   });
 
   test('sending again after an unanswered request reuses its charge id', async () => {

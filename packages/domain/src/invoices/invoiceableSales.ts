@@ -1,16 +1,19 @@
 import type { PaymentForm } from './satCatalogs';
+import { sumPayments } from '../cart/cartPayments';
 import { groupBy } from '../core/arrays';
 import { sumCents, type Cents } from '../core/units';
 import { getBalance } from '../customers/creditChanges';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import type { Sale } from '../sales/documents';
-import { sumPaymentsByMethod, type PaymentMethod } from '../sales/payments';
+import type { PaymentMethod, SalePayment } from '../sales/payments';
 import { calculateNetTotal } from '../sales/refunds';
 
 type StoredSale = StoreDocument<'sales'>;
 type StoredMovement = StoreDocument<'creditMovements'>;
 
-/** A sale does not record the type of card, and debit is the more common one. */
+const CREDIT_CARD_FORM: PaymentForm = '04';
+
+/** A card of unknown type counts as debit, the more common one. */
 const PAYMENT_FORMS: Record<PaymentMethod, PaymentForm> = {
   cash: '01',
   transfer: '03',
@@ -63,13 +66,19 @@ export function findUnpaidSaleIds(
   return new Set(debtorSales.filter(isUnpaid).map((sale) => sale.id));
 }
 
-/** The form of the method that paid the most. */
+const getPaymentForm = ({ method, cardType }: SalePayment) =>
+  cardType === 'credit' ? CREDIT_CARD_FORM : PAYMENT_FORMS[method];
+
+/** The form that paid the most. */
 export function getMainPaymentForm(sales: readonly Sale[]): PaymentForm {
-  const totals = sumPaymentsByMethod(sales.flatMap((sale) => sale.payments));
-  const [mainMethod = 'cash'] = (Object.keys(totals) as PaymentMethod[]).sort(
-    (first, second) => (totals[second] ?? 0) - (totals[first] ?? 0),
+  const paymentsByForm = groupBy(
+    sales.flatMap((sale) => sale.payments),
+    getPaymentForm,
   );
-  return PAYMENT_FORMS[mainMethod];
+  const [main] = [...paymentsByForm].sort(
+    ([, first], [, second]) => sumPayments(second) - sumPayments(first),
+  );
+  return main?.[0] ?? PAYMENT_FORMS.cash;
 }
 
 export type SaleInvoicingError =

@@ -15,6 +15,9 @@ export const paymentMethodSchema = z.enum([
 ]);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
+const cardTypeSchema = z.enum(['credit', 'debit']);
+export type CardType = z.infer<typeof cardTypeSchema>;
+
 export const salePaymentSchema = z
   .object({
     method: paymentMethodSchema,
@@ -25,6 +28,8 @@ export const salePaymentSchema = z
     reference: z.string().trim().max(60, 'too_long').nullable(),
     /** The `payments` document of a Point charge. */
     chargeId: idSchema.nullable(),
+    /** Only a Point terminal reports it. */
+    cardType: cardTypeSchema.optional(),
   })
   .refine(({ method, amountCents, tenderedCents }) =>
     method === 'cash' ? tenderedCents >= amountCents : tenderedCents === amountCents,

@@ -4,6 +4,8 @@ import type { CallableTable } from '../callables/callable';
 import { idSchema } from '../core/fieldSchemas';
 import { positiveAmountSchema } from '../core/units';
 
+const MAX_KNOWN_CHARGE_COUNT = 100;
+
 const ownerAccess = { permission: 'manageStore' } as const;
 const sellerAccess = { permission: 'sell' } as const;
 const emptySchema = z.object({});
@@ -28,7 +30,12 @@ export const terminalCallables = {
   disconnectTerminalAccount: { access: ownerAccess, input: emptySchema, output: emptySchema },
   createTerminalCharge: {
     access: sellerAccess,
-    input: chargeSchema.extend({ cartSaleId: idSchema, amountCents: positiveAmountSchema }),
+    input: chargeSchema.extend({
+      cartSaleId: idSchema,
+      amountCents: positiveAmountSchema,
+      /** The cart's approved charges that `amountCents` already allows for, as in a split payment. */
+      knownChargeIds: z.array(idSchema).max(MAX_KNOWN_CHARGE_COUNT).default([]),
+    }),
     /** The id differs from the input's when an earlier charge of the cart is still to be used. */
     output: chargeSchema,
   },

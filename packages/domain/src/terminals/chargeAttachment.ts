@@ -18,13 +18,19 @@ export const isChargeUnattached = (charge: TerminalCharge) =>
 export const isChargeUsable = (charge: TerminalCharge) =>
   isChargeUnattached(charge) && charge.refundedCents === 0;
 
-export function buildChargePayment({ id, amountCents, orderId }: StoreDocument<'payments'>) {
+export function buildChargePayment({
+  id,
+  amountCents,
+  orderId,
+  cardType,
+}: StoreDocument<'payments'>) {
   return {
     method: 'terminal_point',
     amountCents,
     tenderedCents: amountCents,
     reference: orderId,
     chargeId: id,
+    ...(cardType && { cardType }),
   } satisfies SalePayment;
 }
 

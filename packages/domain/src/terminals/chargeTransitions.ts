@@ -1,6 +1,7 @@
 import type { DeclineReason, TerminalCharge } from './documents';
 import { MINUTE_MS } from '../core/time';
 import { toCents, type Cents } from '../core/units';
+import type { CardType } from '../sales/payments';
 
 export const CHARGE_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -8,7 +9,7 @@ export const CHARGE_TIMEOUT_MS = 2 * MINUTE_MS;
 export type OrderResult =
   | { outcome: 'open' | 'needsCheck' }
   | { outcome: 'failed'; reason: DeclineReason }
-  | { outcome: 'paid'; refundedCents: Cents };
+  | { outcome: 'paid'; refundedCents: Cents; cardType?: CardType };
 
 /** The fields to write. Undefined leaves the charge as it is. */
 export type ChargeUpdate = Partial<TerminalCharge> | undefined;
@@ -30,7 +31,13 @@ export function applyOrderResult(charge: TerminalCharge, result: OrderResult): C
     const isKnown = charge.status === 'approved' && !charge.isApprovedByCashier;
     if (isKnown && result.refundedCents <= charge.refundedCents) return undefined;
     const refundedCents = toCents(Math.max(charge.refundedCents, result.refundedCents));
-    return { ...APPROVED, isApprovedByCashier: false, refundedCents };
+    const { cardType } = result;
+    return {
+      ...APPROVED,
+      isApprovedByCashier: false,
+      refundedCents,
+      ...(cardType && { cardType }),
+    };
   }
   if (!isOrderOpen(charge)) return undefined;
   switch (result.outcome) {

@@ -1,4 +1,5 @@
 import type { Cents } from '../core/units';
+import type { CardType } from '../sales/payments';
 
 export type DeclineReason =
   | 'rejected'
@@ -33,6 +34,7 @@ export interface TerminalCharge {
   /** The cashier read the approval on the terminal, so the provider's API cannot refund it. */
   isApprovedByCashier: boolean;
   refundedCents: Cents;
+  cardType?: CardType;
 }
 
 export interface TerminalDocuments {
