@@ -100,9 +100,10 @@ describe('Point', () => {
 
   test("a second card's request names the charge of the first", async () => {
     const { store, callables } = await openPayment();
-    await press('Terminal', 'radio');
+    await press('Dividir pago');
     await pressKeys('40');
-    await press('Cobrar en terminal');
+    await press(/^Elegir forma de pago/);
+    await openTerminalSheet();
     await press('Enviar a la terminal');
     await receiveResult(store, PAID);
     const [firstCharge] = store.getDocuments('payments');
