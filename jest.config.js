@@ -20,7 +20,8 @@ const nodeProject = {
 };
 
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test of a file also transforms the modules that load lazily.
+  testTimeout: 240_000,
   // The Firebase SDKs can keep a reconnect timer alive after their app is deleted.
   forceExit: true,
   projects: [
