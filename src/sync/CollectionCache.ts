@@ -3,6 +3,7 @@ import {
   DAY_MS,
   getHashBucket,
   HISTORY_DAY_COUNT,
+  isChargeUnattached,
   splitIntoChunks,
   type CollectionName,
   type StoreDocument,
@@ -117,7 +118,10 @@ export class CollectionCache {
       });
       const firstKeptDayIndex = getFirstKeptDayIndex(shards, nowMs);
       const prunedShards = shards.filter(
-        ({ key, dayIndex }) => dayIndex < firstKeptDayIndex && !this.pinnedShards.has(key),
+        ({ key, ids, dayIndex }) =>
+          dayIndex < firstKeptDayIndex &&
+          !this.pinnedShards.has(key) &&
+          !this.holdsUnattachedCharge(ids),
       );
       if (prunedShards.length === 0) return false;
 
@@ -140,6 +144,14 @@ export class CollectionCache {
   close(): Promise<void> {
     this.isClosed = true;
     return this.writeQueue.onIdle();
+  }
+
+  /** Money that no sale accounts for stays in view, however old it is. */
+  private holdsUnattachedCharge(ids: string[]): boolean {
+    return (
+      this.collection === 'payments' &&
+      ids.some((id) => isChargeUnattached(this.documents.get(id) as StoreDocument<'payments'>))
+    );
   }
 
   private queueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
