@@ -1,5 +1,6 @@
-import { MemoryStore } from '@dev/memory/MemoryStore';
 import { expect, test } from '@playwright/test';
+
+import { MemoryStore } from '@dev/memory/MemoryStore';
 
 import {
   admin,

@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { getTestPorts } from '@dev/ports';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
   COLLECTION_NAMES,
@@ -22,6 +21,8 @@ import {
   updateDoc,
   where,
 } from 'firebase/firestore';
+
+import { getTestPorts } from '@dev/ports';
 
 const STORE_PATH = 'stores/store';
 const SERVER_COLLECTIONS = ['outcomes', 'credentials'];

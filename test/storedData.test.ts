@@ -1,7 +1,8 @@
 // The fixture is a phone's storage and the server's documents as format version 1 wrote them. It never
 // changes: when these tests fail, the code needs a migration.
-import { MemoryStore } from '@dev/memory/MemoryStore';
 import { calculateCartTotal, HOUR_MS, WHOLE_STORE_KEY } from '@marchante/domain';
+
+import { MemoryStore } from '@dev/memory/MemoryStore';
 
 import fixture from './fixtures/phoneStorageV1.json';
 import { MemoryServer } from './MemoryServer';

@@ -2,6 +2,8 @@
 import type { Role } from '@marchante/domain';
 
 import { getPorts } from '../ports';
+import { startEmulators } from './emulators';
+import { runWithChildren, startProcess, waitForExit } from './processes';
 import {
   connectTestTerminal,
   getMercadoPagoUrl,
@@ -9,8 +11,6 @@ import {
 import { buildDemoStore } from '../seed/demoStore';
 import { connectAdmin, publishStore, TEST_PASSWORD } from '../seed/publishStore';
 import { publishStorefront } from '../seed/publishStorefront';
-import { startEmulators } from './emulators';
-import { runWithChildren, startProcess, waitForExit } from './processes';
 
 const DEMO_EMAILS: Record<Role, string> = {
   owner: 'dueno@marchante.test',

@@ -12,10 +12,10 @@ import {
   type PaymentMethod,
 } from '@marchante/domain';
 
-import { MemoryStore } from '../memory/MemoryStore';
 import { addBackOffice } from './demoBackOffice';
 import { DEMO_PRODUCTS } from './demoProducts';
 import { createRandom, type Random } from './random';
+import { MemoryStore } from '../memory/MemoryStore';
 
 const DAY_COUNT = 14;
 const SHIFT_DURATION_MS = 6 * HOUR_MS;

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@marchante/domain';
+
 import { MemoryStorage } from '@test/MemoryStorage';
 
 import { CollectionCache } from './CollectionCache';

@@ -1,3 +1,5 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import {
   admin,
@@ -7,7 +9,6 @@ import {
 } from '@test/emulatorPhone';
 import { getDisplayedStock, getSyncStatus, submitSale } from '@test/phoneActions';
 import { waitUntil } from '@test/waitUntil';
-import { Timestamp } from 'firebase-admin/firestore';
 
 test("a cashier's offline sale reaches the owner's phone", async () => {
   const store = new MemoryStore();

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { AppError, GRANTABLE_PERMISSIONS } from '@marchante/domain';
+
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { createRandom } from '@dev/seed/random';
-import { AppError, GRANTABLE_PERMISSIONS } from '@marchante/domain';
 
 import { ACTIONS } from './actions';
 import { calculateBalance, calculateStock, findCountLine, getStockDelta } from './stockModel';

@@ -1,8 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-import { MemoryStore } from '@dev/memory/MemoryStore';
-import { buildPayment, buildProductPayload } from '@dev/memory/payloads';
-import { createRandom } from '@dev/seed/random';
 import {
   buildOrderLine,
   buildReturnLines,
@@ -12,6 +9,10 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from '@marchante/domain';
+
+import { MemoryStore } from '@dev/memory/MemoryStore';
+import { buildPayment, buildProductPayload } from '@dev/memory/payloads';
+import { createRandom } from '@dev/seed/random';
 
 import { Ledger, multiplyByMilli } from './Ledger';
 import { MemoryServer } from '../MemoryServer';

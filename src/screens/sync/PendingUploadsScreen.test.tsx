@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
+import { act, screen } from '@testing-library/react-native';
+
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildProductPayload, buildSalePayload } from '@dev/memory/payloads';
 import { MemoryServer } from '@test/MemoryServer';
 import { flushUpdates, launchApp, openMenuEntry, press, renderApp } from '@test/renderApp';
 import { TestPhone } from '@test/TestPhone';
-import { act, screen } from '@testing-library/react-native';
 
 async function openPendingUploads(phone) {
   await phone.close();
