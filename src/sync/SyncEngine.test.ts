@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { AppError, DAY_MS, getPresentations } from '@marchante/domain';
 
+import { buildCountPayload } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildProductPayload } from '@dev/memory/payloads';
 import { MemoryServer } from '@test/MemoryServer';
@@ -371,6 +372,21 @@ describe('faults', () => {
       );
     },
   );
+
+  test('a clock that jumps ahead while offline keeps a sale after the count before it', async () => {
+    const phone = await openOfflinePhone();
+    phone.clockOffsetMs = 400 * DAY_MS;
+    const countedAtMs = phone.workspace.clock.getTimeMs();
+    await phone.workspace.submit(
+      'count.create',
+      randomUUID(),
+      buildCountPayload({ product, quantityMilli: 10_000, countedAtMs }),
+    );
+    await sellPieces(phone, 2);
+    await reconnect(phone);
+
+    expect(getServerStock()).toBe(8000);
+  });
 
   test('a clock that jumps ahead while offline deletes no history', async () => {
     const phone = await openPhone();

@@ -91,17 +91,18 @@ export async function applyUpload(
   const outcomes: ItemOutcome[] = [];
   const changedDocuments = new Map<string, DocumentVersion>();
 
-  for (const envelope of parseEnvelopes(upload.itemsJson)) {
+  for (const [index, envelope] of parseEnvelopes(upload.itemsJson).entries()) {
     // Later items wait too, because `appliedSequences` relies on their order.
     if (envelope.schemaVersion !== ITEM_SCHEMA_VERSION) break;
 
+    // A phone whose clock runs ahead cannot date an item in the future. Adding the index keeps the items' order.
+    const latestTimeMs = receivedAtMs + index;
     const item = itemSchema.safeParse(envelope).data;
     const outcome =
       item?.authorId === upload.authorId
-        ? // A phone whose clock runs ahead cannot date an item in the future.
-          await applyItem(database, {
+        ? await applyItem(database, {
             ...item,
-            createdAtMs: Math.min(item.createdAtMs, receivedAtMs),
+            createdAtMs: Math.min(item.createdAtMs, latestTimeMs),
           })
         : INVALID_ITEM;
 
