@@ -30,7 +30,8 @@ export function patchMember(
   );
 }
 
-async function ensureAuthUser(memberId: string): Promise<void> {
+/** For a new member, or one who deleted their account. A member's own calls must not revive a deleted user. */
+export async function ensureAuthUser(memberId: string): Promise<void> {
   try {
     await auth.createUser({ uid: memberId });
   } catch (error) {
@@ -45,7 +46,6 @@ async function ensureAuthUser(memberId: string): Promise<void> {
  */
 export async function syncMemberClaims(key: MemberKey): Promise<void> {
   let member = await requireMember(key);
-  await ensureAuthUser(key.memberId);
   let copiedVersion: number | undefined;
   while (copiedVersion !== member.claimsVersion) {
     const { role, permissions, claimsVersion } = member;

@@ -2,7 +2,13 @@ import { AppError, buildStatusFields, type Member } from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { assertFreeSeat } from './seats';
-import { patchMember, requireMember, syncMemberClaims, type MemberKey } from '../account/claims';
+import {
+  ensureAuthUser,
+  patchMember,
+  requireMember,
+  syncMemberClaims,
+  type MemberKey,
+} from '../account/claims';
 import { defineCallable } from '../shared/defineCallable';
 import { auth, firestore } from '../shared/firebase';
 
@@ -19,6 +25,7 @@ async function editMember(
     const member = await requireMember(key, transaction);
     patchMember(transaction, key.storeId, member, await getFields(member, transaction));
   });
+  await ensureAuthUser(key.memberId);
   await syncMemberClaims(key);
 }
 

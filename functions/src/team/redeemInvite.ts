@@ -12,7 +12,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { inviteCodes, type InviteCode } from './inviteCodes';
 import { checkRateLimit } from './rateLimit';
 import { assertFreeSeat } from './seats';
-import { syncMemberClaims } from '../account/claims';
+import { ensureAuthUser, syncMemberClaims } from '../account/claims';
 import { defineCallable } from '../shared/defineCallable';
 import { insertDocument, patchDocument, readDocument } from '../shared/documents';
 import { auth, firestore } from '../shared/firebase';
@@ -85,6 +85,7 @@ export const redeemInvite = defineCallable('redeemInvite', async (input, { reque
   });
   if (!memberKey) throw new AppError('invite_not_found');
 
+  await ensureAuthUser(memberKey.memberId);
   await syncMemberClaims(memberKey);
   // Claims passed to createCustomToken would override every later edit.
   return { customToken: await auth.createCustomToken(memberKey.memberId) };
