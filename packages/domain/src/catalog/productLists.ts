@@ -13,7 +13,7 @@ export function sortByText<Value>(
     foldText(text).replace(/\d+/g, (digits) => digits.padStart(8, '0'));
   return values
     .map((value) => ({ value, key: getKey(getText(value)) }))
-    .sort((first, second) => Number(first.key > second.key) - Number(first.key < second.key))
+    .sort((first, second) => (first.key < second.key ? -1 : first.key > second.key ? 1 : 0))
     .map(({ value }) => value);
 }
 
