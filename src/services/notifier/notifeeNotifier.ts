@@ -15,7 +15,8 @@ import type { Notifier } from './types';
 const CHANNEL_ID = 'store';
 
 /** notifee parses titles and bodies as HTML on Android. */
-const toNotificationText = (text: string) => (Platform.OS === 'android' ? escapeMarkup(text) : text);
+const toNotificationText = (text: string) =>
+  Platform.OS === 'android' ? escapeMarkup(text) : text;
 
 /** Call it from the entry module: notifee needs its background handler before any component mounts. */
 export function createNotifeeNotifier(): Notifier {

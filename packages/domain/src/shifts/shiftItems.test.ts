@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildPayment } from '@dev/memory/payloads';
 import { addReturn, addVoid } from '@dev/memory/reversals';
