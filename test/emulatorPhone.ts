@@ -2,6 +2,7 @@ import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 
 import { TestPhone } from './TestPhone';
+import { waitUntil } from './waitUntil';
 import { getEmulatorSettings } from '../dev/emulatorSettings';
 import { getTestPorts } from '../dev/ports';
 import { connectAdmin, publishStore } from '../dev/seed/publishStore';
@@ -20,6 +21,7 @@ const phones = [];
 export function createEmulatorPhone({ listenedCollections = [] } = {}) {
   const { firebase } = getEmulatorSettings('127.0.0.1', ports);
   const services = createFirebaseServices({ ...firebase, persistence: inMemoryPersistence });
+  const pendingListeners = new Set();
   const phone = new TestPhone(undefined, {
     ...services,
     getBackend(connection) {
@@ -28,9 +30,34 @@ export function createEmulatorPhone({ listenedCollections = [] } = {}) {
         listenedCollections.includes(query.collection)
           ? backend.listenToChanges(query, observer)
           : () => {};
-      return { ...backend, listenToChanges };
+      const listenToDocument = (collection, id, observer) => {
+        pendingListeners.add(observer);
+        const unsubscribe = backend.listenToDocument(collection, id, {
+          onNext: (document) => {
+            pendingListeners.delete(observer);
+            observer.onNext(document);
+          },
+          onError: (error) => {
+            pendingListeners.delete(observer);
+            observer.onError(error);
+          },
+        });
+        return () => {
+          pendingListeners.delete(observer);
+          unsubscribe();
+        };
+      };
+      return { ...backend, listenToChanges, listenToDocument };
     },
   });
+
+  // A test's next write must not race the start of the listener on the member document.
+  const signIn = phone.signIn.bind(phone);
+  phone.signIn = async (...parameters) => {
+    await signIn(...parameters);
+    await waitUntil(() => pendingListeners.size === 0);
+    return phone;
+  };
   phones.push(phone);
   return phone;
 }

@@ -1,5 +1,5 @@
-/** Resolves with the first truthy result of `getValue`. */
-export async function waitUntil(getValue, timeoutMs = 30_000) {
+/** Resolves with the first truthy result of `getValue`. The timeout allows for cold starts of emulated functions. */
+export async function waitUntil(getValue, timeoutMs = 120_000) {
   const deadlineMs = Date.now() + timeoutMs;
   while (Date.now() < deadlineMs) {
     const value = await getValue();
