@@ -2,7 +2,7 @@ import { hasFeature, type Feature, type Permission } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { useWorkspace } from './appContext';
-import { useProfile } from './useDocuments';
+import { useStoreProfile } from './useDocuments';
 
 export function usePermission(permission: Permission): boolean {
   return useWorkspace().member.permissions.includes(permission);
@@ -11,7 +11,7 @@ export function usePermission(permission: Permission): boolean {
 /** `runOrOpenPlan` runs an action when the plan includes `feature`, and opens the Plan screen otherwise. */
 export function useFeature(feature: Feature) {
   const navigation = useNavigation();
-  const isIncluded = hasFeature(useProfile().plan, feature);
+  const isIncluded = hasFeature(useStoreProfile().plan, feature);
   return {
     isIncluded,
     runOrOpenPlan: (action: () => void) =>

@@ -36,7 +36,7 @@ export function useDocuments<Name extends CollectionName>(
   return useSyncExternalStore(subscribe, () => documents.getDocuments(collection));
 }
 
-export function useProfile(): StoreDocument<'profile'> {
+export function useStoreProfile(): StoreDocument<'profile'> {
   const workspace = useWorkspace();
   return useDocument('profile', PROFILE_ID) ?? workspace.getProfile();
 }

@@ -13,13 +13,13 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from './appContext';
-import { useProfile } from './useDocuments';
+import { useStoreProfile } from './useDocuments';
 
 /** Formats quantities and dates in the app's language and the store's timezone. */
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const { clock } = useWorkspace();
-  const { timezone } = useProfile();
+  const { timezone } = useStoreProfile();
   const locale = i18n.language === 'en' ? enUS : es;
 
   return useMemo(() => {

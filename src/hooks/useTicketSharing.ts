@@ -2,12 +2,12 @@ import { buildTicketPage, formatTicketText, type Ticket } from '@marchante/domai
 
 import { useServices } from './appContext';
 import { useAction } from './useAction';
-import { useProfile } from './useDocuments';
+import { useStoreProfile } from './useDocuments';
 
 /** Shares or prints a ticket at the store's paper width. `fileName` has no extension. */
 export function useTicketSharing(ticket: Ticket, fileName: string) {
   const { sharing } = useServices();
-  const { paperWidthMm } = useProfile();
+  const { paperWidthMm } = useStoreProfile();
   return {
     shareText: useAction(() => sharing.shareText(formatTicketText(ticket))).run,
     sharePdf: useAction(() =>

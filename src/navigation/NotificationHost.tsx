@@ -6,7 +6,7 @@ import {
   useNotificationDisplay,
   useNotificationPress,
 } from '@/hooks/notifications/useNotifications';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 
 import type { RouteName } from './routes';
 import { useMemberRoutes } from './useMemberRoutes';
@@ -35,7 +35,7 @@ function getDestination(message: PushMessage, plan: Plan): { name: RouteName; pa
 
 function NotificationNavigator() {
   const navigation = useNavigation();
-  const { plan } = useProfile();
+  const { plan } = useStoreProfile();
   const { tabRoutes, stackRoutes } = useMemberRoutes();
 
   useNotificationPress((message) => {

@@ -6,7 +6,7 @@ import { MemoryStore } from '@dev/memory/MemoryStore';
 import { createRandom } from '@dev/seed/random';
 
 import { ACTIONS } from './actions';
-import { calculateBalance, calculateStock, findCountLine, getStockDelta } from './stockModel';
+import { calculateBalance, calculateStock, findCountedQuantity, getStockDelta } from './stockModel';
 import { MemoryServer } from '../MemoryServer';
 import { TestPhone } from '../TestPhone';
 
@@ -179,7 +179,7 @@ export class SyncSimulation {
     const isRejected = this.server.outcomes.get(`${item.authorId}_${item.id}`)?.rejection;
     return (
       !isRejected &&
-      !findCountLine(item, productId) &&
+      !findCountedQuantity(item, productId) &&
       !(item.entity === 'saleVoid' && hasReturns(item.entityId))
     );
   }

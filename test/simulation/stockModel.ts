@@ -45,14 +45,14 @@ export function getStockDelta(item, productId, items) {
   return 0;
 }
 
-export const findCountLine = (item, productId) =>
+export const findCountedQuantity = (item, productId) =>
   item.entity === 'count'
     ? item.payload.lines.find((line) => line.productId === productId)
     : undefined;
 
 /** The latest count plus the movements after it, or the starting stock plus every movement. */
 export function calculateStock(items, productId, startingMilli) {
-  const counts = items.flatMap((item) => findCountLine(item, productId) ?? []);
+  const counts = items.flatMap((item) => findCountedQuantity(item, productId) ?? []);
   const [lastCount = { quantityMilli: startingMilli, countedAtMs: 0 }] = counts.sort(
     (first, second) => second.countedAtMs - first.countedAtMs,
   );

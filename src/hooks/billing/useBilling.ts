@@ -12,7 +12,7 @@ import type { BillingService } from '@/services/billing/types';
 
 import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 import { useOnlineDocuments } from '../useOnlineDocuments';
 import { useRefreshDocument } from '../useRefreshDocument';
 import { useSyncStatus } from '../useSyncStatus';
@@ -30,7 +30,7 @@ export function usePlanPrices() {
 /** The store's subscription and the actions on it. A member who cannot manage the store sees none. */
 export function useBilling() {
   const { services, backend, engine } = useWorkspace();
-  const { plan } = useProfile();
+  const { plan } = useStoreProfile();
   const refreshDocument = useRefreshDocument();
   const canManage = usePermission('manageStore');
   const { documents, refetch } = useOnlineDocuments(

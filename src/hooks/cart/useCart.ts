@@ -1,12 +1,12 @@
 import { useStore } from 'zustand';
 
-import { createCartStore, type CartState } from '@/store/cart/cartStore';
+import { createCartStore, type SaleDraftState } from '@/store/cart/cartStore';
 
 import { useWorkspace } from '../appContext';
 
-export const useCartStore = () => useWorkspace().getSingleton(createCartStore);
+export const useSaleDraftStore = () => useWorkspace().getSingleton(createCartStore);
 
 /** Renders again only when the selection changes. */
-export function useCart<Selection>(select: (state: CartState) => Selection): Selection {
-  return useStore(useCartStore(), select);
+export function useCart<Selection>(select: (state: SaleDraftState) => Selection): Selection {
+  return useStore(useSaleDraftStore(), select);
 }

@@ -1,8 +1,8 @@
 import {
   formatMoney,
-  removeCartLine,
+  removeCartEntry,
   sumPayments,
-  type CartLine,
+  type CartEntry,
   type ProductChoice,
 } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,7 @@ import {
 } from '@/store/checkout/checkoutStore';
 
 import { useWorkspace } from '../appContext';
-import { useCartStore } from '../cart/useCart';
+import { useSaleDraftStore } from '../cart/useCart';
 import { useFeedback } from '../useFeedback';
 
 export type { CheckoutSheet };
@@ -32,7 +32,7 @@ export function useCheckoutActions() {
   const { t } = useTranslation();
   const { showToast, askConfirmation } = useFeedback();
   const { device } = useWorkspace().services;
-  const cartStore = useCartStore();
+  const cartStore = useSaleDraftStore();
   const checkout = useCheckoutStore().getState();
 
   /** Unlike `useAction`, it never drops a call: two scans can arrive in the same tick. */
@@ -50,10 +50,10 @@ export function useCheckoutActions() {
     };
   }
 
-  function removeLine(line: CartLine): void {
+  function removeLine(line: CartEntry): void {
     const { cart, updateCart } = cartStore.getState();
     checkout.closeSheet();
-    updateCart((current) => removeCartLine(current, line.id));
+    updateCart((current) => removeCartEntry(current, line.id));
 
     function restoreLine(): void {
       const { cart: current, saveLine } = cartStore.getState();

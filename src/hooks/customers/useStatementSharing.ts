@@ -13,7 +13,7 @@ import { getMovementLabel } from './movementLabel';
 import type { Ledger } from './useLedger';
 import { useServices } from '../appContext';
 import { useAction } from '../useAction';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
 /** Keeps the message readable and its link short. Earlier movements become the carried balance. */
@@ -23,7 +23,7 @@ const MAX_STATEMENT_ENTRY_COUNT = 20;
 export function useStatementSharing(customer: StoreDocument<'customers'>, ledger: Ledger) {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const profile = useProfile();
+  const profile = useStoreProfile();
   const { formatDate, getDate, getToday } = useFormat();
 
   function buildStatement(): Ticket {

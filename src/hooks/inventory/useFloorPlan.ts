@@ -13,7 +13,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '../appContext';
 import { useDocument } from '../useDocuments';
-import { useInventoryProducts } from './useInventory';
+import { useInventoryProducts } from './useInventoryList';
 
 const NO_ZONES: Zones = {};
 

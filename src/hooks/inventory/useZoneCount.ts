@@ -5,7 +5,7 @@ import {
   WHOLE_STORE_KEY,
   type AppliedCount,
   type CountedProduct,
-  type CountLine,
+  type CountedQuantity,
 } from '@marchante/domain';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +26,7 @@ export type ZoneCountStatus = 'counting' | 'counted' | 'uncounted';
 
 const COUNT_COLLECTIONS = ['products', 'stock', 'stockMovements', 'floorPlans'] as const;
 const HISTORY_COLLECTIONS = ['stockMovements'] as const;
-const NO_LINES: CountLine[] = [];
+const NO_LINES: CountedQuantity[] = [];
 
 export function useCountDraft<Selection>(select: (state: CountDraftState) => Selection): Selection {
   return useStore(useWorkspace().getSingleton(createCountDraftStore), select);

@@ -10,7 +10,7 @@ import { toString as renderQrCode } from 'qrcode';
 
 import { useServices, useWorkspace } from '../appContext';
 import { useCallable } from '../useCallable';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 import { useRefreshDocument } from '../useRefreshDocument';
 
 /** What can be done with one invoice. Each action rejects with an AppError. */
@@ -18,7 +18,7 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
   const workspace = useWorkspace();
   const { sharing } = useServices();
   const refreshDocument = useRefreshDocument();
-  const storeName = useProfile().name;
+  const storeName = useStoreProfile().name;
   const getStampedCfdi = useCallable('getStampedCfdi').mutateAsync;
   const getInvoiceXml = useCallable('getInvoiceXml').mutateAsync;
   const refreshInvoice = useCallable('refreshInvoice').mutateAsync;

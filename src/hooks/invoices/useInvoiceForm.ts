@@ -19,7 +19,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { Workspace } from '@/store/Workspace';
 
 import { useWorkspace } from '../appContext';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 
 /** An error shows once typing pauses, rather than from the first character. */
 const ERROR_DELAY_MS = 900;
@@ -59,7 +59,7 @@ export function useInvoiceForm(source: InvoiceFormSource) {
   const { sales, baseInvoice } = source;
   const workspace = useWorkspace();
   const { documents } = workspace;
-  const { issuer } = useProfile();
+  const { issuer } = useStoreProfile();
   const [defaultValues] = useState(() => buildDefaultDetails(source, workspace));
   const mode = getMode(baseInvoice);
   const [newInvoiceId] = useState(() => workspace.services.device.createId());

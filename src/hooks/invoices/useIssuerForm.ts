@@ -11,7 +11,7 @@ import { z } from 'zod';
 
 import { useServices } from '../appContext';
 import { useCallable } from '../useCallable';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 
 const DEFAULT_SERIES = 'F';
 
@@ -37,7 +37,7 @@ const BLANK_SEAL = {
 
 export function useIssuerForm() {
   const { files } = useServices();
-  const { issuer, rfc } = useProfile();
+  const { issuer, rfc } = useStoreProfile();
   const saveIssuer = useCallable('saveIssuer').mutateAsync;
   const form = useForm({
     resolver: zodResolver(issuerFormSchema),

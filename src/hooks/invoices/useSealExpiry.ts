@@ -1,7 +1,7 @@
 import { DAY_MS } from '@marchante/domain';
 
 import { useWorkspace } from '../appContext';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
 const WARNING_PERIOD_MS = 30 * DAY_MS;
@@ -9,7 +9,7 @@ const WARNING_PERIOD_MS = 30 * DAY_MS;
 /** Undefined until the store has a seal certificate. */
 export function useSealExpiry() {
   const { clock } = useWorkspace();
-  const { issuer } = useProfile();
+  const { issuer } = useStoreProfile();
   const { formatDate, getDate } = useFormat();
   if (!issuer) return undefined;
   const remainingMs = issuer.certificateExpiresAtMs - clock.getTimeMs();

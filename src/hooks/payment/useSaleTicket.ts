@@ -11,7 +11,7 @@ import {
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { useDocument, useProfile } from '../useDocuments';
+import { useDocument, useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
 /** Returns no row for an amount of 0. */
@@ -37,7 +37,7 @@ function buildTotalRows(t: TFunction, sale: Sale): TicketRow[] {
 export function useSaleTicket(sale: StoreDocument<'sales'>): Ticket {
   const { t } = useTranslation();
   const { formatDateAndTime } = useFormat();
-  const { name, rfc, receiptFooter } = useProfile();
+  const { name, rfc, receiptFooter } = useStoreProfile();
   const customer = useDocument('customers', sale.customerId);
 
   const sections: TicketRow[][] = [

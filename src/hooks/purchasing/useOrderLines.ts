@@ -87,13 +87,13 @@ export function useOrderLines(getInitialLines: () => OrderLine[]) {
     });
   }
 
-  function stepLine(line: OrderLine, step: 1 | -1): void {
+  function changeLineQuantity(line: OrderLine, step: 1 | -1): void {
     const quantityMilli = sumMilli([line.quantityMilli, step * ONE_UNIT]);
     if (quantityMilli > 0) replaceLine(line, { ...line, quantityMilli });
     else removeLine(line);
   }
 
-  return { lines, createLine, addLines, replaceLine, removeLine, stepLine };
+  return { lines, createLine, addLines, replaceLine, removeLine, changeLineQuantity };
 }
 
 export type OrderLinesEditor = ReturnType<typeof useOrderLines>;

@@ -14,7 +14,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { usePermission } from '../useAccess';
-import { useDocument, useProfile } from '../useDocuments';
+import { useDocument, useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
 /** Names a line's presentation for a supplier, who may not know its size: `Caja, 24 pzas`. */
@@ -31,7 +31,7 @@ export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
   const { t } = useTranslation();
   const { formatDate, getDate } = useFormat();
   const formatPresentation = usePresentationFormat();
-  const storeName = useProfile().name;
+  const storeName = useStoreProfile().name;
   const supplier = useDocument('suppliers', order.supplierId);
   const lines = getCurrentOrderLines(order);
   const { receipt } = order;

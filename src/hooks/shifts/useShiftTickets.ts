@@ -18,7 +18,7 @@ import {
 } from './shiftRows';
 import { useShiftActivity } from './useShiftActivity';
 import { useShiftSummary, type VisibleShiftSummary } from './useShiftSummary';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 import { useMemberNames } from '../useMemberNames';
 
@@ -88,7 +88,7 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
     ),
   ];
   return {
-    title: useProfile().name,
+    title: useStoreProfile().name,
     subtitle: t(close ? 'shifts.close' : 'shifts.openShift'),
     sections: sections.filter((rows) => rows.length > 0),
   };
@@ -103,7 +103,7 @@ export function useDayTicket(
   const getMemberName = useMemberNames();
   const summary = useShiftSummary(shifts);
   return {
-    title: useProfile().name,
+    title: useStoreProfile().name,
     subtitle: `${t('shifts.day.title')} · ${formatDate(businessDate)}`,
     sections: [
       buildSalesRows(t, summary),

@@ -2,13 +2,13 @@ import { PROFILE_ID, type CallableInput } from '@marchante/domain';
 
 import { useServices, useWorkspace } from '../appContext';
 import { useCallable } from '../useCallable';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 
 /** The storefront's settings. `url` is undefined while it is unpublished. */
 export function useStorefront() {
   const { storefrontBaseUrl } = useServices();
   const { backend, engine } = useWorkspace();
-  const { storefront } = useProfile();
+  const { storefront } = useStoreProfile();
   const { mutateAsync } = useCallable('updateStorefront');
   return {
     url: storefront?.isEnabled ? `${storefrontBaseUrl}/${storefront.slug}` : undefined,

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { useWorkspace } from '../appContext';
-import { useDocuments, useProfile } from '../useDocuments';
+import { useDocuments, useStoreProfile } from '../useDocuments';
 import { useOnlineDocuments } from '../useOnlineDocuments';
 
 /** Resolves once the mounted invite queries hold the server's current documents. */
@@ -33,7 +33,7 @@ export function useInvites() {
 
 export function useTeam() {
   const nowMs = useWorkspace().clock.getTimeMs();
-  const { plan } = useProfile();
+  const { plan } = useStoreProfile();
   const members = [...useDocuments('members')].sort(
     (first, second) =>
       Number(second.role === 'owner') - Number(first.role === 'owner') ||

@@ -3,14 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 
 import { useWorkspace } from '../appContext';
 import { useCallable } from '../useCallable';
-import { useProfile } from '../useDocuments';
+import { useStoreProfile } from '../useDocuments';
 import { useRefreshDocument } from '../useRefreshDocument';
 import { useSyncStatus } from '../useSyncStatus';
 
 /** The shop's Mercado Pago account and its Point terminals. */
 export function useTerminalAccount() {
   const { services, backend, storeId } = useWorkspace();
-  const { terminal } = useProfile();
+  const { terminal } = useStoreProfile();
   const isConnected = useSyncStatus((status) => status.isConnected);
   const refreshDocument = useRefreshDocument();
   const startConnection = useCallable('startTerminalConnection');

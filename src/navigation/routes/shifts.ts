@@ -1,7 +1,7 @@
 import type { CashMovement } from '@marchante/domain';
 
-import { CashCountScreen } from '@/screens/shifts/CashCountScreen';
 import { CashMovementScreen } from '@/screens/shifts/CashMovementScreen';
+import { CloseShiftScreen } from '@/screens/shifts/CloseShiftScreen';
 import { DaySummaryScreen } from '@/screens/shifts/DaySummaryScreen';
 import { RegisterScreen } from '@/screens/shifts/RegisterScreen';
 import { ShiftDetailScreen } from '@/screens/shifts/ShiftDetailScreen';
@@ -12,7 +12,7 @@ import type { RouteTable } from '../routeTable';
 export interface ShiftsParams {
   Register: undefined;
   CashMovement: Pick<CashMovement, 'shiftId' | 'direction'>;
-  CashCount: { shiftId: string };
+  CloseShift: { shiftId: string };
   ShiftDetail: { shiftId: string };
   ShiftHistory: undefined;
   DaySummary: undefined;
@@ -21,7 +21,7 @@ export interface ShiftsParams {
 export const shiftsRoutes: RouteTable<ShiftsParams> = {
   Register: { component: RegisterScreen, permission: 'sell' },
   CashMovement: { component: CashMovementScreen, permission: 'moveCash' },
-  CashCount: { component: CashCountScreen, permission: 'sell' },
+  CloseShift: { component: CloseShiftScreen, permission: 'sell' },
   ShiftDetail: { component: ShiftDetailScreen, permission: 'sell' },
   ShiftHistory: { component: ShiftHistoryScreen, permission: 'sell' },
   DaySummary: { component: DaySummaryScreen, permission: 'viewAllShifts' },

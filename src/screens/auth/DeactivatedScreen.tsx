@@ -11,7 +11,7 @@ import { useEnrolments } from '@/hooks/auth/useEnrolments';
 import { useMemberOutbox, useSignOut } from '@/hooks/auth/useSignOut';
 import { useSwitchUser } from '@/hooks/auth/useSwitchUser';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { SignInAgainButton } from './SignInAgainButton';
@@ -20,7 +20,7 @@ import { SignInAgainButton } from './SignInAgainButton';
 export function DeactivatedScreen() {
   const { t } = useTranslation();
   const { member, engine } = useWorkspace();
-  const profile = useProfile();
+  const profile = useStoreProfile();
   const isShared = useEnrolments().length > 1;
   const isSessionExpired = useSyncStatus((status) => status.uploadError === 'session_expired');
   const { status } = useMemberOutbox(member);

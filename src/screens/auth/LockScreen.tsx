@@ -10,7 +10,7 @@ import { Text } from '@/components/atoms/Text';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Screen } from '@/components/templates/Screen';
 import { useEnrolments } from '@/hooks/auth/useEnrolments';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { SPACING } from '@/theme/tokens';
 
 import { MemberRow } from '../team/MemberRow';
@@ -18,7 +18,7 @@ import { MemberRow } from '../team/MemberRow';
 export function LockScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = useProfile();
+  const profile = useStoreProfile();
   const enrolments = useEnrolments();
   return (
     <Screen

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/templates/Screen';
 import { useWorkspace } from '@/hooks/appContext';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 
 import { NewPinEntry } from './NewPinEntry';
 
@@ -10,7 +10,7 @@ import { NewPinEntry } from './NewPinEntry';
 export function RequiredPinScreen() {
   const { t } = useTranslation();
   const { member } = useWorkspace();
-  const profile = useProfile();
+  const profile = useStoreProfile();
   return (
     <Screen title={t('account.pin.greeting', { name: member.displayName })}>
       <NewPinEntry hint={t('account.pin.joinHint', { store: profile.name })} />

@@ -17,7 +17,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useBilling, usePlanPrices } from '@/hooks/billing/useBilling';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { getErrorMessage } from '@/i18n/errorMessages';
@@ -44,7 +44,7 @@ function useRequiredPlan(currentPlan: Plan): { plan: Plan; message: string } | u
 
 export function PlanScreen() {
   const { t } = useTranslation();
-  const { plan: currentPlan } = useProfile();
+  const { plan: currentPlan } = useStoreProfile();
   const isConnected = useSyncStatus((status) => status.isConnected);
   const required = useRequiredPlan(currentPlan);
   const prices = usePlanPrices();

@@ -1,4 +1,4 @@
-import type { CartLine } from '@marchante/domain';
+import type { CartEntry } from '@marchante/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,7 +29,7 @@ export function CartPanel({ onOpenCamera }: CartPanelProps) {
     <Column fill gap="sm">
       <CartHeader />
       <CartNotices />
-      {hasLines ? <CartLines /> : <EmptyCart onOpenCamera={onOpenCamera} />}
+      {hasLines ? <CartEntries /> : <EmptyCart onOpenCamera={onOpenCamera} />}
     </Column>
   );
 }
@@ -72,9 +72,9 @@ function CartTitle() {
 }
 
 /** The newest line is first, so that the cashier sees each scan however long the cart is. */
-function CartLines() {
+function CartEntries() {
   const lines = useCart(({ cart }) => cart.lines);
-  const listRef = useRef<FlashListRef<CartLine>>(null);
+  const listRef = useRef<FlashListRef<CartEntry>>(null);
   const newestLine = lines.at(-1);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [newestLine]);

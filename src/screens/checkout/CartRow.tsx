@@ -1,12 +1,12 @@
 import {
-  calculateCartLineTotal,
+  calculateCartEntryTotal,
   calculateLineSubtotal,
   formatLineQuantity,
   formatMoney,
   isWeighedLine,
   ONE_UNIT,
   setLineQuantity,
-  type CartLine,
+  type CartEntry,
 } from '@marchante/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,7 +25,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { formatLinePrice } from './formatUnitPrice';
 
-export const CartRow = memo(function CartRow({ line }: { line: CartLine }) {
+export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { openSheet } = useCheckoutActions();
   return (
@@ -51,14 +51,14 @@ export const CartRow = memo(function CartRow({ line }: { line: CartLine }) {
           </Text>
         )}
         <Text variant="bodyStrong" color={line.discount ? 'success' : 'default'}>
-          {formatMoney(calculateCartLineTotal(line))}
+          {formatMoney(calculateCartEntryTotal(line))}
         </Text>
       </Column>
     </Row>
   );
 });
 
-function StockWarning({ line }: { line: CartLine }) {
+function StockWarning({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { formatStock } = useFormat();
   const stockMilli = useStockShortage(line);
@@ -75,7 +75,7 @@ function StockWarning({ line }: { line: CartLine }) {
   );
 }
 
-function QuantityControl({ line }: { line: CartLine }) {
+function QuantityControl({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const backgroundColor = usePalette().muted;
   const { openSheet, saveLine, removeLine } = useCheckoutActions();

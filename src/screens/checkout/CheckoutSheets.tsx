@@ -1,4 +1,4 @@
-import { isWeighedLine, setLinePrice, setLineQuantity, type CartLine } from '@marchante/domain';
+import { isWeighedLine, setLinePrice, setLineQuantity, type CartEntry } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { AmountSheet, QuantitySheet } from '@/components/organisms/KeypadSheet';
@@ -47,7 +47,7 @@ export function CheckoutSheets() {
   }
 }
 
-function PriceSheet({ line, onPriced }: { line: CartLine; onPriced(line: CartLine): void }) {
+function PriceSheet({ line, onPriced }: { line: CartEntry; onPriced(line: CartEntry): void }) {
   const { t } = useTranslation();
   const { closeSheet } = useCheckoutActions();
   return (
@@ -61,7 +61,7 @@ function PriceSheet({ line, onPriced }: { line: CartLine; onPriced(line: CartLin
   );
 }
 
-function CountSheet({ line }: { line: CartLine }) {
+function CountSheet({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { closeSheet, saveLine, removeLine } = useCheckoutActions();
 

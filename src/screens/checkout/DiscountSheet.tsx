@@ -6,7 +6,7 @@ import {
   FULL_DISCOUNT_BASIS_POINTS,
   parseMoney,
   ZERO_CENTS,
-  type CartLine,
+  type CartEntry,
   type Discount,
 } from '@marchante/domain';
 import { useState } from 'react';
@@ -26,7 +26,7 @@ import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 const TYPES: Discount['type'][] = ['percent', 'amount'];
 
 /** Sets the discount of `line`, or of the whole sale without one. */
-export function DiscountSheet({ line }: { line?: CartLine }) {
+export function DiscountSheet({ line }: { line?: CartEntry }) {
   const { t } = useTranslation();
   const { closeSheet, saveLine } = useCheckoutActions();
   const cart = useCart((state) => state.cart);

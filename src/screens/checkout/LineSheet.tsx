@@ -3,7 +3,7 @@ import {
   formatMoney,
   getPresentations,
   setLinePresentation,
-  type CartLine,
+  type CartEntry,
 } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +20,7 @@ import { formatDiscount } from './formatDiscount';
 import { formatLinePrice } from './formatUnitPrice';
 import { PresentationChips } from '../shared/PresentationChips';
 
-export function LineSheet({ line }: { line: CartLine }) {
+export function LineSheet({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { openSheet, closeSheet, saveLine, removeLine } = useCheckoutActions();
   const canDiscount = usePermission('applyDiscounts');

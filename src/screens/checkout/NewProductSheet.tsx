@@ -14,7 +14,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useNewProduct } from '@/hooks/checkout/useNewProduct';
 import { usePermission } from '@/hooks/useAccess';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsCopyIncomplete } from '@/hooks/useSyncStatus';
 
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
@@ -46,7 +46,7 @@ export function NewProductSheet({ barcode, name }: NewProductSheetProps) {
 
 function BarcodeHint({ barcode }: { barcode: string }) {
   const { t } = useTranslation();
-  const label = parseScaleLabel(barcode, useProfile().scaleLabelLayout);
+  const label = parseScaleLabel(barcode, useStoreProfile().scaleLabelLayout);
   if (label)
     return <Notice message={t('checkout.newProduct.scaleLabel', { code: label.itemCode })} />;
   if (/^\d{12,}$/.test(barcode) && !hasValidCheckDigit(barcode))

@@ -1,5 +1,5 @@
 import {
-  calculateCartLineTotal,
+  calculateCartEntryTotal,
   formatLineQuantity,
   formatMoney,
   parseMoney,
@@ -7,7 +7,7 @@ import {
   setLineAmount,
   setLineQuantity,
   ZERO_CENTS,
-  type CartLine,
+  type CartEntry,
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +36,7 @@ const PRESETS = {
 };
 
 /** Asks for a weighed line's kilograms, or for the amount that the customer wants to spend. */
-export function WeightSheet({ line }: { line: CartLine }) {
+export function WeightSheet({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { closeSheet, saveLine } = useCheckoutActions();
   const isInCart = useCart(({ cart }) => cart.lines.some(({ id }) => id === line.id));
@@ -83,7 +83,7 @@ export function WeightSheet({ line }: { line: CartLine }) {
       <Keypad value={text} onChange={setText} decimalCount={isByWeight ? 3 : 2} />
       <Button
         label={t(isInCart ? 'common.save' : 'common.add')}
-        detail={formatMoney(sizedLine ? calculateCartLineTotal(sizedLine) : 0)}
+        detail={formatMoney(sizedLine ? calculateCartEntryTotal(sizedLine) : 0)}
         disabled={!sizedLine}
         onPress={() => sizedLine && saveLine(sizedLine)}
       />

@@ -2,7 +2,7 @@ import {
   formatMoney,
   getPresentations,
   isWeighedLine,
-  type CartLine,
+  type CartEntry,
   type PresentationKind,
   type StoreDocument,
 } from '@marchante/domain';
@@ -21,7 +21,7 @@ export function formatProductPrice(t: TFunction, product: StoreDocument<'product
 }
 
 /** `$30.00 / kg` or `Caja de 24 · $96.00`. */
-export function formatLinePrice(t: TFunction, line: CartLine): string {
+export function formatLinePrice(t: TFunction, line: CartEntry): string {
   const price = formatUnitPrice(t, line.presentationKind, line.unitPriceCents);
   return isWeighedLine(line) ? price : `${line.presentationLabel} · ${price}`;
 }

@@ -1,4 +1,4 @@
-import { getPackages, type CountLine, type StoreDocument } from '@marchante/domain';
+import { getPackages, type CountedQuantity, type StoreDocument } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 interface CountKeypadSheetProps {
   product: StoreDocument<'products'>;
-  line: CountLine | undefined;
+  line: CountedQuantity | undefined;
   entry: CountEntry;
 }
 

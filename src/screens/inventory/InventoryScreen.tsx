@@ -12,7 +12,7 @@ import { NoResults } from '@/components/molecules/NoResults';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
-import { useInventory, type InventoryFilter } from '@/hooks/inventory/useInventory';
+import { useInventoryList, type InventoryFilter } from '@/hooks/inventory/useInventoryList';
 import { usePermission } from '@/hooks/useAccess';
 
 import { InventoryRow } from './InventoryRow';
@@ -29,7 +29,7 @@ export function InventoryScreen() {
   const canEditCatalog = usePermission('editCatalog');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<InventoryFilter>('all');
-  const { products, productCount, summary } = useInventory(query, filter);
+  const { products, productCount, summary } = useInventoryList(query, filter);
   const isFiltered = query.trim() !== '' || filter !== 'all';
 
   function renderEmptyState() {

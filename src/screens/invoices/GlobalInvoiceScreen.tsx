@@ -22,7 +22,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useGlobalInvoice } from '@/hooks/invoices/useGlobalInvoice';
 import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { getErrorMessage } from '@/i18n/errorMessages';
@@ -37,7 +37,7 @@ export function GlobalInvoiceScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
-  const { issuer } = useProfile();
+  const { issuer } = useStoreProfile();
   const today = useFormat().getToday();
   const { formatPeriod } = useInvoiceText();
   const getLatestPeriod = (periodicity: Periodicity) =>

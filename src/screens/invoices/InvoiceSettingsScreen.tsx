@@ -21,7 +21,7 @@ import {
 import { useSealExpiry } from '@/hooks/invoices/useSealExpiry';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { OfflineNotice } from './OfflineNotice';
@@ -52,7 +52,7 @@ function SealFileButton({ control, name, label, pickLabel, onPick }: SealFileBut
 
 function StoredSeal({ onReplace }: { onReplace(): void }) {
   const { t } = useTranslation();
-  const { issuer } = useProfile();
+  const { issuer } = useStoreProfile();
   const expiry = useSealExpiry();
   return (
     <>

@@ -2,7 +2,7 @@ import { formatMoney, type Cents } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 
 interface StampButtonProps {
@@ -16,7 +16,7 @@ interface StampButtonProps {
 export function StampButton({ totalCents, disabled, ...props }: StampButtonProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { issuer } = useProfile();
+  const { issuer } = useStoreProfile();
   return (
     <Button
       {...props}

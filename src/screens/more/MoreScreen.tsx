@@ -8,7 +8,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 
 import { MENU_SECTIONS, type MenuRoute } from './menuSections';
 import { SyncBadge } from '../shared/SyncBadge';
@@ -22,7 +22,7 @@ interface MoreScreenProps {
 export function MoreScreen({ routes }: MoreScreenProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { plan } = useProfile();
+  const { plan } = useStoreProfile();
   const sections = MENU_SECTIONS.map((section) => ({
     ...section,
     entries: section.entries.filter(({ route }) => routes[route]),

@@ -96,7 +96,7 @@ export function OrderLinesList({
             line={line}
             orderedLine={findMatchingOrderLine(orderedLines, line)}
             onEdit={() => setSheet({ name: 'line', line, isNew: false })}
-            onStep={(step) => editor.stepLine(line, step)}
+            onStep={(step) => editor.changeLineQuantity(line, step)}
           />
         )}
         header={

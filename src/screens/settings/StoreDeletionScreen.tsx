@@ -9,7 +9,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { Screen } from '@/components/templates/Screen';
 import { useAccountDeletion } from '@/hooks/settings/useAccountDeletion';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { DeletionConsequences } from './DeletionConsequences';
@@ -21,7 +21,7 @@ const passwordSchema = credentialsSchema.pick({ password: true });
 export function StoreDeletionScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const profile = useProfile();
+  const profile = useStoreProfile();
   const { askConfirmation, showToast } = useFeedback();
   const { verifyPassword, deleteStore } = useAccountDeletion();
   const { control, handleSubmit } = useForm({

@@ -28,7 +28,7 @@ export function RegisterScreen() {
         shift ? (
           <Button
             label={t('shifts.startClose')}
-            onPress={() => navigation.navigate('CashCount', { shiftId: shift.id })}
+            onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
           />
         ) : (
           <Button label={t('common.openShift.confirm')} onPress={() => setIsOpening(true)} />

@@ -16,7 +16,7 @@ import { useServices } from '@/hooks/appContext';
 import { usePublicationCounts } from '@/hooks/storefront/usePublication';
 import { useStorefront } from '@/hooks/storefront/useStorefront';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 
 import { LinkCard } from './LinkCard';
@@ -26,7 +26,7 @@ export function StorefrontSettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { sharing } = useServices();
-  const { name } = useProfile();
+  const { name } = useStoreProfile();
   const isOnline = useIsOnline();
   const { url, phoneNumber, updateStorefront } = useStorefront();
   const { publishedCount, totalCount } = usePublicationCounts();

@@ -5,14 +5,14 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useWorkspace } from '@/hooks/appContext';
 import { useSwitchUser } from '@/hooks/auth/useSwitchUser';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 
 import { MemberAvatar } from './MemberAvatar';
 
 export function ActiveMemberCard() {
   const { t } = useTranslation();
   const { member } = useWorkspace();
-  const profile = useProfile();
+  const profile = useStoreProfile();
   const switchUser = useSwitchUser();
   return (
     <RowGroup>

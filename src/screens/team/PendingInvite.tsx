@@ -15,7 +15,7 @@ import { useServices } from '@/hooks/appContext';
 import { useInviteRefresh } from '@/hooks/team/useTeam';
 import { useAction } from '@/hooks/useAction';
 import { useCallable } from '@/hooks/useCallable';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -28,7 +28,7 @@ export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) 
   const { sharing } = useServices();
   const { askConfirmation } = useFeedback();
   const { formatDateAndTime } = useFormat();
-  const profile = useProfile();
+  const profile = useStoreProfile();
   const revokeInvite = useCallable('revokeInvite');
   const refreshInvites = useInviteRefresh();
   const qrSize = Math.round(useWindowDimensions().height * QR_TO_SCREEN_HEIGHT_RATIO);

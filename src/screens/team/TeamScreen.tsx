@@ -16,7 +16,7 @@ import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useTeam } from '@/hooks/team/useTeam';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 
@@ -91,7 +91,7 @@ export function TeamScreen() {
 
 function SeatCard({ seatCount, seatLimit }: { seatCount: number; seatLimit: number | null }) {
   const { t } = useTranslation();
-  const { plan } = useProfile();
+  const { plan } = useStoreProfile();
   const label =
     seatLimit === null
       ? t('team.seats.unlimited')

@@ -8,7 +8,7 @@ import { Text } from '@/components/atoms/Text';
 import { Notice } from '@/components/molecules/Notice';
 import type { PointCharge } from '@/hooks/terminals/usePointCharge';
 import { usePermission } from '@/hooks/useAccess';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { ChargeMessage } from './ChargeMessage';
@@ -43,7 +43,7 @@ function Countdown({ remainingMs }: { remainingMs: number }) {
 /** The state before a charge is sent. */
 function PointStart({ point, onCancel, onOpenSettings }: PointPaymentProps) {
   const { t } = useTranslation();
-  const terminalId = useProfile().terminal?.terminalId;
+  const terminalId = useStoreProfile().terminal?.terminalId;
   const isConnected = useSyncStatus((status) => status.isConnected);
   const canConfigure = usePermission('manageStore');
 

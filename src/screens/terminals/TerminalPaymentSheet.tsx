@@ -14,7 +14,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
 import { usePointCharge } from '@/hooks/terminals/usePointCharge';
 import { useAction } from '@/hooks/useAction';
-import { useProfile } from '@/hooks/useDocuments';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { ClipPayment } from './ClipPayment';
@@ -45,7 +45,7 @@ export function TerminalPaymentSheet({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const hasPoint = Boolean(useProfile().terminal?.terminalId);
+  const hasPoint = Boolean(useStoreProfile().terminal?.terminalId);
   const point = usePointCharge(saleId, amountCents);
   const { charge, state } = point;
   const [brand, setBrand] = useState<'point' | 'clip'>(hasPoint || charge ? 'point' : 'clip');

@@ -7,9 +7,9 @@ import {
   isCartEmpty,
   repriceCart,
   repriceLine,
-  saveCartLine,
+  saveCartEntry,
   type Cart,
-  type CartLine,
+  type CartEntry,
   type SalePayment,
 } from '@marchante/domain';
 import { createStore } from 'zustand/vanilla';
@@ -19,7 +19,7 @@ import type { Workspace } from '../Workspace';
 
 const MAX_HELD_CART_COUNT = 20;
 
-export interface CartState extends CartDraft {
+export interface SaleDraftState extends CartDraft {
   /** False until the stored carts have been read. */
   isLoaded: boolean;
   /** The latest change is in memory only. */
@@ -27,7 +27,7 @@ export interface CartState extends CartDraft {
   lastSaleId: string | null;
   updateCart(update: (cart: Cart) => Cart): void;
   /** Adds or replaces a line, at the price for the cart's customer. */
-  saveLine(line: CartLine): void;
+  saveLine(line: CartEntry): void;
   setCustomer(customerId: string | null): void;
   /** Follows the catalog's prices, until the first payment fixes them. */
   refreshPrices(): void;
@@ -77,7 +77,7 @@ export function createCartStore(workspace: Workspace) {
   const refreshCartPrices = (cart: Cart) =>
     cart.payments.length > 0 ? cart : repriceCart(cart, documents);
 
-  const store = createStore<CartState>((set, get) => ({
+  const store = createStore<SaleDraftState>((set, get) => ({
     cart: createCart(),
     heldCarts: [],
     isCommitting: false,
@@ -87,7 +87,7 @@ export function createCartStore(workspace: Workspace) {
 
     updateCart,
     saveLine: (line) =>
-      updateCart((cart) => saveCartLine(cart, repriceLine(line, cart.customerId, documents))),
+      updateCart((cart) => saveCartEntry(cart, repriceLine(line, cart.customerId, documents))),
     setCustomer: (customerId) =>
       updateCart((cart) => assignCartCustomer(cart, customerId, documents)),
     refreshPrices: () => updateCart(refreshCartPrices),

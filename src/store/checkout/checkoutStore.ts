@@ -5,7 +5,7 @@ import {
   isWeighedLine,
   parseScaleLabel,
   repriceLine,
-  type CartLine,
+  type CartEntry,
   type IdentifiedPresentation,
   type StoreDocument,
 } from '@marchante/domain';
@@ -17,9 +17,9 @@ import { createScaleCodeIndex } from '../catalog/productIndex';
 import type { Workspace } from '../Workspace';
 
 export type CheckoutSheet =
-  | { type: 'newLinePrice' | 'price' | 'quantity' | 'line'; line: CartLine }
+  | { type: 'newLinePrice' | 'price' | 'quantity' | 'line'; line: CartEntry }
   /** Without a line, the discount is the whole sale's. */
-  | { type: 'discount'; line?: CartLine }
+  | { type: 'discount'; line?: CartEntry }
   | { type: 'variants'; groupId: string; groupName: string }
   | { type: 'newProduct'; barcode: string | null; name: string }
   | { type: 'customer' | 'menu' | 'heldCarts' };
@@ -29,9 +29,9 @@ export interface CheckoutState {
   openSheet(sheet: CheckoutSheet): void;
   closeSheet(): void;
   /** Saves the line in the cart and closes the sheet. */
-  saveLine(line: CartLine): void;
+  saveLine(line: CartEntry): void;
   /** Adds a new line that has its price, after asking for the weight of a weighed one. */
-  addPricedLine(line: CartLine): void;
+  addPricedLine(line: CartEntry): void;
   addProduct(product: StoreDocument<'products'>, presentation?: IdentifiedPresentation): void;
   /** Adds the product of a barcode or a scale label. Returns false when the catalog has none. */
   addByBarcode(text: string): boolean;

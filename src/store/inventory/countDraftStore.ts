@@ -1,13 +1,13 @@
 import {
   AppError,
-  countLineSchema,
-  isCountLineExpired,
+  countedQuantitySchema,
+  isCountExpired,
   MAX_COUNT_LINE_COUNT,
   MAX_QUANTITY_MILLI,
   splitIntoChunks,
   toMilli,
   WHOLE_STORE_KEY,
-  type CountLine,
+  type CountedQuantity,
 } from '@marchante/domain';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
@@ -22,7 +22,7 @@ const MAX_DRAFT_LINE_COUNT = 5000;
 const draftSchema = z.object({
   activeZoneKey: z.string().nullable(),
   /** By zone id, or by WHOLE_STORE_KEY. */
-  linesByZone: z.record(z.string(), z.array(countLineSchema)),
+  linesByZone: z.record(z.string(), z.array(countedQuantitySchema)),
 });
 type CountDraft = z.infer<typeof draftSchema>;
 
@@ -48,7 +48,7 @@ async function readDraft(workspace: Workspace, storageKey: string): Promise<Coun
     linesByZone: Object.fromEntries(
       Object.entries(draft?.linesByZone ?? {}).map(([zoneKey, lines]) => [
         zoneKey,
-        lines.filter((line) => !isCountLineExpired(line, nowMs)),
+        lines.filter((line) => !isCountExpired(line, nowMs)),
       ]),
     ),
   };
@@ -58,7 +58,7 @@ async function readDraft(workspace: Workspace, storageKey: string): Promise<Coun
 async function assignCountedProducts(
   workspace: Workspace,
   zoneId: string,
-  lines: readonly CountLine[],
+  lines: readonly CountedQuantity[],
 ): Promise<void> {
   const productIds = lines
     .map((line) => line.productId)
@@ -82,10 +82,10 @@ export function createCountDraftStore(workspace: Workspace) {
       return writeStoredValue(storage, storageKey, { activeZoneKey, linesByZone });
     }
 
-    const saveLines = (zoneKey: string, lines: CountLine[]) =>
+    const saveLines = (zoneKey: string, lines: CountedQuantity[]) =>
       saveDraft({ linesByZone: { ...get().linesByZone, [zoneKey]: lines } });
 
-    async function saveLine(zoneKey: string, line: CountLine): Promise<void> {
+    async function saveLine(zoneKey: string, line: CountedQuantity): Promise<void> {
       if (line.quantityMilli > MAX_QUANTITY_MILLI) throw new AppError('count_quantity_too_large');
       const otherLines = getLines(zoneKey).filter(({ productId }) => productId !== line.productId);
       const isNewLine = otherLines.length === getLines(zoneKey).length;

@@ -4,7 +4,7 @@ import { MemoryStore } from '@dev/memory/MemoryStore';
 import fc from 'fast-check';
 
 import {
-  addCartLine,
+  addCartEntry,
   addCartPayment,
   assignCartCustomer,
   buildExactPayment,
@@ -20,7 +20,7 @@ import {
   getProductChoices,
   getSaleLineInputs,
   MAX_SALE_LINE_COUNT,
-  removeCartLine,
+  removeCartEntry,
   repriceCart,
   setLineAmount,
   setLinePresentation,
@@ -42,7 +42,7 @@ const buildPricedLine = (unitPriceCents, fields = {}) => ({
   ...buildUnlistedLine({ id: randomUUID(), name: 'Bolsa', presentationLabel: '', unitPriceCents }),
   ...fields,
 });
-const buildCart = (...lines) => lines.reduce(addCartLine, createEmptyCart(randomUUID()));
+const buildCart = (...lines) => lines.reduce(addCartEntry, createEmptyCart(randomUUID()));
 
 function addCustomerWithPrice(product, priceCents) {
   const priceListId = randomUUID();
@@ -113,7 +113,7 @@ describe('lines', () => {
       ...Array.from({ length: MAX_SALE_LINE_COUNT }, () => buildPricedLine(1)),
     );
 
-    expect(() => addCartLine(cart, buildPricedLine(1))).toThrow('cart_full');
+    expect(() => addCartEntry(cart, buildPricedLine(1))).toThrow('cart_full');
   });
 
   test.each([
@@ -185,7 +185,7 @@ describe('discounts', () => {
     const line = buildPricedLine(1000);
     const cart = { ...buildCart(line), discount: { type: 'percent', basisPoints: 1000 } };
 
-    expect(removeCartLine(cart, line.id).discount).toBeNull();
+    expect(removeCartEntry(cart, line.id).discount).toBeNull();
   });
 
   test('line totals are never negative and add up to the cart total', () => {

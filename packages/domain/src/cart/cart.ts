@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import {
-  calculateCartLineTotal,
-  cartLineSchema,
+  calculateCartEntryTotal,
+  cartEntrySchema,
   repriceLine,
   setLineQuantity,
-  type CartLine,
-} from './cartLine';
+  type CartEntry,
+} from './cartEntry';
 import { calculateDiscount, discountSchema } from './discount';
 import { isWeighedLine } from './lineDescription';
 import { idSchema } from '../core/fieldSchemas';
@@ -29,7 +29,7 @@ export const cartSchema = z.object({
   saleId: idSchema,
   customerId: idSchema.nullable(),
   /** The most recently added line is last. */
-  lines: z.array(cartLineSchema),
+  lines: z.array(cartEntrySchema),
   discount: discountSchema.nullable(),
   /** The payments taken so far, except Point charges, which are documents of their own. */
   payments: z.array(salePaymentSchema),
@@ -42,7 +42,7 @@ export function createEmptyCart(saleId: string): Cart {
 
 export const isCartEmpty = (cart: Cart) => cart.lines.length === 0 && cart.payments.length === 0;
 
-const canMergeLines = (first: CartLine, second: CartLine) =>
+const canMergeLines = (first: CartEntry, second: CartEntry) =>
   first.presentationId !== null &&
   first.productId === second.productId &&
   first.presentationId === second.presentationId &&
@@ -50,7 +50,7 @@ const canMergeLines = (first: CartLine, second: CartLine) =>
   !isWeighedLine(first);
 
 /** Counts a repeated presentation on its existing line, and moves that line to the end. */
-export function addCartLine(cart: Cart, line: CartLine): Cart {
+export function addCartEntry(cart: Cart, line: CartEntry): Cart {
   const match = cart.lines.find((candidate) => canMergeLines(candidate, line));
   const mergedLine = match && setLineQuantity(match, match.quantityMilli + line.quantityMilli);
   if (mergedLine)
@@ -61,13 +61,13 @@ export function addCartLine(cart: Cart, line: CartLine): Cart {
 }
 
 /** Replaces the line that has the same id, or adds `line` when there is none. */
-export function saveCartLine(cart: Cart, line: CartLine): Cart {
-  if (!cart.lines.some(({ id }) => id === line.id)) return addCartLine(cart, line);
+export function saveCartEntry(cart: Cart, line: CartEntry): Cart {
+  if (!cart.lines.some(({ id }) => id === line.id)) return addCartEntry(cart, line);
   return { ...cart, lines: cart.lines.map((other) => (other.id === line.id ? line : other)) };
 }
 
 /** The sale's discount goes with the last line, so that the next customer does not inherit it. */
-export function removeCartLine(cart: Cart, lineId: string): Cart {
+export function removeCartEntry(cart: Cart, lineId: string): Cart {
   const lines = cart.lines.filter(({ id }) => id !== lineId);
   return { ...cart, lines, discount: lines.length > 0 ? cart.discount : null };
 }
@@ -91,7 +91,7 @@ export function assignCartCustomer(
 
 /** After line discounts, and before the sale's. */
 export const calculateCartSubtotal = (cart: Cart) =>
-  sumCents(cart.lines.map(calculateCartLineTotal));
+  sumCents(cart.lines.map(calculateCartEntryTotal));
 
 export const calculateSaleDiscount = (cart: Cart) =>
   calculateDiscount(cart.discount, calculateCartSubtotal(cart));
@@ -103,7 +103,10 @@ export function calculateCartTotal(cart: Cart): Cents {
 
 /** Spreads the sale's discount over the lines, so that profit, returns and tax stay exact. */
 export function getSaleLineInputs(cart: Cart): SaleLineInput[] {
-  const shares = allocateCents(calculateSaleDiscount(cart), cart.lines.map(calculateCartLineTotal));
+  const shares = allocateCents(
+    calculateSaleDiscount(cart),
+    cart.lines.map(calculateCartEntryTotal),
+  );
   return cart.lines.map(({ id, discount, isOpenPrice, ...line }, index) => ({
     ...line,
     discountCents: sumCents([

@@ -1,5 +1,5 @@
 export * from './cart';
-export * from './cartLine';
+export * from './cartEntry';
 export * from './cartPayments';
 export * from './discount';
 export * from './likelyTenders';

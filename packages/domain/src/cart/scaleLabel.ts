@@ -1,4 +1,4 @@
-import { setLineAmount, setLineQuantity, type CartLine } from './cartLine';
+import { setLineAmount, setLineQuantity, type CartEntry } from './cartEntry';
 import type { ScaleLabelLayout } from '../account/storeProfile';
 import { hasValidCheckDigit, normalizeBarcode } from '../core/barcode';
 import { toCents } from '../core/units';
@@ -27,7 +27,7 @@ export function parseScaleLabel(text: string, layout: ScaleLabelLayout): ScaleLa
 }
 
 /** A price label charges its printed price and derives the weight. Returns undefined when it gives no weight. */
-export function applyScaleLabel(line: CartLine, label: ScaleLabel): CartLine | undefined {
+export function applyScaleLabel(line: CartEntry, label: ScaleLabel): CartEntry | undefined {
   return label.valueType === 'weight'
     ? setLineQuantity(line, label.value)
     : setLineAmount(line, toCents(label.value));

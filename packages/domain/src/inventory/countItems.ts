@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getCountMovementLines } from './countReview';
-import { countLineSchema, evaluateCount, type CountLine } from './countRules';
+import { countedQuantitySchema, evaluateCount, type CountedQuantity } from './countRules';
 import { FLOOR_PLAN_ACCESS, getZones } from './floorPlanItems';
 import { getMovementRecordChanges } from './stockChanges';
 import { idSchema } from '../core/fieldSchemas';
@@ -15,7 +15,7 @@ export const MAX_COUNT_LINE_COUNT = 200;
 /** Bounds the movements that the server reads to apply a count. */
 const MAX_COUNT_LINE_AGE_MS = 7 * DAY_MS;
 
-export const isCountLineExpired = (line: CountLine, nowMs: number) =>
+export const isCountExpired = (line: CountedQuantity, nowMs: number) =>
   nowMs - line.countedAtMs > MAX_COUNT_LINE_AGE_MS;
 
 export const countCreate = defineItemType({
@@ -23,7 +23,7 @@ export const countCreate = defineItemType({
     countId: idSchema,
     zoneId: idSchema.nullable(),
     lines: z
-      .array(countLineSchema)
+      .array(countedQuantitySchema)
       .min(1)
       .max(MAX_COUNT_LINE_COUNT)
       .refine((lines) => new Set(lines.map((line) => line.productId)).size === lines.length),
@@ -33,15 +33,13 @@ export const countCreate = defineItemType({
   getRejection({ entityId, createdAtMs, payload: { zoneId, lines } }, documents) {
     if (documents.getDocument('countSessions', entityId)) return 'duplicate_id';
     if (zoneId && !(zoneId in getZones(documents))) return 'zone_deleted';
-    return lines.some((line) => isCountLineExpired(line, createdAtMs))
-      ? 'count_expired'
-      : undefined;
+    return lines.some((line) => isCountExpired(line, createdAtMs)) ? 'count_expired' : undefined;
   },
 
   getChanges(item, documents) {
     const { countId, zoneId } = item.payload;
     const lines = item.payload.lines
-      .filter((line) => !isCountLineExpired(line, item.createdAtMs))
+      .filter((line) => !isCountExpired(line, item.createdAtMs))
       // A future time would make stock ignore every sale until then.
       .map((line) => ({ ...line, countedAtMs: Math.min(line.countedAtMs, item.createdAtMs) }));
     const products = evaluateCount({ zoneId, lines }, documents);

@@ -1,4 +1,4 @@
-import { evaluateCount, type CountedProduct, type CountLine } from './countRules';
+import { evaluateCount, type CountedProduct, type CountedQuantity } from './countRules';
 import type { StockMovementLine } from './documents';
 import { getBaseUnitCost } from './stockFigures';
 import { groupBy } from '../core/arrays';
@@ -65,8 +65,8 @@ export function listAppliedCounts(
 
 /** Like `evaluateCount`, but decides each line object once. It is valid until `documents` changes. */
 export function createCountEvaluator(zoneId: string | null, documents: DocumentReader) {
-  const results = new WeakMap<CountLine, CountedProduct>();
-  return (lines: readonly CountLine[]): CountedProduct[] => {
+  const results = new WeakMap<CountedQuantity, CountedProduct>();
+  return (lines: readonly CountedQuantity[]): CountedProduct[] => {
     const newLines = lines.filter((line) => !results.has(line));
     for (const counted of evaluateCount({ zoneId, lines: newLines }, documents))
       results.set(counted.line, counted);

@@ -22,12 +22,12 @@ export const COUNT_ROUND_DURATION_MS = DAY_MS;
 /** Takes the place of the zone id in a count of a product's total in the store. */
 export const WHOLE_STORE_KEY = 'store';
 
-export const countLineSchema = z.object({
+export const countedQuantitySchema = z.object({
   productId: idSchema,
   quantityMilli: nonNegativeQuantitySchema,
   countedAtMs: timestampSchema,
 });
-export type CountLine = z.infer<typeof countLineSchema>;
+export type CountedQuantity = z.infer<typeof countedQuantitySchema>;
 
 export type CountOutcome =
   /** `countedMilli` is the total over the product's zones. */
@@ -37,7 +37,7 @@ export type CountOutcome =
   | { status: 'superseded'; stock?: undefined };
 
 interface CountContext {
-  line: CountLine;
+  line: CountedQuantity;
   zoneKey: string;
   requiredZoneKeys: string[];
   zones: Zones;
@@ -114,7 +114,7 @@ function getMovementsByProduct(documents: DocumentReader, sinceMs: number) {
 }
 
 export interface CountedProduct {
-  line: CountLine;
+  line: CountedQuantity;
   /** The outcome over the stock that `documents` holds. */
   outcome: CountOutcome;
   /** The outcome over any value of the stock document, for a change's reducer. */
@@ -123,7 +123,7 @@ export interface CountedProduct {
 
 /** Decides each line of a count. The review screen and the server both use it. Missing products are omitted. */
 export function evaluateCount(
-  { zoneId, lines }: { zoneId: string | null; lines: readonly CountLine[] },
+  { zoneId, lines }: { zoneId: string | null; lines: readonly CountedQuantity[] },
   documents: DocumentReader,
 ): CountedProduct[] {
   const zones = getZones(documents);

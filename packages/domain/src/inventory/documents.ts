@@ -1,4 +1,4 @@
-import type { CountLine } from './countRules';
+import type { CountedQuantity } from './countRules';
 import type { FloorPlanTemplate, Zones } from './floorPlan';
 import type { AdjustmentReason } from './stockAdjustment';
 import type { Milli } from '../core/units';
@@ -54,7 +54,7 @@ export interface CountSession {
   /** Null when each line is the product's total in the store. */
   zoneId: string | null;
   memberId: string;
-  lines: CountLine[];
+  lines: CountedQuantity[];
   /** The stock movement that holds the variances. It is absent when every line awaits another zone. */
   movementId: string;
 }

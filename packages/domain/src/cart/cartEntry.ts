@@ -18,13 +18,13 @@ import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { calculateLineSubtotal, saleLineInputSchema } from '../sales/saleLines';
 
-export const cartLineSchema = saleLineInputSchema.omit({ discountCents: true }).extend({
+export const cartEntrySchema = saleLineInputSchema.omit({ discountCents: true }).extend({
   id: idSchema,
   discount: discountSchema.nullable(),
   /** The cashier typed the price, so neither the catalog nor a price list changes it. */
   isOpenPrice: z.boolean(),
 });
-export type CartLine = z.infer<typeof cartLineSchema>;
+export type CartEntry = z.infer<typeof cartEntrySchema>;
 
 const copyPresentation = (presentation: IdentifiedPresentation) => ({
   presentationId: presentation.id,
@@ -48,7 +48,7 @@ export function buildProductLine(
   id: string,
   product: StoreDocument<'products'>,
   presentation: IdentifiedPresentation,
-): CartLine {
+): CartEntry {
   return {
     ...copyProduct(product),
     ...copyPresentation(presentation),
@@ -63,8 +63,8 @@ export function buildProductLine(
 
 /** One piece of something that is not in the catalog. */
 export function buildUnlistedLine(
-  line: Pick<CartLine, 'id' | 'name' | 'presentationLabel' | 'unitPriceCents'>,
-): CartLine {
+  line: Pick<CartEntry, 'id' | 'name' | 'presentationLabel' | 'unitPriceCents'>,
+): CartEntry {
   return {
     ...line,
     productId: null,
@@ -84,13 +84,13 @@ export function buildUnlistedLine(
 }
 
 /** After the line's own discount, and before its share of the sale's. */
-export function calculateCartLineTotal(line: CartLine): Cents {
+export function calculateCartEntryTotal(line: CartEntry): Cents {
   const subtotalCents = calculateLineSubtotal(line);
   return toCents(subtotalCents - calculateDiscount(line.discount, subtotalCents));
 }
 
 /** Returns undefined when `quantityMilli` is not positive or is over the limit. */
-export function setLineQuantity(line: CartLine, quantityMilli: number): CartLine | undefined {
+export function setLineQuantity(line: CartEntry, quantityMilli: number): CartEntry | undefined {
   const quantity = positiveQuantitySchema.safeParse(quantityMilli);
   return quantity.success
     ? { ...line, quantityMilli: quantity.data, fixedAmountCents: null }
@@ -98,7 +98,7 @@ export function setLineQuantity(line: CartLine, quantityMilli: number): CartLine
 }
 
 /** Sells the line by amount. Returns undefined when `amountCents` buys no valid quantity. */
-export function setLineAmount(line: CartLine, amountCents: Cents): CartLine | undefined {
+export function setLineAmount(line: CartEntry, amountCents: Cents): CartEntry | undefined {
   const { unitPriceCents } = line;
   if (unitPriceCents === 0) return undefined;
   const sizedLine = setLineQuantity(
@@ -109,13 +109,13 @@ export function setLineAmount(line: CartLine, amountCents: Cents): CartLine | un
 }
 
 /** A line sold by amount keeps its weight at a new price, because the goods are already weighed. */
-export function setLinePrice(line: CartLine, unitPriceCents: Cents): CartLine {
+export function setLinePrice(line: CartEntry, unitPriceCents: Cents): CartEntry {
   return unitPriceCents === line.unitPriceCents
     ? line
     : { ...line, unitPriceCents, fixedAmountCents: null };
 }
 
-function convertQuantity(line: CartLine, presentation: IdentifiedPresentation): Milli {
+function convertQuantity(line: CartEntry, presentation: IdentifiedPresentation): Milli {
   const baseMilli = calculateBaseQuantity(line);
   if (presentation.kind === 'kilo')
     return toMilli(Math.max(scaleInteger(baseMilli, ONE_UNIT, presentation.factorMilli), 1));
@@ -125,9 +125,9 @@ function convertQuantity(line: CartLine, presentation: IdentifiedPresentation): 
 
 /** Keeps the count between counted presentations, and the nearest weight to or from a weighed one. */
 export function setLinePresentation(
-  line: CartLine,
+  line: CartEntry,
   presentation: IdentifiedPresentation,
-): CartLine {
+): CartEntry {
   if (presentation.id === line.presentationId) return line;
   return {
     ...line,
@@ -140,10 +140,10 @@ export function setLinePresentation(
 
 /** Copies the current catalog and the customer's price into the line. Returns `line` itself when nothing differs. */
 export function repriceLine(
-  line: CartLine,
+  line: CartEntry,
   customerId: string | null,
   documents: DocumentReader,
-): CartLine {
+): CartEntry {
   if (!line.productId || !line.presentationId) return line;
   const product = documents.getDocument('products', line.productId);
   const fields = product?.presentations[line.presentationId];

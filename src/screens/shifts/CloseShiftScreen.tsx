@@ -21,10 +21,10 @@ import { DenominationCounter } from './DenominationCounter';
 
 const COUNT_MODES = ['byTotal', 'byDenomination'] as const;
 
-export function CashCountScreen() {
+export function CloseShiftScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shiftId } = useScreenParams<'CashCount'>();
+  const { shiftId } = useScreenParams<'CloseShift'>();
   const { closeShift } = useShiftActions();
   const { askConfirmation } = useFeedback();
   const unfinishedCents = useUnfinishedCash();

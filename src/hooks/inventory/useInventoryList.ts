@@ -18,7 +18,7 @@ export function useInventoryProducts() {
   return useWorkspace().getSingleton(createInventoryIndex).listProducts(useDocuments('products'));
 }
 
-export function useInventory(query: string, filter: InventoryFilter) {
+export function useInventoryList(query: string, filter: InventoryFilter) {
   const index = useWorkspace().getSingleton(createInventoryIndex);
   const allProducts = useInventoryProducts();
   const matches = useProductSearch(query, SEARCH_RESULT_COUNT);
