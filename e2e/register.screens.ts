@@ -21,10 +21,10 @@ import {
 } from './support/app';
 import { captureScreen } from './support/captureScreen';
 import { addProduct, sellProduct } from './support/checkout';
-import { createRandom } from '../bench/generateStore';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { buildPayment } from '../dev/memory/payloads';
 import { addReturn, addVoid } from '../dev/memory/reversals';
+import { createRandom } from '../dev/seed/random';
 
 const PRODUCTS = [
   { name: 'Refresco de cola 600 ml', category: 'Bebidas', priceCents: 1900, costCents: 1400 },
@@ -44,7 +44,7 @@ const METHODS = ['cash', 'cash', 'cash', 'cash', 'card', 'card', 'transfer', 'cr
 /** Twelve past days, each with one closed shift. Yesterday has a return, a void and a late sale. */
 function buildStore() {
   const store = new MemoryStore();
-  const getRandom = createRandom(3);
+  const { getInteger } = createRandom(3);
   const cashierId = store.addMember('cashier');
   const customerId = store.addCustomer({ creditLimitCents: 900_000 });
   const products = PRODUCTS.map((product) => store.addProduct({ ...product, stockMilli: 900_000 }));
@@ -55,19 +55,19 @@ function buildStore() {
     const authorId = dayCount % 3 === 2 ? cashierId : store.ownerId;
     const getOptions = (hourCount) => ({
       authorId,
-      createdAtMs: openedAtMs + hourCount * HOUR_MS + getRandom(59) * MINUTE_MS,
+      createdAtMs: openedAtMs + hourCount * HOUR_MS + getInteger(59) * MINUTE_MS,
     });
     const shiftId = store.openShift(50_000, { authorId, createdAtMs: openedAtMs });
-    const sales = Array.from({ length: 12 + getRandom(14) }, (_, index) => {
-      const method = METHODS[getRandom(METHODS.length)];
-      const lines = [products[getRandom(2)], products[2 + getRandom(3)]].map((product) => ({
+    const sales = Array.from({ length: 12 + getInteger(14) }, (_, index) => {
+      const method = METHODS[getInteger(METHODS.length)];
+      const lines = [products[getInteger(2)], products[2 + getInteger(3)]].map((product) => ({
         product,
         quantityMilli:
-          product.baseUnit === 'kg' ? 250 * (1 + getRandom(4)) : 1000 * (1 + getRandom(3)),
+          product.baseUnit === 'kg' ? 250 * (1 + getInteger(4)) : 1000 * (1 + getInteger(3)),
       }));
       return store.addSale(
         { shiftId, lines, method, customerId: method === 'credit' ? customerId : null },
-        getOptions(Math.floor(index / 3) + getRandom(2)),
+        getOptions(Math.floor(index / 3) + getInteger(2)),
       );
     });
     store.applyItem(

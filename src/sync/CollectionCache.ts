@@ -3,9 +3,9 @@ import {
   DAY_MS,
   getHashBucket,
   HISTORY_DAY_COUNT,
-  isChargeUnattached,
   splitIntoChunks,
   type CollectionName,
+  type CollectionPolicy,
   type StoreDocument,
 } from '@marchante/domain';
 import PQueue from 'p-queue';
@@ -121,7 +121,7 @@ export class CollectionCache {
         ({ key, ids, dayIndex }) =>
           dayIndex < firstKeptDayIndex &&
           !this.pinnedShards.has(key) &&
-          !this.holdsUnattachedCharge(ids),
+          !this.holdsRetainedDocument(ids),
       );
       if (prunedShards.length === 0) return false;
 
@@ -146,12 +146,11 @@ export class CollectionCache {
     return this.writeQueue.onIdle();
   }
 
-  /** Money that no sale accounts for stays in view, however old it is. */
-  private holdsUnattachedCharge(ids: string[]): boolean {
-    return (
-      this.collection === 'payments' &&
-      ids.some((id) => isChargeUnattached(this.documents.get(id) as StoreDocument<'payments'>))
-    );
+  private holdsRetainedDocument(ids: string[]): boolean {
+    const { isRetained }: CollectionPolicy = COLLECTIONS[this.collection];
+    return isRetained
+      ? ids.some((id) => isRetained(this.documents.get(id) as StoreDocument))
+      : false;
   }
 
   private queueWrite<Result>(write: () => Promise<Result>): Promise<Result> {

@@ -1,10 +1,11 @@
-import type { CollectionName } from './types';
+import type { CollectionName, StoreDocument } from './types';
 import type { Permission } from '../access/permissions';
+import { isChargeUnattached } from '../terminals/chargeAttachment';
 
 /** A phone keeps history documents for at most this many days after their creation. */
 export const HISTORY_DAY_COUNT = 35;
 
-export interface CollectionPolicy {
+export interface CollectionPolicy<Name extends CollectionName = CollectionName> {
   /**
    * `startup` loads before the first screen, `deferred` right after it, and `history` is deferred and
    * limited to HISTORY_DAY_COUNT days. `none` is read online only.
@@ -14,6 +15,8 @@ export interface CollectionPolicy {
   reader: 'member' | 'server' | Permission;
   /** Other members read the documents whose `memberId` is theirs. */
   allowsOwnDocuments?: true;
+  /** Exempts a history document from pruning, however old it is. */
+  isRetained?(document: StoreDocument<Name>): boolean;
 }
 
 /** The collections under `stores/{storeId}`. The rules tests hold firestore.rules to this table. */
@@ -36,7 +39,12 @@ export const COLLECTIONS = {
   sales: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   saleReturns: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   cashMovements: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
-  payments: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  payments: {
+    cache: 'history',
+    reader: 'viewAllShifts',
+    allowsOwnDocuments: true,
+    isRetained: isChargeUnattached,
+  },
   saleCosts: { cache: 'history', reader: 'viewProfit' },
   salesSummaries: { cache: 'history', reader: 'viewProfit' },
   creditMovements: { cache: 'history', reader: 'takeCustomerPayments' },
@@ -47,7 +55,7 @@ export const COLLECTIONS = {
   subscriptions: { cache: 'none', reader: 'manageStore' },
   notifications: { cache: 'none', reader: 'server', allowsOwnDocuments: true },
   phones: { cache: 'none', reader: 'server' },
-} as const satisfies Record<CollectionName, CollectionPolicy>;
+} as const satisfies { [Name in CollectionName]: CollectionPolicy<Name> };
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
