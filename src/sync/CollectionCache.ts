@@ -3,9 +3,9 @@ import {
   DAY_MS,
   getHashBucket,
   HISTORY_DAY_COUNT,
+  isDocumentRetained,
   splitIntoChunks,
   type CollectionName,
-  type CollectionPolicy,
   type StoreDocument,
 } from '@marchante/domain';
 import PQueue from 'p-queue';
@@ -121,7 +121,9 @@ export class CollectionCache {
         ({ key, ids, dayIndex }) =>
           dayIndex < firstKeptDayIndex &&
           !this.pinnedShards.has(key) &&
-          !this.holdsRetainedDocument(ids),
+          !ids.some((id) =>
+            isDocumentRetained(this.collection, this.documents.get(id) as StoreDocument),
+          ),
       );
       if (prunedShards.length === 0) return false;
 
@@ -144,13 +146,6 @@ export class CollectionCache {
   close(): Promise<void> {
     this.isClosed = true;
     return this.writeQueue.onIdle();
-  }
-
-  private holdsRetainedDocument(ids: string[]): boolean {
-    const { isRetained }: CollectionPolicy = COLLECTIONS[this.collection];
-    return isRetained
-      ? ids.some((id) => isRetained(this.documents.get(id) as StoreDocument))
-      : false;
   }
 
   private queueWrite<Result>(write: () => Promise<Result>): Promise<Result> {

@@ -5,7 +5,7 @@ import { isChargeUnattached } from '../terminals/chargeAttachment';
 /** A phone keeps history documents for at most this many days after their creation. */
 export const HISTORY_DAY_COUNT = 35;
 
-export interface CollectionPolicy<Name extends CollectionName = CollectionName> {
+interface CollectionPolicy<Name extends CollectionName> {
   /**
    * `startup` loads before the first screen, `deferred` right after it, and `history` is deferred and
    * limited to HISTORY_DAY_COUNT days. `none` is read online only.
@@ -18,6 +18,8 @@ export interface CollectionPolicy<Name extends CollectionName = CollectionName> 
   /** Exempts a history document from pruning, however old it is. */
   isRetained?(document: StoreDocument<Name>): boolean;
 }
+
+type CollectionPolicies = { [Name in CollectionName]: CollectionPolicy<Name> };
 
 /** The collections under `stores/{storeId}`. The rules tests hold firestore.rules to this table. */
 export const COLLECTIONS = {
@@ -55,7 +57,15 @@ export const COLLECTIONS = {
   subscriptions: { cache: 'none', reader: 'manageStore' },
   notifications: { cache: 'none', reader: 'server', allowsOwnDocuments: true },
   phones: { cache: 'none', reader: 'server' },
-} as const satisfies { [Name in CollectionName]: CollectionPolicy<Name> };
+} as const satisfies CollectionPolicies;
+
+const getPolicy = <Name extends CollectionName>(collection: Name): CollectionPolicy<Name> =>
+  (COLLECTIONS as CollectionPolicies)[collection];
+
+export const isDocumentRetained = <Name extends CollectionName>(
+  collection: Name,
+  document: StoreDocument<Name>,
+): boolean => getPolicy(collection).isRetained?.(document) ?? false;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
@@ -65,7 +75,7 @@ export function getReadScope(
   collection: CollectionName,
   permissions: readonly Permission[],
 ): ReadScope {
-  const { reader, allowsOwnDocuments }: CollectionPolicy = COLLECTIONS[collection];
+  const { reader, allowsOwnDocuments } = getPolicy(collection);
   if (reader === 'member' || (reader !== 'server' && permissions.includes(reader))) return 'all';
   return allowsOwnDocuments ? 'own' : 'none';
 }
