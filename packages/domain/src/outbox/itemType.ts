@@ -18,6 +18,8 @@ export interface ItemTypeDefinition<Payload = unknown> {
   recordsMoney?: true;
   /** Runs on the phone before the item is queued, and on the server before it is applied. */
   getRejection?(item: Item<Payload>, documents: DocumentReader): ErrorCode | undefined;
+  /** The money that the item moved, as an item of its own. The server applies it when it rejects the item. */
+  getMoneyItem?(item: Item<Payload>): Item | undefined;
   /** Reasons for the owner to review an applied item. Runs on the server. */
   getReviewReasons?(item: Item<Payload>, documents: DocumentReader): ReviewReason[];
   /**

@@ -35,6 +35,7 @@ function evaluateItem(
     rejection: definition.getRejection?.(item, documents),
     reviewReasons: definition.getReviewReasons?.(item, documents) ?? [],
     changes: definition.getChanges(item, documents),
+    moneyItem: definition.getMoneyItem?.(item),
   };
 }
 
@@ -49,13 +50,15 @@ export function resolveItem(item: Item, documents: DocumentReader): ItemResoluti
   const profile = documents.getDocument('profile', PROFILE_ID);
   const author = documents.getDocument('members', item.authorId);
   const phone = documents.getDocument('phones', item.phoneId);
-  const { rejection, reviewReasons, changes } = evaluateItem(item, definition, documents);
+  const evaluation = evaluateItem(item, definition, documents);
+  const { reviewReasons, changes, moneyItem } = evaluation;
 
   if (!profile || !author) return reject('permission_denied');
   if (!phone?.memberIds.includes(item.authorId)) return reject('phone_not_registered');
   const denial = getAccessDenial(definition.access, author, profile.plan);
-  if (denial && !definition.recordsMoney) return reject(denial);
-  if (rejection) return reject(rejection);
+  const rejection = denial && !definition.recordsMoney ? denial : evaluation.rejection;
+  if (rejection)
+    return { rejection, changes: moneyItem ? resolveItem(moneyItem, documents).changes : [] };
 
   const reasons = denial ? [denial, ...reviewReasons] : reviewReasons;
   return {
