@@ -1,29 +1,50 @@
 import type { Page } from '@playwright/test';
 
-const VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-];
+import { findTruncatedTexts, scaleText } from './textScale';
+
+const SMALL_VIEWPORT = { width: 360, height: 640 };
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const LARGE_TEXT_SCALE = 1.3;
 const LAYOUT_DELAY_MS = 450;
 const REPAINT_DELAY_MS = 120;
 
-/** SCREENSHOTS=quick saves one light and one dark variant instead of all eight. */
+/** SCREENSHOTS=quick saves these variants and the large-text one, instead of all nine. */
 const QUICK_VARIANTS = ['es-light-390x844', 'es-dark-360x640'];
 
-/** Saves the current state in both sizes, themes and languages, under screenshots/<variant>/<name>.png. */
-export async function captureScreen(page: Page, name: string) {
-  for (const viewport of VIEWPORTS) {
-    await page.setViewportSize(viewport);
-    await page.waitForTimeout(LAYOUT_DELAY_MS);
-    for (const language of ['en', 'es']) {
-      for (const colorScheme of ['dark', 'light'] as const) {
-        const variant = `${language}-${colorScheme}-${viewport.width}x${viewport.height}`;
-        if (process.env.SCREENSHOTS === 'quick' && !QUICK_VARIANTS.includes(variant)) continue;
-        await page.evaluate((code) => window.changePreviewLanguage?.(code), language);
-        await page.emulateMedia({ colorScheme });
-        await page.waitForTimeout(REPAINT_DELAY_MS);
-        await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
-      }
+/** Ends in Spanish and the light theme. */
+async function captureViewport(page: Page, name: string, viewport: typeof DEFAULT_VIEWPORT) {
+  await page.setViewportSize(viewport);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  for (const language of ['en', 'es']) {
+    for (const colorScheme of ['dark', 'light'] as const) {
+      const variant = `${language}-${colorScheme}-${viewport.width}x${viewport.height}`;
+      if (process.env.SCREENSHOTS === 'quick' && !QUICK_VARIANTS.includes(variant)) continue;
+      await page.evaluate((code) => window.changePreviewLanguage?.(code), language);
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(REPAINT_DELAY_MS);
+      await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
     }
   }
+}
+
+async function captureLargeText(page: Page, name: string) {
+  await page.emulateMedia({ colorScheme: 'light' });
+  await page.waitForTimeout(REPAINT_DELAY_MS);
+  const restoreText = await scaleText(page, LARGE_TEXT_SCALE);
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.screenshot({ path: `screenshots/es-light-360x640-large-text/${name}.png` });
+  const truncatedTexts = await findTruncatedTexts(page);
+  if (truncatedTexts.length > 0)
+    console.warn(`Truncated in ${name}: ${truncatedTexts.join(' | ')}`);
+  await restoreText();
+}
+
+/**
+ * Saves the current state under screenshots/<variant>/<name>.png: in both sizes, themes and
+ * languages, and with text at 130% in the small size.
+ */
+export async function captureScreen(page: Page, name: string) {
+  await captureViewport(page, name, SMALL_VIEWPORT);
+  await captureLargeText(page, name);
+  await captureViewport(page, name, DEFAULT_VIEWPORT);
 }

@@ -53,13 +53,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <Icon name={TAB_ICONS[name]} color={color} />
             </View>
-            <Text
-              variant="label"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
+            <Text variant="label" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {label}
             </Text>
           </Touchable>
@@ -71,7 +65,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
+  // A tab is at least as wide as its label.
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+  },
   indicator: {
     width: 56,
     height: 30,

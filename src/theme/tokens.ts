@@ -66,8 +66,8 @@ export const TOUCH_TARGET_SIZE = 48;
 export const PRIMARY_ACTION_HEIGHT = 56;
 export const TABLET_MIN_WIDTH = 768;
 
-/** Caps system text scaling for one-line labels that share a row equally, such as tabs. */
-export const COMPACT_MAX_FONT_SCALE = 1.1;
+/** Caps system text scaling for one-word labels that share a row, such as tabs. */
+export const COMPACT_MAX_FONT_SCALE = 1.2;
 
 export const FONTS = {
   regular: 'Inter_400Regular',

@@ -13,16 +13,23 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** Ends a long name in an ellipsis. By default the label wraps. */
+  isSingleLine?: boolean;
   /** Makes the badge a small button, with a full-size touch target. */
   onPress?(): void;
 }
 
-export function Badge({ label, tone = 'neutral', icon, onPress }: BadgeProps) {
+export function Badge({ label, tone = 'neutral', icon, isSingleLine, onPress }: BadgeProps) {
   const backgroundColor = usePalette().tones[tone].fill;
   const badge = (
     <Row gap="xs" style={[styles.badge, onPress && styles.pressable, { backgroundColor }]}>
       {icon && <Icon name={icon} size={15} color={tone} />}
-      <Text variant="label" color={tone} numberOfLines={1} style={styles.shrink}>
+      <Text
+        variant="label"
+        color={tone}
+        numberOfLines={isSingleLine ? 1 : undefined}
+        style={styles.shrink}
+      >
         {label}
       </Text>
     </Row>

@@ -80,7 +80,7 @@ export function Button({
       style={[
         styles.button,
         styles[size],
-        fill && styles.fill,
+        fill && (size === 'compact' ? styles.fillFromLabel : styles.fill),
         isGrey && styles.opaque,
         { backgroundColor: colors.fill, borderColor: colors.border },
       ]}
@@ -128,6 +128,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   fill: { flex: 1 },
+  fillFromLabel: { flexGrow: 1, flexShrink: 1 },
   opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

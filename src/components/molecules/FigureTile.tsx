@@ -9,14 +9,14 @@ interface FigureTileProps {
   color?: ContentColor;
 }
 
-/** One labelled figure. Tiles share the width of a Row. */
+/** One labelled figure. Two tiles share a `<Row wrap>`, and stack when a figure needs more than half of it. */
 export function FigureTile({ label, value, color }: FigureTileProps) {
   return (
     <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
-      <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="title" color={color}>
         {value}
       </Text>
     </Card>
@@ -24,5 +24,13 @@ export function FigureTile({ label, value, color }: FigureTileProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, gap: 0, alignSelf: 'stretch', justifyContent: 'space-between', padding: 14 },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '47%',
+    gap: 0,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    padding: 14,
+  },
 });

@@ -1,6 +1,9 @@
 import { Column } from '../atoms/Stack';
 import { Text, type ContentColor } from '../atoms/Text';
 
+/** `$999,999.99`, the longest amount that fits a 360 dp screen in the display size. */
+const MAX_DISPLAY_LENGTH = 11;
+
 interface MainFigureProps {
   label?: string;
   value: string;
@@ -18,11 +21,15 @@ export function MainFigure({ label, value, unit, color }: MainFigureProps) {
       aria-label={[label && `${label}:`, value, unit].filter(Boolean).join(' ')}
     >
       {label ? (
-        <Text variant="overline" color="secondary">
+        <Text variant="overline" color="secondary" align="center">
           {label}
         </Text>
       ) : null}
-      <Text variant="display" color={color} numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={value.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'}
+        color={color}
+        align="center"
+      >
         {value}
         {unit ? <Text variant="title" color="secondary">{` ${unit}`}</Text> : null}
       </Text>

@@ -72,10 +72,8 @@ export function Screen({
           <Text
             variant="title"
             role="heading"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            minimumFontScale={0.7}
-            style={styles.title}
+            numberOfLines={2}
+            style={isTab ? styles.tabTitle : styles.title}
           >
             {title}
           </Text>
@@ -135,9 +133,11 @@ function KeyboardPaddedView({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
-  header: { minHeight: 60, paddingHorizontal: SPACING.lg },
+  header: { minHeight: 60, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
   backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flex: 1 },
+  // A tab's title is one word, so the sync badge beside it wraps instead.
+  tabTitle: { flexGrow: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1 },

@@ -44,6 +44,7 @@ function CartHeader() {
       <CartTitle />
       <View style={styles.customer}>
         <Badge
+          isSingleLine
           tone="accent"
           icon={customer ? 'account-check-outline' : 'account-plus-outline'}
           label={customer?.name ?? t('checkout.customer')}

@@ -17,6 +17,8 @@ import { formatProductPrice } from './formatUnitPrice';
 const VISIBLE_TILE_COUNT = 3;
 /** How much of the next tile shows, as a hint that the strip scrolls. */
 const NEXT_TILE_HINT_WIDTH = 16;
+/** A tile widens up to this factor for a long name or for large text. */
+const MAX_TILE_GROWTH = 1.6;
 
 function FavoriteTile({ choice, style }: { choice: ProductChoice; style: ViewStyle }) {
   const { t } = useTranslation();
@@ -38,7 +40,7 @@ function FavoriteTile({ choice, style }: { choice: ProductChoice; style: ViewSty
         <Text variant="captionStrong" numberOfLines={1}>
           {choice.name}
         </Text>
-        <Text variant="caption" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="caption" color="secondary">
           {price}
         </Text>
       </Card>
@@ -64,7 +66,11 @@ export function FavoriteStrip() {
       contentContainerStyle={styles.stripContent}
     >
       {choices.map((choice) => (
-        <FavoriteTile key={choice.product.id} choice={choice} style={{ width }} />
+        <FavoriteTile
+          key={choice.product.id}
+          choice={choice}
+          style={{ minWidth: width, maxWidth: width * MAX_TILE_GROWTH }}
+        />
       ))}
     </ScrollView>
   );
@@ -92,7 +98,7 @@ export function FavoriteGrid() {
 }
 
 const styles = StyleSheet.create({
-  tile: { padding: 10, gap: 0 },
+  tile: { flexGrow: 1, padding: 10, gap: 0 },
   icon: { marginBottom: 6 },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -SPACING.lg },
   stripContent: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },

@@ -62,15 +62,13 @@ interface CashFigureProps {
 function CashFigure({ label, cents, color, align }: CashFigureProps) {
   const amount = formatMoney(cents);
   return (
-    <Column fill gap="none" align={align} accessible aria-label={`${label}: ${amount}`}>
+    <Column gap="none" align={align} accessible aria-label={`${label}: ${amount}`}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
       <Text
         variant={useIsShortScreen() ? 'title' : 'figure'}
         color={cents > 0 ? color : 'secondary'}
-        numberOfLines={1}
-        adjustsFontSizeToFit
       >
         {amount}
       </Text>
@@ -79,6 +77,6 @@ function CashFigure({ label, cents, color, align }: CashFigureProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
   shortCard: { paddingVertical: SPACING.xs },
 });

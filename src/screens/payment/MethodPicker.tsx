@@ -40,7 +40,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
   };
 
   return (
-    <Row role="radiogroup" align="stretch" style={styles.group}>
+    <Row wrap role="radiogroup" align="stretch" style={styles.group}>
       {METHODS.map((method) => {
         const isSelected = method === value;
         const isLocked = method === 'credit' && !credit.isIncluded;
@@ -59,13 +59,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
             style={[styles.method, { minHeight }, isSelected ? selectedColors : restingColors]}
           >
             <Icon name={isLocked ? 'lock-outline' : METHOD_ICONS[method]} color={color} />
-            <Text
-              variant="label"
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
+            <Text variant="label" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
               {method === 'transfer' ? t('payment.transferShort') : label}
             </Text>
           </Touchable>
@@ -78,7 +72,9 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
 const styles = StyleSheet.create({
   group: { gap: 6 },
   method: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 54,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,

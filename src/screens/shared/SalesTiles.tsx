@@ -14,7 +14,7 @@ interface SalesTilesProps {
 export function SalesTiles({ saleCount, revenueCents, profitCents }: SalesTilesProps) {
   const { t } = useTranslation();
   return (
-    <Row gap="md">
+    <Row wrap gap="md">
       <FigureTile
         label={t('shifts.salesCount', { count: saleCount })}
         value={formatMoney(revenueCents)}
