@@ -13,6 +13,7 @@ export class Ledger {
   revenueByMember = {};
   revenueByMethod = {};
   closesByShift = {};
+  lateCountsByShift = {};
 
   moveStock(productId, deltaMilli) {
     addTo(this.stockByProduct, productId, deltaMilli);
@@ -39,6 +40,12 @@ export class Ledger {
       if (method === 'cash') this.moveCash(shiftId, sign * amountCents);
       if (method === 'credit') this.moveBalance(customerId, sign * amountCents);
     }
+  }
+
+  /** `sign` is 1 for a customer's cash payment and -1 for its void. */
+  recordPayment({ customerId, amountCents }, { sign, shiftId }) {
+    this.moveBalance(customerId, -sign * amountCents);
+    this.moveCash(shiftId, sign * amountCents);
   }
 
   /** Returns the counted cash. */

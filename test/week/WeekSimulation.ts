@@ -36,6 +36,8 @@ export class WeekSimulation {
   productIds = [];
   /** By cost version, because a phone that is offline sells at the cost that it last saw. */
   costsByVersion = {};
+  /** The payments that the owner took and has not voided. */
+  ownerPayments = [];
   offlineSaleCount = 0;
   saleCount = 0;
 
@@ -61,6 +63,13 @@ export class WeekSimulation {
         await this.runShift(this.ownerPhone, date);
       }
     }
+    await this.syncAllPhones();
+    await this.runForcedClose(DATES.at(-1));
+    await this.syncAllPhones();
+  }
+
+  /** Two rounds, so that each phone also receives what the later ones upload. */
+  private async syncAllPhones() {
     for (const phone of [...this.phones, ...this.phones]) {
       phone.setConnected(true);
       await phone.sync();
@@ -117,7 +126,9 @@ export class WeekSimulation {
       else if (phone === this.ownerPhone && random.getInteger(10) === 0)
         await this.voidSale(sale, shiftId);
     }
+    if (phone === this.ownerPhone && random.getInteger(4) === 0) await this.voidPayment(shiftId);
     await this.takePayment(phone, shiftId);
+    if (phone === this.ownerPhone && random.getInteger(4) === 0) await this.voidPayment(shiftId);
     await this.submit(phone, 'cashMovement.create', randomUUID(), {
       shiftId,
       direction: 'out',
@@ -210,13 +221,46 @@ export class WeekSimulation {
     const customerId = this.random.pickValue(this.customerIds);
     const amountCents = Math.floor((this.ledger.balanceByCustomer[customerId] ?? 0) / 4);
     if (amountCents <= 0) return;
-    await this.submit(phone, 'customerPayment.create', customerId, {
+    const payment = await this.submit(phone, 'customerPayment.create', customerId, {
       shiftId,
       method: 'cash',
       amountCents,
     });
-    this.ledger.moveBalance(customerId, -amountCents);
-    this.ledger.moveCash(shiftId, amountCents);
+    this.ledger.recordPayment({ customerId, amountCents }, { sign: 1, shiftId });
+    if (phone === this.ownerPhone)
+      this.ownerPayments.push({ id: payment.id, customerId, amountCents });
+  }
+
+  /** The owner voids their latest payment, which is of this shift or of a closed one. */
+  private async voidPayment(shiftId) {
+    const payment = this.ownerPayments.pop();
+    if (!payment) return;
+    await this.submit(this.ownerPhone, 'customerPaymentVoid.create', payment.id, { shiftId });
+    this.ledger.recordPayment(payment, { sign: -1, shiftId });
+  }
+
+  /**
+   * The counter phone sells and loses its connection, and the owner closes its shift. Still offline, it sells
+   * again and queues its own close.
+   */
+  private async runForcedClose(date) {
+    const { counterPhone, ownerPhone, ledger } = this;
+    const shiftId = await getOrOpenShiftId(counterPhone, OPENING_CASH_CENTS);
+    ledger.moveCash(shiftId, OPENING_CASH_CENTS);
+    await this.sell(counterPhone, date, shiftId);
+    await counterPhone.sync();
+    counterPhone.setConnected(false);
+
+    await ownerPhone.sync();
+    const countedCashCents = ledger.closeShift(shiftId, -500);
+    await this.submit(ownerPhone, 'forcedClose.create', shiftId, { countedCashCents });
+    await ownerPhone.sync();
+
+    await this.sell(counterPhone, date, shiftId);
+    ledger.lateCountsByShift[shiftId] = ledger.drawerByShift[shiftId];
+    await this.submit(counterPhone, 'shiftClose.create', shiftId, {
+      countedCashCents: ledger.drawerByShift[shiftId],
+    });
   }
 
   /** Receives a delivery at a new cost, writes off some waste, and counts a shelf that is one unit short. */

@@ -60,6 +60,17 @@ describe.each(SHOPS)('a week in $name', (shop) => {
     expect(closes).toEqual(ledger.closesByShift);
   });
 
+  test('the count that arrives after a forced close matches the ledger', () => {
+    const shifts = getOwnerDocuments('shifts').filter((shift) => shift.lateClose);
+    expect(mapById(shifts, (shift) => shift.lateClose.countedCashCents)).toEqual(
+      ledger.lateCountsByShift,
+    );
+  });
+
+  test('some customer payments are voided', () => {
+    expect(getOwnerDocuments('creditMovements').some((movement) => movement.isVoided)).toBe(true);
+  });
+
   test("the report's revenue and profit by day match the ledger", () => {
     expect(getReport().points).toEqual(
       DATES.map((key) => ({

@@ -5,6 +5,7 @@ import {
   getBalance,
   type CustomerDetails,
   type CustomerPayment,
+  type StoreDocument,
 } from '@marchante/domain';
 
 import { useWorkspace } from '../appContext';
@@ -29,6 +30,17 @@ export function useCustomerActions() {
         throw new AppError('payment_exceeds_balance', { parameters: { balance } });
       }
       await workspace.submit('customerPayment.create', customerId, payment);
+    },
+
+    /** `shiftId` is the shift that pays the refund. */
+    async voidPayment(
+      payment: StoreDocument<'creditMovements'>,
+      shiftId: string | null,
+    ): Promise<void> {
+      // A payment older than the phone's history was read online.
+      if (!workspace.documents.getDocument('creditMovements', payment.id))
+        await workspace.engine.cacheDocuments('creditMovements', [payment]);
+      await workspace.submit('customerPaymentVoid.create', payment.id, { shiftId });
     },
   };
 }

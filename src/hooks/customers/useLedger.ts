@@ -28,10 +28,13 @@ export function useLedger(customer: StoreDocument<'customers'>) {
   );
 
   const entries = useMemo(() => {
-    const recentMovements = cachedMovements.filter(
-      ({ customerId, createdAtMs }) => customerId === customer.id && createdAtMs >= cachedSinceMs,
+    const movements = cachedMovements.filter(({ customerId }) => customerId === customer.id);
+    const recentMovements = movements.filter(({ createdAtMs }) => createdAtMs >= cachedSinceMs);
+    // The phone's copy of an older payment also shows its queued void.
+    const olderMovements = online.documents.map(
+      (older) => movements.find(({ id }) => id === older.id) ?? older,
     );
-    return buildLedger([...recentMovements, ...online.documents], balanceCents);
+    return buildLedger([...recentMovements, ...olderMovements], balanceCents);
   }, [cachedMovements, cachedSinceMs, online.documents, customer.id, balanceCents]);
 
   const mayHaveOlder =

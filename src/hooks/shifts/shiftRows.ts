@@ -7,6 +7,7 @@ import {
   ZERO_CENTS,
   type Shift,
   type ShiftTotals,
+  type StoreDocument,
   type TicketRow,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
@@ -18,6 +19,25 @@ export function describeDifference(t: TFunction, differenceCents: number): strin
   if (differenceCents === 0) return t('shifts.difference.exact');
   const amount = formatMoney(Math.abs(differenceCents));
   return t(differenceCents < 0 ? 'shifts.difference.short' : 'shifts.difference.over', { amount });
+}
+
+/** Who worked the shift and when, and who closed it in their place. */
+export function buildShiftFactRows(
+  t: TFunction,
+  { memberId, createdAtMs, close }: StoreDocument<'shifts'>,
+  {
+    getMemberName,
+    formatTimestamp,
+  }: { getMemberName(memberId: string): string; formatTimestamp(timestampMs: number): string },
+): TicketRow[] {
+  const rows = [
+    { label: t('shifts.member'), value: getMemberName(memberId) },
+    { label: t('shifts.openedAt'), value: formatTimestamp(createdAtMs) },
+  ];
+  if (close) rows.push({ label: t('shifts.closedAt'), value: formatTimestamp(close.closedAtMs) });
+  if (close?.forcedByMemberId)
+    rows.push({ label: t('shifts.forced.closedBy'), value: getMemberName(close.forcedByMemberId) });
+  return rows;
 }
 
 /** Refunds and customer payments by method, which follow the sales by method. */

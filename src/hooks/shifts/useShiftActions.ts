@@ -9,8 +9,6 @@ export function useShiftActions() {
     /** Resolves with the shift id. */
     openShift: async (openingCashCents: Cents) =>
       (await workspace.submit('shift.create', createId(), { openingCashCents })).entityId,
-    closeShift: (shiftId: string, countedCashCents: Cents) =>
-      workspace.submit('shiftClose.create', shiftId, { countedCashCents }),
     addCashMovement: (movement: ItemPayload<'cashMovement.create'>) =>
       workspace.submit('cashMovement.create', createId(), movement),
   };

@@ -14,6 +14,7 @@ import {
   buildDayCashRows,
   buildOtherPaymentRows,
   buildShiftCashRows,
+  buildShiftFactRows,
   describeDifference,
 } from './shiftRows';
 import { useShiftActivity } from './useShiftActivity';
@@ -58,16 +59,10 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   const getMemberName = useMemberNames();
   const summary = useShiftSummary([shift]);
   const { activity } = useShiftActivity(shift);
-  const { close } = shift;
+  const { close, lateClose } = shift;
 
   const sections: TicketRow[][] = [
-    [
-      { label: t('shifts.member'), value: getMemberName(shift.memberId) },
-      { label: t('shifts.openedAt'), value: formatDateAndTime(shift.createdAtMs) },
-      ...(close
-        ? [{ label: t('shifts.closedAt'), value: formatDateAndTime(close.closedAtMs) }]
-        : []),
-    ],
+    buildShiftFactRows(t, shift, { getMemberName, formatTimestamp: formatDateAndTime }),
     buildSalesRows(t, summary),
     buildShiftCashRows(t, shift),
     close
@@ -86,6 +81,9 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
       t('shifts.activity.lateTitle'),
       activity.filter((entry) => entry.isLate),
     ),
+    lateClose
+      ? [{ label: t('shifts.forced.lateCount'), value: formatMoney(lateClose.countedCashCents) }]
+      : [],
   ];
   return {
     title: useStoreProfile().name,

@@ -1,6 +1,9 @@
 import { DAY_MS, sortNewestFirst } from '@marchante/domain';
 import { useMemo } from 'react';
 
+import { isOwnShift } from '@/store/shifts/openShiftTracker';
+
+import { useWorkspace } from '../appContext';
 import { useDocuments } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
@@ -8,6 +11,16 @@ import { useFormat } from '../useFormat';
 export function useClosedShifts() {
   const shifts = useDocuments('shifts');
   return useMemo(() => sortNewestFirst(shifts.filter((shift) => shift.close)), [shifts]);
+}
+
+/** The open shifts of other members and other phones that the member may read, newest first. */
+export function useOtherOpenShifts() {
+  const workspace = useWorkspace();
+  const shifts = useDocuments('shifts');
+  return useMemo(
+    () => sortNewestFirst(shifts.filter((shift) => !shift.close && !isOwnShift(workspace, shift))),
+    [shifts, workspace],
+  );
 }
 
 /** The shifts that were opened on `businessDate`, newest first. */

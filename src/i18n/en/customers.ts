@@ -54,6 +54,7 @@ export const customers: typeof spanish = {
     charge: 'Sale {{receiptNumber}}',
     void: 'Void {{receiptNumber}}',
     return: 'Return {{receiptNumber}}',
+    paymentVoid: 'Payment void',
     payment: 'Payment',
     payment_cash: 'Cash payment',
     payment_card: 'Card payment',
@@ -77,6 +78,17 @@ export const customers: typeof spanish = {
     saved: 'Payment of {{amount}} saved',
     needsRegister:
       'Payments go into your register. Ask the owner for permission to sell to open it.',
+    date: 'Date',
+    takenBy: 'Taken by',
+  },
+  paymentVoid: {
+    action: 'Void payment',
+    title: 'Void this payment?',
+    message: "{{amount}} goes back on {{name}}'s account. This cannot be undone.",
+    done: 'Payment of {{amount}} voided',
+    voided: 'Voided',
+    voidedMessage: 'This payment was voided and no longer counts in the balance.',
+    ownerOnly: 'If it is wrong, ask the owner to void it.',
   },
   editor: {
     newTitle: 'New customer',
@@ -140,6 +152,7 @@ export const customers: typeof spanish = {
     customer_has_balance: 'You can only archive a customer whose balance is zero.',
     opening_balance_changed: 'The opening balance changed on another phone. Check it.',
     payment_exceeds_balance: 'The payment cannot be more than {{balance}}.',
+    payment_already_voided: 'That payment is already voided.',
     invalid_list_percentage: 'Enter a percentage above 0 and below 100.',
   },
   itemTypes: {
@@ -149,6 +162,7 @@ export const customers: typeof spanish = {
     'customerPriceList.update': "Customer's price list",
     'openingBalance.update': 'Opening balance',
     'customerPayment.create': 'Customer payment',
+    'customerPaymentVoid.create': 'Customer payment void',
     'priceList.create': 'New price list',
     'priceList.update': 'Price list name',
     'priceList.delete': 'Price list deletion',

@@ -10,6 +10,8 @@ export const shifts: typeof spanish = {
   close: 'Cash close',
   openShift: 'Open register',
   isOpen: 'Open',
+  ofMember: "{{name}}'s register",
+  otherOpen: 'Other open registers',
   notClosed: 'Not closed yet, so these figures can change.',
   missingTitle: 'This close is not on the phone',
   missingMessage: 'It will appear once it has downloaded.',
@@ -58,6 +60,15 @@ export const shifts: typeof spanish = {
       'You took {{amount}} in cash for unfinished sales. Finish them before closing, or that cash will show as a surplus.',
     confirm: 'Yes, close',
   },
+  forced: {
+    hint: 'Not closed yet. If its phone is lost or the member has left, close it from here.',
+    confirmMessage:
+      "You are closing {{name}}'s register. Anything its phone uploads later is listed beside the close, without changing its figures.",
+    closedBy: 'Closed by',
+    lateTitle: '{{name}} counted {{amount}}',
+    lateMessage: 'Their close ({{time}}) arrived after this one and does not change these figures.',
+    lateCount: 'Counted on its phone',
+  },
   movement: {
     amount: 'Amount',
     reason: 'Reason',
@@ -87,6 +98,7 @@ export const shifts: typeof spanish = {
     void: 'Void',
     return: 'Return',
     customerPayment: 'Customer payment',
+    customerPaymentVoid: 'Payment voided',
     cashIn: 'Cash in',
     cashOut: 'Cash out',
   },
@@ -111,6 +123,7 @@ export const shifts: typeof spanish = {
   itemTypes: {
     'shift.create': 'Register opening',
     'shiftClose.create': 'Cash close',
+    'forcedClose.create': 'Close of another register',
     'cashMovement.create': 'Cash movement',
   },
 };

@@ -8,6 +8,8 @@ export const shifts = {
   close: 'Corte de caja',
   openShift: 'Caja abierta',
   isOpen: 'Abierta',
+  ofMember: 'Caja de {{name}}',
+  otherOpen: 'Otras cajas abiertas',
   notClosed: 'Aún no tiene corte; las cifras pueden cambiar.',
   missingTitle: 'Este corte no está en el teléfono',
   missingMessage: 'Aparecerá cuando termine de descargarse.',
@@ -56,6 +58,15 @@ export const shifts = {
       'Recibiste {{amount}} en efectivo de ventas sin terminar. Termínalas antes de cerrar, o ese dinero saldrá como sobrante.',
     confirm: 'Sí, cerrar',
   },
+  forced: {
+    hint: 'Aún no tiene corte. Si su teléfono se perdió o la persona ya no está, hazlo tú desde aquí.',
+    confirmMessage:
+      'Vas a cerrar la caja de {{name}}. Lo que su teléfono suba después aparecerá junto al corte, sin cambiar sus cifras.',
+    closedBy: 'Hizo el corte',
+    lateTitle: '{{name}} contó {{amount}}',
+    lateMessage: 'Su corte ({{time}}) llegó después de este y no cambia estas cifras.',
+    lateCount: 'Contado en su teléfono',
+  },
   movement: {
     amount: 'Importe',
     reason: 'Motivo',
@@ -85,6 +96,7 @@ export const shifts = {
     void: 'Cancelación',
     return: 'Devolución',
     customerPayment: 'Abono',
+    customerPaymentVoid: 'Abono cancelado',
     cashIn: 'Entrada',
     cashOut: 'Salida',
   },
@@ -109,6 +121,7 @@ export const shifts = {
   itemTypes: {
     'shift.create': 'Apertura de caja',
     'shiftClose.create': 'Corte de caja',
+    'forcedClose.create': 'Corte de otra caja',
     'cashMovement.create': 'Movimiento de efectivo',
   },
 };

@@ -26,6 +26,7 @@ import { BalanceCard } from './BalanceCard';
 import { CustomerFacts } from './CustomerFacts';
 import { CustomerPaymentFlow } from './CustomerPaymentFlow';
 import { MovementRow } from './MovementRow';
+import { PaymentDetailSheet } from './PaymentDetailSheet';
 
 export function CustomerDetailScreen() {
   const { t } = useTranslation();
@@ -49,7 +50,9 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
   const { setArchived } = useCustomerActions();
   const restore = useAction(() => setArchived(customer.id, false));
   const [isPaying, setIsPaying] = useState(false);
+  const [openPaymentId, setOpenPaymentId] = useState<string>();
   const { balanceCents, entries, older } = ledger;
+  const openPayment = entries.find(({ movement }) => movement.id === openPaymentId)?.movement;
 
   const header = (
     <Column>
@@ -108,11 +111,18 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
       <CardList
         items={entries}
         getKey={({ movement }) => movement.id}
-        renderRow={(entry) => <MovementRow entry={entry} />}
+        renderRow={(entry) => <MovementRow entry={entry} onOpenPayment={setOpenPaymentId} />}
         header={header}
         empty={emptyState}
         footer={<OlderMovements older={older} />}
       />
+      {openPayment && (
+        <PaymentDetailSheet
+          payment={openPayment}
+          customerName={customer.name}
+          onClose={() => setOpenPaymentId(undefined)}
+        />
+      )}
       {isPaying && (
         <CustomerPaymentFlow
           customer={customer}

@@ -25,25 +25,45 @@ const APPEARANCES: Record<CreditMovement['type'], { icon: IconName; tone: Tone }
   return: { icon: 'arrow-u-left-top', tone: 'info' },
 };
 
-export function MovementRow({ entry: { movement, balanceCents } }: { entry: LedgerEntry }) {
+interface MovementRowProps {
+  entry: LedgerEntry;
+  onOpenPayment(paymentId: string): void;
+}
+
+export function MovementRow({
+  entry: { movement, balanceCents },
+  onOpenPayment,
+}: MovementRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormat();
   const { member } = useWorkspace();
   const readsAllSales = usePermission('viewAllShifts');
   const readsOwnSales = usePermission('sell');
-  const { saleId, type, memberId } = movement;
+  const { saleId, type, memberId, isVoided } = movement;
+  const { icon, tone } = APPEARANCES[type];
   // The author of a void or return can differ from the author of its sale.
   const isOwnSale = type === 'charge' && memberId === member.id;
   const canOpenSale = saleId && (readsAllSales || (readsOwnSales && isOwnSale));
+
+  function getPressHandler() {
+    if (type === 'payment') return () => onOpenPayment(movement.id);
+    return canOpenSale ? () => navigation.navigate('SaleDetail', { saleId }) : undefined;
+  }
+
   return (
     <ListRow
       title={getMovementLabel(t, movement)}
-      subtitle={formatDayAndTime(movement.createdAtMs)}
-      leading={<IconTile {...APPEARANCES[type]} />}
+      subtitle={[
+        formatDayAndTime(movement.createdAtMs),
+        isVoided && t('customers.paymentVoid.voided'),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
+      leading={<IconTile icon={icon} tone={isVoided ? 'neutral' : tone} />}
       value={formatSignedMoney(movement.deltaCents)}
       detail={t('customers.detail.balanceAfter', { amount: formatMoney(balanceCents) })}
-      onPress={canOpenSale ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
+      onPress={getPressHandler()}
     />
   );
 }

@@ -104,6 +104,88 @@ describe('payment', () => {
   });
 });
 
+describe('payment void', () => {
+  async function voidPayment() {
+    await press(/^Abono en efectivo/);
+    await press('Cancelar abono');
+    await press('Sí, cancelar');
+  }
+
+  function addOldPayment(store, customerId) {
+    const options = { createdAtMs: Date.now() - 50 * DAY_MS };
+    const payment = { shiftId: store.openShift(0, options), method: 'cash', amountCents: 20_000 };
+    store.applyItem('customerPayment.create', customerId, payment, options);
+  }
+
+  test('restores the balance offline', async () => {
+    await openDetail({ addHistory: addPayment, isConnected: false });
+
+    await voidPayment();
+
+    expect(screen.getByLabelText('Debe: $700.00')).toBeOnTheScreen();
+  });
+
+  test('is offered only once', async () => {
+    await openDetail({ addHistory: addPayment, isConnected: false });
+    await voidPayment();
+
+    await press(/^Abono en efectivo/);
+
+    expect(screen.getByText(/Este abono se canceló/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancelar abono' })).toBeNull();
+  });
+
+  test('is not offered to a cashier', async () => {
+    await openDetail({ addHistory: addPayment, role: 'cashier' });
+
+    await press(/^Abono en efectivo/);
+
+    expect(screen.getByText(/pide al dueño que lo cancele/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancelar abono' })).toBeNull();
+  });
+
+  test('shows on the statement', async () => {
+    const { phone } = await openDetail({ addHistory: addPayment, isConnected: false });
+    await voidPayment();
+
+    await press('Enviar estado de cuenta');
+
+    expect(new URL(phone.sharedItems[0].value).searchParams.get('text')).toMatch(
+      /Cancelación de abono: \+ \$200\.00\n\nSaldo por pagar: \$700\.00/,
+    );
+  });
+
+  test("of a closed shift's cash opens the owner's register first", async () => {
+    const { store } = await openDetail({
+      addHistory(historyStore, customerId) {
+        addPayment(historyStore, customerId);
+        const [shift] = historyStore.getDocuments('shifts');
+        historyStore.applyItem('shiftClose.create', shift.id, { countedCashCents: 0 });
+      },
+    });
+
+    await voidPayment();
+    await press('Abrir caja');
+
+    await waitFor(() =>
+      expect(store.getDocuments('shifts').at(-1).totals.customerPayments).toEqual({
+        cash: -20_000,
+      }),
+    );
+  });
+
+  test('works on a payment older than the history', async () => {
+    await openDetail({ addHistory: addOldPayment });
+    await press('Ver movimientos anteriores');
+    await screen.findByText('Abono en efectivo');
+
+    await voidPayment();
+
+    expect(await screen.findByText(/· Cancelado$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Debe: $700.00')).toBeOnTheScreen();
+  });
+});
+
 describe('editor', () => {
   async function openNewCustomer(options) {
     const app = await renderApp(options);

@@ -11,21 +11,23 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
 import { useUnfinishedCash } from '@/hooks/cart/useUnfinishedCash';
-import { useShiftActions } from '@/hooks/shifts/useShiftActions';
+import { useShiftClose } from '@/hooks/shifts/useShiftClose';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useMemberNames } from '@/hooks/useMemberNames';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { DenominationCounter } from './DenominationCounter';
+import { ShiftLoader, type ShiftProps } from './ShiftLoader';
 
 const COUNT_MODES = ['byTotal', 'byDenomination'] as const;
 
-export function CloseShiftScreen() {
+function CloseShiftForm({ shift }: ShiftProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shiftId } = useScreenParams<'CloseShift'>();
-  const { closeShift } = useShiftActions();
+  const { isForced, closeShift } = useShiftClose(shift);
+  const name = useMemberNames()(shift.memberId);
   const { askConfirmation } = useFeedback();
   const unfinishedCents = useUnfinishedCash();
   const [mode, setMode] = useState<(typeof COUNT_MODES)[number]>('byTotal');
@@ -41,7 +43,9 @@ export function CloseShiftScreen() {
     const isConfirmed = await askConfirmation({
       title: t('shifts.count.confirmTitle', { amount: formatMoney(countedCashCents) }),
       message: [
-        unfinishedCents > 0 &&
+        isForced && t('shifts.forced.confirmMessage', { name }),
+        !isForced &&
+          unfinishedCents > 0 &&
           t('shifts.count.unfinishedSales', { amount: formatMoney(unfinishedCents) }),
         t('shifts.count.confirmMessage'),
       ]
@@ -50,14 +54,14 @@ export function CloseShiftScreen() {
       confirmLabel: t('shifts.count.confirm'),
     });
     if (!isConfirmed) return;
-    await closeShift(shiftId, countedCashCents);
+    await closeShift(countedCashCents);
     allowLeaving();
-    navigation.dispatch(StackActions.replace('ShiftDetail', { shiftId }));
+    navigation.dispatch(StackActions.popTo('ShiftDetail', { shiftId: shift.id }));
   });
 
   return (
     <Screen
-      title={t('shifts.count.title')}
+      title={isForced ? t('shifts.ofMember', { name }) : t('shifts.count.title')}
       footer={
         <Button
           label={t('shifts.count.submit')}
@@ -90,5 +94,11 @@ export function CloseShiftScreen() {
         <DenominationCounter counts={counts} onChange={setCounts} />
       )}
     </Screen>
+  );
+}
+
+export function CloseShiftScreen() {
+  return (
+    <ShiftLoader shiftId={useScreenParams<'CloseShift'>().shiftId} component={CloseShiftForm} />
   );
 }

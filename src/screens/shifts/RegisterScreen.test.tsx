@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@marchante/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DocumentView } from '@/sync/DocumentView';
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -233,4 +233,57 @@ test("the day summary adds up all of the day's shifts", async () => {
 
   expect(screen.getByLabelText('Ventas · 2: $400.00')).toBeOnTheScreen();
   expect(screen.getByText('Faltan $15.00')).toBeOnTheScreen();
+});
+
+describe('a shift left open on another phone', () => {
+  let cashier;
+  let shiftId;
+
+  beforeEach(() => {
+    cashier = { authorId: store.addMember('cashier'), createdAtMs: Date.now() - 3 * DAY_MS };
+    shiftId = store.openShift(50_000, cashier);
+    store.addSale({ shiftId, lines: [{ product }] }, cashier);
+  });
+
+  async function closeAsOwner(options = {}) {
+    await renderApp({ store, ...options });
+    await openTab('Caja');
+    await press(/Beto/);
+    await closeRegister('690');
+  }
+
+  test('is closed by the owner offline, under their name', async () => {
+    await closeAsOwner({ isConnected: false });
+
+    expect(screen.getByText('Faltan $10.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Hizo el corte: Lupita')).toBeOnTheScreen();
+  });
+
+  test('is no longer listed as open after its close', async () => {
+    await closeAsOwner();
+
+    await press('Listo');
+
+    expect(screen.getByText('La caja está cerrada')).toBeOnTheScreen();
+    expect(screen.queryByText('Otras cajas abiertas')).toBeNull();
+  });
+
+  test('shows the count that its own phone uploads afterwards', async () => {
+    await closeAsOwner();
+    await waitFor(() => expect(store.getDocument('shifts', shiftId).close).not.toBeNull());
+
+    await act(async () => {
+      store.applyItem('shiftClose.create', shiftId, { countedCashCents: 70_000 }, cashier);
+    });
+
+    expect(await screen.findByText('Beto contó $700.00')).toBeOnTheScreen();
+  });
+
+  test('is not offered to its cashier on a new phone', async () => {
+    await renderApp({ store, memberId: cashier.authorId });
+
+    await openTab('Caja');
+
+    expect(screen.queryByText('Otras cajas abiertas')).toBeNull();
+  });
 });

@@ -6,8 +6,10 @@ import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Screen } from '@/components/templates/Screen';
 import { useFocusedOpenShift } from '@/hooks/shifts/useOpenShift';
+import { usePermission } from '@/hooks/useAccess';
 
 import { OpenShiftOverview } from './OpenShiftOverview';
+import { OtherOpenShifts } from './OtherOpenShifts';
 import { RegisterLinks } from './RegisterLinks';
 import { ShiftActivityList } from './ShiftActivityList';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
@@ -17,6 +19,7 @@ export function RegisterScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shift = useFocusedOpenShift();
+  const mayViewAllShifts = usePermission('viewAllShifts');
   const [isOpening, setIsOpening] = useState(false);
   const closeSheet = () => setIsOpening(false);
 
@@ -44,6 +47,7 @@ export function RegisterScreen() {
           message={t('shifts.closedMessage')}
         />
       )}
+      {mayViewAllShifts && <OtherOpenShifts />}
       <RegisterLinks />
       {shift && <ShiftActivityList shift={shift} />}
       {isOpening && <OpenShiftSheet onOpened={closeSheet} onClose={closeSheet} />}

@@ -28,6 +28,7 @@ const ACTIVITY_ICONS: Record<ShiftActivity['type'], IconName> = {
   void: 'cancel',
   return: 'arrow-u-left-top',
   customerPayment: 'hand-coin-outline',
+  customerPaymentVoid: 'cancel',
   cashIn: 'cash-plus',
   cashOut: 'cash-minus',
 };

@@ -1,15 +1,15 @@
-import type { StoreDocument } from '@marchante/domain';
+import { formatMoney } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { Notice } from '@/components/molecules/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
-import { buildShiftCashRows } from '@/hooks/shifts/shiftRows';
+import { buildShiftCashRows, buildShiftFactRows } from '@/hooks/shifts/shiftRows';
+import { useShiftClose } from '@/hooks/shifts/useShiftClose';
 import { useShiftTicket } from '@/hooks/shifts/useShiftTickets';
-import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 import { useScreenParams } from '@/hooks/useScreenParams';
@@ -17,16 +17,24 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 import { CashCard } from './CashCard';
 import { DifferenceBanner } from './DifferenceBanner';
 import { ShiftActivityList } from './ShiftActivityList';
+import { ShiftLoader, type ShiftProps } from './ShiftLoader';
 import { formatShiftHours } from './ShiftRow';
 import { ShiftSales } from './ShiftSales';
 import { TicketFooter } from './TicketFooter';
 
-function ShiftDetail({ shift }: { shift: StoreDocument<'shifts'> }) {
+function ShiftDetail({ shift }: ShiftProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDayAndTime, formatTime, getDate } = useFormat();
   const getMemberName = useMemberNames();
   const ticket = useShiftTicket(shift);
-  const { close, createdAtMs } = shift;
+  const { canClose, isForced } = useShiftClose(shift);
+  const { close, lateClose, createdAtMs } = shift;
+  const name = getMemberName(shift.memberId);
+  const closeAction = {
+    label: t('shifts.startClose'),
+    onPress: () => navigation.navigate('CloseShift', { shiftId: shift.id }),
+  };
 
   return (
     <Screen
@@ -37,18 +45,40 @@ function ShiftDetail({ shift }: { shift: StoreDocument<'shifts'> }) {
         </Text>
       }
       footer={
-        <TicketFooter ticket={ticket} fileName={`${t('shifts.close')} ${getDate(createdAtMs)}`} />
+        <TicketFooter
+          ticket={ticket}
+          fileName={`${t('shifts.close')} ${getDate(createdAtMs)}`}
+          action={canClose ? closeAction : undefined}
+        />
       }
     >
-      {close ? <DifferenceBanner count={close} /> : <Notice message={t('shifts.notClosed')} />}
+      {close ? (
+        <DifferenceBanner count={close} />
+      ) : (
+        <Notice
+          title={t('shifts.ofMember', { name })}
+          message={t(canClose && isForced ? 'shifts.forced.hint' : 'shifts.notClosed')}
+        />
+      )}
+      {lateClose && (
+        <Notice
+          tone="warning"
+          icon="clock-alert-outline"
+          title={t('shifts.forced.lateTitle', {
+            name,
+            amount: formatMoney(lateClose.countedCashCents),
+          })}
+          message={t('shifts.forced.lateMessage', { time: formatDayAndTime(lateClose.closedAtMs) })}
+        />
+      )}
       <ShiftSales shifts={[shift]} />
       <CashCard title={t('shifts.cash.title')} rows={buildShiftCashRows(t, shift)} />
       <ShiftActivityList shift={shift} />
       <Card>
-        <ValueRow label={t('shifts.member')} value={getMemberName(shift.memberId)} />
-        <ValueRow label={t('shifts.openedAt')} value={formatDayAndTime(createdAtMs)} />
-        {close && (
-          <ValueRow label={t('shifts.closedAt')} value={formatDayAndTime(close.closedAtMs)} />
+        {buildShiftFactRows(t, shift, { getMemberName, formatTimestamp: formatDayAndTime }).map(
+          (row) => (
+            <ValueRow key={row.label} {...row} />
+          ),
         )}
       </Card>
     </Screen>
@@ -56,16 +86,5 @@ function ShiftDetail({ shift }: { shift: StoreDocument<'shifts'> }) {
 }
 
 export function ShiftDetailScreen() {
-  const { t } = useTranslation();
-  const shift = useDocument('shifts', useScreenParams<'ShiftDetail'>().shiftId);
-  if (shift) return <ShiftDetail shift={shift} />;
-  return (
-    <Screen title={t('shifts.close')}>
-      <EmptyState
-        icon="cash-register"
-        title={t('shifts.missingTitle')}
-        message={t('shifts.missingMessage')}
-      />
-    </Screen>
-  );
+  return <ShiftLoader shiftId={useScreenParams<'ShiftDetail'>().shiftId} component={ShiftDetail} />;
 }

@@ -10,12 +10,20 @@ import { useTicketSharing } from '@/hooks/useTicketSharing';
 
 import { ShareTicketSheet } from '../shared/ShareTicketSheet';
 
+interface TicketFooterProps {
+  ticket: Ticket;
+  fileName: string;
+  /** Replaces Done. */
+  action?: { label: string; onPress(): void };
+}
+
 /** Share, print and Done, under a close or a day summary. */
-export function TicketFooter({ ticket, fileName }: { ticket: Ticket; fileName: string }) {
+export function TicketFooter({ ticket, fileName, action }: TicketFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { printTicket } = useTicketSharing(ticket, fileName);
   const [isSharing, setIsSharing] = useState(false);
+  const doneAction = { label: t('common.done'), onPress: () => navigation.goBack() };
   return (
     <Row>
       <IconButton
@@ -32,7 +40,7 @@ export function TicketFooter({ ticket, fileName }: { ticket: Ticket; fileName: s
         label={t('common.print')}
         onPress={printTicket}
       />
-      <Button fill label={t('common.done')} onPress={() => navigation.goBack()} />
+      <Button fill {...(action ?? doneAction)} />
       {isSharing && (
         <ShareTicketSheet ticket={ticket} fileName={fileName} onClose={() => setIsSharing(false)} />
       )}

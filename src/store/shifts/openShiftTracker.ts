@@ -2,12 +2,18 @@ import type { StoreDocument } from '@marchante/domain';
 
 import type { Workspace } from '../Workspace';
 
+/** Whether `shift` is the active member's on this phone. */
+export function isOwnShift({ member, outbox }: Workspace, shift: StoreDocument<'shifts'>): boolean {
+  return shift.memberId === member.id && shift.phoneId === outbox.getPhoneId();
+}
+
 /** Finds the member's open shift on this phone. It searches the collection only while none is open. */
-export function createOpenShiftTracker({ documents, member, outbox }: Workspace) {
+export function createOpenShiftTracker(workspace: Workspace) {
+  const { documents } = workspace;
   let lastShiftId: string | undefined;
 
   const isOpenHere = (shift: StoreDocument<'shifts'>) =>
-    !shift.close && shift.memberId === member.id && shift.phoneId === outbox.getPhoneId();
+    !shift.close && isOwnShift(workspace, shift);
 
   return {
     subscribe: (onChange: () => void) => documents.subscribe('shifts', onChange),

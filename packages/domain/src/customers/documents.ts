@@ -29,15 +29,20 @@ export interface Balance {
 export interface CreditMovement {
   customerId: string;
   memberId: string;
+  /** A `void` reverses a sale (`saleId`) or a payment (`paymentId`). */
   type: 'opening' | 'openingCorrection' | 'charge' | 'payment' | 'void' | 'return';
   /** Positive when the customer owes more. */
   deltaCents: Cents;
   saleId?: string;
   receiptNumber?: string;
-  /** Set on a payment, like `shiftId` and `isLate`. */
+  paymentId?: string;
+  /** Set on a payment and on its void. */
   method?: PaymentMethod;
+  /** Set on a payment, and on its void when a shift paid it, like `isLate`. */
   shiftId?: string;
   isLate?: boolean;
+  /** Set on a payment once it is voided. */
+  isVoided?: true;
 }
 
 export interface PriceList {

@@ -6,6 +6,7 @@ import {
   openingBalanceUpdate,
 } from './customerItems';
 import { customerPaymentCreate } from './customerPayment';
+import { customerPaymentVoidCreate } from './customerPaymentVoid';
 import {
   listPricesUpdate,
   priceListCreate,
@@ -31,6 +32,7 @@ export const customerItemTypes = {
   'customerPriceList.update': customerPriceListUpdate,
   'openingBalance.update': openingBalanceUpdate,
   'customerPayment.create': customerPaymentCreate,
+  'customerPaymentVoid.create': customerPaymentVoidCreate,
   'priceList.create': priceListCreate,
   'priceList.update': priceListUpdate,
   'priceList.delete': priceListDelete,
@@ -38,4 +40,7 @@ export const customerItemTypes = {
 };
 
 export type CustomerErrorCode =
-  'customer_has_balance' | 'opening_balance_changed' | 'payment_exceeds_balance';
+  | 'customer_has_balance'
+  | 'opening_balance_changed'
+  | 'payment_exceeds_balance'
+  | 'payment_already_voided';

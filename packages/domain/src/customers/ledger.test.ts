@@ -7,7 +7,7 @@ import { sumCents } from '../core/units';
 
 const actionsArbitrary = fc.array(
   fc.record({
-    type: fc.constantFrom('charge', 'payment', 'opening', 'void'),
+    type: fc.constantFrom('charge', 'payment', 'opening', 'void', 'paymentVoid'),
     customerIndex: fc.nat(1),
     amountCents: fc.integer({ min: 1, max: 200_000 }),
   }),
@@ -32,6 +32,11 @@ function applyActions(actions) {
     } else if (type === 'opening') {
       const previousCents = store.getDocument('customers', customerId).openingBalanceCents ?? 0;
       store.applyItem('openingBalance.update', customerId, { previousCents, amountCents }, options);
+    } else if (type === 'paymentVoid') {
+      const payment = store
+        .getDocuments('creditMovements')
+        .findLast((movement) => movement.type === 'payment');
+      if (payment) store.tryItem('customerPaymentVoid.create', payment.id, { shiftId }, options);
     } else if (lastSale) {
       store.tryItem('saleVoid.create', lastSale.id, { shiftId }, options);
     }

@@ -32,6 +32,8 @@ const GUARDED_TYPES = expandGroups([
       'customer.create',
       'customer.update',
       'saleVoid.create',
+      'customerPaymentVoid.create',
+      'forcedClose.create',
       'saleReturn.create',
       'invoice.delete',
     ],

@@ -16,15 +16,19 @@ export interface ShiftClose {
   countedCashCents: Cents;
   expectedCashCents: Cents;
   differenceCents: Cents;
+  /** The owner, when they closed the shift in place of its own member and phone. */
+  forcedByMemberId?: string;
 }
 
-/** One member's register on one phone. It never changes after `close` is set. */
+/** One member's register on one phone. Its totals and `close` never change after `close` is set. */
 export interface Shift {
   memberId: string;
   phoneId: string;
   openingCashCents: Cents;
   totals: ShiftTotals;
   close: ShiftClose | null;
+  /** The count from the shift's own phone, when it arrived after a forced close. */
+  lateClose?: Pick<ShiftClose, 'closedAtMs' | 'countedCashCents'>;
 }
 
 /** Keyed by shift id: the cost of the goods sold, net of voids and returns. */

@@ -1,15 +1,19 @@
-import { cashMovementCreate, shiftCloseCreate, shiftCreate } from './shiftItems';
+import { forcedCloseCreate, shiftCloseCreate } from './shiftClose';
+import { cashMovementCreate, shiftCreate } from './shiftItems';
 
 export * from './denominations';
 export * from './documents';
 export * from './shiftActivity';
+export * from './shiftClose';
 export * from './shiftItems';
 export * from './shiftSummary';
 export * from './shiftTotals';
+export * from './voidShift';
 
 export const shiftItemTypes = {
   'shift.create': shiftCreate,
   'shiftClose.create': shiftCloseCreate,
+  'forcedClose.create': forcedCloseCreate,
   'cashMovement.create': cashMovementCreate,
 };
 

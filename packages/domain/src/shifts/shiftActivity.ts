@@ -5,7 +5,8 @@ import { sortNewestFirst } from '../sales/sortNewestFirst';
 /** One money movement of a shift. Amounts are negative when the money left the shop. */
 export interface ShiftActivity {
   id: string;
-  type: 'sale' | 'void' | 'return' | 'customerPayment' | 'cashIn' | 'cashOut';
+  type:
+    'sale' | 'void' | 'return' | 'customerPayment' | 'customerPaymentVoid' | 'cashIn' | 'cashOut';
   createdAtMs: number;
   amountCents: number;
   /** The part of `amountCents` in cash. */
@@ -53,7 +54,7 @@ function describeCashMovement(movement: StoreDocument<'cashMovements'>): Activit
 }
 
 const describeCustomerPayment = (movement: StoreDocument<'creditMovements'>): ActivityDetails => ({
-  type: 'customerPayment',
+  type: movement.paymentId ? 'customerPaymentVoid' : 'customerPayment',
   amountCents: -movement.deltaCents,
   cashCents: movement.method === 'cash' ? -movement.deltaCents : 0,
 });

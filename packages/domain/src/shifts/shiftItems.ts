@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import {
-  calculateExpectedCash,
   EMPTY_SHIFT_TOTALS,
   getShiftChanges,
   getShiftRejection,
@@ -9,8 +8,8 @@ import {
   isLateForShift,
 } from './shiftTotals';
 import { idSchema, moneyTextSchema, nameSchema } from '../core/fieldSchemas';
-import { amountSchema, positiveAmountSchema, toCents } from '../core/units';
-import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
+import { amountSchema, positiveAmountSchema } from '../core/units';
+import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { Item } from '../outbox/item';
 import { defineItemType } from '../outbox/itemType';
@@ -28,32 +27,6 @@ export const shiftCreate = defineItemType({
       openingCashCents: item.payload.openingCashCents,
       totals: EMPTY_SHIFT_TOTALS,
       close: null,
-    }),
-  ],
-});
-
-/** `entityId` is the shift id. */
-export const shiftCloseCreate = defineItemType({
-  payloadSchema: z.object({ countedCashCents: amountSchema }),
-  access: { permission: 'sell' },
-  recordsMoney: true,
-  getRejection(item, documents) {
-    const shift = documents.getDocument('shifts', item.entityId);
-    if (!shift) return 'not_found';
-    return shift.close ? 'shift_already_closed' : getShiftRejection(item, item.entityId, documents);
-  },
-  getChanges: ({ entityId, createdAtMs, payload: { countedCashCents } }) => [
-    updateDocument('shifts', entityId, (shift) => {
-      const expectedCashCents = calculateExpectedCash(shift);
-      const differenceCents = toCents(countedCashCents - expectedCashCents);
-      return {
-        close: shift.close ?? {
-          closedAtMs: createdAtMs,
-          countedCashCents,
-          expectedCashCents,
-          differenceCents,
-        },
-      };
     }),
   ],
 });

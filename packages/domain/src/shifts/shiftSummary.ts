@@ -4,7 +4,10 @@ import { sumCents, toCents, type Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 import { sumAllMethods } from '../sales/payments';
 
-export type CashCount = Omit<ShiftClose, 'closedAtMs'>;
+export type CashCount = Pick<
+  ShiftClose,
+  'countedCashCents' | 'expectedCashCents' | 'differenceCents'
+>;
 
 export interface ShiftSummary {
   totals: ShiftTotals;

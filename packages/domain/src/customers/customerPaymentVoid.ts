@@ -1,0 +1,46 @@
+import { getCreditChanges } from './creditChanges';
+import { toCents } from '../core/units';
+import { updateDocument } from '../documents/changes';
+import { defineItemType } from '../outbox/itemType';
+import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
+import { getVoidReviewReasons, getVoidShiftRejection, voidInputSchema } from '../shifts/voidShift';
+
+/**
+ * Reverses a customer payment with an opposite movement, so that the balance stays the sum of its movements.
+ * `entityId` is the id of the payment's credit movement.
+ */
+export const customerPaymentVoidCreate = defineItemType({
+  payloadSchema: voidInputSchema,
+  access: { permission: 'voidSales' },
+
+  getRejection(item, documents) {
+    const payment = documents.getDocument('creditMovements', item.entityId);
+    if (payment?.type !== 'payment') return 'not_found';
+    if (payment.isVoided) return 'payment_already_voided';
+    const refundsCash = payment.method === 'cash';
+    return getVoidShiftRejection(item, { target: payment, refundsCash }, documents);
+  },
+
+  getReviewReasons: getVoidReviewReasons,
+
+  getChanges(item, documents) {
+    const payment = documents.getDocument('creditMovements', item.entityId);
+    if (!payment?.method) return [];
+    const { shiftId } = item.payload;
+    const { customerId, method, deltaCents } = payment;
+    // Not `refunds`, which would lower the shift's net sales and profit.
+    const shiftDelta = { customerPayments: { [method]: deltaCents } };
+    return [
+      updateDocument('creditMovements', payment.id, () => ({ isVoided: true as const })),
+      ...getCreditChanges(item, {
+        type: 'void',
+        paymentId: payment.id,
+        customerId,
+        deltaCents: toCents(-deltaCents),
+        method,
+        ...(shiftId && { shiftId, isLate: isLateForShift(item, shiftId, documents) }),
+      }),
+      ...(shiftId ? getShiftChanges(item, shiftId, shiftDelta, documents) : []),
+    ];
+  },
+});
