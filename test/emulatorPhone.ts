@@ -1,8 +1,9 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { deleteApp, getApps } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 
 import { TestPhone } from './TestPhone';
-import { waitUntil } from './waitUntil';
 import { getEmulatorSettings } from '../dev/emulatorSettings';
 import { getTestPorts } from '../dev/ports';
 import { connectAdmin, publishStore } from '../dev/seed/publishStore';
@@ -11,53 +12,58 @@ import { createFirebaseServices } from '../src/services/firebase/firebaseService
 export const ports = getTestPorts();
 export const admin = connectAdmin(ports);
 
+const POLL_INTERVAL_MS = 100;
+
 const phones = [];
 
+/** A listener that calls `read` repeatedly, and passes each result that differs from the previous one. */
+function pollChanges(read, observer) {
+  let isListening = true;
+  let previousJson = '';
+  function deliverValue(value) {
+    const json = JSON.stringify(value);
+    if (isListening && json !== previousJson) observer.onNext(value);
+    previousJson = json;
+  }
+  async function pollUntilStopped() {
+    while (isListening) {
+      await read(deliverValue);
+      await sleep(POLL_INTERVAL_MS);
+    }
+  }
+  pollUntilStopped().catch((error) => isListening && observer.onError(error));
+  return () => (isListening = false);
+}
+
 /**
- * A TestPhone whose auth and backend are the production adapters, connected to the emulators. It listens only
- * to `listenedCollections`, because the emulator corrupts Node's gRPC stream when many listeners answer at
- * once. The browser tests run every listener, over the transport that a phone uses.
+ * The Firestore emulator's listeners are unreliable: one that starts while its document is being written can
+ * answer with the old version and never send the new one, and concurrent answers corrupt Node's gRPC stream.
+ * These phones poll instead. The browser tests run the production listeners.
+ */
+function replaceListeners(backend, listenedCollections) {
+  const listen = (collection, read, observer) =>
+    listenedCollections.includes(collection) ? pollChanges(read, observer) : () => {};
+  return {
+    ...backend,
+    listenToChanges: (query, observer) =>
+      listen(query.collection, (deliver) => backend.downloadChanges(query, deliver), observer),
+    listenToDocument: (collection, id, observer) =>
+      listen(collection, (deliver) => backend.getDocument(collection, id).then(deliver), observer),
+  };
+}
+
+/**
+ * A TestPhone whose auth and backend are the production adapters, connected to the emulators. It follows
+ * the changes of `listenedCollections` only; `members` includes its own member document.
  */
 export function createEmulatorPhone({ listenedCollections = [] } = {}) {
   const { firebase } = getEmulatorSettings('127.0.0.1', ports);
   const services = createFirebaseServices({ ...firebase, persistence: inMemoryPersistence });
-  const pendingListeners = new Set();
   const phone = new TestPhone(undefined, {
     ...services,
-    getBackend(connection) {
-      const backend = services.getBackend(connection);
-      const listenToChanges = (query, observer) =>
-        listenedCollections.includes(query.collection)
-          ? backend.listenToChanges(query, observer)
-          : () => {};
-      const listenToDocument = (collection, id, observer) => {
-        pendingListeners.add(observer);
-        const unsubscribe = backend.listenToDocument(collection, id, {
-          onNext: (document) => {
-            pendingListeners.delete(observer);
-            observer.onNext(document);
-          },
-          onError: (error) => {
-            pendingListeners.delete(observer);
-            observer.onError(error);
-          },
-        });
-        return () => {
-          pendingListeners.delete(observer);
-          unsubscribe();
-        };
-      };
-      return { ...backend, listenToChanges, listenToDocument };
-    },
+    getBackend: (connection) =>
+      replaceListeners(services.getBackend(connection), listenedCollections),
   });
-
-  // A test's next write must not race the start of the listener on the member document.
-  const signIn = phone.signIn.bind(phone);
-  phone.signIn = async (...parameters) => {
-    await signIn(...parameters);
-    await waitUntil(() => pendingListeners.size === 0);
-    return phone;
-  };
   phones.push(phone);
   return phone;
 }

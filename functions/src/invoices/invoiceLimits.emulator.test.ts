@@ -44,4 +44,4 @@ test('refuses a period with one sale more than a global invoice holds', async ()
   const period = getInvoicePeriod({ periodicity: 'monthly', date: sale.businessDate });
 
   await expect(findUninvoicedSales(storeId, period)).rejects.toThrow('too_many_sales');
-}, 120_000);
+});

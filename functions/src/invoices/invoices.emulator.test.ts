@@ -66,7 +66,7 @@ async function waitForInvoice(invoiceId, isMatch) {
   const matchingInvoice = await waitUntil(async () => {
     const invoice = await readInvoice(invoiceId);
     return invoice && isMatch(invoice) && invoice;
-  }, 50_000);
+  });
   await phone.sync();
   return matchingInvoice;
 }
@@ -291,7 +291,7 @@ describe('the global invoice', () => {
 
     await callFunction('cancelInvoice', { invoiceId: id, reason: '04' });
     await waitUntil(async () => (await countHeldSales(id)) === 0);
-  }, 120_000);
+  });
 
   test('fails when the period has nothing left to invoice', async () => {
     await openStore();

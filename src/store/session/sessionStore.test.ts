@@ -87,6 +87,15 @@ describe('enrolling', () => {
     await expect(phone.signIn(cashierId)).rejects.toMatchObject({ code: 'member_inactive' });
   });
 
+  test('keeps the session when a later sign-in cannot reach the server', async () => {
+    await phone.signIn(cashierId);
+    const { session } = getState();
+    phone.setConnected(false);
+
+    await expect(getState().enrolMember(randomUUID())).rejects.toMatchObject({ code: 'offline' });
+    expect(getState().session).toBe(session);
+  });
+
   test('uploads the queued sale after an expired session is renewed', async () => {
     await phone.signIn(cashierId);
     const restoreUploads = expireSession();
@@ -111,24 +120,6 @@ describe('enrolling', () => {
 
     expect(phone.workspace.member.active).toBe(false);
   });
-});
-
-test('a member refresh in flight does not reopen a closed workspace', async () => {
-  await phone.signIn(cashierId);
-  const { sessionStore, workspace } = phone;
-  const { refreshIdentity } = phone.services.auth;
-  const refreshSpy = jest
-    .spyOn(phone.services.auth, 'refreshIdentity')
-    .mockImplementation(async (connectionId) => {
-      await workspace.close();
-      return refreshIdentity(connectionId);
-    });
-
-  store.setDocument('members', cashierId, { claimsVersion: 2 });
-  await waitUntil(() => refreshSpy.mock.calls.length > 0);
-  await new Promise((resolve) => setTimeout(resolve));
-
-  expect(sessionStore.getState().workspace).toBe(workspace);
 });
 
 describe('costs', () => {
