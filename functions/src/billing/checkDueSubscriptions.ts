@@ -3,7 +3,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 
 import { billingSecrets } from './cancelStoreSubscription';
 import { checkSubscription, endSubscription, type SubscriptionLocation } from './checkSubscription';
-import { checkEachDocument } from '../mercadoPago/checkEachDocument';
+import { checkEachDocument } from '../shared/checkEachDocument';
 import { firestore } from '../shared/firebase';
 
 const CHECKOUT_LIFETIME_MS = DAY_MS;

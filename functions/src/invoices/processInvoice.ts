@@ -1,9 +1,9 @@
-import { splitIntoChunks } from '@marchante/domain';
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
 import { certificationApiKey } from './certification/settings';
 import { getInvoiceLocation } from './invoiceDocument';
+import { checkEachDocument } from '../shared/checkEachDocument';
 import { credentialsKey } from '../shared/encryption';
 import { firestore } from '../shared/firebase';
 
@@ -13,8 +13,6 @@ export const INVOICE_WORK_OPTIONS = {
   memory: '2GiB' as const,
   timeoutSeconds: 540,
 };
-
-const CONCURRENT_INVOICE_COUNT = 10;
 
 /** The XML libraries load only in the functions that need them. */
 export async function runInvoiceWork(storeId: string, invoiceId: string): Promise<void> {
@@ -33,20 +31,9 @@ export const processInvoice = onDocumentWritten(
 /** Polls pending cancellations, and resumes drafts whose trigger has run out of retries. */
 export const reconcileInvoices = onSchedule(
   { ...INVOICE_WORK_OPTIONS, schedule: 'every 60 minutes' },
-  async () => {
-    const pendingInvoices = await firestore
-      .collectionGroup('invoices')
-      .where('status', 'in', ['draft', 'cancelling'])
-      .select()
-      .get();
-    for (const batch of splitIntoChunks(pendingInvoices.docs, CONCURRENT_INVOICE_COUNT)) {
-      await Promise.all(
-        batch.map(({ ref }) =>
-          runInvoiceWork(ref.parent.parent?.id ?? '', ref.id).catch((error) =>
-            console.error(`Reconciling ${ref.path} failed`, error),
-          ),
-        ),
-      );
-    }
-  },
+  () =>
+    checkEachDocument(
+      firestore.collectionGroup('invoices').where('status', 'in', ['draft', 'cancelling']),
+      ({ storeId, id }) => runInvoiceWork(storeId, id),
+    ),
 );

@@ -4,7 +4,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { findCharge } from './chargeDocuments';
 import { reconcileCharge } from './reconcileCharge';
 import { terminalSecrets } from './sellerAccount';
-import { checkEachDocument } from '../mercadoPago/checkEachDocument';
+import { checkEachDocument } from '../shared/checkEachDocument';
 import { firestore } from '../shared/firebase';
 
 /** Finds the result of charges whose phone has gone and whose webhook was lost. */
