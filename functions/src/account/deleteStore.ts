@@ -1,4 +1,4 @@
-import { AppError, buildStatusFields, splitIntoChunks } from '@marchante/domain';
+import { AppError, buildStatusFields, MINUTE_MS, splitIntoChunks } from '@marchante/domain';
 import { onDocumentCreated } from 'firebase-functions/firestore';
 
 import { patchMember } from './claims';
@@ -12,6 +12,9 @@ import { inviteCodes } from '../team/inviteCodes';
 /** The limit of `auth.deleteUsers`. */
 const MAX_USERS_PER_DELETION = 1000;
 
+/** The app signs in again with the password, and then asks for a confirmation before it calls. */
+const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;
+
 interface StoreDeletion {
   ownerId: string;
   memberIds: string[];
@@ -20,8 +23,10 @@ interface StoreDeletion {
 /** Stops billing and all access, then leaves the slow part to `purgeStore`. */
 export const deleteStore = defineCallable(
   'deleteStore',
-  async (input, { storeId, profile }) => {
+  async (input, { storeId, profile, signedInAtMs }) => {
     if (input.storeId !== storeId) throw new AppError('invalid_input');
+    const isSignInRecent = Date.now() - signedInAtMs <= MAX_SIGN_IN_AGE_MS;
+    if (!isSignInRecent) throw new AppError('recent_sign_in_required');
     // First, so that a provider failure leaves the store intact instead of deleted and still billed.
     await cancelStoreSubscription(storeId);
 

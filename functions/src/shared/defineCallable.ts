@@ -25,6 +25,8 @@ export interface MemberCaller {
   storeId: string;
   member: StoreDocument<'members'>;
   profile: StoreDocument<'profile'>;
+  /** When the caller last presented a credential. Refreshing the token does not change it. */
+  signedInAtMs: number;
 }
 
 type Access<Name extends CallableName> = (typeof CALLABLES)[Name]['access'];
@@ -47,10 +49,10 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 
 /** Checks the member document rather than the token's claims, which can be an hour old. */
 async function authorizeMember(
-  userId: string,
-  storeId: unknown,
+  { uid: userId, token }: NonNullable<CallableRequest['auth']>,
   rule: AccessRule,
 ): Promise<MemberCaller> {
+  const storeId: unknown = token.storeId;
   if (typeof storeId !== 'string') throw new AppError('permission_denied');
   const [member, profile] = await Promise.all([
     readDocument({ storeId, collection: 'members', id: userId }),
@@ -59,14 +61,14 @@ async function authorizeMember(
   if (!member || !profile) throw new AppError('permission_denied');
   const denial = getAccessDenial(rule, member, profile.plan);
   if (denial) throw new AppError(denial);
-  return { storeId, member, profile };
+  return { storeId, member, profile, signedInAtMs: token.auth_time * 1000 };
 }
 
 async function authorizeCaller(request: CallableRequest, access: CallableDefinition['access']) {
   if (access === 'anyone') return { request };
   if (!request.auth) throw new AppError('session_expired');
   if (access === 'signedIn') return { userId: request.auth.uid };
-  return authorizeMember(request.auth.uid, request.auth.token.storeId, access);
+  return authorizeMember(request.auth, access);
 }
 
 /** Wraps `handle` with the access rule and input schema of `CALLABLES[name]`. An AppError reaches the app with its code. */

@@ -13,7 +13,7 @@ export function useAccountDeletion() {
   const deleteStore = useCallable('deleteStore');
 
   return {
-    /** The password shows that the owner is holding the phone, and not someone who found it unlocked. */
+    /** Renews the sign-in, which `deleteStore` requires to be recent: an unlocked phone is not enough. */
     verifyPassword: (password: string) =>
       services.auth.signIn(member.connectionId, { email: member.email ?? '', password }),
     async deleteStore(): Promise<void> {

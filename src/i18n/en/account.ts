@@ -5,6 +5,8 @@ export const account: typeof spanish = {
     wrong_credentials: 'The email or password is wrong.',
     email_in_use: 'That email already has an account. Sign in.',
     weak_password: 'Use a password of at least 8 characters.',
+    recent_sign_in_required:
+      'Several minutes passed, so for your security nothing was deleted. Confirm again.',
     store_missing: 'This account has no store yet.',
     other_store: 'This phone belongs to another store. Sign out of it first.',
     outbox_not_empty:

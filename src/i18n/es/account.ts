@@ -3,6 +3,8 @@ export const account = {
     wrong_credentials: 'El correo o la contraseña no coinciden.',
     email_in_use: 'Ese correo ya tiene una cuenta. Inicia sesión.',
     weak_password: 'Usa una contraseña de al menos 8 caracteres.',
+    recent_sign_in_required:
+      'Pasaron varios minutos y, por seguridad, no se eliminó nada. Confirma de nuevo.',
     store_missing: 'Esta cuenta todavía no tiene tienda.',
     other_store: 'Este teléfono ya está en otra tienda. Cierra esa sesión primero.',
     outbox_not_empty:

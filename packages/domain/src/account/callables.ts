@@ -29,7 +29,7 @@ export const accountCallables = {
     input: z.object({ memberId: memberIdSchema }),
     output: z.object({}),
   },
-  /** Also deletes every member's account. `storeId` must be the caller's. */
+  /** Also deletes every member's account. `storeId` must be the caller's, and their sign-in recent. */
   deleteStore: {
     access: { permission: 'manageStore' },
     input: z.object({ storeId: idSchema }),

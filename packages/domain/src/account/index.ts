@@ -13,6 +13,7 @@ export type AccountErrorCode =
   | 'wrong_credentials'
   | 'email_in_use'
   | 'weak_password'
+  | 'recent_sign_in_required'
   | 'store_missing'
   | 'other_store'
   | 'outbox_not_empty'
