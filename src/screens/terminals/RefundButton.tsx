@@ -6,7 +6,7 @@ import { useChargeRequests } from '@/hooks/terminals/useChargeRequests';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 
-interface RefundButtonProps {
+export interface RefundButtonProps {
   charge: StoreDocument<'payments'>;
   /** The charge's refunded total after the refund. */
   refundTotalCents: Cents;

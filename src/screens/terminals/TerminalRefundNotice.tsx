@@ -3,17 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/atoms/Stack';
 import { Notice } from '@/components/molecules/Notice';
-import { useSaleRefund } from '@/hooks/terminals/useSaleRefund';
+import { useSaleRefunds } from '@/hooks/terminals/useSaleRefunds';
 
-import { RefundButton } from './RefundButton';
+import { RefundButton, type RefundButtonProps } from './RefundButton';
 
-type Sale = StoreDocument<'sales'>;
-
-function ChargeRefund({ sale, chargeId }: { sale: Sale; chargeId: string }) {
+function ChargeRefund(refund: RefundButtonProps) {
   const { t } = useTranslation();
-  const refund = useSaleRefund(sale, chargeId);
-  if (!refund) return null;
-
   const { refundedCents } = refund.charge;
   const owedCents = refund.refundTotalCents - refundedCents;
   if (owedCents > 0)
@@ -36,9 +31,7 @@ function ChargeRefund({ sale, chargeId }: { sale: Sale; chargeId: string }) {
   );
 }
 
-/** Offers the refund that a void or return of a Point sale owes to the customer's card. */
-export function TerminalRefundNotice({ sale }: { sale: Sale }) {
-  return sale.payments.map(
-    ({ chargeId }) => chargeId && <ChargeRefund key={chargeId} sale={sale} chargeId={chargeId} />,
-  );
+/** Offers the refund that a void or return owes to a card that was charged on a Point. */
+export function TerminalRefundNotice({ sale }: { sale: StoreDocument<'sales'> }) {
+  return useSaleRefunds(sale).map((refund) => <ChargeRefund key={refund.charge.id} {...refund} />);
 }

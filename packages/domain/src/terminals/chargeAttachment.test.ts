@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addApprovedCharge } from '@dev/memory/charges';
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import { buildPayment } from '@dev/memory/payloads';
 
 import { calculateRefundTotal } from './chargeRefund';
 
@@ -107,5 +108,42 @@ describe('refund total', () => {
     returnPieces(store.addSale({ shiftId, lines, payments }), 3, 'terminal_point');
 
     expect(payments.map(getRefundTotal)).toEqual([6000, 1500]);
+  });
+});
+
+describe('refund total of a charge that was attached to a card payment', () => {
+  function addSaleAndCharge(cardAmountsCents, amountCents) {
+    const payments = cardAmountsCents.map((cents) => buildPayment('card', cents));
+    const sale = store.addSale({ shiftId, lines, payments });
+    const charge = addApprovedCharge(store, { cartSaleId: sale.id, amountCents });
+    store.applyItem('charge.update', charge.chargeId, { saleId: sale.id });
+    return { sale, charge };
+  }
+
+  test('is nothing while the sale stands', () => {
+    const { charge } = addSaleAndCharge([10_000], 10_000);
+
+    expect(getRefundTotal(charge)).toBe(0);
+  });
+
+  test('is the whole charge after a void', () => {
+    const { sale, charge } = addSaleAndCharge([10_000], 10_000);
+    store.applyItem('saleVoid.create', sale.id, { shiftId });
+
+    expect(getRefundTotal(charge)).toBe(10_000);
+  });
+
+  test("is what a return leaves after an earlier card's payment", () => {
+    const { sale, charge } = addSaleAndCharge([6000, 4000], 4000);
+    returnPieces(sale, 3, 'card');
+
+    expect(getRefundTotal(charge)).toBe(1500);
+  });
+
+  test('leaves a return to the other of two equal card payments', () => {
+    const { sale, charge } = addSaleAndCharge([5000, 5000], 5000);
+    returnPieces(sale, 2, 'card');
+
+    expect(getRefundTotal(charge)).toBe(0);
   });
 });

@@ -34,13 +34,13 @@ export function buildChargePayment({
   } satisfies SalePayment;
 }
 
+export const isCardPaymentOf = (charge: TerminalCharge, { method, amountCents }: SalePayment) =>
+  method === 'card' && amountCents === charge.amountCents;
+
 /** Whether the cashier recorded `charge` as a manual card payment while its result was unknown. */
 export function isRecordedAsCard(charge: TerminalCharge, sale: Sale): boolean {
   return (
-    sale.status === 'completed' &&
-    sale.payments.some(
-      ({ method, amountCents }) => method === 'card' && amountCents === charge.amountCents,
-    )
+    sale.status === 'completed' && sale.payments.some((payment) => isCardPaymentOf(charge, payment))
   );
 }
 

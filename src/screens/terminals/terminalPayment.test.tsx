@@ -1,17 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  abandonCharge,
-  AppError,
-  applyCashierReport,
-  applyOrderResult,
-  CHARGE_TIMEOUT_MS,
-} from '@marchante/domain';
+import { abandonCharge, AppError, applyOrderResult, CHARGE_TIMEOUT_MS } from '@marchante/domain';
 import { act, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
 
-import { addApprovedCharge, buildCharge } from '@dev/memory/charges';
-import { MemoryStore } from '@dev/memory/MemoryStore';
-import { TERMINAL_IDS } from '@dev/providers/mercadoPago/settings';
 import {
   fillField,
   flushUpdates,
@@ -19,44 +8,16 @@ import {
   press,
   pressKeys,
   relaunchApp,
-  renderApp,
 } from '@test/renderApp';
+import {
+  addProduct,
+  createStore,
+  readSavedPayments,
+  renderShop,
+  updateCharge,
+} from '@test/terminalShop';
 
 const PAID = { outcome: 'paid', refundedCents: 0 };
-
-function createStore(terminal = { terminalId: TERMINAL_IDS[0] }) {
-  const store = new MemoryStore();
-  store.addProduct({ name: 'Despensa', priceCents: 10_000, stockMilli: 9000 });
-  store.setDocument('profile', 'current', { terminal });
-  return store;
-}
-
-function updateCharge(store, chargeId, getUpdate) {
-  store.setDocument('payments', chargeId, getUpdate(store.getDocument('payments', chargeId)) ?? {});
-  return { chargeId };
-}
-
-async function renderShop({ store = createStore(), ...options } = {}) {
-  const app = await renderApp({ store, ...options });
-  const callables = Object.assign(app.server.callables, {
-    createTerminalCharge: ({ chargeId, cartSaleId, amountCents }, memberId) =>
-      updateCharge(store, chargeId, () => buildCharge({ cartSaleId, amountCents, memberId })),
-    refreshTerminalCharge: ({ chargeId }) => ({ chargeId }),
-    cancelTerminalCharge: ({ chargeId, reason }) =>
-      updateCharge(store, chargeId, (charge) => abandonCharge(charge, reason)),
-    reportTerminalResult: ({ chargeId, isPaid }) =>
-      updateCharge(store, chargeId, (charge) => applyCashierReport(charge, isPaid)),
-    refundTerminalCharge: ({ chargeId, refundedCents }) =>
-      updateCharge(store, chargeId, () => ({ refundedCents })),
-    listTerminals: () => ({ terminalIds: TERMINAL_IDS }),
-  });
-  return { ...app, callables };
-}
-
-async function addProduct() {
-  await fillField('Buscar o escanear', 'despensa');
-  await press('Agregar Despensa');
-}
 
 async function openPayment(options?) {
   const app = await renderShop(options);
@@ -82,12 +43,6 @@ async function receiveResult(store, result) {
   const { id } = store.getDocuments('payments').at(-1);
   await act(async () => updateCharge(store, id, (charge) => applyOrderResult(charge, result)));
   await flushUpdates();
-}
-
-async function readSavedPayments(store) {
-  await screen.findByRole('button', { name: 'Nueva venta' });
-  await flushUpdates();
-  return store.getDocuments('sales').flatMap((sale) => sale.payments);
 }
 
 describe('Point', () => {
@@ -270,81 +225,6 @@ describe('Clip', () => {
 
     expect(screen.getByText('Falta este dato.')).toBeOnTheScreen();
   });
-});
-
-describe('a charge without a sale', () => {
-  async function renderWithCharge(store = createStore(), fields = {}) {
-    const { chargeId } = addApprovedCharge(store, fields);
-    await renderShop({ store });
-    return { store, getCharge: () => store.getDocument('payments', chargeId) };
-  }
-
-  const addSale = (store, options) =>
-    store.addSale({
-      shiftId: store.openShift(),
-      lines: [{ product: store.getDocuments('products')[0] }],
-      ...options,
-    });
-
-  test('is shown until it is refunded', async () => {
-    const { getCharge } = await renderWithCharge();
-    await press('Revisar');
-    await press('Devolver $100.00 a la tarjeta');
-    await press('Devolver');
-
-    expect(getCharge().refundedCents).toBe(10_000);
-    expect(screen.queryByText('$100.00 cobrados sin venta')).toBeNull();
-  });
-
-  test('pays the current cart', async () => {
-    const { store, getCharge } = await renderWithCharge();
-    await addProduct();
-    await press('Revisar');
-    await press('Usar en la venta actual');
-    await press('Abrir caja');
-    await press('Terminar venta');
-
-    expect(await readSavedPayments(store)).toMatchObject([{ chargeId: getCharge().id }]);
-  });
-
-  test('attaches to the sale that recorded it as a card payment', async () => {
-    const store = createStore();
-    const sale = addSale(store, { method: 'card' });
-    const { getCharge } = await renderWithCharge(store, { cartSaleId: sale.id });
-    await press('Revisar');
-    await press('Es el pago de Z-0001');
-
-    expect(getCharge().saleId).toBe(sale.id);
-  });
-
-  test('says when the customer paid twice', async () => {
-    const store = createStore();
-    await renderWithCharge(store, { cartSaleId: addSale(store, { method: 'cash' }).id });
-    await press('Revisar');
-
-    expect(screen.getByText(/el cliente pagó doble/)).toBeOnTheScreen();
-  });
-
-  test("is not shown to the owner while another member's sale is in progress", async () => {
-    await renderWithCharge(createStore(), { memberId: randomUUID() });
-
-    expect(screen.queryByRole('button', { name: 'Revisar' })).toBeNull();
-  });
-});
-
-test('voiding a Point sale offers its refund', async () => {
-  const store = createStore();
-  const lines = [{ product: store.getDocuments('products')[0] }];
-  store.addSale({ shiftId: store.openShift(), lines, payments: [addApprovedCharge(store)] });
-  await renderShop({ store });
-  await openMenuEntry('Historial de ventas');
-  await press(/Z-0001/);
-  await press('Cancelar venta');
-  await press('Sí, cancelar');
-  await press('Devolver $100.00 a la tarjeta');
-  await press('Devolver');
-
-  expect(screen.getByText('Se devolvieron $100.00 a la tarjeta del cliente.')).toBeOnTheScreen();
 });
 
 describe('settings', () => {

@@ -1,0 +1,39 @@
+import {
+  calculateRefundTotal,
+  countRefundablePayments,
+  type StoreDocument,
+} from '@marchante/domain';
+import { useQuery } from '@tanstack/react-query';
+
+import { getScopeFilters } from '@/sync/MemberCache';
+
+import { useWorkspace } from '../appContext';
+import { useDocuments } from '../useDocuments';
+import { useSyncStatus } from '../useSyncStatus';
+
+/**
+ * The charges that paid `sale`, each with the total that belongs to the customer. It downloads those that the
+ * phone no longer keeps. They are found by `saleId`, because a manual card payment does not name its charge.
+ */
+export function useSaleRefunds(sale: StoreDocument<'sales'>) {
+  const { backend, engine, member } = useWorkspace();
+  const isConnected = useSyncStatus((status) => status.isConnected);
+  const charges = useDocuments('payments').filter(({ saleId }) => saleId === sale.id);
+  useQuery({
+    queryKey: ['saleCharges', sale.id],
+    enabled: isConnected && charges.length < countRefundablePayments(sale),
+    async queryFn() {
+      const downloadedCharges = await backend.queryDocuments({
+        collection: 'payments',
+        filters: [...getScopeFilters('payments', member), ['saleId', '==', sale.id]],
+      });
+      await engine.cacheDocuments('payments', downloadedCharges);
+      return downloadedCharges;
+    },
+    gcTime: 0,
+  });
+  return charges.map((charge) => ({
+    charge,
+    refundTotalCents: calculateRefundTotal(charge, sale),
+  }));
+}
