@@ -2,53 +2,20 @@ import { randomUUID } from 'node:crypto';
 
 import { AppError, DAY_MS, getPresentations } from '@marchante/domain';
 
-import { buildCountPayload } from '@dev/memory/inventoryFixtures';
-import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildProductPayload } from '@dev/memory/payloads';
-import { MemoryServer } from '@test/MemoryServer';
-import { getDisplayedStock, getOrOpenShiftId, getSyncStatus, submitSale } from '@test/phoneActions';
-import { TestPhone } from '@test/TestPhone';
-
-let store, server, product, phones;
-
-async function openPhone(memberId) {
-  const phone = await new TestPhone(server).signIn(memberId);
-  phones.push(phone);
-  return phone;
-}
-
-async function openOfflinePhone(memberId) {
-  const phone = await openPhone(memberId);
-  phone.setConnected(false);
-  return phone;
-}
-
-async function reconnect(phone) {
-  phone.setConnected(true);
-  await phone.sync();
-}
-
-const sellPieces = (phone, pieceCount = 1) =>
-  submitSale(phone, { lines: [{ product, quantityMilli: pieceCount * 1000 }] });
-const editProduct = (phone, edits) =>
-  phone.workspace.submit('product.update', product.id, {
-    details: {},
-    presentations: {},
-    cost: null,
-    ...edits,
-  });
-const getServerStock = () => store.getDocument('stock', product.id).quantityMilli;
-const findStorageKey = (phone, pattern) =>
-  [...phone.storage.values.keys()].find((key) => pattern.test(key));
-
-beforeEach(() => {
-  store = new MemoryStore();
-  server = new MemoryServer(store);
-  product = store.addProduct({ name: 'Agua', priceCents: 600, costCents: 400, stockMilli: 48_000 });
-  phones = [];
-});
-
-afterEach(() => Promise.all(phones.map((phone) => phone.close())));
+import { getDisplayedStock, getSyncStatus, submitSale } from '@test/phoneActions';
+import {
+  editProduct,
+  findStorageKey,
+  getServerStock,
+  openOfflinePhone,
+  openPhone,
+  product,
+  reconnect,
+  sellPieces,
+  server,
+  store,
+} from '@test/syncFixture';
 
 describe('offline work', () => {
   test('a sale shows at once and survives a restart', async () => {
@@ -178,72 +145,6 @@ describe('uploading', () => {
   });
 });
 
-describe('a shared phone', () => {
-  let phone, cashierId;
-
-  beforeEach(async () => {
-    cashierId = store.addMember('cashier');
-    phone = await openPhone();
-    await phone.signIn(cashierId);
-    phone.setConnected(false);
-  });
-
-  const switchMember = async (memberId) => {
-    await phone.sessionStore.getState().activateMember(memberId);
-    await phone.sync();
-  };
-
-  test("hides the owner's queued sale from the cashier but deducts its stock", async () => {
-    await switchMember(store.ownerId);
-    await sellPieces(phone);
-    await switchMember(cashierId);
-
-    expect([
-      phone.workspace.documents.getDocuments('sales'),
-      getDisplayedStock(phone, product),
-    ]).toEqual([[], 47_000]);
-  });
-
-  test('restores the stock of a sale that the owner made and voided offline', async () => {
-    await switchMember(store.ownerId);
-    const saleId = await sellPieces(phone);
-    await phone.workspace.submit('saleVoid.create', saleId, {
-      shiftId: await getOrOpenShiftId(phone),
-    });
-    await switchMember(cashierId);
-
-    expect(getDisplayedStock(phone, product)).toBe(48_000);
-  });
-
-  test("keeps the cashier's shift totals when their sales upload under the owner", async () => {
-    await sellPieces(phone);
-    await switchMember(store.ownerId);
-    await reconnect(phone);
-    phone.setConnected(false);
-    await switchMember(cashierId);
-
-    expect(getSyncStatus(phone).queuedCount).toBe(0);
-    expect(phone.workspace.documents.getDocuments('shifts')).toMatchObject([
-      { totals: { sales: { cash: 600 } } },
-    ]);
-  });
-
-  test("uploads the owner's sale while the cashier's session is expired", async () => {
-    await sellPieces(phone);
-    await switchMember(store.ownerId);
-    await sellPieces(phone);
-    const { deliverUpload } = phone;
-    phone.deliverUpload = (uploadId, upload) =>
-      upload.authorId === cashierId
-        ? Promise.reject(new AppError('session_expired'))
-        : deliverUpload(uploadId, upload);
-    await reconnect(phone);
-
-    expect(store.getDocuments('sales')).toMatchObject([{ memberId: store.ownerId }]);
-    expect(getSyncStatus(phone)).toMatchObject({ queuedCount: 2, uploadError: 'session_expired' });
-  });
-});
-
 describe('a sale older than the history that was read online', () => {
   let phone, sale;
 
@@ -270,143 +171,5 @@ describe('a sale older than the history that was read online', () => {
     await phone.restart();
 
     expect(getCachedSale()).toBeUndefined();
-  });
-});
-
-describe('faults', () => {
-  test('full storage refuses a sale and changes nothing', async () => {
-    const phone = await openOfflinePhone();
-    await sellPieces(phone);
-    phone.storage.simulateFullDisk();
-
-    await expect(sellPieces(phone)).rejects.toMatchObject({ code: 'storage_failed' });
-    expect(getDisplayedStock(phone, product)).toBe(47_000);
-  });
-
-  test('full storage keeps uploaded sales queued and reports it', async () => {
-    const phone = await openOfflinePhone();
-    await sellPieces(phone);
-    phone.storage.simulateFullDisk();
-    await reconnect(phone);
-
-    expect(getSyncStatus(phone)).toMatchObject({ queuedCount: 2, uploadError: 'storage_failed' });
-    expect(getDisplayedStock(phone, product)).toBe(47_000);
-  });
-
-  test('a function that stops in the middle of an upload loses and doubles nothing', async () => {
-    const phone = await openOfflinePhone();
-    for (let index = 0; index < 5; index++) await sellPieces(phone);
-    let transactionCount = 0;
-    const runTransaction = server.runTransaction.bind(server);
-    server.runTransaction = (run) =>
-      ++transactionCount === 4
-        ? Promise.reject(new Error('The instance was stopped'))
-        : runTransaction(run);
-    await reconnect(phone);
-    await phone.sync();
-
-    expect([
-      store.getDocuments('sales').length,
-      getServerStock(),
-      getSyncStatus(phone).queuedCount,
-    ]).toEqual([5, 43_000, 0]);
-  });
-
-  test('a corrupt cache shard is downloaded again', async () => {
-    server.getTimeMs = () => Date.now() + DAY_MS;
-    const phone = await openPhone();
-    phone.storage.values.set(findStorageKey(phone, /cache\/products\/\d+$/), '[{"id":');
-    await phone.restart();
-
-    expect(phone.workspace.documents.getDocument('products', product.id).name).toBe('Agua');
-  });
-
-  test('a corrupt cache shard is reported while offline', async () => {
-    const phone = await openOfflinePhone();
-    phone.storage.values.set(findStorageKey(phone, /cache\/products\/\d+$/), '[{"id":');
-    await phone.restart();
-
-    expect(getSyncStatus(phone).hasDownloaded).toBe(false);
-  });
-
-  test('an unreadable outbox item is kept and reported', async () => {
-    const phone = await openOfflinePhone();
-    await editProduct(phone, { details: { name: 'Agua natural' } });
-    const storageKey = findStorageKey(phone, /outbox/);
-    phone.storage.values.set(storageKey, '{"id":');
-    await phone.restart();
-    await reconnect(phone);
-
-    expect([getSyncStatus(phone).unreadableCount, phone.storage.values.get(storageKey)]).toEqual([
-      1,
-      '{"id":',
-    ]);
-  });
-
-  test.each([-400, 400])(
-    'a phone clock that is %i days off still dates sales by the server',
-    async (dayCount) => {
-      const phone = await openPhone();
-      phone.clockOffsetMs = dayCount * DAY_MS;
-      await phone.sync();
-      const saleId = await sellPieces(phone);
-
-      expect(
-        Math.abs(phone.workspace.documents.getDocument('sales', saleId).createdAtMs - Date.now()),
-      ).toBeLessThan(DAY_MS / 24);
-      expect(getSyncStatus(phone).isClockWrong).toBe(true);
-    },
-  );
-
-  test.each([-400, 400])(
-    'a clock that jumps %i days while offline uploads a sale dated today',
-    async (dayCount) => {
-      const phone = await openOfflinePhone();
-      phone.clockOffsetMs = dayCount * DAY_MS;
-      await phone.restart();
-      const saleId = await sellPieces(phone);
-      await reconnect(phone);
-
-      expect(Math.abs(store.getDocument('sales', saleId).createdAtMs - Date.now())).toBeLessThan(
-        DAY_MS / 24,
-      );
-    },
-  );
-
-  test('a clock that jumps ahead while offline keeps a sale after the count before it', async () => {
-    const phone = await openOfflinePhone();
-    phone.clockOffsetMs = 400 * DAY_MS;
-    const countedAtMs = phone.workspace.clock.getTimeMs();
-    await phone.workspace.submit(
-      'count.create',
-      randomUUID(),
-      buildCountPayload({ product, quantityMilli: 10_000, countedAtMs }),
-    );
-    await sellPieces(phone, 2);
-    await reconnect(phone);
-
-    expect(getServerStock()).toBe(8000);
-  });
-
-  test('a clock that jumps ahead while offline deletes no history', async () => {
-    const phone = await openPhone();
-    const saleId = await sellPieces(phone);
-    await phone.sync();
-    phone.setConnected(false);
-    phone.clockOffsetMs = 400 * DAY_MS;
-    await phone.restart();
-
-    expect(phone.workspace.documents.getDocument('sales', saleId)).toBeDefined();
-  });
-
-  test('history older than 35 days leaves the phone', async () => {
-    const phone = await openPhone();
-    await sellPieces(phone);
-    await phone.sync();
-    server.getTimeMs = () => Date.now() + 40 * DAY_MS;
-    await phone.restart();
-    await phone.restart();
-
-    expect(findStorageKey(phone, /sales\/day/)).toBeUndefined();
   });
 });
