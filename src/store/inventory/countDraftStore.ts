@@ -1,5 +1,6 @@
 import {
   AppError,
+  appendAddition,
   countedQuantitySchema,
   isCountExpired,
   MAX_COUNT_LINE_COUNT,
@@ -111,9 +112,11 @@ export function createCountDraftStore(workspace: Workspace) {
       addQuantity(zoneKey, productId, deltaMilli) {
         const line = getLines(zoneKey).find((candidate) => candidate.productId === productId);
         const quantityMilli = toMilli(Math.max((line?.quantityMilli ?? 0) + deltaMilli, 0));
-        // An increment keeps `countedAtMs`, so that sales of the units already counted are still deducted.
-        const countedAtMs = line && deltaMilli > 0 ? line.countedAtMs : clock.getTimeMs();
-        return saveLine(zoneKey, { productId, quantityMilli, countedAtMs });
+        if (!line || deltaMilli <= 0) return get().setQuantity(zoneKey, productId, quantityMilli);
+
+        const addition = { quantityMilli: toMilli(deltaMilli), addedAtMs: clock.getTimeMs() };
+        const additions = appendAddition(line, addition);
+        return saveLine(zoneKey, { ...line, quantityMilli, additions });
       },
 
       removeLines(zoneKey, productIds) {

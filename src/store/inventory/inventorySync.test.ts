@@ -181,6 +181,20 @@ describe('a count in progress', () => {
     expectStockEverywhere(8000);
   });
 
+  test('counts once a delivery that another phone received before it was added to its line', async () => {
+    const draft = await getDraft(clerk);
+    advanceTime(60_000);
+    const { workspace } = await openOfflinePhone('stock');
+    const lines = [buildPurchaseLine(store, { product, quantityMilli: 24_000 })];
+    await workspace.submit('goodsReceipt.create', randomUUID(), buildReceiptPayload(store, lines));
+    advanceTime(60_000);
+    await draft.addQuantity(zoneIds.shelfId, product.id, 24_000);
+    await draft.applyCount(zoneIds.shelfId);
+
+    await syncInOrder(...phones);
+    expectStockEverywhere(34_000);
+  });
+
   test('assigns its products to the zone when it is applied', async () => {
     await countZone(clerk, zoneIds.storeroomId, 30_000);
 

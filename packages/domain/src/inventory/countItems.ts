@@ -18,6 +18,19 @@ const MAX_COUNT_LINE_AGE_MS = 7 * DAY_MS;
 export const isCountExpired = (line: CountedQuantity, nowMs: number) =>
   nowMs - line.countedAtMs > MAX_COUNT_LINE_AGE_MS;
 
+/** A future time would make stock ignore the movements until then. */
+function clampLineTimes({ additions, ...line }: CountedQuantity, nowMs: number): CountedQuantity {
+  const clampedLine = { ...line, countedAtMs: Math.min(line.countedAtMs, nowMs) };
+  if (!additions) return clampedLine;
+  return {
+    ...clampedLine,
+    additions: additions.map((addition) => ({
+      ...addition,
+      addedAtMs: Math.min(addition.addedAtMs, nowMs),
+    })),
+  };
+}
+
 export const countCreate = defineItemType({
   payloadSchema: z.object({
     countId: idSchema,
@@ -40,8 +53,7 @@ export const countCreate = defineItemType({
     const { countId, zoneId } = item.payload;
     const lines = item.payload.lines
       .filter((line) => !isCountExpired(line, item.createdAtMs))
-      // A future time would make stock ignore every sale until then.
-      .map((line) => ({ ...line, countedAtMs: Math.min(line.countedAtMs, item.createdAtMs) }));
+      .map((line) => clampLineTimes(line, item.createdAtMs));
     const products = evaluateCount({ zoneId, lines }, documents);
     // The variances depend on current stock, so a phone's copy is an estimate until the server's arrives.
     const movementLines = getCountMovementLines(products);

@@ -1,9 +1,15 @@
 import { z } from 'zod';
 
+import {
+  buildTimeline,
+  countAdditionSchema,
+  MAX_COUNT_ADDITION_COUNT,
+  sumAdditions,
+} from './countAdditions';
 import type { Stock, ZoneCount } from './documents';
 import { getProductZoneIds, type Zones } from './floorPlan';
 import { getZones } from './floorPlanItems';
-import { isIncludedInCount, type MovementTiming } from './stockChanges';
+import { addStockDelta, type StockDelta } from './stockChanges';
 import { groupBy } from '../core/arrays';
 import { idSchema, timestampSchema } from '../core/fieldSchemas';
 import { DAY_MS } from '../core/time';
@@ -22,11 +28,16 @@ export const COUNT_ROUND_DURATION_MS = DAY_MS;
 /** Takes the place of the zone id in a count of a product's total in the store. */
 export const WHOLE_STORE_KEY = 'store';
 
-export const countedQuantitySchema = z.object({
-  productId: idSchema,
-  quantityMilli: nonNegativeQuantitySchema,
-  countedAtMs: timestampSchema,
-});
+export const countedQuantitySchema = z
+  .object({
+    productId: idSchema,
+    /** The total, with the `additions`. */
+    quantityMilli: nonNegativeQuantitySchema,
+    /** The time of the first entry. */
+    countedAtMs: timestampSchema,
+    additions: z.array(countAdditionSchema).max(MAX_COUNT_ADDITION_COUNT).optional(),
+  })
+  .refine(({ quantityMilli, additions = [] }) => sumAdditions(additions) <= quantityMilli);
 export type CountedQuantity = z.infer<typeof countedQuantitySchema>;
 
 export type CountOutcome =
@@ -42,7 +53,7 @@ interface CountContext {
   requiredZoneKeys: string[];
   zones: Zones;
   /** The product's movements other than counts, back to the earliest count of the round. */
-  movements: (MovementTiming & { deltaMilli: Milli })[];
+  movements: StockDelta[];
 }
 
 const NO_STOCK: Stock = { quantityMilli: ZERO_MILLI, countedAtMs: null };
@@ -57,15 +68,28 @@ function addToRound(
   { zoneCounts = {} }: Stock,
   { line, zoneKey, requiredZoneKeys }: Omit<CountContext, 'movements'>,
 ): Record<string, ZoneCount> {
+  const { productId: _productId, ...zoneCount } = line;
   const wasComplete = requiredZoneKeys.every((key) => key in zoneCounts);
-  const round = {
-    ...(wasComplete ? {} : zoneCounts),
-    [zoneKey]: { quantityMilli: line.quantityMilli, countedAtMs: line.countedAtMs },
-  };
+  const round = { ...(wasComplete ? {} : zoneCounts), [zoneKey]: zoneCount };
   const expiryMs = Math.max(...getCountTimes(Object.values(round))) - COUNT_ROUND_DURATION_MS;
   return Object.fromEntries(
     Object.entries(round).filter(([, count]) => count.countedAtMs >= expiryMs),
   );
+}
+
+/** The stock that a complete round gives before any movement. `counts` includes `storeroomCounts`. */
+function buildCountedStock(counts: ZoneCount[], storeroomCounts: ZoneCount[]): Stock {
+  const salesFloorCounts = counts.filter((count) => !storeroomCounts.includes(count));
+  const stock = {
+    quantityMilli: sumMilli(counts.map((count) => count.quantityMilli)),
+    countedAtMs: getEarliestTime(salesFloorCounts) ?? getEarliestTime(storeroomCounts),
+    storeroomCountedAtMs: getEarliestTime(storeroomCounts),
+  };
+  const receivingCounts = storeroomCounts.length > 0 ? storeroomCounts : salesFloorCounts;
+  const additions = receivingCounts.flatMap((count) => count.additions ?? []);
+  return additions.length > 0
+    ? { ...stock, timeline: buildTimeline(stock.quantityMilli, additions) }
+    : stock;
 }
 
 function resolveCount(stock: Stock, context: CountContext): CountOutcome {
@@ -85,21 +109,16 @@ function resolveCount(stock: Stock, context: CountContext): CountOutcome {
     return { status: 'superseded' };
 
   const storeroomCounts = getCounts(requiredZoneKeys.filter((key) => zones[key]?.isStoreroom));
-  const salesFloorCounts = counts.filter((count) => !storeroomCounts.includes(count));
-  const cutoffs = {
-    countedAtMs: getEarliestTime(salesFloorCounts) ?? getEarliestTime(storeroomCounts),
-    storeroomCountedAtMs: getEarliestTime(storeroomCounts),
-  };
-  const countedMilli = sumMilli(counts.map((count) => count.quantityMilli));
-  const laterDeltas = movements
-    .filter((movement) => !isIncludedInCount(cutoffs, movement))
-    .map((movement) => movement.deltaMilli);
-  const quantityMilli = sumMilli([countedMilli, ...laterDeltas]);
+  const countedStock = buildCountedStock(counts, storeroomCounts);
+  const currentStock = movements.reduce(
+    (current, movement) => addStockDelta(current, movement) ?? current,
+    countedStock,
+  );
   return {
     status: 'applied',
-    stock: { quantityMilli, ...cutoffs, zoneCounts },
-    countedMilli,
-    varianceMilli: toMilli(quantityMilli - stock.quantityMilli),
+    stock: { ...currentStock, zoneCounts },
+    countedMilli: countedStock.quantityMilli,
+    varianceMilli: toMilli(currentStock.quantityMilli - stock.quantityMilli),
   };
 }
 

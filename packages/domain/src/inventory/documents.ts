@@ -1,3 +1,4 @@
+import type { CountAddition, CountTimeline } from './countAdditions';
 import type { CountedQuantity } from './countRules';
 import type { FloorPlanTemplate, Zones } from './floorPlan';
 import type { AdjustmentReason } from './stockAdjustment';
@@ -6,6 +7,7 @@ import type { Milli } from '../core/units';
 export interface ZoneCount {
   quantityMilli: Milli;
   countedAtMs: number;
+  additions?: CountAddition[];
 }
 
 /** Keyed by product id. A product without this document has no stock. */
@@ -17,6 +19,10 @@ export interface Stock {
   storeroomCountedAtMs?: number | null;
   /** The counts of the current round, by zone id. A round ends when every zone of the product is in it. */
   zoneCounts?: Record<string, ZoneCount>;
+  /** Present when the last count had additions, to place the movements that arrive after it. */
+  timeline?: CountTimeline;
+  /** An import has added the starting stock. */
+  isImported?: true;
 }
 
 export type StockMovementReason =

@@ -1,11 +1,13 @@
-import type { Stock, StockMovement, StockMovementLine, StockMovementReason } from './documents';
+import { addToTimeline, calculateTimelineStock, type CountTimeline } from './countAdditions';
+import type { Stock, StockMovement, StockMovementReason } from './documents';
 import { groupBy } from '../core/arrays';
 import { sumMilli, type Milli } from '../core/units';
 import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { ItemHeader } from '../outbox/item';
 
-export interface MovementTiming {
+export interface StockDelta {
   reason: StockMovementReason;
+  deltaMilli: Milli;
   createdAtMs: number;
 }
 
@@ -14,24 +16,35 @@ type MovementInput = Pick<StockMovement, 'reason' | 'lines' | 'adjustmentReason'
 };
 
 /** Whether the last count already includes a movement. Received goods are assumed to enter the storeroom. */
-export function isIncludedInCount(
-  stock: Pick<Stock, 'countedAtMs' | 'storeroomCountedAtMs'>,
-  { reason, createdAtMs }: MovementTiming,
-): boolean {
+function isIncludedInCount(stock: Stock, { reason, createdAtMs }: StockDelta): boolean {
   const cutoffMs =
     reason === 'receive' ? (stock.storeroomCountedAtMs ?? stock.countedAtMs) : stock.countedAtMs;
   return cutoffMs !== null && createdAtMs <= cutoffMs;
 }
 
-function addStockDelta(
-  { productId, deltaMilli }: StockMovementLine,
-  timing: MovementTiming,
-): DocumentChange {
-  return upsertDocument('stock', productId, (stock) => {
-    if (!stock) return { quantityMilli: deltaMilli, countedAtMs: null };
-    if (isIncludedInCount(stock, timing)) return undefined;
-    return { ...stock, quantityMilli: sumMilli([stock.quantityMilli, deltaMilli]) };
-  });
+/** The last count's timeline with the movement in it, when that falls between two of the count's entries. */
+function getChangedTimeline(
+  { timeline, storeroomCountedAtMs }: Stock,
+  { reason, deltaMilli, createdAtMs }: StockDelta,
+): CountTimeline | undefined {
+  // With a storeroom, the timeline is the storeroom's, which only deliveries affect.
+  if (!timeline || (storeroomCountedAtMs && reason !== 'receive')) return undefined;
+  // A void cancels its sale's outflow, and brings no goods.
+  return deltaMilli > 0 && reason !== 'void'
+    ? addToTimeline(timeline, createdAtMs, 'inflowMilli', deltaMilli)
+    : addToTimeline(timeline, createdAtMs, 'outflowMilli', -deltaMilli);
+}
+
+/** Returns undefined when the last count already includes the movement. */
+export function addStockDelta(stock: Stock | undefined, delta: StockDelta): Stock | undefined {
+  if (!stock) return { quantityMilli: delta.deltaMilli, countedAtMs: null };
+  if (isIncludedInCount(stock, delta)) return undefined;
+
+  const timeline = getChangedTimeline(stock, delta);
+  if (!timeline || !stock.timeline)
+    return { ...stock, quantityMilli: sumMilli([stock.quantityMilli, delta.deltaMilli]) };
+  const changeMilli = calculateTimelineStock(timeline) - calculateTimelineStock(stock.timeline);
+  return { ...stock, timeline, quantityMilli: sumMilli([stock.quantityMilli, changeMilli]) };
 }
 
 /** Records a movement without changing stock. A movement with no lines is not recorded. */
@@ -59,10 +72,17 @@ export function getStockChanges(item: ItemHeader, movement: MovementInput): Docu
       deltaMilli: sumMilli(group.map((line) => line.deltaMilli)),
     }))
     .filter((line) => line.deltaMilli !== 0);
-  const timing = { reason: movement.reason, createdAtMs: item.createdAtMs };
   return [
     ...getMovementRecordChanges(item, { ...movement, lines }),
-    ...lines.map((line) => addStockDelta(line, timing)),
+    ...lines.map(({ productId, deltaMilli }) =>
+      upsertDocument('stock', productId, (stock) =>
+        addStockDelta(stock, {
+          reason: movement.reason,
+          deltaMilli,
+          createdAtMs: item.createdAtMs,
+        }),
+      ),
+    ),
   ];
 }
 
