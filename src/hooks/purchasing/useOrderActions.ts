@@ -1,4 +1,5 @@
 import {
+  AppError,
   buildReceiptCosts,
   calculateOrderTotal,
   hasChangedFields,
@@ -54,8 +55,13 @@ export function useOrderActions() {
 
     deleteOrder: (orderId: string) => workspace.submit('purchaseOrder.delete', orderId, {}),
 
-    receiveGoods: ({ orderId, supplierId, lines, payingShiftId }: ReceiptInput) =>
-      workspace.submit('goodsReceipt.create', orderId ?? createId(), {
+    async receiveGoods({ orderId, supplierId, lines, payingShiftId }: ReceiptInput) {
+      // A refusal on the phone saves nothing, so its message differs from the server's.
+      const order = orderId ? documents.getDocument('purchaseOrders', orderId) : undefined;
+      if (payingShiftId && order?.status === 'received')
+        throw new AppError('paid_order_already_received');
+
+      return workspace.submit('goodsReceipt.create', orderId ?? createId(), {
         supplierId,
         lines,
         costs: canViewCost ? buildReceiptCosts(lines, documents, createId) : {},
@@ -64,8 +70,10 @@ export function useOrderActions() {
               shiftId: payingShiftId,
               amountCents: calculateOrderTotal(lines),
               reason: getPaymentReason(supplierId),
+              movementId: createId(),
             }
           : null,
-      }),
+      });
+    },
   };
 }

@@ -93,6 +93,8 @@ export const purchasing: typeof spanish = {
   },
   errors: {
     order_already_received: 'Another phone already received this order. Stock rose only once.',
+    order_already_received_payment_kept:
+      'Another phone already received this order. Stock rose only once, and your payment is recorded as a cash out.',
     paid_order_already_received:
       'Another phone already received this order. If you took cash, record it as a cash out.',
     order_not_editable: 'This order is already received and cannot change.',

@@ -92,6 +92,8 @@ export const purchasing = {
   errors: {
     order_already_received:
       'Este pedido ya se recibió en otro teléfono. Las existencias solo subieron una vez.',
+    order_already_received_payment_kept:
+      'Este pedido ya se recibió en otro teléfono. Las existencias solo subieron una vez, y tu pago quedó como salida de caja.',
     paid_order_already_received:
       'Este pedido ya se recibió en otro teléfono. Si sacaste efectivo, anótalo como salida de caja.',
     order_not_editable: 'Este pedido ya se recibió y no se puede cambiar.',

@@ -147,9 +147,9 @@ describe('receiving', () => {
     await waitFor(() => expect(getStockQuantity(soda.id, store)).toBe(30_000));
   });
 
-  test('pays from the open drawer', async () => {
+  async function receiveAndPay(options) {
     addOrder(store, { supplierId, lines });
-    await renderApp({ store });
+    const { phone } = await renderApp({ store, ...options });
     await openTab('Caja');
     await press('Abrir caja');
     await pressKeys('500');
@@ -159,8 +159,24 @@ describe('receiving', () => {
     await press('Recibir mercancía');
     await press('Pagar de la caja', 'switch');
     await press('Recibir $480.00');
+    return phone;
+  }
 
-    await waitFor(() => expect(calculateExpectedCash(store.getDocuments('shifts')[0])).toBe(2000));
+  const expectCash = (expectedCents) =>
+    waitFor(() =>
+      expect(store.getDocuments('shifts').map(calculateExpectedCash)).toEqual([expectedCents]),
+    );
+
+  test('pays from the open drawer', async () => {
+    await receiveAndPay();
+    await expectCash(2000);
+  });
+
+  test('keeps the payment when another phone received the order first', async () => {
+    const phone = await receiveAndPay({ isConnected: false });
+    store.applyItem('goodsReceipt.create', getOrder().id, buildReceiptPayload(store, lines));
+    await act(async () => phone.setConnected(true));
+    await expectCash(2000);
   });
 
   test('tells the second phone that the order was already received', async () => {

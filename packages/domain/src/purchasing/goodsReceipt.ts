@@ -6,8 +6,11 @@ import { PURCHASING_ACCESS } from './supplierItems';
 import { getCostChanges, newCostSchema } from '../catalog/productItems';
 import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { calculateBaseQuantity, positiveAmountSchema } from '../core/units';
-import { upsertDocument } from '../documents/changes';
+import { includesItem, upsertDocument, type DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import type { ErrorCode } from '../errors';
 import { getStockChanges } from '../inventory/stockChanges';
+import type { Item } from '../outbox/item';
 import { defineItemType } from '../outbox/itemType';
 import { getCashMovementChanges } from '../shifts/shiftItems';
 import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
@@ -20,12 +23,46 @@ const goodsReceiptSchema = z
     costs: z.record(idSchema, newCostSchema),
     /** Cash taken from the author's drawer. */
     payment: z
-      .object({ shiftId: idSchema, amountCents: positiveAmountSchema, reason: nameSchema })
+      .object({
+        shiftId: idSchema,
+        amountCents: positiveAmountSchema,
+        reason: nameSchema,
+        /** The cash movement's id. With it, the payment is recorded even when the receipt is rejected. */
+        movementId: idSchema.optional(),
+      })
       .nullable(),
   })
   .refine(({ lines, costs }) =>
     Object.keys(costs).every((productId) => lines.some((line) => line.productId === productId)),
   );
+
+type GoodsReceiptPayload = z.infer<typeof goodsReceiptSchema>;
+
+/** The receipt's payment as a `cashMovement.create` item. */
+function buildPaymentItem(item: Item<GoodsReceiptPayload>) {
+  if (!item.payload.payment) return undefined;
+  const { movementId = item.entityId, ...payment } = item.payload.payment;
+  const payload = { ...payment, direction: 'out' as const };
+  return { ...item, entity: 'cashMovement', entityId: movementId, payload };
+}
+
+function getPaymentChanges(
+  item: Item<GoodsReceiptPayload>,
+  documents: DocumentReader,
+): DocumentChange[] {
+  const paymentItem = buildPaymentItem(item);
+  if (!paymentItem) return [];
+  // The retry of a rejected receipt finds its payment already recorded.
+  const movement = documents.getDocument('cashMovements', paymentItem.entityId);
+  return movement && !includesItem(movement, item)
+    ? []
+    : getCashMovementChanges(paymentItem, documents);
+}
+
+function getDuplicateRejection({ payment }: GoodsReceiptPayload): ErrorCode {
+  if (!payment) return 'order_already_received';
+  return payment.movementId ? 'order_already_received_payment_kept' : 'paid_order_already_received';
+}
 
 /** `entityId` is the order id. With an id that no order has, the goods are received without one. */
 export const goodsReceiptCreate = defineItemType({
@@ -36,7 +73,7 @@ export const goodsReceiptCreate = defineItemType({
     const { lines, costs, payment } = item.payload;
     const permissions = documents.getDocument('members', item.authorId)?.permissions ?? [];
     if (documents.getDocument('purchaseOrders', item.entityId)?.status === 'received')
-      return payment ? 'paid_order_already_received' : 'order_already_received';
+      return getDuplicateRejection(item.payload);
     if (hasOversizedOrderLine(lines)) return 'order_line_too_large';
     if (Object.keys(costs).length > 0 && !permissions.includes('viewCost'))
       return 'permission_denied';
@@ -44,6 +81,8 @@ export const goodsReceiptCreate = defineItemType({
     if (!permissions.includes('moveCash')) return 'permission_denied';
     return getShiftRejection(item, payment.shiftId, documents);
   },
+
+  getMoneyItem: (item) => (item.payload.payment?.movementId ? buildPaymentItem(item) : undefined),
 
   getReviewReasons: ({ payload: { payment } }, documents) =>
     payment ? getShiftReviewReasons(payment.shiftId, documents) : [],
@@ -68,9 +107,7 @@ export const goodsReceiptCreate = defineItemType({
       })),
       ...getStockChanges(item, { reason: 'receive', lines: stockLines }),
       ...Object.entries(costs).flatMap(([productId, cost]) => getCostChanges(productId, cost)),
-      ...(payment
-        ? getCashMovementChanges({ ...item, payload: { ...payment, direction: 'out' } }, documents)
-        : []),
+      ...getPaymentChanges(item, documents),
     ];
   },
 });

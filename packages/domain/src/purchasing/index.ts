@@ -26,6 +26,7 @@ export const purchasingItemTypes = {
 
 export type PurchasingErrorCode =
   | 'order_already_received'
+  | 'order_already_received_payment_kept'
   | 'paid_order_already_received'
   | 'order_not_editable'
   | 'order_line_too_large'

@@ -170,6 +170,68 @@ describe('receiving', () => {
   });
 });
 
+describe('a receipt that paid 240 from a drawer of 500', () => {
+  function createPaidReceipt(paymentFields = { movementId: randomUUID() }) {
+    const { store, product, buildBoxes, receive } = createFixture();
+    const lines = [buildBoxes(1)];
+    const orderId = addOrder(store, { lines });
+    const shiftId = store.openShift(50_000);
+    const payment = { shiftId, amountCents: 24_000, reason: 'Pago', ...paymentFields };
+    return {
+      store,
+      product,
+      receiveElsewhere: () => receive(lines, { orderId }),
+      receiveAndPay: () => receive(lines, { orderId, payment }),
+      getExpectedCash: () => calculateExpectedCash(store.getDocument('shifts', shiftId)),
+    };
+  }
+
+  test('keeps its payment when the order was already received', () => {
+    const { receiveElsewhere, receiveAndPay, getExpectedCash } = createPaidReceipt();
+    receiveElsewhere();
+    expect(receiveAndPay()).toBe('order_already_received_payment_kept');
+    expect(getExpectedCash()).toBe(26_000);
+  });
+
+  test('adds no stock when the order was already received', () => {
+    const { store, product, receiveElsewhere, receiveAndPay } = createPaidReceipt();
+    receiveElsewhere();
+    receiveAndPay();
+    expect(getStockQuantity(product.id, store)).toBe(30_000);
+  });
+
+  test('pays once when its retry is rejected too', () => {
+    const { receiveElsewhere, receiveAndPay, getExpectedCash } = createPaidReceipt();
+    receiveElsewhere();
+    receiveAndPay();
+    receiveAndPay();
+    expect(getExpectedCash()).toBe(26_000);
+  });
+
+  test('keeps its payment after a downgrade', () => {
+    const { store, receiveAndPay, getExpectedCash } = createPaidReceipt();
+    store.setDocument('profile', 'current', { plan: 'free' });
+    expect(receiveAndPay()).toBe('plan_required');
+    expect(getExpectedCash()).toBe(26_000);
+  });
+
+  test('pays once when its retry is applied', () => {
+    const { store, receiveAndPay, getExpectedCash } = createPaidReceipt();
+    store.setDocument('profile', 'current', { plan: 'free' });
+    receiveAndPay();
+    store.setDocument('profile', 'current', { plan: 'basic' });
+    expect(receiveAndPay()).toBeNull();
+    expect(getExpectedCash()).toBe(26_000);
+  });
+
+  test('leaves the cash out to the member when it has no movementId', () => {
+    const { receiveElsewhere, receiveAndPay, getExpectedCash } = createPaidReceipt({});
+    receiveElsewhere();
+    expect(receiveAndPay()).toBe('paid_order_already_received');
+    expect(getExpectedCash()).toBe(50_000);
+  });
+});
+
 describe('a received order', () => {
   function createReceivedOrder() {
     const { store, buildBoxes, receive } = createFixture();
