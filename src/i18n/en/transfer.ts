@@ -50,10 +50,11 @@ export const transfer: typeof spanish = {
       '{{field}}: “{{value}}” has damaged letters. Correct them and save the file as .xlsx.',
     truncated_code:
       '{{field}}: Excel rounded the code to “{{value}}” (scientific notation) and digits were lost. Format the column as text and enter it again.',
-    unsupported_unit: '{{field}}: “{{value}}” is neither piece nor kilo.',
+    unsupported_unit:
+      '{{field}}: “{{value}}” does not say what quantity the price is for. Write piece, kilo, litre, box or similar.',
     fractional_pieces:
       'The stock ({{value}}) has decimals. Add a “Unit” column that says piece or kilo.',
-    unit_mismatch: 'You already have it with another unit. Piece and kilo cannot be swapped.',
+    unit_mismatch: 'You already have it with another unit, and the unit cannot change.',
     duplicate_code: '{{field}}: “{{value}}” is already in row {{otherRow}}.',
     duplicate_product: 'It repeats the product in row {{otherRow}}.',
     code_in_use: 'The code {{value}} already belongs to {{otherName}}.',

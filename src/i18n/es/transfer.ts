@@ -49,10 +49,11 @@ export const transfer = {
       '{{field}}: «{{value}}» tiene letras dañadas. Corrígelas y guarda el archivo como .xlsx.',
     truncated_code:
       '{{field}}: Excel redondeó el código a «{{value}}» (notación científica) y se perdieron dígitos. Dale formato de texto a la columna y escríbelo de nuevo.',
-    unsupported_unit: '{{field}}: «{{value}}» no es pieza ni kilo.',
+    unsupported_unit:
+      '{{field}}: «{{value}}» no dice por qué cantidad es el precio. Escribe pieza, kilo, litro, caja o algo parecido.',
     fractional_pieces:
       'Las existencias ({{value}}) tienen decimales. Agrega una columna «Unidad» que diga pieza o kilo.',
-    unit_mismatch: 'Ya lo tienes con otra unidad. No se puede cambiar entre pieza y kilo.',
+    unit_mismatch: 'Ya lo tienes con otra unidad, y la unidad no se puede cambiar.',
     duplicate_code: '{{field}}: «{{value}}» ya está en la fila {{otherRow}}.',
     duplicate_product: 'Repite el producto de la fila {{otherRow}}.',
     code_in_use: 'El código {{value}} ya es de {{otherName}}.',

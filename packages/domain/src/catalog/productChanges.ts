@@ -35,10 +35,11 @@ export function buildNewCost(costCents: Cents | null, createId: CreateId): NewCo
 export function buildProductCreate(
   product: { details: ProductDetails; costCents: Cents | null; stockMilli: Milli | null },
   createId: CreateId,
-): ProductChange {
+  productId = createId(),
+): Extract<ProductChange, { op: 'create' }> {
   return {
     op: 'create',
-    productId: createId(),
+    productId,
     details: product.details,
     cost: buildNewCost(product.costCents, createId),
     startingStockMilli: (product.details.tracksStock && product.stockMilli) || ZERO_MILLI,

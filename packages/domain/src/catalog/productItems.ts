@@ -3,10 +3,16 @@ import { z } from 'zod';
 import { presentationSchema, productDetailsSchema, type ProductDetails } from './product';
 import { idSchema } from '../core/fieldSchemas';
 import { priceSchema, signedQuantitySchema } from '../core/units';
-import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
+import {
+  createDocument,
+  includesItem,
+  updateDocument,
+  upsertDocument,
+  type DocumentChange,
+} from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { ErrorCode } from '../errors';
-import { getStockChanges } from '../inventory/stockChanges';
+import { addStockDelta, getMovementRecordChanges } from '../inventory/stockChanges';
 import type { ItemHeader } from '../outbox/item';
 import { defineItemType } from '../outbox/itemType';
 
@@ -48,6 +54,8 @@ const newProductSchema = z.object({
   details: productDetailsSchema,
   cost: newCostSchema.nullable(),
   startingStockMilli: signedQuantitySchema,
+  /** The id is derived from a file's row. When another phone has imported that row, its product stands. */
+  isImported: z.literal(true).optional(),
 });
 export type NewProduct = z.infer<typeof newProductSchema>;
 
@@ -70,7 +78,7 @@ function getStateRejection(
   documents: DocumentReader,
 ): ErrorCode | undefined {
   const product = documents.getDocument('products', change.productId);
-  if (change.op === 'create') return product && 'duplicate_id';
+  if (change.op === 'create') return product && !change.isImported ? 'duplicate_id' : undefined;
   if (!product) return 'not_found';
   const presentations = editPresentations(product.presentations, change.presentations);
   return presentations ? undefined : 'invalid_presentation_count';
@@ -89,32 +97,71 @@ function getRejection(
   return rejection ?? (setsHiddenCost ? 'permission_denied' : undefined);
 }
 
-function getDetailsChange(change: ProductChange): DocumentChange {
-  if (change.op === 'create')
-    return createDocument('products', change.productId, {
-      ...change.details,
-      costVersionId: null,
-      zoneIds: [],
-    });
-  return updateDocument('products', change.productId, (product) => ({
-    ...change.details,
-    presentations:
-      editPresentations(product.presentations, change.presentations) ?? product.presentations,
-  }));
+type ProductCreation = Extract<ProductChange, { op: 'create' }>;
+
+function getCreationChanges({ productId, details, cost }: ProductCreation): DocumentChange[] {
+  const creation = createDocument('products', productId, {
+    ...details,
+    costVersionId: null,
+    zoneIds: [],
+  });
+  if (!cost) return [creation];
+  const { versionId, costCents } = cost;
+  return [
+    creation,
+    // The version is stored even when the product keeps another, because the phone's sales refer to it.
+    createDocument('costVersions', versionId, { productId, costCents }),
+    updateDocument('products', productId, (product) =>
+      product.costVersionId ? undefined : { costVersionId: versionId },
+    ),
+  ];
 }
 
-function getChanges(item: ItemHeader, changes: ProductChange[]): DocumentChange[] {
+function getProductChanges(change: ProductChange): DocumentChange[] {
+  if (change.op === 'create') return getCreationChanges(change);
   return [
-    ...changes.map(getDetailsChange),
-    ...changes.flatMap(({ productId, cost }) => (cost ? getCostChanges(productId, cost) : [])),
-    ...getStockChanges(item, {
-      reason: 'initial',
-      lines: changes.flatMap((change) =>
-        change.op === 'create'
-          ? [{ productId: change.productId, deltaMilli: change.startingStockMilli }]
-          : [],
-      ),
-    }),
+    updateDocument('products', change.productId, (product) => ({
+      ...change.details,
+      presentations:
+        editPresentations(product.presentations, change.presentations) ?? product.presentations,
+    })),
+    ...(change.cost ? getCostChanges(change.productId, change.cost) : []),
+  ];
+}
+
+function addStartingStock(
+  { createdAtMs }: ItemHeader,
+  { productId, startingStockMilli: deltaMilli, isImported }: ProductCreation,
+): DocumentChange {
+  return upsertDocument('stock', productId, (stock) => {
+    // A phone can download the other import's stock while its own item is still queued.
+    if (stock?.isImported) return undefined;
+    const changedStock = addStockDelta(stock, { reason: 'initial', deltaMilli, createdAtMs });
+    return changedStock && isImported ? { ...changedStock, isImported } : changedStock;
+  });
+}
+
+function getChanges(
+  item: ItemHeader,
+  changes: ProductChange[],
+  documents: DocumentReader,
+): DocumentChange[] {
+  function isCreatedByItem(productId: string): boolean {
+    const product = documents.getDocument('products', productId);
+    return !product || includesItem(product, item);
+  }
+
+  const stockedCreations = changes
+    .filter((change) => change.op === 'create')
+    .filter((change) => change.startingStockMilli !== 0 && isCreatedByItem(change.productId));
+  const lines = stockedCreations.map(({ productId, startingStockMilli }) => ({
+    productId,
+    deltaMilli: startingStockMilli,
+  }));
+  return [
+    ...changes.flatMap(getProductChanges),
+    ...getMovementRecordChanges(item, { reason: 'initial', lines }),
+    ...stockedCreations.map((change) => addStartingStock(item, change)),
   ];
 }
 
@@ -127,7 +174,8 @@ function defineProductItemType<Payload>(
     access: { permission: 'editCatalog' },
     getRejection: (item, documents) =>
       getRejection(item, listChanges(item.payload, item.entityId), documents),
-    getChanges: (item) => getChanges(item, listChanges(item.payload, item.entityId)),
+    getChanges: (item, documents) =>
+      getChanges(item, listChanges(item.payload, item.entityId), documents),
   });
 }
 

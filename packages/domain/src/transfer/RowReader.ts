@@ -47,7 +47,7 @@ export class RowReader {
   constructor(
     readonly source: ImportRow,
     private readonly mapping: ColumnMapping,
-    private readonly decimalSeparator: DecimalSeparator | undefined,
+    private readonly decimalSeparators: Record<NumberKind, DecimalSeparator | undefined>,
   ) {}
 
   createError(reason: SkipReason, field: ImportField): SkipError {
@@ -117,8 +117,14 @@ export class RowReader {
       : toCents(this.checkRange(field, pesos * 100, 0, MAX_PRICE_CENTS));
   }
 
-  readQuantity(field: ImportField, kind: NumberKind, minMilli: number): Milli | undefined {
-    const quantity = this.readNumber(field, kind);
+  /** `text` defaults to the field's own. */
+  readQuantity(
+    field: ImportField,
+    kind: NumberKind,
+    minMilli: number,
+    text?: string,
+  ): Milli | undefined {
+    const quantity = this.readNumber(field, kind, text);
     return quantity === undefined
       ? undefined
       : toMilli(this.checkRange(field, quantity * 1000, minMilli, MAX_QUANTITY_MILLI));
@@ -142,7 +148,7 @@ export class RowReader {
     const cell = this.getCell(field);
     if (typeof cell === 'number') return cell;
     if (text === undefined) return undefined;
-    const number = parseSheetNumber(text.normalize('NFKC'), kind, this.decimalSeparator);
+    const number = parseSheetNumber(text.normalize('NFKC'), kind, this.decimalSeparators[kind]);
     if (typeof number !== 'number') throw this.createError(number, field);
     return number;
   }

@@ -1,3 +1,4 @@
+import { deriveId, deriveUnusedId } from './derivedId';
 import type { ColumnMapping } from './importColumns';
 import type { ImportTable } from './importTable';
 import { indexCatalog, matchProducts, type CatalogIndex } from './matchProducts';
@@ -21,7 +22,7 @@ import {
   type CreateId,
 } from '../catalog/productChanges';
 import type { ProductChange } from '../catalog/productItems';
-import { getAllBarcodes } from '../catalog/productLists';
+import { getAllBarcodes, getDefaultPresentation } from '../catalog/productLists';
 import { formatQuantityInput } from '../core/numberText';
 import { foldText } from '../core/text';
 import { ONE_UNIT, ZERO_CENTS, type Cents } from '../core/units';
@@ -56,8 +57,8 @@ export interface ImportPlan {
 /** Updates the presentations that have the file's labels and adds the others. It removes none. */
 function mergePresentations(
   imported: ImportedProduct,
-  current: Product | undefined,
-  { createId, unitLabels }: ImportContext,
+  { productId, current }: { productId: string; current: Product | undefined },
+  { unitLabels }: ImportContext,
 ): ProductDetails['presentations'] {
   const [{ label, priceCents }] = imported.presentations;
   if (current && label === undefined)
@@ -81,9 +82,13 @@ function mergePresentations(
     } else {
       if (fields.priceCents === undefined && !imported.fields.isOpenPrice)
         throw new SkipError({ reason: 'missing_price' });
-      presentations[createId()] = {
+      const id = deriveUnusedId(
+        `${productId}/${fields.label ?? ''}`,
+        (other) => other in presentations,
+      );
+      presentations[id] = {
         kind: BASE_PRESENTATION_KINDS[baseUnit],
-        label: unitLabels[baseUnit],
+        label: imported.unit?.label ?? unitLabels[baseUnit],
         factorMilli: ONE_UNIT,
         priceCents: ZERO_CENTS,
         barcode: null,
@@ -120,7 +125,11 @@ function checkDetails(
 
 function buildChange(
   { fields, costCents, stockMilli }: ImportedProduct,
-  { details, current }: Pick<PlannedProduct, 'details' | 'current'>,
+  {
+    productId,
+    details,
+    current,
+  }: Pick<PlannedProduct, 'details' | 'current'> & { productId: string },
   { getCost, createId }: ImportContext,
 ): ProductChange | undefined {
   if (current) {
@@ -133,14 +142,42 @@ function buildChange(
   }
   if (!fields.baseUnit && stockMilli && stockMilli % ONE_UNIT !== 0)
     throw new SkipError({ reason: 'fractional_pieces', value: formatQuantityInput(stockMilli) });
-  return buildProductCreate(
+  const creation = buildProductCreate(
     { details, costCents: costCents ?? null, stockMilli: stockMilli ?? null },
-    createId,
+    () => deriveId(`${productId}/cost:${costCents}`),
+    productId,
   );
+  return { ...creation, isImported: true };
+}
+
+/** What tells a new product from the others, from the most to the least certain. */
+function getIdentityKey({ sourceId, barcodes: [barcode], fields }: ImportedProduct): string {
+  if (sourceId) return `id:${sourceId}`;
+  if (barcode) return `barcode:${barcode}`;
+  // Unrelated files can number their products alike, so an SKU counts only with its name.
+  return `name:${foldText(fields.name ?? '')}/sku:${fields.sku ?? ''}`;
+}
+
+/** Returns a function that gives a new product the id that another phone would give to the same row. */
+function createProductIdAllocator({ byId }: CatalogIndex) {
+  const allocatedIds = new Set<string>();
+  return (imported: ImportedProduct): string => {
+    const key = `${imported.fields.baseUnit ?? 'piece'}/${getIdentityKey(imported)}`;
+    const productId = deriveUnusedId(key, (id) => byId.has(id) || allocatedIds.has(id));
+    allocatedIds.add(productId);
+    return productId;
+  };
+}
+
+/** A price by the dozen must not replace that of a product sold by the piece. */
+function checkUnit({ unit, presentations }: ImportedProduct, current: Product | undefined): void {
+  if (!current || unit?.kind !== 'multiple' || presentations[0].label !== undefined) return;
+  if (foldText(getDefaultPresentation(current).label) !== foldText(unit.label))
+    throw new SkipError({ reason: 'unit_mismatch' });
 }
 
 /** Returns a function that gives one `variant` field to each product, joining the models that the store has. */
-function createVariantBuilder(matches: Map<ImportedProduct, Product>, createId: CreateId) {
+function createVariantBuilder(matches: Map<ImportedProduct, Product>) {
   const groupIdsByKey = new Map<string, string>();
   for (const [{ variant }, product] of matches)
     if (variant && product.variant) groupIdsByKey.set(variant.groupKey, product.variant.groupId);
@@ -151,7 +188,10 @@ function createVariantBuilder(matches: Map<ImportedProduct, Product>, createId: 
   ): ProductDetails['variant'] => {
     if (!variant) return current?.variant ?? null;
     const { groupKey, ...fields } = variant;
-    const groupId = current?.variant?.groupId ?? groupIdsByKey.get(groupKey) ?? createId();
+    const groupId =
+      current?.variant?.groupId ??
+      groupIdsByKey.get(groupKey) ??
+      deriveId(`model:${groupKey}/${foldText(fields.groupName)}`);
     groupIdsByKey.set(groupKey, groupId);
     return { ...fields, groupId };
   };
@@ -172,26 +212,29 @@ export function planImport(
     products.map(({ product }) => product),
     index,
   );
-  const buildVariant = createVariantBuilder(matches, context.createId);
+  const buildVariant = createVariantBuilder(matches);
+  const allocateProductId = createProductIdAllocator(index);
 
   function planProduct(imported: ImportedProduct): PlannedProduct {
     const current = matches.get(imported);
     const name = imported.fields.name ?? current?.name;
     if (!name) throw new SkipError({ reason: 'missing_name' });
+    checkUnit(imported, current);
+    const productId = current?.id ?? allocateProductId(imported);
     const details: ProductDetails = {
       ...(current ?? DEFAULT_PRODUCT_DETAILS),
       ...imported.fields,
       name,
       barcodes: [...new Set([...(current?.barcodes ?? []), ...imported.barcodes])],
       variant: buildVariant(imported, current),
-      presentations: mergePresentations(imported, current, context),
+      presentations: mergePresentations(imported, { productId, current }, context),
     };
     checkDetails(details, current, index);
     return {
       row: imported.row,
       details,
       current,
-      change: buildChange(imported, { details, current }, context),
+      change: buildChange(imported, { productId, details, current }, context),
     };
   }
 

@@ -1,5 +1,12 @@
 import { NO_PATTERN, YES_PATTERN, type Keywords, type RowReader } from './RowReader';
 import { restoreBarcodes } from './sheetCodes';
+import {
+  getBaseUnit,
+  readStockQuantity,
+  readStockUnit,
+  readUnit,
+  type SheetUnit,
+} from './sheetUnits';
 import { SkipError } from './skippedRow';
 import {
   MAX_CATEGORY_LENGTH,
@@ -29,6 +36,8 @@ export interface ImportedProduct {
   sourceId: string | undefined;
   fields: Partial<Omit<ProductDetails, 'barcodes' | 'presentations' | 'variant'>>;
   barcodes: string[];
+  /** What one piece is, when the file names something else: a roll, a dozen, a litre. */
+  unit: { kind: SheetUnit; label: string } | undefined;
   variant: (VariantOptions & { groupKey: string; groupName: string }) | undefined;
   presentations: [ImportedPresentation, ...ImportedPresentation[]];
   costCents: Cents | undefined;
@@ -40,14 +49,6 @@ const MAX_NAME_LENGTH = nameSchema.maxLength ?? Infinity;
 
 /** A space or a slash can also be part of one code, so it separates only two whole barcodes. */
 const BARCODE_SEPARATOR = /[|,;]|(?<=\d{8})[ /]+(?=\d{8})/;
-
-const UNIT_KEYWORDS: Keywords<BaseUnit> = [
-  ['kg', /^(a |por )?(kgs?|kgm|kilos?|kilogramo?s?|granel|peso|weight)( [\d.]+)?$/],
-  [
-    'piece',
-    /^(por )?(p[zc]a?s?|pieza|piece|h87|unidad(es)?|unit|u|each|per item|paq|paquete|pack|kit|caja|box|bolsa|botella|lata|frasco|sobre|par(es)?|servicio)s?( [\d.]+)?$/,
-  ],
-];
 
 const TAX_KEYWORDS: Keywords<TaxRate> = [
   ['iva16', /^(iva )?(16([.,]0+)? ?%?|0?[.,]160*)$/],
@@ -74,12 +75,6 @@ function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
 
 const hasVariablePrice = (reader: RowReader) =>
   /^(variable|libre)$/.test(reader.getWord('price') ?? '');
-
-function readBaseUnit(reader: RowReader): BaseUnit | undefined {
-  const isSoldByWeight = reader.readBoolean('isSoldByWeight');
-  if (isSoldByWeight !== undefined) return isSoldByWeight ? 'kg' : 'piece';
-  return reader.readKeyword('unit', UNIT_KEYWORDS, 'unsupported_unit');
-}
 
 function readBarcodes(reader: RowReader, field: 'barcode' | 'presentationBarcode'): string[] {
   const codes = (reader.readCode(field)?.split(BARCODE_SEPARATOR) ?? [])
@@ -141,7 +136,8 @@ export function readProduct(
 ): ImportedProduct {
   const presentation = readPresentation(reader);
   const { name, variant } = readIdentity(reader, modelReader);
-  const baseUnit = readBaseUnit(reader) ?? readBaseUnit(modelReader) ?? headerUnit;
+  const unit = readUnit(reader) ?? readUnit(modelReader) ?? readStockUnit(reader);
+  const baseUnit = unit ? getBaseUnit(unit.kind) : headerUnit;
   const sourceId = reader.getText('productId');
   const sku = reader.readText('sku', MAX_CODE_LENGTH, reader.readCode('sku'));
   const barcodes = readBarcodes(reader, 'barcode');
@@ -158,12 +154,15 @@ export function readProduct(
   // eleventa writes N/A as the stock of an untracked product.
   const isStockInapplicable = reader.getWord('stock') === 'n/a';
   const readStock = (field: 'stock' | 'lowStock', minMilli: number) =>
-    isStockInapplicable ? undefined : reader.readQuantity(field, baseUnit ?? 'piece', minMilli);
+    isStockInapplicable
+      ? undefined
+      : readStockQuantity(reader, field, unit?.kind ?? headerUnit, minMilli);
 
   return {
     row: reader.source.row,
     sourceId,
     barcodes,
+    unit: unit?.label ? { kind: unit.kind, label: unit.label } : undefined,
     variant,
     presentations: [presentation],
     // Other programs export an unknown cost as 0.

@@ -1,4 +1,4 @@
-import { hasWeightHeader, type ColumnMapping } from './importColumns';
+import { hasWeightHeader, type ColumnMapping, type ImportField } from './importColumns';
 import type { ImportTable } from './importTable';
 import { readPresentation, readProduct, type ImportedProduct } from './readProduct';
 import { RowReader } from './RowReader';
@@ -7,7 +7,8 @@ import { getSkipCause, SkipError, type SkipCause, type SkippedRow } from './skip
 import { groupBy } from '../core/arrays';
 import { foldText } from '../core/text';
 
-const NUMERIC_FIELDS = ['price', 'cost', 'stock', 'lowStock'] as const;
+const MONEY_FIELDS = ['price', 'cost'] as const;
+const QUANTITY_FIELDS = ['stock', 'lowStock'] as const;
 
 export interface ProductRows {
   product: ImportedProduct;
@@ -33,11 +34,17 @@ export function skipRows(
 }
 
 function createReaders({ rows }: ImportTable, mapping: ColumnMapping): RowReader[] {
-  const columnIndexes = NUMERIC_FIELDS.flatMap((field) => mapping[field] ?? []);
-  const decimalSeparator = detectDecimalSeparator(
-    columnIndexes.flatMap((columnIndex) => rows.map(({ cells }) => cells[columnIndex] ?? '')),
-  );
-  return rows.map((row) => new RowReader(row, mapping, decimalSeparator));
+  const detectSeparator = (fields: readonly ImportField[]) =>
+    detectDecimalSeparator(
+      fields
+        .flatMap((field) => mapping[field] ?? [])
+        .flatMap((columnIndex) => rows.map(({ cells }) => cells[columnIndex] ?? '')),
+    );
+  const fileSeparator = detectSeparator([...MONEY_FIELDS, ...QUANTITY_FIELDS]);
+  // People who write prices with a point can still write weights with a comma.
+  const weightSeparator = fileSeparator ?? detectSeparator(QUANTITY_FIELDS);
+  const separators = { money: fileSeparator, piece: fileSeparator, kg: weightSeparator };
+  return rows.map((row) => new RowReader(row, mapping, separators));
 }
 
 /** An export has one row per presentation, and the rows of a product share its id and name. */

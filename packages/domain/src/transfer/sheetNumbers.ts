@@ -5,7 +5,7 @@ export type DecimalSeparator = '.' | ',';
 export type NumberKind = 'money' | BaseUnit;
 
 /** `1,250` and `1.250` read as both 1.25 and 1250. */
-const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}([.,])\d{3}$/;
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const NUMBER_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}(,\d{3})+)(\.\d*)?(e[+-]?\d+)?$/i,
   ',': /^(\d*|[1-9]\d{0,2}(\.\d{3})+)(,\d*)?(e[+-]?\d+)?$/i,
@@ -43,12 +43,15 @@ export function detectDecimalSeparator(cells: readonly SheetCell[]): DecimalSepa
 
 /** The decimal separator to read an ambiguous number with, or undefined when the file does not settle it. */
 function resolveSeparator(
-  writtenSeparator: string,
+  digits: string,
   kind: NumberKind,
   fileSeparator: DecimalSeparator | undefined,
 ): DecimalSeparator | undefined {
+  const writtenSeparator = digits.includes(',') ? ',' : '.';
   switch (kind) {
     case 'kg': {
+      // No small shop holds ten tonnes of one product.
+      if (digits.indexOf(writtenSeparator) > 1) return writtenSeparator;
       // Weights have three decimals far more often than they reach thousands.
       const separator = fileSeparator ?? '.';
       return writtenSeparator === separator ? separator : undefined;
@@ -66,10 +69,10 @@ export function parseSheetNumber(
   fileSeparator: DecimalSeparator | undefined,
 ): number | 'invalid_number' | 'ambiguous_number' {
   const { sign, digits } = splitSign(text);
-  const writtenSeparator = AMBIGUOUS_NUMBER.exec(digits)?.[1];
-  const separator = writtenSeparator
-    ? resolveSeparator(writtenSeparator, kind, fileSeparator)
+  const isAmbiguous = AMBIGUOUS_NUMBER.test(digits);
+  const separator = isAmbiguous
+    ? resolveSeparator(digits, kind, fileSeparator)
     : getOwnSeparator(digits);
-  if (!separator) return writtenSeparator ? 'ambiguous_number' : 'invalid_number';
+  if (!separator) return isAmbiguous ? 'ambiguous_number' : 'invalid_number';
   return sign * Number(digits.replace(separator === '.' ? /,/g : /\./g, '').replace(',', '.'));
 }
