@@ -6,6 +6,7 @@ import {
   type PendingRow,
 } from '@/store/sync/pendingRows';
 
+import { usePhoneRegistration } from './usePhoneRegistration';
 import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';
 
@@ -19,22 +20,36 @@ export function useQueuedRowCount(): number {
 export function usePendingUploads() {
   const { outbox, engine, member } = useWorkspace();
   const isOwner = usePermission('manageStore');
+  const registerPhone = usePhoneRegistration();
   const [items, setItems] = useState(() => [...outbox.getItems()]);
 
   useEffect(() => outbox.subscribe(() => setItems([...outbox.getItems()])), [outbox]);
 
   const allRows = useMemo(() => buildPendingRows(items), [items]);
   const rows = isOwner ? allRows : allRows.filter(({ item }) => item.authorId === member.id);
+  const unregisteredAuthorIds = new Set(
+    items
+      .filter((item) => item.isRejected && item.lastError === 'phone_not_registered')
+      .map((item) => item.authorId),
+  );
+  const needsRegistration = unregisteredAuthorIds.size > 0;
 
   return {
     rows,
+    /** Whether the server has refused items from this phone. `retryAll` then registers it first. */
+    needsRegistration,
     /** The rows of other members on a shared phone, whose content the active member may not see. */
     hiddenRowCount: allRows.length - rows.length,
     canDiscard: isOwner,
     discardItem: (itemId: string) => outbox.remove([itemId]),
     async retryAll(): Promise<void> {
-      await outbox.requeueRejected();
-      await engine.syncNow();
+      try {
+        if (needsRegistration) await registerPhone(unregisteredAuthorIds);
+      } finally {
+        // One author's expired token must not hold back the items of the others.
+        await outbox.requeueRejected();
+        await engine.syncNow();
+      }
     },
   };
 }

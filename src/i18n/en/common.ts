@@ -106,7 +106,7 @@ export const common: typeof spanish = {
     item_too_large: 'The change is too large. Split it into parts.',
     unsupported_schema_version:
       'The server does not accept this version yet. The change is still saved.',
-    phone_not_registered: 'This phone is not registered. Sign in again.',
+    phone_not_registered: 'This phone is not registered.',
     duplicate_id: 'This was already saved.',
     not_found: 'What you are changing no longer exists.',
     rate_limited: 'Too many attempts. Wait a few minutes.',

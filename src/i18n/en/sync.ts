@@ -18,7 +18,14 @@ export const sync: typeof spanish = {
     '{{count}} saved changes cannot be read. They stay on the phone: do not uninstall the app, and compare your last close with your receipts.',
   otherMembers_one: 'This phone holds {{count}} change by another member.',
   otherMembers_other: 'This phone holds {{count}} changes by other members.',
+  unregistered: {
+    title: 'Register this phone again',
+    message:
+      'The store does not recognize it. Your changes are still here, and upload once you do.',
+    action: 'Register and retry',
+  },
   empty: {
+    noUploadsTitle: 'Nothing to upload',
     title: 'Everything is up to date',
     message: 'What you do with no signal appears here until it uploads.',
   },

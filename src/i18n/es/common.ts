@@ -103,7 +103,7 @@ export const common = {
     invalid_item: 'El cambio tiene datos que no son válidos.',
     item_too_large: 'El cambio es demasiado grande. Divídelo en partes.',
     unsupported_schema_version: 'El servidor aún no acepta esta versión. El cambio sigue guardado.',
-    phone_not_registered: 'Este teléfono no está registrado. Vuelve a entrar.',
+    phone_not_registered: 'Este teléfono no está registrado.',
     duplicate_id: 'Esto ya estaba guardado.',
     not_found: 'Ya no existe lo que intentas cambiar.',
     rate_limited: 'Demasiados intentos. Espera unos minutos.',

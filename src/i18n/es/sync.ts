@@ -15,7 +15,13 @@ export const sync = {
     '{{count}} cambios guardados no se pueden leer. Se conservan en el teléfono: no desinstales la app y compara tu último corte con tus tickets.',
   otherMembers_one: 'Hay {{count}} cambio de otra persona en este teléfono.',
   otherMembers_other: 'Hay {{count}} cambios de otras personas en este teléfono.',
+  unregistered: {
+    title: 'Registra este teléfono otra vez',
+    message: 'La tienda no lo reconoce. Tus cambios siguen aquí y se suben al registrarlo.',
+    action: 'Registrar y reintentar',
+  },
   empty: {
+    noUploadsTitle: 'No hay nada por subir',
     title: 'Todo está al día',
     message: 'Lo que hagas sin señal aparecerá aquí hasta que se suba.',
   },

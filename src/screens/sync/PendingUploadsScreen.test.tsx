@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { AppError } from '@marchante/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -29,6 +30,12 @@ async function createPhoneWithOfflineSale() {
   return phone;
 }
 
+async function submitProduct(phone) {
+  const payload = buildProductPayload({ name: 'Bolillo' });
+  await phone.workspace.submit('product.create', randomUUID(), payload);
+  await phone.sync();
+}
+
 /** The server rejects the product because the phone is no longer registered. */
 async function createPhoneWithRejectedProduct(role) {
   const store = new MemoryStore();
@@ -37,16 +44,8 @@ async function createPhoneWithRejectedProduct(role) {
       ? store.ownerId
       : store.addMember('cashier', { permissions: ['sell', 'editCatalog'] });
   const phone = await new TestPhone(new MemoryServer(store)).signIn(memberId);
-  const setPhoneMembers = (memberIds) =>
-    store.setDocument('phones', phone.workspace.outbox.getPhoneId(), { memberIds });
-  setPhoneMembers([]);
-  await phone.workspace.submit(
-    'product.create',
-    randomUUID(),
-    buildProductPayload({ name: 'Bolillo' }),
-  );
-  await phone.sync();
-  setPhoneMembers([memberId]);
+  store.setDocument('phones', phone.workspace.outbox.getPhoneId(), { memberIds: [] });
+  await submitProduct(phone);
   return { phone, store };
 }
 
@@ -89,13 +88,53 @@ test('shows why an item was rejected', async () => {
 });
 
 test('Retry all uploads a rejected item again', async () => {
-  const { phone, store } = await createPhoneWithRejectedProduct('owner');
+  const store = new MemoryStore();
+  const memberId = store.addMember('cashier', { permissions: ['sell', 'editCatalog'] });
+  const phone = await new TestPhone(new MemoryServer(store)).signIn(memberId);
+  const member = store.getDocument('members', memberId);
+  store.setDocument('members', memberId, { ...member, permissions: ['sell'] });
+  await submitProduct(phone);
+  store.setDocument('members', memberId, member);
   await openPendingUploads(phone);
 
   await press('Reintentar todo');
   await flushUpdates();
 
   expect(store.getDocuments('products')).toMatchObject([{ name: 'Bolillo' }]);
+});
+
+describe('a phone that the server does not know', () => {
+  test.each(['owner', 'cashier'])('is registered again by the %s, and uploads', async (role) => {
+    const { phone, store } = await createPhoneWithRejectedProduct(role);
+    await openPendingUploads(phone);
+
+    await press('Registrar y reintentar');
+
+    expect(await screen.findByText('Todo está al día')).toBeOnTheScreen();
+    expect(store.getDocuments('products')).toMatchObject([{ name: 'Bolillo' }]);
+  });
+
+  test("also uploads another member's rejected item", async () => {
+    const { phone, store } = await createPhoneWithRejectedProduct('cashier');
+    await phone.signIn(store.ownerId);
+    await openPendingUploads(phone);
+
+    await press('Registrar y reintentar');
+
+    expect(await screen.findByText('Todo está al día')).toBeOnTheScreen();
+    expect(store.getDocuments('products')).toMatchObject([{ name: 'Bolillo' }]);
+  });
+
+  test('keeps its item when the registration fails', async () => {
+    const { phone } = await createPhoneWithRejectedProduct('owner');
+    phone.server.callables.registerPhone = () => Promise.reject(new AppError('server_unreachable'));
+    await openPendingUploads(phone);
+
+    await press('Registrar y reintentar');
+
+    expect(await screen.findByTestId('toast')).toBeOnTheScreen();
+    expect(screen.getByText('Producto nuevo')).toBeOnTheScreen();
+  });
 });
 
 test('the owner discards a rejected item after confirming', async () => {

@@ -7,7 +7,7 @@ import { Screen } from '@/components/templates/Screen';
 import { usePendingUploads } from '@/hooks/sync/usePendingUploads';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsCopyIncomplete, useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { PendingUploadRow } from './PendingUploadRow';
 import { SyncNotices } from './SyncNotices';
@@ -15,9 +15,11 @@ import { SyncNotices } from './SyncNotices';
 export function PendingUploadsScreen() {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
-  const { rows, hiddenRowCount, canDiscard, discardItem, retryAll } = usePendingUploads();
+  const { rows, hiddenRowCount, needsRegistration, canDiscard, discardItem, retryAll } =
+    usePendingUploads();
   const isConnected = useSyncStatus((status) => status.isConnected);
   const hasDownloadError = useSyncStatus((status) => status.downloadError !== null);
+  const isUpToDate = !useIsCopyIncomplete() && !hasDownloadError;
   const retry = useAction(retryAll);
 
   const discard = useAction(async (itemId: string) => {
@@ -39,7 +41,7 @@ export function PendingUploadsScreen() {
         (hasItems || hasDownloadError) && (
           <Button
             icon="refresh"
-            label={t('sync.retryAll')}
+            label={t(needsRegistration ? 'sync.unregistered.action' : 'sync.retryAll')}
             disabled={!isConnected}
             isLoading={retry.isRunning}
             onPress={retry.run}
@@ -56,13 +58,15 @@ export function PendingUploadsScreen() {
             onDiscard={canDiscard ? () => discard.run(row.item.id) : undefined}
           />
         )}
-        header={<SyncNotices hiddenRowCount={hiddenRowCount} />}
+        header={
+          <SyncNotices hiddenRowCount={hiddenRowCount} needsRegistration={needsRegistration} />
+        }
         empty={
           hasItems ? null : (
             <EmptyState
               icon="cloud-check-outline"
               tone="success"
-              title={t('sync.empty.title')}
+              title={t(isUpToDate ? 'sync.empty.title' : 'sync.empty.noUploadsTitle')}
               message={t('sync.empty.message')}
             />
           )

@@ -8,8 +8,13 @@ import { translateErrorCode } from '@/i18n/errorMessages';
 import { SignInAgainButton } from '../auth/SignInAgainButton';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
+interface SyncNoticesProps {
+  hiddenRowCount: number;
+  needsRegistration: boolean;
+}
+
 /** Says what holds the sync up, and what to do about it. */
-export function SyncNotices({ hiddenRowCount }: { hiddenRowCount: number }) {
+export function SyncNotices({ hiddenRowCount, needsRegistration }: SyncNoticesProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { uploadError, downloadError, unreadableCount, isClockWrong } = useSyncStatus(
@@ -29,6 +34,14 @@ export function SyncNotices({ hiddenRowCount }: { hiddenRowCount: number }) {
       )}
       {error ? <Notice tone="danger" message={translateErrorCode(t, error)} /> : null}
       {error === 'session_expired' && <SignInAgainButton />}
+      {needsRegistration && (
+        <Notice
+          tone="warning"
+          icon="cellphone-key"
+          title={t('sync.unregistered.title')}
+          message={t('sync.unregistered.message')}
+        />
+      )}
       {unreadableCount > 0 && (
         <Notice tone="danger" message={t('sync.unreadable', { count: unreadableCount })} />
       )}

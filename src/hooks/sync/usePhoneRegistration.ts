@@ -1,0 +1,19 @@
+import { registerPhone } from '@/store/session/enrolmentRequests';
+
+import { useSession, useWorkspace } from '../appContext';
+import { useActiveEnrolment, useEnrolments } from '../auth/useEnrolments';
+
+/** Returns the action that registers this phone again for `authorIds`, with their stored tokens. */
+export function usePhoneRegistration(): (authorIds: Set<string>) => Promise<void> {
+  const { services, storeId, outbox } = useWorkspace();
+  const enrolMember = useSession((state) => state.enrolMember);
+  const activeMember = useActiveEnrolment();
+  const otherMembers = useEnrolments().filter(({ id, active }) => active && id !== activeMember.id);
+
+  return async (authorIds) => {
+    // Enrolling also stores the phone's letter, which is new if the server had no record of the phone.
+    await enrolMember(activeMember.connectionId);
+    for (const { connectionId } of otherMembers.filter(({ id }) => authorIds.has(id)))
+      await registerPhone(services.getBackend({ connectionId, storeId }), outbox.getPhoneId());
+  };
+}
