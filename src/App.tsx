@@ -113,7 +113,7 @@ function ThemedApp() {
   }, [status]);
 
   if (status === 'loading') return null;
-  // Sheets render in PaperProvider's portal, so every context that they use is above it.
+  // Sheets render in FeedbackHost's portal, so every context that they use is above it.
   return (
     <WorkspaceContext value={workspace}>
       <NavigationContainer
@@ -129,13 +129,14 @@ function ThemedApp() {
           )}
         >
           <PaperProvider key={workspace?.member.id} theme={theme.paper}>
-            {status === 'failed' ? (
-              <RecoveryScreen resetErrorBoundary={retry} />
-            ) : (
-              <RootNavigator />
-            )}
+            <FeedbackHost>
+              {status === 'failed' ? (
+                <RecoveryScreen resetErrorBoundary={retry} />
+              ) : (
+                <RootNavigator />
+              )}
+            </FeedbackHost>
             {workspace && <NotificationHost />}
-            <FeedbackHost />
           </PaperProvider>
         </ErrorBoundary>
       </NavigationContainer>

@@ -1,16 +1,25 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { act, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { BackHandler, Keyboard, ScrollView, TextInput } from 'react-native';
-import { KeyboardController, KeyboardEvents } from 'react-native-keyboard-controller';
+import { BackHandler, Keyboard, ScrollView, Text, TextInput } from 'react-native';
+import {
+  KeyboardController,
+  KeyboardEvents,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 
 import { i18n } from '@/i18n';
 import { THEMES } from '@/theme/themes';
 
+import { FloatingButton } from './molecules/FloatingButton';
 import { ConfirmationDialog } from './organisms/ConfirmationDialog';
 import { Sheet } from './organisms/Sheet';
+import { Toast } from './organisms/Toast';
+import { OverlayHost } from './templates/OverlayHost';
+import { Screen } from './templates/Screen';
+import { useToastOffset } from './toastOffset';
 
 const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();
@@ -21,10 +30,13 @@ function TestApp({ children }) {
     <I18nextProvider i18n={i18n}>
       <NavigationContainer ref={navigationRef}>
         <PaperProvider theme={THEMES.light.paper}>
-          <Stack.Navigator>
-            <Stack.Screen name="First">{() => children}</Stack.Screen>
-            <Stack.Screen name="Second">{() => null}</Stack.Screen>
-          </Stack.Navigator>
+          <OverlayHost>
+            <Stack.Navigator>
+              <Stack.Screen name="First">{() => children}</Stack.Screen>
+              <Stack.Screen name="Second">{() => <Text>Segunda</Text>}</Stack.Screen>
+            </Stack.Navigator>
+          </OverlayHost>
+          <Toast message="Guardado" onDismiss={jest.fn()} />
         </PaperProvider>
       </NavigationContainer>
     </I18nextProvider>
@@ -56,6 +68,8 @@ function showKeyboardOverField(fieldTop) {
   handleKeyboardShow({ height: 300 });
 }
 
+const setKeyboardState = (state) => useKeyboardState.mockImplementation((select) => select(state));
+
 beforeEach(() => {
   jest.clearAllMocks();
   backListeners = [];
@@ -65,6 +79,7 @@ beforeEach(() => {
   });
   jest.spyOn(Keyboard, 'dismiss').mockImplementation(() => undefined);
   KeyboardController.isVisible.mockReturnValue(false);
+  setKeyboardState({ isVisible: false, height: 0 });
 });
 
 test('the back button calls the current onClose of a sheet', async () => {
@@ -134,4 +149,105 @@ test('a sheet does not scroll for a focused field that is above the keyboard', a
   showKeyboardOverField(60);
 
   expect(ScrollView.prototype.scrollTo).not.toHaveBeenCalled();
+});
+
+describe('screen readers', () => {
+  const createScreen = (overlay) => (
+    <>
+      <Text>Cobrar</Text>
+      {overlay}
+    </>
+  );
+
+  test.each([
+    ['sheet', createSheet],
+    ['dialog', createDialog],
+  ])('cannot reach the screen under a %s', async (_name, createOverlay) => {
+    await renderOverlay(createScreen(createOverlay()));
+
+    expect(screen.queryByText('Cobrar')).toBeNull();
+  });
+
+  test('reach the screen again after its sheet closes', async () => {
+    await renderOverlay(createScreen(createSheet()));
+    screen.rerender(createScreen(null));
+
+    expect(screen.getByText('Cobrar')).toBeOnTheScreen();
+  });
+
+  test('reach only the dialog when it covers a sheet', async () => {
+    await renderOverlay(
+      <>
+        {createSheet()}
+        {createDialog()}
+      </>,
+    );
+
+    expect(screen.getAllByRole('heading')).toHaveLength(1);
+    expect(screen.getByRole('heading')).toHaveTextContent('¿Salir?');
+  });
+
+  test("reach a screen that opens over a sheet's screen", async () => {
+    await renderOverlay(createSheet());
+    act(() => navigationRef.navigate('Second'));
+
+    expect(screen.getByText('Segunda')).toBeOnTheScreen();
+  });
+
+  test('reach a toast while a sheet is open', async () => {
+    await renderOverlay(createSheet());
+
+    expect(screen.getByText('Guardado')).toBeOnTheScreen();
+  });
+});
+
+describe('the toast', () => {
+  const getToastOffset = () => renderHook(useToastOffset).result.current;
+  const reportHeight = (text, height) =>
+    fireEvent(screen.getByText(text), 'layout', { nativeEvent: { layout: { height } } });
+
+  async function renderScreenWithFooter() {
+    await renderOverlay(<Screen footer={<Text>Cobrar</Text>}>{null}</Screen>);
+    reportHeight('Cobrar', 81);
+  }
+
+  test('rests on the pinned action', async () => {
+    await renderScreenWithFooter();
+
+    expect(getToastOffset()).toBe(81);
+  });
+
+  test('rises with the pinned action over the keyboard', async () => {
+    setKeyboardState({ isVisible: true, height: 300 });
+    await renderScreenWithFooter();
+
+    expect(getToastOffset()).toBe(381);
+  });
+
+  test('ignores the pinned action of a covered screen', async () => {
+    await renderScreenWithFooter();
+    act(() => navigationRef.navigate('Second'));
+
+    expect(getToastOffset()).toBe(0);
+  });
+
+  test('rests on a floating button', async () => {
+    await renderOverlay(<FloatingButton label="Producto" onPress={jest.fn()} />);
+
+    expect(getToastOffset()).toBe(72);
+  });
+
+  test('rests on a short sheet', async () => {
+    await renderOverlay(createSheet());
+    reportHeight('Cliente', 200);
+
+    expect(getToastOffset()).toBe(232);
+  });
+
+  test('rests on the main action of a sheet that fills the window', async () => {
+    await renderOverlay(createSheet());
+    reportHeight('Cliente', 2000);
+
+    expect(getToastOffset()).toBe(72);
+  });
 });

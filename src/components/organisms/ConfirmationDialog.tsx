@@ -9,6 +9,7 @@ import { Card } from '../atoms/Card';
 import { Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { useKeyboardDismissOnMount } from '../keyboard';
+import { useModalLevel } from '../modalStack';
 
 interface ConfirmationDialogProps {
   title: string;
@@ -29,6 +30,7 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps) {
   const { t } = useTranslation();
   useKeyboardDismissOnMount();
+  useModalLevel();
   return (
     <Portal>
       <Modal

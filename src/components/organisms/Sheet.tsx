@@ -1,6 +1,6 @@
 import BottomSheet from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -16,10 +16,12 @@ import {
   UNANNOUNCED_PROPS,
 } from './sheetParts';
 import { SheetScrollView } from './SheetScrollView';
+import { SheetToastClearance } from './SheetToastClearance';
 import { IconButton } from '../atoms/IconButton';
 import { Column, Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { useKeyboardDismissOnMount } from '../keyboard';
+import { useCoveredProps, useModalLevel } from '../modalStack';
 
 interface SheetProps {
   title: string;
@@ -65,12 +67,16 @@ export function Sheet({
   const isFocused = useIsFocused();
   useBackButton(isFocused, onClose);
   useKeyboardDismissOnMount();
+  const level = useModalLevel(isFocused);
+  const coveredProps = useCoveredProps(level);
+  const [contentHeight, setContentHeight] = useState(0);
 
   return (
     <Portal>
+      <SheetToastClearance level={level} contentHeight={isTall ? Infinity : contentHeight} />
       <View
-        aria-hidden={!isFocused}
-        collapsable={false}
+        {...coveredProps}
+        aria-hidden={!isFocused || undefined}
         onAccessibilityEscape={onClose}
         style={[StyleSheet.absoluteFill, isFocused ? styles.visible : styles.hidden]}
       >
@@ -90,7 +96,13 @@ export function Sheet({
           handleComponent={SheetHandle}
         >
           <SheetScrollView>
-            <View role="dialog" aria-modal aria-label={title} style={styles.content}>
+            <View
+              role="dialog"
+              aria-modal
+              aria-label={title}
+              onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
+              style={styles.content}
+            >
               <Row style={styles.header}>
                 <Column gap="none" fill>
                   <Text variant="title" role="heading" numberOfLines={2}>

@@ -12,6 +12,7 @@ import { SPACING } from '@/theme/tokens';
 import { IconButton } from '../atoms/IconButton';
 import { Column, Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
+import { ToastClearance } from '../atoms/ToastClearance';
 import { useKeyboardHeight } from '../keyboard';
 
 interface ScreenProps {
@@ -116,6 +117,7 @@ export function Screen({
           </View>
         </KeyboardStickyView>
       ) : null}
+      <ToastClearance height={footer ? footerHeight - bottomInset : 0} />
     </View>
   );
 }

@@ -34,7 +34,7 @@ export function CartNotices() {
         <Notice
           tone="success"
           icon="sale-outline"
-          message={`${t('checkout.discount.sale')}: ${formatMoney(-discountCents)}`}
+          message={`${t('checkout.discount.sale')}: ${formatMoney(discountCents)}`}
           action={{ label: t('common.edit'), onPress: () => openSheet({ type: 'discount' }) }}
         />
       )}

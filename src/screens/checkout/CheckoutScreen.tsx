@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/atoms/Stack';
+import { ToastClearance } from '@/components/atoms/ToastClearance';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useCart } from '@/hooks/cart/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
-import { SPACING, TABLET_MIN_WIDTH } from '@/theme/tokens';
+import { PRIMARY_ACTION_HEIGHT, SPACING, TABLET_MIN_WIDTH } from '@/theme/tokens';
 
 import { CartActions } from './CartActions';
 import { CartPanel } from './CartPanel';
@@ -61,6 +62,7 @@ export function CheckoutScreen() {
           <Column style={styles.sidePanel}>
             {cartPanel}
             <CartActions />
+            <ToastClearance height={PRIMARY_ACTION_HEIGHT + SPACING.lg} />
           </Column>
         </Row>
       )}

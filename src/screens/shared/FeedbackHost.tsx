@@ -1,41 +1,31 @@
-import { StyleSheet } from 'react-native';
-import { Portal, Snackbar } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
 import { ConfirmationDialog } from '@/components/organisms/ConfirmationDialog';
+import { Toast } from '@/components/organisms/Toast';
+import { OverlayHost } from '@/components/templates/OverlayHost';
 import { useAppContext } from '@/hooks/appContext';
-import { RADIUS } from '@/theme/tokens';
 
-const TOAST_DURATION_MS = 4500;
-
-/** Shows the app's toast and confirmation dialog. */
-export function FeedbackHost() {
-  const { toast, confirmation, hideToast } = useStore(useAppContext().feedbackStore);
-  const { top } = useSafeAreaInsets();
+/** Shows the app's confirmation dialog and toast over `children`, the screens. */
+export function FeedbackHost({ children }: { children: ReactNode }) {
   return (
     <>
-      {confirmation && <ConfirmationDialog {...confirmation} />}
-      {toast && (
-        // At the top, the toast covers neither the pinned action nor the keyboard.
-        <Portal key={toast.id}>
-          <Snackbar
-            visible
-            duration={TOAST_DURATION_MS}
-            action={toast.action}
-            onDismiss={hideToast}
-            wrapperStyle={[styles.wrapper, { top }]}
-            style={styles.toast}
-          >
-            {toast.message}
-          </Snackbar>
-        </Portal>
-      )}
+      <OverlayHost>
+        {children}
+        <CurrentConfirmation />
+      </OverlayHost>
+      {/* Outside OverlayHost, it also stays above a sheet that opens later. */}
+      <CurrentToast />
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  wrapper: { bottom: 'auto', paddingBottom: 0 },
-  toast: { borderRadius: RADIUS.card },
-});
+function CurrentConfirmation() {
+  const confirmation = useStore(useAppContext().feedbackStore, (state) => state.confirmation);
+  return confirmation ? <ConfirmationDialog {...confirmation} /> : null;
+}
+
+function CurrentToast() {
+  const { toast, hideToast } = useStore(useAppContext().feedbackStore);
+  return toast ? <Toast key={toast.id} {...toast} onDismiss={hideToast} /> : null;
+}

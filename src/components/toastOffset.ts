@@ -1,0 +1,30 @@
+import { useLayoutEffect } from 'react';
+import { create } from 'zustand';
+
+import { useTopLevel } from './modalStack';
+
+interface ReservedArea {
+  level: number;
+  /** From the bottom of the window. */
+  height: number;
+}
+
+const useReservedAreas = create<ReservedArea[]>(() => []);
+
+/** Keeps the toast off the lowest `height` dp of the window while `level` is the top of the modal stack. */
+export function useToastClearance(level: number, height: number): void {
+  useLayoutEffect(() => {
+    const area = { level, height };
+    useReservedAreas.setState((areas) => [...areas, area], true);
+    return () =>
+      useReservedAreas.setState((areas) => areas.filter((other) => other !== area), true);
+  }, [level, height]);
+}
+
+/** Returns the distance in dp between the toast and the bottom of the window. */
+export function useToastOffset(): number {
+  const topLevel = useTopLevel();
+  return useReservedAreas((areas) =>
+    Math.max(0, ...areas.filter(({ level }) => level === topLevel).map(({ height }) => height)),
+  );
+}
