@@ -9,7 +9,7 @@ import {
   scanBarcode,
   setConnected,
 } from './support/app';
-import { captureScreen } from './support/captureScreen';
+import { captureScreen, captureTabletScreen } from './support/captureScreen';
 import {
   addProduct,
   addWeighedProduct,
@@ -42,13 +42,15 @@ test('checkout', async ({ page }) => {
   await captureScreen(page, 'checkout-empty');
   await fillCart(page);
   await captureScreen(page, 'checkout-cart');
-  await page.setViewportSize({ width: 1024, height: 768 });
-  await page.getByText('Cobrar', { exact: true }).hover();
-  await page.screenshot({ path: 'screenshots/es-light-1024x768/checkout-tablet.png' });
-  await page.setViewportSize({ width: 390, height: 844 });
+  await captureTabletScreen(page, 'checkout-tablet');
 
   await press(page, 'Escanear con la cámara');
   await captureScreen(page, 'checkout-camera');
+  await press(page, 'Cerrar la cámara');
+  await page.evaluate(() => localStorage.setItem('cameraPermission', 'blocked'));
+  await press(page, 'Escanear con la cámara');
+  await getButton(page, 'Permitir cámara').waitFor();
+  await captureScreen(page, 'checkout-camera-blocked');
   await press(page, 'Cerrar la cámara');
 
   await press(page, /^Huevo/);
@@ -87,6 +89,28 @@ test('checkout', async ({ page }) => {
   await press(page, /^Bolillo/);
   await press(page, '1 venta en espera');
   await captureScreen(page, 'checkout-held');
+});
+
+test('large amounts and a toast', async ({ page }) => {
+  const store = createCounterStore();
+  const name = 'Licuadora profesional de 10 velocidades';
+  store.addProduct({ name, priceCents: 1_249_900, stockMilli: 3000, isFavorite: true });
+  await openStore(page, store);
+  await addProduct(page, name);
+  await addProduct(page, 'Refresco 600 ml');
+  await captureScreen(page, 'checkout-large-amount');
+
+  await addProduct(page, 'Bolillo');
+  await press(page, 'Restar Bolillo');
+  await captureScreen(page, 'checkout-toast');
+  await press(page, 'Restar Refresco 600 ml');
+  await press(page, /^Huevo/);
+  await captureScreen(page, 'checkout-toast-over-sheet');
+  await press(page, 'Cerrar');
+
+  await openPayment(page, '500');
+  await pressKeys(page, '13000');
+  await captureScreen(page, 'payment-large-amount');
 });
 
 test('payment', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
 
-import { openStore, openTab } from './support/app';
+import { getButton, openStore, openTab } from './support/app';
 import { captureScreen } from './support/captureScreen';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 
@@ -8,4 +8,6 @@ test('more menu', async ({ page }) => {
   await openStore(page, new MemoryStore({ plan: 'free' }));
   await openTab(page, 'Más');
   await captureScreen(page, 'more-menu');
+  await getButton(page, /^Ajustes/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'more-menu-end');
 });

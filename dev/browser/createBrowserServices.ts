@@ -1,4 +1,3 @@
-import { i18n } from '@/i18n';
 import { expoBrowser } from '@/services/browser/expoBrowser';
 import type { PhoneSettings } from '@/services/createPhoneServices';
 import { createExpoDevice } from '@/services/device/expoDevice';
@@ -13,16 +12,14 @@ import { browserFiles } from './browserFiles';
 import { createBrowserNotifier } from './browserNotifier';
 import { browserSharing } from './browserSharing';
 import { BrowserWebView } from './BrowserWebView';
+import { exposePreviewControls } from './previewControls';
 
 /** The real services where they run in a browser, and stand-ins where they do not. */
 export function createBrowserServices({
   firebase,
   storefrontBaseUrl,
 }: PhoneSettings): Omit<Services, 'createBilling'> {
-  // `npm run screenshots` captures each state in both languages without leaving it.
-  Object.assign(window, {
-    changePreviewLanguage: (language: string) => i18n.changeLanguage(language),
-  });
+  exposePreviewControls();
 
   return {
     ...createFirebaseServices({ ...firebase, persistence: browserLocalPersistence }),

@@ -70,6 +70,8 @@ export async function scanBarcode(page: Page, barcode: string) {
   await expect(page.locator('[aria-label="Lector de códigos"]:focus')).toHaveCount(1);
   await page.keyboard.type(barcode);
   await page.keyboard.press('Enter');
+  // react-native-web ignores `submitBehavior` and blurs the field in a timer, which would cut the next scan.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 }
 
 export const setConnected = (page: Page, isConnected: boolean) =>

@@ -4,6 +4,10 @@ import { findTruncatedTexts, scaleText } from './textScale';
 
 const SMALL_VIEWPORT = { width: 360, height: 640 };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const TABLET_VIEWPORTS = [
+  { width: 768, height: 1024 },
+  { width: 1024, height: 768 },
+];
 const LARGE_TEXT_SCALE = 1.3;
 const LAYOUT_DELAY_MS = 450;
 const REPAINT_DELAY_MS = 120;
@@ -47,4 +51,10 @@ export async function captureScreen(page: Page, name: string) {
   await captureViewport(page, name, SMALL_VIEWPORT);
   await captureLargeText(page, name);
   await captureViewport(page, name, DEFAULT_VIEWPORT);
+}
+
+/** Saves the current state on a tablet, upright and on its side, in both themes and languages. */
+export async function captureTabletScreen(page: Page, name: string) {
+  for (const viewport of TABLET_VIEWPORTS) await captureViewport(page, name, viewport);
+  await page.setViewportSize(DEFAULT_VIEWPORT);
 }

@@ -1,4 +1,6 @@
-import { Column } from '../atoms/Stack';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '../atoms/Stack';
 import { Text, type ContentColor } from '../atoms/Text';
 
 /** `$999,999.99`, the longest amount that fits a 360 dp screen in the display size. */
@@ -25,14 +27,18 @@ export function MainFigure({ label, value, unit, color }: MainFigureProps) {
           {label}
         </Text>
       ) : null}
-      <Text
-        variant={value.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'}
-        color={color}
-        align="center"
-      >
-        {value}
-        {unit ? <Text variant="title" color="secondary">{` ${unit}`}</Text> : null}
-      </Text>
+      <Row wrap align="baseline" justify="center" style={styles.figure}>
+        <Text variant={value.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'} color={color}>
+          {value}
+        </Text>
+        {unit ? (
+          <Text variant="title" color="secondary">
+            {unit}
+          </Text>
+        ) : null}
+      </Row>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ figure: { alignSelf: 'stretch', rowGap: 0 } });

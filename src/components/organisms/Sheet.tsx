@@ -104,17 +104,19 @@ export function Sheet({
               style={styles.content}
             >
               <Row style={styles.header}>
-                <Column gap="none" fill>
-                  <Text variant="title" role="heading" numberOfLines={2}>
-                    {title}
-                  </Text>
-                  {subtitle ? (
-                    <Text variant="caption" color="secondary">
-                      {subtitle}
+                <Row wrap fill>
+                  <Column gap="none" style={styles.title}>
+                    <Text variant="title" role="heading" numberOfLines={2}>
+                      {title}
                     </Text>
-                  ) : null}
-                </Column>
-                {headerRight}
+                    {subtitle ? (
+                      <Text variant="caption" color="secondary">
+                        {subtitle}
+                      </Text>
+                    ) : null}
+                  </Column>
+                  {headerRight}
+                </Row>
                 <IconButton icon="close" label={t('common.close')} onPress={onClose} />
               </Row>
               {children}
@@ -130,6 +132,8 @@ const styles = StyleSheet.create({
   visible: { pointerEvents: 'box-none' },
   hidden: { opacity: 0, pointerEvents: 'none' },
   header: { marginRight: -SPACING.md },
+  // With less width than this, `headerRight` moves under the title.
+  title: { flexGrow: 1, flexBasis: 120 },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

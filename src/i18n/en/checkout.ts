@@ -69,7 +69,7 @@ export const checkout: typeof spanish = {
     count_one: '{{count}} sale on hold',
     count_other: '{{count}} sales on hold',
     resumeHint: 'Tap one to resume it.',
-    swapHint: 'Resuming one puts the current sale on hold.',
+    swapHint: 'Tap one to swap it with the current sale.',
   },
   newProduct: {
     title: 'New product',

@@ -10,6 +10,7 @@ export const payment: typeof spanish = {
   tendered: 'Received',
   change: 'Change',
   shortfall: 'Short by',
+  terminalBrands: 'Mercado Pago Point or Clip',
   transferShort: 'Transfer',
   terminal: 'Terminal',
   chargeOnTerminal: 'Charge on terminal',
@@ -23,7 +24,7 @@ export const payment: typeof spanish = {
   hints: {
     card: 'Charge on your bank terminal and note the authorization on the slip.',
     transfer: 'Check that the transfer is in your account before handing over.',
-    terminal: 'Charge with Mercado Pago Point or with Clip.',
+    terminal: 'Point gets the amount from here and needs a signal. On Clip, you type it in.',
   },
   split: {
     action: 'Split payment',

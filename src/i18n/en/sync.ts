@@ -4,8 +4,8 @@ export const sync: typeof spanish = {
   unknownItem: 'Change',
   retryAll: 'Retry all',
   includesOpening: 'With the register opening',
-  attempts_one: '({{count}} attempt)',
-  attempts_other: '({{count}} attempts)',
+  attempts_one: '{{count}} attempt',
+  attempts_other: '{{count}} attempts',
   offlineMessage:
     'Keep selling. Everything is saved here and uploads by itself when the signal returns.',
   incompleteCopy:
@@ -32,7 +32,8 @@ export const sync: typeof spanish = {
   discard: {
     action: 'Discard',
     title: 'Discard this change?',
-    message: 'It was not applied, and will be deleted from this phone. This cannot be undone.',
+    message:
+      '"{{name}}" was not applied, and will be deleted from this phone. This cannot be undone.',
   },
   badge: {
     synced: 'Up to date',

@@ -16,7 +16,7 @@ export const checkout = {
   draftNotSaved: 'El teléfono no tiene espacio. Si cierras la app, se pierde esta venta.',
   lastSale: 'Última venta',
   sellUnlisted: 'Venderlo de todos modos',
-  noResultsMessage: 'Revisa el nombre, o véndelo con su nombre y precio.',
+  noResultsMessage: 'Revisa cómo lo escribiste, o ponle precio y véndelo.',
   empty: {
     title: 'Escanea o busca un producto',
     favoritesTitle: 'Aquí van tus favoritos',
@@ -67,7 +67,7 @@ export const checkout = {
     count_one: '{{count}} venta en espera',
     count_other: '{{count}} ventas en espera',
     resumeHint: 'Toca una para retomarla.',
-    swapHint: 'Al retomar una, la venta actual queda en espera.',
+    swapHint: 'Toca una y la actual queda en espera.',
   },
   newProduct: {
     title: 'Producto nuevo',

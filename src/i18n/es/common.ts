@@ -47,7 +47,7 @@ export const common = {
     deniedTitle: 'Falta el permiso de la cámara',
     deniedMessage: 'Solo se usa para leer códigos.',
     allow: 'Permitir cámara',
-    openSettings: 'Abrir ajustes del teléfono',
+    openSettings: 'Abrir ajustes',
     torchOn: 'Encender linterna',
     torchOff: 'Apagar linterna',
   },

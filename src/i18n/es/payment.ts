@@ -8,7 +8,8 @@ export const payment = {
   tendered: 'Recibido',
   change: 'Cambio',
   shortfall: 'Faltan',
-  transferShort: 'Transfer.',
+  terminalBrands: 'Mercado Pago Point o Clip',
+  transferShort: 'Transf.',
   terminal: 'Terminal',
   chargeOnTerminal: 'Cobrar en terminal',
   reference: 'Referencia (opcional)',
@@ -21,7 +22,7 @@ export const payment = {
   hints: {
     card: 'Cobra en tu terminal bancaria y anota la autorización del comprobante.',
     transfer: 'Revisa que la transferencia ya esté en tu cuenta antes de entregar.',
-    terminal: 'Cobra con Mercado Pago Point o con Clip.',
+    terminal: 'Point recibe el importe desde aquí y necesita señal. En Clip lo tecleas tú.',
   },
   split: {
     action: 'Dividir pago',

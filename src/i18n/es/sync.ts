@@ -2,8 +2,8 @@ export const sync = {
   unknownItem: 'Cambio',
   retryAll: 'Reintentar todo',
   includesOpening: 'Con la apertura de caja',
-  attempts_one: '({{count}} intento)',
-  attempts_other: '({{count}} intentos)',
+  attempts_one: '{{count}} intento',
+  attempts_other: '{{count}} intentos',
   offlineMessage: 'Sigue vendiendo. Todo se guarda aquí y se sube solo cuando vuelve la señal.',
   incompleteCopy:
     'Faltan datos por descargar en este teléfono. Déjalo con señal hasta que diga "Al día".',
@@ -28,7 +28,7 @@ export const sync = {
   discard: {
     action: 'Descartar',
     title: '¿Descartar este cambio?',
-    message: 'No se aplicó y se borrará de este teléfono. No se puede deshacer.',
+    message: '"{{name}}" no se aplicó y se borrará de este teléfono. No se puede deshacer.',
   },
   badge: {
     synced: 'Al día',

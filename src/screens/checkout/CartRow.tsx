@@ -29,7 +29,7 @@ export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { openSheet } = useCheckoutActions();
   return (
-    <Row style={styles.row}>
+    <Row wrap style={styles.row}>
       <Touchable
         aria-label={t('checkout.line.edit', { name: line.name })}
         onPress={() => openSheet({ type: 'line', line })}
@@ -43,17 +43,19 @@ export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
         </Text>
         <StockWarning line={line} />
       </Touchable>
-      <QuantityControl line={line} />
-      <Column gap="none" align="flex-end" style={styles.total}>
-        {line.discount && (
-          <Text variant="caption" color="secondary" style={styles.formerAmount}>
-            {formatMoney(calculateLineSubtotal(line))}
+      <Row style={styles.amounts}>
+        <QuantityControl line={line} />
+        <Column gap="none" align="flex-end" style={styles.total}>
+          {line.discount && (
+            <Text variant="caption" color="secondary" style={styles.formerAmount}>
+              {formatMoney(calculateLineSubtotal(line))}
+            </Text>
+          )}
+          <Text variant="bodyStrong" color={line.discount ? 'success' : 'default'}>
+            {formatMoney(calculateCartEntryTotal(line))}
           </Text>
-        )}
-        <Text variant="bodyStrong" color={line.discount ? 'success' : 'default'}>
-          {formatMoney(calculateCartEntryTotal(line))}
-        </Text>
-      </Column>
+        </Column>
+      </Row>
     </Row>
   );
 });
@@ -105,7 +107,14 @@ function QuantityControl({ line }: { line: CartEntry }) {
 
 const styles = StyleSheet.create({
   row: { gap: 6, paddingHorizontal: SPACING.md, paddingVertical: 10 },
-  description: { flex: 1, minHeight: TOUCH_TARGET_SIZE, justifyContent: 'center' },
+  // A long total or large text moves the amounts under the name, instead of breaking its words.
+  description: {
+    flexGrow: 1,
+    flexBasis: 100,
+    minHeight: TOUCH_TARGET_SIZE,
+    justifyContent: 'center',
+  },
+  amounts: { gap: 6, marginLeft: 'auto' },
   total: { minWidth: 62 },
   formerAmount: { textDecorationLine: 'line-through' },
   weight: {

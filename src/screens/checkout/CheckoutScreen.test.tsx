@@ -56,6 +56,17 @@ describe('scanning', () => {
     expect(getChargeButton('$47.50')).toBeOnTheScreen();
   });
 
+  test('a scan is ignored while a sheet is open', async () => {
+    await renderCheckout();
+    await press('Opciones de la venta');
+    const field = screen.getByLabelText('Lector de códigos', { includeHiddenElements: true });
+
+    fireEvent(field, 'submitEditing', { nativeEvent: { text: BARCODES.soda } });
+    await press('Cerrar');
+
+    expect(getChargeButton('$0.00')).toBeOnTheScreen();
+  });
+
   test('a scan into the search field adds the product', async () => {
     await renderCheckout();
 
@@ -73,6 +84,21 @@ describe('scanning', () => {
     await flushUpdates();
 
     act(() => [1, 2, 3].forEach(() => phone.showToCamera(BARCODES.soda)));
+    await flushUpdates();
+
+    expect(getChargeButton('$19.00')).toBeOnTheScreen();
+  });
+
+  test('the camera scans after a refused permission is granted', async () => {
+    const { phone } = await renderCheckout();
+    phone.cameraPermission = 'denied';
+    await press('Escanear con la cámara');
+    await screen.findByText('Falta el permiso de la cámara');
+    phone.cameraPermission = 'granted';
+    await press('Permitir cámara');
+    await screen.findByLabelText('Encender linterna');
+
+    act(() => phone.showToCamera(BARCODES.soda));
     await flushUpdates();
 
     expect(getChargeButton('$19.00')).toBeOnTheScreen();
@@ -108,6 +134,14 @@ describe('adding products', () => {
     await press('Agregar $22.50');
 
     expect(getChargeButton('$22.50')).toBeOnTheScreen();
+  });
+
+  test('the weight keypad stops at three decimals', async () => {
+    await renderCheckout();
+    await press('Jitomate, $30.00 / kg');
+    await pressKeys('0.7509');
+
+    expect(screen.getByLabelText('0.750 kg')).toBeOnTheScreen();
   });
 
   test('a weighed product takes an amount', async () => {
@@ -219,6 +253,14 @@ describe('editing the cart', () => {
     await press('Editar Refresco 600 ml');
 
     expect(screen.queryByText('Descuento')).not.toBeOnTheScreen();
+  });
+
+  test('the cart is assigned to a customer', async () => {
+    await renderCheckout();
+    await press('Cliente');
+    await press(/Fonda del Mercado/);
+
+    expect(screen.getByRole('button', { name: 'Fonda del Mercado' })).toBeOnTheScreen();
   });
 
   test('a held cart is resumed from the list', async () => {

@@ -44,6 +44,7 @@ function HeldCartRow({ cart, heldAtMs }: { cart: Cart; heldAtMs: number }) {
 
   return (
     <ListRow
+      hasChevron
       title={cart.lines.map((line) => line.name).join(', ')}
       subtitle={[customer?.name, formatDayAndTime(heldAtMs)].filter(Boolean).join(' · ')}
       value={formatMoney(calculateCartTotal(cart))}

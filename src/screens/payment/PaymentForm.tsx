@@ -15,6 +15,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
+import { EmptyState } from '@/components/molecules/EmptyState';
 import { Notice } from '@/components/molecules/Notice';
 import { TextField } from '@/components/molecules/TextField';
 import { AmountSheet } from '@/components/organisms/KeypadSheet';
@@ -54,11 +55,11 @@ export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentF
   const dueCents = toCents(Math.min(partCents ?? remainingCents, remainingCents));
   const isSplit = dueCents < remainingCents;
   const canSplit = payments.length < MAX_PAYMENT_COUNT - 1;
+  const hasReference = method === 'card' || method === 'transfer';
   const tenderedCents = parseMoney(tenderedText) ?? ZERO_CENTS;
 
   function buildPayment(): SalePayment | undefined {
-    if (method === 'card' || method === 'transfer')
-      return buildExactPayment(method, dueCents, reference);
+    if (hasReference) return buildExactPayment(method, dueCents, reference);
     if (method === 'credit' && credit && dueCents <= credit.availableCents)
       return buildExactPayment(method, dueCents);
     if (method === 'cash' && tenderedCents > 0 && (canSplit || tenderedCents >= dueCents))
@@ -133,10 +134,15 @@ export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentF
             onTender={(cents) => submitPayment(buildCashPayment(dueCents, cents))}
           />
         )}
-        {method && method !== 'cash' && method !== 'credit' && (
-          <Notice message={t(`payment.hints.${method}`)} />
+        {method === 'terminal' && (
+          <EmptyState
+            icon="contactless-payment"
+            title={t('payment.terminalBrands')}
+            message={t('payment.hints.terminal')}
+          />
         )}
-        {(method === 'card' || method === 'transfer') && (
+        {hasReference && <Notice message={t(`payment.hints.${method}`)} />}
+        {hasReference && (
           <TextField
             label={t('payment.reference')}
             value={reference}

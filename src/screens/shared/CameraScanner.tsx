@@ -6,7 +6,8 @@ import { Linking, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
-import { EmptyState } from '@/components/molecules/EmptyState';
+import { Column, Row } from '@/components/atoms/Stack';
+import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useServices } from '@/hooks/appContext';
 import { DARK_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
@@ -42,25 +43,32 @@ export function CameraScanner({ codeType = 'barcode', height = 220, onScan }: Ca
 
   if (!permission.isPending && permission.data !== 'granted') {
     return (
-      <EmptyState
-        icon="camera-off-outline"
-        tone="warning"
-        title={t('common.camera.deniedTitle')}
-        message={t('common.camera.deniedMessage')}
-      >
-        {permission.data === 'blocked' && (
-          <Button
-            variant="secondary"
-            label={t('common.camera.openSettings')}
-            onPress={() => void Linking.openSettings()}
-          />
-        )}
-        <Button
-          variant="secondary"
-          label={t('common.camera.allow')}
-          onPress={() => void permission.refetch()}
+      <Column gap="sm">
+        <Notice
+          icon="camera-off-outline"
+          tone="warning"
+          title={t('common.camera.deniedTitle')}
+          message={t('common.camera.deniedMessage')}
         />
-      </EmptyState>
+        <Row align="stretch">
+          {permission.data === 'blocked' && (
+            <Button
+              fill
+              size="compact"
+              variant="secondary"
+              label={t('common.camera.openSettings')}
+              onPress={() => void Linking.openSettings()}
+            />
+          )}
+          <Button
+            fill
+            size="compact"
+            variant="secondary"
+            label={t('common.camera.allow')}
+            onPress={() => void permission.refetch()}
+          />
+        </Row>
+      </Column>
     );
   }
 

@@ -32,7 +32,7 @@ function getAmount(item: OutboxItem): string | undefined {
 interface PendingUploadRowProps {
   row: PendingRow;
   /** Offered for a rejected item. */
-  onDiscard?(): void;
+  onDiscard?(rowTitle: string): void;
 }
 
 export function PendingUploadRow({
@@ -45,6 +45,9 @@ export function PendingUploadRow({
   const customer = useDocument('customers', item.entityId);
 
   const typeLabel = getItemTypeLabel(t, getItemType(item));
+  const title = isItemOfType(item, 'sale.create')
+    ? `${typeLabel} ${item.payload.receiptNumber}`
+    : typeLabel;
   const subjectName = isItemOfType(item, 'product.create')
     ? item.payload.details.name
     : (product ?? customer)?.name;
@@ -52,17 +55,14 @@ export function PendingUploadRow({
     subjectName,
     formatDayAndTime(item.createdAtMs),
     includesOpening && t('sync.includesOpening'),
+    item.lastError && t('sync.attempts', { count: item.attempts }),
   ];
   const tone = item.isRejected ? 'danger' : 'warning';
 
   return (
     <>
       <ListRow
-        title={
-          isItemOfType(item, 'sale.create')
-            ? `${typeLabel} ${item.payload.receiptNumber}`
-            : typeLabel
-        }
+        title={title}
         subtitle={details.filter(Boolean).join(' · ')}
         value={getAmount(item)}
         leading={
@@ -72,14 +72,14 @@ export function PendingUploadRow({
       {item.lastError ? (
         <Row gap="md" style={styles.error}>
           <Text variant="caption" color={tone} fill>
-            {`${translateErrorCode(t, item.lastError)} ${t('sync.attempts', { count: item.attempts })}`}
+            {translateErrorCode(t, item.lastError)}
           </Text>
           {item.isRejected && onDiscard && (
             <Badge
               tone="danger"
               icon="trash-can-outline"
               label={t('sync.discard.action')}
-              onPress={onDiscard}
+              onPress={() => onDiscard(title)}
             />
           )}
         </Row>

@@ -22,10 +22,10 @@ export function PendingUploadsScreen() {
   const isUpToDate = !useIsCopyIncomplete() && !hasDownloadError;
   const retry = useAction(retryAll);
 
-  const discard = useAction(async (itemId: string) => {
+  const discard = useAction(async (itemId: string, name: string) => {
     const request = {
       title: t('sync.discard.title'),
-      message: t('sync.discard.message'),
+      message: t('sync.discard.message', { name }),
       confirmLabel: t('sync.discard.action'),
       isDestructive: true,
     };
@@ -55,7 +55,7 @@ export function PendingUploadsScreen() {
         renderRow={(row) => (
           <PendingUploadRow
             row={row}
-            onDiscard={canDiscard ? () => discard.run(row.item.id) : undefined}
+            onDiscard={canDiscard ? (name) => discard.run(row.item.id, name) : undefined}
           />
         )}
         header={

@@ -34,6 +34,13 @@ describe('after an interrupted first download', () => {
     expect([...phone.storage.values.keys()].filter((key) => key.includes('/outbox/'))).toEqual([]);
   });
 
+  test('Pending uploads does not claim to be up to date', async () => {
+    await renderIncompleteCopy();
+    await openMenuEntry('Pendientes por subir');
+
+    expect(screen.getByText('No hay nada por subir')).toBeOnTheScreen();
+  });
+
   test('the register shows no profit, since costs can be missing', async () => {
     await renderIncompleteCopy();
     await openTab('Caja');

@@ -1,0 +1,67 @@
+import { screen } from '@testing-library/react-native';
+
+import { BARCODES } from '@test/counterStore';
+import { openPayment } from '@test/openPayment';
+import { press, scanBarcode } from '@test/renderApp';
+
+test('says that an offline sale is saved', async () => {
+  await openPayment('185', { isConnected: false });
+  await press('Exacto');
+
+  expect(screen.getByText('Guardada. Se subirá al volver la señal')).toBeOnTheScreen();
+});
+
+test('a scan starts the next sale', async () => {
+  await openPayment('185');
+  await press('Exacto');
+  await scanBarcode(BARCODES.soda);
+
+  expect(screen.getByRole('button', { name: 'Cobrar $19.00' })).toBeOnTheScreen();
+});
+
+test('shares as text', async () => {
+  const { phone } = await openPayment('185');
+  await press('$200');
+  await press('Compartir');
+  await press('Como mensaje');
+
+  expect(phone.sharedItems[0].value).toContain(
+    '1 × Despensa armada: $185.00\n\nTotal: $185.00\nEfectivo: $200.00\nCambio: $15.00',
+  );
+});
+
+test('shares as a PDF named after the receipt number', async () => {
+  const { phone } = await openPayment('185');
+  await press('Exacto');
+  await press('Compartir');
+  await press('Como PDF');
+
+  expect(phone.sharedItems).toMatchObject([{ kind: 'pdf', value: { fileName: 'A-0001.pdf' } }]);
+});
+
+test('prints', async () => {
+  const { phone } = await openPayment('185');
+  await press('Exacto');
+  await press('Imprimir');
+
+  expect(phone.sharedItems).toMatchObject([
+    { kind: 'print', value: { html: expect.stringContaining('Despensa armada') } },
+  ]);
+});
+
+test('starts an invoice for the sale', async () => {
+  await openPayment('185');
+  await press('Exacto');
+  await press('Facturar');
+
+  expect(await screen.findByLabelText('RFC')).toBeOnTheScreen();
+});
+
+test('opens again from Checkout while the cart is empty', async () => {
+  await openPayment('185');
+  await press('$200');
+  await press('Nueva venta');
+  await press(/^Última venta/);
+
+  expect(screen.getByLabelText('Entrega de cambio: $15.00')).toBeOnTheScreen();
+});
