@@ -95,6 +95,7 @@ test('a refused purchase says so and keeps the plan', async () => {
   await purchaseBasic();
 
   expect(screen.getByText(/^Mercado Pago rechazó el pago/)).toBeOnTheScreen();
+  await press('Cerrar');
   expect(await findCurrentPlan('Gratis')).toBeOnTheScreen();
 });
 
