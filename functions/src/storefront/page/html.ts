@@ -13,10 +13,21 @@ function serializeValue(value: TemplateValue): string {
   return value === false ? '' : escapeMarkup(String(value ?? ''));
 }
 
+/** A template passes the same `literals` array on every call, so each is collapsed once. */
+const collapsedTemplates = new WeakMap<TemplateStringsArray, string[]>();
+
+function collapseIndentation(literals: TemplateStringsArray): string[] {
+  const collapsed =
+    collapsedTemplates.get(literals) ??
+    literals.map((literal) => literal.replace(/\s*\n\s*/g, ' '));
+  collapsedTemplates.set(literals, collapsed);
+  return collapsed;
+}
+
 /** A template tag that escapes its values and collapses the template's indentation. */
 export function html(literals: TemplateStringsArray, ...values: TemplateValue[]): Markup {
-  const parts = literals.map(
-    (literal, index) => literal.replace(/\s*\n\s*/g, ' ') + serializeValue(values[index]),
+  const parts = collapseIndentation(literals).map(
+    (literal, index) => literal + serializeValue(values[index]),
   );
   return new Markup(parts.join(''));
 }

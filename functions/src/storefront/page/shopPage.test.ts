@@ -1,3 +1,5 @@
+import { buildListingCatalog } from '@marchante/domain';
+
 import { parsePageQuery } from './pageQuery';
 import { renderShopPage } from './shopPage';
 
@@ -5,9 +7,11 @@ const shop = { slug: 'la-esquina', name: 'La Esquina', phoneNumber: '5512345678'
 const MARKUP_TEXT = '"><img src=x>';
 
 function buildCatalog(text, listingCount = 1) {
-  const offers = [{ label: text, priceCents: 1900, isWeighed: false, isSoldOut: false }];
-  const listing = { name: text, category: text, searchText: text, offers };
-  return { listings: Array(listingCount).fill(listing), categories: [text] };
+  const presentations = [{ label: text, priceCents: 1900, isWeighed: false }];
+  const product = { name: text, category: text, variant: null, presentations, tracksStock: false };
+  return buildListingCatalog(
+    Array.from({ length: listingCount }, (_, index) => ({ ...product, id: String(index) })),
+  );
 }
 
 const getLinks = (page) => [...page.matchAll(/href="([^"]*)"/g)].map((match) => match[1]);

@@ -91,7 +91,7 @@ function renderPager({ pageNumber, pageCount }: ListingPage, query: PageQuery): 
 
 function renderListings(catalog: ListingCatalog, query: PageQuery): Markup {
   const messages = MESSAGES[query.lang];
-  if (catalog.listings.length === 0) return renderEmptyState('storefront-outline', messages.empty);
+  if (catalog.entries.length === 0) return renderEmptyState('storefront-outline', messages.empty);
 
   const page = getListingPage(catalog, {
     query: query.q,
@@ -122,7 +122,7 @@ export function renderShopPage(shop: Shop, catalog: ListingCatalog, query: PageQ
   const { slug, name, phoneNumber } = shop;
   const { code, name: languageName } = messages.otherLanguage;
   const body = html`${renderHeader(shop, query)}
-    ${catalog.listings.length > 0 && renderFilters(catalog, query)}
+    ${catalog.entries.length > 0 && renderFilters(catalog, query)}
     <main class="column">${renderListings(catalog, query)}</main>
     <footer class="column">
       <p>${messages.priceNotice}</p>

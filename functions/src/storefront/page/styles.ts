@@ -80,7 +80,7 @@ h1 { width: 100%; font-size: 1.75rem; line-height: 1.15; letter-spacing: -0.02em
 main { display: flex; flex: 1; flex-direction: column; gap: 20px; padding-top: 8px }
 main > .hint { margin-bottom: -12px }
 h2 { font-size: 1.25rem; letter-spacing: -0.01em }
-h3 { font-size: inherit; font-weight: 600 }
+h3 { font-size: inherit; font-weight: 600; text-wrap: balance }
 section h2 { margin-bottom: 10px }
 .listings { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(340px, 100%), 1fr)); gap: 8px; align-items: start }
 article { padding: 12px; border: 1px solid var(--border); border-radius: 12px; background: var(--card) }
@@ -123,7 +123,7 @@ footer a { display: inline-block; padding: 15px; text-decoration: underline }
 .empty { display: grid; justify-items: center; gap: 8px; max-width: 360px; margin: auto; padding: 32px 16px; text-align: center }
 .empty .tile { width: 72px; height: 72px; margin-bottom: 8px; border-radius: 50% }
 .empty .tile svg { width: 38px; height: 38px }
-.empty p { margin-bottom: 8px; color: var(--secondary) }
+.empty p { margin-bottom: 8px; color: var(--secondary); text-wrap: balance }
 
 .order-bar {
   position: sticky; bottom: 0; padding: 12px 16px max(12px, env(safe-area-inset-bottom));

@@ -3,12 +3,13 @@ import { sortNewestFirst } from './sortNewestFirst';
 import { formatReceiptNumber } from '../account/phoneLetter';
 import { foldText } from '../core/text';
 import { sumCents } from '../core/units';
+import { filterByWords } from '../core/wordFilter';
 import type { StoreDocument } from '../documents/types';
 
 type SaleDocument = StoreDocument<'sales'>;
 
 /** Sales, newest first, each with its folded receipt number, customer name and product names. */
-export type SaleSearchIndex = { sale: SaleDocument; text: string }[];
+export type SaleSearchIndex = { sale: SaleDocument; searchText: string }[];
 
 /** One business day's sales, newest first. The count and the total exclude voids and returns. */
 export function selectDaySales(allSales: readonly SaleDocument[], businessDate: string) {
@@ -40,7 +41,7 @@ export function buildSaleSearchIndex(
       if (!foldedNames.has(name)) foldedNames.set(name, foldText(name));
       text += ` ${foldedNames.get(name)}`;
     }
-    return { sale, text };
+    return { sale, searchText: text };
   });
 }
 
@@ -52,9 +53,7 @@ export function searchSales(index: SaleSearchIndex, query: string): SaleDocument
     letter ? sale.receiptNumber === receiptNumber : sale.receiptNumber.endsWith(`${receiptNumber}`);
   const receiptMatches = receiptNumber ? index.filter(hasReceiptNumber) : [];
 
-  let wordMatches = index;
-  for (const word of foldText(query).trim().split(/\s+/))
-    wordMatches = wordMatches.filter((entry) => entry.text.includes(word));
+  const wordMatches = filterByWords(index, query);
 
   return [...receiptMatches, ...wordMatches.filter((entry) => !receiptMatches.includes(entry))].map(
     (entry) => entry.sale,

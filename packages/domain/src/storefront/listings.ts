@@ -1,8 +1,9 @@
 import type { PublicPresentation, PublicProduct } from './publicProduct';
-import { sortByText } from '../catalog/productLists';
+import { sortByName, sortByText } from '../catalog/productLists';
 import { sortVariants } from '../catalog/variants';
 import { groupBy } from '../core/arrays';
-import { matchesQuery } from '../core/text';
+import { foldText } from '../core/text';
+import { filterByWords } from '../core/wordFilter';
 
 export const LISTINGS_PER_PAGE = 30;
 
@@ -17,12 +18,17 @@ export interface Listing {
   name: string;
   category: string;
   offers: Offer[];
+}
+
+/** What finding and ordering a listing takes. Offers are built only for the entries on a page. */
+interface CatalogEntry extends Omit<Listing, 'offers'> {
+  products: PublicProduct[];
   searchText: string;
 }
 
 export interface ListingCatalog {
   /** By category, then name, with the uncategorized last. */
-  listings: Listing[];
+  entries: CatalogEntry[];
   categories: string[];
 }
 
@@ -39,24 +45,32 @@ function buildOffers(product: PublicProduct): Offer[] {
   }));
 }
 
-function buildListing(products: PublicProduct[]): Listing {
-  const [{ name, category, variant }] = products as [PublicProduct];
-  return {
-    name: variant?.groupName ?? name,
-    category,
-    offers: (variant ? sortVariants(products) : products).flatMap(buildOffers),
-    searchText: [category, ...products.map((product) => product.name)].join(' '),
-  };
+function buildListing({ name, category, products }: CatalogEntry): Listing {
+  const orderedProducts = products.length > 1 ? sortVariants(products) : products;
+  return { name, category, offers: orderedProducts.flatMap(buildOffers) };
+}
+
+function buildEntry(products: PublicProduct[]): CatalogEntry {
+  const { name, category, variant } = products[0] as PublicProduct;
+  let text = category;
+  for (const product of products) text += ` ${product.name}`;
+  return { name: variant?.groupName ?? name, category, products, searchText: foldText(text) };
 }
 
 export function buildListingCatalog(products: Iterable<PublicProduct>): ListingCatalog {
-  const groups = groupBy(products, (product) => product.variant?.groupId ?? product.id);
-  const listings = sortByText(
-    [...groups.values()].map(buildListing),
-    ({ category, name }) => `${category || '\uffff'}\n${name}`,
+  const models = groupBy(products, (product) => product.variant?.groupId ?? product.id);
+  const entriesByCategory = groupBy(
+    [...models.values()].map(buildEntry),
+    (entry) => entry.category,
   );
-  const categories = [...new Set(listings.map((listing) => listing.category))].filter(Boolean);
-  return { listings, categories };
+  const categories = sortByText(
+    [...entriesByCategory.keys()].filter(Boolean),
+    (category) => category,
+  );
+  const entries = [...categories, ''].flatMap((category) =>
+    sortByName(entriesByCategory.get(category) ?? []),
+  );
+  return { entries, categories };
 }
 
 export interface ListingFilter {
@@ -77,16 +91,15 @@ export interface ListingPage {
 /** A `pageNumber` past the end gives the last page, since a shared link can outlive its products. */
 export function getListingPage(catalog: ListingCatalog, filter: ListingFilter): ListingPage {
   const { query, category } = filter;
-  const matches = catalog.listings.filter(
-    (listing) =>
-      (!category || listing.category === category) &&
-      (!query || matchesQuery(listing.searchText, query)),
-  );
+  const entries = category
+    ? catalog.entries.filter((entry) => entry.category === category)
+    : catalog.entries;
+  const matches = filterByWords(entries, query);
   const pageCount = Math.max(Math.ceil(matches.length / LISTINGS_PER_PAGE), 1);
   const pageNumber = Math.min(filter.pageNumber, pageCount);
   const startIndex = (pageNumber - 1) * LISTINGS_PER_PAGE;
   return {
-    listings: matches.slice(startIndex, startIndex + LISTINGS_PER_PAGE),
+    listings: matches.slice(startIndex, startIndex + LISTINGS_PER_PAGE).map(buildListing),
     matchCount: matches.length,
     pageNumber,
     pageCount,

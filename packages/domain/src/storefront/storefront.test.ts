@@ -16,7 +16,7 @@ function buildPublicProducts(productOptions) {
 const buildCatalog = (productOptions) =>
   buildListingCatalog(buildPublicProducts(productOptions).publicProducts.values());
 
-const getPage = (catalog, filter) =>
+const getPage = (catalog, filter = {}) =>
   getListingPage(catalog, { query: '', category: '', pageNumber: 1, ...filter });
 
 const getNames = ({ listings }) => listings.map((listing) => listing.name);
@@ -102,14 +102,14 @@ describe('listings', () => {
     [{ stockMilli: -2000 }, true],
     [{ tracksStock: false }, false],
   ])('a product with %j has isSoldOut %s', (options, isSoldOut) => {
-    expect(buildCatalog([options]).listings[0].offers[0].isSoldOut).toBe(isSoldOut);
+    expect(getPage(buildCatalog([options])).listings[0].offers[0].isSoldOut).toBe(isSoldOut);
   });
 
   test('the variants of a model share one listing, from the smallest size', () => {
     const model = { groupId: randomUUID(), groupName: 'Tenis', color: 'Blanco' };
     const catalog = buildCatalog(['24', '9'].map((size) => ({ variant: { ...model, size } })));
 
-    expect(catalog.listings).toMatchObject([
+    expect(getPage(catalog).listings).toMatchObject([
       { name: 'Tenis', offers: [{ label: 'Blanco · 9' }, { label: 'Blanco · 24' }] },
     ]);
   });
@@ -121,7 +121,21 @@ describe('listings', () => {
   ]);
 
   test('are ordered by category, with the uncategorized last', () => {
-    expect(getNames(catalog)).toEqual(['Refresco', 'Plátano macho', 'Bolsa']);
+    expect(getNames(getPage(catalog))).toEqual(['Refresco', 'Plátano macho', 'Bolsa']);
+  });
+
+  test('categories that differ only in case stay in separate runs', () => {
+    const mixedCatalog = buildCatalog([
+      { name: 'Agua', category: 'Bebidas' },
+      { name: 'Jugo', category: 'bebidas' },
+      { name: 'Refresco', category: 'Bebidas' },
+    ]);
+
+    expect(getNames(getPage(mixedCatalog))).toEqual(['Agua', 'Refresco', 'Jugo']);
+  });
+
+  test('a search matches the category', () => {
+    expect(getNames(getPage(catalog, { query: 'frutas' }))).toEqual(['Plátano macho']);
   });
 
   test('a search ignores accents and word order', () => {
