@@ -1,4 +1,4 @@
-import { buildCustomerAccounts, type CustomerAccount } from '@marchante/domain';
+import { buildCustomerAccounts, sortByName, type CustomerAccount } from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { useDocuments } from '../useDocuments';
@@ -7,5 +7,10 @@ import { useDocuments } from '../useDocuments';
 export function useCustomerAccounts(): CustomerAccount[] {
   const customers = useDocuments('customers');
   const balances = useDocuments('balances');
-  return useMemo(() => buildCustomerAccounts(customers, balances), [customers, balances]);
+  // Balances change with every credit sale, and the order does not depend on them.
+  const sortedCustomers = useMemo(() => sortByName(customers), [customers]);
+  return useMemo(
+    () => buildCustomerAccounts(sortedCustomers, balances),
+    [sortedCustomers, balances],
+  );
 }

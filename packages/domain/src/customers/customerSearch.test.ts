@@ -1,6 +1,7 @@
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
 import { buildCustomerAccounts, searchCustomerAccounts } from './customerSearch';
+import { sortByName } from '../catalog/productLists';
 
 const store = new MemoryStore();
 store.addCustomer({ name: 'Zoila', balanceCents: 50_000 });
@@ -9,7 +10,7 @@ store.addCustomer({ name: 'Beto', balanceCents: 100 });
 store.addCustomer({ name: 'Carla', isArchived: true });
 store.addCustomer({ name: 'Dora', isArchived: true, balanceCents: 900 });
 const accounts = buildCustomerAccounts(
-  store.getDocuments('customers'),
+  sortByName(store.getDocuments('customers')),
   store.getDocuments('balances'),
 );
 
@@ -28,6 +29,9 @@ test('the archived filter lists archived customers without a balance', () => {
   expect(findNames('archived')).toEqual(['Carla']);
 });
 
-test.each(['perez ANGEL', '55 1234'])('%j finds Ángel Pérez', (query) => {
-  expect(findNames('all', query)).toEqual(['Ángel Pérez']);
-});
+test.each(['perez ANGEL', '55 1234', '(55) 1234-5678', '+52 55 1234 5678'])(
+  '%j finds Ángel Pérez',
+  (query) => {
+    expect(findNames('all', query)).toEqual(['Ángel Pérez']);
+  },
+);

@@ -1,6 +1,7 @@
-import { sortByName } from '../catalog/productLists';
-import { matchesQuery } from '../core/text';
+import { normalizePhoneNumber } from '../core/phoneNumber';
+import { foldText } from '../core/text';
 import { ZERO_CENTS, type Cents } from '../core/units';
+import { filterByWords } from '../core/wordFilter';
 import type { StoreDocument } from '../documents/types';
 
 export interface CustomerAccount {
@@ -10,13 +11,13 @@ export interface CustomerAccount {
 
 export type CustomerFilter = 'all' | 'owing' | 'archived';
 
-/** Joins customers with their balances, in order of name. */
+/** Joins customers with their balances, in the order of `customers`. */
 export function buildCustomerAccounts(
   customers: readonly StoreDocument<'customers'>[],
   balances: readonly StoreDocument<'balances'>[],
 ): CustomerAccount[] {
   const balancesById = new Map(balances.map(({ id, balanceCents }) => [id, balanceCents]));
-  return sortByName(customers).map((customer) => ({
+  return customers.map((customer) => ({
     customer,
     balanceCents: balancesById.get(customer.id) ?? ZERO_CENTS,
   }));
@@ -31,18 +32,30 @@ function matchesFilter(account: CustomerAccount, filter: CustomerFilter): boolea
   return isArchivedAccount(account) === (filter === 'archived');
 }
 
+/** Reduces a typed phone number, such as `+52 (55) 1234-5678`, to the stored digits. */
+function normalizeQuery(query: string): string {
+  const isPhoneNumber = /^[\d\s()+-]+$/.test(query);
+  return isPhoneNumber ? (normalizePhoneNumber(query) ?? query.replace(/\D/g, '')) : query;
+}
+
+function filterByQuery(accounts: CustomerAccount[], query: string): CustomerAccount[] {
+  if (!query.trim()) return accounts;
+  const entries = accounts.map((account) => {
+    const { name, phoneNumber, taxDetails } = account.customer;
+    return { account, searchText: foldText([name, phoneNumber, taxDetails?.rfc].join(' ')) };
+  });
+  return filterByWords(entries, normalizeQuery(query)).map((entry) => entry.account);
+}
+
 /** Matches name, phone number and RFC. `owing` puts the largest debt first. */
 export function searchCustomerAccounts(
   accounts: readonly CustomerAccount[],
   { query, filter }: { query: string; filter: CustomerFilter },
 ): CustomerAccount[] {
-  const matches = accounts.filter((account) => {
-    const { name, phoneNumber, taxDetails } = account.customer;
-    return (
-      matchesFilter(account, filter) &&
-      matchesQuery([name, phoneNumber, taxDetails?.rfc].join(' '), query)
-    );
-  });
+  const matches = filterByQuery(
+    accounts.filter((account) => matchesFilter(account, filter)),
+    query,
+  );
   return filter === 'owing'
     ? matches.sort((first, second) => second.balanceCents - first.balanceCents)
     : matches;

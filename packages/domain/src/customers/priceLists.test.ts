@@ -10,6 +10,7 @@ import {
 } from './listPricing';
 import { MAX_LIST_PRICE_EDIT_COUNT } from './priceListItems';
 import { getUnitPrice } from './unitPrice';
+import { PROFILE_ID } from '../account/documents';
 import { getPresentations, MAX_PRESENTATION_COUNT } from '../catalog/product';
 import { MAX_PRICE_CENTS } from '../core/units';
 import { MAX_UPLOAD_BYTE_COUNT } from '../outbox/upload';
@@ -29,7 +30,7 @@ function createWholesaleList() {
     getPresentations(product).map((presentation) =>
       getUnitPrice({ productId: product.id, presentation, customerId }, store),
     );
-  return { store, product, priceListId, applyEdits, getPrices };
+  return { store, product, customerId, priceListId, applyEdits, getPrices };
 }
 
 test('a percentage prices every presentation', () => {
@@ -55,6 +56,24 @@ test("removing a product's last list price deletes its document", () => {
   applyEdits(buildRemovalEdits(store.getDocuments('listPrices')));
 
   expect(store.getDocuments('listPrices')).toEqual([]);
+});
+
+test('list prices stop applying after a downgrade', () => {
+  const { store, getPrices } = createWholesaleList();
+  store.setDocument('profile', PROFILE_ID, { plan: 'basic' });
+
+  expect(getPrices()).toEqual([1900, 40_000]);
+});
+
+test("a sale at the customer's list price raises no flag", () => {
+  const { store, product, customerId } = createWholesaleList();
+  store.addSale({
+    shiftId: store.openShift(),
+    customerId,
+    lines: [{ product, unitPriceCents: 1710 }],
+  });
+
+  expect(store.getDocuments('reviewFlags')).toEqual([]);
 });
 
 test('the customers of a deleted list pay the regular prices', () => {
