@@ -83,6 +83,15 @@ test('customers', async ({ page }) => {
   await pressKeys(page, '250');
   await captureScreen(page, 'customers-payment');
   await press(page, 'Cerrar');
+  await press(page, /^Abono en efectivo/);
+  await captureScreen(page, 'customers-payment-detail');
+  await press(page, 'Cancelar abono');
+  await captureScreen(page, 'customers-payment-void-confirmation');
+  await press(page, 'Sí, cancelar');
+  await captureScreen(page, 'customers-detail-voided-payment');
+  await press(page, /^Abono en efectivo/);
+  await captureScreen(page, 'customers-payment-voided');
+  await press(page, 'Cerrar');
   await press(page, 'Editar cliente');
   await captureScreen(page, 'customers-editor');
   await press(page, 'Atrás');

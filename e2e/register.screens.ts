@@ -20,7 +20,7 @@ import {
   setConnected,
 } from './support/app';
 import { captureScreen } from './support/captureScreen';
-import { addProduct, sellProduct } from './support/checkout';
+import { addProduct, openPayment, sellProduct } from './support/checkout';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { buildPayment } from '../dev/memory/payloads';
 import { addReturn, addVoid } from '../dev/memory/reversals';
@@ -153,6 +153,43 @@ test('register', async ({ page }) => {
   await captureScreen(page, 'register-count-denominations');
 });
 
+test('register of a lost phone', async ({ page }) => {
+  const store = new MemoryStore();
+  const product = store.addProduct({ ...PRODUCTS[1], stockMilli: 90_000 });
+  const cashier = { authorId: store.addMember('cashier'), createdAtMs: Date.now() - 50 * HOUR_MS };
+  const addShift = (options) => {
+    const shiftId = store.openShift(50_000, options);
+    store.addSale({ shiftId, lines: [{ product, quantityMilli: 12_000 }] }, options);
+    return shiftId;
+  };
+  addShift(cashier);
+  const earlier = { ...cashier, createdAtMs: cashier.createdAtMs - 48 * HOUR_MS };
+  const shiftId = addShift(earlier);
+  store.applyItem(
+    'forcedClose.create',
+    shiftId,
+    { countedCashCents: 89_900 },
+    { createdAtMs: cashier.createdAtMs },
+  );
+  store.addSale({ shiftId, lines: [{ product, quantityMilli: 2000 }] }, earlier);
+  store.applyItem('shiftClose.create', shiftId, { countedCashCents: 89_900 }, earlier);
+
+  await openStore(page, store);
+  await openTab(page, 'Caja');
+  await captureScreen(page, 'register-other-open');
+  await press(page, /Beto/);
+  await captureScreen(page, 'register-other-detail');
+  await press(page, 'Hacer corte');
+  await pressKeys(page, '842');
+  await press(page, /^Cerrar caja/);
+  await captureScreen(page, 'register-forced-confirmation');
+  await press(page, 'Sí, cerrar');
+  await press(page, 'Listo');
+  await press(page, 'Cortes anteriores');
+  await press(page, /Sobran/);
+  await captureScreen(page, 'register-forced-close');
+});
+
 test('sales', async ({ page }) => {
   await openStore(page, buildStore());
   await openMenuEntry(page, 'Reportes');
@@ -199,6 +236,13 @@ test('sales', async ({ page }) => {
   await press(page, 'Abrir caja');
   await addProduct(page, 'Leche entera 1 L');
   await captureScreen(page, 'sales-exchange');
+  await openPayment(page);
+  await captureScreen(page, 'sales-exchange-payment-covered');
+  await press(page, 'Atrás');
+  await addProduct(page, 'Detergente en polvo 900 g');
+  await openPayment(page);
+  await captureScreen(page, 'sales-exchange-payment');
+  await press(page, 'Atrás');
 
   await openMenuEntry(page, 'Historial de ventas');
   await press(page, 'Día anterior');

@@ -15,7 +15,7 @@ export const sales: typeof spanish = {
   history: {
     search: 'Receipt, customer or product',
     searchHint:
-      'Search covers sales after {{date}}. For an earlier sale, type its whole receipt number (A-0142) while online.',
+      'Search covers sales after {{date}}. For an earlier sale, type its whole receipt number (A-\u20600142) while online.',
     emptyTitle: 'No sales on this day',
     emptyMessage: 'Choose another day, or search by receipt, customer or product.',
     voided: 'Voided',
@@ -53,7 +53,7 @@ export const sales: typeof spanish = {
     exchange: 'Exchange',
     lines: 'Items to return',
     selectAll: 'Select all',
-    returnable: 'Up to {{quantity}} · {{amount}}',
+    returnable: 'Up to {{quantity}} ({{amount}})',
     allReturned: 'Already returned',
     method: 'Refund to',
     creditHint: 'The credit part comes off their balance.',
@@ -67,11 +67,11 @@ export const sales: typeof spanish = {
     done: 'Return of {{amount}} recorded',
   },
   exchange: {
-    title: 'Exchange from {{receiptNumber}}: {{amount}} to use',
+    title: 'Exchange {{receiptNumber}}: {{amount}} to use',
     empty: 'Add what they are taking. If they take nothing, hand back the cash.',
     dismiss: 'Handed back',
     collect: 'The difference to collect is {{amount}}.',
-    refund: 'When you finish the sale, hand back {{amount}}.',
+    refund: 'After the sale, hand back {{amount}}.',
     even: 'There is no difference.',
   },
   reports: {

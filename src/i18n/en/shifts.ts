@@ -1,8 +1,8 @@
 import type { shifts as spanish } from '../es/shifts';
 
 export const shifts: typeof spanish = {
-  closedTitle: 'The register is closed',
-  closedMessage: 'Open it with the cash you have for making change.',
+  closedTitle: 'Your register is closed',
+  closedMessage: 'Open it with your starting cash.',
   openSince: 'Open · {{time}}',
   openForDays: 'This register was opened on an earlier day. Close it to start today fresh.',
   expectedCash: 'Expected in the drawer',
@@ -97,7 +97,7 @@ export const shifts: typeof spanish = {
     sale: 'Sale',
     void: 'Void',
     return: 'Return',
-    customerPayment: 'Customer payment',
+    customerPayment: 'Payment',
     customerPaymentVoid: 'Payment voided',
     cashIn: 'Cash in',
     cashOut: 'Cash out',

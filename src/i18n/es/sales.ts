@@ -13,7 +13,7 @@ export const sales = {
   history: {
     search: 'Ticket, cliente o producto',
     searchHint:
-      'Se busca en las ventas posteriores al {{date}}. Para una más antigua, escribe su ticket completo (A-0142) con conexión.',
+      'Se busca en las ventas posteriores al {{date}}. Para una más antigua, escribe su ticket completo (A-\u20600142) con conexión.',
     emptyTitle: 'No hay ventas este día',
     emptyMessage: 'Elige otro día o busca por ticket, cliente o producto.',
     voided: 'Cancelada',
@@ -46,12 +46,12 @@ export const sales = {
   },
   return: {
     action: 'Devolver o cambiar',
-    title: 'Devolver de {{receiptNumber}}',
-    refund: 'Devolución',
+    title: 'Devolución {{receiptNumber}}',
+    refund: 'Reembolso',
     exchange: 'Cambio',
     lines: '¿Qué regresa?',
     selectAll: 'Todo',
-    returnable: 'Hasta {{quantity}} · {{amount}}',
+    returnable: 'Hasta {{quantity}} ({{amount}})',
     allReturned: 'Ya se devolvió',
     method: 'Se reembolsa en',
     creditHint: 'Lo fiado se descuenta de su saldo.',

@@ -1,6 +1,6 @@
 export const shifts = {
-  closedTitle: 'La caja está cerrada',
-  closedMessage: 'Ábrela con el efectivo que tienes para dar cambio.',
+  closedTitle: 'Tu caja está cerrada',
+  closedMessage: 'Ábrela con tu efectivo para cambio.',
   openSince: 'Abierta · {{time}}',
   openForDays: 'Esta caja se abrió otro día. Haz el corte para empezar hoy con cuentas claras.',
   expectedCash: 'Debe haber en caja',

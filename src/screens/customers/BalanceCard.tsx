@@ -44,6 +44,7 @@ export function BalanceCard({ customer, balanceCents }: BalanceCardProps) {
           </Text>
           {priceList && (
             <Badge
+              isSingleLine
               tone="accent"
               label={t('customers.balance.priceList', { name: priceList.name })}
             />
@@ -53,8 +54,6 @@ export function BalanceCard({ customer, balanceCents }: BalanceCardProps) {
           variant="display"
           color={balanceCents < 0 ? 'success' : 'default'}
           aria-label={`${status}: ${amount}`}
-          numberOfLines={1}
-          adjustsFontSizeToFit
         >
           {amount}
         </Text>

@@ -85,7 +85,7 @@ function CustomerList({ accounts, hasFloatingButton }: CustomerListProps) {
     filterChoices.push({ value: 'archived', label: t('customers.list.archived') });
 
   const debtTiles = (
-    <Row gap="md">
+    <Row wrap gap="md">
       <FigureTile label={t('customers.list.totalOwed')} value={formatMoney(sumCents(debtsCents))} />
       <FigureTile label={t('customers.list.owingCount')} value={String(debtsCents.length)} />
     </Row>

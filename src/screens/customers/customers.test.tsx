@@ -151,7 +151,7 @@ describe('payment void', () => {
     await press('Enviar estado de cuenta');
 
     expect(new URL(phone.sharedItems[0].value).searchParams.get('text')).toMatch(
-      /Cancelación de abono: \+ \$200\.00\n\nSaldo por pagar: \$700\.00/,
+      /Abono cancelado: \+ \$200\.00\n\nSaldo por pagar: \$700\.00/,
     );
   });
 

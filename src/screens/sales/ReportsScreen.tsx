@@ -47,7 +47,7 @@ function PeriodReport({ period }: { period: Period }) {
         profitCents={report.profitCents}
       />
       <SalesChartCard unit={period.unit} points={report.points} />
-      <Row gap="md">
+      <Row wrap gap="md">
         <FigureTile
           label={t('sales.reports.averageSale')}
           value={formatMoney(report.averageSaleCents)}

@@ -37,7 +37,8 @@ export function SaleRow({ sale, showsDay }: { sale: StoreDocument<'sales'>; show
   const customer = useDocument('customers', sale.customerId);
   const isVoided = sale.status === 'voided';
   const methods = [...new Set(sale.payments.map((payment) => payment.method))];
-  const time = (showsDay ? formatDayAndTime : formatTime)(sale.createdAtMs);
+  const { receiptNumber, createdAtMs } = sale;
+  const description = customer?.name ?? describeProducts(sale);
 
   function renderStatus() {
     if (isVoided) return <Badge tone="danger" label={t('sales.history.voided')} />;
@@ -55,8 +56,8 @@ export function SaleRow({ sale, showsDay }: { sale: StoreDocument<'sales'>; show
   return (
     <ListRow
       leading={<IconTile {...(isVoided ? VOIDED_TILE : METHOD_TILES[methods[0] ?? 'cash'])} />}
-      title={`${sale.receiptNumber} · ${time}`}
-      subtitle={customer?.name ?? describeProducts(sale)}
+      title={showsDay ? receiptNumber : `${receiptNumber} · ${formatTime(createdAtMs)}`}
+      subtitle={showsDay ? `${formatDayAndTime(createdAtMs)}\n${description}` : description}
       value={formatMoney(sale.totalCents)}
       detail={
         status

@@ -23,7 +23,7 @@ export function DifferenceBanner({ count }: { count: CashCount }) {
     <Row gap="md" accessible style={[styles.banner, { backgroundColor }]}>
       <Icon
         name={differenceCents === 0 ? 'check-circle-outline' : 'alert-circle-outline'}
-        size={32}
+        size={28}
         color={tone}
       />
       <Column gap="none" fill>
@@ -41,4 +41,6 @@ export function DifferenceBanner({ count }: { count: CashCount }) {
   );
 }
 
-const styles = StyleSheet.create({ banner: { padding: SPACING.lg, borderRadius: RADIUS.card } });
+const styles = StyleSheet.create({
+  banner: { paddingVertical: SPACING.lg, paddingHorizontal: SPACING.md, borderRadius: RADIUS.card },
+});

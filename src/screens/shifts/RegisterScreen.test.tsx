@@ -92,6 +92,22 @@ test('cash out lowers the expected cash and lists its reason', async () => {
   expect(screen.getByText('Pago a proveedor')).toBeOnTheScreen();
 });
 
+test("a customer payment is listed under the customer's name and opens their account", async () => {
+  const customerId = store.addCustomer({ name: 'Doña Chela', balanceCents: 50_000 });
+  const shiftId = store.openShift();
+  store.applyItem('customerPayment.create', customerId, {
+    shiftId,
+    method: 'cash',
+    amountCents: 20_000,
+  });
+  store.applyItem('shiftClose.create', shiftId, { countedCashCents: 20_000 });
+  await openPastClose();
+
+  await press(/^Doña Chela/);
+
+  expect(screen.getByLabelText('Debe: $300.00')).toBeOnTheScreen();
+});
+
 test('a cash movement shows the error of each field', async () => {
   await openRegister();
 
@@ -264,7 +280,7 @@ describe('a shift left open on another phone', () => {
 
     await press('Listo');
 
-    expect(screen.getByText('La caja está cerrada')).toBeOnTheScreen();
+    expect(screen.getByText('Tu caja está cerrada')).toBeOnTheScreen();
     expect(screen.queryByText('Otras cajas abiertas')).toBeNull();
   });
 

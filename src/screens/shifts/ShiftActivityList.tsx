@@ -17,6 +17,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { useShiftActivity } from '@/hooks/shifts/useShiftActivity';
+import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import type { IconName } from '@/theme/icons';
@@ -33,11 +34,20 @@ const ACTIVITY_ICONS: Record<ShiftActivity['type'], IconName> = {
   cashOut: 'cash-minus',
 };
 
-function ActivityRow({ type, description, amountCents, createdAtMs, saleId }: ShiftActivity) {
+function ActivityRow({ entry }: { entry: ShiftActivity }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormat();
+  const { type, amountCents, createdAtMs, saleId, customerId } = entry;
+  const customer = useDocument('customers', customerId);
+  const description = customer?.name ?? entry.description;
   const typeLabel = t(`shifts.activity.${type}`);
+
+  function getPressHandler() {
+    if (saleId) return () => navigation.navigate('SaleDetail', { saleId });
+    return customerId ? () => navigation.navigate('CustomerDetail', { customerId }) : undefined;
+  }
+
   return (
     <ListRow
       title={description ?? typeLabel}
@@ -46,7 +56,7 @@ function ActivityRow({ type, description, amountCents, createdAtMs, saleId }: Sh
       leading={
         <IconTile icon={ACTIVITY_ICONS[type]} tone={amountCents < 0 ? 'warning' : 'success'} />
       }
-      onPress={saleId ? () => navigation.navigate('SaleDetail', { saleId }) : undefined}
+      onPress={getPressHandler()}
     />
   );
 }
@@ -69,7 +79,7 @@ function ActivitySection({ title, activity, children }: ActivitySectionProps) {
       {children}
       <RowGroup>
         {visibleActivity.map((entry) => (
-          <ActivityRow key={`${entry.type}_${entry.id}`} {...entry} />
+          <ActivityRow key={`${entry.type}_${entry.id}`} entry={entry} />
         ))}
       </RowGroup>
       {visibleActivity.length < activity.length && (

@@ -25,7 +25,8 @@ import { TicketFooter } from './TicketFooter';
 function ShiftDetail({ shift }: ShiftProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDayAndTime, formatTime, getDate } = useFormat();
+  const format = useFormat();
+  const { formatDayAndTime, getDate } = format;
   const getMemberName = useMemberNames();
   const ticket = useShiftTicket(shift);
   const { canClose, isForced } = useShiftClose(shift);
@@ -41,7 +42,7 @@ function ShiftDetail({ shift }: ShiftProps) {
       title={t(close ? 'shifts.close' : 'shifts.openShift')}
       headerRight={
         <Text variant="caption" color="secondary">
-          {formatShiftHours(shift, formatTime)}
+          {formatShiftHours(shift, format)}
         </Text>
       }
       footer={

@@ -10,27 +10,30 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { getDifferenceTone } from './DifferenceBanner';
 
-/** `08:00 – 20:12`, or only the opening time while the shift is open. */
+/** `08:00 – 20:12`, or `08:00 – Ayer` when it closed on a later day. An open shift gives only its opening time. */
 export function formatShiftHours(
   { createdAtMs, close }: StoreDocument<'shifts'>,
-  formatTime: (timestampMs: number) => string,
+  { getDate, formatDay, formatTime }: ReturnType<typeof useFormat>,
 ): string {
   const openingTime = formatTime(createdAtMs);
-  return close ? `${openingTime} – ${formatTime(close.closedAtMs)}` : openingTime;
+  if (!close) return openingTime;
+  const closingDate = getDate(close.closedAtMs);
+  const isSameDay = closingDate === getDate(createdAtMs);
+  return `${openingTime} – ${isSameDay ? formatTime(close.closedAtMs) : formatDay(closingDate)}`;
 }
 
 export function ShiftRow({ shift }: { shift: StoreDocument<'shifts'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatDay, formatTime, getDate } = useFormat();
+  const format = useFormat();
   const member = useDocument('members', shift.memberId);
   const { close } = shift;
   return (
     <ListRow
-      title={[formatDay(getDate(shift.createdAtMs)), member?.displayName]
+      title={[format.formatDay(format.getDate(shift.createdAtMs)), member?.displayName]
         .filter(Boolean)
         .join(' · ')}
-      subtitle={formatShiftHours(shift, formatTime)}
+      subtitle={formatShiftHours(shift, format)}
       value={formatMoney(calculateNetSales(shift.totals))}
       trailing={
         close ? (

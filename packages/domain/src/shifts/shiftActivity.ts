@@ -15,6 +15,8 @@ export interface ShiftActivity {
   /** A receipt number or a cash movement's reason. */
   description?: string;
   saleId?: string;
+  /** Set on a customer payment and on its void. */
+  customerId?: string;
 }
 
 export interface ShiftActivitySources {
@@ -57,6 +59,7 @@ const describeCustomerPayment = (movement: StoreDocument<'creditMovements'>): Ac
   type: movement.paymentId ? 'customerPaymentVoid' : 'customerPayment',
   amountCents: -movement.deltaCents,
   cashCents: movement.method === 'cash' ? -movement.deltaCents : 0,
+  customerId: movement.customerId,
 });
 
 /** Lists a shift's movements, newest first. Of its sales, only the late ones are included. */
