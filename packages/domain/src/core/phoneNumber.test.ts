@@ -1,4 +1,4 @@
-import { buildWhatsAppUrl, normalizePhoneNumber } from './phoneNumber';
+import { buildWhatsAppUrl, formatPhoneNumber, normalizePhoneNumber } from './phoneNumber';
 
 test.each([
   '5512345678',
@@ -13,6 +13,14 @@ test.each([
 
 test('a number with too few digits is refused', () => {
   expect(normalizePhoneNumber('1234 5678')).toBeUndefined();
+});
+
+test.each([
+  ['5512345678', '55 1234 5678'],
+  ['8112345678', '81 1234 5678'],
+  ['2221234567', '222 123 4567'],
+])('%s is grouped by its area code as %s', (phoneNumber, expected) => {
+  expect(formatPhoneNumber(phoneNumber)).toBe(expected);
 });
 
 test("a WhatsApp link keeps the user's text as text", () => {
