@@ -12,6 +12,7 @@ import { browserFiles } from './browserFiles';
 import { createBrowserNotifier } from './browserNotifier';
 import { browserSharing } from './browserSharing';
 import { BrowserWebView } from './BrowserWebView';
+import { keepCoveredLayouts } from './keepCoveredLayouts';
 import { exposePreviewControls } from './previewControls';
 
 /** The real services where they run in a browser, and stand-ins where they do not. */
@@ -20,6 +21,7 @@ export function createBrowserServices({
   storefrontBaseUrl,
 }: PhoneSettings): Omit<Services, 'createBilling'> {
   exposePreviewControls();
+  keepCoveredLayouts();
 
   return {
     ...createFirebaseServices({ ...firebase, persistence: browserLocalPersistence }),
