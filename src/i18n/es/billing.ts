@@ -17,7 +17,7 @@ export const billing = {
   featureGate: 'Para usar {{feature}} necesitas el plan {{plan}}.',
   memberGate: 'Para sumar a más personas necesitas el plan {{plan}}.',
   ownerOnly: 'Solo el dueño puede cambiar el plan.',
-  offline: 'Podrás cambiar de plan cuando vuelva la señal.',
+  offline: 'Conéctate para cambiar de plan.',
   keepsData: 'Precios en pesos mexicanos.\nSi bajas de plan no se borra nada.',
   pricesFailed: 'No se pudieron cargar los precios',
   subscribe: 'Contratar {{plan}}',
@@ -27,7 +27,7 @@ export const billing = {
   nothingToRestore: 'Todavía no hay ningún pago aprobado.',
   purchase: {
     monthly: 'Cada mes',
-    terms: 'Se cobra hoy y se renueva cada mes. Cancela cuando quieras.',
+    terms: 'Se cobra hoy y se renueva cada mes.\nCancela cuando quieras.',
     replacementTerms:
       'Se cobra hoy y reemplaza tu suscripción actual. Los días que le quedan no se reembolsan.',
     email: 'Correo de Mercado Pago',
@@ -37,7 +37,7 @@ export const billing = {
   },
   pending: {
     title: 'Pago en proceso',
-    message: 'El plan {{plan}} se activa solo en cuanto Mercado Pago confirme el cobro.',
+    message: 'El plan {{plan}} se activará en cuanto Mercado Pago confirme el cobro.',
     check: 'Revisar el pago',
   },
   change: {
@@ -51,6 +51,8 @@ export const billing = {
     moveToFree: 'Pasar a Gratis',
     title: '¿Cancelar la suscripción?',
     message: 'Conservas tu plan hasta que termine el mes pagado. No se borra nada.',
+    unpaidMessage:
+      'No te quedan días pagados, así que desde hoy tendrás el plan Gratis. No se borra nada.',
     confirm: 'Sí, cancelar',
     keep: 'Conservarla',
   },

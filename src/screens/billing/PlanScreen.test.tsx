@@ -152,6 +152,16 @@ test('cancelling says until when the plan lasts', async () => {
   expect(await screen.findByText(/^Ya no habrá más cobros. Tienes Pro hasta/)).toBeOnTheScreen();
 });
 
+test.each([
+  [5, /^Conservas tu plan/],
+  [35, /desde hoy tendrás el plan Gratis/],
+])('cancelling %i days after the last payment warns %s', async (ageDayCount, expectedMessage) => {
+  await openPlan({ store: createSubscribedStore('pro', { ageDayCount }) });
+  await press('Cancelar suscripción');
+
+  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+});
+
 test('a downgrade changes the renewal without a checkout', async () => {
   const { store, callables } = await openPlan({ store: createSubscribedStore('pro') });
   callables.startPlanPurchase = ({ plan }) => {

@@ -111,7 +111,9 @@ export function PlanScreen() {
 
   return (
     <Screen title={t('navigation.routes.Plan')} footer={renderMainAction()}>
-      {required && <Notice tone="accent" icon="lock-open-outline" message={required.message} />}
+      {required && !pendingPlan && (
+        <Notice tone="accent" icon="lock-open-outline" message={required.message} />
+      )}
       {pendingPlan && (
         <Notice
           tone="warning"

@@ -9,7 +9,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 /** The Plan screen's actions, with their confirmations and result messages. */
 export function usePlanActions(billing: ReturnType<typeof useBilling>) {
   const { t } = useTranslation();
-  const { member } = useWorkspace();
+  const { member, clock } = useWorkspace();
   const { showToast, askConfirmation } = useFeedback();
 
   return {
@@ -34,9 +34,11 @@ export function usePlanActions(billing: ReturnType<typeof useBilling>) {
     }),
 
     cancel: useAction(async () => {
+      // The grace period of a failed renewal ends with the subscription.
+      const hasPaidDays = (billing.subscription?.paidUntilMs ?? 0) > clock.getTimeMs();
       const isConfirmed = await askConfirmation({
         title: t('billing.cancel.title'),
-        message: t('billing.cancel.message'),
+        message: t(hasPaidDays ? 'billing.cancel.message' : 'billing.cancel.unpaidMessage'),
         confirmLabel: t('billing.cancel.confirm'),
         cancelLabel: t('billing.cancel.keep'),
         isDestructive: true,
