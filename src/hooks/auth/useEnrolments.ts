@@ -19,14 +19,17 @@ export function useActiveEnrolment(): Enrolment {
   return useSession((state) => findEnrolment(state.session, member.id)) ?? member;
 }
 
-/** The member whose token the server refused: the active one, or the author of a blocked item. */
-export function useExpiredEnrolment(): Enrolment {
-  const { outbox } = useWorkspace();
-  const activeMember = useActiveEnrolment();
+/**
+ * The member whose token the server refused: the active one, or the author of a blocked item. `enrolment` is
+ * undefined for an author who has signed out since.
+ */
+export function useExpiredMember(): { memberId: string; enrolment: Enrolment | undefined } {
+  const { outbox, member } = useWorkspace();
   const blockedAuthorId = useSyncStatus(({ downloadError, uploadError }) =>
     downloadError !== 'session_expired' && uploadError === 'session_expired'
       ? [...outbox.getItems()].find((item) => item.lastError === 'session_expired')?.authorId
       : undefined,
   );
-  return useEnrolments().find(({ id }) => id === blockedAuthorId) ?? activeMember;
+  const memberId = blockedAuthorId ?? member.id;
+  return { memberId, enrolment: useSession((state) => findEnrolment(state.session, memberId)) };
 }

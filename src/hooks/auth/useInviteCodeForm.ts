@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { inviteCodeSchema } from '@marchante/domain';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -15,12 +16,26 @@ export function useInviteCodeForm(redeemInvite: (code: string) => Promise<void>)
     mode: 'onTouched',
     defaultValues: { code: '' },
   });
-  const redemption = useAction(redeemInvite, 'inline');
-  const submit = handleSubmit(({ code }) => redemption.run(code));
+  const [isScanning, setIsScanning] = useState(false);
+  const { run, isRunning, errorMessage } = useAction(redeemInvite, 'inline');
+
+  /** Closes the camera, which hides the field and its error. */
+  function submit(): void {
+    setIsScanning(false);
+    void handleSubmit(({ code }) => run(code))();
+  }
 
   function submitScannedCode(text: string): void {
     setValue('code', text);
-    void submit();
+    submit();
   }
-  return { control, redemption, submit, submitScannedCode };
+
+  return {
+    control,
+    isScanning,
+    setIsScanning,
+    redemption: { isRunning, errorMessage: isScanning ? undefined : errorMessage },
+    submit,
+    submitScannedCode,
+  };
 }

@@ -93,6 +93,12 @@ export const account: typeof spanish = {
     codeHint:
       'Ask the owner for a new code: More › Team › {{name}}. Your sales are still saved on this phone.',
   },
+  expired: {
+    someone: 'Someone',
+    other: '{{name}} must sign in again to upload their changes. They are still saved.',
+    signedOut:
+      '{{name}} signed out with changes left to upload. They upload after the next sign-in on this phone, from More › Switch user.',
+  },
   pin: {
     title: 'Your PIN',
     greeting: 'Hello, {{name}}',

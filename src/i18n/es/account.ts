@@ -91,6 +91,12 @@ export const account = {
     codeHint:
       'Pide al dueño un código nuevo: Más › Equipo › {{name}}. Tus ventas siguen guardadas en este teléfono.',
   },
+  expired: {
+    someone: 'Alguien',
+    other: '{{name}} tiene que volver a entrar para subir sus cambios. Siguen guardados.',
+    signedOut:
+      '{{name}} cerró sesión con cambios sin subir. Se suben cuando vuelva a entrar en este teléfono, desde Más › Cambiar de usuario.',
+  },
   pin: {
     title: 'Tu PIN',
     greeting: 'Hola, {{name}}',

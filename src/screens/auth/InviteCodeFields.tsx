@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -13,7 +12,7 @@ import { CameraScanner } from '../shared/CameraScanner';
 export function InviteCodeFields({ form }: { form: InviteCodeForm }) {
   const { t } = useTranslation();
   const { device } = useServices();
-  const [isScanning, setIsScanning] = useState(false);
+  const { isScanning, setIsScanning } = form;
 
   function toggleScanning(): void {
     Keyboard.dismiss();
@@ -22,7 +21,6 @@ export function InviteCodeFields({ form }: { form: InviteCodeForm }) {
 
   function handleScan(text: string): void {
     device.vibrate('scan');
-    setIsScanning(false);
     form.submitScannedCode(text);
   }
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -9,6 +10,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useSession } from '@/hooks/appContext';
 import { useAuthentication } from '@/hooks/auth/useAuthentication';
 import { useInviteCodeForm } from '@/hooks/auth/useInviteCodeForm';
+import { SPACING } from '@/theme/tokens';
 
 import { InviteCodeFields } from './InviteCodeFields';
 import { SubmitButton } from './SubmitButton';
@@ -29,7 +31,7 @@ export function JoinScreen() {
         />
       }
     >
-      <Column align="center">
+      <Column align="center" style={styles.intro}>
         <IconTile icon="account-key-outline" size={64} isRound />
         <Text color="secondary" align="center">
           {t('account.join.hint')}
@@ -46,3 +48,5 @@ export function JoinScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ intro: { paddingBottom: SPACING.sm } });

@@ -2,24 +2,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { useExpiredEnrolment, type Enrolment } from '@/hooks/auth/useEnrolments';
+import { useExpiredMember, type Enrolment } from '@/hooks/auth/useEnrolments';
 
 import { SignInAgainSheet } from './SignInAgainSheet';
 
-/** Recovers from an expired or revoked token. */
+/** Recovers from an enrolled member's expired or revoked token. */
 export function SignInAgainButton() {
   const { t } = useTranslation();
-  const expiredMember = useExpiredEnrolment();
+  const { enrolment } = useExpiredMember();
   // Held in state, so that the sheet keeps its member while the sync status changes.
   const [sheetMember, setSheetMember] = useState<Enrolment>();
   return (
     <>
-      <Button
-        variant="secondary"
-        icon="login"
-        label={t('account.signInAgain.title')}
-        onPress={() => setSheetMember(expiredMember)}
-      />
+      {enrolment && (
+        <Button
+          variant="secondary"
+          icon="login"
+          label={t('account.signInAgain.title')}
+          onPress={() => setSheetMember(enrolment)}
+        />
+      )}
       {sheetMember && (
         <SignInAgainSheet member={sheetMember} onClose={() => setSheetMember(undefined)} />
       )}

@@ -162,6 +162,16 @@ describe('joining', () => {
     expect(server.callables.redeemInvite.mock.calls[0][0].code).toBe('K7MP29XQ');
   });
 
+  test('submitting while the camera is open shows what the field lacks', async () => {
+    await launchSignedOut();
+    await press('Tengo un código');
+    await press('Escanear QR');
+
+    await press('Unirme');
+
+    expect(await screen.findByText('El código tiene 8 letras y números.')).toBeOnTheScreen();
+  });
+
   test('a stock clerk lands on Inventory', async () => {
     const { server, store } = await launchSignedOut();
     server.callables.redeemInvite = () => ({ customToken: store.addMember('stock') });
