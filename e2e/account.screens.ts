@@ -79,6 +79,9 @@ test('team', async ({ page }) => {
   await captureWhenShown(page, 'Códigos sin usar', 'team-list');
   await press(page, /^Beto/);
   await captureWhenShown(page, 'En el mostrador', 'team-member');
+  await page.setViewportSize({ width: 360, height: 640 });
+  await getButton(page, 'Desactivar').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'team-member-access');
   await press(page, 'Desactivar');
   await captureWhenShown(page, /¿Desactivar a/, 'team-deactivate');
   await press(page, 'Cancelar');
@@ -145,6 +148,21 @@ test('shared phone', async ({ page }) => {
   await captureWhenShown(page, /La tienda rechazó el envío/, 'account-deactivated-blocked');
   await cashiers.docs[0]?.ref.update({ uploadDeadlineMs: Date.now() + DAY_MS, claimsVersion: 3 });
   await captureWhenShown(page, /Todas tus ventas ya se subieron/, 'account-deactivated');
+});
+
+test('expired session', async ({ page }) => {
+  const store = new MemoryStore();
+  await openStore(page, store);
+  await openMenuEntry(page, 'Pendientes por subir');
+  await setConnected(page, false);
+  await admin.auth.updateUser(store.ownerId, { disabled: true });
+  await admin.firestore
+    .doc(`stores/${store.storeId}/members/${store.ownerId}`)
+    .update({ claimsVersion: 2 });
+  await setConnected(page, true);
+  await captureWhenShown(page, /^Tu sesión venció/, 'account-session-expired');
+  await press(page, 'Volver a entrar');
+  await captureWhenShown(page, /^Confirma tu contraseña/, 'account-sign-in-again-password');
 });
 
 test('settings', async ({ page }) => {

@@ -130,8 +130,9 @@ test('invoices', async ({ page, context }) => {
   await press(page, 'Atrás');
 
   await certification.setBehavior(rfc, 'fail');
-  await press(page, /^Factura global/);
-  await page.getByText('Diaria', { exact: true }).click();
+  await press(page, /^Hacer factura global/);
+  await press(page, /^Periodicidad:/);
+  await press(page, 'Diaria');
   await press(page, /^Periodo:/);
   await page.getByRole('dialog').getByRole('button', { name: /\d{4}/ }).nth(1).click();
   await captureWhenVisible(page, /^\d ventas?$/, 'global');

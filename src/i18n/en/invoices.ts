@@ -36,6 +36,7 @@ export const invoices: typeof spanish = {
     cancelled: 'Canceled',
     emptyTitle: 'No invoices yet',
     emptyMessage: "Invoice from a sale's receipt, or pick several sales here.",
+    createGlobal: 'Create a global invoice',
     globalHint: 'For sales with no invoice requested',
   },
   issuer: {
@@ -66,7 +67,7 @@ export const invoices: typeof spanish = {
     remembered: 'These details are saved to {{name}}.',
     receipt: 'Receipt {{number}}',
     itemizesIeps: 'Itemize IEPS',
-    itemizesIepsHint: 'Only if the customer pays IEPS and asks for it.',
+    itemizesIepsHint: 'Only if an IEPS payer asks for it.',
     withholdsIsr: 'Withhold 1.25% ISR',
     withholdsIsrHint: 'Applies when a RESICO individual invoices a company.',
     offline: 'We save it and stamp it when the signal returns.',
@@ -109,7 +110,9 @@ export const invoices: typeof spanish = {
     cancellingMessage:
       'It is still valid. If SAT needs their consent, the customer has 3 business days.',
     notCancelledTitle: 'It could not be canceled',
-    cancelledMessage: 'It is no longer valid for SAT. Its sales were released.',
+    cancellationReason: 'Reason for cancellation',
+    cancelledTitle: 'No longer valid with SAT',
+    cancelledMessage: 'Its sales are no longer tied to it.',
     reissueGlobal: "Invoice the customer's sale, then stamp this period's global invoice again.",
     salesChangedTitle: 'A sale changed',
     salesChangedMessage: 'It was voided or had a return. The invoice must be canceled or replaced.',

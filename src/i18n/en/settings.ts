@@ -13,6 +13,7 @@ export const settings: typeof spanish = {
   },
   notifications: 'Notifications',
   notificationsHint: 'Low stock, received orders and changes that failed to upload',
+  staffNotificationsHint: 'When one of your changes fails to upload',
   theme: 'Theme',
   themes: {
     light: 'Light',
@@ -39,10 +40,10 @@ export const settings: typeof spanish = {
     },
     InvoiceSettings: {
       title: 'Invoicing',
-      hint: 'Tax details and digital seal',
+      hint: 'Tax details and seal',
     },
   },
-  timezoneHint: 'The time zone decides which day each sale belongs to.',
+  timezoneHint: 'The time zone decides the day of each sale.',
   createPin: 'Create PIN',
   changePin: 'Change PIN',
   pinHint: 'To share this phone',

@@ -33,7 +33,7 @@ export const team: typeof spanish = {
     used_other: '{{used}} of {{count}} seats',
     unlimited: 'Unlimited members',
     plan: '{{plan}} plan',
-    hint: 'Members and invites each use a seat. You do not.',
+    hint: 'Each active member and unused code takes a seat. As the owner, you do not.',
   },
   roleDescriptions: {
     owner: 'The owner always has every permission.',
@@ -81,6 +81,7 @@ export const team: typeof spanish = {
   reinviteInactiveHint: 'Only if their phone asks them to sign in again to upload their sales.',
   revokeSessions: {
     action: 'Sign out everywhere',
+    hint: 'If they lost a phone.',
     title: 'Sign {{name}} out everywhere?',
     message:
       'Use this for a lost phone. Every phone will need a new code; their pending sales upload when they sign in again.',
@@ -134,7 +135,7 @@ export const team: typeof spanish = {
       missing_product: 'It includes a product that no longer exists.',
       price_mismatch: 'A price differs from the catalog.',
       factor_mismatch: 'A presentation’s size differs from the catalog.',
-      discount_not_permitted: 'It has a discount given without permission.',
+      discount_not_permitted: 'A discount was given without permission.',
       terminal_charge_mismatch: 'The terminal payment matches no approved charge.',
     },
   },

@@ -54,8 +54,7 @@ export const terminals: typeof spanish = {
     cancelled: { title: 'Charge canceled', message: 'The sale is still open.' },
     timeout: {
       title: 'Time ran out',
-      message:
-        'We asked to cancel the charge. If the card still goes through, you will see it on the Sell screen.',
+      message: 'We asked to cancel the charge. If it still goes through, you will see it in Sell.',
     },
     terminal_busy: {
       title: 'The terminal is busy',
@@ -77,14 +76,14 @@ export const terminals: typeof spanish = {
     notPaid: 'It was not charged',
   },
   clip: {
-    instructions: 'Type this amount on your Clip and charge the card.',
+    instructions: 'Charge this amount on your Clip.',
     reference: 'Reference',
     referenceHint: "Clip's receipt or authorization number.",
     confirm: 'Clip approved the payment',
   },
   unattached: {
-    approvedTitle: '{{amount}} has no sale',
-    approvedMessage: 'The terminal approved this payment.',
+    approvedTitle: '{{amount}} charged, no sale',
+    approvedMessage: 'The terminal approved it.',
     pendingTitle: '{{amount}} charge has no result',
     pendingMessage: 'Check the terminal.',
     others_one: 'And {{count}} more charge to review.',
@@ -126,6 +125,7 @@ export const terminals: typeof spanish = {
     chooseTerminal: 'Choose your terminal. The serial number is on its label.',
     terminals: 'Point terminals',
     serialNumber: 'Serial …{{serialNumber}}',
+    use: 'Use this',
     inUse: 'In use',
     emptyTitle: 'Your account has no terminals',
     emptyMessage: 'Sign in on your Point with this account and assign it a store and a register.',

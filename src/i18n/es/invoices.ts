@@ -34,6 +34,7 @@ export const invoices = {
     cancelled: 'Canceladas',
     emptyTitle: 'Aún no hay facturas',
     emptyMessage: 'Factura desde el ticket de una venta, o elige varias ventas aquí.',
+    createGlobal: 'Hacer factura global',
     globalHint: 'Las ventas que nadie pidió facturar',
   },
   issuer: {
@@ -109,7 +110,9 @@ export const invoices = {
     cancellingMessage:
       'Sigue vigente. Si el SAT pide su aceptación, el cliente tiene 3 días hábiles.',
     notCancelledTitle: 'No se pudo cancelar',
-    cancelledMessage: 'Ya no es válida ante el SAT. Sus ventas quedaron libres.',
+    cancellationReason: 'Motivo de cancelación',
+    cancelledTitle: 'Ya no es válida ante el SAT',
+    cancelledMessage: 'Sus ventas ya no están ligadas a ella.',
     reissueGlobal: 'Factura la venta al cliente y vuelve a timbrar la global de este periodo.',
     salesChangedTitle: 'Una venta cambió',
     salesChangedMessage:

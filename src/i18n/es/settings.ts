@@ -11,6 +11,7 @@ export const settings = {
   },
   notifications: 'Notificaciones',
   notificationsHint: 'Pocas existencias, compras recibidas y cambios que no subieron',
+  staffNotificationsHint: 'Si un cambio tuyo no se pudo subir',
   theme: 'Tema',
   themes: {
     light: 'Claro',
@@ -37,10 +38,10 @@ export const settings = {
     },
     InvoiceSettings: {
       title: 'Facturación',
-      hint: 'Datos fiscales y sello digital',
+      hint: 'Datos fiscales y sello',
     },
   },
-  timezoneHint: 'La zona horaria decide a qué día pertenece cada venta.',
+  timezoneHint: 'La zona horaria decide el día de cada venta.',
   createPin: 'Crear PIN',
   changePin: 'Cambiar PIN',
   pinHint: 'Para compartir este teléfono',

@@ -14,7 +14,7 @@ export const team = {
   role: 'Puesto',
   roleHint: 'Podrás ajustar sus permisos en cuanto entre.',
   inactive: 'Desactivado',
-  offline: 'Para invitar o cambiar a alguien necesitas internet.',
+  offline: 'Conéctate para invitar o editar a alguien.',
   invitesFailed: 'No se pudieron cargar las invitaciones.',
   sections: {
     active: 'Personas',
@@ -79,6 +79,7 @@ export const team = {
   reinviteInactiveHint: 'Solo si su teléfono le pide volver a entrar para subir sus ventas.',
   revokeSessions: {
     action: 'Cerrar sus sesiones',
+    hint: 'Si perdió un teléfono.',
     title: '¿Cerrar las sesiones de {{name}}?',
     message:
       'Úsalo si perdió un teléfono. En todos necesitará un código nuevo; sus ventas pendientes se subirán cuando vuelva a entrar.',

@@ -77,7 +77,7 @@ export const terminals = {
     notPaid: 'No se cobró',
   },
   clip: {
-    instructions: 'Teclea este importe en tu Clip y cobra la tarjeta.',
+    instructions: 'Cobra este importe en tu Clip.',
     reference: 'Referencia',
     referenceHint: 'El número de recibo o de autorización de Clip.',
     confirm: 'Clip aprobó el pago',
@@ -126,6 +126,7 @@ export const terminals = {
     chooseTerminal: 'Elige tu terminal. El número de serie está en su etiqueta.',
     terminals: 'Terminales Point',
     serialNumber: 'Serie …{{serialNumber}}',
+    use: 'Usar esta',
     inUse: 'En uso',
     emptyTitle: 'Tu cuenta no tiene terminales',
     emptyMessage: 'Inicia sesión en tu Point con esta cuenta y asígnale una sucursal y una caja.',

@@ -13,7 +13,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
-import { ChipBar } from '@/components/molecules/ChipBar';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
@@ -72,7 +71,8 @@ export function GlobalInvoiceScreen() {
     >
       <Text color="secondary">{t('invoices.global.intro')}</Text>
       <IssuerNotice />
-      <ChipBar
+      <SelectField
+        label={t('invoices.global.periodicity')}
         choices={getPeriodicities(issuer?.taxRegime).map((value) => ({
           value,
           label: t(`invoices.global.periodicities.${value}`),

@@ -19,7 +19,7 @@ export function InvoiceFacts({ invoice }: { invoice: StoreDocument<'invoices'> }
   const { t } = useTranslation();
   const { formatDateAndTime } = useFormat();
   const { formatPeriod } = useInvoiceText();
-  const { content, stamp } = invoice;
+  const { content, stamp, cancellation } = invoice;
 
   const stampFacts: Fact[] = stamp
     ? [
@@ -27,6 +27,14 @@ export function InvoiceFacts({ invoice }: { invoice: StoreDocument<'invoices'> }
         [t('invoices.detail.stampedAt'), formatDateAndTime(stamp.stampedAtMs)],
       ]
     : [[t('invoices.detail.requestedAt'), formatDateAndTime(invoice.createdAtMs)]];
+  const cancellationFacts: Fact[] = cancellation
+    ? [
+        [
+          t('invoices.detail.cancellationReason'),
+          `${cancellation.reason} · ${t(`invoices.cancellation.reasons.${cancellation.reason}`)}`,
+        ],
+      ]
+    : [];
   const contentFacts: Fact[] =
     content.kind === 'named'
       ? [
@@ -45,7 +53,7 @@ export function InvoiceFacts({ invoice }: { invoice: StoreDocument<'invoices'> }
 
   return (
     <Card>
-      {[...stampFacts, ...contentFacts].map(([label, value]) => (
+      {[...stampFacts, ...cancellationFacts, ...contentFacts].map(([label, value]) => (
         <Column key={label} gap="none">
           <Text variant="caption" color="secondary">
             {label}

@@ -64,7 +64,7 @@ export function InvoiceSalePickerScreen() {
             />
           }
           title={sale.receiptNumber}
-          subtitle={[formatDayAndTime(sale.createdAtMs), customerName].filter(Boolean).join(' · ')}
+          subtitle={[formatDayAndTime(sale.createdAtMs), customerName].filter(Boolean).join('\n')}
           value={formatMoney(calculateNetTotal(sale))}
           trailing={isUnpaid && <Badge tone="warning" label={t('invoices.picker.unpaid')} />}
         />

@@ -68,7 +68,7 @@ export function InvoiceStatusNotice({ invoice }: { invoice: StoreDocument<'invoi
   return (
     <Notice
       tone="neutral"
-      title={t(`invoices.cancellation.reasons.${cancellation.reason}`)}
+      title={t('invoices.detail.cancelledTitle')}
       message={t(
         `invoices.detail.${cancellation.reason === '04' ? 'reissueGlobal' : 'cancelledMessage'}`,
       )}

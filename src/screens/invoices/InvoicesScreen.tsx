@@ -56,7 +56,7 @@ export function InvoicesScreen() {
         <RowGroup>
           <ListRow
             leading={<IconTile icon="account-group-outline" />}
-            title={t('invoices.globalInvoice')}
+            title={t('invoices.list.createGlobal')}
             subtitle={t('invoices.list.globalHint')}
             hasChevron
             onPress={() => navigation.navigate('GlobalInvoice')}

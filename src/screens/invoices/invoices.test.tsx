@@ -194,7 +194,7 @@ test('the global invoice refuses a period with too many sales', async () => {
   server.callables.previewGlobalInvoice = () => {
     throw new AppError('too_many_sales');
   };
-  await press(/^Factura global/);
+  await press(/^Hacer factura global/);
 
   await expectText(/hasta 10,000 ventas/);
   expect(screen.getByRole('button', { name: /^Timbrar/ })).toBeDisabled();

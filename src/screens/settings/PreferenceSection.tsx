@@ -7,6 +7,7 @@ import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { usePreferences } from '@/hooks/appContext';
+import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 
 import { LANGUAGE_CHOICES } from './languageChoices';
@@ -16,6 +17,7 @@ const THEME_NAMES = ['light', 'dark', 'system'] as const;
 
 export function PreferenceSection() {
   const { t } = useTranslation();
+  const isOwner = usePermission('manageStore');
   const preferences = usePreferences((state) => state);
   const update = useAction(preferences.updatePreferences).run;
   return (
@@ -23,7 +25,9 @@ export function PreferenceSection() {
       <RowGroup>
         <SwitchRow
           label={t('settings.notifications')}
-          description={t('settings.notificationsHint')}
+          description={t(
+            isOwner ? 'settings.notificationsHint' : 'settings.staffNotificationsHint',
+          )}
           value={preferences.notificationsOn}
           onChange={(notificationsOn) => update({ notificationsOn })}
         />

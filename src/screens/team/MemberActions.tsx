@@ -1,9 +1,12 @@
 import { getMemberStatus, UPLOAD_PERIOD_DAY_COUNT, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '@/components/atoms/Button';
-import { Text } from '@/components/atoms/Text';
+import { IconTile } from '@/components/atoms/IconTile';
+import { ListRow } from '@/components/molecules/ListRow';
+import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { useWorkspace } from '@/hooks/appContext';
 import { useInviteRefresh } from '@/hooks/team/useTeam';
@@ -57,29 +60,27 @@ export function MemberActions({ member }: { member: StoreDocument<'members'> }) 
 
   return (
     <Section title={t('team.sections.access')}>
-      {status !== 'blocked' && (
-        <>
-          <Button
-            variant="secondary"
-            icon="qrcode"
-            label={t('team.reinvite')}
-            isLoading={reinvite.isRunning}
+      <RowGroup>
+        {status !== 'blocked' && (
+          <ListRow
+            title={t('team.reinvite')}
+            subtitle={t(member.active ? 'team.reinviteHint' : 'team.reinviteInactiveHint')}
+            leading={<IconTile icon="qrcode" size={36} />}
+            trailing={reinvite.isRunning && <ActivityIndicator size={20} />}
+            hasChevron={!reinvite.isRunning}
             onPress={reinvite.run}
           />
-          <Text variant="caption" color="secondary">
-            {t(member.active ? 'team.reinviteHint' : 'team.reinviteInactiveHint')}
-          </Text>
-        </>
-      )}
-      {member.active && (
-        <Button
-          variant="secondary"
-          icon="cellphone-remove"
-          label={t('team.revokeSessions.action')}
-          isLoading={revokeMemberSessions.isPending}
-          onPress={revokeSessions.run}
-        />
-      )}
+        )}
+        {member.active && (
+          <ListRow
+            title={t('team.revokeSessions.action')}
+            subtitle={t('team.revokeSessions.hint')}
+            leading={<IconTile icon="cellphone-remove" tone="warning" size={36} />}
+            trailing={revokeMemberSessions.isPending && <ActivityIndicator size={20} />}
+            onPress={revokeSessions.run}
+          />
+        )}
+      </RowGroup>
       <Button
         variant={isDestructive ? 'danger' : 'secondary'}
         label={t(`team.statusChanges.${name}.action`)}

@@ -86,8 +86,8 @@ export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) 
           <Text
             variant="display"
             selectable
-            numberOfLines={1}
-            adjustsFontSizeToFit
+            align="center"
+            maxFontSizeMultiplier={1}
             style={styles.code}
           >
             {code}
@@ -110,5 +110,5 @@ export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) 
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center' },
-  code: { fontSize: 36, lineHeight: 44, letterSpacing: 1 },
+  code: { fontSize: 34, lineHeight: 42, letterSpacing: 1 },
 });

@@ -38,10 +38,9 @@ export function ReviewFlagRow({ flag }: { flag: StoreDocument<'reviewFlags'> }) 
     <View>
       <ListRow
         title={[getItemTypeLabel(t, flag.itemType), sale?.receiptNumber].filter(Boolean).join(' ')}
-        subtitle={[author?.displayName, formatDayAndTime(flag.createdAtMs)]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={author?.displayName}
         value={sale && formatMoney(sale.totalCents)}
+        detail={formatDayAndTime(flag.createdAtMs)}
         leading={
           flag.isResolved ? (
             <IconTile icon="check" tone="success" />

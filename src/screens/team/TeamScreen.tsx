@@ -58,7 +58,8 @@ export function TeamScreen() {
           action={{ label: t('common.retry'), onPress: team.refetchInvites }}
         />
       )}
-      <SeatCard seatCount={team.seatCount} seatLimit={team.seatLimit} />
+      {/* The count includes the invites, so it is unknown without them. */}
+      {!team.invitesError && <SeatCard seatCount={team.seatCount} seatLimit={team.seatLimit} />}
       {activeMembers.length === 0 && <SkeletonRows rowCount={3} />}
       <MemberSection title={t('team.sections.active')} members={activeMembers} />
       {pendingInvites.length > 0 && (

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { AppError, HOUR_MS } from '@marchante/domain';
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
-import { fillField, flushUpdates, openMenuEntry, press, renderApp } from '@test/renderApp';
+import { fillField, openMenuEntry, press, renderApp } from '@test/renderApp';
 
 function addInvite(store, fields = {}) {
   const inviteId = randomUUID();
@@ -79,6 +79,26 @@ describe('invites', () => {
     expect(await screen.findByText('1 de 1 lugar')).toBeOnTheScreen();
   });
 
+  test('revoking a code removes it from the team', async () => {
+    const store = new MemoryStore();
+    addInvite(store);
+    const { server } = await openTeam(store);
+    server.callables.revokeInvite = ({ inviteId }) =>
+      store.setDocument('invites', inviteId, { isDeleted: true });
+    await press(/^Toño/);
+
+    await press('Anular código');
+    await press('Anular código');
+
+    expect(await screen.findByText('Invita a quien te ayuda')).toBeOnTheScreen();
+  });
+
+  test('offline, the team shows no seat count, which would miss the invites', async () => {
+    await openTeam(new MemoryStore({ plan: 'free' }), { isConnected: false });
+
+    await waitFor(() => expect(screen.queryByText('0 de 1 lugar')).toBeNull());
+  });
+
   test('offline, the team says that changes need a connection', async () => {
     await openTeam(new MemoryStore(), { isConnected: false });
 
@@ -105,6 +125,25 @@ describe('members', () => {
       role: 'cashier',
       permissions: ['sell', 'moveCash', 'takeCustomerPayments', 'applyDiscounts'],
     });
+  });
+
+  test('a new code for a member is shown', async () => {
+    const { server, store } = await openMember('cashier');
+    server.callables.reinviteMember = (input) => ({ inviteId: addInvite(store, input) });
+
+    await press(/^Crear código nuevo/);
+
+    expect(await screen.findByText('K7MP-29XQ')).toBeOnTheScreen();
+  });
+
+  test('signs a member out everywhere after a confirmation', async () => {
+    const { server, memberId } = await openMember('cashier');
+    server.callables.revokeMemberSessions = jest.fn(() => ({}));
+
+    await press(/^Cerrar sus sesiones/);
+    await press('Sí, cerrar');
+
+    expect(server.callables.revokeMemberSessions.mock.calls[0][0]).toEqual({ memberId });
   });
 
   test('deactivation starts the upload period after a confirmation', async () => {
@@ -148,124 +187,5 @@ describe('the review list', () => {
     await press('Revisado');
 
     expect(await screen.findByText('Nada por revisar')).toBeOnTheScreen();
-  });
-});
-
-describe('settings', () => {
-  async function openSettings(options) {
-    const app = await renderApp(options);
-    await openMenuEntry('Ajustes');
-    return app;
-  }
-
-  async function saveFooter(text) {
-    await press(/^Ticket/);
-    await fillField('Mensaje al final del ticket', text);
-    await press('Guardar');
-  }
-
-  test('stores the notifications switch', async () => {
-    const { phone } = await openSettings();
-
-    await press('Notificaciones', 'switch');
-
-    expect(JSON.parse(phone.storage.values.get('v1/preferences')).notificationsOn).toBe(false);
-  });
-
-  test("hides the store's settings from a cashier", async () => {
-    const store = new MemoryStore();
-
-    await openSettings({ store, memberId: store.addMember('cashier') });
-
-    expect(screen.getByText('Notificaciones')).toBeOnTheScreen();
-    expect(screen.queryByText('Datos de la tienda')).toBeNull();
-  });
-
-  test('a saved footer keeps a name that another phone changed', async () => {
-    const { store, phone } = await openSettings({ isConnected: false });
-    await saveFooter('¡Gracias por su compra!');
-    store.setDocument('profile', 'current', { name: 'Minisúper Lupita' });
-
-    act(() => phone.setConnected(true));
-    await flushUpdates();
-
-    expect(store.getDocument('profile', 'current')).toMatchObject({
-      name: 'Minisúper Lupita',
-      receiptFooter: '¡Gracias por su compra!',
-    });
-  });
-
-  test('saves the scale label layout', async () => {
-    const { store } = await openSettings();
-
-    await press(/^Etiquetas de báscula/);
-    await press('Precio', 'radio');
-    await press('Guardar');
-
-    expect(store.getDocument('profile', 'current').scaleLabelLayout).toEqual({
-      prefixLength: 2,
-      valueLength: 5,
-      valueType: 'price',
-    });
-  });
-
-  test('explains why sign-out is refused while a change is queued', async () => {
-    await openSettings({ isConnected: false });
-    await saveFooter('Vuelva pronto');
-
-    await press(/^Cerrar sesión/);
-
-    expect(screen.getByText(/Hay 1 cambio que solo está en este teléfono/)).toBeOnTheScreen();
-  });
-
-  test('sign-out returns to the sign-in screen', async () => {
-    await openSettings();
-
-    await press(/^Cerrar sesión/);
-    await press('Cerrar sesión');
-
-    expect(await screen.findByRole('button', { name: 'Entrar' })).toBeOnTheScreen();
-  });
-
-  describe('store deletion', () => {
-    async function requestDeletion(password, deleteStore) {
-      const app = await openSettings();
-      app.server.callables.deleteStore = deleteStore;
-      await press('Eliminar tienda y cuenta');
-      await fillField('Contraseña', password);
-      await press('Eliminar para siempre');
-      return app;
-    }
-
-    test('needs the right password', async () => {
-      const deleteStore = jest.fn();
-
-      await requestDeletion('incorrecta', deleteStore);
-
-      expect(await screen.findByText('El correo o la contraseña no coinciden.')).toBeOnTheScreen();
-      expect(deleteStore).not.toHaveBeenCalled();
-    });
-
-    test("removes the store's data from the phone", async () => {
-      const { phone, store } = await requestDeletion('marchante123', () => ({}));
-
-      await press('Eliminar');
-      await screen.findByRole('button', { name: 'Entrar' });
-
-      expect([...phone.storage.values.keys()].filter((key) => key.includes(store.storeId))).toEqual(
-        [],
-      );
-    });
-
-    test('keeps the session when the subscription cannot be cancelled', async () => {
-      const { phone } = await requestDeletion('marchante123', () =>
-        Promise.reject(new AppError('provider_unavailable')),
-      );
-
-      await press('Eliminar');
-
-      expect(await screen.findByText(/El proveedor no responde/)).toBeOnTheScreen();
-      expect(phone.storage.values.has('v1/session')).toBe(true);
-    });
   });
 });

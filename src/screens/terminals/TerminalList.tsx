@@ -16,6 +16,15 @@ import { useAction } from '@/hooks/useAction';
 
 import { parseTerminalId } from './parseTerminalId';
 
+function SelectionBadge({ isSelected }: { isSelected: boolean }) {
+  const { t } = useTranslation();
+  return isSelected ? (
+    <Badge tone="success" icon="check" label={t('terminals.settings.inUse')} />
+  ) : (
+    <Badge tone="accent" label={t('terminals.settings.use')} />
+  );
+}
+
 /** The account's terminals. Without a connection it lists only the one in use. */
 export function TerminalList({ account }: { account: ReturnType<typeof useTerminalAccount> }) {
   const { t } = useTranslation();
@@ -65,12 +74,9 @@ export function TerminalList({ account }: { account: ReturnType<typeof useTermin
                 isSelecting ? (
                   <ActivityIndicator size={20} />
                 ) : (
-                  isSelected && (
-                    <Badge tone="success" icon="check" label={t('terminals.settings.inUse')} />
-                  )
+                  <SelectionBadge isSelected={isSelected} />
                 )
               }
-              hasChevron={!isSelected && !isSelecting}
               onPress={() => select.run(terminalId)}
             />
           );

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { INCORPORATION_REGIME } from './satCatalogs';
 import { addBusinessDays } from '../core/time';
 
-const periodicitySchema = z.enum(['monthly', 'daily', 'weekly', 'fortnightly', 'bimonthly']);
+const periodicitySchema = z.enum(['daily', 'weekly', 'fortnightly', 'monthly', 'bimonthly']);
 export type Periodicity = z.infer<typeof periodicitySchema>;
 
 /** Both dates are inclusive business dates. */
