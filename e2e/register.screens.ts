@@ -227,6 +227,8 @@ test('sales', async ({ page }) => {
   await press(page, 'Devolver o cambiar');
   await press(page, 'Sumar Detergente en polvo 900 g');
   await captureScreen(page, 'sales-return');
+  await page.getByRole('switch', { name: /Detergente/ }).click();
+  await captureScreen(page, 'sales-return-waste');
 
   await selectSegment(page, 'Cambio');
   await press(page, 'Efectivo');

@@ -7,6 +7,7 @@ import {
   getReturnableQuantity,
   sumReturnLines,
   type PaymentMethod,
+  type ReturnLine,
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
@@ -25,11 +26,14 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const balanceCents = useDocument('balances', sale.customerId)?.balanceCents ?? 0;
   const [mode, setMode] = useState<'refund' | 'exchange'>('refund');
   const [quantitiesMilli, setQuantitiesMilli] = useState<Record<number, number>>({});
+  const [isWasteByLine, setIsWasteByLine] = useState<Record<number, boolean>>({});
   const [chosenMethod, setMethod] = useState<PaymentMethod>();
 
   const getDefaultMethod = mode === 'exchange' ? getDefaultExchangeMethod : getDefaultRefundMethod;
   const method = chosenMethod ?? getDefaultMethod(sale, balanceCents);
-  const lines = buildReturnLines(sale, quantitiesMilli);
+  const lines = buildReturnLines(sale, quantitiesMilli).map((line): ReturnLine =>
+    isWasteByLine[line.lineIndex] ? { ...line, isWaste: true } : line,
+  );
   const totalCents = sumReturnLines(lines);
   const refunds = allocateRefund(sale, totalCents, method);
 
@@ -58,6 +62,8 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
     setMethod,
     setQuantity: (lineIndex: number, quantityMilli: number) =>
       setQuantitiesMilli((current) => ({ ...current, [lineIndex]: quantityMilli })),
+    setIsWaste: (lineIndex: number, isWaste: boolean) =>
+      setIsWasteByLine((current) => ({ ...current, [lineIndex]: isWaste })),
     selectAllLines: () => setQuantitiesMilli(sale.lines.map(getReturnableQuantity)),
     submitReturn,
   };

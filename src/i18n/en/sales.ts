@@ -66,6 +66,13 @@ export const sales: typeof spanish = {
     confirm: 'Yes, return',
     done: 'Return of {{amount}} recorded',
   },
+  waste: {
+    title: 'Damaged or expired?',
+    restocked: 'No. It goes back into stock',
+    notRestocked: 'Yes. It is waste and stays out of stock',
+    label: 'Waste',
+    confirmMessage: 'Waste does not go back into stock. This cannot be undone.',
+  },
   exchange: {
     title: 'Exchange {{receiptNumber}}: {{amount}} to use',
     empty: 'Add what they are taking. If they take nothing, hand back the cash.',

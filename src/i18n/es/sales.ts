@@ -64,6 +64,13 @@ export const sales = {
     confirm: 'Sí, devolver',
     done: 'Devolución de {{amount}} registrada',
   },
+  waste: {
+    title: '¿Viene dañado o caducado?',
+    restocked: 'No. Vuelve a existencias',
+    notRestocked: 'Sí. Es merma y no vuelve a existencias',
+    label: 'Merma',
+    confirmMessage: 'La merma no vuelve a existencias. No se puede deshacer.',
+  },
   exchange: {
     title: 'Cambio de {{receiptNumber}}: {{amount}} a favor',
     empty: 'Agrega lo que se lleva. Si no lleva nada, entrégale el efectivo.',

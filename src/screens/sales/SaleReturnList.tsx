@@ -26,13 +26,18 @@ export function SaleReturnList({ sale }: SaleProps) {
         </Text>
       </Row>
       <Divider isDashed />
-      {lines.map(({ lineIndex, quantityMilli, refundCents }) => {
+      {lines.map(({ lineIndex, quantityMilli, refundCents, isWaste }) => {
         const line = sale.lines[lineIndex];
         return (
           line && (
             <ValueRow
               key={lineIndex}
-              label={describeSaleLine({ ...line, quantityMilli })}
+              label={[
+                describeSaleLine({ ...line, quantityMilli }),
+                isWaste && t('sales.waste.label'),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
               value={formatMoney(refundCents)}
             />
           )

@@ -21,6 +21,7 @@ import { RefundMethodPicker } from './RefundMethodPicker';
 import { describeRefunds } from './refundText';
 import { ReturnLineRow } from './ReturnLineRow';
 import { SaleLoader, type SaleProps } from './SaleLoader';
+import { WastePicker } from './WastePicker';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
 
 const RETURN_MODES = ['refund', 'exchange'] as const;
@@ -57,11 +58,12 @@ function ReturnForm({ sale }: SaleProps) {
   });
 
   async function confirmReturn(): Promise<void> {
+    const hasWaste = draft.lines.some((line) => line.isWaste);
     const needsShift = Boolean(draft.refunds.cash) && !openShiftId;
     const isConfirmed = await askConfirmation({
       title: t('sales.return.confirmTitle'),
       message: [
-        t('sales.void.message'),
+        t(hasWaste ? 'sales.waste.confirmMessage' : 'sales.void.message'),
         describeRefunds(t, draft.refunds).join('\n'),
         needsShift && t('sales.void.needsShift'),
       ]
@@ -120,6 +122,7 @@ function ReturnForm({ sale }: SaleProps) {
           ))}
         </RowGroup>
       </Section>
+      <WastePicker sale={sale} draft={draft} />
       {draft.totalCents > 0 && <RefundMethodPicker sale={sale} draft={draft} />}
       {isOpeningShift && (
         <OpenShiftSheet onOpened={saving.run} onClose={() => setIsOpeningShift(false)} />

@@ -200,6 +200,20 @@ describe('return', () => {
     expect(store.getDocument('sales', sale.id).refunds).toEqual({ card: 9000 });
   });
 
+  test('of a damaged unit is listed as waste and adds no stock', async () => {
+    addSale({ method: 'card' });
+    await openReturn();
+
+    await press('Sumar Playera');
+    await press('1 × Playera', 'switch');
+    await press('Devolver $100.00');
+    await press('Sí, devolver');
+
+    expect(screen.getByText('1 × Playera · Merma')).toBeOnTheScreen();
+    expect(store.getDocuments('saleReturns')).toHaveLength(1);
+    expect(store.getDocument('stock', shirt.id).quantityMilli).toBe(7000);
+  });
+
   test('stops at the quantity that is not yet returned', async () => {
     addReturn(store, addSale().id, { quantitiesMilli: [2000] });
     await openReturn();

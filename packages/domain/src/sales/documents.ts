@@ -37,6 +37,8 @@ export interface ReturnLine {
   lineIndex: number;
   quantityMilli: Milli;
   refundCents: Cents;
+  /** The goods cannot be sold again, so they do not return to stock. */
+  isWaste?: true;
 }
 
 /** A partial return, or the void of whatever was not yet returned. A void is keyed by the sale id. */

@@ -116,3 +116,39 @@ describe('return', () => {
     expect(tryReturn(buildReturnPayload(addSale(), { shiftId: null }))).toBe('shift_required');
   });
 });
+
+describe('return of waste', () => {
+  /** Returns one unit of each line, the first as waste. */
+  function returnWaste(sale) {
+    const payload = buildReturnPayload(sale, { quantitiesMilli: sale.lines.map(() => 1000) });
+    const [firstLine, ...otherLines] = payload.lines;
+    tryReturn({ ...payload, lines: [{ ...firstLine, isWaste: true }, ...otherLines] });
+  }
+
+  test('adds no stock', () => {
+    returnWaste(addSale());
+
+    expect(getStockMilli()).toBe(7000);
+  });
+
+  test('refunds the price paid', () => {
+    returnWaste(addSale());
+
+    expect(getExpectedCash()).toBe(70_000);
+  });
+
+  test('restocks its other lines', () => {
+    returnWaste(addSale({ lines: [{ product: store.addProduct() }, { product }] }));
+
+    expect(getStockMilli()).toBe(10_000);
+  });
+
+  test('is not restocked by a later void', () => {
+    const sale = addSale();
+    returnWaste(sale);
+
+    addVoid(store, sale.id);
+
+    expect(getStockMilli()).toBe(9000);
+  });
+});

@@ -31,6 +31,7 @@ const returnLineSchema = z.object({
   lineIndex: z.int().min(0),
   quantityMilli: positiveQuantitySchema,
   refundCents: amountSchema,
+  isWaste: z.literal(true).optional(),
 });
 
 const returnInputSchema = z.object({

@@ -18,7 +18,7 @@ function resolveLines(
   documents: DocumentReader,
 ) {
   const lineCostsCents = documents.getDocument('saleCosts', sale.id)?.lineCostsCents ?? [];
-  return returnLines.flatMap(({ lineIndex, quantityMilli, refundCents }) => {
+  return returnLines.flatMap(({ lineIndex, quantityMilli, refundCents, isWaste }) => {
     const line = sale.lines[lineIndex];
     if (!line) return [];
     const calculateShare = (lineValue: number) =>
@@ -26,7 +26,7 @@ function resolveLines(
       scaleInteger(lineValue, line.returnedMilli, line.quantityMilli);
     return {
       productId: line.productId,
-      tracksStock: line.tracksStock,
+      restoresStock: line.tracksStock && !isWaste,
       refundCents,
       baseQuantityMilli: toMilli(calculateShare(line.baseQuantityMilli)),
       costCents: calculateShare(lineCostsCents[lineIndex] ?? 0),
@@ -56,8 +56,8 @@ export function getReversalChanges(
     baseQuantityMilli: toMilli(-baseQuantityMilli),
     totalCents: toCents(-refundCents),
   }));
-  const stockLines = lines.flatMap(({ productId, tracksStock, baseQuantityMilli }) =>
-    productId && tracksStock ? [{ productId, deltaMilli: baseQuantityMilli }] : [],
+  const stockLines = lines.flatMap(({ productId, restoresStock, baseQuantityMilli }) =>
+    productId && restoresStock ? [{ productId, deltaMilli: baseQuantityMilli }] : [],
   );
   const removesSaleFromShift = type === 'void' && shiftId === sale.shiftId;
   const shiftDelta = removesSaleFromShift ? { saleCount, sales: revenue } : { refunds };
