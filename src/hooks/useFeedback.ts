@@ -1,6 +1,6 @@
 import { useAppContext } from './appContext';
 
 export function useFeedback() {
-  const { showToast, askConfirmation } = useAppContext().feedbackStore.getState();
-  return { showToast, askConfirmation };
+  const { showToast, hideToast, askConfirmation } = useAppContext().feedbackStore.getState();
+  return { showToast, hideToast, askConfirmation };
 }

@@ -6,7 +6,7 @@ import { BackHandler, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '@/theme/tokens';
+import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import {
   DismissingBackdrop,
@@ -103,9 +103,9 @@ export function Sheet({
               onLayout={(event) => setContentHeight(event.nativeEvent.layout.height)}
               style={styles.content}
             >
-              <Row style={styles.header}>
+              <Row align="flex-start" style={styles.header}>
                 <Row wrap fill>
-                  <Column gap="none" style={styles.title}>
+                  <Column gap="none" justify="center" style={styles.title}>
                     <Text variant="title" role="heading" numberOfLines={2}>
                       {title}
                     </Text>
@@ -133,7 +133,7 @@ const styles = StyleSheet.create({
   hidden: { opacity: 0, pointerEvents: 'none' },
   header: { marginRight: -SPACING.md },
   // With less width than this, `headerRight` moves under the title.
-  title: { flexGrow: 1, flexBasis: 120 },
+  title: { flexGrow: 1, flexBasis: 120, minHeight: TOUCH_TARGET_SIZE },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
 import { useCart } from '@/hooks/cart/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useFeedback } from '@/hooks/useFeedback';
 import { SPACING } from '@/theme/tokens';
 
 export function CartActions() {
@@ -50,13 +51,21 @@ function ChargeButton() {
   const navigation = useNavigation();
   const totalCents = useCart(({ cart }) => calculateCartTotal(cart));
   const hasLines = useCart(({ cart }) => cart.lines.length > 0);
+  const { hideToast } = useFeedback();
+
+  function openPayment(): void {
+    // A toast's Undo would lie on the cash keypad, and change the total during the payment.
+    hideToast();
+    navigation.navigate('Payment');
+  }
+
   return (
     <Button
       fill
       label={t('checkout.charge')}
       detail={formatMoney(totalCents)}
       disabled={!hasLines}
-      onPress={() => navigation.navigate('Payment')}
+      onPress={openPayment}
     />
   );
 }

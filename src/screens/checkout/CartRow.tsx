@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
   // A long total or large text moves the amounts under the name, instead of breaking its words.
   description: {
     flexGrow: 1,
-    flexBasis: 100,
+    flexBasis: 110,
     minHeight: TOUCH_TARGET_SIZE,
     justifyContent: 'center',
   },

@@ -224,6 +224,19 @@ describe('editing the cart', () => {
     expect(getChargeButton('$19.00')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Payment', 'Cobrar $28.50'],
+    ['a keypad', 'Jitomate, $30.00 / kg'],
+  ])('Undo is withdrawn when %s opens', async (_name, buttonName) => {
+    await renderCheckout();
+    await scanBarcode(BARCODES.milk);
+    await scanBarcode(BARCODES.soda);
+    await press('Restar Refresco 600 ml');
+    await press(buttonName);
+
+    expect(screen.queryByText('Deshacer')).toBeNull();
+  });
+
   test('a line takes a percentage discount', async () => {
     await renderCheckout();
     await scanBarcode(BARCODES.soda);

@@ -9,6 +9,7 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useCart } from '@/hooks/cart/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
+import { usePalette } from '@/theme/themes';
 import { PRIMARY_ACTION_HEIGHT, SPACING, TABLET_MIN_WIDTH } from '@/theme/tokens';
 
 import { CartActions } from './CartActions';
@@ -22,6 +23,7 @@ const SIDE_PANEL_WIDTH = 384;
 
 export function CheckoutScreen() {
   const { t } = useTranslation();
+  const palette = usePalette();
   const isFocused = useIsFocused();
   const isTablet = useWindowDimensions().width >= TABLET_MIN_WIDTH;
   const isLoaded = useCart((state) => state.isLoaded);
@@ -55,11 +57,11 @@ export function CheckoutScreen() {
         </ProductEntry>
       )}
       {isLoaded && isTablet && (
-        <Row fill gap="xl" align="stretch">
+        <Row fill gap="lg" align="stretch">
           <ProductEntry {...entry}>
             <FavoriteGrid />
           </ProductEntry>
-          <Column style={styles.sidePanel}>
+          <Column style={[styles.sidePanel, { borderColor: palette.border }]}>
             {cartPanel}
             <CartActions />
             <ToastClearance height={PRIMARY_ACTION_HEIGHT + SPACING.lg} />
@@ -72,5 +74,10 @@ export function CheckoutScreen() {
 }
 
 const styles = StyleSheet.create({
-  sidePanel: { width: SIDE_PANEL_WIDTH, paddingBottom: SPACING.lg },
+  sidePanel: {
+    width: SIDE_PANEL_WIDTH,
+    paddingLeft: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    borderLeftWidth: 1,
+  },
 });

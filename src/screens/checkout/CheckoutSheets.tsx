@@ -1,8 +1,10 @@
 import { isWeighedLine, setLinePrice, setLineQuantity, type CartEntry } from '@marchante/domain';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountSheet, QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useFeedback } from '@/hooks/useFeedback';
 
 import { CartCustomerSheet } from './CartCustomerSheet';
 import { DiscountSheet } from './DiscountSheet';
@@ -17,6 +19,12 @@ import { WeightSheet } from './WeightSheet';
 export function CheckoutSheets() {
   const sheet = useCheckout((state) => state.sheet);
   const { closeSheet, addPricedLine, saveLine } = useCheckoutActions();
+  const { hideToast } = useFeedback();
+
+  // On a small screen, a toast's Undo would lie on the sheet's keypad.
+  useEffect(() => {
+    if (sheet) hideToast();
+  }, [sheet, hideToast]);
   switch (sheet?.type) {
     case undefined:
       return null;

@@ -59,7 +59,13 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
             style={[styles.method, { minHeight }, isSelected ? selectedColors : restingColors]}
           >
             <Icon name={isLocked ? 'lock-outline' : METHOD_ICONS[method]} color={color} />
-            <Text variant="label" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            <Text
+              variant="label"
+              color={color}
+              align="center"
+              style={styles.label}
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
               {method === 'transfer' ? t('payment.transferShort') : label}
             </Text>
           </Touchable>
@@ -71,9 +77,10 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
 
 const styles = StyleSheet.create({
   group: { gap: 6 },
+  // The tiles are equal until large text makes a label wider than this.
+  label: { minWidth: 48 },
   method: {
     flexGrow: 1,
-    minWidth: 54,
     paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',

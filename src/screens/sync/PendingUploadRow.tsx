@@ -24,9 +24,11 @@ import { SPACING } from '@/theme/tokens';
 function getAmount(item: OutboxItem): string | undefined {
   if (isItemOfType(item, 'sale.create'))
     return formatMoney(sumCents(item.payload.lines.map((line) => buildSaleLine(line).totalCents)));
-  return isItemOfType(item, 'cashMovement.create')
-    ? formatMoney(item.payload.amountCents)
-    : undefined;
+  if (isItemOfType(item, 'cashMovement.create') || isItemOfType(item, 'customerPayment.create'))
+    return formatMoney(item.payload.amountCents);
+  if (isItemOfType(item, 'shiftClose.create') || isItemOfType(item, 'forcedClose.create'))
+    return formatMoney(item.payload.countedCashCents);
+  return undefined;
 }
 
 interface PendingUploadRowProps {

@@ -72,6 +72,15 @@ test('counts an opening and its first sale as one in the header', async () => {
   expect(await screen.findByText('Sin señal · 1 por subir')).toBeOnTheScreen();
 });
 
+test('shows the counted cash of a queued close', async () => {
+  const phone = await createPhoneWithOfflineSale();
+  const [shift] = phone.workspace.documents.getDocuments('shifts');
+  await phone.workspace.submit('shiftClose.create', shift.id, { countedCashCents: 69_000 });
+  await openPendingUploads(phone);
+
+  expect(screen.getByText('$690.00')).toBeOnTheScreen();
+});
+
 test('empties when the connection returns', async () => {
   const phone = await createPhoneWithOfflineSale();
   await openPendingUploads(phone);
