@@ -4,8 +4,8 @@ export const sync: typeof spanish = {
   unknownItem: 'Change',
   retryAll: 'Retry all',
   includesOpening: 'With the register opening',
-  attempts_one: '{{count}} attempt',
-  attempts_other: '{{count}} attempts',
+  attempts_one: '{{count}}\u00A0attempt',
+  attempts_other: '{{count}}\u00A0attempts',
   offlineMessage:
     'Keep selling. Everything is saved here and uploads by itself when the signal returns.',
   incompleteCopy:
@@ -20,8 +20,7 @@ export const sync: typeof spanish = {
   otherMembers_other: 'This phone holds {{count}} changes by other members.',
   unregistered: {
     title: 'Register this phone again',
-    message:
-      'The store does not recognize it. Your changes are still here, and upload once you do.',
+    message: 'The store does not recognize it. Your changes are safe, and upload next.',
     action: 'Register and retry',
   },
   empty: {

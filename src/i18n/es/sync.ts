@@ -2,8 +2,8 @@ export const sync = {
   unknownItem: 'Cambio',
   retryAll: 'Reintentar todo',
   includesOpening: 'Con la apertura de caja',
-  attempts_one: '{{count}} intento',
-  attempts_other: '{{count}} intentos',
+  attempts_one: '{{count}}\u00A0intento',
+  attempts_other: '{{count}}\u00A0intentos',
   offlineMessage: 'Sigue vendiendo. Todo se guarda aquí y se sube solo cuando vuelve la señal.',
   incompleteCopy:
     'Faltan datos por descargar en este teléfono. Déjalo con señal hasta que diga "Al día".',

@@ -5,7 +5,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
-import { SignInAgainButton } from '../auth/SignInAgainButton';
+import { ExpiredSessionNotice } from '../auth/ExpiredSessionNotice';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
 interface SyncNoticesProps {
@@ -32,8 +32,10 @@ export function SyncNotices({ hiddenRowCount, needsRegistration }: SyncNoticesPr
           message={t('sync.offlineMessage')}
         />
       )}
-      {error ? <Notice tone="danger" message={translateErrorCode(t, error)} /> : null}
-      {error === 'session_expired' && <SignInAgainButton />}
+      {error && error !== 'session_expired' ? (
+        <Notice tone="danger" message={translateErrorCode(t, error)} />
+      ) : null}
+      {error === 'session_expired' && <ExpiredSessionNotice />}
       {needsRegistration && (
         <Notice
           tone="warning"
