@@ -26,16 +26,33 @@ export class MemoryServer {
     },
   };
 
+  /** By collection, the ids of the documents written since `sinceMs`: a stand-in for the `updatedAt` index. */
+  private recentWrites = new Map();
   private lastTransaction = Promise.resolve();
 
   constructor(public store = new MemoryStore()) {
     store.subscribe((writes) =>
-      writes.forEach(({ document }) => this.updatedAtMs.set(document, this.getTimeMs())),
+      writes.forEach(({ collection, document }) => {
+        this.updatedAtMs.set(document, this.getTimeMs());
+        this.recentWrites.get(collection)?.ids.add(document.id);
+      }),
     );
   }
 
   getUpdatedAtMs(document) {
     return this.updatedAtMs.get(document) ?? document.createdAtMs;
+  }
+
+  /** Scans the whole collection only when `sinceMs` is earlier than that of the previous call. */
+  getDocumentsUpdatedSince(collection, sinceMs) {
+    const stored = this.store.collections.get(collection) ?? new Map();
+    const recent = this.recentWrites.get(collection);
+    const candidateIds = recent && recent.sinceMs <= sinceMs ? recent.ids : stored.keys();
+    const documents = [...candidateIds]
+      .map((id) => stored.get(id))
+      .filter((document) => this.getUpdatedAtMs(document) >= sinceMs);
+    this.recentWrites.set(collection, { sinceMs, ids: new Set(documents.map(({ id }) => id)) });
+    return documents;
   }
 
   /** Runs the upload trigger. Calling it again is a duplicate trigger. */

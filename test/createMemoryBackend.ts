@@ -35,14 +35,16 @@ export function createMemoryBackend(server, phone, getMemberId) {
     if (scope === 'none' || (scope === 'own' && !isOwn)) throw new AppError('permission_denied');
   }
 
-  function selectDocuments({ collection, filters = [] }) {
+  function selectDocuments({ collection, filters = [], sinceMs = 0 }) {
     assertReadable(
       collection,
       filters.some(([field, , value]) => field === 'memberId' && value === getMemberId()),
     );
     const documents = store.collections.get(collection) ?? new Map();
     const ids = filters.find(([field, operator]) => field === 'id' && operator === 'in')?.[2];
-    const candidates = ids ? ids.flatMap((id) => documents.get(id) ?? []) : [...documents.values()];
+    const candidates = ids
+      ? ids.flatMap((id) => documents.get(id) ?? [])
+      : server.getDocumentsUpdatedSince(collection, sinceMs);
     return candidates.filter((document) => matchesFilters(document, filters));
   }
 
@@ -57,13 +59,13 @@ export function createMemoryBackend(server, phone, getMemberId) {
     return { documents: clone(changedDocuments), lastUpdatedAtMs };
   }
 
-  function listen(collection, isMatch, deliver) {
+  function listen({ collection, sinceMs = 0 }, isMatch, deliver) {
     let isListening = true;
     const deliverLater = (documents) =>
       Promise.resolve().then(
         () => isListening && phone.isConnected && phone.receivesSnapshots && deliver(documents),
       );
-    deliverLater([...(store.collections.get(collection)?.values() ?? [])].filter(isMatch));
+    deliverLater(server.getDocumentsUpdatedSince(collection, sinceMs).filter(isMatch));
     const unsubscribe = store.subscribe((writes) => {
       const documents = writes
         .filter((write) => write.collection === collection && isMatch(write.document))
@@ -113,7 +115,7 @@ export function createMemoryBackend(server, phone, getMemberId) {
     listenToChanges({ collection, filters, sinceMs }, observer) {
       assertIndexed({ collection, filters, orderBy: ['updatedAt', 'asc'] });
       return listen(
-        collection,
+        { collection, sinceMs },
         (document) => matchesFilters(document, filters),
         (documents) => {
           const batch = toChangeBatch(documents, sinceMs);
@@ -123,7 +125,7 @@ export function createMemoryBackend(server, phone, getMemberId) {
     },
     listenToDocument(collection, id, observer) {
       return listen(
-        collection,
+        { collection },
         (document) => document.id === id,
         (documents) => observer.onNext(clone(documents.at(-1))),
       );
