@@ -1,6 +1,12 @@
 // The fixture is a phone's storage and the server's documents as format version 1 wrote them. It never
 // changes: when these tests fail, the code needs a migration.
-import { calculateCartTotal, HOUR_MS, WHOLE_STORE_KEY } from '@marchante/domain';
+import {
+  buildSalesReport,
+  calculateCartTotal,
+  getPeriod,
+  HOUR_MS,
+  WHOLE_STORE_KEY,
+} from '@marchante/domain';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
@@ -102,6 +108,14 @@ describe('uploading', () => {
     expect(store.getDocuments('sales').map((sale) => sale.totalCents)).toEqual([
       1200, 12_000, 2000,
     ]);
+  });
+
+  test("adds the queued sales and return to the stored whole-day summary's report", () => {
+    const report = buildSalesReport(
+      phone.workspace.documents.getDocuments('salesSummaries'),
+      getPeriod('day', '2027-01-09'),
+    );
+    expect(report).toMatchObject({ saleCount: 3, revenueCents: 15_200 - 600 });
   });
 
   test('updates stock', () => {

@@ -6,8 +6,7 @@ import { useOlderDocuments } from './useOlderDocuments';
 import { useDocuments } from '../useDocuments';
 import { useIsLoadingDocuments } from '../useSyncStatus';
 
-/** A busy day's summary lists thousands of products, so pages are small. */
-const PAGE_SIZE = 20;
+const PAGE_SIZE = 100;
 
 /** `period` must keep its identity between renders. */
 export function useSalesReport(period: Period) {

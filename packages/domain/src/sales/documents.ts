@@ -68,8 +68,8 @@ export interface RevenueAndCost {
 }
 
 /**
- * One member's sales on one business day, net of their voids and returns, keyed `<businessDate>_<memberId>`.
- * Reports read only these.
+ * One member's sales in one hour, net of their voids and returns, keyed `<businessDate>_<memberId>_<hour>`.
+ * Reports read only these. A summary whose key has no hour covers a whole day.
  */
 export interface SalesSummary {
   businessDate: string;

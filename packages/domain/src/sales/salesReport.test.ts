@@ -36,6 +36,15 @@ describe('periods', () => {
   });
 });
 
+test("a sale rewrites only its own hour's summary", () => {
+  addSale('2026-03-10T09:59');
+  const [earlierSummary] = store.getDocuments('salesSummaries');
+
+  addSale('2026-03-10T10:00');
+
+  expect(store.getDocument('salesSummaries', earlierSummary.id)).toBe(earlierSummary);
+});
+
 test('a month includes only its own local days', () => {
   ['2026-02-28T23:59', '2026-03-01T00:00', '2026-03-31T23:00', '2026-04-01T00:00'].forEach(
     (localTime) => addSale(localTime),

@@ -48,8 +48,8 @@ export function addToSalesSummary(
 ): DocumentChange {
   const { businessDate, memberId, createdAtMs } = sale;
   const timezone = getStoreTimezone(documents);
-  return upsertDocument('salesSummaries', `${businessDate}_${memberId}`, (summary) => {
-    const hour = getLocalDateTime({ timestampMs: createdAtMs, timezone }).slice(11, 13);
+  const hour = getLocalDateTime({ timestampMs: createdAtMs, timezone }).slice(11, 13);
+  return upsertDocument('salesSummaries', `${businessDate}_${memberId}_${hour}`, (summary) => {
     const hourDelta = { revenueCents: sumAllMethods(revenue), costCents };
     return {
       businessDate,
