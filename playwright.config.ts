@@ -1,14 +1,7 @@
-import { execSync } from 'node:child_process';
-
 import { defineConfig } from '@playwright/test';
 
 import { getTestPorts } from './dev/ports';
-
-const executablePath =
-  process.env.CHROMIUM_PATH ??
-  execSync('command -v chromium || command -v chromium-browser || command -v google-chrome', {
-    encoding: 'utf8',
-  }).trim();
+import { LAUNCH_OPTIONS } from './e2e/support/launchOptions';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -24,14 +17,6 @@ export default defineConfig({
     timezoneId: 'America/Mexico_City',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      executablePath,
-      args: [
-        '--disable-gpu',
-        '--disable-quic',
-        '--disable-background-networking',
-        '--disable-component-update',
-      ],
-    },
+    launchOptions: LAUNCH_OPTIONS,
   },
 });
