@@ -1,7 +1,8 @@
-import { matchesQuery, sortByName, type StoreDocument } from '@marchante/domain';
+import { matchesQuery, type StoreDocument } from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { useProductSearch } from './useProductSearch';
+import { useSortedProducts } from './useSortedProducts';
 import { useDocuments } from '../useDocuments';
 
 type Product = StoreDocument<'products'>;
@@ -20,9 +21,8 @@ function matchesFilter(product: Product, filter: ProductFilter): boolean {
 
 /** The products of a filter: by name, or best first while there is a query. */
 export function useProductList(query: string, filter: ProductFilter) {
-  const allProducts = useDocuments('products');
   const searchResults = useProductSearch(query, SEARCH_LIMIT);
-  const sortedProducts = useMemo(() => sortByName(allProducts), [allProducts]);
+  const sortedProducts = useSortedProducts();
   const filteredProducts = useMemo(
     () => sortedProducts.filter((product) => matchesFilter(product, filter)),
     [sortedProducts, filter],

@@ -1,4 +1,4 @@
-import { formatMoney } from '@marchante/domain';
+import { formatCount, formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,33 +26,12 @@ export function InventoryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canViewCost = usePermission('viewCost');
-  const canEditCatalog = usePermission('editCatalog');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<InventoryFilter>('all');
-  const { products, productCount, summary } = useInventoryList(query, filter);
+  const { products, summary, isEmpty, loadMore } = useInventoryList(query, filter);
   const isFiltered = query.trim() !== '' || filter !== 'all';
 
-  function renderEmptyState() {
-    if (productCount > 0 && query.trim()) return <NoResults />;
-    if (productCount > 0 && filter !== 'all')
-      return <EmptyState icon="check" tone="success" title={t(`inventory.list.none.${filter}`)} />;
-    return (
-      <EmptyState
-        icon="package-variant-closed"
-        title={t('inventory.list.emptyTitle')}
-        message={t('inventory.list.emptyMessage')}
-      >
-        {canEditCatalog && (
-          <Button
-            variant="secondary"
-            icon="plus"
-            label={t('inventory.list.addProduct')}
-            onPress={() => navigation.navigate('ProductEditor')}
-          />
-        )}
-      </EmptyState>
-    );
-  }
+  if (isEmpty) return <EmptyInventoryScreen />;
 
   const valueCard = (
     <Card>
@@ -81,18 +60,52 @@ export function InventoryScreen() {
           ...LEVEL_FILTERS.map((level) => ({
             value: level,
             label: t(`inventory.list.filters.${level}`, {
-              total: summary.productsByLevel[level].length,
+              total: formatCount(summary.countsByLevel[level]),
             }),
           })),
         ]}
       />
       <CardList
+        // A new list starts at the top.
+        key={`${filter}/${Boolean(query)}`}
         items={products}
+        onEndReached={loadMore}
         getKey={(product) => product.id}
         renderRow={(product) => <InventoryRow product={product} />}
-        header={canViewCost && productCount > 0 && !isFiltered ? valueCard : null}
-        empty={<ListPlaceholder>{renderEmptyState()}</ListPlaceholder>}
+        header={canViewCost && !isFiltered ? valueCard : null}
+        empty={
+          query.trim() || filter === 'all' ? (
+            <NoResults />
+          ) : (
+            <EmptyState icon="check" tone="success" title={t(`inventory.list.none.${filter}`)} />
+          )
+        }
       />
+    </Screen>
+  );
+}
+
+function EmptyInventoryScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canEditCatalog = usePermission('editCatalog');
+  return (
+    <Screen title={t('navigation.routes.Inventory')} headerRight={<SyncBadge />}>
+      <ListPlaceholder>
+        <EmptyState
+          icon="package-variant-closed"
+          title={t('inventory.list.emptyTitle')}
+          message={t('inventory.list.emptyMessage')}
+        >
+          {canEditCatalog && (
+            <Button
+              icon="plus"
+              label={t('inventory.list.addProduct')}
+              onPress={() => navigation.navigate('ProductEditor')}
+            />
+          )}
+        </EmptyState>
+      </ListPlaceholder>
     </Screen>
   );
 }

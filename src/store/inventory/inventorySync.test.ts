@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, WHOLE_STORE_KEY } from '@marchante/domain';
+import { calculateExpectedCash, DAY_MS, WHOLE_STORE_KEY } from '@marchante/domain';
 
 import {
   addFloorPlan,
@@ -136,6 +136,24 @@ describe('when two phones receive one order offline', () => {
       { isRejected: true, lastError: 'order_already_received' },
     ]);
   });
+});
+
+test('a phone still shows the payment of its rejected receipt', async () => {
+  const lines = [buildPurchaseLine(store, { product })];
+  const orderId = addOrder(store, { lines });
+  const shiftId = store.openShift(50_000);
+  const phone = await new TestPhone(server).signIn();
+  phones.push(phone);
+  phone.setConnected(false);
+  const payment = { shiftId, amountCents: 24_000, reason: 'Pago', movementId: randomUUID() };
+  const payload = buildReceiptPayload(store, lines, { payment });
+  await phone.workspace.submit('goodsReceipt.create', orderId, payload);
+  store.applyItem('goodsReceipt.create', orderId, buildReceiptPayload(store, lines));
+
+  await syncInOrder(phone);
+  expect(calculateExpectedCash(phone.workspace.documents.getDocument('shifts', shiftId))).toBe(
+    26_000,
+  );
 });
 
 describe('a count in progress', () => {

@@ -6,7 +6,7 @@ import { buildProductPayload } from '@dev/memory/payloads';
 import { calculateMargin, repricePresentations } from './pricing';
 import { splitIntoBatches } from './productChanges';
 import { MAX_BATCH_PRODUCT_COUNT } from './productItems';
-import { sortByName } from './productLists';
+import { sortByName, sortFirstByName } from './productLists';
 import { addVariantOptions, sortSizes } from './variants';
 import { MAX_UPLOAD_BYTE_COUNT } from '../outbox/upload';
 
@@ -114,4 +114,15 @@ test('letter sizes sort from the smallest', () => {
 
 test('typed options are split at commas and not repeated', () => {
   expect(addVariantOptions(['Café'], 'cafe, Negro,, ')).toEqual(['Café', 'Negro']);
+});
+
+test.each([
+  [1, ['9 Lunas', '10 Soles']],
+  [3, ['9 Lunas', '10 Soles', 'aceite', 'Ámbar', 'Arroz']],
+  [99, ['9 Lunas', '10 Soles', 'aceite', 'Ámbar', 'Arroz', 'Sal']],
+])('the first %i names are sorted with the rest of their initial', (minCount, expectedNames) => {
+  const products = ['Sal', 'Arroz', '10 Soles', 'Ámbar', 'aceite', '9 Lunas'].map((name) => ({
+    name,
+  }));
+  expect(sortFirstByName(products, minCount).map(({ name }) => name)).toEqual(expectedNames);
 });

@@ -1,4 +1,5 @@
 import { getPresentations, type ProductDetails } from './product';
+import { groupBy } from '../core/arrays';
 import { formatQuantity } from '../core/numberText';
 import { foldText } from '../core/text';
 import { ONE_UNIT } from '../core/units';
@@ -19,6 +20,27 @@ export function sortByText<Value>(
 
 export function sortByName<Value extends { name: string }>(values: readonly Value[]): Value[] {
   return sortByText(values, (value) => value.name);
+}
+
+/**
+ * Returns the start of `sortByName(values)`, with at least `minCount` values when there are that many. It
+ * sorts only the names with the first few initials.
+ */
+export function sortFirstByName<Value extends { name: string }>(
+  values: readonly Value[],
+  minCount: number,
+): Value[] {
+  // Numbers sort by value, so all digits are one initial.
+  const groupsByInitial = groupBy(
+    groupBy(values, ({ name }) => name.charAt(0)),
+    ([character]) => foldText(character).replace(/\d/, '0'),
+  );
+  let selected: Value[] = [];
+  for (const [, groups] of sortByText([...groupsByInitial], ([initial]) => initial)) {
+    if (selected.length >= minCount) break;
+    selected = selected.concat(...groups.map(([, group]) => group));
+  }
+  return sortByName(selected);
 }
 
 /** Returns the categories of the unarchived products, in alphabetical order. */

@@ -44,11 +44,12 @@ export function getPackageEquivalent(product: Product, quantityMilli: number) {
 }
 
 /** Negative stock is worth nothing. */
-export const calculateStockValue = (quantityMilli: Milli, costCents: Cents): Cents =>
-  calculateLineTotal({
-    unitPriceCents: costCents,
-    quantityMilli: toMilli(Math.max(quantityMilli, 0)),
-  });
+export function calculateStockValue(quantityMilli: Milli, costCents: Cents): Cents {
+  if (quantityMilli <= 0) return ZERO_CENTS;
+  // Whole units need no rounding, which spares most of a catalog the BigInt arithmetic.
+  if (quantityMilli % ONE_UNIT === 0) return toCents((quantityMilli / ONE_UNIT) * costCents);
+  return calculateLineTotal({ unitPriceCents: costCents, quantityMilli });
+}
 
 export interface StockStatus {
   level: StockLevel;
@@ -68,30 +69,26 @@ export function getStockStatus(
 }
 
 export interface InventorySummary {
-  /** Each list keeps the order of the input. */
-  productsByLevel: Record<StockLevel, StoreDocument<'products'>[]>;
+  countsByLevel: Record<StockLevel, number>;
   valueCents: Cents;
   /** Products in stock that `valueCents` omits. */
   missingCostCount: number;
 }
 
+/** Omits the `products` that are archived or do not track stock. */
 export function summarizeInventory(
   products: readonly StoreDocument<'products'>[],
   getStatus: (product: StoreDocument<'products'>) => StockStatus,
 ): InventorySummary {
-  const productsByLevel: InventorySummary['productsByLevel'] = {
-    negative: [],
-    out: [],
-    low: [],
-    normal: [],
-  };
+  const countsByLevel = { negative: 0, out: 0, low: 0, normal: 0 };
   let valueCents = 0;
   let missingCostCount = 0;
   for (const product of products) {
+    if (!isInventoryProduct(product)) continue;
     const status = getStatus(product);
-    productsByLevel[status.level].push(product);
+    countsByLevel[status.level]++;
     if (status.valueCents === undefined) missingCostCount++;
     else valueCents += status.valueCents;
   }
-  return { productsByLevel, valueCents: toCents(valueCents), missingCostCount };
+  return { countsByLevel, valueCents: toCents(valueCents), missingCostCount };
 }
