@@ -11,6 +11,7 @@ import {
 import { submitProductChanges } from '@/store/catalog/submitProductChanges';
 
 import { useBarcodeLookup } from './useBarcodeLookup';
+import { useScaleCodeLookup } from './useScaleCodeLookup';
 import { useWorkspace } from '../appContext';
 
 type Product = StoreDocument<'products'>;
@@ -18,6 +19,18 @@ type Product = StoreDocument<'products'>;
 export function useProductActions() {
   const workspace = useWorkspace();
   const findByBarcode = useBarcodeLookup();
+  const findByScaleCode = useScaleCodeLookup();
+
+  function assertCodesAreFree(product: Product): void {
+    const { id, scaleCode } = product;
+    function assertNoOtherOwner(code: string | number, owner: Product | undefined): void {
+      if (owner && owner.id !== id)
+        throw new AppError('barcode_in_use', { parameters: { barcode: code, name: owner.name } });
+    }
+    for (const barcode of getAllBarcodes(product))
+      assertNoOtherOwner(barcode, findByBarcode(barcode)?.product);
+    if (scaleCode !== null) assertNoOtherOwner(scaleCode, findByScaleCode(scaleCode));
+  }
 
   /** Compares `fields` with the current products, since an Undo holds older copies. */
   function updateProducts(products: readonly Product[], fields: Partial<ProductDetails>) {
@@ -34,13 +47,7 @@ export function useProductActions() {
     archiveProducts: (products: readonly Product[]) =>
       updateProducts(products, { isArchived: true }),
     async restoreProducts(products: readonly Product[]) {
-      for (const product of products) {
-        for (const barcode of getAllBarcodes(product)) {
-          const owner = findByBarcode(barcode)?.product;
-          if (owner && owner.id !== product.id)
-            throw new AppError('barcode_in_use', { parameters: { barcode, name: owner.name } });
-        }
-      }
+      products.forEach(assertCodesAreFree);
       await updateProducts(products, { isArchived: false });
     },
     setPrice: (product: Product, priceCents: Cents) =>

@@ -213,6 +213,17 @@ describe('editor', () => {
 
     expect(screen.getByText(/ahora es de Agua 500 ml/)).toBeOnTheScreen();
   });
+
+  test('a product is not restored while another has its scale code', async () => {
+    const store = createStore();
+    store.addProduct({ name: 'Jamón', scaleCode: 12, isArchived: true });
+    store.addProduct({ name: 'Queso', scaleCode: 12 });
+    await openCatalog({ store });
+    await press('Archivados');
+    await press(/^Jamón/);
+    await press('Restaurar producto');
+    expect(screen.getByText(/12 ahora es de Queso/)).toBeOnTheScreen();
+  });
 });
 
 describe('quick prices', () => {
