@@ -148,3 +148,56 @@ test('import and export', async ({ page }) => {
     .click();
   await captureScreen(page, 'transfer-export-offline');
 });
+
+/** Keeps the reading of a picked file pending until the returned function is called. */
+async function pauseFileReading(page: Page) {
+  const control = await page.evaluateHandle(() => {
+    const { promise, resolve } = Promise.withResolvers<void>();
+    File.prototype.arrayBuffer = function () {
+      return promise.then(() => Blob.prototype.arrayBuffer.call(this));
+    };
+    return { resolve };
+  });
+  return () => control.evaluate(({ resolve }) => resolve());
+}
+
+/** Leaves every product batch after the first unsaved. AsyncStorage awaits what `setItem` returns. */
+const pauseSecondBatch = (page: Page) =>
+  page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    let batchCount = 0;
+    Storage.prototype.setItem = function (key, value) {
+      const isPaused = value.includes('"productBatch"') && ++batchCount > 1;
+      return isPaused ? new Promise(() => {}) : setItem.call(this, key, value);
+    };
+  });
+
+test('import of a workbook with several sheets', async ({ page }) => {
+  await openStore(page, new MemoryStore({ plan: 'free' }));
+  await openTab(page, 'Productos');
+  await press(page, 'Importar archivo');
+
+  const resumeReading = await pauseFileReading(page);
+  const header = ['Producto', 'Precio', 'Existencia', 'Unidad'];
+  const rows = [
+    ['Cloro a granel', 14, 37.5, 'litro'],
+    ['Papel aluminio', 32, 9, 'rollo'],
+    ...DEMO_PRODUCTS.map(({ name, priceCents }) => [name, (priceCents ?? 0) / 100, 18, 'pieza']),
+  ];
+  await pickImportFile(page, [header, ...rows], {
+    Papelería: [header, ['Cuaderno profesional', 28, 12, 'pieza']],
+    Farmacia: [header, ['Curitas', 18, 6, 'caja']],
+  });
+  await expect(getText(page, /^Leyendo/)).toBeVisible();
+  await captureScreen(page, 'transfer-import-reading');
+
+  await resumeReading();
+  await expect(getText(page, /Papelería, Farmacia/)).toBeVisible();
+  await captureScreen(page, 'transfer-import-sheets');
+
+  await setConnected(page, false);
+  await pauseSecondBatch(page);
+  await press(page, /^Importar \d+/);
+  await expect(getText(page, /^120/)).toBeVisible();
+  await captureScreen(page, 'transfer-import-progress');
+});

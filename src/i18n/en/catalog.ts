@@ -22,9 +22,9 @@ export const catalog: typeof spanish = {
     prices: 'Change prices',
     pricesHint: 'For prices that change daily',
     import: 'Import a file',
-    importHint: 'From Excel, eleventa, Loyverse or Square',
+    importHint: 'From Excel or another app',
     export: 'Export data',
-    exportHint: 'Products, sales, customers and closes',
+    exportHint: 'Products, sales and more',
   },
   editor: {
     newTitle: 'New product',

@@ -36,6 +36,7 @@ export const purchasing: typeof spanish = {
   lines: {
     add: 'Add product',
     emptyTitle: 'No products yet',
+    emptyMessage: 'Find them by name or scan them.',
     limit: 'The limit is {{limit}} products. Save, and continue in another order.',
     removed: 'Removed {{name}}',
     edit: 'Edit {{name}}',

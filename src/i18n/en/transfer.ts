@@ -51,7 +51,7 @@ export const transfer: typeof spanish = {
     truncated_code:
       '{{field}}: Excel rounded the code to “{{value}}” (scientific notation) and digits were lost. Format the column as text and enter it again.',
     unsupported_unit:
-      '{{field}}: “{{value}}” does not say what quantity the price is for. Write piece, kilo, litre, box or similar.',
+      '{{field}}: “{{value}}” does not say what quantity the price is for. Write piece, kilo, liter, box or similar.',
     fractional_pieces:
       'The stock ({{value}}) has decimals. Add a “Unit” column that says piece or kilo.',
     unit_mismatch: 'You already have it with another unit, and the unit cannot change.',
@@ -83,7 +83,7 @@ export const transfer: typeof spanish = {
     pickOtherFile: 'Choose another file',
     reading: 'Reading the file…',
     columns: 'Columns',
-    columnsHint: 'Tap a field to choose the column it comes from.',
+    columnsHint: 'Tap a field to choose its column.',
     unreadSheets: 'Only one sheet is read. Save these as separate files to import them: {{names}}.',
     missingColumns: 'The name or price column was not found',
     missingColumnsHint:

@@ -34,7 +34,7 @@ export const inventory = {
     missingCost_one: 'No incluye {{count}} producto sin costo.',
     missingCost_other: 'No incluye {{count}} productos sin costo.',
     emptyTitle: 'Aún no hay productos',
-    emptyMessage: 'Aquí verás las existencias de lo que se dé de alta en Productos.',
+    emptyMessage: 'Cuando la tienda tenga productos, aquí verás sus existencias.',
     addProduct: 'Agregar producto',
   },
   product: {
@@ -109,8 +109,7 @@ export const inventory = {
     counter: 'Mostrador',
   },
   plan: {
-    templateHint:
-      'Elige el que más se parezca a tu tienda. Después puedes mover y renombrar las zonas.',
+    templateHint: 'Elige el más parecido a tu tienda. Después puedes cambiar las zonas.',
     useTemplate: 'Usar este plano',
     search: '¿Dónde está…?',
     here: 'Aquí',

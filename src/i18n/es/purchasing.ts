@@ -15,7 +15,7 @@ export const purchasing = {
     newOrder: 'Pedido',
     receiveWithoutOrder: 'Recibir sin pedido',
     receiveHint: 'Cuando llega el repartidor',
-    suggestHint: 'Con lo que se acaba y lo que más vendes',
+    suggestHint: 'Con lo que está por acabarse',
     emptyTitle: 'Aún no hay pedidos',
     emptyMessage: 'Arma uno y mándalo por WhatsApp o correo.',
     noneInFilter: 'No hay pedidos aquí',
@@ -34,6 +34,7 @@ export const purchasing = {
   lines: {
     add: 'Agregar producto',
     emptyTitle: 'Aún no hay productos',
+    emptyMessage: 'Búscalos por nombre o escanéalos.',
     limit: 'El máximo es de {{limit}} productos. Guarda y sigue en otro pedido.',
     removed: 'Se quitó {{name}}',
     edit: 'Editar {{name}}',

@@ -82,7 +82,7 @@ export const transfer = {
     pickOtherFile: 'Elegir otro archivo',
     reading: 'Leyendo el archivo…',
     columns: 'Columnas',
-    columnsHint: 'Toca un dato para elegir de qué columna se toma.',
+    columnsHint: 'Toca un dato para elegir su columna.',
     unreadSheets:
       'Solo se lee una hoja. Guarda estas en archivos aparte para importarlas: {{names}}.',
     missingColumns: 'No se encontró la columna del nombre o la del precio',
@@ -91,7 +91,7 @@ export const transfer = {
     noColumn: 'Sin columna',
     showAllFields: 'Más datos',
     showPreview: 'Revisar productos',
-    preview: 'Revisa antes de importar',
+    preview: 'Revisar importación',
     rowCount_one: '{{total}} fila',
     rowCount_other: '{{total}} filas',
     row: 'Fila {{row}}',
@@ -132,13 +132,13 @@ export const transfer = {
     hint: 'Un archivo CSV que se abre en Excel, para ti o para tu contador.',
     share: 'Compartir archivo',
     month: 'Mes',
-    oldMonth: 'Las ventas de ese mes no están en el teléfono.',
+    oldMonth: 'Ese mes no está en el teléfono.',
     yes: 'Sí',
     no: 'No',
     kinds: {
       products: {
         title: 'Productos',
-        hint: 'Puedes editarlo y volver a importarlo',
+        hint: 'Para editar y volver a importar',
         fileName: 'productos',
       },
       sales: {
@@ -153,7 +153,7 @@ export const transfer = {
       },
       closes: {
         title: 'Cortes de caja',
-        hint: 'Ventas, ganancia y diferencia de cada uno',
+        hint: 'Ventas, ganancia y diferencia',
         fileName: 'cortes',
       },
     },

@@ -23,6 +23,7 @@ import { CatalogMenu } from './CatalogMenu';
 import { ProductFilterBar } from './ProductFilterBar';
 import { ProductRow } from './ProductRow';
 import { ScanSheet } from '../shared/CameraScanner';
+import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 import { SyncBadge } from '../shared/SyncBadge';
 
 const BARCODE_PATTERN = /^\d{8,}$/;
@@ -43,6 +44,7 @@ export function CatalogScreen() {
         </>
       }
     >
+      {!isLoading && <IncompleteCopyNotice />}
       {counts.all + counts.archived > 0 ? <ProductBrowser /> : emptyContent}
     </Screen>
   );

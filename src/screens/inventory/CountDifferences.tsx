@@ -43,7 +43,7 @@ export function CountDifferences({ productCount, differences, children }: CountD
       renderRow={(line) => <DifferenceRow {...line} />}
       header={
         <Column>
-          <Row gap="md">
+          <Row wrap gap="md">
             <FigureTile label={t('inventory.review.counted')} value={String(productCount)} />
             <FigureTile
               label={t('inventory.review.differences')}

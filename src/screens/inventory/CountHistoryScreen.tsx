@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
+import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -55,6 +56,7 @@ function AppliedCountRow({ count }: { count: AppliedCount }) {
     <ListRow
       title={useZoneName()(count.zoneId)}
       subtitle={useCountCaption(count)}
+      leading={<IconTile icon="clipboard-check-outline" tone="info" />}
       detail={t('inventory.productCount', { count: count.productCount })}
       trailing={
         differenceCount > 0 && (

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS, getStockQuantity, getZones } from '@marchante/domain';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { CardList } from '@/components/organisms/CardList';
 import { addFloorPlan, assignProducts } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import {
@@ -99,6 +100,30 @@ describe('inventory', () => {
     await expectText('Caducidad');
   });
 
+  test('counts one product from its history', async () => {
+    await renderAsClerk();
+    await press(/Refresco/);
+    await press('Contar');
+    await pressKeys('50');
+    await press('Aplicar conteo');
+    await expectStock(soda, 50_000);
+  });
+
+  test('lists later initials when the end of the first page is reached', async () => {
+    for (let index = 0; index < 200; index++) store.addProduct({ name: `Arroz ${index}` });
+    await renderAsClerk();
+    fireEvent(await screen.findByText('Arroz 0'), 'endReached');
+    expect(screen.UNSAFE_getByType(CardList).props.items).toHaveLength(202);
+  });
+
+  test('filters negative stock', async () => {
+    store.addProduct({ name: 'Bolillo', stockMilli: -3000 });
+    await renderAsClerk();
+    await press('En negativo · 1');
+    await expectText('Bolillo');
+    expect(screen.queryByText('Refresco')).toBeNull();
+  });
+
   test('loads movements that the phone no longer keeps', async () => {
     store.applyItem(
       'stockAdjustment.create',
@@ -154,6 +179,57 @@ describe('the floor plan', () => {
     await press('Guardar plano');
 
     expect(await screen.findByLabelText('Dulces, 0 prod.')).toBeOnTheScreen();
+  });
+
+  async function selectAisle() {
+    const { aisleId } = addFloorPlan(store);
+    await openPlan();
+    await press('Editar plano');
+    await press('Pasillo 1');
+    return () => getZones(store)[aisleId];
+  }
+
+  test('renames a zone', async () => {
+    const getAisle = await selectAisle();
+    await press('Cambiar nombre');
+    await fillField('Nombre de la zona', 'Dulces');
+    await press('Listo');
+    await press('Guardar plano');
+    await waitFor(() => expect(getAisle().name).toBe('Dulces'));
+  });
+
+  test('resizes a zone with the buttons', async () => {
+    const getAisle = await selectAisle();
+    await press('Tamaño', 'radio');
+    await press('Más angosta');
+    await press('Guardar plano');
+    await waitFor(() => expect(getAisle().w).toBe(3));
+  });
+
+  test('deletes a zone after asking', async () => {
+    const getAisle = await selectAisle();
+    await press('Eliminar zona');
+    await press('Eliminar');
+    await press('Guardar plano');
+    await waitFor(() => expect(getAisle()).toBeUndefined());
+  });
+
+  test('assigns a scanned product to a zone', async () => {
+    const { fridgesId } = addFloorPlan(store);
+    await openPlan();
+    await press('Refris, 0 prod.');
+    await scanBarcode('111');
+    await waitFor(() => expect(getZoneIds(soda)).toEqual([fridgesId]));
+  });
+
+  test('assigns a product found by name to a zone', async () => {
+    const { fridgesId } = addFloorPlan(store);
+    await openPlan();
+    await press('Refris, 0 prod.');
+    await press('Agregar');
+    await fillField('Buscar producto', 'refresco');
+    await press(/^Refresco/);
+    await waitFor(() => expect(getZoneIds(soda)).toEqual([fridgesId]));
   });
 
   test('assigns a category to a zone', async () => {
@@ -229,6 +305,14 @@ describe('a zone count', () => {
 
     await expectStock(soda, 1000);
     await expectStock(tomato, 1200);
+  });
+
+  test('is discarded after asking', async () => {
+    await startCount();
+    await scanBarcode('222');
+    await press('Descartar conteo');
+    await press('Descartar');
+    expect(await screen.findByLabelText('Cantidad de Refresco: ?')).toBeOnTheScreen();
   });
 
   test('resumes after a restart', async () => {

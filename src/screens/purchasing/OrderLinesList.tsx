@@ -111,7 +111,11 @@ export function OrderLinesList({
           </Column>
         }
         empty={
-          <EmptyState icon="package-variant" title={t('purchasing.lines.emptyTitle')}>
+          <EmptyState
+            icon="package-variant"
+            title={t('purchasing.lines.emptyTitle')}
+            message={t('purchasing.lines.emptyMessage')}
+          >
             <Button
               variant="secondary"
               icon="plus"

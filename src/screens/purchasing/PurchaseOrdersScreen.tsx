@@ -12,7 +12,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
-import { IconButton } from '@/components/atoms/IconButton';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -63,24 +62,17 @@ export function PurchaseOrdersScreen() {
         leading={<IconTile icon="truck-outline" />}
         onPress={() => navigation.navigate('GoodsReceipt')}
       />
+      <ListRow
+        hasChevron
+        title={t('navigation.routes.Suppliers')}
+        leading={<IconTile icon="account-tie-outline" />}
+        onPress={() => navigation.navigate('Suppliers')}
+      />
     </RowGroup>
   );
 
   return (
-    <Screen
-      title={t('navigation.routes.PurchaseOrders')}
-      layout="fill"
-      headerRight={
-        <>
-          <SyncBadge />
-          <IconButton
-            icon="account-tie-outline"
-            label={t('navigation.routes.Suppliers')}
-            onPress={() => navigation.navigate('Suppliers')}
-          />
-        </>
-      }
-    >
+    <Screen title={t('navigation.routes.PurchaseOrders')} layout="fill" headerRight={<SyncBadge />}>
       {orders.length > 0 && (
         <ChipBar<typeof filter>
           value={filter}

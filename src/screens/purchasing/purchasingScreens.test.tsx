@@ -66,6 +66,16 @@ describe('suppliers', () => {
     await expectText('Escribe los 10 dígitos del teléfono.');
   });
 
+  test('can be renamed', async () => {
+    await openSuppliers();
+    await press(/Distribuidora del Valle/);
+    await fillField('Nombre', 'Abastos del Valle');
+    await press('Guardar');
+    await waitFor(() =>
+      expect(store.getDocument('suppliers', supplierId).name).toBe('Abastos del Valle'),
+    );
+  });
+
   test('can be archived', async () => {
     await openSuppliers();
     await press(/Distribuidora del Valle/);
@@ -93,6 +103,13 @@ describe('an order', () => {
     await press(channel);
 
     expect(decodeURIComponent(phone.sharedItems[0].value)).toMatch(expectedUrl);
+  });
+
+  test('is deleted after asking', async () => {
+    await openOrder();
+    await press('Eliminar pedido');
+    await press('Eliminar');
+    await waitFor(() => expect(getOrder()).toBeUndefined());
   });
 
   test('stays a draft when the share sheet is dismissed', async () => {

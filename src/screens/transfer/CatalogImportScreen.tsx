@@ -85,21 +85,25 @@ function StartStep({ errorMessage, onPickFile }: { errorMessage?: string; onPick
         </>
       }
     >
-      <EmptyState
-        icon="file-excel-outline"
-        title={t('transfer.import.startTitle')}
-        message={t('transfer.import.startMessage')}
-      />
-      <RowGroup>
-        {TIPS.map(({ name, icon }) => (
-          <ListRow
-            key={name}
-            title={t(`transfer.import.tips.${name}.title`)}
-            subtitle={t(`transfer.import.tips.${name}.message`)}
-            leading={<IconTile icon={icon} tone="info" />}
+      <Column fill justify="center">
+        <Column gap="none">
+          <EmptyState
+            icon="file-excel-outline"
+            title={t('transfer.import.startTitle')}
+            message={t('transfer.import.startMessage')}
           />
-        ))}
-      </RowGroup>
+          <RowGroup>
+            {TIPS.map(({ name, icon }) => (
+              <ListRow
+                key={name}
+                title={t(`transfer.import.tips.${name}.title`)}
+                subtitle={t(`transfer.import.tips.${name}.message`)}
+                leading={<IconTile icon={icon} tone="info" />}
+              />
+            ))}
+          </RowGroup>
+        </Column>
+      </Column>
     </Screen>
   );
 }

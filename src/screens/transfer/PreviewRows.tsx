@@ -31,7 +31,8 @@ export function PlannedProductRow({ planned }: { planned: PlannedProduct }) {
   const { t } = useTranslation();
   const { formatStock } = useFormat();
   const { row, details, current, change } = planned;
-  const { priceCents } = getDefaultPresentation(details);
+  const { priceCents, kind, label } = getDefaultPresentation(details);
+  const unitLabel = label === t(`catalog.kinds.${kind}`) ? undefined : label;
 
   function getDetail(): string | undefined {
     if (change?.op === 'create' && details.tracksStock)
@@ -46,7 +47,7 @@ export function PlannedProductRow({ planned }: { planned: PlannedProduct }) {
   return (
     <ListRow
       title={details.name}
-      subtitle={[t('transfer.import.row', { row }), summary].filter(Boolean).join(' · ')}
+      subtitle={[t('transfer.import.row', { row }), unitLabel, summary].filter(Boolean).join(' · ')}
       leading={<IconTile {...getCategoryAppearance(details.category)} />}
       value={details.isOpenPrice ? t('catalog.list.openPrice') : formatMoney(priceCents)}
       detail={getDetail()}
