@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { PROJECT_ID, type Ports } from '../ports';
 import { ROOT_DIRECTORY, startProcess, waitForExit, waitUntilReady } from './processes';
+import { restoreSessions } from './restoreSessions';
 import { startProviders } from '../providers/startProviders';
 
 const DEVELOPMENT_CREDENTIALS_KEY = Buffer.alloc(32, 'development').toString('base64');
@@ -90,4 +91,5 @@ export async function startEmulators({
     readiness,
     `It needs the Firebase CLI, Java and free ports. See ${logFile}.`,
   );
+  if (dataDirectory) await restoreSessions(dataDirectory, ports);
 }
