@@ -78,6 +78,16 @@ describe('when two phones import one file offline', () => {
     expect(store.getDocuments('reviewFlags')).toEqual([]);
   });
 
+  test('the cost version ids, which cashiers read, do not follow from the cost', () => {
+    expect(getTuna(first).costVersionId).not.toBe(getTuna(second).costVersionId);
+  });
+
+  test('a sale on the second phone keeps its cost', async () => {
+    await submitSale(second, { lines: [{ product: getTuna(second) }] });
+    await syncInOrder(first, second);
+    expect(store.getDocuments('saleCosts')).toMatchObject([{ lineCostsCents: [1400] }]);
+  });
+
   test('an edit on the first phone survives the second import', async () => {
     const { id } = getTuna(first);
     const edit = { details: { name: 'Atún en agua' }, presentations: {}, cost: null };

@@ -1,7 +1,12 @@
 import { deriveId, deriveUnusedId } from './derivedId';
 import type { ColumnMapping } from './importColumns';
 import type { ImportTable } from './importTable';
-import { indexCatalog, matchProducts, type CatalogIndex } from './matchProducts';
+import {
+  createProductIdAllocator,
+  indexCatalog,
+  matchProducts,
+  type CatalogIndex,
+} from './matchProducts';
 import type { ImportedProduct } from './readProduct';
 import { readProducts, skipRows } from './readProducts';
 import { getSkipCause, SkipError, type SkippedRow } from './skippedRow';
@@ -144,29 +149,11 @@ function buildChange(
     throw new SkipError({ reason: 'fractional_pieces', value: formatQuantityInput(stockMilli) });
   const creation = buildProductCreate(
     { details, costCents: costCents ?? null, stockMilli: stockMilli ?? null },
-    () => deriveId(`${productId}/cost:${costCents}`),
+    // The cost version's id stays random: cashiers read it, and could recover the cost from a derived one.
+    createId,
     productId,
   );
   return { ...creation, isImported: true };
-}
-
-/** What tells a new product from the others, from the most to the least certain. */
-function getIdentityKey({ sourceId, barcodes: [barcode], fields }: ImportedProduct): string {
-  if (sourceId) return `id:${sourceId}`;
-  if (barcode) return `barcode:${barcode}`;
-  // Unrelated files can number their products alike, so an SKU counts only with its name.
-  return `name:${foldText(fields.name ?? '')}/sku:${fields.sku ?? ''}`;
-}
-
-/** Returns a function that gives a new product the id that another phone would give to the same row. */
-function createProductIdAllocator({ byId }: CatalogIndex) {
-  const allocatedIds = new Set<string>();
-  return (imported: ImportedProduct): string => {
-    const key = `${imported.fields.baseUnit ?? 'piece'}/${getIdentityKey(imported)}`;
-    const productId = deriveUnusedId(key, (id) => byId.has(id) || allocatedIds.has(id));
-    allocatedIds.add(productId);
-    return productId;
-  };
 }
 
 /** A price by the dozen must not replace that of a product sold by the piece. */

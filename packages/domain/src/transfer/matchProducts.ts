@@ -1,3 +1,4 @@
+import { deriveUnusedId } from './derivedId';
 import type { ImportedProduct } from './readProduct';
 import { getAllBarcodes } from '../catalog/productLists';
 import { groupBy } from '../core/arrays';
@@ -67,4 +68,23 @@ export function matchProducts(
     }
   }
   return matches;
+}
+
+/** What tells a new product from the others, from the most to the least certain. */
+function getIdentityKey({ sourceId, barcodes: [barcode], fields }: ImportedProduct): string {
+  if (sourceId) return `id:${sourceId}`;
+  if (barcode) return `barcode:${barcode}`;
+  // Unrelated files can number their products alike, so an SKU counts only with its name.
+  return `name:${foldText(fields.name ?? '')}/sku:${fields.sku ?? ''}`;
+}
+
+/** Returns a function that gives a new product the id that another phone would give to the same row. */
+export function createProductIdAllocator({ byId }: CatalogIndex) {
+  const allocatedIds = new Set<string>();
+  return (imported: ImportedProduct): string => {
+    const key = `${imported.fields.baseUnit ?? 'piece'}/${getIdentityKey(imported)}`;
+    const productId = deriveUnusedId(key, (id) => byId.has(id) || allocatedIds.has(id));
+    allocatedIds.add(productId);
+    return productId;
+  };
 }

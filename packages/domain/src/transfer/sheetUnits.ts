@@ -21,7 +21,7 @@ const MEASURE_WORDS =
   'l|lt|ltr|litro|litre|liter|gal|galon|gallon|m|mt|mtr|metro|metre|meter|yarda|yard|yd';
 
 /** Also matches the plural, `por` before the word, and Square's precision after it (`kg 0.001`). */
-const buildPattern = (words: string, suffix = ' [\\d.]+') =>
+const buildPattern = (words: string, suffix = ' [\\d.]{1,10}') =>
   new RegExp(`^(a |por |per )?(${words})(e?s)?(${suffix})?$`);
 
 /** Grams and millilitres alone are absent: they name a package's contents as often as what the price is for. */
@@ -33,7 +33,7 @@ const UNIT_KEYWORDS: Keywords<SheetUnit> = [
   // `600 ml`, `1/2 kg`.
   [
     'package',
-    /^(\d[\d.,/]* ?(k?gr?|kilo|gramo|ml|lt?|litro|oz|m|cm|pza?|pieza)s?|medio (kilo|litro))$/,
+    /^(\d[\d.,/]{0,10} ?(k?gr?|kilo|gramo|ml|lt?|litro|oz|m|cm|pza?|pieza)s?|medio (kilo|litro))$/,
   ],
   ['multiple', buildPattern(MULTIPLE_WORDS)],
   ['measure', buildPattern(MEASURE_WORDS)],
