@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { payFakeCheckout } from '@dev/billing/FakeBilling';
 import { MemoryStore } from '@dev/memory/MemoryStore';
-import { PROFILE_ID } from '@marchante/domain';
+import { PROJECT_ID } from '@dev/ports';
+import { getTestEmail, TEST_PASSWORD } from '@dev/seed/publishStore';
+import { HOUR_MS, PROFILE_ID } from '@marchante/domain';
 import {
   admin,
   createEmulatorPhone,
+  ports,
   publishTestStore,
   readServerDocument,
 } from '@test/emulatorPhone';
@@ -92,6 +95,33 @@ describe('deleteStore', () => {
       async () => !(await admin.firestore.doc(`storeDeletions/${storeId}`).get()).exists,
     );
   }
+
+  /** The Auth emulator takes a refreshed token's `auth_time` from the user's `lastLoginAt`. */
+  async function ageSignIn({ services, workspace: { member } }) {
+    await fetch(
+      `http://127.0.0.1:${ports.auth}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:update`,
+      {
+        method: 'POST',
+        headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+        body: JSON.stringify({ localId: member.id, lastLoginAt: String(Date.now() - HOUR_MS) }),
+      },
+    );
+    await services.auth.refreshIdentity(member.connectionId);
+  }
+
+  test('needs the password again after an old sign-in', async () => {
+    const { store, phone, backend } = await signInAs('owner');
+    await ageSignIn(phone);
+    await expect(deleteStore(backend, store)).rejects.toThrow('recent_sign_in_required');
+
+    await phone.services.auth.signIn(phone.workspace.member.connectionId, {
+      email: getTestEmail(store.ownerId),
+      password: TEST_PASSWORD,
+    });
+    await deleteStore(backend, store);
+
+    expect(await countAuthUsers([store.ownerId])).toBe(0);
+  });
 
   test("deletes the store's documents", async () => {
     const { store, backend } = await signInAs('owner');
