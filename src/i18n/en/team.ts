@@ -119,6 +119,7 @@ export const team: typeof spanish = {
     noneResolved: 'Nothing reviewed yet',
     explanation:
       'Sales and payments that were saved with something unusual, such as a different price, show here.',
+    openShift: 'View close',
     openSale: 'View sale',
     resolve: 'Reviewed',
     reopen: 'Reopen',

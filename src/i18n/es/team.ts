@@ -116,6 +116,7 @@ export const team = {
     noneResolved: 'Aún no has revisado nada',
     explanation:
       'Aquí llegan las ventas y abonos que se guardaron con algo fuera de lo normal, como un precio distinto.',
+    openShift: 'Ver corte',
     openSale: 'Ver venta',
     resolve: 'Revisado',
     reopen: 'Reabrir',

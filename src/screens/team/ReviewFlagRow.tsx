@@ -62,6 +62,14 @@ export function ReviewFlagRow({ flag }: { flag: StoreDocument<'reviewFlags'> }) 
               onPress={() => navigation.navigate('SaleDetail', { saleId })}
             />
           ) : null}
+          {flag.itemType === 'shiftClose.create' && (
+            <Button
+              fill
+              variant="secondary"
+              label={t('team.review.openShift')}
+              onPress={() => navigation.navigate('ShiftDetail', { shiftId: flag.entityId })}
+            />
+          )}
           <Button
             fill
             variant="secondary"

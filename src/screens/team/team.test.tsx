@@ -174,6 +174,25 @@ test('reactivating at the member limit opens the Plan screen', async () => {
 });
 
 describe('the review list', () => {
+  test('a flagged close opens its shift', async () => {
+    const store = new MemoryStore();
+    const shiftId = store.openShift(43_700);
+    store.applyItem('shiftClose.create', shiftId, { countedCashCents: 43_700 });
+    store.setDocument('reviewFlags', randomUUID(), {
+      itemType: 'shiftClose.create',
+      entityId: shiftId,
+      memberId: store.ownerId,
+      reasons: ['shift_closed'],
+      isResolved: false,
+    });
+    await renderApp({ store });
+    await openMenuEntry('Por revisar');
+
+    await press('Ver corte');
+
+    expect(await screen.findByText('Caja exacta')).toBeOnTheScreen();
+  });
+
   test('a resolved flag leaves the open list', async () => {
     const store = new MemoryStore();
     const product = store.addProduct();
