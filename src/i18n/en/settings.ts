@@ -13,7 +13,7 @@ export const settings: typeof spanish = {
   },
   notifications: 'Notifications',
   notificationsHint: 'Low stock, received orders and changes that failed to upload',
-  staffNotificationsHint: 'When one of your changes fails to upload',
+  staffNotificationsHint: 'If a change fails to upload',
   theme: 'Theme',
   themes: {
     light: 'Light',

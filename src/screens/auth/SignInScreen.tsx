@@ -47,7 +47,7 @@ export function SignInScreen() {
       <EmailField control={control} name="email" onSubmit={() => setFocus('password')} />
       <Column gap="none">
         <PasswordField control={control} name="password" onSubmit={submit} />
-        <Row wrap justify="space-between">
+        <Row wrap gap="none" justify="space-between">
           <Button
             variant="plain"
             label={t('account.signIn.forgotPassword')}

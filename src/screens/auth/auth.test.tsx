@@ -132,6 +132,26 @@ describe('an expired session', () => {
       expect(store.getDocument('profile', 'current').name).toBe('Minisúper Lupita'),
     );
   });
+
+  test("of a member who signed out names them, and does not ask for the owner's password", async () => {
+    const store = new MemoryStore();
+    const cashierId = store.addMember('cashier');
+    const phone = await new TestPhone(new MemoryServer(store)).signIn(cashierId);
+    phone.deliverUpload = () => Promise.reject(new AppError('session_expired'));
+    await phone.workspace.submit('shift.create', phone.services.device.createId(), {
+      openingCashCents: 0,
+    });
+    await phone.sync();
+    await phone.sessionStore.getState().signOut(cashierId);
+    await phone.signIn(store.ownerId);
+    await phone.close();
+    await launchApp(phone);
+
+    await openMenuEntry(/^Pendientes por subir/);
+
+    expect(await screen.findByText(/^Beto cerró sesión con cambios sin subir/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Volver a entrar' })).toBeNull();
+  });
 });
 
 describe('signing up', () => {

@@ -9,7 +9,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -32,10 +31,10 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { CancelInvoiceSheet } from './CancelInvoiceSheet';
-import { STATUS_APPEARANCES } from './invoiceAppearance';
 import { InvoiceFacts } from './InvoiceFacts';
 import { FailedInvoiceFooter, SharingFooter } from './InvoiceFooters';
 import { InvoiceRow } from './InvoiceRow';
+import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { InvoiceStatusNotice } from './InvoiceStatusNotice';
 import { OfflineNotice } from './OfflineNotice';
 
@@ -103,9 +102,7 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
   return (
     <Screen
       title={getTitle(invoice)}
-      headerRight={
-        <Badge tone={STATUS_APPEARANCES[status].tone} label={t(`invoices.statuses.${status}`)} />
-      }
+      headerRight={<InvoiceStatusBadge status={status} />}
       footer={footer}
     >
       <InvoiceStatusNotice invoice={invoice} />

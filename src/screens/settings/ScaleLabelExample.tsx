@@ -36,12 +36,12 @@ export function ScaleLabelExample({ layout }: { layout: ScaleLabelLayout }) {
       <Row gap="xs" justify="center" wrap>
         {parts.map(({ name, tone, digits }) => (
           <View key={name} style={[styles.digits, { backgroundColor: tones[tone].fill }]}>
-            <Text variant="figure" color={tone}>
+            <Text variant="figure" color={tone} maxFontSizeMultiplier={1}>
               {digits}
             </Text>
           </View>
         ))}
-        <Text variant="figure" color="secondary">
+        <Text variant="figure" color="secondary" maxFontSizeMultiplier={1}>
           {checkDigit}
         </Text>
       </Row>
