@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { getHashBucket, groupBy, type PublicProduct } from '@marchante/domain';
+import { getHashBucket, groupBy, sortByName, type PublicProduct } from '@marchante/domain';
 
 /** Fixed, so that reading a catalog costs the same at any size. A shard must fit Firestore's 1 MiB. */
 export const SHARD_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7];
@@ -9,7 +9,10 @@ export type PublicProducts = ReadonlyMap<string, PublicProduct>;
 
 const getShardIndex = (productId: string) => getHashBucket(productId, SHARD_INDEXES.length);
 
-/** Returns the content of each shard in which `next` differs from `previous`, by shard index. */
+/**
+ * Returns the content of each shard in which `next` differs from `previous`, by shard index. A shard is in
+ * order of name, so that the sort after a load only merges the shards. No result depends on that order.
+ */
 export function encodeChangedShards(
   previous: PublicProducts,
   next: PublicProducts,
@@ -24,7 +27,7 @@ export function encodeChangedShards(
   return new Map(
     [...changedIndexes].map((index) => [
       index,
-      gzipSync(JSON.stringify(productsByShard.get(index) ?? [])),
+      gzipSync(JSON.stringify(sortByName(productsByShard.get(index) ?? []))),
     ]),
   );
 }
