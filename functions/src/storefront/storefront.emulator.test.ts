@@ -181,7 +181,7 @@ describe('the reads of a page view', () => {
     await expireSnapshot(store);
 
     const spies = [jest.spyOn(admin.firestore, 'getAll'), jest.spyOn(Query.prototype, 'get')];
-    expect((await getPublicCatalog(store.storeId)).listings).toHaveLength(productCount);
+    expect((await getPublicCatalog(store.storeId)).entries).toHaveLength(productCount);
     const results = await Promise.all(
       spies.flatMap((spy) => spy.mock.results.map((result) => result.value)),
     );
