@@ -84,7 +84,7 @@ export const customers: typeof spanish = {
   paymentVoid: {
     action: 'Void payment',
     title: 'Void this payment?',
-    message: "{{amount}} goes back on {{name}}'s account. This cannot be undone.",
+    message: 'What {{name}} owes goes up by {{amount}}. This cannot be undone.',
     done: 'Payment of {{amount}} voided',
     voided: 'Voided',
     voidedMessage: 'This payment was voided and no longer counts in the balance.',

@@ -8,7 +8,7 @@ export const shifts: typeof spanish = {
   expectedCash: 'Expected in the drawer',
   startClose: 'Count and close',
   close: 'Cash close',
-  openShift: 'Open register',
+  openShift: 'Register still open',
   isOpen: 'Open',
   ofMember: "{{name}}'s register",
   otherOpen: 'Other open registers',

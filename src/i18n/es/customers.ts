@@ -3,7 +3,7 @@ export const customers = {
     add: 'Cliente',
     search: 'Buscar por nombre o teléfono',
     totalOwed: 'Te deben',
-    owingCount: 'Clientes que deben',
+    owingCount: 'Con deuda',
     owing: 'Deben más',
     archived: 'Archivados',
     emptyTitle: 'Aún no tienes clientes',
@@ -81,7 +81,7 @@ export const customers = {
   paymentVoid: {
     action: 'Cancelar abono',
     title: '¿Cancelar este abono?',
-    message: 'Los {{amount}} vuelven a la cuenta de {{name}}. No se puede deshacer.',
+    message: 'La deuda de {{name}} sube {{amount}}. No se puede deshacer.',
     done: 'Abono de {{amount}} cancelado',
     voided: 'Cancelado',
     voidedMessage: 'Este abono se canceló y ya no cuenta en el saldo.',

@@ -59,7 +59,7 @@ export const shifts = {
     confirm: 'Sí, cerrar',
   },
   forced: {
-    hint: 'Aún no tiene corte. Si su teléfono se perdió o la persona ya no está, hazlo tú desde aquí.',
+    hint: 'Aún no tiene corte. Si su teléfono se perdió o la persona ya no está, hazlo tú.',
     confirmMessage:
       'Vas a cerrar la caja de {{name}}. Lo que su teléfono suba después aparecerá junto al corte, sin cambiar sus cifras.',
     closedBy: 'Hizo el corte',

@@ -59,7 +59,7 @@ export function MovementRow({
         isVoided && t('customers.paymentVoid.voided'),
       ]
         .filter(Boolean)
-        .join(' · ')}
+        .join('\n')}
       leading={<IconTile icon={icon} tone={isVoided ? 'neutral' : tone} />}
       value={formatSignedMoney(movement.deltaCents)}
       detail={t('customers.detail.balanceAfter', { amount: formatMoney(balanceCents) })}

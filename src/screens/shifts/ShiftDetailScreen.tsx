@@ -63,7 +63,6 @@ function ShiftDetail({ shift }: ShiftProps) {
       )}
       {lateClose && (
         <Notice
-          tone="warning"
           icon="clock-alert-outline"
           title={t('shifts.forced.lateTitle', {
             name,

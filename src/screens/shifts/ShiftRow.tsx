@@ -10,16 +10,18 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { getDifferenceTone } from './DifferenceBanner';
 
-/** `08:00 – 20:12`, or `08:00 – Ayer` when it closed on a later day. An open shift gives only its opening time. */
+/** `08:00 – 20:12`, or `5 ene – 7 ene` when it closed on a later day. An open shift gives only its opening time. */
 export function formatShiftHours(
   { createdAtMs, close }: StoreDocument<'shifts'>,
   { getDate, formatDay, formatTime }: ReturnType<typeof useFormat>,
 ): string {
   const openingTime = formatTime(createdAtMs);
   if (!close) return openingTime;
+  const openingDate = getDate(createdAtMs);
   const closingDate = getDate(close.closedAtMs);
-  const isSameDay = closingDate === getDate(createdAtMs);
-  return `${openingTime} – ${isSameDay ? formatTime(close.closedAtMs) : formatDay(closingDate)}`;
+  return openingDate === closingDate
+    ? `${openingTime} – ${formatTime(close.closedAtMs)}`
+    : `${formatDay(openingDate)} – ${formatDay(closingDate)}`;
 }
 
 export function ShiftRow({ shift }: { shift: StoreDocument<'shifts'> }) {
