@@ -31,6 +31,8 @@ test('pending uploads', async ({ page }) => {
   await setConnected(page, false);
   await sellProduct(page, 'Leche entera 1 L', { openingCash: '500' });
   await sellProduct(page, 'Pan de caja grande');
+  await openMenuEntry(page, 'Inventario');
+  await captureScreen(page, 'sync-badge');
   await press(page, /^Sin señal/);
   await captureScreen(page, 'sync-offline');
 

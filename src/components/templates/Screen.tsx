@@ -74,7 +74,7 @@ export function Screen({
             variant="title"
             role="heading"
             numberOfLines={2}
-            style={isTab ? styles.tabTitle : styles.title}
+            style={title.includes(' ') ? styles.title : styles.oneWordTitle}
           >
             {title}
           </Text>
@@ -137,9 +137,9 @@ const styles = StyleSheet.create({
   column: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   header: { minHeight: 60, paddingVertical: SPACING.xs, paddingHorizontal: SPACING.lg },
   backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
-  title: { flex: 1 },
-  // A tab's title is one word, so the sync badge beside it wraps instead.
-  tabTitle: { flexGrow: 1 },
+  title: { flex: 1, minWidth: '35%' },
+  // One word cannot wrap, so a badge beside it does.
+  oneWordTitle: { flexGrow: 1, maxWidth: '70%' },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
