@@ -1,4 +1,5 @@
 import {
+  FIRST_CUSTOMER_PAGE_SIZE,
   formatMoney,
   isArchivedAccount,
   searchCustomerAccounts,
@@ -70,9 +71,10 @@ function CustomerList({ accounts, hasFloatingButton }: CustomerListProps) {
   const navigation = useNavigation();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<CustomerFilter>('all');
+  const [minCount, setMinCount] = useState(FIRST_CUSTOMER_PAGE_SIZE);
   const matches = useMemo(
-    () => searchCustomerAccounts(accounts, { query, filter }),
-    [accounts, query, filter],
+    () => searchCustomerAccounts(accounts, { query, filter, minCount }),
+    [accounts, query, filter, minCount],
   );
   const isSearching = query.trim() !== '';
   const debtsCents = accounts.map((account) => account.balanceCents).filter((cents) => cents > 0);
@@ -111,6 +113,7 @@ function CustomerList({ accounts, hasFloatingButton }: CustomerListProps) {
         hasFloatingButton={hasFloatingButton}
         header={debtsCents.length > 0 && !isSearching && filter !== 'archived' ? debtTiles : null}
         empty={emptyState}
+        onEndReached={() => setMinCount(Math.max(minCount, 2 * matches.length))}
         renderRow={(account) => (
           <CustomerRow
             account={account}

@@ -1,7 +1,6 @@
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
 import { buildCustomerAccounts, searchCustomerAccounts } from './customerSearch';
-import { sortByName } from '../catalog/productLists';
 
 const store = new MemoryStore();
 store.addCustomer({ name: 'Zoila', balanceCents: 50_000 });
@@ -10,7 +9,7 @@ store.addCustomer({ name: 'Beto', balanceCents: 100 });
 store.addCustomer({ name: 'Carla', isArchived: true });
 store.addCustomer({ name: 'Dora', isArchived: true, balanceCents: 900 });
 const accounts = buildCustomerAccounts(
-  sortByName(store.getDocuments('customers')),
+  store.getDocuments('customers'),
   store.getDocuments('balances'),
 );
 
@@ -19,6 +18,12 @@ const findNames = (filter, query = '') =>
 
 test('the full list is alphabetical and keeps an archived customer who owes', () => {
   expect(findNames('all')).toEqual(['Ángel Pérez', 'Beto', 'Dora', 'Zoila']);
+});
+
+test('a minimum count gives the start of the alphabetical list', () => {
+  const matches = searchCustomerAccounts(accounts, { query: '', filter: 'all', minCount: 2 });
+
+  expect(matches.map(({ name }) => name)).toEqual(['Ángel Pérez', 'Beto']);
 });
 
 test('the owing filter puts the largest debt first', () => {

@@ -1,3 +1,4 @@
+import { sortByName, sortFirstByName } from '../catalog/productLists';
 import { normalizePhoneNumber } from '../core/phoneNumber';
 import { foldText } from '../core/text';
 import { ZERO_CENTS, type Cents } from '../core/units';
@@ -6,8 +7,13 @@ import type { StoreDocument } from '../documents/types';
 
 export interface CustomerAccount {
   customer: StoreDocument<'customers'>;
+  /** The customer's, as the sort key. */
+  name: string;
   balanceCents: Cents;
 }
+
+/** More rows than the tallest screen shows. */
+export const FIRST_CUSTOMER_PAGE_SIZE = 40;
 
 export type CustomerFilter = 'all' | 'owing' | 'archived';
 
@@ -19,6 +25,7 @@ export function buildCustomerAccounts(
   const balancesById = new Map(balances.map(({ id, balanceCents }) => [id, balanceCents]));
   return customers.map((customer) => ({
     customer,
+    name: customer.name,
     balanceCents: balancesById.get(customer.id) ?? ZERO_CENTS,
   }));
 }
@@ -47,16 +54,23 @@ function filterByQuery(accounts: CustomerAccount[], query: string): CustomerAcco
   return filterByWords(entries, normalizeQuery(query)).map((entry) => entry.account);
 }
 
-/** Matches name, phone number and RFC. `owing` puts the largest debt first. */
+/**
+ * Matches name, phone number and RFC. `owing` puts the largest debt first. The other filters order by name,
+ * and can stop after `minCount` results.
+ */
 export function searchCustomerAccounts(
   accounts: readonly CustomerAccount[],
-  { query, filter }: { query: string; filter: CustomerFilter },
+  {
+    query,
+    filter,
+    minCount = Infinity,
+  }: { query: string; filter: CustomerFilter; minCount?: number },
 ): CustomerAccount[] {
   const matches = filterByQuery(
     accounts.filter((account) => matchesFilter(account, filter)),
     query,
   );
   return filter === 'owing'
-    ? matches.sort((first, second) => second.balanceCents - first.balanceCents)
-    : matches;
+    ? sortByName(matches).sort((first, second) => second.balanceCents - first.balanceCents)
+    : sortFirstByName(matches, minCount);
 }
