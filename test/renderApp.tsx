@@ -5,8 +5,17 @@ import { TestPhone } from './TestPhone';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { App } from '../src/App';
 
-/** Lets pending promises and their renders finish. */
-export const flushUpdates = () => act(() => new Promise((resolve) => setTimeout(resolve)));
+/** The tab view updates its state 32 ms after a change of tab. */
+const TAB_TRANSITION_MS = 40;
+
+const waitInAct = (delayMs = 0) =>
+  act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+
+/** Lets pending promises and their renders finish, and then the animation frames that those request. */
+export async function flushUpdates() {
+  await waitInAct();
+  await waitInAct();
+}
 
 /** Starts the app on `phone`'s current storage, as a launch does. */
 export async function launchApp(phone) {
@@ -39,7 +48,10 @@ export async function press(name, role = 'button') {
   await flushUpdates();
 }
 
-export const openTab = (name) => press(name, 'tab');
+export async function openTab(name) {
+  await press(name, 'tab');
+  await waitInAct(TAB_TRANSITION_MS);
+}
 
 export async function openMenuEntry(name) {
   await openTab('Más');
