@@ -1,4 +1,4 @@
-import type { RevenueAndCost, SalesSummary } from './documents';
+import type { ProductSalesTotals, RevenueAndCost, SalesSummary } from './documents';
 import { addCentsByMethod, sumAllMethods, type CentsByMethod } from './payments';
 import { listPeriodDates, type Period } from './periods';
 import { addRevenueAndCost } from './salesSummary';
@@ -78,7 +78,9 @@ function buildDailyPoints(summaries: readonly SalesSummary[], period: Period): R
 function findBestSellers(summaries: readonly SalesSummary[]): BestSeller[] {
   const sellers = new Map<string, BestSeller>();
   for (const { products } of summaries) {
-    for (const [productId, totals] of Object.entries(products)) {
+    // A busy month has about 200,000 entries, and `Object.entries` would allocate an array for each.
+    for (const productId in products) {
+      const totals = products[productId] as ProductSalesTotals;
       const seller = sellers.get(productId);
       if (seller) {
         seller.baseQuantityMilli += totals.baseQuantityMilli;
