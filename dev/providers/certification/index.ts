@@ -12,7 +12,7 @@ import { RefusalError } from './stampRules';
 import { parseXml } from '../../../functions/src/invoices/cfdi/xml';
 import type { FakeProvider } from '../fakeProvider';
 
-export const CERTIFICATION_API_KEY = 'development-certification-key';
+const CERTIFICATION_API_KEY = 'development-certification-key';
 
 /** `stall` does the work but never answers. `pending` leaves a cancellation to the receiver. */
 const behaviorSchema = z.enum(['approve', 'refuse', 'stall', 'fail', 'pending']);

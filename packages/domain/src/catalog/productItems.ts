@@ -57,7 +57,6 @@ const newProductSchema = z.object({
   /** The id is derived from a file's row. When another phone has imported that row, its product stands. */
   isImported: z.literal(true).optional(),
 });
-export type NewProduct = z.infer<typeof newProductSchema>;
 
 const productEditSchema = z.object({
   /** Only the changed fields. The base unit is fixed because stock and costs are measured in it. */

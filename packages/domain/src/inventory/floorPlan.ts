@@ -8,8 +8,8 @@ export const FLOOR_PLAN_ID = 'current';
 /** The plan is a square with this many cells on each side. */
 export const FLOOR_GRID_SIZE = 12;
 /** Two cells are a full touch target on a 360 dp screen. */
-export const MIN_ZONE_SIZE = 2;
-export const MAX_ZONE_COUNT = (FLOOR_GRID_SIZE / MIN_ZONE_SIZE) ** 2;
+const MIN_ZONE_SIZE = 2;
+const MAX_ZONE_COUNT = (FLOOR_GRID_SIZE / MIN_ZONE_SIZE) ** 2;
 
 export const floorPlanTemplateSchema = z.enum(['table', 'shop', 'shop_storeroom']);
 export type FloorPlanTemplate = z.infer<typeof floorPlanTemplateSchema>;

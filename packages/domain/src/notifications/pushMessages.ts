@@ -2,7 +2,7 @@ import type { NotificationEvent } from './documents';
 import { groupBy } from '../core/arrays';
 
 /** More events of one type than this arrive as one summary. */
-export const MAX_SEPARATE_MESSAGE_COUNT = 3;
+const MAX_SEPARATE_MESSAGE_COUNT = 3;
 
 export type PushMessage =
   NotificationEvent | { type: 'summary'; eventType: NotificationEvent['type']; count: number };
