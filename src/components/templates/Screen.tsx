@@ -15,6 +15,9 @@ import { Text } from '../atoms/Text';
 import { ToastClearance } from '../atoms/ToastClearance';
 import { useKeyboardHeight } from '../keyboard';
 
+/** A title that fits a 360 dp header on one line, also with large text. */
+const SHORT_WORD = /^\S{1,12}$/;
+
 interface ScreenProps {
   /** Without a title the screen has no header. */
   title?: string;
@@ -74,7 +77,7 @@ export function Screen({
             variant="title"
             role="heading"
             numberOfLines={2}
-            style={title.includes(' ') ? styles.title : styles.oneWordTitle}
+            style={SHORT_WORD.test(title) ? styles.oneWordTitle : styles.title}
           >
             {title}
           </Text>
@@ -139,7 +142,7 @@ const styles = StyleSheet.create({
   backButton: { marginLeft: -SPACING.md, marginRight: -SPACING.sm },
   title: { flex: 1, minWidth: '35%' },
   // One word cannot wrap, so a badge beside it does.
-  oneWordTitle: { flexGrow: 1, maxWidth: '70%' },
+  oneWordTitle: { flexGrow: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
   footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
