@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS, MAX_LIST_PRICE_EDIT_COUNT } from '@marchante/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS, FIRST_CUSTOMER_PAGE_SIZE, MAX_LIST_PRICE_EDIT_COUNT } from '@marchante/domain';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { CardList } from '@/components/organisms/CardList';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { fillField, openMenuEntry, openTab, press, pressKeys, renderApp } from '@test/renderApp';
 
@@ -29,6 +30,21 @@ function addPayment(store, customerId) {
   const payment = { shiftId: store.openShift(), method: 'cash', amountCents: 20_000 };
   store.applyItem('customerPayment.create', customerId, payment);
 }
+
+test('the list adds later initials when the end of its first page is reached', async () => {
+  const store = new MemoryStore();
+  for (let index = 0; index < FIRST_CUSTOMER_PAGE_SIZE; index++)
+    store.addCustomer({ name: `Ana ${index}` });
+  store.addCustomer({ name: 'Zoila' });
+  await renderApp({ store });
+  await openTab('Clientes');
+  const getNames = () => screen.UNSAFE_getByType(CardList).props.items.map(({ name }) => name);
+  expect(getNames()).not.toContain('Zoila');
+
+  fireEvent(await screen.findByText('Ana 0'), 'endReached');
+
+  expect(getNames()).toContain('Zoila');
+});
 
 describe('detail', () => {
   test('shows the debt and the available credit', async () => {
