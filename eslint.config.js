@@ -6,10 +6,49 @@ const globals = require('globals');
 const LAYERS = ['navigation', 'screens', 'hooks', 'store', 'sync', 'services'];
 const PRESENTATION_DIRECTORIES = ['components', 'theme'];
 
+// The directories of packages/domain/src. Each may import only those before it.
+const DOMAIN_ORDER = [
+  // The foundation: no business rule.
+  'core',
+  'access',
+  'shapes',
+  'documents',
+  'definitions',
+  'migrations',
+  // The areas.
+  'account',
+  'team',
+  'billing',
+  'payment',
+  'inventory',
+  'catalog',
+  'shifts',
+  'customers',
+  'terminals',
+  'pricing',
+  'sales',
+  'checkout',
+  'purchasing',
+  'invoices',
+  'storefront',
+  'importExport',
+  'notifications',
+  // The tables of every area's items, callables and retention rules.
+  'registry',
+];
+
+const domainZones = DOMAIN_ORDER.map((directory, index) => ({
+  target: `./packages/domain/src/${directory}`,
+  from: './packages/domain/src',
+  except: DOMAIN_ORDER.slice(0, index + 1).map((allowed) => `./${allowed}`),
+  message: 'DOMAIN_ORDER in eslint.config.js allows only imports of earlier directories.',
+}));
+
 const toSourcePaths = (directories) => directories.map((directory) => `./src/${directory}`);
 const createZone = (target, from) => ({ target: toSourcePaths(target), from: toSourcePaths(from) });
 
 const importZones = [
+  ...domainZones,
   ...LAYERS.slice(1).map((layer, index) => createZone([layer], LAYERS.slice(0, index + 1))),
   createZone(['screens', 'navigation'], ['store', 'sync', 'services']),
   createZone([...PRESENTATION_DIRECTORIES, 'i18n'], LAYERS),
@@ -82,7 +121,10 @@ module.exports = defineConfig([
     files: ['packages/domain/**'],
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-imports': ['error', { patterns: ['react*', 'firebase*', 'expo*', 'node:*'] }],
+      'no-restricted-imports': [
+        'error',
+        { patterns: ['react*', 'firebase*', 'expo*', 'node:*', '@marchante/*'] },
+      ],
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now' },

@@ -20,7 +20,8 @@ service cloud.firestore {
     }
 
     function hasPermission(permission) {
-      return isActiveMember() && permission in request.auth.token.permissions;
+      return isActiveMember()
+        && (request.auth.token.role == 'owner' || permission in request.auth.token.permissions);
     }
 
     function isOwnDocument() {

@@ -20,8 +20,8 @@ import {
 import { i18n } from '@/i18n';
 import { getErrorMessage } from '@/i18n/errorMessages';
 import { getSkipMessage } from '@/i18n/skipReasons';
-import { getUnitLabels } from '@/store/transfer/planStoreImport';
-import { readSpreadsheet } from '@/store/transfer/readSpreadsheet';
+import { getUnitLabels } from '@/store/importExport/planStoreImport';
+import { readSpreadsheet } from '@/store/importExport/readSpreadsheet';
 
 const t = i18n.getFixedT('es');
 
@@ -68,9 +68,11 @@ async function previewCatalog(): Promise<void> {
   });
   const mapping = table.detectedMapping;
   if (!hasRequiredColumns(mapping))
-    throw new Error(`${t('transfer.import.missingColumns')} (${table.headers.join(', ')})`);
+    throw new Error(`${t('importExport.import.missingColumns')} (${table.headers.join(', ')})`);
   if (table.unreadSheetNames.length > 0)
-    console.warn(t('transfer.import.unreadSheets', { names: table.unreadSheetNames.join(', ') }));
+    console.warn(
+      t('importExport.import.unreadSheets', { names: table.unreadSheetNames.join(', ') }),
+    );
 
   const plan = planImport(table, mapping, {
     products: [],

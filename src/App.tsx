@@ -25,9 +25,9 @@ import { RootNavigator } from './navigation/RootNavigator';
 import { FeedbackHost } from './screens/shared/FeedbackHost';
 import { RecoveryScreen } from './screens/shared/RecoveryScreen';
 import type { Services } from './services/types';
+import { createSessionStore } from './store/account/sessionStore';
 import { createFeedbackStore } from './store/feedbackStore';
 import { createPreferencesStore } from './store/preferencesStore';
-import { createSessionStore } from './store/session/sessionStore';
 import { FONT_ASSETS } from './theme/fontAssets';
 import { THEMES } from './theme/themes';
 

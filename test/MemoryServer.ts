@@ -1,7 +1,7 @@
 import { getPhoneLetter } from '@marchante/domain';
 
 import { MemoryStore } from '../dev/memory/MemoryStore';
-import { applyUpload } from '../functions/src/uploads/applyUpload';
+import { applyUpload } from '../functions/src/sync/applyUpload';
 
 /** The server in memory: a MemoryStore behind the real `applyUpload`. */
 export class MemoryServer {

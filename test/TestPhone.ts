@@ -7,11 +7,12 @@ import { MemoryNotifier } from './MemoryNotifier';
 import { MemoryStorage } from './MemoryStorage';
 import { FakeBilling } from '../dev/billing/FakeBilling';
 import { FakePush } from '../dev/push/FakePush';
-import { createSessionStore } from '../src/store/session/sessionStore';
+import { createSessionStore } from '../src/store/account/sessionStore';
 
 /** A phone's services in memory, connected to a MemoryServer. Its storage outlives `restart`. */
 export class TestPhone {
   storage = new MemoryStorage();
+  backupStorage = new MemoryStorage();
   secretStorage = new MemoryStorage();
   isConnected = true;
   receivesSnapshots = true;
@@ -130,6 +131,7 @@ export class TestPhone {
     const recordShare = (kind) => async (value) => this.sharedItems.push({ kind, value }) > 0;
     return {
       storage: this.storage,
+      backupStorage: this.backupStorage,
       secretStorage: this.secretStorage,
       auth: this.createAuth(),
       getBackend: ({ connectionId }) =>

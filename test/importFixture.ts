@@ -7,8 +7,8 @@ import { TestPhone } from './TestPhone';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { i18n } from '../src/i18n';
 import { submitProductChanges } from '../src/store/catalog/submitProductChanges';
-import { planStoreImport } from '../src/store/transfer/planStoreImport';
-import { readSpreadsheet } from '../src/store/transfer/readSpreadsheet';
+import { planStoreImport } from '../src/store/importExport/planStoreImport';
+import { readSpreadsheet } from '../src/store/importExport/readSpreadsheet';
 
 /** Gives each test of the calling file an empty store and its owner's phone, as `store` and `phone`. */
 export function setUpImportStore() {

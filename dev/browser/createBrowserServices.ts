@@ -3,6 +3,7 @@ import type { PhoneSettings } from '@/services/createPhoneServices';
 import { createExpoDevice } from '@/services/device/expoDevice';
 import { createFirebaseServices } from '@/services/firebase/firebaseServices';
 import { createFirestorePush } from '@/services/push/firestorePush';
+import type { BackupStorage } from '@/services/storage/types';
 import type { Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
@@ -15,6 +16,18 @@ import { BrowserWebView } from './BrowserWebView';
 import { keepCoveredLayouts } from './keepCoveredLayouts';
 import { exposePreviewControls } from './previewControls';
 
+function createPrefixedStorage(prefix: string): BackupStorage {
+  return {
+    getItem: (key) => AsyncStorage.getItem(prefix + key),
+    setItem: (key, value) => AsyncStorage.setItem(prefix + key, value),
+    removeItem: (key) => AsyncStorage.removeItem(prefix + key),
+    getAllKeys: async () =>
+      (await AsyncStorage.getAllKeys())
+        .filter((key) => key.startsWith(prefix))
+        .map((key) => key.slice(prefix.length)),
+  };
+}
+
 /** The real services where they run in a browser, and stand-ins where they do not. */
 export function createBrowserServices({
   firebase,
@@ -26,11 +39,8 @@ export function createBrowserServices({
   return {
     ...createFirebaseServices({ ...firebase, persistence: browserLocalPersistence }),
     storage: AsyncStorage,
-    secretStorage: {
-      getItem: (key) => AsyncStorage.getItem(`secret/${key}`),
-      setItem: (key, value) => AsyncStorage.setItem(`secret/${key}`, value),
-      removeItem: (key) => AsyncStorage.removeItem(`secret/${key}`),
-    },
+    backupStorage: createPrefixedStorage('backup/'),
+    secretStorage: createPrefixedStorage('secret/'),
     device: createExpoDevice(),
     sharing: browserSharing,
     files: browserFiles,

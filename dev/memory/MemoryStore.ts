@@ -5,7 +5,7 @@ import {
   DEFAULT_PERMISSIONS,
   formatReceiptNumber,
   getItemWrites,
-  ITEM_SCHEMA_VERSION,
+  SCHEMA_VERSION,
   omitTombstone,
   PROFILE_ID,
   splitItemType,
@@ -117,6 +117,7 @@ export class MemoryStore implements ServerDocumentReader {
       ...current,
       ...fields,
       id,
+      schemaVersion: SCHEMA_VERSION,
       version: (current?.version ?? 0) + 1,
     };
     this.commitWrites([{ collection, document } as unknown as DocumentWrite]);
@@ -137,7 +138,7 @@ export class MemoryStore implements ServerDocumentReader {
       createdAtMs,
       phoneId: this.phoneId,
       sequence: ++this.sequence,
-      schemaVersion: ITEM_SCHEMA_VERSION,
+      schemaVersion: SCHEMA_VERSION,
       payload: JSON.parse(JSON.stringify(payload)),
     };
     const { rejection, writes } = getItemWrites(item, this);

@@ -6,4 +6,4 @@ export * from './invoices';
 export * from './mercadoPago';
 export * from './storefront';
 export * from './terminals';
-export * from './uploads';
+export * from './sync';

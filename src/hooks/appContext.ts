@@ -2,9 +2,9 @@ import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
 import type { Services } from '@/services/types';
+import type { SessionState, SessionStore } from '@/store/account/sessionStore';
 import type { FeedbackStore } from '@/store/feedbackStore';
 import type { PreferencesState, PreferencesStore } from '@/store/preferencesStore';
-import type { SessionState, SessionStore } from '@/store/session/sessionStore';
 import type { Workspace } from '@/store/Workspace';
 
 export interface AppContextValue {

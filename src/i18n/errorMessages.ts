@@ -1,7 +1,7 @@
 import { AppError, getErrorCode, type ErrorParameters } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 
-import { es } from './es';
+import { es } from './translations';
 
 type MessageCode = keyof typeof es.errors;
 

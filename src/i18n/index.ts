@@ -3,8 +3,7 @@ import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
 
-import { en } from './en';
-import { es } from './es';
+import { en, es } from './translations';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

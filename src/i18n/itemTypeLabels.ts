@@ -1,7 +1,7 @@
 import type { ItemType } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 
-import { es } from './es';
+import { es } from './translations';
 
 const LABELLED_TYPES: Record<ItemType, string> = es.itemTypes;
 

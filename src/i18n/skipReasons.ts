@@ -6,8 +6,8 @@ export function getSkipMessage(
   t: TFunction,
   { reason, field, value, otherRow, otherName }: SkippedRow,
 ): string {
-  return t(`transfer.skipReasons.${reason}`, {
-    field: field && t(`transfer.fields.${field}`),
+  return t(`importExport.skipReasons.${reason}`, {
+    field: field && t(`importExport.fields.${field}`),
     value,
     otherRow,
     otherName,

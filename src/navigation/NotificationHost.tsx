@@ -1,7 +1,7 @@
 import { hasFeature, type Plan, type PushMessage } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
-import { useSessionStage } from '@/hooks/auth/useSessionStage';
+import { useSessionStage } from '@/hooks/account/useSessionStage';
 import {
   useNotificationDisplay,
   useNotificationPress,

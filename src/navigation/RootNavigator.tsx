@@ -1,16 +1,16 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 
+import { useSessionStage, type SessionStage } from '@/hooks/account/useSessionStage';
 import { useSession } from '@/hooks/appContext';
-import { useSessionStage, type SessionStage } from '@/hooks/auth/useSessionStage';
-import { DeactivatedScreen } from '@/screens/auth/DeactivatedScreen';
-import { JoinScreen } from '@/screens/auth/JoinScreen';
-import { LockScreen } from '@/screens/auth/LockScreen';
-import { PasswordResetScreen } from '@/screens/auth/PasswordResetScreen';
-import { RequiredPinScreen } from '@/screens/auth/RequiredPinScreen';
-import { SignInScreen } from '@/screens/auth/SignInScreen';
-import { SignUpScreen } from '@/screens/auth/SignUpScreen';
-import { UnlockScreen } from '@/screens/auth/UnlockScreen';
+import { DeactivatedScreen } from '@/screens/account/DeactivatedScreen';
+import { JoinScreen } from '@/screens/account/JoinScreen';
+import { LockScreen } from '@/screens/account/LockScreen';
+import { PasswordResetScreen } from '@/screens/account/PasswordResetScreen';
+import { RequiredPinScreen } from '@/screens/account/RequiredPinScreen';
+import { SignInScreen } from '@/screens/account/SignInScreen';
+import { SignUpScreen } from '@/screens/account/SignUpScreen';
+import { UnlockScreen } from '@/screens/account/UnlockScreen';
 
 import type { AuthParams } from './routes/account';
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';

@@ -11,6 +11,7 @@ import { createFirebaseServices } from './firebase/firebaseServices';
 import { createNotifeeNotifier } from './notifier/notifeeNotifier';
 import { createFirestorePush } from './push/firestorePush';
 import { expoSharing } from './sharing/expoSharing';
+import { createFileBackupStorage } from './storage/fileBackupStorage';
 import { secureSecretStorage } from './storage/secureSecretStorage';
 import type { Services } from './types';
 import { NativeWebView } from './webView/NativeWebView';
@@ -27,6 +28,7 @@ export function createPhoneServices({ firebase, storefrontBaseUrl }: PhoneSettin
       persistence: getReactNativePersistence(secureSecretStorage),
     }),
     storage: AsyncStorage,
+    backupStorage: createFileBackupStorage(),
     secretStorage: secureSecretStorage,
     device: createExpoDevice(),
     sharing: expoSharing,

@@ -8,7 +8,7 @@ import type { FileService } from './files/types';
 import type { Notifier } from './notifier/types';
 import type { PushFactory } from './push/types';
 import type { SharingService } from './sharing/types';
-import type { KeyValueStorage, SecretStorage } from './storage/types';
+import type { BackupStorage, KeyValueStorage, SecretStorage } from './storage/types';
 import type { WebViewComponent } from './webView/types';
 
 /** Everything that the app needs from outside. An entry point creates these and passes them to `App`. */
@@ -16,6 +16,7 @@ export interface Services {
   auth: AuthService;
   getBackend: BackendFactory;
   storage: KeyValueStorage;
+  backupStorage: BackupStorage;
   secretStorage: SecretStorage;
   device: DeviceService;
   sharing: SharingService;

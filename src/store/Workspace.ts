@@ -20,7 +20,8 @@ import type { Outbox } from '@/sync/Outbox';
 import type { ServerClock } from '@/sync/ServerClock';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
-import type { Enrolment, StoredSession } from './session/storedSession';
+import type { Enrolment, StoredSession } from './account/storedSession';
+import { Drafts } from './Drafts';
 
 interface WorkspaceParts {
   services: Services;
@@ -42,6 +43,7 @@ export class Workspace {
   readonly documents: DocumentView;
   readonly outbox: Outbox;
   readonly clock: ServerClock;
+  readonly drafts: Drafts;
   private readonly session: StoredSession;
   private readonly singletons = new Map<unknown, unknown>();
   private readonly cleanups: Unsubscribe[] = [];
@@ -56,6 +58,11 @@ export class Workspace {
     this.documents = parts.engine.documents;
     this.outbox = parts.outbox;
     this.clock = parts.clock;
+    this.drafts = new Drafts(
+      parts.services.storage,
+      `${getMemberPrefix(this.storeId, this.member.id)}drafts/`,
+      () => parts.engine.reportUnreadableValue(),
+    );
   }
 
   getProfile(): StoreDocument<'profile'> {
@@ -68,11 +75,6 @@ export class Workspace {
 
   getNextReceiptNumber(): string {
     return formatReceiptNumber(this.session.phoneLetter, this.outbox.getSaleCount() + 1);
-  }
-
-  /** The storage key for a draft of this member's, such as the cart. */
-  getDraftKey(name: string): string {
-    return `${getMemberPrefix(this.storeId, this.member.id)}drafts/${name}`;
   }
 
   /** Saves one user action. Resolves once it is in storage; rejects with an AppError. */

@@ -3,8 +3,9 @@ import {
   DAY_MS,
   getHashBucket,
   HISTORY_DAY_COUNT,
-  isDocumentRetained,
+  getLastUseMs,
   splitIntoChunks,
+  upgradeDocument,
   type CollectionName,
   type StoreDocument,
 } from '@marchante/domain';
@@ -121,8 +122,13 @@ export class CollectionCache {
         ({ key, ids, dayIndex }) =>
           dayIndex < firstKeptDayIndex &&
           !this.pinnedShards.has(key) &&
-          !ids.some((id) =>
-            isDocumentRetained(this.collection, this.documents.get(id) as StoreDocument),
+          !ids.some(
+            (id) =>
+              getLastUseMs(
+                this.collection,
+                this.documents.get(id) as StoreDocument,
+                undefined as never,
+              ) === Infinity,
           ),
       );
       if (prunedShards.length === 0) return false;
@@ -158,7 +164,7 @@ export class CollectionCache {
   private loadShard(shardKey: string, documents: StoreDocument[]): void {
     const ids: string[] = [];
     for (const document of documents) {
-      this.documents.set(document.id, document);
+      this.documents.set(document.id, upgradeDocument(this.collection, document));
       ids.push(document.id);
     }
     this.idsByShard.set(shardKey, ids);

@@ -1,4 +1,10 @@
-import { outboxItemSchema, type ErrorCode, type Item, type OutboxItem } from '@marchante/domain';
+import {
+  outboxItemSchema,
+  upgradeItem,
+  type ErrorCode,
+  type Item,
+  type OutboxItem,
+} from '@marchante/domain';
 import PQueue from 'p-queue';
 import { z } from 'zod';
 
@@ -60,7 +66,7 @@ export class Outbox {
     const entries: { storageKey: string; item: OutboxItem }[] = [];
     await readStoredValues(storage, storageKeys, (storageKey, value) => {
       const item = outboxItemSchema.safeParse(value).data;
-      if (item) entries.push({ storageKey, item });
+      if (item) entries.push({ storageKey, item: upgradeItem(item) });
       else outbox.unreadableCount++;
     });
     entries.sort((first, second) => first.item.sequence - second.item.sequence);

@@ -2,7 +2,7 @@ import {
   AppError,
   COLLECTIONS,
   getErrorCode,
-  ITEM_SCHEMA_VERSION,
+  SCHEMA_VERSION,
   ITEM_TYPES,
   MINUTE_MS,
   splitItemType,
@@ -136,7 +136,7 @@ export class SyncEngine {
       entityId,
       payload: parsed.data,
       authorId: active.member.id,
-      schemaVersion: ITEM_SCHEMA_VERSION,
+      schemaVersion: SCHEMA_VERSION,
       createdAtMs: clock.getTimeMs(),
     };
     return outbox.append(draft, (item) => {
@@ -163,6 +163,11 @@ export class SyncEngine {
   getHistoryStartMs(collection: CollectionName): number {
     const nowMs = this.context.clock.getTimeMs();
     return this.cache.collections.get(collection)?.getHistoryStartMs(nowMs) ?? nowMs;
+  }
+
+  /** Counts stored work that cannot be opened, so that the user is told. */
+  reportUnreadableValue(): void {
+    this.status.setState(({ unreadableCount }) => ({ unreadableCount: unreadableCount + 1 }));
   }
 
   /** Uploads and downloads at once, without waiting for a retry delay. Failures show in `status`. */

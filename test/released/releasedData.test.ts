@@ -7,7 +7,7 @@ import {
   WHOLE_STORE_KEY,
 } from '@marchante/domain';
 
-import { createCartStore } from '@/store/cart/cartStore';
+import { createCartStore } from '@/store/checkout/cartStore';
 import { createCountDraftStore } from '@/store/inventory/countDraftStore';
 import { createPreferencesStore } from '@/store/preferencesStore';
 

@@ -1,6 +1,6 @@
 // The fixtures were written by release v1 (commit 46f2465) against the emulators. They never change: when a
 // test that uses them fails, the code needs a migration.
-import { COLLECTION_NAMES, HOUR_MS } from '@marchante/domain';
+import { COLLECTION_NAMES, HOUR_MS, upgradeDocument } from '@marchante/domain';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
@@ -30,7 +30,7 @@ export function createReleasedServer() {
   for (const [path, { updatedAt, ...document }] of Object.entries(serverFixture.documents)) {
     const [root, , collection] = path.split('/');
     if (root === 'stores' && COLLECTION_NAMES.includes(collection))
-      store.commitWrites([{ collection, document }]);
+      store.commitWrites([{ collection, document: upgradeDocument(collection, document) }]);
   }
   const server = new MemoryServer(store);
   server.getTimeMs = () => phoneFixture.savedAtMs + HOUR_MS;

@@ -1,5 +1,7 @@
 import {
   omitTombstone,
+  SCHEMA_VERSION,
+  upgradeDocument,
   type CollectionName,
   type DocumentFields,
   type StoreDocument,
@@ -36,7 +38,7 @@ export function toStoreDocument<Name extends CollectionName>(
 ): StoreDocument<Name> | undefined {
   if (!snapshot.exists) return undefined;
   const { updatedAt: _updatedAt, ...document } = snapshot.data() ?? {};
-  return document as StoreDocument<Name>;
+  return upgradeDocument(snapshot.ref.parent.id as Name, document as StoreDocument<Name>);
 }
 
 export async function readDocument<Name extends CollectionName>(
@@ -67,6 +69,7 @@ export function insertDocument<Name extends CollectionName>(
     ...fields,
     id: location.id,
     version: 1,
+    schemaVersion: SCHEMA_VERSION,
     createdAtMs: Date.now(),
     updatedAt: FieldValue.serverTimestamp(),
   });

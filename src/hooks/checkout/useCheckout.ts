@@ -16,7 +16,7 @@ import {
 } from '@/store/checkout/checkoutStore';
 
 import { useWorkspace } from '../appContext';
-import { useSaleDraftStore } from '../cart/useCart';
+import { useMemberCartStore } from './useCart';
 import { useFeedback } from '../useFeedback';
 
 export type { CheckoutSheet };
@@ -32,7 +32,7 @@ export function useCheckoutActions() {
   const { t } = useTranslation();
   const { showToast, askConfirmation } = useFeedback();
   const { device } = useWorkspace().services;
-  const cartStore = useSaleDraftStore();
+  const cartStore = useMemberCartStore();
   const checkout = useCheckoutStore().getState();
 
   /** Unlike `useAction`, it never drops a call: two scans can arrive in the same tick. */

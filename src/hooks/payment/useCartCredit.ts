@@ -1,7 +1,7 @@
 import { getUnusedCredit, toCents } from '@marchante/domain';
 
 import { useWorkspace } from '../appContext';
-import { useCart } from '../cart/useCart';
+import { useCart } from '../checkout/useCart';
 import { useDocument } from '../useDocuments';
 
 /** The credit account of the cart's customer, or undefined without a customer. */

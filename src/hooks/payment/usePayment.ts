@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../appContext';
-import { useCart, useSaleDraftStore } from '../cart/useCart';
+import { useCart, useMemberCartStore } from '../checkout/useCart';
 import { useExchangedReturn } from '../sales/useSaleReturns';
 import { useOpenShift } from '../shifts/useOpenShift';
 import { useSaleCharges } from '../terminals/useSaleCharges';
@@ -25,7 +25,7 @@ export function usePayment(onCompleted: (saleId: string) => void) {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
   const { device } = useServices();
-  const cartStore = useSaleDraftStore();
+  const cartStore = useMemberCartStore();
   const cart = useCart((state) => state.cart);
   const charges = useSaleCharges(cart.saleId);
   const exchangedReturn = useExchangedReturn(cart.saleId);

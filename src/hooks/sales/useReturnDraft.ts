@@ -12,7 +12,7 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 
-import { createCartStore } from '@/store/cart/cartStore';
+import { createCartStore } from '@/store/checkout/cartStore';
 
 import { useWorkspace } from '../appContext';
 import { useDocument } from '../useDocuments';

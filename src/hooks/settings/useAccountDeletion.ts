@@ -1,7 +1,7 @@
 import { AppError } from '@marchante/domain';
 
+import { useMemberOutbox } from '../account/useSignOut';
 import { useSession, useWorkspace } from '../appContext';
-import { useMemberOutbox } from '../auth/useSignOut';
 import { useCallable } from '../useCallable';
 
 export function useAccountDeletion() {

@@ -1,7 +1,7 @@
-import { registerPhone } from '@/store/session/enrolmentRequests';
+import { registerPhone } from '@/store/account/enrolmentRequests';
 
+import { useActiveEnrolment, useEnrolments } from '../account/useEnrolments';
 import { useSession, useWorkspace } from '../appContext';
-import { useActiveEnrolment, useEnrolments } from '../auth/useEnrolments';
 
 /** Returns the action that registers this phone again for `authorIds`, with their stored tokens. */
 export function usePhoneRegistration(): (authorIds: Set<string>) => Promise<void> {

@@ -9,7 +9,7 @@ import {
 } from '@marchante/domain';
 
 import { useWorkspace } from '../appContext';
-import { useCart } from '../cart/useCart';
+import { useCart } from '../checkout/useCart';
 import { useDocument } from '../useDocuments';
 import { useChargePolling } from './useChargeRequests';
 import { useSaleCharges, useUnresolvedCharges } from './useSaleCharges';

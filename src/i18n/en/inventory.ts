@@ -230,7 +230,8 @@ export const inventory: typeof spanish = {
     floor_plan_exists: 'Someone else already created the floor plan.',
     zones_overlap: 'Someone else changed the plan, and two zones would overlap. Open it again.',
     zone_deleted: 'That zone is no longer on the plan.',
-    count_expired: 'This count is more than 7 days old. Count again.',
+    count_expired:
+      'Some products were counted more than 7 days ago. Check the date on the phone, or count them again.',
     count_too_long: '5,000 products are not yet applied. Apply the count and continue.',
     count_quantity_too_large: 'A count cannot exceed 999,999.',
     reason_required: 'Choose the reason.',

@@ -228,7 +228,8 @@ export const inventory = {
     floor_plan_exists: 'Alguien más ya creó el plano de la tienda.',
     zones_overlap: 'Alguien más cambió el plano y dos zonas quedarían encimadas. Ábrelo de nuevo.',
     zone_deleted: 'Esa zona ya no está en el plano.',
-    count_expired: 'Este conteo tiene más de 7 días. Cuenta de nuevo.',
+    count_expired:
+      'Hay productos contados hace más de 7 días. Revisa la fecha del teléfono o cuéntalos de nuevo.',
     count_too_long: 'Llevas 5,000 productos sin aplicar. Aplica el conteo y sigue.',
     count_quantity_too_large: 'Un conteo no puede pasar de 999,999.',
     reason_required: 'Elige el motivo.',

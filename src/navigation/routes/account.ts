@@ -1,15 +1,4 @@
-import { PinScreen } from '@/screens/auth/PinScreen';
-import { AccountDeletionScreen } from '@/screens/settings/AccountDeletionScreen';
-import { ReceiptSettingsScreen } from '@/screens/settings/ReceiptSettingsScreen';
-import { ScaleSettingsScreen } from '@/screens/settings/ScaleSettingsScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { StoreDeletionScreen } from '@/screens/settings/StoreDeletionScreen';
-import { StoreDetailsScreen } from '@/screens/settings/StoreDetailsScreen';
-import { InviteScreen } from '@/screens/team/InviteScreen';
-import { MemberScreen } from '@/screens/team/MemberScreen';
-import { NewMemberScreen } from '@/screens/team/NewMemberScreen';
-import { ReviewListScreen } from '@/screens/team/ReviewListScreen';
-import { TeamScreen } from '@/screens/team/TeamScreen';
+import { PinScreen } from '@/screens/account/PinScreen';
 
 import type { RouteTable } from '../routeTable';
 
@@ -27,31 +16,9 @@ export type AuthParams = {
 };
 
 export interface AccountParams extends AuthParams {
-  Team: undefined;
-  NewMember: undefined;
-  Member: { memberId: string };
-  Invite: { inviteId: string };
-  ReviewList: undefined;
-  Settings: undefined;
   Pin: { locksAfterSaving: boolean } | undefined;
-  StoreDetails: undefined;
-  ReceiptSettings: undefined;
-  ScaleSettings: undefined;
-  StoreDeletion: undefined;
-  AccountDeletion: undefined;
 }
 
 export const accountRoutes: RouteTable<Omit<AccountParams, keyof AuthParams>> = {
-  Team: { component: TeamScreen, permission: 'manageStore' },
-  NewMember: { component: NewMemberScreen, permission: 'manageStore' },
-  Member: { component: MemberScreen, permission: 'manageStore' },
-  Invite: { component: InviteScreen, permission: 'manageStore' },
-  ReviewList: { component: ReviewListScreen, permission: 'manageStore' },
-  Settings: { component: SettingsScreen },
   Pin: { component: PinScreen },
-  StoreDetails: { component: StoreDetailsScreen, permission: 'manageStore' },
-  ReceiptSettings: { component: ReceiptSettingsScreen, permission: 'manageStore' },
-  ScaleSettings: { component: ScaleSettingsScreen, permission: 'manageStore' },
-  StoreDeletion: { component: StoreDeletionScreen, permission: 'manageStore' },
-  AccountDeletion: { component: AccountDeletionScreen },
 };

@@ -3,13 +3,16 @@ import { billingRoutes, type BillingParams } from './billing';
 import { catalogRoutes, type CatalogParams } from './catalog';
 import { checkoutRoutes, type CheckoutParams } from './checkout';
 import { customersRoutes, type CustomersParams } from './customers';
+import { importExportRoutes, type ImportExportParams } from './importExport';
 import { inventoryRoutes, type InventoryParams } from './inventory';
 import { invoicesRoutes, type InvoicesParams } from './invoices';
 import { purchasingRoutes, type PurchasingParams } from './purchasing';
 import { salesRoutes, type SalesParams } from './sales';
+import { settingsRoutes, type SettingsParams } from './settings';
 import { shiftsRoutes, type ShiftsParams } from './shifts';
 import { storefrontRoutes, type StorefrontParams } from './storefront';
 import { syncRoutes, type SyncParams } from './sync';
+import { teamRoutes, type TeamParams } from './team';
 import { terminalsRoutes, type TerminalsParams } from './terminals';
 
 type RouteParams = AccountParams &
@@ -17,13 +20,16 @@ type RouteParams = AccountParams &
   CatalogParams &
   CheckoutParams &
   CustomersParams &
+  ImportExportParams &
   InventoryParams &
   InvoicesParams &
   PurchasingParams &
   SalesParams &
+  SettingsParams &
   ShiftsParams &
   StorefrontParams &
   SyncParams &
+  TeamParams &
   TerminalsParams;
 
 export type RouteName = keyof RouteParams;
@@ -34,13 +40,16 @@ export const ROUTES = {
   ...catalogRoutes,
   ...checkoutRoutes,
   ...customersRoutes,
+  ...importExportRoutes,
   ...inventoryRoutes,
   ...invoicesRoutes,
   ...purchasingRoutes,
   ...salesRoutes,
+  ...settingsRoutes,
   ...shiftsRoutes,
   ...storefrontRoutes,
   ...syncRoutes,
+  ...teamRoutes,
   ...terminalsRoutes,
 };
 

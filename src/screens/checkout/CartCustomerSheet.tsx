@@ -1,4 +1,4 @@
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 
 import { CustomerPickerSheet } from '../shared/CustomerPickerSheet';
 

@@ -7,7 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 
 import { ExchangeNotice } from '../sales/ExchangeNotice';

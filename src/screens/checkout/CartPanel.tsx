@@ -9,7 +9,7 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { CardList } from '@/components/organisms/CardList';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useDocument } from '@/hooks/useDocuments';
 import { SPACING } from '@/theme/tokens';

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/atoms/Stack';
 import { ToastClearance } from '@/components/atoms/ToastClearance';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { usePalette } from '@/theme/themes';
 import { PRIMARY_ACTION_HEIGHT, SPACING, TABLET_MIN_WIDTH } from '@/theme/tokens';

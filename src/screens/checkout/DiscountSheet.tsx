@@ -20,7 +20,7 @@ import { Keypad } from '@/components/molecules/Keypad';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 
 const TYPES: Discount['type'][] = ['percent', 'amount'];

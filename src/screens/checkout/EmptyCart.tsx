@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument, useDocuments } from '@/hooks/useDocuments';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';

@@ -5,7 +5,7 @@ import { Button } from '@/components/atoms/Button';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';

@@ -5,7 +5,7 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { usePermission } from '@/hooks/useAccess';
 

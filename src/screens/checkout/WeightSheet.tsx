@@ -18,7 +18,7 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { PresetKeys } from '@/components/molecules/PresetKeys';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 
 import { formatLinePrice } from './formatUnitPrice';

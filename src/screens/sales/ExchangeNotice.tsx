@@ -2,7 +2,7 @@ import { formatMoney } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
-import { useCart } from '@/hooks/cart/useCart';
+import { useCart } from '@/hooks/checkout/useCart';
 import { useExchangedReturn } from '@/hooks/sales/useSaleReturns';
 
 interface ExchangeNoticeProps {

@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { DeletionConsequences } from './DeletionConsequences';
-import { SubmitButton } from '../auth/SubmitButton';
+import { SubmitButton } from '../account/SubmitButton';
 
 /** For staff. An owner's account is deleted with their store. */
 export function AccountDeletionScreen() {

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
-import { useActiveEnrolment, useEnrolments } from '@/hooks/auth/useEnrolments';
+import { useActiveEnrolment, useEnrolments } from '@/hooks/account/useEnrolments';
 import { usePermission } from '@/hooks/useAccess';
 
 import { PreferenceSection } from './PreferenceSection';

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
-import type { Enrolment } from '@/hooks/auth/useEnrolments';
-import { useSignOut } from '@/hooks/auth/useSignOut';
+import type { Enrolment } from '@/hooks/account/useEnrolments';
+import { useSignOut } from '@/hooks/account/useSignOut';
 import { useFeedback } from '@/hooks/useFeedback';
 
 export function SignOutRow({ member, title }: { member: Enrolment; title: string }) {

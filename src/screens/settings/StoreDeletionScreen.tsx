@@ -13,8 +13,8 @@ import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { DeletionConsequences } from './DeletionConsequences';
-import { PasswordField } from '../auth/CredentialFields';
-import { SubmitButton } from '../auth/SubmitButton';
+import { PasswordField } from '../account/CredentialFields';
+import { SubmitButton } from '../account/SubmitButton';
 
 const passwordSchema = credentialsSchema.pick({ password: true });
 

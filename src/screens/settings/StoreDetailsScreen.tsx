@@ -5,7 +5,7 @@ import { Text } from '@/components/atoms/Text';
 import { Screen } from '@/components/templates/Screen';
 import { useProfileForm } from '@/hooks/settings/useProfileForm';
 
-import { StoreFields } from '../auth/StoreFields';
+import { StoreFields } from '../account/StoreFields';
 
 export function StoreDetailsScreen() {
   const { t } = useTranslation();

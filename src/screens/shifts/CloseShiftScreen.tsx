@@ -10,7 +10,7 @@ import { Keypad } from '@/components/molecules/Keypad';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
-import { useUnfinishedCash } from '@/hooks/cart/useUnfinishedCash';
+import { useUnfinishedCash } from '@/hooks/checkout/useUnfinishedCash';
 import { useShiftClose } from '@/hooks/shifts/useShiftClose';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';

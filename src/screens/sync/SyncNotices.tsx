@@ -5,7 +5,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
-import { ExpiredSessionNotice } from '../auth/ExpiredSessionNotice';
+import { ExpiredSessionNotice } from '../account/ExpiredSessionNotice';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
 interface SyncNoticesProps {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { useSwitchUser } from '@/hooks/account/useSwitchUser';
 import { useWorkspace } from '@/hooks/appContext';
-import { useSwitchUser } from '@/hooks/auth/useSwitchUser';
 import { useStoreProfile } from '@/hooks/useDocuments';
 
 import { MemberAvatar } from './MemberAvatar';

@@ -1,9 +1,10 @@
-import type { CollectionName, StoreDocument } from '@marchante/domain';
+import { upgradeDocument, type CollectionName, type StoreDocument } from '@marchante/domain';
 
 import type { ChangeBatch } from './types';
 
 /** What the lite and the full SDK's snapshots have in common. */
 interface Snapshot {
+  ref: { parent: { id: string } };
   data(): Record<string, unknown> | undefined;
   get(field: 'updatedAt'): { toMillis(): number };
 }
@@ -12,7 +13,10 @@ export function toStoreDocument<Name extends CollectionName>(
   snapshot: Snapshot,
 ): StoreDocument<Name> {
   const { updatedAt: _updatedAt, ...document } = snapshot.data() ?? {};
-  return document as unknown as StoreDocument<Name>;
+  return upgradeDocument(
+    snapshot.ref.parent.id as Name,
+    document as unknown as StoreDocument<Name>,
+  );
 }
 
 export function toChangeBatch<Name extends CollectionName>(

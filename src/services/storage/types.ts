@@ -9,5 +9,11 @@ export interface KeyValueStorage {
   multiRemove(keys: readonly string[]): Promise<void>;
 }
 
+/** Files that hold a second copy of some keys. */
+export type BackupStorage = Pick<
+  KeyValueStorage,
+  'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'
+>;
+
 /** The keychain or keystore, for tokens and PIN hashes. */
 export type SecretStorage = Pick<KeyValueStorage, 'getItem' | 'setItem' | 'removeItem'>;

@@ -11,7 +11,7 @@ import {
 } from '@marchante/domain';
 import { createStore } from 'zustand/vanilla';
 
-import { createCartStore } from '../cart/cartStore';
+import { createCartStore } from './cartStore';
 import { createBarcodeIndex } from '../catalog/barcodeIndex';
 import { createScaleCodeIndex } from '../catalog/productIndex';
 import type { Workspace } from '../Workspace';

@@ -13,9 +13,9 @@ import {
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { readStoredValue, writeStoredValue } from '@/sync/storage';
-
 import type { Workspace } from '../Workspace';
+
+const DRAFT_NAME = 'count';
 
 /** Keeps the stored draft well under the 2 MB that Android can read from one row. */
 const MAX_DRAFT_LINE_COUNT = 5000;
@@ -41,20 +41,6 @@ export interface CountDraftState extends CountDraft {
 
 export const getCountZoneId = (zoneKey: string) => (zoneKey === WHOLE_STORE_KEY ? null : zoneKey);
 
-async function readDraft(workspace: Workspace, storageKey: string): Promise<CountDraft> {
-  const draft = await readStoredValue(workspace.services.storage, storageKey, draftSchema);
-  const nowMs = workspace.clock.getTimeMs();
-  return {
-    activeZoneKey: draft?.activeZoneKey ?? null,
-    linesByZone: Object.fromEntries(
-      Object.entries(draft?.linesByZone ?? {}).map(([zoneKey, lines]) => [
-        zoneKey,
-        lines.filter((line) => !isCountExpired(line, nowMs)),
-      ]),
-    ),
-  };
-}
-
 /** A product counted in a zone belongs to it, so that later counts wait for that zone too. */
 async function assignCountedProducts(
   workspace: Workspace,
@@ -70,9 +56,8 @@ async function assignCountedProducts(
 
 /** The member's counts in progress on this phone, one for each zone. */
 export function createCountDraftStore(workspace: Workspace) {
-  const { clock } = workspace;
-  const { storage, device } = workspace.services;
-  const storageKey = workspace.getDraftKey('count');
+  const { clock, drafts } = workspace;
+  const { device } = workspace.services;
 
   const store = createStore<CountDraftState>((set, get) => {
     const getLines = (zoneKey: string) => get().linesByZone[zoneKey] ?? [];
@@ -80,7 +65,7 @@ export function createCountDraftStore(workspace: Workspace) {
     function saveDraft(changes: Partial<CountDraft>): Promise<void> {
       set(changes);
       const { activeZoneKey, linesByZone } = get();
-      return writeStoredValue(storage, storageKey, { activeZoneKey, linesByZone });
+      return drafts.write(DRAFT_NAME, { activeZoneKey, linesByZone });
     }
 
     const saveLines = (zoneKey: string, lines: CountedQuantity[]) =>
@@ -132,8 +117,10 @@ export function createCountDraftStore(workspace: Workspace) {
       async applyCount(zoneKey) {
         const countId = device.createId();
         const zoneId = getCountZoneId(zoneKey);
+        const nowMs = clock.getTimeMs();
+        const currentLines = getLines(zoneKey).filter((line) => !isCountExpired(line, nowMs));
         // After a crash between these writes the lines are submitted again, and then change nothing.
-        for (const lines of splitIntoChunks(getLines(zoneKey), MAX_COUNT_LINE_COUNT)) {
+        for (const lines of splitIntoChunks(currentLines, MAX_COUNT_LINE_COUNT)) {
           if (zoneId) await assignCountedProducts(workspace, zoneId, lines);
           await workspace.submit('count.create', device.createId(), { countId, zoneId, lines });
           await get().removeLines(
@@ -141,12 +128,14 @@ export function createCountDraftStore(workspace: Workspace) {
             lines.map((line) => line.productId),
           );
         }
+        // Expired lines stay in the draft, because only the phone's date may be wrong.
+        if (getLines(zoneKey).length > 0) throw new AppError('count_expired');
         await get().selectZone(null);
       },
     };
   });
 
-  readDraft(workspace, storageKey).then(
+  drafts.read(DRAFT_NAME, draftSchema).then(
     (draft) => store.setState({ ...draft, isLoaded: true }),
     () => store.setState({ isLoaded: true }),
   );

@@ -222,11 +222,22 @@ describe('a count in progress', () => {
     ]);
   });
 
-  test('loses the lines that are older than seven days', async () => {
+  test('keeps its lines after a restart with the date a year ahead', async () => {
+    clerk.setConnected(false);
+    clerk.clockOffsetMs = 365 * DAY_MS;
+    await clerk.restart();
+
+    expect(await getShelfLines()).toHaveLength(1);
+  });
+
+  test('keeps a line that is older than seven days, and refuses to apply it', async () => {
     advanceTime(8 * DAY_MS);
     await clerk.restart();
 
-    expect(await getShelfLines()).toEqual([]);
+    await expect((await getDraft(clerk)).applyCount(zoneIds.shelfId)).rejects.toMatchObject({
+      code: 'count_expired',
+    });
+    expect(await getShelfLines()).toHaveLength(1);
   });
 
   test('keeps its lines when applying fails', async () => {

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import type { PushService } from '@/services/push/types';
-import { readStoredValue, writeStoredValue } from '@/sync/storage';
 
 import type { Workspace } from '../Workspace';
+
+const DRAFT_NAME = 'pushCursor';
 
 const cursorSchema = z.object({
   sinceMs: z.number(),
@@ -11,14 +12,12 @@ const cursorSchema = z.object({
 });
 
 export function createMemberPush(workspace: Workspace): PushService {
-  const { services, backend, member, clock } = workspace;
-  const storageKey = workspace.getDraftKey('pushCursor');
+  const { services, backend, member, clock, drafts } = workspace;
   return services.createPush({
     backend,
     memberId: member.id,
     getServerTimeMs: () => clock.getTimeMs(),
-    loadCursor: async () =>
-      (await readStoredValue(services.storage, storageKey, cursorSchema)) ?? null,
-    saveCursor: (cursor) => writeStoredValue(services.storage, storageKey, cursor),
+    loadCursor: async () => (await drafts.read(DRAFT_NAME, cursorSchema)) ?? null,
+    saveCursor: (cursor) => drafts.write(DRAFT_NAME, cursor),
   });
 }

@@ -1,13 +1,12 @@
 import type { Permission } from './permissions';
 import { hasFeature, type Feature, type Plan } from './plans';
+import type { AccessDenial } from '../core/errorCodes';
 
 /** What a route, callable or outbox item type requires. An empty rule admits every active member. */
 export interface AccessRule {
   permission?: Permission;
   feature?: Feature;
 }
-
-export type AccessDenial = 'member_inactive' | 'permission_denied' | 'plan_required';
 
 export function getAccessDenial(
   rule: AccessRule,

@@ -44,11 +44,17 @@ export const GRANTABLE_PERMISSIONS: Record<Role, Permission[]> = {
   stock: [...DEFAULT_PERMISSIONS.stock, ...COUNTER_PERMISSIONS],
 };
 
-/** The custom claims of a member's ID token. */
+/** An owner holds every permission, also one added later. A name from another version of the app is ignored. */
+export function resolvePermissions(member: { role: Role; permissions: readonly string[] }) {
+  if (member.role === 'owner') return DEFAULT_PERMISSIONS.owner;
+  return member.permissions.flatMap((name) => permissionSchema.safeParse(name).data ?? []);
+}
+
+/** The custom claims of a member's ID token. Only the rules read its permissions. */
 export const claimsSchema = z.object({
   storeId: z.string(),
   role: roleSchema,
-  permissions: z.array(permissionSchema),
+  permissions: z.array(z.string()),
   claimsVersion: z.int(),
 });
 export type Claims = z.infer<typeof claimsSchema>;

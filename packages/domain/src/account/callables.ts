@@ -1,9 +1,8 @@
 import { z } from 'zod';
 
 import { newStoreSchema } from './signUp';
-import type { CallableTable } from '../callables/callable';
 import { idSchema, memberIdSchema } from '../core/fieldSchemas';
-import { teamCallables } from '../team/callables';
+import type { CallableTable } from '../definitions/callable';
 
 export const accountCallables = {
   getServerTime: {
@@ -35,5 +34,4 @@ export const accountCallables = {
     input: z.object({ storeId: idSchema }),
     output: z.object({}),
   },
-  ...teamCallables,
 } satisfies CallableTable;

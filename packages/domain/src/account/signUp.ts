@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { storeProfileDetailsSchema } from './storeProfile';
 import { emailSchema, nameSchema } from '../core/fieldSchemas';
+import { storeProfileDetailsSchema } from '../shapes/account';
 
 /** One IANA name for each of Mexico's sets of clock rules. */
 export const MEXICAN_TIMEZONES = {

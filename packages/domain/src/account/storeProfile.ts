@@ -1,29 +1,6 @@
-import { z } from 'zod';
-
-import { PROFILE_ID, type StoreProfile } from './documents';
-import { allowBlank, nameSchema, noteSchema, rfcSchema } from '../core/fieldSchemas';
-import { isValidTimezone } from '../core/time';
+import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
-import { defineItemType } from '../outbox/itemType';
-
-/** The digit counts of a scale's EAN-13 label. The item code fills the digits between prefix and value. */
-const scaleLabelLayoutSchema = z.object({
-  prefixLength: z.int().min(1).max(4),
-  valueLength: z.int().min(4).max(6),
-  valueType: z.enum(['weight', 'price']),
-});
-export type ScaleLabelLayout = z.infer<typeof scaleLabelLayoutSchema>;
-
-/** The profile fields that the owner edits. */
-export const storeProfileDetailsSchema = z.object({
-  name: nameSchema,
-  rfc: allowBlank(rfcSchema),
-  timezone: z.string().max(64).refine(isValidTimezone, 'invalid_timezone'),
-  receiptFooter: noteSchema,
-  paperWidthMm: z.literal([58, 80]),
-  scaleLabelLayout: scaleLabelLayoutSchema,
-});
-export type StoreProfileDetails = z.infer<typeof storeProfileDetailsSchema>;
+import { PROFILE_ID, storeProfileDetailsSchema, type StoreProfile } from '../shapes/account';
 
 export function buildStoreProfile(
   store: Pick<StoreProfile, 'name' | 'rfc' | 'timezone' | 'ownerId'>,

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { planSchema } from '../access/plans';
-import type { CallableTable } from '../callables/callable';
 import { emailSchema } from '../core/fieldSchemas';
 import { priceSchema } from '../core/units';
+import type { CallableTable } from '../definitions/callable';
 
 /** Where Mercado Pago's pages end up. The scheme is the one in app.config.js. */
 export const APP_RETURN_URL = 'marchante://mercado-pago';

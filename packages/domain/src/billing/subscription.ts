@@ -1,6 +1,6 @@
-import type { PaidPlan, PlanPrices, Subscription } from './documents';
 import { PLANS, planSchema, type Plan } from '../access/plans';
 import { DAY_MS } from '../core/time';
+import type { PaidPlan, PlanPrices, Subscription } from '../shapes/billing';
 
 /** Mercado Pago retries a rejected renewal for 10 days. */
 export const RENEWAL_GRACE_MS = 10 * DAY_MS;

@@ -1,6 +1,6 @@
-import type { ProductDetails } from './product';
 import { getDefaultPresentation } from './productLists';
 import { calculateLineTotal, scaleInteger, toCents, type Cents, type Milli } from '../core/units';
+import type { ProductDetails } from '../shapes/product';
 
 export interface Margin {
   profitCents: Cents;

@@ -8,7 +8,7 @@ import { splitIntoBatches } from './productChanges';
 import { MAX_BATCH_PRODUCT_COUNT } from './productItems';
 import { sortByName, sortFirstByName } from './productLists';
 import { addVariantOptions, sortSizes } from './variants';
-import { MAX_UPLOAD_BYTE_COUNT } from '../outbox/upload';
+import { MAX_UPLOAD_BYTE_COUNT } from '../documents/upload';
 
 const buildCreate = (options) => ({
   op: 'create',

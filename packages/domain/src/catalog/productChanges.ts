@@ -1,4 +1,3 @@
-import type { ProductDetails } from './product';
 import {
   MAX_BATCH_PRODUCT_COUNT,
   type NewCost,
@@ -8,7 +7,8 @@ import {
 import { pickChangedFields } from '../core/changedFields';
 import { ZERO_MILLI, type Cents, type Milli } from '../core/units';
 import type { StoreDocument } from '../documents/types';
-import { MAX_UPLOAD_BYTE_COUNT } from '../outbox/upload';
+import { MAX_UPLOAD_BYTE_COUNT } from '../documents/upload';
+import type { ProductDetails } from '../shapes/product';
 
 /** Leaves room for the item's header. */
 const MAX_BATCH_BYTE_COUNT = MAX_UPLOAD_BYTE_COUNT - 2_000;

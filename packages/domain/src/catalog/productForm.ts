@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
+import { formatVariantName, MAX_VARIANT_COUNT } from './variants';
+import { allowBlank, moneyTextSchema, nameSchema, quantityTextSchema } from '../core/fieldSchemas';
 import {
   barcodeSchema,
   baseUnitSchema,
   MAX_CODE_LENGTH,
   presentationKindSchema,
   productDetailsSchema,
-} from './product';
-import { formatVariantName, MAX_VARIANT_COUNT } from './variants';
-import { allowBlank, moneyTextSchema, nameSchema, quantityTextSchema } from '../core/fieldSchemas';
+} from '../shapes/product';
 
 /** Returns the name of the product, outside the form, that already has a code. */
 export interface CodeOwners {

@@ -1,4 +1,3 @@
-import { DEFAULT_PRODUCT_DETAILS, type ProductDetails } from './product';
 import {
   buildNewCost,
   buildProductCreate,
@@ -12,6 +11,7 @@ import { getDefaultPresentation } from './productLists';
 import { formatVariantName } from './variants';
 import { pickChangedFields } from '../core/changedFields';
 import { ZERO_CENTS, type Cents } from '../core/units';
+import { DEFAULT_PRODUCT_DETAILS, type ProductDetails } from '../shapes/product';
 
 /** The fields that all variants of a model have in common. */
 function getSharedFields(form: ProductForm) {

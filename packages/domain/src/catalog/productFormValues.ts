@@ -1,10 +1,10 @@
-import { DEFAULT_PRODUCT_DETAILS, getPresentations } from './product';
 import type { ProductFormValues, VariantCell } from './productForm';
 import { getDefaultPresentation } from './productLists';
 import { sortSizes, type VariantOptions } from './variants';
 import { formatMoneyInput, formatQuantityInput } from '../core/numberText';
 import type { Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
+import { DEFAULT_PRODUCT_DETAILS, getPresentations } from '../shapes/product';
 
 /** A product as it was when the editor opened. `costCents` is null when unset or hidden from the member. */
 export interface EditedProduct {

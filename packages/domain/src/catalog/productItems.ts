@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { presentationSchema, productDetailsSchema, type ProductDetails } from './product';
+import type { ErrorCode } from '../core/errorCodes';
 import { idSchema } from '../core/fieldSchemas';
 import { priceSchema, signedQuantitySchema } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import {
   createDocument,
   includesItem,
@@ -11,10 +12,9 @@ import {
   type DocumentChange,
 } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { ErrorCode } from '../errors';
 import { addStockDelta, getMovementRecordChanges } from '../inventory/stockChanges';
-import type { ItemHeader } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import type { ItemHeader } from '../shapes/item';
+import { presentationSchema, productDetailsSchema, type ProductDetails } from '../shapes/product';
 
 /** A product writes up to three documents, and a transaction about 450. */
 export const MAX_BATCH_PRODUCT_COUNT = 120;

@@ -1,8 +1,8 @@
-import { getPresentations, type ProductDetails } from './product';
 import { groupBy } from '../core/arrays';
 import { formatQuantity } from '../core/numberText';
 import { foldText } from '../core/text';
 import { ONE_UNIT } from '../core/units';
+import { getPresentations, type ProductDetails } from '../shapes/product';
 
 /** Returns a copy in alphabetical order, with numbers by value: `Talla 9` precedes `Talla 10`. */
 export function sortByText<Value>(

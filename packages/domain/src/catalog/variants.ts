@@ -1,6 +1,6 @@
-import { MAX_VARIANT_OPTION_LENGTH, type ProductDetails } from './product';
 import { sortByText } from './productLists';
 import { foldText } from '../core/text';
+import { MAX_VARIANT_OPTION_LENGTH, type ProductDetails } from '../shapes/product';
 
 export const MAX_VARIANT_COUNT = 100;
 

@@ -1,8 +1,8 @@
-import type { CreditMovement } from './documents';
 import { sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { ItemHeader } from '../outbox/item';
+import type { CreditMovement } from '../shapes/customers';
+import type { ItemHeader } from '../shapes/item';
 
 /** Records the item's credit movement and adds it to the customer's balance. */
 export function getCreditChanges(

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { getBalance, getCreditChanges } from './creditChanges';
 import { allowBlank, idSchema, nameSchema, phoneNumberSchema } from '../core/fieldSchemas';
 import { priceSchema, toCents, ZERO_CENTS } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument, updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import { customerTaxDetailsSchema } from '../invoices/taxDetails';
-import type { ItemHeader } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import type { ItemHeader } from '../shapes/item';
+import { customerTaxDetailsSchema } from '../shapes/taxDetails';
 
 /** The customer fields that a member with `editCustomers` edits. */
 export const customerDetailsSchema = z.object({

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { getBalance, getCreditChanges } from './creditChanges';
-import type { ReviewReason } from '../account/documents';
 import { idSchema } from '../core/fieldSchemas';
 import { positiveAmountSchema, toCents } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import type { DocumentReader } from '../documents/types';
-import { defineItemType } from '../outbox/itemType';
-import { paymentMethodSchema } from '../sales/payments';
+import type { ReviewReason } from '../shapes/account';
+import { paymentMethodSchema } from '../shapes/payments';
 import {
   getShiftChanges,
   getShiftRejection,

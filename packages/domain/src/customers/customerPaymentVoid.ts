@@ -1,7 +1,7 @@
 import { getCreditChanges } from './creditChanges';
 import { toCents } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
-import { defineItemType } from '../outbox/itemType';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
 import { getVoidReviewReasons, getVoidShiftRejection, voidInputSchema } from '../shifts/voidShift';
 

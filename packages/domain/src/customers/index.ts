@@ -19,7 +19,6 @@ export * from './customerForm';
 export * from './customerItems';
 export * from './customerPayment';
 export * from './customerSearch';
-export * from './documents';
 export * from './ledger';
 export * from './listPricing';
 export * from './priceListItems';
@@ -38,9 +37,3 @@ export const customerItemTypes = {
   'priceList.delete': priceListDelete,
   'listPrices.update': listPricesUpdate,
 };
-
-export type CustomerErrorCode =
-  | 'customer_has_balance'
-  | 'opening_balance_changed'
-  | 'payment_exceeds_balance'
-  | 'payment_already_voided';

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { ListPrice } from './documents';
 import type { ListPriceEdit } from './priceListItems';
-import { MAX_PRESENTATION_COUNT } from '../catalog/product';
 import { splitIntoChunks } from '../core/arrays';
 import { parseMoney } from '../core/numberText';
 import { MAX_PRICE_CENTS, scaleInteger, toCents, type Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
+import type { ListPrice } from '../shapes/customers';
+import { MAX_PRESENTATION_COUNT } from '../shapes/product';
 
 const WHOLE_BASIS_POINTS = 10_000;
 

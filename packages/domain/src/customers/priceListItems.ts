@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { getListPriceId } from './unitPrice';
-import { MAX_PRESENTATION_COUNT } from '../catalog/product';
 import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { priceSchema, type Cents } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import {
   createDocument,
   deleteDocument,
@@ -12,8 +12,8 @@ import {
   type DocumentChange,
 } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { ItemHeader } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import type { ItemHeader } from '../shapes/item';
+import { MAX_PRESENTATION_COUNT } from '../shapes/product';
 
 /** With 12 presentations each, this many products stay under the 200 KB limit of an item. */
 export const MAX_LIST_PRICE_EDIT_COUNT = 250;

@@ -10,10 +10,10 @@ import {
 } from './listPricing';
 import { MAX_LIST_PRICE_EDIT_COUNT } from './priceListItems';
 import { getUnitPrice } from './unitPrice';
-import { PROFILE_ID } from '../account/documents';
-import { getPresentations, MAX_PRESENTATION_COUNT } from '../catalog/product';
 import { MAX_PRICE_CENTS } from '../core/units';
-import { MAX_UPLOAD_BYTE_COUNT } from '../outbox/upload';
+import { MAX_UPLOAD_BYTE_COUNT } from '../documents/upload';
+import { PROFILE_ID } from '../shapes/account';
+import { getPresentations, MAX_PRESENTATION_COUNT } from '../shapes/product';
 
 function createWholesaleList() {
   const store = new MemoryStore();

@@ -1,8 +1,8 @@
 import { hasFeature } from '../access/plans';
-import { PROFILE_ID } from '../account/documents';
-import type { IdentifiedPresentation } from '../catalog/product';
 import type { Cents } from '../core/units';
 import type { DocumentReader } from '../documents/types';
+import { PROFILE_ID } from '../shapes/account';
+import type { IdentifiedPresentation } from '../shapes/product';
 
 export const getListPriceId = (priceListId: string, productId: string) =>
   `${priceListId}_${productId}`;

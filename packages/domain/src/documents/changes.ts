@@ -5,7 +5,7 @@ import type {
   DocumentMetadata,
   StoreDocument,
 } from './types';
-import type { ItemHeader } from '../outbox/item';
+import type { ItemHeader } from '../shapes/item';
 
 type Reducer<Name extends CollectionName> = (
   current: StoreDocument<Name> | undefined,

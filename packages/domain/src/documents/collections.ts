@@ -1,25 +1,20 @@
-import type { CollectionName, StoreDocument } from './types';
+import type { CollectionName } from './types';
 import type { Permission } from '../access/permissions';
-import { isChargeUnattached } from '../terminals/chargeAttachment';
 
 /** A phone keeps history documents for at most this many days after their creation. */
 export const HISTORY_DAY_COUNT = 35;
 
-interface CollectionPolicy<Name extends CollectionName> {
+interface CollectionPolicy {
   /**
    * `startup` loads before the first screen, `deferred` right after it, and `history` is deferred and
-   * limited to HISTORY_DAY_COUNT days. `none` is read online only.
+   * downloaded only for HISTORY_DAY_COUNT days. `none` is read online only.
    */
   cache: 'startup' | 'deferred' | 'history' | 'none';
   /** Who reads every document: all active members, holders of one permission, or no client. */
   reader: 'member' | 'server' | Permission;
   /** Other members read the documents whose `memberId` is theirs. */
   allowsOwnDocuments?: true;
-  /** Exempts a history document from pruning, however old it is. */
-  isRetained?(document: StoreDocument<Name>): boolean;
 }
-
-type CollectionPolicies = { [Name in CollectionName]: CollectionPolicy<Name> };
 
 /** The collections under `stores/{storeId}`. The rules tests hold firestore.rules to this table. */
 export const COLLECTIONS = {
@@ -41,12 +36,7 @@ export const COLLECTIONS = {
   sales: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   saleReturns: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   cashMovements: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
-  payments: {
-    cache: 'history',
-    reader: 'viewAllShifts',
-    allowsOwnDocuments: true,
-    isRetained: isChargeUnattached,
-  },
+  payments: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   saleCosts: { cache: 'history', reader: 'viewProfit' },
   salesSummaries: { cache: 'history', reader: 'viewProfit' },
   creditMovements: { cache: 'history', reader: 'takeCustomerPayments' },
@@ -57,15 +47,7 @@ export const COLLECTIONS = {
   subscriptions: { cache: 'none', reader: 'manageStore' },
   notifications: { cache: 'none', reader: 'server', allowsOwnDocuments: true },
   phones: { cache: 'none', reader: 'server' },
-} as const satisfies CollectionPolicies;
-
-const getPolicy = <Name extends CollectionName>(collection: Name): CollectionPolicy<Name> =>
-  (COLLECTIONS as CollectionPolicies)[collection];
-
-export const isDocumentRetained = <Name extends CollectionName>(
-  collection: Name,
-  document: StoreDocument<Name>,
-): boolean => getPolicy(collection).isRetained?.(document) ?? false;
+} as const satisfies Record<CollectionName, CollectionPolicy>;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
 
@@ -75,7 +57,7 @@ export function getReadScope(
   collection: CollectionName,
   permissions: readonly Permission[],
 ): ReadScope {
-  const { reader, allowsOwnDocuments } = getPolicy(collection);
+  const { reader, allowsOwnDocuments }: CollectionPolicy = COLLECTIONS[collection];
   if (reader === 'member' || (reader !== 'server' && permissions.includes(reader))) return 'all';
   return allowsOwnDocuments ? 'own' : 'none';
 }

@@ -1,14 +1,14 @@
-import type { AccountDocuments } from '../account/documents';
-import type { BillingDocuments } from '../billing/documents';
-import type { CatalogDocuments } from '../catalog/documents';
-import type { CustomerDocuments } from '../customers/documents';
-import type { InventoryDocuments } from '../inventory/documents';
-import type { InvoiceDocuments } from '../invoices/documents';
-import type { NotificationDocuments } from '../notifications/documents';
-import type { PurchasingDocuments } from '../purchasing/documents';
-import type { SaleDocuments } from '../sales/documents';
-import type { ShiftDocuments } from '../shifts/documents';
-import type { TerminalDocuments } from '../terminals/documents';
+import type { AccountDocuments } from '../shapes/account';
+import type { BillingDocuments } from '../shapes/billing';
+import type { CatalogDocuments } from '../shapes/catalog';
+import type { CustomerDocuments } from '../shapes/customers';
+import type { InventoryDocuments } from '../shapes/inventory';
+import type { InvoiceDocuments } from '../shapes/invoices';
+import type { NotificationDocuments } from '../shapes/notifications';
+import type { PurchasingDocuments } from '../shapes/purchasing';
+import type { SaleDocuments } from '../shapes/sales';
+import type { ShiftDocuments } from '../shapes/shifts';
+import type { TerminalDocuments } from '../shapes/terminals';
 
 /** The fields of each collection's documents, without the metadata. */
 export type DocumentFields = AccountDocuments &
@@ -29,6 +29,8 @@ export interface DocumentMetadata {
   id: string;
   /** Rises with each server write. 0 while the document exists only in a phone's outbox. */
   version: number;
+  /** The format of the stored fields. Absent in format 1. */
+  schemaVersion?: number;
   /** When the user's action happened, which can be long before the server heard of it. */
   createdAtMs: number;
   /** A tombstone. Readers treat the document as absent. */

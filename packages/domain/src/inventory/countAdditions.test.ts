@@ -9,7 +9,9 @@ import {
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import fc from 'fast-check';
 
-import { appendAddition, MINUTE_MS, sumAdditions } from '..';
+import { appendAddition } from './countAdditions';
+import { MINUTE_MS } from '../core/time';
+import { sumAdditions } from '../shapes/count';
 
 const START_MS = Date.UTC(2026, 5, 1);
 const getTimeMs = (minute) => START_MS + minute * MINUTE_MS;

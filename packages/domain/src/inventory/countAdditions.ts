@@ -1,32 +1,10 @@
-import { z } from 'zod';
-
-import { timestampSchema } from '../core/fieldSchemas';
-import { positiveQuantitySchema, sumMilli, toMilli, ZERO_MILLI, type Milli } from '../core/units';
-
-/** Bounds the size of a count item and of the stored draft. */
-export const MAX_COUNT_ADDITION_COUNT = 3;
-
-/** Units added to a count line after its first entry. */
-export const countAdditionSchema = z.object({
-  quantityMilli: positiveQuantitySchema,
-  addedAtMs: timestampSchema,
-});
-export type CountAddition = z.infer<typeof countAdditionSchema>;
-
-/** An addition, with the totals of the movements since the previous entry. */
-export interface CountInterval extends CountAddition {
-  inflowMilli: Milli;
-  outflowMilli: Milli;
-}
-
-/** A count made of several entries, in time order. */
-export interface CountTimeline {
-  initialMilli: Milli;
-  intervals: CountInterval[];
-}
-
-export const sumAdditions = (additions: readonly CountAddition[]): Milli =>
-  sumMilli(additions.map((addition) => addition.quantityMilli));
+import { sumMilli, toMilli, ZERO_MILLI, type Milli } from '../core/units';
+import {
+  MAX_COUNT_ADDITION_COUNT,
+  sumAdditions,
+  type CountAddition,
+  type CountTimeline,
+} from '../shapes/count';
 
 /**
  * Past MAX_COUNT_ADDITION_COUNT, merges the two entries that are closest in time, since a movement is least

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
 import { getCountMovementLines } from './countReview';
-import { countedQuantitySchema, evaluateCount, type CountedQuantity } from './countRules';
+import { evaluateCount } from './countRules';
 import { FLOOR_PLAN_ACCESS, getZones } from './floorPlanItems';
 import { getMovementRecordChanges } from './stockChanges';
 import { idSchema } from '../core/fieldSchemas';
 import { DAY_MS } from '../core/time';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument, upsertDocument } from '../documents/changes';
-import { defineItemType } from '../outbox/itemType';
+import { countedQuantitySchema, type CountedQuantity } from '../shapes/count';
 
 /** A line can write a stock document and a low-stock notification. A longer count is several items. */
 export const MAX_COUNT_LINE_COUNT = 200;

@@ -1,9 +1,10 @@
-import { evaluateCount, type CountedProduct, type CountedQuantity } from './countRules';
-import type { StockMovementLine } from './documents';
+import { evaluateCount, type CountedProduct } from './countRules';
 import { getBaseUnitCost } from './stockFigures';
 import { groupBy } from '../core/arrays';
 import { calculateLineTotal, sumCents, type Cents } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import type { CountedQuantity } from '../shapes/count';
+import type { StockMovementLine } from '../shapes/inventory';
 
 export const hasVariance = ({ outcome }: CountedProduct) =>
   outcome.status === 'applied' && outcome.varianceMilli !== 0;

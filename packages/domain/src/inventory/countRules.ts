@@ -1,44 +1,20 @@
-import { z } from 'zod';
-
-import {
-  buildTimeline,
-  countAdditionSchema,
-  MAX_COUNT_ADDITION_COUNT,
-  sumAdditions,
-} from './countAdditions';
-import type { Stock, ZoneCount } from './documents';
-import { getProductZoneIds, type Zones } from './floorPlan';
+import { buildTimeline } from './countAdditions';
+import { getProductZoneIds } from './floorPlan';
 import { getZones } from './floorPlanItems';
 import { addStockDelta, type StockDelta } from './stockChanges';
 import { groupBy } from '../core/arrays';
-import { idSchema, timestampSchema } from '../core/fieldSchemas';
 import { DAY_MS } from '../core/time';
-import {
-  nonNegativeQuantitySchema,
-  sumMilli,
-  toMilli,
-  ZERO_MILLI,
-  type Milli,
-} from '../core/units';
+import { sumMilli, toMilli, ZERO_MILLI, type Milli } from '../core/units';
 import type { DocumentReader } from '../documents/types';
+import type { CountedQuantity } from '../shapes/count';
+import type { Zones } from '../shapes/floorPlan';
+import type { Stock, ZoneCount } from '../shapes/inventory';
 
 /** Zone counts further apart than this are not added up, because goods move between zones unrecorded. */
 export const COUNT_ROUND_DURATION_MS = DAY_MS;
 
 /** Takes the place of the zone id in a count of a product's total in the store. */
 export const WHOLE_STORE_KEY = 'store';
-
-export const countedQuantitySchema = z
-  .object({
-    productId: idSchema,
-    /** The total, with the `additions`. */
-    quantityMilli: nonNegativeQuantitySchema,
-    /** The time of the first entry. */
-    countedAtMs: timestampSchema,
-    additions: z.array(countAdditionSchema).max(MAX_COUNT_ADDITION_COUNT).optional(),
-  })
-  .refine(({ quantityMilli, additions = [] }) => sumAdditions(additions) <= quantityMilli);
-export type CountedQuantity = z.infer<typeof countedQuantitySchema>;
 
 export type CountOutcome =
   /** `countedMilli` is the total over the product's zones. */

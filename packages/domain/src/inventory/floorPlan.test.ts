@@ -4,15 +4,15 @@ import { addFloorPlan, assignProducts } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
 import {
-  buildTemplateZones,
   findFreeZoneBounds,
-  floorPlanTemplateSchema,
   getZoneEdits,
-  getZones,
   isValidZoneLayout,
   stepZone,
   transformZone,
-} from '..';
+} from './floorPlan';
+import { getZones } from './floorPlanItems';
+import { buildTemplateZones } from './floorPlanTemplates';
+import { floorPlanTemplateSchema } from '../shapes/floorPlan';
 
 const createZone = (x, y, w, h) => ({ name: 'Zona', isStoreroom: false, x, y, w, h });
 const updateZones = (store, zones) => store.tryItem('floorPlan.update', randomUUID(), { zones });

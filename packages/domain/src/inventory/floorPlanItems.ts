@@ -1,18 +1,16 @@
 import { z } from 'zod';
 
-import {
-  applyZoneEdits,
-  FLOOR_PLAN_ID,
-  floorPlanTemplateSchema,
-  isValidZoneLayout,
-  zoneEditsSchema,
-  zoneSchema,
-  type Zones,
-} from './floorPlan';
+import { applyZoneEdits, isValidZoneLayout, zoneEditsSchema } from './floorPlan';
 import { idSchema } from '../core/fieldSchemas';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument, deleteDocument, updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import { defineItemType } from '../outbox/itemType';
+import {
+  FLOOR_PLAN_ID,
+  floorPlanTemplateSchema,
+  zoneSchema,
+  type Zones,
+} from '../shapes/floorPlan';
 
 export const MAX_ZONE_ASSIGNMENT_COUNT = 400;
 

@@ -1,4 +1,4 @@
-import type { FloorPlanTemplate, ZoneBounds, Zones } from './floorPlan';
+import type { FloorPlanTemplate, ZoneBounds, Zones } from '../shapes/floorPlan';
 
 export type TemplateZoneName =
   | 'tableLeft'

@@ -11,7 +11,6 @@ export * from './countAdditions';
 export * from './countItems';
 export * from './countReview';
 export * from './countRules';
-export * from './documents';
 export * from './floorPlan';
 export * from './floorPlanItems';
 export * from './floorPlanTemplates';
@@ -28,11 +27,3 @@ export const inventoryItemTypes = {
   'floorPlan.delete': floorPlanDelete,
   'zoneAssignment.update': zoneAssignmentUpdate,
 };
-
-export type InventoryErrorCode =
-  | 'floor_plan_exists'
-  | 'zones_overlap'
-  | 'zone_deleted'
-  | 'count_expired'
-  | 'count_too_long'
-  | 'count_quantity_too_large';

@@ -1,5 +1,5 @@
-import type { StockMovementLine } from './documents';
 import type { StoreDocument } from '../documents/types';
+import type { StockMovementLine } from '../shapes/inventory';
 
 export interface ProductMovement {
   movement: StoreDocument<'stockMovements'>;

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 
 import { getStockChanges } from './stockChanges';
-import type { BaseUnit } from '../catalog/product';
 import { idSchema, noteSchema, quantityTextSchema } from '../core/fieldSchemas';
 import { ONE_UNIT, signedQuantitySchema, toMilli } from '../core/units';
-import { defineItemType } from '../outbox/itemType';
+import { defineItemType } from '../definitions/itemType';
+import { adjustmentReasonSchema, type AdjustmentReason } from '../shapes/inventory';
+import type { BaseUnit } from '../shapes/product';
 
 export const INVENTORY_ACCESS = { permission: 'manageInventory', feature: 'inventory' } as const;
-
-export const adjustmentReasonSchema = z.enum(['waste', 'expiry', 'theft', 'ownUse', 'correction']);
-export type AdjustmentReason = z.infer<typeof adjustmentReasonSchema>;
 
 /** Every other reason is a loss. */
 export const canIncreaseStock = (reason: AdjustmentReason) => reason === 'correction';

@@ -1,9 +1,10 @@
-import { addToTimeline, calculateTimelineStock, type CountTimeline } from './countAdditions';
-import type { Stock, StockMovement, StockMovementReason } from './documents';
+import { addToTimeline, calculateTimelineStock } from './countAdditions';
 import { groupBy } from '../core/arrays';
 import { sumMilli, type Milli } from '../core/units';
 import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
-import type { ItemHeader } from '../outbox/item';
+import type { CountTimeline } from '../shapes/count';
+import type { Stock, StockMovement, StockMovementReason } from '../shapes/inventory';
+import type { ItemHeader } from '../shapes/item';
 
 export interface StockDelta {
   reason: StockMovementReason;

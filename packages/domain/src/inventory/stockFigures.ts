@@ -1,6 +1,4 @@
 import { getStockLevel, type StockLevel } from './stockChanges';
-import type { Product } from '../catalog/documents';
-import { getPresentations, type IdentifiedPresentation } from '../catalog/product';
 import {
   calculateLineTotal,
   ONE_UNIT,
@@ -12,6 +10,8 @@ import {
   type Milli,
 } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import type { Product } from '../shapes/catalog';
+import { getPresentations, type IdentifiedPresentation } from '../shapes/product';
 
 export const isInventoryProduct = (product: Product) => product.tracksStock && !product.isArchived;
 

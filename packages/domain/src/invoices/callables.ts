@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import type { StampedCfdi } from './cfdi';
-import { cancellationReasonSchema } from './documents';
 import { OWNER_INVOICE_ACCESS } from './invoiceItems';
 import { periodRequestSchema } from './periods';
-import { issuerDetailsSchema } from './taxDetails';
-import type { CallableTable } from '../callables/callable';
 import { idSchema } from '../core/fieldSchemas';
 import { amountSchema } from '../core/units';
+import type { CallableTable } from '../definitions/callable';
+import { cancellationReasonSchema } from '../shapes/invoices';
+import { issuerDetailsSchema } from '../shapes/taxDetails';
 
 /** SAT's .cer and .key files are under 2 KB. */
 export const MAX_SEAL_FILE_BYTE_COUNT = 12_000;

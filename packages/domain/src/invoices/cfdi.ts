@@ -5,9 +5,12 @@ import {
   type InvoiceConcept,
   type InvoiceTotals,
 } from './concepts';
-import type { InvoiceContent } from './documents';
 import { getMainPaymentForm } from './invoiceableSales';
-import type { InvoicePeriod, Periodicity } from './periods';
+import type { DocumentReader } from '../documents/types';
+import { calculateNetTotal } from '../sales/refunds';
+import type { CustomerTaxDetails } from '../shapes/customers';
+import type { InvoiceContent, InvoicePeriod, Periodicity } from '../shapes/invoices';
+import type { Sale } from '../shapes/sales';
 import {
   GENERAL_PUBLIC_NAME,
   GENERAL_PUBLIC_RFC,
@@ -15,12 +18,8 @@ import {
   NO_FISCAL_EFFECT_USE,
   NO_OBLIGATIONS_REGIME,
   type PaymentForm,
-} from './satCatalogs';
-import type { Taxpayer } from './taxDetails';
-import type { CustomerTaxDetails } from '../customers/documents';
-import type { DocumentReader } from '../documents/types';
-import type { Sale } from '../sales/documents';
-import { calculateNetTotal } from '../sales/refunds';
+} from '../shapes/satCatalogs';
+import type { Taxpayer } from '../shapes/taxDetails';
 
 const PERIODICITY_KEYS: Record<Periodicity, string> = {
   daily: '01',

@@ -1,6 +1,3 @@
-import type { NamedInvoiceOptions } from './documents';
-import { getPersonType, SIMPLIFIED_REGIME } from './satCatalogs';
-import { normalizeCfdiText, type Taxpayer } from './taxDetails';
 import {
   calculateIsrWithholding,
   extractTaxes,
@@ -8,7 +5,6 @@ import {
   sumTaxAmounts,
   type TaxAmount,
 } from './taxes';
-import type { PresentationKind } from '../catalog/product';
 import {
   ONE_UNIT,
   scaleInteger,
@@ -19,9 +15,13 @@ import {
   type Milli,
 } from '../core/units';
 import type { DocumentReader } from '../documents/types';
-import type { Sale } from '../sales/documents';
 import { getReturnableQuantity } from '../sales/refunds';
-import type { SaleLine } from '../sales/saleLines';
+import type { NamedInvoiceOptions } from '../shapes/invoices';
+import type { PresentationKind } from '../shapes/product';
+import type { SaleLine } from '../shapes/saleLine';
+import type { Sale } from '../shapes/sales';
+import { getPersonType, SIMPLIFIED_REGIME } from '../shapes/satCatalogs';
+import { normalizeCfdiText, type Taxpayer } from '../shapes/taxDetails';
 
 const DEFAULT_SAT_PRODUCT_KEY = '01010101';
 

@@ -1,22 +1,26 @@
 import { z } from 'zod';
 
 import { buildNamedConcepts, calculateInvoiceTotals, isWithholdingApplicable } from './concepts';
-import { MAX_NAMED_INVOICE_SALE_COUNT, type Invoice, type InvoiceContent } from './documents';
 import { getSaleInvoicingError, sumNetTotals } from './invoiceableSales';
 import { getInvoicePeriod, getPeriodicities, periodRequestSchema } from './periods';
-import { paymentFormSchema } from './satCatalogs';
-import { customerTaxDetailsSchema } from './taxDetails';
 import type { AccessRule } from '../access/accessRule';
 import type { Permission } from '../access/permissions';
-import { PROFILE_ID } from '../account/documents';
+import { getItemBusinessDate } from '../account/storeTime';
+import type { ErrorCode } from '../core/errorCodes';
 import { idSchema } from '../core/fieldSchemas';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { ErrorCode } from '../errors';
-import type { ItemHeader } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
 import { calculateNetTotal } from '../sales/refunds';
-import { getItemBusinessDate } from '../sales/saleCreate';
+import { PROFILE_ID } from '../shapes/account';
+import {
+  MAX_NAMED_INVOICE_SALE_COUNT,
+  type Invoice,
+  type InvoiceContent,
+} from '../shapes/invoices';
+import type { ItemHeader } from '../shapes/item';
+import { paymentFormSchema } from '../shapes/satCatalogs';
+import { customerTaxDetailsSchema } from '../shapes/taxDetails';
 
 export const NAMED_INVOICE_ACCESS: AccessRule = {
   permission: 'issueInvoices',

@@ -1,12 +1,12 @@
 import { getReceiverRfc } from './cfdi';
-import { formatInvoiceNumber, type Invoice, type InvoiceStatus } from './documents';
 import { sumNetTotals } from './invoiceableSales';
-import { GENERAL_PUBLIC_NAME, getPersonType } from './satCatalogs';
+import { sortNewestFirst } from '../core/sortNewestFirst';
 import { matchesQuery } from '../core/text';
-import type { Customer, CustomerTaxDetails } from '../customers/documents';
 import type { StoreDocument } from '../documents/types';
-import type { Sale } from '../sales/documents';
-import { sortNewestFirst } from '../sales/sortNewestFirst';
+import type { Customer, CustomerTaxDetails } from '../shapes/customers';
+import { formatInvoiceNumber, type Invoice, type InvoiceStatus } from '../shapes/invoices';
+import type { Sale } from '../shapes/sales';
+import { GENERAL_PUBLIC_NAME, getPersonType } from '../shapes/satCatalogs';
 
 type StoredInvoice = StoreDocument<'invoices'>;
 

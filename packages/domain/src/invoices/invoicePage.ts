@@ -1,10 +1,10 @@
 import type { StampedCfdi } from './cfdi';
 import { calculateUnitValueMicros, type InvoiceConcept, type InvoiceTotals } from './concepts';
-import { formatInvoiceNumber } from './documents';
-import { formatCfdiUse, formatPaymentForm, formatTaxRegime } from './satCatalogs';
 import { formatTaxName } from './taxes';
 import { formatMoney, formatMoneyInput, formatQuantityInput } from '../core/numberText';
 import { escapeMarkup } from '../core/text';
+import { formatInvoiceNumber } from '../shapes/invoices';
+import { formatCfdiUse, formatPaymentForm, formatTaxRegime } from '../shapes/satCatalogs';
 
 // The printed representation is a fiscal document, so it is in Spanish whatever the app's language.
 

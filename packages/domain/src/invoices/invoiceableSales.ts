@@ -1,12 +1,13 @@
-import type { PaymentForm } from './satCatalogs';
-import { sumPayments } from '../cart/cartPayments';
 import { groupBy } from '../core/arrays';
+import type { SaleInvoicingError } from '../core/errorCodes';
 import { sumCents, type Cents } from '../core/units';
 import { getBalance } from '../customers/creditChanges';
 import type { DocumentReader, StoreDocument } from '../documents/types';
-import type { Sale } from '../sales/documents';
-import type { PaymentMethod, SalePayment } from '../sales/payments';
+import { sumPayments } from '../payment/paymentTotals';
 import { calculateNetTotal } from '../sales/refunds';
+import type { PaymentMethod, SalePayment } from '../shapes/payments';
+import type { Sale } from '../shapes/sales';
+import type { PaymentForm } from '../shapes/satCatalogs';
 
 type StoredSale = StoreDocument<'sales'>;
 type StoredMovement = StoreDocument<'creditMovements'>;
@@ -80,9 +81,6 @@ export function getMainPaymentForm(sales: readonly Sale[]): PaymentForm {
   );
   return main?.[0] ?? PAYMENT_FORMS.cash;
 }
-
-export type SaleInvoicingError =
-  'sale_not_invoiceable' | 'sale_already_invoiced' | 'credit_sale_unpaid';
 
 /** `holderInvoiceId` is the invoice that may already hold the sales: the one being corrected or replaced. */
 export function getSaleInvoicingError(

@@ -1,17 +1,8 @@
 import { z } from 'zod';
 
-import { INCORPORATION_REGIME } from './satCatalogs';
 import { addBusinessDays } from '../core/time';
-
-const periodicitySchema = z.enum(['daily', 'weekly', 'fortnightly', 'monthly', 'bimonthly']);
-export type Periodicity = z.infer<typeof periodicitySchema>;
-
-/** Both dates are inclusive business dates. */
-export interface InvoicePeriod {
-  periodicity: Periodicity;
-  startDate: string;
-  endDate: string;
-}
+import { periodicitySchema, type InvoicePeriod, type Periodicity } from '../shapes/invoices';
+import { INCORPORATION_REGIME } from '../shapes/satCatalogs';
 
 /** Identifies the period that contains `date`. */
 export const periodRequestSchema = z.object({ periodicity: periodicitySchema, date: z.iso.date() });

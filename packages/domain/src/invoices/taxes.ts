@@ -1,6 +1,6 @@
-import type { TaxRate } from '../catalog/product';
 import { groupBy } from '../core/arrays';
 import { allocateCents, scaleInteger, sumCents, toCents, type Cents } from '../core/units';
+import type { TaxRate } from '../shapes/product';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
 const ISR_WITHHOLDING_BASIS_POINTS = 125;

@@ -1,3 +1,2 @@
-export * from './documents';
 export * from './notificationChanges';
 export * from './pushMessages';

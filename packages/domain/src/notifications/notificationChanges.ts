@@ -1,9 +1,9 @@
-import type { NotificationEvent } from './documents';
-import { PROFILE_ID } from '../account/documents';
+import type { ErrorCode } from '../core/errorCodes';
 import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, DocumentWrite, StoreDocument } from '../documents/types';
-import type { ErrorCode } from '../errors';
-import type { ItemHeader } from '../outbox/item';
+import { PROFILE_ID } from '../shapes/account';
+import type { ItemHeader } from '../shapes/item';
+import type { NotificationEvent } from '../shapes/notifications';
 
 function getLowStockEvents(
   stock: StoreDocument<'stock'>,

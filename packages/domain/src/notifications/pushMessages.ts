@@ -1,5 +1,5 @@
-import type { NotificationEvent } from './documents';
 import { groupBy } from '../core/arrays';
+import type { NotificationEvent } from '../shapes/notifications';
 
 /** More events of one type than this arrive as one summary. */
 const MAX_SEPARATE_MESSAGE_COUNT = 3;

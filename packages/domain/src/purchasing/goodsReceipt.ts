@@ -1,17 +1,16 @@
 import { z } from 'zod';
 
-import type { GoodsReceipt } from './documents';
-import { hasOversizedOrderLine, orderLinesSchema } from './orderLines';
+import { hasOversizedOrderLine } from './orderLines';
 import { PURCHASING_ACCESS } from './supplierItems';
 import { getCostChanges, newCostSchema } from '../catalog/productItems';
 import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { calculateBaseQuantity, positiveAmountSchema } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import { includesItem, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { ErrorCode } from '../errors';
 import { getStockChanges } from '../inventory/stockChanges';
-import type { Item } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import type { Item } from '../shapes/item';
+import { orderLinesSchema, type GoodsReceipt } from '../shapes/purchasing';
 import { getCashMovementChanges } from '../shifts/shiftItems';
 import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
 
@@ -27,8 +26,8 @@ const goodsReceiptSchema = z
         shiftId: idSchema,
         amountCents: positiveAmountSchema,
         reason: nameSchema,
-        /** The cash movement's id. With it, the payment is recorded even when the receipt is rejected. */
-        movementId: idSchema.optional(),
+        /** The cash movement's id. The payment is recorded even when the receipt is rejected. */
+        movementId: idSchema,
       })
       .nullable(),
   })
@@ -41,7 +40,7 @@ type GoodsReceiptPayload = z.infer<typeof goodsReceiptSchema>;
 /** The receipt's payment as a `cashMovement.create` item. */
 function buildPaymentItem(item: Item<GoodsReceiptPayload>) {
   if (!item.payload.payment) return undefined;
-  const { movementId = item.entityId, ...payment } = item.payload.payment;
+  const { movementId, ...payment } = item.payload.payment;
   const payload = { ...payment, direction: 'out' as const };
   return { ...item, entity: 'cashMovement', entityId: movementId, payload };
 }
@@ -59,11 +58,6 @@ function getPaymentChanges(
     : getCashMovementChanges(paymentItem, documents);
 }
 
-function getDuplicateRejection({ payment }: GoodsReceiptPayload): ErrorCode {
-  if (!payment) return 'order_already_received';
-  return payment.movementId ? 'order_already_received_payment_kept' : 'paid_order_already_received';
-}
-
 /** `entityId` is the order id. With an id that no order has, the goods are received without one. */
 export const goodsReceiptCreate = defineItemType({
   payloadSchema: goodsReceiptSchema,
@@ -73,7 +67,7 @@ export const goodsReceiptCreate = defineItemType({
     const { lines, costs, payment } = item.payload;
     const permissions = documents.getDocument('members', item.authorId)?.permissions ?? [];
     if (documents.getDocument('purchaseOrders', item.entityId)?.status === 'received')
-      return getDuplicateRejection(item.payload);
+      return payment ? 'order_already_received_payment_kept' : 'order_already_received';
     if (hasOversizedOrderLine(lines)) return 'order_line_too_large';
     if (Object.keys(costs).length > 0 && !permissions.includes('viewCost'))
       return 'permission_denied';
@@ -82,7 +76,7 @@ export const goodsReceiptCreate = defineItemType({
     return getShiftRejection(item, payment.shiftId, documents);
   },
 
-  getMoneyItem: (item) => (item.payload.payment?.movementId ? buildPaymentItem(item) : undefined),
+  getMoneyItem: buildPaymentItem,
 
   getReviewReasons: ({ payload: { payment } }, documents) =>
     payment ? getShiftReviewReasons(payment.shiftId, documents) : [],

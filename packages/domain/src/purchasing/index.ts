@@ -7,7 +7,6 @@ import {
 } from './orderItems';
 import { supplierCreate, supplierUpdate } from './supplierItems';
 
-export * from './documents';
 export * from './mailUrl';
 export * from './orderLines';
 export * from './orderLists';
@@ -23,11 +22,3 @@ export const purchasingItemTypes = {
   'orderDispatch.create': orderDispatchCreate,
   'goodsReceipt.create': goodsReceiptCreate,
 };
-
-export type PurchasingErrorCode =
-  | 'order_already_received'
-  | 'order_already_received_payment_kept'
-  | 'paid_order_already_received'
-  | 'order_not_editable'
-  | 'order_line_too_large'
-  | 'order_link_failed';

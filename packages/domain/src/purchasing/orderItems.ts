@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { hasOversizedOrderLine, orderDetailsSchema } from './orderLines';
+import { hasOversizedOrderLine } from './orderLines';
 import { PURCHASING_ACCESS } from './supplierItems';
+import type { ErrorCode } from '../core/errorCodes';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument, deleteDocument, updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { ErrorCode } from '../errors';
-import type { ItemHeader } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import type { ItemHeader } from '../shapes/item';
+import { orderDetailsSchema } from '../shapes/purchasing';
 
 function getEditRejection(item: ItemHeader, documents: DocumentReader): ErrorCode | undefined {
   const order = documents.getDocument('purchaseOrders', item.entityId);

@@ -1,28 +1,14 @@
 import { z } from 'zod';
 
-import {
-  baseUnitSchema,
-  type BaseUnit,
-  presentationKindSchema,
-  type IdentifiedPresentation,
-} from '../catalog/product';
 import type { NewCost } from '../catalog/productItems';
 import { groupBy } from '../core/arrays';
-import {
-  allowBlank,
-  idSchema,
-  moneyTextSchema,
-  nameSchema,
-  noteSchema,
-} from '../core/fieldSchemas';
+import { allowBlank, moneyTextSchema } from '../core/fieldSchemas';
 import {
   calculateBaseQuantity,
   calculateLineTotal,
   MAX_PRICE_CENTS,
   MAX_QUANTITY_MILLI,
   ONE_UNIT,
-  positiveQuantitySchema,
-  priceSchema,
   scaleInteger,
   sumCents,
   sumMilli,
@@ -34,33 +20,8 @@ import {
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { createQuantityFieldSchema } from '../inventory/stockAdjustment';
 import { getBaseUnitCost } from '../inventory/stockFigures';
-
-/** Receiving writes up to three documents a line: stock, a cost version and the product. */
-export const MAX_ORDER_LINE_COUNT = 140;
-
-const orderLineSchema = z.object({
-  productId: idSchema,
-  name: nameSchema,
-  baseUnit: baseUnitSchema,
-  presentationId: idSchema,
-  presentationLabel: nameSchema,
-  presentationKind: presentationKindSchema,
-  factorMilli: positiveQuantitySchema,
-  /** In units of the presentation. */
-  quantityMilli: positiveQuantitySchema,
-  /** The cost of one unit of the presentation, or null when it is unknown. */
-  unitCostCents: priceSchema.nullable(),
-});
-export type OrderLine = z.infer<typeof orderLineSchema>;
-
-export const orderLinesSchema = z.array(orderLineSchema).min(1).max(MAX_ORDER_LINE_COUNT);
-
-export const orderDetailsSchema = z.object({
-  supplierId: idSchema.nullable(),
-  lines: orderLinesSchema,
-  note: noteSchema,
-});
-export type OrderDetails = z.infer<typeof orderDetailsSchema>;
+import type { BaseUnit, IdentifiedPresentation } from '../shapes/product';
+import type { OrderLine } from '../shapes/purchasing';
 
 /** A line by the kilo takes decimals, and every other line takes whole units. */
 export const getOrderLineUnit = (line: OrderLine): BaseUnit =>

@@ -1,5 +1,5 @@
-import type { PurchaseOrder } from './documents';
 import type { StoreDocument } from '../documents/types';
+import type { PurchaseOrder } from '../shapes/purchasing';
 
 /** What arrived, or what is ordered until then. */
 export const getCurrentOrderLines = (order: PurchaseOrder) => order.receipt?.lines ?? order.lines;

@@ -1,12 +1,12 @@
-import type { PurchaseOrder } from './documents';
-import { buildOrderLine, type OrderLine } from './orderLines';
-import type { Product } from '../catalog/documents';
-import { getPresentations, type IdentifiedPresentation } from '../catalog/product';
+import { buildOrderLine } from './orderLines';
 import { DAY_MS } from '../core/time';
 import { calculateBaseQuantity, ONE_UNIT, toMilli } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
-import type { StockMovementLine, StockMovementReason } from '../inventory/documents';
 import { getPackages, getStockQuantity, isInventoryProduct } from '../inventory/stockFigures';
+import type { Product } from '../shapes/catalog';
+import type { StockMovementLine, StockMovementReason } from '../shapes/inventory';
+import { getPresentations, type IdentifiedPresentation } from '../shapes/product';
+import type { OrderLine, PurchaseOrder } from '../shapes/purchasing';
 
 const MAX_SALES_PERIOD_MS = 14 * DAY_MS;
 const COVERAGE_PERIOD_MS = 7 * DAY_MS;

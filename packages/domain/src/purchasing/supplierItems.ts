@@ -1,24 +1,10 @@
 import { z } from 'zod';
 
-import {
-  allowBlank,
-  emailSchema,
-  nameSchema,
-  noteSchema,
-  phoneNumberSchema,
-} from '../core/fieldSchemas';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument, updateDocument } from '../documents/changes';
-import { defineItemType } from '../outbox/itemType';
+import { supplierDetailsSchema } from '../shapes/purchasing';
 
 export const PURCHASING_ACCESS = { permission: 'managePurchasing', feature: 'suppliers' } as const;
-
-export const supplierDetailsSchema = z.object({
-  name: nameSchema,
-  phoneNumber: allowBlank(phoneNumberSchema),
-  email: allowBlank(emailSchema),
-  note: noteSchema,
-});
-export type SupplierDetails = z.infer<typeof supplierDetailsSchema>;
 
 export const supplierCreate = defineItemType({
   payloadSchema: supplierDetailsSchema,

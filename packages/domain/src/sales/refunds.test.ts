@@ -2,7 +2,9 @@ import { addReturn } from '@dev/memory/reversals';
 import { addCreditSale, addSale, setUpStore, store } from '@test/reversalFixture';
 import fc from 'fast-check';
 
-import { getDefaultExchangeMethod, getDefaultRefundMethod, sumAllMethods, sumCents } from '..';
+import { getDefaultExchangeMethod, getDefaultRefundMethod } from './refunds';
+import { sumCents } from '../core/units';
+import { sumAllMethods } from '../payment/paymentTotals';
 
 beforeEach(() => setUpStore());
 

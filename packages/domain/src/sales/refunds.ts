@@ -1,7 +1,8 @@
-import type { ReturnLine, Sale } from './documents';
-import { sumPaymentsByMethod, type CentsByMethod, type PaymentMethod } from './payments';
-import type { SaleLine } from './saleLines';
 import { sumCents, toCents, toMilli, type Cents, type Milli } from '../core/units';
+import { sumPaymentsByMethod } from '../payment/paymentTotals';
+import type { CentsByMethod, PaymentMethod } from '../shapes/payments';
+import type { SaleLine } from '../shapes/saleLine';
+import type { ReturnLine, Sale } from '../shapes/sales';
 
 /** A debt is reduced first, and cash leaves the drawer last. */
 const REFUND_METHOD_ORDER: PaymentMethod[] = [

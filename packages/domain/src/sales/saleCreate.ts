@@ -1,26 +1,21 @@
 import { z } from 'zod';
 
-import type { Sale } from './documents';
-import { MAX_PAYMENT_COUNT, salePaymentSchema, sumPaymentsByMethod } from './payments';
-import {
-  buildSaleLine,
-  calculateLineSubtotal,
-  MAX_SALE_LINE_COUNT,
-  saleLineInputSchema,
-  type SaleLine,
-} from './saleLines';
+import { buildSaleLine, calculateLineSubtotal } from './saleLines';
 import { getSaleReviewReasons } from './saleReview';
 import { addToSalesSummary } from './salesSummary';
-import { getStoreTimezone } from './storeTimezone';
+import { getItemBusinessDate } from '../account/storeTime';
 import { idSchema } from '../core/fieldSchemas';
-import { getBusinessDate } from '../core/time';
 import { calculateLineTotal, sumCents, toMilli, ZERO_CENTS, type Cents } from '../core/units';
 import { getCreditChanges } from '../customers/creditChanges';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
-import type { Item, ItemHeader } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import { sumPaymentsByMethod } from '../payment/paymentTotals';
+import type { Item } from '../shapes/item';
+import { MAX_PAYMENT_COUNT, salePaymentSchema } from '../shapes/payments';
+import { MAX_SALE_LINE_COUNT, saleLineInputSchema, type SaleLine } from '../shapes/saleLine';
+import type { Sale } from '../shapes/sales';
 import { getShiftChanges, getShiftRejection, isLateForShift } from '../shifts/shiftTotals';
 import { getChargeAttachments } from '../terminals/chargeAttachment';
 
@@ -32,11 +27,6 @@ const saleInputSchema = z.object({
   payments: z.array(salePaymentSchema).max(MAX_PAYMENT_COUNT),
 });
 export type SaleInput = z.infer<typeof saleInputSchema>;
-
-/** The store's calendar day on which the item was created. */
-export function getItemBusinessDate(item: ItemHeader, documents: DocumentReader): string {
-  return getBusinessDate({ timestampMs: item.createdAtMs, timezone: getStoreTimezone(documents) });
-}
 
 function calculateLineCost(
   line: Pick<SaleLine, 'costVersionId' | 'baseQuantityMilli'>,

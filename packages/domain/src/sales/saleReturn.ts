@@ -1,19 +1,11 @@
 import { z } from 'zod';
 
-import type { ReturnLine, Sale } from './documents';
-import {
-  addCentsByMethod,
-  listCentsByMethod,
-  paymentMethodSchema,
-  sumAllMethods,
-} from './payments';
 import {
   calculateLineRefund,
   getRefundLimit,
   getReturnableQuantity,
   sumReturnLines,
 } from './refunds';
-import { MAX_SALE_LINE_COUNT, type SaleLine } from './saleLines';
 import { getReversalChanges } from './saleReversal';
 import { idSchema } from '../core/fieldSchemas';
 import {
@@ -23,8 +15,12 @@ import {
   sumCents,
   sumMilli,
 } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import { includesItem, updateDocument } from '../documents/changes';
-import { defineItemType } from '../outbox/itemType';
+import { addCentsByMethod, listCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
+import { paymentMethodSchema } from '../shapes/payments';
+import { MAX_SALE_LINE_COUNT, type SaleLine } from '../shapes/saleLine';
+import type { ReturnLine, Sale } from '../shapes/sales';
 import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
 
 const returnLineSchema = z.object({

@@ -1,12 +1,12 @@
-import type { ReturnLine, SaleReturn } from './documents';
-import { negateCentsByMethod } from './payments';
 import { addToSalesSummary } from './salesSummary';
 import { scaleInteger, sumCents, toCents, toMilli } from '../core/units';
 import { getCreditChanges } from '../customers/creditChanges';
 import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
-import type { ItemHeader } from '../outbox/item';
+import { negateCentsByMethod } from '../payment/paymentTotals';
+import type { ItemHeader } from '../shapes/item';
+import type { ReturnLine, SaleReturn } from '../shapes/sales';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
 
 type Reversal = Pick<SaleReturn, 'type' | 'shiftId' | 'lines' | 'refunds' | 'exchangeSaleId'>;

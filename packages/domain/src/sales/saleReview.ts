@@ -1,13 +1,13 @@
-import { sumPaymentsByMethod } from './payments';
 import type { SaleInput } from './saleCreate';
-import type { SaleLineInput } from './saleLines';
 import { hasFeature } from '../access/plans';
-import { PROFILE_ID, type ReviewReason } from '../account/documents';
 import { calculateQuantityForAmount } from '../core/units';
 import { getAvailableCredit } from '../customers/creditChanges';
 import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader } from '../documents/types';
-import type { Item } from '../outbox/item';
+import { sumPaymentsByMethod } from '../payment/paymentTotals';
+import { PROFILE_ID, type ReviewReason } from '../shapes/account';
+import type { Item } from '../shapes/item';
+import type { SaleLineInput } from '../shapes/saleLine';
 import { getShiftReviewReasons } from '../shifts/shiftTotals';
 import { hasUnmatchedCharge } from '../terminals/chargeAttachment';
 

@@ -1,6 +1,6 @@
 import { calculateNetTotal } from './refunds';
-import { sortNewestFirst } from './sortNewestFirst';
 import { formatReceiptNumber } from '../account/phoneLetter';
+import { sortNewestFirst } from '../core/sortNewestFirst';
 import { foldText } from '../core/text';
 import { sumCents } from '../core/units';
 import { filterByWords } from '../core/wordFilter';

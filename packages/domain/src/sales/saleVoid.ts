@@ -1,8 +1,8 @@
-import { addCentsByMethod } from './payments';
 import { buildReturnLines, getReturnableQuantity, getVoidRefunds } from './refunds';
 import { getReversalChanges } from './saleReversal';
+import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
-import { defineItemType } from '../outbox/itemType';
+import { addCentsByMethod } from '../payment/paymentTotals';
 import { getVoidReviewReasons, getVoidShiftRejection, voidInputSchema } from '../shifts/voidShift';
 
 /** Reverses whatever has not been returned. `entityId` is the sale id. */

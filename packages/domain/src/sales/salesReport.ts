@@ -1,9 +1,9 @@
-import type { ProductSalesTotals, RevenueAndCost, SalesSummary } from './documents';
-import { addCentsByMethod, sumAllMethods, type CentsByMethod } from './payments';
 import { listPeriodDates, type Period } from './periods';
-import { addRevenueAndCost } from './salesSummary';
 import { groupBy } from '../core/arrays';
-import { scaleInteger, sumCents, ZERO_CENTS } from '../core/units';
+import { scaleInteger, sumCents } from '../core/units';
+import { addCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
+import type { CentsByMethod } from '../shapes/payments';
+import type { ProductSalesTotals, SalesSummary } from '../shapes/sales';
 
 const BEST_SELLER_COUNT = 10;
 /** A day's chart spans at least these hours, and more when there are sales outside them. */
@@ -49,30 +49,24 @@ function sumSummaries(summaries: readonly SalesSummary[]): SalesTotals {
   };
 }
 
+function buildPoint(key: string, summaries: readonly SalesSummary[] = []): ReportPoint {
+  const { revenueCents, profitCents } = sumSummaries(summaries);
+  return { key, revenueCents, profitCents };
+}
+
 function buildHourlyPoints(summaries: readonly SalesSummary[]): ReportPoint[] {
-  const hours = [
-    ...USUAL_HOURS,
-    ...summaries.flatMap((summary) => Object.keys(summary.hours).map(Number)),
-  ];
+  const summariesByHour = groupBy(summaries, (summary) => summary.hour);
+  const hours = [...USUAL_HOURS, ...[...summariesByHour.keys()].map(Number)];
   const firstHour = Math.min(...hours);
   return Array.from({ length: Math.max(...hours) - firstHour + 1 }, (_, index) => {
     const key = String(firstHour + index).padStart(2, '0');
-    const { revenueCents, costCents } = summaries
-      .flatMap((summary) => summary.hours[key] ?? [])
-      .reduce<RevenueAndCost>(addRevenueAndCost, {
-        revenueCents: ZERO_CENTS,
-        costCents: ZERO_CENTS,
-      });
-    return { key, revenueCents, profitCents: revenueCents - costCents };
+    return buildPoint(key, summariesByHour.get(key));
   });
 }
 
 function buildDailyPoints(summaries: readonly SalesSummary[], period: Period): ReportPoint[] {
   const summariesByDate = groupBy(summaries, (summary) => summary.businessDate);
-  return listPeriodDates(period).map((key) => {
-    const { revenueCents, profitCents } = sumSummaries(summariesByDate.get(key) ?? []);
-    return { key, revenueCents, profitCents };
-  });
+  return listPeriodDates(period).map((key) => buildPoint(key, summariesByDate.get(key)));
 }
 
 function findBestSellers(summaries: readonly SalesSummary[]): BestSeller[] {

@@ -1,11 +1,12 @@
-import type { ProductSalesTotals, RevenueAndCost } from './documents';
-import { addCentsByMethod, sumAllMethods, type CentsByMethod } from './payments';
-import type { SaleLine } from './saleLines';
-import { getStoreTimezone } from './storeTimezone';
+import { getStoreTimezone } from '../account/storeTime';
 import { getLocalDateTime } from '../core/time';
 import { sumCents, sumMilli, type Cents } from '../core/units';
 import { upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import { addCentsByMethod } from '../payment/paymentTotals';
+import type { CentsByMethod } from '../shapes/payments';
+import type { SaleLine } from '../shapes/saleLine';
+import type { ProductSalesTotals } from '../shapes/sales';
 
 /** Positive for a sale, negative for a void or a return. */
 interface SalesSummaryDelta {
@@ -13,16 +14,6 @@ interface SalesSummaryDelta {
   costCents: Cents;
   revenue: CentsByMethod;
   lines: Pick<SaleLine, 'productId' | 'baseQuantityMilli' | 'totalCents'>[];
-}
-
-export function addRevenueAndCost(
-  totals: RevenueAndCost | undefined,
-  delta: RevenueAndCost,
-): RevenueAndCost {
-  return {
-    revenueCents: sumCents([totals?.revenueCents ?? 0, delta.revenueCents]),
-    costCents: sumCents([totals?.costCents ?? 0, delta.costCents]),
-  };
 }
 
 function addProductTotals(
@@ -49,16 +40,13 @@ export function addToSalesSummary(
   const { businessDate, memberId, createdAtMs } = sale;
   const timezone = getStoreTimezone(documents);
   const hour = getLocalDateTime({ timestampMs: createdAtMs, timezone }).slice(11, 13);
-  return upsertDocument('salesSummaries', `${businessDate}_${memberId}_${hour}`, (summary) => {
-    const hourDelta = { revenueCents: sumAllMethods(revenue), costCents };
-    return {
-      businessDate,
-      memberId,
-      saleCount: (summary?.saleCount ?? 0) + saleCount,
-      costCents: sumCents([summary?.costCents ?? 0, costCents]),
-      revenue: addCentsByMethod(summary?.revenue ?? {}, revenue),
-      products: addProductTotals(summary?.products, lines),
-      hours: { ...summary?.hours, [hour]: addRevenueAndCost(summary?.hours[hour], hourDelta) },
-    };
-  });
+  return upsertDocument('salesSummaries', `${businessDate}_${memberId}_${hour}`, (summary) => ({
+    businessDate,
+    hour,
+    memberId,
+    saleCount: (summary?.saleCount ?? 0) + saleCount,
+    costCents: sumCents([summary?.costCents ?? 0, costCents]),
+    revenue: addCentsByMethod(summary?.revenue ?? {}, revenue),
+    products: addProductTotals(summary?.products, lines),
+  }));
 }

@@ -2,7 +2,6 @@ import { forcedCloseCreate, shiftCloseCreate } from './shiftClose';
 import { cashMovementCreate, shiftCreate } from './shiftItems';
 
 export * from './denominations';
-export * from './documents';
 export * from './shiftActivity';
 export * from './shiftClose';
 export * from './shiftItems';
@@ -16,6 +15,3 @@ export const shiftItemTypes = {
   'forcedClose.create': forcedCloseCreate,
   'cashMovement.create': cashMovementCreate,
 };
-
-export type ShiftErrorCode =
-  'shift_of_other_member' | 'shift_already_closed' | 'cash_amount_required';

@@ -1,6 +1,6 @@
+import { sortNewestFirst } from '../core/sortNewestFirst';
 import type { StoreDocument } from '../documents/types';
-import { sumAllMethods, sumPaymentsByMethod } from '../sales/payments';
-import { sortNewestFirst } from '../sales/sortNewestFirst';
+import { sumAllMethods, sumPaymentsByMethod } from '../payment/paymentTotals';
 
 /** One money movement of a shift. Amounts are negative when the money left the shop. */
 export interface ShiftActivity {

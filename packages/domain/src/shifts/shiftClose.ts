@@ -1,11 +1,11 @@
 import { z } from 'zod';
 
-import type { Shift, ShiftClose } from './documents';
 import { calculateExpectedCash, getShiftRejection, getShiftReviewReasons } from './shiftTotals';
 import { amountSchema, toCents } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
-import type { Item } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import type { Item } from '../shapes/item';
+import type { Shift, ShiftClose } from '../shapes/shifts';
 
 const closeInputSchema = z.object({ countedCashCents: amountSchema });
 

@@ -9,10 +9,10 @@ import {
 } from './shiftTotals';
 import { idSchema, moneyTextSchema, nameSchema } from '../core/fieldSchemas';
 import { amountSchema, positiveAmountSchema } from '../core/units';
+import { defineItemType } from '../definitions/itemType';
 import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { Item } from '../outbox/item';
-import { defineItemType } from '../outbox/itemType';
+import type { Item } from '../shapes/item';
 
 export const shiftCreate = defineItemType({
   payloadSchema: z.object({ openingCashCents: amountSchema }),

@@ -1,8 +1,8 @@
-import type { ShiftClose, ShiftTotals } from './documents';
 import { addShiftTotals, EMPTY_SHIFT_TOTALS } from './shiftTotals';
 import { sumCents, toCents, type Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
-import { sumAllMethods } from '../sales/payments';
+import { sumAllMethods } from '../payment/paymentTotals';
+import type { ShiftClose, ShiftTotals } from '../shapes/shifts';
 
 export type CashCount = Pick<
   ShiftClose,

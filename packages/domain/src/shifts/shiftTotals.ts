@@ -1,5 +1,3 @@
-import type { Shift, ShiftTotals } from './documents';
-import type { ReviewReason } from '../account/documents';
 import { sumCents, ZERO_CENTS, type Cents } from '../core/units';
 import {
   includesItem,
@@ -8,8 +6,10 @@ import {
   type DocumentChange,
 } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import type { ItemHeader } from '../outbox/item';
-import { addCentsByMethod } from '../sales/payments';
+import { addCentsByMethod } from '../payment/paymentTotals';
+import type { ReviewReason } from '../shapes/account';
+import type { ItemHeader } from '../shapes/item';
+import type { Shift, ShiftTotals } from '../shapes/shifts';
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   saleCount: 0,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { getShiftRejection, getShiftReviewReasons } from './shiftTotals';
 import { idSchema } from '../core/fieldSchemas';
 import type { DocumentReader } from '../documents/types';
-import type { Item } from '../outbox/item';
+import type { Item } from '../shapes/item';
 
 // The shift rules that the void of a sale and the void of a customer payment share.
 

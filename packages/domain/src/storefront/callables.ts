@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { CallableTable } from '../callables/callable';
 import { phoneNumberSchema } from '../core/fieldSchemas';
+import type { CallableTable } from '../definitions/callable';
 
 export const storefrontContactSchema = z.object({ phoneNumber: phoneNumberSchema });
 

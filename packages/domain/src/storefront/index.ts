@@ -7,5 +7,3 @@ export * from './publicProduct';
 export * from './slug';
 
 export const storefrontItemTypes = { 'publication.update': publicationUpdate };
-
-export type StorefrontErrorCode = never;

@@ -1,6 +1,6 @@
-import { getPresentations, type ProductDetails } from '../catalog/product';
 import type { Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
+import { getPresentations, type ProductDetails } from '../shapes/product';
 
 export interface PublicPresentation {
   label: string;

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { idSchema } from '../core/fieldSchemas';
+import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
-import { defineItemType } from '../outbox/itemType';
 
 export const MAX_PUBLICATION_PRODUCT_COUNT = 400;
 

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { inviteCodeSchema } from './inviteCode';
 import { memberAccessSchema, staffRoleSchema } from './memberAccess';
 import { memberStatusSchema } from './memberStatus';
-import type { CallableTable } from '../callables/callable';
 import { idSchema, memberIdSchema, nameSchema } from '../core/fieldSchemas';
+import type { CallableTable } from '../definitions/callable';
 
 const OWNER_ACCESS = { permission: 'manageStore' } as const;
 

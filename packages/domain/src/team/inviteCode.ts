@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Invite } from '../account/documents';
 import { HOUR_MS } from '../core/time';
+import type { Invite } from '../shapes/account';
 
 export const INVITE_LIFETIME_MS = 48 * HOUR_MS;
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import type { Member } from '../account/documents';
 import { DAY_MS } from '../core/time';
+import type { Member } from '../shapes/account';
 
 export const UPLOAD_PERIOD_DAY_COUNT = 30;
 

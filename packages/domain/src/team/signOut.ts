@@ -1,4 +1,4 @@
-import type { OutboxItem } from '../outbox/item';
+import type { OutboxItem } from '../shapes/item';
 
 /**
  * `pending` items can still reach the server, so they block sign-out. `undeliverable` items cannot until

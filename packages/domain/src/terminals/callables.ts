@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { CallableTable } from '../callables/callable';
 import { idSchema } from '../core/fieldSchemas';
 import { positiveAmountSchema } from '../core/units';
+import type { CallableTable } from '../definitions/callable';
 
 const MAX_KNOWN_CHARGE_COUNT = 100;
 

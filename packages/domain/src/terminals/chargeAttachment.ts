@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
-import type { TerminalCharge } from './documents';
 import { idSchema } from '../core/fieldSchemas';
+import { defineItemType } from '../definitions/itemType';
 import { updateDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
-import { defineItemType } from '../outbox/itemType';
-import type { Sale } from '../sales/documents';
-import type { SalePayment } from '../sales/payments';
+import type { SalePayment } from '../shapes/payments';
+import type { Sale } from '../shapes/sales';
+import type { TerminalCharge } from '../shapes/terminals';
 
 /** Whether the card was charged and no sale has used the money. */
 export const isChargeUnattached = (charge: TerminalCharge) =>

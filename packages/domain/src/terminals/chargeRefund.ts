@@ -1,7 +1,7 @@
 import { isCardPaymentOf } from './chargeAttachment';
 import { sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
-import type { Sale } from '../sales/documents';
+import type { Sale } from '../shapes/sales';
 
 type Charge = StoreDocument<'payments'>;
 

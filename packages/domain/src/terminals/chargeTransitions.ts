@@ -1,7 +1,7 @@
-import type { DeclineReason, TerminalCharge } from './documents';
 import { MINUTE_MS } from '../core/time';
 import { toCents, type Cents } from '../core/units';
-import type { CardType } from '../sales/payments';
+import type { CardType } from '../shapes/payments';
+import type { DeclineReason, TerminalCharge } from '../shapes/terminals';
 
 export const CHARGE_TIMEOUT_MS = 2 * MINUTE_MS;
 

@@ -1,0 +1,3 @@
+export * from './accessRule';
+export * from './permissions';
+export * from './plans';

@@ -1,0 +1,125 @@
+import { z } from 'zod';
+
+import {
+  calculateCartEntryTotal,
+  cartEntrySchema,
+  repriceLine,
+  setLineQuantity,
+  type CartEntry,
+} from './cartEntry';
+import { calculateDiscount, discountSchema } from './discount';
+import { isWeighedLine } from './lineDescription';
+import { AppError } from '../core/errors';
+import { idSchema } from '../core/fieldSchemas';
+import {
+  allocateCents,
+  calculateBaseQuantity,
+  sumCents,
+  sumMilli,
+  toCents,
+  type Cents,
+  type Milli,
+} from '../core/units';
+import type { DocumentReader } from '../documents/types';
+import { calculateLineSubtotal } from '../sales/saleLines';
+import { salePaymentSchema } from '../shapes/payments';
+import { MAX_SALE_LINE_COUNT, type SaleLineInput } from '../shapes/saleLine';
+
+export const cartSchema = z.object({
+  /** Fixed before payment, so that a repeated commit of this cart is refused as a duplicate. */
+  saleId: idSchema,
+  customerId: idSchema.nullable(),
+  /** The most recently added line is last. */
+  lines: z.array(cartEntrySchema),
+  discount: discountSchema.nullable(),
+  /** The payments taken so far, except Point charges, which are documents of their own. */
+  payments: z.array(salePaymentSchema),
+});
+export type Cart = z.infer<typeof cartSchema>;
+
+export function createEmptyCart(saleId: string): Cart {
+  return { saleId, customerId: null, lines: [], discount: null, payments: [] };
+}
+
+export const isCartEmpty = (cart: Cart) => cart.lines.length === 0 && cart.payments.length === 0;
+
+const canMergeLines = (first: CartEntry, second: CartEntry) =>
+  first.presentationId !== null &&
+  first.productId === second.productId &&
+  first.presentationId === second.presentationId &&
+  first.unitPriceCents === second.unitPriceCents &&
+  !isWeighedLine(first);
+
+/** Counts a repeated presentation on its existing line, and moves that line to the end. */
+export function addCartEntry(cart: Cart, line: CartEntry): Cart {
+  const match = cart.lines.find((candidate) => canMergeLines(candidate, line));
+  const mergedLine = match && setLineQuantity(match, match.quantityMilli + line.quantityMilli);
+  if (mergedLine)
+    return { ...cart, lines: [...cart.lines.filter((other) => other !== match), mergedLine] };
+  if (cart.lines.length >= MAX_SALE_LINE_COUNT)
+    throw new AppError('cart_full', { parameters: { limit: MAX_SALE_LINE_COUNT } });
+  return { ...cart, lines: [...cart.lines, line] };
+}
+
+/** Replaces the line that has the same id, or adds `line` when there is none. */
+export function saveCartEntry(cart: Cart, line: CartEntry): Cart {
+  if (!cart.lines.some(({ id }) => id === line.id)) return addCartEntry(cart, line);
+  return { ...cart, lines: cart.lines.map((other) => (other.id === line.id ? line : other)) };
+}
+
+/** The sale's discount goes with the last line, so that the next customer does not inherit it. */
+export function removeCartEntry(cart: Cart, lineId: string): Cart {
+  const lines = cart.lines.filter(({ id }) => id !== lineId);
+  return { ...cart, lines, discount: lines.length > 0 ? cart.discount : null };
+}
+
+/** Returns `cart` itself when no line differs from the catalog. */
+export function repriceCart(cart: Cart, documents: DocumentReader): Cart {
+  const lines = cart.lines.map((line) => repriceLine(line, cart.customerId, documents));
+  return lines.every((line, index) => line === cart.lines[index]) ? cart : { ...cart, lines };
+}
+
+/** Applies the customer's prices, and drops any credit given to the previous customer. */
+export function assignCartCustomer(
+  cart: Cart,
+  customerId: string | null,
+  documents: DocumentReader,
+): Cart {
+  if (customerId === cart.customerId) return cart;
+  const payments = cart.payments.filter(({ method }) => method !== 'credit');
+  return repriceCart({ ...cart, customerId, payments }, documents);
+}
+
+/** After line discounts, and before the sale's. */
+export const calculateCartSubtotal = (cart: Cart) =>
+  sumCents(cart.lines.map(calculateCartEntryTotal));
+
+export const calculateSaleDiscount = (cart: Cart) =>
+  calculateDiscount(cart.discount, calculateCartSubtotal(cart));
+
+export function calculateCartTotal(cart: Cart): Cents {
+  const subtotalCents = calculateCartSubtotal(cart);
+  return toCents(subtotalCents - calculateDiscount(cart.discount, subtotalCents));
+}
+
+/** Spreads the sale's discount over the lines, so that profit, returns and tax stay exact. */
+export function getSaleLineInputs(cart: Cart): SaleLineInput[] {
+  const shares = allocateCents(
+    calculateSaleDiscount(cart),
+    cart.lines.map(calculateCartEntryTotal),
+  );
+  return cart.lines.map(({ id, discount, isOpenPrice, ...line }, index) => ({
+    ...line,
+    discountCents: sumCents([
+      calculateDiscount(discount, calculateLineSubtotal(line)),
+      shares[index] ?? 0,
+    ]),
+  }));
+}
+
+/** The base units of one product over all its lines. */
+export function getCartBaseQuantity(cart: Cart, productId: string | null): Milli {
+  return sumMilli(
+    cart.lines.filter((line) => line.productId === productId).map(calculateBaseQuantity),
+  );
+}

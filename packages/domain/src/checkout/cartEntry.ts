@@ -1,0 +1,165 @@
+import { z } from 'zod';
+
+import { calculateDiscount, discountSchema } from './discount';
+import { idSchema } from '../core/fieldSchemas';
+import {
+  calculateBaseQuantity,
+  calculateQuantityForAmount,
+  ONE_UNIT,
+  positiveQuantitySchema,
+  scaleInteger,
+  toCents,
+  toMilli,
+  type Cents,
+  type Milli,
+} from '../core/units';
+import { getUnitPrice } from '../customers/unitPrice';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import { calculateLineSubtotal } from '../sales/saleLines';
+import { DEFAULT_PRODUCT_DETAILS, type IdentifiedPresentation } from '../shapes/product';
+import { saleLineInputSchema } from '../shapes/saleLine';
+
+export const cartEntrySchema = saleLineInputSchema.omit({ discountCents: true }).extend({
+  id: idSchema,
+  discount: discountSchema.nullable(),
+  /** The cashier typed the price, so neither the catalog nor a price list changes it. */
+  isOpenPrice: z.boolean(),
+});
+export type CartEntry = z.infer<typeof cartEntrySchema>;
+
+const copyPresentation = (presentation: IdentifiedPresentation) => ({
+  presentationId: presentation.id,
+  presentationLabel: presentation.label,
+  presentationKind: presentation.kind,
+  factorMilli: presentation.factorMilli,
+});
+
+const copyProduct = (product: StoreDocument<'products'>) => ({
+  productId: product.id,
+  name: product.name,
+  baseUnit: product.baseUnit,
+  taxRate: product.taxRate,
+  iepsBasisPoints: product.iepsBasisPoints,
+  costVersionId: product.costVersionId,
+  tracksStock: product.tracksStock,
+});
+
+/** One unit of the presentation, at its shelf price. */
+export function buildProductLine(
+  id: string,
+  product: StoreDocument<'products'>,
+  presentation: IdentifiedPresentation,
+): CartEntry {
+  return {
+    ...copyProduct(product),
+    ...copyPresentation(presentation),
+    id,
+    quantityMilli: ONE_UNIT,
+    unitPriceCents: presentation.priceCents,
+    fixedAmountCents: null,
+    discount: null,
+    isOpenPrice: product.isOpenPrice,
+  };
+}
+
+/** One piece of something that is not in the catalog. */
+export function buildUnlistedLine(
+  line: Pick<CartEntry, 'id' | 'name' | 'presentationLabel' | 'unitPriceCents'>,
+): CartEntry {
+  return {
+    ...line,
+    productId: null,
+    presentationId: null,
+    presentationKind: 'piece',
+    baseUnit: 'piece',
+    factorMilli: ONE_UNIT,
+    quantityMilli: ONE_UNIT,
+    fixedAmountCents: null,
+    taxRate: DEFAULT_PRODUCT_DETAILS.taxRate,
+    iepsBasisPoints: 0,
+    costVersionId: null,
+    tracksStock: false,
+    discount: null,
+    isOpenPrice: true,
+  };
+}
+
+/** After the line's own discount, and before its share of the sale's. */
+export function calculateCartEntryTotal(line: CartEntry): Cents {
+  const subtotalCents = calculateLineSubtotal(line);
+  return toCents(subtotalCents - calculateDiscount(line.discount, subtotalCents));
+}
+
+/** Returns undefined when `quantityMilli` is not positive or is over the limit. */
+export function setLineQuantity(line: CartEntry, quantityMilli: number): CartEntry | undefined {
+  const quantity = positiveQuantitySchema.safeParse(quantityMilli);
+  return quantity.success
+    ? { ...line, quantityMilli: quantity.data, fixedAmountCents: null }
+    : undefined;
+}
+
+/** Sells the line by amount. Returns undefined when `amountCents` buys no valid quantity. */
+export function setLineAmount(line: CartEntry, amountCents: Cents): CartEntry | undefined {
+  const { unitPriceCents } = line;
+  if (unitPriceCents === 0) return undefined;
+  const sizedLine = setLineQuantity(
+    line,
+    calculateQuantityForAmount({ amountCents, unitPriceCents }),
+  );
+  return sizedLine && { ...sizedLine, fixedAmountCents: amountCents };
+}
+
+/** A line sold by amount keeps its weight at a new price, because the goods are already weighed. */
+export function setLinePrice(line: CartEntry, unitPriceCents: Cents): CartEntry {
+  return unitPriceCents === line.unitPriceCents
+    ? line
+    : { ...line, unitPriceCents, fixedAmountCents: null };
+}
+
+function convertQuantity(line: CartEntry, presentation: IdentifiedPresentation): Milli {
+  const baseMilli = calculateBaseQuantity(line);
+  if (presentation.kind === 'kilo')
+    return toMilli(Math.max(scaleInteger(baseMilli, ONE_UNIT, presentation.factorMilli), 1));
+  if (line.presentationKind !== 'kilo') return line.quantityMilli;
+  return toMilli(Math.max(scaleInteger(baseMilli, 1, presentation.factorMilli), 1) * ONE_UNIT);
+}
+
+/** Keeps the count between counted presentations, and the nearest weight to or from a weighed one. */
+export function setLinePresentation(
+  line: CartEntry,
+  presentation: IdentifiedPresentation,
+): CartEntry {
+  if (presentation.id === line.presentationId) return line;
+  return {
+    ...line,
+    ...copyPresentation(presentation),
+    quantityMilli: convertQuantity(line, presentation),
+    unitPriceCents: line.isOpenPrice ? line.unitPriceCents : presentation.priceCents,
+    fixedAmountCents: null,
+  };
+}
+
+/** Copies the current catalog and the customer's price into the line. Returns `line` itself when nothing differs. */
+export function repriceLine(
+  line: CartEntry,
+  customerId: string | null,
+  documents: DocumentReader,
+): CartEntry {
+  if (!line.productId || !line.presentationId) return line;
+  const product = documents.getDocument('products', line.productId);
+  const fields = product?.presentations[line.presentationId];
+  if (!product || !fields) return line;
+
+  const presentation = { ...fields, id: line.presentationId };
+  const copy = { ...copyProduct(product), ...copyPresentation(presentation) };
+  const isCurrent = Object.entries(copy).every(
+    ([key, value]) => line[key as keyof typeof copy] === value,
+  );
+  const currentLine = isCurrent ? line : { ...line, ...copy };
+  return line.isOpenPrice
+    ? currentLine
+    : setLinePrice(
+        currentLine,
+        getUnitPrice({ productId: product.id, presentation, customerId }, documents),
+      );
+}

@@ -1,0 +1,2 @@
+export * from './callable';
+export * from './itemType';

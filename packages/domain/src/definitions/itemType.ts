@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import type { AccessRule } from '../access/accessRule';
+import type { ErrorCode } from '../core/errorCodes';
+import type { DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import type { ReviewReason } from '../shapes/account';
+import type { Item } from '../shapes/item';
+
+/**
+ * The rules of one kind of outbox item. Each function is pure and must accept missing documents: a phone
+ * holds only what its member may read, and the server calls them repeatedly while it loads what they read.
+ */
+export interface ItemTypeDefinition<Payload = unknown> {
+  payloadSchema: z.ZodType<Payload>;
+  access: AccessRule;
+  /** Money has changed hands, so the server flags a failed access check instead of rejecting the item. */
+  recordsMoney?: true;
+  /** Runs on the phone before the item is queued, and on the server before it is applied. */
+  getRejection?(item: Item<Payload>, documents: DocumentReader): ErrorCode | undefined;
+  /** The money that the item moved, as an item of its own. The server applies it when it rejects the item. */
+  getMoneyItem?(item: Item<Payload>): Item | undefined;
+  /** Reasons for the owner to review an applied item. Runs on the server. */
+  getReviewReasons?(item: Item<Payload>, documents: DocumentReader): ReviewReason[];
+  /**
+   * Must not depend on whether the item is already applied: a phone can hold some of the changed
+   * documents before it hears the outcome.
+   */
+  getChanges(item: Item<Payload>, documents: DocumentReader): DocumentChange[];
+}
+
+export function defineItemType<Payload>(
+  definition: ItemTypeDefinition<Payload>,
+): ItemTypeDefinition<Payload> {
+  return definition;
+}

@@ -1,0 +1,4 @@
+export * from './changes';
+export * from './collections';
+export * from './types';
+export * from './upload';

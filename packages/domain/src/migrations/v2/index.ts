@@ -1,0 +1,4 @@
+import { salesMigration } from './sales';
+
+/** From format 1 to format 2, one entry for each area. */
+export const V2_MIGRATIONS = [salesMigration];

@@ -1,0 +1,4 @@
+export * from './callables';
+export * from './itemTypes';
+export * from './itemWrites';
+export * from './retention';

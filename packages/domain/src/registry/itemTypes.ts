@@ -1,0 +1,57 @@
+import type { z } from 'zod';
+
+import { accountItemTypes } from '../account';
+import { catalogItemTypes } from '../catalog';
+import { customerItemTypes } from '../customers';
+import type { ItemTypeDefinition } from '../definitions/itemType';
+import type { DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import { inventoryItemTypes } from '../inventory';
+import { invoiceItemTypes } from '../invoices';
+import { purchasingItemTypes } from '../purchasing';
+import { saleItemTypes } from '../sales';
+import { getItemType, type Item, type ItemHeader } from '../shapes/item';
+import { shiftItemTypes } from '../shifts';
+import { storefrontItemTypes } from '../storefront';
+import { terminalItemTypes } from '../terminals';
+
+/** Keyed by `<entity>.<op>`. */
+export const ITEM_TYPES = {
+  ...accountItemTypes,
+  ...catalogItemTypes,
+  ...customerItemTypes,
+  ...inventoryItemTypes,
+  ...invoiceItemTypes,
+  ...purchasingItemTypes,
+  ...saleItemTypes,
+  ...shiftItemTypes,
+  ...storefrontItemTypes,
+  ...terminalItemTypes,
+};
+
+export type ItemType = keyof typeof ITEM_TYPES;
+export type ItemPayload<Type extends ItemType> = z.output<
+  (typeof ITEM_TYPES)[Type]['payloadSchema']
+>;
+
+export function splitItemType(type: ItemType): Pick<ItemHeader, 'entity' | 'op'> {
+  const [entity, op] = type.split('.') as [string, ItemHeader['op']];
+  return { entity, op };
+}
+
+export function isItemOfType<Type extends ItemType>(
+  item: Item,
+  type: Type,
+): item is Item<ItemPayload<Type>> {
+  return getItemType(item) === type;
+}
+
+export function getItemTypeDefinition(item: ItemHeader): ItemTypeDefinition | undefined {
+  const definitions: Record<string, ItemTypeDefinition> = ITEM_TYPES;
+  return definitions[getItemType(item)];
+}
+
+/** `item.payload` has passed its schema. */
+export function getDocumentChanges(item: Item, documents: DocumentReader): DocumentChange[] {
+  return getItemTypeDefinition(item)?.getChanges(item, documents) ?? [];
+}

@@ -1,0 +1,66 @@
+import type { PaymentMethod } from './payments';
+import type { Cents } from '../core/units';
+
+export interface CustomerTaxDetails {
+  rfc: string;
+  legalName: string;
+  taxRegime: string;
+  zip: string;
+  cfdiUse: string;
+}
+
+export interface Customer {
+  name: string;
+  phoneNumber: string | null;
+  priceListId: string | null;
+  creditLimitCents: Cents;
+  /** The debt carried over from before the app. Absent until the owner enters one. */
+  openingBalanceCents?: Cents;
+  taxDetails: CustomerTaxDetails | null;
+  isArchived: boolean;
+}
+
+/** Keyed by customer id. A customer without this document owes nothing. */
+export interface Balance {
+  balanceCents: Cents;
+}
+
+/** Keyed by outbox item id. */
+export interface CreditMovement {
+  customerId: string;
+  memberId: string;
+  /** A `void` reverses a sale (`saleId`) or a payment (`paymentId`). */
+  type: 'opening' | 'openingCorrection' | 'charge' | 'payment' | 'void' | 'return';
+  /** Positive when the customer owes more. */
+  deltaCents: Cents;
+  saleId?: string;
+  receiptNumber?: string;
+  paymentId?: string;
+  /** Set on a payment and on its void. */
+  method?: PaymentMethod;
+  /** Set on a payment, and on its void when a shift paid it, like `isLate`. */
+  shiftId?: string;
+  isLate?: boolean;
+  /** Set on a payment once it is voided. */
+  isVoided?: true;
+}
+
+export interface PriceList {
+  name: string;
+}
+
+/** One product's prices on one list, keyed by `getListPriceId`. */
+export interface ListPrice {
+  priceListId: string;
+  productId: string;
+  /** By presentation id. */
+  pricesCents: Record<string, Cents>;
+}
+
+export interface CustomerDocuments {
+  customers: Customer;
+  balances: Balance;
+  creditMovements: CreditMovement;
+  priceLists: PriceList;
+  listPrices: ListPrice;
+}

@@ -1,0 +1,24 @@
+import type { BaseUnit } from './product';
+import type { ErrorCode } from '../core/errorCodes';
+import type { Milli } from '../core/units';
+
+export type NotificationEvent =
+  | {
+      type: 'lowStock';
+      productId: string;
+      productName: string;
+      baseUnit: BaseUnit;
+      quantityMilli: Milli;
+    }
+  | { type: 'itemRejected'; itemType: string; rejection: ErrorCode }
+  | { type: 'orderReceived'; purchaseOrderId: string; supplierName: string | null };
+
+export interface Notification {
+  /** The recipient. */
+  memberId: string;
+  event: NotificationEvent;
+}
+
+export interface NotificationDocuments {
+  notifications: Notification;
+}

@@ -1,0 +1,85 @@
+import type { CentsByMethod, SalePayment } from './payments';
+import type { SaleLine } from './saleLine';
+import type { Cents, Milli } from '../core/units';
+
+export interface Sale {
+  receiptNumber: string;
+  businessDate: string;
+  shiftId: string;
+  memberId: string;
+  customerId: string | null;
+  lines: SaleLine[];
+  payments: SalePayment[];
+  /** Before discounts. */
+  subtotalCents: Cents;
+  totalCents: Cents;
+  /** What returns have paid back so far. A void does not change it. */
+  refundedCents: Cents;
+  /** What returns and the void have paid back, by the method of the refund. */
+  refunds: CentsByMethod;
+  status: 'completed' | 'voided';
+  /** The void's part of `refunds`. Null until the sale is voided. */
+  voidRefunds: CentsByMethod | null;
+  /** The live invoice that includes this sale. */
+  invoiceId: string | null;
+  /** Arrived after the shift closed, so the shift's totals exclude it. */
+  isLate: boolean;
+}
+
+/** Keyed by sale id. */
+export interface SaleCost {
+  /** By line index. 0 for a line without a cost. */
+  lineCostsCents: Cents[];
+}
+
+export interface ReturnLine {
+  /** The index in the sale's `lines`. */
+  lineIndex: number;
+  quantityMilli: Milli;
+  refundCents: Cents;
+  /** The goods cannot be sold again, so they do not return to stock. */
+  isWaste?: true;
+}
+
+/** A partial return, or the void of whatever was not yet returned. A void is keyed by the sale id. */
+export interface SaleReturn {
+  type: 'return' | 'void';
+  saleId: string;
+  receiptNumber: string;
+  memberId: string;
+  /** The shift that paid the refund. Null when no cash was refunded and the author had no open shift. */
+  shiftId: string | null;
+  lines: ReturnLine[];
+  refunds: CentsByMethod;
+  /** In an exchange, the id that the replacement sale gets when it is paid. */
+  exchangeSaleId?: string;
+  /** Arrived after the shift closed, so the shift's totals exclude it. */
+  isLate: boolean;
+}
+
+export interface ProductSalesTotals {
+  baseQuantityMilli: Milli;
+  revenueCents: Cents;
+}
+
+/**
+ * One member's sales in one hour, net of their voids and returns, keyed `<businessDate>_<memberId>_<hour>`.
+ * Reports read only these.
+ */
+export interface SalesSummary {
+  businessDate: string;
+  /** The store's local hour, `00` to `23`. */
+  hour: string;
+  memberId: string;
+  saleCount: number;
+  costCents: Cents;
+  revenue: CentsByMethod;
+  products: Record<string, ProductSalesTotals>;
+}
+
+export interface SaleDocuments {
+  sales: Sale;
+  saleCosts: SaleCost;
+  saleReturns: SaleReturn;
+  salesSummaries: SalesSummary;
+}

@@ -1,0 +1,111 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Icon } from '@/components/atoms/Icon';
+import { IconTile } from '@/components/atoms/IconTile';
+import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Notice } from '@/components/molecules/Notice';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { SelectField } from '@/components/organisms/SelectField';
+import { Screen } from '@/components/templates/Screen';
+import { useDataExport, type ExportKind } from '@/hooks/importExport/useDataExport';
+import { useAction } from '@/hooks/useAction';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsCopyIncomplete, useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
+
+import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
+
+const KINDS = [
+  { kind: 'products', icon: 'tag-outline', tone: 'info' },
+  { kind: 'sales', icon: 'receipt-text-outline', tone: 'accent' },
+  { kind: 'customers', icon: 'account-multiple-outline', tone: 'success' },
+  { kind: 'closes', icon: 'cash-register', tone: 'warning' },
+] as const;
+
+/** Five years, for which SAT requires records. */
+const MONTH_COUNT = 60;
+
+export function DataExportScreen() {
+  const { t } = useTranslation();
+  const { getToday, formatDate } = useFormat();
+  const isOnline = useIsOnline();
+  const isLoading = useIsLoadingDocuments();
+  const isCopyIncomplete = useIsCopyIncomplete();
+  const [selectedKind, setSelectedKind] = useState<ExportKind>('products');
+  const [month, setMonth] = useState(getToday().slice(0, 7));
+  const { shareExport, isMonthCached } = useDataExport(month);
+  const share = useAction(shareExport);
+  const needsConnection = selectedKind === 'sales' && !isMonthCached && !isOnline;
+
+  const monthChoices = Array.from({ length: MONTH_COUNT }, (_, monthCount) => {
+    const value = format(subMonths(parseISO(getToday()), monthCount), 'yyyy-MM');
+    const label = formatDate(`${value}-01`, 'LLLL yyyy');
+    return { value, label: label.charAt(0).toUpperCase() + label.slice(1) };
+  });
+
+  return (
+    <Screen
+      title={t('navigation.routes.DataExport')}
+      footer={
+        <>
+          <IncompleteCopyNotice />
+          {needsConnection && (
+            <Notice
+              tone="warning"
+              icon="cloud-off-outline"
+              title={t('common.requiresConnection')}
+              message={t('importExport.export.oldMonth')}
+            />
+          )}
+          <Button
+            icon="share-variant-outline"
+            label={t('importExport.export.share')}
+            isLoading={share.isRunning || isLoading}
+            disabled={needsConnection || isCopyIncomplete}
+            onPress={() => void share.run(selectedKind)}
+          />
+        </>
+      }
+    >
+      <Text color="secondary">{t('importExport.export.hint')}</Text>
+      <RowGroup>
+        {KINDS.map(({ kind, icon, tone }) => (
+          <Touchable
+            key={kind}
+            role="radio"
+            aria-label={t(`importExport.export.kinds.${kind}.title`)}
+            aria-checked={kind === selectedKind}
+            onPress={() => setSelectedKind(kind)}
+          >
+            <ListRow
+              title={t(`importExport.export.kinds.${kind}.title`)}
+              subtitle={t(`importExport.export.kinds.${kind}.hint`)}
+              leading={<IconTile icon={icon} tone={tone} />}
+              trailing={
+                kind === selectedKind ? (
+                  <Icon name="radiobox-marked" color="primary" />
+                ) : (
+                  <Icon name="radiobox-blank" color="secondary" />
+                )
+              }
+            />
+          </Touchable>
+        ))}
+      </RowGroup>
+      {selectedKind === 'sales' && (
+        <SelectField
+          label={t('importExport.export.month')}
+          choices={monthChoices}
+          value={month}
+          onChange={setMonth}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,113 @@
+import { screen } from '@testing-library/react-native';
+
+import { MemoryStore } from '@dev/memory/MemoryStore';
+import { createPickedFile } from '@test/pickedFile';
+import { openMenuEntry, openTab, press, renderApp } from '@test/renderApp';
+
+// Hermes has no Buffer. The parsers look for one as they load, and then take Expo's TextDecoder for Node's.
+beforeAll(() => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  require('@/store/importExport/readSpreadsheet');
+  globalThis.Buffer = Buffer;
+});
+
+function buildWorkbook(rows) {
+  const { utils, write } = require('@e965/xlsx');
+  const workbook = utils.book_new(utils.aoa_to_sheet(rows));
+  return write(workbook, { type: 'array', bookType: 'xlsx', compression: true });
+}
+
+async function pickFile(content, options) {
+  const app = await renderApp({ store: new MemoryStore({ plan: 'free' }), ...options });
+  app.phone.pickedFile = createPickedFile(content);
+  await openTab('Productos');
+  await press('Importar archivo');
+  await press('Elegir archivo');
+  return app;
+}
+
+describe('import', () => {
+  test('works offline on the Free plan', async () => {
+    await pickFile('Nombre,Precio\nSal,9\nPan,3', { isConnected: false });
+    await press('Importar 2 productos');
+    await press('Listo');
+
+    expect(await screen.findByLabelText('Buscar en 2 productos')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Windows-1252', () => Buffer.from('Nombre;Precio\nPiña;26,50', 'latin1')],
+    ['UTF-16', () => Buffer.from('\ufeffNombre\tPrecio\nPiña\t26.50', 'utf16le')],
+    [
+      '.xlsx',
+      () =>
+        buildWorkbook([
+          ['Nombre', 'Precio'],
+          ['Piña', 26.5],
+        ]),
+    ],
+  ])('reads %s with the TextDecoder that the phone has', async (_, buildContent) => {
+    await pickFile(buildContent());
+
+    expect(await screen.findByText('Piña')).toBeOnTheScreen();
+  });
+
+  test('lists a skipped row with its number and cause', async () => {
+    await pickFile('Código,Nombre,Precio\n1,Sal,9\n7.50106E+12,Atún,19');
+    await press('Ver por qué');
+
+    expect(screen.getByText('Fila 3 · Atún')).toBeOnTheScreen();
+    expect(screen.getByText(/Excel redondeó el código a «7.50106E\+12»/)).toBeOnTheScreen();
+  });
+
+  test('takes a column that the owner chooses', async () => {
+    const { store } = await pickFile('Mercancía,Precio,Existencia\nSal,9,4');
+    await press(/^Nombre/);
+    await press(/^Mercancía/);
+    await press('Revisar productos');
+    await press('Importar 1 producto');
+
+    expect(store.getDocuments('products')).toMatchObject([{ name: 'Sal' }]);
+  });
+
+  test('Back returns from the columns to the preview', async () => {
+    await pickFile('Nombre,Precio\nSal,9');
+    await press('Columnas');
+    await press('Atrás');
+
+    expect(await screen.findByRole('button', { name: 'Importar 1 producto' })).toBeOnTheScreen();
+  });
+
+  test('says why a file is refused', async () => {
+    await pickFile('Nombre,Precio\n');
+
+    expect(await screen.findByText('El archivo no tiene filas de productos.')).toBeOnTheScreen();
+  });
+
+  test('a failed save is shown and can be repeated', async () => {
+    const { phone } = await pickFile('Nombre,Precio\nSal,9\nPan,3');
+    jest.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    await press('Importar 2 productos');
+
+    expect(await screen.findByText(/No se pudo guardar en el teléfono/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Importar 2 productos' })).toBeOnTheScreen();
+  });
+});
+
+describe('export', () => {
+  test('shares the chosen data as a CSV file', async () => {
+    const store = new MemoryStore();
+    store.addCustomer({ name: 'Doña Mari' });
+    const { phone } = await renderApp({ store });
+    await openMenuEntry(/^Exportar datos/);
+    await press('Clientes', 'radio');
+    await press('Compartir archivo');
+
+    expect(phone.sharedItems[0].value).toEqual({
+      fileName: expect.stringMatching(/^clientes-.*\.csv$/),
+      mimeType: 'text/csv',
+      content: expect.stringContaining('Doña Mari'),
+    });
+  });
+});

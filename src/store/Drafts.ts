@@ -1,0 +1,35 @@
+import { SCHEMA_VERSION, upgradeDraft } from '@marchante/domain';
+import type { z } from 'zod';
+
+import type { KeyValueStorage } from '@/services/storage/types';
+import { runStorageWrite, writeStoredValue } from '@/sync/storage';
+
+/** One member's work in progress on this phone, such as the cart. Each draft has a name and a schema. */
+export class Drafts {
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly prefix: string,
+    private readonly reportUnreadable: () => void,
+  ) {}
+
+  /** Upgrades and validates the draft. An unreadable one is reported, and copied before a save replaces it. */
+  async read<Draft>(name: string, schema: z.ZodType<Draft>): Promise<Draft | undefined> {
+    const key = this.prefix + name;
+    let text: string | null = null;
+    try {
+      text = await this.storage.getItem(key);
+      const stored = JSON.parse(text ?? 'null');
+      return stored === null ? undefined : schema.parse(upgradeDraft(name, stored));
+    } catch {
+      this.reportUnreadable();
+      if (text !== null) await runStorageWrite(this.storage.setItem(`${key}.unreadable`, text));
+      return undefined;
+    }
+  }
+
+  /** Null clears the draft. Rejects with `storage_failed`. */
+  write(name: string, draft: object | null): Promise<void> {
+    const value = draft && { ...draft, schemaVersion: SCHEMA_VERSION };
+    return writeStoredValue(this.storage, this.prefix + name, value);
+  }
+}

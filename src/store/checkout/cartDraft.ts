@@ -1,0 +1,52 @@
+import { cartSchema, isItemOfType, timestampSchema, type Cart } from '@marchante/domain';
+import { z } from 'zod';
+
+import type { Workspace } from '../Workspace';
+
+const DRAFT_NAME = 'carts';
+
+const heldCartSchema = z.object({ cart: cartSchema, heldAtMs: timestampSchema });
+export type HeldCart = z.infer<typeof heldCartSchema>;
+
+// One key holds all carts, so that a crash cannot leave a cart both current and held.
+const cartDraftSchema = z.object({
+  cart: cartSchema,
+  heldCarts: z.array(heldCartSchema),
+  /** Saved before the sale is submitted. After a crash, it means that the sale may already exist. */
+  isCommitting: z.boolean(),
+});
+export type CartDraft = z.infer<typeof cartDraftSchema>;
+
+export function writeCartDraft(workspace: Workspace, draft: CartDraft): Promise<void> {
+  return workspace.drafts.write(DRAFT_NAME, draft);
+}
+
+function waitUntilCacheLoaded({ engine }: Workspace): Promise<void> {
+  return new Promise((resolve) => {
+    if (engine.status.getState().isCacheLoaded) return resolve();
+    const unsubscribe = engine.status.subscribe(({ isCacheLoaded }) => {
+      if (!isCacheLoaded) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
+
+async function isSaleCommitted(workspace: Workspace, saleId: string): Promise<boolean> {
+  // A rejected sale is in the outbox only, and a confirmed one is in the `sales` cache only.
+  for (const item of workspace.outbox.getItems())
+    if (isItemOfType(item, 'sale.create') && item.entityId === saleId) return true;
+  await waitUntilCacheLoaded(workspace);
+  return workspace.documents.getDocument('sales', saleId) !== undefined;
+}
+
+/** Returns the stored draft, with `emptyCart` in place of a cart whose sale was committed. */
+export async function readCartDraft(
+  workspace: Workspace,
+  emptyCart: Cart,
+): Promise<CartDraft | undefined> {
+  const draft = await workspace.drafts.read(DRAFT_NAME, cartDraftSchema);
+  if (!draft?.isCommitting) return draft;
+  const isCommitted = await isSaleCommitted(workspace, draft.cart.saleId);
+  return { ...draft, cart: isCommitted ? emptyCart : draft.cart, isCommitting: false };
+}

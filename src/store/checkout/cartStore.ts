@@ -1,0 +1,140 @@
+import {
+  AppError,
+  assertCreditAvailable,
+  assignCartCustomer,
+  createEmptyCart,
+  getSaleLineInputs,
+  isCartEmpty,
+  repriceCart,
+  repriceLine,
+  saveCartEntry,
+  type Cart,
+  type CartEntry,
+  type SalePayment,
+} from '@marchante/domain';
+import { createStore } from 'zustand/vanilla';
+
+import { readCartDraft, writeCartDraft, type CartDraft, type HeldCart } from './cartDraft';
+import type { Workspace } from '../Workspace';
+
+const MAX_HELD_CART_COUNT = 20;
+
+export interface CartState extends CartDraft {
+  /** False until the stored carts have been read. */
+  isLoaded: boolean;
+  /** The latest change is in memory only. */
+  hasSaveFailed: boolean;
+  lastSaleId: string | null;
+  updateCart(update: (cart: Cart) => Cart): void;
+  /** Adds or replaces a line, at the price for the cart's customer. */
+  saveLine(line: CartEntry): void;
+  setCustomer(customerId: string | null): void;
+  /** Follows the catalog's prices, until the first payment fixes them. */
+  refreshPrices(): void;
+  /** Starts a new sale with an empty cart. */
+  clearCart(): void;
+  holdCart(): void;
+  /** Makes `cart`, a held or just cleared one, the current cart. A sale in progress goes on hold. */
+  resumeCart(cart: Cart): void;
+  /** Saves the sale and empties the cart. Rejects with an AppError, and then the cart is unchanged. */
+  commitSale(shiftId: string, payments: SalePayment[]): Promise<void>;
+}
+
+/** The member's current and held carts. Every change is saved, so they survive a restart. */
+export function createCartStore(workspace: Workspace) {
+  const { documents, clock } = workspace;
+  const createCart = () => createEmptyCart(workspace.services.device.createId());
+
+  async function saveDraft(fields: Partial<CartDraft>): Promise<void> {
+    store.setState(fields);
+    const { cart, heldCarts, isCommitting } = store.getState();
+    await writeCartDraft(workspace, { cart, heldCarts, isCommitting });
+  }
+
+  function updateDraft(fields: Partial<CartDraft>): void {
+    const reportSave = (hasSaveFailed: boolean) => {
+      if (hasSaveFailed !== store.getState().hasSaveFailed) store.setState({ hasSaveFailed });
+    };
+    saveDraft(fields).then(
+      () => reportSave(false),
+      () => reportSave(true),
+    );
+  }
+
+  function updateCart(update: (cart: Cart) => Cart): void {
+    const { cart, isLoaded } = store.getState();
+    // Saving now would overwrite the stored carts.
+    if (!isLoaded) return void loading.then(() => updateCart(update));
+    const updatedCart = update(cart);
+    if (updatedCart !== cart) updateDraft({ cart: updatedCart });
+  }
+
+  function getHeldCartsWithCurrent(): HeldCart[] {
+    const { cart, heldCarts } = store.getState();
+    return isCartEmpty(cart) ? heldCarts : [...heldCarts, { cart, heldAtMs: clock.getTimeMs() }];
+  }
+
+  const refreshCartPrices = (cart: Cart) =>
+    cart.payments.length > 0 ? cart : repriceCart(cart, documents);
+
+  const store = createStore<CartState>((set, get) => ({
+    cart: createCart(),
+    heldCarts: [],
+    isCommitting: false,
+    isLoaded: false,
+    hasSaveFailed: false,
+    lastSaleId: null,
+
+    updateCart,
+    saveLine: (line) =>
+      updateCart((cart) => saveCartEntry(cart, repriceLine(line, cart.customerId, documents))),
+    setCustomer: (customerId) =>
+      updateCart((cart) => assignCartCustomer(cart, customerId, documents)),
+    refreshPrices: () => updateCart(refreshCartPrices),
+    clearCart: () => updateCart(createCart),
+
+    holdCart() {
+      if (get().heldCarts.length >= MAX_HELD_CART_COUNT)
+        throw new AppError('held_carts_full', { parameters: { limit: MAX_HELD_CART_COUNT } });
+      updateDraft({ cart: createCart(), heldCarts: getHeldCartsWithCurrent() });
+    },
+
+    resumeCart(cart) {
+      updateDraft({
+        cart: refreshCartPrices(cart),
+        heldCarts: getHeldCartsWithCurrent().filter((held) => held.cart.saleId !== cart.saleId),
+      });
+    },
+
+    async commitSale(shiftId, payments) {
+      const { cart } = get();
+      assertCreditAvailable(cart, documents);
+      try {
+        await saveDraft({ isCommitting: true });
+        await workspace.submit('sale.create', cart.saleId, {
+          receiptNumber: workspace.getNextReceiptNumber(),
+          shiftId,
+          customerId: cart.customerId,
+          lines: getSaleLineInputs(cart),
+          payments,
+        });
+      } catch (error) {
+        updateDraft({ isCommitting: false });
+        throw error;
+      }
+      set({ lastSaleId: cart.saleId });
+      updateDraft({ cart: createCart(), isCommitting: false });
+    },
+  }));
+
+  // An unreadable draft must not stop the shop from selling.
+  const loading = readCartDraft(workspace, createCart())
+    .catch(() => undefined)
+    .then((draft) => {
+      // Saved again at once, because a committed sale eventually leaves the cache.
+      if (draft) updateDraft(draft);
+      store.setState({ isLoaded: true });
+    });
+
+  return store;
+}

@@ -1,0 +1,111 @@
+import {
+  AppError,
+  formatMoneyInput,
+  formatQuantityInput,
+  getBusinessDate,
+  getLocalDateTime,
+  type StoreDocument,
+} from '@marchante/domain';
+import type { TFunction } from 'i18next';
+
+import { formatCsv } from './csv';
+import type { Workspace } from '../Workspace';
+
+type Sale = StoreDocument<'sales'>;
+
+const PAGE_SIZE = 500;
+
+/** Whether the phone keeps every sale of `month`, which is `YYYY-MM`. */
+export function isMonthCached(workspace: Workspace, month: string): boolean {
+  const { timezone } = workspace.getProfile();
+  const { engine } = workspace;
+  // The oldest cached day can be incomplete.
+  const oldestDate = getBusinessDate({ timestampMs: engine.getHistoryStartMs('sales'), timezone });
+  return engine.status.getState().hasDownloaded && `${month}-01` > oldestDate;
+}
+
+async function fetchSales({ backend, engine }: Workspace, month: string): Promise<Sale[]> {
+  if (!engine.status.getState().isConnected) throw new AppError('offline');
+  const sales: Sale[] = [];
+  let page: Sale[];
+  do {
+    const lastSale = sales.at(-1);
+    page = await backend.queryDocuments({
+      collection: 'sales',
+      filters: [
+        ['businessDate', '>=', `${month}-01`],
+        ['businessDate', '<=', `${month}-31`],
+      ],
+      orderBy: ['businessDate', 'asc'],
+      startAfter: lastSale && [lastSale.businessDate, lastSale.id],
+      limit: PAGE_SIZE,
+    });
+    sales.push(...page);
+  } while (page.length === PAGE_SIZE);
+  return sales;
+}
+
+async function loadSales(workspace: Workspace, month: string): Promise<Sale[]> {
+  const fetchedSales = isMonthCached(workspace, month) ? [] : await fetchSales(workspace, month);
+  // The phone's copies come last and win, because they include its queued changes.
+  const salesById = new Map(
+    [...fetchedSales, ...workspace.documents.getDocuments('sales')].map((sale) => [sale.id, sale]),
+  );
+  return [...salesById.values()]
+    .filter((sale) => sale.businessDate.startsWith(month))
+    .sort((first, second) => first.createdAtMs - second.createdAtMs);
+}
+
+/** One row per sale line. The sale's own amounts stand on its first row only, so that columns can be summed. */
+export async function exportSales(
+  workspace: Workspace,
+  t: TFunction,
+  month: string,
+): Promise<string> {
+  const { documents } = workspace;
+  const { timezone } = workspace.getProfile();
+  const records = (await loadSales(workspace, month)).flatMap((sale) => {
+    const time = getLocalDateTime({ timestampMs: sale.createdAtMs, timezone }).slice(11, 16);
+    return sale.lines.map((line, index) => ({ sale, line, time, isFirstRow: index === 0 }));
+  });
+
+  const formatPayments = ({ payments }: Sale) =>
+    payments
+      .map(
+        ({ method, amountCents }) =>
+          `${t(`common.paymentMethods.${method}`)} ${formatMoneyInput(amountCents)}`,
+      )
+      .join(' + ');
+  const getNetCents = (sale: Sale) =>
+    sale.status === 'voided' ? 0 : sale.totalCents - sale.refundedCents;
+
+  const headers = t('importExport.export.saleColumns', { returnObjects: true });
+  return formatCsv(records, [
+    [headers.receiptNumber, ({ sale }) => sale.receiptNumber],
+    [headers.date, ({ sale }) => sale.businessDate],
+    [headers.time, ({ time }) => time],
+    [headers.status, ({ sale }) => t(`importExport.export.saleStatuses.${sale.status}`)],
+    [headers.member, ({ sale }) => documents.getDocument('members', sale.memberId)?.displayName],
+    [
+      headers.customer,
+      ({ sale }) => sale.customerId && documents.getDocument('customers', sale.customerId)?.name,
+    ],
+    [headers.product, ({ line }) => line.name],
+    [headers.presentation, ({ line }) => line.presentationLabel],
+    [headers.quantity, ({ line }) => formatQuantityInput(line.quantityMilli)],
+    [headers.unitPrice, ({ line }) => formatMoneyInput(line.unitPriceCents)],
+    [headers.discount, ({ line }) => formatMoneyInput(line.discountCents)],
+    [headers.lineTotal, ({ line }) => formatMoneyInput(line.totalCents)],
+    [headers.taxRate, ({ line }) => t(`catalog.taxRates.${line.taxRate}`)],
+    [headers.returnedQuantity, ({ line }) => formatQuantityInput(line.returnedMilli)],
+    [
+      headers.saleTotal,
+      ({ sale, isFirstRow }) => (isFirstRow ? formatMoneyInput(sale.totalCents) : null),
+    ],
+    [
+      headers.netTotal,
+      ({ sale, isFirstRow }) => (isFirstRow ? formatMoneyInput(getNetCents(sale)) : null),
+    ],
+    [headers.payments, ({ sale, isFirstRow }) => (isFirstRow ? formatPayments(sale) : null)],
+  ]);
+}
