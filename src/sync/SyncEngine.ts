@@ -140,6 +140,8 @@ export class SyncEngine {
       createdAtMs: clock.getTimeMs(),
     };
     return outbox.append(draft, (item) => {
+      const phoneRejection = definition.getPhoneRejection?.(item, this.documents);
+      if (phoneRejection) throw phoneRejection;
       const rejection = fitsInUpload(item)
         ? definition.getRejection?.(item, this.documents)
         : 'item_too_large';

@@ -20,6 +20,7 @@ import {
   type ItemTransaction,
   type StoredOutcome,
 } from './itemDatabase';
+import { correctItemTime } from './itemTime';
 import { TransactionReader } from './TransactionReader';
 
 const INVALID_ITEM: StoredOutcome = { rejection: 'invalid_item', changedDocuments: [] };
@@ -69,6 +70,7 @@ async function applyItem(database: ItemDatabase, item: Item): Promise<StoredOutc
         collection,
         id: document.id,
         version: document.version,
+        ...('memberId' in document && { memberId: document.memberId }),
       }));
       transaction.write(outcomeId, { rejection, changedDocuments }, writes);
       return { rejection, changedDocuments };
@@ -96,15 +98,11 @@ export async function applyUpload(
     // Later items wait too, because `appliedSequences` relies on their order.
     if (envelope.schemaVersion > SCHEMA_VERSION) break;
 
-    // A phone whose clock runs ahead cannot date an item in the future. Adding the index keeps the items' order.
-    const latestTimeMs = receivedAtMs + index;
+    // Adding the index keeps the order of items whose times are corrected.
     const item = itemSchema.safeParse(envelope).data;
     const outcome =
       item?.authorId === upload.authorId
-        ? await applyItem(database, {
-            ...item,
-            createdAtMs: Math.min(item.createdAtMs, latestTimeMs),
-          })
+        ? await applyItem(database, correctItemTime(item, receivedAtMs + index))
         : INVALID_ITEM;
 
     outcomes.push({ itemId: envelope.id, rejection: outcome.rejection });

@@ -99,6 +99,8 @@ export const common: typeof spanish = {
     offline: 'Requires connection. Try again when the signal returns.',
     timeout: 'The connection is too slow. Try again.',
     server_unreachable: 'The server did not answer. Check your connection and try again.',
+    server_failed: 'Our server failed. Your signal is not the cause; try again in a moment.',
+    item_failed: 'The server could not save this change after several attempts.',
     session_expired: 'Your session expired. Sign in again; your changes are still saved.',
     storage_failed: 'Could not save on the phone. Free some space and try again.',
     invalid_input: 'Check this value.',

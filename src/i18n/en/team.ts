@@ -137,6 +137,7 @@ export const team: typeof spanish = {
       price_mismatch: 'A price differs from the catalog.',
       factor_mismatch: 'A presentation’s size differs from the catalog.',
       discount_not_permitted: 'A discount was given without permission.',
+      time_corrected: 'The phone’s date was ahead. It was saved with its time of arrival.',
       terminal_charge_mismatch: 'The terminal payment matches no approved charge.',
     },
   },

@@ -97,6 +97,8 @@ export const common = {
     offline: 'Requiere conexión. Inténtalo cuando vuelva la señal.',
     timeout: 'La conexión está muy lenta. Inténtalo de nuevo.',
     server_unreachable: 'No hay respuesta del servidor. Revisa tu conexión e inténtalo de nuevo.',
+    server_failed: 'Nuestro servidor tuvo una falla. No es tu señal; inténtalo en un momento.',
+    item_failed: 'El servidor no pudo guardar este cambio después de varios intentos.',
     session_expired: 'Tu sesión venció. Vuelve a entrar; tus cambios siguen guardados.',
     storage_failed: 'No se pudo guardar en el teléfono. Libera espacio e inténtalo de nuevo.',
     invalid_input: 'Revisa este dato.',

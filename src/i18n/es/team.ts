@@ -134,6 +134,7 @@ export const team = {
       price_mismatch: 'Se cobró un precio distinto al del catálogo.',
       factor_mismatch: 'El contenido de una presentación no coincide con el catálogo.',
       discount_not_permitted: 'Lleva un descuento dado sin permiso.',
+      time_corrected: 'El teléfono tenía la fecha adelantada. Se guardó con la hora en que llegó.',
       terminal_charge_mismatch: 'El pago con terminal no coincide con un cobro aprobado.',
     },
   },

@@ -8,6 +8,8 @@ type CommonErrorCode =
   | 'offline'
   | 'timeout'
   | 'server_unreachable'
+  | 'server_failed'
+  | 'item_failed'
   | 'session_expired'
   | 'storage_failed'
   | 'invalid_input'

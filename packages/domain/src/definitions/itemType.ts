@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { AccessRule } from '../access/accessRule';
 import type { ErrorCode } from '../core/errorCodes';
+import type { AppError } from '../core/errors';
 import type { DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { ReviewReason } from '../shapes/account';
@@ -16,6 +17,12 @@ export interface ItemTypeDefinition<Payload = unknown> {
   access: AccessRule;
   /** Money has changed hands, so the server flags a failed access check instead of rejecting the item. */
   recordsMoney?: true;
+  /** The payload holds the phone's next receipt number, which submitting the item uses up. */
+  takesReceiptNumber?: true;
+  /** Thousands can be queued, and a scan needs none of them, so a launch may apply them after its first screen. */
+  isDeferredAtLaunch?: true;
+  /** Refuses the action before it happens. Runs only on the phone, before `getRejection`. */
+  getPhoneRejection?(item: Item<Payload>, documents: DocumentReader): AppError | undefined;
   /** Runs on the phone before the item is queued, and on the server before it is applied. */
   getRejection?(item: Item<Payload>, documents: DocumentReader): ErrorCode | undefined;
   /** The money that the item moved, as an item of its own. The server applies it when it rejects the item. */

@@ -14,6 +14,8 @@ export interface Upload {
 
 export interface DocumentVersion extends DocumentKey {
   version: number;
+  /** The document's `memberId`, which tells a member who reads only their own whether to request it. */
+  memberId?: string;
 }
 
 export interface ItemOutcome {
@@ -22,8 +24,10 @@ export interface ItemOutcome {
   rejection: ErrorCode | null;
 }
 
-/** Items without an outcome have a schemaVersion that the server does not know, or follow one that has. */
+/** The items without an outcome start at `failedItemId`, or at a schemaVersion that the server does not know. */
 export interface UploadResult {
   outcomes: ItemOutcome[];
   changedDocuments: DocumentVersion[];
+  /** The item that failed on the server this time. The phone sends it again. */
+  failedItemId?: string;
 }

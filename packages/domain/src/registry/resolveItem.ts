@@ -60,7 +60,8 @@ export function resolveItem(item: Item, documents: DocumentReader): ItemResoluti
   if (rejection)
     return { rejection, changes: moneyItem ? resolveItem(moneyItem, documents).changes : [] };
 
-  const reasons = denial ? [denial, ...reviewReasons] : reviewReasons;
+  const reasons: ReviewReason[] = denial ? [denial, ...reviewReasons] : [...reviewReasons];
+  if (item.isTimeCorrected) reasons.push('time_corrected');
   return {
     rejection: null,
     changes: reasons.length > 0 ? [...changes, createReviewFlag(item, reasons)] : changes,

@@ -65,6 +65,8 @@ export const saleCreate = defineItemType({
   payloadSchema: saleInputSchema,
   access: { permission: 'sell' },
   recordsMoney: true,
+  takesReceiptNumber: true,
+  isDeferredAtLaunch: true,
 
   getRejection(item, documents) {
     const { shiftId, customerId, lines, payments } = item.payload;

@@ -77,6 +77,7 @@ export interface Phone {
 
 export type ReviewReason =
   | AccessDenial
+  | 'time_corrected'
   | 'over_credit_limit'
   | 'payment_over_balance'
   | 'missing_customer'

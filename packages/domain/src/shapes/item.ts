@@ -12,16 +12,24 @@ const itemHeaderSchema = z.object({
   sequence: z.int().min(1),
   schemaVersion: z.int(),
   createdAtMs: timestampSchema,
+  /** The phone's own time, when it seemed too far ahead and `createdAtMs` is an estimate. */
+  doubtedTimeMs: timestampSchema.optional(),
+  /** In the retry of a rejected item, the id of its first attempt. */
+  originalId: idSchema.optional(),
 });
 export type ItemHeader = z.infer<typeof itemHeaderSchema>;
 
 export const getItemType = (item: Pick<ItemHeader, 'entity' | 'op'>) => `${item.entity}.${item.op}`;
+
+export const getOriginalId = (item: ItemHeader) => item.originalId ?? item.id;
 
 export const itemSchema = itemHeaderSchema.extend({ payload: z.unknown() });
 
 /** One user action, as it travels from a phone to the server. */
 export interface Item<Payload = unknown> extends ItemHeader {
   payload: Payload;
+  /** Set by the server, when `createdAtMs` was in the future. */
+  isTimeCorrected?: true;
 }
 
 export const outboxItemSchema = itemSchema.extend({
