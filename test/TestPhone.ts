@@ -46,6 +46,12 @@ export class TestPhone {
     return this.sessionStore.getState().workspace;
   }
 
+  /** The server as the active member reaches it, without the workspace's checks. */
+  get backend() {
+    const { member, storeId } = this.workspace;
+    return this.services.getBackend({ connectionId: member.connectionId, storeId });
+  }
+
   /** Tests replace this to delay, drop or repeat uploads. */
   deliverUpload = async (uploadId, upload) => {
     this.server.uploads.set(uploadId, { ...upload, receivedAtMs: this.server.getTimeMs() });
@@ -72,15 +78,11 @@ export class TestPhone {
 
   /** Waits for the cache to load, then for one upload and download. */
   async sync() {
-    const { engine } = this.workspace;
-    await new Promise((resolve) => {
-      const resolveWhenLoaded = () => engine.status.getState().isCacheLoaded && setTimeout(resolve);
-      if (!resolveWhenLoaded())
-        engine.status.subscribe(
-          (status, previous) => !previous.isCacheLoaded && resolveWhenLoaded(),
-        );
-    });
-    await engine.syncNow();
+    const { workspace } = this;
+    await workspace.waitUntilCacheLoaded();
+    // The workspace watches the connection only after it reports the load.
+    await new Promise((resolve) => setTimeout(resolve));
+    await workspace.syncNow();
   }
 
   async close() {

@@ -26,4 +26,4 @@ export async function submitSale(phone, sale, saleId = randomUUID()) {
 export const getDisplayedStock = (phone, product) =>
   phone.workspace.documents.getDocument('stock', product.id)?.quantityMilli ?? 0;
 
-export const getSyncStatus = (phone) => phone.workspace.engine.status.getState();
+export const getSyncStatus = (phone) => phone.workspace.syncStatus.getState();

@@ -10,7 +10,7 @@ export const getErrorCode = (request) =>
 
 export async function openStore(store = new MemoryStore()) {
   await publishTestStore(store);
-  const { backend } = (await createEmulatorPhone().signIn(store.ownerId)).workspace;
+  const { backend } = await createEmulatorPhone().signIn(store.ownerId);
   return { store, callAsOwner: backend.callFunction };
 }
 

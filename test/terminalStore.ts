@@ -23,7 +23,7 @@ export async function openStoreWithTerminal() {
   await connectTestTerminal(store.storeId, ports);
 }
 
-export const callFunction = (name, input = {}) => phone.workspace.backend.callFunction(name, input);
+export const callFunction = (name, input = {}) => phone.backend.callFunction(name, input);
 export const readCharge = (chargeId) => readServerDocument(store, 'payments', chargeId);
 export const readOrders = async () => (await readProviderState(store)).orders;
 

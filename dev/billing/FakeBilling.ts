@@ -1,6 +1,5 @@
-import type { Backend } from '@/services/backend/types';
 import { createMercadoPagoBilling } from '@/services/billing/mercadoPagoBilling';
-import type { BillingService } from '@/services/billing/types';
+import type { BillingBackend, BillingService } from '@/services/billing/types';
 import { AppError, type ErrorCode, type PaidPlan } from '@marchante/domain';
 
 /**
@@ -16,7 +15,7 @@ export class FakeBilling {
 
   constructor(private readonly completeCheckout: (checkoutUrl: string) => Promise<void>) {}
 
-  readonly createService = (backend: Backend): BillingService => {
+  readonly createService = (backend: BillingBackend): BillingService => {
     const billing = createMercadoPagoBilling(backend, { openSession: this.completeCheckout });
     return {
       getPlans: billing.getPlans,

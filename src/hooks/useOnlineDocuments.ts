@@ -1,9 +1,8 @@
-import { AppError, type CollectionName, type StoreDocument } from '@marchante/domain';
+import type { CollectionName, StoreDocument } from '@marchante/domain';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { DocumentQuery } from '@/services/backend/types';
-import { getScopeFilters } from '@/sync/MemberCache';
 
 import { useWorkspace } from './appContext';
 import { useSyncStatus } from './useSyncStatus';
@@ -20,19 +19,16 @@ export function useOnlineDocuments<Name extends CollectionName>(
   query: DocumentQuery<Name> & Required<Pick<DocumentQuery, 'orderBy'>>,
   { enabled = true } = {},
 ) {
-  const { backend, member } = useWorkspace();
+  const workspace = useWorkspace();
   const isConnected = useSyncStatus((status) => status.isConnected);
   const limit = query.limit ?? DEFAULT_PAGE_SIZE;
-  const filters = [...getScopeFilters(query.collection, member), ...(query.filters ?? [])];
 
   const result = useInfiniteQuery({
     enabled,
-    queryKey: ['documents', query.collection, member.id, query, isConnected],
+    queryKey: ['documents', query.collection, workspace.member.id, query, isConnected],
     initialPageParam: undefined as Cursor,
-    async queryFn({ pageParam }) {
-      if (!isConnected) throw new AppError('offline');
-      return backend.queryDocuments({ ...query, filters, limit, startAfter: pageParam });
-    },
+    queryFn: ({ pageParam }) =>
+      workspace.queryDocuments({ ...query, limit, startAfter: pageParam }),
     getNextPageParam(page): Cursor {
       const lastDocument = page.at(-1);
       if (!lastDocument || page.length < limit) return undefined;

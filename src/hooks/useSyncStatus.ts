@@ -8,7 +8,7 @@ import { useWorkspace } from './appContext';
 const NETWORK_ERRORS: (ErrorCode | null)[] = ['offline', 'server_unreachable'];
 
 export function useSyncStatus<Selection>(select: (status: SyncStatus) => Selection): Selection {
-  return useStore(useWorkspace().engine.status, select);
+  return useStore(useWorkspace().syncStatus, select);
 }
 
 /** False also when the phone has a network that does not reach the server. */

@@ -6,17 +6,21 @@ import {
   PROFILE_ID,
   type AccessDenial,
   type AccessRule,
+  type CallableInput,
+  type CallableName,
+  type CallableOutput,
+  type CollectionName,
   type ItemPayload,
   type ItemType,
   type OutboxItem,
   type StoreDocument,
 } from '@marchante/domain';
 
-import type { Backend, Unsubscribe } from '@/services/backend/types';
+import type { Backend, DocumentQuery, Unsubscribe } from '@/services/backend/types';
 import type { Services } from '@/services/types';
 import type { DocumentView } from '@/sync/DocumentView';
-import { getMemberPrefix } from '@/sync/MemberCache';
-import type { Outbox } from '@/sync/Outbox';
+import { getMemberPrefix, getScopeFilters } from '@/sync/MemberCache';
+import type { Outbox, OutboxEvent } from '@/sync/Outbox';
 import type { ServerClock } from '@/sync/ServerClock';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
@@ -33,18 +37,22 @@ interface WorkspaceParts {
   clock: ServerClock;
 }
 
-/** The store as the active member sees it. A change of member or of permissions creates a new one. */
+/**
+ * The store as the active member sees it, and the only way from hooks and stores to the sync engine, the
+ * outbox and the server. A change of member or of permissions creates a new one.
+ */
 export class Workspace {
   readonly services: Services;
   readonly storeId: string;
   readonly member: Enrolment;
-  readonly backend: Backend;
-  readonly engine: SyncEngine;
   readonly documents: DocumentView;
-  readonly outbox: Outbox;
+  readonly syncStatus: Omit<SyncEngine['status'], 'setState'>;
   readonly clock: ServerClock;
   readonly drafts: Drafts;
   private readonly session: StoredSession;
+  private readonly backend: Backend;
+  private readonly engine: SyncEngine;
+  private readonly outbox: Outbox;
   private readonly singletons = new Map<unknown, unknown>();
   private readonly cleanups: Unsubscribe[] = [];
 
@@ -56,6 +64,7 @@ export class Workspace {
     this.backend = parts.backend;
     this.engine = parts.engine;
     this.documents = parts.engine.documents;
+    this.syncStatus = parts.engine.status;
     this.outbox = parts.outbox;
     this.clock = parts.clock;
     this.drafts = new Drafts(
@@ -73,6 +82,10 @@ export class Workspace {
     return getAccessDenial(rule, this.member, this.getProfile().plan);
   }
 
+  getPhoneId(): string {
+    return this.outbox.getPhoneId();
+  }
+
   getNextReceiptNumber(): string {
     return formatReceiptNumber(this.session.phoneLetter, this.outbox.getSaleCount() + 1);
   }
@@ -88,6 +101,80 @@ export class Workspace {
     return this.engine.submit(type, entityId, payload);
   }
 
+  /** The queued and rejected items of every member of this phone, oldest first. */
+  getPendingItems(): OutboxItem[] {
+    return [...this.outbox.getItems()];
+  }
+
+  subscribeToPendingItems(listener: (event: OutboxEvent) => void): Unsubscribe {
+    return this.outbox.subscribe(listener);
+  }
+
+  requeueRejectedItems(): Promise<void> {
+    return this.outbox.requeueRejected();
+  }
+
+  discardItem(itemId: string): Promise<void> {
+    return this.outbox.remove([itemId]);
+  }
+
+  /** Uploads and downloads at once, without waiting for a retry delay. Failures show in `syncStatus`. */
+  syncNow(): Promise<void> {
+    return this.engine.syncNow();
+  }
+
+  /** Resolves once `documents` holds every stored collection, not only the startup ones. */
+  waitUntilCacheLoaded(): Promise<void> {
+    return new Promise((resolve) => {
+      if (this.syncStatus.getState().isCacheLoaded) return resolve();
+      const unsubscribe = this.syncStatus.subscribe(({ isCacheLoaded }) => {
+        if (!isCacheLoaded) return;
+        unsubscribe();
+        resolve();
+      });
+    });
+  }
+
+  /** With no connection it rejects at once with `offline`. */
+  async callFunction<Name extends CallableName>(
+    name: Name,
+    input: CallableInput<Name>,
+  ): Promise<CallableOutput<Name>> {
+    this.assertConnected();
+    return this.backend.callFunction(name, input);
+  }
+
+  /** Follows a collection that phones do not cache. */
+  readonly listenToChanges: Backend['listenToChanges'] = (query, observer) =>
+    this.backend.listenToChanges(query, observer);
+
+  /** The phone holds the collection's documents from the returned time on. Earlier ones load online. */
+  getHistoryStartMs(collection: CollectionName): number {
+    return this.engine.getHistoryStartMs(collection);
+  }
+
+  /** Downloads one document into the cache, without waiting for the listener. */
+  async fetchDocument<Name extends CollectionName>(collection: Name, id: string) {
+    this.assertConnected();
+    const document = await this.backend.getDocument(collection, id);
+    if (document) await this.cacheDocuments(collection, [document]);
+    return document;
+  }
+
+  /** Queries the server within the member's read scope. */
+  async queryDocuments<Name extends CollectionName>(query: DocumentQuery<Name>) {
+    this.assertConnected();
+    const filters = [...getScopeFilters(query.collection, this.member), ...(query.filters ?? [])];
+    return this.backend.queryDocuments({ ...query, filters });
+  }
+
+  cacheDocuments<Name extends CollectionName>(
+    collection: Name,
+    documents: readonly StoreDocument<Name>[],
+  ): Promise<void> {
+    return this.engine.cacheDocuments(collection, documents);
+  }
+
   /** Returns this workspace's one result of `create`, a module-level function such as `createCartStore`. */
   getSingleton<Value>(create: (workspace: Workspace) => Value): Value {
     if (!this.singletons.has(create)) this.singletons.set(create, create(this));
@@ -98,8 +185,17 @@ export class Workspace {
     this.cleanups.push(cleanup);
   }
 
+  /** Loads the collections that the first screen does not need, then syncs whenever there is a connection. */
+  start(): Promise<void> {
+    return this.engine.start();
+  }
+
   async close(): Promise<void> {
     this.cleanups.splice(0).forEach((cleanup) => cleanup());
     await this.engine.stop();
+  }
+
+  private assertConnected(): void {
+    if (!this.syncStatus.getState().isConnected) throw new AppError('offline');
   }
 }

@@ -75,8 +75,8 @@ describe('uploading', () => {
 
     phone.setConnected(true);
     await Promise.all([
-      phone.workspace.outbox.requeueRejected(),
-      phone.workspace.engine.syncNow(),
+      phone.workspace.requeueRejectedItems(),
+      phone.workspace.syncNow(),
       phone.sync(),
     ]);
 
@@ -109,7 +109,7 @@ describe('uploading', () => {
     await reconnect(phone);
 
     expect(store.getDocuments('sales')).toHaveLength(1);
-    expect([...phone.workspace.outbox.getItems()]).toMatchObject([
+    expect(phone.workspace.getPendingItems()).toMatchObject([
       { entity: 'product', isRejected: true, lastError: 'permission_denied', attempts: 1 },
     ]);
   });
@@ -117,7 +117,7 @@ describe('uploading', () => {
   test('a rejected edit leaves the screen', async () => {
     const phone = await openOfflinePhone();
     await editProduct(phone, { details: { name: 'Agua natural' } });
-    store.setDocument('phones', phone.workspace.outbox.getPhoneId(), { memberIds: [] });
+    store.setDocument('phones', phone.workspace.getPhoneId(), { memberIds: [] });
     await reconnect(phone);
 
     expect(phone.workspace.documents.getDocument('products', product.id).name).toBe('Agua');
@@ -156,7 +156,7 @@ describe('a sale older than the history that was read online', () => {
     // Moves the download cursor past the sale's write.
     server.getTimeMs = () => Date.now() + DAY_MS;
     phone = await openPhone();
-    await phone.workspace.engine.cacheDocuments('sales', [sale]);
+    await phone.workspace.cacheDocuments('sales', [sale]);
   });
 
   const getCachedSale = () => phone.workspace.documents.getDocument('sales', sale.id);

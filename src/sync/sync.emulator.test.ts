@@ -56,7 +56,7 @@ test('a download keeps documents that share one timestamp across pages', async (
   const phone = await createEmulatorPhone().signIn(store.ownerId);
   const downloadedIds = [];
 
-  await phone.workspace.backend.downloadChanges(
+  await phone.backend.downloadChanges(
     { collection: 'stock', filters: [], sinceMs: 0 },
     async ({ documents }) => {
       downloadedIds.push(...documents.map((document) => document.id));

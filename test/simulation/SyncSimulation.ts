@@ -93,7 +93,7 @@ export class SyncSimulation {
       phone.storage.beforeWrite = () => {};
       await phone.restart();
     }
-    for (const item of phone.workspace.outbox.getItems()) this.itemsById.set(item.id, item);
+    for (const item of phone.workspace.getPendingItems()) this.itemsById.set(item.id, item);
   }
 
   /** Delivers everything over a reliable network. */
@@ -114,9 +114,9 @@ export class SyncSimulation {
         const displayed = workspace.documents.getDocument('stock', productId);
         const { stock, appliedCount } = this.stockVersions.get(`${productId}/${displayed.version}`);
         const includedItems = this.appliedItems.slice(0, appliedCount);
-        const queuedItems = [...workspace.outbox.getItems()].filter(
-          (item) => !item.isRejected && !includedItems.some(({ id }) => id === item.id),
-        );
+        const queuedItems = workspace
+          .getPendingItems()
+          .filter((item) => !item.isRejected && !includedItems.some(({ id }) => id === item.id));
         if (!queuedItems.every((item) => this.hasPredictableEffect(item, productId))) return [];
 
         const knownItems = [...this.itemsById.values()].filter((item) => item.entity === 'sale');
@@ -187,7 +187,7 @@ export class SyncSimulation {
   private async syncOnce(phone) {
     phone.receivesSnapshots = this.random.getInteger(2) === 0;
     phone.setConnected(true);
-    await phone.workspace.engine.syncNow();
+    await phone.workspace.syncNow();
     phone.setConnected(false);
   }
 
@@ -214,8 +214,8 @@ export class SyncSimulation {
   }
 
   private async retryRejected({ workspace }) {
-    if (workspace.outbox.getCounts().rejectedCount > 0) this.eventNames.add('retry');
-    await workspace.outbox.requeueRejected();
+    if (workspace.syncStatus.getState().rejectedCount > 0) this.eventNames.add('retry');
+    await workspace.requeueRejectedItems();
   }
 
   /** As far as storage can tell, the process dies after `writeCount` more writes. */

@@ -38,7 +38,7 @@ async function signInAs(role) {
   const cashierId = store.addMember('cashier');
   await publishTestStore(store);
   const phone = await createEmulatorPhone().signIn(role === 'owner' ? store.ownerId : cashierId);
-  return { store, cashierId, phone, backend: phone.workspace.backend };
+  return { store, cashierId, phone, backend: phone.backend };
 }
 
 const countAuthUsers = async (userIds) =>

@@ -20,7 +20,7 @@ async function openFreeStore() {
   await publishTestStore(store);
   const phone = await createEmulatorPhone().signIn(store.ownerId);
   phone.visitPage = payFakeCheckout;
-  const { backend } = phone.workspace;
+  const { backend } = phone;
   const billing = phone.services.createBilling(backend);
   return {
     store,

@@ -24,7 +24,7 @@ const certification = createCertificationControl(ports.providers);
 let store, shiftId, product, sale, rfc, phone;
 
 const addSale = (options = {}) => store.addSale({ shiftId, lines: [{ product }], ...options });
-const callFunction = (name, input) => phone.workspace.backend.callFunction(name, input);
+const callFunction = (name, input) => phone.backend.callFunction(name, input);
 const readInvoice = (invoiceId) => readServerDocument(store, 'invoices', invoiceId);
 const readHolderId = async ({ id }) => (await readServerDocument(store, 'sales', id)).invoiceId;
 
@@ -192,7 +192,7 @@ describe('stamping', () => {
     const cashierId = store.addMember('cashier', { permissions });
     await openStore();
     const { id } = await stampInvoice();
-    const { backend } = (await createEmulatorPhone().signIn(cashierId)).workspace;
+    const { backend } = await createEmulatorPhone().signIn(cashierId);
 
     await expect(backend.callFunction('getInvoiceXml', { invoiceId: id })).rejects.toThrow(
       'permission_denied',

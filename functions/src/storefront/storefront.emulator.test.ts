@@ -35,8 +35,7 @@ async function openStorefront(name = `Tienda ${randomUUID().slice(0, 8)}`) {
   const cashierId = store.addMember('cashier');
   await publishTestStore(store);
   const phone = await createEmulatorPhone().signIn(store.ownerId);
-  const updateStorefront = (input) =>
-    phone.workspace.backend.callFunction('updateStorefront', input);
+  const updateStorefront = (input) => phone.backend.callFunction('updateStorefront', input);
   const { slug } = await updateStorefront(PUBLISHED);
 
   /** Uploads the items, then returns the page as it is once its snapshot has expired. */
@@ -74,9 +73,9 @@ describe('publishing', () => {
     const { cashierId } = await openStorefront();
     const { workspace } = await createEmulatorPhone().signIn(cashierId);
 
-    await expect(
-      workspace.backend.callFunction('updateStorefront', PUBLISHED),
-    ).rejects.toMatchObject({ code: 'permission_denied' });
+    await expect(workspace.callFunction('updateStorefront', PUBLISHED)).rejects.toMatchObject({
+      code: 'permission_denied',
+    });
   });
 
   test('removeStorefront deletes the slug and the catalog', async () => {

@@ -23,7 +23,7 @@ async function queueSale(phone, product) {
 }
 
 const waitForEmptyOutbox = (phone) =>
-  waitUntil(() => phone.workspace.outbox.getCounts().queuedCount === 0);
+  waitUntil(() => phone.workspace.syncStatus.getState().queuedCount === 0);
 
 describe('permission edits', () => {
   const setPermissions = ({ callAsOwner, cashierId }, permissions) =>
@@ -38,7 +38,7 @@ describe('permission edits', () => {
 
   async function readWithNewPermission(phone, permission, collection) {
     await waitUntil(() => phone.workspace.member.permissions.includes(permission));
-    return phone.workspace.backend.queryDocuments({ collection });
+    return phone.backend.queryDocuments({ collection });
   }
 
   test('take effect without signing in again', async () => {
@@ -117,11 +117,11 @@ describe('deactivation', () => {
     const { store, phone, saleId } = await queueSaleAndSetStatus('blocked');
 
     await waitUntil(
-      () => phone.workspace.engine.status.getState().uploadError === 'permission_denied',
+      () => phone.workspace.syncStatus.getState().uploadError === 'permission_denied',
     );
 
     expect(await readServerDocument(store, 'sales', saleId)).toBeUndefined();
-    expect(phone.workspace.outbox.getCounts().queuedCount).toBe(2);
+    expect(phone.workspace.syncStatus.getState().queuedCount).toBe(2);
   });
 });
 
@@ -146,7 +146,7 @@ test('a sale queued under a lost token arrives after signing in again', async ()
   // The SDK signs a user out when the server refuses their refresh token.
   await phone.services.auth.signOut(phone.workspace.member.connectionId);
   phone.setConnected(true);
-  await waitUntil(() => phone.workspace.engine.status.getState().uploadError === 'session_expired');
+  await waitUntil(() => phone.workspace.syncStatus.getState().uploadError === 'session_expired');
 
   await phone.signIn(cashierId);
   await waitForEmptyOutbox(phone);

@@ -28,9 +28,9 @@ describe('account', () => {
     expect(await readServerDocument(store, 'credentials', 'mercadoPago')).toEqual({
       ciphertext: expect.not.stringContaining('APP_USR'),
     });
-    await expect(
-      phone.workspace.backend.getDocument('credentials', 'mercadoPago'),
-    ).rejects.toMatchObject({ code: 'permission_denied' });
+    await expect(phone.backend.getDocument('credentials', 'mercadoPago')).rejects.toMatchObject({
+      code: 'permission_denied',
+    });
   });
 
   test('a token near its expiry is renewed once', async () => {

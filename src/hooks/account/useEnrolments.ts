@@ -24,12 +24,12 @@ export function useActiveEnrolment(): Enrolment {
  * undefined for an author who has signed out since.
  */
 export function useExpiredMember(): { memberId: string; enrolment: Enrolment | undefined } {
-  const { outbox, member } = useWorkspace();
+  const workspace = useWorkspace();
   const blockedAuthorId = useSyncStatus(({ downloadError, uploadError }) =>
     downloadError !== 'session_expired' && uploadError === 'session_expired'
-      ? [...outbox.getItems()].find((item) => item.lastError === 'session_expired')?.authorId
+      ? workspace.getPendingItems().find((item) => item.lastError === 'session_expired')?.authorId
       : undefined,
   );
-  const memberId = blockedAuthorId ?? member.id;
+  const memberId = blockedAuthorId ?? workspace.member.id;
   return { memberId, enrolment: useSession((state) => findEnrolment(state.session, memberId)) };
 }

@@ -11,9 +11,9 @@ import type { Enrolment } from './useEnrolments';
 
 /** The member's queued and rejected items on this phone. */
 export function useMemberOutbox(member: Enrolment) {
-  const { outbox } = useWorkspace();
-  const subscribe = (onChange: () => void) => outbox.subscribe(onChange);
-  const getItems = () => getMemberItems(outbox, member.id);
+  const workspace = useWorkspace();
+  const subscribe = (onChange: () => void) => workspace.subscribeToPendingItems(onChange);
+  const getItems = () => getMemberItems(workspace, member.id);
   return {
     itemCount: useSyncExternalStore(subscribe, () => getItems().length),
     status: useSyncExternalStore(subscribe, () => getMemberOutboxStatus(member, getItems())),

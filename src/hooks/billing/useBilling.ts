@@ -1,10 +1,4 @@
-import {
-  AppError,
-  getSubscriptionStatus,
-  PROFILE_ID,
-  type PaidPlan,
-  type Plan,
-} from '@marchante/domain';
+import { getSubscriptionStatus, PROFILE_ID, type PaidPlan, type Plan } from '@marchante/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -14,24 +8,22 @@ import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';
 import { useStoreProfile } from '../useDocuments';
 import { useOnlineDocuments } from '../useOnlineDocuments';
-import { useRefreshDocument } from '../useRefreshDocument';
 import { useSyncStatus } from '../useSyncStatus';
 
 export function usePlanPrices() {
-  const { services, backend } = useWorkspace();
+  const workspace = useWorkspace();
   const isConnected = useSyncStatus((status) => status.isConnected);
   return useQuery({
     queryKey: ['planPrices'],
     enabled: isConnected,
-    queryFn: () => services.createBilling(backend).getPlans(),
+    queryFn: () => workspace.services.createBilling(workspace).getPlans(),
   });
 }
 
 /** The store's subscription and the actions on it. A member who cannot manage the store sees none. */
 export function useBilling() {
-  const { services, backend, engine } = useWorkspace();
+  const workspace = useWorkspace();
   const { plan } = useStoreProfile();
-  const refreshDocument = useRefreshDocument();
   const canManage = usePermission('manageStore');
   const { documents, refetch } = useOnlineDocuments(
     { collection: 'subscriptions', orderBy: ['createdAtMs', 'desc'], limit: 20 },
@@ -39,10 +31,9 @@ export function useBilling() {
   );
 
   async function runRequest(request: (billing: BillingService) => Promise<Plan>): Promise<Plan> {
-    if (!engine.status.getState().isConnected) throw new AppError('offline');
     try {
-      const activePlan = await request(services.createBilling(backend));
-      await refreshDocument('profile', PROFILE_ID);
+      const activePlan = await request(workspace.services.createBilling(workspace));
+      await workspace.fetchDocument('profile', PROFILE_ID);
       return activePlan;
     } finally {
       refetch();

@@ -59,9 +59,7 @@ describe('two offline phones each add 80 at limit 1,000 and balance 900', () => 
   });
 
   test('the owner reads one flag, for the sale that arrived second', async () => {
-    expect(
-      await ownerPhone.workspace.backend.queryDocuments({ collection: 'reviewFlags' }),
-    ).toMatchObject([
+    expect(await ownerPhone.backend.queryDocuments({ collection: 'reviewFlags' })).toMatchObject([
       { reasons: ['over_credit_limit'], memberId: cashierPhone.workspace.member.id },
     ]);
   });

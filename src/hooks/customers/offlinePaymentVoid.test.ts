@@ -47,7 +47,7 @@ describe('two offline phones void the same payment of 200 on a balance of 900', 
   });
 
   test('the second void stays listed with its cause', () => {
-    expect([...phones[1].workspace.outbox.getItems()]).toMatchObject([
+    expect(phones[1].workspace.getPendingItems()).toMatchObject([
       { isRejected: true, lastError: 'payment_already_voided' },
     ]);
   });

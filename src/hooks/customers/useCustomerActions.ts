@@ -39,7 +39,7 @@ export function useCustomerActions() {
     ): Promise<void> {
       // A payment older than the phone's history was read online.
       if (!workspace.documents.getDocument('creditMovements', payment.id))
-        await workspace.engine.cacheDocuments('creditMovements', [payment]);
+        await workspace.cacheDocuments('creditMovements', [payment]);
       await workspace.submit('customerPaymentVoid.create', payment.id, { shiftId });
     },
   };

@@ -9,8 +9,8 @@ const PAGE_SIZE = 50;
 
 /** A customer's balance and movements. Older movements load online after `older.load`. */
 export function useLedger(customer: StoreDocument<'customers'>) {
-  const { engine } = useWorkspace();
-  const [cachedSinceMs] = useState(() => engine.getHistoryStartMs('creditMovements'));
+  const workspace = useWorkspace();
+  const [cachedSinceMs] = useState(() => workspace.getHistoryStartMs('creditMovements'));
   const [isOlderRequested, setIsOlderRequested] = useState(false);
   const balanceCents = useDocument('balances', customer.id)?.balanceCents ?? ZERO_CENTS;
   const cachedMovements = useDocuments('creditMovements');

@@ -12,7 +12,7 @@ export function useGlobalInvoice({ periodicity, startDate }: InvoicePeriod) {
   const preview = useQuery({
     enabled: isOnline,
     queryKey: ['globalInvoicePreview', workspace.storeId, request],
-    queryFn: () => workspace.backend.callFunction('previewGlobalInvoice', request),
+    queryFn: () => workspace.callFunction('previewGlobalInvoice', request),
     // The figures are stale once the screen closes.
     gcTime: 0,
   });

@@ -11,13 +11,11 @@ import { toString as renderQrCode } from 'qrcode';
 import { useServices, useWorkspace } from '../appContext';
 import { useCallable } from '../useCallable';
 import { useStoreProfile } from '../useDocuments';
-import { useRefreshDocument } from '../useRefreshDocument';
 
 /** What can be done with one invoice. Each action rejects with an AppError. */
 export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
   const workspace = useWorkspace();
   const { sharing } = useServices();
-  const refreshDocument = useRefreshDocument();
   const storeName = useStoreProfile().name;
   const getStampedCfdi = useCallable('getStampedCfdi').mutateAsync;
   const getInvoiceXml = useCallable('getInvoiceXml').mutateAsync;
@@ -43,11 +41,11 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
     /** Resolves with the status after the server's attempt. */
     async refreshStatus() {
       await refreshInvoice({ invoiceId });
-      return (await refreshDocument('invoices', invoiceId))?.status;
+      return (await workspace.fetchDocument('invoices', invoiceId))?.status;
     },
     async requestCancellation(reason: CancellationReason) {
       await cancelInvoice({ invoiceId, reason });
-      await refreshDocument('invoices', invoiceId);
+      await workspace.fetchDocument('invoices', invoiceId);
     },
     retryGlobalInvoice: () => workspace.submit('globalInvoice.update', invoiceId, {}),
     discardInvoice: () => workspace.submit('invoice.delete', invoiceId, {}),

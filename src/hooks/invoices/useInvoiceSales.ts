@@ -16,7 +16,7 @@ import { useSyncStatus } from '../useSyncStatus';
 
 /** The given sales, newest first. Those older than the phone's history are downloaded. */
 export function useSalesById(saleIds: readonly string[]) {
-  const { backend, engine } = useWorkspace();
+  const workspace = useWorkspace();
   const isConnected = useSyncStatus((status) => status.isConnected);
   const isCacheLoaded = useSyncStatus((status) => status.isCacheLoaded);
   const cachedSales = useDocuments('sales');
@@ -30,11 +30,11 @@ export function useSalesById(saleIds: readonly string[]) {
     enabled: isCacheLoaded && missingIds.length > 0,
     queryKey: ['invoiceSales', missingIds, isConnected],
     async queryFn() {
-      if (!isConnected) throw new AppError('offline');
-      const results = await Promise.all(missingIds.map((id) => backend.getDocument('sales', id)));
+      const results = await Promise.all(
+        missingIds.map((id) => workspace.fetchDocument('sales', id)),
+      );
       const downloadedSales = results.filter((sale) => sale !== undefined);
       if (downloadedSales.length < missingIds.length) throw new AppError('not_found');
-      await engine.cacheDocuments('sales', downloadedSales);
       return downloadedSales.length;
     },
   });

@@ -25,7 +25,8 @@ type Product = StoreDocument<'products'>;
 
 /** Returns a function that suggests at most one order's worth of lines, omitting the products in `lines`. */
 export function useOrderSuggestion() {
-  const { documents, clock, engine } = useWorkspace();
+  const workspace = useWorkspace();
+  const { documents, clock } = workspace;
   return (supplierId: string | null, lines: readonly OrderLine[] = []) => {
     const orderedIds = new Set(lines.map((line) => line.productId));
     const input = {
@@ -33,7 +34,7 @@ export function useOrderSuggestion() {
       orders: documents.getDocuments('purchaseOrders'),
       supplierId,
       nowMs: clock.getTimeMs(),
-      historyStartMs: engine.getHistoryStartMs('stockMovements'),
+      historyStartMs: workspace.getHistoryStartMs('stockMovements'),
       limit: MAX_ORDER_LINE_COUNT - lines.length,
     };
     return suggestOrderLines(input, documents);

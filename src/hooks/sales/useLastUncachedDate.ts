@@ -5,5 +5,5 @@ import { useFormat } from '../useFormat';
 
 /** The latest business date of which the phone can lack documents in `collection`. */
 export function useLastUncachedDate(collection: CollectionName): string {
-  return useFormat().getDate(useWorkspace().engine.getHistoryStartMs(collection));
+  return useFormat().getDate(useWorkspace().getHistoryStartMs(collection));
 }

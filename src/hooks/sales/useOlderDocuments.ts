@@ -14,7 +14,7 @@ export function useOlderDocuments<Name extends CollectionName>(
   query: OnlineQuery<Name>,
   enabled: boolean,
 ) {
-  const { engine } = useWorkspace();
+  const workspace = useWorkspace();
   const { collection } = query;
   const { documents, isLoading, error, hasNextPage, loadNextPage, refetch } = useOnlineDocuments(
     query,
@@ -23,8 +23,8 @@ export function useOlderDocuments<Name extends CollectionName>(
 
   // A layout effect, so that no frame shows the finished query without its documents.
   useLayoutEffect(() => {
-    if (documents.length > 0) engine.cacheDocuments(collection, documents).catch(console.error);
-  }, [engine, collection, documents]);
+    if (documents.length > 0) workspace.cacheDocuments(collection, documents).catch(console.error);
+  }, [workspace, collection, documents]);
 
   useEffect(() => {
     if (enabled && !error) loadNextPage();

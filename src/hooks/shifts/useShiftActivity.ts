@@ -18,15 +18,15 @@ function useShiftDownload(
   shift: StoreDocument<'shifts'>,
   otherFilters: QueryFilter[] = [],
 ) {
-  const { engine, member } = useWorkspace();
+  const workspace = useWorkspace();
   return useOlderDocuments(
     {
       collection,
       filters: [['shiftId', '==', shift.id], ...otherFilters],
       orderBy: ['createdAtMs', 'desc'],
     },
-    getReadScope(collection, member.permissions) !== 'none' &&
-      shift.createdAtMs < engine.getHistoryStartMs(collection),
+    getReadScope(collection, workspace.member.permissions) !== 'none' &&
+      shift.createdAtMs < workspace.getHistoryStartMs(collection),
   );
 }
 

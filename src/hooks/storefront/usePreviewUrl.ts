@@ -5,7 +5,6 @@ import { useTheme } from 'react-native-paper';
 
 import { useStorefront } from './useStorefront';
 import { useWorkspace } from '../appContext';
-import { useCallable } from '../useCallable';
 
 /**
  * The storefront's address in the app's theme and language. It is undefined until this phone's queued
@@ -13,14 +12,13 @@ import { useCallable } from '../useCallable';
  */
 export function usePreviewUrl() {
   const { i18n } = useTranslation();
-  const { engine } = useWorkspace();
+  const workspace = useWorkspace();
   const theme = useTheme().dark ? 'dark' : 'light';
   const { url } = useStorefront();
-  const refreshStorefront = useCallable('refreshStorefront').mutateAsync;
   const { mutate, data, error } = useMutation({
     async mutationFn() {
-      await engine.syncNow();
-      return refreshStorefront({});
+      await workspace.syncNow();
+      return workspace.callFunction('refreshStorefront', {});
     },
   });
   useEffect(() => mutate(), [mutate]);

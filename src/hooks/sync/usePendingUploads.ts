@@ -18,12 +18,16 @@ export function useQueuedRowCount(): number {
 }
 
 export function usePendingUploads() {
-  const { outbox, engine, member } = useWorkspace();
+  const workspace = useWorkspace();
+  const { member } = workspace;
   const isOwner = usePermission('manageStore');
   const registerPhone = usePhoneRegistration();
-  const [items, setItems] = useState(() => [...outbox.getItems()]);
+  const [items, setItems] = useState(() => workspace.getPendingItems());
 
-  useEffect(() => outbox.subscribe(() => setItems([...outbox.getItems()])), [outbox]);
+  useEffect(
+    () => workspace.subscribeToPendingItems(() => setItems(workspace.getPendingItems())),
+    [workspace],
+  );
 
   const allRows = useMemo(() => buildPendingRows(items), [items]);
   const rows = isOwner ? allRows : allRows.filter(({ item }) => item.authorId === member.id);
@@ -41,14 +45,14 @@ export function usePendingUploads() {
     /** The rows of other members on a shared phone, whose content the active member may not see. */
     hiddenRowCount: allRows.length - rows.length,
     canDiscard: isOwner,
-    discardItem: (itemId: string) => outbox.remove([itemId]),
+    discardItem: (itemId: string) => workspace.discardItem(itemId),
     async retryAll(): Promise<void> {
       try {
         if (needsRegistration) await registerPhone(unregisteredAuthorIds);
       } finally {
         // One author's expired token must not hold back the items of the others.
-        await outbox.requeueRejected();
-        await engine.syncNow();
+        await workspace.requeueRejectedItems();
+        await workspace.syncNow();
       }
     },
   };

@@ -5,7 +5,8 @@ import { useSession, useWorkspace } from '../appContext';
 
 /** Returns the action that registers this phone again for `authorIds`, with their stored tokens. */
 export function usePhoneRegistration(): (authorIds: Set<string>) => Promise<void> {
-  const { services, storeId, outbox } = useWorkspace();
+  const workspace = useWorkspace();
+  const { services, storeId } = workspace;
   const enrolMember = useSession((state) => state.enrolMember);
   const activeMember = useActiveEnrolment();
   const otherMembers = useEnrolments().filter(({ id, active }) => active && id !== activeMember.id);
@@ -14,6 +15,6 @@ export function usePhoneRegistration(): (authorIds: Set<string>) => Promise<void
     // Enrolling also stores the phone's letter, which is new if the server had no record of the phone.
     await enrolMember(activeMember.connectionId);
     for (const { connectionId } of otherMembers.filter(({ id }) => authorIds.has(id)))
-      await registerPhone(services.getBackend({ connectionId, storeId }), outbox.getPhoneId());
+      await registerPhone(services.getBackend({ connectionId, storeId }), workspace.getPhoneId());
   };
 }

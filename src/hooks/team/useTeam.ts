@@ -17,16 +17,16 @@ export function useInviteRefresh() {
 
 /** The latest invites. They refresh when one is redeemed. */
 export function useInvites() {
-  const { backend, clock } = useWorkspace();
+  const workspace = useWorkspace();
   const refreshInvites = useInviteRefresh();
 
   useEffect(() => {
     const refresh = () => void refreshInvites();
-    return backend.listenToChanges(
-      { collection: 'invites', filters: [], sinceMs: clock.getTimeMs() },
+    return workspace.listenToChanges(
+      { collection: 'invites', filters: [], sinceMs: workspace.clock.getTimeMs() },
       { onNext: refresh, onError: refresh },
     );
-  }, [backend, clock, refreshInvites]);
+  }, [workspace, refreshInvites]);
 
   return useOnlineDocuments({ collection: 'invites', orderBy: ['expiresAtMs', 'desc'] });
 }

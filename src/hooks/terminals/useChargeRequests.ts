@@ -8,7 +8,6 @@ import {
 import { useQuery } from '@tanstack/react-query';
 
 import { useWorkspace } from '../appContext';
-import { useRefreshDocument } from '../useRefreshDocument';
 import { useSyncStatus } from '../useSyncStatus';
 
 type Charge = StoreDocument<'payments'>;
@@ -17,13 +16,11 @@ type ChargeCallable =
 
 /** Each request resolves with the charge once its new state is in the cache. */
 export function useChargeRequests() {
-  const { backend, engine, clock } = useWorkspace();
-  const refreshDocument = useRefreshDocument();
+  const workspace = useWorkspace();
 
   async function sendRequest<Name extends ChargeCallable>(name: Name, input: CallableInput<Name>) {
-    if (!engine.status.getState().isConnected) throw new AppError('offline');
-    const { chargeId } = (await backend.callFunction(name, input)) as { chargeId: string };
-    const charge = await refreshDocument('payments', chargeId);
+    const { chargeId } = (await workspace.callFunction(name, input)) as { chargeId: string };
+    const charge = await workspace.fetchDocument('payments', chargeId);
     if (!charge) throw new AppError('not_found');
     return charge;
   }
@@ -32,7 +29,7 @@ export function useChargeRequests() {
     createCharge: (input: CallableInput<'createTerminalCharge'>) =>
       sendRequest('createTerminalCharge', input),
     refreshCharge: (charge: Charge) =>
-      isChargeOverdue(charge, clock.getTimeMs())
+      isChargeOverdue(charge, workspace.clock.getTimeMs())
         ? sendRequest('cancelTerminalCharge', { chargeId: charge.id, reason: 'timeout' })
         : sendRequest('refreshTerminalCharge', { chargeId: charge.id }),
     cancelCharge: (chargeId: string) =>
@@ -41,7 +38,7 @@ export function useChargeRequests() {
       sendRequest('reportTerminalResult', { chargeId, isPaid }),
     async refundCharge(chargeId: string, refundedCents: Cents) {
       // The server pays only what its own copy of the sale owes, so a queued void or return goes first.
-      await engine.syncNow();
+      await workspace.syncNow();
       return sendRequest('refundTerminalCharge', { chargeId, refundedCents });
     },
   };

@@ -5,8 +5,6 @@ import {
 } from '@marchante/domain';
 import { useQuery } from '@tanstack/react-query';
 
-import { getScopeFilters } from '@/sync/MemberCache';
-
 import { useWorkspace } from '../appContext';
 import { useDocuments } from '../useDocuments';
 import { useSyncStatus } from '../useSyncStatus';
@@ -16,18 +14,18 @@ import { useSyncStatus } from '../useSyncStatus';
  * phone no longer keeps. They are found by `saleId`, because a manual card payment does not name its charge.
  */
 export function useSaleRefunds(sale: StoreDocument<'sales'>) {
-  const { backend, engine, member } = useWorkspace();
+  const workspace = useWorkspace();
   const isConnected = useSyncStatus((status) => status.isConnected);
   const charges = useDocuments('payments').filter(({ saleId }) => saleId === sale.id);
   useQuery({
     queryKey: ['saleCharges', sale.id],
     enabled: isConnected && charges.length < countRefundablePayments(sale),
     async queryFn() {
-      const downloadedCharges = await backend.queryDocuments({
+      const downloadedCharges = await workspace.queryDocuments({
         collection: 'payments',
-        filters: [...getScopeFilters('payments', member), ['saleId', '==', sale.id]],
+        filters: [['saleId', '==', sale.id]],
       });
-      await engine.cacheDocuments('payments', downloadedCharges);
+      await workspace.cacheDocuments('payments', downloadedCharges);
       return downloadedCharges;
     },
     gcTime: 0,

@@ -19,14 +19,15 @@ import { SignInAgainButton } from './SignInAgainButton';
 /** All that a deactivated member sees, while their queued items upload. */
 export function DeactivatedScreen() {
   const { t } = useTranslation();
-  const { member, engine } = useWorkspace();
+  const workspace = useWorkspace();
+  const { member } = workspace;
   const profile = useStoreProfile();
   const isShared = useEnrolments().length > 1;
   const isSessionExpired = useSyncStatus((status) => status.uploadError === 'session_expired');
   const { status } = useMemberOutbox(member);
   const switchUser = useSwitchUser();
   const signOut = useSignOut(member);
-  const sync = useAction(() => engine.syncNow());
+  const sync = useAction(() => workspace.syncNow());
 
   return (
     <Screen

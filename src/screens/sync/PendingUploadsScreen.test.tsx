@@ -44,7 +44,7 @@ async function createPhoneWithRejectedProduct(role) {
       ? store.ownerId
       : store.addMember('cashier', { permissions: ['sell', 'editCatalog'] });
   const phone = await new TestPhone(new MemoryServer(store)).signIn(memberId);
-  store.setDocument('phones', phone.workspace.outbox.getPhoneId(), { memberIds: [] });
+  store.setDocument('phones', phone.workspace.getPhoneId(), { memberIds: [] });
   await submitProduct(phone);
   return { phone, store };
 }

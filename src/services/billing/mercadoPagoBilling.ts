@@ -1,10 +1,9 @@
-import type { BillingService } from './types';
-import type { Backend } from '../backend/types';
+import type { BillingBackend, BillingService } from './types';
 import type { BrowserService } from '../browser/types';
 
 /** Buys a plan through Mercado Pago's hosted subscription checkout. */
 export function createMercadoPagoBilling(
-  backend: Backend,
+  backend: BillingBackend,
   browser: BrowserService,
 ): BillingService {
   return {

@@ -14,5 +14,7 @@ export interface BillingService {
   cancel(): Promise<Plan>;
 }
 
-/** `backend` is the active member's. */
-export type BillingFactory = (backend: Backend) => BillingService;
+/** Calls functions as the active member. */
+export type BillingBackend = Pick<Backend, 'callFunction'>;
+
+export type BillingFactory = (backend: BillingBackend) => BillingService;

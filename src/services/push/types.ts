@@ -19,7 +19,7 @@ export interface PushCursor {
 }
 
 export interface PushContext {
-  backend: Backend;
+  backend: Pick<Backend, 'listenToChanges'>;
   memberId: string;
   getServerTimeMs(): number;
   /** Null while the member is not registered on this phone. */

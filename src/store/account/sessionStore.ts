@@ -29,8 +29,8 @@ import {
 export type { SessionState };
 export type SessionStore = ReturnType<typeof createSessionStore>;
 
-export const getMemberItems = (outbox: Outbox, memberId: string) =>
-  [...outbox.getItems()].filter((item) => item.authorId === memberId);
+export const getMemberItems = (workspace: Workspace, memberId: string) =>
+  workspace.getPendingItems().filter((item) => item.authorId === memberId);
 
 /** A workspace is bound to one member's connection and permissions. */
 const getWorkspaceKey = ({ id, connectionId, claimsVersion }: Enrolment) =>
@@ -42,10 +42,11 @@ export function createSessionStore(services: Services) {
   // A change can replace the sync engine, so changes run one at a time.
   const changeQueue = new PQueue({ concurrency: 1 });
   let openWorkspaceKey: string | undefined;
+  // The members of a phone share one outbox, so it outlives each workspace.
+  let openOutbox: Outbox | undefined;
 
   return createStore<SessionState>((set, get) => {
-    const loadOutbox = async (storeId: string) =>
-      get().workspace?.outbox ?? Outbox.load(services, storeId);
+    const loadOutbox = async (storeId: string) => openOutbox ?? Outbox.load(services, storeId);
 
     /** Queues `change`, which is skipped when nobody is signed in. */
     const changeSession = (
@@ -80,10 +81,11 @@ export function createSessionStore(services: Services) {
       // A failed write is repeated by the next change of a member, or by the refresh on activation.
       const handleMembersChange = () => void refreshOtherMembers().catch(() => undefined);
       workspace.addCleanup(workspace.documents.subscribe('members', handleMembersChange));
+      openOutbox = outbox;
       openWorkspaceKey = workspaceKey;
       workspace.addCleanup(() => (openWorkspaceKey = undefined));
       set({ isLoaded: true, session, workspace });
-      void workspace.engine.start();
+      void workspace.start();
     }
 
     async function saveSession(session: StoredSession | undefined): Promise<void> {
@@ -94,6 +96,7 @@ export function createSessionStore(services: Services) {
       }
       await runStorageWrite(storage.removeItem(SESSION_KEY));
       await get().workspace?.close();
+      openOutbox = undefined;
       set({ session: undefined, workspace: undefined });
     }
 
@@ -175,10 +178,10 @@ export function createSessionStore(services: Services) {
       verifyPin: (memberId, pin) => changeQueue.add(() => pins.verifyPin(memberId, pin)),
 
       signOut: (memberId) =>
-        changeSession(async (session, { outbox }) => {
+        changeSession(async (session, workspace) => {
           const member = findEnrolment(session, memberId);
           if (!member) return;
-          if (getMemberOutboxStatus(member, getMemberItems(outbox, memberId)) === 'pending')
+          if (getMemberOutboxStatus(member, getMemberItems(workspace, memberId)) === 'pending')
             throw new AppError('outbox_not_empty');
 
           const nextSession = removeEnrolment(session, memberId);

@@ -21,22 +21,11 @@ export function writeCartDraft(workspace: Workspace, draft: CartDraft): Promise<
   return workspace.drafts.write(DRAFT_NAME, draft);
 }
 
-function waitUntilCacheLoaded({ engine }: Workspace): Promise<void> {
-  return new Promise((resolve) => {
-    if (engine.status.getState().isCacheLoaded) return resolve();
-    const unsubscribe = engine.status.subscribe(({ isCacheLoaded }) => {
-      if (!isCacheLoaded) return;
-      unsubscribe();
-      resolve();
-    });
-  });
-}
-
 async function isSaleCommitted(workspace: Workspace, saleId: string): Promise<boolean> {
   // A rejected sale is in the outbox only, and a confirmed one is in the `sales` cache only.
-  for (const item of workspace.outbox.getItems())
+  for (const item of workspace.getPendingItems())
     if (isItemOfType(item, 'sale.create') && item.entityId === saleId) return true;
-  await waitUntilCacheLoaded(workspace);
+  await workspace.waitUntilCacheLoaded();
   return workspace.documents.getDocument('sales', saleId) !== undefined;
 }
 

@@ -98,7 +98,7 @@ describe('restart', () => {
 
     await restartPhone();
 
-    expect(phone.workspace.outbox.getCounts().queuedCount).toBe(0);
+    expect(phone.workspace.syncStatus.getState().queuedCount).toBe(0);
     expect(getCartState().cart.lines).toEqual([]);
   });
 

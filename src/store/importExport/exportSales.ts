@@ -1,5 +1,4 @@
 import {
-  AppError,
   formatMoneyInput,
   formatQuantityInput,
   getBusinessDate,
@@ -18,19 +17,20 @@ const PAGE_SIZE = 500;
 /** Whether the phone keeps every sale of `month`, which is `YYYY-MM`. */
 export function isMonthCached(workspace: Workspace, month: string): boolean {
   const { timezone } = workspace.getProfile();
-  const { engine } = workspace;
   // The oldest cached day can be incomplete.
-  const oldestDate = getBusinessDate({ timestampMs: engine.getHistoryStartMs('sales'), timezone });
-  return engine.status.getState().hasDownloaded && `${month}-01` > oldestDate;
+  const oldestDate = getBusinessDate({
+    timestampMs: workspace.getHistoryStartMs('sales'),
+    timezone,
+  });
+  return workspace.syncStatus.getState().hasDownloaded && `${month}-01` > oldestDate;
 }
 
-async function fetchSales({ backend, engine }: Workspace, month: string): Promise<Sale[]> {
-  if (!engine.status.getState().isConnected) throw new AppError('offline');
+async function fetchSales(workspace: Workspace, month: string): Promise<Sale[]> {
   const sales: Sale[] = [];
   let page: Sale[];
   do {
     const lastSale = sales.at(-1);
-    page = await backend.queryDocuments({
+    page = await workspace.queryDocuments({
       collection: 'sales',
       filters: [
         ['businessDate', '>=', `${month}-01`],

@@ -56,12 +56,12 @@ describe('when two phones import one file offline', () => {
 
   test('nothing stays in the second outbox', async () => {
     await syncInOrder(first, second);
-    expect([...second.workspace.outbox.getItems()]).toEqual([]);
+    expect(second.workspace.getPendingItems()).toEqual([]);
   });
 
   test('the second phone shows the stock once while its import is still queued', async () => {
     await syncInOrder(first);
-    await second.workspace.engine.cacheDocuments('stock', store.getDocuments('stock'));
+    await second.workspace.cacheDocuments('stock', store.getDocuments('stock'));
     expect(getDisplayedStock(second, getTuna(second))).toBe(24_000);
   });
 

@@ -83,6 +83,6 @@ describe('importing into a store', () => {
 
     await importFile(['Nombre,Precio', ...rows].join('\n'));
 
-    expect(phone.workspace.outbox.getCounts().queuedCount).toBe(3);
+    expect(phone.workspace.syncStatus.getState().queuedCount).toBe(3);
   });
 });

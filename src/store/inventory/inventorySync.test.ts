@@ -132,7 +132,7 @@ describe('when two phones receive one order offline', () => {
   });
 
   test('the second phone keeps the reason', () => {
-    expect([...phones[1].workspace.outbox.getItems()]).toMatchObject([
+    expect(phones[1].workspace.getPendingItems()).toMatchObject([
       { isRejected: true, lastError: 'order_already_received' },
     ]);
   });

@@ -12,9 +12,9 @@ const cursorSchema = z.object({
 });
 
 export function createMemberPush(workspace: Workspace): PushService {
-  const { services, backend, member, clock, drafts } = workspace;
+  const { services, member, clock, drafts } = workspace;
   return services.createPush({
-    backend,
+    backend: workspace,
     memberId: member.id,
     getServerTimeMs: () => clock.getTimeMs(),
     loadCursor: async () => (await drafts.read(DRAFT_NAME, cursorSchema)) ?? null,

@@ -3,8 +3,8 @@ import type { StoreDocument } from '@marchante/domain';
 import type { Workspace } from '../Workspace';
 
 /** Whether `shift` is the active member's on this phone. */
-export function isOwnShift({ member, outbox }: Workspace, shift: StoreDocument<'shifts'>): boolean {
-  return shift.memberId === member.id && shift.phoneId === outbox.getPhoneId();
+export function isOwnShift(workspace: Workspace, shift: StoreDocument<'shifts'>): boolean {
+  return shift.memberId === workspace.member.id && shift.phoneId === workspace.getPhoneId();
 }
 
 /** Finds the member's open shift on this phone. It searches the collection only while none is open. */

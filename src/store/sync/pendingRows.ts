@@ -27,7 +27,6 @@ export function buildPendingRows(items: OutboxItem[]): PendingRow[] {
 
 /** Counts the queued rows of `buildPendingRows` without walking the outbox on each sale. */
 export function createQueuedRowCounter(workspace: Workspace) {
-  const { outbox } = workspace;
   const hasSaleByOpeningId = new Map<string, boolean>();
 
   function addItem(item: OutboxItem): void {
@@ -37,9 +36,9 @@ export function createQueuedRowCounter(workspace: Workspace) {
       hasSaleByOpeningId.set(item.payload.shiftId, true);
   }
 
-  for (const item of outbox.getItems()) addItem(item);
+  for (const item of workspace.getPendingItems()) addItem(item);
   workspace.addCleanup(
-    outbox.subscribe(({ queued, settled }) => {
+    workspace.subscribeToPendingItems(({ queued, settled }) => {
       for (const item of settled)
         if (isItemOfType(item, 'shift.create')) hasSaleByOpeningId.delete(item.entityId);
       queued.forEach(addItem);
@@ -47,8 +46,9 @@ export function createQueuedRowCounter(workspace: Workspace) {
   );
 
   return {
-    subscribe: (onChange: () => void) => outbox.subscribe(onChange),
+    subscribe: (onChange: () => void) => workspace.subscribeToPendingItems(onChange),
     getCount: () =>
-      outbox.getCounts().queuedCount - [...hasSaleByOpeningId.values()].filter(Boolean).length,
+      workspace.syncStatus.getState().queuedCount -
+      [...hasSaleByOpeningId.values()].filter(Boolean).length,
   };
 }
