@@ -2,6 +2,7 @@ import {
   AppError,
   CALLABLES,
   getAccessDenial,
+  parseWellFormedJson,
   PROFILE_ID,
   type AccessRule,
   type CallableDefinition,
@@ -81,7 +82,9 @@ export function defineCallable<Name extends CallableName>(
   return onCall(options, async (request) => {
     try {
       const caller = await authorizeCaller(request, definition.access);
-      const input = definition.input.safeParse(request.data);
+      const input = definition.input.safeParse(
+        parseWellFormedJson(JSON.stringify(request.data ?? null)),
+      );
       if (!input.success) throw new AppError('invalid_input');
       return await handle(input.data as ParsedCallableInput<Name>, caller as Caller<Name>);
     } catch (error) {

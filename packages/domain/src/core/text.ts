@@ -26,3 +26,16 @@ export function getHashBucket(text: string, bucketCount: number): number {
 export function escapeMarkup(text: string): string {
   return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 }
+
+const SURROGATE_PATTERN = /[\uD800-\uDBFF][\uDC00-\uDFFF]|[\uD800-\uDFFF]/g;
+
+/** Equals `String.prototype.toWellFormed`, which Hermes may lack. */
+const replaceLoneSurrogates = (text: string) =>
+  text.replace(SURROGATE_PATTERN, (match) => (match.length === 2 ? match : '\uFFFD'));
+
+/** Parses `text`, with U+FFFD in place of each lone surrogate in a string value. Firestore cannot store those. */
+export function parseWellFormedJson(text: string): unknown {
+  return JSON.parse(text, (_key, value: unknown) =>
+    typeof value === 'string' ? replaceLoneSurrogates(value) : value,
+  );
+}
