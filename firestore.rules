@@ -61,6 +61,7 @@ service cloud.firestore {
       allow read: if collection in ['stockMovements', 'countSessions'] && hasPermission('manageInventory');
       allow read: if collection in ['suppliers', 'purchaseOrders'] && hasPermission('managePurchasing');
       allow read: if collection in ['invites', 'reviewFlags', 'subscriptions'] && hasPermission('manageStore');
+      allow read: if collection == 'rejectedItems' && (hasPermission('manageStore') || isOwnDocument());
       allow read: if collection == 'notifications' && isOwnDocument();
     }
   }

@@ -25,7 +25,7 @@ import {
 import { getTestPorts } from '@dev/ports';
 
 const STORE_PATH = 'stores/store';
-const SERVER_COLLECTIONS = ['outcomes', 'credentials'];
+const SERVER_COLLECTIONS = ['outcomes', 'itemFailures', 'credentials'];
 const ALL_COLLECTIONS = [...COLLECTION_NAMES, ...SERVER_COLLECTIONS];
 
 const SHARED = [
@@ -46,6 +46,7 @@ const BY_AUTHOR = [
   'cashMovements',
   'payments',
   'invoices',
+  'rejectedItems',
   'notifications',
 ];
 

@@ -33,6 +33,7 @@ export const COLLECTIONS = {
   suppliers: { cache: 'deferred', reader: 'managePurchasing' },
   purchaseOrders: { cache: 'deferred', reader: 'managePurchasing' },
   invoices: { cache: 'deferred', reader: 'viewAllShifts', allowsOwnDocuments: true },
+  rejectedItems: { cache: 'none', reader: 'manageStore', allowsOwnDocuments: true },
   sales: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   saleReturns: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   cashMovements: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },

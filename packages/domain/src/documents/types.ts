@@ -6,6 +6,7 @@ import type { InventoryDocuments } from '../shapes/inventory';
 import type { InvoiceDocuments } from '../shapes/invoices';
 import type { NotificationDocuments } from '../shapes/notifications';
 import type { PurchasingDocuments } from '../shapes/purchasing';
+import type { RejectedItemDocuments } from '../shapes/rejectedItems';
 import type { SaleDocuments } from '../shapes/sales';
 import type { ShiftDocuments } from '../shapes/shifts';
 import type { TerminalDocuments } from '../shapes/terminals';
@@ -19,6 +20,7 @@ export type DocumentFields = AccountDocuments &
   InvoiceDocuments &
   NotificationDocuments &
   PurchasingDocuments &
+  RejectedItemDocuments &
   SaleDocuments &
   ShiftDocuments &
   TerminalDocuments;

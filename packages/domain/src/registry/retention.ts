@@ -11,6 +11,7 @@ type RetentionRule<Name extends CollectionName> = (
 /** Without a rule, a `history` document ages from its creation and any other is always kept. */
 const RETENTION_RULES: { [Name in CollectionName]?: RetentionRule<Name> } = {
   payments: (charge) => (isChargeUnattached(charge) ? Infinity : charge.createdAtMs),
+  rejectedItems: ({ settlement }) => settlement?.settledAtMs ?? Infinity,
 };
 
 /** Whether a phone drops this collection's old documents, which then load online. */

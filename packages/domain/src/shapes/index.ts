@@ -11,6 +11,7 @@ export * from './notifications';
 export * from './payments';
 export * from './product';
 export * from './purchasing';
+export * from './rejectedItems';
 export * from './saleLine';
 export * from './sales';
 export * from './satCatalogs';
