@@ -32,7 +32,9 @@ export async function reconcileBackup({ storage, backupStorage }: DurableService
   }
   try {
     for (const key of storedKeys) {
-      const text = DURABLE_KEY_PATTERN.test(key) ? await storage.getItem(key) : null;
+      if (!DURABLE_KEY_PATTERN.test(key)) continue;
+      // One unreadable row must not leave the others without a copy.
+      const text = await storage.getItem(key).catch(() => null);
       if (text !== null) await backupStorage.setItem(key, text);
     }
     await storage.setItem(BACKUP_MARKER_KEY, 'true');

@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { BackupStorage } from './types';
 
@@ -8,9 +9,10 @@ const TEMPORARY_FILE_NAME = 'incomplete';
 const toFileName = (key: string) => key.replaceAll('/', '~');
 const toKey = (fileName: string) => fileName.replaceAll('~', '/');
 
-/** One file for each key, in the app's document directory. */
+/** One file for each key. */
 export function createFileBackupStorage(): BackupStorage {
-  const directory = new Directory(Paths.document, 'backup');
+  // iCloud would restore the document directory to another iPhone, and with it this phone's id and counters.
+  const directory = new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'backup');
   const getFile = (key: string) => new File(directory, toFileName(key));
 
   return {
@@ -21,7 +23,7 @@ export function createFileBackupStorage(): BackupStorage {
 
     async setItem(key, value) {
       directory.create({ idempotent: true });
-      // The move replaces the file in one step, so a crash cannot leave half a value under the key.
+      // A write is not atomic. The move deletes and then renames, so a crash leaves a whole value or none.
       const temporaryFile = new File(directory, TEMPORARY_FILE_NAME);
       temporaryFile.write(value);
       temporaryFile.moveSync(getFile(key), { overwrite: true });
