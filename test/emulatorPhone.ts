@@ -1,9 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { deleteApp, getApps } from 'firebase/app';
-import { inMemoryPersistence } from 'firebase/auth';
 
+import { MemoryStorage } from './MemoryStorage';
 import { TestPhone } from './TestPhone';
+import { createStoragePersistence } from '../dev/createStoragePersistence';
 import { getEmulatorSettings } from '../dev/emulatorSettings';
 import { getTestPorts } from '../dev/ports';
 import { connectAdmin, publishStore } from '../dev/seed/publishStore';
@@ -58,7 +59,11 @@ function replaceListeners(backend, listenedCollections) {
  */
 export function createEmulatorPhone({ listenedCollections = [] } = {}) {
   const { firebase } = getEmulatorSettings('127.0.0.1', ports);
-  const services = createFirebaseServices({ ...firebase, persistence: inMemoryPersistence });
+  const services = createFirebaseServices({
+    ...firebase,
+    secretStorage: new MemoryStorage(),
+    createPersistence: createStoragePersistence,
+  });
   const phone = new TestPhone(undefined, {
     ...services,
     getBackend: (connection) =>

@@ -6,7 +6,6 @@ import { createFirestorePush } from '@/services/push/firestorePush';
 import type { BackupStorage } from '@/services/storage/types';
 import type { Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserCamera } from './browserCamera';
 import { browserFiles } from './browserFiles';
@@ -15,6 +14,7 @@ import { browserSharing } from './browserSharing';
 import { BrowserWebView } from './BrowserWebView';
 import { keepCoveredLayouts } from './keepCoveredLayouts';
 import { exposePreviewControls } from './previewControls';
+import { createStoragePersistence } from '../createStoragePersistence';
 
 function createPrefixedStorage(prefix: string): BackupStorage {
   return {
@@ -35,12 +35,17 @@ export function createBrowserServices({
 }: PhoneSettings): Omit<Services, 'createBilling'> {
   exposePreviewControls();
   keepCoveredLayouts();
+  const secretStorage = createPrefixedStorage('secret/');
 
   return {
-    ...createFirebaseServices({ ...firebase, persistence: browserLocalPersistence }),
+    ...createFirebaseServices({
+      ...firebase,
+      secretStorage,
+      createPersistence: createStoragePersistence,
+    }),
     storage: AsyncStorage,
     backupStorage: createPrefixedStorage('backup/'),
-    secretStorage: createPrefixedStorage('secret/'),
+    secretStorage,
     device: createExpoDevice(),
     sharing: browserSharing,
     files: browserFiles,

@@ -17,7 +17,7 @@ import type { Services } from './types';
 import { NativeWebView } from './webView/NativeWebView';
 
 export interface PhoneSettings {
-  firebase: Omit<FirebaseSettings, 'persistence'>;
+  firebase: Pick<FirebaseSettings, 'options' | 'configureClients'>;
   storefrontBaseUrl: string;
 }
 
@@ -25,7 +25,8 @@ export function createPhoneServices({ firebase, storefrontBaseUrl }: PhoneSettin
   return {
     ...createFirebaseServices({
       ...firebase,
-      persistence: getReactNativePersistence(secureSecretStorage),
+      secretStorage: secureSecretStorage,
+      createPersistence: getReactNativePersistence,
     }),
     storage: AsyncStorage,
     backupStorage: createFileBackupStorage(),

@@ -4,22 +4,19 @@ import {
   sendPasswordResetEmail,
   signInWithCustomToken,
   signInWithEmailAndPassword,
-  signOut,
   type Auth,
 } from 'firebase/auth';
 
 import type { AuthService } from './types';
-import { getSignedInUser, type FirebaseClients } from '../firebase/clients';
+import type { ConnectionRegistry } from '../firebase/ConnectionRegistry';
 import { runRequest } from '../firebase/requests';
 
-export function createFirebaseAuth(
-  getClients: (connectionId: string) => FirebaseClients,
-): AuthService {
+export function createFirebaseAuth(registry: ConnectionRegistry): AuthService {
   async function runAuthRequest(
     connectionId: string,
     request: (auth: Auth) => Promise<unknown>,
   ): Promise<void> {
-    await runRequest(() => request(getClients(connectionId).auth));
+    await runRequest(() => request(registry.getConnection(connectionId).clients.auth));
   }
 
   return {
@@ -31,10 +28,10 @@ export function createFirebaseAuth(
       runAuthRequest(connectionId, (auth) => signInWithCustomToken(auth, customToken)),
     sendPasswordReset: (connectionId, email) =>
       runAuthRequest(connectionId, (auth) => sendPasswordResetEmail(auth, email)),
-    signOut: (connectionId) => runAuthRequest(connectionId, signOut),
+    signOut: (connectionId) => runRequest(() => registry.removeUser(connectionId)),
     refreshIdentity: (connectionId) =>
       runRequest(async () => {
-        const user = await getSignedInUser(getClients(connectionId));
+        const user = await registry.getConnection(connectionId).getSignedInUser();
         const { claims } = await user.getIdTokenResult(true);
         return {
           userId: user.uid,

@@ -1,4 +1,3 @@
-import { AppError } from '@marchante/domain';
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence, type User } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
@@ -8,7 +7,9 @@ import {
 } from 'firebase/firestore/lite';
 import { getFunctions, type Functions } from 'firebase/functions';
 
-export interface FirebaseClients {
+import type { SecretStorage } from '../storage/types';
+
+export interface SdkClients {
   auth: Auth;
   /** For listeners only: the full SDK would keep writes in a hidden queue. */
   firestore: Firestore;
@@ -16,36 +17,34 @@ export interface FirebaseClients {
   functions: Functions;
 }
 
+export interface FirebaseClients extends SdkClients {
+  getSignedInUser(): Promise<User>;
+}
+
+export const getSignedInUser = (clients: FirebaseClients) => clients.getSignedInUser();
+
 export interface FirebaseSettings {
   options: FirebaseOptions;
-  persistence: Persistence;
-  /** Runs once per connection, before its first request. */
-  configureClients?: (clients: FirebaseClients) => void;
+  /** Holds each connection's signed-in user. */
+  secretStorage: SecretStorage;
+  createPersistence(storage: SecretStorage): Persistence;
+  /** Runs once per Firebase app, before its first request. */
+  configureClients?: (clients: SdkClients) => void;
 }
 
-/** Returns a function that gives each connection its own named Firebase app. */
-export function createClientRegistry({ options, persistence, configureClients }: FirebaseSettings) {
-  const registry = new Map<string, FirebaseClients>();
-
-  return function getClients(connectionId: string): FirebaseClients {
-    const existingClients = registry.get(connectionId);
-    if (existingClients) return existingClients;
-
-    const app = initializeApp(options, connectionId);
-    const clients = {
-      auth: initializeAuth(app, { persistence }),
-      firestore: getFirestore(app),
-      liteFirestore: getLiteFirestore(app),
-      functions: getFunctions(app),
-    };
-    configureClients?.(clients);
-    registry.set(connectionId, clients);
-    return clients;
+/** Creates the Firebase app `appName`, whose Auth client loads its user from `userStorage`. */
+export function createClients(
+  { options, createPersistence, configureClients }: FirebaseSettings,
+  appName: string,
+  userStorage: SecretStorage,
+): SdkClients {
+  const app = initializeApp(options, appName);
+  const clients = {
+    auth: initializeAuth(app, { persistence: createPersistence(userStorage) }),
+    firestore: getFirestore(app),
+    liteFirestore: getLiteFirestore(app),
+    functions: getFunctions(app),
   };
-}
-
-export async function getSignedInUser({ auth }: FirebaseClients): Promise<User> {
-  await auth.authStateReady();
-  if (!auth.currentUser) throw new AppError('session_expired');
-  return auth.currentUser;
+  configureClients?.(clients);
+  return clients;
 }

@@ -1,15 +1,19 @@
 import { createFirebaseAuth } from '../auth/firebaseAuth';
 import { createFirebaseBackend } from '../backend/firebaseBackend';
 import type { Services } from '../types';
-import { createClientRegistry, type FirebaseSettings } from './clients';
+import type { FirebaseSettings } from './clients';
+import { ConnectionRegistry } from './ConnectionRegistry';
 
 export function createFirebaseServices(
   settings: FirebaseSettings,
 ): Pick<Services, 'auth' | 'getBackend'> {
-  const getClients = createClientRegistry(settings);
+  const registry = new ConnectionRegistry(settings);
   return {
-    auth: createFirebaseAuth(getClients),
-    getBackend: ({ connectionId, storeId }) =>
-      createFirebaseBackend(getClients(connectionId), storeId),
+    auth: createFirebaseAuth(registry),
+    getBackend: ({ connectionId, storeId }) => {
+      const connection = registry.getConnection(connectionId);
+      const getSignedInUser = () => connection.getSignedInUser();
+      return createFirebaseBackend({ ...connection.clients, getSignedInUser }, storeId);
+    },
   };
 }

@@ -39,7 +39,9 @@ interface FirebaseFailure {
 export function toAppError(cause: unknown): AppError {
   if (cause instanceof AppError) return cause;
   const { code = '', details } = cause as FirebaseFailure;
-  return new AppError(details?.code ?? ERROR_CODES[code] ?? 'unknown', {
+  // Auth derives the code of a 403, 429 or 503 from the response's message, so no table can list them.
+  const defaultCode = String(code).startsWith('auth/') ? 'server_unreachable' : 'unknown';
+  return new AppError(details?.code ?? ERROR_CODES[code] ?? defaultCode, {
     parameters: details?.parameters,
     cause,
   });
