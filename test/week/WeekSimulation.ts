@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   buildOrderLine,
   buildReturnLines,
+  getBalance,
   getPresentations,
   getVoidShiftId,
   GRANTABLE_PERMISSIONS,
@@ -219,7 +220,11 @@ export class WeekSimulation {
 
   private async takePayment(phone, shiftId) {
     const customerId = this.random.pickValue(this.customerIds);
-    const amountCents = Math.floor((this.ledger.balanceByCustomer[customerId] ?? 0) / 4);
+    // A phone refuses a payment over the balance that it has heard of.
+    const amountCents = Math.min(
+      Math.floor((this.ledger.balanceByCustomer[customerId] ?? 0) / 4),
+      getBalance(customerId, phone.workspace.documents),
+    );
     if (amountCents <= 0) return;
     const payment = await this.submit(phone, 'customerPayment.create', customerId, {
       shiftId,

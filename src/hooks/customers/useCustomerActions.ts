@@ -1,12 +1,4 @@
-import {
-  AppError,
-  exceedsBalance,
-  formatMoney,
-  getBalance,
-  type CustomerDetails,
-  type CustomerPayment,
-  type StoreDocument,
-} from '@marchante/domain';
+import type { CustomerDetails, CustomerPayment, StoreDocument } from '@marchante/domain';
 
 import { useWorkspace } from '../appContext';
 
@@ -23,14 +15,8 @@ export function useCustomerActions() {
     setArchived: (customerId: string, isArchived: boolean) =>
       workspace.submit('customer.update', customerId, { isArchived }),
 
-    async recordPayment(customerId: string, payment: CustomerPayment): Promise<void> {
-      const { documents } = workspace;
-      if (exceedsBalance({ customerId, amountCents: payment.amountCents }, documents)) {
-        const balance = formatMoney(getBalance(customerId, documents));
-        throw new AppError('payment_exceeds_balance', { parameters: { balance } });
-      }
-      await workspace.submit('customerPayment.create', customerId, payment);
-    },
+    recordPayment: (customerId: string, payment: CustomerPayment) =>
+      workspace.submit('customerPayment.create', customerId, payment),
 
     /** `shiftId` is the shift that pays the refund. */
     async voidPayment(

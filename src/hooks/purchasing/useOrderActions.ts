@@ -1,5 +1,4 @@
 import {
-  AppError,
   buildReceiptCosts,
   calculateOrderTotal,
   hasChangedFields,
@@ -56,11 +55,6 @@ export function useOrderActions() {
     deleteOrder: (orderId: string) => workspace.submit('purchaseOrder.delete', orderId, {}),
 
     async receiveGoods({ orderId, supplierId, lines, payingShiftId }: ReceiptInput) {
-      // A refusal on the phone saves nothing, so its message differs from the server's.
-      const order = orderId ? documents.getDocument('purchaseOrders', orderId) : undefined;
-      if (payingShiftId && order?.status === 'received')
-        throw new AppError('paid_order_already_received');
-
       return workspace.submit('goodsReceipt.create', orderId ?? createId(), {
         supplierId,
         lines,

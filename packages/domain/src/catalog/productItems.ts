@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getRestoredCodeRejection } from './restoredCodes';
 import type { ErrorCode } from '../core/errorCodes';
 import { idSchema } from '../core/fieldSchemas';
 import { priceSchema, signedQuantitySchema } from '../core/units';
@@ -72,6 +73,21 @@ const productChangeSchema = z.discriminatedUnion('op', [
 ]);
 export type ProductChange = z.infer<typeof productChangeSchema>;
 
+const getEditedFields = ({ presentations }: ProductDetails, edit: ProductEdit) => ({
+  ...edit.details,
+  presentations: editPresentations(presentations, edit.presentations) ?? presentations,
+});
+
+function getPhoneRejection(changes: ProductChange[], documents: DocumentReader) {
+  const editedProducts = changes.flatMap((change) => {
+    const product = documents.getDocument('products', change.productId);
+    return product && change.op === 'update'
+      ? [{ ...product, ...getEditedFields(product, change) }]
+      : [];
+  });
+  return getRestoredCodeRejection(editedProducts, documents);
+}
+
 function getStateRejection(
   change: ProductChange,
   documents: DocumentReader,
@@ -119,11 +135,7 @@ function getCreationChanges({ productId, details, cost }: ProductCreation): Docu
 function getProductChanges(change: ProductChange): DocumentChange[] {
   if (change.op === 'create') return getCreationChanges(change);
   return [
-    updateDocument('products', change.productId, (product) => ({
-      ...change.details,
-      presentations:
-        editPresentations(product.presentations, change.presentations) ?? product.presentations,
-    })),
+    updateDocument('products', change.productId, (product) => getEditedFields(product, change)),
     ...(change.cost ? getCostChanges(change.productId, change.cost) : []),
   ];
 }
@@ -171,6 +183,8 @@ function defineProductItemType<Payload>(
   return defineItemType({
     payloadSchema,
     access: { permission: 'editCatalog' },
+    getPhoneRejection: (item, documents) =>
+      getPhoneRejection(listChanges(item.payload, item.entityId), documents),
     getRejection: (item, documents) =>
       getRejection(item, listChanges(item.payload, item.entityId), documents),
     getChanges: (item, documents) =>

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
 import { getBalance, getCreditChanges } from './creditChanges';
+import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
+import { formatMoney } from '../core/numberText';
 import { positiveAmountSchema, toCents } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import type { DocumentReader } from '../documents/types';
@@ -29,7 +31,7 @@ const customerPaymentSchema = z.object({
 export type CustomerPayment = z.infer<typeof customerPaymentSchema>;
 
 /** A phone refuses such a payment. The server only flags it, because the money has changed hands. */
-export function exceedsBalance(
+function exceedsBalance(
   { customerId, amountCents }: { customerId: string; amountCents: number },
   documents: DocumentReader,
 ): boolean {
@@ -41,6 +43,13 @@ export const customerPaymentCreate = defineItemType({
   payloadSchema: customerPaymentSchema,
   access: { permission: 'takeCustomerPayments' },
   recordsMoney: true,
+
+  getPhoneRejection({ entityId: customerId, payload: { amountCents } }, documents) {
+    if (!exceedsBalance({ customerId, amountCents }, documents)) return undefined;
+    const balance = formatMoney(getBalance(customerId, documents));
+    return new AppError('payment_exceeds_balance', { parameters: { balance } });
+  },
+
   getRejection: (item, documents) => getShiftRejection(item, item.payload.shiftId, documents),
 
   getReviewReasons({ entityId: customerId, payload: { shiftId, amountCents } }, documents) {

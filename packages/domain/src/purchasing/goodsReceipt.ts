@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { hasOversizedOrderLine } from './orderLines';
 import { PURCHASING_ACCESS } from './supplierItems';
 import { getCostChanges, newCostSchema } from '../catalog/productItems';
+import { AppError } from '../core/errors';
 import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { calculateBaseQuantity, positiveAmountSchema } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
@@ -62,6 +63,12 @@ function getPaymentChanges(
 export const goodsReceiptCreate = defineItemType({
   payloadSchema: goodsReceiptSchema,
   access: PURCHASING_ACCESS,
+
+  // The server's rejection says that the payment was kept, but a refusal on the phone saves nothing.
+  getPhoneRejection: ({ entityId, payload }, documents) =>
+    payload.payment && documents.getDocument('purchaseOrders', entityId)?.status === 'received'
+      ? new AppError('paid_order_already_received')
+      : undefined,
 
   getRejection(item, documents) {
     const { lines, costs, payment } = item.payload;
