@@ -9,6 +9,8 @@ export class MemoryServer {
   uploads = new Map();
   updatedAtMs = new WeakMap();
   phoneCount = 0;
+  /** Documents in a page of a download. */
+  pageSize = 500;
   getTimeMs = () => Date.now();
   onOutcome = (_itemId, _outcome, _writes) => {};
 

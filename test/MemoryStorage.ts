@@ -2,6 +2,8 @@
 export class MemoryStorage {
   values = new Map<string, string>();
   beforeWrite = (_key: string) => {};
+  /** In characters of keys and values. A write that would pass it fails, and a removal never does. */
+  quota = Infinity;
 
   async getItem(key) {
     return this.values.get(key) ?? null;
@@ -9,6 +11,10 @@ export class MemoryStorage {
 
   async setItem(key, value) {
     this.beforeWrite(key);
+    const previousSize = this.values.has(key) ? key.length + this.values.get(key).length : 0;
+    const growth = key.length + value.length - previousSize;
+    if (growth > 0 && this.quota < Infinity && this.getSize() + growth > this.quota)
+      throw new Error('database or disk is full');
     this.values.set(key, value);
   }
 
@@ -32,6 +38,12 @@ export class MemoryStorage {
 
   async multiRemove(keys) {
     for (const key of keys) await this.removeItem(key);
+  }
+
+  getSize() {
+    let size = 0;
+    for (const [key, value] of this.values) size += key.length + value.length;
+    return size;
   }
 
   /** Makes every write fail, as on a full phone. */

@@ -17,6 +17,10 @@ export class TestPhone {
   isConnected = true;
   receivesSnapshots = true;
   clockOffsetMs = 0;
+  /** The reads that Firestore would have billed to this phone. */
+  readCount = 0;
+  /** Runs before each request to the memory backend, and can drop the connection. */
+  beforeRequest = () => {};
   /** What was shared, printed or opened, as `{ kind, value }`. */
   sharedItems = [];
   /** What the document picker returns next. */
@@ -31,7 +35,8 @@ export class TestPhone {
   push = new FakePush();
   notifier = new MemoryNotifier();
 
-  private memberIds = new Map();
+  /** By connection id: `{ userId, claims }` as of the last sign-in or refresh. */
+  private tokens = new Map();
   private connectionListeners = new Set();
 
   /** `overrides` replaces services, such as the in-memory backend with the emulators'. */
@@ -97,6 +102,19 @@ export class TestPhone {
     await this.sync();
   }
 
+  private issueToken(connectionId, userId) {
+    const { store } = this.server;
+    const member = store.getDocument('members', userId);
+    const token = { userId, claims: member ? { ...member, storeId: store.storeId } : null };
+    this.tokens.set(connectionId, token);
+    return token;
+  }
+
+  private getToken(connectionId) {
+    if (!this.tokens.has(connectionId)) throw new AppError('session_expired');
+    return this.tokens.get(connectionId);
+  }
+
   private createAuth() {
     const assertConnected = () => {
       if (!this.isConnected) throw new AppError('offline');
@@ -104,7 +122,7 @@ export class TestPhone {
     // The part of an e-mail before the @, like a custom token, is the member id.
     const connect = async (connectionId, memberId) => {
       assertConnected();
-      this.memberIds.set(connectionId, memberId);
+      this.issueToken(connectionId, memberId);
     };
     return {
       signUp: (connectionId, { email }) => connect(connectionId, email.split('@')[0]),
@@ -114,17 +132,11 @@ export class TestPhone {
         await connect(connectionId, email.split('@')[0]);
       },
       sendPasswordReset: async () => assertConnected(),
-      signOut: async (connectionId) => void this.memberIds.delete(connectionId),
+      signOut: async (connectionId) => void this.tokens.delete(connectionId),
       refreshIdentity: async (connectionId) => {
         assertConnected();
-        const { store } = this.server;
-        const userId = this.memberIds.get(connectionId);
-        const member = store.getDocument('members', userId);
-        return {
-          userId,
-          email: `${userId}@marchante.test`,
-          claims: member ? { ...member, storeId: store.storeId } : null,
-        };
+        const token = this.issueToken(connectionId, this.getToken(connectionId).userId);
+        return { ...token, email: `${token.userId}@marchante.test` };
       },
     };
   }
@@ -137,9 +149,10 @@ export class TestPhone {
       secretStorage: this.secretStorage,
       auth: this.createAuth(),
       getBackend: ({ connectionId }) =>
-        createMemoryBackend(this.server, this, () => this.memberIds.get(connectionId)),
+        createMemoryBackend(this.server, this, () => this.getToken(connectionId)),
       device: {
         getTimeMs: () => (this.server?.getTimeMs() ?? Date.now()) + this.clockOffsetMs,
+        getUptimeMs: () => this.server?.getTimeMs() ?? Date.now(),
         createId: randomUUID,
         hashText: async (text) => createHash('sha256').update(text).digest('hex'),
         sleep: (durationMs) =>

@@ -3,13 +3,16 @@ import type { z } from 'zod';
 
 import type { KeyValueStorage } from '@/services/storage/types';
 import { runStorageWrite, writeStoredValue } from '@/sync/storage';
+import type { SyncEngine } from '@/sync/SyncEngine';
 
 /** One member's work in progress on this phone, such as the cart. Each draft has a name and a schema. */
 export class Drafts {
+  private readonly latestValues = new Map<string, object | null>();
+
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly prefix: string,
-    private readonly reportUnreadable: () => void,
+    private readonly engine: Pick<SyncEngine, 'reportUnreadableValue' | 'runWrite'>,
   ) {}
 
   /** Upgrades and validates the draft. An unreadable one is reported, and copied before a save replaces it. */
@@ -21,7 +24,7 @@ export class Drafts {
       const stored = JSON.parse(text ?? 'null');
       return stored === null ? undefined : schema.parse(upgradeDraft(name, stored));
     } catch {
-      this.reportUnreadable();
+      this.engine.reportUnreadableValue();
       if (text !== null) await runStorageWrite(this.storage.setItem(`${key}.unreadable`, text));
       return undefined;
     }
@@ -30,6 +33,11 @@ export class Drafts {
   /** Null clears the draft. Rejects with `storage_failed`. */
   write(name: string, draft: object | null): Promise<void> {
     const value = draft && { ...draft, schemaVersion: SCHEMA_VERSION };
-    return writeStoredValue(this.storage, this.prefix + name, value);
+    const key = this.prefix + name;
+    this.latestValues.set(key, value);
+    // A write that is repeated after freeing space must not replace a later one.
+    return this.engine.runWrite(() =>
+      writeStoredValue(this.storage, key, this.latestValues.get(key)),
+    );
   }
 }

@@ -70,7 +70,7 @@ export class Workspace {
     this.drafts = new Drafts(
       parts.services.storage,
       `${getMemberPrefix(this.storeId, this.member.id)}drafts/`,
-      () => parts.engine.reportUnreadableValue(),
+      parts.engine,
     );
   }
 
@@ -87,7 +87,8 @@ export class Workspace {
   }
 
   getNextReceiptNumber(): string {
-    return formatReceiptNumber(this.session.phoneLetter, this.outbox.getSaleCount() + 1);
+    const { letter = this.session.phoneLetter, counter } = this.outbox.getNextReceipt();
+    return formatReceiptNumber(letter, counter);
   }
 
   /** Saves one user action. Resolves once it is in storage; rejects with an AppError. */

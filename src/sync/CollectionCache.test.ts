@@ -7,12 +7,12 @@ import { CollectionCache } from './CollectionCache';
 test.each([
   ['keeps an old approved charge that no sale has used', null, true],
   ['drops an old charge that paid a sale', 'sale', false],
-])('pruning %s', async (_, saleId, isKept) => {
+])('pruning %s', (_, saleId, isKept) => {
   const cache = new CollectionCache(new MemoryStorage(), 'payments', 'payments/');
   const charge = { status: 'approved', amountCents: 5000, refundedCents: 0, saleId };
   cache.merge([{ ...charge, id: 'charge', version: 1, createdAtMs: 0 }]);
 
-  await cache.pruneHistory(100 * DAY_MS);
+  cache.prune(100 * DAY_MS);
 
   expect(cache.documents.has('charge')).toBe(isKept);
 });

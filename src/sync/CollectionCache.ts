@@ -2,17 +2,21 @@ import {
   COLLECTIONS,
   DAY_MS,
   getHashBucket,
-  HISTORY_DAY_COUNT,
   getLastUseMs,
+  HISTORY_DAY_COUNT,
+  isPrunedCollection,
+  SCHEMA_VERSION,
   splitIntoChunks,
   upgradeDocument,
   type CollectionName,
+  type DocumentReader,
   type StoreDocument,
 } from '@marchante/domain';
 import PQueue from 'p-queue';
 
 import type { KeyValueStorage } from '@/services/storage/types';
 
+import { storedCursorSchema, type DownloadCursor } from './downloadCursor';
 import { getDayIndex, getFirstKeptDayIndex } from './historyWindow';
 import { readStoredValues, removeStoredValues, writeStoredValue } from './storage';
 
@@ -22,129 +26,127 @@ const SHARDS_PER_HISTORY_DAY = 8;
 
 const SHARDS_PER_READ = 16;
 
+const CURSOR_NAME = 'cursor';
+const PRUNED_BEFORE_NAME = 'prunedBefore';
+
 /** The server's documents of one collection, in memory and in storage shards, with the download cursor. */
 export class CollectionCache {
   /** Includes tombstones, whose version keeps a late older copy from reviving the document. */
   readonly documents = new Map<string, StoreDocument>();
+  /** By shard name, which is the storage key without `prefix`. */
   private readonly idsByShard = new Map<string, string[]>();
+  private readonly storedShardSizes = new Map<string, number>();
   private readonly unsavedShards = new Set<string>();
-  private readonly pinnedShards = new Set<string>();
+  private readonly pinnedIds = new Set<string>();
   private readonly writeQueue = new PQueue({ concurrency: 1 });
-  private readonly cursorKey: string;
-  private readonly prunedBeforeKey: string;
+  private loading: Promise<void> | undefined;
   private prunedBeforeMs = 0;
-  private cursorMs: number | undefined;
+  private cursor: DownloadCursor = {};
+  private isCursorUnsaved = false;
+  private isPruneUnsaved = false;
+  private isMemoryOnly = false;
   private isClosed = false;
 
   constructor(
     private readonly storage: KeyValueStorage,
     readonly collection: CollectionName,
     readonly prefix: string,
-  ) {
-    this.cursorKey = `${prefix}cursor`;
-    this.prunedBeforeKey = `${prefix}prunedBefore`;
+  ) {}
+
+  getCursor(): DownloadCursor {
+    return this.cursor;
   }
 
-  /** Every server write before this time is stored. Undefined until the first download. */
-  getCursorMs(): number | undefined {
-    return this.cursorMs;
+  /** Whether a download has reached the end at least once. */
+  isComplete(): boolean {
+    return this.cursor.sinceMs !== undefined;
   }
 
-  /** This history collection holds every readable document created at or after the returned time. */
+  /** This pruned collection holds every readable document created at or after the returned time. */
   getHistoryStartMs(nowMs: number): number {
     return Math.max(this.prunedBeforeMs, nowMs - HISTORY_DAY_COUNT * DAY_MS);
   }
 
-  async load(storageKeys: readonly string[]): Promise<void> {
-    const keys = storageKeys.filter((key) => key.startsWith(this.prefix));
-    const unreadableKeys: string[] = [];
-
-    // Each batch is parsed in one go, so small batches keep the screen responsive.
-    for (const batch of splitIntoChunks(keys, SHARDS_PER_READ)) {
-      await readStoredValues(this.storage, batch, (key, value) => {
-        if (key === this.cursorKey && typeof value === 'number') this.cursorMs = value;
-        else if (key === this.prunedBeforeKey && typeof value === 'number')
-          this.prunedBeforeMs = value;
-        else if (isShard(value)) this.loadShard(key, value);
-        else unreadableKeys.push(key);
-      });
-    }
-    if (unreadableKeys.length === 0) return;
-
-    // Without its cursor the collection is downloaded again, which restores an unreadable shard.
-    this.cursorMs = undefined;
-    await removeStoredValues(this.storage, [this.cursorKey]);
-    await removeStoredValues(this.storage, unreadableKeys);
+  /** Reads storage once. Every write waits for it, so that no shard is replaced by a part of itself. */
+  load(storageKeys?: readonly string[]): Promise<void> {
+    this.loading ??= this.readStorage(storageKeys).catch((error: unknown) => {
+      this.loading = undefined;
+      throw error;
+    });
+    return this.loading;
   }
 
   /** Keeps the documents that are newer than the cached ones, and returns their ids. */
   merge(documents: readonly StoreDocument[]): string[] {
     const changedIds: string[] = [];
     for (const document of documents) {
-      if (document.version <= (this.documents.get(document.id)?.version ?? 0)) continue;
-      const shardKey = this.getShardKey(document);
-      const shardIds = this.idsByShard.get(shardKey) ?? [];
-      if (!this.documents.has(document.id)) shardIds.push(document.id);
-      this.idsByShard.set(shardKey, shardIds);
-      this.documents.set(document.id, document);
-      this.unsavedShards.add(shardKey);
+      const shardName = this.getShardName(document);
+      if (!this.addDocument(shardName, document)) continue;
+      this.unsavedShards.add(shardName);
       changedIds.push(document.id);
     }
     return changedIds;
   }
 
-  /** Exempts the shards of `documents` from pruning, for the lifetime of this instance. */
-  pinDocuments(documents: readonly StoreDocument[]): void {
-    for (const document of documents) this.pinnedShards.add(this.getShardKey(document));
+  /** Call once every document up to `cursor` is merged. `save` stores it after them. */
+  setCursor(cursor: DownloadCursor): void {
+    this.cursor = cursor;
+    this.isCursorUnsaved = true;
   }
 
-  /** Stores every merged document, and only then advances the cursor to `cursorMs`. */
-  save(cursorMs?: number): Promise<void> {
+  /** Exempts `documents` from pruning, for the lifetime of this instance. */
+  pinDocuments(documents: readonly StoreDocument[]): void {
+    for (const { id } of documents) this.pinnedIds.add(id);
+  }
+
+  /** Drops the documents that are too old or too many, and returns whether there were any. Call `save` next. */
+  prune(nowMs: number, reader: DocumentReader): boolean {
+    if (!isPrunedCollection(this.collection)) return false;
+    const dayIndexes = new Map<string, number>();
+    for (const document of this.documents.values())
+      dayIndexes.set(document.id, getDayIndex(getLastUseMs(this.collection, document, reader)));
+    const firstKeptDayIndex = getFirstKeptDayIndex(dayIndexes.values(), nowMs);
+
+    const previousCount = this.documents.size;
+    for (const [id, dayIndex] of dayIndexes)
+      if (dayIndex < firstKeptDayIndex && !this.pinnedIds.has(id)) this.documents.delete(id);
+    if (this.documents.size === previousCount) return false;
+
+    for (const [shardName, ids] of this.idsByShard) {
+      const keptIds = ids.filter((id) => this.documents.has(id));
+      if (keptIds.length < ids.length) this.unsavedShards.add(shardName);
+      this.idsByShard.set(shardName, keptIds);
+    }
+    this.prunedBeforeMs = Math.max(this.prunedBeforeMs, firstKeptDayIndex * DAY_MS);
+    this.isPruneUnsaved = true;
+    // The cursor records the shards' sizes.
+    this.isCursorUnsaved = true;
+    return true;
+  }
+
+  /** Stores every changed shard, and only then the cursor. Rejects with `storage_failed`. */
+  save(): Promise<void> {
     return this.queueWrite(async () => {
-      for (const shardKey of [...this.unsavedShards]) await this.saveShard(shardKey);
-      if (cursorMs === undefined || cursorMs <= (this.cursorMs ?? -1)) return;
-      await writeStoredValue(this.storage, this.cursorKey, cursorMs);
-      this.cursorMs = cursorMs;
+      if (this.isMemoryOnly) return;
+      const { cursor } = this;
+      const shardNames = [...this.unsavedShards];
+      if (this.isPruneUnsaved) await this.writeValue(PRUNED_BEFORE_NAME, this.prunedBeforeMs);
+      this.isPruneUnsaved = false;
+      for (const shardName of shardNames) await this.saveShard(shardName);
+      if (!this.isCursorUnsaved) return;
+      const shardSizes = Object.fromEntries(this.storedShardSizes);
+      await this.writeValue(CURSOR_NAME, { ...cursor, shardSizes });
+      this.isCursorUnsaved = cursor !== this.cursor;
     });
   }
 
-  /** Deletes the history days that are too old or too many. Resolves with whether there were any. */
-  pruneHistory(nowMs: number): Promise<boolean> {
+  /** Deletes the stored copy, and keeps the documents in memory only. The next launch downloads them again. */
+  releaseStorage(): Promise<void> {
     return this.queueWrite(async () => {
-      const shards = [...this.idsByShard].flatMap(([key, ids]) => {
-        const dayIndex = /\/day\/(\d+)\//.exec(key)?.[1];
-        return dayIndex
-          ? [{ key, ids, dayIndex: Number(dayIndex), documentCount: ids.length }]
-          : [];
-      });
-      const firstKeptDayIndex = getFirstKeptDayIndex(shards, nowMs);
-      const prunedShards = shards.filter(
-        ({ key, ids, dayIndex }) =>
-          dayIndex < firstKeptDayIndex &&
-          !this.pinnedShards.has(key) &&
-          !ids.some(
-            (id) =>
-              getLastUseMs(
-                this.collection,
-                this.documents.get(id) as StoreDocument,
-                undefined as never,
-              ) === Infinity,
-          ),
-      );
-      if (prunedShards.length === 0) return false;
-
-      this.prunedBeforeMs = Math.max(this.prunedBeforeMs, firstKeptDayIndex * DAY_MS);
-      await writeStoredValue(this.storage, this.prunedBeforeKey, this.prunedBeforeMs);
-      for (const { key, ids } of prunedShards) {
-        for (const id of ids) this.documents.delete(id);
-        this.idsByShard.delete(key);
-        this.unsavedShards.delete(key);
-      }
-      await removeStoredValues(
-        this.storage,
-        prunedShards.map((shard) => shard.key),
-      );
-      return true;
+      await this.removeValues([CURSOR_NAME]);
+      this.isMemoryOnly = true;
+      await this.removeValues([...this.storedShardSizes.keys()]);
+      this.storedShardSizes.clear();
     });
   }
 
@@ -154,41 +156,102 @@ export class CollectionCache {
     return this.writeQueue.onIdle();
   }
 
-  private queueWrite<Result>(write: () => Promise<Result>): Promise<Result> {
-    return this.writeQueue.add(() => {
+  private queueWrite(write: () => Promise<void>): Promise<void> {
+    return this.writeQueue.add(async () => {
       if (this.isClosed) throw new Error(`The cache at ${this.prefix} is closed`);
-      return write();
+      await this.load();
+      await write();
     });
   }
 
-  private loadShard(shardKey: string, documents: StoreDocument[]): void {
-    const ids: string[] = [];
-    for (const document of documents) {
-      this.documents.set(document.id, upgradeDocument(this.collection, document));
-      ids.push(document.id);
+  private async readStorage(storageKeys: readonly string[] | undefined): Promise<void> {
+    const allKeys = storageKeys ?? (await this.storage.getAllKeys());
+    const keys = allKeys.filter((key) => key.startsWith(this.prefix));
+    const unreadableNames: string[] = [];
+    let storedCursor: unknown;
+
+    // Each batch is parsed in one go, so small batches keep the screen responsive.
+    for (const batch of splitIntoChunks(keys, SHARDS_PER_READ)) {
+      await readStoredValues(this.storage, batch, (key, value) => {
+        const name = key.slice(this.prefix.length);
+        if (name === CURSOR_NAME) storedCursor = value;
+        else if (name === PRUNED_BEFORE_NAME && typeof value === 'number')
+          this.prunedBeforeMs = value;
+        else if (isShard(value)) this.loadShard(name, value);
+        else unreadableNames.push(name);
+      });
     }
-    this.idsByShard.set(shardKey, ids);
+
+    const { shardSizes = {}, ...cursor } = storedCursorSchema.safeParse(storedCursor).data ?? {};
+    const hasLostDocuments = Object.entries(shardSizes).some(
+      ([name, size]) => (this.storedShardSizes.get(name) ?? 0) < size,
+    );
+    if (!hasLostDocuments && unreadableNames.length === 0) return void (this.cursor = cursor);
+    // Without its cursor the collection is downloaded again, which restores the missing documents.
+    await this.removeValues([CURSOR_NAME]);
+    await this.removeValues(unreadableNames);
   }
 
-  private async saveShard(shardKey: string): Promise<void> {
-    const documents = (this.idsByShard.get(shardKey) ?? []).map((id) => this.documents.get(id));
+  private loadShard(shardName: string, documents: StoreDocument[]): void {
+    this.storedShardSizes.set(shardName, documents.length);
+    for (const document of documents) {
+      this.addDocument(shardName, upgradeDocument(this.collection, document));
+      // Stored again in the current format, so that later launches skip the migration.
+      if (document.schemaVersion !== SCHEMA_VERSION) this.unsavedShards.add(shardName);
+    }
+  }
+
+  /** Returns false when the cached version is the same or newer. */
+  private addDocument(shardName: string, document: StoreDocument): boolean {
+    const cached = this.documents.get(document.id);
+    if (cached && cached.version >= document.version) return false;
+    this.documents.set(document.id, document);
+    if (cached) return true;
+    const shardIds = this.idsByShard.get(shardName);
+    if (shardIds) shardIds.push(document.id);
+    else this.idsByShard.set(shardName, [document.id]);
+    return true;
+  }
+
+  private async saveShard(shardName: string): Promise<void> {
+    const documents = (this.idsByShard.get(shardName) ?? []).map((id) => this.documents.get(id));
+    if (documents.length === 0) this.idsByShard.delete(shardName);
     // Cleared before the write, so that a merge during the write marks the shard again.
-    this.unsavedShards.delete(shardKey);
+    this.unsavedShards.delete(shardName);
     try {
-      await writeStoredValue(this.storage, shardKey, documents);
+      if (documents.length > 0) await this.writeValue(shardName, documents);
+      else await this.removeValues([shardName]);
     } catch (error) {
-      this.unsavedShards.add(shardKey);
+      this.unsavedShards.add(shardName);
       throw error;
     }
+    if (documents.length > 0) this.storedShardSizes.set(shardName, documents.length);
+    else this.storedShardSizes.delete(shardName);
   }
 
-  private getShardKey({ id, createdAtMs }: StoreDocument): string {
+  private writeValue(name: string, value: unknown): Promise<void> {
+    return writeStoredValue(this.storage, this.prefix + name, value);
+  }
+
+  private removeValues(names: string[]): Promise<void> {
+    return removeStoredValues(
+      this.storage,
+      names.map((name) => this.prefix + name),
+    );
+  }
+
+  private getShardName({ id, createdAtMs }: StoreDocument): string {
     return COLLECTIONS[this.collection].cache === 'history'
-      ? `${this.prefix}day/${getDayIndex(createdAtMs)}/${getHashBucket(id, SHARDS_PER_HISTORY_DAY)}`
-      : `${this.prefix}${getHashBucket(id, SHARD_COUNT)}`;
+      ? `day/${getDayIndex(createdAtMs)}/${getHashBucket(id, SHARDS_PER_HISTORY_DAY)}`
+      : String(getHashBucket(id, SHARD_COUNT));
   }
 }
 
+/** A shard with no documents is never stored. */
 function isShard(value: unknown): value is StoreDocument[] {
-  return Array.isArray(value) && value.every((document) => typeof document?.id === 'string');
+  return (
+    Array.isArray(value) &&
+    value.length > 0 &&
+    value.every((document) => typeof document?.id === 'string')
+  );
 }

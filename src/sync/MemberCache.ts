@@ -1,6 +1,7 @@
 import {
   COLLECTION_NAMES,
   COLLECTIONS,
+  getErrorCode,
   getReadScope,
   type CollectionName,
   type Permission,
@@ -62,6 +63,27 @@ export class MemberCache {
     for (const [collection, cache] of this.collections) {
       if (isIncluded(collection)) await cache.load(storageKeys);
     }
+  }
+
+  saveCollection(cache: CollectionCache): Promise<void> {
+    return this.runWrite(() => cache.save());
+  }
+
+  /** When storage refuses `write`, deletes the stored history, which the server can restore, and runs it again. */
+  async runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    try {
+      return await write();
+    } catch (error) {
+      if (getErrorCode(error) !== 'storage_failed') throw error;
+      for (const [collection, cache] of this.collections)
+        if (COLLECTIONS[collection].cache === 'history') await cache.releaseStorage();
+      return write();
+    }
+  }
+
+  /** Whether every collection has been downloaded at least once. */
+  isComplete(): boolean {
+    return [...this.collections.values()].every((cache) => cache.isComplete());
   }
 
   /** Deletes what was cached under permissions that the member has lost. */

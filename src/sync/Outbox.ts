@@ -1,27 +1,24 @@
 import {
-  outboxItemSchema,
-  upgradeItem,
+  getItemTypeDefinition,
+  getOriginalId,
   type ErrorCode,
   type Item,
   type OutboxItem,
 } from '@marchante/domain';
 import PQueue from 'p-queue';
-import { z } from 'zod';
 
 import type { Unsubscribe } from '@/services/backend/types';
-import type { Services } from '@/services/types';
 
+import { removeDurableValues, writeDurableValue } from './durableStorage';
+import { runStorageWrite } from './storage';
 import {
-  getStorePrefix,
-  readStoredValue,
-  readStoredValues,
-  removeStoredValues,
-  runStorageWrite,
-  writeStoredValue,
-} from './storage';
-
-const countersSchema = z.object({ phoneId: z.string(), sequence: z.int(), saleCount: z.int() });
-type Counters = z.infer<typeof countersSchema>;
+  getCountersKey,
+  getItemKeyPrefix,
+  readStoredOutbox,
+  type Counters,
+  type OutboxEntry,
+  type OutboxServices,
+} from './storedOutbox';
 
 export type ItemDraft = Omit<Item, 'id' | 'phoneId' | 'sequence'>;
 
@@ -32,45 +29,26 @@ export interface OutboxEvent {
   settled: OutboxItem[];
 }
 
-type OutboxServices = Pick<Services, 'storage' | 'device'>;
-
 /** The phone's durable queue of user actions, shared by all its members. Each item has its own storage key. */
 export class Outbox {
   /** By item id, in sequence order. */
-  private readonly entries = new Map<string, { storageKey: string; item: OutboxItem }>();
+  private readonly entries = new Map<string, OutboxEntry>();
   private readonly rejectedIds = new Set<string>();
   private readonly listeners = new Set<(event: OutboxEvent) => void>();
   // One write at a time, so that an item is never visible before one with a lower sequence.
   private readonly writeQueue = new PQueue({ concurrency: 1 });
-  private unreadableCount = 0;
 
   private constructor(
     private readonly services: OutboxServices,
-    private readonly prefix: string,
+    private readonly storeId: string,
     private counters: Counters,
+    private readonly unreadableCount: number,
   ) {}
 
   static async load(services: OutboxServices, storeId: string): Promise<Outbox> {
-    const { storage, device } = services;
-    const prefix = getStorePrefix(storeId);
-    let counters = await readStoredValue(storage, `${prefix}counters`, countersSchema);
-    if (!counters) {
-      counters = { phoneId: device.createId(), sequence: 0, saleCount: 0 };
-      await writeStoredValue(storage, `${prefix}counters`, counters);
-    }
-
-    const outbox = new Outbox(services, prefix, counters);
-    const storageKeys = (await storage.getAllKeys()).filter((key) =>
-      key.startsWith(`${prefix}outbox/`),
-    );
-    const entries: { storageKey: string; item: OutboxItem }[] = [];
-    await readStoredValues(storage, storageKeys, (storageKey, value) => {
-      const item = outboxItemSchema.safeParse(value).data;
-      if (item) entries.push({ storageKey, item: upgradeItem(item) });
-      else outbox.unreadableCount++;
-    });
-    entries.sort((first, second) => first.item.sequence - second.item.sequence);
-    for (const { storageKey, item } of entries) outbox.setEntry(storageKey, item);
+    const { counters, entries, unreadableCount } = await readStoredOutbox(services, storeId);
+    const outbox = new Outbox(services, storeId, counters, unreadableCount);
+    for (const entry of entries) outbox.setEntry(entry);
     return outbox;
   }
 
@@ -78,9 +56,21 @@ export class Outbox {
     return this.counters.phoneId;
   }
 
-  /** How many sales this phone has numbered. */
-  getSaleCount(): number {
-    return this.counters.saleCount;
+  /** The parts of the next receipt number. Without a `letter`, the session's applies. */
+  getNextReceipt(): { letter: string | undefined; counter: number } {
+    return { letter: this.counters.registration?.letter, counter: this.counters.saleCount + 1 };
+  }
+
+  /** Whether the server accepts this member's items from this phone id. */
+  isRegistered(memberId: string): boolean {
+    return this.counters.registration?.memberIds.includes(memberId) ?? true;
+  }
+
+  saveRegistration(memberId: string, letter: string): Promise<void> {
+    return this.writeQueue.add(() => {
+      const memberIds = [...new Set([...(this.counters.registration?.memberIds ?? []), memberId])];
+      return this.saveCounters({ ...this.counters, registration: { letter, memberIds } });
+    });
   }
 
   /** Unreadable items stay in storage and are only counted. */
@@ -93,13 +83,17 @@ export class Outbox {
     };
   }
 
-  hasItem(itemId: string): boolean {
-    return this.entries.has(itemId);
+  isQueued(itemId: string): boolean {
+    return this.entries.has(itemId) && !this.rejectedIds.has(itemId);
   }
 
-  /** Queued and rejected items, oldest first. */
+  /** Queued and rejected items, oldest first. It also yields the items that are appended meanwhile. */
   *getItems(): Generator<OutboxItem> {
     for (const { item } of this.entries.values()) yield item;
+  }
+
+  getRejectedItems(): OutboxItem[] {
+    return this.getEntries([...this.rejectedIds]).map((entry) => entry.item);
   }
 
   subscribe(listener: (event: OutboxEvent) => void): Unsubscribe {
@@ -112,29 +106,34 @@ export class Outbox {
     return this.writeQueue.add(async () => {
       const item = this.buildItem(draft);
       validate(item);
-      await this.storeItem(
-        `${this.prefix}outbox/${item.id}`,
-        item,
-        draft.entity === 'sale' ? 1 : 0,
-      );
+      const storageKey = getItemKeyPrefix(this.storeId) + item.id;
+      const receiptCount = getItemTypeDefinition(item)?.takesReceiptNumber ? 1 : 0;
+      await this.storeEntry({ storageKey, item }, receiptCount);
       this.emit({ queued: [item], settled: [] });
       return item;
     });
   }
 
-  /** Deletes confirmed items, or a rejected item that the owner discards. */
+  /**
+   * Deletes confirmed items, or a rejected item that is settled. When storage refuses, they still leave the
+   * queue, and return at the next launch.
+   */
   remove(itemIds: string[]): Promise<void> {
     return this.writeQueue.add(async () => {
       const entries = this.getEntries(itemIds);
-      await removeStoredValues(
-        this.services.storage,
-        entries.map((entry) => entry.storageKey),
-      );
-      for (const { item } of entries) this.deleteEntry(item.id);
-      this.emit({ queued: [], settled: entries.map((entry) => entry.item) });
+      try {
+        await removeDurableValues(
+          this.services,
+          entries.map((entry) => entry.storageKey),
+        );
+      } finally {
+        for (const { item } of entries) this.deleteEntry(item.id);
+        this.emit({ queued: [], settled: entries.map((entry) => entry.item) });
+      }
     });
   }
 
+  /** Never rejects: an item whose failure was not stored is sent again, and gets the same answer. */
   recordFailures(
     failures: { itemId: string; error: ErrorCode; isRejected: boolean }[],
   ): Promise<void> {
@@ -150,8 +149,8 @@ export class Outbox {
         this.services.storage.multiSet(
           entries.map(({ storageKey, item }) => [storageKey, JSON.stringify(item)] as const),
         ),
-      );
-      for (const { storageKey, item } of entries) this.setEntry(storageKey, item);
+      ).catch(() => undefined);
+      for (const entry of entries) this.setEntry(entry);
       this.emit({
         queued: [],
         settled: entries.map((entry) => entry.item).filter((item) => item.isRejected),
@@ -166,8 +165,12 @@ export class Outbox {
   requeueRejected(): Promise<void> {
     return this.writeQueue.add(async () => {
       for (const { storageKey, item } of this.getEntries([...this.rejectedIds])) {
-        const requeuedItem = { ...this.buildItem(item), attempts: item.attempts };
-        await this.storeItem(storageKey, requeuedItem, 0);
+        const requeuedItem = {
+          ...this.buildItem(item),
+          originalId: getOriginalId(item),
+          attempts: item.attempts,
+        };
+        await this.storeEntry({ storageKey, item: requeuedItem }, 0);
         this.deleteEntry(item.id);
         this.emit({ queued: [requeuedItem], settled: [] });
       }
@@ -187,30 +190,32 @@ export class Outbox {
     };
   }
 
-  /** The counters go first: a crash between the two writes then skips a sequence instead of reusing one. */
-  private async storeItem(
-    storageKey: string,
-    item: OutboxItem,
-    addedSaleCount: number,
-  ): Promise<void> {
-    const counters = {
-      ...this.counters,
-      sequence: item.sequence,
-      saleCount: this.counters.saleCount + addedSaleCount,
-    };
-    await writeStoredValue(this.services.storage, `${this.prefix}counters`, counters);
+  /** The counters go first: a crash between the two writes then skips a number instead of reusing one. */
+  private async storeEntry(entry: OutboxEntry, receiptCount: number): Promise<void> {
+    const { saleCount } = this.counters;
+    const counters = { ...this.counters, sequence: entry.item.sequence };
+    await this.saveCounters({ ...counters, saleCount: saleCount + receiptCount });
+    try {
+      await writeDurableValue(this.services, entry.storageKey, entry.item);
+    } catch (error) {
+      this.counters = counters;
+      throw error;
+    }
+    this.setEntry(entry);
+  }
+
+  private async saveCounters(counters: Counters): Promise<void> {
+    await writeDurableValue(this.services, getCountersKey(this.storeId), counters);
     this.counters = counters;
-    await writeStoredValue(this.services.storage, storageKey, item);
-    this.setEntry(storageKey, item);
   }
 
   private getEntries(itemIds: string[]) {
     return itemIds.flatMap((itemId) => this.entries.get(itemId) ?? []);
   }
 
-  private setEntry(storageKey: string, item: OutboxItem): void {
-    this.entries.set(item.id, { storageKey, item });
-    if (item.isRejected) this.rejectedIds.add(item.id);
+  private setEntry(entry: OutboxEntry): void {
+    this.entries.set(entry.item.id, entry);
+    if (entry.item.isRejected) this.rejectedIds.add(entry.item.id);
   }
 
   private deleteEntry(itemId: string): void {

@@ -34,8 +34,11 @@ export class RetryingTask {
 
   scheduleRetry(): void {
     if (!this.isEnabled || this.retryTimer) return;
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS);
-    this.retryTimer = setTimeout(() => void this.runNow(), delayMs);
+    this.scheduleRun(Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount++, MAX_RETRY_DELAY_MS));
+  }
+
+  scheduleRun(delayMs: number): void {
+    if (this.isEnabled) this.retryTimer ??= setTimeout(() => void this.runNow(), delayMs);
   }
 
   private async runWhileRequested(): Promise<void> {

@@ -4,10 +4,10 @@ import {
   getErrorCode,
   SCHEMA_VERSION,
   ITEM_TYPES,
-  MINUTE_MS,
   splitItemType,
   type CollectionName,
   type ErrorCode,
+  type Item,
   type ItemPayload,
   type ItemType,
   type ItemTypeDefinition,
@@ -18,27 +18,30 @@ import { createStore } from 'zustand/vanilla';
 
 import type { Unsubscribe } from '@/services/backend/types';
 
+import { ConfirmedDocuments } from './ConfirmedDocuments';
 import { DocumentView } from './DocumentView';
 import { Downloader } from './Downloader';
 import { MemberCache } from './MemberCache';
 import type { OutboxEvent } from './Outbox';
+import { QueueReplay } from './QueueReplay';
 import { RetryingTask } from './RetryingTask';
+import type { ClockStatus } from './ServerClock';
 import type { SyncContext } from './types';
 import { fitsInUpload } from './uploadBatch';
 import { Uploader } from './Uploader';
-
-const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 
 export interface SyncStatus {
   isConnected: boolean;
   /** Whether the deferred and history collections have loaded from storage. */
   isCacheLoaded: boolean;
+  /** False at the start of a launch with a long queue, while figures still lack the queued sales. */
+  isQueueApplied: boolean;
   /** Whether every collection has been downloaded at least once. */
   hasDownloaded: boolean;
   isUploading: boolean;
   uploadError: ErrorCode | null;
   downloadError: ErrorCode | null;
-  isClockWrong: boolean;
+  clockStatus: ClockStatus;
   queuedCount: number;
   rejectedCount: number;
   unreadableCount: number;
@@ -52,35 +55,46 @@ export class SyncEngine {
   readonly documents: DocumentView;
   readonly status;
   private readonly cache: MemberCache;
+  private readonly replay: QueueReplay;
   private readonly uploader: Uploader;
   private readonly downloader: Downloader;
   private readonly uploadTask = new RetryingTask(() => this.upload());
   private readonly downloadTask = new RetryingTask(() => this.downloadAndListen());
   private readonly subscriptions: Unsubscribe[] = [];
   private stopListening: Unsubscribe | undefined;
+  private loading: Promise<void> | undefined;
+  private unreadableValueCount = 0;
   private isForeground = true;
   private isStopped = false;
 
   constructor(private readonly context: SyncContext) {
     this.cache = new MemberCache(context.services.storage, context.storeId, context.active.member);
     this.documents = new DocumentView(this.cache);
-    this.uploader = new Uploader(context, this.cache, this.documents);
+    this.uploader = new Uploader(
+      context,
+      new ConfirmedDocuments(context, this.cache, this.documents),
+    );
+    this.replay = new QueueReplay(context, this.cache);
     this.downloader = new Downloader(context, this.cache, this.documents);
     this.status = createStore<SyncStatus>(() => ({
       isConnected: true,
       isCacheLoaded: false,
+      isQueueApplied: false,
       hasDownloaded: false,
       isUploading: false,
       uploadError: null,
       downloadError: null,
-      isClockWrong: false,
+      clockStatus: context.clock.getStatus(),
       ...context.outbox.getCounts(),
     }));
   }
 
   /** Loads what the first sale needs. */
   async loadStartupCollections(): Promise<void> {
-    await this.loadCollections(isStartupCollection);
+    await this.cache.load(isStartupCollection);
+    const { overlays, isComplete } = this.replay.replayForFirstScreen();
+    this.documents.replaceOverlays(overlays, []);
+    this.status.setState({ isQueueApplied: isComplete });
     this.subscriptions.push(
       this.context.outbox.subscribe((event) => this.handleOutboxEvent(event)),
     );
@@ -89,14 +103,7 @@ export class SyncEngine {
   /** Loads the remaining collections, then syncs whenever there is a connection. */
   async start(): Promise<void> {
     const { device } = this.context.services;
-    try {
-      await this.loadCollections((collection) => !isStartupCollection(collection));
-      if (!this.isStopped) await this.cache.removeRevokedCollections();
-    } catch {
-      // Sales must still upload. A collection that did not load has no cursor, so it is downloaded again.
-      this.status.setState({ downloadError: 'storage_failed' });
-    }
-    this.status.setState({ isCacheLoaded: true, hasDownloaded: this.hasAllCursors() });
+    await this.loadDeferredCollections();
     if (this.isStopped) return;
 
     this.subscriptions.push(
@@ -105,7 +112,9 @@ export class SyncEngine {
         this.updateTasks();
       }),
       device.watchForeground((isForeground) => {
+        if (isForeground && !this.isForeground) this.downloader.budget.grantDownload();
         this.isForeground = isForeground;
+        this.updateStatus();
         this.updateTasks();
       }),
     );
@@ -131,22 +140,31 @@ export class SyncEngine {
     const parsed = definition.payloadSchema.safeParse(JSON.parse(JSON.stringify(payload)));
     if (!parsed.success) throw new AppError('invalid_item', { cause: parsed.error });
 
+    // The rules of the other items, such as a close, read figures that include the deferred ones.
+    if (!this.status.getState().isQueueApplied && !definition.isDeferredAtLaunch)
+      await this.loadDeferredCollections();
     const draft = {
       ...splitItemType(type),
       entityId,
       payload: parsed.data,
       authorId: active.member.id,
       schemaVersion: SCHEMA_VERSION,
-      createdAtMs: clock.getTimeMs(),
+      ...clock.createTimestamp(),
     };
-    return outbox.append(draft, (item) => {
+    const validate = (item: Item) => {
       const phoneRejection = definition.getPhoneRejection?.(item, this.documents);
       if (phoneRejection) throw phoneRejection;
       const rejection = fitsInUpload(item)
         ? definition.getRejection?.(item, this.documents)
         : 'item_too_large';
       if (rejection) throw new AppError(rejection);
-    });
+    };
+    return this.runWrite(() => outbox.append(draft, validate));
+  }
+
+  /** Runs a write of the user's work, for which a full phone gives up its stored history. */
+  runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
+    return this.cache.runWrite(write);
   }
 
   /** Adds documents that were read online, such as an old sale, so that items can refer to them. */
@@ -158,10 +176,10 @@ export class SyncEngine {
     // Every return to the foreground prunes the history, while an open screen can still be showing these.
     cache?.pinDocuments(documents);
     this.documents.mergeDocuments(collection, documents);
-    await cache?.save();
+    if (cache) await this.cache.saveCollection(cache);
   }
 
-  /** The phone holds this history collection's documents from the returned time on. Earlier ones load online. */
+  /** The phone holds this pruned collection's documents from the returned time on. Earlier ones load online. */
   getHistoryStartMs(collection: CollectionName): number {
     const nowMs = this.context.clock.getTimeMs();
     return this.cache.collections.get(collection)?.getHistoryStartMs(nowMs) ?? nowMs;
@@ -169,26 +187,58 @@ export class SyncEngine {
 
   /** Counts stored work that cannot be opened, so that the user is told. */
   reportUnreadableValue(): void {
-    this.status.setState(({ unreadableCount }) => ({ unreadableCount: unreadableCount + 1 }));
+    this.unreadableValueCount++;
+    this.updateStatus();
   }
 
   /** Uploads and downloads at once, without waiting for a retry delay. Failures show in `status`. */
   async syncNow(): Promise<void> {
+    this.downloader.budget.grantDownload();
     await Promise.all([this.uploadTask.runNow(), this.downloadTask.runNow()]);
   }
 
-  private async loadCollections(
-    isIncluded: (collection: CollectionName) => boolean,
-  ): Promise<void> {
-    await this.cache.load(isIncluded);
-    const queuedItems = [...this.context.outbox.getItems()].filter((item) => !item.isRejected);
-    this.documents.resetItems(queuedItems, [...this.cache.collections.keys()].filter(isIncluded));
+  private loadDeferredCollections(): Promise<void> {
+    this.loading ??= this.readDeferredCollections();
+    return this.loading;
+  }
+
+  private async readDeferredCollections(): Promise<void> {
+    const isDeferred = (collection: CollectionName) => !isStartupCollection(collection);
+    try {
+      await this.cache.load(isDeferred);
+      if (!this.isStopped) await this.cache.removeRevokedCollections();
+    } catch {
+      // Sales must still upload. A collection that did not load has no cursor, so it is downloaded again.
+      this.status.setState({ downloadError: 'storage_failed' });
+    }
+    const collections = [...this.cache.collections.keys()].filter(isDeferred);
+    await this.replay.replayAll(
+      () => this.isStopped,
+      (overlays) => this.documents.replaceOverlays(overlays, collections),
+    );
+    this.unreadableValueCount += this.replay.getInvalidCount();
+    const hasDownloaded = this.cache.isComplete();
+    this.updateStatus({ isCacheLoaded: true, isQueueApplied: true, hasDownloaded });
+  }
+
+  /** Also refreshes the fields that follow from the outbox and the clock. */
+  private updateStatus(fields: Partial<SyncStatus> = {}): void {
+    const { outbox, clock } = this.context;
+    const counts = outbox.getCounts();
+    this.status.setState({
+      ...counts,
+      unreadableCount: counts.unreadableCount + this.unreadableValueCount,
+      clockStatus: clock.getStatus(),
+      ...fields,
+    });
   }
 
   private handleOutboxEvent({ queued, settled }: OutboxEvent): void {
     if (settled.length > 0) this.documents.removeItems(settled.map((item) => item.id));
-    for (const item of queued) this.documents.addItem(item);
-    this.status.setState(this.context.outbox.getCounts());
+    // `submit` has validated a new item, but a retry can be of a malformed one.
+    for (const item of queued)
+      if (!item.originalId || this.replay.isValid(item)) this.documents.addItem(item);
+    this.updateStatus();
     if (queued.length > 0) this.uploadTask.requestRun();
   }
 
@@ -215,22 +265,23 @@ export class SyncEngine {
 
   private async downloadAndListen(): Promise<void> {
     this.stopListening?.();
+    const waitMs = this.cache.isComplete() ? this.downloader.budget.getWaitMs() : 0;
+    if (waitMs > 0) {
+      this.status.setState({ downloadError: null });
+      return this.downloadTask.scheduleRun(waitMs);
+    }
     try {
       await this.downloader.downloadChanges();
     } catch (error) {
-      this.status.setState({ downloadError: getErrorCode(error) });
+      const hasDownloaded = this.cache.isComplete();
+      this.updateStatus({ downloadError: getErrorCode(error), hasDownloaded });
       throw error;
     }
-    const isClockWrong = Math.abs(this.context.clock.getOffsetMs()) > CLOCK_TOLERANCE_MS;
-    this.status.setState({ downloadError: null, hasDownloaded: true, isClockWrong });
+    this.updateStatus({ downloadError: null, hasDownloaded: true });
     if (!this.canListen()) return;
     this.stopListening = this.downloader.listenToChanges((error) => {
       this.status.setState({ downloadError: getErrorCode(error) });
       this.downloadTask.scheduleRetry();
     });
-  }
-
-  private hasAllCursors(): boolean {
-    return [...this.cache.collections.values()].every((cache) => cache.getCursorMs() !== undefined);
   }
 }

@@ -1,52 +1,36 @@
-import {
-  AppError,
-  getErrorCode,
-  groupBy,
-  splitIntoChunks,
-  type CollectionName,
-  type DocumentVersion,
-  type ErrorCode,
-  type StoreDocument,
-  type UploadResult,
-} from '@marchante/domain';
+import { AppError, getErrorCode, type ErrorCode, type UploadResult } from '@marchante/domain';
 
 import type { Backend } from '@/services/backend/types';
 
-import type { CollectionCache } from './CollectionCache';
-import type { DocumentView } from './DocumentView';
-import { getScopeFilters, isSharedCollection, MemberCache } from './MemberCache';
+import type { ConfirmedDocuments } from './ConfirmedDocuments';
 import type { MemberConnection, SyncContext } from './types';
 import { buildUploadBatch, type UploadBatch } from './uploadBatch';
 
 /** The waits between reads of an upload's result. They add up to about 90 s. */
 const RESULT_POLL_DELAYS_MS = [400, 600, 1000, 1500, 2500, 4000, ...Array<number>(16).fill(5000)];
 
-/** Firestore's limit for an `in` filter. */
-const MAX_IDS_PER_QUERY = 30;
-
 /** These block one author's items, and leave the other members of the phone free to upload. */
 const AUTHOR_ERRORS: ErrorCode[] = [
   'session_expired',
   'permission_denied',
+  'member_inactive',
   'unsupported_schema_version',
 ];
 
 /** Sends the outbox to the server, one upload at a time. */
 export class Uploader {
-  private authorCache: MemberCache | undefined;
   private isClosed = false;
 
   constructor(
     private readonly context: SyncContext,
-    private readonly cache: MemberCache,
-    private readonly view: DocumentView,
+    private readonly confirmedDocuments: ConfirmedDocuments,
   ) {}
 
   /** Uploads until nothing is queued. Rejects with the last failure; its items stay queued with the same ids. */
   async drainOutbox(): Promise<void> {
     const { outbox } = this.context;
     const skippedAuthorIds = new Set<string>();
-    let authorError: unknown;
+    let lastError: unknown;
 
     while (!this.isClosed) {
       const batch = buildUploadBatch(outbox.getItems(), skippedAuthorIds);
@@ -55,34 +39,64 @@ export class Uploader {
         await this.uploadBatch(batch);
       } catch (error) {
         if (this.isClosed) return;
+        lastError = error;
         const code = getErrorCode(error);
+        const queuedIds = batch.itemIds.filter((itemId) => outbox.isQueued(itemId));
+        // The batch has left the queue, so a full phone still delivers the next one.
+        if (code === 'storage_failed' && queuedIds.length === 0) continue;
         await outbox.recordFailures(
-          batch.itemIds.map((itemId) => ({ itemId, error: code, isRejected: false })),
+          queuedIds.map((itemId) => ({ itemId, error: code, isRejected: false })),
         );
-        if (!AUTHOR_ERRORS.includes(code)) throw error;
+        if (!AUTHOR_ERRORS.includes(code)) break;
         skippedAuthorIds.add(batch.upload.authorId);
-        authorError = error;
       }
     }
-    if (authorError) throw authorError;
+    await this.confirmedDocuments.closeAuthorCache();
+    if (lastError) throw lastError;
   }
 
-  async close(): Promise<void> {
+  close(): Promise<void> {
     this.isClosed = true;
-    await this.authorCache?.close();
+    return this.confirmedDocuments.close();
   }
 
   private async uploadBatch({ upload }: UploadBatch): Promise<void> {
-    const { outbox, services, getConnection } = this.context;
+    const { services, getConnection } = this.context;
     const author = getConnection(upload.authorId);
     if (!author) throw new AppError('session_expired');
+    await this.registerPhone(author);
 
     const uploadId = services.device.createId();
     await author.backend.sendUpload(uploadId, upload);
-    const { outcomes, changedDocuments } = await this.waitForResult(author.backend, uploadId);
+    const result = await this.waitForResult(author.backend, uploadId);
+    await this.confirmedDocuments.download(author, result.changedDocuments);
+    await this.settleItems(result);
 
-    // The items leave the outbox only after the cache holds their effects, or those would vanish from the screen.
-    await this.cacheChangedDocuments(author, changedDocuments);
+    if (result.failedItemId) throw new AppError('server_failed');
+    if (result.outcomes.length === 0) throw new AppError('unsupported_schema_version');
+  }
+
+  /** A phone that lost its counters has a new id, which the server does not know yet. */
+  private async registerPhone({ member, backend }: MemberConnection): Promise<void> {
+    const { outbox } = this.context;
+    if (outbox.isRegistered(member.id) || !member.active) return;
+    const { letter } = await backend.callFunction('registerPhone', {
+      phoneId: outbox.getPhoneId(),
+    });
+    await outbox.saveRegistration(member.id, letter);
+  }
+
+  /**
+   * The items leave storage after their effects are stored, or those would vanish at an offline restart. When
+   * storage is full the items leave first, since the server has them and their space is needed.
+   */
+  private async settleItems({ outcomes, changedDocuments }: UploadResult): Promise<void> {
+    const { outbox } = this.context;
+    const isSaved = await this.confirmedDocuments.save(changedDocuments).then(
+      () => true,
+      (error: unknown) =>
+        getErrorCode(error) === 'storage_failed' ? false : Promise.reject(error),
+    );
     await outbox.recordFailures(
       outcomes.flatMap(({ itemId, rejection }) =>
         rejection ? [{ itemId, error: rejection, isRejected: true }] : [],
@@ -91,7 +105,7 @@ export class Uploader {
     await outbox.remove(
       outcomes.filter((outcome) => !outcome.rejection).map((outcome) => outcome.itemId),
     );
-    if (outcomes.length === 0) throw new AppError('unsupported_schema_version');
+    if (!isSaved) await this.confirmedDocuments.save(changedDocuments);
   }
 
   private async waitForResult(backend: Backend, uploadId: string): Promise<UploadResult> {
@@ -102,65 +116,5 @@ export class Uploader {
       if (result) return result;
     }
     throw new AppError('timeout');
-  }
-
-  private async cacheChangedDocuments(
-    author: MemberConnection,
-    changedDocuments: DocumentVersion[],
-  ): Promise<void> {
-    const { active, services, storeId } = this.context;
-    const versionsByCollection = groupBy(changedDocuments, (document) => document.collection);
-
-    const sharedReader = active.member.active ? active : author;
-    for (const [collection, versions] of versionsByCollection) {
-      const cache = this.cache.collections.get(collection);
-      if (!cache) continue;
-      const reader = isSharedCollection(collection) ? sharedReader : active;
-      this.view.mergeDocuments(collection, await this.fetchNewerDocuments(reader, cache, versions));
-      await cache.save();
-    }
-    if (author.member.id === active.member.id) return;
-
-    // The author may next use this phone offline, so their own restricted caches are updated too.
-    if (this.isClosed) throw new Error('The uploader is closed');
-    const isAffected = (collection: CollectionName) =>
-      versionsByCollection.has(collection) && !isSharedCollection(collection);
-    const authorCache = new MemberCache(services.storage, storeId, author.member);
-    this.authorCache = authorCache;
-    await authorCache.load(isAffected);
-    for (const [collection, cache] of authorCache.collections) {
-      if (!isAffected(collection)) continue;
-      cache.merge(
-        await this.fetchNewerDocuments(author, cache, versionsByCollection.get(collection) ?? []),
-      );
-      await cache.save();
-    }
-    this.authorCache = undefined;
-  }
-
-  private async fetchNewerDocuments(
-    { member, backend }: MemberConnection,
-    cache: CollectionCache,
-    versions: DocumentVersion[],
-  ): Promise<StoreDocument[]> {
-    if (!member.active) return [];
-    const { collection } = cache;
-    const staleIds = versions
-      .filter(({ id, version }) => (cache.documents.get(id)?.version ?? 0) < version)
-      .map(({ id }) => id);
-    try {
-      const pages = await Promise.all(
-        splitIntoChunks(staleIds, MAX_IDS_PER_QUERY).map((ids) =>
-          backend.queryDocuments({
-            collection,
-            filters: [...getScopeFilters(collection, member), ['id', 'in', ids]],
-          }),
-        ),
-      );
-      return pages.flat();
-    } catch (error) {
-      if (getErrorCode(error) === 'permission_denied') await this.context.refreshMember(member.id);
-      throw error;
-    }
   }
 }

@@ -11,11 +11,12 @@ test.each([
 ])(
   'a shop with %i sales a day keeps the %i days before today',
   (documentCount, expectedDayCount) => {
-    const shards = Array.from({ length: 40 }, (_, age) => ({
-      dayIndex: TODAY_INDEX - age,
-      documentCount,
-    }));
+    const dayIndexes = Array.from({ length: 7 + expectedDayCount }, (_, age) =>
+      Array(documentCount).fill(TODAY_INDEX - age),
+    ).flat();
 
-    expect(TODAY_INDEX - getFirstKeptDayIndex(shards, TODAY_INDEX * DAY_MS)).toBe(expectedDayCount);
+    expect(TODAY_INDEX - getFirstKeptDayIndex(dayIndexes, TODAY_INDEX * DAY_MS)).toBe(
+      expectedDayCount,
+    );
   },
 );

@@ -6,17 +6,15 @@ const MAX_HISTORY_DOCUMENT_COUNT = 12_000;
 /** The UTC day of a timestamp. It only groups stored documents, and is not a business date. */
 export const getDayIndex = (timestampMs: number) => Math.floor(timestampMs / DAY_MS);
 
-/** Returns the oldest day that a history collection keeps. The last two days always stay, for open shifts. */
-export function getFirstKeptDayIndex(
-  shards: { dayIndex: number; documentCount: number }[],
-  nowMs: number,
-): number {
+/**
+ * Returns the oldest day that a pruned collection keeps, given each document's day. The last two days always
+ * stay, for open shifts. A day of Infinity marks a document that stays anyway, and does not count.
+ */
+export function getFirstKeptDayIndex(dayIndexes: Iterable<number>, nowMs: number): number {
   const todayIndex = getDayIndex(nowMs);
-  let documentCount = 0;
-  for (const shard of [...shards].sort((first, second) => second.dayIndex - first.dayIndex)) {
-    documentCount += shard.documentCount;
-    if (documentCount > MAX_HISTORY_DOCUMENT_COUNT)
-      return Math.min(Math.max(shard.dayIndex + 1, todayIndex - HISTORY_DAY_COUNT), todayIndex - 2);
-  }
-  return todayIndex - HISTORY_DAY_COUNT;
+  const newestFirst = [...dayIndexes]
+    .filter(Number.isFinite)
+    .sort((first, second) => second - first);
+  const firstDayWithinLimit = (newestFirst[MAX_HISTORY_DOCUMENT_COUNT] ?? -Infinity) + 1;
+  return Math.min(Math.max(firstDayWithinLimit, todayIndex - HISTORY_DAY_COUNT), todayIndex - 2);
 }

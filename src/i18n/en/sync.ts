@@ -12,6 +12,8 @@ export const sync: typeof spanish = {
     'This phone still has data to download. Keep it connected until it says "Up to date".',
   wrongClock:
     "The phone's clock is wrong. Your sales carry the right time; turn on automatic time in the phone's settings.",
+  impossibleDate:
+    "The phone's date does not look right. Correct it or find a signal; until then your sales carry an estimated time.",
   unreadable_one:
     '{{count}} saved change cannot be read. It stays on the phone: do not uninstall the app, and compare your last close with your receipts.',
   unreadable_other:

@@ -9,6 +9,8 @@ export const sync = {
     'Faltan datos por descargar en este teléfono. Déjalo con señal hasta que diga "Al día".',
   wrongClock:
     'La hora del teléfono está mal. Tus ventas llevan la hora correcta; activa la hora automática en los ajustes del teléfono.',
+  impossibleDate:
+    'La fecha del teléfono no parece correcta. Corrígela o busca señal; mientras, tus ventas llevan una hora aproximada.',
   unreadable_one:
     '{{count}} cambio guardado no se puede leer. Se conserva en el teléfono: no desinstales la app y compara tu último corte con tus tickets.',
   unreadable_other:

@@ -11,7 +11,7 @@ export interface CheckoutParams {
 }
 
 export const checkoutRoutes: RouteTable<CheckoutParams> = {
-  Checkout: { component: CheckoutScreen, permission: 'sell' },
-  Payment: { component: PaymentScreen, permission: 'sell' },
-  Receipt: { component: ReceiptScreen, permission: 'sell' },
+  Checkout: { component: CheckoutScreen, permission: 'sell', opensBeforeQueue: true },
+  Payment: { component: PaymentScreen, permission: 'sell', opensBeforeQueue: true },
+  Receipt: { component: ReceiptScreen, permission: 'sell', opensBeforeQueue: true },
 };

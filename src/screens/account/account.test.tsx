@@ -1,4 +1,4 @@
-import { AppError } from '@marchante/domain';
+import { AppError, buildStatusFields } from '@marchante/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -289,7 +289,10 @@ describe('a deactivated member', () => {
       openingCashCents: 0,
     });
     await phone.close();
-    store.setDocument('members', cashierId, { active: false, claimsVersion: 2 });
+    store.setDocument('members', cashierId, {
+      ...buildStatusFields('uploadOnly', Date.now()),
+      claimsVersion: 2,
+    });
 
     phone.setConnected(true);
     await launchApp(phone);

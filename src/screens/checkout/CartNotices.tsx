@@ -11,6 +11,7 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 
 import { ExchangeNotice } from '../sales/ExchangeNotice';
+import { ImpossibleDateNotice } from '../sync/ImpossibleDateNotice';
 import { UnattachedChargeNotice } from '../terminals/UnattachedChargeNotice';
 
 export function CartNotices() {
@@ -21,6 +22,7 @@ export function CartNotices() {
   const discountCents = useCart(({ cart }) => calculateSaleDiscount(cart));
   return (
     <>
+      <ImpossibleDateNotice />
       <UnattachedChargeNotice />
       <CartExchangeNotice />
       {hasSaveFailed && <Notice tone="danger" message={t('checkout.draftNotSaved')} />}

@@ -14,7 +14,8 @@ export function SyncBadge() {
   const failedCount = useSyncStatus((status) => status.rejectedCount + status.unreadableCount);
   const isDownloading = useIsCopyIncomplete();
   const needsAttention = useSyncStatus(
-    (status) => Boolean(status.uploadError ?? status.downloadError) || status.isClockWrong,
+    (status) =>
+      Boolean(status.uploadError ?? status.downloadError) || status.clockStatus !== 'right',
   );
   const onPress = () => navigation.navigate('PendingUploads');
 

@@ -5,6 +5,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
+import { ImpossibleDateNotice } from './ImpossibleDateNotice';
 import { ExpiredSessionNotice } from '../account/ExpiredSessionNotice';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
@@ -17,7 +18,7 @@ interface SyncNoticesProps {
 export function SyncNotices({ hiddenRowCount, needsRegistration }: SyncNoticesProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { uploadError, downloadError, unreadableCount, isClockWrong } = useSyncStatus(
+  const { uploadError, downloadError, unreadableCount, clockStatus } = useSyncStatus(
     (status) => status,
   );
   const error = isOnline && (uploadError ?? downloadError);
@@ -48,7 +49,8 @@ export function SyncNotices({ hiddenRowCount, needsRegistration }: SyncNoticesPr
         <Notice tone="danger" message={t('sync.unreadable', { count: unreadableCount })} />
       )}
       <IncompleteCopyNotice />
-      {isClockWrong && (
+      <ImpossibleDateNotice />
+      {clockStatus === 'corrected' && (
         <Notice tone="warning" icon="clock-alert-outline" message={t('sync.wrongClock')} />
       )}
       {hiddenRowCount > 0 && (

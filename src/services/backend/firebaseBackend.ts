@@ -17,9 +17,9 @@ import {
 } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
-import { toChangeBatch, toStoreDocument } from './firestoreDocuments';
+import { toStoreDocument } from './firestoreDocuments';
 import { createFirestoreListeners } from './firestoreListeners';
-import type { Backend, DocumentQuery } from './types';
+import type { Backend, ChangePosition, DocumentQuery } from './types';
 import { getSignedInUser, type FirebaseClients } from '../firebase/clients';
 import { REQUEST_TIMEOUT_MS, runRequest } from '../firebase/requests';
 
@@ -38,6 +38,14 @@ function buildConstraints({ filters = [], ...documentQuery }: DocumentQuery): Qu
   if (documentQuery.limit) constraints.push(limit(documentQuery.limit));
   return constraints;
 }
+
+function getPosition(snapshot: QueryDocumentSnapshot): ChangePosition {
+  const { seconds, nanoseconds }: Timestamp = snapshot.get('updatedAt');
+  return [seconds, nanoseconds, snapshot.id];
+}
+
+const startAfterPosition = ([seconds, nanoseconds, id]: ChangePosition) =>
+  startAfter(new Timestamp(seconds, nanoseconds), id);
 
 export function createFirebaseBackend(clients: FirebaseClients, storeId: string | null): Backend {
   const storePath = `stores/${storeId}`;
@@ -95,21 +103,26 @@ export function createFirebaseBackend(clients: FirebaseClients, storeId: string 
       return snapshots.map((snapshot) => toStoreDocument(snapshot));
     },
 
-    async downloadChanges({ collection: name, filters, sinceMs }, onPage) {
+    async downloadChanges(
+      { collection: name, filters, sinceMs, startAfter: firstPosition },
+      onPage,
+    ) {
       const constraints = buildConstraints({
         collection: name,
         filters: [...filters, ['updatedAt', '>=', Timestamp.fromMillis(sinceMs)]],
         orderBy: ['updatedAt', 'asc'],
         limit: DOWNLOAD_PAGE_SIZE,
       });
-      let page: QueryDocumentSnapshot[] = [];
+      let position = firstPosition;
+      let page: QueryDocumentSnapshot[];
       do {
-        const lastSnapshot = page.at(-1);
         page = await runQuery(
           name,
-          lastSnapshot ? [...constraints, startAfter(lastSnapshot)] : constraints,
+          position ? [...constraints, startAfterPosition(position)] : constraints,
         );
-        await onPage(toChangeBatch(page, sinceMs));
+        const lastSnapshot = page.at(-1);
+        position = lastSnapshot && getPosition(lastSnapshot);
+        await onPage({ documents: page.map((snapshot) => toStoreDocument(snapshot)), position });
       } while (page.length === DOWNLOAD_PAGE_SIZE);
     },
   };

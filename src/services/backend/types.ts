@@ -40,6 +40,15 @@ export interface ChangeBatch<Name extends CollectionName = CollectionName> {
   lastUpdatedAtMs: number;
 }
 
+/** The write time and id of a document, in the order of a download. */
+export type ChangePosition = [seconds: number, nanoseconds: number, id: string];
+
+export interface ChangePage {
+  documents: StoreDocument[];
+  /** That of the last document. Undefined for an empty page. */
+  position: ChangePosition | undefined;
+}
+
 export interface Observer<Value> {
   onNext(value: Value): void;
   /** The listener has ended. */
@@ -64,7 +73,10 @@ export interface Backend {
     query: DocumentQuery<Name>,
   ): Promise<StoreDocument<Name>[]>;
   /** Passes each page to `onPage`, in order of write time, and waits for it before the next. */
-  downloadChanges(query: ChangeQuery, onPage: (page: ChangeBatch) => Promise<void>): Promise<void>;
+  downloadChanges(
+    query: ChangeQuery & { startAfter?: ChangePosition },
+    onPage: (page: ChangePage) => Promise<void>,
+  ): Promise<void>;
   listenToChanges<Name extends CollectionName>(
     query: ChangeQuery<Name>,
     observer: Observer<ChangeBatch<Name>>,

@@ -26,6 +26,7 @@ export function createExpoDevice(): DeviceService {
 
   return {
     getTimeMs: () => Date.now(),
+    getUptimeMs: () => Math.floor(performance.now()),
     createId: randomUUID,
     hashText: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
     sleep: (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs)),

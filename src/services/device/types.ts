@@ -3,6 +3,8 @@ import type { Unsubscribe } from '../backend/types';
 export interface DeviceService {
   /** The phone's own clock, which can be wrong. */
   getTimeMs(): number;
+  /** Whole milliseconds of a clock that the user cannot set. It can stand still while the phone sleeps. */
+  getUptimeMs(): number;
   /** Returns a random UUID. */
   createId(): string;
   /** Returns the SHA-256 digest of `text` in hexadecimal. */

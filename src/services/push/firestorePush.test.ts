@@ -23,9 +23,10 @@ const flushPromises = () => new Promise((resolve) => setTimeout(resolve));
 /** Registers as a launch of the app does. `close` ends the launch without unregistering. */
 async function launchPush(memberId = store.ownerId) {
   const phone = { isConnected: true, receivesSnapshots: true };
+  const claims = { ...store.getDocument('members', memberId), storeId: store.storeId };
   const push = createFirestorePush({
     memberId,
-    backend: createMemoryBackend(server, phone, () => memberId),
+    backend: createMemoryBackend(server, phone, () => ({ userId: memberId, claims })),
     getServerTimeMs: () => nowMs,
     loadCursor: async () => storedCursor,
     saveCursor: async (cursor) => void (storedCursor = cursor),

@@ -146,10 +146,12 @@ export function createSessionStore(services: Services) {
           const previous = findEnrolment(session, member.id);
 
           // A deactivated member can sign in again only to upload what this phone already holds.
+          const outbox = await loadOutbox(storeId);
           const registration = member.active
-            ? await registerPhone(backend, (await loadOutbox(storeId)).getPhoneId())
+            ? await registerPhone(backend, outbox.getPhoneId())
             : previous && session;
           if (!registration) throw new AppError('member_inactive');
+          if (member.active) await outbox.saveRegistration(member.id, registration.phoneLetter);
 
           const pinStatus = options?.requiresNewPin ? 'required' : previous?.pinStatus;
           const enrolments = session?.enrolments ?? [];

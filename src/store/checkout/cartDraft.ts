@@ -14,6 +14,8 @@ const cartDraftSchema = z.object({
   heldCarts: z.array(heldCartSchema),
   /** Saved before the sale is submitted. After a crash, it means that the sale may already exist. */
   isCommitting: z.boolean(),
+  /** The receipt number of that sale. */
+  receiptNumber: z.string().optional(),
 });
 export type CartDraft = z.infer<typeof cartDraftSchema>;
 
@@ -21,12 +23,17 @@ export function writeCartDraft(workspace: Workspace, draft: CartDraft): Promise<
   return workspace.drafts.write(DRAFT_NAME, draft);
 }
 
-async function isSaleCommitted(workspace: Workspace, saleId: string): Promise<boolean> {
+async function isSaleCommitted(workspace: Workspace, draft: CartDraft): Promise<boolean> {
+  const { saleId } = draft.cart;
+  const nextNumber = workspace.getNextReceiptNumber();
   // A rejected sale is in the outbox only, and a confirmed one is in the `sales` cache only.
   for (const item of workspace.getPendingItems())
     if (isItemOfType(item, 'sale.create') && item.entityId === saleId) return true;
   await workspace.waitUntilCacheLoaded();
-  return workspace.documents.getDocument('sales', saleId) !== undefined;
+  if (workspace.documents.getDocument('sales', saleId)) return true;
+  // A full phone gives up that cache, and then only the used receipt number tells.
+  const isNumberUsed = (draft.receiptNumber ?? nextNumber) !== nextNumber;
+  return isNumberUsed && !workspace.syncStatus.getState().hasDownloaded;
 }
 
 /** Returns the stored draft, with `emptyCart` in place of a cart whose sale was committed. */
@@ -36,6 +43,6 @@ export async function readCartDraft(
 ): Promise<CartDraft | undefined> {
   const draft = await workspace.drafts.read(DRAFT_NAME, cartDraftSchema);
   if (!draft?.isCommitting) return draft;
-  const isCommitted = await isSaleCommitted(workspace, draft.cart.saleId);
+  const isCommitted = await isSaleCommitted(workspace, draft);
   return { ...draft, cart: isCommitted ? emptyCart : draft.cart, isCommitting: false };
 }

@@ -47,8 +47,8 @@ export function createCartStore(workspace: Workspace) {
 
   async function saveDraft(fields: Partial<CartDraft>): Promise<void> {
     store.setState(fields);
-    const { cart, heldCarts, isCommitting } = store.getState();
-    await writeCartDraft(workspace, { cart, heldCarts, isCommitting });
+    const { cart, heldCarts, isCommitting, receiptNumber } = store.getState();
+    await writeCartDraft(workspace, { cart, heldCarts, isCommitting, receiptNumber });
   }
 
   function updateDraft(fields: Partial<CartDraft>): void {
@@ -110,9 +110,10 @@ export function createCartStore(workspace: Workspace) {
       const { cart } = get();
       assertCreditAvailable(cart, documents);
       try {
-        await saveDraft({ isCommitting: true });
+        const receiptNumber = workspace.getNextReceiptNumber();
+        await saveDraft({ isCommitting: true, receiptNumber });
         await workspace.submit('sale.create', cart.saleId, {
-          receiptNumber: workspace.getNextReceiptNumber(),
+          receiptNumber,
           shiftId,
           customerId: cart.customerId,
           lines: getSaleLineInputs(cart),

@@ -91,7 +91,7 @@ export function createCountDraftStore(workspace: Workspace) {
         saveLine(zoneKey, {
           productId,
           quantityMilli: toMilli(quantityMilli),
-          countedAtMs: clock.getTimeMs(),
+          countedAtMs: clock.createTimestamp().createdAtMs,
         }),
 
       addQuantity(zoneKey, productId, deltaMilli) {
@@ -99,7 +99,10 @@ export function createCountDraftStore(workspace: Workspace) {
         const quantityMilli = toMilli(Math.max((line?.quantityMilli ?? 0) + deltaMilli, 0));
         if (!line || deltaMilli <= 0) return get().setQuantity(zoneKey, productId, quantityMilli);
 
-        const addition = { quantityMilli: toMilli(deltaMilli), addedAtMs: clock.getTimeMs() };
+        const addition = {
+          quantityMilli: toMilli(deltaMilli),
+          addedAtMs: clock.createTimestamp().createdAtMs,
+        };
         const additions = appendAddition(line, addition);
         return saveLine(zoneKey, { ...line, quantityMilli, additions });
       },

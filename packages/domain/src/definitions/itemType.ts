@@ -19,8 +19,11 @@ export interface ItemTypeDefinition<Payload = unknown> {
   recordsMoney?: true;
   /** The payload holds the phone's next receipt number, which submitting the item uses up. */
   takesReceiptNumber?: true;
-  /** Thousands can be queued, and a scan needs none of them, so a launch may apply them after its first screen. */
-  isDeferredAtLaunch?: true;
+  /**
+   * Thousands can be queued, so a launch applies them after its first screen. True only when the next sale
+   * needs none of the item's changes.
+   */
+  isDeferredAtLaunch?(payload: Payload): boolean;
   /** Refuses the action before it happens. Runs only on the phone, before `getRejection`. */
   getPhoneRejection?(item: Item<Payload>, documents: DocumentReader): AppError | undefined;
   /** Runs on the phone before the item is queued, and on the server before it is applied. */

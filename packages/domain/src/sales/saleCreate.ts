@@ -66,7 +66,8 @@ export const saleCreate = defineItemType({
   access: { permission: 'sell' },
   recordsMoney: true,
   takesReceiptNumber: true,
-  isDeferredAtLaunch: true,
+  isDeferredAtLaunch: ({ payments }) =>
+    payments.every(({ method, chargeId }) => method !== 'credit' && !chargeId),
 
   getRejection(item, documents) {
     const { shiftId, customerId, lines, payments } = item.payload;

@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/molecules/Notice';
+import { useSyncStatus } from '@/hooks/useSyncStatus';
+
+/** Shown while the phone's date cannot be right, and actions get an estimated time. */
+export function ImpossibleDateNotice() {
+  const { t } = useTranslation();
+  const isEstimated = useSyncStatus((status) => status.clockStatus === 'estimated');
+  if (!isEstimated) return null;
+  return <Notice tone="warning" icon="calendar-alert-outline" message={t('sync.impossibleDate')} />;
+}

@@ -1,0 +1,68 @@
+import { getItemTypeDefinition, type OutboxItem } from '@marchante/domain';
+
+import type { MemberCache } from './MemberCache';
+import { Overlays } from './Overlays';
+import type { SyncContext } from './types';
+
+/** About as many items as a slow phone applies between two frames that the user would miss. */
+const SLICE_ITEM_COUNT = 50;
+
+/** The payload is not validated yet. One that throws is malformed, and the full replay reports it. */
+function isDeferred(item: OutboxItem): boolean {
+  try {
+    return getItemTypeDefinition(item)?.isDeferredAtLaunch?.(item.payload) ?? false;
+  } catch {
+    return true;
+  }
+}
+
+/** Applies the stored queue to the cache at launch: in part before the first screen, and then in full. */
+export class QueueReplay {
+  /** By item id, whether its payload passes its schema. */
+  private readonly validity = new Map<string, boolean>();
+
+  constructor(
+    private readonly context: SyncContext,
+    private readonly cache: MemberCache,
+  ) {}
+
+  /** A long queue leaves out its items with `isDeferredAtLaunch`, and then `isComplete` is false. */
+  replayForFirstScreen(): { overlays: Overlays; isComplete: boolean } {
+    const { outbox } = this.context;
+    const isComplete = outbox.getCounts().queuedCount <= SLICE_ITEM_COUNT;
+    const overlays = new Overlays(this.cache);
+    for (const item of outbox.getItems()) {
+      if (isComplete || !isDeferred(item)) this.addItem(overlays, item);
+    }
+    return { overlays, isComplete };
+  }
+
+  /** Pauses between slices. `onEnd` runs in the same task as the last item, so that no later one is missed. */
+  async replayAll(isCancelled: () => boolean, onEnd: (overlays: Overlays) => void): Promise<void> {
+    const overlays = new Overlays(this.cache);
+    let itemCount = 0;
+    for (const item of this.context.outbox.getItems()) {
+      this.addItem(overlays, item);
+      if (++itemCount % SLICE_ITEM_COUNT === 0) await this.context.services.device.sleep(0);
+      if (isCancelled()) return;
+    }
+    onEnd(overlays);
+  }
+
+  /** An item with a malformed payload is not shown. It still uploads, and the server reports it to the owner. */
+  isValid(item: OutboxItem): boolean {
+    const isValid =
+      this.validity.get(item.id) ??
+      getItemTypeDefinition(item)?.payloadSchema.safeParse(item.payload).success === true;
+    this.validity.set(item.id, isValid);
+    return isValid;
+  }
+
+  getInvalidCount(): number {
+    return [...this.validity.values()].filter((isValid) => !isValid).length;
+  }
+
+  private addItem(overlays: Overlays, item: OutboxItem): void {
+    if (!item.isRejected && this.isValid(item)) overlays.addItem(item);
+  }
+}
