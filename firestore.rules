@@ -28,9 +28,10 @@ service cloud.firestore {
       return isActiveMember() && resource.data.memberId == request.auth.uid;
     }
 
-    // A deactivated member can still deliver queued sales until the deadline.
+    // A deactivated member can still deliver queued sales until the deadline, but not from a closed session.
     function mayUpload() {
       return belongsToStore()
+        && request.auth.token.claimsVersion >= getMember().get('minClaimsVersion', 1)
         && (getMember().active
           || (getMember().uploadDeadlineMs != null && request.time.toMillis() < getMember().uploadDeadlineMs));
     }

@@ -66,6 +66,9 @@ const MEMBERS = {
   deactivated: createMember('cashier', { active: false, uploadDeadlineMs: Date.now() + DAY_MS }),
   expired: createMember('cashier', { active: false, uploadDeadlineMs: Date.now() - DAY_MS }),
   staleToken: createMember('stock', { claimsVersion: 2 }),
+  closedSession: createMember('cashier', { claimsVersion: 2, minClaimsVersion: 2 }),
+  // The token of an owner who signed up before the other permissions existed.
+  earlyOwner: createMember('owner', { permissions: ['sell', 'unknownPermission'] }),
   ...Object.fromEntries(
     permissionSchema.options.map((permission) => [
       permission,
@@ -99,6 +102,7 @@ const CALLERS = [
   { name: 'deactivated', readsAll: [], readsOwn: [], uploads: true },
   { name: 'expired', readsAll: [], readsOwn: [], uploads: false },
   { name: 'staleToken', readsAll: [], readsOwn: [], uploads: true },
+  { name: 'closedSession', readsAll: [], readsOwn: [], uploads: false },
   { name: 'otherOwner', readsAll: [], readsOwn: [], uploads: false },
   { name: 'withoutStore', readsAll: [], readsOwn: [], uploads: false },
   { name: 'signedOut', readsAll: [], readsOwn: [], uploads: false },
@@ -230,6 +234,15 @@ test.each(permissionSchema.options)(
     );
   },
 );
+
+test('an owner reads everything, also with a token that lacks a permission', async () => {
+  const listReadable = (name) => {
+    const database = connectAs(name);
+    return filterAllowed(COLLECTION_NAMES, (path) => listAll(database, path));
+  };
+
+  expect(await listReadable('earlyOwner')).toEqual(await listReadable('owner'));
+});
 
 test.each([
   [

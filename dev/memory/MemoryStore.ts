@@ -164,6 +164,7 @@ export class MemoryStore implements ServerDocumentReader {
       permissions: DEFAULT_PERMISSIONS[role],
       active: true,
       claimsVersion: 1,
+      minClaimsVersion: 1,
       uploadDeadlineMs: null,
     };
     this.setDocument('members', memberId, { role, ...defaults, ...fields });

@@ -14,7 +14,7 @@ import { publishTestStore } from '@test/emulatorPhone';
 const functions = require('./index');
 const { firestore } = require('./shared/firebase');
 
-const PUBLIC_CALLABLES = ['getServerTime', 'redeemInvite'];
+const PUBLIC_CALLABLES = ['getServerTime', 'getAccountStatus', 'redeemInvite'];
 const SIGNED_IN_CALLABLES = ['createStore', 'repairClaims'];
 const MEMBER_CALLABLES = expandGroups([
   [MEMBERS, 'free', ['registerPhone', 'deleteAccount', 'getPlanPrices']],

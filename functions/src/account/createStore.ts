@@ -27,6 +27,7 @@ export const createStore = defineCallable(
       permissions: DEFAULT_PERMISSIONS.owner,
       active: true,
       claimsVersion: 1,
+      minClaimsVersion: 1,
       uploadDeadlineMs: null,
     };
     const storeId = await firestore.runTransaction(async (transaction) => {

@@ -9,16 +9,16 @@ import {
 } from '../shared/documents';
 import { firestore } from '../shared/firebase';
 
-/** Allows the caller to upload from `phoneId`. A phone keeps its letter across members and sign-ins. */
-export const registerPhone = defineCallable('registerPhone', ({ phoneId }, { storeId, member }) =>
-  firestore.runTransaction(async (transaction) => {
+/** Adds `memberId` to the phone, and returns its letter. A phone keeps its letter across members and sign-ins. */
+function addPhoneMember(storeId: string, phoneId: string, memberId: string): Promise<string> {
+  return firestore.runTransaction(async (transaction) => {
     const location = { storeId, collection: 'phones', id: phoneId } as const;
     const phone = await readDocument(location, transaction);
     if (phone) {
       patchDocument(transaction, location, {
-        memberIds: [...new Set([...phone.memberIds, member.id])],
+        memberIds: [...new Set([...phone.memberIds, memberId])],
       });
-      return { letter: phone.letter };
+      return phone.letter;
     }
 
     const phoneCount: number = (await transaction.get(getStoreReference(storeId))).get(
@@ -26,7 +26,16 @@ export const registerPhone = defineCallable('registerPhone', ({ phoneId }, { sto
     );
     const letter = getPhoneLetter(phoneCount);
     transaction.update(getStoreReference(storeId), { phoneCount: phoneCount + 1 });
-    insertDocument(transaction, location, { letter, memberIds: [member.id] });
-    return { letter };
+    insertDocument(transaction, location, { letter, memberIds: [memberId] });
+    return letter;
+  });
+}
+
+/** Allows the caller to upload from `phoneId`. */
+export const registerPhone = defineCallable(
+  'registerPhone',
+  async ({ phoneId }, { storeId, member, profile: { name, timezone, ownerId } }) => ({
+    letter: await addPhoneMember(storeId, phoneId, member.id),
+    store: { name, timezone, ownerId },
   }),
 );

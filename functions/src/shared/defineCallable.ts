@@ -2,6 +2,7 @@ import {
   AppError,
   CALLABLES,
   getAccessDenial,
+  getMemberStatus,
   parseWellFormedJson,
   PROFILE_ID,
   type AccessRule,
@@ -51,7 +52,7 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
 /** Checks the member document rather than the token's claims, which can be an hour old. */
 async function authorizeMember(
   { uid: userId, token }: NonNullable<CallableRequest['auth']>,
-  rule: AccessRule,
+  access: 'uploader' | AccessRule,
 ): Promise<MemberCaller> {
   const storeId: unknown = token.storeId;
   if (typeof storeId !== 'string') throw new AppError('permission_denied');
@@ -60,8 +61,13 @@ async function authorizeMember(
     readDocument({ storeId, collection: 'profile', id: PROFILE_ID }),
   ]);
   if (!member || !profile) throw new AppError('permission_denied');
-  const denial = getAccessDenial(rule, member, profile.plan);
-  if (denial) throw new AppError(denial);
+  if (token.claimsVersion < member.minClaimsVersion) throw new AppError('session_expired');
+  if (access === 'uploader') {
+    if (getMemberStatus(member, Date.now()) === 'blocked') throw new AppError('member_inactive');
+  } else {
+    const denial = getAccessDenial(access, member, profile.plan);
+    if (denial) throw new AppError(denial);
+  }
   return { storeId, member, profile, signedInAtMs: token.auth_time * 1000 };
 }
 

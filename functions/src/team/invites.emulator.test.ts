@@ -131,6 +131,39 @@ describe('invites', () => {
   });
 });
 
+describe("a deactivated member's code", () => {
+  async function issueCode(status) {
+    const { store, cashierId, callAsOwner } = await openStoreWithCashier();
+    const setStatus = (status) => callAsOwner('setMemberStatus', { memberId: cashierId, status });
+    await setStatus(status);
+    const { inviteId } = await callAsOwner('reinviteMember', { memberId: cashierId });
+    const { code } = await readServerDocument(store, 'invites', inviteId);
+    return { code, cashierId, setStatus };
+  }
+
+  test('stays unused on a phone that holds none of their items', async () => {
+    const { code, cashierId } = await issueCode('uploadOnly');
+
+    expect(await getErrorCode(redeemCode(code))).toBe('invite_for_other_phone');
+    expect(await getErrorCode(redeemCode(code, { queuedAuthorIds: [cashierId] }))).toBeNull();
+  });
+
+  test('stays unused until the owner reopens their uploads', async () => {
+    const { code, cashierId, setStatus } = await issueCode('blocked');
+    const redeem = () => getErrorCode(redeemCode(code, { queuedAuthorIds: [cashierId] }));
+
+    expect(await redeem()).toBe('invite_uploads_closed');
+    await setStatus('uploadOnly');
+    expect(await redeem()).toBeNull();
+  });
+
+  test('works on a phone where they are still enrolled', async () => {
+    const { code, cashierId } = await issueCode('uploadOnly');
+
+    expect(await getErrorCode(redeemCode(code, { expectedMemberId: cashierId }))).toBeNull();
+  });
+});
+
 describe('the member limit', () => {
   test('admits one of two simultaneous invites on Free', async () => {
     const shop = await openStore(new MemoryStore({ plan: 'free' }));

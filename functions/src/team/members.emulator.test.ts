@@ -139,6 +139,17 @@ test("revoking a member's sessions invalidates their refresh tokens and claims",
   expect((await admin.auth.getUser(cashierId)).customClaims.claimsVersion).toBe(2);
 });
 
+test('an ID token that outlives its closed session cannot call a function', async () => {
+  const { cashierId, callAsOwner } = await openStoreWithCashier();
+  const phone = await createEmulatorPhone().signIn(cashierId);
+  phone.setConnected(false);
+
+  await callAsOwner('revokeMemberSessions', { memberId: cashierId });
+
+  const request = phone.backend.callFunction('registerPhone', { phoneId: randomUUID() });
+  expect(await getErrorCode(request)).toBe('session_expired');
+});
+
 test('a sale queued under a lost token arrives after signing in again', async () => {
   const { store, product, cashierId } = await openStoreWithCashier();
   const phone = await createEmulatorPhone().signIn(cashierId);

@@ -59,8 +59,10 @@ export const revokeMemberSessions = defineCallable(
   async ({ memberId }, { storeId }) => {
     assertStaff(await requireMember({ storeId, memberId }));
     await auth.revokeRefreshTokens(memberId);
-    // ID tokens outlive the revocation by up to an hour. A new claimsVersion ends their reads at once.
-    await editMember({ storeId, memberId }, async () => ({}));
+    // ID tokens outlive the revocation by up to an hour. The rules and callables refuse them by their version.
+    await editMember({ storeId, memberId }, async ({ claimsVersion }) => ({
+      minClaimsVersion: claimsVersion + 1,
+    }));
     return {};
   },
 );

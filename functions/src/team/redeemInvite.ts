@@ -3,6 +3,7 @@ import {
   buildStatusFields,
   DEFAULT_PERMISSIONS,
   getInviteStatus,
+  getMemberStatus,
   MINUTE_MS,
   type ParsedCallableInput,
   type StoreDocument,
@@ -32,11 +33,25 @@ async function findInvite(transaction: Transaction, code: string) {
   return invite && { ...entry, invite };
 }
 
+/** A deactivated member signs in only where they are enrolled or have queued items, and only to upload. */
+function assertMemberCanEnrol(
+  member: StoreDocument<'members'>,
+  { expectedMemberId, queuedAuthorIds }: ParsedCallableInput<'redeemInvite'>,
+): void {
+  if (member.active) return;
+  if (member.id !== expectedMemberId && !queuedAuthorIds.includes(member.id))
+    throw new AppError('invite_for_other_phone');
+  if (getMemberStatus(member, Date.now()) === 'blocked')
+    throw new AppError('invite_uploads_closed');
+}
+
+/** Every refusal precedes the writes, so a refused code stays unused. */
 async function consumeInvite(
   transaction: Transaction,
   { storeId, invite, redemption }: FoundInvite,
-  { attemptId, expectedStoreId, expectedMemberId }: ParsedCallableInput<'redeemInvite'>,
+  input: ParsedCallableInput<'redeemInvite'>,
 ): Promise<void> {
+  const { attemptId, expectedStoreId, expectedMemberId } = input;
   const nowMs = Date.now();
   const { memberId, displayName, role } = invite;
   if (redemption?.attemptId === attemptId && nowMs < redemption.redeemedAtMs + RETRY_WINDOW_MS)
@@ -50,7 +65,10 @@ async function consumeInvite(
     throw new AppError('invite_for_other_member');
 
   const memberLocation = { storeId, collection: 'members', id: memberId } as const;
-  if (!(await readDocument(memberLocation, transaction))) {
+  const member = await readDocument(memberLocation, transaction);
+  if (member) {
+    assertMemberCanEnrol(member, input);
+  } else {
     // The plan can have been downgraded since the invite was issued.
     await assertFreeSeat(transaction, storeId, { includesInvites: false });
     insertDocument(transaction, memberLocation, {
@@ -59,6 +77,7 @@ async function consumeInvite(
       role,
       permissions: DEFAULT_PERMISSIONS[role],
       claimsVersion: 1,
+      minClaimsVersion: 1,
     });
   }
   patchDocument(

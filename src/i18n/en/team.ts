@@ -7,6 +7,10 @@ export const team: typeof spanish = {
     invite_expired: 'Code expired. Ask the owner for a new one.',
     invite_used: 'That code was already used. Each code works only once.',
     invite_for_other_member: 'That code is for someone else.',
+    invite_for_other_phone:
+      'Your user is deactivated. That code works only on the phone that holds your unsent sales.',
+    invite_uploads_closed:
+      'Your user is deactivated. Ask the owner to tap “Accept uploads” in Team, then use this same code.',
     member_limit_reached: 'The store’s plan allows no more members. Tell the owner.',
     owner_not_editable: 'The owner’s access cannot be changed.',
   },

@@ -5,6 +5,10 @@ export const team = {
     invite_expired: 'Código vencido. Pide uno nuevo al dueño.',
     invite_used: 'Ese código ya se usó. Cada código sirve una sola vez.',
     invite_for_other_member: 'Ese código es de otra persona.',
+    invite_for_other_phone:
+      'Tu usuario está desactivado. Ese código solo sirve en el teléfono que tiene tus ventas sin subir.',
+    invite_uploads_closed:
+      'Tu usuario está desactivado. Pide al dueño que toque «Recibir pendientes» en Equipo y usa este mismo código.',
     member_limit_reached: 'El plan de la tienda no admite más personas. Avisa al dueño.',
     owner_not_editable: 'El acceso del dueño no se puede cambiar.',
   },

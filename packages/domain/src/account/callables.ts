@@ -16,9 +16,19 @@ export const accountCallables = {
     output: z.object({ storeId: z.string() }),
   },
   registerPhone: {
-    access: {},
+    access: 'uploader',
     input: z.object({ phoneId: idSchema }),
-    output: z.object({ letter: z.string() }),
+    output: z.object({
+      letter: z.string(),
+      /** For a deactivated member, who cannot read the profile. */
+      store: z.object({ name: z.string(), timezone: z.string(), ownerId: z.string() }),
+    }),
+  },
+  /** Tells a phone whose token was refused why. Both ids are random, and only the store's phones hold them. */
+  getAccountStatus: {
+    access: 'anyone',
+    input: z.object({ storeId: idSchema, memberId: memberIdSchema }),
+    output: z.object({ status: z.enum(['active', 'deactivated', 'storeDeleted']) }),
   },
   /** Copies the caller's member document into their claims. */
   repairClaims: { access: 'signedIn', input: z.object({}), output: z.object({}) },

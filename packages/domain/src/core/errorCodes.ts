@@ -34,6 +34,8 @@ type AccountErrorCode =
   | 'invite_expired'
   | 'invite_used'
   | 'invite_for_other_member'
+  | 'invite_for_other_phone'
+  | 'invite_uploads_closed'
   | 'member_limit_reached'
   | 'owner_not_editable'
   | 'wrong_pin'

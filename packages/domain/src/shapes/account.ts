@@ -55,6 +55,8 @@ export interface Member {
   active: boolean;
   /** Read rules refuse a token with any other value. */
   claimsVersion: number;
+  /** A session with a lower `claimsVersion` was closed by the owner. */
+  minClaimsVersion: number;
   /** Until when a deactivated member may upload. */
   uploadDeadlineMs: number | null;
 }

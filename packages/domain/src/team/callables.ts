@@ -36,6 +36,8 @@ export const teamCallables = {
       /** When given, a code for another store or member is refused and stays unused. */
       expectedStoreId: idSchema.nullable(),
       expectedMemberId: memberIdSchema.nullable(),
+      /** The members with queued items on the phone. A deactivated member's code serves only to upload those. */
+      queuedAuthorIds: z.array(memberIdSchema).max(100).default([]),
     }),
     output: z.object({ customToken: z.string() }),
   },

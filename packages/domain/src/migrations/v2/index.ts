@@ -1,4 +1,5 @@
 import { salesMigration } from './sales';
+import { teamMigration } from './team';
 
 /** From format 1 to format 2, one entry for each area. */
-export const V2_MIGRATIONS = [salesMigration];
+export const V2_MIGRATIONS = [salesMigration, teamMigration];
