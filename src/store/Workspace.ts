@@ -16,16 +16,18 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 
-import type { Backend, DocumentQuery, Unsubscribe } from '@/services/backend/types';
+import type { Backend, Unsubscribe } from '@/services/backend/types';
 import type { Services } from '@/services/types';
 import type { DocumentView } from '@/sync/DocumentView';
-import { getMemberPrefix, getScopeFilters } from '@/sync/MemberCache';
+import { getMemberPrefix } from '@/sync/MemberCache';
 import type { Outbox, OutboxEvent } from '@/sync/Outbox';
 import type { ServerClock } from '@/sync/ServerClock';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
 import type { Enrolment, StoredSession } from './account/storedSession';
 import { Drafts } from './Drafts';
+import { QueryRunner } from './queries/QueryRunner';
+import type { StoreQuery } from './queries/storeQuery';
 
 interface WorkspaceParts {
   services: Services;
@@ -46,6 +48,8 @@ export class Workspace {
   readonly storeId: string;
   readonly member: Enrolment;
   readonly documents: DocumentView;
+  /** What `readDocuments` and `useDocumentQuery` run on. */
+  readonly queries: QueryRunner;
   readonly syncStatus: Omit<SyncEngine['status'], 'setState'>;
   readonly clock: ServerClock;
   readonly drafts: Drafts;
@@ -64,6 +68,12 @@ export class Workspace {
     this.backend = parts.backend;
     this.engine = parts.engine;
     this.documents = parts.engine.documents;
+    this.queries = new QueryRunner({
+      id: parts.services.device.createId(),
+      member: parts.member,
+      engine: parts.engine,
+      getConnectedBackend: () => this.getConnectedBackend(),
+    });
     this.syncStatus = parts.engine.status;
     this.outbox = parts.outbox;
     this.clock = parts.clock;
@@ -141,8 +151,7 @@ export class Workspace {
     name: Name,
     input: CallableInput<Name>,
   ): Promise<CallableOutput<Name>> {
-    this.assertConnected();
-    return this.backend.callFunction(name, input);
+    return this.getConnectedBackend().callFunction(name, input);
   }
 
   /** Follows a collection that phones do not cache. */
@@ -154,19 +163,19 @@ export class Workspace {
     return this.engine.getHistoryStartMs(collection);
   }
 
-  /** Downloads one document into the cache, without waiting for the listener. */
-  async fetchDocument<Name extends CollectionName>(collection: Name, id: string) {
-    this.assertConnected();
-    const document = await this.backend.getDocument(collection, id);
-    if (document) await this.cacheDocuments(collection, [document]);
-    return document;
+  /**
+   * Every match of `query` in no particular order, with the queued changes, from the phone and, past its
+   * history, from the server. It rejects, for example with `offline`, instead of returning a part.
+   */
+  readDocuments<Name extends CollectionName>(
+    query: StoreQuery<Name>,
+  ): Promise<StoreDocument<Name>[]> {
+    return this.queries.readAll(query);
   }
 
-  /** Queries the server within the member's read scope. */
-  async queryDocuments<Name extends CollectionName>(query: DocumentQuery<Name>) {
-    this.assertConnected();
-    const filters = [...getScopeFilters(query.collection, this.member), ...(query.filters ?? [])];
-    return this.backend.queryDocuments({ ...query, filters });
+  /** Downloads a document that a function has just changed, without waiting for the listener. */
+  async fetchDocument<Name extends CollectionName>(collection: Name, id: string) {
+    return (await this.queries.download({ collection, ids: [id] })).documents.at(0);
   }
 
   cacheDocuments<Name extends CollectionName>(
@@ -196,7 +205,8 @@ export class Workspace {
     await this.engine.stop();
   }
 
-  private assertConnected(): void {
+  private getConnectedBackend(): Backend {
     if (!this.syncStatus.getState().isConnected) throw new AppError('offline');
+    return this.backend;
   }
 }

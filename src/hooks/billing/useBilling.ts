@@ -6,8 +6,8 @@ import type { BillingService } from '@/services/billing/types';
 
 import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useStoreProfile } from '../useDocuments';
-import { useOnlineDocuments } from '../useOnlineDocuments';
 import { useSyncStatus } from '../useSyncStatus';
 
 export function usePlanPrices() {
@@ -25,9 +25,9 @@ export function useBilling() {
   const workspace = useWorkspace();
   const { plan } = useStoreProfile();
   const canManage = usePermission('manageStore');
-  const { documents, refetch } = useOnlineDocuments(
-    { collection: 'subscriptions', orderBy: ['createdAtMs', 'desc'], limit: 20 },
-    { enabled: canManage },
+  const { documents, retry: refetch } = useDocumentQuery(
+    { collection: 'subscriptions' },
+    { enabled: canManage, pageSize: 20 },
   );
 
   async function runRequest(request: (billing: BillingService) => Promise<Plan>): Promise<Plan> {

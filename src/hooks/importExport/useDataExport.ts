@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { exportCloses } from '@/store/importExport/exportCloses';
+import { buildAllShiftsQuery, exportCloses } from '@/store/importExport/exportCloses';
 import { exportCustomers } from '@/store/importExport/exportCustomers';
 import { exportProducts } from '@/store/importExport/exportProducts';
-import { exportSales, isMonthCached } from '@/store/importExport/exportSales';
+import { buildMonthSalesQuery, exportSales } from '@/store/importExport/exportSales';
 
 import { useWorkspace } from '../appContext';
 import { useFormat } from '../useFormat';
@@ -22,8 +22,14 @@ export function useDataExport(month: string) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { getToday } = useFormat();
+  const isCachedByKind: Record<ExportKind, boolean> = {
+    products: true,
+    customers: true,
+    sales: workspace.queries.isCached(buildMonthSalesQuery(workspace, month)),
+    closes: workspace.queries.isCached(buildAllShiftsQuery(workspace)),
+  };
   return {
-    isMonthCached: isMonthCached(workspace, month),
+    isCachedByKind,
     async shareExport(kind: ExportKind): Promise<void> {
       const baseName = t(`importExport.export.kinds.${kind}.fileName`);
       await workspace.services.sharing.shareFile({

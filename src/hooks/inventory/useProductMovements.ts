@@ -1,44 +1,18 @@
 import { listProductMovements } from '@marchante/domain';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
-import { useDocuments } from '../useDocuments';
-import { useOnlineDocuments } from '../useOnlineDocuments';
+import { LIST_PAGE_SIZE, useDocumentQuery } from '../useDocumentQuery';
 
-/** The product's movements on this phone, and after `loadOlder` those that only the server keeps. */
+/** The product's movements, newest first. Older ones load online after `loadMore`. */
 export function useProductMovements(productId: string) {
-  const cachedMovements = useDocuments('stockMovements');
-  const [olderThanMs, setOlderThanMs] = useState<number>();
-  const older = useOnlineDocuments(
-    {
-      collection: 'stockMovements',
-      filters: [
-        ['productIds', 'array-contains', productId],
-        ['createdAtMs', '<=', olderThanMs],
-      ],
-      orderBy: ['createdAtMs', 'desc'],
-    },
-    { enabled: olderThanMs !== undefined },
+  const { documents, ...progress } = useDocumentQuery(
+    { collection: 'stockMovements', filters: [['productIds', 'array-contains', productId]] },
+    { pageSize: LIST_PAGE_SIZE },
   );
   const movements = useMemo(
-    () => listProductMovements(productId, older.documents.concat(cachedMovements)),
-    [productId, cachedMovements, older.documents],
+    () => listProductMovements(productId, documents),
+    [productId, documents],
   );
-  const oldestMovement = movements.at(-1)?.movement;
-
-  function loadOlder(): void {
-    if (olderThanMs === undefined)
-      setOlderThanMs(oldestMovement?.createdAtMs ?? Number.MAX_SAFE_INTEGER);
-    else if (older.error) older.refetch();
-    else older.loadNextPage();
-  }
-
-  const isServerExhausted =
-    olderThanMs !== undefined && !older.isLoading && !older.error && !older.hasNextPage;
-  return {
-    movements,
-    loadOlder,
-    hasOlder: oldestMovement?.reason !== 'initial' && !isServerExhausted,
-    isLoadingOlder: older.isLoading,
-    olderError: older.error,
-  };
+  const isComplete = progress.isComplete || documents.at(-1)?.reason === 'initial';
+  return { ...progress, isComplete, movements };
 }

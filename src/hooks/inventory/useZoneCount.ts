@@ -3,7 +3,6 @@ import {
   createCountEvaluator,
   listAppliedCounts,
   WHOLE_STORE_KEY,
-  type AppliedCount,
   type CountedProduct,
   type CountedQuantity,
 } from '@marchante/domain';
@@ -18,6 +17,7 @@ import {
 } from '@/store/inventory/countDraftStore';
 
 import { useWorkspace } from '../appContext';
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useDocuments } from '../useDocuments';
 import { useDocumentReader } from './useDocumentReader';
 import { useFloorPlan, useZoneProducts } from './useFloorPlan';
@@ -82,8 +82,21 @@ export function useZoneName(): (zoneKey: string | null) => string {
       : (zones[zoneKey]?.name ?? t('inventory.count.deletedZone'));
 }
 
-export function useAppliedCounts(): AppliedCount[] {
+/** The recent counts whose differences are known. A busy shop keeps fewer days of movements than of counts. */
+export function useAppliedCounts() {
+  const historyStartMs = useWorkspace().getHistoryStartMs('stockMovements');
   const sessions = useDocuments('countSessions');
   const documents = useDocumentReader(HISTORY_COLLECTIONS);
-  return useMemo(() => listAppliedCounts(sessions, documents), [sessions, documents]);
+  const olderSessions = sessions.filter(({ createdAtMs }) => createdAtMs < historyStartMs);
+  const progress = useDocumentQuery({
+    collection: 'stockMovements',
+    ids: olderSessions.map((session) => session.movementId),
+  });
+  const counts = useMemo(() => listAppliedCounts(sessions, documents), [sessions, documents]);
+  return {
+    progress,
+    counts: counts.filter(
+      ({ createdAtMs }) => progress.isComplete || createdAtMs >= historyStartMs,
+    ),
+  };
 }

@@ -4,7 +4,7 @@ import {
   buildNamedConcepts,
   calculateInvoiceTotals,
   findKnownReceiver,
-  getDefaultIsrWithholding,
+  findLastIsrWithholding,
   getMainPaymentForm,
   getSaleInvoicingError,
   isWithholdingApplicable,
@@ -18,6 +18,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { Workspace } from '@/store/Workspace';
 
+import { useEarlierInvoices } from './useEarlierInvoices';
 import { useWorkspace } from '../appContext';
 import { useStoreProfile } from '../useDocuments';
 
@@ -50,7 +51,7 @@ function buildDefaultDetails(
     receiver: customer?.taxDetails ?? BLANK_TAX_DETAILS,
     paymentForm: getMainPaymentForm(sales),
     itemizesIeps: false,
-    withholdsIsr: getDefaultIsrWithholding(documents.getDocuments('invoices')),
+    withholdsIsr: findLastIsrWithholding(documents.getDocuments('invoices')) ?? true,
   };
 }
 
@@ -78,12 +79,27 @@ export function useInvoiceForm(source: InvoiceFormSource) {
   const canWithhold = rfc !== undefined && isWithholdingApplicable(issuer, rfc);
   const withholdsIsr = canWithhold && requestsWithholding;
 
+  const knownReceiver = useEarlierInvoices(
+    ['content.receiver.rfc', '==', rfc ?? ''],
+    (invoices) =>
+      rfc ? findKnownReceiver(rfc, documents.getDocuments('customers'), invoices) : undefined,
+    rfc !== undefined,
+  );
   useEffect(() => {
-    if (!rfc || getValues('receiver.legalName')) return;
-    const customers = documents.getDocuments('customers');
-    const receiver = findKnownReceiver(rfc, customers, documents.getDocuments('invoices'));
-    if (receiver) setValue('receiver', receiver, { shouldDirty: true, shouldValidate: true });
-  }, [rfc, documents, getValues, setValue]);
+    if (knownReceiver && !getValues('receiver.legalName'))
+      setValue('receiver', knownReceiver, { shouldDirty: true, shouldValidate: true });
+  }, [knownReceiver, getValues, setValue]);
+
+  const lastWithholding = useEarlierInvoices(
+    ['content.kind', '==', 'named'],
+    findLastIsrWithholding,
+    canWithhold && mode === 'create',
+  );
+  useEffect(() => {
+    const isUnedited =
+      mode === 'create' && getValues('withholdsIsr') === defaultValues.withholdsIsr;
+    if (lastWithholding !== undefined && isUnedited) setValue('withholdsIsr', lastWithholding);
+  }, [lastWithholding, mode, defaultValues, getValues, setValue]);
 
   const totals = useMemo(
     () =>

@@ -3,57 +3,46 @@ import {
   calculateNetTotal,
   findUnpaidSaleIds,
   formatMoneyInput,
+  isLiveInvoice,
   matchesQuery,
   sortNewestFirst,
   type StoreDocument,
 } from '@marchante/domain';
-import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useWorkspace } from '../appContext';
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useDocuments } from '../useDocuments';
-import { useSyncStatus } from '../useSyncStatus';
 
-/** The given sales, newest first. Those older than the phone's history are downloaded. */
+/** The given sales, newest first. An id that the server lacks too is a `not_found` error. */
 export function useSalesById(saleIds: readonly string[]) {
-  const workspace = useWorkspace();
-  const isConnected = useSyncStatus((status) => status.isConnected);
-  const isCacheLoaded = useSyncStatus((status) => status.isCacheLoaded);
-  const cachedSales = useDocuments('sales');
-  const sales = useMemo(() => {
-    const idSet = new Set(saleIds);
-    return sortNewestFirst(cachedSales.filter((sale) => idSet.has(sale.id)));
-  }, [cachedSales, saleIds]);
-  const missingIds = saleIds.filter((saleId) => !sales.some((sale) => sale.id === saleId));
-
-  const download = useQuery({
-    enabled: isCacheLoaded && missingIds.length > 0,
-    queryKey: ['invoiceSales', missingIds, isConnected],
-    async queryFn() {
-      const results = await Promise.all(
-        missingIds.map((id) => workspace.fetchDocument('sales', id)),
-      );
-      const downloadedSales = results.filter((sale) => sale !== undefined);
-      if (downloadedSales.length < missingIds.length) throw new AppError('not_found');
-      return downloadedSales.length;
-    },
-  });
-
+  const {
+    documents: sales,
+    isComplete,
+    error,
+    retry,
+  } = useDocumentQuery({ collection: 'sales', ids: saleIds });
+  const hasAllSales = sales.length === saleIds.length;
   return {
     sales,
-    isComplete: missingIds.length === 0,
-    error: download.error,
-    refetch: () => void download.refetch(),
+    isComplete: hasAllSales,
+    error: isComplete && !hasAllSales ? new AppError('not_found') : error,
+    retry,
   };
 }
 
-/** The cached sales that an invoice holds. */
-export function useHeldSales(invoiceId: string) {
-  const sales = useDocuments('sales');
-  return useMemo(
-    () => sortNewestFirst(sales.filter((sale) => sale.invoiceId === invoiceId)),
-    [sales, invoiceId],
+/** The sales that an invoice holds. Those of a global invoice are too many to download, so only the phone's count. */
+export function useHeldSales(invoice: StoreDocument<'invoices'>) {
+  const progress = useDocumentQuery(
+    { collection: 'sales', ids: invoice.saleIds },
+    { enabled: isLiveInvoice(invoice) },
   );
+  const phoneSales = useDocuments('sales');
+  const sales = useMemo(
+    () => sortNewestFirst(phoneSales.filter((sale) => sale.invoiceId === invoice.id)),
+    [phoneSales, invoice.id],
+  );
+  return { sales, progress };
 }
 
 /** The cached sales without an invoice that match `query`, newest first. */

@@ -1,11 +1,13 @@
-import { sortNewestFirst } from '@marchante/domain';
+import type { StoreDocument } from '@marchante/domain';
 
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useDocuments } from '../useDocuments';
 
-/** The returns and the void of a sale that the phone holds, newest first. */
-export function useSaleReturns(saleId: string) {
-  return sortNewestFirst(
-    useDocuments('saleReturns').filter((saleReturn) => saleReturn.saleId === saleId),
+/** The returns and the void of a sale, newest first. */
+export function useSaleReturns(sale: StoreDocument<'sales'>) {
+  return useDocumentQuery(
+    { collection: 'saleReturns', filters: [['saleId', '==', sale.id]], oldestMs: sale.createdAtMs },
+    { enabled: sale.status === 'voided' || sale.lines.some((line) => line.returnedMilli > 0) },
   );
 }
 

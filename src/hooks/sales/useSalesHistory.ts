@@ -1,32 +1,28 @@
 import {
   buildSaleSearchIndex,
+  getBusinessDayStartMs,
   parseReceiptNumber,
   searchSales,
   selectDaySales,
 } from '@marchante/domain';
 import { useMemo } from 'react';
 
-import { useLastUncachedDate } from './useLastUncachedDate';
-import { useOlderDocuments } from './useOlderDocuments';
+import { useWorkspace } from '../appContext';
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useDocuments } from '../useDocuments';
 import { useIsLoadingDocuments } from '../useSyncStatus';
 
-const PAGE_SIZE = 300;
-
 export function useDaySales(businessDate: string) {
-  const allSales = useDocuments('sales');
-  const isLoadingDocuments = useIsLoadingDocuments();
-  const download = useOlderDocuments(
-    {
-      collection: 'sales',
-      filters: [['businessDate', '==', businessDate]],
-      orderBy: ['createdAtMs', 'desc'],
-      limit: PAGE_SIZE,
-    },
-    businessDate <= useLastUncachedDate('sales'),
+  const { documents, ...progress } = useDocumentQuery({
+    collection: 'sales',
+    filters: [['businessDate', '==', businessDate]],
+    oldestMs: getBusinessDayStartMs(businessDate, useWorkspace().documents),
+  });
+  const daySales = useMemo(
+    () => selectDaySales(documents, businessDate),
+    [documents, businessDate],
   );
-  const daySales = useMemo(() => selectDaySales(allSales, businessDate), [allSales, businessDate]);
-  return { ...daySales, ...download, isLoading: isLoadingDocuments || download.isLoading };
+  return { ...daySales, ...progress };
 }
 
 /** Searches the sales on the phone. A whole receipt number that is not among them is looked up online. */
@@ -38,13 +34,9 @@ export function useSaleSearch(query: string) {
   const sales = useMemo(() => searchSales(index, query), [index, query]);
 
   const receiptNumber = parseReceiptNumber(query) ?? '';
-  const download = useOlderDocuments(
-    {
-      collection: 'sales',
-      filters: [['receiptNumber', '==', receiptNumber]],
-      orderBy: ['createdAtMs', 'desc'],
-    },
-    /^[A-Z]/.test(receiptNumber) && sales[0]?.receiptNumber !== receiptNumber,
+  const download = useDocumentQuery(
+    { collection: 'sales', filters: [['receiptNumber', '==', receiptNumber]] },
+    { enabled: /^[A-Z]/.test(receiptNumber) && sales[0]?.receiptNumber !== receiptNumber },
   );
   return { sales, isLoading: isLoadingDocuments || download.isLoading };
 }

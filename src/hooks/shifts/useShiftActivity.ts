@@ -6,50 +6,45 @@ import {
 } from '@marchante/domain';
 import { useMemo } from 'react';
 
-import type { QueryFilter } from '@/services/backend/types';
-
 import { useWorkspace } from '../appContext';
-import { useOlderDocuments } from '../sales/useOlderDocuments';
-import { useDocuments } from '../useDocuments';
+import { combineProgress, useDocumentQuery, type QueryFilter } from '../useDocumentQuery';
 
-/** Downloads the shift's documents when it is older than the phone's history of `collection`. */
-function useShiftDownload(
-  collection: keyof ShiftActivitySources,
+function useShiftDocuments<Name extends keyof ShiftActivitySources>(
+  collection: Name,
   shift: StoreDocument<'shifts'>,
   otherFilters: QueryFilter[] = [],
 ) {
-  const workspace = useWorkspace();
-  return useOlderDocuments(
+  const { member } = useWorkspace();
+  return useDocumentQuery(
     {
       collection,
       filters: [['shiftId', '==', shift.id], ...otherFilters],
-      orderBy: ['createdAtMs', 'desc'],
+      oldestMs: shift.createdAtMs,
     },
-    getReadScope(collection, workspace.member.permissions) !== 'none' &&
-      shift.createdAtMs < workspace.getHistoryStartMs(collection),
+    { enabled: getReadScope(collection, member.permissions) !== 'none' },
   );
 }
 
 export function useShiftActivity(shift: StoreDocument<'shifts'>) {
-  const downloads = [
-    useShiftDownload('sales', shift, [['isLate', '==', true]]),
-    useShiftDownload('saleReturns', shift),
-    useShiftDownload('cashMovements', shift),
-    useShiftDownload('creditMovements', shift),
-  ];
-  const sales = useDocuments('sales');
-  const saleReturns = useDocuments('saleReturns');
-  const cashMovements = useDocuments('cashMovements');
-  const creditMovements = useDocuments('creditMovements');
+  const lateSales = useShiftDocuments('sales', shift, [['isLate', '==', true]]);
+  const saleReturns = useShiftDocuments('saleReturns', shift);
+  const cashMovements = useShiftDocuments('cashMovements', shift);
+  const creditMovements = useShiftDocuments('creditMovements', shift);
   const activity = useMemo(
-    () => listShiftActivity(shift.id, { sales, saleReturns, cashMovements, creditMovements }),
-    [shift.id, sales, saleReturns, cashMovements, creditMovements],
+    () =>
+      listShiftActivity(shift.id, {
+        sales: lateSales.documents,
+        saleReturns: saleReturns.documents,
+        cashMovements: cashMovements.documents,
+        creditMovements: creditMovements.documents,
+      }),
+    [
+      shift.id,
+      lateSales.documents,
+      saleReturns.documents,
+      cashMovements.documents,
+      creditMovements.documents,
+    ],
   );
-  const failedDownloads = downloads.filter((download) => download.error);
-  return {
-    activity,
-    isLoading: downloads.some((download) => download.isLoading),
-    error: failedDownloads[0]?.error,
-    refetch: () => failedDownloads.forEach((download) => download.refetch()),
-  };
+  return { activity, ...combineProgress([lateSales, saleReturns, cashMovements, creditMovements]) };
 }

@@ -1,7 +1,7 @@
 import { summarizeShifts, type ShiftSummary, type StoreDocument } from '@marchante/domain';
 
 import { usePermission } from '../useAccess';
-import { useDocuments } from '../useDocuments';
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useSyncStatus } from '../useSyncStatus';
 
 /** `profitCents` is null for a member who may not see it, and until the costs have downloaded. */
@@ -10,8 +10,19 @@ export type VisibleShiftSummary = Omit<ShiftSummary, 'profitCents'> & {
 };
 
 export function useShiftSummary(shifts: readonly StoreDocument<'shifts'>[]): VisibleShiftSummary {
-  const summary = summarizeShifts(shifts, useDocuments('shiftCosts'));
   const mayViewProfit = usePermission('viewProfit');
-  const hasCosts = useSyncStatus((status) => status.hasDownloaded);
-  return mayViewProfit && hasCosts ? summary : { ...summary, profitCents: null };
+  // A shift with no cost has no document, so only `isComplete` tells that from a cost that is not loaded.
+  const costs = useDocumentQuery(
+    {
+      collection: 'shiftCosts',
+      ids: shifts.map((shift) => shift.id),
+      oldestMs: Math.min(...shifts.map((shift) => shift.createdAtMs)),
+    },
+    { enabled: mayViewProfit },
+  );
+  const hasDownloaded = useSyncStatus((status) => status.hasDownloaded);
+  const summary = summarizeShifts(shifts, costs.documents);
+  return mayViewProfit && hasDownloaded && costs.isComplete
+    ? summary
+    : { ...summary, profitCents: null };
 }

@@ -58,7 +58,7 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   const { formatDateAndTime } = useFormat();
   const getMemberName = useMemberNames();
   const summary = useShiftSummary([shift]);
-  const { activity } = useShiftActivity(shift);
+  const { activity, isComplete } = useShiftActivity(shift);
   const { close, lateClose } = shift;
 
   const sections: TicketRow[][] = [
@@ -81,6 +81,7 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
       t('shifts.activity.lateTitle'),
       activity.filter((entry) => entry.isLate),
     ),
+    isComplete ? [] : [{ label: t('shifts.activity.loadFailed') }],
     lateClose
       ? [{ label: t('shifts.forced.lateCount'), value: formatMoney(lateClose.countedCashCents) }]
       : [],

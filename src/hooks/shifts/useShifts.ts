@@ -1,16 +1,20 @@
-import { DAY_MS, sortNewestFirst } from '@marchante/domain';
+import { addBusinessDays, getBusinessDayStartMs, sortNewestFirst } from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { isOwnShift } from '@/store/shifts/openShiftTracker';
 
 import { useWorkspace } from '../appContext';
-import { useDocuments } from '../useDocuments';
-import { useFormat } from '../useFormat';
+import { LIST_PAGE_SIZE, useDocumentQuery } from '../useDocumentQuery';
+import { useDocuments, useStoreProfile } from '../useDocuments';
 
-/** The closed shifts that the member may read, newest first. */
+/** The closed shifts that the member may read, newest first. Older ones load online after `loadMore`. */
 export function useClosedShifts() {
-  const shifts = useDocuments('shifts');
-  return useMemo(() => sortNewestFirst(shifts.filter((shift) => shift.close)), [shifts]);
+  const { documents, ...progress } = useDocumentQuery(
+    { collection: 'shifts', oldestMs: useStoreProfile().createdAtMs },
+    { pageSize: LIST_PAGE_SIZE },
+  );
+  const shifts = useMemo(() => documents.filter((shift) => shift.close), [documents]);
+  return { ...progress, shifts };
 }
 
 /** The open shifts of other members and other phones that the member may read, newest first. */
@@ -25,14 +29,14 @@ export function useOtherOpenShifts() {
 
 /** The shifts that were opened on `businessDate`, newest first. */
 export function useDayShifts(businessDate: string) {
-  const shifts = useDocuments('shifts');
-  const { getDate } = useFormat();
-  return useMemo(() => {
-    // Timezone conversion is slow, so it runs only for shifts near that UTC day.
-    const utcStartMs = Date.parse(businessDate);
-    const dayShifts = shifts
-      .filter((shift) => Math.abs(shift.createdAtMs - utcStartMs) < 2 * DAY_MS)
-      .filter((shift) => getDate(shift.createdAtMs) === businessDate);
-    return sortNewestFirst(dayShifts);
-  }, [shifts, businessDate, getDate]);
+  const { documents } = useWorkspace();
+  const startMs = getBusinessDayStartMs(businessDate, documents);
+  return useDocumentQuery({
+    collection: 'shifts',
+    filters: [
+      ['createdAtMs', '>=', startMs],
+      ['createdAtMs', '<', getBusinessDayStartMs(addBusinessDays(businessDate, 1), documents)],
+    ],
+    oldestMs: startMs,
+  });
 }

@@ -1,14 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 
 import { useCallable } from '../useCallable';
-import { useOnlineDocuments } from '../useOnlineDocuments';
+import { LIST_PAGE_SIZE, useDocumentQuery } from '../useDocumentQuery';
 
 export function useReviewFlags(isResolved: boolean) {
-  return useOnlineDocuments({
-    collection: 'reviewFlags',
-    filters: [['isResolved', '==', isResolved]],
-    orderBy: ['createdAtMs', 'desc'],
-  });
+  return useDocumentQuery(
+    { collection: 'reviewFlags', filters: [['isResolved', '==', isResolved]] },
+    { pageSize: LIST_PAGE_SIZE },
+  );
 }
 
 export function useReviewFlagUpdate() {

@@ -3,8 +3,8 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
 
 import { useWorkspace } from '../appContext';
+import { useDocumentQuery } from '../useDocumentQuery';
 import { useDocuments, useStoreProfile } from '../useDocuments';
-import { useOnlineDocuments } from '../useOnlineDocuments';
 
 /** Resolves once the mounted invite queries hold the server's current documents. */
 export function useInviteRefresh() {
@@ -28,7 +28,10 @@ export function useInvites() {
     );
   }, [workspace, refreshInvites]);
 
-  return useOnlineDocuments({ collection: 'invites', orderBy: ['expiresAtMs', 'desc'] });
+  return useDocumentQuery(
+    { collection: 'invites', orderBy: ['expiresAtMs', 'desc'] },
+    { pageSize: 100 },
+  );
 }
 
 export function useTeam() {
@@ -48,7 +51,7 @@ export function useTeam() {
       (invite) => getInviteStatus(invite, nowMs) === 'pending',
     ),
     invitesError: invites.error,
-    refetchInvites: invites.refetch,
+    refetchInvites: invites.retry,
     seatCount,
     seatLimit: PLANS[plan].memberLimit,
     canAddMember: hasFreeSeat(plan, seatCount),

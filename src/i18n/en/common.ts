@@ -38,6 +38,12 @@ export const common: typeof spanish = {
   searchProduct: 'Search products',
   searchProductHint: 'Type the name or scan the barcode',
   unknownBarcode: 'No product has the barcode {{barcode}}.',
+  older: {
+    load: 'Show earlier',
+    search: 'Search earlier ones',
+    missing: 'The oldest are missing',
+    noneRecent: 'Nothing in recent weeks',
+  },
   discard: {
     title: 'Leave without saving?',
     message: 'What you typed will be lost.',

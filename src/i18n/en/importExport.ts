@@ -133,6 +133,7 @@ export const importExport: typeof spanish = {
     hint: 'A CSV file that opens in Excel, for you or your accountant.',
     share: 'Share the file',
     month: 'Month',
+    oldCloses: 'The oldest closes are not on the phone.',
     oldMonth: 'That month’s sales are not on the phone.',
     yes: 'Yes',
     no: 'No',

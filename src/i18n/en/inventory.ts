@@ -52,7 +52,6 @@ export const inventory: typeof spanish = {
     negativeHint: 'More was sold than was recorded. Count it to correct this.',
     movements: 'Movements',
     noMovements: 'No recent movements',
-    loadOlder: 'Show older',
     counted: 'Counted {{quantity}}',
     count: 'Count',
     countHint: 'How much is there in the whole store?',

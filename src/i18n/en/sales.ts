@@ -14,6 +14,7 @@ export const sales: typeof spanish = {
   },
   history: {
     search: 'Receipt, customer or product',
+    incomplete: 'Sales may be missing',
     searchHint:
       'Search covers sales after {{date}}. For an earlier sale, type its whole receipt number (A-\u20600142) while online.',
     emptyTitle: 'No sales on this day',
@@ -30,6 +31,7 @@ export const sales: typeof spanish = {
     invoiceToCancel: 'Its invoice is still valid.',
     openInvoice: 'Cancel invoice',
     late: 'It arrived after its register closed, so the close does not include it.',
+    returnsMissing: 'Returns may be missing',
     missingTitle: 'Sale not found',
     missingMessage: 'The phone that made it may not have uploaded it yet.',
   },

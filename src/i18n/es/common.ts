@@ -36,6 +36,12 @@ export const common = {
   searchProduct: 'Buscar producto',
   searchProductHint: 'Escribe el nombre o escanea el código',
   unknownBarcode: 'Ningún producto tiene el código {{barcode}}.',
+  older: {
+    load: 'Ver anteriores',
+    search: 'Buscar en las anteriores',
+    missing: 'Falta lo más antiguo',
+    noneRecent: 'Nada en las últimas semanas',
+  },
   discard: {
     title: '¿Salir sin guardar?',
     message: 'Se perderá lo que escribiste.',

@@ -132,6 +132,7 @@ export const importExport = {
     hint: 'Un archivo CSV que se abre en Excel, para ti o para tu contador.',
     share: 'Compartir archivo',
     month: 'Mes',
+    oldCloses: 'Los cortes más antiguos no están en el teléfono.',
     oldMonth: 'Ese mes no está en el teléfono.',
     yes: 'Sí',
     no: 'No',

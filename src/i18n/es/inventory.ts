@@ -50,7 +50,6 @@ export const inventory = {
     negativeHint: 'Se vendió más de lo que había registrado. Cuéntalo para corregirlo.',
     movements: 'Movimientos',
     noMovements: 'Sin movimientos recientes',
-    loadOlder: 'Ver anteriores',
     counted: 'Había {{quantity}}',
     count: 'Contar',
     countHint: '¿Cuánto hay en toda la tienda?',

@@ -12,6 +12,7 @@ export const sales = {
   },
   history: {
     search: 'Ticket, cliente o producto',
+    incomplete: 'Pueden faltar ventas',
     searchHint:
       'Se busca en las ventas posteriores al {{date}}. Para una más antigua, escribe su ticket completo (A-\u20600142) con conexión.',
     emptyTitle: 'No hay ventas este día',
@@ -28,6 +29,7 @@ export const sales = {
     invoiceToCancel: 'Su factura sigue vigente.',
     openInvoice: 'Cancelar factura',
     late: 'Llegó después del corte de su caja, así que no está en sus cifras.',
+    returnsMissing: 'Pueden faltar devoluciones',
     missingTitle: 'No se encontró la venta',
     missingMessage: 'Puede que aún no suba desde el teléfono donde se hizo.',
   },

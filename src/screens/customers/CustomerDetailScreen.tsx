@@ -13,20 +13,20 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
-import { useLedger, type Ledger } from '@/hooks/customers/useLedger';
+import { useLedger } from '@/hooks/customers/useLedger';
 import { useStatementSharing } from '@/hooks/customers/useStatementSharing';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
-import { getErrorMessage } from '@/i18n/errorMessages';
 
 import { BalanceCard } from './BalanceCard';
 import { CustomerFacts } from './CustomerFacts';
 import { CustomerPaymentFlow } from './CustomerPaymentFlow';
 import { MovementRow } from './MovementRow';
 import { PaymentDetailSheet } from './PaymentDetailSheet';
+import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 export function CustomerDetailScreen() {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
   const restore = useAction(() => setArchived(customer.id, false));
   const [isPaying, setIsPaying] = useState(false);
   const [openPaymentId, setOpenPaymentId] = useState<string>();
-  const { balanceCents, entries, older } = ledger;
+  const { balanceCents, entries } = ledger;
   const openPayment = entries.find(({ movement }) => movement.id === openPaymentId)?.movement;
 
   const header = (
@@ -114,7 +114,7 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
         renderRow={(entry) => <MovementRow entry={entry} onOpenPayment={setOpenPaymentId} />}
         header={header}
         empty={emptyState}
-        footer={<OlderMovements older={older} />}
+        footer={<OlderDocumentsFooter list={ledger} label={t('customers.detail.loadOlder')} />}
       />
       {openPayment && (
         <PaymentDetailSheet
@@ -132,20 +132,4 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
       )}
     </Screen>
   );
-}
-
-function OlderMovements({ older }: Pick<Ledger, 'older'>) {
-  const { t } = useTranslation();
-  if (older.isLoading) return <SkeletonRows rowCount={2} />;
-  if (older.error) {
-    return (
-      <Notice
-        tone="warning"
-        message={getErrorMessage(t, older.error)}
-        action={{ label: t('common.retry'), onPress: older.retry }}
-      />
-    );
-  }
-  if (!older.isAvailable) return null;
-  return <Button variant="plain" label={t('customers.detail.loadOlder')} onPress={older.load} />;
 }

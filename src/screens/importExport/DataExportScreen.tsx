@@ -39,9 +39,9 @@ export function DataExportScreen() {
   const isCopyIncomplete = useIsCopyIncomplete();
   const [selectedKind, setSelectedKind] = useState<ExportKind>('products');
   const [month, setMonth] = useState(getToday().slice(0, 7));
-  const { shareExport, isMonthCached } = useDataExport(month);
+  const { shareExport, isCachedByKind } = useDataExport(month);
   const share = useAction(shareExport);
-  const needsConnection = selectedKind === 'sales' && !isMonthCached && !isOnline;
+  const needsConnection = !isCachedByKind[selectedKind] && !isOnline;
 
   const monthChoices = Array.from({ length: MONTH_COUNT }, (_, monthCount) => {
     const value = format(subMonths(parseISO(getToday()), monthCount), 'yyyy-MM');
@@ -60,7 +60,9 @@ export function DataExportScreen() {
               tone="warning"
               icon="cloud-off-outline"
               title={t('common.requiresConnection')}
-              message={t('importExport.export.oldMonth')}
+              message={t(
+                `importExport.export.${selectedKind === 'sales' ? 'oldMonth' : 'oldCloses'}`,
+              )}
             />
           )}
           <Button

@@ -17,6 +17,7 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 import { CountDifferences } from './CountDifferences';
 import { ListPlaceholder } from './ListPlaceholder';
 import { MissingDocumentScreen } from './MissingDocumentScreen';
+import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 /** `Hoy, 10:42 · Rosa`. */
 function useCountCaption({ createdAtMs, memberId }: AppliedCount): string {
@@ -28,10 +29,12 @@ function useCountCaption({ createdAtMs, memberId }: AppliedCount): string {
 
 export function CountHistoryScreen() {
   const { t } = useTranslation();
+  const { counts, progress } = useAppliedCounts();
   return (
     <Screen title={t('inventory.history.title')} layout="fill">
       <CardList
-        items={useAppliedCounts()}
+        items={counts}
+        footer={<OlderDocumentsFooter list={progress} />}
         getKey={(count) => count.countId}
         renderRow={(count) => <AppliedCountRow count={count} />}
         empty={
@@ -74,7 +77,7 @@ function AppliedCountRow({ count }: { count: AppliedCount }) {
 export function CountDetailScreen() {
   const { t } = useTranslation();
   const { countId } = useScreenParams<'CountDetail'>();
-  const count = useAppliedCounts().find((candidate) => candidate.countId === countId);
+  const count = useAppliedCounts().counts.find((candidate) => candidate.countId === countId);
   if (!count) return <MissingDocumentScreen title={t('inventory.history.title')} />;
   return <CountDetail count={count} />;
 }

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { Column, Row } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { Notice } from '@/components/molecules/Notice';
 import { Section } from '@/components/molecules/Section';
 import { CardList } from '@/components/organisms/CardList';
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
@@ -17,12 +16,12 @@ import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenParams } from '@/hooks/useScreenParams';
-import { getErrorMessage } from '@/i18n/errorMessages';
 
 import { ListPlaceholder } from './ListPlaceholder';
 import { MissingDocumentScreen } from './MissingDocumentScreen';
 import { MovementRow } from './MovementRow';
 import { ProductStockSummary } from './ProductStockSummary';
+import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 export function ProductStockScreen() {
   const { t } = useTranslation();
@@ -86,21 +85,7 @@ function ProductStock({ product }: { product: StoreDocument<'products'> }) {
             <EmptyState icon="history" title={t('inventory.product.noMovements')} />
           </ListPlaceholder>
         }
-        footer={
-          <Column gap="sm">
-            {history.olderError && (
-              <Notice tone="warning" message={getErrorMessage(t, history.olderError)} />
-            )}
-            {history.hasOlder && (
-              <Button
-                variant="plain"
-                label={t('inventory.product.loadOlder')}
-                isLoading={history.isLoadingOlder}
-                onPress={history.loadOlder}
-              />
-            )}
-          </Column>
-        }
+        footer={<OlderDocumentsFooter list={history} />}
       />
       {isCounting && (
         <QuantitySheet

@@ -14,21 +14,18 @@ import { Card } from '@/components/atoms/Card';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
-import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useHeldSales } from '@/hooks/invoices/useInvoiceSales';
 import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { useFeature, usePermission } from '@/hooks/useAccess';
-import { useDocument } from '@/hooks/useDocuments';
+import { useDocumentQuery } from '@/hooks/useDocumentQuery';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
-import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { CancelInvoiceSheet } from './CancelInvoiceSheet';
 import { InvoiceFacts } from './InvoiceFacts';
@@ -37,9 +34,14 @@ import { InvoiceRow } from './InvoiceRow';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { InvoiceStatusNotice } from './InvoiceStatusNotice';
 import { OfflineNotice } from './OfflineNotice';
+import { DocumentLoader } from '../shared/DocumentLoader';
+import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
 
 function RelatedInvoice({ title, invoiceId }: { title: string; invoiceId: string | null }) {
-  const invoice = useDocument('invoices', invoiceId);
+  const [invoice] = useDocumentQuery({
+    collection: 'invoices',
+    ids: invoiceId ? [invoiceId] : [],
+  }).documents;
   if (!invoice) return null;
   return (
     <Section title={title}>
@@ -83,7 +85,7 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
   const navigation = useNavigation();
   const { getTitle, getReceiverName } = useInvoiceText();
   const { runOrOpenPlan } = useFeature('invoicing');
-  const heldSales = useHeldSales(invoice.id);
+  const { sales: heldSales, progress } = useHeldSales(invoice);
   const [isChoosingReason, setIsChoosingReason] = useState(false);
   const { status, content, amounts, stamp, saleIds } = invoice;
   const canCancel = usePermission('manageStore') && status === 'stamped';
@@ -139,6 +141,7 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
         invoiceId={invoice.replacementInvoiceId}
       />
       {content.kind === 'named' && <InvoicedSales sales={heldSales} />}
+      <MissingDocumentsNotice progress={progress} title={t('sales.history.incomplete')} />
       {canCancel && (
         <Button
           variant="danger"
@@ -159,20 +162,18 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
 
 export function InvoiceDetailScreen() {
   const { t } = useTranslation();
-  const invoice = useDocument('invoices', useScreenParams<'InvoiceDetail'>().invoiceId);
-  const isLoading = useIsLoadingDocuments();
-  if (invoice) return <InvoiceDetail key={invoice.id} invoice={invoice} />;
   return (
-    <Screen title={t('invoices.invoice')}>
-      {isLoading ? (
-        <SkeletonRows />
-      ) : (
-        <EmptyState
-          icon="file-hidden"
-          title={t('invoices.detail.missingTitle')}
-          message={t('invoices.detail.missingMessage')}
-        />
-      )}
-    </Screen>
+    <DocumentLoader
+      collection="invoices"
+      id={useScreenParams<'InvoiceDetail'>().invoiceId}
+      title={t('invoices.invoice')}
+      missingState={{
+        icon: 'file-hidden',
+        title: t('invoices.detail.missingTitle'),
+        message: t('invoices.detail.missingMessage'),
+      }}
+    >
+      {(invoice) => <InvoiceDetail key={invoice.id} invoice={invoice} />}
+    </DocumentLoader>
   );
 }

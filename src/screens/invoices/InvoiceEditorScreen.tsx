@@ -16,14 +16,14 @@ export function InvoiceEditorScreen() {
   const { t } = useTranslation();
   const { saleIds, baseInvoiceId } = useScreenParams<'InvoiceEditor'>();
   const baseInvoice = useDocument('invoices', baseInvoiceId);
-  const { sales, isComplete, error, refetch } = useSalesById(saleIds);
+  const { sales, isComplete, error, retry } = useSalesById(saleIds);
   // A sale that was voided or fully returned since the base invoice is left out.
   const chargedSales = useMemo(() => sales.filter((sale) => calculateNetTotal(sale) > 0), [sales]);
 
   if (isComplete) return <InvoiceForm sales={chargedSales} baseInvoice={baseInvoice} />;
   return (
     <Screen title={t('invoices.invoice')}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonRows />}
+      {error ? <ErrorState error={error} onRetry={retry} /> : <SkeletonRows />}
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
-import { INVOICE_FILTERS, searchInvoices, type InvoiceFilter } from '@marchante/domain';
+import { INVOICE_FILTERS, type InvoiceFilter } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
@@ -16,12 +16,13 @@ import { SearchField } from '@/components/molecules/SearchField';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
+import { useInvoiceList } from '@/hooks/invoices/useInvoiceList';
 import { usePermission } from '@/hooks/useAccess';
-import { useDocuments } from '@/hooks/useDocuments';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { InvoiceRow } from './InvoiceRow';
 import { IssuerNotice } from './IssuerNotice';
+import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 const FILTERS = Object.keys(INVOICE_FILTERS) as InvoiceFilter[];
 
@@ -30,13 +31,9 @@ export function InvoicesScreen() {
   const navigation = useNavigation();
   const isOwner = usePermission('manageStore');
   const isLoading = useIsLoadingDocuments();
-  const allInvoices = useDocuments('invoices');
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<InvoiceFilter>('all');
-  const invoices = useMemo(
-    () => searchInvoices(allInvoices, filter, query),
-    [allInvoices, filter, query],
-  );
+  const { invoices, ...list } = useInvoiceList(filter, query);
   const isFiltered = query !== '' || filter !== 'all';
 
   const emptyState = isFiltered ? (
@@ -44,7 +41,7 @@ export function InvoicesScreen() {
   ) : (
     <EmptyState
       icon="file-document-outline"
-      title={t('invoices.list.emptyTitle')}
+      title={t(list.isComplete ? 'invoices.list.emptyTitle' : 'common.older.noneRecent')}
       message={t('invoices.list.emptyMessage')}
     />
   );
@@ -80,7 +77,7 @@ export function InvoicesScreen() {
         )
       }
     >
-      {(isFiltered || invoices.length > 0) && (
+      {(isFiltered || invoices.length > 0 || !list.isComplete) && (
         <>
           <SearchField
             placeholder={t('invoices.list.search')}
@@ -100,6 +97,9 @@ export function InvoicesScreen() {
         renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
         header={isFiltered ? null : header}
         empty={isLoading ? <SkeletonRows /> : emptyState}
+        footer={
+          <OlderDocumentsFooter list={list} label={query ? t('common.older.search') : undefined} />
+        }
         hasFloatingButton
       />
       <FloatingButton

@@ -19,13 +19,20 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { ORDER_APPEARANCES } from './orderAppearance';
 import { SendOrderSheet } from './SendOrderSheet';
-import { MissingDocumentScreen } from '../inventory/MissingDocumentScreen';
+import { DocumentLoader } from '../shared/DocumentLoader';
 
 export function PurchaseOrderScreen() {
   const { t } = useTranslation();
-  const order = useDocument('purchaseOrders', useScreenParams<'PurchaseOrder'>().purchaseOrderId);
-  if (!order) return <MissingDocumentScreen title={t('purchasing.order.title')} />;
-  return <PurchaseOrderDetail order={order} />;
+  return (
+    <DocumentLoader
+      collection="purchaseOrders"
+      id={useScreenParams<'PurchaseOrder'>().purchaseOrderId}
+      title={t('purchasing.order.title')}
+      missingState={{ icon: 'file-question-outline', title: t('inventory.missingDocument') }}
+    >
+      {(order) => <PurchaseOrderDetail order={order} />}
+    </DocumentLoader>
+  );
 }
 
 function PurchaseOrderDetail({ order }: { order: StoreDocument<'purchaseOrders'> }) {

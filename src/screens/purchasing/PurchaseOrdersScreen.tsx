@@ -3,8 +3,6 @@ import {
   formatMoney,
   getCurrentOrderLines,
   getOrderTimeMs,
-  sortOrders,
-  type PurchaseOrderStatus,
   type StoreDocument,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -21,13 +19,15 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useOrderSuggestion } from '@/hooks/purchasing/useOrderLines';
+import { useOrderList, type OrderFilter } from '@/hooks/purchasing/useOrderList';
 import { usePermission } from '@/hooks/useAccess';
-import { useDocument, useDocuments } from '@/hooks/useDocuments';
+import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 
 import { ORDER_APPEARANCES } from './orderAppearance';
 import { ListPlaceholder } from '../inventory/ListPlaceholder';
+import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 import { SyncBadge } from '../shared/SyncBadge';
 
 const STATUS_FILTERS = ['sent', 'draft', 'received'] as const;
@@ -37,8 +37,8 @@ export function PurchaseOrdersScreen() {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const suggestLines = useOrderSuggestion();
-  const orders = useDocuments('purchaseOrders');
-  const [filter, setFilter] = useState<PurchaseOrderStatus | 'all'>('all');
+  const [filter, setFilter] = useState<OrderFilter>('all');
+  const { orders, hasOrders, ...list } = useOrderList(filter);
 
   function openSuggestedOrder(): void {
     const lines = suggestLines(null);
@@ -73,8 +73,8 @@ export function PurchaseOrdersScreen() {
 
   return (
     <Screen title={t('navigation.routes.PurchaseOrders')} layout="fill" headerRight={<SyncBadge />}>
-      {orders.length > 0 && (
-        <ChipBar<typeof filter>
+      {(hasOrders || filter !== 'all') && (
+        <ChipBar<OrderFilter>
           value={filter}
           onChange={setFilter}
           choices={[
@@ -88,15 +88,20 @@ export function PurchaseOrdersScreen() {
       )}
       <CardList
         hasFloatingButton
-        items={sortOrders(orders).filter((order) => filter === 'all' || order.status === filter)}
+        items={orders}
         getKey={(order) => order.id}
         renderRow={(order) => <OrderRow order={order} />}
         header={filter === 'all' ? shortcuts : null}
+        footer={<OlderDocumentsFooter list={list} />}
         empty={
           <ListPlaceholder>
             <EmptyState
               icon="clipboard-text-outline"
-              title={t(`purchasing.list.${orders.length > 0 ? 'noneInFilter' : 'emptyTitle'}`)}
+              title={
+                list.isComplete
+                  ? t(`purchasing.list.${hasOrders ? 'noneInFilter' : 'emptyTitle'}`)
+                  : t('common.older.noneRecent')
+              }
               message={t('purchasing.list.emptyMessage')}
             />
           </ListPlaceholder>

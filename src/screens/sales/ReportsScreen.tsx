@@ -24,9 +24,9 @@ const PERIOD_UNITS: PeriodUnit[] = ['day', 'week', 'month'];
 
 function PeriodReport({ period }: { period: Period }) {
   const { t } = useTranslation();
-  const { report, isLoading, error, refetch } = useSalesReport(period);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (isLoading) return <SkeletonRows />;
+  const { report, isComplete, error, retry } = useSalesReport(period);
+  if (error) return <ErrorState error={error} onRetry={retry} />;
+  if (!isComplete) return <SkeletonRows />;
   if (report.saleCount === 0)
     return (
       <>

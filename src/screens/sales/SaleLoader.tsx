@@ -2,11 +2,7 @@ import type { StoreDocument } from '@marchante/domain';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/molecules/EmptyState';
-import { ErrorState } from '@/components/molecules/ErrorState';
-import { SkeletonRows } from '@/components/molecules/SkeletonRows';
-import { Screen } from '@/components/templates/Screen';
-import { useSale } from '@/hooks/sales/useSale';
+import { DocumentLoader } from '../shared/DocumentLoader';
 
 export interface SaleProps {
   sale: StoreDocument<'sales'>;
@@ -21,20 +17,18 @@ export function SaleLoader({
   component: ComponentType<SaleProps>;
 }) {
   const { t } = useTranslation();
-  const { sale, isLoading, error, refetch } = useSale(saleId);
-  if (sale) return <Component sale={sale} />;
-
-  function renderState() {
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
-    if (isLoading) return <SkeletonRows />;
-    return (
-      <EmptyState
-        icon="receipt-text-outline"
-        title={t('sales.detail.missingTitle')}
-        message={t('sales.detail.missingMessage')}
-      />
-    );
-  }
-
-  return <Screen title={t('sales.detail.unnamedTitle')}>{renderState()}</Screen>;
+  return (
+    <DocumentLoader
+      collection="sales"
+      id={saleId}
+      title={t('sales.detail.unnamedTitle')}
+      missingState={{
+        icon: 'receipt-text-outline',
+        title: t('sales.detail.missingTitle'),
+        message: t('sales.detail.missingMessage'),
+      }}
+    >
+      {(sale) => <Component sale={sale} />}
+    </DocumentLoader>
+  );
 }

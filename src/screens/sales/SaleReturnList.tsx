@@ -11,13 +11,15 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 
 import type { SaleProps } from './SaleLoader';
+import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
 
 /** A card for each of the sale's returns and for its void. */
 export function SaleReturnList({ sale }: SaleProps) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const getMemberName = useMemberNames();
-  return useSaleReturns(sale.id).map(({ id, type, createdAtMs, memberId, lines, refunds }) => (
+  const saleReturns = useSaleReturns(sale);
+  const cards = saleReturns.documents.map(({ id, type, createdAtMs, memberId, lines, refunds }) => (
     <Card key={id}>
       <Row wrap justify="space-between">
         <Text variant="bodyStrong">{t(`shifts.activity.${type}`)}</Text>
@@ -53,4 +55,10 @@ export function SaleReturnList({ sale }: SaleProps) {
       ))}
     </Card>
   ));
+  return (
+    <>
+      {cards}
+      <MissingDocumentsNotice progress={saleReturns} title={t('sales.detail.returnsMissing')} />
+    </>
+  );
 }

@@ -15,13 +15,15 @@ import { useDaySales, useSaleSearch } from '@/hooks/sales/useSalesHistory';
 import { useFormat } from '@/hooks/useFormat';
 
 import { SaleRow } from './SaleRow';
+import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
 import { PeriodPicker } from '../shared/PeriodPicker';
 
 function DaySales({ businessDate }: { businessDate: string }) {
   const { t } = useTranslation();
-  const { sales, saleCount, totalCents, isLoading, error, refetch } = useDaySales(businessDate);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (isLoading) return <SkeletonRows />;
+  const day = useDaySales(businessDate);
+  const { sales, saleCount, totalCents, error } = day;
+  if (error && sales.length === 0) return <ErrorState error={error} onRetry={day.retry} />;
+  if (day.isLoading) return <SkeletonRows />;
   if (sales.length === 0)
     return (
       <EmptyState
@@ -32,10 +34,13 @@ function DaySales({ businessDate }: { businessDate: string }) {
     );
   return (
     <>
-      <Section
-        title={t('sales.saleCount', { count: saleCount })}
-        action={<Text variant="button">{formatMoney(totalCents)}</Text>}
-      />
+      <MissingDocumentsNotice progress={day} title={t('sales.history.incomplete')} />
+      {day.isComplete && (
+        <Section
+          title={t('sales.saleCount', { count: saleCount })}
+          action={<Text variant="button">{formatMoney(totalCents)}</Text>}
+        />
+      )}
       <CardList
         items={sales}
         getKey={(sale) => sale.id}

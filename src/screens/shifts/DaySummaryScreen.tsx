@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { ErrorState } from '@/components/molecules/ErrorState';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
@@ -13,7 +14,6 @@ import { useDayShifts } from '@/hooks/shifts/useShifts';
 import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
 import { useDayTicket } from '@/hooks/shifts/useShiftTickets';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { CashCard } from './CashCard';
 import { DifferenceBanner } from './DifferenceBanner';
@@ -26,12 +26,11 @@ import { PeriodPicker } from '../shared/PeriodPicker';
 export function DaySummaryScreen() {
   const { t } = useTranslation();
   const [businessDate, setBusinessDate] = useState(useFormat().getToday);
-  const isLoading = useIsLoadingDocuments();
-  const shifts = useDayShifts(businessDate);
+  const { documents: shifts, isComplete, error, retry } = useDayShifts(businessDate);
   const { totals, count } = useShiftSummary(shifts);
   const ticket = useDayTicket(businessDate, shifts);
   const openCount = shifts.filter((shift) => !shift.close).length;
-  const hasShifts = !isLoading && shifts.length > 0;
+  const hasShifts = isComplete && shifts.length > 0;
   const title = t('shifts.day.title');
 
   return (
@@ -40,9 +39,9 @@ export function DaySummaryScreen() {
       footer={hasShifts && <TicketFooter ticket={ticket} fileName={`${title} ${businessDate}`} />}
     >
       <PeriodPicker period={getPeriod('day', businessDate)} onChange={setBusinessDate} />
-      <OfflineTotalsNotice />
-      {isLoading && <SkeletonRows />}
-      {!isLoading && !hasShifts && (
+      {error ? <ErrorState error={error} onRetry={retry} /> : <OfflineTotalsNotice />}
+      {!isComplete && !error && <SkeletonRows />}
+      {isComplete && !hasShifts && (
         <EmptyState
           icon="calendar-today-outline"
           title={t('shifts.day.emptyTitle')}

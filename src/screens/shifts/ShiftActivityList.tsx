@@ -19,8 +19,9 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { useShiftActivity } from '@/hooks/shifts/useShiftActivity';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
-import { getErrorMessage } from '@/i18n/errorMessages';
 import type { IconName } from '@/theme/icons';
+
+import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
 
 const COLLAPSED_ROW_COUNT = 8;
 
@@ -96,20 +97,13 @@ function ActivitySection({ title, activity, children }: ActivitySectionProps) {
 /** What arrived after the shift closed, then the movements that its totals include. */
 export function ShiftActivityList({ shift }: { shift: StoreDocument<'shifts'> }) {
   const { t } = useTranslation();
-  const { activity, isLoading, error, refetch } = useShiftActivity(shift);
+  const { activity, ...progress } = useShiftActivity(shift);
   const lateActivity = activity.filter((entry) => entry.isLate);
   const lateCashCents = sumCents(lateActivity.map((entry) => entry.cashCents));
-  if (isLoading) return <SkeletonRows rowCount={2} />;
+  if (progress.isLoading) return <SkeletonRows rowCount={2} />;
   return (
     <>
-      {error && (
-        <Notice
-          tone="warning"
-          title={t('shifts.activity.loadFailed')}
-          message={getErrorMessage(t, error)}
-          action={{ label: t('common.retry'), onPress: refetch }}
-        />
-      )}
+      <MissingDocumentsNotice progress={progress} title={t('shifts.activity.loadFailed')} />
       <ActivitySection title={t('shifts.activity.lateTitle')} activity={lateActivity}>
         <Notice
           tone="warning"

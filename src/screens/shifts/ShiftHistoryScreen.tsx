@@ -8,15 +8,17 @@ import { useClosedShifts } from '@/hooks/shifts/useShifts';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { ShiftRow } from './ShiftRow';
+import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 export function ShiftHistoryScreen() {
   const { t } = useTranslation();
-  const shifts = useClosedShifts();
+  const list = useClosedShifts();
   const isLoading = useIsLoadingDocuments();
   return (
     <Screen title={t('shifts.history.title')} layout="fill">
       <CardList
-        items={shifts}
+        items={list.shifts}
+        footer={<OlderDocumentsFooter list={list} />}
         getKey={(shift) => shift.id}
         renderRow={(shift) => <ShiftRow shift={shift} />}
         empty={
@@ -25,7 +27,7 @@ export function ShiftHistoryScreen() {
           ) : (
             <EmptyState
               icon="history"
-              title={t('shifts.history.emptyTitle')}
+              title={t(list.isComplete ? 'shifts.history.emptyTitle' : 'common.older.noneRecent')}
               message={t('shifts.history.emptyMessage')}
             />
           )

@@ -18,7 +18,7 @@ export function InviteScreen() {
   const navigation = useNavigation();
   const { clock } = useWorkspace();
   const { inviteId } = useScreenParams<'Invite'>();
-  const { documents, isLoading, error, refetch } = useInvites();
+  const { documents, isLoading, error, retry } = useInvites();
   const invite = documents.find(({ id }) => id === inviteId);
 
   if (invite && getInviteStatus(invite, clock.getTimeMs()) === 'pending')
@@ -26,7 +26,7 @@ export function InviteScreen() {
 
   function renderOutcome() {
     if (isLoading) return <SkeletonRows rowCount={3} />;
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (error) return <ErrorState error={error} onRetry={retry} />;
     if (!invite?.usedBy)
       return (
         <EmptyState icon="timer-off-outline" tone="warning" title={t('team.invite.unusable')} />

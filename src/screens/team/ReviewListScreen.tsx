@@ -14,11 +14,11 @@ import { ReviewFlagRow } from './ReviewFlagRow';
 export function ReviewListScreen() {
   const { t } = useTranslation();
   const [showsResolved, setShowsResolved] = useState(false);
-  const { documents, isLoading, error, refetch, loadNextPage } = useReviewFlags(showsResolved);
+  const { documents, isLoading, error, retry, loadMore } = useReviewFlags(showsResolved);
 
   function renderEmptyState() {
     if (isLoading) return <SkeletonRows />;
-    if (error) return <ErrorState error={error} onRetry={refetch} />;
+    if (error) return <ErrorState error={error} onRetry={retry} />;
     return (
       <EmptyState
         icon="flag-checkered"
@@ -44,7 +44,7 @@ export function ReviewListScreen() {
         getKey={(flag) => flag.id}
         renderRow={(flag) => <ReviewFlagRow key={flag.id} flag={flag} />}
         empty={renderEmptyState()}
-        onEndReached={loadNextPage}
+        onEndReached={loadMore}
       />
     </Screen>
   );

@@ -210,7 +210,7 @@ test('closes include profit and the difference, and omit open shifts', async () 
   store.applyItem('shiftClose.create', shiftId, { countedCashCents: 69_000 });
   store.openShift();
 
-  expect(parseRecords(exportCloses((await openPhone(store)).workspace, t))).toMatchObject([
+  expect(parseRecords(await exportCloses((await openPhone(store)).workspace, t))).toMatchObject([
     { Efectivo: '200.00', Ganancia: '50.00', 'Efectivo esperado': '700.00', Diferencia: '-10.00' },
   ]);
 });

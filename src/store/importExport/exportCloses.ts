@@ -1,6 +1,7 @@
 import {
   formatMoneyInput,
   getLocalDateTime,
+  groupBy,
   paymentMethodSchema,
   sumAllMethods,
   summarizeShifts,
@@ -8,15 +9,24 @@ import {
 import type { TFunction } from 'i18next';
 
 import { formatCsv, type CsvColumn } from './csv';
+import type { StoreQuery } from '../queries/storeQuery';
 import type { Workspace } from '../Workspace';
 
-export function exportCloses(workspace: Workspace, t: TFunction): string {
+export function buildAllShiftsQuery(workspace: Workspace): StoreQuery<'shifts'> {
+  return { collection: 'shifts', oldestMs: workspace.getProfile().createdAtMs };
+}
+
+/** Every close since the store was created. */
+export async function exportCloses(workspace: Workspace, t: TFunction): Promise<string> {
+  const shiftsQuery = buildAllShiftsQuery(workspace);
+  const shifts = await workspace.readDocuments(shiftsQuery);
+  const costs = await workspace.readDocuments({ ...shiftsQuery, collection: 'shiftCosts' });
+  const costsByShiftId = groupBy(costs, (cost) => cost.id);
   const { documents } = workspace;
   const { timezone } = workspace.getProfile();
   const formatTime = (timestampMs: number) =>
     getLocalDateTime({ timestampMs, timezone }).slice(0, 16).replace('T', ' ');
-  const closes = documents
-    .getDocuments('shifts')
+  const closes = shifts
     .flatMap((shift) => (shift.close ? [{ ...shift, ...shift.close }] : []))
     .sort((first, second) => first.closedAtMs - second.closedAtMs);
 
@@ -25,10 +35,8 @@ export function exportCloses(workspace: Workspace, t: TFunction): string {
     header: string,
     getCents: (close: Close) => number,
   ): CsvColumn<Close> => [header, (close) => formatMoneyInput(getCents(close))];
-  function getProfitCents(close: Close): number {
-    const shiftCost = documents.getDocument('shiftCosts', close.id);
-    return summarizeShifts([close], shiftCost ? [shiftCost] : []).profitCents;
-  }
+  const getProfitCents = (close: Close) =>
+    summarizeShifts([close], costsByShiftId.get(close.id) ?? []).profitCents;
 
   const headers = t('importExport.export.closeColumns', { returnObjects: true });
   return formatCsv(closes, [

@@ -1,59 +1,29 @@
 import {
   formatMoneyInput,
   formatQuantityInput,
-  getBusinessDate,
+  getBusinessDayStartMs,
   getLocalDateTime,
   type StoreDocument,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 
 import { formatCsv } from './csv';
+import type { StoreQuery } from '../queries/storeQuery';
 import type { Workspace } from '../Workspace';
 
 type Sale = StoreDocument<'sales'>;
 
-const PAGE_SIZE = 500;
-
-/** Whether the phone keeps every sale of `month`, which is `YYYY-MM`. */
-export function isMonthCached(workspace: Workspace, month: string): boolean {
-  const { timezone } = workspace.getProfile();
-  // The oldest cached day can be incomplete.
-  const oldestDate = getBusinessDate({
-    timestampMs: workspace.getHistoryStartMs('sales'),
-    timezone,
-  });
-  return workspace.syncStatus.getState().hasDownloaded && `${month}-01` > oldestDate;
-}
-
-async function fetchSales(workspace: Workspace, month: string): Promise<Sale[]> {
-  const sales: Sale[] = [];
-  let page: Sale[];
-  do {
-    const lastSale = sales.at(-1);
-    page = await workspace.queryDocuments({
-      collection: 'sales',
-      filters: [
-        ['businessDate', '>=', `${month}-01`],
-        ['businessDate', '<=', `${month}-31`],
-      ],
-      orderBy: ['businessDate', 'asc'],
-      startAfter: lastSale && [lastSale.businessDate, lastSale.id],
-      limit: PAGE_SIZE,
-    });
-    sales.push(...page);
-  } while (page.length === PAGE_SIZE);
-  return sales;
-}
-
-async function loadSales(workspace: Workspace, month: string): Promise<Sale[]> {
-  const fetchedSales = isMonthCached(workspace, month) ? [] : await fetchSales(workspace, month);
-  // The phone's copies come last and win, because they include its queued changes.
-  const salesById = new Map(
-    [...fetchedSales, ...workspace.documents.getDocuments('sales')].map((sale) => [sale.id, sale]),
-  );
-  return [...salesById.values()]
-    .filter((sale) => sale.businessDate.startsWith(month))
-    .sort((first, second) => first.createdAtMs - second.createdAtMs);
+/** `month` is `YYYY-MM`. */
+export function buildMonthSalesQuery({ documents }: Workspace, month: string): StoreQuery<'sales'> {
+  return {
+    collection: 'sales',
+    filters: [
+      ['businessDate', '>=', `${month}-01`],
+      ['businessDate', '<=', `${month}-31`],
+    ],
+    orderBy: ['businessDate', 'asc'],
+    oldestMs: getBusinessDayStartMs(`${month}-01`, documents),
+  };
 }
 
 /** One row per sale line. The sale's own amounts stand on its first row only, so that columns can be summed. */
@@ -64,7 +34,9 @@ export async function exportSales(
 ): Promise<string> {
   const { documents } = workspace;
   const { timezone } = workspace.getProfile();
-  const records = (await loadSales(workspace, month)).flatMap((sale) => {
+  const sales = await workspace.readDocuments(buildMonthSalesQuery(workspace, month));
+  sales.sort((first, second) => first.createdAtMs - second.createdAtMs);
+  const records = sales.flatMap((sale) => {
     const time = getLocalDateTime({ timestampMs: sale.createdAtMs, timezone }).slice(11, 16);
     return sale.lines.map((line, index) => ({ sale, line, time, isFirstRow: index === 0 }));
   });

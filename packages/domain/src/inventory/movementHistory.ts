@@ -6,17 +6,13 @@ export interface ProductMovement {
   line: StockMovementLine;
 }
 
-/** Returns one product's movements, newest first. A movement that occurs twice in the input is listed once. */
+/** Pairs each movement with its line for the product, in the order of `movements`. */
 export function listProductMovements(
   productId: string,
   movements: readonly StoreDocument<'stockMovements'>[],
 ): ProductMovement[] {
-  const entriesById = new Map<string, ProductMovement>();
-  for (const movement of movements) {
+  return movements.flatMap((movement) => {
     const line = movement.lines.find((candidate) => candidate.productId === productId);
-    if (line) entriesById.set(movement.id, { movement, line });
-  }
-  return [...entriesById.values()].sort(
-    (first, second) => second.movement.createdAtMs - first.movement.createdAtMs,
-  );
+    return line ? [{ movement, line }] : [];
+  });
 }

@@ -61,11 +61,11 @@ export function findKnownReceiver(
 }
 
 /** SAT requires or forbids the withholding per issuer, so the last accepted invoice to a company predicts it. */
-export function getDefaultIsrWithholding(invoices: readonly StoredInvoice[]): boolean {
+export function findLastIsrWithholding(invoices: readonly StoredInvoice[]): boolean | undefined {
   const lastToCompany = getStampedContents(invoices).find(
     ({ receiver }) => getPersonType(receiver.rfc) === 'company',
   );
-  return lastToCompany?.withholdsIsr ?? true;
+  return lastToCompany?.withholdsIsr;
 }
 
 /** Whether a sale was voided or returned after sealing. `heldSales` can be a subset, as on a phone. */
