@@ -34,6 +34,8 @@ export interface ItemOptions {
   /** The default is the owner. */
   authorId?: string;
   createdAtMs?: number;
+  /** From `addPhone`. The default is the store's own `phoneId`. */
+  phoneId?: string;
 }
 
 const MEMBER_NAMES: Record<Role, string> = { owner: 'Lupita', cashier: 'Beto', stock: 'Rosa' };
@@ -128,7 +130,7 @@ export class MemoryStore implements ServerDocumentReader {
     type: Type,
     entityId: string,
     payload: ItemPayload<Type>,
-    { authorId = this.ownerId, createdAtMs = Date.now() }: ItemOptions = {},
+    { authorId = this.ownerId, createdAtMs = Date.now(), phoneId = this.phoneId }: ItemOptions = {},
   ) {
     const item: Item = {
       ...splitItemType(type),
@@ -136,7 +138,7 @@ export class MemoryStore implements ServerDocumentReader {
       entityId,
       authorId,
       createdAtMs,
-      phoneId: this.phoneId,
+      phoneId,
       sequence: ++this.sequence,
       schemaVersion: SCHEMA_VERSION,
       payload: JSON.parse(JSON.stringify(payload)),
@@ -172,6 +174,14 @@ export class MemoryStore implements ServerDocumentReader {
       memberIds: [...this.requireDocument('phones', this.phoneId).memberIds, memberId],
     });
     return memberId;
+  }
+
+  /** Registers another phone for the current members, and returns its id. */
+  addPhone(): string {
+    const phoneId = randomUUID();
+    const { memberIds } = this.requireDocument('phones', this.phoneId);
+    this.setDocument('phones', phoneId, { letter: 'Y', memberIds });
+    return phoneId;
   }
 
   addProduct(product: ProductOptions = {}, options?: ItemOptions): StoreDocument<'products'> {

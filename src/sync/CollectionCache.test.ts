@@ -16,3 +16,22 @@ test.each([
 
   expect(cache.documents.has('charge')).toBe(isKept);
 });
+
+test('a save before the load keeps the documents that the shard already holds', async () => {
+  const storage = new MemoryStorage();
+  const openCache = () => new CollectionCache(storage, 'sales', 'sales/');
+  const sales = Array.from({ length: 50 }, (_, index) => ({
+    id: `sale${index}`,
+    version: 1,
+    createdAtMs: 0,
+  }));
+  for (const part of [sales.slice(1), sales.slice(0, 1)]) {
+    const cache = openCache();
+    cache.merge(part);
+    await cache.save();
+  }
+
+  const cache = openCache();
+  await cache.load();
+  expect(cache.documents.size).toBe(50);
+});

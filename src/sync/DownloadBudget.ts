@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@marchante/domain';
 
 const BURST_DOWNLOAD_COUNT = 5;
-const REFILL_INTERVAL_MS = 15 * MINUTE_MS;
+const REFILL_INTERVAL_MS = 20 * MINUTE_MS;
 
 /**
  * A token bucket for downloads. Each one is billed about a hundred reads even when nothing has changed, so a

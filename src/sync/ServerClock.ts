@@ -108,7 +108,7 @@ export class ServerClock {
       ({ timeMs }) => timeMs >= earliestMs - TOLERANCE_MS && timeMs <= earliestMs + MAX_IDLE_MS,
     );
     return {
-      timeMs: Math.max(reading?.timeMs ?? earliestMs, earliestMs),
+      timeMs: Math.max(reading?.timeMs ?? earliestMs, lastActionTimeMs),
       status: reading?.status ?? 'estimated',
     };
   }

@@ -100,6 +100,25 @@ describe('uploading', () => {
     ]);
   });
 
+  test('a function that stops in the middle of an upload loses and doubles nothing', async () => {
+    const phone = await openOfflinePhone();
+    for (let index = 0; index < 5; index++) await sellPieces(phone);
+    let transactionCount = 0;
+    const runTransaction = server.runTransaction.bind(server);
+    server.runTransaction = (run) =>
+      ++transactionCount === 4
+        ? Promise.reject(new Error('The instance was stopped'))
+        : runTransaction(run);
+    await reconnect(phone);
+    await phone.sync();
+
+    expect([
+      store.getDocuments('sales').length,
+      getServerStock(),
+      getSyncStatus(phone).queuedCount,
+    ]).toEqual([5, 43_000, 0]);
+  });
+
   test('a rejected edit stays listed and does not block the sale after it', async () => {
     const cashierId = store.addMember('cashier', { permissions: ['sell', 'editCatalog'] });
     const phone = await openOfflinePhone(cashierId);

@@ -3,7 +3,9 @@ import {
   COLLECTIONS,
   getErrorCode,
   SCHEMA_VERSION,
+  getOriginalId,
   ITEM_TYPES,
+  parseWellFormedJson,
   splitItemType,
   type CollectionName,
   type ErrorCode,
@@ -106,7 +108,9 @@ export class SyncEngine {
     await this.loadDeferredCollections();
     if (this.isStopped) return;
 
+    this.removeSettledItems();
     this.subscriptions.push(
+      this.documents.subscribe('rejectedItems', () => this.removeSettledItems()),
       device.watchConnection((isConnected) => {
         this.status.setState({ isConnected });
         this.updateTasks();
@@ -137,7 +141,7 @@ export class SyncEngine {
     const { outbox, active, clock } = this.context;
     const definition: ItemTypeDefinition = ITEM_TYPES[type];
     // The JSON round trip drops undefined fields, so the phone applies exactly what the server will receive.
-    const parsed = definition.payloadSchema.safeParse(JSON.parse(JSON.stringify(payload)));
+    const parsed = definition.payloadSchema.safeParse(parseWellFormedJson(JSON.stringify(payload)));
     if (!parsed.success) throw new AppError('invalid_item', { cause: parsed.error });
 
     // The rules of the other items, such as a close, read figures that include the deferred ones.
@@ -240,6 +244,17 @@ export class SyncEngine {
       if (!item.originalId || this.replay.isValid(item)) this.documents.addItem(item);
     this.updateStatus();
     if (queued.length > 0) this.uploadTask.requestRun();
+  }
+
+  /** The owner settles a rejected item from any phone. */
+  private removeSettledItems(): void {
+    const { outbox } = this.context;
+    const itemIds = outbox
+      .getRejectedItems()
+      .filter((item) => this.documents.getDocument('rejectedItems', getOriginalId(item))?.isSettled)
+      .map((item) => item.id);
+    // An item whose removal fails returns at the next launch, and is removed then.
+    if (itemIds.length > 0) outbox.remove(itemIds).catch(() => undefined);
   }
 
   private canListen(): boolean {

@@ -79,7 +79,7 @@ export class Uploader {
   /** A phone that lost its counters has a new id, which the server does not know yet. */
   private async registerPhone({ member, backend }: MemberConnection): Promise<void> {
     const { outbox } = this.context;
-    if (outbox.isRegistered(member.id) || !member.active) return;
+    if (outbox.isRegistered(member.id)) return;
     const { letter } = await backend.callFunction('registerPhone', {
       phoneId: outbox.getPhoneId(),
     });

@@ -53,6 +53,29 @@ describe('a shared phone', () => {
     ]);
   });
 
+  test("uploads more than one batch of the owner's sales while the cashier is active", async () => {
+    await switchMember(store.ownerId);
+    for (let index = 0; index < 120; index++) await sellPieces(phone);
+    await switchMember(cashierId);
+    await reconnect(phone);
+
+    expect(store.getDocuments('sales')).toHaveLength(120);
+    expect(getSyncStatus(phone)).toMatchObject({ queuedCount: 0, uploadError: null });
+  });
+
+  test("uploads the owner's close of a cashier's shift while the cashier's token is refused", async () => {
+    const shiftId = await getOrOpenShiftId(phone);
+    await switchMember(store.ownerId);
+    await reconnect(phone);
+    phone.setConnected(false);
+    await phone.workspace.submit('forcedClose.create', shiftId, { countedCashCents: 0 });
+    await switchMember(cashierId);
+    await phone.services.auth.signOut(phone.workspace.member.connectionId);
+    await reconnect(phone);
+
+    expect(getSyncStatus(phone).queuedCount).toBe(0);
+  });
+
   test("uploads the owner's sale while the cashier's session is expired", async () => {
     await sellPieces(phone);
     await switchMember(store.ownerId);

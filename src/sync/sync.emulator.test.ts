@@ -84,3 +84,36 @@ test('20 phones that sell one product at once end with exact stock', async () =>
 
   expect((await readServerDocument(store, 'stock', product.id)).quantityMilli).toBe(40_000);
 }, 600_000);
+
+test("the owner's offline sale uploads while a cashier uses the phone", async () => {
+  const store = new MemoryStore();
+  const product = store.addProduct({ stockMilli: 48_000 });
+  const cashierId = store.addMember('cashier');
+  await publishTestStore(store);
+  const phone = await createEmulatorPhone().signIn(cashierId);
+  await phone.signIn(store.ownerId);
+
+  phone.setConnected(false);
+  await submitSale(phone, { lines: [{ product }] });
+  await phone.sessionStore.getState().activateMember(cashierId);
+  phone.setConnected(true);
+  await phone.sync();
+
+  expect(getSyncStatus(phone)).toMatchObject({ queuedCount: 0, uploadError: null });
+});
+
+test('a download continues after the position of an earlier page', async () => {
+  const store = new MemoryStore();
+  store.addProduct();
+  await publishTestStore(store);
+  const { backend } = await createEmulatorPhone().signIn(store.ownerId);
+  const query = { collection: 'products', filters: [], sinceMs: 0 };
+  const pages = [];
+
+  await backend.downloadChanges(query, (page) => pages.push(page));
+  await backend.downloadChanges({ ...query, startAfter: pages[0].position }, (page) =>
+    pages.push(page),
+  );
+
+  expect(pages.map((page) => page.documents.length)).toEqual([1, 0]);
+});

@@ -21,6 +21,8 @@ function createFixture(zoneNames = []) {
   const zoneIds = addFloorPlan(store);
   const product = store.addProduct({ stockMilli: 12_000 }, { createdAtMs: getTimeMs(-1) });
   const shiftId = store.openShift();
+  // Movements arrive out of order only from another phone than the count's.
+  const countingPhoneId = store.addPhone();
   for (const name of zoneNames) assignProducts(store, zoneIds[name], [product]);
   return {
     store,
@@ -37,7 +39,7 @@ function createFixture(zoneNames = []) {
           zoneId: zoneIds[zoneName],
           countedAtMs: getTimeMs(minute),
         }),
-        { createdAtMs: getTimeMs(appliedMinute) },
+        { createdAtMs: getTimeMs(appliedMinute), phoneId: countingPhoneId },
       ),
     sell: (quantity, minute) =>
       store.addSale(
@@ -217,4 +219,18 @@ describe('a product on a shelf and in the storeroom', () => {
 
     fc.assert(property, { seed: 4, numRuns: 100 });
   });
+});
+
+test("a phone's sale follows its own earlier count, whatever its time says", () => {
+  const store = new MemoryStore();
+  const product = store.addProduct();
+  const shiftId = store.openShift();
+  const count = buildCountPayload({ product, quantityMilli: 99_000, countedAtMs: getTimeMs(60) });
+  store.applyItem('count.create', randomUUID(), count, { createdAtMs: getTimeMs(60) });
+  store.addSale(
+    { shiftId, lines: [{ product, quantityMilli: 20_000 }] },
+    { createdAtMs: getTimeMs(0) },
+  );
+
+  expect(store.getDocument('stock', product.id).quantityMilli).toBe(79_000);
 });

@@ -25,7 +25,8 @@ function createFixture() {
   const store = new MemoryStore();
   const product = store.addProduct({ stockMilli: 12_000 }, { createdAtMs: getTimeMs(-1) });
   const shiftId = store.openShift();
-  const getOptions = (minute) => ({ createdAtMs: getTimeMs(minute) });
+  // Items arrive out of order only from different phones.
+  const getOptions = (minute) => ({ createdAtMs: getTimeMs(minute), phoneId: store.addPhone() });
 
   /** Each entry is `[quantity, minute]`. */
   function count(entries, zoneId = null) {

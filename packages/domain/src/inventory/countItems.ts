@@ -55,6 +55,7 @@ export const countCreate = defineItemType({
     const lines = item.payload.lines
       .filter((line) => !isCountExpired(line, item.createdAtMs))
       .map((line) => clampLineTimes(line, item.createdAtMs));
+    const countedBy = !item.originalId && { phoneId: item.phoneId, sequence: item.sequence };
     const products = evaluateCount({ zoneId, lines }, documents);
     // The variances depend on current stock, so a phone's copy is an estimate until the server's arrives.
     const movementLines = getCountMovementLines(products);
@@ -68,7 +69,12 @@ export const countCreate = defineItemType({
       }),
       ...getMovementRecordChanges(item, { reason: 'count', lines: movementLines }),
       ...products.map(({ line, getOutcome }) =>
-        upsertDocument('stock', line.productId, (stock) => getOutcome(stock).stock),
+        upsertDocument('stock', line.productId, (stock) => {
+          const outcome = getOutcome(stock);
+          return outcome.status === 'applied' && countedBy
+            ? { ...outcome.stock, countedBy }
+            : outcome.stock;
+        }),
       ),
     ];
   },

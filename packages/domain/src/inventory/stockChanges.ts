@@ -65,6 +65,12 @@ export function getMovementRecordChanges(
   ];
 }
 
+/** A retry has a new sequence, but happened at its own time. */
+function followsLastCount(item: ItemHeader, stock: Stock | undefined): boolean {
+  const count = stock?.countedBy;
+  return count?.phoneId === item.phoneId && count.sequence < item.sequence && !item.originalId;
+}
+
 /** Records the item's stock movement and adds its deltas to stock. */
 export function getStockChanges(item: ItemHeader, movement: MovementInput): DocumentChange[] {
   const lines = [...groupBy(movement.lines, (line) => line.productId)]
@@ -80,7 +86,7 @@ export function getStockChanges(item: ItemHeader, movement: MovementInput): Docu
         addStockDelta(stock, {
           reason: movement.reason,
           deltaMilli,
-          createdAtMs: item.createdAtMs,
+          createdAtMs: followsLastCount(item, stock) ? Infinity : item.createdAtMs,
         }),
       ),
     ),

@@ -20,6 +20,8 @@ export interface Stock {
   countedAtMs: number | null;
   /** Replaces `countedAtMs` for received goods when the last count included a storeroom. */
   storeroomCountedAtMs?: number | null;
+  /** The item of the last count. Its phone's later items follow the count, whatever their times say. */
+  countedBy?: { phoneId: string; sequence: number };
   /** The counts of the current round, by zone id. A round ends when every zone of the product is in it. */
   zoneCounts?: Record<string, ZoneCount>;
   /** Present when the last count had additions, to place the movements that arrive after it. */
