@@ -2,10 +2,12 @@ import { getPhoneLetter } from '@marchante/domain';
 
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { applyUpload } from '../functions/src/sync/applyUpload';
+import { approveRejectedItem } from '../functions/src/sync/approveRejectedItem';
 
 /** The server in memory: a MemoryStore behind the real `applyUpload`. */
 export class MemoryServer {
   outcomes = new Map();
+  itemFailures = new Map();
   uploads = new Map();
   updatedAtMs = new WeakMap();
   phoneCount = 0;
@@ -16,6 +18,8 @@ export class MemoryServer {
 
   /** Callable handlers by name, as `(input, memberId) => output`. Tests add the ones that they need. */
   callables = {
+    applyRejectedItem: ({ originalId }) =>
+      approveRejectedItem(this, originalId, this.getTimeMs()).then(() => ({})),
     getServerTime: () => ({ timestampMs: this.getTimeMs() }),
     registerPhone: ({ phoneId }, memberId) => {
       const phone = this.store.getDocument('phones', phoneId);
@@ -72,6 +76,8 @@ export class MemoryServer {
           keys.map(({ collection, id }) => this.store.getStoredDocument(collection, id)),
         getDocumentsCreatedAfter: async (collection, timestampMs) =>
           this.store.getDocumentsCreatedAfter(collection, timestampMs),
+        getFailures: async (outcomeId) => this.itemFailures.get(outcomeId),
+        writeFailures: (outcomeId, failures) => this.itemFailures.set(outcomeId, failures),
         write: (outcomeId, outcome, writes) => {
           this.outcomes.set(outcomeId, outcome);
           this.store.commitWrites(writes);

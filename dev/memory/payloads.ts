@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import {
-  buildSaleLine,
   DEFAULT_PRODUCT_DETAILS,
   getPresentations,
-  sumCents,
+  priceCart,
   toCents,
   toMilli,
+  type Discount,
   type ItemPayload,
   type PaymentMethod,
   type PresentationKind,
@@ -114,7 +114,7 @@ function buildLineInput({
     quantityMilli: toMilli(quantityMilli),
     unitPriceCents: toCents(unitPriceCents ?? presentation.priceCents),
     fixedAmountCents: fixedAmountCents === undefined ? null : toCents(fixedAmountCents),
-    discountCents: toCents(discountCents),
+    discount: discountCents ? { type: 'amount', amountCents: toCents(discountCents) } : null,
   };
 }
 
@@ -140,6 +140,7 @@ export interface SaleOptions {
   payments?: SalePayment[];
   customerId?: string | null;
   receiptNumber?: string;
+  discount?: Discount | null;
 }
 
 export function buildSalePayload({
@@ -148,15 +149,17 @@ export function buildSalePayload({
   payments,
   customerId = null,
   receiptNumber = 'Z-0001',
+  discount = null,
   ...options
 }: SaleOptions): SaleInput {
   const lines = options.lines.map(buildLineInput);
-  const totalCents = sumCents(lines.map((line) => buildSaleLine(line).totalCents));
+  const { totalCents } = priceCart({ lines, discount });
   return {
     receiptNumber,
     shiftId,
     customerId,
     lines,
+    discount,
     payments: payments ?? [buildPayment(method, totalCents)],
   };
 }

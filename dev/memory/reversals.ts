@@ -3,11 +3,14 @@ import { randomUUID } from 'node:crypto';
 import {
   allocateRefund,
   buildReturnLines,
+  getVoidCash,
   getVoidShiftId,
   sumReturnLines,
+  type DocumentReader,
   type PaymentMethod,
   type ReturnInput,
   type StoreDocument,
+  type VoidInput,
 } from '@marchante/domain';
 
 import type { ItemOptions, MemoryStore } from './MemoryStore';
@@ -39,12 +42,21 @@ export function addReturn(
   return store.requireDocument('saleReturns', returnId);
 }
 
+export const buildVoidPayload = (
+  sale: StoreDocument<'sales'>,
+  authorShiftId: string | null,
+  documents: DocumentReader,
+): VoidInput => ({
+  shiftId: getVoidShiftId(sale, authorShiftId, documents),
+  cashCents: getVoidCash(sale),
+});
+
 export function addVoid(
   store: MemoryStore,
   saleId: string,
   { authorShiftId = null, ...options }: { authorShiftId?: string | null } & ItemOptions = {},
 ): StoreDocument<'saleReturns'> {
-  const shiftId = getVoidShiftId(store.requireDocument('sales', saleId), authorShiftId, store);
-  store.applyItem('saleVoid.create', saleId, { shiftId }, options);
+  const payload = buildVoidPayload(store.requireDocument('sales', saleId), authorShiftId, store);
+  store.applyItem('saleVoid.create', saleId, payload, options);
   return store.requireDocument('saleReturns', saleId);
 }

@@ -96,11 +96,9 @@ function addShift(store: MemoryStore, random: Random, { authorId, openedAtMs }: 
       options,
     );
   }
-  const countedCashCents = toCents(
-    calculateExpectedCash(store.requireDocument('shifts', shiftId)) +
-      random.pickValue(CASH_DIFFERENCES_CENTS),
-  );
-  store.applyItem('shiftClose.create', shiftId, { countedCashCents }, options);
+  const displayedCashCents = calculateExpectedCash(store.requireDocument('shifts', shiftId));
+  const countedCashCents = toCents(displayedCashCents + random.pickValue(CASH_DIFFERENCES_CENTS));
+  store.applyItem('shiftClose.create', shiftId, { countedCashCents, displayedCashCents }, options);
 }
 
 /** A Pro grocery with an owner, a cashier, a stock clerk, and the closed shifts of the two weeks before `nowMs`. */

@@ -29,6 +29,7 @@ const MEMBER_CALLABLES = expandGroups([
       'setMemberStatus',
       'revokeMemberSessions',
       'updateReviewFlag',
+      'applyRejectedItem',
       'deleteStore',
     ],
   ],

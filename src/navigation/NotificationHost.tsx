@@ -22,11 +22,14 @@ function getDestination(message: PushMessage, plan: Plan): { name: RouteName; pa
       return { name: 'PurchaseOrder', params: { purchaseOrderId: message.purchaseOrderId } };
     case 'itemRejected':
       return { name: 'PendingUploads' };
+    case 'memberItemRejected':
+      return { name: 'RejectedItems' };
     case 'summary': {
       const lists = {
         lowStock: hasInventory ? 'Inventory' : 'Catalog',
         orderReceived: 'PurchaseOrders',
         itemRejected: 'PendingUploads',
+        memberItemRejected: 'RejectedItems',
       } as const;
       return { name: lists[message.eventType] };
     }

@@ -3,6 +3,7 @@ import {
   COLLECTIONS,
   getErrorCode,
   getReadScope,
+  isOptionalCollection,
   type CollectionName,
   type Permission,
 } from '@marchante/domain';
@@ -81,9 +82,11 @@ export class MemberCache {
     }
   }
 
-  /** Whether every collection has been downloaded at least once. */
+  /** Whether every required collection has been downloaded at least once. */
   isComplete(): boolean {
-    return [...this.collections.values()].every((cache) => cache.isComplete());
+    return [...this.collections.values()].every(
+      (cache) => cache.isComplete() || isOptionalCollection(cache.collection),
+    );
   }
 
   /** Deletes what was cached under permissions that the member has lost. */

@@ -1,7 +1,9 @@
-import { FieldValue, GrpcStatus, type Transaction } from 'firebase-admin/firestore';
+import { DAY_MS } from '@marchante/domain';
+import { FieldValue, GrpcStatus, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
 import {
   PermanentItemError,
+  type FailureRecord,
   type ItemDatabase,
   type ItemTransaction,
   type StoredOutcome,
@@ -17,8 +19,12 @@ import { firestore } from '../shared/firebase';
 
 const MAX_TRANSACTION_ATTEMPTS = 10;
 
+/** A TTL policy on `expiresAt` deletes an item's failure count. */
+const FAILURE_RETENTION_MS = 7 * DAY_MS;
+
 function wrapTransaction(storeId: string, transaction: Transaction): ItemTransaction {
   const outcomes = getStoreReference(storeId).collection('outcomes');
+  const itemFailures = getStoreReference(storeId).collection('itemFailures');
   return {
     async getOutcome(outcomeId) {
       return (await transaction.get(outcomes.doc(outcomeId))).data() as StoredOutcome | undefined;
@@ -48,6 +54,14 @@ function wrapTransaction(storeId: string, transaction: Transaction): ItemTransac
           { cause },
         );
       }
+    },
+    async getFailures(outcomeId) {
+      return (await transaction.get(itemFailures.doc(outcomeId))).data() as
+        FailureRecord | undefined;
+    },
+    writeFailures(outcomeId, failures) {
+      const expiresAt = Timestamp.fromMillis(Date.now() + FAILURE_RETENTION_MS);
+      transaction.set(itemFailures.doc(outcomeId), { ...failures, expiresAt });
     },
   };
 }

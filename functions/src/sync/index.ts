@@ -1,1 +1,2 @@
+export { applyRejectedItem } from './applyRejectedItem';
 export { processUpload } from './processUpload';

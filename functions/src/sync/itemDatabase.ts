@@ -12,6 +12,12 @@ export interface StoredOutcome {
   changedDocuments: DocumentVersion[];
 }
 
+/** How often an item without an outcome has failed. */
+export interface FailureRecord {
+  failureCount: number;
+  firstFailureAtMs: number;
+}
+
 export interface ItemTransaction {
   getOutcome(outcomeId: string): Promise<StoredOutcome | undefined>;
   /** Returns one entry per key, tombstones included. */
@@ -22,6 +28,8 @@ export interface ItemTransaction {
   ): Promise<StoreDocument[]>;
   /** Stages the outcome and the writes, which commit together. */
   write(outcomeId: string, outcome: StoredOutcome, writes: DocumentWrite[]): void;
+  getFailures(outcomeId: string): Promise<FailureRecord | undefined>;
+  writeFailures(outcomeId: string, failures: FailureRecord): void;
 }
 
 /** One store's documents, as `applyUpload` needs them. */

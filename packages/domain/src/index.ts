@@ -13,6 +13,7 @@ export * from './invoices';
 export * from './migrations';
 export * from './notifications';
 export * from './payment';
+export * from './pricing';
 export * from './purchasing';
 export * from './registry';
 export * from './sales';

@@ -1,4 +1,9 @@
-import type { CustomerDetails, CustomerPayment, StoreDocument } from '@marchante/domain';
+import {
+  getPaymentCash,
+  type CustomerDetails,
+  type CustomerPayment,
+  type StoreDocument,
+} from '@marchante/domain';
 
 import { useWorkspace } from '../appContext';
 
@@ -26,7 +31,10 @@ export function useCustomerActions() {
       // A payment older than the phone's history was read online.
       if (!workspace.documents.getDocument('creditMovements', payment.id))
         await workspace.cacheDocuments('creditMovements', [payment]);
-      await workspace.submit('customerPaymentVoid.create', payment.id, { shiftId });
+      await workspace.submit('customerPaymentVoid.create', payment.id, {
+        shiftId,
+        cashCents: getPaymentCash(payment),
+      });
     },
   };
 }

@@ -28,6 +28,13 @@ export function useMessageText() {
           title: t('notifications.itemRejected', { item: getItemTypeLabel(t, message.itemType) }),
           body: translateErrorCode(t, message.rejection),
         };
+      case 'memberItemRejected':
+        return {
+          title: t('notifications.memberItemRejected.title', { name: message.memberName }),
+          body: t('notifications.memberItemRejected.body', {
+            item: getItemTypeLabel(t, message.itemType),
+          }),
+        };
       case 'orderReceived':
         return {
           title: t('notifications.orderReceived.title'),

@@ -1,8 +1,8 @@
 import {
   calculateChange,
-  calculateLineSubtotal,
   describeSaleLine,
   formatMoney,
+  sumDiscounts,
   type Sale,
   type StoreDocument,
   type Ticket,
@@ -19,7 +19,7 @@ const buildAmountRows = (label: string, cents: number): TicketRow[] =>
   cents === 0 ? [] : [{ label, value: formatMoney(cents) }];
 
 function buildTotalRows(t: TFunction, sale: Sale): TicketRow[] {
-  const discountCents = sale.subtotalCents - sale.totalCents;
+  const discountCents = sumDiscounts(sale.lines);
   return [
     ...buildAmountRows(t('payment.ticket.subtotal'), discountCents ? sale.subtotalCents : 0),
     ...buildAmountRows(t('payment.ticket.discount'), -discountCents),
@@ -44,7 +44,7 @@ export function useSaleTicket(sale: StoreDocument<'sales'>): Ticket {
     sale.status === 'voided' ? [{ label: t('payment.ticket.voided'), isTotal: true }] : [],
     sale.lines.map((line) => ({
       label: describeSaleLine(line),
-      value: formatMoney(calculateLineSubtotal(line)),
+      value: formatMoney(line.subtotalCents),
     })),
     buildTotalRows(t, sale),
     customer ? [{ label: t('payment.ticket.customer'), value: customer.name }] : [],

@@ -64,7 +64,12 @@ function buildCashFlowRows(t: TFunction, totals: ShiftTotals): TicketRow[] {
 /** From the starting cash to the expected cash. */
 export function buildShiftCashRows(t: TFunction, shift: Shift): TicketRow[] {
   return [
-    { label: t('shifts.cash.opening'), value: formatMoney(shift.openingCashCents) },
+    {
+      label: t('shifts.cash.opening'),
+      value: shift.isOpeningMissing
+        ? t('shifts.cash.missingOpening')
+        : formatMoney(shift.openingCashCents),
+    },
     ...buildCashFlowRows(t, shift.totals),
     {
       label: t('shifts.cash.expected'),

@@ -1,4 +1,4 @@
-import type { Cents, StoreDocument } from '@marchante/domain';
+import { calculateExpectedCash, type Cents, type StoreDocument } from '@marchante/domain';
 
 import { isOwnShift } from '@/store/shifts/openShiftTracker';
 
@@ -15,6 +15,9 @@ export function useShiftClose(shift: StoreDocument<'shifts'>) {
     isForced,
     canClose: !shift.close && (!isForced || mayForce),
     closeShift: (countedCashCents: Cents) =>
-      workspace.submit(itemType, shift.id, { countedCashCents }),
+      workspace.submit(itemType, shift.id, {
+        countedCashCents,
+        displayedCashCents: calculateExpectedCash(shift),
+      }),
   };
 }

@@ -1,3 +1,4 @@
+import { getOriginalId, type OutboxItem } from '@marchante/domain';
 import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 
 import {
@@ -45,7 +46,12 @@ export function usePendingUploads() {
     /** The rows of other members on a shared phone, whose content the active member may not see. */
     hiddenRowCount: allRows.length - rows.length,
     canDiscard: isOwner,
-    discardItem: (itemId: string) => workspace.discardItem(itemId),
+    async discardItem(item: OutboxItem): Promise<void> {
+      // The discard is an item too, which the server would reject from an unregistered phone.
+      if (needsRegistration) await registerPhone(new Set([member.id]));
+      await workspace.submit('rejectedItem.delete', getOriginalId(item), {});
+      await workspace.discardItem(item.id);
+    },
     async retryAll(): Promise<void> {
       try {
         if (needsRegistration) await registerPhone(unregisteredAuthorIds);

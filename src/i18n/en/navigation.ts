@@ -24,6 +24,7 @@ export const navigation: typeof spanish = {
     Suppliers: 'Suppliers',
     Team: 'Team',
     ReviewList: 'To review',
+    RejectedItems: 'Rejected changes',
     TerminalSettings: 'Card terminal',
     DataExport: 'Export data',
     Plan: 'Plan',

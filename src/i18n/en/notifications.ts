@@ -12,6 +12,10 @@ export const notifications: typeof spanish = {
     soldOut: 'None left in stock.',
   },
   itemRejected: 'Upload failed: {{item}}',
+  memberItemRejected: {
+    title: 'A change by {{name}} was not applied',
+    body: '{{item}}. Tap to decide what to do.',
+  },
   orderReceived: {
     title: 'Order received',
     fromSupplier: 'The goods from {{name}} are now in your stock.',
@@ -20,6 +24,7 @@ export const notifications: typeof spanish = {
   summaries: {
     lowStock: '{{total}} products are running low',
     itemRejected: '{{total}} changes failed to upload',
+    memberItemRejected: '{{total}} changes by your team were not applied',
     orderReceived: '{{total}} orders received',
     body: 'Tap to see them.',
   },

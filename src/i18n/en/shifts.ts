@@ -28,6 +28,9 @@ export const shifts: typeof spanish = {
     over: '{{amount}} over',
     exact: 'Exact count',
     detail: 'Expected {{expected}} · Counted\u00A0{{counted}}',
+    displayedTitle: 'At closing, the phone expected {{amount}}',
+    displayedMessage:
+      "This close uses the store's movements, which differ from the ones that phone had.",
   },
   cash: {
     title: 'Cash in the drawer',
@@ -38,6 +41,8 @@ export const shifts: typeof spanish = {
     cashIn: 'Cash in',
     cashOut: 'Cash out',
     refunds: 'Refunds',
+    unmatched: 'Movements to review',
+    missingOpening: 'Not recorded',
     expected: 'Expected',
     counted: 'Counted',
     net: 'Net cash',

@@ -12,9 +12,10 @@ export const team: typeof spanish = {
     invite_uploads_closed:
       'Your user is deactivated. Ask the owner to tap “Accept uploads” in Team, then use this same code.',
     member_limit_reached: 'The store’s plan allows no more members. Tell the owner.',
+    item_discarded: 'This change was already discarded.',
     owner_not_editable: 'The owner’s access cannot be changed.',
   },
-  itemTypes: {},
+  itemTypes: { 'rejectedItem.delete': 'Discarded change' },
   add: 'Add member',
   name: 'Name',
   role: 'Role',
@@ -116,14 +117,50 @@ export const team: typeof spanish = {
         'Their phone can upload them for {{days}} days. They still have no access to the store.',
     },
   },
+  rejected: {
+    settled: 'Settled',
+    noneOpen: 'No rejected changes',
+    noneSettled: 'Nothing settled yet',
+    explanation:
+      'When something that your team did cannot be saved in the store, you apply or discard it here.',
+    offline: 'With no signal this list can be incomplete. Connect to apply changes.',
+    apply: {
+      action: 'Apply',
+      title: 'Apply this change?',
+      message:
+        '"{{item}}" will be saved under {{member}}, with your permission and its original date.',
+      confirm: 'Yes, apply',
+      done: 'Change applied',
+      failed: 'It could not be applied',
+    },
+    discard: {
+      message:
+        '"{{item}}" will not be applied, and will be deleted from {{member}}’s phone. This cannot be undone.',
+      confirm: 'Yes, discard',
+      done: 'Change discarded',
+    },
+    settlements: { applied: 'Applied', discarded: 'Discarded' },
+    reasons: {
+      member_inactive: 'It arrived after the member was deactivated.',
+      permission_denied: 'The member did not have permission when the change arrived.',
+      phone_not_registered: 'It was made on a phone that the store does not recognize.',
+      not_found:
+        'It depends on something that is not in the store, perhaps another rejected change.',
+      return_over_quantity: 'That had already been returned on another phone.',
+      shift_required: 'It refunds cash, and no register was open.',
+      order_already_received_payment_kept:
+        'The order had already been received on another phone. The payment stayed as cash out.',
+    },
+  },
   review: {
     open: 'Open',
     resolved: 'Reviewed',
     noneOpen: 'Nothing to review',
     noneResolved: 'Nothing reviewed yet',
     explanation:
-      'Sales and payments that were saved with something unusual, such as a different price, show here.',
+      'Sales, returns and closes that were saved with something unusual, such as a different price, show here.',
     openShift: 'View close',
+    subjects: '{{name}} and {{total}} more',
     openSale: 'View sale',
     resolve: 'Reviewed',
     reopen: 'Reopen',
@@ -136,12 +173,16 @@ export const team: typeof spanish = {
       payment_over_balance: 'The payment was larger than the debt.',
       missing_customer: 'The customer no longer exists.',
       shift_closed: 'It arrived after its shift was closed.',
-      missing_shift: 'Its shift was not found.',
-      missing_product: 'It includes a product that no longer exists.',
+      missing_shift: 'The opening of its register did not arrive.',
+      missing_product: 'It includes a product that is not in the catalog.',
       price_mismatch: 'A price differs from the catalog.',
       factor_mismatch: 'A presentation’s size differs from the catalog.',
       discount_not_permitted: 'A discount was given without permission.',
       time_corrected: 'The phone’s date was ahead. It was saved with its time of arrival.',
+      rejected_with_cash: 'It was rejected, but its cash did move and counts in the register.',
+      void_cash_mismatch:
+        'The cash handed back differs from what was left to refund. The register counts what was handed back.',
+      expected_cash_mismatch: 'The phone expected a different amount of cash than the store.',
       terminal_charge_mismatch: 'The terminal payment matches no approved charge.',
     },
   },

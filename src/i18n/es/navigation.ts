@@ -22,6 +22,7 @@ export const navigation = {
     Suppliers: 'Proveedores',
     Team: 'Equipo',
     ReviewList: 'Por revisar',
+    RejectedItems: 'Cambios rechazados',
     TerminalSettings: 'Terminal de pago',
     DataExport: 'Exportar datos',
     Plan: 'Plan',

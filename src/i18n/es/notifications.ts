@@ -10,6 +10,10 @@ export const notifications = {
     soldOut: 'Ya no quedan existencias.',
   },
   itemRejected: 'No se pudo subir: {{item}}',
+  memberItemRejected: {
+    title: 'Un cambio de {{name}} no se aplicó',
+    body: '{{item}}. Toca para decidir qué hacer.',
+  },
   orderReceived: {
     title: 'Pedido recibido',
     fromSupplier: 'La mercancía de {{name}} ya está en tus existencias.',
@@ -18,6 +22,7 @@ export const notifications = {
   summaries: {
     lowStock: '{{total}} productos por agotarse',
     itemRejected: '{{total}} cambios no se pudieron subir',
+    memberItemRejected: '{{total}} cambios de tu equipo no se aplicaron',
     orderReceived: '{{total}} pedidos recibidos',
     body: 'Toca para verlos.',
   },

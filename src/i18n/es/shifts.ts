@@ -26,6 +26,9 @@ export const shifts = {
     over: 'Sobran {{amount}}',
     exact: 'Caja exacta',
     detail: 'Esperado {{expected}} · Contado\u00A0{{counted}}',
+    displayedTitle: 'Al cerrar, el teléfono esperaba {{amount}}',
+    displayedMessage:
+      'Este corte usa los movimientos que tiene la tienda, que no son los mismos que tenía ese teléfono.',
   },
   cash: {
     title: 'Efectivo en caja',
@@ -36,6 +39,8 @@ export const shifts = {
     cashIn: 'Entradas de efectivo',
     cashOut: 'Salidas de efectivo',
     refunds: 'Devoluciones',
+    unmatched: 'Movimientos por revisar',
+    missingOpening: 'Sin registrar',
     expected: 'Esperado',
     counted: 'Contado',
     net: 'Efectivo neto',

@@ -1,6 +1,7 @@
 import { InviteScreen } from '@/screens/team/InviteScreen';
 import { MemberScreen } from '@/screens/team/MemberScreen';
 import { NewMemberScreen } from '@/screens/team/NewMemberScreen';
+import { RejectedItemsScreen } from '@/screens/team/RejectedItemsScreen';
 import { ReviewListScreen } from '@/screens/team/ReviewListScreen';
 import { TeamScreen } from '@/screens/team/TeamScreen';
 
@@ -12,6 +13,7 @@ export interface TeamParams {
   Member: { memberId: string };
   Invite: { inviteId: string };
   ReviewList: undefined;
+  RejectedItems: undefined;
 }
 
 export const teamRoutes: RouteTable<TeamParams> = {
@@ -20,4 +22,5 @@ export const teamRoutes: RouteTable<TeamParams> = {
   Member: { component: MemberScreen, permission: 'manageStore' },
   Invite: { component: InviteScreen, permission: 'manageStore' },
   ReviewList: { component: ReviewListScreen, permission: 'manageStore' },
+  RejectedItems: { component: RejectedItemsScreen, permission: 'manageStore' },
 };

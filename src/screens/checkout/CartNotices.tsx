@@ -1,7 +1,8 @@
 import {
   calculateCartTotal,
-  calculateSaleDiscount,
   formatMoney,
+  priceCart,
+  sumDiscounts,
   sumPayments,
 } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
@@ -19,7 +20,7 @@ export function CartNotices() {
   const { openSheet } = useCheckoutActions();
   const hasSaveFailed = useCart((state) => state.hasSaveFailed);
   const paidCents = useCart(({ cart }) => sumPayments(cart.payments));
-  const discountCents = useCart(({ cart }) => calculateSaleDiscount(cart));
+  const discountCents = useCart(({ cart }) => sumDiscounts(priceCart(cart).lines, 'sale'));
   return (
     <>
       <ImpossibleDateNotice />

@@ -1,10 +1,9 @@
 import {
-  calculateCartEntryTotal,
-  calculateLineSubtotal,
   formatLineQuantity,
   formatMoney,
   isWeighedLine,
   ONE_UNIT,
+  priceLine,
   setLineQuantity,
   type CartEntry,
 } from '@marchante/domain';
@@ -28,6 +27,7 @@ import { formatLinePrice } from './formatUnitPrice';
 export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { openSheet } = useCheckoutActions();
+  const { subtotalCents, totalCents } = priceLine(line);
   return (
     <Row wrap style={styles.row}>
       <Touchable
@@ -48,11 +48,11 @@ export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
         <Column gap="none" align="flex-end" style={styles.total}>
           {line.discount && (
             <Text variant="caption" color="secondary" style={styles.formerAmount}>
-              {formatMoney(calculateLineSubtotal(line))}
+              {formatMoney(subtotalCents)}
             </Text>
           )}
           <Text variant="bodyStrong" color={line.discount ? 'success' : 'default'}>
-            {formatMoney(calculateCartEntryTotal(line))}
+            {formatMoney(totalCents)}
           </Text>
         </Column>
       </Row>

@@ -1,10 +1,10 @@
 import {
-  calculateCartSubtotal,
   calculateDiscount,
-  calculateLineSubtotal,
   formatMoney,
   FULL_DISCOUNT_BASIS_POINTS,
   parseMoney,
+  priceCart,
+  priceLine,
   ZERO_CENTS,
   type CartEntry,
   type Discount,
@@ -35,7 +35,9 @@ export function DiscountSheet({ line }: { line?: CartEntry }) {
   const [type, setType] = useState(currentDiscount?.type ?? 'percent');
   const [text, setText] = useState('');
 
-  const subtotalCents = line ? calculateLineSubtotal(line) : calculateCartSubtotal(cart);
+  const subtotalCents = line
+    ? priceLine(line).subtotalCents
+    : priceCart({ ...cart, discount: null }).totalCents;
   // A percentage with two decimals parses to basis points as pesos do to centavos.
   const hundredths = parseMoney(text) ?? ZERO_CENTS;
   const isPercent = type === 'percent';

@@ -1,9 +1,9 @@
 import {
-  calculateCartEntryTotal,
   formatLineQuantity,
   formatMoney,
   parseMoney,
   parseQuantity,
+  priceLine,
   setLineAmount,
   setLineQuantity,
   ZERO_CENTS,
@@ -83,7 +83,7 @@ export function WeightSheet({ line }: { line: CartEntry }) {
       <Keypad value={text} onChange={setText} decimalCount={isByWeight ? 3 : 2} />
       <Button
         label={t(isInCart ? 'common.save' : 'common.add')}
-        detail={formatMoney(sizedLine ? calculateCartEntryTotal(sizedLine) : 0)}
+        detail={formatMoney(sizedLine ? priceLine(sizedLine).totalCents : 0)}
         disabled={!sizedLine}
         onPress={() => sizedLine && saveLine(sizedLine)}
       />

@@ -34,7 +34,7 @@ export function MoreScreen({ routes }: MoreScreenProps) {
       {sections.map(({ name, tone, entries }) => (
         <Section key={name} title={t(`navigation.sections.${name}`)}>
           <RowGroup>
-            {entries.map(({ route, icon }) => {
+            {entries.map(({ route, icon, StatusBadge }) => {
               const feature = routes[route]?.feature;
               const isLocked = feature && !hasFeature(plan, feature);
               return (
@@ -44,11 +44,13 @@ export function MoreScreen({ routes }: MoreScreenProps) {
                   title={t(`navigation.routes.${route}`)}
                   leading={<IconTile icon={icon} tone={tone} size={36} />}
                   trailing={
-                    isLocked && (
+                    isLocked ? (
                       <Badge
                         icon="lock-outline"
                         label={t(`common.plans.${getCheapestPlan(feature)}`)}
                       />
+                    ) : (
+                      StatusBadge && <StatusBadge />
                     )
                   }
                   onPress={() =>

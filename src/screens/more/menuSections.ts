@@ -1,13 +1,17 @@
+import type { ComponentType } from 'react';
+
 import type { navigation } from '@/i18n/es/navigation';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/tokens';
+
+import { RejectedItemCountBadge } from '../team/RejectedItemCountBadge';
 
 export type MenuRoute = keyof typeof navigation.routes;
 
 interface MenuSection {
   name: keyof typeof navigation.sections;
   tone: Tone;
-  entries: { route: MenuRoute; icon: IconName }[];
+  entries: { route: MenuRoute; icon: IconName; StatusBadge?: ComponentType }[];
 }
 
 export const MENU_SECTIONS: MenuSection[] = [
@@ -43,6 +47,7 @@ export const MENU_SECTIONS: MenuSection[] = [
     entries: [
       { route: 'Team', icon: 'account-group-outline' },
       { route: 'ReviewList', icon: 'flag-outline' },
+      { route: 'RejectedItems', icon: 'alert-circle-outline', StatusBadge: RejectedItemCountBadge },
       { route: 'TerminalSettings', icon: 'contactless-payment' },
       { route: 'DataExport', icon: 'file-export-outline' },
       { route: 'Plan', icon: 'star-outline' },

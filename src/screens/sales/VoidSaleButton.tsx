@@ -13,7 +13,7 @@ export function VoidSaleButton({ sale }: SaleProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const voidSale = useSaleVoid(sale.id);
+  const voidSale = useSaleVoid(sale);
   const refunds = getVoidRefunds(sale);
   const refundLines = describeRefunds(t, refunds);
 

@@ -31,6 +31,7 @@ function ShiftDetail({ shift }: ShiftProps) {
   const ticket = useShiftTicket(shift);
   const { canClose, isForced } = useShiftClose(shift);
   const { close, lateClose, createdAtMs } = shift;
+  const displayedCashCents = (lateClose ?? close)?.displayedCashCents ?? null;
   const name = getMemberName(shift.memberId);
   const closeAction = {
     label: t('shifts.startClose'),
@@ -59,6 +60,13 @@ function ShiftDetail({ shift }: ShiftProps) {
         <Notice
           title={t('shifts.ofMember', { name })}
           message={t(canClose && isForced ? 'shifts.forced.hint' : 'shifts.notClosed')}
+        />
+      )}
+      {displayedCashCents !== null && displayedCashCents !== close?.expectedCashCents && (
+        <Notice
+          tone="warning"
+          title={t('shifts.difference.displayedTitle', { amount: formatMoney(displayedCashCents) })}
+          message={t('shifts.difference.displayedMessage')}
         />
       )}
       {lateClose && (

@@ -1,11 +1,4 @@
-import {
-  buildSaleLine,
-  formatMoney,
-  getItemType,
-  isItemOfType,
-  sumCents,
-  type OutboxItem,
-} from '@marchante/domain';
+import { getItemType } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -14,22 +7,13 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
+import { useItemSummary } from '@/hooks/sync/useItemSummary';
 import type { PendingRow } from '@/hooks/sync/usePendingUploads';
-import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { translateErrorCode } from '@/i18n/errorMessages';
-import { getItemTypeLabel } from '@/i18n/itemTypeLabels';
 import { SPACING } from '@/theme/tokens';
 
-function getAmount(item: OutboxItem): string | undefined {
-  if (isItemOfType(item, 'sale.create'))
-    return formatMoney(sumCents(item.payload.lines.map((line) => buildSaleLine(line).totalCents)));
-  if (isItemOfType(item, 'cashMovement.create') || isItemOfType(item, 'customerPayment.create'))
-    return formatMoney(item.payload.amountCents);
-  if (isItemOfType(item, 'shiftClose.create') || isItemOfType(item, 'forcedClose.create'))
-    return formatMoney(item.payload.countedCashCents);
-  return undefined;
-}
+import { describeItem } from '../shared/describeItem';
 
 interface PendingUploadRowProps {
   row: PendingRow;
@@ -43,18 +27,9 @@ export function PendingUploadRow({
 }: PendingUploadRowProps) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
-  const product = useDocument('products', item.entityId);
-  const customer = useDocument('customers', item.entityId);
-
-  const typeLabel = getItemTypeLabel(t, getItemType(item));
-  const title = isItemOfType(item, 'sale.create')
-    ? `${typeLabel} ${item.payload.receiptNumber}`
-    : typeLabel;
-  const subjectName = isItemOfType(item, 'product.create')
-    ? item.payload.details.name
-    : (product ?? customer)?.name;
+  const { title, subject, amount } = describeItem(t, getItemType(item), useItemSummary(item));
   const details = [
-    subjectName,
+    subject,
     formatDayAndTime(item.createdAtMs),
     includesOpening && t('sync.includesOpening'),
     item.lastError && t('sync.attempts', { count: item.attempts }),
@@ -66,7 +41,7 @@ export function PendingUploadRow({
       <ListRow
         title={title}
         subtitle={details.filter(Boolean).join(' · ')}
-        value={getAmount(item)}
+        value={amount}
         leading={
           <IconTile icon={item.isRejected ? 'alert-circle-outline' : 'clock-outline'} tone={tone} />
         }

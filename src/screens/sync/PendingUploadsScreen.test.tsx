@@ -167,6 +167,19 @@ test('the owner discards a rejected item after confirming', async () => {
   expect(await screen.findByText('Todo está al día')).toBeOnTheScreen();
 });
 
+test("the owner's discard settles the item on the server", async () => {
+  const { phone, store } = await createPhoneWithRejectedProduct('owner');
+  await openPendingUploads(phone);
+
+  await press('Descartar');
+  await press('Descartar');
+  await screen.findByText('Todo está al día');
+
+  expect(store.getDocuments('rejectedItems')).toMatchObject([
+    { settlement: { type: 'discarded' } },
+  ]);
+});
+
 test('the confirmation names the item to discard', async () => {
   await openPendingUploads((await createPhoneWithRejectedProduct('owner')).phone);
 

@@ -1,3 +1,4 @@
+import type { OutboxItem } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -22,14 +23,14 @@ export function PendingUploadsScreen() {
   const isUpToDate = !useIsCopyIncomplete() && !hasDownloadError;
   const retry = useAction(retryAll);
 
-  const discard = useAction(async (itemId: string, name: string) => {
+  const discard = useAction(async (item: OutboxItem, name: string) => {
     const request = {
       title: t('sync.discard.title'),
       message: t('sync.discard.message', { name }),
       confirmLabel: t('sync.discard.action'),
       isDestructive: true,
     };
-    if (await askConfirmation(request)) await discardItem(itemId);
+    if (await askConfirmation(request)) await discardItem(item);
   });
 
   const hasItems = rows.length + hiddenRowCount > 0;
@@ -55,7 +56,7 @@ export function PendingUploadsScreen() {
         renderRow={(row) => (
           <PendingUploadRow
             row={row}
-            onDiscard={canDiscard ? (name) => discard.run(row.item.id, name) : undefined}
+            onDiscard={canDiscard ? (name) => discard.run(row.item, name) : undefined}
           />
         )}
         header={

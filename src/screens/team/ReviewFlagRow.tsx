@@ -1,29 +1,32 @@
-import { formatMoney, type StoreDocument } from '@marchante/domain';
+import type { StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
-import { IconTile } from '@/components/atoms/IconTile';
-import { Column, Row } from '@/components/atoms/Stack';
+import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
-import { ListRow } from '@/components/molecules/ListRow';
 import { useReviewFlagUpdate } from '@/hooks/team/useReviewFlags';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useFormat } from '@/hooks/useFormat';
-import { getItemTypeLabel } from '@/i18n/itemTypeLabels';
+
+import { ReviewRow } from './ReviewRow';
 
 export function ReviewFlagRow({ flag }: { flag: StoreDocument<'reviewFlags'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const { formatDayAndTime } = useFormat();
   const updateReviewFlag = useReviewFlagUpdate();
-  const saleId = flag.itemType === 'sale.create' ? flag.entityId : undefined;
+  const { saleId, shiftId } = flag.summary;
+  // The summary of a sale's flag from format 1 holds only the sale's id.
   const sale = useDocument('sales', saleId);
-  const author = useDocument('members', flag.memberId);
+  const summary = {
+    receiptNumber: sale?.receiptNumber,
+    amountCents: sale?.totalCents,
+    ...flag.summary,
+  };
+  // A rejected item changed no sale, but its cash is in the shift.
+  const opensSale = saleId && !flag.reasons.includes('rejected_with_cash');
 
   const reopen = useAction(() => updateReviewFlag(flag.id, false));
   const resolve = useAction(async () => {
@@ -35,53 +38,41 @@ export function ReviewFlagRow({ flag }: { flag: StoreDocument<'reviewFlags'> }) 
   });
 
   return (
-    <View>
-      <ListRow
-        title={[getItemTypeLabel(t, flag.itemType), sale?.receiptNumber].filter(Boolean).join(' ')}
-        subtitle={author?.displayName}
-        value={sale && formatMoney(sale.totalCents)}
-        detail={formatDayAndTime(flag.createdAtMs)}
-        leading={
-          flag.isResolved ? (
-            <IconTile icon="check" tone="success" />
-          ) : (
-            <IconTile icon="flag-outline" tone="warning" />
-          )
-        }
-      />
-      <Column gap="sm" style={styles.details}>
-        {flag.reasons.map((reason) => (
-          <Text key={reason}>{t(`team.review.reasons.${reason}`)}</Text>
-        ))}
-        <Row align="stretch">
-          {saleId ? (
-            <Button
-              fill
-              variant="secondary"
-              label={t('team.review.openSale')}
-              onPress={() => navigation.navigate('SaleDetail', { saleId })}
-            />
-          ) : null}
-          {flag.itemType === 'shiftClose.create' && (
-            <Button
-              fill
-              variant="secondary"
-              label={t('team.review.openShift')}
-              onPress={() => navigation.navigate('ShiftDetail', { shiftId: flag.entityId })}
-            />
-          )}
+    <ReviewRow
+      record={flag}
+      summary={summary}
+      icon={flag.isResolved ? 'check' : 'flag-outline'}
+      tone={flag.isResolved ? 'success' : 'warning'}
+    >
+      {flag.reasons.map((reason) => (
+        <Text key={reason}>{t(`team.review.reasons.${reason}`)}</Text>
+      ))}
+      <Row align="stretch">
+        {opensSale ? (
           <Button
             fill
             variant="secondary"
-            icon={flag.isResolved ? 'undo' : 'check'}
-            label={t(flag.isResolved ? 'team.review.reopen' : 'team.review.resolve')}
-            isLoading={resolve.isRunning || reopen.isRunning}
-            onPress={flag.isResolved ? reopen.run : resolve.run}
+            label={t('team.review.openSale')}
+            onPress={() => navigation.navigate('SaleDetail', { saleId })}
           />
-        </Row>
-      </Column>
-    </View>
+        ) : null}
+        {shiftId && !opensSale ? (
+          <Button
+            fill
+            variant="secondary"
+            label={t('team.review.openShift')}
+            onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
+          />
+        ) : null}
+        <Button
+          fill
+          variant="secondary"
+          icon={flag.isResolved ? 'undo' : 'check'}
+          label={t(flag.isResolved ? 'team.review.reopen' : 'team.review.resolve')}
+          isLoading={resolve.isRunning || reopen.isRunning}
+          onPress={flag.isResolved ? reopen.run : resolve.run}
+        />
+      </Row>
+    </ReviewRow>
   );
 }
-
-const styles = StyleSheet.create({ details: { paddingHorizontal: 14, paddingBottom: 14 } });

@@ -174,16 +174,12 @@ test('reactivating at the member limit opens the Plan screen', async () => {
 });
 
 describe('the review list', () => {
-  test('a flagged close opens its shift', async () => {
+  test('a flagged close opens its shift, with both expected figures', async () => {
     const store = new MemoryStore();
     const shiftId = store.openShift(43_700);
-    store.applyItem('shiftClose.create', shiftId, { countedCashCents: 43_700 });
-    store.setDocument('reviewFlags', randomUUID(), {
-      itemType: 'shiftClose.create',
-      entityId: shiftId,
-      memberId: store.ownerId,
-      reasons: ['shift_closed'],
-      isResolved: false,
+    store.applyItem('shiftClose.create', shiftId, {
+      countedCashCents: 43_700,
+      displayedCashCents: 40_000,
     });
     await renderApp({ store });
     await openMenuEntry('Por revisar');
@@ -191,6 +187,7 @@ describe('the review list', () => {
     await press('Ver corte');
 
     expect(await screen.findByText('Caja exacta')).toBeOnTheScreen();
+    expect(screen.getByText('Al cerrar, el teléfono esperaba $400.00')).toBeOnTheScreen();
   });
 
   test('a resolved flag leaves the open list', async () => {

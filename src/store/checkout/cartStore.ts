@@ -117,6 +117,7 @@ export function createCartStore(workspace: Workspace) {
           shiftId,
           customerId: cart.customerId,
           lines: getSaleLineInputs(cart),
+          discount: cart.discount,
           payments,
         });
       } catch (error) {

@@ -3,6 +3,7 @@ import {
   formatQuantityInput,
   getBusinessDayStartMs,
   getLocalDateTime,
+  sumDiscounts,
   type StoreDocument,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
@@ -66,7 +67,7 @@ export async function exportSales(
     [headers.presentation, ({ line }) => line.presentationLabel],
     [headers.quantity, ({ line }) => formatQuantityInput(line.quantityMilli)],
     [headers.unitPrice, ({ line }) => formatMoneyInput(line.unitPriceCents)],
-    [headers.discount, ({ line }) => formatMoneyInput(line.discountCents)],
+    [headers.discount, ({ line }) => formatMoneyInput(sumDiscounts([line]))],
     [headers.lineTotal, ({ line }) => formatMoneyInput(line.totalCents)],
     [headers.taxRate, ({ line }) => t(`catalog.taxRates.${line.taxRate}`)],
     [headers.returnedQuantity, ({ line }) => formatQuantityInput(line.returnedMilli)],

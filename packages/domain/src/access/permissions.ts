@@ -44,6 +44,9 @@ export const GRANTABLE_PERMISSIONS: Record<Role, Permission[]> = {
   stock: [...DEFAULT_PERMISSIONS.stock, ...COUNTER_PERMISSIONS],
 };
 
+export const canRoleHold = (role: Role, permission: Permission) =>
+  GRANTABLE_PERMISSIONS[role].includes(permission);
+
 /** An owner holds every permission, also one added later. A name from another version of the app is ignored. */
 export function resolvePermissions(member: { role: Role; permissions: readonly string[] }) {
   if (member.role === 'owner') return DEFAULT_PERMISSIONS.owner;

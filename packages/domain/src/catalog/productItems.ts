@@ -4,6 +4,7 @@ import { getRestoredCodeRejection } from './restoredCodes';
 import type { ErrorCode } from '../core/errorCodes';
 import { idSchema } from '../core/fieldSchemas';
 import { priceSchema, signedQuantitySchema } from '../core/units';
+import { couldAuthorHold } from '../definitions/authorRole';
 import { defineItemType } from '../definitions/itemType';
 import {
   createDocument,
@@ -23,15 +24,25 @@ export const MAX_BATCH_PRODUCT_COUNT = 120;
 export const newCostSchema = z.object({ versionId: idSchema, costCents: priceSchema });
 export type NewCost = z.infer<typeof newCostSchema>;
 
+const createCostVersion = (productId: string, { versionId, costCents }: NewCost) =>
+  createDocument('costVersions', versionId, { productId, costCents });
+
 /** Creates a cost version and makes it the product's current one. */
-export function getCostChanges(
-  productId: string,
-  { versionId, costCents }: NewCost,
-): DocumentChange[] {
+export function getCostChanges(productId: string, cost: NewCost): DocumentChange[] {
   return [
-    createDocument('costVersions', versionId, { productId, costCents }),
-    updateDocument('products', productId, () => ({ costVersionId: versionId })),
+    createCostVersion(productId, cost),
+    updateDocument('products', productId, () => ({ costVersionId: cost.versionId })),
   ];
+}
+
+/** The cost versions of a rejected item, which its phone's later sales name. No product takes them. */
+export function getRetainedCostChanges(
+  item: ItemHeader,
+  costs: [productId: string, cost: NewCost | null][],
+  documents: DocumentReader,
+): DocumentChange[] {
+  if (!couldAuthorHold(item, 'viewCost', documents)) return [];
+  return costs.flatMap(([productId, cost]) => (cost ? [createCostVersion(productId, cost)] : []));
 }
 
 /** By presentation id: the changed fields, all fields of a new presentation, or null to remove it. */
@@ -121,13 +132,12 @@ function getCreationChanges({ productId, details, cost }: ProductCreation): Docu
     zoneIds: [],
   });
   if (!cost) return [creation];
-  const { versionId, costCents } = cost;
   return [
     creation,
     // The version is stored even when the product keeps another, because the phone's sales refer to it.
-    createDocument('costVersions', versionId, { productId, costCents }),
+    createCostVersion(productId, cost),
     updateDocument('products', productId, (product) =>
-      product.costVersionId ? undefined : { costVersionId: versionId },
+      product.costVersionId ? undefined : { costVersionId: cost.versionId },
     ),
   ];
 }
@@ -187,6 +197,14 @@ function defineProductItemType<Payload>(
       getPhoneRejection(listChanges(item.payload, item.entityId), documents),
     getRejection: (item, documents) =>
       getRejection(item, listChanges(item.payload, item.entityId), documents),
+    getRetainedEffects: (item, documents) => ({
+      changes: getRetainedCostChanges(
+        item,
+        listChanges(item.payload, item.entityId).map(({ productId, cost }) => [productId, cost]),
+        documents,
+      ),
+      reviewReasons: [],
+    }),
     getChanges: (item, documents) =>
       getChanges(item, listChanges(item.payload, item.entityId), documents),
   });

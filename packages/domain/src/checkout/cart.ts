@@ -1,27 +1,13 @@
 import { z } from 'zod';
 
-import {
-  calculateCartEntryTotal,
-  cartEntrySchema,
-  repriceLine,
-  setLineQuantity,
-  type CartEntry,
-} from './cartEntry';
-import { calculateDiscount, discountSchema } from './discount';
+import { cartEntrySchema, repriceLine, setLineQuantity, type CartEntry } from './cartEntry';
 import { isWeighedLine } from './lineDescription';
 import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
-import {
-  allocateCents,
-  calculateBaseQuantity,
-  sumCents,
-  sumMilli,
-  toCents,
-  type Cents,
-  type Milli,
-} from '../core/units';
+import { calculateBaseQuantity, sumMilli, type Milli } from '../core/units';
 import type { DocumentReader } from '../documents/types';
-import { calculateLineSubtotal } from '../sales/saleLines';
+import { priceCart } from '../pricing/priceCart';
+import { discountSchema } from '../shapes/discount';
 import { salePaymentSchema } from '../shapes/payments';
 import { MAX_SALE_LINE_COUNT, type SaleLineInput } from '../shapes/saleLine';
 
@@ -90,32 +76,10 @@ export function assignCartCustomer(
   return repriceCart({ ...cart, customerId, payments }, documents);
 }
 
-/** After line discounts, and before the sale's. */
-export const calculateCartSubtotal = (cart: Cart) =>
-  sumCents(cart.lines.map(calculateCartEntryTotal));
+export const calculateCartTotal = (cart: Cart) => priceCart(cart).totalCents;
 
-export const calculateSaleDiscount = (cart: Cart) =>
-  calculateDiscount(cart.discount, calculateCartSubtotal(cart));
-
-export function calculateCartTotal(cart: Cart): Cents {
-  const subtotalCents = calculateCartSubtotal(cart);
-  return toCents(subtotalCents - calculateDiscount(cart.discount, subtotalCents));
-}
-
-/** Spreads the sale's discount over the lines, so that profit, returns and tax stay exact. */
-export function getSaleLineInputs(cart: Cart): SaleLineInput[] {
-  const shares = allocateCents(
-    calculateSaleDiscount(cart),
-    cart.lines.map(calculateCartEntryTotal),
-  );
-  return cart.lines.map(({ id, discount, isOpenPrice, ...line }, index) => ({
-    ...line,
-    discountCents: sumCents([
-      calculateDiscount(discount, calculateLineSubtotal(line)),
-      shares[index] ?? 0,
-    ]),
-  }));
-}
+export const getSaleLineInputs = (cart: Cart): SaleLineInput[] =>
+  cart.lines.map(({ id, isOpenPrice, ...line }) => line);
 
 /** The base units of one product over all its lines. */
 export function getCartBaseQuantity(cart: Cart, productId: string | null): Milli {

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import { calculateDiscount, discountSchema } from './discount';
 import { idSchema } from '../core/fieldSchemas';
 import {
   calculateBaseQuantity,
@@ -8,20 +7,17 @@ import {
   ONE_UNIT,
   positiveQuantitySchema,
   scaleInteger,
-  toCents,
   toMilli,
   type Cents,
   type Milli,
 } from '../core/units';
 import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader, StoreDocument } from '../documents/types';
-import { calculateLineSubtotal } from '../sales/saleLines';
 import { DEFAULT_PRODUCT_DETAILS, type IdentifiedPresentation } from '../shapes/product';
 import { saleLineInputSchema } from '../shapes/saleLine';
 
-export const cartEntrySchema = saleLineInputSchema.omit({ discountCents: true }).extend({
+export const cartEntrySchema = saleLineInputSchema.extend({
   id: idSchema,
-  discount: discountSchema.nullable(),
   /** The cashier typed the price, so neither the catalog nor a price list changes it. */
   isOpenPrice: z.boolean(),
 });
@@ -82,12 +78,6 @@ export function buildUnlistedLine(
     discount: null,
     isOpenPrice: true,
   };
-}
-
-/** After the line's own discount, and before its share of the sale's. */
-export function calculateCartEntryTotal(line: CartEntry): Cents {
-  const subtotalCents = calculateLineSubtotal(line);
-  return toCents(subtotalCents - calculateDiscount(line.discount, subtotalCents));
 }
 
 /** Returns undefined when `quantityMilli` is not positive or is over the limit. */

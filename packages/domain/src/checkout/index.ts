@@ -1,7 +1,6 @@
 export * from './cart';
 export * from './cartEntry';
 export * from './cartPayments';
-export * from './discount';
 export * from './likelyTenders';
 export * from './lineDescription';
 export * from './newProductForm';

@@ -38,6 +38,7 @@ type AccountErrorCode =
   | 'invite_uploads_closed'
   | 'member_limit_reached'
   | 'owner_not_editable'
+  | 'item_discarded'
   | 'wrong_pin'
   | 'pin_delayed'
   | 'pin_disabled';

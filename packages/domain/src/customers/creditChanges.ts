@@ -2,15 +2,18 @@ import { sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { CreditMovement } from '../shapes/customers';
-import type { ItemHeader } from '../shapes/item';
+import { getOriginalId, type ItemHeader } from '../shapes/item';
 
-/** Records the item's credit movement and adds it to the customer's balance. */
+/** Records the item's credit movement and adds it to the customer's balance. A retry keeps the id that a void names. */
 export function getCreditChanges(
   item: ItemHeader,
   movement: Omit<CreditMovement, 'memberId'>,
 ): DocumentChange[] {
   return [
-    createDocument('creditMovements', item.id, { ...movement, memberId: item.authorId }),
+    createDocument('creditMovements', getOriginalId(item), {
+      ...movement,
+      memberId: item.authorId,
+    }),
     upsertDocument('balances', movement.customerId, (balance) => ({
       balanceCents: sumCents([balance?.balanceCents ?? 0, movement.deltaCents]),
     })),

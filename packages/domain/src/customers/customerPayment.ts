@@ -9,6 +9,7 @@ import { defineItemType } from '../definitions/itemType';
 import type { DocumentReader } from '../documents/types';
 import type { ReviewReason } from '../shapes/account';
 import { paymentMethodSchema } from '../shapes/payments';
+import { getRetainedCash } from '../shifts/retainedCash';
 import {
   getShiftChanges,
   getShiftRejection,
@@ -42,7 +43,7 @@ function exceedsBalance(
 export const customerPaymentCreate = defineItemType({
   payloadSchema: customerPaymentSchema,
   access: { permission: 'takeCustomerPayments' },
-  recordsMoney: true,
+  recordsMoney: () => true,
 
   getPhoneRejection({ entityId: customerId, payload: { amountCents } }, documents) {
     if (!exceedsBalance({ customerId, amountCents }, documents)) return undefined;
@@ -51,6 +52,12 @@ export const customerPaymentCreate = defineItemType({
   },
 
   getRejection: (item, documents) => getShiftRejection(item, item.payload.shiftId, documents),
+
+  getRetainedEffects(item, documents) {
+    const { shiftId, method, amountCents } = item.payload;
+    if (method !== 'cash' || getShiftRejection(item, shiftId, documents)) return undefined;
+    return getRetainedCash(item, { shiftId, cashCents: amountCents }, documents);
+  },
 
   getReviewReasons({ entityId: customerId, payload: { shiftId, amountCents } }, documents) {
     const reasons: ReviewReason[] = getShiftReviewReasons(shiftId, documents);

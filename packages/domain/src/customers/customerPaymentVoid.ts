@@ -2,8 +2,18 @@ import { getCreditChanges } from './creditChanges';
 import { toCents } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
+import type { CreditMovement } from '../shapes/customers';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
-import { getVoidReviewReasons, getVoidShiftRejection, voidInputSchema } from '../shifts/voidShift';
+import {
+  getRetainedVoidCash,
+  getVoidReviewReasons,
+  getVoidShiftRejection,
+  voidInputSchema,
+} from '../shifts/voidShift';
+
+/** The cash that a customer payment brought in, and that its void hands back. */
+export const getPaymentCash = ({ method, deltaCents }: CreditMovement) =>
+  toCents(method === 'cash' ? Math.abs(deltaCents) : 0);
 
 /**
  * Reverses a customer payment with an opposite movement, so that the balance stays the sum of its movements.
@@ -12,6 +22,7 @@ import { getVoidReviewReasons, getVoidShiftRejection, voidInputSchema } from '..
 export const customerPaymentVoidCreate = defineItemType({
   payloadSchema: voidInputSchema,
   access: { permission: 'voidSales' },
+  recordsMoney: () => true,
 
   getRejection(item, documents) {
     const payment = documents.getDocument('creditMovements', item.entityId);
@@ -19,6 +30,12 @@ export const customerPaymentVoidCreate = defineItemType({
     if (payment.isVoided) return 'payment_already_voided';
     const refundsCash = payment.method === 'cash';
     return getVoidShiftRejection(item, { target: payment, refundsCash }, documents);
+  },
+
+  getRetainedEffects(item, documents) {
+    const payment = documents.getDocument('creditMovements', item.entityId);
+    const cashCents = item.payload.cashCents ?? (payment ? getPaymentCash(payment) : 0);
+    return getRetainedVoidCash(item, { target: payment, cashCents }, documents);
   },
 
   getReviewReasons: getVoidReviewReasons,

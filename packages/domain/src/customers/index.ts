@@ -18,6 +18,7 @@ export * from './creditChanges';
 export * from './customerForm';
 export * from './customerItems';
 export * from './customerPayment';
+export * from './customerPaymentVoid';
 export * from './customerSearch';
 export * from './ledger';
 export * from './listPricing';

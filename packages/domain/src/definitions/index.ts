@@ -1,2 +1,3 @@
+export * from './authorRole';
 export * from './callable';
 export * from './itemType';

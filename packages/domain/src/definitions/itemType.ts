@@ -8,6 +8,11 @@ import type { DocumentReader } from '../documents/types';
 import type { ReviewReason } from '../shapes/account';
 import type { Item } from '../shapes/item';
 
+export interface RetainedEffects {
+  changes: DocumentChange[];
+  reviewReasons: ReviewReason[];
+}
+
 /**
  * The rules of one kind of outbox item. Each function is pure and must accept missing documents: a phone
  * holds only what its member may read, and the server calls them repeatedly while it loads what they read.
@@ -15,8 +20,11 @@ import type { Item } from '../shapes/item';
 export interface ItemTypeDefinition<Payload = unknown> {
   payloadSchema: z.ZodType<Payload>;
   access: AccessRule;
-  /** Money has changed hands, so the server flags a failed access check instead of rejecting the item. */
-  recordsMoney?: true;
+  /**
+   * Whether money has changed hands. The server then flags a failed access check instead of rejecting the
+   * item, provided that the author's role can hold the permission.
+   */
+  recordsMoney?(payload: Payload): boolean;
   /** The payload holds the phone's next receipt number, which submitting the item uses up. */
   takesReceiptNumber?: true;
   /**
@@ -28,8 +36,11 @@ export interface ItemTypeDefinition<Payload = unknown> {
   getPhoneRejection?(item: Item<Payload>, documents: DocumentReader): AppError | undefined;
   /** Runs on the phone before the item is queued, and on the server before it is applied. */
   getRejection?(item: Item<Payload>, documents: DocumentReader): ErrorCode | undefined;
-  /** The money that the item moved, as an item of its own. The server applies it when it rejects the item. */
-  getMoneyItem?(item: Item<Payload>): Item | undefined;
+  /**
+   * What holds even when the server rejects the item: cash that moved, and documents that later items name.
+   * It runs for every rejected attempt and whatever the author's access, and `getChanges` can run after it.
+   */
+  getRetainedEffects?(item: Item<Payload>, documents: DocumentReader): RetainedEffects | undefined;
   /** Reasons for the owner to review an applied item. Runs on the server. */
   getReviewReasons?(item: Item<Payload>, documents: DocumentReader): ReviewReason[];
   /**

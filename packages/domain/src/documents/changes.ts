@@ -5,7 +5,7 @@ import type {
   DocumentMetadata,
   StoreDocument,
 } from './types';
-import type { ItemHeader } from '../shapes/item';
+import { getOriginalId, type ItemHeader } from '../shapes/item';
 
 type Reducer<Name extends CollectionName> = (
   current: StoreDocument<Name> | undefined,
@@ -52,9 +52,12 @@ export function deleteDocument(collection: CollectionName, id: string): Document
   return upsertDocument(collection, id, (current) => current && { ...current, isDeleted: true });
 }
 
-/** Items with one key are applied in sequence order, so one number per key records which are included. */
-export const getSequenceKey = (item: Pick<ItemHeader, 'phoneId' | 'authorId'>) =>
-  `${item.phoneId}_${item.authorId}`;
+/**
+ * Items with one key are applied in sequence order, so one number per key records which are included. An
+ * approved item is applied out of that order, and has a key of its own.
+ */
+export const getSequenceKey = (item: ItemHeader) =>
+  item.approvedAtMs ? `approved_${getOriginalId(item)}` : `${item.phoneId}_${item.authorId}`;
 
 export function includesItem(document: StoreDocument | undefined, item: ItemHeader): boolean {
   return (document?.appliedSequences?.[getSequenceKey(item)] ?? 0) >= item.sequence;

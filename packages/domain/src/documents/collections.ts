@@ -14,6 +14,8 @@ interface CollectionPolicy {
   reader: 'member' | 'server' | Permission;
   /** Other members read the documents whose `memberId` is theirs. */
   allowsOwnDocuments?: true;
+  /** No figure depends on it, so a phone's copy is complete without it. */
+  isOptional?: true;
 }
 
 /** The collections under `stores/{storeId}`. The rules tests hold firestore.rules to this table. */
@@ -33,7 +35,12 @@ export const COLLECTIONS = {
   suppliers: { cache: 'deferred', reader: 'managePurchasing' },
   purchaseOrders: { cache: 'deferred', reader: 'managePurchasing' },
   invoices: { cache: 'deferred', reader: 'viewAllShifts', allowsOwnDocuments: true },
-  rejectedItems: { cache: 'none', reader: 'manageStore', allowsOwnDocuments: true },
+  rejectedItems: {
+    cache: 'deferred',
+    reader: 'manageStore',
+    allowsOwnDocuments: true,
+    isOptional: true,
+  },
   sales: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   saleReturns: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   cashMovements: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
@@ -51,6 +58,11 @@ export const COLLECTIONS = {
 } as const satisfies Record<CollectionName, CollectionPolicy>;
 
 export const COLLECTION_NAMES = Object.keys(COLLECTIONS) as CollectionName[];
+
+export function isOptionalCollection(collection: CollectionName): boolean {
+  const { isOptional }: CollectionPolicy = COLLECTIONS[collection];
+  return Boolean(isOptional);
+}
 
 export type ReadScope = 'all' | 'own' | 'none';
 

@@ -116,20 +116,22 @@ export interface CountedProduct {
   getOutcome(stock: Stock | undefined): CountOutcome;
 }
 
-/** Decides each line of a count. The review screen and the server both use it. Missing products are omitted. */
+/**
+ * Decides each line of a count. The review screen and the server both use it.
+ * A missing product is counted too, because its rejected creation can be applied later.
+ */
 export function evaluateCount(
   { zoneId, lines }: { zoneId: string | null; lines: readonly CountedQuantity[] },
   documents: DocumentReader,
 ): CountedProduct[] {
   const zones = getZones(documents);
   const zoneKey = zoneId ?? WHOLE_STORE_KEY;
-  const entries = lines.flatMap((line) => {
+  const entries = lines.map((line) => {
     const product = documents.getDocument('products', line.productId);
     const stock = documents.getDocument('stock', line.productId) ?? NO_STOCK;
-    if (!product) return [];
-    const assignedZoneIds = zoneId ? getProductZoneIds(product, zones) : [];
+    const assignedZoneIds = zoneId && product ? getProductZoneIds(product, zones) : [];
     const requiredZoneKeys = [...new Set([zoneKey, ...assignedZoneIds])];
-    return [{ stock, context: { line, zoneKey, requiredZoneKeys, zones } }];
+    return { stock, context: { line, zoneKey, requiredZoneKeys, zones } };
   });
   if (entries.length === 0) return [];
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { applyZoneEdits, isValidZoneLayout, zoneEditsSchema } from './floorPlan';
+import { getMissingProductReasons } from './missingProducts';
 import { idSchema } from '../core/fieldSchemas';
 import { defineItemType } from '../definitions/itemType';
 import { createDocument, deleteDocument, updateDocument } from '../documents/changes';
@@ -62,6 +63,8 @@ export const zoneAssignmentUpdate = defineItemType({
   access: FLOOR_PLAN_ACCESS,
   getRejection: (item, documents) =>
     item.entityId in getZones(documents) ? undefined : 'zone_deleted',
+  getReviewReasons: ({ payload }, documents) =>
+    getMissingProductReasons(payload.productIds, documents),
   getChanges: ({ entityId: zoneId, payload: { productIds, isAssigned } }) =>
     productIds.map((productId) =>
       updateDocument('products', productId, ({ zoneIds }) => {

@@ -15,6 +15,7 @@ import {
   type Milli,
 } from '../core/units';
 import type { DocumentReader } from '../documents/types';
+import { sumDiscounts } from '../pricing/priceCart';
 import { getReturnableQuantity } from '../sales/refunds';
 import type { NamedInvoiceOptions } from '../shapes/invoices';
 import type { PresentationKind } from '../shapes/product';
@@ -72,7 +73,7 @@ const getKeptTotal = (line: SaleLine) => toCents(line.totalCents - line.refunded
 const getKeptSubtotal = (line: SaleLine) =>
   toCents(
     getKeptTotal(line) +
-      scaleInteger(line.discountCents, getReturnableQuantity(line), line.quantityMilli),
+      scaleInteger(sumDiscounts([line]), getReturnableQuantity(line), line.quantityMilli),
   );
 
 /** SAT refuses concepts without a value, so free and fully refunded lines are left out. */

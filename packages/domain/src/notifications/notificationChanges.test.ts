@@ -57,15 +57,35 @@ describe('low stock', () => {
   });
 });
 
-test('a rejected item notifies its author', () => {
-  const authorId = store.addMember('cashier');
+describe('a rejected item', () => {
+  const getEventsOf = (recipientId) =>
+    store
+      .getDocuments('notifications')
+      .filter(({ memberId }) => memberId === recipientId)
+      .map(({ event }) => event);
+  const tryVoid = (authorId) =>
+    store.tryItem('saleVoid.create', randomUUID(), { shiftId: null }, { authorId });
 
-  store.tryItem('saleVoid.create', randomUUID(), { shiftId: null }, { authorId });
+  test('notifies its author', () => {
+    const authorId = store.addMember('cashier');
+    tryVoid(authorId);
 
-  expect(store.getDocuments('notifications')).toMatchObject([
-    {
-      memberId: authorId,
-      event: { type: 'itemRejected', itemType: 'saleVoid.create', rejection: 'permission_denied' },
-    },
-  ]);
+    expect(getEventsOf(authorId)).toEqual([
+      { type: 'itemRejected', itemType: 'saleVoid.create', rejection: 'permission_denied' },
+    ]);
+  });
+
+  test('notifies the owner', () => {
+    tryVoid(store.addMember('cashier'));
+
+    expect(getEventsOf(store.ownerId)).toEqual([
+      { type: 'memberItemRejected', itemType: 'saleVoid.create', memberName: 'Beto' },
+    ]);
+  });
+
+  test('of the owner notifies them once', () => {
+    tryVoid(store.ownerId);
+
+    expect(getEventsOf(store.ownerId)).toMatchObject([{ type: 'itemRejected' }]);
+  });
 });

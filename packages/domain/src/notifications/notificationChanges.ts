@@ -2,7 +2,7 @@ import type { ErrorCode } from '../core/errorCodes';
 import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, DocumentWrite, StoreDocument } from '../documents/types';
 import { PROFILE_ID } from '../shapes/account';
-import type { ItemHeader } from '../shapes/item';
+import { getItemType, getOriginalId, type ItemHeader } from '../shapes/item';
 import type { NotificationEvent } from '../shapes/notifications';
 
 function getLowStockEvents(
@@ -48,8 +48,30 @@ function getWriteEvents(write: DocumentWrite, documents: DocumentReader): Notifi
   return [];
 }
 
+/** The author hears of every attempt, and the owner of the first. */
+function getRejectionNotifications(
+  item: ItemHeader,
+  { rejection, ownerId }: { rejection: ErrorCode; ownerId: string },
+  documents: DocumentReader,
+): DocumentChange[] {
+  const itemType = getItemType(item);
+  const memberName = documents.getDocument('members', item.authorId)?.displayName;
+  const authorNotification = createDocument('notifications', item.id, {
+    memberId: item.authorId,
+    event: { type: 'itemRejected', itemType, rejection },
+  });
+  if (!memberName || item.authorId === ownerId) return [authorNotification];
+  return [
+    authorNotification,
+    createDocument('notifications', `${getOriginalId(item)}_owner`, {
+      memberId: ownerId,
+      event: { type: 'memberItemRejected', itemType, memberName },
+    }),
+  ];
+}
+
 /**
- * A rejection notifies the item's author; low stock and received orders notify the owner.
+ * A rejection notifies the item's author and the owner; low stock and received orders notify the owner.
  * `documents` holds the values from before `writes`.
  */
 export function getNotificationChanges(
@@ -57,16 +79,9 @@ export function getNotificationChanges(
   { rejection, writes }: { rejection: ErrorCode | null; writes: DocumentWrite[] },
   documents: DocumentReader,
 ): DocumentChange[] {
-  if (rejection) {
-    const event = {
-      type: 'itemRejected',
-      itemType: `${item.entity}.${item.op}`,
-      rejection,
-    } as const;
-    return [createDocument('notifications', item.id, { memberId: item.authorId, event })];
-  }
   const ownerId = documents.getDocument('profile', PROFILE_ID)?.ownerId;
   if (!ownerId) return [];
+  if (rejection) return getRejectionNotifications(item, { rejection, ownerId }, documents);
   return writes
     .flatMap((write) => getWriteEvents(write, documents))
     .map((event, index) =>

@@ -15,7 +15,8 @@ export function getMessageKey(message: PushMessage): string {
     case 'orderReceived':
       return `orderReceived/${message.purchaseOrderId}`;
     case 'itemRejected':
-      return 'itemRejected';
+    case 'memberItemRejected':
+      return message.type;
     case 'summary':
       return message.eventType;
   }
@@ -26,7 +27,7 @@ export function buildPushMessages(events: readonly NotificationEvent[]): PushMes
   return [...groupBy(events, (event) => event.type)].flatMap(
     ([eventType, group]): PushMessage[] => {
       // Rejections share one key, so a second one already needs the summary.
-      const isRejection = eventType === 'itemRejected';
+      const isRejection = eventType === 'itemRejected' || eventType === 'memberItemRejected';
       const distinctEvents = isRejection
         ? group
         : [...new Map(group.map((event) => [getMessageKey(event), event])).values()];

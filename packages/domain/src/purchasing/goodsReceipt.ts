@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { hasOversizedOrderLine } from './orderLines';
 import { PURCHASING_ACCESS } from './supplierItems';
-import { getCostChanges, newCostSchema } from '../catalog/productItems';
+import { getCostChanges, getRetainedCostChanges, newCostSchema } from '../catalog/productItems';
 import { AppError } from '../core/errors';
 import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { calculateBaseQuantity, positiveAmountSchema } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { includesItem, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
+import { getMissingProductReasons } from '../inventory/missingProducts';
 import { getStockChanges } from '../inventory/stockChanges';
 import type { Item } from '../shapes/item';
 import { orderLinesSchema, type GoodsReceipt } from '../shapes/purchasing';
@@ -38,55 +39,75 @@ const goodsReceiptSchema = z
 
 type GoodsReceiptPayload = z.infer<typeof goodsReceiptSchema>;
 
-/** The receipt's payment as a `cashMovement.create` item. */
-function buildPaymentItem(item: Item<GoodsReceiptPayload>) {
-  if (!item.payload.payment) return undefined;
-  const { movementId, ...payment } = item.payload.payment;
-  const payload = { ...payment, direction: 'out' as const };
-  return { ...item, entity: 'cashMovement', entityId: movementId, payload };
-}
-
 function getPaymentChanges(
   item: Item<GoodsReceiptPayload>,
   documents: DocumentReader,
 ): DocumentChange[] {
-  const paymentItem = buildPaymentItem(item);
-  if (!paymentItem) return [];
+  if (!item.payload.payment) return [];
+  const { movementId, ...payment } = item.payload.payment;
   // The retry of a rejected receipt finds its payment already recorded.
-  const movement = documents.getDocument('cashMovements', paymentItem.entityId);
-  return movement && !includesItem(movement, item)
-    ? []
-    : getCashMovementChanges(paymentItem, documents);
+  const movement = documents.getDocument('cashMovements', movementId);
+  if (movement && !includesItem(movement, item)) return [];
+  const payload = { ...payment, direction: 'out' as const };
+  return getCashMovementChanges({ ...item, entityId: movementId, payload }, documents);
+}
+
+/** Whether the author lacks a permission that the receipt's costs or payment need. */
+function lacksPermission(
+  { authorId, payload: { costs, payment } }: Item<GoodsReceiptPayload>,
+  documents: DocumentReader,
+): boolean {
+  const permissions = documents.getDocument('members', authorId)?.permissions ?? [];
+  return (
+    (Object.keys(costs).length > 0 && !permissions.includes('viewCost')) ||
+    (payment !== null && !permissions.includes('moveCash'))
+  );
 }
 
 /** `entityId` is the order id. With an id that no order has, the goods are received without one. */
 export const goodsReceiptCreate = defineItemType({
   payloadSchema: goodsReceiptSchema,
   access: PURCHASING_ACCESS,
+  recordsMoney: ({ payment }) => payment !== null,
 
-  // The server's rejection says that the payment was kept, but a refusal on the phone saves nothing.
-  getPhoneRejection: ({ entityId, payload }, documents) =>
-    payload.payment && documents.getDocument('purchaseOrders', entityId)?.status === 'received'
+  getPhoneRejection(item, documents) {
+    if (lacksPermission(item, documents)) return new AppError('permission_denied');
+    // The server's rejection says that the payment was kept, but a refusal on the phone saves nothing.
+    const order = documents.getDocument('purchaseOrders', item.entityId);
+    return item.payload.payment && order?.status === 'received'
       ? new AppError('paid_order_already_received')
-      : undefined,
+      : undefined;
+  },
 
   getRejection(item, documents) {
-    const { lines, costs, payment } = item.payload;
-    const permissions = documents.getDocument('members', item.authorId)?.permissions ?? [];
+    const { lines, payment } = item.payload;
     if (documents.getDocument('purchaseOrders', item.entityId)?.status === 'received')
       return payment ? 'order_already_received_payment_kept' : 'order_already_received';
     if (hasOversizedOrderLine(lines)) return 'order_line_too_large';
-    if (Object.keys(costs).length > 0 && !permissions.includes('viewCost'))
-      return 'permission_denied';
-    if (!payment) return undefined;
-    if (!permissions.includes('moveCash')) return 'permission_denied';
-    return getShiftRejection(item, payment.shiftId, documents);
+    if (payment) return getShiftRejection(item, payment.shiftId, documents);
+    return lacksPermission(item, documents) ? 'permission_denied' : undefined;
   },
 
-  getMoneyItem: buildPaymentItem,
+  getRetainedEffects(item, documents) {
+    const { costs, payment } = item.payload;
+    const costChanges = getRetainedCostChanges(item, Object.entries(costs), documents);
+    if (!payment || getShiftRejection(item, payment.shiftId, documents))
+      return { changes: costChanges, reviewReasons: [] };
+    return {
+      changes: [...costChanges, ...getPaymentChanges(item, documents)],
+      reviewReasons: ['rejected_with_cash', ...getShiftReviewReasons(payment.shiftId, documents)],
+    };
+  },
 
-  getReviewReasons: ({ payload: { payment } }, documents) =>
-    payment ? getShiftReviewReasons(payment.shiftId, documents) : [],
+  getReviewReasons(item, documents) {
+    const { lines, payment } = item.payload;
+    const reasons = getMissingProductReasons(
+      lines.map((line) => line.productId),
+      documents,
+    );
+    if (lacksPermission(item, documents)) reasons.push('permission_denied');
+    return payment ? [...reasons, ...getShiftReviewReasons(payment.shiftId, documents)] : reasons;
+  },
 
   getChanges(item, documents) {
     const { supplierId, lines, costs, payment } = item.payload;
@@ -96,8 +117,9 @@ export const goodsReceiptCreate = defineItemType({
       lines,
       paidCents: payment?.amountCents ?? null,
     };
+    // A missing product gets its stock too, because its rejected creation can be applied later.
     const stockLines = lines
-      .filter((line) => documents.getDocument('products', line.productId)?.tracksStock)
+      .filter((line) => documents.getDocument('products', line.productId)?.tracksStock !== false)
       .map((line) => ({ productId: line.productId, deltaMilli: calculateBaseQuantity(line) }));
     return [
       upsertDocument('purchaseOrders', item.entityId, (order) => ({

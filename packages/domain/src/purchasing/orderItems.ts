@@ -55,6 +55,8 @@ export const purchaseOrderDelete = defineItemType({
 export const orderDispatchCreate = defineItemType({
   payloadSchema: z.object({}),
   access: PURCHASING_ACCESS,
+  getRejection: (item, documents) =>
+    documents.getDocument('purchaseOrders', item.entityId) ? undefined : 'not_found',
   getChanges: ({ entityId, createdAtMs }) => [
     updateDocument('purchaseOrders', entityId, ({ status }) =>
       status === 'received' ? undefined : { status: 'sent' as const, sentAtMs: createdAtMs },

@@ -16,6 +16,7 @@ import {
   getBaseUnitCost,
   getPresentations,
   getStockQuantity,
+  GRANTABLE_PERMISSIONS,
   replaceOrderLine,
   suggestOrderLines,
 } from '..';
@@ -146,18 +147,21 @@ describe('receiving', () => {
     expect(calculateExpectedCash(store.getDocument('shifts', shiftId))).toBe(26_000);
   });
 
-  test('rejects a payment from a member who may not move cash', () => {
+  test('flags a payment from a member who may not move cash', () => {
     const { store, buildBoxes, receive } = createFixture();
+    const authorId = store.addMember('stock');
     const payment = {
-      shiftId: store.openShift(),
+      shiftId: store.openShift(0, { authorId }),
       amountCents: 24_000,
       reason: 'Pago',
       movementId: randomUUID(),
     };
 
-    expect(receive([buildBoxes(1)], { payment, authorId: store.addMember('stock') })).toBe(
-      'permission_denied',
-    );
+    expect(receive([buildBoxes(1)], { payment, authorId })).toBeNull();
+    expect(store.getDocuments('reviewFlags').at(-1)).toMatchObject({
+      itemType: 'goodsReceipt.create',
+      reasons: ['permission_denied'],
+    });
   });
 
   test('rejects a cost from a member who may not see costs', () => {
@@ -182,13 +186,15 @@ describe('a receipt that paid 240 from a drawer of 500', () => {
     const { store, product, buildBoxes, receive } = createFixture();
     const lines = [buildBoxes(1)];
     const orderId = addOrder(store, { lines });
-    const shiftId = store.openShift(50_000);
+    const authorId = store.addMember('stock', { permissions: GRANTABLE_PERMISSIONS.stock });
+    const shiftId = store.openShift(50_000, { authorId });
     const payment = { shiftId, amountCents: 24_000, reason: 'Pago', movementId: randomUUID() };
     return {
       store,
       product,
+      authorId,
       receiveElsewhere: () => receive(lines, { orderId }),
-      receiveAndPay: () => receive(lines, { orderId, payment }),
+      receiveAndPay: () => receive(lines, { orderId, payment, authorId }),
       getExpectedCash: () => calculateExpectedCash(store.getDocument('shifts', shiftId)),
     };
   }
@@ -215,18 +221,33 @@ describe('a receipt that paid 240 from a drawer of 500', () => {
     expect(getExpectedCash()).toBe(26_000);
   });
 
-  test('keeps its payment after a downgrade', () => {
-    const { store, receiveAndPay, getExpectedCash } = createPaidReceipt();
+  test('is flagged when the order was already received', () => {
+    const { store, receiveElsewhere, receiveAndPay } = createPaidReceipt();
+    receiveElsewhere();
+    receiveAndPay();
+    expect(store.getDocuments('reviewFlags')).toMatchObject([{ reasons: ['rejected_with_cash'] }]);
+  });
+
+  test('is applied and flagged after a downgrade', () => {
+    const { store, receiveAndPay } = createPaidReceipt();
     store.setDocument('profile', 'current', { plan: 'free' });
-    expect(receiveAndPay()).toBe('plan_required');
+    expect(receiveAndPay()).toBeNull();
+    expect(store.getDocuments('reviewFlags')).toMatchObject([{ reasons: ['plan_required'] }]);
+  });
+
+  test("keeps its payment when its author's new role cannot receive goods", () => {
+    const { store, authorId, receiveAndPay, getExpectedCash } = createPaidReceipt();
+    store.setDocument('members', authorId, { role: 'cashier', permissions: ['sell'] });
+    expect(receiveAndPay()).toBe('permission_denied');
     expect(getExpectedCash()).toBe(26_000);
   });
 
   test('pays once when its retry is applied', () => {
-    const { store, receiveAndPay, getExpectedCash } = createPaidReceipt();
-    store.setDocument('profile', 'current', { plan: 'free' });
+    const { store, authorId, receiveAndPay, getExpectedCash } = createPaidReceipt();
+    const author = store.getDocument('members', authorId);
+    store.setDocument('members', authorId, { role: 'cashier', permissions: ['sell'] });
     receiveAndPay();
-    store.setDocument('profile', 'current', { plan: 'basic' });
+    store.setDocument('members', authorId, author);
     expect(receiveAndPay()).toBeNull();
     expect(getExpectedCash()).toBe(26_000);
   });

@@ -1,4 +1,6 @@
 export * from './callables';
+export * from './itemApproval';
+export * from './itemSummary';
 export * from './itemTypes';
 export * from './itemWrites';
 export * from './retention';

@@ -36,6 +36,7 @@ const GUARDED_TYPES = expandGroups([
       'forcedClose.create',
       'saleReturn.create',
       'invoice.delete',
+      'rejectedItem.delete',
     ],
   ],
   [SELLERS, 'free', ['charge.update']],

@@ -8,11 +8,13 @@ import type { DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { inventoryItemTypes } from '../inventory';
 import { invoiceItemTypes } from '../invoices';
+import { upgradeItem } from '../migrations/upgrade';
 import { purchasingItemTypes } from '../purchasing';
 import { saleItemTypes } from '../sales';
 import { getItemType, type Item, type ItemHeader } from '../shapes/item';
 import { shiftItemTypes } from '../shifts';
 import { storefrontItemTypes } from '../storefront';
+import { teamItemTypes } from '../team';
 import { terminalItemTypes } from '../terminals';
 
 /** Keyed by `<entity>.<op>`. */
@@ -26,6 +28,7 @@ export const ITEM_TYPES = {
   ...saleItemTypes,
   ...shiftItemTypes,
   ...storefrontItemTypes,
+  ...teamItemTypes,
   ...terminalItemTypes,
 };
 
@@ -49,6 +52,18 @@ export function isItemOfType<Type extends ItemType>(
 export function getItemTypeDefinition(item: ItemHeader): ItemTypeDefinition | undefined {
   const definitions: Record<string, ItemTypeDefinition> = ITEM_TYPES;
   return definitions[getItemType(item)];
+}
+
+/** Returns the item in the current format, or undefined when its type is unknown or its payload is malformed. */
+export function parseItem(storedItem: Item): Item | undefined {
+  try {
+    const item = upgradeItem(storedItem);
+    const payload = getItemTypeDefinition(item)?.payloadSchema.safeParse(item.payload);
+    return payload?.success ? { ...item, payload: payload.data } : undefined;
+  } catch {
+    // A migration step throws on a malformed payload.
+    return undefined;
+  }
 }
 
 /** `item.payload` has passed its schema. */

@@ -1,10 +1,17 @@
-import { resolveItem } from './resolveItem';
+import { resolveItem, type ItemFailure } from './resolveItem';
 import type { ErrorCode } from '../core/errorCodes';
 import { applyChange, getSequenceKey, type DocumentChange } from '../documents/changes';
 import { getDocumentPath, type DocumentReader, type DocumentWrite } from '../documents/types';
 import { SCHEMA_VERSION } from '../migrations/upgrade';
 import { getNotificationChanges } from '../notifications/notificationChanges';
 import type { Item } from '../shapes/item';
+
+export type { ItemFailure };
+
+export interface ItemWrites {
+  rejection: ErrorCode | null;
+  writes: DocumentWrite[];
+}
 
 /** A DocumentReader that can also return tombstones, whose version a new write must exceed. */
 export interface ServerDocumentReader extends DocumentReader {
@@ -42,8 +49,9 @@ function buildWrites(
 export function getItemWrites(
   item: Item,
   documents: ServerDocumentReader,
-): { rejection: ErrorCode | null; writes: DocumentWrite[] } {
-  const { rejection, changes } = resolveItem(item, documents);
+  failure?: ItemFailure,
+): ItemWrites {
+  const { rejection, changes } = resolveItem(item, documents, failure);
   const writes = buildWrites(item, changes, documents);
   const notifications = getNotificationChanges(item, { rejection, writes }, documents);
   return { rejection, writes: [...writes, ...buildWrites(item, notifications, documents)] };

@@ -5,7 +5,6 @@ import { saleVoidCreate } from './saleVoid';
 export * from './periods';
 export * from './refunds';
 export * from './saleCreate';
-export * from './saleLines';
 export * from './saleReturn';
 export * from './saleSearch';
 export * from './salesReport';

@@ -1,21 +1,31 @@
 import { z } from 'zod';
 
-import { buildSaleLine, calculateLineSubtotal } from './saleLines';
 import { getSaleReviewReasons } from './saleReview';
-import { addToSalesSummary } from './salesSummary';
+import { addToSalesSummary, getStoreHour } from './salesSummary';
 import { getItemBusinessDate } from '../account/storeTime';
 import { idSchema } from '../core/fieldSchemas';
-import { calculateLineTotal, sumCents, toMilli, ZERO_CENTS, type Cents } from '../core/units';
+import {
+  calculateBaseQuantity,
+  calculateLineTotal,
+  sumCents,
+  toMilli,
+  ZERO_CENTS,
+  ZERO_MILLI,
+  type Cents,
+} from '../core/units';
 import { getCreditChanges } from '../customers/creditChanges';
 import { defineItemType } from '../definitions/itemType';
 import { createDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
-import { sumPaymentsByMethod } from '../payment/paymentTotals';
+import { sumPayments, sumPaymentsByMethod } from '../payment/paymentTotals';
+import { priceCart } from '../pricing/priceCart';
+import { discountSchema } from '../shapes/discount';
 import type { Item } from '../shapes/item';
 import { MAX_PAYMENT_COUNT, salePaymentSchema } from '../shapes/payments';
 import { MAX_SALE_LINE_COUNT, saleLineInputSchema, type SaleLine } from '../shapes/saleLine';
 import type { Sale } from '../shapes/sales';
+import { getRetainedCash } from '../shifts/retainedCash';
 import { getShiftChanges, getShiftRejection, isLateForShift } from '../shifts/shiftTotals';
 import { getChargeAttachments } from '../terminals/chargeAttachment';
 
@@ -24,17 +34,21 @@ const saleInputSchema = z.object({
   shiftId: idSchema,
   customerId: idSchema.nullable(),
   lines: z.array(saleLineInputSchema).min(1).max(MAX_SALE_LINE_COUNT),
+  discount: discountSchema.nullable(),
   payments: z.array(salePaymentSchema).max(MAX_PAYMENT_COUNT),
 });
 export type SaleInput = z.infer<typeof saleInputSchema>;
 
-function calculateLineCost(
-  line: Pick<SaleLine, 'costVersionId' | 'baseQuantityMilli'>,
-  documents: DocumentReader,
-): Cents {
-  const costVersion = line.costVersionId
-    ? documents.getDocument('costVersions', line.costVersionId)
-    : undefined;
+/** The version that the line names. Without it, the product's current cost is the closest known. */
+function findCostVersion({ costVersionId, productId }: SaleLine, documents: DocumentReader) {
+  const namedVersion = costVersionId && documents.getDocument('costVersions', costVersionId);
+  if (namedVersion) return namedVersion;
+  const currentId = productId && documents.getDocument('products', productId)?.costVersionId;
+  return currentId ? documents.getDocument('costVersions', currentId) : undefined;
+}
+
+function calculateLineCost(line: SaleLine, documents: DocumentReader): Cents {
+  const costVersion = findCostVersion(line, documents);
   return costVersion
     ? calculateLineTotal({
         unitPriceCents: costVersion.costCents,
@@ -43,49 +57,64 @@ function calculateLineCost(
     : ZERO_CENTS;
 }
 
-function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale {
-  const lines = item.payload.lines.map(buildSaleLine);
+function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale & { hour: string } {
+  const { receiptNumber, shiftId, customerId, payments } = item.payload;
+  const { lines, subtotalCents, totalCents } = priceCart(item.payload);
   return {
-    ...item.payload,
-    lines,
+    receiptNumber,
+    shiftId,
+    customerId,
+    payments,
+    lines: lines.map(({ discount, ...line }) => ({
+      ...line,
+      baseQuantityMilli: calculateBaseQuantity(line),
+      returnedMilli: ZERO_MILLI,
+      refundedCents: ZERO_CENTS,
+    })),
     businessDate: getItemBusinessDate(item, documents),
+    hour: getStoreHour(item.createdAtMs, documents),
     memberId: item.authorId,
-    subtotalCents: sumCents(lines.map(calculateLineSubtotal)),
-    totalCents: sumCents(lines.map((line) => line.totalCents)),
+    subtotalCents,
+    totalCents,
     refundedCents: ZERO_CENTS,
     refunds: {},
     status: 'completed',
     voidRefunds: null,
     invoiceId: null,
-    isLate: isLateForShift(item, item.payload.shiftId, documents),
+    isLate: isLateForShift(item, shiftId, documents),
   };
 }
 
 export const saleCreate = defineItemType({
   payloadSchema: saleInputSchema,
   access: { permission: 'sell' },
-  recordsMoney: true,
+  recordsMoney: () => true,
   takesReceiptNumber: true,
   isDeferredAtLaunch: ({ payments }) =>
     payments.every(({ method, chargeId }) => method !== 'credit' && !chargeId),
 
   getRejection(item, documents) {
-    const { shiftId, customerId, lines, payments } = item.payload;
-    const lineTotals = lines.map((line) => buildSaleLine(line).totalCents);
+    const { shiftId, customerId, payments } = item.payload;
     if (documents.getDocument('sales', item.entityId)) return 'duplicate_id';
-    if (lineTotals.some((totalCents) => totalCents < 0)) return 'discount_over_total';
-    if (sumCents(payments.map((payment) => payment.amountCents)) !== sumCents(lineTotals))
-      return 'payments_mismatch';
+    if (sumPayments(payments) !== priceCart(item.payload).totalCents) return 'payments_mismatch';
     if (!customerId && payments.some((payment) => payment.method === 'credit'))
       return 'customer_required';
     return getShiftRejection(item, shiftId, documents);
+  },
+
+  getRetainedEffects(item, documents) {
+    const { shiftId, payments } = item.payload;
+    if (documents.getDocument('sales', item.entityId)) return undefined;
+    if (getShiftRejection(item, shiftId, documents)) return undefined;
+    const cashCents = sumPaymentsByMethod(payments).cash ?? 0;
+    return getRetainedCash(item, { shiftId, cashCents }, documents);
   },
 
   getReviewReasons: getSaleReviewReasons,
 
   getChanges(item, documents) {
     const sale = buildSale(item, documents);
-    const { businessDate, memberId, customerId, lines, receiptNumber } = sale;
+    const { customerId, lines, receiptNumber } = sale;
     const lineCostsCents = lines.map((line) => calculateLineCost(line, documents));
     const costCents = sumCents(lineCostsCents);
     const revenue = sumPaymentsByMethod(sale.payments);
@@ -95,11 +124,7 @@ export const saleCreate = defineItemType({
     return [
       createDocument('sales', item.entityId, sale),
       createDocument('saleCosts', item.entityId, { lineCostsCents }),
-      addToSalesSummary(
-        { businessDate, memberId, createdAtMs: item.createdAtMs },
-        { saleCount: 1, costCents, revenue, lines },
-        documents,
-      ),
+      addToSalesSummary(sale, { saleCount: 1, costCents, revenue, lines }),
       ...getStockChanges(item, { reason: 'sale', lines: stockLines, note: receiptNumber }),
       ...getShiftChanges(
         item,

@@ -106,9 +106,9 @@ describe('return', () => {
     expect(tryReturn(buildReturnPayload(sale))).toBe('sale_already_voided');
   });
 
-  test('is rejected without the permission', () => {
+  test("is rejected when it names another member's shift", () => {
     expect(tryReturn(buildReturnPayload(addSale()), { authorId: store.addMember('cashier') })).toBe(
-      'permission_denied',
+      'shift_of_other_member',
     );
   });
 

@@ -17,10 +17,12 @@ import {
 } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { includesItem, updateDocument } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
 import { addCentsByMethod, listCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
 import { paymentMethodSchema } from '../shapes/payments';
 import { MAX_SALE_LINE_COUNT, type SaleLine } from '../shapes/saleLine';
 import type { ReturnLine, Sale } from '../shapes/sales';
+import { getRetainedCash } from '../shifts/retainedCash';
 import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
 
 const returnLineSchema = z.object({
@@ -76,20 +78,20 @@ function getAmountRejection(sale: Sale, { lines, refunds }: ReturnInput) {
     : undefined;
 }
 
+/** A sale's id is reserved for the record of its void. */
+const isIdUsed = (id: string, documents: DocumentReader) =>
+  Boolean(documents.getDocument('saleReturns', id) ?? documents.getDocument('sales', id));
+
 /** Build the payload with `buildReturnLines` and `allocateRefund`. */
 export const saleReturnCreate = defineItemType({
   payloadSchema: returnInputSchema,
   access: { permission: 'processReturns' },
+  recordsMoney: () => true,
 
   getRejection(item, documents) {
     const { saleId, shiftId, refunds } = item.payload;
     const sale = documents.getDocument('sales', saleId);
-    // A sale's id is reserved for the record of its void.
-    if (
-      documents.getDocument('saleReturns', item.entityId) ||
-      documents.getDocument('sales', item.entityId)
-    )
-      return 'duplicate_id';
+    if (isIdUsed(item.entityId, documents)) return 'duplicate_id';
     if (!sale) return 'not_found';
     if (sale.status === 'voided') return 'sale_already_voided';
     if (!shiftId && refunds.cash) return 'shift_required';
@@ -97,6 +99,13 @@ export const saleReturnCreate = defineItemType({
       getAmountRejection(sale, item.payload) ??
       (shiftId ? getShiftRejection(item, shiftId, documents) : undefined)
     );
+  },
+
+  getRetainedEffects(item, documents) {
+    const { shiftId, refunds } = item.payload;
+    if (!shiftId || getShiftRejection(item, shiftId, documents)) return undefined;
+    if (isIdUsed(item.entityId, documents)) return undefined;
+    return getRetainedCash(item, { shiftId, cashCents: -(refunds.cash ?? 0) }, documents);
   },
 
   getReviewReasons: ({ payload: { shiftId } }, documents) =>

@@ -1,5 +1,5 @@
-import { addToSalesSummary } from './salesSummary';
-import { scaleInteger, sumCents, toCents, toMilli } from '../core/units';
+import { addToSalesSummary, getSaleSummaryKey } from './salesSummary';
+import { scaleInteger, sumCents, toCents, toMilli, type Cents } from '../core/units';
 import { getCreditChanges } from '../customers/creditChanges';
 import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
@@ -9,7 +9,13 @@ import type { ItemHeader } from '../shapes/item';
 import type { ReturnLine, SaleReturn } from '../shapes/sales';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
 
-type Reversal = Pick<SaleReturn, 'type' | 'shiftId' | 'lines' | 'refunds' | 'exchangeSaleId'>;
+interface Reversal extends Pick<
+  SaleReturn,
+  'type' | 'shiftId' | 'lines' | 'refunds' | 'exchangeSaleId'
+> {
+  /** The cash in `refunds` less the cash that was handed over. */
+  unmatchedCashCents?: Cents;
+}
 
 /** Shares are differences of running totals, so all of a line's returns add up to its quantity and cost. */
 function resolveLines(
@@ -41,7 +47,7 @@ function resolveLines(
 export function getReversalChanges(
   item: ItemHeader,
   sale: StoreDocument<'sales'>,
-  reversal: Reversal,
+  { unmatchedCashCents, ...reversal }: Reversal,
   documents: DocumentReader,
 ): DocumentChange[] {
   const { id: saleId, customerId, receiptNumber } = sale;
@@ -70,9 +76,16 @@ export function getReversalChanges(
       memberId: item.authorId,
       isLate: shiftId !== null && isLateForShift(item, shiftId, documents),
     }),
-    addToSalesSummary(sale, { saleCount, costCents, revenue, lines: summaryLines }, documents),
+    addToSalesSummary(getSaleSummaryKey(sale, documents), {
+      saleCount,
+      costCents,
+      revenue,
+      lines: summaryLines,
+    }),
     ...getStockChanges(item, { reason: type, lines: stockLines, note: receiptNumber }),
-    ...(shiftId ? getShiftChanges(item, shiftId, { ...shiftDelta, costCents }, documents) : []),
+    ...(shiftId
+      ? getShiftChanges(item, shiftId, { ...shiftDelta, costCents, unmatchedCashCents }, documents)
+      : []),
     ...(customerId && revenue.credit
       ? getCreditChanges(item, {
           type,

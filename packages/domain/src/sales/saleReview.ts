@@ -5,6 +5,7 @@ import { getAvailableCredit } from '../customers/creditChanges';
 import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader } from '../documents/types';
 import { sumPaymentsByMethod } from '../payment/paymentTotals';
+import { priceCart, sumDiscounts } from '../pricing/priceCart';
 import { PROFILE_ID, type ReviewReason } from '../shapes/account';
 import type { Item } from '../shapes/item';
 import type { SaleLineInput } from '../shapes/saleLine';
@@ -81,7 +82,7 @@ export function getSaleReviewReasons(
   const mayDiscount = documents
     .getDocument('members', authorId)
     ?.permissions.includes('applyDiscounts');
-  if (!mayDiscount && sale.lines.some((line) => line.discountCents > 0))
+  if (!mayDiscount && sumDiscounts(priceCart(sale).lines) > 0)
     reasons.push('discount_not_permitted');
   if (hasUnmatchedCharge(sale.payments, documents)) reasons.push('terminal_charge_mismatch');
   return reasons;

@@ -1,12 +1,12 @@
 import { getStoreTimezone } from '../account/storeTime';
-import { getLocalDateTime } from '../core/time';
+import { getLocalDateTime, HOUR_MS } from '../core/time';
 import { sumCents, sumMilli, type Cents } from '../core/units';
 import { upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { addCentsByMethod } from '../payment/paymentTotals';
 import type { CentsByMethod } from '../shapes/payments';
 import type { SaleLine } from '../shapes/saleLine';
-import type { ProductSalesTotals } from '../shapes/sales';
+import type { ProductSalesTotals, SalesSummary } from '../shapes/sales';
 
 /** Positive for a sale, negative for a void or a return. */
 interface SalesSummaryDelta {
@@ -31,16 +31,57 @@ function addProductTotals(
   return sums;
 }
 
-/** Adds `delta` under the day, hour and member of `sale`. */
-export function addToSalesSummary(
-  sale: Pick<StoreDocument<'sales'>, 'businessDate' | 'memberId' | 'createdAtMs'>,
-  { saleCount, costCents, revenue, lines }: SalesSummaryDelta,
+type SummaryKey = Pick<SalesSummary, 'businessDate' | 'memberId' | 'hour'>;
+
+const getSummaryId = ({ businessDate, memberId, hour }: SummaryKey) =>
+  `${businessDate}_${memberId}_${hour}`;
+
+export const getStoreHour = (timestampMs: number, documents: DocumentReader) =>
+  getLocalDateTime({ timestampMs, timezone: getStoreTimezone(documents) }).slice(11, 13);
+
+const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0'));
+
+/**
+ * A sale from format 1 has no hour, and the timezone can have changed since. Its summary has counted the
+ * sale's sequence, and is dated by its first sale, so it is the one created nearest to the sale's UTC hour.
+ */
+function findSummaryHour(sale: StoreDocument<'sales'>, documents: DocumentReader) {
+  // Unlike the sale, its cost document is written by the sale's item alone.
+  const saleSequences = documents.getDocument('saleCosts', sale.id)?.appliedSequences ?? {};
+  const includesSale = ({ appliedSequences = {} }: StoreDocument) =>
+    Object.entries(saleSequences).every(
+      ([key, sequence]) => (appliedSequences[key] ?? 0) >= sequence,
+    );
+  const getHourDistance = ({ createdAtMs }: StoreDocument) =>
+    Math.abs(Math.floor(createdAtMs / HOUR_MS) - Math.floor(sale.createdAtMs / HOUR_MS));
+
+  const [summary] = HOURS.flatMap(
+    (hour) => documents.getDocument('salesSummaries', getSummaryId({ ...sale, hour })) ?? [],
+  )
+    .filter(includesSale)
+    .sort(
+      (first, second) =>
+        getHourDistance(first) - getHourDistance(second) || first.createdAtMs - second.createdAtMs,
+    );
+  return summary?.hour;
+}
+
+/** The summary that counted `sale`. */
+export function getSaleSummaryKey(
+  sale: StoreDocument<'sales'>,
   documents: DocumentReader,
+): SummaryKey {
+  const hour =
+    sale.hour ?? findSummaryHour(sale, documents) ?? getStoreHour(sale.createdAtMs, documents);
+  return { businessDate: sale.businessDate, memberId: sale.memberId, hour };
+}
+
+export function addToSalesSummary(
+  key: SummaryKey,
+  { saleCount, costCents, revenue, lines }: SalesSummaryDelta,
 ): DocumentChange {
-  const { businessDate, memberId, createdAtMs } = sale;
-  const timezone = getStoreTimezone(documents);
-  const hour = getLocalDateTime({ timestampMs: createdAtMs, timezone }).slice(11, 13);
-  return upsertDocument('salesSummaries', `${businessDate}_${memberId}_${hour}`, (summary) => ({
+  const { businessDate, memberId, hour } = key;
+  return upsertDocument('salesSummaries', getSummaryId(key), (summary) => ({
     businessDate,
     hour,
     memberId,

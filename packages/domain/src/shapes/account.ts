@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { ItemSummary } from './item';
 import type { Permission, Role } from '../access/permissions';
 import type { Plan } from '../access/plans';
 import type { AccessDenial } from '../core/errorCodes';
@@ -80,6 +81,9 @@ export interface Phone {
 export type ReviewReason =
   | AccessDenial
   | 'time_corrected'
+  | 'rejected_with_cash'
+  | 'void_cash_mismatch'
+  | 'expected_cash_mismatch'
   | 'over_credit_limit'
   | 'payment_over_balance'
   | 'missing_customer'
@@ -91,12 +95,13 @@ export type ReviewReason =
   | 'discount_not_permitted'
   | 'terminal_charge_mismatch';
 
-/** Keyed by outbox item id. */
+/** Keyed by outbox item id. The flag of a rejected item is keyed by `getOriginalId`. */
 export interface ReviewFlag {
   itemType: string;
   entityId: string;
   memberId: string;
   reasons: ReviewReason[];
+  summary: ItemSummary;
   isResolved: boolean;
 }
 

@@ -3,6 +3,7 @@ export * from './billing';
 export * from './catalog';
 export * from './count';
 export * from './customers';
+export * from './discount';
 export * from './floorPlan';
 export * from './inventory';
 export * from './invoices';

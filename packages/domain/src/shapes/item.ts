@@ -17,7 +17,10 @@ const itemHeaderSchema = z.object({
   /** In the retry of a rejected item, the id of its first attempt. */
   originalId: idSchema.optional(),
 });
-export type ItemHeader = z.infer<typeof itemHeaderSchema>;
+export interface ItemHeader extends z.infer<typeof itemHeaderSchema> {
+  /** Set by the server, when it applies a rejected item at the owner's request. */
+  approvedAtMs?: number;
+}
 
 export const getItemType = (item: Pick<ItemHeader, 'entity' | 'op'>) => `${item.entity}.${item.op}`;
 
@@ -39,3 +42,15 @@ export const outboxItemSchema = itemSchema.extend({
   isRejected: z.boolean(),
 });
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
+
+/** What an item was about, for the lists that show it. A field is absent when it is unknown or does not apply. */
+export interface ItemSummary {
+  receiptNumber?: string;
+  /** The product, customer or other subject. With several, the first. */
+  name?: string;
+  /** How many subjects follow `name`. */
+  otherNameCount?: number;
+  amountCents?: number;
+  saleId?: string;
+  shiftId?: string;
+}

@@ -11,6 +11,8 @@ export type NotificationEvent =
       quantityMilli: Milli;
     }
   | { type: 'itemRejected'; itemType: string; rejection: ErrorCode }
+  /** Tells the owner of another member's rejected item. */
+  | { type: 'memberItemRejected'; itemType: string; memberName: string }
   | { type: 'orderReceived'; purchaseOrderId: string; supplierName: string | null };
 
 export interface Notification {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { discountSchema, type AppliedDiscount } from './discount';
 import {
   baseUnitSchema,
   iepsBasisPointsSchema,
@@ -8,7 +9,6 @@ import {
 } from './product';
 import { idSchema, nameSchema } from '../core/fieldSchemas';
 import {
-  amountSchema,
   positiveAmountSchema,
   positiveQuantitySchema,
   priceSchema,
@@ -33,8 +33,7 @@ export const saleLineInputSchema = z.object({
   unitPriceCents: priceSchema,
   /** Set when the line is sold by amount ("20 pesos of ham"). It replaces price × quantity. */
   fixedAmountCents: positiveAmountSchema.nullable(),
-  /** The line's own discount plus its share of the sale's. */
-  discountCents: amountSchema,
+  discount: discountSchema.nullable(),
   taxRate: taxRateSchema,
   iepsBasisPoints: iepsBasisPointsSchema,
   costVersionId: idSchema.nullable(),
@@ -42,10 +41,18 @@ export const saleLineInputSchema = z.object({
 });
 export type SaleLineInput = z.infer<typeof saleLineInputSchema>;
 
-export interface SaleLine extends SaleLineInput {
-  baseQuantityMilli: Milli;
-  /** After the discount, including tax. */
+/** What `priceCart` makes of a line. */
+export interface LinePrice {
+  /** Before discounts. */
+  subtotalCents: Cents;
+  /** In the order of their application. */
+  discounts: AppliedDiscount[];
+  /** After discounts, including tax. */
   totalCents: Cents;
+}
+
+export interface SaleLine extends Omit<SaleLineInput, 'discount'>, LinePrice {
+  baseQuantityMilli: Milli;
   /** How much of `quantityMilli` has been returned. */
   returnedMilli: Milli;
   /** How much of `totalCents` returns have paid back. */

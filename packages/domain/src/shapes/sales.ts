@@ -5,6 +5,8 @@ import type { Cents, Milli } from '../core/units';
 export interface Sale {
   receiptNumber: string;
   businessDate: string;
+  /** The hour of the sale's summary. Null in a sale from format 1. */
+  hour: string | null;
   shiftId: string;
   memberId: string;
   customerId: string | null;

@@ -9,6 +9,11 @@ export interface ShiftTotals {
   refunds: CentsByMethod;
   cashInCents: Cents;
   cashOutCents: Cents;
+  /**
+   * By `getOriginalId`: the cash that an item moved and that the other totals lack, because the server rejected
+   * the item or applied it with another amount. Negative when it left the drawer.
+   */
+  unmatchedCash?: Record<string, Cents>;
 }
 
 export interface ShiftClose {
@@ -16,19 +21,23 @@ export interface ShiftClose {
   countedCashCents: Cents;
   expectedCashCents: Cents;
   differenceCents: Cents;
+  /** The expected cash that the closing phone showed. Null in a close from format 1. */
+  displayedCashCents: Cents | null;
   /** The owner, when they closed the shift in place of its own member and phone. */
   forcedByMemberId?: string;
 }
 
-/** One member's register on one phone. Its totals and `close` never change after `close` is set. */
+/** One member's register on one phone. Once `close` is set, only a missing opening can change its figures. */
 export interface Shift {
   memberId: string;
   phoneId: string;
   openingCashCents: Cents;
+  /** The shift's money arrived without its opening, so `openingCashCents` is 0 until that is applied. */
+  isOpeningMissing?: true;
   totals: ShiftTotals;
   close: ShiftClose | null;
   /** The count from the shift's own phone, when it arrived after a forced close. */
-  lateClose?: Pick<ShiftClose, 'closedAtMs' | 'countedCashCents'>;
+  lateClose?: Pick<ShiftClose, 'closedAtMs' | 'countedCashCents' | 'displayedCashCents'>;
 }
 
 /** Keyed by shift id: the cost of the goods sold, net of voids and returns. */

@@ -52,7 +52,7 @@ test('a forced close of an unknown shift is rejected', () => {
   );
 });
 
-test("a member's own close keeps the released format and raises no flag", () => {
+test("a member's own close is not marked as forced and raises no flag", () => {
   tryOwnClose(70_000, { ...cashier, createdAtMs: 5 });
 
   expect(getShift().close).toStrictEqual({
@@ -60,6 +60,7 @@ test("a member's own close keeps the released format and raises no flag", () => 
     countedCashCents: 70_000,
     expectedCashCents: 70_000,
     differenceCents: 0,
+    displayedCashCents: null,
   });
   expect(store.getDocuments('reviewFlags')).toEqual([]);
 });

@@ -1,23 +1,42 @@
 import { z } from 'zod';
 
 import { calculateExpectedCash, getShiftRejection, getShiftReviewReasons } from './shiftTotals';
-import { amountSchema, toCents } from '../core/units';
+import { amountSchema, toCents, type Cents } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
 import type { Item } from '../shapes/item';
 import type { Shift, ShiftClose } from '../shapes/shifts';
 
-const closeInputSchema = z.object({ countedCashCents: amountSchema });
+const closeInputSchema = z.object({
+  countedCashCents: amountSchema,
+  /** The expected cash that the phone showed. Null in an item from format 1. */
+  displayedCashCents: z.int().transform(toCents).nullable().default(null),
+});
+type CloseItem = Item<z.infer<typeof closeInputSchema>>;
 
-function buildClose(shift: Shift, item: Item<z.infer<typeof closeInputSchema>>): ShiftClose {
-  const { countedCashCents } = item.payload;
+export function compareCashCount(shift: Shift, countedCashCents: Cents) {
   const expectedCashCents = calculateExpectedCash(shift);
-  return {
-    closedAtMs: item.createdAtMs,
-    countedCashCents,
-    expectedCashCents,
-    differenceCents: toCents(countedCashCents - expectedCashCents),
-  };
+  return { expectedCashCents, differenceCents: toCents(countedCashCents - expectedCashCents) };
+}
+
+const buildCount = ({ createdAtMs, payload }: CloseItem) => ({
+  closedAtMs: createdAtMs,
+  ...payload,
+});
+
+const buildClose = (shift: Shift, item: CloseItem): ShiftClose => ({
+  ...buildCount(item),
+  ...compareCashCount(shift, item.payload.countedCashCents),
+});
+
+function getCloseReviewReasons({ entityId, payload }: CloseItem, documents: DocumentReader) {
+  const reasons = getShiftReviewReasons(entityId, documents);
+  const shift = documents.getDocument('shifts', entityId);
+  const { displayedCashCents } = payload;
+  if (shift && displayedCashCents !== null && displayedCashCents !== calculateExpectedCash(shift))
+    reasons.push('expected_cash_mismatch');
+  return reasons;
 }
 
 const acceptsLateClose = (shift: Shift) =>
@@ -29,21 +48,18 @@ const acceptsLateClose = (shift: Shift) =>
 export const shiftCloseCreate = defineItemType({
   payloadSchema: closeInputSchema,
   access: { permission: 'sell' },
-  recordsMoney: true,
+  recordsMoney: () => true,
   getRejection(item, documents) {
     const shift = documents.getDocument('shifts', item.entityId);
     if (!shift) return 'not_found';
     if (shift.close && !acceptsLateClose(shift)) return 'shift_already_closed';
     return getShiftRejection(item, item.entityId, documents);
   },
-  getReviewReasons: (item, documents) => getShiftReviewReasons(item.entityId, documents),
+  getReviewReasons: getCloseReviewReasons,
   getChanges: (item) => [
     updateDocument('shifts', item.entityId, (shift) => {
       if (!shift.close) return { close: buildClose(shift, item) };
-      const { countedCashCents } = item.payload;
-      return acceptsLateClose(shift)
-        ? { lateClose: { closedAtMs: item.createdAtMs, countedCashCents } }
-        : undefined;
+      return acceptsLateClose(shift) ? { lateClose: buildCount(item) } : undefined;
     }),
   ],
 });
@@ -57,6 +73,7 @@ export const forcedCloseCreate = defineItemType({
     if (!shift) return 'not_found';
     return shift.close ? 'shift_already_closed' : undefined;
   },
+  getReviewReasons: getCloseReviewReasons,
   getChanges: (item) => [
     updateDocument('shifts', item.entityId, (shift) =>
       shift.close

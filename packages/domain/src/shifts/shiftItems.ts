@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
+import { getRetainedCash } from './retainedCash';
+import { compareCashCount } from './shiftClose';
 import {
-  EMPTY_SHIFT_TOTALS,
+  buildShift,
   getShiftChanges,
   getShiftRejection,
   getShiftReviewReasons,
@@ -10,23 +12,35 @@ import {
 import { idSchema, moneyTextSchema, nameSchema } from '../core/fieldSchemas';
 import { amountSchema, positiveAmountSchema } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
-import { createDocument, type DocumentChange } from '../documents/changes';
+import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { Item } from '../shapes/item';
+import type { Shift } from '../shapes/shifts';
+
+/** Puts `opening` under the money and the count that arrived before it. */
+function addMissingOpening({ totals, close, lateClose }: Shift, opening: Shift): Shift {
+  const shift = { ...opening, totals, ...(lateClose && { lateClose }) };
+  return {
+    ...shift,
+    close: close && { ...close, ...compareCashCount(shift, close.countedCashCents) },
+  };
+}
 
 export const shiftCreate = defineItemType({
   payloadSchema: z.object({ openingCashCents: amountSchema }),
   access: { permission: 'sell' },
-  recordsMoney: true,
-  getRejection: (item, documents) =>
-    documents.getDocument('shifts', item.entityId) ? 'duplicate_id' : undefined,
+  recordsMoney: () => true,
+  getRejection(item, documents) {
+    const shift = documents.getDocument('shifts', item.entityId);
+    return shift && !shift.isOpeningMissing
+      ? 'duplicate_id'
+      : getShiftRejection(item, item.entityId, documents);
+  },
   getChanges: (item) => [
-    createDocument('shifts', item.entityId, {
-      memberId: item.authorId,
-      phoneId: item.phoneId,
-      openingCashCents: item.payload.openingCashCents,
-      totals: EMPTY_SHIFT_TOTALS,
-      close: null,
+    upsertDocument('shifts', item.entityId, (shift) => {
+      const opening = buildShift(item, item.payload.openingCashCents);
+      if (!shift) return opening;
+      return shift.isOpeningMissing ? addMissingOpening(shift, opening) : undefined;
     }),
   ],
 });
@@ -37,6 +51,7 @@ const cashMovementSchema = z.object({
   amountCents: positiveAmountSchema,
   reason: nameSchema,
 });
+type CashMovementItem = Item<z.infer<typeof cashMovementSchema>>;
 
 export const cashMovementFormSchema = z.object({
   amountCents: moneyTextSchema.refine((cents) => cents > 0, 'cash_amount_required'),
@@ -45,7 +60,7 @@ export const cashMovementFormSchema = z.object({
 
 /** Records a cash movement under the item's `entityId` and adds it to its shift. */
 export function getCashMovementChanges(
-  item: Item<z.infer<typeof cashMovementSchema>>,
+  item: CashMovementItem,
   documents: DocumentReader,
 ): DocumentChange[] {
   const { shiftId, direction, amountCents } = item.payload;
@@ -65,14 +80,23 @@ export function getCashMovementChanges(
   ];
 }
 
+function getCashMovementRejection(item: CashMovementItem, documents: DocumentReader) {
+  return documents.getDocument('cashMovements', item.entityId)
+    ? 'duplicate_id'
+    : getShiftRejection(item, item.payload.shiftId, documents);
+}
+
 export const cashMovementCreate = defineItemType({
   payloadSchema: cashMovementSchema,
   access: { permission: 'moveCash' },
-  recordsMoney: true,
-  getRejection: (item, documents) =>
-    documents.getDocument('cashMovements', item.entityId)
-      ? 'duplicate_id'
-      : getShiftRejection(item, item.payload.shiftId, documents),
+  recordsMoney: () => true,
+  getRejection: getCashMovementRejection,
+  getRetainedEffects(item, documents) {
+    if (getCashMovementRejection(item, documents)) return undefined;
+    const { shiftId, direction, amountCents } = item.payload;
+    const cashCents = direction === 'in' ? amountCents : -amountCents;
+    return getRetainedCash(item, { shiftId, cashCents }, documents);
+  },
   getReviewReasons: (item, documents) => getShiftReviewReasons(item.payload.shiftId, documents),
   getChanges: getCashMovementChanges,
 });

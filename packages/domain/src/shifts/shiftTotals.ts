@@ -1,14 +1,9 @@
 import { sumCents, ZERO_CENTS, type Cents } from '../core/units';
-import {
-  includesItem,
-  updateDocument,
-  upsertDocument,
-  type DocumentChange,
-} from '../documents/changes';
+import { includesItem, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { addCentsByMethod } from '../payment/paymentTotals';
 import type { ReviewReason } from '../shapes/account';
-import type { ItemHeader } from '../shapes/item';
+import { getOriginalId, type ItemHeader } from '../shapes/item';
 import type { Shift, ShiftTotals } from '../shapes/shifts';
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
@@ -20,7 +15,12 @@ export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   cashOutCents: ZERO_CENTS,
 };
 
+/** An entry of `delta.unmatchedCash` replaces the one with its key, so that a retry never adds its cash twice. */
 export function addShiftTotals(totals: ShiftTotals, delta: Partial<ShiftTotals>): ShiftTotals {
+  const unmatchedEntries = Object.entries({
+    ...totals.unmatchedCash,
+    ...delta.unmatchedCash,
+  }).filter(([, cashCents]) => cashCents !== 0);
   return {
     saleCount: totals.saleCount + (delta.saleCount ?? 0),
     sales: addCentsByMethod(totals.sales, delta.sales ?? {}),
@@ -28,6 +28,7 @@ export function addShiftTotals(totals: ShiftTotals, delta: Partial<ShiftTotals>)
     refunds: addCentsByMethod(totals.refunds, delta.refunds ?? {}),
     cashInCents: sumCents([totals.cashInCents, delta.cashInCents ?? 0]),
     cashOutCents: sumCents([totals.cashOutCents, delta.cashOutCents ?? 0]),
+    ...(unmatchedEntries.length > 0 && { unmatchedCash: Object.fromEntries(unmatchedEntries) }),
   };
 }
 
@@ -43,6 +44,7 @@ export function getExpectedCashParts({
     cashIn: totals.cashInCents,
     cashOut: 0 - totals.cashOutCents,
     refunds: 0 - (totals.refunds.cash ?? 0),
+    unmatched: sumCents(Object.values(totals.unmatchedCash ?? {})),
   };
 }
 
@@ -50,28 +52,49 @@ export function calculateExpectedCash(shift: Pick<Shift, 'openingCashCents' | 't
   return sumCents(Object.values(getExpectedCashParts(shift)));
 }
 
-/** Whether the shift closed before `item` reached it. */
+function isClosedWithoutItem(item: ItemHeader, shiftId: string, documents: DocumentReader) {
+  const shift = documents.getDocument('shifts', shiftId);
+  return Boolean(shift?.close) && !includesItem(shift, item);
+}
+
+/** Whether the shift closed without the money of `item` or of its rejected attempt. */
 export function isLateForShift(
   item: ItemHeader,
   shiftId: string,
   documents: DocumentReader,
 ): boolean {
-  const shift = documents.getDocument('shifts', shiftId);
-  return Boolean(shift?.close) && !includesItem(shift, item);
+  const unmatchedCash = documents.getDocument('shifts', shiftId)?.totals.unmatchedCash;
+  return isClosedWithoutItem(item, shiftId, documents) && !unmatchedCash?.[getOriginalId(item)];
 }
 
-/** Adds `delta` to an open shift. A closed shift stays as it is. */
+export const buildShift = (item: ItemHeader, openingCashCents: Cents): Shift => ({
+  memberId: item.authorId,
+  phoneId: item.phoneId,
+  openingCashCents,
+  totals: EMPTY_SHIFT_TOTALS,
+  close: null,
+});
+
+interface ShiftDelta extends Partial<Omit<ShiftTotals, 'unmatchedCash'>> {
+  costCents?: Cents;
+  /** Replaces the item's entry in `unmatchedCash`. The default removes it. */
+  unmatchedCashCents?: Cents;
+}
+
+/** Adds `delta` to an open shift, or starts one whose opening has not been applied. A closed shift stays as it is. */
 export function getShiftChanges(
   item: ItemHeader,
   shiftId: string,
-  delta: Partial<ShiftTotals> & { costCents?: Cents },
+  { costCents, unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta,
   documents: DocumentReader,
 ): DocumentChange[] {
-  if (isLateForShift(item, shiftId, documents)) return [];
-  const totalsChange = updateDocument('shifts', shiftId, (shift) =>
-    shift.close ? undefined : { totals: addShiftTotals(shift.totals, delta) },
-  );
-  const { costCents } = delta;
+  if (isClosedWithoutItem(item, shiftId, documents)) return [];
+  const totalsChange = upsertDocument('shifts', shiftId, (current) => {
+    const shift: Shift = current ?? { ...buildShift(item, ZERO_CENTS), isOpeningMissing: true };
+    if (shift.close) return undefined;
+    const unmatchedCash = { [getOriginalId(item)]: unmatchedCashCents };
+    return { ...shift, totals: addShiftTotals(shift.totals, { ...delta, unmatchedCash }) };
+  });
   if (!costCents) return [totalsChange];
   return [
     totalsChange,
@@ -88,6 +111,6 @@ export function getShiftRejection(item: ItemHeader, shiftId: string, documents: 
 
 export function getShiftReviewReasons(shiftId: string, documents: DocumentReader): ReviewReason[] {
   const shift = documents.getDocument('shifts', shiftId);
-  if (!shift) return ['missing_shift'];
-  return shift.close ? ['shift_closed'] : [];
+  if (shift?.close) return ['shift_closed'];
+  return !shift || shift.isOpeningMissing ? ['missing_shift'] : [];
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idSchema } from '../core/fieldSchemas';
 import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
+import { getMissingProductReasons } from '../inventory/missingProducts';
 
 export const MAX_PUBLICATION_PRODUCT_COUNT = 400;
 
@@ -13,6 +14,8 @@ export const publicationUpdate = defineItemType({
     isPublished: z.boolean(),
   }),
   access: { permission: 'editCatalog' },
+  getReviewReasons: ({ payload }, documents) =>
+    getMissingProductReasons(payload.productIds, documents),
   getChanges: ({ payload: { productIds, isPublished } }) =>
     productIds.map((productId) => updateDocument('products', productId, () => ({ isPublished }))),
 });

@@ -62,6 +62,12 @@ export const teamCallables = {
     input: z.object({ memberId: memberIdSchema }),
     output: z.object({}),
   },
+  /** Applies a rejected item in its author's name, with the owner's permissions. */
+  applyRejectedItem: {
+    access: OWNER_ACCESS,
+    input: z.object({ originalId: idSchema }),
+    output: z.object({}),
+  },
   updateReviewFlag: {
     access: OWNER_ACCESS,
     input: z.object({ flagId: idSchema, isResolved: z.boolean() }),
