@@ -102,6 +102,12 @@ export class TestPhone {
     await this.sync();
   }
 
+  /** From now on Auth refuses this phone's tokens of `memberId`. A new sign-in works. */
+  refuseTokens(memberId) {
+    for (const [connectionId, { userId }] of this.tokens)
+      if (userId === memberId) this.tokens.delete(connectionId);
+  }
+
   private issueToken(connectionId, userId) {
     const { store } = this.server;
     const member = store.getDocument('members', userId);

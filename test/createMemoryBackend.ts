@@ -93,7 +93,7 @@ export function createMemoryBackend(server, phone, getToken) {
     async callFunction(name, input) {
       startRequest();
       const token = CALLABLES[name].access === 'anyone' ? undefined : getToken();
-      assertCallAllowed(store, token, name);
+      assertCallAllowed(store, token, name, server.getTimeMs());
       return server.callables[name](CALLABLES[name].input.parse(input), token?.userId);
     },
 

@@ -20,6 +20,8 @@ const belongsToStore = (store, { claims }) => claims?.storeId === store.storeId;
 const getMember = (store, token) =>
   belongsToStore(store, token) ? store.getDocument('members', token.userId) : undefined;
 
+const isSessionClosed = (member, token) => token.claims.claimsVersion < member.minClaimsVersion;
+
 function getTokenScope(store, token, collection) {
   const member = getMember(store, token);
   const isCurrent = member?.active && member.claimsVersion === token.claims.claimsVersion;
@@ -49,17 +51,22 @@ export function assertUploadAllowed(store, token, upload, nowMs) {
   const member = getMember(store, token);
   assertAllowed(
     member &&
+      !isSessionClosed(member, token) &&
       getMemberStatus(member, nowMs) !== 'blocked' &&
       upload.authorId === token.userId &&
       Buffer.byteLength(upload.itemsJson) <= MAX_UPLOAD_BYTE_COUNT,
   );
 }
 
-export function assertCallAllowed(store, token, name) {
+export function assertCallAllowed(store, token, name, nowMs = Date.now()) {
   const { access } = CALLABLES[name];
-  if (typeof access === 'string') return;
+  if (access === 'anyone' || access === 'signedIn') return;
   const member = getMember(store, token);
   assertAllowed(member);
-  const denial = getAccessDenial(access, member, store.getDocument('profile', PROFILE_ID).plan);
+  if (isSessionClosed(member, token)) throw new AppError('session_expired');
+  const denial =
+    access === 'uploader'
+      ? getMemberStatus(member, nowMs) === 'blocked' && 'member_inactive'
+      : getAccessDenial(access, member, store.getDocument('profile', PROFILE_ID).plan);
   if (denial) throw new AppError(denial);
 }

@@ -32,7 +32,11 @@ export class Downloader {
     const { active, clock } = this.context;
     const { timestampMs } = await active.backend.callFunction('getServerTime', {});
     clock.setServerTime(timestampMs);
-    if (!active.member.active) return;
+    if (!active.member.active) {
+      // The one document that they may read. Its listener alone would not report a refused token as such.
+      await active.backend.getDocument('members', active.member.id);
+      return;
+    }
 
     // A weak connection goes first to what a sale needs, and never to repeating what is already there.
     const caches = [...this.cache.collections.values()];

@@ -1,7 +1,12 @@
 import { AppError, getErrorCode, type Credentials, type NewStore } from '@marchante/domain';
-import { useState } from 'react';
 
-import { useServices, useSession } from '../appContext';
+import {
+  loadAttemptId,
+  readQueuedAuthorIds,
+  removeAttemptId,
+} from '@/store/account/inviteRedemption';
+
+import { useAppContext, useSession } from '../appContext';
 
 interface AuthenticationOptions {
   requiresNewPin?: boolean;
@@ -14,11 +19,10 @@ export function useAuthentication({
   requiresNewPin = false,
   expectedMemberId,
 }: AuthenticationOptions = {}) {
-  const { auth, device, getBackend } = useServices();
+  const { services, sessionStore } = useAppContext();
+  const { auth, device, getBackend } = services;
   const enrolMember = useSession((state) => state.enrolMember);
   const storeId = useSession((state) => state.session?.storeId);
-  // Constant across retries, so that a lost response does not use up the code.
-  const [attemptId] = useState(() => device.createId());
 
   const getStorelessBackend = (connectionId: string) => getBackend({ connectionId, storeId: null });
 
@@ -28,7 +32,10 @@ export function useAuthentication({
       await authenticate(connectionId);
       await enrolMember(connectionId, { requiresNewPin });
     } catch (error) {
-      await auth.signOut(connectionId);
+      // A workspace that failed to load leaves the member enrolled, and they need their token.
+      const enrolments = sessionStore.getState().session?.enrolments ?? [];
+      if (!enrolments.some((enrolment) => enrolment.connectionId === connectionId))
+        await auth.signOut(connectionId);
       throw error;
     }
   }
@@ -59,19 +66,22 @@ export function useAuthentication({
     signUp: createStoreWith(createOrResumeAccount),
     /** For an account whose sign-in failed with `store_missing`. */
     finishSignUp: createStoreWith(auth.signIn),
-    redeemInvite: (code: string) =>
-      enrolWith(async (connectionId) => {
+    async redeemInvite(code: string): Promise<void> {
+      await enrolWith(async (connectionId) => {
         const { customToken } = await getStorelessBackend(connectionId).callFunction(
           'redeemInvite',
           {
             code,
-            attemptId,
+            attemptId: await loadAttemptId(services),
             expectedStoreId: storeId ?? null,
             expectedMemberId: expectedMemberId ?? null,
+            queuedAuthorIds: await readQueuedAuthorIds(services),
           },
         );
         await auth.signInWithToken(connectionId, customToken);
-      }),
+      });
+      await removeAttemptId(services);
+    },
     async sendPasswordReset(email: string): Promise<void> {
       // An unknown address succeeds too, so that the form does not reveal who has an account.
       await auth.sendPasswordReset(device.createId(), email).catch((error) => {

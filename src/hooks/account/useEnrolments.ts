@@ -13,7 +13,7 @@ export function useEnrolments(): Enrolment[] {
   );
 }
 
-/** Unlike `workspace.member`, this follows changes of `pinStatus`. */
+/** Unlike `workspace.member`, this follows the changes that keep the workspace, such as `pinStatus`. */
 export function useActiveEnrolment(): Enrolment {
   const { member } = useWorkspace();
   return useSession((state) => findEnrolment(state.session, member.id)) ?? member;

@@ -14,8 +14,11 @@ export function useMemberOutbox(member: Enrolment) {
   const workspace = useWorkspace();
   const subscribe = (onChange: () => void) => workspace.subscribeToPendingItems(onChange);
   const getItems = () => getMemberItems(workspace, member.id);
+  const countItems = (isRejected: boolean) =>
+    getItems().filter((item) => item.isRejected === isRejected).length;
   return {
-    itemCount: useSyncExternalStore(subscribe, () => getItems().length),
+    queuedCount: useSyncExternalStore(subscribe, () => countItems(false)),
+    rejectedCount: useSyncExternalStore(subscribe, () => countItems(true)),
     status: useSyncExternalStore(subscribe, () => getMemberOutboxStatus(member, getItems())),
   };
 }
@@ -25,21 +28,23 @@ export function useSignOut(member: Enrolment) {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
   const signOut = useSession((state) => state.signOut);
-  const { status, itemCount } = useMemberOutbox(member);
+  const { status, queuedCount, rejectedCount } = useMemberOutbox(member);
 
   const { run, isRunning } = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: t('account.signOut.title', { name: member.displayName }),
       message: [
-        status === 'undeliverable'
-          ? t('account.signOut.undeliverable', { count: itemCount })
-          : t('account.signOut.message'),
+        t('account.signOut.message'),
+        queuedCount > 0 && t('account.signOut.undeliverable', { count: queuedCount }),
+        rejectedCount > 0 && t('account.signOut.rejected', { count: rejectedCount }),
         t(member.email ? 'account.signOut.needsPassword' : 'account.signOut.needsCode'),
-      ].join(' '),
+      ]
+        .filter(Boolean)
+        .join(' '),
       confirmLabel: t('account.signOut.action'),
       isDestructive: true,
     });
     if (isConfirmed) await signOut(member.id);
   });
-  return { run, isRunning, blockingItemCount: status === 'pending' ? itemCount : 0 };
+  return { run, isRunning, blockingItemCount: status === 'pending' ? queuedCount : 0 };
 }

@@ -8,7 +8,7 @@ export function useAccountDeletion() {
   const { member, storeId, services } = useWorkspace();
   const signOut = useSession((state) => state.signOut);
   const removeStore = useSession((state) => state.removeStore);
-  const outboxStatus = useMemberOutbox(member).status;
+  const { queuedCount } = useMemberOutbox(member);
   const deleteAccount = useCallable('deleteAccount');
   const deleteStore = useCallable('deleteStore');
 
@@ -21,7 +21,7 @@ export function useAccountDeletion() {
       await removeStore();
     },
     async deleteStaffAccount(): Promise<void> {
-      if (outboxStatus !== 'empty') throw new AppError('outbox_not_empty');
+      if (queuedCount > 0) throw new AppError('outbox_not_empty');
       await deleteAccount.mutateAsync({ memberId: member.id });
       await signOut(member.id);
     },

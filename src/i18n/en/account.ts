@@ -99,6 +99,25 @@ export const account: typeof spanish = {
     signedOut:
       '{{name}} signed out with changes left to upload. They upload after the next sign-in on this phone, from More › Switch user.',
   },
+  ended: {
+    title: 'Your session has ended',
+    badge: 'Signed out',
+    staff:
+      '{{name}}, the owner of {{store}} closed your sessions. Ask them for a new code to sign in again.',
+    owner: 'Your password changed or your session expired. Sign in again to continue in {{store}}.',
+    saved: 'Nothing is lost: everything stays on this phone and uploads when you sign in again.',
+  },
+  storeDeleted: {
+    title: 'This store was deleted',
+    message: 'The owner deleted {{store}} and its accounts. It can no longer sell.',
+    unsent_one: '{{count}} change was never uploaded',
+    unsent_other: '{{count}} changes were never uploaded',
+    unsentHint: 'The store can no longer receive anything. If money is involved, tell the owner.',
+    action: 'Remove from this phone',
+    question: 'Remove {{store}} from this phone?',
+    consequence: 'This erases its data and everything that was not uploaded. It cannot be undone.',
+    confirm: 'Remove',
+  },
   pin: {
     title: 'Your PIN',
     greeting: 'Hello, {{name}}',
@@ -127,6 +146,12 @@ export const account: typeof spanish = {
     uploaded: 'All your sales are uploaded. You can sign out.',
     remaining_one: '{{count}} change left to upload',
     remaining_other: '{{count}} changes left to upload',
+    rejected_one:
+      'The store rejected {{count}} change, which the owner can review. You can sign out.',
+    rejected_other:
+      'The store rejected {{count}} changes, which the owner can review. You can sign out.',
+    needsCode:
+      'Everything stays on this phone. Ask the owner for a new code and sign in again to upload it.',
     uploading: 'Keep the app open until it finishes.',
     offline: 'Connect to the internet so that the owner receives them.',
     undeliverable:
@@ -135,11 +160,14 @@ export const account: typeof spanish = {
   signOut: {
     action: 'Sign out',
     title: 'Sign {{name}} out?',
-    message: 'Their data and cart are removed from this phone; the sales stay in the store.',
+    message:
+      'Their data and cart are removed from this phone; what they uploaded stays in the store.',
     undeliverable_one:
       '{{count}} change could not be uploaded. It stays on this phone until they sign in again.',
     undeliverable_other:
       '{{count}} changes could not be uploaded. They stay on this phone until they sign in again.',
+    rejected_one: '{{count}} rejected change stays for the owner to review.',
+    rejected_other: '{{count}} rejected changes stay for the owner to review.',
     needsPassword: 'Signing in again takes the password and a connection.',
     needsCode: 'Signing in again takes a new code from the owner.',
     blockedTitle: 'You cannot sign out yet',

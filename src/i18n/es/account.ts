@@ -97,6 +97,25 @@ export const account = {
     signedOut:
       '{{name}} cerró sesión con cambios sin subir. Se suben cuando vuelva a entrar en este teléfono, desde Más › Cambiar de usuario.',
   },
+  ended: {
+    title: 'Tu sesión se cerró',
+    badge: 'Sesión cerrada',
+    staff:
+      '{{name}}, el dueño de {{store}} cerró tus sesiones. Pídele un código nuevo para volver a entrar.',
+    owner: 'Tu contraseña cambió o tu sesión venció. Vuelve a entrar para seguir en {{store}}.',
+    saved: 'Nada se perdió: todo sigue en este teléfono y se sube cuando vuelvas a entrar.',
+  },
+  storeDeleted: {
+    title: 'Esta tienda se eliminó',
+    message: 'El dueño eliminó {{store}} y sus cuentas. Ya no se puede vender en ella.',
+    unsent_one: '{{count}} cambio se quedó sin subir',
+    unsent_other: '{{count}} cambios se quedaron sin subir',
+    unsentHint: 'La tienda ya no puede recibir nada. Si hay dinero de por medio, avisa al dueño.',
+    action: 'Quitar de este teléfono',
+    question: '¿Quitar {{store}} de este teléfono?',
+    consequence: 'Se borran sus datos y todo lo que no se subió. No se puede deshacer.',
+    confirm: 'Quitar',
+  },
   pin: {
     title: 'Tu PIN',
     greeting: 'Hola, {{name}}',
@@ -124,6 +143,12 @@ export const account = {
     uploaded: 'Todas tus ventas ya se subieron. Puedes cerrar sesión.',
     remaining_one: 'Falta subir {{count}} cambio',
     remaining_other: 'Faltan subir {{count}} cambios',
+    rejected_one:
+      'La tienda rechazó {{count}} cambio y el dueño puede revisarlo. Ya puedes cerrar sesión.',
+    rejected_other:
+      'La tienda rechazó {{count}} cambios y el dueño puede revisarlos. Ya puedes cerrar sesión.',
+    needsCode:
+      'Todo sigue en este teléfono. Pide al dueño un código nuevo y vuelve a entrar para subirlo.',
     uploading: 'Deja la app abierta hasta que termine.',
     offline: 'Conéctate a internet para que le lleguen al dueño.',
     undeliverable:
@@ -132,11 +157,14 @@ export const account = {
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar la sesión de {{name}}?',
-    message: 'Sus datos y su carrito se borran de este teléfono; las ventas siguen en la tienda.',
+    message:
+      'Sus datos y su carrito se borran de este teléfono; lo que ya subió sigue en la tienda.',
     undeliverable_one:
       '{{count}} cambio no se ha podido subir. Se queda en este teléfono hasta que vuelva a entrar.',
     undeliverable_other:
       '{{count}} cambios no se han podido subir. Se quedan en este teléfono hasta que vuelva a entrar.',
+    rejected_one: '{{count}} cambio rechazado queda para que lo revise el dueño.',
+    rejected_other: '{{count}} cambios rechazados quedan para que los revise el dueño.',
     needsPassword: 'Para volver hacen falta la contraseña y conexión.',
     needsCode: 'Para volver hace falta un código nuevo del dueño.',
     blockedTitle: 'Aún no puedes cerrar sesión',

@@ -13,6 +13,8 @@ export type AuthParams = {
   Unlock: { memberId: string };
   RequiredPin: undefined;
   Deactivated: undefined;
+  SessionEnded: undefined;
+  StoreDeleted: undefined;
 };
 
 export interface AccountParams extends AuthParams {

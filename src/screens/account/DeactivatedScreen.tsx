@@ -1,41 +1,36 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
-import { Column } from '@/components/atoms/Stack';
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { Notice } from '@/components/molecules/Notice';
-import { Screen } from '@/components/templates/Screen';
-import { useEnrolments } from '@/hooks/account/useEnrolments';
+import { useActiveEnrolment, type Enrolment } from '@/hooks/account/useEnrolments';
 import { useMemberOutbox, useSignOut } from '@/hooks/account/useSignOut';
-import { useSwitchUser } from '@/hooks/account/useSwitchUser';
 import { useWorkspace } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
-import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useIsOnline } from '@/hooks/useSyncStatus';
 
+import { NoAccessScreen } from './NoAccessScreen';
 import { SignInAgainButton } from './SignInAgainButton';
+import { SwitchUserButton } from './SwitchUserButton';
 
 /** All that a deactivated member sees, while their queued items upload. */
 export function DeactivatedScreen() {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { member } = workspace;
+  const member = useActiveEnrolment();
   const profile = useStoreProfile();
-  const isShared = useEnrolments().length > 1;
-  const isSessionExpired = useSyncStatus((status) => status.uploadError === 'session_expired');
-  const { status } = useMemberOutbox(member);
-  const switchUser = useSwitchUser();
+  const { status, queuedCount } = useMemberOutbox(member);
   const signOut = useSignOut(member);
   const sync = useAction(() => workspace.syncNow());
 
   return (
-    <Screen
+    <NoAccessScreen
+      icon="account-off-outline"
+      title={t('account.deactivated.title')}
+      message={t('account.deactivated.message', { name: member.displayName, store: profile.name })}
       footer={
         <>
-          {isShared && (
-            <Button variant="secondary" label={t('account.lock.switchUser')} onPress={switchUser} />
-          )}
+          <SwitchUserButton />
           <Button
             label={t('account.signOut.action')}
             disabled={status === 'pending'}
@@ -44,19 +39,11 @@ export function DeactivatedScreen() {
         </>
       }
     >
-      <Column justify="center" style={styles.content}>
-        <EmptyState
-          icon="account-off-outline"
-          tone="warning"
-          title={t('account.deactivated.title')}
-          message={t('account.deactivated.message', {
-            name: member.displayName,
-            store: profile.name,
-          })}
-        />
-        <OutboxNotice />
-        {isSessionExpired && <SignInAgainButton />}
-        {status !== 'empty' && (
+      <OutboxNotice member={member} />
+      {queuedCount > 0 &&
+        (member.isSessionEnded ? (
+          <SignInAgainButton member={member} variant="secondary" />
+        ) : (
           <Button
             variant="secondary"
             icon="refresh"
@@ -64,33 +51,41 @@ export function DeactivatedScreen() {
             isLoading={sync.isRunning}
             onPress={sync.run}
           />
-        )}
-      </Column>
-    </Screen>
+        ))}
+    </NoAccessScreen>
   );
 }
 
-function OutboxNotice() {
+function OutboxNotice({ member }: { member: Enrolment }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { status, itemCount: count } = useMemberOutbox(useWorkspace().member);
-  if (status === 'empty')
-    return <Notice tone="success" message={t('account.deactivated.uploaded')} />;
-  if (status === 'undeliverable')
-    return (
-      <Notice
-        tone="danger"
-        title={t('account.deactivated.remaining', { count })}
-        message={t('account.deactivated.undeliverable')}
-      />
-    );
-  return (
-    <Notice
-      icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
-      title={t('account.deactivated.remaining', { count })}
-      message={t(isOnline ? 'account.deactivated.uploading' : 'account.deactivated.offline')}
-    />
-  );
-}
+  const { status, queuedCount, rejectedCount } = useMemberOutbox(member);
+  const title = t('account.deactivated.remaining', { count: queuedCount });
 
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });
+  switch (status) {
+    case 'empty':
+      return <Notice tone="success" message={t('account.deactivated.uploaded')} />;
+    case 'rejected':
+      return <Notice message={t('account.deactivated.rejected', { count: rejectedCount })} />;
+    case 'undeliverable':
+      return (
+        <Notice
+          tone="danger"
+          title={title}
+          message={t(
+            member.isSessionEnded
+              ? 'account.deactivated.needsCode'
+              : 'account.deactivated.undeliverable',
+          )}
+        />
+      );
+    case 'pending':
+      return (
+        <Notice
+          icon={isOnline ? 'cloud-upload-outline' : 'cloud-off-outline'}
+          title={title}
+          message={t(isOnline ? 'account.deactivated.uploading' : 'account.deactivated.offline')}
+        />
+      );
+  }
+}

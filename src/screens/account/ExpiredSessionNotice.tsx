@@ -22,7 +22,7 @@ export function ExpiredSessionNotice() {
         tone="danger"
         message={memberId === activeMember.id ? t('errors.session_expired') : otherMemberMessage}
       />
-      <SignInAgainButton />
+      <SignInAgainButton member={enrolment} variant="secondary" />
     </>
   );
 }

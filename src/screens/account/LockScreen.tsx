@@ -9,7 +9,7 @@ import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Screen } from '@/components/templates/Screen';
-import { useEnrolments } from '@/hooks/account/useEnrolments';
+import { useEnrolments, type Enrolment } from '@/hooks/account/useEnrolments';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { SPACING } from '@/theme/tokens';
 
@@ -49,7 +49,7 @@ export function LockScreen() {
             <MemberRow
               key={member.id}
               member={member}
-              trailing={!member.active && <Badge label={t('team.inactive')} />}
+              trailing={<AccessBadge member={member} />}
               onPress={() => navigation.navigate('Unlock', { memberId: member.id })}
             />
           ))}
@@ -57,6 +57,12 @@ export function LockScreen() {
       </Column>
     </Screen>
   );
+}
+
+function AccessBadge({ member }: { member: Enrolment }) {
+  const { t } = useTranslation();
+  if (!member.active) return <Badge label={t('team.inactive')} />;
+  return member.isSessionEnded && <Badge tone="warning" label={t('account.ended.badge')} />;
 }
 
 const styles = StyleSheet.create({ content: { flexGrow: 1, paddingTop: SPACING.xl } });

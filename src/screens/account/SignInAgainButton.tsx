@@ -2,24 +2,29 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { useExpiredMember, type Enrolment } from '@/hooks/account/useEnrolments';
+import type { Enrolment } from '@/hooks/account/useEnrolments';
 
 import { SignInAgainSheet } from './SignInAgainSheet';
 
+interface SignInAgainButtonProps {
+  /** Undefined hides the button, and leaves an open sheet. */
+  member: Enrolment | undefined;
+  variant: 'primary' | 'secondary';
+}
+
 /** Recovers from an enrolled member's expired or revoked token. */
-export function SignInAgainButton() {
+export function SignInAgainButton({ member, variant }: SignInAgainButtonProps) {
   const { t } = useTranslation();
-  const { enrolment } = useExpiredMember();
   // Held in state, so that the sheet keeps its member while the sync status changes.
   const [sheetMember, setSheetMember] = useState<Enrolment>();
   return (
     <>
-      {enrolment && (
+      {member && (
         <Button
-          variant="secondary"
+          variant={variant}
           icon="login"
           label={t('account.signInAgain.title')}
-          onPress={() => setSheetMember(enrolment)}
+          onPress={() => setSheetMember(member)}
         />
       )}
       {sheetMember && (

@@ -20,7 +20,7 @@ import { httpsCallable } from 'firebase/functions';
 import { toStoreDocument } from './firestoreDocuments';
 import { createFirestoreListeners } from './firestoreListeners';
 import type { Backend, ChangePosition, DocumentQuery } from './types';
-import { getSignedInUser, type FirebaseClients } from '../firebase/clients';
+import type { Connection } from '../firebase/Connection';
 import { REQUEST_TIMEOUT_MS, runRequest } from '../firebase/requests';
 
 const DOWNLOAD_PAGE_SIZE = 500;
@@ -47,7 +47,8 @@ function getPosition(snapshot: QueryDocumentSnapshot): ChangePosition {
 const startAfterPosition = ([seconds, nanoseconds, id]: ChangePosition) =>
   startAfter(new Timestamp(seconds, nanoseconds), id);
 
-export function createFirebaseBackend(clients: FirebaseClients, storeId: string | null): Backend {
+export function createFirebaseBackend(connection: Connection, storeId: string | null): Backend {
+  const { clients } = connection;
   const storePath = `stores/${storeId}`;
   const getReference = (name: string, id: string) =>
     doc(clients.liteFirestore, storePath, name, id);
@@ -55,7 +56,7 @@ export function createFirebaseBackend(clients: FirebaseClients, storeId: string 
   // The SDKs send a request without a token when its refresh fails, which would read as a denied permission.
   const runSignedInRequest = <Result>(request: () => Promise<Result>) =>
     runRequest(async () => {
-      await (await getSignedInUser(clients)).getIdToken();
+      await (await connection.getSignedInUser()).getIdToken();
       return request();
     });
 

@@ -3,7 +3,7 @@ import { deleteApp } from 'firebase/app';
 import { signOut, updateCurrentUser, type User } from 'firebase/auth';
 import { z } from 'zod';
 
-import { createClients, type SdkClients, type FirebaseSettings } from './clients';
+import { createClients, type FirebaseClients, type FirebaseSettings } from './clients';
 import { verifyRefreshToken } from './verifyRefreshToken';
 import type { SecretStorage } from '../storage/types';
 
@@ -19,7 +19,7 @@ export const getUserKey = ({ options }: FirebaseSettings, appName: string) =>
  * response, a 503 or a 429 included. Its storage therefore ignores that removal, and the user is restored here.
  */
 export class Connection {
-  readonly clients: SdkClients;
+  readonly clients: FirebaseClients;
   private readonly userKey: string;
   private restoration: Promise<void> | undefined;
 

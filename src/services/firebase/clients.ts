@@ -1,5 +1,5 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
-import { initializeAuth, type Auth, type Persistence, type User } from 'firebase/auth';
+import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import {
   getFirestore as getLiteFirestore,
@@ -9,7 +9,7 @@ import { getFunctions, type Functions } from 'firebase/functions';
 
 import type { SecretStorage } from '../storage/types';
 
-export interface SdkClients {
+export interface FirebaseClients {
   auth: Auth;
   /** For listeners only: the full SDK would keep writes in a hidden queue. */
   firestore: Firestore;
@@ -17,19 +17,13 @@ export interface SdkClients {
   functions: Functions;
 }
 
-export interface FirebaseClients extends SdkClients {
-  getSignedInUser(): Promise<User>;
-}
-
-export const getSignedInUser = (clients: FirebaseClients) => clients.getSignedInUser();
-
 export interface FirebaseSettings {
   options: FirebaseOptions;
   /** Holds each connection's signed-in user. */
   secretStorage: SecretStorage;
   createPersistence(storage: SecretStorage): Persistence;
   /** Runs once per Firebase app, before its first request. */
-  configureClients?: (clients: SdkClients) => void;
+  configureClients?: (clients: FirebaseClients) => void;
 }
 
 /** Creates the Firebase app `appName`, whose Auth client loads its user from `userStorage`. */
@@ -37,7 +31,7 @@ export function createClients(
   { options, createPersistence, configureClients }: FirebaseSettings,
   appName: string,
   userStorage: SecretStorage,
-): SdkClients {
+): FirebaseClients {
   const app = initializeApp(options, appName);
   const clients = {
     auth: initializeAuth(app, { persistence: createPersistence(userStorage) }),

@@ -10,10 +10,7 @@ export function createFirebaseServices(
   const registry = new ConnectionRegistry(settings);
   return {
     auth: createFirebaseAuth(registry),
-    getBackend: ({ connectionId, storeId }) => {
-      const connection = registry.getConnection(connectionId);
-      const getSignedInUser = () => connection.getSignedInUser();
-      return createFirebaseBackend({ ...connection.clients, getSignedInUser }, storeId);
-    },
+    getBackend: ({ connectionId, storeId }) =>
+      createFirebaseBackend(registry.getConnection(connectionId), storeId),
   };
 }

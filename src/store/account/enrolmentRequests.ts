@@ -1,7 +1,9 @@
-import { AppError, PROFILE_ID } from '@marchante/domain';
+import { AppError, buildStoreProfile, PROFILE_ID, SCHEMA_VERSION } from '@marchante/domain';
 
 import type { Backend } from '@/services/backend/types';
 import type { Services } from '@/services/types';
+
+import type { StoredSession } from './storedSession';
 
 /** Refreshes the connection's token, and returns its user's member document. */
 export async function fetchMember({ auth, getBackend }: Services, connectionId: string) {
@@ -25,5 +27,22 @@ export async function registerPhone(backend: Backend, phoneId: string) {
   const { letter } = await backend.callFunction('registerPhone', { phoneId });
   const fallbackProfile = await backend.getDocument('profile', PROFILE_ID);
   if (!fallbackProfile) throw new AppError('store_missing');
+  return { phoneLetter: letter, fallbackProfile };
+}
+
+/** The same for a deactivated member, who may not read the profile. Their one screen needs only its name. */
+export async function registerPhoneForUploads(
+  backend: Backend,
+  phoneId: string,
+  session: StoredSession | undefined,
+) {
+  const { letter, store } = await backend.callFunction('registerPhone', { phoneId });
+  const fallbackProfile = session?.fallbackProfile ?? {
+    ...buildStoreProfile({ ...store, rfc: null }),
+    id: PROFILE_ID,
+    version: 0,
+    schemaVersion: SCHEMA_VERSION,
+    createdAtMs: 0,
+  };
   return { phoneLetter: letter, fallbackProfile };
 }

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '@/services/storage/types';
+import { removeDurableValues, type DurableServices } from '@/sync/durableStorage';
 import { getMemberPrefix } from '@/sync/MemberCache';
 import { getStorePrefix, removeStoredValues } from '@/sync/storage';
 
@@ -27,6 +28,12 @@ export function removeStoreCache(storage: KeyValueStorage, storeId: string) {
   );
 }
 
-export function removeAllStoreData(storage: KeyValueStorage, storeId: string) {
-  return removeMatchingKeys(storage, (key) => key.startsWith(getStorePrefix(storeId)));
+/** Also removes the outbox, and its copy in files. */
+export async function removeAllStoreData(services: DurableServices, storeId: string) {
+  const isStoreKey = (key: string) => key.startsWith(getStorePrefix(storeId));
+  await removeDurableValues(
+    services,
+    (await services.backupStorage.getAllKeys()).filter(isStoreKey),
+  );
+  await removeMatchingKeys(services.storage, isStoreKey);
 }

@@ -3,10 +3,10 @@ import type { StoredSession } from './storedSession';
 
 /** Every method rejects with an AppError. Only `enrolMember` needs a connection. */
 export interface SessionState {
-  isLoaded: boolean;
   session: StoredSession | undefined;
-  /** The active member's workspace. Undefined while nobody is signed in. */
+  /** The active member's workspace. Undefined while nobody is signed in, and after it failed to load. */
   workspace: Workspace | undefined;
+  /** Opens the stored session, at launch or after its workspace failed to load. */
   restoreSession(): Promise<void>;
   /**
    * Enrols the user who just signed in on `connectionId`, and makes them the active member. For a member
@@ -19,7 +19,7 @@ export interface SessionState {
   /** Sets the active member's PIN. */
   savePin(pin: string): Promise<void>;
   verifyPin(memberId: string, pin: string): Promise<void>;
-  /** Removes a member and their data from the phone. Refuses while they have items to upload. */
+  /** Removes a member and their data from the phone. Refuses while they have items that can upload. */
   signOut(memberId: string): Promise<void>;
   /** Removes every member and all data of a store that was deleted, outbox included. */
   removeStore(): Promise<void>;

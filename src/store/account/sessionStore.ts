@@ -3,24 +3,29 @@ import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import type { Services } from '@/services/types';
+import { reconcileBackup } from '@/sync/durableStorage';
 import { Outbox } from '@/sync/Outbox';
-import { readStoredValue, runStorageWrite, writeStoredValue } from '@/sync/storage';
 
 import type { Workspace } from '../Workspace';
-import { fetchMember, registerPhone } from './enrolmentRequests';
+import { checkAccess, watchAccessErrors } from './accessCheck';
+import { fetchMember, registerPhone, registerPhoneForUploads } from './enrolmentRequests';
 import { loadWorkspace } from './loadWorkspace';
 import { createPinStorage } from './pinStorage';
-import { removeAllStoreData, removeMemberData, removeStoreCache } from './removeStoredData';
 import type { SessionState } from './sessionState';
+import {
+  finishRemoval,
+  readSession,
+  startRemoval,
+  writeSession,
+  type Removal,
+} from './sessionStorage';
 import {
   enrolmentSchema,
   findEnrolment,
   getActiveEnrolment,
   lockIfShared,
   mergeMember,
-  removeEnrolment,
-  SESSION_KEY,
-  storedSessionSchema,
+  removeEnrolments,
   upsertEnrolment,
   type Enrolment,
   type StoredSession,
@@ -37,7 +42,6 @@ const getWorkspaceKey = ({ id, connectionId, claimsVersion }: Enrolment) =>
   `${id}/${connectionId}/${claimsVersion}`;
 
 export function createSessionStore(services: Services) {
-  const { storage, auth } = services;
   const pins = createPinStorage(services);
   // A change can replace the sync engine, so changes run one at a time.
   const changeQueue = new PQueue({ concurrency: 1 });
@@ -48,7 +52,7 @@ export function createSessionStore(services: Services) {
   return createStore<SessionState>((set, get) => {
     const loadOutbox = async (storeId: string) => openOutbox ?? Outbox.load(services, storeId);
 
-    /** Queues `change`, which is skipped when nobody is signed in. */
+    /** Queues `change`, which is skipped when no workspace is loaded. */
     const changeSession = (
       change: (session: StoredSession, workspace: Workspace) => Promise<void>,
     ) =>
@@ -60,16 +64,12 @@ export function createSessionStore(services: Services) {
     function getConnection(memberId: string) {
       const { session } = get();
       const member = findEnrolment(session, memberId);
-      if (!session || !member) return undefined;
+      if (!session || !member || member.isSessionEnded) return undefined;
       const { connectionId } = member;
       return { member, backend: services.getBackend({ connectionId, storeId: session.storeId }) };
     }
 
-    async function openSession(session: StoredSession): Promise<void> {
-      const workspaceKey = getWorkspaceKey(getActiveEnrolment(session));
-      if (workspaceKey === openWorkspaceKey) return set({ session });
-
-      await get().workspace?.close();
+    async function startWorkspace(session: StoredSession): Promise<void> {
       const outbox = await loadOutbox(session.storeId);
       const workspace = await loadWorkspace({
         services,
@@ -78,91 +78,121 @@ export function createSessionStore(services: Services) {
         getConnection,
         refreshMember,
       });
-      // A failed write is repeated by the next change of a member, or by the refresh on activation.
-      const handleMembersChange = () => void refreshOtherMembers().catch(() => undefined);
+      // A failed write is repeated by the next change of the session.
+      const handleMembersChange = () => void refreshOtherMembers(workspace).catch(() => undefined);
       workspace.addCleanup(workspace.documents.subscribe('members', handleMembersChange));
+      workspace.addCleanup(
+        watchAccessErrors(workspace, () =>
+          checkAccess(services, get().session ?? session, applyServerChange),
+        ),
+      );
       openOutbox = outbox;
-      openWorkspaceKey = workspaceKey;
+      openWorkspaceKey = getWorkspaceKey(getActiveEnrolment(session));
       workspace.addCleanup(() => (openWorkspaceKey = undefined));
-      set({ isLoaded: true, session, workspace });
+      set({ session, workspace });
       void workspace.start();
     }
 
-    async function saveSession(session: StoredSession | undefined): Promise<void> {
-      if (session === get().session) return;
-      if (session) {
-        await writeStoredValue(storage, SESSION_KEY, session);
-        return openSession(session);
+    /** Makes `session` the current one. When its workspace fails to load, there is none until `restoreSession`. */
+    async function openSession(session: StoredSession | undefined): Promise<void> {
+      if (session && getWorkspaceKey(getActiveEnrolment(session)) === openWorkspaceKey)
+        return set({ session });
+      try {
+        await get().workspace?.close();
+        if (session) return await startWorkspace(session);
+      } catch (error) {
+        set({ session, workspace: undefined });
+        throw error;
       }
-      await runStorageWrite(storage.removeItem(SESSION_KEY));
-      await get().workspace?.close();
       openOutbox = undefined;
       set({ session: undefined, workspace: undefined });
     }
 
-    async function refreshMember(memberId: string): Promise<void> {
-      const enrolment = findEnrolment(get().session, memberId);
-      if (!enrolment) return;
-      const { member } = await fetchMember(services, enrolment.connectionId);
-      await changeSession(async (session) => {
+    async function saveSession(session: StoredSession): Promise<void> {
+      await writeSession(services, session);
+      await openSession(session);
+    }
+
+    /** What the server decided holds also when a full phone cannot store it. */
+    function applyServerChange(update: (session: StoredSession) => StoredSession): Promise<void> {
+      return changeSession(async (session) => {
+        const nextSession = update(session);
         // The app can have closed the workspace during the request, and it must then stay closed.
-        if (openWorkspaceKey) await saveSession(mergeMember(session, member));
+        if (nextSession === session || !openWorkspaceKey) return;
+        await writeSession(services, nextSession).finally(() => openSession(nextSession));
       });
     }
 
+    async function refreshMember(memberId: string): Promise<void> {
+      const connection = getConnection(memberId);
+      if (!connection) return;
+      const { member } = await fetchMember(services, connection.member.connectionId);
+      await applyServerChange((session) => mergeMember(session, member));
+    }
+
     /** Applies the cached member documents, so that an edit also holds after an offline switch. */
-    function refreshOtherMembers(): Promise<void> {
-      return changeSession((session, { documents }) =>
-        saveSession(
-          session.enrolments
-            .filter(({ id }) => id !== session.activeMemberId)
-            .map(({ id }) => documents.getDocument('members', id))
-            .reduce(mergeMember, session),
-        ),
+    function refreshOtherMembers({ documents }: Workspace): Promise<void> {
+      return applyServerChange((session) =>
+        session.enrolments
+          .filter(({ id }) => id !== session.activeMemberId)
+          .map(({ id }) => documents.getDocument('members', id))
+          .reduce(mergeMember, session),
       );
     }
 
-    async function removeSecrets({ id, connectionId }: Enrolment): Promise<void> {
-      await Promise.all([auth.signOut(connectionId), pins.removePin(id)]);
+    async function removeMembers(session: StoredSession, removal: Removal): Promise<void> {
+      await startRemoval(services, removal);
+      await openSession(removeEnrolments(session, removal.enrolments)).finally(() =>
+        finishRemoval(services),
+      );
     }
 
     return {
-      isLoaded: false,
       session: undefined,
       workspace: undefined,
 
       restoreSession: () =>
         changeQueue.add(async () => {
-          const session = await readStoredValue(storage, SESSION_KEY, storedSessionSchema);
-          if (session) await openSession(lockIfShared(session));
-          else set({ isLoaded: true });
+          await reconcileBackup(services);
+          // The other members must be able to sell. The next launch or enrolment tries again.
+          await finishRemoval(services).catch(() => undefined);
+          const session = await readSession(services);
+          await openSession(session && lockIfShared(session));
         }),
 
       enrolMember: (connectionId, options) =>
         changeQueue.add(async () => {
+          await finishRemoval(services);
           const { storeId, email, member, backend } = await fetchMember(services, connectionId);
           const { session } = get();
           if (session && session.storeId !== storeId) throw new AppError('other_store');
           const previous = findEnrolment(session, member.id);
+          const outbox = await loadOutbox(storeId);
 
           // A deactivated member can sign in again only to upload what this phone already holds.
-          const outbox = await loadOutbox(storeId);
+          const hasItems = [...outbox.getItems()].some((item) => item.authorId === member.id);
+          if (!member.active && !previous && !hasItems) throw new AppError('member_inactive');
           const registration = member.active
             ? await registerPhone(backend, outbox.getPhoneId())
-            : previous && session;
-          if (!registration) throw new AppError('member_inactive');
-          if (member.active) await outbox.saveRegistration(member.id, registration.phoneLetter);
+            : await registerPhoneForUploads(backend, outbox.getPhoneId(), session);
+          await outbox.saveRegistration(member.id, registration.phoneLetter);
 
           const pinStatus = options?.requiresNewPin ? 'required' : previous?.pinStatus;
-          const enrolments = session?.enrolments ?? [];
           await saveSession(
             upsertEnrolment(
-              { ...registration, storeId, enrolments, activeMemberId: member.id, isLocked: false },
+              {
+                ...registration,
+                storeId,
+                enrolments: session?.enrolments ?? [],
+                activeMemberId: member.id,
+                isLocked: false,
+                isStoreDeleted: false,
+              },
               enrolmentSchema.parse({ ...member, connectionId, email, pinStatus }),
             ),
           );
           if (previous && previous.connectionId !== connectionId)
-            await auth.signOut(previous.connectionId);
+            await services.auth.signOut(previous.connectionId);
         }),
 
       activateMember: (activeMemberId) =>
@@ -185,19 +215,17 @@ export function createSessionStore(services: Services) {
           if (!member) return;
           if (getMemberOutboxStatus(member, getMemberItems(workspace, memberId)) === 'pending')
             throw new AppError('outbox_not_empty');
-
-          const nextSession = removeEnrolment(session, memberId);
-          await saveSession(nextSession);
-          await removeSecrets(member);
-          if (nextSession) await removeMemberData(storage, session.storeId, memberId);
-          else await removeStoreCache(storage, session.storeId);
+          await removeMembers(session, {
+            storeId: session.storeId,
+            enrolments: [member],
+            includesOutbox: false,
+          });
         }),
 
       removeStore: () =>
-        changeSession(async ({ storeId, enrolments }) => {
-          await saveSession(undefined);
-          await Promise.all(enrolments.map(removeSecrets));
-          await removeAllStoreData(storage, storeId);
+        changeSession((session) => {
+          const { storeId, enrolments } = session;
+          return removeMembers(session, { storeId, enrolments, includesOutbox: true });
         }),
     };
   });

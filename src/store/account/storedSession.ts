@@ -1,27 +1,29 @@
-import { permissionSchema, planSchema, roleSchema, type StoreDocument } from '@marchante/domain';
+import {
+  planSchema,
+  resolvePermissions,
+  roleSchema,
+  upgradeDocument,
+  type StoreDocument,
+} from '@marchante/domain';
 import { z } from 'zod';
 
-import { STORAGE_PREFIX } from '@/sync/storage';
-
-export const SESSION_KEY = `${STORAGE_PREFIX}session`;
-
-/** The fields of an enrolment that come from the member document. */
-const enrolledMemberSchema = z.object({
-  id: z.string(),
-  displayName: z.string(),
-  role: roleSchema,
-  permissions: z.array(permissionSchema),
-  active: z.boolean(),
-  claimsVersion: z.int(),
-});
-
 /** A member who is signed in on this phone. */
-export const enrolmentSchema = enrolledMemberSchema.extend({
-  connectionId: z.string(),
-  email: z.string().nullable(),
-  /** With `required`, the member must choose a PIN before using the app. */
-  pinStatus: z.enum(['none', 'required', 'set']).default('none'),
-});
+export const enrolmentSchema = z
+  .object({
+    id: z.string(),
+    displayName: z.string(),
+    role: roleSchema,
+    permissions: z.array(z.string()),
+    active: z.boolean(),
+    claimsVersion: z.int(),
+    connectionId: z.string(),
+    email: z.string().nullable(),
+    /** With `required`, the member must choose a PIN before using the app. */
+    pinStatus: z.enum(['none', 'required', 'set']).default('none'),
+    /** The server has refused this connection for good. The member can only sign in again or sign out. */
+    isSessionEnded: z.boolean().default(false),
+  })
+  .transform((enrolment) => ({ ...enrolment, permissions: resolvePermissions(enrolment) }));
 export type Enrolment = z.infer<typeof enrolmentSchema>;
 
 /** Everything needed to open the app with no connection. It holds no token. */
@@ -29,13 +31,16 @@ export const storedSessionSchema = z.object({
   storeId: z.string(),
   phoneLetter: z.string(),
   /** The profile at enrolment, used while the cache lacks the current one. */
-  fallbackProfile: z.custom<StoreDocument<'profile'>>(
-    (value) => z.object({ plan: planSchema }).safeParse(value).success,
-  ),
+  fallbackProfile: z
+    .custom<StoreDocument<'profile'>>(
+      (value) => z.object({ plan: planSchema }).safeParse(value).success,
+    )
+    .transform((profile) => upgradeDocument('profile', profile)),
   enrolments: z.array(enrolmentSchema),
   activeMemberId: z.string(),
   /** A locked phone keeps syncing, and shows only the PIN screens. */
   isLocked: z.boolean().default(false),
+  isStoreDeleted: z.boolean().default(false),
 });
 export type StoredSession = z.infer<typeof storedSessionSchema>;
 
@@ -53,6 +58,16 @@ export function upsertEnrolment(session: StoredSession, enrolment: Enrolment): S
   return { ...session, enrolments: [...otherEnrolments, enrolment] };
 }
 
+/** Returns `session` itself when `connectionId` has been replaced or removed since. */
+export function updateEnrolment(
+  session: StoredSession,
+  connectionId: string,
+  fields: Partial<Enrolment>,
+): StoredSession {
+  const enrolment = session.enrolments.find((candidate) => candidate.connectionId === connectionId);
+  return enrolment ? upsertEnrolment(session, { ...enrolment, ...fields }) : session;
+}
+
 /** Returns `session` itself unless `member` is enrolled and newer than their enrolment. */
 export function mergeMember(
   session: StoredSession,
@@ -60,18 +75,30 @@ export function mergeMember(
 ): StoredSession {
   const enrolment = member && findEnrolment(session, member.id);
   if (!enrolment || member.claimsVersion <= enrolment.claimsVersion) return session;
-  return upsertEnrolment(session, { ...enrolment, ...enrolledMemberSchema.parse(member) });
+  const isSessionEnded =
+    enrolment.isSessionEnded || enrolment.claimsVersion < member.minClaimsVersion;
+  const { displayName, role, permissions, active, claimsVersion } = member;
+  return upsertEnrolment(session, {
+    ...enrolment,
+    displayName,
+    role,
+    permissions,
+    active,
+    claimsVersion,
+    isSessionEnded,
+  });
 }
 
 /** Returns undefined when nobody remains. When the active member leaves, the phone locks. */
-export function removeEnrolment(
+export function removeEnrolments(
   session: StoredSession,
-  memberId: string,
+  members: readonly { id: string }[],
 ): StoredSession | undefined {
-  const enrolments = session.enrolments.filter(({ id }) => id !== memberId);
+  const memberIds = members.map(({ id }) => id);
+  const enrolments = session.enrolments.filter(({ id }) => !memberIds.includes(id));
   const [nextMember] = enrolments;
   if (!nextMember) return undefined;
-  if (memberId !== session.activeMemberId) return { ...session, enrolments };
+  if (!memberIds.includes(session.activeMemberId)) return { ...session, enrolments };
   return { ...session, enrolments, activeMemberId: nextMember.id, isLocked: true };
 }
 

@@ -126,13 +126,29 @@ describe('the PIN delay', () => {
 test.each([
   [true, [], 'empty'],
   [true, [{ isRejected: false, lastError: 'offline' }], 'pending'],
-  [true, [{ isRejected: true, lastError: 'not_found' }], 'pending'],
+  [true, [{ isRejected: true, lastError: 'not_found' }], 'rejected'],
+  [
+    true,
+    [
+      { isRejected: true, lastError: 'not_found' },
+      { isRejected: false, lastError: null },
+    ],
+    'pending',
+  ],
   [true, [{ isRejected: false, lastError: 'session_expired' }], 'undeliverable'],
   [false, [{ isRejected: false, lastError: null }], 'pending'],
   [false, [{ isRejected: false, lastError: 'permission_denied' }], 'undeliverable'],
-  [false, [{ isRejected: true, lastError: 'member_inactive' }], 'undeliverable'],
+  [false, [{ isRejected: true, lastError: 'member_inactive' }], 'rejected'],
 ])('the outbox of a member with active %s and items %j is %s', (active, items, expected) => {
   expect(getMemberOutboxStatus({ active }, items)).toBe(expected);
+});
+
+test('the items of an ended session are undeliverable before any upload has failed', () => {
+  const items = [{ isRejected: false, lastError: null }];
+
+  expect(getMemberOutboxStatus({ active: true, isSessionEnded: true }, items)).toBe(
+    'undeliverable',
+  );
 });
 
 test.each([
