@@ -58,6 +58,15 @@ describe('the first launch with values that have no copy', () => {
     expect(await backupStorage.getItem(ITEM_KEY)).toBe('1');
   });
 
+  test('does not replace a copy with a truncated value', async () => {
+    storage.values.set(COUNTERS_KEY, '{"sequ');
+    backupStorage.values.set(COUNTERS_KEY, '1');
+
+    await reconcileBackup(services);
+
+    expect(await readNumber(COUNTERS_KEY)).toBe(1);
+  });
+
   test('copies the values that follow an unreadable row', async () => {
     const getItem = storage.getItem.bind(storage);
     storage.getItem = (key) =>

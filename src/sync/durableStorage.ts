@@ -1,6 +1,6 @@
 // Android's AsyncStorage deletes its database after one failure to open it. What the server cannot restore
 // (unsent items, counters and the session) therefore also has a copy in files.
-import type { z } from 'zod';
+import { z } from 'zod';
 
 import type { Services } from '@/services/types';
 
@@ -33,9 +33,9 @@ export async function reconcileBackup({ storage, backupStorage }: DurableService
   try {
     for (const key of storedKeys) {
       if (!DURABLE_KEY_PATTERN.test(key)) continue;
-      // One unreadable row must not leave the others without a copy.
-      const text = await storage.getItem(key).catch(() => null);
-      if (text !== null) await backupStorage.setItem(key, text);
+      // A damaged value must not replace its copy, nor leave the other values without one.
+      const value = await readStoredValue(storage, key, z.unknown()).catch(() => undefined);
+      if (value !== undefined) await writeStoredValue(backupStorage, key, value);
     }
     await storage.setItem(BACKUP_MARKER_KEY, 'true');
   } catch {
