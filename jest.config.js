@@ -20,13 +20,16 @@ const nodeProject = {
 };
 
 module.exports = {
-  // With a cold cache, the first screen test of a file also transforms the modules that load lazily.
-  testTimeout: 240_000,
-  // The Firebase SDKs can keep a reconnect timer alive after their app is deleted.
-  forceExit: true,
+  // For unit tests. Jest ignores this option in a project, so the other two set theirs in a setup file.
+  testTimeout: 15_000,
   projects: [
     { ...nodeProject, displayName: 'unit', testMatch: ['**/*.test.ts', '!**/*.emulator.test.ts'] },
-    { ...nodeProject, displayName: 'emulator', testMatch: ['**/*.emulator.test.ts'] },
+    {
+      ...nodeProject,
+      displayName: 'emulator',
+      testMatch: ['**/*.emulator.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/test/setupEmulator.ts'],
+    },
     {
       ...shared,
       displayName: 'screens',

@@ -3,6 +3,9 @@ import path from 'node:path';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 
+// The test starts four processes.
+jest.setTimeout(60_000);
+
 function runAutolinking(command, projectDirectory) {
   const commandArguments = ['expo-modules-autolinking', command, '--platform', 'android', '--json'];
   return JSON.parse(execFileSync('npx', commandArguments, { cwd: projectDirectory }));

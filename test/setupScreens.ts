@@ -1,5 +1,7 @@
 import { configure } from '@testing-library/react-native';
 
+// With a cold cache, the first test of a file also transforms the modules that load lazily.
+jest.setTimeout(90_000);
 configure({ asyncUtilTimeout: 10_000 });
 
 jest.mock('react-native-keyboard-controller', () =>

@@ -1,0 +1,2 @@
+// The first call of each emulated function starts a process.
+jest.setTimeout(180_000);
