@@ -31,6 +31,12 @@ describe('with a credit limit of 1,000 and a balance of 900', () => {
     expect(phone.workspace.documents.getDocument('sales', saleId)).toBeDefined();
   });
 
+  test('a sale of 180 on credit is refused with the available amount', async () => {
+    await expect(sellFor180([buildExactPayment('credit', 18_000)])).rejects.toThrow(
+      'credit_limit_exceeded {"amount":"$100.00"}',
+    );
+  });
+
   test('a payment of 901 is refused with the balance', async () => {
     await expect(pay(90_100)).rejects.toThrow('payment_exceeds_balance {"balance":"$900.00"}');
   });

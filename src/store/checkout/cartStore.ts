@@ -1,6 +1,5 @@
 import {
   AppError,
-  assertCreditAvailable,
   assignCartCustomer,
   createEmptyCart,
   getSaleLineInputs,
@@ -108,7 +107,6 @@ export function createCartStore(workspace: Workspace) {
 
     async commitSale(shiftId, payments) {
       const { cart } = get();
-      assertCreditAvailable(cart, documents);
       try {
         const receiptNumber = workspace.getNextReceiptNumber();
         await saveDraft({ isCommitting: true, receiptNumber });

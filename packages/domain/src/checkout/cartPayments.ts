@@ -1,6 +1,5 @@
 import { calculateCartTotal, type Cart } from './cart';
 import { AppError } from '../core/errors';
-import { formatMoney } from '../core/numberText';
 import { toCents, type Cents } from '../core/units';
 import { getAvailableCredit } from '../customers/creditChanges';
 import type { DocumentReader } from '../documents/types';
@@ -86,11 +85,4 @@ export function removeCartPayment(cart: Cart, payment: SalePayment): Cart {
 export function getUnusedCredit(cart: Cart, documents: DocumentReader): Cents {
   const availableCents = cart.customerId ? getAvailableCredit(cart.customerId, documents) : 0;
   return toCents(availableCents - (sumPaymentsByMethod(cart.payments).credit ?? 0));
-}
-
-/** Throws `credit_limit_exceeded`. Only the credit part of a split payment counts against the limit. */
-export function assertCreditAvailable(cart: Cart, documents: DocumentReader): void {
-  if (!cart.customerId || getUnusedCredit(cart, documents) >= 0) return;
-  const amount = formatMoney(getAvailableCredit(cart.customerId, documents));
-  throw new AppError('credit_limit_exceeded', { parameters: { amount } });
 }

@@ -3,7 +3,9 @@ import { z } from 'zod';
 import { getSaleReviewReasons } from './saleReview';
 import { addToSalesSummary, getStoreHour } from './salesSummary';
 import { getItemBusinessDate } from '../account/storeTime';
+import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
+import { formatMoney } from '../core/numberText';
 import {
   calculateBaseQuantity,
   calculateLineTotal,
@@ -13,7 +15,7 @@ import {
   ZERO_MILLI,
   type Cents,
 } from '../core/units';
-import { getCreditChanges } from '../customers/creditChanges';
+import { getAvailableCredit, getCreditChanges } from '../customers/creditChanges';
 import { defineItemType } from '../definitions/itemType';
 import { createDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
@@ -92,6 +94,16 @@ export const saleCreate = defineItemType({
   takesReceiptNumber: true,
   isDeferredAtLaunch: ({ payments }) =>
     payments.every(({ method, chargeId }) => method !== 'credit' && !chargeId),
+
+  // Only the credit part of a split payment counts against the limit.
+  getPhoneRejection({ payload: { customerId, payments } }, documents) {
+    const creditCents = sumPaymentsByMethod(payments).credit;
+    if (!customerId || !creditCents) return undefined;
+    const availableCents = getAvailableCredit(customerId, documents);
+    if (creditCents <= availableCents) return undefined;
+    const amount = formatMoney(availableCents);
+    return new AppError('credit_limit_exceeded', { parameters: { amount } });
+  },
 
   getRejection(item, documents) {
     const { shiftId, customerId, payments } = item.payload;
