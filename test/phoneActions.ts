@@ -27,3 +27,7 @@ export const getDisplayedStock = (phone, product) =>
   phone.workspace.documents.getDocument('stock', product.id)?.quantityMilli ?? 0;
 
 export const getSyncStatus = (phone) => phone.workspace.syncStatus.getState();
+
+/** Puts the server's current documents in an offline phone's cache, without uploading its queue. */
+export const cacheServerDocuments = ({ workspace, server }, collection) =>
+  workspace.engine.cacheDocuments(collection, server.store.getDocuments(collection));

@@ -178,13 +178,6 @@ export class Workspace {
     return (await this.queries.download({ collection, ids: [id] })).documents.at(0);
   }
 
-  cacheDocuments<Name extends CollectionName>(
-    collection: Name,
-    documents: readonly StoreDocument<Name>[],
-  ): Promise<void> {
-    return this.engine.cacheDocuments(collection, documents);
-  }
-
   /** Returns this workspace's one result of `create`, a module-level function such as `createCartStore`. */
   getSingleton<Value>(create: (workspace: Workspace) => Value): Value {
     if (!this.singletons.has(create)) this.singletons.set(create, create(this));

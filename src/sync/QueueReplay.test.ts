@@ -1,5 +1,10 @@
 import { createSessionStore } from '@/store/account/sessionStore';
-import { getDisplayedStock, getSyncStatus, submitSale } from '@test/phoneActions';
+import {
+  cacheServerDocuments,
+  getDisplayedStock,
+  getSyncStatus,
+  submitSale,
+} from '@test/phoneActions';
 import { editProduct, openOfflinePhone, product, sellPieces, store } from '@test/syncFixture';
 
 const SALE_COUNT = 120;
@@ -30,7 +35,7 @@ describe('the first screen after a launch with a long queue', () => {
 
   test("shows a queued credit sale in the customer's balance", async () => {
     const customerId = store.addCustomer({ creditLimitCents: 10_000 });
-    await phone.workspace.cacheDocuments('customers', store.getDocuments('customers'));
+    await cacheServerDocuments(phone, 'customers');
     await submitSale(phone, { lines: [{ product }], method: 'credit', customerId });
     await launchToFirstScreen();
 

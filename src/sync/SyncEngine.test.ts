@@ -175,7 +175,7 @@ describe('a sale older than the history that was read online', () => {
     // Moves the download cursor past the sale's write.
     server.getTimeMs = () => Date.now() + DAY_MS;
     phone = await openPhone();
-    await phone.workspace.cacheDocuments('sales', [sale]);
+    await phone.workspace.fetchDocument('sales', sale.id);
   });
 
   const getCachedSale = () => phone.workspace.documents.getDocument('sales', sale.id);

@@ -24,17 +24,10 @@ export function useCustomerActions() {
       workspace.submit('customerPayment.create', customerId, payment),
 
     /** `shiftId` is the shift that pays the refund. */
-    async voidPayment(
-      payment: StoreDocument<'creditMovements'>,
-      shiftId: string | null,
-    ): Promise<void> {
-      // A payment older than the phone's history was read online.
-      if (!workspace.documents.getDocument('creditMovements', payment.id))
-        await workspace.cacheDocuments('creditMovements', [payment]);
-      await workspace.submit('customerPaymentVoid.create', payment.id, {
+    voidPayment: (payment: StoreDocument<'creditMovements'>, shiftId: string | null) =>
+      workspace.submit('customerPaymentVoid.create', payment.id, {
         shiftId,
         cashCents: getPaymentCash(payment),
-      });
-    },
+      }),
   };
 }

@@ -28,9 +28,9 @@ export function useOrderSuggestion() {
   const workspace = useWorkspace();
   const { documents, clock } = workspace;
   return (supplierId: string | null, lines: readonly OrderLine[] = []) => {
-    const orderedIds = new Set(lines.map((line) => line.productId));
     const input = {
-      products: documents.getDocuments('products').filter(({ id }) => !orderedIds.has(id)),
+      products: documents.getDocuments('products'),
+      orderedIds: new Set(lines.map((line) => line.productId)),
       orders: documents.getDocuments('purchaseOrders'),
       supplierId,
       nowMs: clock.getTimeMs(),

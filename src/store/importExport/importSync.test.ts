@@ -1,6 +1,6 @@
 import { buildProductPayload } from '@dev/memory/payloads';
 import { setUpImportStore } from '@test/importFixture';
-import { getDisplayedStock, submitSale } from '@test/phoneActions';
+import { cacheServerDocuments, getDisplayedStock, submitSale } from '@test/phoneActions';
 import { TestPhone } from '@test/TestPhone';
 
 const { fixture, importFile } = setUpImportStore();
@@ -61,7 +61,7 @@ describe('when two phones import one file offline', () => {
 
   test('the second phone shows the stock once while its import is still queued', async () => {
     await syncInOrder(first);
-    await second.workspace.cacheDocuments('stock', store.getDocuments('stock'));
+    await cacheServerDocuments(second, 'stock');
     expect(getDisplayedStock(second, getTuna(second))).toBe(24_000);
   });
 

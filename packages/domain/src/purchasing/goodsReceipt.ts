@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { hasOversizedOrderLine } from './orderLines';
+import { getPurchaseHistoryChanges } from './purchaseHistory';
 import { PURCHASING_ACCESS } from './supplierItems';
 import { getCostChanges, getRetainedCostChanges, newCostSchema } from '../catalog/productItems';
 import { AppError } from '../core/errors';
@@ -130,6 +131,7 @@ export const goodsReceiptCreate = defineItemType({
       })),
       ...getStockChanges(item, { reason: 'receive', lines: stockLines }),
       ...Object.entries(costs).flatMap(([productId, cost]) => getCostChanges(productId, cost)),
+      ...getPurchaseHistoryChanges(item.payload, documents),
       ...getPaymentChanges(item, documents),
     ];
   },

@@ -20,6 +20,7 @@ import {
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { createQuantityFieldSchema } from '../inventory/stockAdjustment';
 import { getBaseUnitCost } from '../inventory/stockFigures';
+import type { CostVersion } from '../shapes/catalog';
 import type { BaseUnit, IdentifiedPresentation } from '../shapes/product';
 import type { OrderLine } from '../shapes/purchasing';
 
@@ -53,35 +54,45 @@ function calculateAverageCost(lines: readonly OrderLine[]): Cents | undefined {
   return toCents(Math.min(scaleInteger(totalCents, ONE_UNIT, baseQuantityMilli), MAX_PRICE_CENTS));
 }
 
+/** A box of 24 bought at 100.00 costs 4.17 a piece, which multiplies back to 100.08. */
+function calculatePackageCost({ costCents, packageCost }: CostVersion, factorMilli: Milli): Cents {
+  if (packageCost?.factorMilli === factorMilli) return packageCost.unitCostCents;
+  return toCents(Math.min(scaleInteger(costCents, factorMilli, ONE_UNIT), MAX_PRICE_CENTS));
+}
+
+/** The fields with which `version` gives the exact cost of `line`. Undefined when it needs none, or is another cost. */
+export function getPackageCostFields(version: CostVersion, line: OrderLine) {
+  const { factorMilli, unitCostCents } = line;
+  if (unitCostCents === null || calculateAverageCost([line]) !== version.costCents)
+    return undefined;
+  return calculatePackageCost(version, factorMilli) === unitCostCents
+    ? undefined
+    : { packageCost: { factorMilli, unitCostCents } };
+}
+
 function estimateUnitCost(
-  costCents: Cents | undefined,
-  presentation: IdentifiedPresentation,
-  lastLine: OrderLine | undefined,
+  { product, presentation, lastLine }: OrderLineSource,
+  documents: DocumentReader,
 ): Cents | null {
-  if (costCents === undefined) return null;
-  // A box of 24 bought at 100.00 costs 4.17 a piece, which multiplies back to 100.08.
-  if (
-    lastLine?.factorMilli === presentation.factorMilli &&
-    calculateAverageCost([lastLine]) === costCents
-  )
-    return lastLine.unitCostCents;
-  const unitCostCents = scaleInteger(costCents, presentation.factorMilli, ONE_UNIT);
-  return toCents(Math.min(unitCostCents, MAX_PRICE_CENTS));
+  const { costVersionId } = product;
+  const version = costVersionId ? documents.getDocument('costVersions', costVersionId) : undefined;
+  if (!version) return null;
+  // A receipt of format 1 left its package cost only in its own line.
+  const lastLineFields = lastLine && getPackageCostFields(version, lastLine);
+  return calculatePackageCost({ ...lastLineFields, ...version }, presentation.factorMilli);
 }
 
 interface OrderLineSource {
   product: StoreDocument<'products'>;
   presentation: IdentifiedPresentation;
   quantityMilli: Milli;
-  /** The product's line in its latest receipt. */
+  /** The product's line in the latest receipt that the phone holds. */
   lastLine?: OrderLine;
 }
 
 /** Builds a line at the product's current cost. */
-export function buildOrderLine(
-  { product, presentation, quantityMilli, lastLine }: OrderLineSource,
-  documents: DocumentReader,
-): OrderLine {
+export function buildOrderLine(source: OrderLineSource, documents: DocumentReader): OrderLine {
+  const { product, presentation, quantityMilli } = source;
   return {
     productId: product.id,
     name: product.name,
@@ -91,7 +102,7 @@ export function buildOrderLine(
     presentationKind: presentation.kind,
     factorMilli: presentation.factorMilli,
     quantityMilli,
-    unitCostCents: estimateUnitCost(getBaseUnitCost(product, documents), presentation, lastLine),
+    unitCostCents: estimateUnitCost(source, documents),
   };
 }
 

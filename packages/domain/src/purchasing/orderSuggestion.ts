@@ -28,8 +28,9 @@ export function getPurchasePresentation(
   lastLine: OrderLine | undefined,
 ): IdentifiedPresentation {
   const presentations = getPresentations(product);
+  const lastId = product.purchasePresentationId ?? lastLine?.presentationId;
   return (
-    presentations.find((presentation) => presentation.id === lastLine?.presentationId) ??
+    presentations.find((presentation) => presentation.id === lastId) ??
     getPackages(product)[0] ??
     presentations[0]
   );
@@ -43,17 +44,28 @@ function sumByProduct(lines: StockMovementLine[]): Map<string, number> {
 }
 
 /** A supplier with receipts is offered what it has delivered; a new one, what no other supplier has. */
-function createSupplierFilter(orders: readonly PurchaseOrder[], supplierId: string | null) {
+function createSupplierFilter({ products, orders, supplierId }: SuggestionInput) {
   if (!supplierId) return () => true;
-  const delivered = getLastReceivedLines(orders.filter((order) => order.supplierId === supplierId));
+  const findDeliveredIds = (isIncluded: (supplierId: string) => boolean) =>
+    new Set([
+      ...products.filter((product) => product.supplierIds?.some(isIncluded)).map(({ id }) => id),
+      ...orders
+        .filter((order) => order.supplierId && isIncluded(order.supplierId))
+        .flatMap((order) => order.receipt?.lines ?? [])
+        .map((line) => line.productId),
+    ]);
+  const delivered = findDeliveredIds((id) => id === supplierId);
   if (delivered.size > 0) return (productId: string) => delivered.has(productId);
-  const deliveredByOthers = getLastReceivedLines(orders.filter((order) => order.supplierId));
+  const deliveredByOthers = findDeliveredIds(() => true);
   return (productId: string) => !deliveredByOthers.has(productId);
 }
 
 interface SuggestionInput {
   products: readonly StoreDocument<'products'>[];
+  /** Every open order. Received ones matter only for products that have no purchase history. */
   orders: readonly PurchaseOrder[];
+  /** The products that the order already has. */
+  orderedIds?: ReadonlySet<string>;
   supplierId: string | null;
   nowMs: number;
   /** `documents` holds no movements from before this time. */
@@ -66,10 +78,8 @@ interface SuggestionInput {
  * Suggests the products that are low or will run out within a week, most urgent first. Each quantity
  * covers a week of sales above the low-stock level, in whole units of the purchase presentation.
  */
-export function suggestOrderLines(
-  { products, orders, supplierId, nowMs, historyStartMs, limit }: SuggestionInput,
-  documents: DocumentReader,
-): OrderLine[] {
+export function suggestOrderLines(input: SuggestionInput, documents: DocumentReader): OrderLine[] {
+  const { products, orders, orderedIds, nowMs, historyStartMs, limit } = input;
   const salesPeriodMs = Math.min(Math.max(nowMs - historyStartMs, DAY_MS), MAX_SALES_PERIOD_MS);
   const saleDeltas = sumByProduct(
     documents
@@ -83,11 +93,14 @@ export function suggestOrderLines(
       .flatMap((order) => order.lines)
       .map((line) => ({ productId: line.productId, deltaMilli: calculateBaseQuantity(line) })),
   );
-  const isSupplied = createSupplierFilter(orders, supplierId);
+  const isSupplied = createSupplierFilter(input);
   const lastLines = getLastReceivedLines(orders);
 
   return products
-    .filter((product) => isInventoryProduct(product) && isSupplied(product.id))
+    .filter(
+      (product) =>
+        isInventoryProduct(product) && isSupplied(product.id) && !orderedIds?.has(product.id),
+    )
     .flatMap((product) => {
       const { id, lowStockMilli } = product;
       const soldMilli = Math.max(-(saleDeltas.get(id) ?? 0), 0);

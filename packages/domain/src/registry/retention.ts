@@ -1,5 +1,8 @@
 import { COLLECTIONS } from '../documents/collections';
 import type { CollectionName, DocumentReader, StoreDocument } from '../documents/types';
+import { INVOICE_FILTERS } from '../invoices/invoiceLookup';
+import { hasUnrecordedPurchase } from '../purchasing/purchaseHistory';
+import type { InvoiceStatus } from '../shapes/invoices';
 import { isChargeUnattached } from '../terminals/chargeAttachment';
 
 /** The time from which a phone counts a document's age. Infinity keeps the document however old it is. */
@@ -8,8 +11,40 @@ type RetentionRule<Name extends CollectionName> = (
   documents: DocumentReader,
 ) => number;
 
+const PENDING_INVOICE_STATUSES: InvoiceStatus[] = INVOICE_FILTERS.pending;
+
+const getShiftUseMs: RetentionRule<'shifts'> = ({ close }) => close?.closedAtMs ?? Infinity;
+
+/** A shift without this document has no cost, so it must never leave before its shift. */
+const getShiftCostUseMs: RetentionRule<'shiftCosts'> = ({ id, createdAtMs }, documents) => {
+  const shift = documents.getDocument('shifts', id);
+  return shift ? getLastUseMs('shifts', shift, documents) : createdAtMs;
+};
+
+const getOrderUseMs: RetentionRule<'purchaseOrders'> = (order, documents) =>
+  !order.receipt || hasUnrecordedPurchase(order, documents) ? Infinity : order.receipt.receivedAtMs;
+
+/** A stamped invoice has an `error` when its cancellation was refused. */
+const getInvoiceUseMs: RetentionRule<'invoices'> = ({ status, error, stamp, createdAtMs }) =>
+  PENDING_INVOICE_STATUSES.includes(status) || error
+    ? Infinity
+    : (stamp?.stampedAtMs ?? createdAtMs);
+
+/** A cost that is only queued replaces none, because the server can still reject it. */
+const getCostVersionUseMs: RetentionRule<'costVersions'> = (cost, documents) => {
+  const currentId = documents.getDocument('products', cost.productId)?.costVersionId;
+  const current = currentId ? documents.getDocument('costVersions', currentId) : undefined;
+  const isReplaced = current !== undefined && current.id !== cost.id && current.version > 0;
+  return isReplaced ? cost.createdAtMs : Infinity;
+};
+
 /** Without a rule, a `history` document ages from its creation and any other is always kept. */
 const RETENTION_RULES: { [Name in CollectionName]?: RetentionRule<Name> } = {
+  shifts: getShiftUseMs,
+  shiftCosts: getShiftCostUseMs,
+  purchaseOrders: getOrderUseMs,
+  invoices: getInvoiceUseMs,
+  costVersions: getCostVersionUseMs,
   payments: (charge) => (isChargeUnattached(charge) ? Infinity : charge.createdAtMs),
   rejectedItems: ({ settlement }) => settlement?.settledAtMs ?? Infinity,
 };
@@ -18,12 +53,16 @@ const RETENTION_RULES: { [Name in CollectionName]?: RetentionRule<Name> } = {
 export const isPrunedCollection = (collection: CollectionName) =>
   COLLECTIONS[collection].cache === 'history' || collection in RETENTION_RULES;
 
-/** `collection` is one for which `isPrunedCollection` is true. */
+/**
+ * `collection` is one for which `isPrunedCollection` is true. The result is never before the document's
+ * creation, so a phone holds everything that was created since its history starts.
+ */
 export function getLastUseMs<Name extends CollectionName>(
   collection: Name,
   document: StoreDocument<Name>,
   documents: DocumentReader,
 ): number {
   const rule: RetentionRule<Name> | undefined = RETENTION_RULES[collection];
-  return rule && !document.isDeleted ? rule(document, documents) : document.createdAtMs;
+  const { isDeleted, createdAtMs } = document;
+  return rule && !isDeleted ? Math.max(rule(document, documents), createdAtMs) : createdAtMs;
 }
