@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildSalePayload } from '../dev/memory/payloads';
-import { createOpenShiftTracker } from '../src/store/shifts/openShiftTracker';
+import { createOpenShiftIndex } from '../src/store/shifts/openShiftIndex';
 
 export async function getOrOpenShiftId({ workspace }, openingCashCents = 0) {
-  const shift = workspace.getSingleton(createOpenShiftTracker).getOpenShift();
+  const shift = workspace.readIndex(createOpenShiftIndex);
   return (
     shift?.id ??
     (await workspace.submit('shift.create', randomUUID(), { openingCashCents })).entityId

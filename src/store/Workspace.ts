@@ -25,6 +25,7 @@ import type { ServerClock } from '@/sync/ServerClock';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
 import type { Enrolment, StoredSession } from './account/storedSession';
+import type { IndexFactory } from './derivedIndex';
 import { Drafts } from './Drafts';
 import { QueryRunner } from './queries/QueryRunner';
 import type { StoreQuery } from './queries/storeQuery';
@@ -182,6 +183,10 @@ export class Workspace {
   getSingleton<Value>(create: (workspace: Workspace) => Value): Value {
     if (!this.singletons.has(create)) this.singletons.set(create, create(this));
     return this.singletons.get(create) as Value;
+  }
+
+  readIndex<Value>(create: IndexFactory<Value>): Value {
+    return this.getSingleton(create).getValue();
   }
 
   addCleanup(cleanup: Unsubscribe): void {

@@ -1,9 +1,7 @@
 import { createBarcodeIndex, type BarcodeMatch } from '@/store/catalog/barcodeIndex';
 
-import { useWorkspace } from '../appContext';
+import { useIndex } from '../useIndex';
 
 export type { BarcodeMatch };
 
-export function useBarcodeLookup(): (text: string) => BarcodeMatch | undefined {
-  return useWorkspace().getSingleton(createBarcodeIndex).findByBarcode;
-}
+export const useBarcodeLookup = () => useIndex(createBarcodeIndex);

@@ -1,11 +1,9 @@
-import type { StoreDocument } from '@marchante/domain';
+import { useIsFocused } from '@react-navigation/native';
 
-import { createProductSorter } from '@/store/catalog/productSorter';
+import { createNameOrderIndex } from '@/store/catalog/nameOrderIndex';
 
-import { useWorkspace } from '../appContext';
-import { useDocuments } from '../useDocuments';
+import { useIndex } from '../useIndex';
 
 /** Every product by name, archived ones included. All screens share one sort. */
-export function useSortedProducts(): StoreDocument<'products'>[] {
-  return useWorkspace().getSingleton(createProductSorter)(useDocuments('products'));
-}
+export const useSortedProducts = () =>
+  useIndex(createNameOrderIndex, { isFollowing: useIsFocused() });

@@ -1,22 +1,12 @@
-import type { StoreDocument } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
 
-import { createOpenShiftTracker } from '@/store/shifts/openShiftTracker';
+import { createOpenShiftIndex } from '@/store/shifts/openShiftIndex';
 
-import { useWorkspace } from '../appContext';
+import { useIndex } from '../useIndex';
 
 /** The active member's open shift on this phone. */
-export function useOpenShift(): StoreDocument<'shifts'> | undefined {
-  const tracker = useWorkspace().getSingleton(createOpenShiftTracker);
-  return useSyncExternalStore(tracker.subscribe, tracker.getOpenShift);
-}
-
-const subscribeToNothing = () => () => undefined;
+export const useOpenShift = () => useIndex(createOpenShiftIndex);
 
 /** Like `useOpenShift`, but a screen in the background is not rendered again by every sale. */
-export function useFocusedOpenShift(): StoreDocument<'shifts'> | undefined {
-  const tracker = useWorkspace().getSingleton(createOpenShiftTracker);
-  const subscribe = useIsFocused() ? tracker.subscribe : subscribeToNothing;
-  return useSyncExternalStore(subscribe, tracker.getOpenShift);
-}
+export const useFocusedOpenShift = () =>
+  useIndex(createOpenShiftIndex, { isFollowing: useIsFocused() });

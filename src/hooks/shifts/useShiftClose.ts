@@ -1,6 +1,6 @@
 import { calculateExpectedCash, type Cents, type StoreDocument } from '@marchante/domain';
 
-import { isOwnShift } from '@/store/shifts/openShiftTracker';
+import { isOwnShift } from '@/store/shifts/openShiftIndex';
 
 import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';

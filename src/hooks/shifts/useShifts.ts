@@ -1,7 +1,7 @@
 import { addBusinessDays, getBusinessDayStartMs, sortNewestFirst } from '@marchante/domain';
 import { useMemo } from 'react';
 
-import { isOwnShift } from '@/store/shifts/openShiftTracker';
+import { isOwnShift } from '@/store/shifts/openShiftIndex';
 
 import { useWorkspace } from '../appContext';
 import { LIST_PAGE_SIZE, useDocumentQuery } from '../useDocumentQuery';

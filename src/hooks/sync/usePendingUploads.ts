@@ -1,21 +1,21 @@
 import { getOriginalId, type OutboxItem } from '@marchante/domain';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import {
   buildPendingRows,
-  createQueuedRowCounter,
+  createQueuedRowCountIndex,
   type PendingRow,
 } from '@/store/sync/pendingRows';
 
 import { usePhoneRegistration } from './usePhoneRegistration';
 import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';
+import { useIndex } from '../useIndex';
 
 export type { PendingRow };
 
 export function useQueuedRowCount(): number {
-  const counter = useWorkspace().getSingleton(createQueuedRowCounter);
-  return useSyncExternalStore(counter.subscribe, counter.getCount);
+  return useIndex(createQueuedRowCountIndex);
 }
 
 export function usePendingUploads() {

@@ -1,13 +1,12 @@
 import { buildChargePayment, isChargeUsable, type SalePayment } from '@marchante/domain';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 
-import { createUnresolvedCharges } from '@/store/terminals/unresolvedCharges';
+import { createUnresolvedChargeIndex } from '@/store/terminals/unresolvedChargeIndex';
 
-import { useWorkspace } from '../appContext';
+import { useIndex } from '../useIndex';
 
 export function useUnresolvedCharges() {
-  return useStore(useWorkspace().getSingleton(createUnresolvedCharges)).charges;
+  return useIndex(createUnresolvedChargeIndex);
 }
 
 /** The approved Point charges of the cart with this sale id that no sale has used yet. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { DAY_MS } from '@marchante/domain';
+import { DAY_MS, PROFILE_ID } from '@marchante/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { DocumentView } from '@/sync/DocumentView';
@@ -217,12 +217,14 @@ test('late items are listed beside a close that stays the same', async () => {
 });
 
 test('the late items of a close older than the history load online', async () => {
+  store.setDocument('profile', PROFILE_ID, { createdAtMs: Date.now() - 400 * DAY_MS });
   const options = { createdAtMs: Date.now() - 60 * DAY_MS };
   store.addSale({ shiftId: addClosedShift(options), lines: [{ product }] }, options);
   await renderApp({ store });
 
   await openTab('Caja');
   await press('Cortes anteriores');
+  await press('Ver anteriores');
   await press(/Lupita/);
 
   expect(await screen.findByText(/En efectivo suman \$200.00/)).toBeOnTheScreen();

@@ -10,7 +10,7 @@ test('a barcode that two offline phones each created finds the older product', a
   store.addProduct({ name: 'Pan de caja', barcodes: ['111'] }, { createdAtMs: 1000 });
   const phone = await new TestPhone(new MemoryServer(store)).signIn();
 
-  const match = phone.workspace.getSingleton(createBarcodeIndex).findByBarcode('111');
+  const match = phone.workspace.readIndex(createBarcodeIndex)('111');
   await phone.close();
 
   expect(match.product.name).toBe('Pan de caja');

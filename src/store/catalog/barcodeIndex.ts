@@ -6,7 +6,8 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 
-import { createProductIndex } from './productIndex';
+import { createProductLookup } from './productIndex';
+import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
 
 export interface BarcodeMatch {
@@ -21,14 +22,12 @@ function buildMatch(product: StoreDocument<'products'>, barcode: string): Barcod
   return { product, presentation: presentation ?? presentations[0] };
 }
 
-/** Finds unarchived products by barcode in constant time, and follows the catalog's changes. */
+/** Its value finds an unarchived product by barcode in constant time, always in the current catalog. */
 export function createBarcodeIndex(workspace: Workspace) {
-  const findProducts = createProductIndex(workspace, getAllBarcodes);
-  return {
-    findByBarcode(text: string): BarcodeMatch | undefined {
-      return getBarcodeCandidates(text).flatMap((barcode) =>
-        findProducts(barcode).map((product) => buildMatch(product, barcode)),
-      )[0];
-    },
-  };
+  const findProducts = createProductLookup(workspace, getAllBarcodes);
+  const findByBarcode = (text: string): BarcodeMatch | undefined =>
+    getBarcodeCandidates(text).flatMap((barcode) =>
+      findProducts(barcode).map((product) => buildMatch(product, barcode)),
+    )[0];
+  return createDerivedIndex(workspace, { computeValue: () => findByBarcode });
 }

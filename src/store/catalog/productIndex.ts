@@ -1,5 +1,6 @@
-import type { StoreDocument } from '@marchante/domain';
+import { sortVariants, type StoreDocument } from '@marchante/domain';
 
+import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
 
 type Product = StoreDocument<'products'>;
@@ -8,7 +9,7 @@ type Product = StoreDocument<'products'>;
  * Returns a constant-time lookup of the unarchived products that have a key. It follows the catalog's changes.
  * The oldest product is first, so that all phones agree on a code that two of them created offline.
  */
-export function createProductIndex<Key>(
+export function createProductLookup<Key>(
   workspace: Workspace,
   getKeys: (product: Product) => readonly Key[],
 ): (key: Key) => Product[] {
@@ -42,8 +43,29 @@ export function createProductIndex<Key>(
       .sort((first, second) => first.createdAtMs - second.createdAtMs);
 }
 
-export const createScaleCodeIndex = (workspace: Workspace) =>
-  createProductIndex(workspace, ({ scaleCode }) => (scaleCode === null ? [] : [scaleCode]));
+/** For keys that most shops never look up: the catalog is read at the first lookup, not at launch. */
+function createLazyProductLookup<Key>(
+  workspace: Workspace,
+  getKeys: (product: Product) => readonly Key[],
+): (key: Key) => Product[] {
+  let findProducts: ((key: Key) => Product[]) | undefined;
+  return (key) => (findProducts ??= createProductLookup(workspace, getKeys))(key);
+}
 
-export const createVariantIndex = (workspace: Workspace) =>
-  createProductIndex(workspace, ({ variant }) => (variant ? [variant.groupId] : []));
+/** Its value finds the unarchived product that has a scale label's item code. */
+export function createScaleCodeIndex(workspace: Workspace) {
+  const findProducts = createLazyProductLookup(workspace, ({ scaleCode }) =>
+    scaleCode === null ? [] : [scaleCode],
+  );
+  const findByScaleCode = (code: number): Product | undefined => findProducts(code)[0];
+  return createDerivedIndex(workspace, { computeValue: () => findByScaleCode });
+}
+
+/** Its value finds a model's unarchived variants, ordered by colour and size. */
+export function createVariantIndex(workspace: Workspace) {
+  const findProducts = createLazyProductLookup(workspace, ({ variant }) =>
+    variant ? [variant.groupId] : [],
+  );
+  const findVariants = (groupId: string) => sortVariants(findProducts(groupId));
+  return createDerivedIndex(workspace, { computeValue: () => findVariants });
+}

@@ -43,12 +43,12 @@ export interface CheckoutState {
 export function createCheckoutStore(workspace: Workspace) {
   const { device } = workspace.services;
   const cartStore = workspace.getSingleton(createCartStore);
-  const { findByBarcode } = workspace.getSingleton(createBarcodeIndex);
+  const findByBarcode = workspace.readIndex(createBarcodeIndex);
 
   return createStore<CheckoutState>((set, get) => {
     function addByScaleLabel(text: string): boolean {
       const label = parseScaleLabel(text, workspace.getProfile().scaleLabelLayout);
-      const product = label && workspace.getSingleton(createScaleCodeIndex)(label.itemCode)[0];
+      const product = label && workspace.readIndex(createScaleCodeIndex)(label.itemCode);
       const kilo = product && getPresentations(product).find(({ kind }) => kind === 'kilo');
       if (!label || !product || !kilo) return false;
 

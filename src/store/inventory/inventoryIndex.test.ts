@@ -6,22 +6,13 @@ import { submitSale } from '@test/phoneActions';
 import { TestPhone } from '@test/TestPhone';
 
 import { createInventoryIndex } from './inventoryIndex';
-import { createProductSorter } from '../catalog/productSorter';
+import { createNameOrderIndex } from '../catalog/nameOrderIndex';
 
 let phone, rice;
 
-function listProducts() {
-  const { workspace } = phone;
-  const products = workspace.documents.getDocuments('products');
-  return workspace.getSingleton(createProductSorter)(products);
-}
+const listNames = () => phone.workspace.readIndex(createNameOrderIndex).map(({ name }) => name);
 
-const listNames = () => listProducts().map((product) => product.name);
-
-const summarize = () =>
-  phone.workspace
-    .getSingleton(createInventoryIndex)
-    .summarizeProducts(listProducts(), phone.workspace.documents);
+const summarize = () => phone.workspace.readIndex(createInventoryIndex).summary;
 
 const updateRice = (fields) =>
   phone.workspace.submit('product.update', rice.id, {
@@ -37,6 +28,7 @@ beforeEach(async () => {
   rice = store.addProduct({ name: 'Arroz', stockMilli: 10_000, costCents: 100 });
   phone = await new TestPhone(new MemoryServer(store)).signIn();
   phone.setConnected(false);
+  listNames();
   summarize();
 });
 

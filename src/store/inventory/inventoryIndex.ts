@@ -1,12 +1,12 @@
 import {
   getStockStatus,
   summarizeInventory,
-  type DocumentReader,
-  type InventorySummary,
+  type CollectionName,
   type StockStatus,
   type StoreDocument,
 } from '@marchante/domain';
 
+import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
 
 type Product = StoreDocument<'products'>;
@@ -19,32 +19,32 @@ export function createInventoryIndex(workspace: Workspace) {
   // A changed product is a new object, which has no entry.
   let statuses = new WeakMap<Product, StockStatus>();
 
-  function clearStatuses(): void {
-    statuses = new WeakMap();
+  function getStatus(product: Product): StockStatus {
+    const cachedStatus = statuses.get(product);
+    if (cachedStatus) return cachedStatus;
+    const status = getStockStatus(product, documents);
+    statuses.set(product, status);
+    return status;
   }
 
-  function invalidateStatuses(productIds: readonly string[] | undefined): void {
-    if (!productIds) return clearStatuses();
-    for (const productId of productIds) {
-      const product = documents.getDocument('products', productId);
-      if (product) statuses.delete(product);
-    }
+  function invalidateStatuses(
+    collection: CollectionName,
+    changedIds: readonly string[] | undefined,
+  ): void {
+    if (collection === 'costVersions' || !changedIds) statuses = new WeakMap();
+    else
+      for (const productId of changedIds) {
+        const product = documents.getDocument('products', productId);
+        if (product) statuses.delete(product);
+      }
   }
 
-  workspace.addCleanup(documents.subscribe('stock', invalidateStatuses));
-  workspace.addCleanup(documents.subscribe('costVersions', clearStatuses));
-
-  return {
-    getStatus(product: Product, reader: DocumentReader): StockStatus {
-      const cachedStatus = statuses.get(product);
-      if (cachedStatus) return cachedStatus;
-      const status = getStockStatus(product, reader);
-      statuses.set(product, status);
-      return status;
-    },
-    /** Pass the collection unsorted: reading documents in their stored order is faster. */
-    summarizeProducts(products: readonly Product[], reader: DocumentReader): InventorySummary {
-      return summarizeInventory(products, (product) => this.getStatus(product, reader));
-    },
-  };
+  return createDerivedIndex(workspace, {
+    collections: ['products', 'stock', 'costVersions'],
+    onChange: invalidateStatuses,
+    computeValue: () => ({
+      getStatus,
+      summary: summarizeInventory(documents.getDocuments('products'), getStatus),
+    }),
+  });
 }

@@ -1,5 +1,6 @@
 import { isItemOfType, type OutboxItem } from '@marchante/domain';
 
+import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
 
 /** One row of Pending uploads. A register's opening is shown within the row of its first sale. */
@@ -26,7 +27,7 @@ export function buildPendingRows(items: OutboxItem[]): PendingRow[] {
 }
 
 /** Counts the queued rows of `buildPendingRows` without walking the outbox on each sale. */
-export function createQueuedRowCounter(workspace: Workspace) {
+export function createQueuedRowCountIndex(workspace: Workspace) {
   const hasSaleByOpeningId = new Map<string, boolean>();
 
   function addItem(item: OutboxItem): void {
@@ -36,19 +37,20 @@ export function createQueuedRowCounter(workspace: Workspace) {
       hasSaleByOpeningId.set(item.payload.shiftId, true);
   }
 
+  const index = createDerivedIndex(workspace, {
+    computeValue: () =>
+      workspace.syncStatus.getState().queuedCount -
+      [...hasSaleByOpeningId.values()].filter(Boolean).length,
+  });
+
   for (const item of workspace.getPendingItems()) addItem(item);
   workspace.addCleanup(
     workspace.subscribeToPendingItems(({ queued, settled }) => {
       for (const item of settled)
         if (isItemOfType(item, 'shift.create')) hasSaleByOpeningId.delete(item.entityId);
       queued.forEach(addItem);
+      index.invalidate();
     }),
   );
-
-  return {
-    subscribe: (onChange: () => void) => workspace.subscribeToPendingItems(onChange),
-    getCount: () =>
-      workspace.syncStatus.getState().queuedCount -
-      [...hasSaleByOpeningId.values()].filter(Boolean).length,
-  };
+  return index;
 }

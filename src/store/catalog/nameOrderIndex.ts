@@ -1,15 +1,16 @@
 import { sortByName, type StoreDocument } from '@marchante/domain';
 
+import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
 
 type Product = StoreDocument<'products'>;
 
 /**
- * Returns a function that orders the current `products` collection by name. It sorts again only after a
+ * Every product by name, archived ones included. It sorts again only after a
  * product is added or renamed, so that a price change or a receipt does not.
  */
-export function createProductSorter({ documents }: Workspace) {
-  let sourceProducts: readonly Product[] = [];
+export function createNameOrderIndex(workspace: Workspace) {
+  const { documents } = workspace;
   let sortedProducts: Product[] = [];
 
   /** The current products in the previous order, without those that were renamed or removed. */
@@ -20,12 +21,14 @@ export function createProductSorter({ documents }: Workspace) {
     });
   }
 
-  return (products: readonly Product[]): Product[] => {
-    if (products === sourceProducts) return sortedProducts;
-    const reusedProducts = reusePreviousOrder();
-    sourceProducts = products;
-    sortedProducts =
-      reusedProducts.length === products.length ? reusedProducts : sortByName(products);
-    return sortedProducts;
-  };
+  return createDerivedIndex(workspace, {
+    collections: ['products'],
+    computeValue() {
+      const products = documents.getDocuments('products');
+      const reusedProducts = reusePreviousOrder();
+      sortedProducts =
+        reusedProducts.length === products.length ? reusedProducts : sortByName(products);
+      return sortedProducts;
+    },
+  });
 }

@@ -1,5 +1,6 @@
 import type { StoreDocument } from '@marchante/domain';
 
+import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
 
 /** Whether `shift` is the active member's on this phone. */
@@ -7,17 +8,17 @@ export function isOwnShift(workspace: Workspace, shift: StoreDocument<'shifts'>)
   return shift.memberId === workspace.member.id && shift.phoneId === workspace.getPhoneId();
 }
 
-/** Finds the member's open shift on this phone. It searches the collection only while none is open. */
-export function createOpenShiftTracker(workspace: Workspace) {
+/** The member's open shift on this phone. It searches the collection only while none is open. */
+export function createOpenShiftIndex(workspace: Workspace) {
   const { documents } = workspace;
   let lastShiftId: string | undefined;
 
   const isOpenHere = (shift: StoreDocument<'shifts'>) =>
     !shift.close && isOwnShift(workspace, shift);
 
-  return {
-    subscribe: (onChange: () => void) => documents.subscribe('shifts', onChange),
-    getOpenShift(): StoreDocument<'shifts'> | undefined {
+  return createDerivedIndex(workspace, {
+    collections: ['shifts'],
+    computeValue(): StoreDocument<'shifts'> | undefined {
       const lastShift = lastShiftId ? documents.getDocument('shifts', lastShiftId) : undefined;
       const shift =
         lastShift && isOpenHere(lastShift)
@@ -26,5 +27,5 @@ export function createOpenShiftTracker(workspace: Workspace) {
       lastShiftId = shift?.id;
       return shift;
     },
-  };
+  });
 }

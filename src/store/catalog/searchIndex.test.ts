@@ -3,17 +3,17 @@ import { MemoryServer } from '@test/MemoryServer';
 import { TestPhone } from '@test/TestPhone';
 import { waitUntil } from '@test/waitUntil';
 
-import { createProductSearch } from './productSearch';
+import { createSearchIndex } from './searchIndex';
 
 let phone;
 afterEach(() => phone.close());
 
 async function openSearch(store) {
   phone = await new TestPhone(new MemoryServer(store)).signIn();
-  const search = phone.workspace.getSingleton(createProductSearch);
+  const search = phone.workspace.getSingleton(createSearchIndex);
   const searchNames = (query) =>
     search
-      .getState()
+      .getValue()
       .searchProducts(query, 50)
       .map(({ name }) => name);
   return { search, searchNames };
@@ -33,12 +33,12 @@ test('gives results before the index is complete', async () => {
   const { search, searchNames } = await openSearch(createLargeStore());
 
   expect(searchNames('macho platano')).toEqual(['Plátano macho']);
-  expect(search.getState().isIndexComplete).toBe(false);
+  expect(search.getValue().isIndexComplete).toBe(false);
 });
 
 test('forgives a typo once the slices are indexed', async () => {
   const { search, searchNames } = await openSearch(createLargeStore());
-  await waitUntil(() => search.getState().isIndexComplete);
+  await waitUntil(() => search.getValue().isIndexComplete);
 
   expect(searchNames('platamo')).toEqual(['Plátano macho']);
 });
@@ -76,10 +76,10 @@ test('a sale does not touch the index', async () => {
   const store = new MemoryStore();
   const product = store.addProduct({ name: 'Arroz' });
   const { search } = await openSearch(store);
-  const state = search.getState();
+  const state = search.getValue();
 
   store.addSale({ shiftId: store.openShift(), lines: [{ product }] });
   await phone.sync();
 
-  expect(search.getState()).toBe(state);
+  expect(search.getValue()).toBe(state);
 });

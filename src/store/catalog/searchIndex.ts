@@ -1,7 +1,7 @@
 import { matchesQuery, ProductSearchIndex, type StoreDocument } from '@marchante/domain';
-import { createStore } from 'zustand/vanilla';
 
 import { createBarcodeIndex } from './barcodeIndex';
+import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
 
 type Product = StoreDocument<'products'>;
@@ -9,23 +9,24 @@ type Product = StoreDocument<'products'>;
 /** Small enough that a scan never waits noticeably for a slice. */
 const SLICE_PRODUCT_COUNT = 100;
 
-interface ProductSearchState {
+/** Replaced whenever its results may have changed. */
+interface ProductSearch {
   isIndexComplete: boolean;
-  /** Replaced whenever its results may have changed. An exact barcode match comes first. */
+  /** An exact barcode match comes first. */
   searchProducts(query: string, limit: number): Product[];
 }
 
 /** Indexes the catalog in slices between frames, and then follows its changes in place. */
-export function createProductSearch(workspace: Workspace) {
+export function createSearchIndex(workspace: Workspace) {
   const { documents } = workspace;
-  const index = new ProductSearchIndex();
+  const nameIndex = new ProductSearchIndex();
   const pendingIds = new Set<string>();
   let sliceTimer: ReturnType<typeof setTimeout> | undefined;
 
   function indexProduct(id: string): void {
     const product = documents.getDocument('products', id);
-    if (product && !product.isArchived) index.setName(id, product.name);
-    else index.remove(id);
+    if (product && !product.isArchived) nameIndex.setName(id, product.name);
+    else nameIndex.remove(id);
     pendingIds.delete(id);
   }
 
@@ -42,19 +43,19 @@ export function createProductSearch(workspace: Workspace) {
 
   function searchProducts(query: string, limit: number): Product[] {
     indexPendingMatches(query, limit);
-    const barcodeMatch = workspace.getSingleton(createBarcodeIndex).findByBarcode(query);
-    const nameMatches = index.search(query, limit).flatMap((id) => {
+    const barcodeMatch = workspace.readIndex(createBarcodeIndex)(query);
+    const nameMatches = nameIndex.search(query, limit).flatMap((id) => {
       const product = documents.getDocument('products', id);
       return product && !product.isArchived && id !== barcodeMatch?.product.id ? [product] : [];
     });
     return barcodeMatch ? [barcodeMatch.product, ...nameMatches].slice(0, limit) : nameMatches;
   }
 
-  const buildState = (): ProductSearchState => ({
-    isIndexComplete: pendingIds.size === 0,
-    searchProducts: (query, limit) => searchProducts(query, limit),
+  const index = createDerivedIndex<ProductSearch>(workspace, {
+    collections: ['products'],
+    onChange: (_collection, changedIds) => handleChanges(changedIds),
+    computeValue: () => ({ isIndexComplete: pendingIds.size === 0, searchProducts }),
   });
-  const store = createStore(buildState);
 
   function indexSlice(): void {
     let productCount = 0;
@@ -69,7 +70,7 @@ export function createProductSearch(workspace: Workspace) {
     if (pendingIds.size === 0) return;
     sliceTimer = setTimeout(() => {
       indexSlice();
-      if (pendingIds.size === 0) store.setState(buildState());
+      if (pendingIds.size === 0) index.invalidate();
       scheduleSlices();
     });
   }
@@ -78,12 +79,10 @@ export function createProductSearch(workspace: Workspace) {
     if (changedIds) for (const id of changedIds) pendingIds.add(id);
     else for (const { id } of documents.getDocuments('products')) pendingIds.add(id);
     if (pendingIds.size <= SLICE_PRODUCT_COUNT) indexSlice();
-    store.setState(buildState());
     scheduleSlices();
   }
 
   handleChanges(undefined);
-  workspace.addCleanup(documents.subscribe('products', handleChanges));
   workspace.addCleanup(() => clearTimeout(sliceTimer));
-  return store;
+  return index;
 }

@@ -1,0 +1,31 @@
+import { isChargeUnattached, type StoreDocument } from '@marchante/domain';
+
+import { createDerivedIndex } from '../derivedIndex';
+import type { Workspace } from '../Workspace';
+
+type Charge = StoreDocument<'payments'>;
+
+const isUnresolved = (charge: Charge | undefined): charge is Charge =>
+  charge !== undefined && (charge.orderState !== 'closed' || isChargeUnattached(charge));
+
+/** The charges that can still be approved or that no sale has used, oldest first. An update reads only the changed ones. */
+export function createUnresolvedChargeIndex(workspace: Workspace) {
+  const { documents } = workspace;
+  const selectUnresolved = (candidates: readonly (Charge | undefined)[]) =>
+    candidates.filter(isUnresolved).sort((first, second) => first.createdAtMs - second.createdAtMs);
+  let charges = selectUnresolved(documents.getDocuments('payments'));
+
+  function readCandidates(changedIds: readonly string[] | undefined) {
+    if (!changedIds) return documents.getDocuments('payments');
+    const ids = new Set([...charges.map(({ id }) => id), ...changedIds]);
+    return [...ids].map((id) => documents.getDocument('payments', id));
+  }
+
+  return createDerivedIndex(workspace, {
+    collections: ['payments'],
+    onChange(_collection, changedIds) {
+      charges = selectUnresolved(readCandidates(changedIds));
+    },
+    computeValue: () => charges,
+  });
+}
