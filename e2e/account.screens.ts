@@ -153,16 +153,72 @@ test('shared phone', async ({ page }) => {
 test('expired session', async ({ page }) => {
   const store = new MemoryStore();
   await openStore(page, store);
-  await openMenuEntry(page, 'Pendientes por subir');
   await setConnected(page, false);
   await admin.auth.updateUser(store.ownerId, { disabled: true });
   await admin.firestore
     .doc(`stores/${store.storeId}/members/${store.ownerId}`)
     .update({ claimsVersion: 2 });
   await setConnected(page, true);
-  await captureWhenShown(page, /^Tu sesión venció/, 'account-session-expired');
+  await captureWhenShown(page, /^Tu contraseña cambió/, 'account-session-expired');
   await press(page, 'Volver a entrar');
   await captureWhenShown(page, /^Confirma tu contraseña/, 'account-sign-in-again-password');
+});
+
+/** Joins Beto by code on the owner's phone, and leaves his opened shift queued offline. Returns his document. */
+async function queueCashierShift(page: Page, store: MemoryStore) {
+  await openStore(page, store);
+  await openMenuEntry(page, 'Equipo');
+  const code = await inviteMember(page, 'Beto');
+  await press(page, 'Atrás');
+  await press(page, 'Atrás');
+  await press(page, 'Cambiar de usuario');
+  await choosePin(page, '1357');
+  await press(page, 'Agregar a alguien más');
+  await submitInviteCode(page, code);
+  await choosePin(page, '2468');
+  await openTab(page, 'Caja');
+  await setConnected(page, false);
+  await press(page, 'Abrir caja');
+  await pressKeys(page, '500');
+  await press(page, 'Abrir caja');
+  await expect(getButton(page, 'Hacer corte')).toBeVisible();
+  const members = admin.firestore.collection(`stores/${store.storeId}/members`);
+  const [cashier] = (await members.where('role', '==', 'cashier').get()).docs;
+  return cashier.ref;
+}
+
+test('lost access', async ({ page }) => {
+  const store = new MemoryStore();
+  const cashier = await queueCashierShift(page, store);
+  const reloadAndUnlock = async () => {
+    await page.reload();
+    await press(page, /^Beto/);
+    await pressKeys(page, '2468');
+  };
+
+  await admin.auth.updateUser(cashier.id, { disabled: true });
+  await cashier.update({ claimsVersion: 2, minClaimsVersion: 2 });
+  await setConnected(page, true);
+  await captureWhenShown(page, /cerró tus sesiones/, 'account-sessions-closed');
+  await press(page, 'Cerrar sesión');
+  await captureWhenShown(page, /no se ha podido subir/, 'account-sign-out-undeliverable');
+  await press(page, 'Cancelar');
+  await press(page, 'Cambiar de usuario');
+  await captureWhenShown(page, 'Sesión cerrada', 'account-lock-session-closed');
+
+  await cashier.update({ active: false, claimsVersion: 3 });
+  await reloadAndUnlock();
+  await captureWhenShown(page, /un código nuevo y vuelve a entrar/, 'account-deactivated-closed');
+
+  await admin.firestore
+    .doc(`storeDeletions/${store.storeId}`)
+    .set({ ownerId: store.ownerId, memberIds: [store.ownerId, cashier.id] });
+  await page.reload();
+  await captureWhenShown(page, 'Esta tienda se eliminó', 'account-store-deleted');
+  await press(page, 'Quitar de este teléfono');
+  await captureWhenShown(page, /No se puede deshacer/, 'account-store-removal');
+  await press(page, 'Quitar');
+  await expect(getButton(page, 'Tengo un código')).toBeVisible();
 });
 
 test('settings', async ({ page }) => {

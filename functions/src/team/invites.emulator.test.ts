@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { DEFAULT_PERMISSIONS, INVITE_LIFETIME_MS, PROFILE_ID } from '@marchante/domain';
 import { admin, createEmulatorPhone, readServerDocument } from '@test/emulatorPhone';
+import { getSyncStatus, submitSale } from '@test/phoneActions';
 import {
   getErrorCode,
   openStore,
   openStoreWithCashier,
   updateServerDocument,
 } from '@test/teamStore';
+import { waitUntil } from '@test/waitUntil';
 
 async function inviteCashier({ store, callAsOwner }) {
   const { inviteId } = await callAsOwner('inviteMember', { displayName: 'Toño', role: 'cashier' });
@@ -155,6 +157,31 @@ describe("a deactivated member's code", () => {
     expect(await redeem()).toBe('invite_uploads_closed');
     await setStatus('uploadOnly');
     expect(await redeem()).toBeNull();
+  });
+
+  test('uploads the sales that they left on a phone when they signed out', async () => {
+    const { store, product, cashierId: memberId, callAsOwner } = await openStoreWithCashier();
+    const phone = await createEmulatorPhone().signIn(memberId);
+    const { signOut, enrolMember } = phone.sessionStore.getState();
+    phone.setConnected(false);
+    const saleId = await submitSale(phone, { lines: [{ product }] });
+    await callAsOwner('setMemberStatus', { memberId, status: 'blocked' });
+    phone.setConnected(true);
+    await waitUntil(
+      () =>
+        !phone.workspace.member.active && getSyncStatus(phone).uploadError === 'permission_denied',
+    );
+    await signOut(memberId);
+    await callAsOwner('setMemberStatus', { memberId, status: 'uploadOnly' });
+    const { inviteId } = await callAsOwner('reinviteMember', { memberId });
+    const { code } = await readServerDocument(store, 'invites', inviteId);
+
+    const { customToken } = await redeemCode(code, { queuedAuthorIds: [memberId] });
+    await phone.services.auth.signInWithToken('new-connection', customToken);
+    await enrolMember('new-connection');
+    await phone.sync();
+
+    expect(await readServerDocument(store, 'sales', saleId)).toBeDefined();
   });
 
   test('works on a phone where they are still enrolled', async () => {
