@@ -5,6 +5,7 @@ import {
   DEFAULT_PERMISSIONS,
   formatReceiptNumber,
   getItemWrites,
+  getOriginalId,
   SCHEMA_VERSION,
   omitTombstone,
   PROFILE_ID,
@@ -14,6 +15,7 @@ import {
   type DocumentFields,
   type DocumentWrite,
   type Item,
+  type ItemFailure,
   type ItemPayload,
   type ItemType,
   type Member,
@@ -125,27 +127,50 @@ export class MemoryStore implements ServerDocumentReader {
     this.commitWrites([{ collection, document } as unknown as DocumentWrite]);
   }
 
-  /** Applies an item as the server does. Returns its rejection, or null when it was applied. */
-  tryItem<Type extends ItemType>(
+  buildItem<Type extends ItemType>(
     type: Type,
     entityId: string,
     payload: ItemPayload<Type>,
-    { authorId = this.ownerId, createdAtMs = Date.now(), phoneId = this.phoneId }: ItemOptions = {},
-  ) {
-    const item: Item = {
+    { authorId = this.ownerId, createdAtMs = Date.now() }: ItemOptions = {},
+  ): Item {
+    return {
       ...splitItemType(type),
       id: randomUUID(),
       entityId,
       authorId,
       createdAtMs,
-      phoneId,
+      phoneId: this.phoneId,
       sequence: ++this.sequence,
       schemaVersion: SCHEMA_VERSION,
       payload: JSON.parse(JSON.stringify(payload)),
     };
-    const { rejection, writes } = getItemWrites(item, this);
+  }
+
+  /** The next attempt of a rejected item, as its phone would queue it. */
+  buildRetry(item: Item): Item {
+    return {
+      ...item,
+      id: randomUUID(),
+      originalId: getOriginalId(item),
+      sequence: ++this.sequence,
+    };
+  }
+
+  /** Decides an item as the server does. Returns its rejection, or null when it was applied. */
+  processItem(item: Item, failure?: ItemFailure) {
+    const { rejection, writes } = getItemWrites(item, this, failure);
     this.commitWrites(writes);
     return rejection;
+  }
+
+  /** Builds an item and processes it. */
+  tryItem<Type extends ItemType>(
+    type: Type,
+    entityId: string,
+    payload: ItemPayload<Type>,
+    options?: ItemOptions,
+  ) {
+    return this.processItem(this.buildItem(type, entityId, payload, options));
   }
 
   /** Like `tryItem`, but throws on a rejection. Returns `entityId`. */
