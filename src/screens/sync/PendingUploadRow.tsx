@@ -8,12 +8,11 @@ import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useItemSummary } from '@/hooks/sync/useItemSummary';
+import { useItemTexts } from '@/hooks/sync/useItemTexts';
 import type { PendingRow } from '@/hooks/sync/usePendingUploads';
 import { useFormat } from '@/hooks/useFormat';
 import { translateErrorCode } from '@/i18n/errorMessages';
 import { SPACING } from '@/theme/tokens';
-
-import { describeItem } from '../shared/describeItem';
 
 interface PendingUploadRowProps {
   row: PendingRow;
@@ -27,21 +26,22 @@ export function PendingUploadRow({
 }: PendingUploadRowProps) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
-  const { title, subject, amount } = describeItem(t, getItemType(item), useItemSummary(item));
+  const { title, subject, value } = useItemTexts(getItemType(item), useItemSummary(item));
   const details = [
-    subject,
     formatDayAndTime(item.createdAtMs),
     includesOpening && t('sync.includesOpening'),
     item.lastError && t('sync.attempts', { count: item.attempts }),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const tone = item.isRejected ? 'danger' : 'warning';
 
   return (
     <>
       <ListRow
         title={title}
-        subtitle={details.filter(Boolean).join(' · ')}
-        value={amount}
+        subtitle={subject ? `${subject}\n${details}` : details}
+        value={value}
         leading={
           <IconTile icon={item.isRejected ? 'alert-circle-outline' : 'clock-outline'} tone={tone} />
         }

@@ -99,7 +99,21 @@ test('shows why an item was rejected', async () => {
 test("shows a failed item's subject, time and attempts", async () => {
   await openPendingUploads((await createPhoneWithRejectedProduct('owner')).phone);
 
-  expect(screen.getByText(/^Bolillo · \S+, \d+:\d\d · 1 intento$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Bolillo\s\S+, \d+:\d\d · 1 intento$/)).toBeOnTheScreen();
+});
+
+test('lists a queued sale that has lost its lines', async () => {
+  const phone = await createPhoneWithOfflineSale();
+  const item = phone.workspace.getPendingItems().at(-1);
+  const storageKey = [...phone.storage.values.keys()].find((key) => key.endsWith(item.id));
+  await phone.storage.setItem(
+    storageKey,
+    JSON.stringify({ ...item, payload: { ...item.payload, lines: undefined } }),
+  );
+
+  await openPendingUploads(phone);
+
+  expect(screen.getByText('Venta')).toBeOnTheScreen();
 });
 
 test('offers no discard for an item that only waits for the signal', async () => {

@@ -15,6 +15,7 @@ import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Notice } from '@/components/molecules/Notice';
 import { useItemSummary } from '@/hooks/sync/useItemSummary';
+import { useItemTexts } from '@/hooks/sync/useItemTexts';
 import { useRejectedItemActions } from '@/hooks/team/useRejectedItems';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -24,7 +25,6 @@ import { translateErrorCode } from '@/i18n/errorMessages';
 import { es } from '@/i18n/translations';
 
 import { ReviewRow } from './ReviewRow';
-import { describeItem } from '../shared/describeItem';
 
 interface RejectedItemProps {
   rejected: StoreDocument<'rejectedItems'>;
@@ -98,6 +98,7 @@ function SettlementButtons({ rejected, title, canApply }: SettlementButtonsProps
         {canApply && (
           <Button
             fill
+            size="regular"
             label={t('team.rejected.apply.action')}
             disabled={!isOnline}
             isLoading={apply.isRunning}
@@ -120,6 +121,7 @@ export function RejectedItemRow({ rejected }: RejectedItemProps) {
   const { itemType, rejection, settlement } = rejected;
   const item = useMemo(() => getRejectedItem(rejected), [rejected]);
   const summary = useItemSummary(item);
+  const { title } = useItemTexts(itemType, summary);
   const appearance = SETTLEMENT_APPEARANCES[settlement?.type ?? 'unsettled'];
   return (
     <ReviewRow record={rejected} summary={summary} {...appearance}>
@@ -131,7 +133,7 @@ export function RejectedItemRow({ rejected }: RejectedItemProps) {
       ) : (
         <SettlementButtons
           rejected={rejected}
-          title={describeItem(t, itemType, summary).title}
+          title={title}
           canApply={!isFinalRejection(rejection) && parseItem(item) !== undefined}
         />
       )}

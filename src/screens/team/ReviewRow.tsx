@@ -1,17 +1,15 @@
 import type { ItemSummary } from '@marchante/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { Column } from '@/components/atoms/Stack';
 import { ListRow } from '@/components/molecules/ListRow';
+import { useItemTexts } from '@/hooks/sync/useItemTexts';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/tokens';
-
-import { describeItem } from '../shared/describeItem';
 
 interface ReviewRowProps {
   record: { itemType: string; memberId: string; createdAtMs: number };
@@ -24,17 +22,16 @@ interface ReviewRowProps {
 
 /** What a flagged or rejected item was, who made it and when. */
 export function ReviewRow({ record, summary, icon, tone, children }: ReviewRowProps) {
-  const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const getMemberName = useMemberNames();
-  const { title, subject, amount } = describeItem(t, record.itemType, summary);
+  const { title, subject, value } = useItemTexts(record.itemType, summary);
   const origin = `${getMemberName(record.memberId)} · ${formatDayAndTime(record.createdAtMs)}`;
   return (
     <View>
       <ListRow
         title={title}
         subtitle={subject ? `${subject}\n${origin}` : origin}
-        value={amount}
+        value={value}
         leading={<IconTile icon={icon} tone={tone} />}
       />
       <Column gap="sm" style={styles.details}>

@@ -117,8 +117,12 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
     summarizeProducts(payload.productIds, documents),
   'zoneAssignment.update': ({ payload }, documents) =>
     summarizeProducts(payload.productIds, documents),
-  'stockAdjustment.create': ({ payload }, documents) =>
-    summarizeProducts([payload.productId], documents),
+  'stockAdjustment.create': ({ payload: { productId, deltaMilli } }, documents) => {
+    const product = documents.getDocument('products', productId);
+    return product
+      ? { name: product.name, stockDelta: { deltaMilli, baseUnit: product.baseUnit } }
+      : {};
+  },
   'count.create': ({ payload }, documents) =>
     summarizeProducts(
       payload.lines.map((line) => line.productId),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { BaseUnit } from './product';
 import { idSchema, memberIdSchema, timestampSchema } from '../core/fieldSchemas';
 
 const itemHeaderSchema = z.object({
@@ -51,6 +52,7 @@ export interface ItemSummary {
   /** How many subjects follow `name`. */
   otherNameCount?: number;
   amountCents?: number;
+  stockDelta?: { deltaMilli: number; baseUnit: BaseUnit };
   saleId?: string;
   shiftId?: string;
 }
