@@ -34,7 +34,7 @@ export function useSignOut(member: Enrolment) {
     const isConfirmed = await askConfirmation({
       title: t('account.signOut.title', { name: member.displayName }),
       message: [
-        t('account.signOut.message'),
+        t(status === 'empty' ? 'account.signOut.message' : 'account.signOut.cart'),
         queuedCount > 0 && t('account.signOut.undeliverable', { count: queuedCount }),
         rejectedCount > 0 && t('account.signOut.rejected', { count: rejectedCount }),
         t(member.email ? 'account.signOut.needsPassword' : 'account.signOut.needsCode'),

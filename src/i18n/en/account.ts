@@ -160,8 +160,8 @@ export const account: typeof spanish = {
   signOut: {
     action: 'Sign out',
     title: 'Sign {{name}} out?',
-    message:
-      'Their data and cart are removed from this phone; what they uploaded stays in the store.',
+    message: 'Their data and cart are removed from this phone; the sales stay in the store.',
+    cart: 'Their cart is removed.',
     undeliverable_one:
       '{{count}} change could not be uploaded. It stays on this phone until they sign in again.',
     undeliverable_other:

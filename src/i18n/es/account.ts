@@ -157,8 +157,8 @@ export const account = {
   signOut: {
     action: 'Cerrar sesión',
     title: '¿Cerrar la sesión de {{name}}?',
-    message:
-      'Sus datos y su carrito se borran de este teléfono; lo que ya subió sigue en la tienda.',
+    message: 'Sus datos y su carrito se borran de este teléfono; las ventas siguen en la tienda.',
+    cart: 'Su carrito se borra.',
     undeliverable_one:
       '{{count}} cambio no se ha podido subir. Se queda en este teléfono hasta que vuelva a entrar.',
     undeliverable_other:
