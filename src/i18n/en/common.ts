@@ -42,6 +42,7 @@ export const common: typeof spanish = {
     load: 'Show earlier',
     search: 'Search earlier ones',
     missing: 'The oldest are missing',
+    hint: 'Anything older needs a connection.',
     noneRecent: 'Nothing in recent weeks',
   },
   discard: {

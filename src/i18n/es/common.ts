@@ -40,6 +40,7 @@ export const common = {
     load: 'Ver anteriores',
     search: 'Buscar en las anteriores',
     missing: 'Falta lo más antiguo',
+    hint: 'Lo más antiguo se consulta con conexión.',
     noneRecent: 'Nada en las últimas semanas',
   },
   discard: {

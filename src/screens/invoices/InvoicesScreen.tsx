@@ -22,6 +22,7 @@ import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { InvoiceRow } from './InvoiceRow';
 import { IssuerNotice } from './IssuerNotice';
+import { NoRecentDocuments } from '../shared/NoRecentDocuments';
 import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 const FILTERS = Object.keys(INVOICE_FILTERS) as InvoiceFilter[];
@@ -36,15 +37,18 @@ export function InvoicesScreen() {
   const { invoices, ...list } = useInvoiceList(filter, query);
   const isFiltered = query !== '' || filter !== 'all';
 
-  const emptyState = isFiltered ? (
-    <NoResults />
-  ) : (
-    <EmptyState
-      icon="file-document-outline"
-      title={t(list.isComplete ? 'invoices.list.emptyTitle' : 'common.older.noneRecent')}
-      message={t('invoices.list.emptyMessage')}
-    />
-  );
+  function renderEmptyState() {
+    if (isLoading) return <SkeletonRows />;
+    if (!list.isComplete) return <NoRecentDocuments />;
+    if (isFiltered) return <NoResults />;
+    return (
+      <EmptyState
+        icon="file-document-outline"
+        title={t('invoices.list.emptyTitle')}
+        message={t('invoices.list.emptyMessage')}
+      />
+    );
+  }
 
   const header = (
     <Column>
@@ -96,7 +100,7 @@ export function InvoicesScreen() {
         getKey={(invoice) => invoice.id}
         renderRow={(invoice) => <InvoiceRow invoice={invoice} />}
         header={isFiltered ? null : header}
-        empty={isLoading ? <SkeletonRows /> : emptyState}
+        empty={renderEmptyState()}
         footer={
           <OlderDocumentsFooter list={list} label={query ? t('common.older.search') : undefined} />
         }

@@ -27,6 +27,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { ORDER_APPEARANCES } from './orderAppearance';
 import { ListPlaceholder } from '../inventory/ListPlaceholder';
+import { NoRecentDocuments } from '../shared/NoRecentDocuments';
 import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 import { SyncBadge } from '../shared/SyncBadge';
 
@@ -95,15 +96,15 @@ export function PurchaseOrdersScreen() {
         footer={<OlderDocumentsFooter list={list} />}
         empty={
           <ListPlaceholder>
-            <EmptyState
-              icon="clipboard-text-outline"
-              title={
-                list.isComplete
-                  ? t(`purchasing.list.${hasOrders ? 'noneInFilter' : 'emptyTitle'}`)
-                  : t('common.older.noneRecent')
-              }
-              message={t('purchasing.list.emptyMessage')}
-            />
+            {list.isComplete ? (
+              <EmptyState
+                icon="clipboard-text-outline"
+                title={t(`purchasing.list.${hasOrders ? 'noneInFilter' : 'emptyTitle'}`)}
+                message={t('purchasing.list.emptyMessage')}
+              />
+            ) : (
+              <NoRecentDocuments />
+            )}
           </ListPlaceholder>
         }
       />

@@ -8,12 +8,26 @@ import { useClosedShifts } from '@/hooks/shifts/useShifts';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { ShiftRow } from './ShiftRow';
+import { NoRecentDocuments } from '../shared/NoRecentDocuments';
 import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 export function ShiftHistoryScreen() {
   const { t } = useTranslation();
   const list = useClosedShifts();
   const isLoading = useIsLoadingDocuments();
+
+  function renderEmptyState() {
+    if (isLoading) return <SkeletonRows />;
+    if (!list.isComplete) return <NoRecentDocuments />;
+    return (
+      <EmptyState
+        icon="history"
+        title={t('shifts.history.emptyTitle')}
+        message={t('shifts.history.emptyMessage')}
+      />
+    );
+  }
+
   return (
     <Screen title={t('shifts.history.title')} layout="fill">
       <CardList
@@ -21,17 +35,7 @@ export function ShiftHistoryScreen() {
         footer={<OlderDocumentsFooter list={list} />}
         getKey={(shift) => shift.id}
         renderRow={(shift) => <ShiftRow shift={shift} />}
-        empty={
-          isLoading ? (
-            <SkeletonRows />
-          ) : (
-            <EmptyState
-              icon="history"
-              title={t(list.isComplete ? 'shifts.history.emptyTitle' : 'common.older.noneRecent')}
-              message={t('shifts.history.emptyMessage')}
-            />
-          )
-        }
+        empty={renderEmptyState()}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { getBaseUnitCost, suggestOrderLines } from '@marchante/domain';
+import { DAY_MS, getBaseUnitCost, suggestOrderLines } from '@marchante/domain';
 
 import { addOrder, addSupplier, buildPurchaseLine } from '@dev/memory/inventoryFixtures';
 import { MemoryServer } from '@test/MemoryServer';
@@ -12,6 +12,8 @@ import {
   getPastOptions,
 } from '@test/oldShop';
 import { TestPhone } from '@test/TestPhone';
+
+import { createOpenShiftIndex } from '../shifts/openShiftIndex';
 
 const OLD = getPastOptions(100);
 const BOX = { kind: 'box', factorMilli: 24_000, priceCents: 30_000 };
@@ -72,6 +74,21 @@ describe.each(['shifts', 'shiftCosts'])('%s', (collection) => {
 
     expect(await listKeptIds(collection)).toEqual([shiftId]);
   });
+});
+
+test('an old queued item does not reopen a shift that the phone has dropped', async () => {
+  const { shiftId } = addClosedShift(store, product);
+  await loadDocuments();
+  phone.deliverUpload = () => Promise.reject(new Error('The upload is lost'));
+  const movement = { shiftId, direction: 'in', amountCents: 100, reason: 'Cambio' };
+  await phone.workspace.submit('cashMovement.create', randomUUID(), movement);
+  phone.server.getTimeMs = () => Date.now() + 40 * DAY_MS;
+  phone.setConnected(true);
+  await phone.sync();
+
+  await phone.restart();
+
+  expect(phone.workspace.readIndex(createOpenShiftIndex)).toBeUndefined();
 });
 
 describe('invoices', () => {

@@ -13,8 +13,11 @@ export function createOpenShiftIndex(workspace: Workspace) {
   const { documents } = workspace;
   let lastShiftId: string | undefined;
 
+  // The retry of an old item starts its shift anew on a phone that has dropped it, although it is closed.
+  const isDropped = ({ version, isOpeningMissing, createdAtMs }: StoreDocument<'shifts'>) =>
+    version === 0 && isOpeningMissing && createdAtMs < workspace.getHistoryStartMs('shifts');
   const isOpenHere = (shift: StoreDocument<'shifts'>) =>
-    !shift.close && isOwnShift(workspace, shift);
+    !shift.close && isOwnShift(workspace, shift) && !isDropped(shift);
 
   return createDerivedIndex(workspace, {
     collections: ['shifts'],

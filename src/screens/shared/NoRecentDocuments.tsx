@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/molecules/EmptyState';
+
+/** The empty state of a list whose older rows have not loaded. */
+export function NoRecentDocuments() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="history"
+      title={t('common.older.noneRecent')}
+      message={t('common.older.hint')}
+    />
+  );
+}
