@@ -25,7 +25,7 @@ export interface Balance {
   balanceCents: Cents;
 }
 
-/** Keyed by outbox item id. */
+/** Keyed by `getOriginalId` of its item. */
 export interface CreditMovement {
   customerId: string;
   memberId: string;
