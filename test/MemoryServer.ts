@@ -1,4 +1,4 @@
-import { getPhoneLetter } from '@marchante/domain';
+import { getPhoneLetter, PROFILE_ID } from '@marchante/domain';
 
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { applyUpload } from '../functions/src/sync/applyUpload';
@@ -28,8 +28,11 @@ export class MemoryServer {
         letter,
         memberIds: [...(phone?.memberIds ?? []), memberId],
       });
-      return { letter };
+      return { letter, store: this.store.getDocument('profile', PROFILE_ID) };
     },
+    getAccountStatus: ({ memberId }) => ({
+      status: this.store.getDocument('members', memberId).active ? 'active' : 'deactivated',
+    }),
   };
 
   /** By collection, the ids of the documents written since `sinceMs`: a stand-in for the `updatedAt` index. */
