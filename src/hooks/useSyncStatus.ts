@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@marchante/domain';
 import { useStore } from 'zustand';
 
-import type { SyncStatus } from '@/sync/SyncEngine';
+import type { SyncStatus } from '@/sync/types';
 
 import { useWorkspace } from './appContext';
 

@@ -24,6 +24,7 @@ test('a save before the load keeps the documents that the shard already holds', 
     id: `sale${index}`,
     version: 1,
     createdAtMs: 0,
+    lines: [],
   }));
   for (const part of [sales.slice(1), sales.slice(0, 1)]) {
     const cache = openCache();

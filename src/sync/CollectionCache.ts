@@ -177,8 +177,7 @@ export class CollectionCache {
         if (name === CURSOR_NAME) storedCursor = value;
         else if (name === PRUNED_BEFORE_NAME && typeof value === 'number')
           this.prunedBeforeMs = value;
-        else if (isShard(value)) this.loadShard(name, value);
-        else unreadableNames.push(name);
+        else if (!this.loadShard(name, value)) unreadableNames.push(name);
       });
     }
 
@@ -192,13 +191,20 @@ export class CollectionCache {
     await this.removeValues(unreadableNames);
   }
 
-  private loadShard(shardName: string, documents: StoreDocument[]): void {
-    this.storedShardSizes.set(shardName, documents.length);
-    for (const document of documents) {
-      this.addDocument(shardName, upgradeDocument(this.collection, document));
-      // Stored again in the current format, so that later launches skip the migration.
-      if (document.schemaVersion !== SCHEMA_VERSION) this.unsavedShards.add(shardName);
+  /** Returns false for a value that is no shard, or that holds a document which its migration cannot read. */
+  private loadShard(shardName: string, value: unknown): boolean {
+    if (!isShard(value)) return false;
+    try {
+      for (const document of value) {
+        this.addDocument(shardName, upgradeDocument(this.collection, document));
+        // Stored again in the current format, so that later launches skip the migration.
+        if (document.schemaVersion !== SCHEMA_VERSION) this.unsavedShards.add(shardName);
+      }
+    } catch {
+      return false;
     }
+    this.storedShardSizes.set(shardName, value.length);
+    return true;
   }
 
   /** Returns false when the cached version is the same or newer. */

@@ -40,12 +40,15 @@ export class QueueReplay {
   /** Pauses between slices. `onEnd` runs in the same task as the last item, so that no later one is missed. */
   async replayAll(isCancelled: () => boolean, onEnd: (overlays: Overlays) => void): Promise<void> {
     const overlays = new Overlays(this.cache);
-    let itemCount = 0;
-    for (const item of this.context.outbox.getItems()) {
+    const { outbox, services } = this.context;
+    const itemIds: string[] = [];
+    for (const item of outbox.getItems()) {
       this.addItem(overlays, item);
-      if (++itemCount % SLICE_ITEM_COUNT === 0) await this.context.services.device.sleep(0);
+      if (itemIds.push(item.id) % SLICE_ITEM_COUNT === 0) await services.device.sleep(0);
       if (isCancelled()) return;
     }
+    // An upload can have settled some during a pause.
+    overlays.removeItems(itemIds.filter((itemId) => !outbox.isQueued(itemId)));
     onEnd(overlays);
   }
 

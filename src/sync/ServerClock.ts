@@ -95,15 +95,21 @@ export class ServerClock {
     const { offsetMs, lastServerTimeMs, lastActionTimeMs, estimatedOffsetMs } = this.state;
     const elapsedMs = device.getUptimeMs() - this.stateUptimeMs;
     const earliestMs = Math.max(lastServerTimeMs, lastActionTimeMs) + elapsedMs;
-    const candidates: ClockReading[] = [
-      {
-        timeMs: phoneTimeMs + offsetMs,
-        status: Math.abs(offsetMs) > TOLERANCE_MS ? 'corrected' : 'right',
-      },
-      // The user has corrected the phone's clock since it was compared.
-      { timeMs: phoneTimeMs, status: 'right' },
-      { timeMs: phoneTimeMs + (estimatedOffsetMs ?? offsetMs), status: 'estimated' },
-    ];
+    const corrected: ClockReading = {
+      timeMs: phoneTimeMs + offsetMs,
+      status: Math.abs(offsetMs) > TOLERANCE_MS ? 'corrected' : 'right',
+    };
+    // The user has set the phone's clock right since it was compared.
+    const uncorrected: ClockReading = { timeMs: phoneTimeMs, status: 'right' };
+    const estimated: ClockReading = {
+      timeMs: phoneTimeMs + (estimatedOffsetMs ?? offsetMs),
+      status: 'estimated',
+    };
+    // When a date that was days behind catches up, a user who set it is likelier than a shop idle for that long.
+    const wasDaysBehind = offsetMs > DAY_MS - TOLERANCE_MS;
+    const candidates = wasDaysBehind
+      ? [uncorrected, corrected, estimated]
+      : [corrected, uncorrected, estimated];
     const reading = candidates.find(
       ({ timeMs }) => timeMs >= earliestMs - TOLERANCE_MS && timeMs <= earliestMs + MAX_IDLE_MS,
     );

@@ -1,15 +1,9 @@
 import {
-  AppError,
   COLLECTIONS,
   getErrorCode,
-  SCHEMA_VERSION,
   getOriginalId,
   ITEM_TYPES,
-  parseWellFormedJson,
-  splitItemType,
   type CollectionName,
-  type ErrorCode,
-  type Item,
   type ItemPayload,
   type ItemType,
   type ItemTypeDefinition,
@@ -24,30 +18,12 @@ import { ConfirmedDocuments } from './ConfirmedDocuments';
 import { DocumentView } from './DocumentView';
 import { Downloader } from './Downloader';
 import { MemberCache } from './MemberCache';
+import { assertItemAccepted, buildItemDraft } from './newItem';
 import type { OutboxEvent } from './Outbox';
 import { QueueReplay } from './QueueReplay';
 import { RetryingTask } from './RetryingTask';
-import type { ClockStatus } from './ServerClock';
-import type { SyncContext } from './types';
-import { fitsInUpload } from './uploadBatch';
+import type { SyncContext, SyncStatus } from './types';
 import { Uploader } from './Uploader';
-
-export interface SyncStatus {
-  isConnected: boolean;
-  /** Whether the deferred and history collections have loaded from storage. */
-  isCacheLoaded: boolean;
-  /** False at the start of a launch with a long queue, while figures still lack the queued sales. */
-  isQueueApplied: boolean;
-  /** Whether every collection has been downloaded at least once. */
-  hasDownloaded: boolean;
-  isUploading: boolean;
-  uploadError: ErrorCode | null;
-  downloadError: ErrorCode | null;
-  clockStatus: ClockStatus;
-  queuedCount: number;
-  rejectedCount: number;
-  unreadableCount: number;
-}
 
 const isStartupCollection = (collection: CollectionName) =>
   COLLECTIONS[collection].cache === 'startup';
@@ -138,32 +114,15 @@ export class SyncEngine {
     entityId: string,
     payload: ItemPayload<Type>,
   ): Promise<OutboxItem> {
-    const { outbox, active, clock } = this.context;
+    const { outbox } = this.context;
     const definition: ItemTypeDefinition = ITEM_TYPES[type];
-    // The JSON round trip drops undefined fields, so the phone applies exactly what the server will receive.
-    const parsed = definition.payloadSchema.safeParse(parseWellFormedJson(JSON.stringify(payload)));
-    if (!parsed.success) throw new AppError('invalid_item', { cause: parsed.error });
-
     // The rules of the other items, such as a close, read figures that include the deferred ones.
     if (!this.status.getState().isQueueApplied && !definition.isDeferredAtLaunch)
       await this.loadDeferredCollections();
-    const draft = {
-      ...splitItemType(type),
-      entityId,
-      payload: parsed.data,
-      authorId: active.member.id,
-      schemaVersion: SCHEMA_VERSION,
-      ...clock.createTimestamp(),
-    };
-    const validate = (item: Item) => {
-      const phoneRejection = definition.getPhoneRejection?.(item, this.documents);
-      if (phoneRejection) throw phoneRejection;
-      const rejection = fitsInUpload(item)
-        ? definition.getRejection?.(item, this.documents)
-        : 'item_too_large';
-      if (rejection) throw new AppError(rejection);
-    };
-    return this.runWrite(() => outbox.append(draft, validate));
+    const draft = buildItemDraft(this.context, { type, entityId, payload });
+    return this.runWrite(() =>
+      outbox.append(draft, (item) => assertItemAccepted(item, definition, this.documents)),
+    );
   }
 
   /** Runs a write of the user's work, for which a full phone gives up its stored history. */
@@ -215,14 +174,17 @@ export class SyncEngine {
       // Sales must still upload. A collection that did not load has no cursor, so it is downloaded again.
       this.status.setState({ downloadError: 'storage_failed' });
     }
-    const collections = [...this.cache.collections.keys()].filter(isDeferred);
-    await this.replay.replayAll(
-      () => this.isStopped,
-      (overlays) => this.documents.replaceOverlays(overlays, collections),
-    );
+    await this.replayQueue([...this.cache.collections.keys()].filter(isDeferred));
     this.unreadableValueCount += this.replay.getInvalidCount();
     const hasDownloaded = this.cache.isComplete();
     this.updateStatus({ isCacheLoaded: true, isQueueApplied: true, hasDownloaded });
+  }
+
+  private replayQueue(loadedCollections: CollectionName[]): Promise<void> {
+    return this.replay.replayAll(
+      () => this.isStopped,
+      (overlays) => this.documents.replaceOverlays(overlays, loadedCollections),
+    );
   }
 
   /** Also refreshes the fields that follow from the outbox and the clock. */
@@ -291,6 +253,10 @@ export class SyncEngine {
       const hasDownloaded = this.cache.isComplete();
       this.updateStatus({ downloadError: getErrorCode(error), hasDownloaded });
       throw error;
+    } finally {
+      // A queued item, such as a return, can depend on a document that has just arrived.
+      if (this.cache.isComplete() && this.status.getState().queuedCount > 0)
+        await this.replayQueue([]);
     }
     this.updateStatus({ downloadError: null, hasDownloaded: true });
     if (!this.canListen()) return;

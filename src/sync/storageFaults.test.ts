@@ -1,6 +1,9 @@
-import { DAY_MS } from '@marchante/domain';
+import { randomUUID } from 'node:crypto';
+
+import { calculateExpectedCash, DAY_MS } from '@marchante/domain';
 import { z } from 'zod';
 
+import { buildReturnPayload } from '@dev/memory/reversals';
 import { getDisplayedStock, getSyncStatus } from '@test/phoneActions';
 import {
   editProduct,
@@ -77,6 +80,21 @@ describe('full storage', () => {
     await reconnect(phone);
 
     expect(getReceiptNumbers()).toEqual([1, 2, 3, 4, 5, 6].map((number) => `A-000${number}`));
+  });
+
+  test("keeps a queued refund in the drawer's figure after giving up its sale", async () => {
+    const phone = await openPhone();
+    const saleId = await sellPieces(phone, 2);
+    await phone.sync();
+    phone.setConnected(false);
+    phone.storage.quota = phone.storage.getSize();
+    const payload = buildReturnPayload(store.getDocument('sales', saleId));
+    await phone.workspace.submit('saleReturn.create', randomUUID(), payload);
+    await phone.restart();
+
+    expect(phone.workspace.documents.getDocuments('shifts').map(calculateExpectedCash)).toEqual([
+      600,
+    ]);
   });
 
   test('downloads the history that it gave up after the next launch', async () => {
@@ -204,6 +222,17 @@ describe('a damaged outbox', () => {
 
       expect([getSyncStatus(phone).rejectedCount, getServerStock()]).toEqual([1, 46_000]);
     });
+  });
+
+  test('unsent sales outlive the deletion of the whole database', async () => {
+    const phone = await openOfflinePhone();
+    await sellPieces(phone, 2);
+    await phone.close();
+    phone.storage.values.clear();
+    await phone.restart();
+    await reconnect(phone);
+
+    expect(getServerStock()).toBe(46_000);
   });
 });
 

@@ -1,10 +1,10 @@
-import type { Member } from '@marchante/domain';
+import type { ErrorCode, Member } from '@marchante/domain';
 
 import type { Backend } from '@/services/backend/types';
 import type { Services } from '@/services/types';
 
 import type { Outbox } from './Outbox';
-import type { ServerClock } from './ServerClock';
+import type { ClockStatus, ServerClock } from './ServerClock';
 
 export type SyncMember = Pick<Member, 'permissions' | 'active' | 'claimsVersion'> & { id: string };
 
@@ -25,4 +25,21 @@ export interface SyncContext {
   getConnection(memberId: string): MemberConnection | undefined;
   /** Reloads a member's token and permissions, after the server refused them or reported a change. */
   refreshMember(memberId: string): Promise<void>;
+}
+
+export interface SyncStatus {
+  isConnected: boolean;
+  /** Whether the deferred and history collections have loaded from storage. */
+  isCacheLoaded: boolean;
+  /** False at the start of a launch with a long queue, while figures still lack the queued sales. */
+  isQueueApplied: boolean;
+  /** Whether every collection has been downloaded at least once. */
+  hasDownloaded: boolean;
+  isUploading: boolean;
+  uploadError: ErrorCode | null;
+  downloadError: ErrorCode | null;
+  clockStatus: ClockStatus;
+  queuedCount: number;
+  rejectedCount: number;
+  unreadableCount: number;
 }

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { AppError, GRANTABLE_PERMISSIONS } from '@marchante/domain';
+import { AppError, getOriginalId, GRANTABLE_PERMISSIONS } from '@marchante/domain';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { createRandom } from '@dev/seed/random';
 
 import { ACTIONS } from './actions';
+import { FAULTS } from './faults';
 import { calculateBalance, calculateStock, findCountedQuantity, getStockDelta } from './stockModel';
 import { MemoryServer } from '../MemoryServer';
 import { TestPhone } from '../TestPhone';
@@ -23,9 +24,14 @@ const DELIVERIES = [
 ];
 
 /** Refusals that a user can meet on the phone. Any other error fails the simulation. */
-const EXPECTED_ERROR_CODES = ['storage_failed', 'permission_denied', 'order_already_received'];
+const EXPECTED_ERROR_CODES = [
+  'storage_failed',
+  'permission_denied',
+  'order_already_received',
+  'paid_order_already_received',
+];
 
-/** Three phones that run the real outbox and sync engine against the real `applyUpload`, under random faults. */
+/** Three phones, one of them shared, that run the real outbox and sync engine against the real `applyUpload`, under random faults. */
 export class SyncSimulation {
   store = new MemoryStore();
   server = new MemoryServer(this.store);
@@ -34,6 +40,14 @@ export class SyncSimulation {
   saleIds = [];
   orderIds = Array.from({ length: 4 }, () => randomUUID());
   eventNames = new Set();
+  /** By member id, the permissions that they start with. */
+  staffPermissions = new Map();
+  /** By shift id: the cash that was handed in, less what was handed out. */
+  drawerCents = new Map();
+  /** By sale id: its cost at the unit costs that its phone held. */
+  saleCostsCents = new Map();
+  /** By cost version id. */
+  unitCostsCents = new Map();
   private lateUploadIds = [];
   /** Every item that was ever queued, by id. */
   private itemsById = new Map();
@@ -46,9 +60,10 @@ export class SyncSimulation {
   static async start(seed) {
     const simulation = new SyncSimulation(seed);
     const { store, server } = simulation;
-    const clerkId = store.addMember('stock', { permissions: GRANTABLE_PERMISSIONS.stock });
-    for (const memberId of [store.ownerId, store.ownerId, clerkId]) {
-      const phone = await new TestPhone(server).signIn(memberId);
+    const [cashierId, clerkId] = ['cashier', 'stock'].map((role) => simulation.addStaff(role));
+    for (const memberIds of [[store.ownerId], [cashierId, store.ownerId], [clerkId]]) {
+      const phone = new TestPhone(server);
+      for (const memberId of memberIds) await phone.signIn(memberId);
       phone.setConnected(false);
       phone.deliverUpload = (uploadId, upload) => simulation.deliverUpload(uploadId, upload);
       simulation.phones.push(phone);
@@ -60,8 +75,13 @@ export class SyncSimulation {
     this.random = createRandom(seed);
     const box = { kind: 'box', factorMilli: 24_000, priceCents: 20_000 };
     this.products = [1, 2, 3].map(() =>
-      this.store.addProduct({ stockMilli: STARTING_STOCK_MILLI, otherPresentations: [box] }),
+      this.store.addProduct({
+        stockMilli: STARTING_STOCK_MILLI,
+        costCents: 400,
+        otherPresentations: [box],
+      }),
     );
+    for (const { costVersionId } of this.products) this.unitCostsCents.set(costVersionId, 400);
     this.customerId = this.store.addCustomer({
       balanceCents: OPENING_BALANCE_CENTS,
       creditLimitCents: 90_000_000,
@@ -79,6 +99,7 @@ export class SyncSimulation {
     const step = random.pickValue([
       ...Array(6).fill(() => random.pickValue(ACTIONS)(this, phone)),
       ...Array(3).fill(() => this.syncOnce(phone)),
+      ...Array(2).fill(() => random.pickValue(FAULTS)(this, phone)),
       () => this.processLateUpload(),
       () => this.retryRejected(phone),
     ]);
@@ -90,9 +111,10 @@ export class SyncSimulation {
     );
     if (crashes) {
       await phone.close();
-      phone.storage.beforeWrite = () => {};
+      phone.storage.beforeWrite = phone.backupStorage.beforeWrite = () => {};
       await phone.restart();
     }
+    await phone.workspace.waitUntilCacheLoaded();
     for (const item of phone.workspace.getPendingItems()) this.itemsById.set(item.id, item);
   }
 
@@ -100,7 +122,14 @@ export class SyncSimulation {
   async settle() {
     this.isNetworkReliable = true;
     while (this.lateUploadIds.length > 0) await this.processLateUpload();
-    for (const phone of [...this.phones, ...this.phones]) await this.syncOnce(phone);
+    for (const phone of this.phones) phone.storage.quota = Infinity;
+    // The first round can go to refreshing tokens, and the last brings the other phones' changes.
+    for (let round = 0; round < 4; round++)
+      for (const phone of this.phones) await this.syncOnce(phone);
+  }
+
+  recordCash(shiftId, deltaCents) {
+    this.drawerCents.set(shiftId, (this.drawerCents.get(shiftId) ?? 0) + deltaCents);
   }
 
   close() {
@@ -117,7 +146,8 @@ export class SyncSimulation {
         const queuedItems = workspace
           .getPendingItems()
           .filter((item) => !item.isRejected && !includedItems.some(({ id }) => id === item.id));
-        if (!queuedItems.every((item) => this.hasPredictableEffect(item, productId))) return [];
+        if (!queuedItems.every((item) => this.hasPredictableEffect(item, productId, workspace)))
+          return [];
 
         const knownItems = [...this.itemsById.values()].filter((item) => item.entity === 'sale');
         const deltas = queuedItems
@@ -139,11 +169,11 @@ export class SyncSimulation {
   }
 
   getAppliedActions() {
-    // A customer payment's entityId is the customer, so its time tells two payments apart.
+    // A customer payment's entityId is the customer, so its first id tells two payments apart.
     return this.appliedItems
       .filter((item) => item.entity !== 'shift')
       .map((item) =>
-        item.entity === 'customerPayment' ? { ...item, entityId: item.createdAtMs } : item,
+        item.entity === 'customerPayment' ? { ...item, entityId: getOriginalId(item) } : item,
       );
   }
 
@@ -170,25 +200,37 @@ export class SyncSimulation {
   }
 
   /**
-   * A queued count, and a queued void of a sale with returns, depend on which other items the phone has heard
-   * of. An item that the server rejected may or may not still show. The final state checks all three.
+   * A queued count, and a queued void of a sale with returns, depend on which other items the phone has
+   * downloaded, and a reversal needs its sale in the cache. An item that the server rejected may or may not still
+   * show. The final state checks them all.
    */
-  private hasPredictableEffect(item, productId) {
+  private hasPredictableEffect(item, productId, { documents }) {
     const hasReturns = (saleId) =>
       [...this.itemsById.values()].some(({ payload }) => payload.saleId === saleId);
     const isRejected = this.server.outcomes.get(`${item.authorId}_${item.id}`)?.rejection;
+    const saleId = item.entity === 'saleVoid' ? item.entityId : item.payload.saleId;
     return (
       !isRejected &&
+      (!saleId || documents.getDocument('sales', saleId)) &&
       !findCountedQuantity(item, productId) &&
       !(item.entity === 'saleVoid' && hasReturns(item.entityId))
     );
   }
 
+  private addStaff(role) {
+    const permissions = GRANTABLE_PERMISSIONS[role];
+    const memberId = this.store.addMember(role, { permissions });
+    this.staffPermissions.set(memberId, permissions);
+    return memberId;
+  }
+
   private async syncOnce(phone) {
     phone.receivesSnapshots = this.random.getInteger(2) === 0;
     phone.setConnected(true);
-    await phone.workspace.syncNow();
+    await phone.sync();
     phone.setConnected(false);
+    // A refreshed token replaces the workspace after the sync has ended.
+    await new Promise((resolve) => setTimeout(resolve));
   }
 
   private async deliverUpload(uploadId, upload) {
@@ -221,7 +263,7 @@ export class SyncSimulation {
   /** As far as storage can tell, the process dies after `writeCount` more writes. */
   private failWritesAfter(phone, writeCount) {
     let remainingCount = writeCount;
-    phone.storage.beforeWrite = () => {
+    phone.storage.beforeWrite = phone.backupStorage.beforeWrite = () => {
       if (remainingCount-- > 0) return;
       this.eventNames.add('crash');
       throw new Error('The process was killed');

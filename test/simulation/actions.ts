@@ -5,6 +5,7 @@ import {
   buildOrderLine,
   buildReturnLines,
   getPresentations,
+  getVoidRefunds,
   getVoidShiftId,
   sumReturnLines,
 } from '@marchante/domain';
@@ -16,17 +17,27 @@ import { getOrOpenShiftId, submitSale } from '../phoneActions';
 async function sell(simulation, phone) {
   const { random, products, customerId } = simulation;
   const lines = Array.from({ length: 1 + random.getInteger(3) }, () => ({
-    product: random.pickValue(products),
+    product: phone.workspace.documents.getDocument('products', random.pickValue(products).id),
     presentationIndex: random.getInteger(2),
     quantityMilli: 1000 * (1 + random.getInteger(3)),
   }));
-  simulation.saleIds.push(
-    await submitSale(phone, {
-      lines,
-      customerId,
-      method: random.pickValue(['cash', 'card', 'credit']),
-    }),
-  );
+  const method = random.pickValue(['cash', 'card', 'credit']);
+  const saleId = await submitSale(phone, { lines, customerId, method });
+
+  const sumLines = (getUnitCents) =>
+    lines.reduce((sum, line) => {
+      const presentation = getPresentations(line.product)[line.presentationIndex];
+      return sum + (getUnitCents(line.product, presentation) * line.quantityMilli) / 1000;
+    }, 0);
+  const getUnitCost = ({ costVersionId }, { factorMilli }) =>
+    (simulation.unitCostsCents.get(costVersionId) * factorMilli) / 1000;
+  simulation.saleIds.push(saleId);
+  simulation.saleCostsCents.set(saleId, sumLines(getUnitCost));
+  if (method === 'cash')
+    simulation.recordCash(
+      await getOrOpenShiftId(phone),
+      sumLines((_, { priceCents }) => priceCents),
+    );
 }
 
 function pickSale({ random, saleIds }, { workspace }) {
@@ -38,7 +49,9 @@ async function voidSale(simulation, phone) {
   const sale = pickSale(simulation, phone);
   if (!sale) return;
   const shiftId = getVoidShiftId(sale, await getOrOpenShiftId(phone), phone.workspace.documents);
-  await phone.workspace.submit('saleVoid.create', sale.id, { shiftId });
+  const cashCents = getVoidRefunds(sale).cash ?? 0;
+  await phone.workspace.submit('saleVoid.create', sale.id, { shiftId, cashCents });
+  simulation.recordCash(shiftId, -cashCents);
 }
 
 async function returnOneUnit(simulation, phone) {
@@ -47,21 +60,25 @@ async function returnOneUnit(simulation, phone) {
   if (lineIndex < 0) return;
   const lines = buildReturnLines(sale, { [lineIndex]: 1000 });
   const refunds = allocateRefund(sale, sumReturnLines(lines));
+  const shiftId = await getOrOpenShiftId(phone);
   await phone.workspace.submit('saleReturn.create', randomUUID(), {
     saleId: sale.id,
-    shiftId: await getOrOpenShiftId(phone),
+    shiftId,
     lines,
     refunds,
   });
+  simulation.recordCash(shiftId, -(refunds.cash ?? 0));
 }
 
-async function takePayment({ random, customerId }, phone) {
+async function takePayment(simulation, phone) {
+  const { random, customerId } = simulation;
   const payload = {
     shiftId: await getOrOpenShiftId(phone),
     method: 'cash',
     amountCents: 100 * (1 + random.getInteger(20)),
   };
   await phone.workspace.submit('customerPayment.create', customerId, payload);
+  simulation.recordCash(payload.shiftId, payload.amountCents);
 }
 
 async function adjustStock({ random, products }, { workspace }) {
@@ -78,7 +95,7 @@ async function countProduct({ random, products }, { workspace }) {
   const line = {
     productId: random.pickValue(products).id,
     quantityMilli: 1000 * random.getInteger(200),
-    countedAtMs: workspace.clock.getTimeMs(),
+    countedAtMs: workspace.clock.createTimestamp().createdAtMs,
   };
   await workspace.submit('count.create', randomUUID(), {
     countId: randomUUID(),
@@ -87,19 +104,31 @@ async function countProduct({ random, products }, { workspace }) {
   });
 }
 
-/** Phones choose among the same few order ids, so they race to receive one order. */
-async function receiveGoods({ random, products, orderIds }, { workspace }) {
+/** Phones choose among the same few order ids, so they race to receive one order, each at a new cost. */
+async function receiveGoods(simulation, phone) {
+  const { random, products, orderIds } = simulation;
+  const { workspace } = phone;
   const product = random.pickValue(products);
   const line = buildOrderLine(
     { product, presentation: getPresentations(product)[1], quantityMilli: 2000 },
     workspace.documents,
   );
+  const cost = { versionId: randomUUID(), costCents: 100 * (3 + random.getInteger(5)) };
+  const shiftId = random.getInteger(2) === 0 ? await getOrOpenShiftId(phone) : null;
+  const payment = shiftId && {
+    shiftId,
+    amountCents: 5000,
+    reason: 'Pago',
+    movementId: randomUUID(),
+  };
+  simulation.unitCostsCents.set(cost.versionId, cost.costCents);
   await workspace.submit('goodsReceipt.create', random.pickValue(orderIds), {
     supplierId: null,
     lines: [line],
-    costs: {},
-    payment: null,
+    costs: { [product.id]: cost },
+    payment,
   });
+  if (payment) simulation.recordCash(shiftId, -payment.amountCents);
 }
 
 export const ACTIONS = [

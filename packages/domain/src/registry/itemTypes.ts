@@ -66,7 +66,14 @@ export function parseItem(storedItem: Item): Item | undefined {
   }
 }
 
-/** `item.payload` has passed its schema. */
+/**
+ * What a phone shows for a queued item, whose payload has passed its schema. A return whose sale is not cached
+ * has no changes, but its cash has still left the drawer.
+ */
 export function getDocumentChanges(item: Item, documents: DocumentReader): DocumentChange[] {
-  return getItemTypeDefinition(item)?.getChanges(item, documents) ?? [];
+  const definition = getItemTypeDefinition(item);
+  const changes = definition?.getChanges(item, documents) ?? [];
+  return changes.length > 0
+    ? changes
+    : (definition?.getRetainedEffects?.(item, documents)?.changes ?? []);
 }
