@@ -131,7 +131,7 @@ export class MemoryStore implements ServerDocumentReader {
     type: Type,
     entityId: string,
     payload: ItemPayload<Type>,
-    { authorId = this.ownerId, createdAtMs = Date.now() }: ItemOptions = {},
+    { authorId = this.ownerId, createdAtMs = Date.now(), phoneId = this.phoneId }: ItemOptions = {},
   ): Item {
     return {
       ...splitItemType(type),
@@ -139,7 +139,7 @@ export class MemoryStore implements ServerDocumentReader {
       entityId,
       authorId,
       createdAtMs,
-      phoneId: this.phoneId,
+      phoneId,
       sequence: ++this.sequence,
       schemaVersion: SCHEMA_VERSION,
       payload: JSON.parse(JSON.stringify(payload)),

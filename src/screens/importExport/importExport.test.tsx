@@ -87,7 +87,7 @@ describe('import', () => {
 
   test('a failed save is shown and can be repeated', async () => {
     const { phone } = await pickFile('Nombre,Precio\nSal,9\nPan,3');
-    jest.spyOn(phone.storage, 'setItem').mockRejectedValueOnce(new Error('Disk full'));
+    phone.storage.simulateFullDisk();
     await press('Importar 2 productos');
 
     expect(await screen.findByText(/No se pudo guardar en el teléfono/)).toBeOnTheScreen();

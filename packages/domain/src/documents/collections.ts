@@ -14,7 +14,7 @@ interface CollectionPolicy {
   reader: 'member' | 'server' | Permission;
   /** Other members read the documents whose `memberId` is theirs. */
   allowsOwnDocuments?: true;
-  /** No figure depends on it, so a phone's copy is complete without it. */
+  /** Added after format 1, so an upgraded phone's copy counts as complete before its first download of it. */
   isOptional?: true;
 }
 
