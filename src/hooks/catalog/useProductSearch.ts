@@ -1,4 +1,9 @@
-import { SEARCH_RESULT_LIMIT, type StoreDocument } from '@marchante/domain';
+import {
+  getProductChoices,
+  SEARCH_RESULT_LIMIT,
+  type ProductChoice,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { createSearchIndex } from '@/store/catalog/searchIndex';
@@ -14,4 +19,10 @@ export function useProductSearch(
   const index = useIndex(createSearchIndex, { isFollowing: hasQuery });
   const search = hasQuery ? index : undefined;
   return useMemo(() => search?.searchProducts(query, limit) ?? [], [search, query, limit]);
+}
+
+/** The results of `query`, best first, with one result for a model. */
+export function useSearchResults(query: string): ProductChoice[] {
+  const products = useProductSearch(query);
+  return useMemo(() => getProductChoices(products), [products]);
 }

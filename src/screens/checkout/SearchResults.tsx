@@ -1,9 +1,4 @@
-import {
-  getCategoryAppearance,
-  getPresentations,
-  getProductChoices,
-  type ProductChoice,
-} from '@marchante/domain';
+import { getCategoryAppearance, getPresentations, type ProductChoice } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -15,8 +10,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { CardList } from '@/components/organisms/CardList';
-import { useProductSearch } from '@/hooks/catalog/useProductSearch';
-import { useVariantLookup } from '@/hooks/catalog/useVariantLookup';
+import { useSearchResults } from '@/hooks/catalog/useProductSearch';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
@@ -32,7 +26,7 @@ interface SearchResultsProps {
 export function SearchResults({ query, onSelected }: SearchResultsProps) {
   const { t } = useTranslation();
   const { openSheet } = useCheckoutActions();
-  const choices = getProductChoices(useProductSearch(query));
+  const choices = useSearchResults(query);
 
   function sellUnlisted(): void {
     onSelected();
@@ -61,8 +55,7 @@ function SearchResultRow({ choice, onSelected }: { choice: ProductChoice; onSele
   const { t } = useTranslation();
   const backgroundColor = usePalette().tones.accent.fill;
   const { addProduct, selectChoice } = useCheckoutActions();
-  const findVariants = useVariantLookup();
-  const { name, product, variantGroupId } = choice;
+  const { name, product, products, variantGroupId } = choice;
   const [defaultPresentation, ...otherPresentations] = getPresentations(product);
   const label = t('checkout.addProduct', { name });
 
@@ -79,7 +72,7 @@ function SearchResultRow({ choice, onSelected }: { choice: ProductChoice; onSele
           title={name}
           subtitle={
             variantGroupId
-              ? t('checkout.variantCount', { count: findVariants(variantGroupId).length })
+              ? t('checkout.variantCount', { count: products.length })
               : defaultPresentation.label
           }
           leading={<IconTile {...getCategoryAppearance(product.category)} />}
