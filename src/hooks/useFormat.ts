@@ -1,8 +1,10 @@
 import {
   addBusinessDays,
   formatQuantity,
+  formatQuantityWithUnit,
   getBusinessDate,
   getLocalDateTime,
+  isMeasuredUnit,
   type BaseUnit,
 } from '@marchante/domain';
 import { format } from 'date-fns/format';
@@ -57,8 +59,8 @@ export function useFormat() {
         `${formatDate(getDate(timestampMs))}, ${formatTime(timestampMs)}`,
       /** `24 pzas` or `9.250 kg`. */
       formatStock: (milli: number, unit: BaseUnit) =>
-        unit === 'kg'
-          ? `${formatQuantity(milli, unit)} kg`
+        isMeasuredUnit(unit)
+          ? formatQuantityWithUnit(milli, unit)
           : t('common.pieces', {
               count: Math.abs(milli) / 1000,
               quantity: formatQuantity(milli, unit),

@@ -1,6 +1,12 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import { getHashBucket, groupBy, sortByName, type PublicProduct } from '@marchante/domain';
+import {
+  getHashBucket,
+  groupBy,
+  sortByName,
+  type PublicPresentation,
+  type PublicProduct,
+} from '@marchante/domain';
 
 /** Fixed, so that reading a catalog costs the same at any size. A shard must fit Firestore's 1 MiB. */
 export const SHARD_INDEXES = [0, 1, 2, 3, 4, 5, 6, 7];
@@ -32,9 +38,20 @@ export function encodeChangedShards(
   );
 }
 
+/** Format 1 stored `isWeighed` in place of `saleUnit`. */
+function upgradePresentation({
+  isWeighed,
+  ...presentation
+}: PublicPresentation & { isWeighed?: boolean }): PublicPresentation {
+  if (isWeighed === undefined) return presentation;
+  return { ...presentation, saleUnit: isWeighed ? 'kg' : 'piece' };
+}
+
 export function decodeShards(shards: Buffer[]): PublicProducts {
   const products = shards.flatMap((shard): PublicProduct[] =>
     JSON.parse(gunzipSync(shard).toString()),
   );
+  for (const product of products)
+    product.presentations = product.presentations.map(upgradePresentation);
   return new Map(products.map((product) => [product.id, product]));
 }

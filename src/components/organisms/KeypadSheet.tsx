@@ -1,5 +1,7 @@
 import {
   formatMoney,
+  getUnitSymbol,
+  isMeasuredUnit,
   parseMoney,
   parseQuantity,
   ZERO_CENTS,
@@ -53,7 +55,7 @@ export function AmountSheet({
   );
 }
 
-/** Asks for kilograms, to three decimals, or for whole pieces. */
+/** Asks for a measured unit, to three decimals, or for whole pieces. */
 export function QuantitySheet({
   unit,
   confirmLabel,
@@ -70,11 +72,11 @@ export function QuantitySheet({
     <Sheet {...sheetProps}>
       <MainFigure
         value={text || '0'}
-        unit={unit === 'kg' ? 'kg' : undefined}
+        unit={getUnitSymbol(unit)}
         color={text ? 'default' : 'secondary'}
       />
       {children}
-      <Keypad value={text} onChange={setText} decimalCount={unit === 'kg' ? 3 : 0} />
+      <Keypad value={text} onChange={setText} decimalCount={isMeasuredUnit(unit) ? 3 : 0} />
       <Button
         label={confirmLabel}
         isLoading={isLoading}

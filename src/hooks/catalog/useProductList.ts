@@ -1,4 +1,4 @@
-import { matchesQuery, type StoreDocument } from '@marchante/domain';
+import { isMeasuredUnit, matchesQuery, type StoreDocument } from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { useProductSearch } from './useProductSearch';
@@ -11,11 +11,11 @@ type Product = StoreDocument<'products'>;
 const SEARCH_LIMIT = 1000;
 
 /** A chip of a product list: a fixed selection, or one category. */
-export type ProductFilter = 'all' | 'weighed' | 'archived' | `category:${string}`;
+export type ProductFilter = 'all' | 'measured' | 'archived' | `category:${string}`;
 
 function matchesFilter(product: Product, filter: ProductFilter): boolean {
   if (product.isArchived) return filter === 'archived';
-  if (filter === 'weighed') return product.baseUnit === 'kg';
+  if (filter === 'measured') return isMeasuredUnit(product.baseUnit);
   return filter === 'all' || filter === `category:${product.category}`;
 }
 
@@ -44,7 +44,7 @@ export function useProductCounts() {
       products.filter((product) => matchesFilter(product, filter)).length;
     return {
       all: countProducts('all'),
-      weighed: countProducts('weighed'),
+      measured: countProducts('measured'),
       archived: countProducts('archived'),
     };
   }, [products]);

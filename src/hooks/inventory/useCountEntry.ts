@@ -1,4 +1,4 @@
-import { ONE_UNIT, type Milli, type StoreDocument } from '@marchante/domain';
+import { ONE_UNIT, type Milli, type StoreDocument, isMeasuredKind } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -43,7 +43,7 @@ export function useCountEntry(zoneKey: string) {
     removeLine: (product: Product) => reportFailure(draft.removeLines(zoneKey, [product.id])),
     discardCount: () => reportFailure(draft.discardCount(zoneKey)),
     scanBarcode: createScanHandler(({ product, presentation: { kind, factorMilli } }) =>
-      countFoundProduct(product, kind === 'kilo' ? undefined : factorMilli),
+      countFoundProduct(product, isMeasuredKind(kind) ? undefined : factorMilli),
     ),
   };
 }

@@ -2,9 +2,10 @@ import {
   calculateOrderLineTotal,
   calculateOrderTotal,
   formatMoney,
-  formatQuantity,
+  formatQuantityWithUnit,
   getCurrentOrderLines,
   getOrderLineUnit,
+  isMeasuredLine,
   getUndeliveredLines,
   type OrderLine,
   type StoreDocument,
@@ -38,8 +39,8 @@ export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
   const hasCosts = usePermission('viewCost') && lines.some((line) => line.unitCostCents !== null);
 
   function formatLine(line: OrderLine): string {
-    const quantity = formatQuantity(line.quantityMilli, getOrderLineUnit(line));
-    if (line.presentationKind === 'kilo') return `${quantity} kg ${line.name}`;
+    const quantity = formatQuantityWithUnit(line.quantityMilli, getOrderLineUnit(line));
+    if (isMeasuredLine(line)) return `${quantity} ${line.name}`;
     if (line.presentationKind === 'piece') return `${quantity} × ${line.name}`;
     return `${quantity} × ${line.name} (${formatPresentation(line)})`;
   }

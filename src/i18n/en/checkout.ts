@@ -10,7 +10,7 @@ export const checkout: typeof spanish = {
   cartTitle: 'Sale',
   cartTitleWithCount_one: 'Sale · {{count}} product',
   cartTitleWithCount_other: 'Sale · {{count}} products',
-  pricePerKilo: '{{price}} / kg',
+  pricePerUnit: '{{price}} / {{symbol}}',
   openPrice: 'Open price',
   variantCount_one: '{{count}} variant',
   variantCount_other: '{{count}} variants',
@@ -36,13 +36,14 @@ export const checkout: typeof spanish = {
     quantity: 'Quantity',
     price: 'Price',
     pricePerKilo: 'Price per kilo',
+    pricePer: { piece: 'Price', kg: 'Price per kilo', m: 'Price per meter', l: 'Price per liter' },
     remove: 'Remove from the sale',
     removed: 'Removed {{name}}',
     outOfStock: 'Out of stock',
     lowStock: 'Only {{stock}} left',
   },
-  weight: {
-    byWeight: 'Weight',
+  measure: {
+    byQuantity: { kg: 'Weight', m: 'Meters', l: 'Liters' },
     byAmount: 'Amount',
   },
   discount: {

@@ -10,6 +10,8 @@ export const inventory: typeof spanish = {
   units: {
     piece: 'pcs',
     kg: 'kg',
+    m: 'm',
+    l: 'L',
   },
   quantity: 'Quantity',
   note: 'Note (optional)',
@@ -48,6 +50,8 @@ export const inventory: typeof spanish = {
     cost: {
       piece: 'Cost per piece',
       kg: 'Cost per kilo',
+      m: 'Cost per meter',
+      l: 'Cost per liter',
     },
     negativeHint: 'More was sold than was recorded. Count it to correct this.',
     movements: 'Movements',

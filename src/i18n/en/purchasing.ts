@@ -99,7 +99,7 @@ export const purchasing: typeof spanish = {
     paid_order_already_received:
       'Another phone already received this order. If you took cash, record it as a cash out.',
     order_not_editable: 'This order is already received and cannot change.',
-    order_line_too_large: 'A line cannot exceed 999,999 pieces or kilos.',
+    order_line_too_large: 'A line cannot exceed 999,999 pieces, kilos, meters or liters.',
     order_link_failed: 'No app can open the order. Use “Share”.',
   },
   itemTypes: {

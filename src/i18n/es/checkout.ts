@@ -8,7 +8,7 @@ export const checkout = {
   cartTitle: 'Venta',
   cartTitleWithCount_one: 'Venta · {{count}} producto',
   cartTitleWithCount_other: 'Venta · {{count}} productos',
-  pricePerKilo: '{{price}} / kg',
+  pricePerUnit: '{{price}} / {{symbol}}',
   openPrice: 'Precio libre',
   variantCount_one: '{{count}} variante',
   variantCount_other: '{{count}} variantes',
@@ -34,13 +34,19 @@ export const checkout = {
     quantity: 'Cantidad',
     price: 'Precio',
     pricePerKilo: 'Precio por kilo',
+    pricePer: {
+      piece: 'Precio',
+      kg: 'Precio por kilo',
+      m: 'Precio por metro',
+      l: 'Precio por litro',
+    },
     remove: 'Quitar de la venta',
     removed: 'Quitaste {{name}}',
     outOfStock: 'Sin existencias',
     lowStock: 'Solo hay {{stock}}',
   },
-  weight: {
-    byWeight: 'Peso',
+  measure: {
+    byQuantity: { kg: 'Peso', m: 'Metros', l: 'Litros' },
     byAmount: 'Importe',
   },
   discount: {

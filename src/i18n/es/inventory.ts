@@ -8,6 +8,8 @@ export const inventory = {
   units: {
     piece: 'pzas',
     kg: 'kg',
+    m: 'm',
+    l: 'L',
   },
   quantity: 'Cantidad',
   note: 'Nota (opcional)',
@@ -46,6 +48,8 @@ export const inventory = {
     cost: {
       piece: 'Costo por pieza',
       kg: 'Costo por kilo',
+      m: 'Costo por metro',
+      l: 'Costo por litro',
     },
     negativeHint: 'Se vendió más de lo que había registrado. Cuéntalo para corregirlo.',
     movements: 'Movimientos',

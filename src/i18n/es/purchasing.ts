@@ -98,7 +98,7 @@ export const purchasing = {
     paid_order_already_received:
       'Este pedido ya se recibió en otro teléfono. Si sacaste efectivo, anótalo como salida de caja.',
     order_not_editable: 'Este pedido ya se recibió y no se puede cambiar.',
-    order_line_too_large: 'Un renglón no puede pasar de 999,999 piezas o kilos.',
+    order_line_too_large: 'Un renglón no puede pasar de 999,999 piezas, kilos, metros o litros.',
     order_link_failed: 'No hay una app que abra el pedido. Usa «Compartir».',
   },
   itemTypes: {

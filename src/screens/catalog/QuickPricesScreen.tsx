@@ -38,7 +38,7 @@ export function QuickPricesScreen() {
   const isLoading = useIsLoadingDocuments();
   const counts = useProductCounts();
   const [query, setQuery] = useState('');
-  const [filter, setFilter] = useState<ProductFilter>(counts.weighed > 0 ? 'weighed' : 'all');
+  const [filter, setFilter] = useState<ProductFilter>(counts.measured > 0 ? 'measured' : 'all');
   const [selectedProduct, setSelectedProduct] = useState<Product>();
   /** By product id, the price before this visit's first change. */
   const [previousPrices, setPreviousPrices] = useState<Record<string, Cents>>({});
@@ -63,8 +63,8 @@ export function QuickPricesScreen() {
       <SearchField placeholder={t('common.searchProduct')} value={query} onChangeText={setQuery} />
       <ProductFilterBar
         leading={[
-          ...(counts.weighed > 0
-            ? [{ value: 'weighed' as const, label: t('catalog.prices.weighed') }]
+          ...(counts.measured > 0
+            ? [{ value: 'measured' as const, label: t('catalog.prices.weighed') }]
             : []),
           { value: 'all', label: t('common.all') },
         ]}

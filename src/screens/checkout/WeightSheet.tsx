@@ -1,13 +1,16 @@
 import {
   formatLineQuantity,
   formatMoney,
+  formatQuantity,
   parseMoney,
   parseQuantity,
   priceLine,
   setLineAmount,
   setLineQuantity,
+  UNIT_SYMBOLS,
   ZERO_CENTS,
   type CartEntry,
+  type MeasuredUnit,
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,29 +26,34 @@ import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 
 import { formatLinePrice } from './formatUnitPrice';
 
-type Mode = 'byWeight' | 'byAmount';
+type Mode = 'byQuantity' | 'byAmount';
 
-const MODES: Mode[] = ['byWeight', 'byAmount'];
-const PRESETS = {
-  byWeight: [
+const QUANTITY_PRESETS = {
+  kg: [
     { label: '¼ kg', value: '0.25' },
     { label: '½ kg', value: '0.5' },
     { label: '1 kg', value: '1' },
   ],
-  byAmount: ['10', '20', '50'].map((value) => ({ label: `$${value}`, value })),
+  m: ['1', '2', '5', '10'].map((value) => ({ label: `${value} m`, value })),
+  l: [
+    { label: '¼ L', value: '0.25' },
+    { label: '½ L', value: '0.5' },
+    { label: '1 L', value: '1' },
+  ],
 };
+const AMOUNT_PRESETS = ['10', '20', '50'].map((value) => ({ label: `$${value}`, value }));
 
-/** Asks for a weighed line's kilograms, or for the amount that the customer wants to spend. */
-export function WeightSheet({ line }: { line: CartEntry }) {
+/** Asks for a measured line's quantity, or for the amount that the customer wants to spend. */
+export function WeightSheet({ line, unit = 'kg' }: { line: CartEntry; unit?: MeasuredUnit }) {
   const { t } = useTranslation();
   const { closeSheet, saveLine } = useCheckoutActions();
   const isInCart = useCart(({ cart }) => cart.lines.some(({ id }) => id === line.id));
-  const [mode, setMode] = useState<Mode>('byWeight');
+  const [mode, setMode] = useState<Mode>('byQuantity');
   const [text, setText] = useState('');
 
-  const isByWeight = mode === 'byWeight';
+  const isByQuantity = mode === 'byQuantity';
   const amountCents = parseMoney(text) ?? ZERO_CENTS;
-  const sizedLine = isByWeight
+  const sizedLine = isByQuantity
     ? setLineQuantity(line, parseQuantity(text) ?? 0)
     : setLineAmount(line, amountCents);
   const figureColor = text ? 'default' : 'secondary';
@@ -63,15 +71,22 @@ export function WeightSheet({ line }: { line: CartEntry }) {
       headerRight={
         line.unitPriceCents > 0 && (
           <SegmentedControl
-            choices={MODES.map((value) => ({ value, label: t(`checkout.weight.${value}`) }))}
+            choices={[
+              { value: 'byQuantity', label: t(`checkout.measure.byQuantity.${unit}`) },
+              { value: 'byAmount', label: t('checkout.measure.byAmount') },
+            ]}
             value={mode}
             onChange={changeMode}
           />
         )
       }
     >
-      {isByWeight ? (
-        <MainFigure value={text || '0.000'} unit="kg" color={figureColor} />
+      {isByQuantity ? (
+        <MainFigure
+          value={text || formatQuantity(0, unit)}
+          unit={UNIT_SYMBOLS[unit]}
+          color={figureColor}
+        />
       ) : (
         <MainFigure
           value={formatMoney(amountCents)}
@@ -79,8 +94,11 @@ export function WeightSheet({ line }: { line: CartEntry }) {
           color={figureColor}
         />
       )}
-      <PresetKeys choices={PRESETS[mode]} onSelect={setText} />
-      <Keypad value={text} onChange={setText} decimalCount={isByWeight ? 3 : 2} />
+      <PresetKeys
+        choices={isByQuantity ? QUANTITY_PRESETS[unit] : AMOUNT_PRESETS}
+        onSelect={setText}
+      />
+      <Keypad value={text} onChange={setText} decimalCount={isByQuantity ? 3 : 2} />
       <Button
         label={t(isInCart ? 'common.save' : 'common.add')}
         detail={formatMoney(sizedLine ? priceLine(sizedLine).totalCents : 0)}

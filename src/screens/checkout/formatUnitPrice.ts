@@ -1,17 +1,20 @@
 import {
   formatMoney,
   getPresentations,
-  isWeighedLine,
+  getSaleUnit,
+  getUnitSymbol,
+  isMeasuredLine,
   type CartEntry,
   type PresentationKind,
   type StoreDocument,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 
-/** `$30.00 / kg` for a weighed presentation, `$19.00` for a counted one. */
+/** `$30.00 / kg` for a measured presentation, `$19.00` for a counted one. */
 export function formatUnitPrice(t: TFunction, kind: PresentationKind, priceCents: number): string {
   const price = formatMoney(priceCents);
-  return kind === 'kilo' ? t('checkout.pricePerKilo', { price }) : price;
+  const symbol = getUnitSymbol(getSaleUnit(kind));
+  return symbol ? t('checkout.pricePerUnit', { price, symbol }) : price;
 }
 
 /** The shelf price of the default presentation. */
@@ -23,5 +26,5 @@ export function formatProductPrice(t: TFunction, product: StoreDocument<'product
 /** `$30.00 / kg` or `Caja de 24 · $96.00`. */
 export function formatLinePrice(t: TFunction, line: CartEntry): string {
   const price = formatUnitPrice(t, line.presentationKind, line.unitPriceCents);
-  return isWeighedLine(line) ? price : `${line.presentationLabel} · ${price}`;
+  return isMeasuredLine(line) ? price : `${line.presentationLabel} · ${price}`;
 }

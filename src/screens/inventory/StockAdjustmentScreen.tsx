@@ -3,6 +3,7 @@ import {
   adjustmentReasonSchema,
   canIncreaseStock,
   createAdjustmentFormSchema,
+  isMeasuredUnit,
   type StoreDocument,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -116,7 +117,7 @@ function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }
         name="quantity"
         label={t('inventory.quantity')}
         suffix={t(`inventory.units.${baseUnit}`)}
-        inputMode={baseUnit === 'kg' ? 'decimal' : 'numeric'}
+        inputMode={isMeasuredUnit(baseUnit) ? 'decimal' : 'numeric'}
       />
       <FormTextField control={control} name="note" label={t('inventory.note')} />
     </Screen>

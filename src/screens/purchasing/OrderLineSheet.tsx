@@ -7,6 +7,7 @@ import {
   formatQuantityInput,
   getOrderLineUnit,
   getPresentations,
+  getUnitSymbol,
   type OrderLine,
 } from '@marchante/domain';
 import { useState } from 'react';
@@ -65,7 +66,7 @@ function OrderLineForm({
   const product = useDocument('products', initialLine.productId);
   const [line, setLine] = useState(initialLine);
   const presentations = product ? getPresentations(product) : [];
-  const isByWeight = getOrderLineUnit(line) === 'kg';
+  const unitSymbol = getUnitSymbol(getOrderLineUnit(line));
 
   const schema = createOrderLineFormSchema(line);
   const { control, handleSubmit, setValue } = useForm({
@@ -103,8 +104,8 @@ function OrderLineForm({
           control={control}
           name="quantityMilli"
           label={t('inventory.quantity')}
-          suffix={isByWeight ? t('inventory.units.kg') : undefined}
-          inputMode={isByWeight ? 'decimal' : 'numeric'}
+          suffix={unitSymbol}
+          inputMode={unitSymbol ? 'decimal' : 'numeric'}
         />
         {canViewCost && (
           <FormTextField

@@ -2,7 +2,8 @@ import {
   formatLineQuantity,
   formatMoney,
   getReturnableQuantity,
-  isWeighedLine,
+  getSaleUnit,
+  isMeasuredLine,
   ONE_UNIT,
   toMilli,
   type SaleLine,
@@ -28,15 +29,15 @@ export function ReturnLineRow({ line, quantityMilli, onChange }: ReturnLineRowPr
   const { showToast } = useFeedback();
   const [isTyping, setIsTyping] = useState(false);
   const returnableMilli = getReturnableQuantity(line);
-  const isWeighed = isWeighedLine(line);
+  const isMeasured = isMeasuredLine(line);
   const name =
-    isWeighed || line.presentationKind === 'piece'
+    isMeasured || line.presentationKind === 'piece'
       ? line.name
       : `${line.name} (${line.presentationLabel})`;
   const formatMilli = (milli: number) =>
     formatLineQuantity({ ...line, quantityMilli: toMilli(milli) });
-  // A weighed line usually comes back whole.
-  const stepMilli = isWeighed ? returnableMilli : ONE_UNIT;
+  // A measured line usually comes back whole.
+  const stepMilli = isMeasured ? returnableMilli : ONE_UNIT;
   const limitText = t('sales.return.returnable', {
     quantity: formatMilli(returnableMilli),
     amount: formatMoney(line.totalCents - line.refundedCents),
@@ -67,7 +68,7 @@ export function ReturnLineRow({ line, quantityMilli, onChange }: ReturnLineRowPr
       {isTyping && (
         <QuantitySheet
           allowsZero
-          unit={isWeighed ? 'kg' : 'piece'}
+          unit={getSaleUnit(line.presentationKind)}
           title={name}
           subtitle={limitText}
           confirmLabel={t('common.done')}

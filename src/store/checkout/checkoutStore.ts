@@ -2,7 +2,7 @@ import {
   applyScaleLabel,
   buildProductLine,
   getPresentations,
-  isWeighedLine,
+  isMeasuredLine,
   parseScaleLabel,
   repriceLine,
   type CartEntry,
@@ -30,7 +30,7 @@ export interface CheckoutState {
   closeSheet(): void;
   /** Saves the line in the cart and closes the sheet. */
   saveLine(line: CartEntry): void;
-  /** Adds a new line that has its price, after asking for the weight of a weighed one. */
+  /** Adds a new line that has its price, after asking for the quantity of a measured one. */
   addPricedLine(line: CartEntry): void;
   addProduct(product: StoreDocument<'products'>, presentation?: IdentifiedPresentation): void;
   /** Adds the product of a barcode or a scale label. Returns false when the catalog has none. */
@@ -73,7 +73,7 @@ export function createCheckoutStore(workspace: Workspace) {
       },
 
       addPricedLine(line) {
-        if (isWeighedLine(line)) get().openSheet({ type: 'quantity', line });
+        if (isMeasuredLine(line)) get().openSheet({ type: 'quantity', line });
         else get().saveLine(line);
       },
 

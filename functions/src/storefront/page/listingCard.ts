@@ -1,4 +1,10 @@
-import { formatMoney, getCategoryAppearance, type Listing, type Offer } from '@marchante/domain';
+import {
+  formatMoney,
+  getCategoryAppearance,
+  getUnitSymbol,
+  type Listing,
+  type Offer,
+} from '@marchante/domain';
 
 import { html, type Markup } from './html';
 import { renderIcon } from './icons';
@@ -20,7 +26,7 @@ function renderOfferAction(listing: Listing, offer: Offer, messages: Messages): 
     data-id="${offer.id}"
     data-name="${listing.name} (${offer.label})"
     data-price-cents="${offer.priceCents}"
-    data-unit="${offer.isWeighed && 'kg'}"
+    data-unit="${getUnitSymbol(offer.saleUnit)}"
   ></span>`;
 }
 

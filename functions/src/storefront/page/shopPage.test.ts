@@ -7,7 +7,7 @@ const shop = { slug: 'la-esquina', name: 'La Esquina', phoneNumber: '5512345678'
 const MARKUP_TEXT = '"><img src=x>';
 
 function buildCatalog(text, listingCount = 1) {
-  const presentations = [{ label: text, priceCents: 1900, isWeighed: false }];
+  const presentations = [{ label: text, priceCents: 1900, saleUnit: 'piece' as const }];
   const product = { name: text, category: text, variant: null, presentations, tracksStock: false };
   return buildListingCatalog(
     Array.from({ length: listingCount }, (_, index) => ({ ...product, id: String(index) })),

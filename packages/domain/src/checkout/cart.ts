@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { cartEntrySchema, repriceLine, setLineQuantity, type CartEntry } from './cartEntry';
-import { isWeighedLine } from './lineDescription';
 import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
 import { calculateBaseQuantity, sumMilli, type Milli } from '../core/units';
 import type { DocumentReader } from '../documents/types';
 import { priceCart } from '../pricing/priceCart';
 import { discountSchema } from '../shapes/discount';
+import { isMeasuredLine } from '../shapes/measuredUnits';
 import { salePaymentSchema } from '../shapes/payments';
 import { MAX_SALE_LINE_COUNT, type SaleLineInput } from '../shapes/saleLine';
 
@@ -34,7 +34,7 @@ const canMergeLines = (first: CartEntry, second: CartEntry) =>
   first.productId === second.productId &&
   first.presentationId === second.presentationId &&
   first.unitPriceCents === second.unitPriceCents &&
-  !isWeighedLine(first);
+  !isMeasuredLine(first);
 
 /** Counts a repeated presentation on its existing line, and moves that line to the end. */
 export function addCartEntry(cart: Cart, line: CartEntry): Cart {

@@ -13,6 +13,7 @@ import {
 } from '../core/units';
 import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import { isMeasuredKind, isMeasuredLine } from '../shapes/measuredUnits';
 import { DEFAULT_PRODUCT_DETAILS, type IdentifiedPresentation } from '../shapes/product';
 import { saleLineInputSchema } from '../shapes/saleLine';
 
@@ -99,7 +100,7 @@ export function setLineAmount(line: CartEntry, amountCents: Cents): CartEntry | 
   return sizedLine && { ...sizedLine, fixedAmountCents: amountCents };
 }
 
-/** A line sold by amount keeps its weight at a new price, because the goods are already weighed. */
+/** A line sold by amount keeps its quantity at a new price, because the goods are already measured. */
 export function setLinePrice(line: CartEntry, unitPriceCents: Cents): CartEntry {
   return unitPriceCents === line.unitPriceCents
     ? line
@@ -108,13 +109,13 @@ export function setLinePrice(line: CartEntry, unitPriceCents: Cents): CartEntry 
 
 function convertQuantity(line: CartEntry, presentation: IdentifiedPresentation): Milli {
   const baseMilli = calculateBaseQuantity(line);
-  if (presentation.kind === 'kilo')
+  if (isMeasuredKind(presentation.kind))
     return toMilli(Math.max(scaleInteger(baseMilli, ONE_UNIT, presentation.factorMilli), 1));
-  if (line.presentationKind !== 'kilo') return line.quantityMilli;
+  if (!isMeasuredLine(line)) return line.quantityMilli;
   return toMilli(Math.max(scaleInteger(baseMilli, 1, presentation.factorMilli), 1) * ONE_UNIT);
 }
 
-/** Keeps the count between counted presentations, and the nearest weight to or from a weighed one. */
+/** Keeps the count between counted presentations, and the nearest quantity to or from a measured one. */
 export function setLinePresentation(
   line: CartEntry,
   presentation: IdentifiedPresentation,

@@ -1,16 +1,14 @@
-import { formatQuantity } from '../core/numberText';
+import { formatQuantityWithUnit, getSaleUnit, isMeasuredLine } from '../shapes/measuredUnits';
 import type { SaleLineInput } from '../shapes/saleLine';
 
 type LineQuantity = Pick<SaleLineInput, 'presentationKind' | 'quantityMilli'>;
 
-export const isWeighedLine = (line: Pick<SaleLineInput, 'presentationKind'>) =>
-  line.presentationKind === 'kilo';
+/** @deprecated Use `isMeasuredLine`. */
+export const isWeighedLine = isMeasuredLine;
 
-/** `0.750 kg` for a weighed line, `2` for a counted one. */
+/** `0.750 kg` or `2.5 m` for a measured line, `2` for a counted one. */
 export function formatLineQuantity(line: LineQuantity): string {
-  return isWeighedLine(line)
-    ? `${formatQuantity(line.quantityMilli, 'kg')} kg`
-    : formatQuantity(line.quantityMilli, 'piece');
+  return formatQuantityWithUnit(line.quantityMilli, getSaleUnit(line.presentationKind));
 }
 
 /** `0.750 kg Jitomate`, `2 × Refresco` or `1 × Agua (Caja de 24)`. */
@@ -18,7 +16,7 @@ export function describeSaleLine(
   line: LineQuantity & Pick<SaleLineInput, 'name' | 'presentationLabel'>,
 ): string {
   const quantity = formatLineQuantity(line);
-  if (isWeighedLine(line)) return `${quantity} ${line.name}`;
+  if (isMeasuredLine(line)) return `${quantity} ${line.name}`;
   const presentation = line.presentationKind === 'piece' ? '' : ` (${line.presentationLabel})`;
   return `${quantity} × ${line.name}${presentation}`;
 }

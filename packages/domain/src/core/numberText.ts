@@ -45,8 +45,8 @@ export function formatMoney(cents: number): string {
   return `${cents < 0 ? '−' : ''}$${groupThousands(formatMoneyInput(Math.abs(cents)))}`;
 }
 
-/** Formats thousandths for display, without the unit: `0.750` for kg, `1,200` for pieces. */
-export function formatQuantity(milli: number, unit: 'piece' | 'kg'): string {
+/** Formats thousandths for display, without the unit. Kilograms show their grams, as a scale does: `0.750`. */
+export function formatQuantity(milli: number, unit: 'piece' | 'kg' | 'm' | 'l'): string {
   const magnitude = Math.abs(milli);
   const text = unit === 'kg' ? (magnitude / 1000).toFixed(3) : formatQuantityInput(magnitude);
   return `${milli < 0 ? '−' : ''}${groupThousands(text)}`;

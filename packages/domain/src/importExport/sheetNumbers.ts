@@ -1,8 +1,7 @@
 import type { SheetCell } from './importTable';
-import type { BaseUnit } from '../shapes/product';
 
 export type DecimalSeparator = '.' | ',';
-export type NumberKind = 'money' | BaseUnit;
+export type NumberKind = 'money' | 'piece' | 'kg';
 
 /** `1,250` and `1.250` read as both 1.25 and 1250. */
 const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;

@@ -5,6 +5,7 @@ import { idSchema, noteSchema, quantityTextSchema } from '../core/fieldSchemas';
 import { ONE_UNIT, signedQuantitySchema, toMilli } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { adjustmentReasonSchema, type AdjustmentReason } from '../shapes/inventory';
+import { isMeasuredUnit } from '../shapes/measuredUnits';
 import type { BaseUnit } from '../shapes/product';
 
 export const INVENTORY_ACCESS = { permission: 'manageInventory', feature: 'inventory' } as const;
@@ -12,11 +13,11 @@ export const INVENTORY_ACCESS = { permission: 'manageInventory', feature: 'inven
 /** Every other reason is a loss. */
 export const canIncreaseStock = (reason: AdjustmentReason) => reason === 'correction';
 
-/** A typed quantity above zero: kilograms to three decimals, or whole units. */
+/** A typed quantity above zero: a measured unit to three decimals, or whole pieces. */
 export const createQuantityFieldSchema = (unit: BaseUnit) =>
   quantityTextSchema
     .refine((milli) => milli > 0, 'quantity_not_positive')
-    .refine((milli) => unit === 'kg' || milli % ONE_UNIT === 0, 'quantity_not_whole');
+    .refine((milli) => isMeasuredUnit(unit) || milli % ONE_UNIT === 0, 'quantity_not_whole');
 
 export const createAdjustmentFormSchema = (unit: BaseUnit) =>
   z

@@ -21,12 +21,12 @@ import type { DocumentReader, StoreDocument } from '../documents/types';
 import { createQuantityFieldSchema } from '../inventory/stockAdjustment';
 import { getBaseUnitCost } from '../inventory/stockFigures';
 import type { CostVersion } from '../shapes/catalog';
+import { getSaleUnit } from '../shapes/measuredUnits';
 import type { BaseUnit, IdentifiedPresentation } from '../shapes/product';
 import type { OrderLine } from '../shapes/purchasing';
 
-/** A line by the kilo takes decimals, and every other line takes whole units. */
-export const getOrderLineUnit = (line: OrderLine): BaseUnit =>
-  line.presentationKind === 'kilo' ? 'kg' : 'piece';
+/** A measured line takes decimals, and every other line takes whole units. */
+export const getOrderLineUnit = (line: OrderLine): BaseUnit => getSaleUnit(line.presentationKind);
 
 export const createOrderLineFormSchema = (line: OrderLine) =>
   z.object({

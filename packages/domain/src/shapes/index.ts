@@ -8,6 +8,7 @@ export * from './floorPlan';
 export * from './inventory';
 export * from './invoices';
 export * from './item';
+export * from './measuredUnits';
 export * from './notifications';
 export * from './payments';
 export * from './product';

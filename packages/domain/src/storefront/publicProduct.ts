@@ -1,12 +1,13 @@
 import type { Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
-import { getPresentations, type ProductDetails } from '../shapes/product';
+import { getSaleUnit } from '../shapes/measuredUnits';
+import { getPresentations, type BaseUnit, type ProductDetails } from '../shapes/product';
 
 export interface PublicPresentation {
   label: string;
   /** Null for an open price. */
   priceCents: Cents | null;
-  isWeighed: boolean;
+  saleUnit: BaseUnit;
 }
 
 /** All that the storefront knows about a product: no cost, barcode or stock figure. */
@@ -25,7 +26,7 @@ function toPublicProduct(product: StoreDocument<'products'>, hasStock: boolean):
   const presentations = getPresentations(product).map(({ label, priceCents, kind }) => ({
     label,
     priceCents: isOpenPrice ? null : priceCents,
-    isWeighed: kind === 'kilo',
+    saleUnit: getSaleUnit(kind),
   }));
   return { id, name, category, variant, presentations, tracksStock, hasStock };
 }

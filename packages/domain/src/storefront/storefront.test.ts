@@ -70,7 +70,7 @@ describe('public products', () => {
         name: 'Arroz',
         category: '',
         variant: null,
-        presentations: [{ label: 'Pieza', priceCents: 1000, isWeighed: false }],
+        presentations: [{ label: 'Pieza', priceCents: 1000, saleUnit: 'piece' }],
         tracksStock: true,
         hasStock: true,
       },
