@@ -67,6 +67,7 @@ export function buildProductPayload(options: ProductOptions = {}): ItemPayload<'
   return {
     details: {
       ...DEFAULT_PRODUCT_DETAILS,
+      taxRate: 'iva0',
       ...details,
       name,
       lowStockMilli: lowStockMilli === undefined ? null : toMilli(lowStockMilli),

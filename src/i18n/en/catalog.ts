@@ -46,6 +46,7 @@ export const catalog: typeof spanish = {
     loss: 'You lose {{amount}} on each sale',
     taxRate: 'IVA included in the price',
     taxHints: {
+      unset: 'You can sell without choosing it. We ask when you invoice.',
       iva16: 'Clothing, shoes, soft drinks, cleaning and nearly all that is not food.',
       iva8: 'Only for shops with the border incentive.',
       iva0: 'Fruit, vegetables, milk and most food.',

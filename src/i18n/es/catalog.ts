@@ -44,6 +44,7 @@ export const catalog = {
     loss: 'Pierdes {{amount}} en cada venta',
     taxRate: 'IVA incluido en el precio',
     taxHints: {
+      unset: 'Puedes vender sin elegirlo. Te lo preguntamos al facturar.',
       iva16: 'Ropa, calzado, refrescos, limpieza y casi todo lo que no es alimento.',
       iva8: 'Solo para tiendas con el estímulo de la frontera.',
       iva0: 'Frutas, verduras, leche y la mayoría de los alimentos.',

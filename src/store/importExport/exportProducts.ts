@@ -64,7 +64,7 @@ export function exportProducts(workspace: Workspace, t: TFunction): string {
     groupName: onFirstRow(({ variant }) => variant?.groupName),
     size: onFirstRow(({ variant }) => formatCodeCell(variant?.size)),
     color: onFirstRow(({ variant }) => variant?.color),
-    taxRate: onFirstRow(({ taxRate }) => t(`catalog.taxRates.${taxRate}`)),
+    taxRate: onFirstRow(({ taxRate }) => taxRate && t(`catalog.taxRates.${taxRate}`)),
     ieps: onFirstRow(({ iepsBasisPoints }) => `${iepsBasisPoints / 100}%`),
     satProductKey: onFirstRow(({ satProductKey }) => formatCodeCell(satProductKey)),
     satUnitKey: onFirstRow(({ satUnitKey }) => formatCodeCell(satUnitKey)),

@@ -69,7 +69,7 @@ export async function exportSales(
     [headers.unitPrice, ({ line }) => formatMoneyInput(line.unitPriceCents)],
     [headers.discount, ({ line }) => formatMoneyInput(sumDiscounts([line]))],
     [headers.lineTotal, ({ line }) => formatMoneyInput(line.totalCents)],
-    [headers.taxRate, ({ line }) => t(`catalog.taxRates.${line.taxRate}`)],
+    [headers.taxRate, ({ line }) => line.taxRate && t(`catalog.taxRates.${line.taxRate}`)],
     [headers.returnedQuantity, ({ line }) => formatQuantityInput(line.returnedMilli)],
     [
       headers.saleTotal,

@@ -8,6 +8,7 @@ export * from './productFormValues';
 export * from './productItems';
 export * from './productLists';
 export * from './ProductSearchIndex';
+export * from './taxRateSuggestion';
 export * from './variants';
 
 export const catalogItemTypes = {

@@ -84,7 +84,7 @@ function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
     extractTaxes(
       lines.map((line) => ({
         grossCents: getGrossCents(line),
-        taxRate: line.taxRate,
+        taxRate: line.taxRate ?? 'iva0',
         iepsBasisPoints: itemizesIeps ? line.iepsBasisPoints : 0,
       })),
     );

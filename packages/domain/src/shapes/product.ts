@@ -54,7 +54,8 @@ export const productDetailsSchema = z.object({
   /** The item code on scale labels. */
   scaleCode: z.int().min(0).max(9_999_999).nullable(),
   baseUnit: baseUnitSchema,
-  taxRate: taxRateSchema,
+  /** Null until a member chooses or confirms it. Only an invoice needs it. */
+  taxRate: taxRateSchema.nullable(),
   iepsBasisPoints: iepsBasisPointsSchema,
   lowStockMilli: nonNegativeQuantitySchema.nullable(),
   presentations: z
@@ -96,7 +97,7 @@ export const DEFAULT_PRODUCT_DETAILS: Omit<ProductDetails, 'name' | 'presentatio
   sku: null,
   scaleCode: null,
   baseUnit: 'piece',
-  taxRate: 'iva0',
+  taxRate: null,
   iepsBasisPoints: 0,
   lowStockMilli: null,
   variant: null,

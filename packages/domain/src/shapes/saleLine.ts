@@ -34,7 +34,8 @@ export const saleLineInputSchema = z.object({
   /** Set when the line is sold by amount ("20 pesos of ham"). It replaces price × quantity. */
   fixedAmountCents: positiveAmountSchema.nullable(),
   discount: discountSchema.nullable(),
-  taxRate: taxRateSchema,
+  /** Null when the product had no rate yet, and for an item that is not in the catalog. */
+  taxRate: taxRateSchema.nullable(),
   iepsBasisPoints: iepsBasisPointsSchema,
   costVersionId: idSchema.nullable(),
   tracksStock: z.boolean(),

@@ -41,7 +41,10 @@ export function PriceSection({ editor }: EditorProps) {
           )}
         </Row>
         <MarginLabel editor={editor} index={0} />
-        <Field label={t('catalog.editor.taxRate')} hint={t(`catalog.editor.taxHints.${taxRate}`)}>
+        <Field
+          label={t('catalog.editor.taxRate')}
+          hint={t(`catalog.editor.taxHints.${taxRate ?? 'unset'}`)}
+        >
           <SegmentedControl
             choices={taxRateSchema.options.map((rate) => ({
               value: rate,
