@@ -1,0 +1,31 @@
+import { calculateCartTotal, formatMoney } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { useCart } from '@/hooks/checkout/useCart';
+import { useFeedback } from '@/hooks/useFeedback';
+
+export function ChargeButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const totalCents = useCart(({ cart }) => calculateCartTotal(cart));
+  const hasLines = useCart(({ cart }) => cart.lines.length > 0);
+  const { hideToast } = useFeedback();
+
+  function openPayment(): void {
+    // A toast's Undo would lie on the cash keypad, and change the total during the payment.
+    hideToast();
+    navigation.navigate('Payment');
+  }
+
+  return (
+    <Button
+      fill
+      label={t('checkout.charge')}
+      detail={formatMoney(totalCents)}
+      disabled={!hasLines}
+      onPress={openPayment}
+    />
+  );
+}
