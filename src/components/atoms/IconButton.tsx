@@ -16,6 +16,7 @@ interface IconButtonProps {
   variant?: ButtonVariant;
   size?: 'regular' | 'large';
   disabled?: boolean;
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -25,6 +26,7 @@ export function IconButton({
   variant = 'plain',
   size = 'regular',
   disabled,
+  isRepeatable,
 }: IconButtonProps) {
   const colors = getButtonColors(usePalette(), variant);
   const sideLength = size === 'large' ? PRIMARY_ACTION_HEIGHT : TOUCH_TARGET_SIZE;
@@ -32,6 +34,7 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
+      isRepeatable={isRepeatable}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -49,6 +49,7 @@ export function Keypad({ value, onChange, decimalCount }: KeypadProps) {
           {keys.map((key) => (
             <Touchable
               key={key}
+              isRepeatable
               aria-label={key === BACKSPACE ? t('common.backspace') : key}
               disabled={key === '.' && decimalCount === 0}
               onPress={() => onChange(applyKey(value, key, decimalCount))}

@@ -26,6 +26,8 @@ export function Stepper({ label, value, onStep, onPressValue }: StepperProps) {
       <Touchable
         aria-label={t('common.decrease', { name: label })}
         hitSlop={{ left: 10 }}
+        // The step from 1 can remove the row.
+        isRepeatable={value !== '1'}
         onPress={() => onStep(-1)}
         style={styles.button}
       >
@@ -45,6 +47,7 @@ export function Stepper({ label, value, onStep, onPressValue }: StepperProps) {
       <Touchable
         aria-label={t('common.increase', { name: label })}
         hitSlop={{ right: 10 }}
+        isRepeatable
         onPress={() => onStep(1)}
         style={styles.button}
       >

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/theme/tokens';
 
+import { blockSecondTap } from '../DoubleTapGuard';
 import { useToastOffset } from '../toastOffset';
 
 const TOAST_DURATION_MS = 4500;
@@ -22,7 +23,15 @@ export function Toast({ message, action, onDismiss }: ToastProps) {
     <Snackbar
       visible
       duration={TOAST_DURATION_MS}
-      action={action}
+      action={
+        action && {
+          label: action.label,
+          onPress(event) {
+            blockSecondTap(event);
+            action.onPress();
+          },
+        }
+      }
       onDismiss={onDismiss}
       maxFontSizeMultiplier={1.6}
       // Without an action it lets touches through, so that a keypad under it stays usable.

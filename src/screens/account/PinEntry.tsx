@@ -41,6 +41,8 @@ export function PinEntry({ figure, title, hint, error, disabled, onComplete }: P
 
   const renderDigit = (digit: string) => (
     <Touchable
+      // The last digit replaces the screen.
+      isRepeatable={pin.length < PIN_LENGTH - 1}
       key={digit}
       aria-label={digit}
       disabled={disabled}
@@ -90,6 +92,7 @@ export function PinEntry({ figure, title, hint, error, disabled, onComplete }: P
           <View style={keyStyle} />
           {renderDigit('0')}
           <Touchable
+            isRepeatable
             aria-label={t('common.backspace')}
             onPress={() => setPin(pin.slice(0, -1))}
             style={keyStyle}

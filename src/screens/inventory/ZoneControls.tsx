@@ -56,6 +56,7 @@ export function ZoneControls({ zones, zoneId, onChange, onRename, onDelete }: Zo
           return (
             <IconButton
               key={step.name}
+              isRepeatable
               variant="secondary"
               icon={step[transform]}
               label={t(`inventory.editor.${transform}.${step.name}`)}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard';
 import { ConfirmationDialog } from '@/components/organisms/ConfirmationDialog';
 import { Toast } from '@/components/organisms/Toast';
 import { OverlayHost } from '@/components/templates/OverlayHost';
@@ -16,6 +17,7 @@ export function FeedbackHost({ children }: { children: ReactNode }) {
       </OverlayHost>
       {/* Outside OverlayHost, it also stays above a sheet that opens later. */}
       <CurrentToast />
+      <DoubleTapGuard />
     </>
   );
 }

@@ -21,6 +21,7 @@ export function PeriodArrows({ period, onChange, children }: PeriodArrowsProps) 
     <Row>
       <IconButton
         variant="secondary"
+        isRepeatable
         icon="chevron-left"
         label={t(`sales.period.previous.${period.unit}`)}
         onPress={() => onChange(addBusinessDays(period.startDate, -1))}
@@ -28,6 +29,7 @@ export function PeriodArrows({ period, onChange, children }: PeriodArrowsProps) 
       {children}
       <IconButton
         variant="secondary"
+        isRepeatable
         icon="chevron-right"
         label={t(`sales.period.next.${period.unit}`)}
         disabled={period.endDate >= getToday()}
