@@ -75,7 +75,13 @@ export async function startEmulators({
       // In its own process group, it receives one interrupt from us instead of a second that would skip the export.
       detached: true,
       stdio: ['ignore', 'pipe', 'pipe'],
-      env: { ...environment, TMPDIR: temporaryDirectory, FUNCTIONS_DISCOVERY_TIMEOUT: '120' },
+      env: {
+        ...environment,
+        TMPDIR: temporaryDirectory,
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+        // Lists the functions through a file. The default is a server that listens on every interface.
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+      },
     },
   );
   onSpawn(child);

@@ -1,4 +1,5 @@
 // Starts the emulators, the fake providers and Metro, and seeds the demo shop on the first run.
+// Usage: startDev.ts [--lan] [options of `expo start`]
 import type { Role } from '@marchante/domain';
 
 import { getPorts } from '../ports';
@@ -20,6 +21,14 @@ const DEMO_EMAILS: Record<Role, string> = {
 
 const ports = getPorts(0);
 
+// The servers have no authentication, so only `--lan` lets another device reach them.
+const isLan = process.argv.includes('--lan');
+const metroOptions = process.argv.slice(2).filter((option) => option !== '--lan');
+
+const NETWORK_MESSAGE = isLan
+  ? 'Open to your network, without authentication: anyone on it can read and change the demo data.'
+  : 'Only this computer can connect. For a phone on your network, run: npm run dev -- --lan';
+
 async function seedDemoStore(): Promise<void> {
   const { users } = await connectAdmin(ports).auth.getUsers([{ email: DEMO_EMAILS.owner }]);
   if (users.length > 0) return;
@@ -36,9 +45,8 @@ async function seedDemoStore(): Promise<void> {
 
 runWithChildren(async (onSpawn) => {
   console.log('Starting the Firebase emulators (log: emulators.log)…');
-  // Every interface, so that a phone on the LAN can connect.
   await startEmulators({
-    host: '0.0.0.0',
+    host: isLan ? '0.0.0.0' : '127.0.0.1',
     ports,
     logFile: 'emulators.log',
     dataDirectory: '.emulator-data',
@@ -49,7 +57,8 @@ runWithChildren(async (onSpawn) => {
     `\nDemo logins: ${Object.values(DEMO_EMAILS).join(', ')}\nPassword: ${TEST_PASSWORD}`,
   );
   console.log(`Fake card terminal: ${getMercadoPagoUrl(ports)}/`);
-  console.log(`Browser preview: http://localhost:${ports.metro}\n`);
+  console.log(`Browser preview: http://localhost:${ports.metro}`);
+  console.log(`${NETWORK_MESSAGE}\n`);
 
   const metro = startProcess('expo', [
     'start',
@@ -57,7 +66,8 @@ runWithChildren(async (onSpawn) => {
     '--dev-client',
     '--port',
     String(ports.metro),
-    ...process.argv.slice(2),
+    isLan ? '--lan' : '--localhost',
+    ...metroOptions,
   ]);
   onSpawn(metro);
   return waitForExit(metro);
