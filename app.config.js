@@ -47,7 +47,9 @@ module.exports = {
   },
   plugins: [
     resolveFile('plugins/withAsyncStorageSize.js'),
+    resolveFile('plugins/withHttpTimeouts.js'),
     resolveFile('plugins/withScannerConfigChanges.js'),
+    'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepository] } }],

@@ -2,6 +2,8 @@ const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
 
+const missingFromHermes = require('./eslint.hermes');
+
 // Each layer may import only the layers after it.
 const LAYERS = ['navigation', 'screens', 'hooks', 'store', 'sync', 'services'];
 const PRESENTATION_DIRECTORIES = ['components', 'theme'];
@@ -118,6 +120,15 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['index.ts', 'src/**', 'packages/domain/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': ['error', ...missingFromHermes.globals],
+      'no-restricted-properties': ['error', ...missingFromHermes.properties],
+      'no-restricted-syntax': ['error', ...missingFromHermes.syntax],
+    },
+  },
+  {
     files: ['packages/domain/**'],
     ignores: TEST_FILES,
     rules: {
@@ -127,6 +138,7 @@ module.exports = defineConfig([
       ],
       'no-restricted-properties': [
         'error',
+        ...missingFromHermes.properties,
         { object: 'Date', property: 'now' },
         { object: 'Math', property: 'random' },
       ],
