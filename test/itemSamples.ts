@@ -13,7 +13,12 @@ import {
 } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildPayment, buildProductPayload, buildSalePayload } from '@dev/memory/payloads';
-import { addReturn, buildReturnPayload, buildVoidPayload } from '@dev/memory/reversals';
+import {
+  addReturn,
+  buildExchangePayload,
+  buildReturnPayload,
+  buildVoidPayload,
+} from '@dev/memory/reversals';
 import { addInvoice, buildInvoiceDetails, setTestIssuer } from '@dev/sat/testInvoices';
 
 const GLOBAL_INVOICE_PERIOD = { periodicity: 'monthly', date: '2025-01-01' };
@@ -185,6 +190,21 @@ export const ITEM_SAMPLES = {
   },
 
   'sale.create': (shop) => [randomUUID(), buildSalePayload(buildSplitSale(shop))],
+  'exchange.create': (shop) => [
+    randomUUID(),
+    buildExchangePayload(
+      addCashSale(shop),
+      { exchange: 1001 },
+      {
+        ...buildSplitSale(shop),
+        payments: [
+          buildPayment('exchange', 1001),
+          buildPayment('credit', 499),
+          buildPayment('cash', 1500),
+        ],
+      },
+    ),
+  ],
   'saleReturn.create': (shop) => [
     randomUUID(),
     buildReturnPayload(shop.store.addSale(buildSplitSale(shop))),

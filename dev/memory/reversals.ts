@@ -2,11 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import {
   allocateRefund,
+  allocateReturnRefund,
   buildReturnLines,
   getVoidCash,
   getVoidShiftId,
   sumReturnLines,
+  type CentsByMethod,
   type DocumentReader,
+  type ExchangeInput,
   type PaymentMethod,
   type ReturnInput,
   type StoreDocument,
@@ -14,21 +17,33 @@ import {
 } from '@marchante/domain';
 
 import type { ItemOptions, MemoryStore } from './MemoryStore';
+import { buildSalePayload, type SaleOptions } from './payloads';
 
 export interface ReturnOptions {
   /** By line index. The default is one unit of the first line. */
   quantitiesMilli?: Record<number, number>;
+  /** The default pays back as the sale was paid. */
   firstMethod?: PaymentMethod;
+  /** The customer's, when `firstMethod` is given. */
+  balanceCents?: number;
   /** The default is the sale's shift. */
   shiftId?: string | null;
 }
 
 export function buildReturnPayload(
   sale: StoreDocument<'sales'>,
-  { quantitiesMilli = [1000], firstMethod, shiftId = sale.shiftId }: ReturnOptions = {},
+  {
+    quantitiesMilli = [1000],
+    firstMethod,
+    balanceCents = 0,
+    shiftId = sale.shiftId,
+  }: ReturnOptions = {},
 ): ReturnInput {
   const lines = buildReturnLines(sale, quantitiesMilli);
-  const refunds = allocateRefund(sale, sumReturnLines(lines), firstMethod);
+  const amountCents = sumReturnLines(lines);
+  const refunds = firstMethod
+    ? allocateReturnRefund(sale, amountCents, { method: firstMethod, balanceCents })
+    : allocateRefund(sale, amountCents);
   return { saleId: sale.id, shiftId, lines, refunds };
 }
 
@@ -40,6 +55,19 @@ export function addReturn(
   const payload = buildReturnPayload(store.requireDocument('sales', saleId), options);
   const returnId = store.applyItem('saleReturn.create', randomUUID(), payload, options);
   return store.requireDocument('saleReturns', returnId);
+}
+
+/** Returns one unit of `sale`'s first line by `refunds`, and sells `replacement`. */
+export function buildExchangePayload(
+  sale: StoreDocument<'sales'>,
+  refunds: CentsByMethod,
+  replacement: SaleOptions,
+): ExchangeInput {
+  const saleReturn = buildReturnPayload(sale, { shiftId: replacement.shiftId });
+  return {
+    ...buildSalePayload({ customerId: sale.customerId, ...replacement }),
+    saleReturn: { ...saleReturn, id: randomUUID(), refunds },
+  };
 }
 
 export const buildVoidPayload = (

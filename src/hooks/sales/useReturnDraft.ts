@@ -1,9 +1,8 @@
 import {
-  allocateRefund,
+  allocateReturnRefund,
   buildReturnLines,
   createEmptyCart,
-  getDefaultExchangeMethod,
-  getDefaultRefundMethod,
+  getRefundMethods,
   getReturnableQuantity,
   sumReturnLines,
   type PaymentMethod,
@@ -29,13 +28,13 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const [isWasteByLine, setIsWasteByLine] = useState<Record<number, boolean>>({});
   const [chosenMethod, setMethod] = useState<PaymentMethod>();
 
-  const getDefaultMethod = mode === 'exchange' ? getDefaultExchangeMethod : getDefaultRefundMethod;
-  const method = chosenMethod ?? getDefaultMethod(sale, balanceCents);
+  const method =
+    chosenMethod ?? (mode === 'refund' ? getRefundMethods(sale)[0] : undefined) ?? 'cash';
   const lines = buildReturnLines(sale, quantitiesMilli).map((line): ReturnLine =>
     isWasteByLine[line.lineIndex] ? { ...line, isWaste: true } : line,
   );
   const totalCents = sumReturnLines(lines);
-  const refunds = allocateRefund(sale, totalCents, method);
+  const refunds = allocateReturnRefund(sale, totalCents, { method, balanceCents });
 
   /** An exchange also starts a cart for the same customer, which puts a sale in progress on hold. */
   async function submitReturn(shiftId: string | null): Promise<void> {

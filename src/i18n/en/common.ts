@@ -100,6 +100,8 @@ export const common: typeof spanish = {
     terminal_point: 'Point terminal',
     terminal_clip: 'Clip terminal',
     credit: 'Credit',
+    store_credit: 'Store credit',
+    exchange: 'Returned goods',
   },
   errors: {
     unknown: 'Something went wrong. Try again.',

@@ -66,6 +66,8 @@ export const payment: typeof spanish = {
     customer: 'Customer',
   },
   errors: {
+    store_credit_exceeded: 'They have only {{amount}} of store credit.',
+    charge_unresolved: 'This sale already has a Point charge. Use it, cancel it or refund it.',
     credit_limit_exceeded: 'Over their credit limit. Only {{amount}} is available.',
   },
   itemTypes: {},

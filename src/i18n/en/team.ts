@@ -171,6 +171,7 @@ export const team: typeof spanish = {
       plan_required: 'It uses a feature that your plan no longer includes.',
       over_credit_limit: 'The customer went over their credit limit.',
       payment_over_balance: 'The payment was larger than the debt.',
+      store_credit_exceeded: 'More store credit was used than the customer had.',
       missing_customer: 'The customer no longer exists.',
       shift_closed: 'It arrived after its shift was closed.',
       missing_shift: 'The opening of its register did not arrive.',

@@ -98,6 +98,8 @@ export const common = {
     terminal_point: 'Terminal Point',
     terminal_clip: 'Terminal Clip',
     credit: 'Fiado',
+    store_credit: 'Saldo a favor',
+    exchange: 'Mercancía devuelta',
   },
   errors: {
     unknown: 'Algo falló. Inténtalo de nuevo.',

@@ -64,6 +64,8 @@ export const payment = {
     customer: 'Cliente',
   },
   errors: {
+    store_credit_exceeded: 'Solo tiene {{amount}} de saldo a favor.',
+    charge_unresolved: 'Esta venta ya tiene un cobro en Point. Úsalo, cancélalo o reembólsalo.',
     credit_limit_exceeded: 'Pasa de su límite de fiado. Solo tiene {{amount}} disponibles.',
   },
   itemTypes: {},

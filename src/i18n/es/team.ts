@@ -166,6 +166,7 @@ export const team = {
       plan_required: 'Usa una función que tu plan ya no incluye.',
       over_credit_limit: 'El cliente quedó por encima de su límite de fiado.',
       payment_over_balance: 'El abono fue mayor que la deuda.',
+      store_credit_exceeded: 'Se usó más saldo a favor del que tenía el cliente.',
       missing_customer: 'El cliente ya no existe.',
       shift_closed: 'Llegó después del corte de su turno.',
       missing_shift: 'No llegó la apertura de su caja.',

@@ -19,6 +19,8 @@ const METHOD_TILES: Record<PaymentMethod, { icon: IconName; tone: Tone }> = {
   terminal_point: { icon: 'contactless-payment', tone: 'info' },
   terminal_clip: { icon: 'contactless-payment', tone: 'info' },
   credit: { icon: 'notebook-outline', tone: 'warning' },
+  store_credit: { icon: 'wallet-outline', tone: 'success' },
+  exchange: { icon: 'swap-horizontal', tone: 'accent' },
 };
 const VOIDED_TILE = { icon: 'cancel', tone: 'neutral' } as const;
 

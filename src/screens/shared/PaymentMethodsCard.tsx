@@ -24,6 +24,8 @@ const METHOD_COLORS: Record<PaymentMethod, ContentColor> = {
   terminal_point: 'danger',
   terminal_clip: 'neutral',
   credit: 'warning',
+  store_credit: 'default',
+  exchange: 'accent',
 };
 
 interface PaymentMethodsCardProps {

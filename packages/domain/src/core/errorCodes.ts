@@ -57,12 +57,14 @@ type CatalogErrorCode =
   | 'file_several_tables'
   | 'file_unclosed_quote';
 
-type CheckoutErrorCode = 'cart_full' | 'held_carts_full' | 'credit_limit_exceeded';
+type CheckoutErrorCode =
+  'cart_full' | 'held_carts_full' | 'credit_limit_exceeded' | 'charge_unresolved';
 
 type CustomerErrorCode =
   | 'customer_has_balance'
   | 'opening_balance_changed'
   | 'payment_exceeds_balance'
+  | 'store_credit_exceeded'
   | 'payment_already_voided';
 
 type InventoryErrorCode =
@@ -112,7 +114,11 @@ type SaleErrorCode =
   | 'refund_mismatch'
   | 'shift_required';
 
-type ShiftErrorCode = 'shift_of_other_member' | 'shift_already_closed' | 'cash_amount_required';
+type ShiftErrorCode =
+  | 'shift_of_other_member'
+  | 'shift_already_closed'
+  | 'cash_amount_required'
+  | 'cash_movement_already_voided';
 
 type TerminalErrorCode =
   | 'terminal_account_missing'

@@ -8,6 +8,11 @@ export interface LedgerEntry {
   balanceCents: Cents;
 }
 
+/** The two movements of an exchange have one time, and its return precedes its charge. */
+const compareNewestFirst = (first: LedgerEntry['movement'], second: LedgerEntry['movement']) =>
+  second.createdAtMs - first.createdAtMs ||
+  Number(first.type === 'return') - Number(second.type === 'return');
+
 /**
  * Orders `movements` newest first and works the running balance back from the current `balanceCents`,
  * so that it is right without the older movements.
@@ -17,13 +22,11 @@ export function buildLedger(
   balanceCents: Cents,
 ): LedgerEntry[] {
   let runningCents = balanceCents;
-  return [...movements]
-    .sort((first, second) => second.createdAtMs - first.createdAtMs)
-    .map((movement) => {
-      const entry = { movement, balanceCents: runningCents };
-      runningCents = toCents(runningCents - movement.deltaCents);
-      return entry;
-    });
+  return [...movements].sort(compareNewestFirst).map((movement) => {
+    const entry = { movement, balanceCents: runningCents };
+    runningCents = toCents(runningCents - movement.deltaCents);
+    return entry;
+  });
 }
 
 /** The balance before the oldest of `entries`. */

@@ -22,6 +22,8 @@ const PAYMENT_FORMS: Record<PaymentMethod, PaymentForm> = {
   terminal_point: '28',
   terminal_clip: '28',
   credit: '01',
+  store_credit: '17',
+  exchange: '17',
 };
 
 export const sumNetTotals = (sales: readonly Sale[]) => sumCents(sales.map(calculateNetTotal));

@@ -35,6 +35,7 @@ const GUARDED_TYPES = expandGroups([
       'customerPaymentVoid.create',
       'forcedClose.create',
       'saleReturn.create',
+      'exchange.create',
       'invoice.delete',
       'rejectedItem.delete',
     ],

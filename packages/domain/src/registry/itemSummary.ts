@@ -39,6 +39,14 @@ function summarizeSaleReference(saleId: string, documents: DocumentReader): Item
   return sale ? { saleId, receiptNumber: sale.receiptNumber } : {};
 }
 
+const summarizeSale: Summarizer<ItemPayload<'sale.create'>> = ({ entityId, payload }) => ({
+  ...summarizeNames(payload.lines),
+  receiptNumber: payload.receiptNumber,
+  amountCents: priceCart(payload).totalCents,
+  saleId: entityId,
+  shiftId: payload.shiftId,
+});
+
 const summarizeClose: Summarizer<ItemPayload<'shiftClose.create'>> = ({ entityId, payload }) => ({
   amountCents: payload.countedCashCents,
   shiftId: entityId,
@@ -46,13 +54,8 @@ const summarizeClose: Summarizer<ItemPayload<'shiftClose.create'>> = ({ entityId
 
 /** A type without an entry is described by the name of the document that its `entityId` refers to. */
 const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
-  'sale.create': ({ entityId, payload }) => ({
-    ...summarizeNames(payload.lines),
-    receiptNumber: payload.receiptNumber,
-    amountCents: priceCart(payload).totalCents,
-    saleId: entityId,
-    shiftId: payload.shiftId,
-  }),
+  'sale.create': summarizeSale,
+  'exchange.create': summarizeSale,
   'saleReturn.create': ({ payload: { saleId, shiftId, lines, refunds } }, documents) => {
     const saleLines = documents.getDocument('sales', saleId)?.lines ?? [];
     return {

@@ -1,7 +1,9 @@
+import { exchangeCreate } from './exchange';
 import { saleCreate } from './saleCreate';
 import { saleReturnCreate } from './saleReturn';
 import { saleVoidCreate } from './saleVoid';
 
+export * from './exchange';
 export * from './periods';
 export * from './refunds';
 export * from './saleCreate';
@@ -15,4 +17,5 @@ export const saleItemTypes = {
   'sale.create': saleCreate,
   'saleVoid.create': saleVoidCreate,
   'saleReturn.create': saleReturnCreate,
+  'exchange.create': exchangeCreate,
 };

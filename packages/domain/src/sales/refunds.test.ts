@@ -2,28 +2,40 @@ import { addReturn } from '@dev/memory/reversals';
 import { addCreditSale, addSale, setUpStore, store } from '@test/reversalFixture';
 import fc from 'fast-check';
 
-import { getDefaultExchangeMethod, getDefaultRefundMethod } from './refunds';
+import { allocateReturnRefund, getRefundMethods } from './refunds';
 import { sumCents } from '../core/units';
 import { sumAllMethods } from '../payment/paymentTotals';
 
 beforeEach(() => setUpStore());
 
-describe('default refund method', () => {
-  test('is credit while the customer owes money', () => {
-    expect(getDefaultRefundMethod(addCreditSale(), 30_000)).toBe('credit');
+describe('the refund methods', () => {
+  test("start with the sale's own", () => {
+    expect(getRefundMethods(addSale({ method: 'card' }))).toEqual(['card', 'cash', 'store_credit']);
   });
 
-  test('is cash once the customer has paid the debt', () => {
-    expect(getDefaultRefundMethod(addCreditSale(), 0)).toBe('cash');
+  test('leave out credit, which is not a choice', () => {
+    expect(getRefundMethods(addCreditSale())).toEqual(['cash', 'store_credit']);
   });
+});
 
-  test('of a card sale is the card, and cash in an exchange', () => {
-    const sale = addSale({ method: 'card' });
+describe('the return of a credit sale of 300.00', () => {
+  test.each([
+    ['cash', 30_000, { credit: 30_000 }],
+    ['cash', 90_000, { credit: 30_000 }],
+    ['cash', 1000, { credit: 1000, cash: 29_000 }],
+    ['cash', 0, { cash: 30_000 }],
+    ['cash', -500, { cash: 30_000 }],
+    ['store_credit', 1000, { credit: 1000, store_credit: 29_000 }],
+  ])('by %s, with a balance of %d centavos, refunds %j', (method, balanceCents, refunds) => {
+    expect(allocateReturnRefund(addCreditSale(), 30_000, { method, balanceCents })).toEqual(
+      refunds,
+    );
+  });
+});
 
-    expect([getDefaultRefundMethod(sale, 0), getDefaultExchangeMethod(sale, 0)]).toEqual([
-      'card',
-      'cash',
-    ]);
+test("the return of a cash sale leaves the customer's other debt", () => {
+  expect(allocateReturnRefund(addSale(), 30_000, { method: 'cash', balanceCents: 5000 })).toEqual({
+    cash: 30_000,
   });
 });
 

@@ -7,6 +7,7 @@ import type { ReturnLine, Sale } from '../shapes/sales';
 /** A debt is reduced first, and cash leaves the drawer last. */
 const REFUND_METHOD_ORDER: PaymentMethod[] = [
   'credit',
+  'store_credit',
   'terminal_point',
   'terminal_clip',
   'card',
@@ -56,31 +57,62 @@ export function buildReturnLines(
 export const sumReturnLines = (lines: readonly ReturnLine[]): Cents =>
   sumCents(lines.map((line) => line.refundCents));
 
-/** Any part of a sale can be refunded in cash. Another method takes back at most what it paid. */
+/** What `method` paid of the sale, less what has gone back by it. */
+const getUnrefundedPayment = (sale: Sale, method: PaymentMethod): Cents =>
+  toCents((sumPaymentsByMethod(sale.payments)[method] ?? 0) - (sale.refunds[method] ?? 0));
+
+/** These can refund any part of a sale. Another method takes back at most what it paid. */
+const UNIVERSAL_REFUND_METHODS: PaymentMethod[] = ['cash', 'store_credit', 'exchange'];
+
 export function getRefundLimit(sale: Sale, method: PaymentMethod): Cents {
-  if (method === 'cash') return calculateNetTotal(sale);
-  return toCents((sumPaymentsByMethod(sale.payments)[method] ?? 0) - (sale.refunds[method] ?? 0));
+  return UNIVERSAL_REFUND_METHODS.includes(method)
+    ? calculateNetTotal(sale)
+    : getUnrefundedPayment(sale, method);
 }
 
-/** The methods that can take a refund, in the order in which `allocateRefund` uses them. */
-export function getRefundMethods(sale: Sale): PaymentMethod[] {
-  return REFUND_METHOD_ORDER.filter((method) => getRefundLimit(sale, method) > 0);
-}
-
-/** Splits `amountCents` over the refund methods, each up to its limit, starting with `firstMethod`. */
-export function allocateRefund(
+/**
+ * Splits `amountCents` over the sale's own methods, after `method` has taken as much as it can. The sale's
+ * credit comes before both, up to `maxCreditCents`.
+ */
+function splitRefund(
   sale: Sale,
   amountCents: Cents,
-  firstMethod: PaymentMethod = 'credit',
+  { method: chosenMethod, maxCreditCents }: { method: PaymentMethod; maxCreditCents: number },
 ): CentsByMethod {
+  function getLimit(method: PaymentMethod): number {
+    if (method === 'credit') return maxCreditCents;
+    const isChosen = method === chosenMethod || method === 'cash';
+    return isChosen ? getRefundLimit(sale, method) : getUnrefundedPayment(sale, method);
+  }
+
   const refunds: CentsByMethod = {};
   let remainingCents: number = amountCents;
-  for (const method of new Set([firstMethod, ...REFUND_METHOD_ORDER])) {
-    const refundCents = Math.min(remainingCents, getRefundLimit(sale, method));
+  for (const method of new Set(['credit' as const, chosenMethod, ...REFUND_METHOD_ORDER])) {
+    const refundCents = Math.max(Math.min(remainingCents, getLimit(method)), 0);
     if (refundCents > 0) refunds[method] = toCents(refundCents);
     remainingCents -= refundCents;
   }
   return refunds;
+}
+
+/** Pays `amountCents` back as it came in. */
+export function allocateRefund(sale: Sale, amountCents: Cents): CentsByMethod {
+  const maxCreditCents = getRefundLimit(sale, 'credit');
+  return splitRefund(sale, amountCents, { method: 'credit', maxCreditCents });
+}
+
+/** The part of the sale's credit that a customer with `balanceCents` can still owe. */
+export const getUnpaidCredit = (sale: Sale, balanceCents: number): Cents =>
+  toCents(Math.max(Math.min(getRefundLimit(sale, 'credit'), balanceCents), 0));
+
+/** A return cancels the sale's unpaid credit first. `method` takes the rest, as far as it can. */
+export function allocateReturnRefund(
+  sale: Sale,
+  amountCents: Cents,
+  { method, balanceCents }: { method: PaymentMethod; balanceCents: number },
+): CentsByMethod {
+  const maxCreditCents = getUnpaidCredit(sale, balanceCents);
+  return splitRefund(sale, amountCents, { method, maxCreditCents });
 }
 
 /** What a void of `sale` pays back, or has paid back. */
@@ -88,12 +120,10 @@ export function getVoidRefunds(sale: Sale): CentsByMethod {
   return sale.voidRefunds ?? allocateRefund(sale, calculateNetTotal(sale));
 }
 
-/** Credit while the customer owes something. Once the debt is paid, the money goes back as it came in. */
-export function getDefaultRefundMethod(sale: Sale, balanceCents: number): PaymentMethod {
-  return getRefundMethods(sale).find((method) => method !== 'credit' || balanceCents > 0) ?? 'cash';
-}
-
-/** An exchange turns the refund into cash for the new sale, unless it reduces a debt. */
-export function getDefaultExchangeMethod(sale: Sale, balanceCents: number): PaymentMethod {
-  return getDefaultRefundMethod(sale, balanceCents) === 'credit' ? 'credit' : 'cash';
+/** The methods that a member can choose for a return: the sale's own, cash and store credit. The first is the default. */
+export function getRefundMethods(sale: Sale): PaymentMethod[] {
+  const ownMethods = REFUND_METHOD_ORDER.filter(
+    (method) => method !== 'credit' && getUnrefundedPayment(sale, method) > 0,
+  );
+  return [...new Set<PaymentMethod>([...ownMethods, 'cash', 'store_credit'])];
 }

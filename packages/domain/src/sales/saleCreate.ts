@@ -1,21 +1,21 @@
 import { z } from 'zod';
 
+import { getAccountRefusal, getAccountReviewReasons } from './saleAccount';
 import { getSaleReviewReasons } from './saleReview';
 import { addToSalesSummary, getStoreHour } from './salesSummary';
 import { getItemBusinessDate } from '../account/storeTime';
-import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
-import { formatMoney } from '../core/numberText';
 import {
   calculateBaseQuantity,
   calculateLineTotal,
   sumCents,
+  toCents,
   toMilli,
   ZERO_CENTS,
   ZERO_MILLI,
   type Cents,
 } from '../core/units';
-import { getAvailableCredit, getCreditChanges } from '../customers/creditChanges';
+import { getCreditChanges, isAccountMethod, sumAccountMethods } from '../customers/creditChanges';
 import { defineItemType } from '../definitions/itemType';
 import { createDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
@@ -31,13 +31,14 @@ import { getRetainedCash } from '../shifts/retainedCash';
 import { getShiftChanges, getShiftRejection, isLateForShift } from '../shifts/shiftTotals';
 import { getChargeAttachments } from '../terminals/chargeAttachment';
 
-const saleInputSchema = z.object({
+export const saleInputSchema = z.object({
   receiptNumber: z.string().regex(/^[A-Z]{1,4}-\d{4,9}$/),
   shiftId: idSchema,
   customerId: idSchema.nullable(),
   lines: z.array(saleLineInputSchema).min(1).max(MAX_SALE_LINE_COUNT),
   discount: discountSchema.nullable(),
   payments: z.array(salePaymentSchema).max(MAX_PAYMENT_COUNT),
+  balanceAfterCents: z.int().transform(toCents).optional(),
 });
 export type SaleInput = z.infer<typeof saleInputSchema>;
 
@@ -60,13 +61,14 @@ function calculateLineCost(line: SaleLine, documents: DocumentReader): Cents {
 }
 
 function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale & { hour: string } {
-  const { receiptNumber, shiftId, customerId, payments } = item.payload;
+  const { receiptNumber, shiftId, customerId, payments, balanceAfterCents } = item.payload;
   const { lines, subtotalCents, totalCents } = priceCart(item.payload);
   return {
     receiptNumber,
     shiftId,
     customerId,
     payments,
+    ...(balanceAfterCents !== undefined && { balanceAfterCents }),
     lines: lines.map(({ discount, ...line }) => ({
       ...line,
       baseQuantityMilli: calculateBaseQuantity(line),
@@ -87,32 +89,31 @@ function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale & { h
   };
 }
 
+/** `exchangedCents` is what the same item's return refunds by `exchange`. */
+export function getSaleRejection(
+  item: Item<SaleInput>,
+  documents: DocumentReader,
+  exchangedCents = 0,
+) {
+  const { shiftId, customerId, payments } = item.payload;
+  if (documents.getDocument('sales', item.entityId)) return 'duplicate_id';
+  if (sumPayments(payments) !== priceCart(item.payload).totalCents) return 'payments_mismatch';
+  if ((sumPaymentsByMethod(payments).exchange ?? 0) !== exchangedCents) return 'payments_mismatch';
+  if (!customerId && payments.some(({ method }) => isAccountMethod(method)))
+    return 'customer_required';
+  return getShiftRejection(item, shiftId, documents);
+}
+
 export const saleCreate = defineItemType({
   payloadSchema: saleInputSchema,
   access: { permission: 'sell' },
   recordsMoney: () => true,
   takesReceiptNumber: true,
   isDeferredAtLaunch: ({ payments }) =>
-    payments.every(({ method, chargeId }) => method !== 'credit' && !chargeId),
+    payments.every(({ method, chargeId }) => !isAccountMethod(method) && !chargeId),
 
-  // Only the credit part of a split payment counts against the limit.
-  getPhoneRejection({ payload: { customerId, payments } }, documents) {
-    const creditCents = sumPaymentsByMethod(payments).credit;
-    if (!customerId || !creditCents) return undefined;
-    const availableCents = getAvailableCredit(customerId, documents);
-    if (creditCents <= availableCents) return undefined;
-    const amount = formatMoney(availableCents);
-    return new AppError('credit_limit_exceeded', { parameters: { amount } });
-  },
-
-  getRejection(item, documents) {
-    const { shiftId, customerId, payments } = item.payload;
-    if (documents.getDocument('sales', item.entityId)) return 'duplicate_id';
-    if (sumPayments(payments) !== priceCart(item.payload).totalCents) return 'payments_mismatch';
-    if (!customerId && payments.some((payment) => payment.method === 'credit'))
-      return 'customer_required';
-    return getShiftRejection(item, shiftId, documents);
-  },
+  getPhoneRejection: (item, documents) => getAccountRefusal(item.payload, documents),
+  getRejection: (item, documents) => getSaleRejection(item, documents),
 
   getRetainedEffects(item, documents) {
     const { shiftId, payments } = item.payload;
@@ -122,7 +123,10 @@ export const saleCreate = defineItemType({
     return getRetainedCash(item, { shiftId, cashCents }, documents);
   },
 
-  getReviewReasons: getSaleReviewReasons,
+  getReviewReasons: (item, documents) => [
+    ...getSaleReviewReasons(item, documents),
+    ...getAccountReviewReasons(item.payload, documents),
+  ],
 
   getChanges(item, documents) {
     const sale = buildSale(item, documents);
@@ -130,6 +134,7 @@ export const saleCreate = defineItemType({
     const lineCostsCents = lines.map((line) => calculateLineCost(line, documents));
     const costCents = sumCents(lineCostsCents);
     const revenue = sumPaymentsByMethod(sale.payments);
+    const accountCents = sumAccountMethods(revenue);
     const stockLines = lines.flatMap(({ productId, tracksStock, baseQuantityMilli }) =>
       productId && tracksStock ? [{ productId, deltaMilli: toMilli(-baseQuantityMilli) }] : [],
     );
@@ -145,11 +150,11 @@ export const saleCreate = defineItemType({
         documents,
       ),
       ...getChargeAttachments(item.entityId, sale.payments),
-      ...(customerId && revenue.credit
+      ...(customerId && accountCents > 0
         ? getCreditChanges(item, {
             type: 'charge',
             customerId,
-            deltaCents: revenue.credit,
+            deltaCents: accountCents,
             saleId: item.entityId,
             receiptNumber,
           })

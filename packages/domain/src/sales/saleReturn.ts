@@ -19,11 +19,12 @@ import { defineItemType } from '../definitions/itemType';
 import { includesItem, updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { addCentsByMethod, listCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
+import type { Item } from '../shapes/item';
 import { paymentMethodSchema } from '../shapes/payments';
 import { MAX_SALE_LINE_COUNT, type SaleLine } from '../shapes/saleLine';
 import type { ReturnLine, Sale } from '../shapes/sales';
 import { getRetainedCash } from '../shifts/retainedCash';
-import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
+import { getPayingShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
 
 const returnLineSchema = z.object({
   lineIndex: z.int().min(0),
@@ -32,9 +33,9 @@ const returnLineSchema = z.object({
   isWaste: z.literal(true).optional(),
 });
 
-const returnInputSchema = z.object({
+export const returnInputSchema = z.object({
   saleId: idSchema,
-  /** The author's open shift. A cash refund requires one. */
+  /** The shift that pays the refund. A cash refund requires one. */
   shiftId: idSchema.nullable(),
   lines: z
     .array(returnLineSchema)
@@ -42,6 +43,8 @@ const returnInputSchema = z.object({
     .max(MAX_SALE_LINE_COUNT)
     .refine((lines) => new Set(lines.map((line) => line.lineIndex)).size === lines.length),
   refunds: z.partialRecord(paymentMethodSchema, positiveAmountSchema),
+  /** Who receives the store credit of a sale that has no customer. */
+  customerId: idSchema.optional(),
   exchangeSaleId: idSchema.optional(),
 });
 export type ReturnInput = z.infer<typeof returnInputSchema>;
@@ -82,28 +85,37 @@ function getAmountRejection(sale: Sale, { lines, refunds }: ReturnInput) {
 const isIdUsed = (id: string, documents: DocumentReader) =>
   Boolean(documents.getDocument('saleReturns', id) ?? documents.getDocument('sales', id));
 
-/** Build the payload with `buildReturnLines` and `allocateRefund`. */
+/** `exchangedCents` is what the same item's sale pays by `exchange`. */
+export function getReturnRejection(
+  item: Item<ReturnInput>,
+  documents: DocumentReader,
+  exchangedCents = 0,
+) {
+  const { saleId, shiftId, refunds, customerId } = item.payload;
+  const sale = documents.getDocument('sales', saleId);
+  if (isIdUsed(item.entityId, documents)) return 'duplicate_id';
+  if (!sale) return 'not_found';
+  if (sale.status === 'voided') return 'sale_already_voided';
+  if (!shiftId && refunds.cash) return 'shift_required';
+  if (refunds.store_credit && !sale.customerId && !customerId) return 'customer_required';
+  if ((refunds.exchange ?? 0) !== exchangedCents) return 'refund_mismatch';
+  return (
+    getAmountRejection(sale, item.payload) ??
+    (shiftId ? getPayingShiftRejection(item, shiftId, documents) : undefined)
+  );
+}
+
+/** Build the payload with `buildReturnLines` and `allocateReturnRefund`. */
 export const saleReturnCreate = defineItemType({
   payloadSchema: returnInputSchema,
   access: { permission: 'processReturns' },
   recordsMoney: () => true,
 
-  getRejection(item, documents) {
-    const { saleId, shiftId, refunds } = item.payload;
-    const sale = documents.getDocument('sales', saleId);
-    if (isIdUsed(item.entityId, documents)) return 'duplicate_id';
-    if (!sale) return 'not_found';
-    if (sale.status === 'voided') return 'sale_already_voided';
-    if (!shiftId && refunds.cash) return 'shift_required';
-    return (
-      getAmountRejection(sale, item.payload) ??
-      (shiftId ? getShiftRejection(item, shiftId, documents) : undefined)
-    );
-  },
+  getRejection: (item, documents) => getReturnRejection(item, documents),
 
   getRetainedEffects(item, documents) {
     const { shiftId, refunds } = item.payload;
-    if (!shiftId || getShiftRejection(item, shiftId, documents)) return undefined;
+    if (!shiftId || getPayingShiftRejection(item, shiftId, documents)) return undefined;
     if (isIdUsed(item.entityId, documents)) return undefined;
     return getRetainedCash(item, { shiftId, cashCents: -(refunds.cash ?? 0) }, documents);
   },

@@ -1,6 +1,6 @@
 import { addToSalesSummary, getSaleSummaryKey } from './salesSummary';
 import { scaleInteger, sumCents, toCents, toMilli, type Cents } from '../core/units';
-import { getCreditChanges } from '../customers/creditChanges';
+import { getCreditChanges, sumAccountMethods } from '../customers/creditChanges';
 import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
@@ -11,7 +11,7 @@ import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
 
 interface Reversal extends Pick<
   SaleReturn,
-  'type' | 'shiftId' | 'lines' | 'refunds' | 'exchangeSaleId'
+  'type' | 'shiftId' | 'lines' | 'refunds' | 'customerId' | 'exchangeSaleId'
 > {
   /** The cash in `refunds` less the cash that was handed over. */
   unmatchedCashCents?: Cents;
@@ -50,11 +50,13 @@ export function getReversalChanges(
   { unmatchedCashCents, ...reversal }: Reversal,
   documents: DocumentReader,
 ): DocumentChange[] {
-  const { id: saleId, customerId, receiptNumber } = sale;
+  const { id: saleId, receiptNumber } = sale;
+  const customerId = sale.customerId ?? reversal.customerId;
   const { type, shiftId, refunds } = reversal;
   const lines = resolveLines(sale, reversal.lines, documents);
   const saleCount = type === 'void' ? -1 : 0;
   const revenue = negateCentsByMethod(refunds);
+  const accountCents = sumAccountMethods(revenue);
   const costCents = sumCents(lines.map((line) => -line.costCents));
 
   const summaryLines = lines.map(({ productId, baseQuantityMilli, refundCents }) => ({
@@ -86,11 +88,11 @@ export function getReversalChanges(
     ...(shiftId
       ? getShiftChanges(item, shiftId, { ...shiftDelta, costCents, unmatchedCashCents }, documents)
       : []),
-    ...(customerId && revenue.credit
+    ...(customerId && accountCents < 0
       ? getCreditChanges(item, {
           type,
           customerId,
-          deltaCents: revenue.credit,
+          deltaCents: accountCents,
           saleId,
           receiptNumber,
         })

@@ -1,12 +1,9 @@
 import type { SaleInput } from './saleCreate';
-import { hasFeature } from '../access/plans';
 import { calculateQuantityForAmount } from '../core/units';
-import { getAvailableCredit } from '../customers/creditChanges';
 import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader } from '../documents/types';
-import { sumPaymentsByMethod } from '../payment/paymentTotals';
 import { priceCart, sumDiscounts } from '../pricing/priceCart';
-import { PROFILE_ID, type ReviewReason } from '../shapes/account';
+import type { ReviewReason } from '../shapes/account';
 import type { Item } from '../shapes/item';
 import type { SaleLineInput } from '../shapes/saleLine';
 import { getShiftReviewReasons } from '../shifts/shiftTotals';
@@ -54,22 +51,7 @@ function getLineReasons(
   return reasons;
 }
 
-function getCreditReasons(
-  { customerId, payments }: SaleInput,
-  documents: DocumentReader,
-): ReviewReason[] {
-  const creditCents = sumPaymentsByMethod(payments).credit;
-  if (!customerId || !creditCents) return [];
-
-  const reasons: ReviewReason[] = [];
-  const plan = documents.getDocument('profile', PROFILE_ID)?.plan ?? 'free';
-  if (!hasFeature(plan, 'credit')) reasons.push('plan_required');
-  if (!documents.getDocument('customers', customerId)) reasons.push('missing_customer');
-  else if (creditCents > getAvailableCredit(customerId, documents))
-    reasons.push('over_credit_limit');
-  return reasons;
-}
-
+/** Without the reasons of `getAccountReviewReasons`. */
 export function getSaleReviewReasons(
   { authorId, payload: sale }: Item<SaleInput>,
   documents: DocumentReader,
@@ -77,7 +59,6 @@ export function getSaleReviewReasons(
   const reasons = [
     ...getShiftReviewReasons(sale.shiftId, documents),
     ...sale.lines.flatMap((line) => getLineReasons(line, sale.customerId, documents)),
-    ...getCreditReasons(sale, documents),
   ];
   const mayDiscount = documents
     .getDocument('members', authorId)

@@ -86,6 +86,7 @@ export type ReviewReason =
   | 'expected_cash_mismatch'
   | 'over_credit_limit'
   | 'payment_over_balance'
+  | 'store_credit_exceeded'
   | 'missing_customer'
   | 'shift_closed'
   | 'missing_shift'

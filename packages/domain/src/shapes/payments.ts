@@ -12,6 +12,10 @@ export const paymentMethodSchema = z.enum([
   'terminal_point',
   'terminal_clip',
   'credit',
+  // The customer's negative balance.
+  'store_credit',
+  // The value of returned goods. Only an exchange refunds it, and its own sale spends it.
+  'exchange',
 ]);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 

@@ -20,6 +20,8 @@ export interface Sale {
   /** What returns and the void have paid back, by the method of the refund. */
   refunds: CentsByMethod;
   status: 'completed' | 'voided';
+  /** The customer's balance after a sale that changed it, as the selling phone knew it. */
+  balanceAfterCents?: Cents;
   /** The void's part of `refunds`. Null until the sale is voided. */
   voidRefunds: CentsByMethod | null;
   /** The live invoice that includes this sale. */
@@ -53,7 +55,9 @@ export interface SaleReturn {
   shiftId: string | null;
   lines: ReturnLine[];
   refunds: CentsByMethod;
-  /** In an exchange, the id that the replacement sale gets when it is paid. */
+  /** Who received the store credit of a sale that has no customer. */
+  customerId?: string;
+  /** In an exchange, the id of the replacement sale. In format 1, that sale can be unpaid. */
   exchangeSaleId?: string;
   /** Arrived after the shift closed, so the shift's totals exclude it. */
   isLate: boolean;

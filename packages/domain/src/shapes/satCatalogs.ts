@@ -79,7 +79,7 @@ const CFDI_USES: Record<string, { name: string; group: UseGroup }> = {
   D10: { group: 'personal', name: 'Pagos por servicios educativos (colegiaturas)' },
 };
 
-export const paymentFormSchema = z.enum(['01', '28', '04', '03', '02', '08']);
+export const paymentFormSchema = z.enum(['01', '28', '04', '03', '02', '08', '17']);
 export type PaymentForm = z.infer<typeof paymentFormSchema>;
 
 const PAYMENT_FORM_NAMES: Record<PaymentForm, string> = {
@@ -88,6 +88,7 @@ const PAYMENT_FORM_NAMES: Record<PaymentForm, string> = {
   '03': 'Transferencia electrónica de fondos',
   '04': 'Tarjeta de crédito',
   '08': 'Vales de despensa',
+  '17': 'Compensación',
   '28': 'Tarjeta de débito',
 };
 

@@ -1,4 +1,5 @@
 import { sumCents, ZERO_CENTS, type Cents } from '../core/units';
+import { couldAuthorHold } from '../definitions/authorRole';
 import { includesItem, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { addCentsByMethod } from '../payment/paymentTotals';
@@ -113,4 +114,15 @@ export function getShiftReviewReasons(shiftId: string, documents: DocumentReader
   const shift = documents.getDocument('shifts', shiftId);
   if (shift?.close) return ['shift_closed'];
   return !shift || shift.isOpeningMissing ? ['missing_shift'] : [];
+}
+
+/** For a refund or a payout, which the owner can take from any member's drawer. */
+export function getPayingShiftRejection(
+  item: ItemHeader,
+  shiftId: string,
+  documents: DocumentReader,
+) {
+  return couldAuthorHold(item, 'viewAllShifts', documents)
+    ? undefined
+    : getShiftRejection(item, shiftId, documents);
 }
