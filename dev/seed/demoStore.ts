@@ -92,7 +92,13 @@ function addShift(store: MemoryStore, random: Random, { authorId, openedAtMs }: 
     store.applyItem(
       'cashMovement.create',
       randomUUID(),
-      { shiftId, direction: 'out', amountCents: toCents(35_000), reason: 'Repartidor del pan' },
+      {
+        shiftId,
+        direction: 'out',
+        amountCents: toCents(35_000),
+        reason: 'Repartidor del pan',
+        kind: 'supplierPayment',
+      },
       options,
     );
   }

@@ -10,6 +10,7 @@ import { invoices as invoicesEn } from './en/invoices';
 import { navigation as navigationEn } from './en/navigation';
 import { notifications as notificationsEn } from './en/notifications';
 import { payment as paymentEn } from './en/payment';
+import { prices as pricesEn } from './en/prices';
 import { purchasing as purchasingEn } from './en/purchasing';
 import { sales as salesEn } from './en/sales';
 import { settings as settingsEn } from './en/settings';
@@ -30,6 +31,7 @@ import { invoices as invoicesEs } from './es/invoices';
 import { navigation as navigationEs } from './es/navigation';
 import { notifications as notificationsEs } from './es/notifications';
 import { payment as paymentEs } from './es/payment';
+import { prices as pricesEs } from './es/prices';
 import { purchasing as purchasingEs } from './es/purchasing';
 import { sales as salesEs } from './es/sales';
 import { settings as settingsEs } from './es/settings';
@@ -53,6 +55,7 @@ export const AREAS = {
   navigation: { es: navigationEs, en: navigationEn },
   notifications: { es: notificationsEs, en: notificationsEn },
   payment: { es: paymentEs, en: paymentEn },
+  prices: { es: pricesEs, en: pricesEn },
   purchasing: { es: purchasingEs, en: purchasingEn },
   sales: { es: salesEs, en: salesEn },
   settings: { es: settingsEs, en: settingsEn },

@@ -33,7 +33,10 @@ export function CashMovementScreen() {
 
   const saving = useAction(() =>
     handleSubmit(async (values) => {
-      await addCashMovement({ shiftId, direction, ...values });
+      const isSupplierPayment =
+        direction === 'out' && values.reason === t('purchasing.receipt.paymentReason');
+      const kind = isSupplierPayment ? 'supplierPayment' : null;
+      await addCashMovement({ shiftId, direction, kind, ...values });
       const amount = formatMoney(values.amountCents);
       showToast({ message: t(`shifts.movement.${direction}.saved`, { amount }) });
       allowLeaving();

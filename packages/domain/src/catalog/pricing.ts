@@ -1,5 +1,8 @@
 import { getDefaultPresentation } from './productLists';
 import { calculateLineTotal, scaleInteger, toCents, type Cents, type Milli } from '../core/units';
+import type { DocumentReader } from '../documents/types';
+import { getCostVersion, getPricingCost } from '../inventory/averageCost';
+import type { Product } from '../shapes/catalog';
 import type { ProductDetails } from '../shapes/product';
 
 export interface Margin {
@@ -19,6 +22,31 @@ export function calculateMargin(unit: {
       calculateLineTotal({ unitPriceCents: unit.costCents, quantityMilli: unit.factorMilli }),
   );
   return { profitCents, percent: scaleInteger(profitCents, 100, unit.priceCents) };
+}
+
+/** The price of one sale unit, which holds `factorMilli` base units. */
+export interface UnitPrice {
+  priceCents: Cents;
+  factorMilli: Milli;
+}
+
+/** What one sale unit loses, or 0 when its price covers `costCents`, which is per base unit. */
+export function calculateUnitLoss({ priceCents, factorMilli }: UnitPrice, costCents: Cents): Cents {
+  const unitCostCents = calculateLineTotal({
+    unitPriceCents: costCents,
+    quantityMilli: factorMilli,
+  });
+  return toCents(Math.max(unitCostCents - priceCents, 0));
+}
+
+/** False when the cost is unknown or hidden from the member. */
+export function isBelowCost(
+  product: Product,
+  price: UnitPrice,
+  documents: DocumentReader,
+): boolean {
+  const cost = getCostVersion(product, documents);
+  return cost !== undefined && calculateUnitLoss(price, getPricingCost(cost)) > 0;
 }
 
 /**

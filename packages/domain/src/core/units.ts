@@ -40,7 +40,7 @@ export const sumMilli = (values: readonly number[]) =>
   toMilli(values.reduce((sum, value) => sum + value, 0));
 
 /** Returns `value × multiplier ÷ divisor` exactly, rounded half away from zero. `divisor` is positive. */
-export function scaleInteger(value: number, multiplier: number, divisor: number): number {
+export function scaleInteger(value: number | bigint, multiplier: number, divisor: number): number {
   const product = BigInt(value) * BigInt(multiplier);
   const signedDivisor = BigInt(product < 0n ? -divisor : divisor);
   return Number((2n * product + signedDivisor) / (2n * BigInt(divisor)));

@@ -7,6 +7,7 @@ import {
 } from './floorPlanItems';
 import { stockAdjustmentCreate } from './stockAdjustment';
 
+export * from './averageCost';
 export * from './countAdditions';
 export * from './countItems';
 export * from './countReview';

@@ -49,7 +49,7 @@ function getPaymentChanges(
   // The retry of a rejected receipt finds its payment already recorded.
   const movement = documents.getDocument('cashMovements', movementId);
   if (movement && !includesItem(movement, item)) return [];
-  const payload = { ...payment, direction: 'out' as const };
+  const payload = { ...payment, direction: 'out', kind: 'supplierPayment' } as const;
   return getCashMovementChanges({ ...item, entityId: movementId, payload }, documents);
 }
 

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 import type { CentsByMethod } from './payments';
 import type { Cents } from '../core/units';
 
@@ -45,12 +47,17 @@ export interface ShiftCost {
   costCents: Cents;
 }
 
+export const cashMovementKindSchema = z.enum(['expense', 'supplierPayment', 'withdrawal']);
+export type CashMovementKind = z.infer<typeof cashMovementKindSchema>;
+
 export interface CashMovement {
   shiftId: string;
   memberId: string;
   direction: 'in' | 'out';
   amountCents: Cents;
   reason: string;
+  /** Null when it is unknown. Cash that comes in as a `supplierPayment` undoes one. */
+  kind: CashMovementKind | null;
   /** Arrived after the shift closed, so the shift's totals exclude it. */
   isLate: boolean;
 }

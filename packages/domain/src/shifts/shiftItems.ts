@@ -15,7 +15,7 @@ import { defineItemType } from '../definitions/itemType';
 import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { Item } from '../shapes/item';
-import type { Shift } from '../shapes/shifts';
+import { cashMovementKindSchema, type Shift } from '../shapes/shifts';
 
 /** Puts `opening` under the money and the count that arrived before it. */
 function addMissingOpening({ totals, close, lateClose }: Shift, opening: Shift): Shift {
@@ -50,6 +50,7 @@ const cashMovementSchema = z.object({
   direction: z.enum(['in', 'out']),
   amountCents: positiveAmountSchema,
   reason: nameSchema,
+  kind: cashMovementKindSchema.nullish(),
 });
 type CashMovementItem = Item<z.infer<typeof cashMovementSchema>>;
 
@@ -63,11 +64,12 @@ export function getCashMovementChanges(
   item: CashMovementItem,
   documents: DocumentReader,
 ): DocumentChange[] {
-  const { shiftId, direction, amountCents } = item.payload;
+  const { shiftId, direction, amountCents, kind = null } = item.payload;
   const isLate = isLateForShift(item, shiftId, documents);
   return [
     createDocument('cashMovements', item.entityId, {
       ...item.payload,
+      kind,
       memberId: item.authorId,
       isLate,
     }),
