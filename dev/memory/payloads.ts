@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  BASE_PRESENTATION_KINDS,
   DEFAULT_PRODUCT_DETAILS,
   getPresentations,
   priceCart,
@@ -21,6 +22,8 @@ const PRESENTATION_LABELS: Record<PresentationKind, string> = {
   piece: 'Pieza',
   kilo: 'Kilo',
   halfKilo: 'Medio kilo',
+  meter: 'Metro',
+  liter: 'Litro',
   box: 'Caja',
   other: 'Paquete',
 };
@@ -56,7 +59,7 @@ export function buildProductPayload(options: ProductOptions = {}): ItemPayload<'
     ...details
   } = options;
   const basePresentation: PresentationOptions = {
-    kind: details.baseUnit === 'kg' ? 'kilo' : 'piece',
+    kind: BASE_PRESENTATION_KINDS[details.baseUnit ?? 'piece'],
     factorMilli: 1000,
     priceCents,
   };

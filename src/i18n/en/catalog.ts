@@ -2,8 +2,16 @@ import type { catalog as spanish } from '../es/catalog';
 
 export const catalog: typeof spanish = {
   stock: { out: 'Sold out', low_one: '{{quantity}} left', low_other: '{{quantity}} left' },
-  kinds: { piece: 'Piece', kilo: 'Kilo', halfKilo: 'Half kilo', box: 'Box', other: 'Pack' },
-  units: { piece: 'pcs', kg: 'kg' },
+  kinds: {
+    piece: 'Piece',
+    kilo: 'Kilo',
+    halfKilo: 'Half kilo',
+    meter: 'Meter',
+    liter: 'Liter',
+    box: 'Box',
+    other: 'Pack',
+  },
+  units: { piece: 'pcs', kg: 'kg', m: 'm', l: 'L' },
   taxRates: { iva16: '16%', iva8: '8%', iva0: '0%', exempt: 'Exempt' },
   list: {
     search_one: 'Search {{count}} product',
@@ -41,7 +49,12 @@ export const catalog: typeof spanish = {
     priceSection: 'Price',
     price: 'Price',
     priceOf: 'Price per {{label}}',
-    costPer: { piece: 'Cost per piece', kg: 'Cost per kilo' },
+    costPer: {
+      piece: 'Cost per piece',
+      kg: 'Cost per kilo',
+      m: 'Cost per meter',
+      l: 'Cost per liter',
+    },
     margin: 'You earn {{amount}} · {{percent}}% margin',
     loss: 'You lose {{amount}} on each sale',
     taxRate: 'IVA included in the price',
@@ -76,7 +89,7 @@ export const catalog: typeof spanish = {
     satProductKeyHint:
       'If blank, invoices use 01010101. Soft drinks: 50202306. Snacks: 50192100. Shoes: 53111600.',
     satUnitKey: 'SAT unit key',
-    satUnitKeyHint: 'If blank, it follows how the product was sold. Pair: PR. Liter: LTR.',
+    satUnitKeyHint: 'If blank, it follows how the product was sold. Pair: PR.',
     ieps: 'IEPS included in the price',
     noIeps: 'No IEPS',
     iepsGoods: {
@@ -97,8 +110,15 @@ export const catalog: typeof spanish = {
     hint: {
       piece: 'Selling a box or a pack deducts its pieces.',
       kg: 'Selling a half kilo, a piece or a box deducts its kilos.',
+      m: 'Selling a roll or a cut length deducts its meters.',
+      l: 'Selling a bottle or a bucket deducts its liters.',
     },
-    label: { piece: '{{kind}} of {{factor}}', kg: '{{kind}} of {{factor}} kg' },
+    label: {
+      piece: '{{kind}} of {{factor}}',
+      kg: '{{kind}} of {{factor}} kg',
+      m: '{{kind}} of {{factor}} m',
+      l: '{{kind}} of {{factor}} L',
+    },
     name: 'Selling unit',
     factor: 'Contains',
     barcode: 'Selling unit barcode',
@@ -139,7 +159,7 @@ export const catalog: typeof spanish = {
     restored: '{{name}} restored',
   },
   prices: {
-    weighed: 'By the kilo',
+    measured: 'Sold loose',
     current: 'Now: {{price}} · {{label}}',
     previous: 'Was {{price}}',
     save: 'Save price',

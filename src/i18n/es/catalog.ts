@@ -1,7 +1,15 @@
 export const catalog = {
   stock: { out: 'Agotado', low_one: 'Queda {{quantity}}', low_other: 'Quedan {{quantity}}' },
-  kinds: { piece: 'Pieza', kilo: 'Kilo', halfKilo: 'Medio kilo', box: 'Caja', other: 'Paquete' },
-  units: { piece: 'pzas', kg: 'kg' },
+  kinds: {
+    piece: 'Pieza',
+    kilo: 'Kilo',
+    halfKilo: 'Medio kilo',
+    meter: 'Metro',
+    liter: 'Litro',
+    box: 'Caja',
+    other: 'Paquete',
+  },
+  units: { piece: 'pzas', kg: 'kg', m: 'm', l: 'L' },
   taxRates: { iva16: '16%', iva8: '8%', iva0: '0%', exempt: 'Exento' },
   list: {
     search_one: 'Buscar en {{count}} producto',
@@ -39,7 +47,12 @@ export const catalog = {
     priceSection: 'Precio',
     price: 'Precio',
     priceOf: 'Precio por {{label}}',
-    costPer: { piece: 'Costo por pieza', kg: 'Costo por kilo' },
+    costPer: {
+      piece: 'Costo por pieza',
+      kg: 'Costo por kilo',
+      m: 'Costo por metro',
+      l: 'Costo por litro',
+    },
     margin: 'Ganas {{amount}} · margen de {{percent}}%',
     loss: 'Pierdes {{amount}} en cada venta',
     taxRate: 'IVA incluido en el precio',
@@ -74,7 +87,7 @@ export const catalog = {
     satProductKeyHint:
       'Si la dejas vacía, se factura con 01010101. Refrescos: 50202306. Botanas: 50192100. Calzado: 53111600.',
     satUnitKey: 'Clave de unidad del SAT',
-    satUnitKeyHint: 'Si la dejas vacía, se elige según cómo se vendió. Par: PR. Litro: LTR.',
+    satUnitKeyHint: 'Si la dejas vacía, se elige según cómo se vendió. Par: PR.',
     ieps: 'IEPS incluido en el precio',
     noIeps: 'Sin IEPS',
     iepsGoods: {
@@ -95,8 +108,15 @@ export const catalog = {
     hint: {
       piece: 'Al vender una caja o un paquete se descuentan sus piezas.',
       kg: 'Al vender medio kilo, una pieza o una caja se descuentan sus kilos.',
+      m: 'Al vender un rollo o un tramo se descuentan sus metros.',
+      l: 'Al vender una botella o una cubeta se descuentan sus litros.',
     },
-    label: { piece: '{{kind}} de {{factor}}', kg: '{{kind}} de {{factor}} kg' },
+    label: {
+      piece: '{{kind}} de {{factor}}',
+      kg: '{{kind}} de {{factor}} kg',
+      m: '{{kind}} de {{factor}} m',
+      l: '{{kind}} de {{factor}} L',
+    },
     name: 'Presentación',
     factor: 'Contiene',
     barcode: 'Código de la presentación',
@@ -138,7 +158,7 @@ export const catalog = {
     restored: 'Se restauró {{name}}',
   },
   prices: {
-    weighed: 'Por kilo',
+    measured: 'A granel',
     current: 'Ahora: {{price}} · {{label}}',
     previous: 'Antes {{price}}',
     save: 'Guardar precio',

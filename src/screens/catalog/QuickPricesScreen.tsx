@@ -64,7 +64,7 @@ export function QuickPricesScreen() {
       <ProductFilterBar
         leading={[
           ...(counts.measured > 0
-            ? [{ value: 'measured' as const, label: t('catalog.prices.weighed') }]
+            ? [{ value: 'measured' as const, label: t('catalog.prices.measured') }]
             : []),
           { value: 'all', label: t('common.all') },
         ]}

@@ -2,6 +2,7 @@ import {
   formatLineQuantity,
   formatMoney,
   formatQuantity,
+  getSaleUnit,
   parseMoney,
   parseQuantity,
   priceLine,
@@ -44,13 +45,14 @@ const QUANTITY_PRESETS = {
 const AMOUNT_PRESETS = ['10', '20', '50'].map((value) => ({ label: `$${value}`, value }));
 
 /** Asks for a measured line's quantity, or for the amount that the customer wants to spend. */
-export function WeightSheet({ line, unit = 'kg' }: { line: CartEntry; unit?: MeasuredUnit }) {
+export function WeightSheet({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { closeSheet, saveLine } = useCheckoutActions();
   const isInCart = useCart(({ cart }) => cart.lines.some(({ id }) => id === line.id));
   const [mode, setMode] = useState<Mode>('byQuantity');
   const [text, setText] = useState('');
 
+  const unit = getSaleUnit(line.presentationKind) as MeasuredUnit;
   const isByQuantity = mode === 'byQuantity';
   const amountCents = parseMoney(text) ?? ZERO_CENTS;
   const sizedLine = isByQuantity

@@ -57,6 +57,13 @@ function createVariedStore() {
     taxRate: 'exempt',
     otherPresentations: [{ kind: 'halfKilo', factorMilli: 500, priceCents: 600 }],
   });
+  store.addProduct({
+    name: 'Cable',
+    baseUnit: 'm',
+    stockMilli: 12_505,
+    otherPresentations: [{ kind: 'other', label: 'Rollo', factorMilli: 100_000, priceCents: 9000 }],
+  });
+  store.addProduct({ name: 'Thinner', baseUnit: 'l', stockMilli: 1250 });
   store.addProduct({ name: 'Varios', priceCents: 0, isOpenPrice: true, tracksStock: false });
   store.addProduct({ name: 'Viejo', barcodes: ['015'], isArchived: true });
   const groupId = randomUUID();
@@ -98,7 +105,7 @@ describe.each(['es', 'en'])('a product export in %s', (language) => {
     const plan = await planFile(phone, exportCatalog(phone));
 
     expect(plan.skippedRows).toEqual([]);
-    expect(plan.products.map(({ change }) => change)).toEqual(Array(6).fill(undefined));
+    expect(plan.products.map(({ change }) => change)).toEqual(Array(8).fill(undefined));
   });
 
   test('recreates the catalog in an empty store', async () => {

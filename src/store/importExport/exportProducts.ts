@@ -1,4 +1,5 @@
 import {
+  BASE_PRESENTATION_KINDS,
   formatMoneyInput,
   formatQuantityInput,
   getBaseUnitCost,
@@ -52,9 +53,7 @@ export function exportProducts(workspace: Workspace, t: TFunction): string {
     lowStock: onFirstRow(({ lowStockMilli }) =>
       lowStockMilli === null ? null : formatQuantityInput(lowStockMilli),
     ),
-    unit: onFirstRow(({ baseUnit }) =>
-      t(baseUnit === 'kg' ? 'catalog.kinds.kilo' : 'catalog.kinds.piece'),
-    ),
+    unit: onFirstRow(({ baseUnit }) => t(`catalog.kinds.${BASE_PRESENTATION_KINDS[baseUnit]}`)),
     presentationLabel: ({ presentation }) => presentation.label,
     presentationKind: ({ presentation }) => t(`catalog.kinds.${presentation.kind}`),
     factor: ({ presentation }) => formatQuantityInput(presentation.factorMilli),

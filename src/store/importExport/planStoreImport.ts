@@ -12,6 +12,8 @@ import type { Workspace } from '../Workspace';
 export const getUnitLabels = (t: TFunction) => ({
   piece: t('catalog.kinds.piece'),
   kg: t('catalog.kinds.kilo'),
+  m: t('catalog.kinds.meter'),
+  l: t('catalog.kinds.liter'),
 });
 
 /** Plans an import against the catalog as it is now. Costs are ignored for a member who may not see them. */

@@ -20,7 +20,6 @@ import {
   MAX_IEPS_BASIS_POINTS,
   MAX_VARIANT_OPTION_LENGTH,
   productDetailsSchema,
-  type BaseUnit,
   type Presentation,
   type PresentationKind,
   type ProductDetails,
@@ -62,6 +61,8 @@ const TAX_KEYWORDS: Keywords<TaxRate> = [
 const KIND_KEYWORDS: Keywords<PresentationKind> = [
   ['piece', /^(pieza|piece)$/],
   ['kilo', /^kilo$/],
+  ['meter', /^(metro|meter)$/],
+  ['liter', /^(litro|liter)$/],
   ['halfKilo', /^(medio|half) kilo$/],
   ['box', /^(caja|box)$/],
   ['other', /^(paquete|pack)$/],
@@ -132,12 +133,12 @@ export function readPresentation(reader: RowReader): ImportedPresentation {
 export function readProduct(
   reader: RowReader,
   modelReader: RowReader,
-  headerUnit: BaseUnit | undefined,
+  headerUnit: 'kg' | undefined,
 ): ImportedProduct {
   const presentation = readPresentation(reader);
   const { name, variant } = readIdentity(reader, modelReader);
   const unit = readUnit(reader) ?? readUnit(modelReader) ?? readStockUnit(reader);
-  const baseUnit = unit ? getBaseUnit(unit.kind) : headerUnit;
+  const baseUnit = unit ? getBaseUnit(unit.kind, presentation.kind) : headerUnit;
   const sourceId = reader.getText('productId');
   const sku = reader.readText('sku', MAX_CODE_LENGTH, reader.readCode('sku'));
   const barcodes = readBarcodes(reader, 'barcode');

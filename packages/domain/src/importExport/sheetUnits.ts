@@ -1,6 +1,7 @@
 import type { Keywords, RowReader } from './RowReader';
 import type { Milli } from '../core/units';
-import type { BaseUnit } from '../shapes/product';
+import { getSaleUnit } from '../shapes/measuredUnits';
+import type { BaseUnit, PresentationKind } from '../shapes/product';
 
 /**
  * What a unit column can name. All but `kg` are stocked as pieces: one piece is one `package` (a box, a
@@ -39,7 +40,11 @@ const UNIT_KEYWORDS: Keywords<SheetUnit> = [
   ['measure', buildPattern(MEASURE_WORDS)],
 ];
 
-export const getBaseUnit = (unit: SheetUnit): BaseUnit => (unit === 'kg' ? 'kg' : 'piece');
+/** A `measure` is stocked in metres or litres when its presentation's `kind` says so, as in the app's export. */
+export function getBaseUnit(unit: SheetUnit, kind: PresentationKind = 'piece'): BaseUnit {
+  if (unit === 'measure') return getSaleUnit(kind);
+  return unit === 'kg' ? 'kg' : 'piece';
+}
 
 interface RowUnit {
   kind: SheetUnit;

@@ -106,6 +106,15 @@ test('counts a half kilo as 0.5 KGM', () => {
   expect(buildConcept(line)).toMatchObject({ quantityMilli: 500, unitKey: 'KGM' });
 });
 
+test.each([
+  ['m', 'MTR'],
+  ['l', 'LTR'],
+])('counts a product in %s as %s', (baseUnit, unitKey) => {
+  const line = { product: { baseUnit }, quantityMilli: 2500 };
+
+  expect(buildConcept(line)).toMatchObject({ quantityMilli: 2500, unitKey });
+});
+
 test('counts a box as one XBX', () => {
   const otherPresentations = [{ kind: 'box', factorMilli: 24_000, priceCents: 9600 }];
   const line = {

@@ -18,7 +18,8 @@ import type { DocumentReader } from '../documents/types';
 import { sumDiscounts } from '../pricing/priceCart';
 import { getReturnableQuantity } from '../sales/refunds';
 import type { NamedInvoiceOptions } from '../shapes/invoices';
-import type { PresentationKind } from '../shapes/product';
+import { isMeasuredUnit } from '../shapes/measuredUnits';
+import { BASE_PRESENTATION_KINDS, type PresentationKind } from '../shapes/product';
 import type { SaleLine } from '../shapes/saleLine';
 import type { Sale } from '../shapes/sales';
 import { getPersonType, SIMPLIFIED_REGIME } from '../shapes/satCatalogs';
@@ -26,10 +27,12 @@ import { normalizeCfdiText, type Taxpayer } from '../shapes/taxDetails';
 
 const DEFAULT_SAT_PRODUCT_KEY = '01010101';
 
-const DEFAULT_SAT_UNIT_KEYS: Record<PresentationKind, string> = {
+export const DEFAULT_SAT_UNIT_KEYS: Record<PresentationKind, string> = {
   piece: 'H87',
   kilo: 'KGM',
   halfKilo: 'KGM',
+  meter: 'MTR',
+  liter: 'LTR',
   box: 'XBX',
   other: 'XPK',
 };
@@ -98,13 +101,15 @@ function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
   };
 }
 
-/** A package is described by its label. A weight is counted in kilos, so a half kilo is 0.5 KGM. */
+/** A package is described by its label. A measure is counted in its base unit, so a half kilo is 0.5 KGM. */
 function describeLine(line: SaleLine, documents: Pick<DocumentReader, 'getDocument'>) {
   const product = line.productId ? documents.getDocument('products', line.productId) : undefined;
   const isPackage = line.presentationKind === 'box' || line.presentationKind === 'other';
   const defaultUnitKey = DEFAULT_SAT_UNIT_KEYS[line.presentationKind];
-  const factorMilli =
-    defaultUnitKey === 'KGM' && line.baseUnit === 'kg' ? line.factorMilli : ONE_UNIT;
+  const isInMeasuredBaseUnit =
+    isMeasuredUnit(line.baseUnit) &&
+    defaultUnitKey === DEFAULT_SAT_UNIT_KEYS[BASE_PRESENTATION_KINDS[line.baseUnit]];
+  const factorMilli = isInMeasuredBaseUnit ? line.factorMilli : ONE_UNIT;
   const keptMilli = scaleInteger(getReturnableQuantity(line), factorMilli, ONE_UNIT);
   const description = isPackage ? `${line.name} (${line.presentationLabel})` : line.name;
   return {

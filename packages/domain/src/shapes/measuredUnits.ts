@@ -4,10 +4,12 @@ import { formatQuantity } from '../core/numberText';
 /** A base unit that takes three decimals and sells by amount. */
 export type MeasuredUnit = Exclude<BaseUnit, 'piece'>;
 
-export const UNIT_SYMBOLS = { kg: 'kg', m: 'm', l: 'L' } as const;
+export const UNIT_SYMBOLS: Record<MeasuredUnit, string> = { kg: 'kg', m: 'm', l: 'L' };
 
 const MEASURED_KIND_UNITS: Partial<Record<PresentationKind, MeasuredUnit>> = {
   kilo: 'kg',
+  meter: 'm',
+  liter: 'l',
 };
 
 export const isMeasuredUnit = (unit: BaseUnit): unit is MeasuredUnit => unit !== 'piece';

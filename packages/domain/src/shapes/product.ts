@@ -11,7 +11,7 @@ export const MAX_CATEGORY_LENGTH = 60;
 export const MAX_IEPS_BASIS_POINTS = 20_000;
 export const MAX_VARIANT_OPTION_LENGTH = 40;
 
-export const baseUnitSchema = z.enum(['piece', 'kg']);
+export const baseUnitSchema = z.enum(['piece', 'kg', 'm', 'l']);
 export type BaseUnit = z.infer<typeof baseUnitSchema>;
 
 export const taxRateSchema = z.enum(['iva16', 'iva8', 'iva0', 'exempt']);
@@ -25,11 +25,24 @@ export const barcodeSchema = z
   .transform(normalizeBarcode)
   .pipe(z.string().min(1, 'required').max(MAX_CODE_LENGTH, 'too_long'));
 
-/** `kilo` is sold by weight; every other kind is counted. */
-export const presentationKindSchema = z.enum(['piece', 'kilo', 'halfKilo', 'box', 'other']);
+/** `kilo`, `meter` and `liter` are measured; every other kind is counted. */
+export const presentationKindSchema = z.enum([
+  'piece',
+  'kilo',
+  'halfKilo',
+  'meter',
+  'liter',
+  'box',
+  'other',
+]);
 export type PresentationKind = z.infer<typeof presentationKindSchema>;
 
-export const BASE_PRESENTATION_KINDS = { piece: 'piece', kg: 'kilo' } as const;
+export const BASE_PRESENTATION_KINDS = {
+  piece: 'piece',
+  kg: 'kilo',
+  m: 'meter',
+  l: 'liter',
+} as const;
 
 export const presentationSchema = z.object({
   kind: presentationKindSchema,

@@ -1,4 +1,8 @@
-import { scaleCodeTextSchema } from '@marchante/domain';
+import {
+  BASE_PRESENTATION_KINDS,
+  DEFAULT_SAT_UNIT_KEYS,
+  scaleCodeTextSchema,
+} from '@marchante/domain';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -128,7 +132,7 @@ function InvoiceFields({ editor }: EditorProps) {
           name="satUnitKey"
           label={t('catalog.editor.satUnitKey')}
           hint={t('catalog.editor.satUnitKeyHint')}
-          placeholder={baseUnit === 'kg' ? 'KGM' : 'H87'}
+          placeholder={DEFAULT_SAT_UNIT_KEYS[BASE_PRESENTATION_KINDS[baseUnit]]}
           autoCapitalize="characters"
           autoCorrect={false}
         />

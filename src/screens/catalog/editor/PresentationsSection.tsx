@@ -26,6 +26,8 @@ import { MarginLabel } from './MarginLabel';
 const OFFERED_KINDS: Record<BaseUnit, PresentationKind[]> = {
   piece: ['box', 'other', 'kilo'],
   kg: ['halfKilo', 'piece', 'box', 'other'],
+  m: ['other', 'piece', 'box'],
+  l: ['other', 'piece', 'box'],
 };
 
 export function PresentationsSection({ editor }: EditorProps) {
