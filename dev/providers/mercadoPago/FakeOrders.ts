@@ -25,6 +25,13 @@ const MODE_RESULTS: Partial<Record<Mode, OrderResult>> = {
   decline: 'failed',
   check: 'action_required',
 };
+/** In these modes an order is created, but its first request is answered with 500, and a retry with this error. */
+const RETRY_ERRORS: Partial<Record<Mode, ApiError>> = {
+  lose: new ApiError(500, 'internal_error'),
+  locked: new ApiError(423, 'resource_locked'),
+  dependency: new ApiError(424, 'failed_dependency'),
+  conflict: new ApiError(409, 'already_queued_order_for_terminal'),
+};
 const STATUS_DETAILS: Record<OrderResult, string> = {
   processed: 'accredited',
   failed: 'insufficient_amount',
@@ -161,8 +168,8 @@ export class FakeOrders {
       const order = previous?.order ?? handle(request, storeId);
       this.requestsByKey.set(key, { fingerprint, order });
 
-      if (request.path === '/' && this.modes.getMode(storeId) === 'lose')
-        throw new ApiError(500, 'internal_error');
+      const retryError = request.path === '/' && RETRY_ERRORS[this.modes.getMode(storeId)];
+      if (retryError) throw previous ? retryError : new ApiError(500, 'internal_error');
       response.status(httpStatus).json(serializeOrder(order));
     };
   }

@@ -7,7 +7,13 @@ import { FakeOrders } from './FakeOrders';
 import { FakeSellers } from './FakeSellers';
 import { FakeSubscriptions } from './FakeSubscriptions';
 import { Modes } from './modes';
-import { CLIENT_ID, CLIENT_SECRET, PLATFORM_ACCESS_TOKEN, WEBHOOK_SECRET } from './settings';
+import {
+  CLIENT_ID,
+  CLIENT_SECRET,
+  PLATFORM_ACCESS_TOKEN,
+  POINT_WEBHOOK_SECRET,
+  SUBSCRIPTION_WEBHOOK_SECRET,
+} from './settings';
 import { sendWebhook, type Notify } from './webhooks';
 
 const getReturnUrl = ({ functionsUrl }: ProviderContext) => `${functionsUrl}/mercadoPagoReturn`;
@@ -40,6 +46,7 @@ export const mercadoPagoProvider: FakeProvider = {
   secrets: {
     MERCADO_PAGO_ACCESS_TOKEN: PLATFORM_ACCESS_TOKEN,
     MERCADO_PAGO_CLIENT_SECRET: CLIENT_SECRET,
-    MERCADO_PAGO_WEBHOOK_SECRET: WEBHOOK_SECRET,
+    MERCADO_PAGO_WEBHOOK_SECRET: POINT_WEBHOOK_SECRET,
+    MERCADO_PAGO_SUBSCRIPTION_WEBHOOK_SECRET: SUBSCRIPTION_WEBHOOK_SECRET,
   },
 };

@@ -7,6 +7,9 @@ export const modeSchema = z.enum([
   'stall',
   'stuck',
   'lose',
+  'locked',
+  'dependency',
+  'conflict',
   'expiring',
   'fail',
 ]);
@@ -19,6 +22,9 @@ export const MODE_DESCRIPTIONS: Record<Mode, string> = {
   stall: 'Nobody presents a card or finishes the checkout.',
   stuck: 'As stall, and the terminal neither cancels nor expires the order.',
   lose: 'As stall, and each new order is created but answered with 500.',
+  locked: 'As lose, and a retry of the order is answered with 423.',
+  dependency: 'As lose, and a retry of the order is answered with 424.',
+  conflict: 'As lose, and a retry of the order is answered with 409.',
   expiring: 'As stall, and new OAuth tokens last one day.',
   fail: 'Every API request is answered with 500.',
 };

@@ -1,6 +1,6 @@
 import { createHmac, randomUUID } from 'node:crypto';
 
-import { WEBHOOK_SECRET } from './settings';
+import { POINT_WEBHOOK_SECRET, SUBSCRIPTION_WEBHOOK_SECRET } from './settings';
 
 export interface Webhook {
   type: 'order' | 'subscription_preapproval' | 'subscription_authorized_payment';
@@ -11,7 +11,7 @@ export interface Webhook {
 export async function sendWebhook(
   functionsUrl: string,
   { type, data }: Webhook,
-  secret = WEBHOOK_SECRET,
+  secret = type === 'order' ? POINT_WEBHOOK_SECRET : SUBSCRIPTION_WEBHOOK_SECRET,
 ): Promise<number> {
   const requestId = randomUUID();
   const timestamp = Math.floor(Date.now() / 1000);

@@ -7,6 +7,9 @@ import { readSetting } from './settings';
 const ATTEMPT_TIMEOUT_MS = 8000;
 const RETRY_DELAY_MS = 500;
 
+/** Like a 5xx, these leave the outcome unknown. 423 means that an earlier request with the same key is still running. */
+const RETRYABLE_HTTP_STATUSES = [408, 423, 424, 429];
+
 const errorBodySchema = z.object({
   errors: z.array(z.object({ code: z.string() })).optional(),
   error: z.string().optional(),
@@ -56,7 +59,7 @@ async function sendOnce(request: MercadoPagoRequest<unknown>, url: string) {
       body: body && JSON.stringify(body),
       signal: AbortSignal.timeout(ATTEMPT_TIMEOUT_MS),
     });
-    if (response.status === 429 || response.status >= 500)
+    if (RETRYABLE_HTTP_STATUSES.includes(response.status) || response.status >= 500)
       throw new Error(`${method} ${request.path} returned ${response.status}`);
     return { ok: response.ok, status: response.status, json: (await response.json()) as unknown };
   } catch (cause) {

@@ -1,8 +1,8 @@
-import { onRequest } from 'firebase-functions/https';
+import { onRequest, type Request } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { isRefusal } from './client';
-import { platformAccessToken, webhookSecret } from './settings';
+import { platformAccessToken, pointWebhookSecret, subscriptionWebhookSecret } from './settings';
 import { isSignatureValid } from './signature';
 import {
   handlePaymentNotification,
@@ -21,15 +21,28 @@ const bodySchema = z.object({
   data: z.object({ external_reference: z.string().optional() }).optional(),
 });
 
-async function handleNotification(query: z.infer<typeof querySchema>, uncheckedBody: unknown) {
-  const body = bodySchema.safeParse(uncheckedBody).data;
-  const resourceId = query['data.id'];
-  switch (query.type ?? body?.type) {
+/** Returns undefined unless the application that owns the notification's type has signed it. */
+function readSignedNotification(request: Request) {
+  const query = querySchema.safeParse(request.query).data;
+  if (!query) return undefined;
+  const body = bodySchema.safeParse(request.body).data;
+  const notification = {
+    type: query.type ?? body?.type,
+    resourceId: query['data.id'],
+    externalReference: query['data.external_reference'] ?? body?.data?.external_reference ?? '',
+    signature: request.get('x-signature'),
+    requestId: request.get('x-request-id'),
+  };
+  const secret = notification.type === 'order' ? pointWebhookSecret : subscriptionWebhookSecret;
+  return isSignatureValid(notification, secret.value()) ? notification : undefined;
+}
+
+type Notification = NonNullable<ReturnType<typeof readSignedNotification>>;
+
+async function handleNotification({ type, resourceId, externalReference }: Notification) {
+  switch (type) {
     case 'order':
-      return handleOrderNotification(
-        resourceId,
-        query['data.external_reference'] ?? body?.data?.external_reference ?? '',
-      );
+      return handleOrderNotification(resourceId, externalReference);
     case 'subscription_preapproval':
       return handleSubscriptionNotification(resourceId);
     case 'subscription_authorized_payment':
@@ -39,20 +52,22 @@ async function handleNotification(query: z.infer<typeof querySchema>, uncheckedB
 
 /** No status is taken from a notification: each handler reads its resource from Mercado Pago. */
 export const mercadoPagoWebhook = onRequest(
-  { secrets: [webhookSecret, platformAccessToken, ...terminalSecrets] },
+  {
+    secrets: [
+      pointWebhookSecret,
+      subscriptionWebhookSecret,
+      platformAccessToken,
+      ...terminalSecrets,
+    ],
+  },
   async (request, response) => {
-    const query = querySchema.safeParse(request.query).data;
-    const notification = query && {
-      signature: request.get('x-signature'),
-      requestId: request.get('x-request-id'),
-      resourceId: query['data.id'],
-    };
-    if (!notification || !isSignatureValid(notification, webhookSecret.value())) {
+    const notification = readSignedNotification(request);
+    if (!notification) {
       response.sendStatus(401);
       return;
     }
     try {
-      await handleNotification(query, request.body);
+      await handleNotification(notification);
       response.sendStatus(200);
     } catch (error) {
       console.warn(`The notification of ${notification.resourceId} failed`, error);

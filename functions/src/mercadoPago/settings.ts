@@ -4,7 +4,9 @@ import { z } from 'zod';
 /** The access token of Marchante's own account, which receives the subscriptions. */
 export const platformAccessToken = defineSecret('MERCADO_PAGO_ACCESS_TOKEN');
 export const clientSecret = defineSecret('MERCADO_PAGO_CLIENT_SECRET');
-export const webhookSecret = defineSecret('MERCADO_PAGO_WEBHOOK_SECRET');
+// Point and subscriptions are separate applications in Mercado Pago, and each signs with its own secret.
+export const pointWebhookSecret = defineSecret('MERCADO_PAGO_WEBHOOK_SECRET');
+export const subscriptionWebhookSecret = defineSecret('MERCADO_PAGO_SUBSCRIPTION_WEBHOOK_SECRET');
 
 const priceSchema = z.coerce.number().int().positive();
 

@@ -71,6 +71,27 @@ describe('charge', () => {
     expect(await refreshCharge(chargeId)).toMatchObject({ orderState: 'open' });
   });
 
+  test.each([
+    [423, 'locked'],
+    [424, 'dependency'],
+  ])('a %i to its retried order leaves it pending', async (_httpStatus, mode) => {
+    await setProviderMode(store, mode);
+
+    expect(await readCharge(await createCharge())).toMatchObject({
+      status: 'pending',
+      orderState: 'sending',
+    });
+  });
+
+  test('a 409 to its retried order finds the order of the first request', async () => {
+    await setProviderMode(store, 'conflict');
+
+    expect(await readCharge(await createCharge())).toMatchObject({
+      status: 'pending',
+      orderState: 'open',
+    });
+  });
+
   test('cancelling finds and cancels an order whose creation went unanswered', async () => {
     await setProviderMode(store, 'lose');
     await callFunction('cancelTerminalCharge', {

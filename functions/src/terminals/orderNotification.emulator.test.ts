@@ -1,4 +1,8 @@
 import { getFunctionsUrl } from '@dev/ports';
+import {
+  POINT_WEBHOOK_SECRET,
+  SUBSCRIPTION_WEBHOOK_SECRET,
+} from '@dev/providers/mercadoPago/settings';
 import { sendWebhook } from '@dev/providers/mercadoPago/webhooks';
 import { ports } from '@test/emulatorPhone';
 import { finishLastOrder, setProviderMode } from '@test/mercadoPagoControl';
@@ -34,6 +38,22 @@ describe('webhook', () => {
       ([order]) => sendOrderWebhook(order, 'processed', 'wrong-secret'),
       401,
     );
+  });
+
+  test("an order signed with the subscriptions' secret is refused", async () => {
+    await expectUnchanged(
+      await createCharge(),
+      ([order]) => sendOrderWebhook(order, 'processed', SUBSCRIPTION_WEBHOOK_SECRET),
+      401,
+    );
+  });
+
+  test("a subscription signed with Point's secret is refused", async () => {
+    const webhook = { type: 'subscription_preapproval', data: { id: 'subscription' } };
+
+    expect(
+      await sendWebhook(getFunctionsUrl('127.0.0.1', ports), webhook, POINT_WEBHOOK_SECRET),
+    ).toBe(401);
   });
 
   test('a forged status under a valid signature changes nothing', async () => {

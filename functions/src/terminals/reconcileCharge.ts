@@ -30,6 +30,22 @@ function closeUnsentCharge(location: ChargeLocation, reason: DeclineReason): Pro
   );
 }
 
+/** A retry can conflict with the order that its own first request created, so a 409 is checked by a search. */
+async function sendOrder(location: ChargeLocation, charge: Charge, account: SellerAccount) {
+  const reference = formatExternalReference(location);
+  try {
+    return await saveOrder(location, await createOrder(account, reference, charge), account);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    const order = isRefusal(error, 409)
+      ? await findOrder(account, reference, charge.createdAtMs)
+      : undefined;
+    return order
+      ? saveOrder(location, order, account)
+      : closeUnsentCharge(location, getRefusalReason(error));
+  }
+}
+
 /** Reads the charge's order. It sends the order instead while the cashier still waits for one. */
 async function synchronizeOrder(
   location: ChargeLocation,
@@ -38,17 +54,10 @@ async function synchronizeOrder(
 ): Promise<Charge> {
   if (charge.orderId) return saveOrder(location, await readOrder(account, charge.orderId), account);
 
-  const reference = formatExternalReference(location);
-  if (charge.status === 'pending' && !isChargeOverdue(charge, Date.now())) {
-    try {
-      return await saveOrder(location, await createOrder(account, reference, charge), account);
-    } catch (error) {
-      if (!isRefusal(error)) throw error;
-      return closeUnsentCharge(location, getRefusalReason(error));
-    }
-  }
+  if (charge.status === 'pending' && !isChargeOverdue(charge, Date.now()))
+    return sendOrder(location, charge, account);
 
-  const order = await findOrder(account, reference, charge.createdAtMs);
+  const order = await findOrder(account, formatExternalReference(location), charge.createdAtMs);
   if (order) return saveOrder(location, order, account);
   return Date.now() > charge.deadlineMs + SEARCH_DURATION_MS
     ? closeUnsentCharge(location, 'timeout')
