@@ -7,8 +7,6 @@ import { parseArgs } from 'node:util';
 
 import {
   AppError,
-  getAllBarcodes,
-  getBarcodeCandidates,
   getDefaultPresentation,
   hasRequiredColumns,
   planImport,
@@ -25,21 +23,13 @@ import { readSpreadsheet } from '@/store/importExport/readSpreadsheet';
 
 const t = i18n.getFixedT('es');
 
-/** As at checkout, an exact barcode comes before the name matches. */
-function searchProducts(allProducts: PlannedProduct[], query: string): PlannedProduct[] {
-  const products = allProducts.filter(({ details }) => !details.isArchived);
-  const index = new ProductSearchIndex();
-  products.forEach(({ details }, productIndex) =>
-    index.setName(String(productIndex), details.name),
-  );
-  const barcodes = getBarcodeCandidates(query);
-  const barcodeMatches = products.filter(({ details }) =>
-    getAllBarcodes(details).some((barcode) => barcodes.includes(barcode)),
-  );
-  const nameMatches = index
-    .search(query, SEARCH_RESULT_LIMIT)
-    .flatMap((id) => products[Number(id)] ?? []);
-  return [...new Set([...barcodeMatches, ...nameMatches])].slice(0, SEARCH_RESULT_LIMIT);
+function searchProducts(plannedProducts: PlannedProduct[], query: string): PlannedProduct[] {
+  const products = plannedProducts
+    .filter(({ details }) => !details.isArchived)
+    .map((planned, index) => ({ ...planned.details, id: String(index), planned }));
+  return new ProductSearchIndex(products)
+    .searchProducts(query, SEARCH_RESULT_LIMIT)
+    .map(({ planned }) => planned);
 }
 
 function describeProduct({ details, change }: PlannedProduct) {

@@ -12,26 +12,29 @@ const SLICE_PRODUCT_COUNT = 100;
 /** Replaced whenever its results may have changed. */
 interface ProductSearch {
   isIndexComplete: boolean;
-  /** An exact barcode match comes first. */
+  /** `ProductSearchIndex.searchProducts` over the unarchived products. */
   searchProducts(query: string, limit: number): Product[];
 }
 
 /** Indexes the catalog in slices between frames, and then follows its changes in place. */
 export function createSearchIndex(workspace: Workspace) {
   const { documents } = workspace;
-  const nameIndex = new ProductSearchIndex();
+  const productIndex = new ProductSearchIndex<Product>();
   const pendingIds = new Set<string>();
   let sliceTimer: ReturnType<typeof setTimeout> | undefined;
 
   function indexProduct(id: string): void {
     const product = documents.getDocument('products', id);
-    if (product && !product.isArchived) nameIndex.setName(id, product.name);
-    else nameIndex.remove(id);
+    if (product && !product.isArchived) productIndex.setProduct(product);
+    else productIndex.removeProduct(id);
     pendingIds.delete(id);
   }
 
-  /** Indexes out of turn the pending products that contain the query's words. */
+  /** Indexes out of turn the pending products that have the query's barcode or contain its words. */
   function indexPendingMatches(query: string, limit: number): void {
+    if (pendingIds.size === 0) return;
+    const barcodeMatch = workspace.readIndex(createBarcodeIndex)(query);
+    if (barcodeMatch) indexProduct(barcodeMatch.product.id);
     let matchCount = 0;
     for (const id of pendingIds) {
       const product = documents.getDocument('products', id);
@@ -43,12 +46,11 @@ export function createSearchIndex(workspace: Workspace) {
 
   function searchProducts(query: string, limit: number): Product[] {
     indexPendingMatches(query, limit);
-    const barcodeMatch = workspace.readIndex(createBarcodeIndex)(query);
-    const nameMatches = nameIndex.search(query, limit).flatMap((id) => {
+    // The index holds the previous version of a pending product.
+    return productIndex.searchProducts(query, limit).flatMap(({ id }) => {
       const product = documents.getDocument('products', id);
-      return product && !product.isArchived && id !== barcodeMatch?.product.id ? [product] : [];
+      return product && !product.isArchived ? [product] : [];
     });
-    return barcodeMatch ? [barcodeMatch.product, ...nameMatches].slice(0, limit) : nameMatches;
   }
 
   const index = createDerivedIndex<ProductSearch>(workspace, {

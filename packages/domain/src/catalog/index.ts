@@ -7,7 +7,7 @@ export * from './productFormChanges';
 export * from './productFormValues';
 export * from './productItems';
 export * from './productLists';
-export * from './ProductSearchIndex';
+export * from './search/ProductSearchIndex';
 export * from './taxRateSuggestion';
 export * from './variants';
 

@@ -1,9 +1,8 @@
 import type { PublicPresentation, PublicProduct } from './publicProduct';
 import { sortByName, sortByText } from '../catalog/productLists';
+import { ProductSearchIndex } from '../catalog/search/ProductSearchIndex';
 import { sortVariants } from '../catalog/variants';
 import { groupBy } from '../core/arrays';
-import { foldText } from '../core/text';
-import { filterByWords } from '../core/wordFilter';
 
 export const LISTINGS_PER_PAGE = 30;
 
@@ -20,16 +19,17 @@ export interface Listing {
   offers: Offer[];
 }
 
-/** What finding and ordering a listing takes. Offers are built only for the entries on a page. */
+/** What ordering a listing takes. Offers are built only for the entries on a page. */
 interface CatalogEntry extends Omit<Listing, 'offers'> {
   products: PublicProduct[];
-  searchText: string;
 }
 
 export interface ListingCatalog {
   /** By category, then name, with the uncategorized last. */
   entries: CatalogEntry[];
   categories: string[];
+  /** The entries that match `query`, best first, each with the variants that match. */
+  searchEntries(query: string): CatalogEntry[];
 }
 
 function buildOffers(product: PublicProduct): Offer[] {
@@ -50,19 +50,16 @@ function buildListing({ name, category, products }: CatalogEntry): Listing {
   return { name, category, offers: orderedProducts.flatMap(buildOffers) };
 }
 
-function buildEntry(products: PublicProduct[]): CatalogEntry {
-  const { name, category, variant } = products[0] as PublicProduct;
-  let text = category;
-  for (const product of products) text += ` ${product.name}`;
-  return { name: variant?.groupName ?? name, category, products, searchText: foldText(text) };
+function buildEntries(products: Iterable<PublicProduct>): CatalogEntry[] {
+  const models = groupBy(products, (product) => product.variant?.groupId ?? product.id);
+  return [...models.values()].map((modelProducts) => {
+    const { name, category, variant } = modelProducts[0] as PublicProduct;
+    return { name: variant?.groupName ?? name, category, products: modelProducts };
+  });
 }
 
 export function buildListingCatalog(products: Iterable<PublicProduct>): ListingCatalog {
-  const models = groupBy(products, (product) => product.variant?.groupId ?? product.id);
-  const entriesByCategory = groupBy(
-    [...models.values()].map(buildEntry),
-    (entry) => entry.category,
-  );
+  const entriesByCategory = groupBy(buildEntries(products), (entry) => entry.category);
   const categories = sortByText(
     [...entriesByCategory.keys()].filter(Boolean),
     (category) => category,
@@ -70,7 +67,13 @@ export function buildListingCatalog(products: Iterable<PublicProduct>): ListingC
   const entries = [...categories, ''].flatMap((category) =>
     sortByName(entriesByCategory.get(category) ?? []),
   );
-  return { entries, categories };
+  // Most page views never search, so the first search builds the index.
+  let searchIndex: ProductSearchIndex<PublicProduct> | undefined;
+  function searchEntries(query: string): CatalogEntry[] {
+    searchIndex ??= new ProductSearchIndex(entries.flatMap((entry) => entry.products));
+    return buildEntries(searchIndex.searchProducts(query, entries.length));
+  }
+  return { entries, categories, searchEntries };
 }
 
 export interface ListingFilter {
@@ -91,10 +94,8 @@ export interface ListingPage {
 /** A `pageNumber` past the end gives the last page, since a shared link can outlive its products. */
 export function getListingPage(catalog: ListingCatalog, filter: ListingFilter): ListingPage {
   const { query, category } = filter;
-  const entries = category
-    ? catalog.entries.filter((entry) => entry.category === category)
-    : catalog.entries;
-  const matches = filterByWords(entries, query);
+  const entries = query.trim() ? catalog.searchEntries(query) : catalog.entries;
+  const matches = category ? entries.filter((entry) => entry.category === category) : entries;
   const pageCount = Math.max(Math.ceil(matches.length / LISTINGS_PER_PAGE), 1);
   const pageNumber = Math.min(filter.pageNumber, pageCount);
   const startIndex = (pageNumber - 1) * LISTINGS_PER_PAGE;
