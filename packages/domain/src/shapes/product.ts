@@ -87,6 +87,10 @@ export const productDetailsSchema = z.object({
       color: z.string().max(MAX_VARIANT_OPTION_LENGTH),
     })
     .nullable(),
+  /** A pictogram's name, `NO_PICTOGRAM` for letters, or null to choose from the product's name. */
+  pictogram: z.string().max(MAX_CODE_LENGTH).nullable(),
+  /** Names a document of `photos`. The variants of one colour share it. */
+  photoId: idSchema.nullable(),
   tracksStock: z.boolean(),
   isOpenPrice: z.boolean(),
   isFavorite: z.boolean(),
@@ -114,6 +118,8 @@ export const DEFAULT_PRODUCT_DETAILS: Omit<ProductDetails, 'name' | 'presentatio
   iepsBasisPoints: 0,
   lowStockMilli: null,
   variant: null,
+  pictogram: null,
+  photoId: null,
   tracksStock: true,
   isOpenPrice: false,
   isFavorite: false,

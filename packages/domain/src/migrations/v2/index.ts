@@ -1,7 +1,14 @@
+import { picturesMigration } from './pictures';
 import { salesMigration } from './sales';
 import { shiftsMigration } from './shifts';
 import { taxRatesMigration } from './taxRates';
 import { teamMigration } from './team';
 
 /** From format 1 to format 2, one entry for each area. */
-export const V2_MIGRATIONS = [salesMigration, shiftsMigration, taxRatesMigration, teamMigration];
+export const V2_MIGRATIONS = [
+  picturesMigration,
+  salesMigration,
+  shiftsMigration,
+  taxRatesMigration,
+  teamMigration,
+];
