@@ -173,6 +173,24 @@ export const invoices: typeof spanish = {
     invalid_invoice_period: 'That period has not ended, or does not apply to your regime.',
     nothing_to_invoice: 'There are no sales left to invoice.',
     too_many_sales: 'A global invoice holds up to 10,000 sales. Choose a shorter period.',
+    tax_rate_missing: 'The IVA rate of some items has not been chosen.',
+    too_many_unlisted_items:
+      'An invoice holds up to {{limit, number}} different items that are not in the catalog. Invoice fewer sales at a time.',
+    invoice_too_large:
+      'That is too many items for one invoice. Discard it and invoice fewer sales at a time.',
+    invoice_outdated: 'It was still pending before the update. Review it and stamp it again.',
+    invoice_internal_error:
+      'Something failed on our side, not in your details. Try again later, and tell us if it continues.',
+    issuer_changed:
+      "This invoice is from RFC {{rfc}}, and your current seal belongs to another. Cancel it in SAT's portal, or upload that RFC's seal again.",
+    stamp_not_listed:
+      'SAT takes a few minutes to list a new invoice. We will request the cancellation once it appears.',
+    invoice_not_cancellable:
+      'SAT marks it "No cancelable" because it has related documents. Cancel those first.',
+    cancellation_limit_reached:
+      "No cancellation attempts are left. Cancel it in SAT's portal, then check its status here.",
+    cancellation_unconfirmed:
+      'SAT did not record the cancellation in 3 days. The invoice is still valid, and you can ask again.',
     cancellation_rejected: 'The customer rejected the cancellation. The invoice is still valid.',
     replacement_not_stamped: 'Stamp or discard the replacement invoice first.',
     seal_missing: 'Upload the certificate and key of this RFC.',

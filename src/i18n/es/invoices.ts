@@ -174,6 +174,24 @@ export const invoices = {
     invalid_invoice_period: 'Ese periodo no ha terminado o no aplica a tu régimen.',
     nothing_to_invoice: 'No quedan ventas por facturar.',
     too_many_sales: 'Una factura global lleva hasta 10,000 ventas. Elige un periodo más corto.',
+    tax_rate_missing: 'Falta elegir el IVA de algunos artículos.',
+    too_many_unlisted_items:
+      'Una factura lleva hasta {{limit, number}} artículos distintos fuera del catálogo. Factura menos ventas a la vez.',
+    invoice_too_large:
+      'Son demasiados artículos para una factura. Descártala y factura menos ventas a la vez.',
+    invoice_outdated: 'Quedó pendiente antes de la actualización. Revísala y tímbrala de nuevo.',
+    invoice_internal_error:
+      'Falló algo de nuestro lado, no tus datos. Inténtalo más tarde y, si sigue igual, avísanos.',
+    issuer_changed:
+      'Esta factura es del RFC {{rfc}} y tu sello actual es de otro. Cancélala en el portal del SAT, o vuelve a subir el sello de ese RFC.',
+    stamp_not_listed:
+      'El SAT tarda unos minutos en registrar una factura nueva. Pediremos la cancelación en cuanto aparezca.',
+    invoice_not_cancellable:
+      'El SAT la marca como «No cancelable» porque tiene documentos relacionados. Cancela esos primero.',
+    cancellation_limit_reached:
+      'Se agotaron los intentos de cancelación. Cancélala en el portal del SAT y luego consulta aquí su estado.',
+    cancellation_unconfirmed:
+      'El SAT no registró la cancelación en 3 días. La factura sigue vigente; puedes pedirla otra vez.',
     cancellation_rejected: 'El cliente rechazó la cancelación. La factura sigue vigente.',
     replacement_not_stamped: 'Primero timbra o descarta la factura sustituta.',
     seal_missing: 'Sube el certificado y la llave de este RFC.',

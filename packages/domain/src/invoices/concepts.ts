@@ -80,7 +80,7 @@ const getKeptSubtotal = (line: SaleLine) =>
   );
 
 /** SAT refuses concepts without a value, so free and fully refunded lines are left out. */
-const getChargedLines = (sale: Sale) => sale.lines.filter((line) => getKeptTotal(line) > 0);
+export const getChargedLines = (sale: Sale) => sale.lines.filter((line) => getKeptTotal(line) > 0);
 
 function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
   const extractLineTaxes = (getGrossCents: (line: SaleLine) => Cents) =>
