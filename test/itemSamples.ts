@@ -115,6 +115,10 @@ export const ITEM_SAMPLES = {
     });
     return [store.getDocuments('creditMovements').at(-1).id, { shiftId, cashCents: 5000 }];
   },
+  'storeCreditPayout.create': ({ store, shiftId }) => [
+    store.addCustomer({ balanceCents: -4000 }),
+    { shiftId, method: 'cash', amountCents: 4000 },
+  ],
   'priceList.create': () => [randomUUID(), { name: 'Mayoreo' }],
   'priceList.update': (shop) => [addPriceList(shop), { name: 'Fondas' }],
   'priceList.delete': (shop) => [addPriceList(shop), {}],
@@ -225,6 +229,15 @@ export const ITEM_SAMPLES = {
   'forcedClose.create': ({ shiftId }) => [
     shiftId,
     { countedCashCents: 49_000, displayedCashCents: 50_000 },
+  ],
+  'cashMovementVoid.create': ({ store, shiftId }) => [
+    store.applyItem('cashMovement.create', randomUUID(), {
+      shiftId,
+      direction: 'out',
+      amountCents: 3000,
+      reason: 'Gas',
+    }),
+    {},
   ],
   'cashMovement.create': ({ shiftId }) => [
     randomUUID(),

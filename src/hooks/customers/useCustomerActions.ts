@@ -2,6 +2,8 @@ import {
   getPaymentCash,
   type CustomerDetails,
   type CustomerPayment,
+  type Cents,
+  type StoreCreditPayout,
   type StoreDocument,
 } from '@marchante/domain';
 
@@ -22,6 +24,12 @@ export function useCustomerActions() {
 
     recordPayment: (customerId: string, payment: CustomerPayment) =>
       workspace.submit('customerPayment.create', customerId, payment),
+
+    payOutStoreCredit: (customerId: string, payout: StoreCreditPayout) =>
+      workspace.submit('storeCreditPayout.create', customerId, payout),
+
+    setCreditLimit: (customerId: string, creditLimitCents: Cents) =>
+      workspace.submit('creditLimit.update', customerId, { creditLimitCents }),
 
     /** `shiftId` is the shift that pays the refund. */
     voidPayment: (payment: StoreDocument<'creditMovements'>, shiftId: string | null) =>

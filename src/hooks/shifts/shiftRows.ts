@@ -1,11 +1,13 @@
 import {
   calculateExpectedCash,
+  explainCloseChange,
   formatMoney,
   formatSignedMoney,
   getExpectedCashParts,
   listCentsByMethod,
   ZERO_CENTS,
   type Shift,
+  type ShiftActivity,
   type ShiftTotals,
   type StoreDocument,
   type TicketRow,
@@ -21,14 +23,53 @@ export function describeDifference(t: TFunction, differenceCents: number): strin
   return t(differenceCents < 0 ? 'shifts.difference.short' : 'shifts.difference.over', { amount });
 }
 
+interface RowFormatters {
+  getMemberName(memberId: string): string;
+  formatTimestamp(timestampMs: number): string;
+}
+
+/** `Cancelación · A-0012`, and then who and when if the author is not `shift`'s member. */
+export function describeActivity(
+  t: TFunction,
+  { type, description, memberId, createdAtMs }: ShiftActivity,
+  { shift, getMemberName, formatTimestamp }: RowFormatters & { shift: Shift },
+): string {
+  const authorship =
+    memberId === shift.memberId ? [] : [getMemberName(memberId), formatTimestamp(createdAtMs)];
+  return [t(`shifts.activity.${type}`), description, ...authorship].filter(Boolean).join(' · ');
+}
+
+/** From the expected cash that the closing phone showed to the close's. Empty when they are equal. */
+export function buildCloseChangeRows(
+  t: TFunction,
+  shift: Shift,
+  formatters: RowFormatters,
+): TicketRow[] {
+  const change = explainCloseChange(shift);
+  if (!change) return [];
+  const { displayedCashCents, activity, otherCashCents } = change;
+  return [
+    { label: t('shifts.closeChange.displayed'), value: formatMoney(displayedCashCents) },
+    ...activity.map((entry) => ({
+      label: describeActivity(t, entry, { shift, ...formatters }),
+      value: formatSignedMoney(entry.cashCents),
+    })),
+    ...(otherCashCents === 0
+      ? []
+      : [{ label: t('shifts.closeChange.other'), value: formatSignedMoney(otherCashCents) }]),
+    {
+      label: t('shifts.cash.expected'),
+      value: formatMoney(calculateExpectedCash(shift)),
+      isTotal: true,
+    },
+  ];
+}
+
 /** Who worked the shift and when, and who closed it in their place. */
 export function buildShiftFactRows(
   t: TFunction,
   { memberId, createdAtMs, close }: StoreDocument<'shifts'>,
-  {
-    getMemberName,
-    formatTimestamp,
-  }: { getMemberName(memberId: string): string; formatTimestamp(timestampMs: number): string },
+  { getMemberName, formatTimestamp }: RowFormatters,
 ): TicketRow[] {
   const rows = [
     { label: t('shifts.member'), value: getMemberName(memberId) },
@@ -40,7 +81,7 @@ export function buildShiftFactRows(
   return rows;
 }
 
-/** Refunds and customer payments by method, which follow the sales by method. */
+/** Refunds, customer payments and payouts by method, which follow the sales by method. */
 export function buildOtherPaymentRows(t: TFunction, totals: ShiftTotals): TicketRow[] {
   return [
     ...listCentsByMethod(totals.refunds).map(({ method, amountCents }) => ({
@@ -50,6 +91,10 @@ export function buildOtherPaymentRows(t: TFunction, totals: ShiftTotals): Ticket
     ...listCentsByMethod(totals.customerPayments).map(({ method, amountCents }) => ({
       label: t('shifts.customerPaymentBy', { method: t(`common.paymentMethods.${method}`) }),
       value: formatSignedMoney(amountCents),
+    })),
+    ...listCentsByMethod(totals.payouts ?? {}).map(({ method, amountCents }) => ({
+      label: t('shifts.payoutBy', { method: t(`common.paymentMethods.${method}`) }),
+      value: formatSignedMoney(-amountCents),
     })),
   ];
 }

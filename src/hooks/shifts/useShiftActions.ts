@@ -11,5 +11,7 @@ export function useShiftActions() {
       (await workspace.submit('shift.create', createId(), { openingCashCents })).entityId,
     addCashMovement: (movement: ItemPayload<'cashMovement.create'>) =>
       workspace.submit('cashMovement.create', createId(), movement),
+    voidCashMovement: (movementId: string) =>
+      workspace.submit('cashMovementVoid.create', movementId, {}),
   };
 }

@@ -32,14 +32,19 @@ export function useShiftActivity(shift: StoreDocument<'shifts'>) {
   const creditMovements = useShiftDocuments('creditMovements', shift);
   const activity = useMemo(
     () =>
-      listShiftActivity(shift.id, {
-        sales: lateSales.documents,
-        saleReturns: saleReturns.documents,
-        cashMovements: cashMovements.documents,
-        creditMovements: creditMovements.documents,
-      }),
+      listShiftActivity(
+        shift.id,
+        {
+          sales: lateSales.documents,
+          saleReturns: saleReturns.documents,
+          cashMovements: cashMovements.documents,
+          creditMovements: creditMovements.documents,
+        },
+        shift.externalActivity,
+      ),
     [
       shift.id,
+      shift.externalActivity,
       lateSales.documents,
       saleReturns.documents,
       cashMovements.documents,

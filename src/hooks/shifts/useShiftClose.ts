@@ -18,6 +18,7 @@ export function useShiftClose(shift: StoreDocument<'shifts'>) {
       workspace.submit(itemType, shift.id, {
         countedCashCents,
         displayedCashCents: calculateExpectedCash(shift),
+        displayedActivityIds: Object.keys(shift.externalActivity ?? {}),
       }),
   };
 }

@@ -11,10 +11,12 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import {
+  buildCloseChangeRows,
   buildDayCashRows,
   buildOtherPaymentRows,
   buildShiftCashRows,
   buildShiftFactRows,
+  describeActivity,
   describeDifference,
 } from './shiftRows';
 import { useShiftActivity } from './useShiftActivity';
@@ -42,17 +44,6 @@ function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[]
   ];
 }
 
-function buildActivityRows(t: TFunction, title: string, activity: ShiftActivity[]): TicketRow[] {
-  if (activity.length === 0) return [];
-  return [
-    { label: title, isTotal: true },
-    ...activity.map(({ type, description, amountCents }) => ({
-      label: [t(`shifts.activity.${type}`), description].filter(Boolean).join(' · '),
-      value: formatSignedMoney(amountCents),
-    })),
-  ];
-}
-
 export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   const { t } = useTranslation();
   const { formatDateAndTime } = useFormat();
@@ -60,9 +51,18 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   const summary = useShiftSummary([shift]);
   const { activity, isComplete } = useShiftActivity(shift);
   const { close, lateClose } = shift;
+  const formatters = { getMemberName, formatTimestamp: formatDateAndTime };
+
+  function buildActivityRows(title: string, entries: ShiftActivity[]): TicketRow[] {
+    const rows = entries.map((entry) => ({
+      label: describeActivity(t, entry, { shift, ...formatters }),
+      value: formatSignedMoney(entry.amountCents),
+    }));
+    return rows.length > 0 ? [{ label: title, isTotal: true }, ...rows] : [];
+  }
 
   const sections: TicketRow[][] = [
-    buildShiftFactRows(t, shift, { getMemberName, formatTimestamp: formatDateAndTime }),
+    buildShiftFactRows(t, shift, formatters),
     buildSalesRows(t, summary),
     buildShiftCashRows(t, shift),
     close
@@ -71,13 +71,12 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
           { label: describeDifference(t, close.differenceCents), isTotal: true },
         ]
       : [],
+    buildCloseChangeRows(t, shift, formatters),
     buildActivityRows(
-      t,
       t('shifts.activity.title'),
       activity.filter((entry) => !entry.isLate),
     ),
     buildActivityRows(
-      t,
       t('shifts.activity.lateTitle'),
       activity.filter((entry) => entry.isLate),
     ),

@@ -1,7 +1,7 @@
 import { addBusinessDays, getBusinessDayStartMs, sortNewestFirst } from '@marchante/domain';
 import { useMemo } from 'react';
 
-import { isOwnShift } from '@/store/shifts/openShiftIndex';
+import { createOpenShiftIndex, isOwnShift } from '@/store/shifts/openShiftIndex';
 
 import { useWorkspace } from '../appContext';
 import { LIST_PAGE_SIZE, useDocumentQuery } from '../useDocumentQuery';
@@ -25,6 +25,18 @@ export function useOtherOpenShifts() {
     () => sortNewestFirst(shifts.filter((shift) => !shift.close && !isOwnShift(workspace, shift))),
     [shifts, workspace],
   );
+}
+
+/** Returns a lookup of the shifts that the member can pay from: their own and, for the owner, every other open one. */
+export function usePayingShiftLookup() {
+  const workspace = useWorkspace();
+  return () => {
+    const ownShift = workspace.readIndex(createOpenShiftIndex);
+    const mayUseOthers = workspace.member.permissions.includes('viewAllShifts');
+    const shifts = mayUseOthers ? workspace.documents.getDocuments('shifts') : [];
+    const otherShifts = shifts.filter((shift) => !shift.close && !isOwnShift(workspace, shift));
+    return { ownShift, otherShifts: sortNewestFirst(otherShifts) };
+  };
 }
 
 /** The shifts that were opened on `businessDate`, newest first. */

@@ -45,6 +45,7 @@ export const customers: typeof spanish = {
     noMovements: 'No recent activity',
     noMovementsMessage: 'Credit sales and payments show here.',
     balanceAfter: 'Balance {{amount}}',
+    inFavorAfter: '{{amount}} in their favor',
     loadOlder: 'Show older activity',
     taxDetails: 'Tax details',
   },
@@ -54,6 +55,7 @@ export const customers: typeof spanish = {
     charge: 'Sale {{receiptNumber}}',
     void: 'Void {{receiptNumber}}',
     return: 'Return {{receiptNumber}}',
+    payout: 'Store credit paid out',
     paymentVoid: 'Payment voided',
     payment: 'Payment',
     payment_cash: 'Cash payment',
@@ -65,6 +67,10 @@ export const customers: typeof spanish = {
     carried: 'Previous balance',
     owes: 'Balance due',
     inFavor: 'Balance in your favor',
+    incompleteTitle: 'Their movements need a connection',
+    incompleteMessage:
+      'They are old and no longer on this phone. For now you can only send the balance.',
+    sendBalance: 'Send balance',
     footer: 'Thank you for your business.',
   },
   payment: {
@@ -80,6 +86,12 @@ export const customers: typeof spanish = {
       'Payments go into your register. Ask the owner for permission to sell to open it.',
     date: 'Date',
     takenBy: 'Taken by',
+  },
+  payout: {
+    action: 'Pay out store credit',
+    remaining: 'They keep {{amount}} of store credit',
+    confirm: 'Pay out',
+    saved: 'You paid out {{amount}}',
   },
   paymentVoid: {
     action: 'Void payment',
@@ -163,6 +175,7 @@ export const customers: typeof spanish = {
     'openingBalance.update': 'Opening balance',
     'customerPayment.create': 'Customer payment',
     'customerPaymentVoid.create': 'Customer payment void',
+    'storeCreditPayout.create': 'Store credit payout',
     'priceList.create': 'New price list',
     'priceList.update': 'Price list name',
     'priceList.delete': 'Price list deletion',

@@ -17,6 +17,10 @@ export const sales: typeof spanish = {
     incomplete: 'Sales may be missing',
     searchHint:
       'Search covers sales after {{date}}. For an earlier sale, type its whole receipt number (A-\u20600142) while online.',
+    ownSalesTitle: 'You see only your own sales',
+    ownSales: 'If someone else sold it, they or {{ownerName}} can look it up.',
+    ownSalesReturn:
+      'If someone else sold it, {{ownerName}} can make the return, and so can the seller if they have the permission.',
     emptyTitle: 'No sales on this day',
     emptyMessage: 'Choose another day, or search by receipt, customer or product.',
     voided: 'Voided',
@@ -41,7 +45,7 @@ export const sales: typeof spanish = {
     message: 'The goods go back into stock. This cannot be undone.',
     refund: 'Refund the customer:',
     fromSaleShift: 'The cash comes from the register that took it.',
-    fromOwnShift: 'The cash comes from your register.',
+    fromOpenShift: 'Its register is closed, so the cash comes from an open one.',
     needsShift: 'The cash comes from your register, which you will open next.',
     invoice: 'You will then need to cancel its invoice.',
     confirm: 'Yes, void',
@@ -105,7 +109,6 @@ export const sales: typeof spanish = {
     sale_already_voided: 'That sale is already voided.',
     return_over_quantity: 'You cannot return more than was sold.',
     refund_mismatch: 'The refund does not match what was paid.',
-    cash_movement_already_voided: 'That movement is already voided.',
     shift_required: 'Open your register to refund cash.',
   },
   itemTypes: {

@@ -23,14 +23,37 @@ export const shifts: typeof spanish = {
   paymentMethods: 'Payment methods',
   refundBy: 'Refunded · {{method}}',
   customerPaymentBy: 'Customer payments · {{method}}',
+  payoutBy: 'Store credit paid out · {{method}}',
   difference: {
     short: '{{amount}} short',
     over: '{{amount}} over',
     exact: 'Exact count',
     detail: 'Expected {{expected}} · Counted\u00A0{{counted}}',
-    displayedTitle: 'At closing, the phone expected {{amount}}',
-    displayedMessage:
-      "This close uses the store's movements, which differ from the ones that phone had.",
+  },
+  closeChange: {
+    title: 'Why the expected cash changed',
+    displayed: 'The phone expected at closing',
+    other: 'Other movements that the phone and the store did not share',
+  },
+  drawerCheck: {
+    title: 'Take {{amount}} from the register?',
+    message:
+      'That register should hold only {{expected}}. Check the amount. If you added money from elsewhere, record it as cash in.',
+    confirm: 'Yes, take it',
+  },
+  paying: {
+    title: 'Which register pays?',
+    hint: '{{amount}} is handed over in cash',
+    own: 'Your register',
+    openOwn: 'Open your register',
+  },
+  movementVoid: {
+    action: 'Void movement',
+    title: 'Void this movement?',
+    in: 'The register will expect {{amount}} less. This cannot be undone.',
+    out: 'The register will expect {{amount}} more. This cannot be undone.',
+    voidedBy: 'Voided by {{name}} · {{time}}',
+    shiftClosed: 'Its register is closed, so it cannot be voided.',
   },
   cash: {
     title: 'Cash in the drawer',
@@ -41,6 +64,7 @@ export const shifts: typeof spanish = {
     cashIn: 'Cash in',
     cashOut: 'Cash out',
     refunds: 'Refunds',
+    payouts: 'Store credit paid out',
     unmatched: 'Movements to review',
     missingOpening: 'Not recorded',
     expected: 'Expected',
@@ -77,6 +101,7 @@ export const shifts: typeof spanish = {
   movement: {
     amount: 'Amount',
     reason: 'Reason',
+    recordedBy: 'Recorded by',
     available: 'The drawer should hold {{amount}}.',
     in: {
       action: 'Cash in',
@@ -103,6 +128,9 @@ export const shifts: typeof spanish = {
     void: 'Void',
     return: 'Return',
     customerPayment: 'Payment',
+    payout: 'Store credit paid out',
+    cashMovementVoid: 'Movement voided',
+    rejectedItem: 'Movement to review',
     customerPaymentVoid: 'Payment voided',
     cashIn: 'Cash in',
     cashOut: 'Cash out',
@@ -123,12 +151,14 @@ export const shifts: typeof spanish = {
   errors: {
     shift_of_other_member: 'That register belongs to another member.',
     shift_already_closed: 'That register is already closed.',
+    cash_movement_already_voided: 'That movement is already voided.',
     cash_amount_required: 'Enter an amount above $0.',
   },
   itemTypes: {
     'shift.create': 'Register opening',
     'shiftClose.create': 'Cash close',
     'forcedClose.create': 'Close of another register',
+    'cashMovementVoid.create': 'Voided cash movement',
     'cashMovement.create': 'Cash movement',
   },
 };

@@ -43,6 +43,7 @@ export const customers = {
     noMovements: 'Sin movimientos recientes',
     noMovementsMessage: 'Aquí verás su fiado y sus abonos.',
     balanceAfter: 'Saldo {{amount}}',
+    inFavorAfter: 'A favor {{amount}}',
     loadOlder: 'Ver movimientos anteriores',
     taxDetails: 'Datos fiscales',
   },
@@ -52,6 +53,7 @@ export const customers = {
     charge: 'Compra {{receiptNumber}}',
     void: 'Cancelación {{receiptNumber}}',
     return: 'Devolución {{receiptNumber}}',
+    payout: 'Saldo a favor entregado',
     paymentVoid: 'Abono cancelado',
     payment: 'Abono',
     payment_cash: 'Abono en efectivo',
@@ -63,6 +65,10 @@ export const customers = {
     carried: 'Saldo anterior',
     owes: 'Saldo por pagar',
     inFavor: 'Saldo a favor',
+    incompleteTitle: 'Sus movimientos necesitan conexión',
+    incompleteMessage:
+      'Son antiguos y ya no están en este teléfono. Por ahora solo puedes enviar su saldo.',
+    sendBalance: 'Enviar saldo',
     footer: 'Gracias por su preferencia.',
   },
   payment: {
@@ -77,6 +83,12 @@ export const customers = {
     needsRegister: 'El abono entra a tu caja. Pide al dueño el permiso de vender para abrirla.',
     date: 'Fecha',
     takenBy: 'Recibió',
+  },
+  payout: {
+    action: 'Entregar saldo a favor',
+    remaining: 'Le quedan {{amount}} a favor',
+    confirm: 'Entregar',
+    saved: 'Entregaste {{amount}}',
   },
   paymentVoid: {
     action: 'Cancelar abono',
@@ -160,6 +172,7 @@ export const customers = {
     'openingBalance.update': 'Saldo de la libreta',
     'customerPayment.create': 'Abono',
     'customerPaymentVoid.create': 'Cancelación de abono',
+    'storeCreditPayout.create': 'Entrega de saldo a favor',
     'priceList.create': 'Lista de precios nueva',
     'priceList.update': 'Nombre de lista',
     'priceList.delete': 'Lista eliminada',

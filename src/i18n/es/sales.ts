@@ -15,6 +15,10 @@ export const sales = {
     incomplete: 'Pueden faltar ventas',
     searchHint:
       'Se busca en las ventas posteriores al {{date}}. Para una más antigua, escribe su ticket completo (A-\u20600142) con conexión.',
+    ownSalesTitle: 'Solo ves tus propias ventas',
+    ownSales: 'Si el ticket es de otra persona, puede buscarlo quien lo cobró o {{ownerName}}.',
+    ownSalesReturn:
+      'Si el ticket es de otra persona, la devolución la hace {{ownerName}}, o quien lo cobró si tiene permiso.',
     emptyTitle: 'No hay ventas este día',
     emptyMessage: 'Elige otro día o busca por ticket, cliente o producto.',
     voided: 'Cancelada',
@@ -39,7 +43,7 @@ export const sales = {
     message: 'La mercancía vuelve a existencias. No se puede deshacer.',
     refund: 'Devuelve al cliente:',
     fromSaleShift: 'El efectivo sale de la caja donde se cobró.',
-    fromOwnShift: 'El efectivo sale de tu caja.',
+    fromOpenShift: 'Su caja ya tiene corte, así que el efectivo sale de una caja abierta.',
     needsShift: 'El efectivo sale de tu caja, que abrirás a continuación.',
     invoice: 'Después tendrás que cancelar su factura.',
     confirm: 'Sí, cancelar',
@@ -103,7 +107,6 @@ export const sales = {
     sale_already_voided: 'Esa venta ya está cancelada.',
     return_over_quantity: 'No se puede devolver más de lo que se vendió.',
     refund_mismatch: 'El reembolso no coincide con lo que se pagó.',
-    cash_movement_already_voided: 'Ese movimiento ya está cancelado.',
     shift_required: 'Abre tu caja para devolver efectivo.',
   },
   itemTypes: {

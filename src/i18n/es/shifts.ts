@@ -21,14 +21,37 @@ export const shifts = {
   paymentMethods: 'Formas de pago',
   refundBy: 'Devuelto · {{method}}',
   customerPaymentBy: 'Abonos · {{method}}',
+  payoutBy: 'Saldo a favor entregado · {{method}}',
   difference: {
     short: 'Faltan {{amount}}',
     over: 'Sobran {{amount}}',
     exact: 'Caja exacta',
     detail: 'Esperado {{expected}} · Contado\u00A0{{counted}}',
-    displayedTitle: 'Al cerrar, el teléfono esperaba {{amount}}',
-    displayedMessage:
-      'Este corte usa los movimientos que tiene la tienda, que no son los mismos que tenía ese teléfono.',
+  },
+  closeChange: {
+    title: 'Por qué cambió el esperado',
+    displayed: 'El teléfono esperaba al cerrar',
+    other: 'Otros movimientos que el teléfono y la tienda no compartían',
+  },
+  drawerCheck: {
+    title: '¿Sacar {{amount}} de la caja?',
+    message:
+      'En esa caja solo debe haber {{expected}}. Revisa el importe. Si pusiste dinero de otro lado, regístralo como entrada.',
+    confirm: 'Sí, sacar',
+  },
+  paying: {
+    title: '¿De qué caja sale?',
+    hint: 'Se entregan {{amount}} en efectivo',
+    own: 'Tu caja',
+    openOwn: 'Abrir tu caja',
+  },
+  movementVoid: {
+    action: 'Cancelar movimiento',
+    title: '¿Cancelar este movimiento?',
+    in: 'La caja esperará {{amount}} menos. No se puede deshacer.',
+    out: 'La caja esperará {{amount}} más. No se puede deshacer.',
+    voidedBy: 'Lo canceló {{name}} · {{time}}',
+    shiftClosed: 'Su caja ya tiene corte, así que no se puede cancelar.',
   },
   cash: {
     title: 'Efectivo en caja',
@@ -39,6 +62,7 @@ export const shifts = {
     cashIn: 'Entradas de efectivo',
     cashOut: 'Salidas de efectivo',
     refunds: 'Devoluciones',
+    payouts: 'Saldo a favor entregado',
     unmatched: 'Movimientos por revisar',
     missingOpening: 'Sin registrar',
     expected: 'Esperado',
@@ -75,6 +99,7 @@ export const shifts = {
   movement: {
     amount: 'Importe',
     reason: 'Motivo',
+    recordedBy: 'Registró',
     available: 'En caja debe haber {{amount}}.',
     in: {
       action: 'Entrada',
@@ -101,6 +126,9 @@ export const shifts = {
     void: 'Cancelación',
     return: 'Devolución',
     customerPayment: 'Abono',
+    payout: 'Saldo a favor entregado',
+    cashMovementVoid: 'Movimiento cancelado',
+    rejectedItem: 'Movimiento por revisar',
     customerPaymentVoid: 'Abono cancelado',
     cashIn: 'Entrada',
     cashOut: 'Salida',
@@ -121,12 +149,14 @@ export const shifts = {
   errors: {
     shift_of_other_member: 'Esa caja es de otra persona.',
     shift_already_closed: 'Esa caja ya tiene corte.',
+    cash_movement_already_voided: 'Ese movimiento ya está cancelado.',
     cash_amount_required: 'Escribe un importe mayor que $0.',
   },
   itemTypes: {
     'shift.create': 'Apertura de caja',
     'shiftClose.create': 'Corte de caja',
     'forcedClose.create': 'Corte de otra caja',
+    'cashMovementVoid.create': 'Cancelación de movimiento',
     'cashMovement.create': 'Movimiento de efectivo',
   },
 };

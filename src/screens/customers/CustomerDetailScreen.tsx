@@ -1,4 +1,4 @@
-import type { StoreDocument } from '@marchante/domain';
+import { toCents, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +26,7 @@ import { CustomerFacts } from './CustomerFacts';
 import { CustomerPaymentFlow } from './CustomerPaymentFlow';
 import { MovementRow } from './MovementRow';
 import { PaymentDetailSheet } from './PaymentDetailSheet';
+import { PayoutSheet } from './PayoutSheet';
 import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 export function CustomerDetailScreen() {
@@ -44,12 +45,14 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canEdit = usePermission('editCustomers');
+  const canPayOut = usePermission('manageStore');
   const isLoading = useIsLoadingDocuments();
   const ledger = useLedger(customer);
-  const sendStatement = useStatementSharing(customer, ledger);
+  const statement = useStatementSharing(customer, ledger);
   const { setArchived } = useCustomerActions();
   const restore = useAction(() => setArchived(customer.id, false));
   const [isPaying, setIsPaying] = useState(false);
+  const [isPayingOut, setIsPayingOut] = useState(false);
   const [openPaymentId, setOpenPaymentId] = useState<string>();
   const { balanceCents, entries } = ledger;
   const openPayment = entries.find(({ movement }) => movement.id === openPaymentId)?.movement;
@@ -72,7 +75,8 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
           variant="secondary"
           icon="whatsapp"
           label={t('customers.detail.sendStatement')}
-          onPress={sendStatement}
+          isLoading={statement.isRunning}
+          onPress={statement.run}
         />
       )}
       <CustomerFacts customer={customer} />
@@ -89,6 +93,14 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
     />
   );
 
+  function renderMainAction() {
+    if (balanceCents > 0)
+      return <Button label={t('customers.payment.action')} onPress={() => setIsPaying(true)} />;
+    if (balanceCents < 0 && canPayOut)
+      return <Button label={t('customers.payout.action')} onPress={() => setIsPayingOut(true)} />;
+    return undefined;
+  }
+
   return (
     <Screen
       layout="fill"
@@ -102,11 +114,7 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
           />
         )
       }
-      footer={
-        balanceCents > 0 && (
-          <Button label={t('customers.payment.action')} onPress={() => setIsPaying(true)} />
-        )
-      }
+      footer={renderMainAction()}
     >
       <CardList
         items={entries}
@@ -121,6 +129,13 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
           payment={openPayment}
           customerName={customer.name}
           onClose={() => setOpenPaymentId(undefined)}
+        />
+      )}
+      {isPayingOut && (
+        <PayoutSheet
+          customer={customer}
+          storeCreditCents={toCents(Math.max(-balanceCents, 0))}
+          onClose={() => setIsPayingOut(false)}
         />
       )}
       {isPaying && (

@@ -23,6 +23,7 @@ const APPEARANCES: Record<CreditMovement['type'], { icon: IconName; tone: Tone }
   payment: { icon: 'cash', tone: 'success' },
   void: { icon: 'cancel', tone: 'danger' },
   return: { icon: 'arrow-u-left-top', tone: 'info' },
+  payout: { icon: 'wallet-outline', tone: 'warning' },
 };
 
 interface MovementRowProps {
@@ -62,7 +63,10 @@ export function MovementRow({
         .join('\n')}
       leading={<IconTile icon={icon} tone={isVoided ? 'neutral' : tone} />}
       value={formatSignedMoney(movement.deltaCents)}
-      detail={t('customers.detail.balanceAfter', { amount: formatMoney(balanceCents) })}
+      detail={t(
+        balanceCents < 0 ? 'customers.detail.inFavorAfter' : 'customers.detail.balanceAfter',
+        { amount: formatMoney(Math.abs(balanceCents)) },
+      )}
       onPress={getPressHandler()}
     />
   );

@@ -1,4 +1,4 @@
-import { formatMoney, type StoreDocument } from '@marchante/domain';
+import { formatMoney, getPaymentCash, type StoreDocument } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
@@ -51,7 +51,7 @@ export function PaymentDetailSheet({ payment, customerName, onClose }: PaymentDe
     return (
       <VoidButton
         target={payment}
-        refundsCash={payment.method === 'cash'}
+        cashCents={getPaymentCash(payment)}
         label={t('customers.paymentVoid.action')}
         confirmationTitle={t('customers.paymentVoid.title')}
         consequences={[t('customers.paymentVoid.message', { name: customerName, amount })]}

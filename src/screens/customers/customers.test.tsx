@@ -86,6 +86,23 @@ describe('detail', () => {
       /Saldo anterior: \$700\.00\n.* Abono en efectivo: − \$200\.00\n\nSaldo por pagar: \$500\.00/,
     );
   });
+
+  test('the statement of a debt older than the history lists its movements', async () => {
+    const { phone } = await openDetail();
+    await press('Enviar estado de cuenta');
+
+    expect(new URL(phone.sharedItems[0].value).searchParams.get('text')).toContain(
+      'Saldo de la libreta: + $700.00',
+    );
+  });
+
+  test('offline, a statement with no movements asks first', async () => {
+    const { phone } = await openDetail({ isConnected: false });
+    await press('Enviar estado de cuenta');
+
+    expect(screen.getByText('Sus movimientos necesitan conexión')).toBeOnTheScreen();
+    expect(phone.sharedItems).toEqual([]);
+  });
 });
 
 describe('payment', () => {

@@ -89,6 +89,18 @@ describe('history', () => {
     expect(screen.queryByText(/^Z-0002/)).toBeNull();
   });
 
+  test("tells a cashier who can return a colleague's sale", async () => {
+    addSale();
+    await openHistory({
+      memberId: store.addMember('cashier', { permissions: ['sell', 'processReturns'] }),
+    });
+
+    await fillField(SEARCH_LABEL, 'z1');
+
+    expect(await screen.findByText('Solo ves tus propias ventas')).toBeOnTheScreen();
+    expect(screen.getByText(/la devolución la hace Lupita/)).toBeOnTheScreen();
+  });
+
   test('loads an older day online', async () => {
     addOldSale();
     await openHistory();

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ErrorState } from '@/components/molecules/ErrorState';
+import { Notice } from '@/components/molecules/Notice';
 import { SearchField } from '@/components/molecules/SearchField';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
@@ -12,7 +13,10 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useLastUncachedDate } from '@/hooks/sales/useLastUncachedDate';
 import { useDaySales, useSaleSearch } from '@/hooks/sales/useSalesHistory';
+import { usePermission } from '@/hooks/useAccess';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useMemberNames } from '@/hooks/useMemberNames';
 
 import { SaleRow } from './SaleRow';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
@@ -50,16 +54,33 @@ function DaySales({ businessDate }: { businessDate: string }) {
   );
 }
 
+/** Why a colleague's sale is not found, and who can return it. */
+function OwnSalesNotice() {
+  const { t } = useTranslation();
+  const ownerName = useMemberNames()(useStoreProfile().ownerId);
+  const mayReturn = usePermission('processReturns');
+  return (
+    <Notice
+      title={t('sales.history.ownSalesTitle')}
+      message={t(mayReturn ? 'sales.history.ownSalesReturn' : 'sales.history.ownSales', {
+        ownerName,
+      })}
+    />
+  );
+}
+
 function SearchResults({ query }: { query: string }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
   const { sales, isLoading } = useSaleSearch(query);
   const lastUncachedDate = useLastUncachedDate('sales');
+  const readsAllSales = usePermission('viewAllShifts');
   return (
     <CardList
       items={sales}
       getKey={(sale) => sale.id}
       renderRow={(sale) => <SaleRow showsDay sale={sale} />}
+      header={!readsAllSales && !isLoading && sales.length === 0 ? <OwnSalesNotice /> : undefined}
       empty={
         isLoading ? (
           <SkeletonRows />

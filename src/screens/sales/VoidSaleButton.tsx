@@ -21,7 +21,7 @@ export function VoidSaleButton({ sale }: SaleProps) {
   if (sale.invoiceId) consequences.push(t('sales.void.invoice'));
   if (refundLines.length > 0)
     consequences.push([t('sales.void.refund'), ...refundLines].join('\n'));
-  if (refunds.credit) consequences.push(t('sales.return.creditHint'));
+  if (refunds.credit ?? refunds.store_credit) consequences.push(t('sales.return.creditHint'));
 
   async function handleVoid(shiftId: string | null): Promise<void> {
     await voidSale(shiftId);
@@ -32,7 +32,7 @@ export function VoidSaleButton({ sale }: SaleProps) {
   return (
     <VoidButton
       target={sale}
-      refundsCash={Boolean(refunds.cash)}
+      cashCents={refunds.cash ?? 0}
       label={t('sales.void.action')}
       confirmationTitle={t('sales.void.title')}
       consequences={consequences}

@@ -9,6 +9,7 @@ import { Chip } from '@/components/atoms/Chip';
 import { Row } from '@/components/atoms/Stack';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Screen } from '@/components/templates/Screen';
+import { useDrawerCheck } from '@/hooks/shifts/useDrawerCheck';
 import { useShiftActions } from '@/hooks/shifts/useShiftActions';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -22,6 +23,7 @@ export function CashMovementScreen() {
   const { shiftId, direction } = useScreenParams<'CashMovement'>();
   const shift = useDocument('shifts', shiftId);
   const { addCashMovement } = useShiftActions();
+  const checkDrawer = useDrawerCheck();
   const { showToast } = useFeedback();
   const { control, formState, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(cashMovementFormSchema),
@@ -33,6 +35,7 @@ export function CashMovementScreen() {
 
   const saving = useAction(() =>
     handleSubmit(async (values) => {
+      if (direction === 'out' && !(await checkDrawer(shiftId, values.amountCents))) return;
       const isSupplierPayment =
         direction === 'out' && values.reason === t('purchasing.receipt.paymentReason');
       const kind = isSupplierPayment ? 'supplierPayment' : null;

@@ -27,7 +27,7 @@ export function DaySummaryScreen() {
   const { t } = useTranslation();
   const [businessDate, setBusinessDate] = useState(useFormat().getToday);
   const { documents: shifts, isComplete, error, retry } = useDayShifts(businessDate);
-  const { totals, count } = useShiftSummary(shifts);
+  const { totals, counts } = useShiftSummary(shifts);
   const ticket = useDayTicket(businessDate, shifts);
   const openCount = shifts.filter((shift) => !shift.close).length;
   const hasShifts = isComplete && shifts.length > 0;
@@ -50,7 +50,9 @@ export function DaySummaryScreen() {
       )}
       {hasShifts && (
         <>
-          {count && <DifferenceBanner count={count} />}
+          {counts.map((count) => (
+            <DifferenceBanner key={count.differenceCents} count={count} />
+          ))}
           {openCount > 0 && <Notice message={t('shifts.day.openCount', { count: openCount })} />}
           <ShiftSales shifts={shifts} />
           <Section title={t('shifts.day.shifts')}>

@@ -1,75 +1,28 @@
-import {
-  formatMoney,
-  formatSignedMoney,
-  sumCents,
-  type ShiftActivity,
-  type StoreDocument,
-} from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
+import { formatMoney, sumCents, type ShiftActivity, type StoreDocument } from '@marchante/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { IconTile } from '@/components/atoms/IconTile';
-import { ListRow } from '@/components/molecules/ListRow';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { useShiftActivity } from '@/hooks/shifts/useShiftActivity';
-import { useDocument } from '@/hooks/useDocuments';
-import { useFormat } from '@/hooks/useFormat';
-import type { IconName } from '@/theme/icons';
 
+import { ShiftActivityRow } from './ShiftActivityRow';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
 
 const COLLAPSED_ROW_COUNT = 8;
 
-const ACTIVITY_ICONS: Record<ShiftActivity['type'], IconName> = {
-  sale: 'cart-outline',
-  void: 'cancel',
-  return: 'arrow-u-left-top',
-  customerPayment: 'hand-coin-outline',
-  customerPaymentVoid: 'cancel',
-  cashIn: 'cash-plus',
-  cashOut: 'cash-minus',
-};
-
-function ActivityRow({ entry }: { entry: ShiftActivity }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatTime } = useFormat();
-  const { type, amountCents, createdAtMs, saleId, customerId } = entry;
-  const customer = useDocument('customers', customerId);
-  const description = customer?.name ?? entry.description;
-  const typeLabel = t(`shifts.activity.${type}`);
-
-  function getPressHandler() {
-    if (saleId) return () => navigation.navigate('SaleDetail', { saleId });
-    return customerId ? () => navigation.navigate('CustomerDetail', { customerId }) : undefined;
-  }
-
-  return (
-    <ListRow
-      title={description ?? typeLabel}
-      subtitle={[description && typeLabel, formatTime(createdAtMs)].filter(Boolean).join(' · ')}
-      value={formatSignedMoney(amountCents)}
-      leading={
-        <IconTile icon={ACTIVITY_ICONS[type]} tone={amountCents < 0 ? 'warning' : 'success'} />
-      }
-      onPress={getPressHandler()}
-    />
-  );
-}
-
 interface ActivitySectionProps {
   title: string;
   activity: ShiftActivity[];
+  shiftMemberId: string;
   /** Shown above the rows. */
   children?: ReactNode;
 }
 
-function ActivitySection({ title, activity, children }: ActivitySectionProps) {
+function ActivitySection({ title, activity, shiftMemberId, children }: ActivitySectionProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   if (activity.length === 0) return null;
@@ -80,7 +33,11 @@ function ActivitySection({ title, activity, children }: ActivitySectionProps) {
       {children}
       <RowGroup>
         {visibleActivity.map((entry) => (
-          <ActivityRow key={`${entry.type}_${entry.id}`} entry={entry} />
+          <ShiftActivityRow
+            key={`${entry.type}_${entry.id}`}
+            entry={entry}
+            shiftMemberId={shiftMemberId}
+          />
         ))}
       </RowGroup>
       {visibleActivity.length < activity.length && (
@@ -104,7 +61,11 @@ export function ShiftActivityList({ shift }: { shift: StoreDocument<'shifts'> })
   return (
     <>
       <MissingDocumentsNotice progress={progress} title={t('shifts.activity.loadFailed')} />
-      <ActivitySection title={t('shifts.activity.lateTitle')} activity={lateActivity}>
+      <ActivitySection
+        title={t('shifts.activity.lateTitle')}
+        activity={lateActivity}
+        shiftMemberId={shift.memberId}
+      >
         <Notice
           tone="warning"
           icon="clock-alert-outline"
@@ -114,6 +75,7 @@ export function ShiftActivityList({ shift }: { shift: StoreDocument<'shifts'> })
       <ActivitySection
         title={t('shifts.activity.title')}
         activity={activity.filter((entry) => !entry.isLate)}
+        shiftMemberId={shift.memberId}
       />
     </>
   );

@@ -7,7 +7,11 @@ import { Text } from '@/components/atoms/Text';
 import { Notice } from '@/components/molecules/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
-import { buildShiftCashRows, buildShiftFactRows } from '@/hooks/shifts/shiftRows';
+import {
+  buildCloseChangeRows,
+  buildShiftCashRows,
+  buildShiftFactRows,
+} from '@/hooks/shifts/shiftRows';
 import { useShiftClose } from '@/hooks/shifts/useShiftClose';
 import { useShiftTicket } from '@/hooks/shifts/useShiftTickets';
 import { useFormat } from '@/hooks/useFormat';
@@ -31,7 +35,8 @@ function ShiftDetail({ shift }: ShiftProps) {
   const ticket = useShiftTicket(shift);
   const { canClose, isForced } = useShiftClose(shift);
   const { close, lateClose, createdAtMs } = shift;
-  const displayedCashCents = (lateClose ?? close)?.displayedCashCents ?? null;
+  const formatters = { getMemberName, formatTimestamp: formatDayAndTime };
+  const changeRows = buildCloseChangeRows(t, shift, formatters);
   const name = getMemberName(shift.memberId);
   const closeAction = {
     label: t('shifts.startClose'),
@@ -62,12 +67,8 @@ function ShiftDetail({ shift }: ShiftProps) {
           message={t(canClose && isForced ? 'shifts.forced.hint' : 'shifts.notClosed')}
         />
       )}
-      {displayedCashCents !== null && displayedCashCents !== close?.expectedCashCents && (
-        <Notice
-          tone="warning"
-          title={t('shifts.difference.displayedTitle', { amount: formatMoney(displayedCashCents) })}
-          message={t('shifts.difference.displayedMessage')}
-        />
+      {changeRows.length > 0 && (
+        <CashCard title={t('shifts.closeChange.title')} rows={changeRows} />
       )}
       {lateClose && (
         <Notice
@@ -83,11 +84,9 @@ function ShiftDetail({ shift }: ShiftProps) {
       <CashCard title={t('shifts.cash.title')} rows={buildShiftCashRows(t, shift)} />
       <ShiftActivityList shift={shift} />
       <Card>
-        {buildShiftFactRows(t, shift, { getMemberName, formatTimestamp: formatDayAndTime }).map(
-          (row) => (
-            <ValueRow key={row.label} {...row} />
-          ),
-        )}
+        {buildShiftFactRows(t, shift, formatters).map((row) => (
+          <ValueRow key={row.label} {...row} />
+        ))}
       </Card>
     </Screen>
   );

@@ -1,17 +1,17 @@
 import type { VoidTarget } from '@marchante/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { useVoidShiftId } from '@/hooks/shifts/useVoidShiftId';
 import { useAction } from '@/hooks/useAction';
+import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
-import { OpenShiftSheet } from '../shared/OpenShiftSheet';
+import { usePayingShift } from './usePayingShift';
 
 interface VoidButtonProps {
   target: VoidTarget;
-  refundsCash: boolean;
+  /** The cash that the void hands back. */
+  cashCents: number;
   label: string;
   confirmationTitle: string;
   /** The confirmation's paragraphs. The source of a cash refund follows them. */
@@ -20,10 +20,10 @@ interface VoidButtonProps {
   onVoid(shiftId: string | null): Promise<void>;
 }
 
-/** Confirms the void of a sale or a customer payment, and opens a shift first when a cash refund has none. */
+/** Confirms the void of a sale or a customer payment. The target's shift pays it while that is open. */
 export function VoidButton({
   target,
-  refundsCash,
+  cashCents,
   label,
   confirmationTitle,
   consequences,
@@ -31,32 +31,22 @@ export function VoidButton({
 }: VoidButtonProps) {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
-  const getPayingShiftId = useVoidShiftId(target);
-  const [isOpeningShift, setIsOpeningShift] = useState(false);
-
-  const voiding = useAction(async (shiftId: string | null) => {
-    setIsOpeningShift(false);
-    await onVoid(shiftId);
-  });
-
-  function describeCashSource(shiftId: string | null): string {
-    if (!shiftId) return t('sales.void.needsShift');
-    return t(shiftId === target.shiftId ? 'sales.void.fromSaleShift' : 'sales.void.fromOwnShift');
-  }
+  const { choosePayingShift, payingShiftSheet } = usePayingShift();
+  const targetShift = useDocument('shifts', target.shiftId);
+  const openShiftId = targetShift?.close ? undefined : targetShift?.id;
+  const voiding = useAction(onVoid);
 
   async function confirmVoid(): Promise<void> {
-    const shiftId = getPayingShiftId();
-    const paragraphs = refundsCash ? [...consequences, describeCashSource(shiftId)] : consequences;
+    const cashSource = t(openShiftId ? 'sales.void.fromSaleShift' : 'sales.void.fromOpenShift');
     const isConfirmed = await askConfirmation({
       title: confirmationTitle,
-      message: paragraphs.join('\n\n'),
+      message: (cashCents > 0 ? [...consequences, cashSource] : consequences).join('\n\n'),
       confirmLabel: t('sales.void.confirm'),
       cancelLabel: t('sales.void.keep'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-    if (refundsCash && !shiftId) setIsOpeningShift(true);
-    else await voiding.run(shiftId);
+    const payer = isConfirmed && (await choosePayingShift(cashCents, openShiftId));
+    if (payer) await voiding.run(payer.shiftId);
   }
 
   return (
@@ -68,9 +58,7 @@ export function VoidButton({
         isLoading={voiding.isRunning}
         onPress={confirmVoid}
       />
-      {isOpeningShift && (
-        <OpenShiftSheet onOpened={voiding.run} onClose={() => setIsOpeningShift(false)} />
-      )}
+      {payingShiftSheet}
     </>
   );
 }

@@ -3,6 +3,8 @@ import { toCents } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
 import type { CreditMovement } from '../shapes/customers';
+import { getOriginalId } from '../shapes/item';
+import { describeCreditMovement } from '../shifts/shiftActivity';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
 import {
   getRetainedVoidCash,
@@ -45,16 +47,22 @@ export const customerPaymentVoidCreate = defineItemType({
     if (!payment?.method) return [];
     const { shiftId } = item.payload;
     const { customerId, method, deltaCents } = payment;
+    const movement = {
+      type: 'void' as const,
+      customerId,
+      method,
+      deltaCents: toCents(-deltaCents),
+    };
     // Not `refunds`, which would lower the shift's net sales and profit.
-    const shiftDelta = { customerPayments: { [method]: deltaCents } };
+    const shiftDelta = {
+      customerPayments: { [method]: deltaCents },
+      activity: describeCreditMovement({ ...movement, id: getOriginalId(item) }),
+    };
     return [
       updateDocument('creditMovements', payment.id, () => ({ isVoided: true as const })),
       ...getCreditChanges(item, {
-        type: 'void',
+        ...movement,
         paymentId: payment.id,
-        customerId,
-        deltaCents: toCents(-deltaCents),
-        method,
         ...(shiftId && { shiftId, isLate: isLateForShift(item, shiftId, documents) }),
       }),
       ...(shiftId ? getShiftChanges(item, shiftId, shiftDelta, documents) : []),

@@ -13,6 +13,7 @@ import {
   priceListDelete,
   priceListUpdate,
 } from './priceListItems';
+import { storeCreditPayoutCreate } from './storeCreditPayout';
 
 export * from './creditChanges';
 export * from './customerForm';
@@ -23,6 +24,7 @@ export * from './customerSearch';
 export * from './ledger';
 export * from './listPricing';
 export * from './priceListItems';
+export * from './storeCreditPayout';
 export * from './unitPrice';
 
 export const customerItemTypes = {
@@ -33,6 +35,7 @@ export const customerItemTypes = {
   'openingBalance.update': openingBalanceUpdate,
   'customerPayment.create': customerPaymentCreate,
   'customerPaymentVoid.create': customerPaymentVoidCreate,
+  'storeCreditPayout.create': storeCreditPayoutCreate,
   'priceList.create': priceListCreate,
   'priceList.update': priceListUpdate,
   'priceList.delete': priceListDelete,

@@ -36,11 +36,12 @@ const GUARDED_TYPES = expandGroups([
       'forcedClose.create',
       'saleReturn.create',
       'exchange.create',
+      'storeCreditPayout.create',
       'invoice.delete',
       'rejectedItem.delete',
     ],
   ],
-  [SELLERS, 'free', ['charge.update']],
+  [SELLERS, 'free', ['charge.update', 'cashMovementVoid.create']],
   [STOCK_KEEPERS, 'basic', ['stockAdjustment.create', 'count.create', 'zoneAssignment.update']],
   [STOCK_KEEPERS, 'basic', ['floorPlan.create', 'floorPlan.update', 'floorPlan.delete']],
   [

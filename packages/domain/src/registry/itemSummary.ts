@@ -86,6 +86,11 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
       shiftId: payload.shiftId ?? undefined,
     };
   },
+  'storeCreditPayout.create': ({ entityId, payload }, documents) => ({
+    name: documents.getDocument('customers', entityId)?.name,
+    amountCents: payload.amountCents,
+    shiftId: payload.shiftId ?? undefined,
+  }),
   'creditLimit.update': ({ entityId, payload }, documents) => ({
     name: documents.getDocument('customers', entityId)?.name,
     amountCents: payload.creditLimitCents,
@@ -105,6 +110,14 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
     amountCents,
     shiftId,
   }),
+  'cashMovementVoid.create': ({ entityId }, documents) => {
+    const movement = documents.getDocument('cashMovements', entityId);
+    return {
+      name: movement?.reason,
+      amountCents: movement?.amountCents,
+      shiftId: movement?.shiftId,
+    };
+  },
   'product.create': ({ entityId, payload }, documents) =>
     summarizeProductChange({ ...payload, op: 'create', productId: entityId }, documents),
   'product.update': ({ entityId, payload }, documents) =>

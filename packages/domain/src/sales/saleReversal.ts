@@ -7,6 +7,7 @@ import { getStockChanges } from '../inventory/stockChanges';
 import { negateCentsByMethod } from '../payment/paymentTotals';
 import type { ItemHeader } from '../shapes/item';
 import type { ReturnLine, SaleReturn } from '../shapes/sales';
+import { describeReturn } from '../shifts/shiftActivity';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
 
 interface Reversal extends Pick<
@@ -67,6 +68,7 @@ export function getReversalChanges(
   const stockLines = lines.flatMap(({ productId, restoresStock, baseQuantityMilli }) =>
     productId && restoresStock ? [{ productId, deltaMilli: baseQuantityMilli }] : [],
   );
+  const activity = describeReturn({ id: item.entityId, type, refunds, receiptNumber, saleId });
   const removesSaleFromShift = type === 'void' && shiftId === sale.shiftId;
   const shiftDelta = removesSaleFromShift ? { saleCount, sales: revenue } : { refunds };
 
@@ -86,7 +88,12 @@ export function getReversalChanges(
     }),
     ...getStockChanges(item, { reason: type, lines: stockLines, note: receiptNumber }),
     ...(shiftId
-      ? getShiftChanges(item, shiftId, { ...shiftDelta, costCents, unmatchedCashCents }, documents)
+      ? getShiftChanges(
+          item,
+          shiftId,
+          { ...shiftDelta, costCents, unmatchedCashCents, activity },
+          documents,
+        )
       : []),
     ...(customerId && accountCents < 0
       ? getCreditChanges(item, {

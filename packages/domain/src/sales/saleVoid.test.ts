@@ -86,12 +86,10 @@ describe('void', () => {
     expect(addVoid(store, sale.id)).toMatchObject({ shiftId: null, refunds: { card: 30_000 } });
   });
 
-  test("is rejected when it names another member's shift", () => {
+  test("can be paid by another member's shift", () => {
     const cashierShiftId = store.openShift(0, { authorId: store.addMember('cashier') });
 
-    expect(store.tryItem('saleVoid.create', addSale().id, { shiftId: cashierShiftId })).toBe(
-      'shift_of_other_member',
-    );
+    expect(store.tryItem('saleVoid.create', addSale().id, { shiftId: cashierShiftId })).toBeNull();
   });
 
   test('that arrives after its shift closed is late and leaves the close as it is', () => {

@@ -29,16 +29,16 @@ export interface Balance {
 export interface CreditMovement {
   customerId: string;
   memberId: string;
-  /** A `void` reverses a sale (`saleId`) or a payment (`paymentId`). */
-  type: 'opening' | 'openingCorrection' | 'charge' | 'payment' | 'void' | 'return';
+  /** A `void` reverses a sale (`saleId`) or a payment (`paymentId`). A `payout` hands over store credit. */
+  type: 'opening' | 'openingCorrection' | 'charge' | 'payment' | 'void' | 'return' | 'payout';
   /** Positive when the customer owes more. */
   deltaCents: Cents;
   saleId?: string;
   receiptNumber?: string;
   paymentId?: string;
-  /** Set on a payment and on its void. */
+  /** Set on a payment, on its void and on a payout. */
   method?: PaymentMethod;
-  /** Set on a payment, and on its void when a shift paid it, like `isLate`. */
+  /** Set on a payment, and on its void or a payout when a shift paid it, like `isLate`. */
   shiftId?: string;
   isLate?: boolean;
   /** Set on a payment once it is voided. */

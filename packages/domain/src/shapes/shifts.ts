@@ -9,6 +9,8 @@ export interface ShiftTotals {
   sales: CentsByMethod;
   customerPayments: CentsByMethod;
   refunds: CentsByMethod;
+  /** Store credit paid out to customers. Absent until there is some. */
+  payouts?: CentsByMethod;
   cashInCents: Cents;
   cashOutCents: Cents;
   /**
@@ -18,6 +20,34 @@ export interface ShiftTotals {
   unmatchedCash?: Record<string, Cents>;
 }
 
+/** One money movement of a shift. Amounts are negative when the money left the shop. */
+export interface ShiftActivity {
+  /** With `type`, it is unique. */
+  id: string;
+  type:
+    | 'sale'
+    | 'void'
+    | 'return'
+    | 'customerPayment'
+    | 'customerPaymentVoid'
+    | 'payout'
+    | 'cashIn'
+    | 'cashOut'
+    | 'cashMovementVoid'
+    | 'rejectedItem';
+  memberId: string;
+  createdAtMs: number;
+  amountCents: number;
+  /** Its effect on the drawer. */
+  cashCents: number;
+  isLate: boolean;
+  /** A receipt number or a cash movement's reason. */
+  description?: string;
+  saleId?: string;
+  /** Set on a customer payment, on its void and on a payout. */
+  customerId?: string;
+}
+
 export interface ShiftClose {
   closedAtMs: number;
   countedCashCents: Cents;
@@ -25,6 +55,8 @@ export interface ShiftClose {
   differenceCents: Cents;
   /** The expected cash that the closing phone showed. Null in a close from format 1. */
   displayedCashCents: Cents | null;
+  /** The keys of the shift's `externalActivity` that `displayedCashCents` included. */
+  displayedActivityIds?: string[];
   /** The owner, when they closed the shift in place of its own member and phone. */
   forcedByMemberId?: string;
 }
@@ -37,9 +69,17 @@ export interface Shift {
   /** The shift's money arrived without its opening, so `openingCashCents` is 0 until that is applied. */
   isOpeningMissing?: true;
   totals: ShiftTotals;
+  /**
+   * By `getOriginalId`: what another member or phone did to this drawer. It is stored here because a cashier
+   * cannot read another member's documents.
+   */
+  externalActivity?: Record<string, ShiftActivity>;
   close: ShiftClose | null;
   /** The count from the shift's own phone, when it arrived after a forced close. */
-  lateClose?: Pick<ShiftClose, 'closedAtMs' | 'countedCashCents' | 'displayedCashCents'>;
+  lateClose?: Pick<
+    ShiftClose,
+    'closedAtMs' | 'countedCashCents' | 'displayedCashCents' | 'displayedActivityIds'
+  >;
 }
 
 /** Keyed by shift id: the cost of the goods sold, net of voids and returns. */
@@ -60,6 +100,8 @@ export interface CashMovement {
   kind: CashMovementKind | null;
   /** Arrived after the shift closed, so the shift's totals exclude it. */
   isLate: boolean;
+  /** Set once the movement is voided. With `isLate`, its shift had closed, and its totals still include it. */
+  voided?: { memberId: string; voidedAtMs: number; isLate: boolean };
 }
 
 export interface ShiftDocuments {

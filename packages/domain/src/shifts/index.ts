@@ -1,3 +1,4 @@
+import { cashMovementVoidCreate } from './cashMovementVoid';
 import { forcedCloseCreate, shiftCloseCreate } from './shiftClose';
 import { cashMovementCreate, shiftCreate } from './shiftItems';
 
@@ -14,4 +15,5 @@ export const shiftItemTypes = {
   'shiftClose.create': shiftCloseCreate,
   'forcedClose.create': forcedCloseCreate,
   'cashMovement.create': cashMovementCreate,
+  'cashMovementVoid.create': cashMovementVoidCreate,
 };

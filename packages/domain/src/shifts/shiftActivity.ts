@@ -1,23 +1,8 @@
 import { sortNewestFirst } from '../core/sortNewestFirst';
+import { sumCents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 import { sumAllMethods, sumPaymentsByMethod } from '../payment/paymentTotals';
-
-/** One money movement of a shift. Amounts are negative when the money left the shop. */
-export interface ShiftActivity {
-  id: string;
-  type:
-    'sale' | 'void' | 'return' | 'customerPayment' | 'customerPaymentVoid' | 'cashIn' | 'cashOut';
-  createdAtMs: number;
-  amountCents: number;
-  /** The part of `amountCents` in cash. */
-  cashCents: number;
-  isLate: boolean;
-  /** A receipt number or a cash movement's reason. */
-  description?: string;
-  saleId?: string;
-  /** Set on a customer payment and on its void. */
-  customerId?: string;
-}
+import type { Shift, ShiftActivity } from '../shapes/shifts';
 
 export interface ShiftActivitySources {
   sales: readonly StoreDocument<'sales'>[];
@@ -26,9 +11,14 @@ export interface ShiftActivitySources {
   creditMovements: readonly StoreDocument<'creditMovements'>[];
 }
 
-type ActivityDetails = Omit<ShiftActivity, 'id' | 'createdAtMs' | 'isLate'>;
+type ActivityDetails = Omit<ShiftActivity, 'memberId' | 'createdAtMs' | 'isLate'>;
+type MovementFields = Pick<
+  StoreDocument<'cashMovements'>,
+  'id' | 'direction' | 'amountCents' | 'reason'
+>;
 
 const describeSale = (sale: StoreDocument<'sales'>): ActivityDetails => ({
+  id: sale.id,
   type: 'sale',
   amountCents: sale.totalCents,
   cashCents: sumPaymentsByMethod(sale.payments).cash ?? 0,
@@ -36,7 +26,13 @@ const describeSale = (sale: StoreDocument<'sales'>): ActivityDetails => ({
   saleId: sale.id,
 });
 
-const describeReturn = (saleReturn: StoreDocument<'saleReturns'>): ActivityDetails => ({
+export const describeReturn = (
+  saleReturn: Pick<
+    StoreDocument<'saleReturns'>,
+    'id' | 'type' | 'refunds' | 'receiptNumber' | 'saleId'
+  >,
+): ActivityDetails => ({
+  id: saleReturn.id,
   type: saleReturn.type,
   amountCents: 0 - sumAllMethods(saleReturn.refunds),
   cashCents: 0 - (saleReturn.refunds.cash ?? 0),
@@ -44,10 +40,11 @@ const describeReturn = (saleReturn: StoreDocument<'saleReturns'>): ActivityDetai
   saleId: saleReturn.saleId,
 });
 
-function describeCashMovement(movement: StoreDocument<'cashMovements'>): ActivityDetails {
+export function describeCashMovement(movement: MovementFields): ActivityDetails {
   const isIncoming = movement.direction === 'in';
   const amountCents = isIncoming ? movement.amountCents : -movement.amountCents;
   return {
+    id: movement.id,
     type: isIncoming ? 'cashIn' : 'cashOut',
     amountCents,
     cashCents: amountCents,
@@ -55,34 +52,97 @@ function describeCashMovement(movement: StoreDocument<'cashMovements'>): Activit
   };
 }
 
-const describeCustomerPayment = (movement: StoreDocument<'creditMovements'>): ActivityDetails => ({
-  type: movement.paymentId ? 'customerPaymentVoid' : 'customerPayment',
-  amountCents: -movement.deltaCents,
-  cashCents: movement.method === 'cash' ? -movement.deltaCents : 0,
-  customerId: movement.customerId,
-});
+export function describeCashMovementVoid(movement: MovementFields): ActivityDetails {
+  const details = describeCashMovement(movement);
+  const amountCents = -details.amountCents;
+  return { ...details, type: 'cashMovementVoid', amountCents, cashCents: amountCents };
+}
 
-/** Lists a shift's movements, newest first. Of its sales, only the late ones are included. */
-export function listShiftActivity(shiftId: string, sources: ShiftActivitySources): ShiftActivity[] {
+export function describeCreditMovement(
+  movement: Pick<
+    StoreDocument<'creditMovements'>,
+    'id' | 'type' | 'deltaCents' | 'method' | 'customerId'
+  >,
+): ActivityDetails {
+  const paymentType = movement.type === 'void' ? 'customerPaymentVoid' : 'customerPayment';
+  return {
+    id: movement.id,
+    type: movement.type === 'payout' ? 'payout' : paymentType,
+    amountCents: -movement.deltaCents,
+    cashCents: movement.method === 'cash' ? -movement.deltaCents : 0,
+    customerId: movement.customerId,
+  };
+}
+
+function listCashMovementVoids(movements: ShiftActivitySources['cashMovements']): ShiftActivity[] {
+  return movements.flatMap((movement) => {
+    if (!movement.voided) return [];
+    const { memberId, voidedAtMs, isLate } = movement.voided;
+    return { ...describeCashMovementVoid(movement), memberId, createdAtMs: voidedAtMs, isLate };
+  });
+}
+
+/**
+ * Lists a shift's movements, newest first. Of its sales, only the late ones are included. `externalActivity`
+ * is the shift's, and supplies the rows whose documents the reader lacks.
+ */
+export function listShiftActivity(
+  shiftId: string,
+  sources: ShiftActivitySources,
+  externalActivity: Shift['externalActivity'] = {},
+): ShiftActivity[] {
+  const isInShift = (document: { shiftId?: string | null }) => document.shiftId === shiftId;
+
   function selectActivity<Document extends StoreDocument<keyof ShiftActivitySources>>(
     documents: readonly Document[],
     describeDocument: (document: Document) => ActivityDetails,
   ): ShiftActivity[] {
-    return documents
-      .filter((document) => document.shiftId === shiftId)
-      .map((document) => ({
-        ...describeDocument(document),
-        id: document.id,
-        createdAtMs: document.createdAtMs,
-        isLate: Boolean(document.isLate),
-      }));
+    return documents.filter(isInShift).map((document) => ({
+      ...describeDocument(document),
+      memberId: document.memberId,
+      createdAtMs: document.createdAtMs,
+      isLate: Boolean(document.isLate),
+    }));
   }
 
   const lateSales = sources.sales.filter((sale) => sale.isLate);
-  return sortNewestFirst([
+  const rows = [
     ...selectActivity(lateSales, describeSale),
     ...selectActivity(sources.saleReturns, describeReturn),
     ...selectActivity(sources.cashMovements, describeCashMovement),
-    ...selectActivity(sources.creditMovements, describeCustomerPayment),
-  ]);
+    ...listCashMovementVoids(sources.cashMovements.filter(isInShift)),
+    ...selectActivity(sources.creditMovements, describeCreditMovement),
+    ...Object.values(externalActivity),
+  ];
+  return sortNewestFirst([...new Map(rows.map((row) => [`${row.type}_${row.id}`, row])).values()]);
+}
+
+export interface CloseChange {
+  displayedCashCents: number;
+  /** What the closing phone had not heard of, oldest first. */
+  activity: ShiftActivity[];
+  /** The rest of the change: the phone's own items that the server lacks, or that came from the shift's phone. */
+  otherCashCents: number;
+}
+
+/** How the expected cash that a closing phone showed became the close's. Undefined when they are equal. */
+export function explainCloseChange({
+  close,
+  lateClose,
+  externalActivity = {},
+}: Shift): CloseChange | undefined {
+  if (!close) return undefined;
+  const { displayedCashCents, displayedActivityIds = [] } = lateClose ?? close;
+  if (displayedCashCents === null || displayedCashCents === close.expectedCashCents)
+    return undefined;
+
+  const activity = Object.entries(externalActivity)
+    .filter(([id, row]) => !displayedActivityIds.includes(id) && !row.isLate && row.cashCents !== 0)
+    .map(([, row]) => row);
+  const explainedCents = sumCents(activity.map((row) => row.cashCents));
+  return {
+    displayedCashCents,
+    activity: sortNewestFirst(activity).reverse(),
+    otherCashCents: close.expectedCashCents - displayedCashCents - explainedCents,
+  };
 }

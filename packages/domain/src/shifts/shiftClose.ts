@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { calculateExpectedCash, getShiftRejection, getShiftReviewReasons } from './shiftTotals';
+import { idSchema } from '../core/fieldSchemas';
 import { amountSchema, toCents, type Cents } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
@@ -12,6 +13,8 @@ const closeInputSchema = z.object({
   countedCashCents: amountSchema,
   /** The expected cash that the phone showed. Null in an item from format 1. */
   displayedCashCents: z.int().transform(toCents).nullable().default(null),
+  /** The keys of the shift's `externalActivity` that the phone held. */
+  displayedActivityIds: z.array(idSchema).optional(),
 });
 type CloseItem = Item<z.infer<typeof closeInputSchema>>;
 

@@ -179,7 +179,7 @@ test('a summary adds up the sales of all shifts and the counts of the closed one
   ).toMatchObject({
     totals: { saleCount: 2, sales: { cash: 20_000, card: 10_000 } },
     profitCents: 29_800,
-    count: { expectedCashCents: 70_000, countedCashCents: 69_000, differenceCents: -1000 },
+    counts: [{ expectedCashCents: 70_000, countedCashCents: 69_000, differenceCents: -1000 }],
   });
 });
 

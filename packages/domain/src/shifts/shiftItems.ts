@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { getRetainedCash } from './retainedCash';
+import { describeCashMovement } from './shiftActivity';
 import { compareCashCount } from './shiftClose';
 import {
   buildShift,
@@ -18,8 +19,16 @@ import type { Item } from '../shapes/item';
 import { cashMovementKindSchema, type Shift } from '../shapes/shifts';
 
 /** Puts `opening` under the money and the count that arrived before it. */
-function addMissingOpening({ totals, close, lateClose }: Shift, opening: Shift): Shift {
-  const shift = { ...opening, totals, ...(lateClose && { lateClose }) };
+function addMissingOpening(
+  { totals, externalActivity, close, lateClose }: Shift,
+  opening: Shift,
+): Shift {
+  const shift = {
+    ...opening,
+    totals,
+    ...(externalActivity && { externalActivity }),
+    ...(lateClose && { lateClose }),
+  };
   return {
     ...shift,
     close: close && { ...close, ...compareCashCount(shift, close.countedCashCents) },
@@ -32,9 +41,12 @@ export const shiftCreate = defineItemType({
   recordsMoney: () => true,
   getRejection(item, documents) {
     const shift = documents.getDocument('shifts', item.entityId);
-    return shift && !shift.isOpeningMissing
-      ? 'duplicate_id'
-      : getShiftRejection(item, item.entityId, documents);
+    if (shift && !shift.isOpeningMissing) return 'duplicate_id';
+    // On a shared phone, the owner's refund from this shift can upload before its member's opening.
+    const isStartedByOwner =
+      shift?.phoneId === item.phoneId &&
+      documents.getDocument('members', shift.memberId)?.role === 'owner';
+    return isStartedByOwner ? undefined : getShiftRejection(item, item.entityId, documents);
   },
   getChanges: (item) => [
     upsertDocument('shifts', item.entityId, (shift) => {
@@ -76,7 +88,10 @@ export function getCashMovementChanges(
     ...getShiftChanges(
       item,
       shiftId,
-      direction === 'in' ? { cashInCents: amountCents } : { cashOutCents: amountCents },
+      {
+        ...(direction === 'in' ? { cashInCents: amountCents } : { cashOutCents: amountCents }),
+        activity: describeCashMovement({ ...item.payload, id: item.entityId }),
+      },
       documents,
     ),
   ];

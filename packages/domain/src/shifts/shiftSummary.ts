@@ -14,8 +14,8 @@ export interface ShiftSummary {
   /** Sales less refunds. */
   netSalesCents: Cents;
   profitCents: Cents;
-  /** The sum of the closed shifts' counts. Null when none has closed. */
-  count: CashCount | null;
+  /** From `sumCountsBySign`. Empty when no shift has closed. */
+  counts: CashCount[];
 }
 
 export const calculateNetSales = (totals: ShiftTotals): Cents =>
@@ -28,6 +28,15 @@ function sumCounts(counts: readonly CashCount[]): CashCount {
     expectedCashCents: sumField('expectedCashCents'),
     differenceCents: sumField('differenceCents'),
   };
+}
+
+/** One sum, or two when some closes are short and others over, so that neither hides the other. */
+function sumCountsBySign(counts: readonly CashCount[]): CashCount[] {
+  const shortCounts = counts.filter((count) => count.differenceCents < 0);
+  const overCounts = counts.filter((count) => count.differenceCents > 0);
+  if (shortCounts.length > 0 && overCounts.length > 0)
+    return [shortCounts, overCounts].map(sumCounts);
+  return counts.length > 0 ? [sumCounts(counts)] : [];
 }
 
 /** Adds up one shift or several. `shiftCosts` can include those of other shifts. */
@@ -46,6 +55,6 @@ export function summarizeShifts(
     totals,
     netSalesCents,
     profitCents: toCents(netSalesCents - costCents),
-    count: counts.length > 0 ? sumCounts(counts) : null,
+    counts: sumCountsBySign(counts),
   };
 }

@@ -1,11 +1,16 @@
 import { sumCents, ZERO_CENTS, type Cents } from '../core/units';
 import { couldAuthorHold } from '../definitions/authorRole';
-import { includesItem, upsertDocument, type DocumentChange } from '../documents/changes';
+import {
+  includesItem,
+  updateDocument,
+  upsertDocument,
+  type DocumentChange,
+} from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { addCentsByMethod } from '../payment/paymentTotals';
 import type { ReviewReason } from '../shapes/account';
 import { getOriginalId, type ItemHeader } from '../shapes/item';
-import type { Shift, ShiftTotals } from '../shapes/shifts';
+import type { Shift, ShiftActivity, ShiftTotals } from '../shapes/shifts';
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   saleCount: 0,
@@ -27,6 +32,9 @@ export function addShiftTotals(totals: ShiftTotals, delta: Partial<ShiftTotals>)
     sales: addCentsByMethod(totals.sales, delta.sales ?? {}),
     customerPayments: addCentsByMethod(totals.customerPayments, delta.customerPayments ?? {}),
     refunds: addCentsByMethod(totals.refunds, delta.refunds ?? {}),
+    ...((totals.payouts ?? delta.payouts) && {
+      payouts: addCentsByMethod(totals.payouts ?? {}, delta.payouts ?? {}),
+    }),
     cashInCents: sumCents([totals.cashInCents, delta.cashInCents ?? 0]),
     cashOutCents: sumCents([totals.cashOutCents, delta.cashOutCents ?? 0]),
     ...(unmatchedEntries.length > 0 && { unmatchedCash: Object.fromEntries(unmatchedEntries) }),
@@ -45,6 +53,7 @@ export function getExpectedCashParts({
     cashIn: totals.cashInCents,
     cashOut: 0 - totals.cashOutCents,
     refunds: 0 - (totals.refunds.cash ?? 0),
+    payouts: 0 - (totals.payouts?.cash ?? 0),
     unmatched: sumCents(Object.values(totals.unmatchedCash ?? {})),
   };
 }
@@ -80,10 +89,37 @@ interface ShiftDelta extends Partial<Omit<ShiftTotals, 'unmatchedCash'>> {
   costCents?: Cents;
   /** Replaces the item's entry in `unmatchedCash`. The default removes it. */
   unmatchedCashCents?: Cents;
+  /** Describes an item that another member or phone can add to the shift. */
+  activity?: Omit<ShiftActivity, 'memberId' | 'createdAtMs' | 'cashCents' | 'isLate'>;
 }
 
-/** Adds `delta` to an open shift, or starts one whose opening has not been applied. A closed shift stays as it is. */
-export function getShiftChanges(
+/** The item's row in `externalActivity`, which replaces that of its rejected attempt. */
+function getExternalActivityChanges(
+  item: ItemHeader,
+  shiftId: string,
+  { activity, unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta,
+  documents: DocumentReader,
+): DocumentChange[] {
+  const shift = documents.getDocument('shifts', shiftId);
+  const isExternal = shift && (shift.memberId !== item.authorId || shift.phoneId !== item.phoneId);
+  if (!activity || !isExternal) return [];
+
+  const totals = addShiftTotals(EMPTY_SHIFT_TOTALS, delta);
+  const row: ShiftActivity = {
+    ...activity,
+    memberId: item.authorId,
+    createdAtMs: item.createdAtMs,
+    cashCents: calculateExpectedCash({ openingCashCents: ZERO_CENTS, totals }) + unmatchedCashCents,
+    isLate: isLateForShift(item, shiftId, documents),
+  };
+  return [
+    updateDocument('shifts', shiftId, ({ externalActivity }) => ({
+      externalActivity: { ...externalActivity, [getOriginalId(item)]: row },
+    })),
+  ];
+}
+
+function getTotalsChanges(
   item: ItemHeader,
   shiftId: string,
   { costCents, unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta,
@@ -102,6 +138,19 @@ export function getShiftChanges(
     upsertDocument('shiftCosts', shiftId, (cost) => ({
       costCents: sumCents([cost?.costCents ?? 0, costCents]),
     })),
+  ];
+}
+
+/** Adds `delta` to an open shift, or starts one whose opening has not been applied. A closed shift keeps its figures. */
+export function getShiftChanges(
+  item: ItemHeader,
+  shiftId: string,
+  delta: ShiftDelta,
+  documents: DocumentReader,
+): DocumentChange[] {
+  return [
+    ...getTotalsChanges(item, shiftId, delta, documents),
+    ...getExternalActivityChanges(item, shiftId, delta, documents),
   ];
 }
 

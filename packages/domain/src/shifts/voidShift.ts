@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { getRetainedCash } from './retainedCash';
-import { getShiftRejection, getShiftReviewReasons } from './shiftTotals';
+import { getPayingShiftRejection, getShiftReviewReasons } from './shiftTotals';
 import { idSchema } from '../core/fieldSchemas';
 import { amountSchema } from '../core/units';
 import { couldAuthorHold } from '../definitions/authorRole';
@@ -41,7 +41,7 @@ export function getVoidShiftRejection(
 ) {
   const { shiftId } = item.payload;
   if (!shiftId) return refundsCash ? 'shift_required' : undefined;
-  return shiftId === target.shiftId ? undefined : getShiftRejection(item, shiftId, documents);
+  return shiftId === target.shiftId ? undefined : getPayingShiftRejection(item, shiftId, documents);
 }
 
 /** `target` is undefined when it is missing. `cashCents` is the cash that was handed over. */
