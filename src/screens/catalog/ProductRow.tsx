@@ -1,15 +1,10 @@
-import {
-  formatMoney,
-  getCategoryAppearance,
-  getPresentations,
-  type StoreDocument,
-} from '@marchante/domain';
+import { formatMoney, getPresentations, type StoreDocument } from '@marchante/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 
+import { ProductPicture } from '../shared/ProductPicture';
 import { StockLabel } from '../shared/StockLabel';
 
 interface ProductRowProps {
@@ -24,7 +19,7 @@ export const ProductRow = memo(function ProductRow({ product, onPress }: Product
     <ListRow
       title={product.name}
       subtitle={presentations.map(({ label }) => label).join(' · ')}
-      leading={<IconTile {...getCategoryAppearance(product.category)} />}
+      leading={<ProductPicture product={product} />}
       value={
         product.isOpenPrice ? t('catalog.list.openPrice') : formatMoney(presentations[0].priceCents)
       }

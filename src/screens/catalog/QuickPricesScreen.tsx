@@ -1,6 +1,5 @@
 import {
   formatMoney,
-  getCategoryAppearance,
   getDefaultPresentation,
   type Cents,
   type StoreDocument,
@@ -9,7 +8,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
-import { IconTile } from '@/components/atoms/IconTile';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { SearchField } from '@/components/molecules/SearchField';
@@ -28,6 +26,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { ProductFilterBar } from './ProductFilterBar';
+import { ProductPicture } from '../shared/ProductPicture';
 
 type Product = StoreDocument<'products'>;
 
@@ -125,7 +124,7 @@ function PriceRow({ product, previousCents, onPress }: PriceRowProps) {
     <ListRow
       title={product.name}
       subtitle={label}
-      leading={<IconTile {...getCategoryAppearance(product.category)} />}
+      leading={<ProductPicture product={product} />}
       value={formatMoney(priceCents)}
       trailing={
         isChanged && (

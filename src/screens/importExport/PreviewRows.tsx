@@ -1,6 +1,5 @@
 import {
   formatMoney,
-  getCategoryAppearance,
   getDefaultPresentation,
   type PlannedProduct,
   type ProductEdit,
@@ -13,6 +12,8 @@ import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 import { getSkipMessage } from '@/i18n/skipReasons';
+
+import { ProductPicture } from '../shared/ProductPicture';
 
 function describeEdit(t: TFunction, { details, presentations, cost }: ProductEdit): string {
   const { name, barcodes, category, ...otherDetails } = details;
@@ -50,7 +51,7 @@ export function PlannedProductRow({ planned }: { planned: PlannedProduct }) {
       subtitle={[t('importExport.import.row', { row }), unitLabel, summary]
         .filter(Boolean)
         .join(' · ')}
-      leading={<IconTile {...getCategoryAppearance(details.category)} />}
+      leading={<ProductPicture product={details} />}
       value={details.isOpenPrice ? t('catalog.list.openPrice') : formatMoney(priceCents)}
       detail={getDetail()}
     />

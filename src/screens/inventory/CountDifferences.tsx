@@ -18,6 +18,7 @@ import { useDocumentReader } from '@/hooks/inventory/useDocumentReader';
 import { useDocument } from '@/hooks/useDocuments';
 
 import { VarianceBadge } from './VarianceBadge';
+import { ProductPicture } from '../shared/ProductPicture';
 
 const COST_COLLECTIONS = ['products', 'costVersions'] as const;
 
@@ -74,6 +75,7 @@ function DifferenceRow({ productId, deltaMilli, countedMilli = deltaMilli }: Sto
   const unit = product?.baseUnit ?? 'piece';
   return (
     <ListRow
+      leading={<ProductPicture product={product} />}
       title={product?.name ?? t('inventory.missingDocument')}
       subtitle={t('inventory.review.systemAndCounted', {
         system: formatQuantity(countedMilli - deltaMilli, unit),

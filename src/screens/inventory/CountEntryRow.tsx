@@ -15,6 +15,7 @@ import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
 import { useDocument } from '@/hooks/useDocuments';
 
 import { VarianceBadge } from './VarianceBadge';
+import { ProductPicture } from '../shared/ProductPicture';
 
 interface CountEntryRowProps {
   product: StoreDocument<'products'>;
@@ -51,6 +52,7 @@ export function CountEntryRow({ product, zoneKey, counted, entry }: CountEntryRo
 
   return (
     <ListRow
+      leading={<ProductPicture product={product} size={32} />}
       title={product.name}
       subtitle={[
         t('inventory.count.system', { quantity: format(systemMilli) }),

@@ -1,16 +1,10 @@
-import {
-  getCategoryAppearance,
-  getZoneNames,
-  listZones,
-  type StoreDocument,
-} from '@marchante/domain';
+import { getZoneNames, listZones, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
-import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { NoResults } from '@/components/molecules/NoResults';
 import { Notice } from '@/components/molecules/Notice';
@@ -25,6 +19,7 @@ import type { ZoneAppearance } from './FloorGrid';
 import { FloorMap } from './FloorMap';
 import { ProductScanSearchField } from './ProductScanSearchField';
 import { TemplatePicker } from './TemplatePicker';
+import { ProductPicture } from '../shared/ProductPicture';
 
 type Product = StoreDocument<'products'>;
 
@@ -72,7 +67,7 @@ function FloorPlanOverview() {
             key={product.id}
             title={product.name}
             subtitle={formatLocation(product)}
-            leading={<IconTile {...getCategoryAppearance(product.category)} />}
+            leading={<ProductPicture product={product} />}
             onPress={() => locateProduct(product)}
           />
         ))}

@@ -1,5 +1,4 @@
 import {
-  getCategoryAppearance,
   calculateStockValue,
   formatMoney,
   ZERO_MILLI,
@@ -7,12 +6,12 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 
-import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useStockFormat } from '@/hooks/inventory/useStockFormat';
 import { useDocument } from '@/hooks/useDocuments';
 
 import { StockLevelBadge } from './StockLevelBadge';
+import { ProductPicture } from '../shared/ProductPicture';
 
 export function InventoryRow({ product }: { product: StoreDocument<'products'> }) {
   const navigation = useNavigation();
@@ -23,7 +22,7 @@ export function InventoryRow({ product }: { product: StoreDocument<'products'> }
     <ListRow
       title={product.name}
       subtitle={formatStockWithEquivalent(product, quantityMilli)}
-      leading={<IconTile {...getCategoryAppearance(product.category)} />}
+      leading={<ProductPicture product={product} />}
       detail={
         cost && quantityMilli > 0
           ? formatMoney(calculateStockValue(quantityMilli, cost.costCents))

@@ -1,9 +1,4 @@
-import {
-  formatMoney,
-  getCategoryAppearance,
-  type BestSeller,
-  type SalesReport,
-} from '@marchante/domain';
+import { formatMoney, type BestSeller, type SalesReport } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
@@ -14,13 +9,15 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 
+import { ProductPicture } from '../shared/ProductPicture';
+
 function BestSellerRow({ productId, baseQuantityMilli, revenueCents }: BestSeller) {
   const { t } = useTranslation();
   const { formatStock } = useFormat();
   const product = useDocument('products', productId);
   return (
     <ListRow
-      leading={<IconTile {...getCategoryAppearance(product?.category ?? '')} />}
+      leading={<ProductPicture product={product} />}
       title={product?.name ?? t('sales.reports.unknownProduct')}
       subtitle={product && formatStock(baseQuantityMilli, product.baseUnit)}
       value={formatMoney(revenueCents)}

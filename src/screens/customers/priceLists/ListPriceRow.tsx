@@ -1,16 +1,11 @@
-import {
-  formatMoney,
-  getCategoryAppearance,
-  getPresentations,
-  type ListPrice,
-  type Product,
-} from '@marchante/domain';
+import { formatMoney, getPresentations, type ListPrice, type Product } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
-import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
+
+import { ProductPicture } from '../../shared/ProductPicture';
 
 interface ListPriceRowProps {
   product: Product;
@@ -35,7 +30,7 @@ export function ListPriceRow({ product, listPrice, onPress }: ListPriceRowProps)
           ? `${presentation.label} · ${t('customers.priceLists.regularPrice', { amount: regularPrice })}`
           : presentation.label
       }
-      leading={<IconTile {...getCategoryAppearance(product.category)} />}
+      leading={<ProductPicture product={product} />}
       value={isListed ? formatMoney(listPriceCents) : undefined}
       trailing={
         isListed ? (
