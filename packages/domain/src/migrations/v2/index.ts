@@ -1,3 +1,4 @@
+import { invoicesMigration } from './invoices';
 import { picturesMigration } from './pictures';
 import { salesMigration } from './sales';
 import { shiftsMigration } from './shifts';
@@ -6,6 +7,7 @@ import { teamMigration } from './team';
 
 /** From format 1 to format 2, one entry for each area. */
 export const V2_MIGRATIONS = [
+  invoicesMigration,
   picturesMigration,
   salesMigration,
   shiftsMigration,
