@@ -1,11 +1,28 @@
-/** Normalizes a barcode for saving and for lookup: a 12-digit UPC-A becomes its 13-digit EAN form. */
-export function normalizeBarcode(text: string): string {
+import { findGtin, getSymbolData } from './gs1';
+
+/** Reads `text` as a code of its own, in which a UPC-A or UPC-E becomes its 13-digit EAN form. */
+function normalizeLiteralCode(text: string): string {
   const barcode = text.replace(/[\s\u0000-\u001f\u007f]/g, '').toUpperCase();
   if (/^\d{12}$/.test(barcode)) return `0${barcode}`;
   // Eight digits with a valid EAN-8 check digit are ambiguous; getBarcodeCandidates covers both readings.
   if (hasValidCheckDigit(barcode)) return barcode;
   return expandUpcE(barcode) ?? barcode;
 }
+
+/**
+ * Returns the plain code that a product stores for a scanned or typed `text`. A GTIN becomes its EAN-8 or EAN-13,
+ * without any date or lot. A case's GTIN-14, which does not start with 0, is another item and keeps its 14 digits.
+ */
+export function normalizeBarcode(text: string): string {
+  const data = getSymbolData(text);
+  const gtin = findGtin(data);
+  return gtin && hasValidCheckDigit(gtin)
+    ? gtin.replace(/^(?:0{6}|0)/, '')
+    : normalizeLiteralCode(data);
+}
+
+/** Whether `text` is a whole retail barcode, in any form, rather than a name or the end of a barcode. */
+export const isRetailBarcode = (text: string) => hasValidCheckDigit(normalizeBarcode(text));
 
 /** Whether `barcode` is an EAN-8, UPC-A, EAN-13 or GTIN-14 with the right check digit. */
 export function hasValidCheckDigit(barcode: string): boolean {
@@ -31,9 +48,15 @@ export function expandUpcE(barcode: string): string | undefined {
   return hasValidCheckDigit(expanded) ? expanded : undefined;
 }
 
-/** Returns every normalized reading of `text`: eight digits can be both an EAN-8 and a UPC-E. */
+/**
+ * Returns the stored codes that `text` can stand for, the likeliest first. Eight digits can be both an EAN-8 and a
+ * UPC-E. Format 1 stored a GS1 code as it was scanned, so the literal text and the GTIN's long forms are included.
+ */
 export function getBarcodeCandidates(text: string): string[] {
   const barcode = normalizeBarcode(text);
-  const expanded = expandUpcE(barcode);
-  return expanded ? [barcode, expanded] : [barcode];
+  const gtin = barcode.padStart(14, '0');
+  const longForms = hasValidCheckDigit(barcode) ? [gtin, `01${gtin}`] : [];
+  return [
+    ...new Set([normalizeLiteralCode(text), barcode, expandUpcE(barcode) ?? barcode, ...longForms]),
+  ];
 }
