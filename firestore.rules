@@ -52,7 +52,8 @@ service cloud.firestore {
 
     match /{collection}/{id} {
       allow read: if collection in [
-          'profile', 'members', 'products', 'stock', 'customers', 'balances', 'priceLists', 'listPrices', 'floorPlans'
+          'profile', 'members', 'products', 'stock', 'customers', 'balances', 'priceLists', 'listPrices', 'promotions',
+          'floorPlans'
         ] && isActiveMember();
       allow read: if collection in ['shifts', 'sales', 'saleReturns', 'cashMovements', 'payments', 'invoices']
         && (hasPermission('viewAllShifts') || isOwnDocument());

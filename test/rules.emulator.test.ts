@@ -37,6 +37,7 @@ const SHARED = [
   'balances',
   'priceLists',
   'listPrices',
+  'promotions',
   'floorPlans',
 ];
 const BY_AUTHOR = [

@@ -11,6 +11,7 @@ import { navigation as navigationEn } from './en/navigation';
 import { notifications as notificationsEn } from './en/notifications';
 import { payment as paymentEn } from './en/payment';
 import { prices as pricesEn } from './en/prices';
+import { pricing as pricingEn } from './en/pricing';
 import { purchasing as purchasingEn } from './en/purchasing';
 import { sales as salesEn } from './en/sales';
 import { settings as settingsEn } from './en/settings';
@@ -32,6 +33,7 @@ import { navigation as navigationEs } from './es/navigation';
 import { notifications as notificationsEs } from './es/notifications';
 import { payment as paymentEs } from './es/payment';
 import { prices as pricesEs } from './es/prices';
+import { pricing as pricingEs } from './es/pricing';
 import { purchasing as purchasingEs } from './es/purchasing';
 import { sales as salesEs } from './es/sales';
 import { settings as settingsEs } from './es/settings';
@@ -56,6 +58,7 @@ export const AREAS = {
   notifications: { es: notificationsEs, en: notificationsEn },
   payment: { es: paymentEs, en: paymentEn },
   prices: { es: pricesEs, en: pricesEn },
+  pricing: { es: pricingEs, en: pricingEn },
   purchasing: { es: purchasingEs, en: purchasingEn },
   sales: { es: salesEs, en: salesEn },
   settings: { es: settingsEs, en: settingsEn },

@@ -98,6 +98,7 @@ export const common: typeof spanish = {
     card: 'Card',
     transfer: 'Transfer',
     terminal_point: 'Point terminal',
+    voucher: 'Vouchers',
     terminal_clip: 'Clip terminal',
     credit: 'Credit',
     store_credit: 'Store credit',

@@ -177,6 +177,7 @@ export const team: typeof spanish = {
       missing_shift: 'The opening of its register did not arrive.',
       missing_product: 'It includes a product that is not in the catalog.',
       price_mismatch: 'A price differs from the catalog.',
+      promotion_mismatch: 'A promotion does not match those of the store.',
       factor_mismatch: 'A presentation’s size differs from the catalog.',
       discount_not_permitted: 'A discount was given without permission.',
       time_corrected: 'The phone’s date was ahead. It was saved with its time of arrival.',

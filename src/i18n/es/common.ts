@@ -96,6 +96,7 @@ export const common = {
     card: 'Tarjeta',
     transfer: 'Transferencia',
     terminal_point: 'Terminal Point',
+    voucher: 'Vales',
     terminal_clip: 'Terminal Clip',
     credit: 'Fiado',
     store_credit: 'Saldo a favor',

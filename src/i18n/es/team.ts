@@ -172,6 +172,7 @@ export const team = {
       missing_shift: 'No llegó la apertura de su caja.',
       missing_product: 'Incluye un producto que no está en el catálogo.',
       price_mismatch: 'Se cobró un precio distinto al del catálogo.',
+      promotion_mismatch: 'Una promoción no coincide con las de la tienda.',
       factor_mismatch: 'El contenido de una presentación no coincide con el catálogo.',
       discount_not_permitted: 'Lleva un descuento dado sin permiso.',
       time_corrected: 'El teléfono tenía la fecha adelantada. Se guardó con la hora en que llegó.',

@@ -18,6 +18,7 @@ const METHOD_TILES: Record<PaymentMethod, { icon: IconName; tone: Tone }> = {
   transfer: { icon: 'bank-transfer', tone: 'success' },
   terminal_point: { icon: 'contactless-payment', tone: 'info' },
   terminal_clip: { icon: 'contactless-payment', tone: 'info' },
+  voucher: { icon: 'ticket-outline', tone: 'warning' },
   credit: { icon: 'notebook-outline', tone: 'warning' },
   store_credit: { icon: 'wallet-outline', tone: 'success' },
   exchange: { icon: 'swap-horizontal', tone: 'accent' },

@@ -23,6 +23,7 @@ const METHOD_COLORS: Record<PaymentMethod, ContentColor> = {
   transfer: 'success',
   terminal_point: 'danger',
   terminal_clip: 'neutral',
+  voucher: 'accent',
   credit: 'warning',
   store_credit: 'default',
   exchange: 'accent',

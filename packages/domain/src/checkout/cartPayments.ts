@@ -3,8 +3,14 @@ import { AppError } from '../core/errors';
 import { toCents, type Cents } from '../core/units';
 import { getAvailableCredit } from '../customers/creditChanges';
 import type { DocumentReader } from '../documents/types';
+import { calculateCashDue } from '../payment/cashRounding';
 import { sumPayments, sumPaymentsByMethod } from '../payment/paymentTotals';
-import { salePaymentSchema, type PaymentMethod, type SalePayment } from '../shapes/payments';
+import {
+  salePaymentSchema,
+  type CashRounding,
+  type PaymentMethod,
+  type SalePayment,
+} from '../shapes/payments';
 import type { SaleReturn } from '../shapes/sales';
 
 export interface PaymentProgress {
@@ -51,10 +57,26 @@ export function getPaymentProgress(
   return { saleId: cart.saleId, totalCents, payments, remainingCents };
 }
 
-/** Covers `dueCents`, or as much of it as `tenderedCents` does. */
-export function buildCashPayment(dueCents: Cents, tenderedCents: Cents): SalePayment {
+/**
+ * Covers `dueCents` when `tenderedCents` reaches it after the store's `rounding`, and otherwise as much of it as
+ * was tendered. Without `rounding` the payment is exact.
+ */
+export function buildCashPayment(
+  dueCents: Cents,
+  tenderedCents: Cents,
+  rounding?: CashRounding,
+): SalePayment {
   const amountCents = toCents(Math.min(dueCents, tenderedCents));
-  return { method: 'cash', amountCents, tenderedCents, reference: null, chargeId: null };
+  const payment = {
+    method: 'cash',
+    amountCents,
+    tenderedCents,
+    reference: null,
+    chargeId: null,
+  } as const;
+  const cashCents = rounding ? calculateCashDue(dueCents, rounding) : dueCents;
+  if (cashCents === dueCents || tenderedCents < cashCents) return payment;
+  return { ...payment, amountCents: dueCents, roundingCents: toCents(cashCents - dueCents) };
 }
 
 export function buildExactPayment(

@@ -7,7 +7,28 @@ import type { IdentifiedPresentation } from '../shapes/product';
 export const getListPriceId = (priceListId: string, productId: string) =>
   `${priceListId}_${productId}`;
 
-/** The price on the customer's list when the plan has price lists, otherwise the presentation's. */
+/** The price on the customer's list, when it has one and the plan has price lists. */
+export function getListPrice(
+  {
+    productId,
+    presentationId,
+    customerId,
+  }: { productId: string; presentationId: string; customerId: string | null },
+  documents: DocumentReader,
+): Cents | undefined {
+  const priceListId = customerId && documents.getDocument('customers', customerId)?.priceListId;
+  const plan = documents.getDocument('profile', PROFILE_ID)?.plan ?? 'free';
+  if (
+    !priceListId ||
+    !hasFeature(plan, 'priceLists') ||
+    !documents.getDocument('priceLists', priceListId)
+  )
+    return undefined;
+  const listPrice = documents.getDocument('listPrices', getListPriceId(priceListId, productId));
+  return listPrice?.pricesCents[presentationId];
+}
+
+/** The customer's list price, otherwise the presentation's. */
 export function getUnitPrice(
   {
     productId,
@@ -16,14 +37,6 @@ export function getUnitPrice(
   }: { productId: string; presentation: IdentifiedPresentation; customerId: string | null },
   documents: DocumentReader,
 ): Cents {
-  const priceListId = customerId && documents.getDocument('customers', customerId)?.priceListId;
-  const plan = documents.getDocument('profile', PROFILE_ID)?.plan ?? 'free';
-  if (
-    !priceListId ||
-    !hasFeature(plan, 'priceLists') ||
-    !documents.getDocument('priceLists', priceListId)
-  )
-    return presentation.priceCents;
-  const listPrice = documents.getDocument('listPrices', getListPriceId(priceListId, productId));
-  return listPrice?.pricesCents[presentation.id] ?? presentation.priceCents;
+  const line = { productId, presentationId: presentation.id, customerId };
+  return getListPrice(line, documents) ?? presentation.priceCents;
 }

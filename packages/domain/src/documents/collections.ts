@@ -28,6 +28,7 @@ export const COLLECTIONS = {
   balances: { cache: 'startup', reader: 'member' },
   priceLists: { cache: 'startup', reader: 'member' },
   listPrices: { cache: 'startup', reader: 'member' },
+  promotions: { cache: 'startup', reader: 'member', isOptional: true },
   shifts: { cache: 'startup', reader: 'viewAllShifts', allowsOwnDocuments: true },
   costVersions: { cache: 'deferred', reader: 'viewCost' },
   shiftCosts: { cache: 'deferred', reader: 'viewProfit' },

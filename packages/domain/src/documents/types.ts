@@ -5,6 +5,7 @@ import type { CustomerDocuments } from '../shapes/customers';
 import type { InventoryDocuments } from '../shapes/inventory';
 import type { InvoiceDocuments } from '../shapes/invoices';
 import type { NotificationDocuments } from '../shapes/notifications';
+import type { PricingDocuments } from '../shapes/promotion';
 import type { PurchasingDocuments } from '../shapes/purchasing';
 import type { RejectedItemDocuments } from '../shapes/rejectedItems';
 import type { SaleDocuments } from '../shapes/sales';
@@ -19,6 +20,7 @@ export type DocumentFields = AccountDocuments &
   InventoryDocuments &
   InvoiceDocuments &
   NotificationDocuments &
+  PricingDocuments &
   PurchasingDocuments &
   RejectedItemDocuments &
   SaleDocuments &

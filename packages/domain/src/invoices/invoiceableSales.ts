@@ -21,6 +21,7 @@ const PAYMENT_FORMS: Record<PaymentMethod, PaymentForm> = {
   card: '28',
   terminal_point: '28',
   terminal_clip: '28',
+  voucher: '08',
   credit: '01',
   store_credit: '17',
   exchange: '17',

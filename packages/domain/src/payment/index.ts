@@ -1,1 +1,3 @@
+export * from './cashRounding';
+export * from './nonIncome';
 export * from './paymentTotals';

@@ -6,6 +6,7 @@ import {
   type SalePayment,
 } from '../shapes/payments';
 
+/** The part of the total that `payments` cover, whatever their rounding. */
 export const sumPayments = (payments: readonly SalePayment[]) =>
   sumCents(payments.map((payment) => payment.amountCents));
 
@@ -32,15 +33,26 @@ export function negateCentsByMethod(totals: CentsByMethod): CentsByMethod {
   );
 }
 
+type PaymentAmount = Pick<SalePayment, 'amountCents' | 'roundingCents'>;
+
+/** The money that the shop keeps of a payment: its amount after cash rounding. */
+export const getCollectedAmount = ({ amountCents, roundingCents }: PaymentAmount) =>
+  sumCents([amountCents, roundingCents ?? 0]);
+
+export const sumRounding = (payments: readonly PaymentAmount[]) =>
+  sumCents(payments.map((payment) => payment.roundingCents ?? 0));
+
+/** The money collected by each method, so cash is after its rounding. */
 export function sumPaymentsByMethod(
-  payments: readonly Pick<SalePayment, 'method' | 'amountCents'>[],
+  payments: readonly (PaymentAmount & Pick<SalePayment, 'method'>)[],
 ): CentsByMethod {
   return payments.reduce<CentsByMethod>(
-    (totals, { method, amountCents }) => addCentsByMethod(totals, { [method]: amountCents }),
+    (totals, payment) =>
+      addCentsByMethod(totals, { [payment.method]: getCollectedAmount(payment) }),
     {},
   );
 }
 
 export function calculateChange(payments: readonly SalePayment[]): Cents {
-  return sumCents(payments.map((payment) => payment.tenderedCents - payment.amountCents));
+  return sumCents(payments.map((payment) => payment.tenderedCents - getCollectedAmount(payment)));
 }

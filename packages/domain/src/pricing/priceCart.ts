@@ -1,3 +1,5 @@
+import { applyPromotions } from './applyPromotions';
+import { calculateDeposit } from './deposits';
 import {
   allocateCents,
   calculateLineTotal,
@@ -14,14 +16,9 @@ import {
 } from '../shapes/discount';
 import type { LinePrice, SaleLineInput } from '../shapes/saleLine';
 
-type UnpricedLine = Pick<
-  SaleLineInput,
-  'unitPriceCents' | 'quantityMilli' | 'fixedAmountCents' | 'discount'
->;
-
 export interface PricedCart<Line> {
   lines: (Line & LinePrice)[];
-  /** Before discounts. */
+  /** Before discounts. Like `totalCents`, it includes the lines' deposits and principals. */
   subtotalCents: Cents;
   totalCents: Cents;
 }
@@ -49,6 +46,15 @@ export function sumDiscounts(
   );
 }
 
+/** The discounts that a member gave, which need `applyDiscounts`. */
+export const sumManualDiscounts = (lines: readonly LinePrice[]) =>
+  toCents(sumDiscounts(lines) - sumDiscounts(lines, 'promotion'));
+
+export const calculatePrincipal = ({ principalCents, quantityMilli }: SaleLineInput): Cents =>
+  principalCents
+    ? calculateLineTotal({ unitPriceCents: principalCents, quantityMilli })
+    : ZERO_CENTS;
+
 const sumTotals = (lines: readonly LinePrice[]) => sumCents(lines.map((line) => line.totalCents));
 
 function addDiscount<Line extends LinePrice>(line: Line, discount: AppliedDiscount): Line {
@@ -60,13 +66,24 @@ function addDiscount<Line extends LinePrice>(line: Line, discount: AppliedDiscou
   };
 }
 
-/** The price of a line by itself, without its share of the sale's discount. */
-export function priceLine<Line extends UnpricedLine>(line: Line): Line & LinePrice {
-  const subtotalCents = line.fixedAmountCents ?? calculateLineTotal(line);
-  return addDiscount<Line & LinePrice>(
-    { ...line, subtotalCents, discounts: [], totalCents: subtotalCents },
-    { source: 'line', amountCents: calculateDiscount(line.discount, subtotalCents) },
+function priceWithPromotions<Line extends SaleLineInput>(lines: readonly Line[]) {
+  return applyPromotions(lines).map(({ subtotalCents, promotion, savingCents }, index) =>
+    addDiscount<Line & LinePrice>(
+      {
+        ...(lines[index] as Line),
+        subtotalCents,
+        promotion,
+        discounts: [],
+        totalCents: subtotalCents,
+      },
+      { source: 'promotion', amountCents: savingCents ?? ZERO_CENTS },
+    ),
   );
+}
+
+function addLineDiscount<Line extends SaleLineInput & LinePrice>(line: Line): Line {
+  const amountCents = calculateDiscount(line.discount, line.totalCents);
+  return addDiscount(line, { source: 'line', amountCents });
 }
 
 /** Spreads the discount over the lines, so that profit, returns and tax stay exact. */
@@ -84,15 +101,23 @@ function addSaleDiscount<Line extends LinePrice>(lines: Line[], discount: Discou
  * Prices a cart on the phone, and its sale on the server. It reads nothing but `cart`, so that both get the
  * same total however late the sale arrives. Each step takes the priced lines of the step before.
  */
-export function priceCart<Line extends UnpricedLine>(cart: {
+export function priceCart<Line extends SaleLineInput>(cart: {
   lines: readonly Line[];
   discount: Discount | null;
 }): PricedCart<Line> {
-  const pricedLines = cart.lines.map(priceLine);
+  const pricedLines = priceWithPromotions(cart.lines).map(addLineDiscount);
   const lines = cart.discount ? addSaleDiscount(pricedLines, cart.discount) : pricedLines;
+  // No discount reaches these, because the shop only holds that money.
+  const heldCents = sumCents(
+    lines.map((line) => calculateDeposit(line) + calculatePrincipal(line)),
+  );
   return {
     lines,
-    subtotalCents: sumCents(lines.map((line) => line.subtotalCents)),
-    totalCents: sumTotals(lines),
+    subtotalCents: sumCents([...lines.map((line) => line.subtotalCents), heldCents]),
+    totalCents: sumCents([sumTotals(lines), heldCents]),
   };
 }
+
+/** The price that `line` would have alone in a cart. */
+export const priceLine = <Line extends SaleLineInput>(line: Line) =>
+  priceCart({ lines: [line], discount: null }).lines[0] as Line & LinePrice;

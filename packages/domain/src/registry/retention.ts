@@ -45,6 +45,7 @@ const RETENTION_RULES: { [Name in CollectionName]?: RetentionRule<Name> } = {
   purchaseOrders: getOrderUseMs,
   invoices: getInvoiceUseMs,
   costVersions: getCostVersionUseMs,
+  promotions: ({ removedAtMs }) => removedAtMs ?? Infinity,
   payments: (charge) => (isChargeUnattached(charge) ? Infinity : charge.createdAtMs),
   rejectedItems: ({ settlement }) => settlement?.settledAtMs ?? Infinity,
 };

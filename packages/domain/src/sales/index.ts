@@ -4,6 +4,7 @@ import { saleReturnCreate } from './saleReturn';
 import { saleVoidCreate } from './saleVoid';
 
 export * from './exchange';
+export * from './income';
 export * from './periods';
 export * from './refunds';
 export * from './saleCreate';

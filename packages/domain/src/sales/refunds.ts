@@ -1,5 +1,5 @@
 import { sumCents, toCents, toMilli, type Cents, type Milli } from '../core/units';
-import { sumPaymentsByMethod } from '../payment/paymentTotals';
+import { sumAllMethods, sumPaymentsByMethod, sumRounding } from '../payment/paymentTotals';
 import type { CentsByMethod, PaymentMethod } from '../shapes/payments';
 import type { SaleLine } from '../shapes/saleLine';
 import type { ReturnLine, Sale } from '../shapes/sales';
@@ -12,6 +12,7 @@ const REFUND_METHOD_ORDER: PaymentMethod[] = [
   'terminal_clip',
   'card',
   'transfer',
+  'voucher',
   'cash',
 ];
 
@@ -22,7 +23,7 @@ export function hasReturnableLines(sale: Sale): boolean {
   return sale.status === 'completed' && sale.lines.some((line) => getReturnableQuantity(line) > 0);
 }
 
-/** What the shop keeps of the sale after its returns and void. */
+/** The value of the lines that were neither returned nor voided, before cash rounding. */
 export function calculateNetTotal(sale: Sale): Cents {
   return toCents(sale.status === 'voided' ? 0 : sale.totalCents - sale.refundedCents);
 }
@@ -57,6 +58,31 @@ export function buildReturnLines(
 export const sumReturnLines = (lines: readonly ReturnLine[]): Cents =>
   sumCents(lines.map((line) => line.refundCents));
 
+/** The cash rounding of a completed sale that its returns have not undone. */
+const getUnrefundedRounding = (sale: Sale) =>
+  sumRounding(sale.payments) - (sumAllMethods(sale.refunds) - sale.refundedCents);
+
+/** What the customer paid for a completed sale and has not got back. */
+const getUnrefundedTotal = (sale: Sale) =>
+  toCents(Math.max(calculateNetTotal(sale) + getUnrefundedRounding(sale), 0));
+
+/**
+ * What a return of `lines` pays back: their value, but never more than is left of what was paid. The return that
+ * completes the sale also undoes its cash rounding.
+ */
+export function calculateReturnTotal(sale: Sale, lines: readonly ReturnLine[]): Cents {
+  const valueCents = sumReturnLines(lines);
+  const quantitiesMilli = new Map(lines.map((line) => [line.lineIndex, line.quantityMilli]));
+  const completesSale = sale.lines.every(
+    (line, index) => (quantitiesMilli.get(index) ?? 0) === getReturnableQuantity(line),
+  );
+  return toCents(
+    completesSale
+      ? Math.max(valueCents + getUnrefundedRounding(sale), 0)
+      : Math.min(valueCents, getUnrefundedTotal(sale)),
+  );
+}
+
 /** What `method` paid of the sale, less what has gone back by it. */
 const getUnrefundedPayment = (sale: Sale, method: PaymentMethod): Cents =>
   toCents((sumPaymentsByMethod(sale.payments)[method] ?? 0) - (sale.refunds[method] ?? 0));
@@ -65,9 +91,14 @@ const getUnrefundedPayment = (sale: Sale, method: PaymentMethod): Cents =>
 const UNIVERSAL_REFUND_METHODS: PaymentMethod[] = ['cash', 'store_credit', 'exchange'];
 
 export function getRefundLimit(sale: Sale, method: PaymentMethod): Cents {
-  return UNIVERSAL_REFUND_METHODS.includes(method)
-    ? calculateNetTotal(sale)
-    : getUnrefundedPayment(sale, method);
+  if (!UNIVERSAL_REFUND_METHODS.includes(method)) return getUnrefundedPayment(sale, method);
+  const roundedUpCents = Math.max(sumRounding(sale.payments), 0);
+  const limitCents = calculateNetTotal(sale) + roundedUpCents;
+  if (method !== 'cash') return toCents(limitCents);
+  // Vouchers never turn into cash.
+  const voucherCents = sumPaymentsByMethod(sale.payments).voucher ?? 0;
+  const cashableCents = sale.totalCents + roundedUpCents - voucherCents - (sale.refunds.cash ?? 0);
+  return toCents(Math.min(limitCents, cashableCents));
 }
 
 /**
@@ -117,7 +148,7 @@ export function allocateReturnRefund(
 
 /** What a void of `sale` pays back, or has paid back. */
 export function getVoidRefunds(sale: Sale): CentsByMethod {
-  return sale.voidRefunds ?? allocateRefund(sale, calculateNetTotal(sale));
+  return sale.voidRefunds ?? allocateRefund(sale, getUnrefundedTotal(sale));
 }
 
 /** The methods that a member can choose for a return: the sale's own, cash and store credit. The first is the default. */
@@ -125,5 +156,7 @@ export function getRefundMethods(sale: Sale): PaymentMethod[] {
   const ownMethods = REFUND_METHOD_ORDER.filter(
     (method) => method !== 'credit' && getUnrefundedPayment(sale, method) > 0,
   );
-  return [...new Set<PaymentMethod>([...ownMethods, 'cash', 'store_credit'])];
+  const isPaidByVoucher = sumPaymentsByMethod(sale.payments).voucher === sale.totalCents;
+  const cashMethods: PaymentMethod[] = isPaidByVoucher ? [] : ['cash'];
+  return [...new Set<PaymentMethod>([...ownMethods, ...cashMethods, 'store_credit'])];
 }

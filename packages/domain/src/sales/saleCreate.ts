@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
+import { getNonIncome } from './income';
 import { getAccountRefusal, getAccountReviewReasons } from './saleAccount';
+import { buildSaleLines } from './saleLines';
 import { getSaleReviewReasons } from './saleReview';
 import { addToSalesSummary, getStoreHour } from './salesSummary';
 import { getItemBusinessDate } from '../account/storeTime';
 import { idSchema } from '../core/fieldSchemas';
 import {
-  calculateBaseQuantity,
   calculateLineTotal,
   sumCents,
   toCents,
   toMilli,
   ZERO_CENTS,
-  ZERO_MILLI,
   type Cents,
 } from '../core/units';
 import { getCreditChanges, isAccountMethod, sumAccountMethods } from '../customers/creditChanges';
@@ -20,7 +20,7 @@ import { defineItemType } from '../definitions/itemType';
 import { createDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
-import { sumPayments, sumPaymentsByMethod } from '../payment/paymentTotals';
+import { sumPayments, sumPaymentsByMethod, sumRounding } from '../payment/paymentTotals';
 import { priceCart } from '../pricing/priceCart';
 import { discountSchema } from '../shapes/discount';
 import type { Item } from '../shapes/item';
@@ -51,7 +51,8 @@ function findCostVersion({ costVersionId, productId }: SaleLine, documents: Docu
 }
 
 function calculateLineCost(line: SaleLine, documents: DocumentReader): Cents {
-  const costVersion = findCostVersion(line, documents);
+  // Only goods have a cost.
+  const costVersion = !line.kind && findCostVersion(line, documents);
   return costVersion
     ? calculateLineTotal({
         unitPriceCents: costVersion.costCents,
@@ -69,12 +70,7 @@ function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale & { h
     customerId,
     payments,
     ...(balanceAfterCents !== undefined && { balanceAfterCents }),
-    lines: lines.map(({ discount, ...line }) => ({
-      ...line,
-      baseQuantityMilli: calculateBaseQuantity(line),
-      returnedMilli: ZERO_MILLI,
-      refundedCents: ZERO_CENTS,
-    })),
+    lines: lines.flatMap(buildSaleLines),
     businessDate: getItemBusinessDate(item, documents),
     hour: getStoreHour(item.createdAtMs, documents),
     memberId: item.authorId,
@@ -134,6 +130,7 @@ export const saleCreate = defineItemType({
     const lineCostsCents = lines.map((line) => calculateLineCost(line, documents));
     const costCents = sumCents(lineCostsCents);
     const revenue = sumPaymentsByMethod(sale.payments);
+    const nonIncome = getNonIncome(lines, sumRounding(sale.payments));
     const accountCents = sumAccountMethods(revenue);
     const stockLines = lines.flatMap(({ productId, tracksStock, baseQuantityMilli }) =>
       productId && tracksStock ? [{ productId, deltaMilli: toMilli(-baseQuantityMilli) }] : [],
@@ -141,7 +138,7 @@ export const saleCreate = defineItemType({
     return [
       createDocument('sales', item.entityId, sale),
       createDocument('saleCosts', item.entityId, { lineCostsCents }),
-      addToSalesSummary(sale, { saleCount: 1, costCents, revenue, lines }),
+      addToSalesSummary(sale, { saleCount: 1, costCents, revenue, nonIncome, lines }),
       ...getStockChanges(item, { reason: 'sale', lines: stockLines, note: receiptNumber }),
       ...getShiftChanges(
         item,

@@ -18,10 +18,15 @@ import {
 import { defineItemType } from '../definitions/itemType';
 import { includesItem, updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import { addCentsByMethod, listCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
+import {
+  addCentsByMethod,
+  listCentsByMethod,
+  sumAllMethods,
+  sumRounding,
+} from '../payment/paymentTotals';
 import type { Item } from '../shapes/item';
 import { paymentMethodSchema } from '../shapes/payments';
-import { MAX_SALE_LINE_COUNT, type SaleLine } from '../shapes/saleLine';
+import { MAX_STORED_LINE_COUNT, type SaleLine } from '../shapes/saleLine';
 import type { ReturnLine, Sale } from '../shapes/sales';
 import { getRetainedCash } from '../shifts/retainedCash';
 import { getPayingShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
@@ -40,7 +45,7 @@ export const returnInputSchema = z.object({
   lines: z
     .array(returnLineSchema)
     .min(1)
-    .max(MAX_SALE_LINE_COUNT)
+    .max(MAX_STORED_LINE_COUNT)
     .refine((lines) => new Set(lines.map((line) => line.lineIndex)).size === lines.length),
   refunds: z.partialRecord(paymentMethodSchema, positiveAmountSchema),
   /** Who receives the store credit of a sale that has no customer. */
@@ -76,9 +81,13 @@ function getAmountRejection(sale: Sale, { lines, refunds }: ReturnInput) {
   const exceedsMethodLimit = listCentsByMethod(refunds).some(
     ({ method, amountCents }) => amountCents > getRefundLimit(sale, method),
   );
-  return exceedsMethodLimit || sumAllMethods(refunds) !== sumReturnLines(lines)
-    ? 'refund_mismatch'
-    : undefined;
+  // A range, because a phone that missed another phone's return cannot tell that its own completes the sale.
+  const saleRoundingCents = sumRounding(sale.payments);
+  const roundingCents = sumAllMethods(refunds) - sumReturnLines(lines);
+  const isWithinRounding =
+    roundingCents >= Math.min(saleRoundingCents, 0) &&
+    roundingCents <= Math.max(saleRoundingCents, 0);
+  return exceedsMethodLimit || !isWithinRounding ? 'refund_mismatch' : undefined;
 }
 
 /** A sale's id is reserved for the record of its void. */
@@ -105,7 +114,7 @@ export function getReturnRejection(
   );
 }
 
-/** Build the payload with `buildReturnLines` and `allocateReturnRefund`. */
+/** Build the payload with `buildReturnLines`, `calculateReturnTotal` and `allocateReturnRefund`. */
 export const saleReturnCreate = defineItemType({
   payloadSchema: returnInputSchema,
   access: { permission: 'processReturns' },

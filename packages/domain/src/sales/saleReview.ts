@@ -1,25 +1,14 @@
 import type { SaleInput } from './saleCreate';
-import { calculateQuantityForAmount } from '../core/units';
 import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader } from '../documents/types';
-import { priceCart, sumDiscounts } from '../pricing/priceCart';
+import { priceCart, sumManualDiscounts } from '../pricing/priceCart';
+import { hasUnmatchedPromotion } from '../pricing/promotionReview';
+import { matchesFixedAmount } from '../pricing/saleByAmount';
 import type { ReviewReason } from '../shapes/account';
 import type { Item } from '../shapes/item';
 import type { SaleLineInput } from '../shapes/saleLine';
 import { getShiftReviewReasons } from '../shifts/shiftTotals';
 import { hasUnmatchedCharge } from '../terminals/chargeAttachment';
-
-function matchesFixedAmount({
-  fixedAmountCents,
-  unitPriceCents,
-  quantityMilli,
-}: SaleLineInput): boolean {
-  if (fixedAmountCents === null) return true;
-  return (
-    unitPriceCents > 0 &&
-    calculateQuantityForAmount({ amountCents: fixedAmountCents, unitPriceCents }) === quantityMilli
-  );
-}
 
 function getLineReasons(
   line: SaleLineInput,
@@ -53,9 +42,10 @@ function getLineReasons(
 
 /** Without the reasons of `getAccountReviewReasons`. */
 export function getSaleReviewReasons(
-  { authorId, payload: sale }: Item<SaleInput>,
+  item: Item<SaleInput>,
   documents: DocumentReader,
 ): ReviewReason[] {
+  const { authorId, payload: sale } = item;
   const reasons = [
     ...getShiftReviewReasons(sale.shiftId, documents),
     ...sale.lines.flatMap((line) => getLineReasons(line, sale.customerId, documents)),
@@ -63,8 +53,9 @@ export function getSaleReviewReasons(
   const mayDiscount = documents
     .getDocument('members', authorId)
     ?.permissions.includes('applyDiscounts');
-  if (!mayDiscount && sumDiscounts(priceCart(sale).lines) > 0)
+  if (!mayDiscount && sumManualDiscounts(priceCart(sale).lines) > 0)
     reasons.push('discount_not_permitted');
+  if (hasUnmatchedPromotion(item, documents)) reasons.push('promotion_mismatch');
   if (hasUnmatchedCharge(sale.payments, documents)) reasons.push('terminal_charge_mismatch');
   return reasons;
 }

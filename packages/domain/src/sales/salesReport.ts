@@ -1,7 +1,9 @@
 import { listPeriodDates, type Period } from './periods';
 import { groupBy } from '../core/arrays';
 import { scaleInteger, sumCents } from '../core/units';
+import { addNonIncome, sumNonIncome } from '../payment/nonIncome';
 import { addCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
+import type { NonIncome } from '../shapes/nonIncome';
 import type { CentsByMethod } from '../shapes/payments';
 import type { ProductSalesTotals, SalesSummary } from '../shapes/sales';
 
@@ -31,7 +33,9 @@ export interface SalesReport extends SalesTotals {
   /** Profit as a whole percentage of revenue. */
   marginPercent: number;
   points: ReportPoint[];
+  /** The money collected, which is `revenueCents` plus `nonIncome`. */
   revenueByMethod: CentsByMethod;
+  nonIncome: NonIncome | undefined;
   /** In descending order of revenue, like `members`. */
   bestSellers: BestSeller[];
   members: (SalesTotals & { memberId: string })[];
@@ -40,8 +44,12 @@ export interface SalesReport extends SalesTotals {
 const compareByRevenue = (first: { revenueCents: number }, second: { revenueCents: number }) =>
   second.revenueCents - first.revenueCents;
 
+/** The shop's sales in a summary, without deposits, principals and cash rounding. */
+export const calculateSummaryIncome = ({ revenue, nonIncome }: SalesSummary) =>
+  sumAllMethods(revenue) - sumNonIncome(nonIncome);
+
 function sumSummaries(summaries: readonly SalesSummary[]): SalesTotals {
-  const revenueCents = sumCents(summaries.map((summary) => sumAllMethods(summary.revenue)));
+  const revenueCents = sumCents(summaries.map(calculateSummaryIncome));
   return {
     saleCount: summaries.reduce((count, summary) => count + summary.saleCount, 0),
     revenueCents,
@@ -105,6 +113,7 @@ export function buildSalesReport(
     points:
       period.unit === 'day' ? buildHourlyPoints(summaries) : buildDailyPoints(summaries, period),
     revenueByMethod: summaries.map((summary) => summary.revenue).reduce(addCentsByMethod, {}),
+    nonIncome: summaries.map((summary) => summary.nonIncome).reduce(addNonIncome, undefined),
     bestSellers: findBestSellers(summaries),
     members: [...groupBy(summaries, (summary) => summary.memberId)]
       .map(([memberId, memberSummaries]) => ({ memberId, ...sumSummaries(memberSummaries) }))

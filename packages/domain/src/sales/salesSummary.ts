@@ -3,7 +3,9 @@ import { getLocalDateTime, HOUR_MS } from '../core/time';
 import { sumCents, sumMilli, type Cents } from '../core/units';
 import { upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import { addNonIncome } from '../payment/nonIncome';
 import { addCentsByMethod } from '../payment/paymentTotals';
+import type { NonIncome } from '../shapes/nonIncome';
 import type { CentsByMethod } from '../shapes/payments';
 import type { SaleLine } from '../shapes/saleLine';
 import type { ProductSalesTotals, SalesSummary } from '../shapes/sales';
@@ -13,6 +15,7 @@ interface SalesSummaryDelta {
   saleCount: number;
   costCents: Cents;
   revenue: CentsByMethod;
+  nonIncome?: NonIncome;
   lines: Pick<SaleLine, 'productId' | 'baseQuantityMilli' | 'totalCents'>[];
 }
 
@@ -78,7 +81,7 @@ export function getSaleSummaryKey(
 
 export function addToSalesSummary(
   key: SummaryKey,
-  { saleCount, costCents, revenue, lines }: SalesSummaryDelta,
+  { saleCount, costCents, revenue, nonIncome, lines }: SalesSummaryDelta,
 ): DocumentChange {
   const { businessDate, memberId, hour } = key;
   return upsertDocument('salesSummaries', getSummaryId(key), (summary) => ({
@@ -88,6 +91,7 @@ export function addToSalesSummary(
     saleCount: (summary?.saleCount ?? 0) + saleCount,
     costCents: sumCents([summary?.costCents ?? 0, costCents]),
     revenue: addCentsByMethod(summary?.revenue ?? {}, revenue),
+    nonIncome: addNonIncome(summary?.nonIncome, nonIncome),
     products: addProductTotals(summary?.products, lines),
   }));
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import type { ItemSummary } from './item';
+import { cashRoundingSchema } from './payments';
 import type { Permission, Role } from '../access/permissions';
 import type { Plan } from '../access/plans';
 import type { AccessDenial } from '../core/errorCodes';
@@ -23,6 +24,8 @@ export const storeProfileDetailsSchema = z.object({
   receiptFooter: noteSchema,
   paperWidthMm: z.literal([58, 80]),
   scaleLabelLayout: scaleLabelLayoutSchema,
+  cashRounding: cashRoundingSchema,
+  acceptsVouchers: z.boolean(),
 });
 export type StoreProfileDetails = z.infer<typeof storeProfileDetailsSchema>;
 
@@ -92,6 +95,7 @@ export type ReviewReason =
   | 'missing_shift'
   | 'missing_product'
   | 'price_mismatch'
+  | 'promotion_mismatch'
   | 'factor_mismatch'
   | 'discount_not_permitted'
   | 'terminal_charge_mismatch';

@@ -18,6 +18,6 @@ export type Discount = z.infer<typeof discountSchema>;
 /** What one discount took off one line. */
 export interface AppliedDiscount {
   /** `sale` is the line's share of the sale's discount. Format 1 stored only their sum, which counts as `line`. */
-  source: 'line' | 'sale';
+  source: 'promotion' | 'line' | 'sale';
   amountCents: Cents;
 }

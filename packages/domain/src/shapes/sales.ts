@@ -1,3 +1,4 @@
+import type { NonIncome } from './nonIncome';
 import type { CentsByMethod, SalePayment } from './payments';
 import type { SaleLine } from './saleLine';
 import type { Cents, Milli } from '../core/units';
@@ -14,8 +15,9 @@ export interface Sale {
   payments: SalePayment[];
   /** Before discounts. */
   subtotalCents: Cents;
+  /** The sum of the lines, before cash rounding. `calculateIncome` gives the part that the shop earned. */
   totalCents: Cents;
-  /** What returns have paid back so far. A void does not change it. */
+  /** The value of the lines returned so far. A void does not change it. */
   refundedCents: Cents;
   /** What returns and the void have paid back, by the method of the refund. */
   refunds: CentsByMethod;
@@ -54,6 +56,7 @@ export interface SaleReturn {
   /** The shift that paid the refund. Null when no cash was refunded and the author had no open shift. */
   shiftId: string | null;
   lines: ReturnLine[];
+  /** They differ from the sum of `lines` by the cash rounding that is undone. */
   refunds: CentsByMethod;
   /** Who received the store credit of a sale that has no customer. */
   customerId?: string;
@@ -79,7 +82,9 @@ export interface SalesSummary {
   memberId: string;
   saleCount: number;
   costCents: Cents;
+  /** The money collected. Less `nonIncome`, it is the shop's sales. */
   revenue: CentsByMethod;
+  nonIncome?: NonIncome;
   products: Record<string, ProductSalesTotals>;
 }
 

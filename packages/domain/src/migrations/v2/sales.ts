@@ -39,6 +39,12 @@ export const salesMigration: Migration = {
     'customerPaymentVoid.create': upgradeVoid,
   },
   documents: {
+    // Only new sales are rounded: a released payment has no `roundingCents`, and keeps its amount.
+    profile: (profile: object) => ({
+      cashRounding: { stepCents: 50, direction: 'down' },
+      acceptsVouchers: false,
+      ...profile,
+    }),
     sales: (sale: { lines: LineV1[] }) => ({
       ...sale,
       lines: sale.lines.map(upgradeLine),

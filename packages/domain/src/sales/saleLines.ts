@@ -1,0 +1,68 @@
+import {
+  calculateBaseQuantity,
+  calculateLineTotal,
+  ONE_UNIT,
+  toMilli,
+  ZERO_CENTS,
+  ZERO_MILLI,
+} from '../core/units';
+import { countChargedContainers } from '../pricing/deposits';
+import type { LinePrice, SaleLine, SaleLineInput } from '../shapes/saleLine';
+
+const UNRETURNED = { returnedMilli: ZERO_MILLI, refundedCents: ZERO_CENTS };
+
+/** It names no product, so it has no stock, cost or product sales. */
+function buildNonIncomeLine(
+  line: Pick<SaleLine, 'kind' | 'name' | 'unitPriceCents' | 'quantityMilli'>,
+): SaleLine {
+  const totalCents = calculateLineTotal(line);
+  return {
+    ...line,
+    ...UNRETURNED,
+    productId: null,
+    presentationId: null,
+    presentationLabel: '',
+    presentationKind: 'piece',
+    baseUnit: 'piece',
+    factorMilli: ONE_UNIT,
+    baseQuantityMilli: line.quantityMilli,
+    fixedAmountCents: null,
+    taxRate: 'exempt',
+    iepsBasisPoints: 0,
+    costVersionId: null,
+    tracksStock: false,
+    subtotalCents: totalCents,
+    discounts: [],
+    totalCents,
+  };
+}
+
+/** The stored lines of one priced line. A deposit or a principal is a line of its own, and is returned by itself. */
+export function buildSaleLines(pricedLine: SaleLineInput & LinePrice): SaleLine[] {
+  const { discount, promotions, deposit, principalCents, ...fields } = pricedLine;
+  const { name, quantityMilli } = fields;
+  const line = { ...fields, ...UNRETURNED, baseQuantityMilli: calculateBaseQuantity(fields) };
+  const containerCount = countChargedContainers(pricedLine);
+
+  const lines: SaleLine[] = principalCents
+    ? [
+        buildNonIncomeLine({
+          kind: 'principal',
+          name,
+          unitPriceCents: principalCents,
+          quantityMilli,
+        }),
+        { ...line, kind: 'commission' },
+      ]
+    : [line];
+  if (deposit && containerCount > 0)
+    lines.push(
+      buildNonIncomeLine({
+        kind: 'deposit',
+        name,
+        unitPriceCents: deposit.unitCents,
+        quantityMilli: toMilli(containerCount * ONE_UNIT),
+      }),
+    );
+  return lines;
+}
