@@ -1,4 +1,9 @@
-import { isMeasuredUnit, matchesQuery, type StoreDocument } from '@marchante/domain';
+import {
+  createCategoryMatcher,
+  isMeasuredUnit,
+  ProductSearchIndex,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { useProductSearch } from './useProductSearch';
@@ -13,10 +18,15 @@ const SEARCH_LIMIT = 1000;
 /** A chip of a product list: a fixed selection, or one category. */
 export type ProductFilter = 'all' | 'measured' | 'archived' | `category:${string}`;
 
-function matchesFilter(product: Product, filter: ProductFilter): boolean {
-  if (product.isArchived) return filter === 'archived';
-  if (filter === 'measured') return isMeasuredUnit(product.baseUnit);
-  return filter === 'all' || filter === `category:${product.category}`;
+const CATEGORY_PREFIX = 'category:';
+
+function createProductMatcher(filter: ProductFilter): (product: Product) => boolean {
+  if (filter === 'all') return ({ isArchived }) => !isArchived;
+  if (filter === 'archived') return ({ isArchived }) => isArchived;
+  if (filter === 'measured')
+    return ({ isArchived, baseUnit }) => !isArchived && isMeasuredUnit(baseUnit);
+  const isInCategory = createCategoryMatcher(filter.slice(CATEGORY_PREFIX.length));
+  return (product) => !product.isArchived && isInCategory(product);
 }
 
 /** The products of a filter: by name, or best first while there is a query. */
@@ -24,24 +34,30 @@ export function useProductList(query: string, filter: ProductFilter) {
   const searchResults = useProductSearch(query, SEARCH_LIMIT);
   const sortedProducts = useSortedProducts();
   const filteredProducts = useMemo(
-    () => sortedProducts.filter((product) => matchesFilter(product, filter)),
+    () => sortedProducts.filter(createProductMatcher(filter)),
     [sortedProducts, filter],
+  );
+  // The shared index leaves out archived products.
+  const isSearchingArchive = filter === 'archived' && query.trim() !== '';
+  const archiveIndex = useMemo(
+    () => (isSearchingArchive ? new ProductSearchIndex(filteredProducts) : undefined),
+    [isSearchingArchive, filteredProducts],
   );
 
   return useMemo(() => {
     if (!query.trim()) return filteredProducts;
-    // The search index leaves out archived products.
-    return filter === 'archived'
-      ? filteredProducts.filter((product) => matchesQuery(product.name, query))
-      : searchResults.filter((product) => matchesFilter(product, filter));
-  }, [filteredProducts, searchResults, query, filter]);
+    return (
+      archiveIndex?.searchProducts(query, SEARCH_LIMIT) ??
+      searchResults.filter(createProductMatcher(filter))
+    );
+  }, [filteredProducts, archiveIndex, searchResults, query, filter]);
 }
 
 export function useProductCounts() {
   const products = useDocuments('products');
   return useMemo(() => {
     const countProducts = (filter: ProductFilter) =>
-      products.filter((product) => matchesFilter(product, filter)).length;
+      products.filter(createProductMatcher(filter)).length;
     return {
       all: countProducts('all'),
       measured: countProducts('measured'),

@@ -1,5 +1,6 @@
 import { productBatchCreate, productCreate, productUpdate } from './productItems';
 
+export * from './categories';
 export * from './pictograms';
 export * from './pricing';
 export * from './productChanges';

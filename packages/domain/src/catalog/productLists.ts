@@ -43,16 +43,6 @@ export function sortFirstByName<Value extends { name: string }>(
   return sortByName(selected);
 }
 
-/** Returns the categories of the unarchived products, in alphabetical order. */
-export function getCategories(
-  products: readonly Pick<ProductDetails, 'category' | 'isArchived'>[],
-): string[] {
-  const categories = new Set<string>();
-  for (const { category, isArchived } of products)
-    if (category && !isArchived) categories.add(category);
-  return sortByText([...categories], (category) => category);
-}
-
 /** Returns the barcodes of a product and of its presentations. */
 export function getAllBarcodes(
   product: Pick<ProductDetails, 'barcodes' | 'presentations'>,

@@ -6,6 +6,9 @@ export function foldText(text: string): string {
     .toLowerCase();
 }
 
+/** Names that differ only in case, accents or spacing have the same key. */
+export const getNameKey = (name: string) => foldText(name).trim().replace(/\s+/g, ' ');
+
 /** Whether `text` contains every word of `query`, ignoring accents, case and word order. */
 export function matchesQuery(text: string, query: string): boolean {
   const foldedText = foldText(text);

@@ -1,4 +1,5 @@
 import type { PublicPresentation, PublicProduct } from './publicProduct';
+import { createCategoryMatcher, createCategoryResolver } from '../catalog/categories';
 import { sortByName, sortByText } from '../catalog/productLists';
 import { ProductSearchIndex } from '../catalog/search/ProductSearchIndex';
 import { sortVariants } from '../catalog/variants';
@@ -50,16 +51,28 @@ function buildListing({ name, category, products }: CatalogEntry): Listing {
   return { name, category, offers: orderedProducts.flatMap(buildOffers) };
 }
 
-function buildEntries(products: Iterable<PublicProduct>): CatalogEntry[] {
+function buildEntries(
+  products: PublicProduct[],
+  resolveCategory: (text: string) => string,
+): CatalogEntry[] {
   const models = groupBy(products, (product) => product.variant?.groupId ?? product.id);
   return [...models.values()].map((modelProducts) => {
     const { name, category, variant } = modelProducts[0] as PublicProduct;
-    return { name: variant?.groupName ?? name, category, products: modelProducts };
+    return {
+      name: variant?.groupName ?? name,
+      category: resolveCategory(category),
+      products: modelProducts,
+    };
   });
 }
 
-export function buildListingCatalog(products: Iterable<PublicProduct>): ListingCatalog {
-  const entriesByCategory = groupBy(buildEntries(products), (entry) => entry.category);
+export function buildListingCatalog(publicProducts: Iterable<PublicProduct>): ListingCatalog {
+  const products = [...publicProducts];
+  const resolveCategory = createCategoryResolver(products);
+  const entriesByCategory = groupBy(
+    buildEntries(products, resolveCategory),
+    (entry) => entry.category,
+  );
   const categories = sortByText(
     [...entriesByCategory.keys()].filter(Boolean),
     (category) => category,
@@ -70,8 +83,8 @@ export function buildListingCatalog(products: Iterable<PublicProduct>): ListingC
   // Most page views never search, so the first search builds the index.
   let searchIndex: ProductSearchIndex<PublicProduct> | undefined;
   function searchEntries(query: string): CatalogEntry[] {
-    searchIndex ??= new ProductSearchIndex(entries.flatMap((entry) => entry.products));
-    return buildEntries(searchIndex.searchProducts(query, entries.length));
+    searchIndex ??= new ProductSearchIndex(products);
+    return buildEntries(searchIndex.searchProducts(query, entries.length), resolveCategory);
   }
   return { entries, categories, searchEntries };
 }
@@ -95,7 +108,7 @@ export interface ListingPage {
 export function getListingPage(catalog: ListingCatalog, filter: ListingFilter): ListingPage {
   const { query, category } = filter;
   const entries = query.trim() ? catalog.searchEntries(query) : catalog.entries;
-  const matches = category ? entries.filter((entry) => entry.category === category) : entries;
+  const matches = category ? entries.filter(createCategoryMatcher(category)) : entries;
   const pageCount = Math.max(Math.ceil(matches.length / LISTINGS_PER_PAGE), 1);
   const pageNumber = Math.min(filter.pageNumber, pageCount);
   const startIndex = (pageNumber - 1) * LISTINGS_PER_PAGE;

@@ -3,6 +3,7 @@ import {
   acceptsListPrice,
   applyPercentage,
   buildPercentageEdits,
+  createCategoryMatcher,
   formatMoney,
   getCategories,
   getPresentations,
@@ -74,9 +75,9 @@ function PercentageForm({ priceListId, listPrices, onClose }: PercentageSheetPro
   const allProducts = useDocuments('products');
   const products = useMemo(() => allProducts.filter(acceptsListPrice), [allProducts]);
   const categories = useMemo(() => getCategories(products), [products]);
-  const targets = products.filter(
-    ({ category }) => !values.category || category === values.category,
-  );
+  const targets = values.category
+    ? products.filter(createCategoryMatcher(values.category))
+    : products;
   const replacedCount = targets.filter(({ id }) => listPrices.has(id)).length;
 
   function describeExample(): string | undefined {
