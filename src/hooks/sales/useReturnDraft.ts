@@ -22,7 +22,9 @@ export type ReturnDraft = ReturnType<typeof useReturnDraft>;
 export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const workspace = useWorkspace();
   const { resumeCart } = workspace.getSingleton(createCartStore).getState();
-  const balanceCents = useDocument('balances', sale.customerId)?.balanceCents ?? 0;
+  const [chosenCustomerId, setCustomerId] = useState<string | null>(null);
+  const customerId = sale.customerId ?? chosenCustomerId;
+  const balanceCents = useDocument('balances', customerId)?.balanceCents ?? 0;
   const [mode, setMode] = useState<'refund' | 'exchange'>('refund');
   const [quantitiesMilli, setQuantitiesMilli] = useState<Record<number, number>>({});
   const [isWasteByLine, setIsWasteByLine] = useState<Record<number, boolean>>({});
@@ -45,6 +47,7 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
       shiftId,
       lines,
       refunds,
+      ...(refunds.store_credit && chosenCustomerId && { customerId: chosenCustomerId }),
       exchangeSaleId,
     });
     if (exchangeSaleId)
@@ -57,6 +60,9 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
     lines,
     totalCents,
     refunds,
+    /** The sale's customer or, when it has none, the one chosen to receive store credit. */
+    customerId,
+    setCustomerId,
     setMode,
     setMethod,
     setQuantity: (lineIndex: number, quantityMilli: number) =>

@@ -198,6 +198,7 @@ describe('payment void', () => {
     });
 
     await voidPayment();
+    await pressKeys('500');
     await press('Abrir caja');
 
     await waitFor(() =>

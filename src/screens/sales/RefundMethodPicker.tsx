@@ -1,47 +1,99 @@
-import { formatMoney, getRefundMethods, listCentsByMethod } from '@marchante/domain';
+import {
+  formatMoney,
+  listCentsByMethod,
+  sumAccountMethods,
+  type CentsByMethod,
+  type PaymentMethod,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
+import { Chip } from '@/components/atoms/Chip';
+import { Divider } from '@/components/atoms/Divider';
+import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
-import { ChipBar } from '@/components/molecules/ChipBar';
 import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
-import type { ReturnDraft } from '@/hooks/sales/useReturnDraft';
+import { describeBalance } from '@/hooks/customers/movementLabel';
+import { useDocument } from '@/hooks/useDocuments';
 
-import type { SaleProps } from './SaleLoader';
+import { getRefundLabel } from './refundText';
 
-/** Chooses the first refund method, and shows how the refund is split when that method cannot take it all. */
-export function RefundMethodPicker({ sale, draft }: SaleProps & { draft: ReturnDraft }) {
+interface RefundMethodPickerProps {
+  methods: readonly PaymentMethod[];
+  method: PaymentMethod;
+  refunds: CentsByMethod;
+  /** Whose balance the refund changes. */
+  customerId: string | null;
+  onChangeMethod(method: PaymentMethod): void;
+  /** Absent when the refunded sale has its own customer. */
+  onChooseCustomer?(): void;
+}
+
+/** Chooses the refund method, and shows how the refund is split when a debt or a method's limit takes a part. */
+export function RefundMethodPicker({
+  methods,
+  method,
+  refunds,
+  customerId,
+  onChangeMethod,
+  onChooseCustomer,
+}: RefundMethodPickerProps) {
   const { t } = useTranslation();
-  const methods = getRefundMethods(sale);
-  const { cash, credit, card, transfer, terminal_clip: clip } = draft.refunds;
+  const customer = useDocument('customers', customerId);
+  const balanceCents = useDocument('balances', customerId)?.balanceCents ?? 0;
+  const parts = listCentsByMethod(refunds);
+  const hasChoice = methods.length > 1 && parts.some((part) => part.method !== 'credit');
+  const accountCents = sumAccountMethods(refunds);
   const hints = [
-    credit && t('sales.return.creditHint'),
-    (card ?? transfer ?? clip) && t('sales.return.externalHint'),
-    cash && draft.mode === 'exchange' && t('sales.return.exchangeHint'),
+    refunds.credit && t('sales.return.debtFirstHint'),
+    (refunds.card ?? refunds.transfer ?? refunds.terminal_clip) && t('sales.return.externalHint'),
   ].filter(Boolean);
 
   return (
     <Section title={t('sales.return.method')}>
-      {methods.length > 1 && (
-        <ChipBar
-          choices={methods.map((value) => ({ value, label: t(`common.paymentMethods.${value}`) }))}
-          value={draft.method}
-          onChange={draft.setMethod}
-        />
+      {hasChoice && (
+        <Row wrap gap="md">
+          {methods.map((choice) => (
+            <Chip
+              key={choice}
+              label={t(`common.paymentMethods.${choice}`)}
+              isSelected={choice === method}
+              onPress={() => onChangeMethod(choice)}
+            />
+          ))}
+        </Row>
       )}
       <Card>
-        {listCentsByMethod(draft.refunds).map(({ method, amountCents }) => (
+        {parts.map((part) => (
           <ValueRow
-            key={method}
-            label={t(`common.paymentMethods.${method}`)}
-            value={formatMoney(amountCents)}
+            key={part.method}
+            label={getRefundLabel(t, part.method)}
+            value={formatMoney(part.amountCents)}
           />
         ))}
+        {customer && accountCents > 0 && (
+          <>
+            <Divider isDashed />
+            <ValueRow
+              label={customer.name}
+              value={describeBalance(t, balanceCents - accountCents)}
+            />
+          </>
+        )}
         {hints.length > 0 && (
           <Text variant="caption" color="secondary">
             {hints.join(' ')}
           </Text>
+        )}
+        {refunds.store_credit && onChooseCustomer && (
+          <Button
+            variant="secondary"
+            icon="account-search-outline"
+            label={t(customer ? 'sales.return.changeCustomer' : 'sales.return.chooseCustomer')}
+            onPress={onChooseCustomer}
+          />
         )}
       </Card>
     </Section>

@@ -1,4 +1,4 @@
-import { formatMoney, hasReturnableLines } from '@marchante/domain';
+import { formatMoney, getRefundMethods, hasReturnableLines } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,6 @@ import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
 import { useReturnDraft } from '@/hooks/sales/useReturnDraft';
-import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -22,7 +21,8 @@ import { describeRefunds } from './refundText';
 import { ReturnLineRow } from './ReturnLineRow';
 import { SaleLoader, type SaleProps } from './SaleLoader';
 import { WastePicker } from './WastePicker';
-import { OpenShiftSheet } from '../shared/OpenShiftSheet';
+import { CustomerPickerSheet } from '../shared/CustomerPickerSheet';
+import { usePayingShift } from '../shifts/usePayingShift';
 
 const RETURN_MODES = ['refund', 'exchange'] as const;
 
@@ -31,8 +31,8 @@ function ReturnForm({ sale }: SaleProps) {
   const navigation = useNavigation();
   const { askConfirmation, showToast } = useFeedback();
   const draft = useReturnDraft(sale);
-  const openShiftId = useOpenShift()?.id ?? null;
-  const [isOpeningShift, setIsOpeningShift] = useState(false);
+  const { choosePayingShift, payingShiftSheet } = usePayingShift();
+  const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
   const hasLines = draft.lines.length > 0;
   const { allowLeaving } = useDiscardGuard(hasLines);
   const isExchange = draft.mode === 'exchange';
@@ -49,7 +49,6 @@ function ReturnForm({ sale }: SaleProps) {
   }
 
   const saving = useAction(async (shiftId: string | null) => {
-    setIsOpeningShift(false);
     await draft.submitReturn(shiftId);
     allowLeaving();
     showToast({ message: t('sales.return.done', { amount }) });
@@ -58,22 +57,23 @@ function ReturnForm({ sale }: SaleProps) {
   });
 
   async function confirmReturn(): Promise<void> {
+    if (draft.refunds.store_credit && !draft.customerId) return setIsChoosingCustomer(true);
     const hasWaste = draft.lines.some((line) => line.isWaste);
-    const needsShift = Boolean(draft.refunds.cash) && !openShiftId;
     const isConfirmed = await askConfirmation({
       title: t('sales.return.confirmTitle'),
       message: [
         t(hasWaste ? 'sales.waste.confirmMessage' : 'sales.void.message'),
         describeRefunds(t, draft.refunds).join('\n'),
-        needsShift && t('sales.void.needsShift'),
-      ]
-        .filter(Boolean)
-        .join('\n\n'),
+      ].join('\n\n'),
       confirmLabel: t('sales.return.confirm'),
     });
-    if (!isConfirmed) return;
-    if (needsShift) setIsOpeningShift(true);
-    else await saving.run(openShiftId);
+    const payer = isConfirmed && (await choosePayingShift(draft.refunds.cash ?? 0));
+    if (payer) await saving.run(payer.shiftId);
+  }
+
+  function selectCustomer(customerId: string | null): void {
+    draft.setCustomerId(customerId);
+    setIsChoosingCustomer(false);
   }
 
   return (
@@ -123,10 +123,24 @@ function ReturnForm({ sale }: SaleProps) {
         </RowGroup>
       </Section>
       <WastePicker sale={sale} draft={draft} />
-      {draft.totalCents > 0 && <RefundMethodPicker sale={sale} draft={draft} />}
-      {isOpeningShift && (
-        <OpenShiftSheet onOpened={saving.run} onClose={() => setIsOpeningShift(false)} />
+      {draft.totalCents > 0 && (
+        <RefundMethodPicker
+          methods={getRefundMethods(sale)}
+          method={draft.method}
+          refunds={draft.refunds}
+          customerId={draft.customerId}
+          onChangeMethod={draft.setMethod}
+          onChooseCustomer={sale.customerId ? undefined : () => setIsChoosingCustomer(true)}
+        />
       )}
+      {isChoosingCustomer && (
+        <CustomerPickerSheet
+          selectedId={draft.customerId}
+          onSelect={selectCustomer}
+          onClose={() => setIsChoosingCustomer(false)}
+        />
+      )}
+      {payingShiftSheet}
     </Screen>
   );
 }

@@ -253,6 +253,18 @@ test("the day summary adds up all of the day's shifts", async () => {
   expect(screen.getByText('Faltan $15.00')).toBeOnTheScreen();
 });
 
+test('the day summary names a short close and one that is over', async () => {
+  addClosedShift({ countedCashCents: 15_000 });
+  addClosedShift({ countedCashCents: 25_000 });
+  await renderApp({ store });
+  await openTab('Caja');
+
+  await press('Resumen del día');
+
+  expect(screen.queryByText('Caja exacta')).toBeNull();
+  expect(screen.getAllByText(/^(Faltan|Sobran) \$50\.00$/)).toHaveLength(4);
+});
+
 describe('a shift left open on another phone', () => {
   let cashier;
   let shiftId;
