@@ -9,6 +9,7 @@ import {
   toMilli,
   type Discount,
   type ItemPayload,
+  type LinePromotion,
   type PaymentMethod,
   type PresentationKind,
   type ProductDetails,
@@ -89,6 +90,10 @@ export interface LineOptions {
   unitPriceCents?: number;
   fixedAmountCents?: number;
   discountCents?: number;
+  promotions?: LinePromotion[];
+  /** The empty containers that the customer brings for a returnable product. */
+  broughtCount?: number;
+  principalCents?: number;
 }
 
 function buildLineInput({
@@ -98,6 +103,9 @@ function buildLineInput({
   unitPriceCents,
   fixedAmountCents,
   discountCents = 0,
+  promotions,
+  broughtCount = 0,
+  principalCents,
 }: LineOptions): SaleLineInput {
   const presentation = getPresentations(product)[presentationIndex];
   if (!presentation)
@@ -119,6 +127,9 @@ function buildLineInput({
     unitPriceCents: toCents(unitPriceCents ?? presentation.priceCents),
     fixedAmountCents: fixedAmountCents === undefined ? null : toCents(fixedAmountCents),
     discount: discountCents ? { type: 'amount', amountCents: toCents(discountCents) } : null,
+    ...(promotions && { promotions }),
+    ...(product.depositCents && { deposit: { unitCents: product.depositCents, broughtCount } }),
+    ...(principalCents && { principalCents: toCents(principalCents) }),
   };
 }
 

@@ -4,9 +4,9 @@ import {
   allocateRefund,
   allocateReturnRefund,
   buildReturnLines,
+  calculateReturnTotal,
   getVoidCash,
   getVoidShiftId,
-  sumReturnLines,
   type CentsByMethod,
   type DocumentReader,
   type ExchangeInput,
@@ -40,7 +40,7 @@ export function buildReturnPayload(
   }: ReturnOptions = {},
 ): ReturnInput {
   const lines = buildReturnLines(sale, quantitiesMilli);
-  const amountCents = sumReturnLines(lines);
+  const amountCents = calculateReturnTotal(sale, lines);
   const refunds = firstMethod
     ? allocateReturnRefund(sale, amountCents, { method: firstMethod, balanceCents })
     : allocateRefund(sale, amountCents);

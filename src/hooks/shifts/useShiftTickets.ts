@@ -21,6 +21,7 @@ import {
 } from './shiftRows';
 import { useShiftActivity } from './useShiftActivity';
 import { useShiftSummary, type VisibleShiftSummary } from './useShiftSummary';
+import { buildNonIncomeRows } from '../pricing/nonIncomeRows';
 import { useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 import { useMemberNames } from '../useMemberNames';
@@ -44,6 +45,11 @@ function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[]
   ];
 }
 
+function buildNonIncomeSection(t: TFunction, { totals }: VisibleShiftSummary): TicketRow[] {
+  const rows = buildNonIncomeRows(t, totals);
+  return rows.length > 0 ? [{ label: t('pricing.nonIncome.title'), isTotal: true }, ...rows] : [];
+}
+
 export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   const { t } = useTranslation();
   const { formatDateAndTime } = useFormat();
@@ -64,6 +70,7 @@ export function useShiftTicket(shift: StoreDocument<'shifts'>): Ticket {
   const sections: TicketRow[][] = [
     buildShiftFactRows(t, shift, formatters),
     buildSalesRows(t, summary),
+    buildNonIncomeSection(t, summary),
     buildShiftCashRows(t, shift),
     close
       ? [
@@ -105,11 +112,12 @@ export function useDayTicket(
     subtitle: `${t('shifts.day.title')} · ${formatDate(businessDate)}`,
     sections: [
       buildSalesRows(t, summary),
+      buildNonIncomeSection(t, summary),
       buildDayCashRows(t, summary.totals),
       shifts.map(({ memberId, createdAtMs, close }) => ({
         label: `${getMemberName(memberId)} · ${formatTime(createdAtMs)}`,
         value: close ? describeDifference(t, close.differenceCents) : t('shifts.isOpen'),
       })),
-    ],
+    ].filter((rows) => rows.length > 0),
   };
 }

@@ -7,5 +7,13 @@ export const pricing: typeof spanish = {
     multiBuy: '{{quantity}} for {{offer}}',
     percentage: '{{offer}} off',
   },
+  nonIncome: {
+    title: 'Not counted as sales',
+    deposit: 'Container deposits',
+    principal: 'Top-ups and bills',
+    rounding: 'Cash rounding',
+    debtRounding: 'Rounding of debt payments',
+  },
+  rounding: { settlesDebt: 'With rounding, it settles the {{balance}} owed' },
   itemTypes: { 'promotionBatch.create': 'Promotion change' },
 };

@@ -63,6 +63,7 @@ export const shifts: typeof spanish = {
     customerPayments: 'Customer payments',
     cashIn: 'Cash in',
     cashOut: 'Cash out',
+    depositRefunds: 'Containers returned',
     refunds: 'Refunds',
     payouts: 'Store credit paid out',
     unmatched: 'Movements to review',
@@ -134,6 +135,7 @@ export const shifts: typeof spanish = {
     customerPaymentVoid: 'Payment voided',
     cashIn: 'Cash in',
     cashOut: 'Cash out',
+    depositRefund: 'Containers returned',
   },
   day: {
     title: 'Day summary',

@@ -5,5 +5,13 @@ export const pricing = {
     multiBuy: '{{quantity}}×{{offer}}',
     percentage: '{{offer}} menos',
   },
+  nonIncome: {
+    title: 'No cuenta como venta',
+    deposit: 'Importe de envases',
+    principal: 'Recargas y servicios',
+    rounding: 'Redondeo del efectivo',
+    debtRounding: 'Redondeo de abonos',
+  },
+  rounding: { settlesDebt: 'Con el redondeo liquida sus {{balance}}' },
   itemTypes: { 'promotionBatch.create': 'Cambio de promociones' },
 };

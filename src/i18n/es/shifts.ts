@@ -61,6 +61,7 @@ export const shifts = {
     customerPayments: 'Abonos de clientes',
     cashIn: 'Entradas de efectivo',
     cashOut: 'Salidas de efectivo',
+    depositRefunds: 'Envases devueltos',
     refunds: 'Devoluciones',
     payouts: 'Saldo a favor entregado',
     unmatched: 'Movimientos por revisar',
@@ -132,6 +133,7 @@ export const shifts = {
     customerPaymentVoid: 'Abono cancelado',
     cashIn: 'Entrada',
     cashOut: 'Salida',
+    depositRefund: 'Envases devueltos',
   },
   day: {
     title: 'Resumen del día',

@@ -1,7 +1,9 @@
 import {
+  calculateCashDue,
   customerPaymentMethodSchema,
   formatMoney,
   formatMoneyInput,
+  getCustomerPaymentAmounts,
   parseMoney,
   ZERO_CENTS,
   type Cents,
@@ -24,6 +26,7 @@ import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
@@ -58,21 +61,29 @@ function PaymentSheet({
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const { recordPayment } = useCustomerActions();
-  const [amountText, setAmountText] = useState('');
+  const { cashRounding } = useStoreProfile();
+  /** Null pays the whole debt, whose amount depends on the method. */
+  const [typedText, setTypedText] = useState<string | null>('');
   const [method, setMethod] = useState<CustomerPaymentMethod>('cash');
-  const amountCents = parseMoney(amountText) ?? ZERO_CENTS;
+  const wholeDebtCents =
+    method === 'cash' ? calculateCashDue(balanceCents, cashRounding) : balanceCents;
+  const amountText = typedText ?? formatMoneyInput(wholeDebtCents);
+  const paidCents = parseMoney(amountText) ?? ZERO_CENTS;
+  const amounts = getCustomerPaymentAmounts({ method, paidCents }, balanceCents, cashRounding);
+  const { amountCents, roundingCents } = amounts;
   const remainingCents = balanceCents - amountCents;
   const balance = formatMoney(balanceCents);
 
   const save = useAction(async () => {
-    await recordPayment(customer.id, { shiftId, method, amountCents });
+    await recordPayment(customer.id, { shiftId, method, ...amounts });
     onClose();
-    showToast({ message: t('customers.payment.saved', { amount: formatMoney(amountCents) }) });
+    showToast({ message: t('customers.payment.saved', { amount: formatMoney(paidCents) }) });
   }, 'inline');
 
   function describeOutcome(): string {
     if (amountCents === 0) return t('customers.payment.owes', { amount: balance });
     if (remainingCents < 0) return t('errors.payment_exceeds_balance', { balance });
+    if (roundingCents) return t('pricing.rounding.settlesDebt', { balance });
     if (remainingCents === 0) return t('customers.payment.settles');
     return t('customers.payment.remaining', { amount: formatMoney(remainingCents) });
   }
@@ -86,12 +97,12 @@ function PaymentSheet({
         <Badge
           tone="accent"
           label={t('customers.payment.payAll')}
-          onPress={() => setAmountText(formatMoneyInput(balanceCents))}
+          onPress={() => setTypedText(null)}
         />
       }
     >
       <Column gap="none">
-        <MainFigure value={formatMoney(amountCents)} />
+        <MainFigure value={formatMoney(paidCents)} />
         <Text
           variant="captionStrong"
           color={remainingCents < 0 ? 'danger' : 'secondary'}
@@ -109,7 +120,7 @@ function PaymentSheet({
           label: t(`common.paymentMethods.${value}`),
         }))}
       />
-      <Keypad value={amountText} onChange={setAmountText} decimalCount={2} />
+      <Keypad value={amountText} onChange={setTypedText} decimalCount={2} />
       {save.errorMessage ? <Notice tone="danger" message={save.errorMessage} /> : null}
       <Button
         label={t('customers.payment.confirm')}

@@ -1,4 +1,4 @@
-import { formatMoney, getPaymentCash, type StoreDocument } from '@marchante/domain';
+import { formatMoney, getPaidAmount, getPaymentCash, type StoreDocument } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
@@ -29,7 +29,7 @@ export function PaymentDetailSheet({ payment, customerName, onClose }: PaymentDe
   const getMemberName = useMemberNames();
   const { voidPayment } = useCustomerActions();
   const mayVoid = usePermission('voidSales');
-  const amount = formatMoney(-payment.deltaCents);
+  const amount = formatMoney(getPaidAmount(payment));
 
   async function handleVoid(shiftId: string | null): Promise<void> {
     await voidPayment(payment, shiftId);

@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/useFormat';
 
 import { BestSellerList, MemberSalesList } from './ReportLists';
 import { SalesChartCard } from './SalesChartCard';
+import { NonIncomeCard } from '../pricing/NonIncomeCard';
 import { OfflineTotalsNotice } from '../shared/OfflineTotalsNotice';
 import { PaymentMethodsCard } from '../shared/PaymentMethodsCard';
 import { PeriodPicker } from '../shared/PeriodPicker';
@@ -55,6 +56,7 @@ function PeriodReport({ period }: { period: Period }) {
         <FigureTile label={t('sales.reports.margin')} value={`${report.marginPercent}%`} />
       </Row>
       <PaymentMethodsCard amounts={report.revenueByMethod} />
+      <NonIncomeCard totals={report} />
       <BestSellerList bestSellers={report.bestSellers} />
       <MemberSalesList members={report.members} />
       <Text variant="caption" color="secondary" align="center">

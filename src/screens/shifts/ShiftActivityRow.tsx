@@ -21,6 +21,7 @@ const ACTIVITY_ICONS: Record<ShiftActivity['type'], IconName> = {
   payout: 'wallet-outline',
   cashIn: 'cash-plus',
   cashOut: 'cash-minus',
+  depositRefund: 'bottle-soda-classic-outline',
   cashMovementVoid: 'cancel',
   rejectedItem: 'alert-outline',
 };

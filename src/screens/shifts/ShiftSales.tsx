@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { buildOtherPaymentRows } from '@/hooks/shifts/shiftRows';
 import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
 
+import { NonIncomeCard } from '../pricing/NonIncomeCard';
 import { PaymentMethodsCard } from '../shared/PaymentMethodsCard';
 import { SalesTiles } from '../shared/SalesTiles';
 
@@ -19,6 +20,7 @@ export function ShiftSales({ shifts }: { shifts: readonly StoreDocument<'shifts'
         profitCents={profitCents}
       />
       <PaymentMethodsCard amounts={totals.sales} otherRows={buildOtherPaymentRows(t, totals)} />
+      <NonIncomeCard totals={totals} />
     </>
   );
 }

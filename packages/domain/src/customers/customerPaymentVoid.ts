@@ -13,9 +13,13 @@ import {
   voidInputSchema,
 } from '../shifts/voidShift';
 
+/** The money that a customer payment brought in, after its rounding. */
+export const getPaidAmount = ({ deltaCents, roundingCents }: CreditMovement) =>
+  Math.abs(deltaCents) + (roundingCents ?? 0);
+
 /** The cash that a customer payment brought in, and that its void hands back. */
-export const getPaymentCash = ({ method, deltaCents }: CreditMovement) =>
-  toCents(method === 'cash' ? Math.abs(deltaCents) : 0);
+export const getPaymentCash = (payment: CreditMovement) =>
+  toCents(payment.method === 'cash' ? getPaidAmount(payment) : 0);
 
 /**
  * Reverses a customer payment with an opposite movement, so that the balance stays the sum of its movements.
@@ -46,16 +50,18 @@ export const customerPaymentVoidCreate = defineItemType({
     const payment = documents.getDocument('creditMovements', item.entityId);
     if (!payment?.method) return [];
     const { shiftId } = item.payload;
-    const { customerId, method, deltaCents } = payment;
+    const { customerId, method, deltaCents, roundingCents } = payment;
     const movement = {
       type: 'void' as const,
       customerId,
       method,
       deltaCents: toCents(-deltaCents),
+      ...(roundingCents && { roundingCents: toCents(-roundingCents) }),
     };
     // Not `refunds`, which would lower the shift's net sales and profit.
     const shiftDelta = {
-      customerPayments: { [method]: deltaCents },
+      customerPayments: { [method]: -getPaidAmount(payment) },
+      debtRoundingCents: movement.roundingCents,
       activity: describeCreditMovement({ ...movement, id: getOriginalId(item) }),
     };
     return [

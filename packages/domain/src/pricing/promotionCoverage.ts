@@ -28,8 +28,8 @@ export function getTargetKey(target: PromotionTarget): string {
 
 /** The keys of the targets that include `product`. Without a shelf price for goods, it is in none. */
 export function getProductTargetKeys(product: Product): string[] {
-  const { id: productId, variant, category, isOpenPrice } = product;
-  if (isOpenPrice) return [];
+  const { id: productId, variant, category, isOpenPrice, isBillPayment } = product;
+  if (isOpenPrice || isBillPayment) return [];
   return [
     getTargetKey({ type: 'product', productId }),
     ...(variant ? [getTargetKey({ type: 'model', groupId: variant.groupId })] : []),

@@ -1,3 +1,4 @@
+import { isIncomeLine } from './income';
 import { sumCents, toCents, toMilli, type Cents, type Milli } from '../core/units';
 import { sumAllMethods, sumPaymentsByMethod, sumRounding } from '../payment/paymentTotals';
 import type { CentsByMethod, PaymentMethod } from '../shapes/payments';
@@ -23,10 +24,15 @@ export function hasReturnableLines(sale: Sale): boolean {
   return sale.status === 'completed' && sale.lines.some((line) => getReturnableQuantity(line) > 0);
 }
 
-/** The value of the lines that were neither returned nor voided, before cash rounding. */
+/** The sale's income after its returns and void: without deposits, principals and cash rounding. */
 export function calculateNetTotal(sale: Sale): Cents {
-  return toCents(sale.status === 'voided' ? 0 : sale.totalCents - sale.refundedCents);
+  const lines = sale.status === 'voided' ? [] : sale.lines.filter(isIncomeLine);
+  return sumCents(lines.map((line) => line.totalCents - line.refundedCents));
 }
+
+/** The value of the lines that can still be returned, income or not. */
+export const calculateUnreturnedValue = (sale: Sale) =>
+  toCents(sale.status === 'voided' ? 0 : sale.totalCents - sale.refundedCents);
 
 /**
  * Returns `quantityMilli`'s share of the line's unrefunded amount, so the last return refunds the exact
@@ -64,7 +70,7 @@ const getUnrefundedRounding = (sale: Sale) =>
 
 /** What the customer paid for a completed sale and has not got back. */
 const getUnrefundedTotal = (sale: Sale) =>
-  toCents(Math.max(calculateNetTotal(sale) + getUnrefundedRounding(sale), 0));
+  toCents(Math.max(calculateUnreturnedValue(sale) + getUnrefundedRounding(sale), 0));
 
 /**
  * What a return of `lines` pays back: their value, but never more than is left of what was paid. The return that
@@ -93,7 +99,7 @@ const UNIVERSAL_REFUND_METHODS: PaymentMethod[] = ['cash', 'store_credit', 'exch
 export function getRefundLimit(sale: Sale, method: PaymentMethod): Cents {
   if (!UNIVERSAL_REFUND_METHODS.includes(method)) return getUnrefundedPayment(sale, method);
   const roundedUpCents = Math.max(sumRounding(sale.payments), 0);
-  const limitCents = calculateNetTotal(sale) + roundedUpCents;
+  const limitCents = calculateUnreturnedValue(sale) + roundedUpCents;
   if (method !== 'cash') return toCents(limitCents);
   // Vouchers never turn into cash.
   const voucherCents = sumPaymentsByMethod(sale.payments).voucher ?? 0;

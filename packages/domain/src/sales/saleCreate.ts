@@ -143,7 +143,7 @@ export const saleCreate = defineItemType({
       ...getShiftChanges(
         item,
         sale.shiftId,
-        { saleCount: 1, sales: revenue, costCents },
+        { saleCount: 1, sales: revenue, nonIncome, costCents },
         documents,
       ),
       ...getChargeAttachments(item.entityId, sale.payments),

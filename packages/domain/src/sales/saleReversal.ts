@@ -1,10 +1,12 @@
+import { getNonIncome } from './income';
+import { sumReturnLines } from './refunds';
 import { addToSalesSummary, getSaleSummaryKey } from './salesSummary';
 import { scaleInteger, sumCents, toCents, toMilli, type Cents } from '../core/units';
 import { getCreditChanges, sumAccountMethods } from '../customers/creditChanges';
 import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
-import { negateCentsByMethod } from '../payment/paymentTotals';
+import { negateCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
 import type { ItemHeader } from '../shapes/item';
 import type { ReturnLine, SaleReturn } from '../shapes/sales';
 import { describeReturn } from '../shifts/shiftActivity';
@@ -33,6 +35,7 @@ function resolveLines(
       scaleInteger(lineValue, line.returnedMilli, line.quantityMilli);
     return {
       productId: line.productId,
+      kind: line.kind,
       restoresStock: line.tracksStock && !isWaste,
       refundCents,
       baseQuantityMilli: toMilli(calculateShare(line.baseQuantityMilli)),
@@ -60,11 +63,16 @@ export function getReversalChanges(
   const accountCents = sumAccountMethods(revenue);
   const costCents = sumCents(lines.map((line) => -line.costCents));
 
-  const summaryLines = lines.map(({ productId, baseQuantityMilli, refundCents }) => ({
+  const summaryLines = lines.map(({ productId, kind, baseQuantityMilli, refundCents }) => ({
     productId,
+    kind,
     baseQuantityMilli: toMilli(-baseQuantityMilli),
     totalCents: toCents(-refundCents),
   }));
+  // A void's value includes any centavo that two phones' returns left on a fully returned line.
+  const valueCents =
+    type === 'void' ? sale.totalCents - sale.refundedCents : sumReturnLines(reversal.lines);
+  const nonIncome = getNonIncome(summaryLines, valueCents - sumAllMethods(refunds));
   const stockLines = lines.flatMap(({ productId, restoresStock, baseQuantityMilli }) =>
     productId && restoresStock ? [{ productId, deltaMilli: baseQuantityMilli }] : [],
   );
@@ -84,6 +92,7 @@ export function getReversalChanges(
       saleCount,
       costCents,
       revenue,
+      nonIncome,
       lines: summaryLines,
     }),
     ...getStockChanges(item, { reason: type, lines: stockLines, note: receiptNumber }),
@@ -91,7 +100,7 @@ export function getReversalChanges(
       ? getShiftChanges(
           item,
           shiftId,
-          { ...shiftDelta, costCents, unmatchedCashCents, activity },
+          { ...shiftDelta, nonIncome, costCents, unmatchedCashCents, activity },
           documents,
         )
       : []),

@@ -15,7 +15,7 @@ interface SalesSummaryDelta {
   saleCount: number;
   costCents: Cents;
   revenue: CentsByMethod;
-  nonIncome?: NonIncome;
+  nonIncome: NonIncome;
   lines: Pick<SaleLine, 'productId' | 'baseQuantityMilli' | 'totalCents'>[];
 }
 

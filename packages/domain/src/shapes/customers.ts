@@ -33,6 +33,8 @@ export interface CreditMovement {
   type: 'opening' | 'openingCorrection' | 'charge' | 'payment' | 'void' | 'return' | 'payout';
   /** Positive when the customer owes more. */
   deltaCents: Cents;
+  /** On a rounded payment and on its void: the cash that came in is this less `deltaCents`. */
+  roundingCents?: Cents;
   saleId?: string;
   receiptNumber?: string;
   paymentId?: string;

@@ -93,6 +93,10 @@ export const productDetailsSchema = z.object({
   photoId: idSchema.nullable(),
   tracksStock: z.boolean(),
   isOpenPrice: z.boolean(),
+  /** A top-up or bill payment: the cashier types its amount, and its price is the shop's commission. */
+  isBillPayment: z.boolean().optional(),
+  /** The deposit for the container of one piece. Null or absent when it is not returnable. */
+  depositCents: priceSchema.min(1).nullish(),
   isFavorite: z.boolean(),
   isArchived: z.boolean(),
   isPublished: z.boolean(),

@@ -15,7 +15,7 @@ export interface Sale {
   payments: SalePayment[];
   /** Before discounts. */
   subtotalCents: Cents;
-  /** The sum of the lines, before cash rounding. `calculateIncome` gives the part that the shop earned. */
+  /** The sum of the lines, before cash rounding. `calculateNetTotal` gives the part that the shop earned. */
   totalCents: Cents;
   /** The value of the lines returned so far. A void does not change it. */
   refundedCents: Cents;

@@ -1,14 +1,21 @@
 import { z } from 'zod';
 
+import type { NonIncome } from './nonIncome';
 import type { CentsByMethod } from './payments';
 import type { Cents } from '../core/units';
 
 export interface ShiftTotals {
   saleCount: number;
-  /** Amounts applied to sales, so cash excludes the change given. */
+  /** The money collected for sales, so cash is after its rounding and excludes the change given. */
   sales: CentsByMethod;
   customerPayments: CentsByMethod;
   refunds: CentsByMethod;
+  /** The part of `sales` less `refunds` that is not income. */
+  nonIncome?: NonIncome;
+  /** The cash of `customerPayments` less the debt that it settled. */
+  debtRoundingCents?: Cents;
+  /** Deposits paid back for containers, with no sale. `cashOutCents` excludes them. */
+  depositRefundCents?: Cents;
   /** Store credit paid out to customers. Absent until there is some. */
   payouts?: CentsByMethod;
   cashInCents: Cents;
@@ -33,6 +40,7 @@ export interface ShiftActivity {
     | 'payout'
     | 'cashIn'
     | 'cashOut'
+    | 'depositRefund'
     | 'cashMovementVoid'
     | 'rejectedItem';
   memberId: string;
@@ -87,7 +95,12 @@ export interface ShiftCost {
   costCents: Cents;
 }
 
-export const cashMovementKindSchema = z.enum(['expense', 'supplierPayment', 'withdrawal']);
+export const cashMovementKindSchema = z.enum([
+  'expense',
+  'supplierPayment',
+  'withdrawal',
+  'depositRefund',
+]);
 export type CashMovementKind = z.infer<typeof cashMovementKindSchema>;
 
 export interface CashMovement {

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { describeCashMovementVoid } from './shiftActivity';
 import {
+  getCashMovementDelta,
   getPayingShiftRejection,
   getShiftChanges,
   getShiftReviewReasons,
   isLateForShift,
 } from './shiftTotals';
 import { AppError } from '../core/errors';
-import { toCents } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { updateDocument } from '../documents/changes';
 
@@ -42,14 +42,14 @@ export const cashMovementVoidCreate = defineItemType({
   getChanges(item, documents) {
     const movement = documents.getDocument('cashMovements', item.entityId);
     if (!movement) return [];
-    const { shiftId, direction } = movement;
+    const { shiftId } = movement;
     const voided = {
       memberId: item.authorId,
       voidedAtMs: item.createdAtMs,
       isLate: isLateForShift(item, shiftId, documents),
     };
     const delta = {
-      [direction === 'in' ? 'cashInCents' : 'cashOutCents']: toCents(-movement.amountCents),
+      ...getCashMovementDelta(movement, -1),
       activity: describeCashMovementVoid(movement),
     };
     return [

@@ -2,7 +2,7 @@ import { sortNewestFirst } from '../core/sortNewestFirst';
 import { sumCents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 import { sumAllMethods, sumPaymentsByMethod } from '../payment/paymentTotals';
-import type { Shift, ShiftActivity } from '../shapes/shifts';
+import type { CashMovement, Shift, ShiftActivity } from '../shapes/shifts';
 
 export interface ShiftActivitySources {
   sales: readonly StoreDocument<'sales'>[];
@@ -15,7 +15,8 @@ type ActivityDetails = Omit<ShiftActivity, 'memberId' | 'createdAtMs' | 'isLate'
 type MovementFields = Pick<
   StoreDocument<'cashMovements'>,
   'id' | 'direction' | 'amountCents' | 'reason'
->;
+> &
+  Partial<Pick<CashMovement, 'kind'>>;
 
 const describeSale = (sale: StoreDocument<'sales'>): ActivityDetails => ({
   id: sale.id,
@@ -43,9 +44,10 @@ export const describeReturn = (
 export function describeCashMovement(movement: MovementFields): ActivityDetails {
   const isIncoming = movement.direction === 'in';
   const amountCents = isIncoming ? movement.amountCents : -movement.amountCents;
+  const outgoingType = movement.kind === 'depositRefund' ? 'depositRefund' : 'cashOut';
   return {
     id: movement.id,
-    type: isIncoming ? 'cashIn' : 'cashOut',
+    type: isIncoming ? 'cashIn' : outgoingType,
     amountCents,
     cashCents: amountCents,
     description: movement.reason,
@@ -61,15 +63,16 @@ export function describeCashMovementVoid(movement: MovementFields): ActivityDeta
 export function describeCreditMovement(
   movement: Pick<
     StoreDocument<'creditMovements'>,
-    'id' | 'type' | 'deltaCents' | 'method' | 'customerId'
+    'id' | 'type' | 'deltaCents' | 'roundingCents' | 'method' | 'customerId'
   >,
 ): ActivityDetails {
   const paymentType = movement.type === 'void' ? 'customerPaymentVoid' : 'customerPayment';
+  const amountCents = (movement.roundingCents ?? 0) - movement.deltaCents;
   return {
     id: movement.id,
     type: movement.type === 'payout' ? 'payout' : paymentType,
-    amountCents: -movement.deltaCents,
-    cashCents: movement.method === 'cash' ? -movement.deltaCents : 0,
+    amountCents,
+    cashCents: movement.method === 'cash' ? amountCents : 0,
     customerId: movement.customerId,
   };
 }

@@ -5,6 +5,7 @@ import { describeCashMovement } from './shiftActivity';
 import { compareCashCount } from './shiftClose';
 import {
   buildShift,
+  getCashMovementDelta,
   getShiftChanges,
   getShiftRejection,
   getShiftReviewReasons,
@@ -76,7 +77,7 @@ export function getCashMovementChanges(
   item: CashMovementItem,
   documents: DocumentReader,
 ): DocumentChange[] {
-  const { shiftId, direction, amountCents, kind = null } = item.payload;
+  const { shiftId, kind = null } = item.payload;
   const isLate = isLateForShift(item, shiftId, documents);
   return [
     createDocument('cashMovements', item.entityId, {
@@ -89,7 +90,7 @@ export function getCashMovementChanges(
       item,
       shiftId,
       {
-        ...(direction === 'in' ? { cashInCents: amountCents } : { cashOutCents: amountCents }),
+        ...getCashMovementDelta(item.payload, 1),
         activity: describeCashMovement({ ...item.payload, id: item.entityId }),
       },
       documents,

@@ -1,6 +1,7 @@
 import { addShiftTotals, EMPTY_SHIFT_TOTALS } from './shiftTotals';
 import { sumCents, toCents, type Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
+import { sumNonIncome } from '../payment/nonIncome';
 import { sumAllMethods } from '../payment/paymentTotals';
 import type { ShiftClose, ShiftTotals } from '../shapes/shifts';
 
@@ -11,7 +12,7 @@ export type CashCount = Pick<
 
 export interface ShiftSummary {
   totals: ShiftTotals;
-  /** Sales less refunds. */
+  /** Sales less refunds, without deposits, principals and cash rounding. */
   netSalesCents: Cents;
   profitCents: Cents;
   /** From `sumCountsBySign`. Empty when no shift has closed. */
@@ -19,7 +20,9 @@ export interface ShiftSummary {
 }
 
 export const calculateNetSales = (totals: ShiftTotals): Cents =>
-  toCents(sumAllMethods(totals.sales) - sumAllMethods(totals.refunds));
+  toCents(
+    sumAllMethods(totals.sales) - sumAllMethods(totals.refunds) - sumNonIncome(totals.nonIncome),
+  );
 
 function sumCounts(counts: readonly CashCount[]): CashCount {
   const sumField = (field: keyof CashCount) => sumCents(counts.map((count) => count[field]));

@@ -1,4 +1,4 @@
-import { sumCents, ZERO_CENTS, type Cents } from '../core/units';
+import { sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import { couldAuthorHold } from '../definitions/authorRole';
 import {
   includesItem,
@@ -7,10 +7,11 @@ import {
   type DocumentChange,
 } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
+import { addNonIncome } from '../payment/nonIncome';
 import { addCentsByMethod } from '../payment/paymentTotals';
 import type { ReviewReason } from '../shapes/account';
 import { getOriginalId, type ItemHeader } from '../shapes/item';
-import type { Shift, ShiftActivity, ShiftTotals } from '../shapes/shifts';
+import type { CashMovement, Shift, ShiftActivity, ShiftTotals } from '../shapes/shifts';
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   saleCount: 0,
@@ -27,6 +28,11 @@ export function addShiftTotals(totals: ShiftTotals, delta: Partial<ShiftTotals>)
     ...totals.unmatchedCash,
     ...delta.unmatchedCash,
   }).filter(([, cashCents]) => cashCents !== 0);
+  const addOptionalCents = (field: 'debtRoundingCents' | 'depositRefundCents') =>
+    (totals[field] ?? delta[field]) !== undefined && {
+      [field]: sumCents([totals[field] ?? 0, delta[field] ?? 0]),
+    };
+  const nonIncome = addNonIncome(totals.nonIncome, delta.nonIncome);
   return {
     saleCount: totals.saleCount + (delta.saleCount ?? 0),
     sales: addCentsByMethod(totals.sales, delta.sales ?? {}),
@@ -35,10 +41,25 @@ export function addShiftTotals(totals: ShiftTotals, delta: Partial<ShiftTotals>)
     ...((totals.payouts ?? delta.payouts) && {
       payouts: addCentsByMethod(totals.payouts ?? {}, delta.payouts ?? {}),
     }),
+    ...(nonIncome && { nonIncome }),
+    ...addOptionalCents('debtRoundingCents'),
+    ...addOptionalCents('depositRefundCents'),
     cashInCents: sumCents([totals.cashInCents, delta.cashInCents ?? 0]),
     cashOutCents: sumCents([totals.cashOutCents, delta.cashOutCents ?? 0]),
     ...(unmatchedEntries.length > 0 && { unmatchedCash: Object.fromEntries(unmatchedEntries) }),
   };
+}
+
+/** What a cash movement adds to its shift's totals. `sign` is -1 for its void. */
+export function getCashMovementDelta(
+  movement: Pick<CashMovement, 'direction' | 'amountCents'> & Partial<Pick<CashMovement, 'kind'>>,
+  sign: 1 | -1,
+): Partial<ShiftTotals> {
+  const cents = toCents(sign * movement.amountCents);
+  if (movement.direction === 'in') return { cashInCents: cents };
+  return movement.kind === 'depositRefund'
+    ? { depositRefundCents: cents }
+    : { cashOutCents: cents };
 }
 
 /** The signed parts that add up to the expected cash. */
@@ -53,6 +74,7 @@ export function getExpectedCashParts({
     cashIn: totals.cashInCents,
     cashOut: 0 - totals.cashOutCents,
     refunds: 0 - (totals.refunds.cash ?? 0),
+    depositRefunds: 0 - (totals.depositRefundCents ?? 0),
     payouts: 0 - (totals.payouts?.cash ?? 0),
     unmatched: sumCents(Object.values(totals.unmatchedCash ?? {})),
   };
