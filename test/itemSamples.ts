@@ -47,9 +47,21 @@ const addCashSale = ({ store, shiftId, product }) =>
   store.addSale({ shiftId, lines: [{ product }] });
 const addPriceList = ({ store }) =>
   store.applyItem('priceList.create', randomUUID(), { name: 'Mayoreo' });
-const buildLines = ({ store, product }) => [
-  buildPurchaseLine(store, { product, unitCostCents: 700 }),
+const buildLines = ({ store, product }, fields = {}) => [
+  { ...buildPurchaseLine(store, { product, unitCostCents: 700 }), ...fields },
 ];
+const buildReceiptPayment = ({ shiftId }) => ({
+  shiftId,
+  amountCents: 700,
+  reason: 'Pago',
+  movementId: randomUUID(),
+});
+const addReceipt = (shop, fields) =>
+  shop.store.applyItem(
+    'goodsReceipt.create',
+    randomUUID(),
+    buildReceiptPayload(shop.store, buildLines(shop), fields),
+  );
 const addDraftOrder = (shop) => addOrder(shop.store, { lines: buildLines(shop) });
 const getPresentationId = ({ product }) => getPresentations(product)[0].id;
 
@@ -131,6 +143,11 @@ export const ITEM_SAMPLES = {
     randomUUID(),
     { productId: product.id, deltaMilli: -2000, reason: 'waste', note: '' },
   ],
+  'waste.create'(shop) {
+    addReceipt(shop, { lines: buildLines(shop, { expiryDate: '2027-01-14' }) });
+    const lines = [{ productId: shop.product.id, quantityMilli: 2000 }];
+    return [randomUUID(), { reason: 'expiry', note: '', lines }];
+  },
   'count.create': ({ product }) => [
     randomUUID(),
     buildCountPayload({ product, quantityMilli: 17_000 }),
@@ -184,14 +201,23 @@ export const ITEM_SAMPLES = {
   'purchaseOrder.delete': (shop) => [addDraftOrder(shop), {}],
   'orderDispatch.create': (shop) => [addDraftOrder(shop), {}],
   'goodsReceipt.create'(shop) {
-    const payment = {
-      shiftId: shop.shiftId,
-      amountCents: 700,
-      reason: 'Pago',
-      movementId: randomUUID(),
-    };
-    return [addDraftOrder(shop), buildReceiptPayload(shop.store, buildLines(shop), { payment })];
+    const lines = buildLines(shop, { expiryDate: '2027-01-14' });
+    const fields = { payment: buildReceiptPayment(shop), backorderLines: buildLines(shop) };
+    return [addDraftOrder(shop), buildReceiptPayload(shop.store, lines, fields)];
   },
+  'receiptReversal.create': (shop) => [
+    addReceipt(shop, { payment: buildReceiptPayment(shop), backorderLines: buildLines(shop) }),
+    { refund: { shiftId: shop.shiftId, amountCents: 700, reason: 'Anulación' } },
+  ],
+  'supplierPayment.create': (shop) => [
+    randomUUID(),
+    {
+      orderId: addReceipt(shop, { isOnCredit: true }),
+      amountCents: 300,
+      shiftId: shop.shiftId,
+      reason: 'Pago',
+    },
+  ],
 
   'sale.create': (shop) => [randomUUID(), buildSalePayload(buildSplitSale(shop))],
   'exchange.create': (shop) => [

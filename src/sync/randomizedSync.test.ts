@@ -1,4 +1,4 @@
-import { calculateExpectedCash, HOUR_MS, sumCents } from '@marchante/domain';
+import { calculateExpectedCash, getBaseUnitCost, HOUR_MS, sumCents } from '@marchante/domain';
 
 import { getSyncStatus } from '@test/phoneActions';
 import { SyncSimulation } from '@test/simulation/SyncSimulation';
@@ -50,10 +50,19 @@ describe.each(SEEDS)('three phones with faults, seed %i', (seed) => {
     );
   });
 
-  test('each sale has the cost that its phone held, also after a rejected receipt', () => {
+  test('each sale has the average cost that its phone named, also after a rejected receipt', () => {
     const getCost = (saleId) =>
       sumCents(simulation.store.getDocument('saleCosts', saleId).lineCostsCents);
-    expect(simulation.saleIds.map(getCost)).toEqual([...simulation.saleCostsCents.values()]);
+    expect(simulation.saleIds.map(getCost)).toEqual(
+      simulation.saleIds.map((saleId) => simulation.costs.saleCostsCents.get(saleId)),
+    );
+  });
+
+  test('each product ends with the average cost that its deliveries and reversals imply', () => {
+    const { store, products, costs } = simulation;
+    expect(
+      products.map(({ id }) => getBaseUnitCost(store.getDocument('products', id), store)),
+    ).toEqual(products.map(({ id }) => costs.getCost(id)));
   });
 
   test('no sale is dated before the simulation or after its end', () => {
@@ -100,6 +109,9 @@ test('the simulation exercises every action and fault', () => {
       'stockAdjustment',
       'count',
       'goodsReceipt',
+      'receiptReversal',
+      'supplierPayment',
+      'waste',
     ]
       .concat([
         'clockJump',

@@ -6,6 +6,7 @@ import { MemoryStore } from '@dev/memory/MemoryStore';
 import { createRandom } from '@dev/seed/random';
 
 import { ACTIONS } from './actions';
+import { CostLedger } from './costModel';
 import { FAULTS } from './faults';
 import { calculateBalance, calculateStock, findCountedQuantity, getStockDelta } from './stockModel';
 import { MemoryServer } from '../MemoryServer';
@@ -44,10 +45,6 @@ export class SyncSimulation {
   staffPermissions = new Map();
   /** By shift id: the cash that was handed in, less what was handed out. */
   drawerCents = new Map();
-  /** By sale id: its cost at the unit costs that its phone held. */
-  saleCostsCents = new Map();
-  /** By cost version id. */
-  unitCostsCents = new Map();
   private lateUploadIds = [];
   /** Every item that was ever queued, by id. */
   private itemsById = new Map();
@@ -81,7 +78,7 @@ export class SyncSimulation {
         otherPresentations: [box],
       }),
     );
-    for (const { costVersionId } of this.products) this.unitCostsCents.set(costVersionId, 400);
+    this.costs = new CostLedger(this.products, 400);
     this.customerId = this.store.addCustomer({
       balanceCents: OPENING_BALANCE_CENTS,
       creditLimitCents: 90_000_000,
@@ -200,7 +197,7 @@ export class SyncSimulation {
   }
 
   /**
-   * A queued count, and a queued void of a sale with returns, depend on which other items the phone has
+   * A queued count or receipt reversal, and a queued void of a sale with returns, depend on which other items the phone has
    * downloaded, and a reversal needs its sale in the cache. An item that the server rejected may or may not still
    * show. The final state checks them all.
    */
@@ -213,6 +210,7 @@ export class SyncSimulation {
       !isRejected &&
       (!saleId || documents.getDocument('sales', saleId)) &&
       !findCountedQuantity(item, productId) &&
+      item.entity !== 'receiptReversal' &&
       !(item.entity === 'saleVoid' && hasReturns(item.entityId))
     );
   }
@@ -271,8 +269,19 @@ export class SyncSimulation {
   }
 
   private recordOutcome(itemId, rejection, writes) {
-    if (rejection) this.eventNames.add('rejection');
-    else this.appliedItems.push(this.itemsById.get(itemId));
+    const item = this.itemsById.get(itemId);
+    const costVersions = writes
+      .filter(({ collection }) => collection === 'costVersions')
+      .map(({ document }) => document);
+    if (rejection) {
+      this.eventNames.add('rejection');
+      this.costs.recordRejectedItem(item, costVersions);
+    } else {
+      this.appliedItems.push(item);
+      this.costs.recordAppliedItem(item, costVersions, (productId) =>
+        calculateStock(this.appliedItems, productId, STARTING_STOCK_MILLI),
+      );
+    }
     for (const { collection, document } of writes)
       if (collection === 'stock') this.recordStockVersion(document);
   }

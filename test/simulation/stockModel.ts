@@ -9,6 +9,8 @@ const sumCredit = (payments) =>
 
 const findSale = (items, saleId) =>
   items.find((item) => item.entity === 'sale' && item.entityId === saleId).payload;
+const findReceipt = (items, orderId) =>
+  items.find((item) => item.entity === 'goodsReceipt' && item.entityId === orderId);
 const findReturns = (items, saleId) =>
   items.filter((item) => item.entity === 'saleReturn' && item.payload.saleId === saleId);
 
@@ -22,6 +24,8 @@ export function getStockDelta(item, productId, items) {
 
   if (entity === 'sale') return -sumSold(payload);
   if (entity === 'goodsReceipt') return sumSold(payload);
+  if (entity === 'receiptReversal') return -sumSold(findReceipt(items, entityId).payload);
+  if (entity === 'waste') return -sumLines(payload.lines, (line) => line.quantityMilli);
   if (entity === 'stockAdjustment') return sumLines([payload], (line) => line.deltaMilli);
   if (entity === 'saleReturn') {
     const saleLines = findSale(items, payload.saleId).lines;
@@ -56,7 +60,10 @@ export function calculateStock(items, productId, startingMilli) {
   const [lastCount = { quantityMilli: startingMilli, countedAtMs: 0 }] = counts.sort(
     (first, second) => second.countedAtMs - first.countedAtMs,
   );
-  const laterItems = items.filter((item) => item.createdAtMs > lastCount.countedAtMs);
+  // A reversal takes effect at the time of its receipt.
+  const getTimeMs = (item) =>
+    (item.entity === 'receiptReversal' ? findReceipt(items, item.entityId) : item).createdAtMs;
+  const laterItems = items.filter((item) => getTimeMs(item) > lastCount.countedAtMs);
   return (
     lastCount.quantityMilli +
     sumValues(laterItems.map((item) => getStockDelta(item, productId, items)))

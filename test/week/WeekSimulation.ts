@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   buildOrderLine,
+  buildReceiptCosts,
   buildReturnLines,
   getBalance,
   getPresentations,
@@ -18,6 +19,7 @@ import { createRandom } from '@dev/seed/random';
 import { Ledger, multiplyByMilli } from './Ledger';
 import { MemoryServer } from '../MemoryServer';
 import { getOrOpenShiftId, submitSale } from '../phoneActions';
+import { calculateAverage, describeDelivery } from '../simulation/costModel';
 import { TestPhone } from '../TestPhone';
 
 export const DATES = ['04', '05', '06', '07', '08', '09', '10'].map((day) => `2030-03-${day}`);
@@ -37,6 +39,9 @@ export class WeekSimulation {
   productIds = [];
   /** By cost version, because a phone that is offline sells at the cost that it last saw. */
   costsByVersion = {};
+  costsByProduct = {};
+  /** By cost version: the deliveries, which are averaged over the stock that the server has when they arrive. */
+  deliveriesByVersion = {};
   /** The payments that the owner took and has not voided. */
   ownerPayments = [];
   offlineSaleCount = 0;
@@ -46,6 +51,7 @@ export class WeekSimulation {
     this.shop = shop;
     this.random = createRandom(shop.seed);
     this.server.getTimeMs = () => this.nowMs;
+    this.server.onOutcome = (_itemId, _outcome, writes) => this.recordAverageCost(writes);
   }
 
   async run() {
@@ -94,6 +100,7 @@ export class WeekSimulation {
       );
       this.productIds.push(entityId);
       this.costsByVersion[payload.cost.versionId] = product.costCents;
+      this.costsByProduct[entityId] = product.costCents;
       this.ledger.moveStock(entityId, STARTING_STOCK_MILLI);
     }
     await this.ownerPhone.sync();
@@ -268,26 +275,43 @@ export class WeekSimulation {
     });
   }
 
+  private recordAverageCost(writes) {
+    const findDocument = (name) => writes.find(({ collection }) => collection === name)?.document;
+    const version = findDocument('costVersions');
+    const delivery = this.deliveriesByVersion[version?.id];
+    if (!delivery) return;
+    const { productId } = version;
+    const stock = findDocument('stock') ?? this.store.getDocument('stock', productId);
+    const stockCount = stock.quantityMilli / 1000 - delivery.receivedCount;
+    this.costsByProduct[productId] = calculateAverage(this.costsByProduct[productId], {
+      ...delivery,
+      stockCount,
+    });
+    this.costsByVersion[version.id] = this.costsByProduct[productId];
+  }
+
   /** Receives a delivery at a new cost, writes off some waste, and counts a shelf that is one unit short. */
   private async runStockWork() {
     const { clerkPhone: phone, ledger } = this;
     const [received, wasted, counted] = [1, 2, 3].map(() => this.pickProduct(phone));
 
-    const line = buildOrderLine(
-      { product: received, presentation: getPresentations(received)[0], quantityMilli: 60_000 },
-      phone.workspace.documents,
-    );
-    const cost = {
-      versionId: randomUUID(),
-      costCents: this.costsByVersion[received.costVersionId] + 7,
+    const line = {
+      ...buildOrderLine(
+        { product: received, presentation: getPresentations(received)[0], quantityMilli: 60_000 },
+        phone.workspace.documents,
+      ),
+      unitCostCents:
+        phone.workspace.documents.getDocument('costVersions', received.costVersionId).costCents +
+        70,
     };
+    const costs = buildReceiptCosts([line], phone.workspace.documents, randomUUID);
+    this.deliveriesByVersion[costs[received.id].versionId] = describeDelivery(line);
     await this.submit(phone, 'goodsReceipt.create', randomUUID(), {
       supplierId: null,
       lines: [line],
-      costs: { [received.id]: cost },
+      costs,
       payment: null,
     });
-    this.costsByVersion[cost.versionId] = cost.costCents;
     ledger.moveStock(received.id, 60_000);
 
     await this.submit(phone, 'stockAdjustment.create', randomUUID(), {

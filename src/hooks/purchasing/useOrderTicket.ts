@@ -6,7 +6,7 @@ import {
   getCurrentOrderLines,
   getOrderLineUnit,
   isMeasuredLine,
-  getUndeliveredLines,
+  getOrderShortfall,
   type OrderLine,
   type StoreDocument,
   type Ticket,
@@ -51,11 +51,8 @@ export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
     ];
     if (lines.some((line) => line.unitCostCents === null))
       rows.push({ label: t('purchasing.order.missingCosts') });
-    if (receipt?.paidCents)
-      rows.push({
-        label: t('purchasing.order.paidFromDrawer'),
-        value: formatMoney(receipt.paidCents),
-      });
+    for (const { amountCents } of receipt?.payments ?? [])
+      rows.push({ label: t('purchasing.order.paidFromDrawer'), value: formatMoney(amountCents) });
     return rows;
   }
 
@@ -68,7 +65,7 @@ export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
           ? formatMoney(calculateOrderLineTotal(line))
           : undefined,
     })),
-    getUndeliveredLines(order).map((line) => ({
+    getOrderShortfall(order).map((line) => ({
       label: formatLine(line),
       value: t('purchasing.order.notDelivered'),
     })),

@@ -243,6 +243,7 @@ export const inventory: typeof spanish = {
   },
   itemTypes: {
     'stockAdjustment.create': 'Stock adjustment',
+    'waste.create': 'Waste',
     'count.create': 'Count',
     'floorPlan.create': 'New floor plan',
     'floorPlan.update': 'Floor plan change',

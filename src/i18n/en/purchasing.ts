@@ -7,6 +7,7 @@ export const purchasing: typeof spanish = {
     draft: 'Draft',
     sent: 'Sent',
     received: 'Received',
+    reversed: 'Reversed',
   },
   list: {
     filters: {
@@ -55,6 +56,7 @@ export const purchasing: typeof spanish = {
     draftNotice: 'Not yet sent to the supplier.',
     sentNotice: '{{time}}. Receive it when it arrives.',
     receivedNotice: '{{time}}. It is already in stock.',
+    reversedNotice: '{{time}}. It counts in neither stock nor costs.',
     send: 'Send order',
     resend: 'Send again',
     receive: 'Receive goods',
@@ -101,6 +103,8 @@ export const purchasing: typeof spanish = {
     order_not_editable: 'This order is already received and cannot change.',
     order_line_too_large: 'A line cannot exceed 999,999 pieces, kilos, meters or liters.',
     order_link_failed: 'No app can open the order. Use “Share”.',
+    payment_exceeds_debt: 'The payment cannot be more than {{debt}}.',
+    receipt_already_reversed: 'This receipt was already reversed.',
   },
   itemTypes: {
     'supplier.create': 'New supplier',
@@ -110,5 +114,7 @@ export const purchasing: typeof spanish = {
     'purchaseOrder.delete': 'Order deletion',
     'orderDispatch.create': 'Order sent',
     'goodsReceipt.create': 'Goods received',
+    'receiptReversal.create': 'Receipt reversed',
+    'supplierPayment.create': 'Supplier payment',
   },
 };

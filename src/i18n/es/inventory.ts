@@ -241,6 +241,7 @@ export const inventory = {
   },
   itemTypes: {
     'stockAdjustment.create': 'Ajuste de existencias',
+    'waste.create': 'Merma',
     'count.create': 'Conteo',
     'floorPlan.create': 'Plano nuevo',
     'floorPlan.update': 'Cambio del plano',

@@ -5,6 +5,7 @@ export const purchasing = {
     draft: 'Borrador',
     sent: 'Enviado',
     received: 'Recibido',
+    reversed: 'Anulado',
   },
   list: {
     filters: {
@@ -53,6 +54,7 @@ export const purchasing = {
     draftNotice: 'Aún no se envía al proveedor.',
     sentNotice: '{{time}}. Recíbelo cuando llegue.',
     receivedNotice: '{{time}}. Ya está en las existencias.',
+    reversedNotice: '{{time}}. No cuenta en existencias ni en costos.',
     send: 'Enviar pedido',
     resend: 'Enviar de nuevo',
     receive: 'Recibir mercancía',
@@ -100,6 +102,8 @@ export const purchasing = {
     order_not_editable: 'Este pedido ya se recibió y no se puede cambiar.',
     order_line_too_large: 'Un renglón no puede pasar de 999,999 piezas, kilos, metros o litros.',
     order_link_failed: 'No hay una app que abra el pedido. Usa «Compartir».',
+    payment_exceeds_debt: 'El pago no puede pasar de {{debt}}.',
+    receipt_already_reversed: 'Esta recepción ya se anuló.',
   },
   itemTypes: {
     'supplier.create': 'Proveedor nuevo',
@@ -109,5 +113,7 @@ export const purchasing = {
     'purchaseOrder.delete': 'Pedido eliminado',
     'orderDispatch.create': 'Pedido enviado',
     'goodsReceipt.create': 'Mercancía recibida',
+    'receiptReversal.create': 'Recepción anulada',
+    'supplierPayment.create': 'Pago a proveedor',
   },
 };

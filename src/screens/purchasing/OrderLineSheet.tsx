@@ -73,8 +73,10 @@ function OrderLineForm({
     mode: 'onTouched',
     resolver: zodResolver(schema),
     defaultValues: {
-      quantityMilli: formatQuantityInput(line.quantityMilli),
-      unitCostCents: formatCostInput(line),
+      quantity: formatQuantityInput(line.quantityMilli),
+      cost: formatCostInput(line),
+      isCostTotal: false,
+      expiryDate: null,
     },
   });
   const values = schema.safeParse(useWatch({ control })).data;
@@ -83,7 +85,7 @@ function OrderLineForm({
   function selectPresentation(selectedLine: OrderLine): void {
     if (selectedLine.presentationId === line.presentationId) return;
     setLine(selectedLine);
-    setValue('unitCostCents', formatCostInput(selectedLine));
+    setValue('cost', formatCostInput(selectedLine));
   }
 
   return (
@@ -102,7 +104,7 @@ function OrderLineForm({
           fill
           selectTextOnFocus
           control={control}
-          name="quantityMilli"
+          name="quantity"
           label={t('inventory.quantity')}
           suffix={unitSymbol}
           inputMode={unitSymbol ? 'decimal' : 'numeric'}
@@ -112,7 +114,7 @@ function OrderLineForm({
             fill
             selectTextOnFocus
             control={control}
-            name="unitCostCents"
+            name="cost"
             label={t('purchasing.lines.unitCost', { label: line.presentationLabel.toLowerCase() })}
             prefix="$"
             inputMode="decimal"
@@ -121,8 +123,8 @@ function OrderLineForm({
       </Row>
       <Button
         label={t('common.done')}
-        detail={hasTotal ? formatMoney(calculateOrderLineTotal({ ...line, ...values })) : undefined}
-        onPress={handleSubmit((fields) => onSave({ ...line, ...fields }))}
+        detail={hasTotal ? formatMoney(calculateOrderLineTotal(values)) : undefined}
+        onPress={handleSubmit((editedLine) => onSave(editedLine))}
       />
     </>
   );

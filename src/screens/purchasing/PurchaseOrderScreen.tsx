@@ -45,7 +45,7 @@ function PurchaseOrderDetail({ order }: { order: StoreDocument<'purchaseOrders'>
   const receiver = useDocument('members', order.receipt?.memberId);
   const [isSending, setIsSending] = useState(false);
   const { status, id: purchaseOrderId } = order;
-  const isOpen = status !== 'received';
+  const isOpen = !order.receipt;
   const time = [formatDayAndTime(getOrderTimeMs(order)), receiver?.displayName]
     .filter(Boolean)
     .join(' · ');
@@ -74,6 +74,7 @@ function PurchaseOrderDetail({ order }: { order: StoreDocument<'purchaseOrders'>
     draft: <Button icon="send-outline" {...sendAction} />,
     sent: <Button {...receiveAction} />,
     received: <Button label={t('common.done')} onPress={() => navigation.goBack()} />,
+    reversed: null,
   };
 
   return (

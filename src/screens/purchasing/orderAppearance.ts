@@ -7,4 +7,5 @@ export const ORDER_APPEARANCES: Record<PurchaseOrderStatus, { icon: IconName; to
   draft: { icon: 'file-document-edit-outline', tone: 'warning' },
   sent: { icon: 'truck-fast-outline', tone: 'info' },
   received: { icon: 'package-variant-closed-check', tone: 'success' },
+  reversed: { icon: 'cancel', tone: 'neutral' },
 };

@@ -160,7 +160,7 @@ describe.each([
         purchasePresentationId: undefined,
       });
       for (const { id } of store.getDocuments('costVersions'))
-        store.setDocument('costVersions', id, { packageCost: undefined });
+        store.setDocument('costVersions', id, { purchase: undefined, history: undefined });
     },
   ],
 ])('when the last receipt %s, the suggested order', (_, rewriteDocuments) => {

@@ -49,9 +49,16 @@ export function isBelowCost(
   return cost !== undefined && calculateUnitLoss(price, getPricingCost(cost)) > 0;
 }
 
+const scalePrice = (base: UnitPrice, factorMilli: Milli) =>
+  toCents(scaleInteger(base.priceCents, factorMilli, base.factorMilli));
+
+/** True for a half kilo at half the price of `base`, a kilo. */
+export const isPricedInProportion = (price: UnitPrice, base: UnitPrice) =>
+  price.priceCents === scalePrice(base, price.factorMilli);
+
 /**
- * Sets the default presentation's price. A presentation that was priced in proportion to it, such as a half
- * kilo at half the price, stays in proportion; one with a price of its own keeps it.
+ * Sets the default presentation's price. A presentation that was priced in proportion to it stays in
+ * proportion; one with a price of its own keeps it.
  */
 export function repricePresentations(
   product: Pick<ProductDetails, 'presentations'>,
@@ -59,14 +66,14 @@ export function repricePresentations(
 ): ProductDetails['presentations'] {
   const base = getDefaultPresentation(product);
   return Object.fromEntries(
-    Object.entries(product.presentations).map(([id, presentation]) => {
-      const scalePrice = (cents: Cents) =>
-        toCents(scaleInteger(cents, presentation.factorMilli, base.factorMilli));
-      const isProportional = presentation.priceCents === scalePrice(base.priceCents);
-      return [
-        id,
-        isProportional ? { ...presentation, priceCents: scalePrice(priceCents) } : presentation,
-      ];
-    }),
+    Object.entries(product.presentations).map(([id, presentation]) => [
+      id,
+      isPricedInProportion(presentation, base)
+        ? {
+            ...presentation,
+            priceCents: scalePrice({ ...base, priceCents }, presentation.factorMilli),
+          }
+        : presentation,
+    ]),
   );
 }

@@ -113,6 +113,8 @@ type PurchasingErrorCode =
   | 'paid_order_already_received'
   | 'order_not_editable'
   | 'order_line_too_large'
+  | 'payment_exceeds_debt'
+  | 'receipt_already_reversed'
   | 'order_link_failed';
 
 type SaleErrorCode =

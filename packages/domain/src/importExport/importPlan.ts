@@ -1,4 +1,3 @@
-import { deriveId, deriveUnusedId } from './derivedId';
 import type { ColumnMapping } from './importColumns';
 import type { ImportTable } from './importTable';
 import {
@@ -19,6 +18,7 @@ import {
 } from '../catalog/productChanges';
 import type { ProductChange } from '../catalog/productItems';
 import { getAllBarcodes, getDefaultPresentation } from '../catalog/productLists';
+import { deriveId, deriveUnusedId } from '../core/derivedId';
 import { formatQuantityInput } from '../core/numberText';
 import { foldText } from '../core/text';
 import { ONE_UNIT, ZERO_CENTS, type Cents } from '../core/units';

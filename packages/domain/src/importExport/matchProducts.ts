@@ -1,7 +1,7 @@
-import { deriveUnusedId } from './derivedId';
 import type { ImportedProduct } from './readProduct';
 import { getAllBarcodes } from '../catalog/productLists';
 import { groupBy } from '../core/arrays';
+import { deriveUnusedId } from '../core/derivedId';
 import { foldText } from '../core/text';
 import type { StoreDocument } from '../documents/types';
 

@@ -102,8 +102,13 @@ function getMovementsByProduct(documents: DocumentReader, sinceMs: number) {
   const lines = documents
     .getDocumentsCreatedAfter('stockMovements', sinceMs)
     .filter((movement) => movement.reason !== 'count')
-    .flatMap(({ reason, createdAtMs, lines }) =>
-      lines.map(({ productId, deltaMilli }) => ({ productId, deltaMilli, reason, createdAtMs })),
+    .flatMap(({ reason, createdAtMs, effectiveAtMs = createdAtMs, lines }) =>
+      lines.map(({ productId, deltaMilli }) => ({
+        productId,
+        deltaMilli,
+        reason,
+        createdAtMs: effectiveAtMs,
+      })),
     );
   return groupBy(lines, (line) => line.productId);
 }

@@ -5,7 +5,7 @@ import {
   floorPlanUpdate,
   zoneAssignmentUpdate,
 } from './floorPlanItems';
-import { stockAdjustmentCreate } from './stockAdjustment';
+import { stockAdjustmentCreate, wasteCreate } from './stockAdjustment';
 
 export * from './averageCost';
 export * from './countAdditions';
@@ -15,6 +15,7 @@ export * from './countRules';
 export * from './floorPlan';
 export * from './floorPlanItems';
 export * from './floorPlanTemplates';
+export * from './lots';
 export * from './movementHistory';
 export * from './stockAdjustment';
 export * from './stockChanges';
@@ -22,6 +23,7 @@ export * from './stockFigures';
 
 export const inventoryItemTypes = {
   'stockAdjustment.create': stockAdjustmentCreate,
+  'waste.create': wasteCreate,
   'count.create': countCreate,
   'floorPlan.create': floorPlanCreate,
   'floorPlan.update': floorPlanUpdate,

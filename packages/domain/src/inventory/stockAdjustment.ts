@@ -1,10 +1,25 @@
 import { z } from 'zod';
 
-import { getStockChanges } from './stockChanges';
+import { removeExpiredGoods } from './lots';
+import { getMissingProductReasons } from './missingProducts';
+import { getStockBeforeMovement, getStockChanges } from './stockChanges';
 import { idSchema, noteSchema, quantityTextSchema } from '../core/fieldSchemas';
-import { ONE_UNIT, signedQuantitySchema, toMilli } from '../core/units';
+import {
+  ONE_UNIT,
+  positiveQuantitySchema,
+  signedQuantitySchema,
+  toMilli,
+  ZERO_MILLI,
+} from '../core/units';
 import { defineItemType } from '../definitions/itemType';
-import { adjustmentReasonSchema, type AdjustmentReason } from '../shapes/inventory';
+import { updateDocument, type DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import {
+  adjustmentReasonSchema,
+  type AdjustmentReason,
+  type StockMovementLine,
+} from '../shapes/inventory';
+import type { ItemHeader } from '../shapes/item';
 import { isMeasuredUnit } from '../shapes/measuredUnits';
 import type { BaseUnit } from '../shapes/product';
 
@@ -33,6 +48,27 @@ export const createAdjustmentFormSchema = (unit: BaseUnit) =>
       deltaMilli: toMilli(isIncrease && canIncreaseStock(reason) ? quantity : -quantity),
     }));
 
+function getAdjustmentChanges(
+  item: ItemHeader,
+  { reason, note, lines }: { reason: AdjustmentReason; note: string; lines: StockMovementLine[] },
+  documents: DocumentReader,
+): DocumentChange[] {
+  const movement = { reason: 'adjust' as const, adjustmentReason: reason, note, lines };
+  const stockChanges = getStockChanges(item, movement);
+  if (reason !== 'expiry') return stockChanges;
+
+  const stockBefore = getStockBeforeMovement(item, movement, documents);
+  const lotChanges = lines.map(({ productId, deltaMilli }) =>
+    updateDocument('products', productId, ({ lots }) => {
+      const stockMilli = stockBefore.get(productId) ?? ZERO_MILLI;
+      return lots?.length
+        ? { lots: removeExpiredGoods(lots, { stockMilli, expiredMilli: -deltaMilli }) }
+        : undefined;
+    }),
+  );
+  return [...stockChanges, ...lotChanges];
+}
+
 export const stockAdjustmentCreate = defineItemType({
   payloadSchema: z
     .object({
@@ -47,13 +83,44 @@ export const stockAdjustmentCreate = defineItemType({
   access: INVENTORY_ACCESS,
   getRejection: (item, documents) =>
     documents.getDocument('products', item.payload.productId) ? undefined : 'not_found',
-  getChanges(item) {
+  getChanges(item, documents) {
     const { productId, deltaMilli, reason, note } = item.payload;
-    return getStockChanges(item, {
-      reason: 'adjust',
-      adjustmentReason: reason,
-      note,
-      lines: [{ productId, deltaMilli }],
-    });
+    const lines = [{ productId, deltaMilli }];
+    return getAdjustmentChanges(item, { reason, note, lines }, documents);
+  },
+});
+
+/** A line can write its stock, its product's lots and a low-stock notification. */
+export const MAX_WASTE_LINE_COUNT = 140;
+
+export const wasteReasonSchema = adjustmentReasonSchema.exclude(['correction']);
+export type WasteReason = z.infer<typeof wasteReasonSchema>;
+
+const wasteLineSchema = z.object({ productId: idSchema, quantityMilli: positiveQuantitySchema });
+export type WasteLine = z.infer<typeof wasteLineSchema>;
+
+/** The loss of several products, recorded as one adjustment. */
+export const wasteCreate = defineItemType({
+  payloadSchema: z.object({
+    reason: wasteReasonSchema,
+    note: noteSchema,
+    lines: z
+      .array(wasteLineSchema)
+      .min(1)
+      .max(MAX_WASTE_LINE_COUNT)
+      .refine((lines) => new Set(lines.map((line) => line.productId)).size === lines.length),
+  }),
+  access: INVENTORY_ACCESS,
+  getReviewReasons: (item, documents) =>
+    getMissingProductReasons(
+      item.payload.lines.map((line) => line.productId),
+      documents,
+    ),
+  getChanges(item, documents) {
+    const lines = item.payload.lines.map(({ productId, quantityMilli }) => ({
+      productId,
+      deltaMilli: toMilli(-quantityMilli),
+    }));
+    return getAdjustmentChanges(item, { ...item.payload, lines }, documents);
   },
 });

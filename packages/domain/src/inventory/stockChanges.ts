@@ -1,9 +1,20 @@
 import { addToTimeline, calculateTimelineStock } from './countAdditions';
 import { groupBy } from '../core/arrays';
-import { sumMilli, type Milli } from '../core/units';
-import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
+import { sumMilli, toMilli, type Milli } from '../core/units';
+import {
+  createDocument,
+  includesItem,
+  upsertDocument,
+  type DocumentChange,
+} from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
 import type { CountTimeline } from '../shapes/count';
-import type { Stock, StockMovement, StockMovementReason } from '../shapes/inventory';
+import type {
+  Stock,
+  StockMovement,
+  StockMovementLine,
+  StockMovementReason,
+} from '../shapes/inventory';
 import type { ItemHeader } from '../shapes/item';
 
 export interface StockDelta {
@@ -12,12 +23,18 @@ export interface StockDelta {
   createdAtMs: number;
 }
 
-type MovementInput = Pick<StockMovement, 'reason' | 'lines' | 'adjustmentReason'> & {
+export type MovementInput = Pick<
+  StockMovement,
+  'reason' | 'lines' | 'adjustmentReason' | 'effectiveAtMs'
+> & {
   note?: string;
 };
 
 /** Whether the last count already includes a movement. Received goods are assumed to enter the storeroom. */
-function isIncludedInCount(stock: Stock, { reason, createdAtMs }: StockDelta): boolean {
+export function isIncludedInCount(
+  stock: Stock,
+  { reason, createdAtMs }: Omit<StockDelta, 'deltaMilli'>,
+): boolean {
   const cutoffMs =
     reason === 'receive' ? (stock.storeroomCountedAtMs ?? stock.countedAtMs) : stock.countedAtMs;
   return cutoffMs !== null && createdAtMs <= cutoffMs;
@@ -30,8 +47,8 @@ function getChangedTimeline(
 ): CountTimeline | undefined {
   // With a storeroom, the timeline is the storeroom's, which only deliveries affect.
   if (!timeline || (storeroomCountedAtMs && reason !== 'receive')) return undefined;
-  // A void cancels its sale's outflow, and brings no goods.
-  return deltaMilli > 0 && reason !== 'void'
+  // A void cancels its sale's outflow, and a receipt's reversal cancels its inflow.
+  return reason === 'receive' || (deltaMilli > 0 && reason !== 'void')
     ? addToTimeline(timeline, createdAtMs, 'inflowMilli', deltaMilli)
     : addToTimeline(timeline, createdAtMs, 'outflowMilli', -deltaMilli);
 }
@@ -71,26 +88,51 @@ function followsLastCount(item: ItemHeader, stock: Stock | undefined): boolean {
   return count?.phoneId === item.phoneId && count.sequence < item.sequence && !item.originalId;
 }
 
+const sumByProduct = (lines: readonly StockMovementLine[]): StockMovementLine[] =>
+  [...groupBy(lines, (line) => line.productId)].map(([productId, group]) => ({
+    productId,
+    deltaMilli: sumMilli(group.map((line) => line.deltaMilli)),
+  }));
+
+function addItemDelta(
+  item: ItemHeader,
+  { reason, effectiveAtMs }: MovementInput,
+  deltaMilli: Milli,
+  stock: Stock | undefined,
+): Stock | undefined {
+  const createdAtMs =
+    effectiveAtMs ?? (followsLastCount(item, stock) ? Infinity : item.createdAtMs);
+  return addStockDelta(stock, { reason, deltaMilli, createdAtMs });
+}
+
 /** Records the item's stock movement and adds its deltas to stock. */
 export function getStockChanges(item: ItemHeader, movement: MovementInput): DocumentChange[] {
-  const lines = [...groupBy(movement.lines, (line) => line.productId)]
-    .map(([productId, group]) => ({
-      productId,
-      deltaMilli: sumMilli(group.map((line) => line.deltaMilli)),
-    }))
-    .filter((line) => line.deltaMilli !== 0);
+  const lines = sumByProduct(movement.lines).filter((line) => line.deltaMilli !== 0);
   return [
     ...getMovementRecordChanges(item, { ...movement, lines }),
     ...lines.map(({ productId, deltaMilli }) =>
       upsertDocument('stock', productId, (stock) =>
-        addStockDelta(stock, {
-          reason: movement.reason,
-          deltaMilli,
-          createdAtMs: followsLastCount(item, stock) ? Infinity : item.createdAtMs,
-        }),
+        addItemDelta(item, movement, deltaMilli, stock),
       ),
     ),
   ];
+}
+
+/** By product id, the stock without the item's movement, also when the stock or its last count includes it. */
+export function getStockBeforeMovement(
+  item: ItemHeader,
+  movement: MovementInput,
+  documents: DocumentReader,
+): Map<string, Milli> {
+  return new Map(
+    sumByProduct(movement.lines).map(({ productId, deltaMilli }) => {
+      const stock = documents.getDocument('stock', productId);
+      const changed = includesItem(stock, item)
+        ? stock
+        : (addItemDelta(item, movement, deltaMilli, stock) ?? stock);
+      return [productId, toMilli((changed?.quantityMilli ?? 0) - deltaMilli)];
+    }),
+  );
 }
 
 export type StockLevel = 'negative' | 'out' | 'low' | 'normal';

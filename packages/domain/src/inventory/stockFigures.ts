@@ -1,3 +1,4 @@
+import { getCostVersion } from './averageCost';
 import { getStockLevel, type StockLevel } from './stockChanges';
 import {
   calculateLineTotal,
@@ -18,12 +19,9 @@ export const isInventoryProduct = (product: Product) => product.tracksStock && !
 export const getStockQuantity = (productId: string, documents: DocumentReader): Milli =>
   documents.getDocument('stock', productId)?.quantityMilli ?? ZERO_MILLI;
 
-/** The cost of one base unit. Undefined when the product has none or the member may not read it. */
-export function getBaseUnitCost(product: Product, documents: DocumentReader): Cents | undefined {
-  return product.costVersionId
-    ? documents.getDocument('costVersions', product.costVersionId)?.costCents
-    : undefined;
-}
+/** The average cost of one base unit. Undefined when the product has none or the member may not read it. */
+export const getBaseUnitCost = (product: Product, documents: DocumentReader): Cents | undefined =>
+  getCostVersion(product, documents)?.costCents;
 
 /** The presentations that hold more than one base unit, largest first. */
 export const getPackages = (product: Product): IdentifiedPresentation[] =>

@@ -2,18 +2,31 @@ import { z } from 'zod';
 
 import { hasOversizedOrderLine } from './orderLines';
 import { getPurchaseHistoryChanges } from './purchaseHistory';
+import { getAttemptVersionId, getReceiptCostChanges } from './receiptCosts';
+import { getBackorderId } from './shortfall';
 import { PURCHASING_ACCESS } from './supplierItems';
-import { getCostChanges, getRetainedCostChanges, newCostSchema } from '../catalog/productItems';
+import { getRetainedCostChanges, newCostSchema } from '../catalog/productItems';
 import { AppError } from '../core/errors';
 import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { calculateBaseQuantity, positiveAmountSchema } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
-import { includesItem, upsertDocument, type DocumentChange } from '../documents/changes';
+import {
+  createDocument,
+  includesItem,
+  upsertDocument,
+  type DocumentChange,
+} from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { getMissingProductReasons } from '../inventory/missingProducts';
-import { getStockChanges } from '../inventory/stockChanges';
+import { getStockBeforeMovement, getStockChanges } from '../inventory/stockChanges';
+import type { StockMovementLine } from '../shapes/inventory';
 import type { Item } from '../shapes/item';
-import { orderLinesSchema, type GoodsReceipt } from '../shapes/purchasing';
+import {
+  orderLinesSchema,
+  type GoodsReceipt,
+  type OrderLine,
+  type SupplierPayment,
+} from '../shapes/purchasing';
 import { getCashMovementChanges } from '../shifts/shiftItems';
 import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
 
@@ -21,8 +34,10 @@ const goodsReceiptSchema = z
   .object({
     supplierId: idSchema.nullable(),
     lines: orderLinesSchema,
-    /** By product id. */
+    /** From `buildReceiptCosts`. */
     costs: z.record(idSchema, newCostSchema),
+    /** Set in an item from format 1, whose phone sold at the delivery's costs, unaveraged. */
+    replacesCosts: z.literal(true).optional(),
     /** Cash taken from the author's drawer. */
     payment: z
       .object({
@@ -33,6 +48,11 @@ const goodsReceiptSchema = z
         movementId: idSchema,
       })
       .nullable(),
+    isOnCredit: z.boolean().optional(),
+    /** The shortfall, when it stays on order. */
+    backorderLines: orderLinesSchema.optional(),
+    /** The order whose reversed receipt this one corrects. It lends its ordered lines and its time. */
+    reversedOrderId: idSchema.optional(),
   })
   .refine(({ lines, costs }) =>
     Object.keys(costs).every((productId) => lines.some((line) => line.productId === productId)),
@@ -65,6 +85,51 @@ function lacksPermission(
   );
 }
 
+/** A missing product gets its stock too, because its rejected creation can be applied later. */
+export const getReceivedStockLines = (
+  lines: readonly OrderLine[],
+  documents: DocumentReader,
+): StockMovementLine[] =>
+  lines
+    .filter((line) => documents.getDocument('products', line.productId)?.tracksStock !== false)
+    .map((line) => ({ productId: line.productId, deltaMilli: calculateBaseQuantity(line) }));
+
+function buildReceipt(item: Item<GoodsReceiptPayload>, receivedAtMs: number): GoodsReceipt {
+  const { lines, payment, isOnCredit = false } = item.payload;
+  const drawerPayment: SupplierPayment | null = payment && {
+    id: payment.movementId,
+    memberId: item.authorId,
+    paidAtMs: item.createdAtMs,
+    amountCents: payment.amountCents,
+    source: 'drawer',
+    shiftId: payment.shiftId,
+  };
+  return {
+    memberId: item.authorId,
+    receivedAtMs,
+    lines,
+    isOnCredit,
+    payments: drawerPayment ? [drawerPayment] : [],
+    reversal: null,
+  };
+}
+
+function getBackorderChanges(item: Item<GoodsReceiptPayload>): DocumentChange[] {
+  const { supplierId, backorderLines } = item.payload;
+  if (!backorderLines) return [];
+  return [
+    createDocument('purchaseOrders', getBackorderId(item.entityId), {
+      supplierId,
+      lines: backorderLines,
+      note: '',
+      status: 'sent',
+      sentAtMs: item.createdAtMs,
+      receipt: null,
+      isBackorder: true,
+    }),
+  ];
+}
+
 /** `entityId` is the order id. With an id that no order has, the goods are received without one. */
 export const goodsReceiptCreate = defineItemType({
   payloadSchema: goodsReceiptSchema,
@@ -75,14 +140,14 @@ export const goodsReceiptCreate = defineItemType({
     if (lacksPermission(item, documents)) return new AppError('permission_denied');
     // The server's rejection says that the payment was kept, but a refusal on the phone saves nothing.
     const order = documents.getDocument('purchaseOrders', item.entityId);
-    return item.payload.payment && order?.status === 'received'
+    return item.payload.payment && order?.receipt
       ? new AppError('paid_order_already_received')
       : undefined;
   },
 
   getRejection(item, documents) {
     const { lines, payment } = item.payload;
-    if (documents.getDocument('purchaseOrders', item.entityId)?.status === 'received')
+    if (documents.getDocument('purchaseOrders', item.entityId)?.receipt)
       return payment ? 'order_already_received_payment_kept' : 'order_already_received';
     if (hasOversizedOrderLine(lines)) return 'order_line_too_large';
     if (payment) return getShiftRejection(item, payment.shiftId, documents);
@@ -91,7 +156,14 @@ export const goodsReceiptCreate = defineItemType({
 
   getRetainedEffects(item, documents) {
     const { costs, payment } = item.payload;
-    const costChanges = getRetainedCostChanges(item, Object.entries(costs), documents);
+    const costChanges = getRetainedCostChanges(
+      item,
+      Object.entries(costs).map(([productId, cost]) => [
+        productId,
+        { ...cost, versionId: getAttemptVersionId(item, cost) },
+      ]),
+      documents,
+    );
     if (!payment || getShiftRejection(item, payment.shiftId, documents))
       return { changes: costChanges, reviewReasons: [] };
     return {
@@ -111,27 +183,32 @@ export const goodsReceiptCreate = defineItemType({
   },
 
   getChanges(item, documents) {
-    const { supplierId, lines, costs, payment } = item.payload;
-    const receipt: GoodsReceipt = {
-      memberId: item.authorId,
-      receivedAtMs: item.createdAtMs,
-      lines,
-      paidCents: payment?.amountCents ?? null,
+    const { supplierId, lines, costs, replacesCosts, reversedOrderId } = item.payload;
+    const reversedOrder = reversedOrderId
+      ? documents.getDocument('purchaseOrders', reversedOrderId)
+      : undefined;
+    const effectiveAtMs = reversedOrder?.receipt?.receivedAtMs;
+    const movement = {
+      reason: 'receive' as const,
+      lines: getReceivedStockLines(lines, documents),
+      ...(effectiveAtMs && { effectiveAtMs }),
     };
-    // A missing product gets its stock too, because its rejected creation can be applied later.
-    const stockLines = lines
-      .filter((line) => documents.getDocument('products', line.productId)?.tracksStock !== false)
-      .map((line) => ({ productId: line.productId, deltaMilli: calculateBaseQuantity(line) }));
+    const stockBefore = getStockBeforeMovement(item, movement, documents);
     return [
       upsertDocument('purchaseOrders', item.entityId, (order) => ({
-        ...(order ?? { lines: [], note: '', sentAtMs: null }),
+        ...(order ?? { lines: reversedOrder?.lines ?? [], note: '', sentAtMs: null }),
         supplierId,
         status: 'received',
-        receipt,
+        receipt: buildReceipt(item, effectiveAtMs ?? item.createdAtMs),
       })),
-      ...getStockChanges(item, { reason: 'receive', lines: stockLines }),
-      ...Object.entries(costs).flatMap(([productId, cost]) => getCostChanges(productId, cost)),
-      ...getPurchaseHistoryChanges(item.payload, documents),
+      ...getBackorderChanges(item),
+      ...getStockChanges(item, movement),
+      ...getReceiptCostChanges(
+        item,
+        { lines, costs, stockBefore: replacesCosts ? new Map() : stockBefore },
+        documents,
+      ),
+      ...getPurchaseHistoryChanges({ orderId: item.entityId, supplierId, lines, stockBefore }),
       ...getPaymentChanges(item, documents),
     ];
   },

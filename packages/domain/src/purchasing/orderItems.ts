@@ -12,7 +12,7 @@ import { orderDetailsSchema } from '../shapes/purchasing';
 function getEditRejection(item: ItemHeader, documents: DocumentReader): ErrorCode | undefined {
   const order = documents.getDocument('purchaseOrders', item.entityId);
   if (!order) return 'not_found';
-  return order.status === 'received' ? 'order_not_editable' : undefined;
+  return order.receipt ? 'order_not_editable' : undefined;
 }
 
 export const purchaseOrderCreate = defineItemType({
@@ -32,6 +32,7 @@ export const purchaseOrderCreate = defineItemType({
   ],
 });
 
+/** An edited order is a draft again, because the supplier has its earlier text. */
 export const purchaseOrderUpdate = defineItemType({
   payloadSchema: orderDetailsSchema.partial(),
   access: PURCHASING_ACCESS,
@@ -40,7 +41,9 @@ export const purchaseOrderUpdate = defineItemType({
       ? 'order_line_too_large'
       : getEditRejection(item, documents),
   getChanges: ({ entityId, payload }) => [
-    updateDocument('purchaseOrders', entityId, () => payload),
+    updateDocument('purchaseOrders', entityId, ({ receipt }) =>
+      receipt ? undefined : { ...payload, status: 'draft' as const },
+    ),
   ],
 });
 
@@ -58,8 +61,8 @@ export const orderDispatchCreate = defineItemType({
   getRejection: (item, documents) =>
     documents.getDocument('purchaseOrders', item.entityId) ? undefined : 'not_found',
   getChanges: ({ entityId, createdAtMs }) => [
-    updateDocument('purchaseOrders', entityId, ({ status }) =>
-      status === 'received' ? undefined : { status: 'sent' as const, sentAtMs: createdAtMs },
+    updateDocument('purchaseOrders', entityId, ({ receipt }) =>
+      receipt ? undefined : { status: 'sent' as const, sentAtMs: createdAtMs },
     ),
   ],
 });

@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import type { NewCost } from '../catalog/productItems';
-import { groupBy } from '../core/arrays';
 import { allowBlank, moneyTextSchema } from '../core/fieldSchemas';
 import {
   calculateBaseQuantity,
@@ -18,9 +16,9 @@ import {
   type Milli,
 } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import { getCostVersion } from '../inventory/averageCost';
 import { createQuantityFieldSchema } from '../inventory/stockAdjustment';
-import { getBaseUnitCost } from '../inventory/stockFigures';
-import type { CostVersion } from '../shapes/catalog';
+import type { Product, PurchaseCost } from '../shapes/catalog';
 import { getSaleUnit } from '../shapes/measuredUnits';
 import type { BaseUnit, IdentifiedPresentation } from '../shapes/product';
 import type { OrderLine } from '../shapes/purchasing';
@@ -28,58 +26,89 @@ import type { OrderLine } from '../shapes/purchasing';
 /** A measured line takes decimals, and every other line takes whole units. */
 export const getOrderLineUnit = (line: OrderLine): BaseUnit => getSaleUnit(line.presentationKind);
 
+/** `totalCents` for `quantityMilli`, as the cost of one unit. */
+const divideCost = (totalCents: Cents, quantityMilli: Milli): Cents =>
+  toCents(Math.min(scaleInteger(totalCents, ONE_UNIT, quantityMilli), MAX_PRICE_CENTS));
+
+/** A line that was entered by its total keeps that total. */
+export function setOrderLineQuantity(line: OrderLine, quantityMilli: Milli): OrderLine {
+  return line.totalCostCents === undefined
+    ? { ...line, quantityMilli }
+    : { ...line, quantityMilli, unitCostCents: divideCost(line.totalCostCents, quantityMilli) };
+}
+
+/** Gives `line` with the typed fields. `cost` is for one unit, or with `isCostTotal` for the whole line. */
 export const createOrderLineFormSchema = (line: OrderLine) =>
-  z.object({
-    quantityMilli: createQuantityFieldSchema(getOrderLineUnit(line)),
-    unitCostCents: allowBlank(moneyTextSchema),
-  });
+  z
+    .object({
+      quantity: createQuantityFieldSchema(getOrderLineUnit(line)),
+      cost: allowBlank(moneyTextSchema),
+      isCostTotal: z.boolean(),
+      expiryDate: z.iso.date().nullable(),
+    })
+    .transform(({ quantity, cost, isCostTotal, expiryDate }) => {
+      const { totalCostCents: _totalCostCents, expiryDate: _expiryDate, ...fields } = line;
+      const editedLine = {
+        ...fields,
+        unitCostCents: cost,
+        ...(isCostTotal && cost !== null && { totalCostCents: cost }),
+        ...(expiryDate && { expiryDate }),
+      };
+      return setOrderLineQuantity(editedLine, quantity);
+    });
 
 export const hasOversizedOrderLine = (lines: readonly OrderLine[]) =>
   lines.some((line) => calculateBaseQuantity(line) > MAX_QUANTITY_MILLI);
 
-export const getOrderLineKey = (line: OrderLine) => `${line.productId}/${line.presentationId}`;
+/** Goods with different expiry dates stay on separate lines. */
+export const getOrderLineKey = (line: OrderLine) =>
+  `${line.productId}/${line.presentationId}/${line.expiryDate ?? ''}`;
 
-export const calculateOrderLineTotal = ({ unitCostCents, quantityMilli }: OrderLine): Cents =>
+export const calculateOrderLineTotal = ({
+  totalCostCents,
+  unitCostCents,
+  quantityMilli,
+}: OrderLine): Cents =>
+  totalCostCents ??
   calculateLineTotal({ unitPriceCents: unitCostCents ?? ZERO_CENTS, quantityMilli });
 
 export const calculateOrderTotal = (lines: readonly OrderLine[]): Cents =>
   sumCents(lines.map(calculateOrderLineTotal));
 
-/** The average cost of a base unit over the lines with a known cost. Undefined when nothing was charged. */
-function calculateAverageCost(lines: readonly OrderLine[]): Cents | undefined {
-  const costedLines = lines.filter((line) => line.unitCostCents !== null);
-  const totalCents = calculateOrderTotal(costedLines);
-  const baseQuantityMilli = sumMilli(costedLines.map(calculateBaseQuantity));
-  if (totalCents === 0 || baseQuantityMilli === 0) return undefined;
-  return toCents(Math.min(scaleInteger(totalCents, ONE_UNIT, baseQuantityMilli), MAX_PRICE_CENTS));
-}
+/** The cost of a base unit over `lines`, which all have a cost. */
+export const calculateBaseUnitCost = (lines: readonly OrderLine[]): Cents =>
+  divideCost(calculateOrderTotal(lines), sumMilli(lines.map(calculateBaseQuantity)));
 
 /** A box of 24 bought at 100.00 costs 4.17 a piece, which multiplies back to 100.08. */
-function calculatePackageCost({ costCents, packageCost }: CostVersion, factorMilli: Milli): Cents {
+function calculatePackageCost({ costCents, packageCost }: PurchaseCost, factorMilli: Milli): Cents {
   if (packageCost?.factorMilli === factorMilli) return packageCost.unitCostCents;
   return toCents(Math.min(scaleInteger(costCents, factorMilli, ONE_UNIT), MAX_PRICE_CENTS));
 }
 
-/** The fields with which `version` gives the exact cost of `line`. Undefined when it needs none, or is another cost. */
-export function getPackageCostFields(version: CostVersion, line: OrderLine) {
+/** `costCents`, with what it needs to give the exact cost of `line` when that was bought at it. */
+export function buildPurchaseCost(costCents: Cents, line: OrderLine | undefined): PurchaseCost {
+  if (!line?.unitCostCents) return { costCents };
   const { factorMilli, unitCostCents } = line;
-  if (unitCostCents === null || calculateAverageCost([line]) !== version.costCents)
-    return undefined;
-  return calculatePackageCost(version, factorMilli) === unitCostCents
-    ? undefined
-    : { packageCost: { factorMilli, unitCostCents } };
+  const isBoughtAtCost = divideCost(unitCostCents, factorMilli) === costCents;
+  return isBoughtAtCost && calculatePackageCost({ costCents }, factorMilli) !== unitCostCents
+    ? { costCents, packageCost: { factorMilli, unitCostCents } }
+    : { costCents };
 }
 
-function estimateUnitCost(
-  { product, presentation, lastLine }: OrderLineSource,
+/** What `factorMilli` base units cost when they were last bought. Null when it is unknown or hidden. */
+export function getLastUnitCost(
+  {
+    product,
+    factorMilli,
+    lastLine,
+  }: { product: Product; factorMilli: Milli; lastLine?: OrderLine },
   documents: DocumentReader,
 ): Cents | null {
-  const { costVersionId } = product;
-  const version = costVersionId ? documents.getDocument('costVersions', costVersionId) : undefined;
+  const version = getCostVersion(product, documents);
   if (!version) return null;
   // A receipt of format 1 left its package cost only in its own line.
-  const lastLineFields = lastLine && getPackageCostFields(version, lastLine);
-  return calculatePackageCost({ ...lastLineFields, ...version }, presentation.factorMilli);
+  const purchase = version.purchase ?? buildPurchaseCost(version.costCents, lastLine);
+  return calculatePackageCost(purchase, factorMilli);
 }
 
 interface OrderLineSource {
@@ -90,7 +119,7 @@ interface OrderLineSource {
   lastLine?: OrderLine;
 }
 
-/** Builds a line at the product's current cost. */
+/** Builds a line at the product's last purchase cost. */
 export function buildOrderLine(source: OrderLineSource, documents: DocumentReader): OrderLine {
   const { product, presentation, quantityMilli } = source;
   return {
@@ -102,19 +131,31 @@ export function buildOrderLine(source: OrderLineSource, documents: DocumentReade
     presentationKind: presentation.kind,
     factorMilli: presentation.factorMilli,
     quantityMilli,
-    unitCostCents: estimateUnitCost(source, documents),
+    unitCostCents: getLastUnitCost({ ...source, factorMilli: presentation.factorMilli }, documents),
   };
 }
 
 export const findMatchingOrderLine = (lines: readonly OrderLine[], line: OrderLine) =>
   lines.find((other) => getOrderLineKey(other) === getOrderLineKey(line));
 
-/** Appends `line`, or merges it with the line of the same presentation: quantities add, and its cost wins. */
+/** Quantities add, and the cost of `line` wins. When either was entered by its total, the totals add instead. */
+function mergeOrderLines(existing: OrderLine, line: OrderLine): OrderLine {
+  const pair = [existing, line];
+  const addsTotals =
+    pair.some(({ totalCostCents }) => totalCostCents !== undefined) &&
+    pair.every(({ unitCostCents }) => unitCostCents !== null);
+  const { totalCostCents: _totalCostCents, ...fields } = line;
+  return setOrderLineQuantity(
+    addsTotals ? { ...fields, totalCostCents: calculateOrderTotal(pair) } : fields,
+    sumMilli(pair.map(({ quantityMilli }) => quantityMilli)),
+  );
+}
+
+/** Appends `line`, or merges it with the line of the same presentation. */
 export function addOrderLine(lines: readonly OrderLine[], line: OrderLine): OrderLine[] {
   const existing = findMatchingOrderLine(lines, line);
   if (!existing) return [...lines, line];
-  const quantityMilli = sumMilli([existing.quantityMilli, line.quantityMilli]);
-  return lines.map((other) => (other === existing ? { ...line, quantityMilli } : other));
+  return lines.map((other) => (other === existing ? mergeOrderLines(existing, line) : other));
 }
 
 /** Replaces a line in its position. When another line has the new presentation, the two become one. */
@@ -126,20 +167,4 @@ export function replaceOrderLine(
   return lines
     .map((line) => (getOrderLineKey(line) === getOrderLineKey(previous) ? replacement : line))
     .reduce<OrderLine[]>(addOrderLine, []);
-}
-
-/** Returns, by product id, the costs that the received `lines` change. */
-export function buildReceiptCosts(
-  lines: readonly OrderLine[],
-  documents: DocumentReader,
-  createId: () => string,
-): Record<string, NewCost> {
-  const costs: Record<string, NewCost> = {};
-  for (const [productId, productLines] of groupBy(lines, (line) => line.productId)) {
-    const product = documents.getDocument('products', productId);
-    const costCents = calculateAverageCost(productLines);
-    if (product && costCents !== undefined && costCents !== getBaseUnitCost(product, documents))
-      costs[productId] = { versionId: createId(), costCents };
-  }
-  return costs;
 }

@@ -1,5 +1,5 @@
 import type { StoreDocument } from '../documents/types';
-import type { PurchaseOrder } from '../shapes/purchasing';
+import type { GoodsReceipt, PurchaseOrder } from '../shapes/purchasing';
 
 /** What arrived, or what is ordered until then. */
 export const getCurrentOrderLines = (order: PurchaseOrder) => order.receipt?.lines ?? order.lines;
@@ -12,13 +12,18 @@ export const getOrderTimeMs = (order: StoreDocument<'purchaseOrders'>) =>
 export function sortOrders(orders: readonly StoreDocument<'purchaseOrders'>[]) {
   return [...orders].sort(
     (first, second) =>
-      Number(first.status === 'received') - Number(second.status === 'received') ||
+      Number(first.receipt !== null) - Number(second.receipt !== null) ||
       getOrderTimeMs(second) - getOrderTimeMs(first),
   );
 }
 
-/** The ordered lines of products that the receipt lacks. */
-export const getUndeliveredLines = ({ lines, receipt }: PurchaseOrder) =>
-  receipt
-    ? lines.filter((line) => !receipt.lines.some((other) => other.productId === line.productId))
-    : [];
+/** The orders whose receipt stands, oldest receipt first. */
+export function sortReceivedOrders<Order extends PurchaseOrder>(orders: readonly Order[]) {
+  return orders
+    .filter((order): order is Order & { receipt: GoodsReceipt } => order.status === 'received')
+    .sort((first, second) => first.receipt.receivedAtMs - second.receipt.receivedAtMs);
+}
+
+/** The supplier has the order, or an earlier text of it, and has not delivered. */
+export const isOrderAwaited = ({ sentAtMs, receipt }: PurchaseOrder) =>
+  sentAtMs !== null && !receipt;

@@ -1,4 +1,7 @@
 import { buildOrderLine } from './orderLines';
+import { isOrderAwaited, sortReceivedOrders } from './orderLists';
+import { findSuppliedProductIds, type PurchaseRecords } from './purchaseHistory';
+import { getLatestShortfalls } from './shortfall';
 import { DAY_MS } from '../core/time';
 import { calculateBaseQuantity, ONE_UNIT, toMilli } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
@@ -9,16 +12,15 @@ import { getPresentations, type IdentifiedPresentation } from '../shapes/product
 import type { OrderLine, PurchaseOrder } from '../shapes/purchasing';
 
 const MAX_SALES_PERIOD_MS = 14 * DAY_MS;
-const COVERAGE_PERIOD_MS = 7 * DAY_MS;
+const WEEK_DAY_COUNT = 7;
 const SALE_REASONS: StockMovementReason[] = ['sale', 'void', 'return'];
 
 /** Returns each product's line in its latest receipt, by product id. */
 export function getLastReceivedLines(orders: readonly PurchaseOrder[]): Map<string, OrderLine> {
   return new Map(
-    orders
-      .flatMap((order) => order.receipt ?? [])
-      .sort((first, second) => first.receivedAtMs - second.receivedAtMs)
-      .flatMap((receipt) => receipt.lines.map((line) => [line.productId, line] as const)),
+    sortReceivedOrders(orders).flatMap(({ receipt }) =>
+      receipt.lines.map((line) => [line.productId, line] as const),
+    ),
   );
 }
 
@@ -43,43 +45,41 @@ function sumByProduct(lines: StockMovementLine[]): Map<string, number> {
   return totals;
 }
 
-/** A supplier with receipts is offered what it has delivered; a new one, what no other supplier has. */
-function createSupplierFilter({ products, orders, supplierId }: SuggestionInput) {
+/** A supplier with receipts is offered what it supplies; a new one, what no other supplier does. */
+function createSupplierFilter(records: PurchaseRecords, supplierId: string | null) {
   if (!supplierId) return () => true;
-  const findDeliveredIds = (isIncluded: (supplierId: string) => boolean) =>
-    new Set([
-      ...products.filter((product) => product.supplierIds?.some(isIncluded)).map(({ id }) => id),
-      ...orders
-        .filter((order) => order.supplierId && isIncluded(order.supplierId))
-        .flatMap((order) => order.receipt?.lines ?? [])
-        .map((line) => line.productId),
-    ]);
-  const delivered = findDeliveredIds((id) => id === supplierId);
-  if (delivered.size > 0) return (productId: string) => delivered.has(productId);
-  const deliveredByOthers = findDeliveredIds(() => true);
-  return (productId: string) => !deliveredByOthers.has(productId);
+  const suppliedIds = findSuppliedProductIds(records, (id) => id === supplierId);
+  if (suppliedIds.size > 0) return (productId: string) => suppliedIds.has(productId);
+  const suppliedByOthers = findSuppliedProductIds(records, () => true);
+  return (productId: string) => !suppliedByOthers.has(productId);
 }
 
-interface SuggestionInput {
-  products: readonly StoreDocument<'products'>[];
-  /** Every open order. Received ones matter only for products that have no purchase history. */
-  orders: readonly PurchaseOrder[];
-  /** The products that the order already has. */
-  orderedIds?: ReadonlySet<string>;
-  supplierId: string | null;
+/** A week, or for a supplier who comes more often, the longest wait between visits and a day to spare. */
+function getCoverageDayCount(visitDays: readonly number[] = []): number {
+  const days = [...visitDays].sort();
+  const [firstDay] = days;
+  if (firstDay === undefined) return WEEK_DAY_COUNT;
+  const waits = days.map((day, index) => (days[index + 1] ?? firstDay + WEEK_DAY_COUNT) - day);
+  return Math.min(Math.max(...waits) + 1, WEEK_DAY_COUNT);
+}
+
+export interface SuggestionSources extends PurchaseRecords {
   nowMs: number;
   /** `documents` holds no movements from before this time. */
   historyStartMs: number;
+}
+
+interface SuggestionRequest {
+  supplierId: string | null;
+  /** The products that the order already has. */
+  orderedIds?: ReadonlySet<string>;
   /** The maximum number of lines. */
   limit: number;
 }
 
-/**
- * Suggests the products that are low or will run out within a week, most urgent first. Each quantity
- * covers a week of sales above the low-stock level, in whole units of the purchase presentation.
- */
-export function suggestOrderLines(input: SuggestionInput, documents: DocumentReader): OrderLine[] {
-  const { products, orders, orderedIds, nowMs, historyStartMs, limit } = input;
+/** Reads the recent sales and the orders once, for any number of suggestions. */
+export function createOrderSuggester(sources: SuggestionSources, documents: DocumentReader) {
+  const { products, orders, nowMs, historyStartMs } = sources;
   const salesPeriodMs = Math.min(Math.max(nowMs - historyStartMs, DAY_MS), MAX_SALES_PERIOD_MS);
   const saleDeltas = sumByProduct(
     documents
@@ -89,40 +89,57 @@ export function suggestOrderLines(input: SuggestionInput, documents: DocumentRea
   );
   const incoming = sumByProduct(
     orders
-      .filter((order) => order.status === 'sent')
+      .filter(isOrderAwaited)
       .flatMap((order) => order.lines)
       .map((line) => ({ productId: line.productId, deltaMilli: calculateBaseQuantity(line) })),
   );
-  const isSupplied = createSupplierFilter(input);
+  const shortfalls = getLatestShortfalls(orders);
   const lastLines = getLastReceivedLines(orders);
 
-  return products
-    .filter(
-      (product) =>
-        isInventoryProduct(product) && isSupplied(product.id) && !orderedIds?.has(product.id),
-    )
-    .flatMap((product) => {
-      const { id, lowStockMilli } = product;
-      const soldMilli = Math.max(-(saleDeltas.get(id) ?? 0), 0);
-      const demandMilli = (soldMilli * COVERAGE_PERIOD_MS) / salesPeriodMs;
-      const availableMilli = Math.max(getStockQuantity(id, documents), 0) + (incoming.get(id) ?? 0);
-      const isLow = lowStockMilli !== null && availableMilli <= lowStockMilli;
-      if (!isLow && availableMilli >= demandMilli) return [];
+  /** `urgency` is the share of the target that is missing. */
+  function calculateNeed({ id, lowStockMilli }: StoreDocument<'products'>, dayCount: number) {
+    const soldMilli = Math.max(-(saleDeltas.get(id) ?? 0), 0);
+    const demandMilli = (soldMilli * dayCount * DAY_MS) / salesPeriodMs;
+    const incomingMilli = incoming.get(id) ?? 0;
+    const availableMilli = Math.max(getStockQuantity(id, documents), 0) + incomingMilli;
+    const isLow = lowStockMilli !== null && availableMilli <= lowStockMilli;
+    const reserveMilli = lowStockMilli ?? 0;
+    const targetMilli = reserveMilli + Math.max(demandMilli, reserveMilli, ONE_UNIT);
+    const missingMilli = isLow || availableMilli < demandMilli ? targetMilli - availableMilli : 0;
+    return {
+      neededMilli: Math.max(missingMilli, (shortfalls.get(id) ?? 0) - incomingMilli),
+      urgency: missingMilli / targetMilli,
+    };
+  }
 
-      const reserveMilli = lowStockMilli ?? 0;
-      const targetMilli = reserveMilli + Math.max(demandMilli, reserveMilli, ONE_UNIT);
-      return [{ product, shortfallMilli: targetMilli - availableMilli, targetMilli }];
-    })
-    .sort(
-      (first, second) =>
-        second.shortfallMilli / second.targetMilli - first.shortfallMilli / first.targetMilli,
-    )
-    .slice(0, limit)
-    .map(({ product, shortfallMilli }) => {
-      const lastLine = lastLines.get(product.id);
-      const presentation = getPurchasePresentation(product, lastLine);
-      const unitCount = Math.ceil(shortfallMilli / presentation.factorMilli);
-      const quantityMilli = toMilli(unitCount * ONE_UNIT);
-      return buildOrderLine({ product, presentation, quantityMilli, lastLine }, documents);
-    });
+  return ({ supplierId, orderedIds, limit }: SuggestionRequest): OrderLine[] => {
+    const isSupplied = createSupplierFilter(sources, supplierId);
+    const supplier = supplierId ? documents.getDocument('suppliers', supplierId) : undefined;
+    const dayCount = getCoverageDayCount(supplier?.visitDays);
+    return products
+      .filter(
+        (product) =>
+          isSupplied(product.id) && isInventoryProduct(product) && !orderedIds?.has(product.id),
+      )
+      .map((product) => ({ product, ...calculateNeed(product, dayCount) }))
+      .filter(({ neededMilli }) => neededMilli > 0)
+      .sort((first, second) => second.urgency - first.urgency)
+      .slice(0, limit)
+      .map(({ product, neededMilli }) => {
+        const lastLine = lastLines.get(product.id);
+        const presentation = getPurchasePresentation(product, lastLine);
+        const unitCount = Math.ceil(neededMilli / presentation.factorMilli);
+        const quantityMilli = toMilli(unitCount * ONE_UNIT);
+        return buildOrderLine({ product, presentation, quantityMilli, lastLine }, documents);
+      });
+  };
 }
+
+/**
+ * Suggests the products that are low, will run out or were missing from their last delivery, most urgent first,
+ * in whole units of the purchase presentation.
+ */
+export const suggestOrderLines = (
+  input: SuggestionSources & SuggestionRequest,
+  documents: DocumentReader,
+): OrderLine[] => createOrderSuggester(input, documents)(input);

@@ -1,47 +1,46 @@
-import { getPackageCostFields } from './orderLines';
-import type { NewCost } from '../catalog/productItems';
+import { groupBy } from '../core/arrays';
+import { calculateBaseQuantity, ZERO_MILLI, type Milli } from '../core/units';
 import { updateDocument, type DocumentChange } from '../documents/changes';
-import type { DocumentReader } from '../documents/types';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import { appendLots } from '../inventory/lots';
 import type { Product } from '../shapes/catalog';
 import type { OrderLine, PurchaseOrder } from '../shapes/purchasing';
 
-// Phones drop old orders, so a receipt leaves on each product what the next order needs to know.
+// Phones drop old orders, so a receipt leaves on each product what is needed of it later.
 
-interface Receipt {
+interface Delivery {
+  orderId: string;
   supplierId: string | null;
   lines: readonly OrderLine[];
   /** By product id. */
-  costs: Record<string, NewCost>;
+  stockBefore: ReadonlyMap<string, Milli>;
 }
 
 const hasSupplier = ({ supplierIds }: Product, supplierId: string | null) =>
   supplierId === null || Boolean(supplierIds?.includes(supplierId));
 
-/** Writes no document for a product that arrives as it did last time. Place it after the cost changes. */
-export function getPurchaseHistoryChanges(
-  { supplierId, lines, costs }: Receipt,
-  documents: DocumentReader,
-): DocumentChange[] {
-  const lastLines = new Map(lines.map((line) => [line.productId, line]));
-  return [...lastLines].flatMap(([productId, line]) => {
-    const productChange = updateDocument('products', productId, (product) => {
-      const isKnownSupplier = hasSupplier(product, supplierId);
-      if (isKnownSupplier && product.purchasePresentationId === line.presentationId)
-        return undefined;
-      const newIds = supplierId && !isKnownSupplier ? [supplierId] : [];
+/** Records each product's supplier, presentation and expiry dates. */
+export function getPurchaseHistoryChanges({
+  orderId,
+  supplierId,
+  lines,
+  stockBefore,
+}: Delivery): DocumentChange[] {
+  return [...groupBy(lines, (line) => line.productId)].map(([productId, productLines]) =>
+    updateDocument('products', productId, (product) => {
+      const newSupplierIds = supplierId && !hasSupplier(product, supplierId) ? [supplierId] : [];
+      const newLots = productLines.map((line) => ({
+        orderId,
+        quantityMilli: calculateBaseQuantity(line),
+        expiryDate: line.expiryDate ?? null,
+      }));
       return {
-        supplierIds: [...(product.supplierIds ?? []), ...newIds],
-        purchasePresentationId: line.presentationId,
+        supplierIds: [...(product.supplierIds ?? []), ...newSupplierIds],
+        purchasePresentationId: productLines.at(-1)?.presentationId,
+        lots: appendLots(product.lots ?? [], stockBefore.get(productId) ?? ZERO_MILLI, newLots),
       };
-    });
-    const versionId =
-      costs[productId]?.versionId ?? documents.getDocument('products', productId)?.costVersionId;
-    if (!versionId) return [productChange];
-    return [
-      productChange,
-      updateDocument('costVersions', versionId, (version) => getPackageCostFields(version, line)),
-    ];
-  });
+    }),
+  );
 }
 
 /** Whether only `order` tells how a product on sale is bought. That is so for receipts of format 1. */
@@ -54,4 +53,26 @@ export function hasUnrecordedPurchase(
     if (!product || product.isArchived) return false;
     return !product.purchasePresentationId || !hasSupplier(product, supplierId);
   });
+}
+
+export interface PurchaseRecords {
+  products: readonly StoreDocument<'products'>[];
+  /** Every order that the phone holds. */
+  orders: readonly StoreDocument<'purchaseOrders'>[];
+}
+
+/** The products that a matching supplier has delivered, or was expected to in a delivery. */
+export function findSuppliedProductIds(
+  { products, orders }: PurchaseRecords,
+  isMatch: (supplierId: string) => boolean,
+): Set<string> {
+  return new Set([
+    ...products.filter((product) => product.supplierIds?.some(isMatch)).map(({ id }) => id),
+    ...orders
+      .filter(
+        ({ status, supplierId }) => status === 'received' && supplierId && isMatch(supplierId),
+      )
+      .flatMap(({ lines, receipt }) => [...lines, ...(receipt?.lines ?? [])])
+      .map((line) => line.productId),
+  ]);
 }

@@ -139,6 +139,11 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
       ? { name: product.name, stockDelta: { deltaMilli, baseUnit: product.baseUnit } }
       : {};
   },
+  'waste.create': ({ payload }, documents) =>
+    summarizeProducts(
+      payload.lines.map((line) => line.productId),
+      documents,
+    ),
   'count.create': ({ payload }, documents) =>
     summarizeProducts(
       payload.lines.map((line) => line.productId),
@@ -148,6 +153,16 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
     ...summarizeNames(lines),
     amountCents: payment?.amountCents,
     shiftId: payment?.shiftId,
+  }),
+  'receiptReversal.create': ({ entityId, payload: { refund } }, documents) => ({
+    ...summarizeNames(documents.getDocument('purchaseOrders', entityId)?.receipt?.lines ?? []),
+    amountCents: refund?.amountCents,
+    shiftId: refund?.shiftId,
+  }),
+  'supplierPayment.create': ({ payload: { reason, amountCents, shiftId } }) => ({
+    name: reason,
+    amountCents,
+    shiftId: shiftId ?? undefined,
   }),
   'purchaseOrder.create': ({ payload }) => summarizeNames(payload.lines),
   'purchaseOrder.update': ({ payload }) => summarizeNames(payload.lines ?? []),

@@ -157,6 +157,8 @@ describe.each([
   ['customerPaymentVoid.create', -5000],
   ['cashMovement.create', -3000],
   ['goodsReceipt.create', -700],
+  ['receiptReversal.create', 700],
+  ['supplierPayment.create', -300],
 ])('a %s that moved %d centavos and keeps failing', (type, cashCents) => {
   function rejectSample() {
     const sample = buildSampleItem(type);

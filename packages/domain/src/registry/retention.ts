@@ -2,6 +2,7 @@ import { COLLECTIONS } from '../documents/collections';
 import type { CollectionName, DocumentReader, StoreDocument } from '../documents/types';
 import { INVOICE_FILTERS } from '../invoices/invoiceLookup';
 import { hasUnrecordedPurchase } from '../purchasing/purchaseHistory';
+import { calculateOrderDebt } from '../purchasing/supplierDebts';
 import type { InvoiceStatus } from '../shapes/invoices';
 import { isChargeUnattached } from '../terminals/chargeAttachment';
 
@@ -21,8 +22,12 @@ const getShiftCostUseMs: RetentionRule<'shiftCosts'> = ({ id, createdAtMs }, doc
   return shift ? getLastUseMs('shifts', shift, documents) : createdAtMs;
 };
 
-const getOrderUseMs: RetentionRule<'purchaseOrders'> = (order, documents) =>
-  !order.receipt || hasUnrecordedPurchase(order, documents) ? Infinity : order.receipt.receivedAtMs;
+const getOrderUseMs: RetentionRule<'purchaseOrders'> = (order, documents) => {
+  const { receipt } = order;
+  if (!receipt || calculateOrderDebt(order) > 0 || hasUnrecordedPurchase(order, documents))
+    return Infinity;
+  return Math.max(receipt.receivedAtMs, ...receipt.payments.map((payment) => payment.paidAtMs));
+};
 
 /** A stamped invoice has an `error` when its cancellation was refused. */
 const getInvoiceUseMs: RetentionRule<'invoices'> = ({ status, error, stamp, createdAtMs }) =>

@@ -1,14 +1,26 @@
 import type { ProductDetails } from './product';
 import type { Cents, Milli } from '../core/units';
 
+/** What is left of one delivery. */
+export interface StockLot {
+  orderId: string;
+  quantityMilli: Milli;
+  /** `YYYY-MM-DD`. A lot without one only pushes the earlier lots out of the stock. */
+  expiryDate: string | null;
+}
+
 export interface Product extends ProductDetails {
   /** The cost stands in another collection because rules cannot hide a field from cashiers. */
   costVersionId: string | null;
+  /** The version that the last receipt or reversal replaced, for a phone that still has that item queued. */
+  replacedCostVersionId?: string | null;
   zoneIds: string[];
   /** The suppliers that have delivered it. Both fields are absent until a receipt of format 2 or later. */
   supplierIds?: string[];
   /** The presentation in which it last arrived. */
   purchasePresentationId?: string;
+  /** Oldest first, from the oldest one that has an expiry date. */
+  lots?: StockLot[];
 }
 
 /** What a supplier last charged. Free goods do not count. */
@@ -51,7 +63,6 @@ export interface CostVersion extends ProductCost {
   productId: string;
   /** Absent in a typed cost. */
   history?: CostHistory;
-  packageCost?: PurchaseCost['packageCost'];
 }
 
 export interface CatalogDocuments {

@@ -48,6 +48,8 @@ export interface StockMovement {
   memberId: string;
   note: string | null;
   adjustmentReason?: AdjustmentReason;
+  /** In a receipt's reversal or correction, the time of that receipt. Counts place the movement there. */
+  effectiveAtMs?: number;
   lines: StockMovementLine[];
   /** The product ids of `lines`, for `array-contains` queries. */
   productIds: string[];

@@ -17,6 +17,7 @@ const FINAL_REJECTIONS: ErrorCode[] = [
   'order_not_editable',
   'payment_already_voided',
   'payments_mismatch',
+  'receipt_already_reversed',
   'refund_mismatch',
   'return_over_quantity',
   'sale_already_voided',

@@ -1,5 +1,6 @@
 import { invoicesMigration } from './invoices';
 import { picturesMigration } from './pictures';
+import { purchasingMigration } from './purchasing';
 import { salesMigration } from './sales';
 import { shiftsMigration } from './shifts';
 import { taxRatesMigration } from './taxRates';
@@ -9,6 +10,7 @@ import { teamMigration } from './team';
 export const V2_MIGRATIONS = [
   invoicesMigration,
   picturesMigration,
+  purchasingMigration,
   salesMigration,
   shiftsMigration,
   taxRatesMigration,

@@ -1,0 +1,84 @@
+import { getStockQuantity, isInventoryProduct } from './stockFigures';
+import { groupBy } from '../core/arrays';
+import { addBusinessDays } from '../core/time';
+import { sumMilli, toMilli, type Milli } from '../core/units';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import type { StockLot } from '../shapes/catalog';
+
+// Sales name no lot, so the oldest goods are assumed to leave first.
+
+export const EXPIRY_WARNING_DAY_COUNT = 7;
+
+/** Bounds a product's document. */
+const MAX_LOT_COUNT = 12;
+
+/** What `stockMilli` still holds of `lots`, oldest first. */
+export function getRemainingLots(lots: readonly StockLot[], stockMilli: number): StockLot[] {
+  const remainingLots: StockLot[] = [];
+  let unassignedMilli = stockMilli;
+  for (const lot of [...lots].reverse()) {
+    const quantityMilli = toMilli(Math.min(lot.quantityMilli, unassignedMilli));
+    if (quantityMilli > 0) remainingLots.unshift({ ...lot, quantityMilli });
+    unassignedMilli -= quantityMilli;
+  }
+  return remainingLots;
+}
+
+/** `stockMilli` is the stock before `newLots` arrived. */
+export function appendLots(
+  lots: readonly StockLot[],
+  stockMilli: Milli,
+  newLots: readonly StockLot[],
+): StockLot[] {
+  const allLots = [...getRemainingLots(lots, stockMilli), ...newLots].slice(-MAX_LOT_COUNT);
+  const firstDatedIndex = allLots.findIndex((lot) => lot.expiryDate !== null);
+  return firstDatedIndex < 0 ? [] : allLots.slice(firstDatedIndex);
+}
+
+const hasExpiryDate = (lot: StockLot): lot is StockLot & { expiryDate: string } =>
+  lot.expiryDate !== null;
+
+const compareExpiry = (first: { expiryDate: string }, second: { expiryDate: string }) =>
+  Date.parse(first.expiryDate) - Date.parse(second.expiryDate);
+
+/** Takes `expiredMilli` from the lots that expire first. `stockMilli` still includes it. */
+export function removeExpiredGoods(
+  lots: readonly StockLot[],
+  { stockMilli, expiredMilli }: { stockMilli: Milli; expiredMilli: number },
+): StockLot[] {
+  const remainingLots = getRemainingLots(lots, stockMilli);
+  let unassignedMilli = expiredMilli;
+  for (const lot of remainingLots.filter(hasExpiryDate).sort(compareExpiry)) {
+    const takenMilli = Math.min(lot.quantityMilli, unassignedMilli);
+    lot.quantityMilli = toMilli(lot.quantityMilli - takenMilli);
+    unassignedMilli -= takenMilli;
+  }
+  return remainingLots.filter((lot) => lot.quantityMilli > 0);
+}
+
+export interface ExpiringGoods {
+  product: StoreDocument<'products'>;
+  expiryDate: string;
+  quantityMilli: Milli;
+}
+
+/** The goods in stock that have expired or will within EXPIRY_WARNING_DAY_COUNT days, soonest first. */
+export function listExpiringGoods(
+  { products, today }: { products: readonly StoreDocument<'products'>[]; today: string },
+  documents: DocumentReader,
+): ExpiringGoods[] {
+  const lastDate = addBusinessDays(today, EXPIRY_WARNING_DAY_COUNT);
+  return products
+    .filter((product) => product.lots?.length && isInventoryProduct(product))
+    .flatMap((product) => {
+      const lots = getRemainingLots(product.lots ?? [], getStockQuantity(product.id, documents))
+        .filter(hasExpiryDate)
+        .filter((lot) => lot.expiryDate <= lastDate);
+      return [...groupBy(lots, (lot) => lot.expiryDate)].map(([expiryDate, group]) => ({
+        product,
+        expiryDate,
+        quantityMilli: sumMilli(group.map((lot) => lot.quantityMilli)),
+      }));
+    })
+    .sort(compareExpiry);
+}
