@@ -52,7 +52,7 @@ service cloud.firestore {
 
     match /{collection}/{id} {
       allow read: if collection in [
-          'profile', 'members', 'products', 'stock', 'customers', 'balances', 'priceLists', 'listPrices', 'promotions',
+          'profile', 'members', 'products', 'photos', 'stock', 'customers', 'balances', 'priceLists', 'listPrices', 'promotions',
           'floorPlans'
         ] && isActiveMember();
       allow read: if collection in ['shifts', 'sales', 'saleReturns', 'cashMovements', 'payments', 'invoices']

@@ -30,6 +30,16 @@ export class MemoryServer {
       });
       return { letter, store: this.store.getDocument('profile', PROFILE_ID) };
     },
+    savePhoto: ({ photoId, jpegBase64 }, memberId) => {
+      if (!this.store.getDocument('photos', photoId))
+        this.store.setDocument('photos', photoId, { jpegBase64, memberId });
+      return {};
+    },
+    deleteUnusedPhoto: ({ photoId }) => {
+      if (!this.store.getDocuments('products').some((product) => product.photoId === photoId))
+        this.store.collections.get('photos')?.delete(photoId);
+      return {};
+    },
     getAccountStatus: ({ memberId }) => ({
       status: this.store.getDocument('members', memberId).active ? 'active' : 'deactivated',
     }),

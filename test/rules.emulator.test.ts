@@ -32,6 +32,7 @@ const SHARED = [
   'profile',
   'members',
   'products',
+  'photos',
   'stock',
   'customers',
   'balances',

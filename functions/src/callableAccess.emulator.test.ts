@@ -34,6 +34,7 @@ const MEMBER_CALLABLES = expandGroups([
     ],
   ],
   [OWNER, 'free', ['startPlanPurchase', 'verifyPlanPurchase', 'restorePlan', 'cancelSubscription']],
+  [OWNER, 'free', ['savePhoto', 'deleteUnusedPhoto']],
   [OWNER, 'free', ['updateStorefront', 'refreshStorefront']],
   [
     OWNER,

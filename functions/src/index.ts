@@ -2,6 +2,7 @@ import './shared/globalOptions';
 
 export * from './account';
 export * from './billing';
+export * from './catalog';
 export * from './invoices';
 export * from './mercadoPago';
 export * from './storefront';

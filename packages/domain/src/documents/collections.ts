@@ -51,6 +51,7 @@ export const COLLECTIONS = {
   creditMovements: { cache: 'history', reader: 'takeCustomerPayments' },
   stockMovements: { cache: 'history', reader: 'manageInventory' },
   countSessions: { cache: 'history', reader: 'manageInventory' },
+  photos: { cache: 'none', reader: 'member' },
   invites: { cache: 'none', reader: 'manageStore' },
   reviewFlags: { cache: 'none', reader: 'manageStore' },
   subscriptions: { cache: 'none', reader: 'manageStore' },

@@ -6,6 +6,7 @@ import type { InventoryDocuments } from '../shapes/inventory';
 import type { InvoiceDocuments } from '../shapes/invoices';
 import type { NotificationDocuments } from '../shapes/notifications';
 import type { PricingDocuments } from '../shapes/promotion';
+import type { PhotoDocuments } from '../shapes/photos';
 import type { PurchasingDocuments } from '../shapes/purchasing';
 import type { RejectedItemDocuments } from '../shapes/rejectedItems';
 import type { SaleDocuments } from '../shapes/sales';
@@ -21,6 +22,7 @@ export type DocumentFields = AccountDocuments &
   InvoiceDocuments &
   NotificationDocuments &
   PricingDocuments &
+  PhotoDocuments &
   PurchasingDocuments &
   RejectedItemDocuments &
   SaleDocuments &

@@ -2,6 +2,7 @@ import type { z } from 'zod';
 
 import { accountCallables } from '../account';
 import { billingCallables } from '../billing';
+import { catalogCallables } from '../catalog/callables';
 import { invoiceCallables } from '../invoices';
 import { storefrontCallables } from '../storefront';
 import { teamCallables } from '../team';
@@ -11,6 +12,7 @@ import { terminalCallables } from '../terminals';
 export const CALLABLES = {
   ...accountCallables,
   ...billingCallables,
+  ...catalogCallables,
   ...invoiceCallables,
   ...storefrontCallables,
   ...teamCallables,

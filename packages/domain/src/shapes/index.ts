@@ -12,6 +12,7 @@ export * from './measuredUnits';
 export * from './nonIncome';
 export * from './notifications';
 export * from './payments';
+export * from './photos';
 export * from './product';
 export * from './promotion';
 export * from './purchasing';
