@@ -53,11 +53,12 @@ test('checkout', async ({ page }) => {
   await captureScreen(page, 'checkout-camera-blocked');
   await press(page, 'Cerrar la cámara');
 
+  await press(page, 'Ver los productos');
   await press(page, /^Huevo/);
   await pressKeys(page, '0.750');
   await captureScreen(page, 'checkout-weight');
   await page.getByRole('radio', { name: 'Importe' }).click();
-  await press(page, '$20');
+  await pressKeys(page, '20');
   await captureScreen(page, 'checkout-amount');
   await press(page, 'Cerrar');
 
@@ -69,6 +70,7 @@ test('checkout', async ({ page }) => {
   await captureScreen(page, 'checkout-variants');
   await press(page, 'Cerrar');
 
+  await press(page, 'Ver la venta');
   await press(page, 'Editar Agua 500 ml');
   await captureScreen(page, 'checkout-line');
   await press(page, /^Descuento/);

@@ -68,7 +68,6 @@ test('terminal payment', async ({ page }) => {
 
   await press(page, 'Cobrar de otra forma');
   await pay(page, 'Tarjeta');
-  await press(page, 'Nueva venta');
   await finishLastOrder(store, 'processed');
   await captureState(page, '$96.00 cobrados sin venta', 'late-approval-notice');
   await press(page, 'Revisar');

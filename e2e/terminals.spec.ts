@@ -29,7 +29,7 @@ test('the owner connects a Point, and an approved charge completes the sale', as
   await openTerminalSheet(page);
   await press(page, 'Enviar a la terminal');
 
-  await expect(getButton(page, 'Nueva venta')).toBeVisible({ timeout: 60_000 });
+  await expect(getButton(page, /^Última venta/)).toBeVisible({ timeout: 60_000 });
   await expect
     .poll(() => readCharges(store))
     .toMatchObject([{ status: 'approved', amountCents: 1900, saleId: expect.any(String) }]);
@@ -51,7 +51,6 @@ test('an approval after the timeout is shown until it is refunded', async ({ pag
     .toMatchObject([{ status: 'declined', declineReason: 'timeout' }]);
   await press(page, 'Cobrar de otra forma');
   await pay(page, 'Efectivo');
-  await press(page, 'Nueva venta');
 
   await finishLastOrder(store, 'processed');
   await expect(getText(page, '$19.00 cobrados sin venta')).toBeVisible();

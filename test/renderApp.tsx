@@ -70,9 +70,11 @@ export async function pressKeys(text) {
   await flushUpdates();
 }
 
-/** Types into the hidden field as a USB or Bluetooth scanner does. */
+/** Types into the hidden field as a USB or Bluetooth scanner does, also under a sheet. */
 export async function scanBarcode(text) {
-  const field = await screen.findByLabelText('Lector de códigos');
+  const field = (
+    await screen.findAllByLabelText('Lector de códigos', { includeHiddenElements: true })
+  ).at(-1);
   fireEvent.changeText(field, text.slice(0, 1));
   fireEvent.changeText(field, text);
   fireEvent(field, 'submitEditing', { nativeEvent: { text } });

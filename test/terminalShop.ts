@@ -42,7 +42,7 @@ export async function addProduct() {
 }
 
 export async function readSavedPayments(store) {
-  await screen.findByRole('button', { name: 'Nueva venta' });
+  await screen.findByRole('button', { name: /^Última venta/ });
   await flushUpdates();
   return store.getDocuments('sales').flatMap((sale) => sale.payments);
 }

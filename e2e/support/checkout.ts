@@ -31,14 +31,14 @@ export async function openPayment(page: Page, openingCash?: string) {
 export const selectPaymentMethod = (page: Page, method: string) =>
   page.getByRole('radio', { name: method, exact: true }).click();
 
-/** Pays the exact amount on Payment, and leaves the receipt open. */
+/** Pays the exact amount on Payment, and returns to Checkout. */
 export async function pay(
   page: Page,
   method: 'Efectivo' | 'Tarjeta' | 'Transferencia' | 'Fiado' = 'Efectivo',
 ) {
   await selectPaymentMethod(page, method);
   await press(page, method === 'Efectivo' ? 'Exacto' : 'Terminar venta');
-  await expect(getButton(page, 'Nueva venta')).toBeVisible();
+  await expect(getButton(page, /^Última venta/)).toBeVisible();
 }
 
 /** Sells one unit from Checkout and returns there. */
@@ -54,5 +54,4 @@ export async function sellProduct(
   await addProduct(page, name, options.presentationLabel);
   await openPayment(page, options.openingCash);
   await pay(page, options.method);
-  await press(page, 'Nueva venta');
 }

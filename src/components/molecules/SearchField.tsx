@@ -5,26 +5,22 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 import { useControlStyles } from './Field';
 import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
+import { useScanFilter } from '../scanner/useScanFilter';
 
 interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'autoFocus'> {
   placeholder: string;
   value: string;
   onChangeText(text: string): void;
-  onFocusChange?(isFocused: boolean): void;
   /** Shown while the field is empty, such as a scan button. */
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-export function SearchField({ trailing, onFocusChange, ...inputProps }: SearchFieldProps) {
+export function SearchField({ trailing, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const controlStyles = useControlStyles({ isFocused });
-
-  function changeFocus(hasFocus: boolean): void {
-    setIsFocused(hasFocus);
-    onFocusChange?.(hasFocus);
-  }
+  const scanFilterProps = useScanFilter(inputProps, isFocused);
 
   return (
     <View style={controlStyles.box}>
@@ -38,9 +34,10 @@ export function SearchField({ trailing, onFocusChange, ...inputProps }: SearchFi
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={controlStyles.placeholderColor}
         style={controlStyles.input}
-        onFocus={() => changeFocus(true)}
-        onBlur={() => changeFocus(false)}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         {...inputProps}
+        {...scanFilterProps}
       />
       {inputProps.value ? (
         <IconButton

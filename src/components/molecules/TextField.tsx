@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { Field, useControlStyles, type FieldProps } from './Field';
 import { Text } from '../atoms/Text';
+import { useScanFilter } from '../scanner/useScanFilter';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
   /** Units shown inside the box, such as `$` or `kg`. */
@@ -27,6 +28,7 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const controlStyles = useControlStyles({ hasError: Boolean(error), isFocused });
+  const scanFilterProps = useScanFilter(inputProps, isFocused);
   return (
     <Field label={label} hint={hint} error={error} fill={fill}>
       <View style={controlStyles.box}>
@@ -45,6 +47,7 @@ export function TextField({
             onBlur?.(event);
           }}
           {...inputProps}
+          {...scanFilterProps}
         />
         {suffix ? (
           <Text color="secondary" style={styles.suffix}>

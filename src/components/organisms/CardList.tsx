@@ -1,9 +1,11 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { VirtualList } from './VirtualList';
 
 interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'extraData'> {
   items: readonly Item[];
@@ -33,13 +35,9 @@ export function CardList<Item>({
   const { surface, border } = usePalette();
   return (
     <View style={styles.list}>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={getKey}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        showsVerticalScrollIndicator={false}
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={footer}
@@ -63,9 +61,6 @@ export function CardList<Item>({
     </View>
   );
 }
-
-// With anchoring, rows that a filter or a save adds at the top would appear above the visible area.
-const SCROLL_ANCHORING = { disabled: true };
 
 const styles = StyleSheet.create({
   list: { flex: 1 },

@@ -1,25 +1,30 @@
+import { splitMultiplier } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
 
-/** Long enough for a tapped field to take the focus and switch `isActive` off. */
+import { scannerInput } from '../scanner/scannerInput';
+import { isTabKey, useFocusedFieldCount } from '../scanner/useScanFilter';
+import { useScanHandler } from '../scanner/useScanHandler';
+
+/** Long enough for a tapped field to take the focus. */
 const REFOCUS_DELAY_MS = 120;
 
-interface HardwareScannerFieldProps {
-  /** False while a sheet or another text field needs the focus. */
-  isActive: boolean;
-  onScan(text: string): void;
-}
-
-/** A hidden field that holds the focus, so that a USB or Bluetooth scanner types into it. */
-export function HardwareScannerField({ isActive, onScan }: HardwareScannerFieldProps) {
+/**
+ * Gives `onScan` every scan of a USB or Bluetooth scanner while its screen is focused, also under a sheet. It is
+ * a hidden field that holds the focus whenever no visible one does, since Enter would press a focused button.
+ */
+export function HardwareScannerField({ onScan }: { onScan(text: string): void }) {
   const { t } = useTranslation();
   const inputRef = useRef<TextInput>(null);
-  // `clear()` can lose the race with the next scan, whose text then still begins with this one.
-  const submittedText = useRef('');
+  const fieldText = useRef('');
+  // `clear()` can lose the race with the next scan, so the keys since the last scan are kept apart from the text.
+  const pendingKeys = useRef('');
   const [blurCount, setBlurCount] = useState(0);
-  const shouldHoldFocus = useIsFocused() && isActive;
+  const isScreenFocused = useIsFocused();
+  const shouldHoldFocus = useFocusedFieldCount((count) => isScreenFocused && count === 0);
+  useScanHandler(onScan, isScreenFocused);
 
   useEffect(() => {
     if (!shouldHoldFocus) return undefined;
@@ -27,19 +32,35 @@ export function HardwareScannerField({ isActive, onScan }: HardwareScannerFieldP
     return () => clearTimeout(timer);
   }, [shouldHoldFocus, blurCount]);
 
-  function handleChange(text: string): void {
-    const wasCleared =
-      text.length <= submittedText.current.length || !text.startsWith(submittedText.current);
-    if (wasCleared) submittedText.current = '';
+  function removeKeys(): void {
+    pendingKeys.current = '';
+    inputRef.current?.clear();
   }
 
-  function handleSubmit(text: string): void {
-    const scannedText = (
-      text.startsWith(submittedText.current) ? text.slice(submittedText.current.length) : text
-    ).trim();
-    submittedText.current = text;
-    inputRef.current?.clear();
-    if (scannedText && shouldHoldFocus) onScan(scannedText);
+  /** Also submits a code that is too short or too slow to count as a scan by itself. */
+  function submitKeys(): void {
+    if (scannerInput.endSequence()) return;
+    const text = pendingKeys.current;
+    removeKeys();
+    scannerInput.submitScan(text);
+  }
+
+  function handleChange(text: string): void {
+    const wasCleared =
+      text.length <= fieldText.current.length || !text.startsWith(fieldText.current);
+    const keys = wasCleared ? text : text.slice(fieldText.current.length);
+    fieldText.current = text;
+    pendingKeys.current += keys;
+    scannerInput.addKeys(keys, inputRef, { isHidden: true, removeKeys });
+
+    const { multiplier, rest } = splitMultiplier(pendingKeys.current);
+    if (multiplier && !rest) submitKeys();
+  }
+
+  function handleKeyPress(event: TextInputKeyPressEvent): void {
+    if (!isTabKey(event) || !pendingKeys.current) return;
+    event.preventDefault();
+    submitKeys();
   }
 
   return (
@@ -53,7 +74,8 @@ export function HardwareScannerField({ isActive, onScan }: HardwareScannerFieldP
       showSoftInputOnFocus={false}
       submitBehavior="submit"
       onChangeText={handleChange}
-      onSubmitEditing={(event) => handleSubmit(event.nativeEvent.text)}
+      onKeyPress={handleKeyPress}
+      onSubmitEditing={submitKeys}
       onBlur={() => setBlurCount((count) => count + 1)}
       style={styles.hidden}
     />

@@ -2,22 +2,27 @@ import {
   formatMoney,
   removeCartEntry,
   sumPayments,
+  undoLastAddition,
   type CartEntry,
   type ProductChoice,
 } from '@marchante/domain';
+import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { createCartStore } from '@/store/checkout/cartStore';
 import {
   createCheckoutStore,
   type CheckoutSheet,
   type CheckoutState,
 } from '@/store/checkout/checkoutStore';
+import type { FeedbackStore } from '@/store/feedbackStore';
+import type { Workspace } from '@/store/Workspace';
 
-import { useWorkspace } from '../appContext';
-import { useMemberCartStore } from './useCart';
-import { useFeedback } from '../useFeedback';
+import { useAppContext, useWorkspace } from '../appContext';
+import { useCart } from './useCart';
 
 export type { CheckoutSheet };
 
@@ -27,13 +32,29 @@ export function useCheckout<Selection>(select: (state: CheckoutState) => Selecti
   return useStore(useCheckoutStore(), select);
 }
 
+/** Whether a phone shows the cart instead of the grid. */
+export function useIsCartOpen(isCameraOpen: boolean): boolean {
+  const view = useCheckout((state) => state.view);
+  return useCart(({ cart }) => (view ? view === 'cart' : isCameraOpen || cart.lines.length > 0));
+}
+
 /** What Checkout's controls do. It subscribes to nothing, so a cart change never renders its caller. */
 export function useCheckoutActions() {
   const { t } = useTranslation();
-  const { showToast, askConfirmation } = useFeedback();
-  const { device } = useWorkspace().services;
-  const cartStore = useMemberCartStore();
-  const checkout = useCheckoutStore().getState();
+  const workspace = useWorkspace();
+  const { feedbackStore } = useAppContext();
+  return useMemo(
+    () => createCheckoutActions(workspace, feedbackStore, t),
+    [workspace, feedbackStore, t],
+  );
+}
+
+function createCheckoutActions(workspace: Workspace, feedbackStore: FeedbackStore, t: TFunction) {
+  const { showToast, askConfirmation } = feedbackStore.getState();
+  const { device } = workspace.services;
+  const cartStore = workspace.getSingleton(createCartStore);
+  const checkoutStore = workspace.getSingleton(createCheckoutStore);
+  const checkout = checkoutStore.getState();
 
   /** Unlike `useAction`, it never drops a call: two scans can arrive in the same tick. */
   function reportErrors<Parameters extends unknown[], Result>(
@@ -58,7 +79,10 @@ export function useCheckoutActions() {
     function restoreLine(): void {
       const { cart: current, saveLine } = cartStore.getState();
       // The toast can outlive the sale.
-      if (current.saleId === cart.saleId) saveLine(line);
+      if (current.saleId !== cart.saleId) return;
+      // The customer and the discount left with the cart's only line.
+      if (cart.lines.length === 1 && current.lines.length === 0) updateCart(() => cart);
+      else saveLine(line);
     }
     showToast({
       message: t('checkout.line.removed', { name: line.name }),
@@ -98,7 +122,25 @@ export function useCheckoutActions() {
     else checkout.addProduct(product);
   }
 
+  function selectTile(choice: ProductChoice): void {
+    checkout.showView('grid');
+    selectChoice(choice);
+  }
+
+  function scanBarcode(text: string): void {
+    checkout.scanBarcode(text);
+    const { sheet, pendingScans } = checkoutStore.getState();
+    const count = pendingScans.length;
+    if (sheet && count > 0) showToast({ message: t('checkout.pendingScans', { count }) });
+  }
+
   return {
+    showCart: () => checkout.showView('cart'),
+    showGrid: () => checkout.showView('grid'),
+    setMultiplier: checkout.setMultiplier,
+    undoLastAddition: () => cartStore.getState().updateCart(undoLastAddition),
+    selectTile: reportErrors(selectTile),
+    processPendingScan: reportErrors(checkout.processPendingScan),
     openSheet: checkout.openSheet,
     closeSheet: checkout.closeSheet,
     saveLine: reportErrors(checkout.saveLine),
@@ -109,6 +151,6 @@ export function useCheckoutActions() {
     addPricedLine: reportErrors(checkout.addPricedLine),
     addProduct: reportErrors(checkout.addProduct),
     addByBarcode: reportErrors(checkout.addByBarcode),
-    scanBarcode: reportErrors(checkout.scanBarcode),
+    scanBarcode: reportErrors(scanBarcode),
   };
 }

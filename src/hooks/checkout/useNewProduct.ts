@@ -2,6 +2,7 @@ import {
   barcodeSchema,
   buildNewProductDetails,
   buildUnlistedLine,
+  normalizeBarcode,
   ZERO_MILLI,
   type NewProductForm,
 } from '@marchante/domain';
@@ -15,7 +16,7 @@ import { useAction } from '../useAction';
 export function useNewProduct(barcode: string | null) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { addProduct, saveLine } = useCheckoutActions();
+  const { addProduct, addPricedLine } = useCheckoutActions();
   const { createId } = workspace.services.device;
   const label = t('checkout.newProduct.pieceLabel');
 
@@ -34,6 +35,7 @@ export function useNewProduct(barcode: string | null) {
   return useAction(async (form: NewProductForm, savesToCatalog: boolean) => {
     if (savesToCatalog) return createProduct(form);
     const line = { id: createId(), name: form.name, unitPriceCents: form.price };
-    return saveLine(buildUnlistedLine({ ...line, presentationLabel: label }));
+    const unlistedBarcode = barcode ? normalizeBarcode(barcode) : undefined;
+    return addPricedLine(buildUnlistedLine({ ...line, presentationLabel: label, unlistedBarcode }));
   }, 'inline');
 }

@@ -2,62 +2,59 @@ import type { CartEntry } from '@marchante/domain';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Badge } from '@/components/atoms/Badge';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
+import { EmptyState } from '@/components/molecules/EmptyState';
 import { CardList } from '@/components/organisms/CardList';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
-import { useDocument } from '@/hooks/useDocuments';
 import { SPACING } from '@/theme/tokens';
 
 import { CartNotices } from './CartNotices';
 import { CartRow } from './CartRow';
-import { EmptyCart } from './EmptyCart';
+import { CustomerBadge } from './CustomerBadge';
 
 interface CartPanelProps {
-  /** Absent while the camera is open. */
-  onOpenCamera?(): void;
+  /** On a phone, where the cart takes the grid's place. */
+  hasGridButton?: boolean;
 }
 
-export function CartPanel({ onOpenCamera }: CartPanelProps) {
+export function CartPanel({ hasGridButton }: CartPanelProps) {
+  const { t } = useTranslation();
   const hasLines = useCart(({ cart }) => cart.lines.length > 0);
   return (
     <Column fill gap="sm">
-      <CartHeader />
+      <CartHeader hasGridButton={hasGridButton} />
       <CartNotices />
-      {hasLines ? <CartEntries /> : <EmptyCart onOpenCamera={onOpenCamera} />}
+      {hasLines ? (
+        <CartEntries />
+      ) : (
+        <EmptyState icon="barcode-scan" title={t('checkout.empty.title')} />
+      )}
     </Column>
   );
 }
 
-function CartHeader() {
+function CartHeader({ hasGridButton }: CartPanelProps) {
   const { t } = useTranslation();
-  const { openSheet } = useCheckoutActions();
-  const customerId = useCart(({ cart }) => cart.customerId);
-  const customer = useDocument('customers', customerId);
+  const { openSheet, showGrid } = useCheckoutActions();
   return (
     <Row>
       <CartTitle />
-      <View style={styles.customer}>
-        <Badge
-          isSingleLine
-          tone="accent"
-          icon={customer ? 'account-check-outline' : 'account-plus-outline'}
-          label={customer?.name ?? t('checkout.customer')}
-          onPress={() => openSheet({ type: 'customer' })}
-        />
-      </View>
-      <View style={styles.menu}>
+      <CustomerBadge />
+      <Row gap="none" style={styles.buttons}>
+        {hasGridButton && (
+          <IconButton icon="view-grid-outline" label={t('checkout.grid.open')} onPress={showGrid} />
+        )}
         <IconButton
           icon="dots-vertical"
           label={t('checkout.menu.title')}
           onPress={() => openSheet({ type: 'menu' })}
         />
-      </View>
+      </Row>
     </Row>
   );
 }
@@ -91,6 +88,5 @@ function CartEntries() {
 }
 
 const styles = StyleSheet.create({
-  customer: { maxWidth: '42%' },
-  menu: { marginVertical: -SPACING.sm, marginLeft: -SPACING.sm, marginRight: -SPACING.lg },
+  buttons: { marginVertical: -SPACING.sm, marginLeft: -SPACING.sm, marginRight: -SPACING.lg },
 });

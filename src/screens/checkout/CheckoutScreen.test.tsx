@@ -56,15 +56,15 @@ describe('scanning', () => {
     expect(getChargeButton('$47.50')).toBeOnTheScreen();
   });
 
-  test('a scan is ignored while a sheet is open', async () => {
+  test('a scan under the weight sheet is added after the weighed line', async () => {
     await renderCheckout();
-    await press('Opciones de la venta');
-    const field = screen.getByLabelText('Lector de códigos', { includeHiddenElements: true });
+    await press('Jitomate, $30.00 / kg');
 
-    fireEvent(field, 'submitEditing', { nativeEvent: { text: BARCODES.soda } });
-    await press('Cerrar');
+    await scanBarcode(BARCODES.soda);
+    expect(screen.getByText('Lo que escaneaste se agrega al terminar aquí.')).toBeOnTheScreen();
+    await press('1 kg');
 
-    expect(getChargeButton('$0.00')).toBeOnTheScreen();
+    expect(getChargeButton('$49.00')).toBeOnTheScreen();
   });
 
   test('a scan into the search field adds the product', async () => {
@@ -211,6 +211,7 @@ describe('editing the cart', () => {
   test('an untracked product shows no stock warning', async () => {
     await renderCheckout();
     await press('Bolillo, $3.00');
+    await press('Ver la venta');
 
     expect(screen.getByLabelText('Editar Bolillo')).not.toHaveTextContent(/Sin existencias/);
   });
@@ -226,7 +227,7 @@ describe('editing the cart', () => {
 
   test.each([
     ['Payment', 'Cobrar $28.50'],
-    ['a keypad', 'Jitomate, $30.00 / kg'],
+    ['a keypad', 'Vender un importe'],
   ])('Undo is withdrawn when %s opens', async (_name, buttonName) => {
     await renderCheckout();
     await scanBarcode(BARCODES.milk);

@@ -1,5 +1,5 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -8,37 +8,52 @@ import { ToastClearance } from '@/components/atoms/ToastClearance';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useCart } from '@/hooks/checkout/useCart';
+import { useIsCartOpen } from '@/hooks/checkout/useCheckout';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { usePalette } from '@/theme/themes';
 import { PRIMARY_ACTION_HEIGHT, SPACING, TABLET_MIN_WIDTH } from '@/theme/tokens';
 
 import { CartActions } from './CartActions';
+import { CartNotices } from './CartNotices';
 import { CartPanel } from './CartPanel';
 import { CheckoutSheets } from './CheckoutSheets';
-import { FavoriteGrid, FavoriteStrip } from './FavoriteTiles';
+import { GridPanel } from './grid/GridPanel';
 import { ProductEntry } from './ProductEntry';
+import { SaleBar } from './SaleBar';
 import { SyncBadge } from '../shared/SyncBadge';
 
 const SIDE_PANEL_WIDTH = 384;
 
 export function CheckoutScreen() {
-  const { t } = useTranslation();
-  const palette = usePalette();
   const isFocused = useIsFocused();
-  const isTablet = useWindowDimensions().width >= TABLET_MIN_WIDTH;
-  const isLoaded = useCart((state) => state.isLoaded);
   const refreshPrices = useCart((state) => state.refreshPrices);
-  const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const [query, setQuery] = useState('');
   useFocusedKeepAwake();
   // Prices change only here, never while the cashier is taking the payment.
   useFocusEffect(refreshPrices);
+  return (
+    <>
+      <CheckoutLayout />
+      {isFocused && <CheckoutSheets />}
+    </>
+  );
+}
 
-  const entry = { query, onQueryChange: setQuery, isCameraOpen, onCameraChange: setIsCameraOpen };
-  // The footer rides on the keyboard, where it would cover the search results.
-  const hasFooter = !isTablet && !query.trim();
-  const cartPanel = (
-    <CartPanel onOpenCamera={isCameraOpen ? undefined : () => setIsCameraOpen(true)} />
+/** Memoized, so that opening and leaving Payment renders neither the grid nor the cart. */
+const CheckoutLayout = memo(function CheckoutLayout() {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { width } = useWindowDimensions();
+  const isLoaded = useCart((state) => state.isLoaded);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [isSearching, setIsSearching] = useState(false);
+
+  const isTablet = width >= TABLET_MIN_WIDTH;
+  const entry = { isCameraOpen, onCameraChange: setIsCameraOpen, onSearchChange: setIsSearching };
+  const grid = (
+    <GridPanel
+      width={width - 2 * SPACING.lg - (isTablet ? SIDE_PANEL_WIDTH + SPACING.lg : 0)}
+      onOpenCamera={isCameraOpen ? undefined : () => setIsCameraOpen(true)}
+    />
   );
 
   return (
@@ -47,29 +62,47 @@ export function CheckoutScreen() {
       layout="fill"
       title={t('navigation.routes.Checkout')}
       headerRight={<SyncBadge />}
-      footer={hasFooter && <CartActions />}
+      // The footer rides on the keyboard, where it would cover the search results.
+      footer={!isTablet && !isSearching && <PhoneFooter isCameraOpen={isCameraOpen} />}
     >
       {!isLoaded && <SkeletonRows />}
       {isLoaded && !isTablet && (
         <ProductEntry {...entry}>
-          {!isCameraOpen && <FavoriteStrip />}
-          {cartPanel}
+          <PhonePanel isCameraOpen={isCameraOpen} grid={grid} />
         </ProductEntry>
       )}
       {isLoaded && isTablet && (
         <Row fill gap="lg" align="stretch">
-          <ProductEntry {...entry}>
-            <FavoriteGrid />
-          </ProductEntry>
+          <ProductEntry {...entry}>{grid}</ProductEntry>
           <Column style={[styles.sidePanel, { borderColor: palette.border }]}>
-            {cartPanel}
+            <CartPanel />
+            <SaleBar isCartVisible />
             <CartActions />
             <ToastClearance height={PRIMARY_ACTION_HEIGHT + SPACING.lg} />
           </Column>
         </Row>
       )}
-      {isFocused && <CheckoutSheets />}
     </Screen>
+  );
+});
+
+/** A phone mounts the grid or the cart, never both. */
+function PhonePanel({ isCameraOpen, grid }: { isCameraOpen: boolean; grid: ReactNode }) {
+  if (useIsCartOpen(isCameraOpen)) return <CartPanel hasGridButton />;
+  return (
+    <>
+      <CartNotices />
+      {grid}
+    </>
+  );
+}
+
+function PhoneFooter({ isCameraOpen }: { isCameraOpen: boolean }) {
+  return (
+    <>
+      <SaleBar isCartVisible={useIsCartOpen(isCameraOpen)} />
+      <CartActions />
+    </>
   );
 }
 

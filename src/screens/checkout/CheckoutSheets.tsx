@@ -6,6 +6,8 @@ import { AmountSheet, QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useFeedback } from '@/hooks/useFeedback';
 
+import { ArchivedProductSheet } from './ArchivedProductSheet';
+import { BareAmountSheet } from './BareAmountSheet';
 import { CartCustomerSheet } from './CartCustomerSheet';
 import { DiscountSheet } from './DiscountSheet';
 import { formatLinePrice } from './formatUnitPrice';
@@ -18,13 +20,20 @@ import { WeightSheet } from './WeightSheet';
 
 export function CheckoutSheets() {
   const sheet = useCheckout((state) => state.sheet);
-  const { closeSheet, addPricedLine, saveLine } = useCheckoutActions();
+  const pendingScans = useCheckout((state) => state.pendingScans);
+  const { closeSheet, addPricedLine, saveLine, processPendingScan } = useCheckoutActions();
   const { hideToast } = useFeedback();
 
   // On a small screen, a toast's Undo would lie on the sheet's keypad.
   useEffect(() => {
     if (sheet) hideToast();
   }, [sheet, hideToast]);
+
+  // An effect, so that a waiting scan follows whatever the closing sheet did, such as holding the cart.
+  useEffect(() => {
+    if (!sheet && pendingScans.length > 0) processPendingScan();
+  }, [sheet, pendingScans, processPendingScan]);
+
   switch (sheet?.type) {
     case undefined:
       return null;
@@ -46,6 +55,10 @@ export function CheckoutSheets() {
       return <VariantSheet groupId={sheet.groupId} groupName={sheet.groupName} />;
     case 'newProduct':
       return <NewProductSheet barcode={sheet.barcode} name={sheet.name} />;
+    case 'archivedProduct':
+      return <ArchivedProductSheet barcode={sheet.barcode} product={sheet.product} />;
+    case 'bareAmount':
+      return <BareAmountSheet />;
     case 'customer':
       return <CartCustomerSheet onClose={closeSheet} />;
     case 'menu':

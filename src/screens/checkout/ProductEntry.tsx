@@ -1,3 +1,4 @@
+import { findTrailingBarcode, splitMultiplier } from '@marchante/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { BackHandler, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Column, Row } from '@/components/atoms/Stack';
+import { Notice } from '@/components/molecules/Notice';
 import { SearchField } from '@/components/molecules/SearchField';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
 import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
@@ -13,60 +15,70 @@ import { SearchResults } from './SearchResults';
 import { CameraScanner } from '../shared/CameraScanner';
 
 const VIEWFINDER_HEIGHT = 160;
-/** A scanner types into the search field while that has the focus, after any letters already there. */
-const TRAILING_BARCODE = /\d{8,}$/;
 
 interface ProductEntryProps {
-  query: string;
-  onQueryChange(query: string): void;
   isCameraOpen: boolean;
   onCameraChange(isOpen: boolean): void;
+  onSearchChange(isSearching: boolean): void;
   /** Replaced by the results during a search. */
   children: ReactNode;
 }
 
-/** The three ways to find a product: search, camera and hardware scanner. */
+/** The ways to add something without a tile: search, a bare amount, the camera and a hardware scanner. */
 export function ProductEntry({
-  query,
-  onQueryChange,
   isCameraOpen,
   onCameraChange,
+  onSearchChange,
   children,
 }: ProductEntryProps) {
   const { t } = useTranslation();
-  const { addByBarcode, scanBarcode } = useCheckoutActions();
-  const hasSheet = useCheckout((state) => state.sheet !== null);
+  const { addByBarcode, scanBarcode, setMultiplier, openSheet } = useCheckoutActions();
   const searchRef = useRef<TextInput>(null);
-  const [isTyping, setIsTyping] = useState(false);
+  const [query, setQuery] = useState('');
   const isSearching = query.trim() !== '';
 
-  // Android's back button returns to the cart instead of leaving the app.
+  const endSearch = useCallback(() => {
+    setQuery('');
+    onSearchChange(false);
+    searchRef.current?.blur();
+  }, [onSearchChange]);
+
+  // Android's back button ends the search instead of leaving the app.
   useFocusEffect(
     useCallback(() => {
       if (!isSearching) return undefined;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onQueryChange('');
+        endSearch();
         return true;
       });
-      return () => subscription.remove();
-    }, [isSearching, onQueryChange]),
+      return () => {
+        subscription.remove();
+      };
+    }, [isSearching, endSearch]),
   );
 
-  function endSearch(): void {
-    onQueryChange('');
-    searchRef.current?.blur();
+  function changeQuery(text: string): void {
+    const { multiplier, rest } = splitMultiplier(text);
+    if (multiplier) setMultiplier(multiplier);
+    setQuery(rest);
+    onSearchChange(rest.trim() !== '');
   }
 
   function handleScan(text: string): void {
-    if (hasSheet) return;
     endSearch();
     scanBarcode(text);
   }
 
+  /** Enter after a typed code, or after a scan that was too slow to be told from typing. */
   function submitSearch(text: string): void {
-    const barcode = TRAILING_BARCODE.exec(text.trim())?.[0];
+    const barcode = findTrailingBarcode(text);
     if (addByBarcode(text) !== false) endSearch();
     else if (barcode) handleScan(barcode);
+  }
+
+  function openBareAmount(): void {
+    endSearch();
+    openSheet({ type: 'bareAmount' });
   }
 
   function toggleCamera(): void {
@@ -82,11 +94,16 @@ export function ProductEntry({
             ref={searchRef}
             placeholder={t('checkout.search')}
             value={query}
-            onChangeText={onQueryChange}
-            onFocusChange={setIsTyping}
+            onChangeText={changeQuery}
             onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
           />
         </Column>
+        <IconButton
+          variant="secondary"
+          icon="dialpad"
+          label={t('checkout.bareAmount.title')}
+          onPress={openBareAmount}
+        />
         <IconButton
           variant="inverse"
           icon={isCameraOpen ? 'close' : 'barcode-scan'}
@@ -94,6 +111,7 @@ export function ProductEntry({
           onPress={toggleCamera}
         />
       </Row>
+      <MultiplierNotice />
       {isSearching ? (
         <SearchResults query={query} onSelected={endSearch} />
       ) : (
@@ -102,7 +120,22 @@ export function ProductEntry({
           {children}
         </>
       )}
-      <HardwareScannerField isActive={!isTyping && !hasSheet} onScan={handleScan} />
+      <HardwareScannerField onScan={handleScan} />
     </Column>
+  );
+}
+
+function MultiplierNotice() {
+  const { t } = useTranslation();
+  const count = useCheckout((state) => state.multiplier);
+  const setMultiplier = useCheckout((state) => state.setMultiplier);
+  if (count === null) return null;
+  return (
+    <Notice
+      tone="accent"
+      icon="close-box-multiple-outline"
+      message={t('checkout.multiplier', { count })}
+      action={{ label: t('common.cancel'), onPress: () => setMultiplier(null) }}
+    />
   );
 }

@@ -1,4 +1,9 @@
-import { getCategoryAppearance, getPresentations, type ProductChoice } from '@marchante/domain';
+import {
+  getCategoryAppearance,
+  getPresentations,
+  isTypedBarcode,
+  type ProductChoice,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -25,12 +30,13 @@ interface SearchResultsProps {
 
 export function SearchResults({ query, onSelected }: SearchResultsProps) {
   const { t } = useTranslation();
-  const { openSheet } = useCheckoutActions();
+  const { openSheet, scanBarcode } = useCheckoutActions();
   const choices = useSearchResults(query);
 
   function sellUnlisted(): void {
     onSelected();
-    openSheet({ type: 'newProduct', barcode: null, name: query.trim() });
+    if (isTypedBarcode(query)) scanBarcode(query.trim());
+    else openSheet({ type: 'newProduct', barcode: null, name: query.trim() });
   }
 
   return (

@@ -15,6 +15,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
 import { Screen } from '@/components/templates/Screen';
 import { useCountEntry } from '@/hooks/inventory/useCountEntry';
+import { useScanFeedback } from '@/hooks/inventory/useScanFeedback';
 import { useCountedProducts, useCountProducts, useZoneName } from '@/hooks/inventory/useZoneCount';
 import { useFeedback } from '@/hooks/useFeedback';
 
@@ -37,6 +38,7 @@ export function ActiveZoneCount({ zoneKey, onSelectZone }: ActiveZoneCountProps)
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
+  const { refuseInput } = useScanFeedback();
   const zoneName = useZoneName()(zoneKey);
   const entry = useCountEntry(zoneKey);
   const countedProducts = useCountedProducts(zoneKey);
@@ -60,9 +62,14 @@ export function ActiveZoneCount({ zoneKey, onSelectZone }: ActiveZoneCountProps)
     ? [foundProduct, ...products.filter((product) => product !== foundProduct)]
     : products;
   const differenceCount = countedProducts.filter(hasVariance).length;
-  const isSheetOpen = isSearching || entry.keypadProduct !== undefined;
   const isScanning = isCameraOpen || entry.foundProductId !== undefined;
   const isMapVisible = hasRoomForMap && zoneKey !== WHOLE_STORE_KEY && !isScanning;
+
+  function scanBarcode(text: string): void {
+    if (entry.keypadProduct)
+      refuseInput(t('checkout.scanRefused', { name: entry.keypadProduct.name }));
+    else entry.scanBarcode(text);
+  }
 
   async function discardCount(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -131,10 +138,8 @@ export function ActiveZoneCount({ zoneKey, onSelectZone }: ActiveZoneCountProps)
         </Row>
       }
     >
-      <HardwareScannerField isActive={!isSheetOpen} onScan={entry.scanBarcode} />
-      {isCameraOpen && !isSearching && (
-        <CameraScanner height={170} onScan={(text) => isSheetOpen || entry.scanBarcode(text)} />
-      )}
+      <HardwareScannerField onScan={scanBarcode} />
+      {isCameraOpen && !isSearching && <CameraScanner height={170} onScan={scanBarcode} />}
       <CardList
         ref={listRef}
         items={rows}

@@ -1,9 +1,11 @@
 import type { StoreDocument } from '@marchante/domain';
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { SearchField } from '@/components/molecules/SearchField';
+import { useScanHandler } from '@/components/scanner/useScanHandler';
 import { useBarcodeLookup } from '@/hooks/catalog/useBarcodeLookup';
 import { useFeedback } from '@/hooks/useFeedback';
 
@@ -36,10 +38,12 @@ export function ProductScanSearchField({
     return true;
   }
 
-  function handleCameraScan(barcode: string): void {
+  function handleScan(barcode: string): void {
     setIsScanning(false);
     if (!selectBarcode(barcode)) showToast({ message: t('common.unknownBarcode', { barcode }) });
   }
+
+  useScanHandler(handleScan, useIsFocused());
 
   return (
     <>
@@ -56,7 +60,7 @@ export function ProductScanSearchField({
           />
         }
       />
-      {isScanning && <ScanSheet onScan={handleCameraScan} onClose={() => setIsScanning(false)} />}
+      {isScanning && <ScanSheet onScan={handleScan} onClose={() => setIsScanning(false)} />}
     </>
   );
 }

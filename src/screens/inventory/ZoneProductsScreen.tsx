@@ -77,7 +77,7 @@ export function ZoneProductsScreen() {
         </Row>
       }
     >
-      <HardwareScannerField isActive={!openSheet} onScan={assignment.addBarcode} />
+      <HardwareScannerField onScan={assignment.addBarcode} />
       <CardList
         items={zoneProducts}
         getKey={(product) => product.id}

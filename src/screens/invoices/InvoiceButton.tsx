@@ -9,10 +9,11 @@ interface InvoiceButtonProps {
   sale: StoreDocument<'sales'>;
   /** Takes the remaining width of a Row. */
   fill?: boolean;
+  variant?: 'secondary' | 'plain';
 }
 
 /** Opens the sale's invoice, or starts one. It is absent without the permission or anything to invoice. */
-export function InvoiceButton({ sale, fill }: InvoiceButtonProps) {
+export function InvoiceButton({ sale, fill, variant = 'secondary' }: InvoiceButtonProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canIssueInvoices = usePermission('issueInvoices');
@@ -22,7 +23,7 @@ export function InvoiceButton({ sale, fill }: InvoiceButtonProps) {
   if (!canIssueInvoices || (!invoiceId && calculateNetTotal(sale) <= 0)) return null;
   return (
     <Button
-      variant="secondary"
+      variant={variant}
       size="compact"
       fill={fill}
       icon={invoiceId || isIncluded ? 'file-document-outline' : 'lock-outline'}

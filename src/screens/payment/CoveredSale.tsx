@@ -9,11 +9,10 @@ import { PaymentLayout } from './PaymentLayout';
 
 interface CoveredSaleProps {
   controller: PaymentController;
-  hasSheet: boolean;
 }
 
 /** Payment with nothing left to take: after a failed save, a late approval, a full discount or a smaller cart. */
-export function CoveredSale({ controller, hasSheet }: CoveredSaleProps) {
+export function CoveredSale({ controller }: CoveredSaleProps) {
   const { t } = useTranslation();
   const { progress, submitPayment, isSubmitting } = controller;
   const isOverpaid = progress.remainingCents < 0;
@@ -21,7 +20,6 @@ export function CoveredSale({ controller, hasSheet }: CoveredSaleProps) {
     <PaymentLayout
       controller={controller}
       amountCents={progress.totalCents}
-      isFocusTaken={hasSheet}
       footer={
         <Button
           label={t('payment.finish')}

@@ -32,12 +32,11 @@ const MAX_REFERENCE_LENGTH = 60;
 
 interface PaymentFormProps {
   controller: PaymentController;
-  hasSheet: boolean;
   onChargeTerminal(amountCents: Cents): void;
 }
 
 /** Takes one payment: all that remains, or one part of a split. */
-export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentFormProps) {
+export function PaymentForm({ controller, onChargeTerminal }: PaymentFormProps) {
   const { t } = useTranslation();
   const { progress, submitPayment, isSubmitting } = controller;
   const { payments, remainingCents } = progress;
@@ -49,8 +48,8 @@ export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentF
   const [partCents, setPartCents] = useState<Cents>();
   const [tenderedText, setTenderedText] = useState('');
   const [reference, setReference] = useState('');
-  const [focusOwner, setFocusOwner] = useState<'splitSheet' | 'customerSheet' | 'reference'>();
-  const releaseFocus = () => setFocusOwner(undefined);
+  const [sheet, setSheet] = useState<'split' | 'customer'>();
+  const closeSheet = () => setSheet(undefined);
 
   const dueCents = toCents(Math.min(partCents ?? remainingCents, remainingCents));
   const isSplit = dueCents < remainingCents;
@@ -72,15 +71,10 @@ export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentF
     return payments.length > 0 ? t('payment.remaining') : undefined;
   }
 
-  function selectMethod(nextMethod: MethodChoice): void {
-    setMethod(nextMethod);
-    releaseFocus();
-  }
-
   function splitAt(amountCents: Cents): void {
     setPartCents(amountCents);
     setTenderedText('');
-    releaseFocus();
+    closeSheet();
   }
 
   const payment = buildPayment();
@@ -92,13 +86,12 @@ export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentF
         controller={controller}
         amountCents={dueCents}
         amountLabel={getAmountLabel()}
-        isFocusTaken={hasSheet || focusOwner !== undefined}
         headerRight={
           canSplit && (
             <Badge
               tone="accent"
               label={t(isSplit ? 'payment.split.cancel' : 'payment.split.action')}
-              onPress={() => (isSplit ? setPartCents(undefined) : setFocusOwner('splitSheet'))}
+              onPress={() => (isSplit ? setPartCents(undefined) : setSheet('split'))}
             />
           )
         }
@@ -120,7 +113,7 @@ export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentF
           )
         }
       >
-        <MethodPicker value={method} onChange={selectMethod} />
+        <MethodPicker value={method} onChange={setMethod} />
         {method === undefined && (
           <Text color="secondary" align="center">
             {t('payment.chooseMethod')}
@@ -150,28 +143,26 @@ export function PaymentForm({ controller, hasSheet, onChargeTerminal }: PaymentF
             autoCapitalize="characters"
             autoCorrect={false}
             onChangeText={setReference}
-            onFocus={() => setFocusOwner('reference')}
-            onBlur={() => setFocusOwner((owner) => (owner === 'reference' ? undefined : owner))}
           />
         )}
         {method === 'credit' && (
           <CreditPanel
             dueCents={dueCents}
-            onChooseCustomer={() => setFocusOwner('customerSheet')}
+            onChooseCustomer={() => setSheet('customer')}
             onSplit={
               canSplit ? (cents) => submitPayment(buildExactPayment('credit', cents)) : undefined
             }
           />
         )}
       </PaymentLayout>
-      {focusOwner === 'customerSheet' && <CartCustomerSheet onClose={releaseFocus} />}
-      {focusOwner === 'splitSheet' && (
+      {sheet === 'customer' && <CartCustomerSheet onClose={closeSheet} />}
+      {sheet === 'split' && (
         <AmountSheet
           title={t('payment.split.action')}
           subtitle={t('payment.split.hint', { amount: formatMoney(remainingCents) })}
           confirmLabel={t('payment.split.confirm')}
           onConfirm={splitAt}
-          onClose={releaseFocus}
+          onClose={closeSheet}
         />
       )}
     </>

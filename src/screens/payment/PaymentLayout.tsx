@@ -20,8 +20,6 @@ interface PaymentLayoutProps {
   amountCents: Cents;
   /** Absent when `amountCents` is the sale's total. */
   amountLabel?: string;
-  /** Whether a sheet or a text field needs the focus. */
-  isFocusTaken: boolean;
   headerRight?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
@@ -32,7 +30,6 @@ export function PaymentLayout({
   controller,
   amountCents,
   amountLabel,
-  isFocusTaken,
   headerRight,
   footer,
   children,
@@ -60,10 +57,7 @@ export function PaymentLayout({
         {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
         {children}
         {/* It takes a stray scan, whose Enter would otherwise press the focused button. */}
-        <HardwareScannerField
-          isActive={!isFocusTaken}
-          onScan={() => showToast({ message: t('payment.scanIgnored') })}
-        />
+        <HardwareScannerField onScan={() => showToast({ message: t('payment.scanIgnored') })} />
       </Column>
     </Screen>
   );

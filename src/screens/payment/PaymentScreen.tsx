@@ -1,5 +1,5 @@
 import type { Cents, SalePayment } from '@marchante/domain';
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,7 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
+import { useSaleCompletion } from '@/hooks/checkout/useSaleCompletion';
 import { usePayment } from '@/hooks/payment/usePayment';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 
@@ -21,9 +22,7 @@ export function PaymentScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const shift = useOpenShift();
-  const controller = usePayment((saleId) =>
-    navigation.dispatch(StackActions.replace('Receipt', { saleId })),
-  );
+  const controller = usePayment(useSaleCompletion());
   // Held here, because an approved charge resets the form while the sheet is still open.
   const [terminalCents, setTerminalCents] = useState<Cents>();
   useFocusedKeepAwake();
@@ -36,18 +35,16 @@ export function PaymentScreen() {
     void submitPayment(payment);
   }
 
-  const hasSheet = !shift || terminalCents !== undefined;
   return (
     <>
       {progress.remainingCents > 0 ? (
         <PaymentForm
           key={progress.payments.length}
           controller={controller}
-          hasSheet={hasSheet}
           onChargeTerminal={setTerminalCents}
         />
       ) : (
-        <CoveredSale controller={controller} hasSheet={hasSheet} />
+        <CoveredSale controller={controller} />
       )}
       {isFocused && !shift && (
         <OpenShiftSheet onOpened={() => undefined} onClose={() => navigation.goBack()} />

@@ -6,14 +6,14 @@ import { press, scanBarcode } from '@test/renderApp';
 
 test('says that an offline sale is saved', async () => {
   await openPayment('185', { isConnected: false });
-  await press('Exacto');
+  await press('$200');
 
   expect(screen.getByText('Guardada. Se subirá al volver la señal')).toBeOnTheScreen();
 });
 
 test('a scan starts the next sale', async () => {
   await openPayment('185');
-  await press('Exacto');
+  await press('$200');
   await scanBarcode(BARCODES.soda);
 
   expect(screen.getByRole('button', { name: 'Cobrar $19.00' })).toBeOnTheScreen();
@@ -42,6 +42,7 @@ test('shares as a PDF named after the receipt number', async () => {
 test('prints', async () => {
   const { phone } = await openPayment('185');
   await press('Exacto');
+  await press(/^Última venta/);
   await press('Imprimir');
 
   expect(phone.sharedItems).toMatchObject([

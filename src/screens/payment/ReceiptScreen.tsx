@@ -54,7 +54,7 @@ export function ReceiptScreen() {
           message={t('payment.receipt.missingMessage')}
         />
       )}
-      <HardwareScannerField isActive onScan={startSaleWithScan} />
+      <HardwareScannerField onScan={startSaleWithScan} />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SearchField } from '@/components/molecules/SearchField';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useScanHandler } from '@/components/scanner/useScanHandler';
 import { useBarcodeLookup, type BarcodeMatch } from '@/hooks/catalog/useBarcodeLookup';
 import { useProductSearch } from '@/hooks/catalog/useProductSearch';
 
@@ -41,11 +42,17 @@ function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) 
 
   function selectBarcode(text: string): void {
     const match = findByBarcode(text);
-    setUnknownBarcode(match || products.length > 0 ? undefined : text);
+    setUnknownBarcode(match ? undefined : text);
     if (!match) return;
     setQuery('');
     onSelect(match);
   }
+
+  function submitSearch(text: string): void {
+    if (products.length === 0 || findByBarcode(text)) selectBarcode(text);
+  }
+
+  useScanHandler(selectBarcode);
 
   return (
     <>
@@ -54,7 +61,7 @@ function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) 
         placeholder={t('common.searchProduct')}
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={(event) => selectBarcode(event.nativeEvent.text)}
+        onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
         trailing={
           <IconButton
             icon="barcode-scan"

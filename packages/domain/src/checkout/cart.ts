@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { cartEntrySchema, repriceLine, setLineQuantity, type CartEntry } from './cartEntry';
 import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
-import { calculateBaseQuantity, sumMilli, type Milli } from '../core/units';
+import { calculateBaseQuantity, ONE_UNIT, sumMilli, type Milli } from '../core/units';
 import type { DocumentReader } from '../documents/types';
 import { priceCart } from '../pricing/priceCart';
 import { discountSchema } from '../shapes/discount';
@@ -30,7 +30,8 @@ export function createEmptyCart(saleId: string): Cart {
 export const isCartEmpty = (cart: Cart) => cart.lines.length === 0 && cart.payments.length === 0;
 
 const canMergeLines = (first: CartEntry, second: CartEntry) =>
-  first.presentationId !== null &&
+  (first.presentationId !== null || first.unlistedBarcode !== undefined) &&
+  first.unlistedBarcode === second.unlistedBarcode &&
   first.productId === second.productId &&
   first.presentationId === second.presentationId &&
   first.unitPriceCents === second.unitPriceCents &&
@@ -53,10 +54,23 @@ export function saveCartEntry(cart: Cart, line: CartEntry): Cart {
   return { ...cart, lines: cart.lines.map((other) => (other.id === line.id ? line : other)) };
 }
 
-/** The sale's discount goes with the last line, so that the next customer does not inherit it. */
+/**
+ * The customer and the sale's discount leave with the last line, so that the next shopper inherits neither.
+ * A customer who has paid a part stays.
+ */
 export function removeCartEntry(cart: Cart, lineId: string): Cart {
   const lines = cart.lines.filter(({ id }) => id !== lineId);
-  return { ...cart, lines, discount: lines.length > 0 ? cart.discount : null };
+  if (lines.length > 0) return { ...cart, lines };
+  const customerId = cart.payments.length > 0 ? cart.customerId : null;
+  return { ...cart, lines, customerId, discount: null };
+}
+
+/** Takes one unit off the last line, or removes that line when it is measured or its only unit. */
+export function undoLastAddition(cart: Cart): Cart {
+  const line = cart.lines.at(-1);
+  if (!line) return cart;
+  const reducedLine = !isMeasuredLine(line) && setLineQuantity(line, line.quantityMilli - ONE_UNIT);
+  return reducedLine ? saveCartEntry(cart, reducedLine) : removeCartEntry(cart, line.id);
 }
 
 /** Returns `cart` itself when no line differs from the catalog. */
@@ -79,7 +93,7 @@ export function assignCartCustomer(
 export const calculateCartTotal = (cart: Cart) => priceCart(cart).totalCents;
 
 export const getSaleLineInputs = (cart: Cart): SaleLineInput[] =>
-  cart.lines.map(({ id, isOpenPrice, ...line }) => line);
+  cart.lines.map(({ id, isOpenPrice, unlistedBarcode, ...line }) => line);
 
 /** The base units of one product over all its lines. */
 export function getCartBaseQuantity(cart: Cart, productId: string | null): Milli {

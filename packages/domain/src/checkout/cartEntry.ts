@@ -21,6 +21,8 @@ export const cartEntrySchema = saleLineInputSchema.extend({
   id: idSchema,
   /** The cashier typed the price, so neither the catalog nor a price list changes it. */
   isOpenPrice: z.boolean(),
+  /** The scanned code of something that is not in the catalog, so that its next scan adds to this line. */
+  unlistedBarcode: z.string().optional(),
 });
 export type CartEntry = z.infer<typeof cartEntrySchema>;
 
@@ -61,7 +63,7 @@ export function buildProductLine(
 
 /** One piece of something that is not in the catalog. */
 export function buildUnlistedLine(
-  line: Pick<CartEntry, 'id' | 'name' | 'presentationLabel' | 'unitPriceCents'>,
+  line: Pick<CartEntry, 'id' | 'name' | 'presentationLabel' | 'unitPriceCents' | 'unlistedBarcode'>,
 ): CartEntry {
   return {
     ...line,

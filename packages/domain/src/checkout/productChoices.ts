@@ -11,9 +11,13 @@ export interface ProductChoice {
   variantGroupId: string | null;
 }
 
+/** The same for all variants of a model. */
+export const getChoiceKey = (product: StoreDocument<'products'>) =>
+  product.variant?.groupId ?? product.id;
+
 /** Collapses the variants of each model into one choice. A model's only listed variant stays a product. */
 export function getProductChoices(products: readonly StoreDocument<'products'>[]): ProductChoice[] {
-  const groups = groupBy(products, (product) => product.variant?.groupId ?? product.id);
+  const groups = groupBy(products, getChoiceKey);
   return [...groups.values()].flatMap((group) => {
     const [product] = group;
     if (!product) return [];

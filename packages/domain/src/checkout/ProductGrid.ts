@@ -1,0 +1,90 @@
+import { getChoiceKey, getProductChoices, type ProductChoice } from './productChoices';
+import { sortByName, sortByText, sortFirstByName } from '../catalog/productLists';
+import type { StoreDocument } from '../documents/types';
+
+type Product = StoreDocument<'products'>;
+
+/** What fixes the tiles' positions for one day. */
+export interface GridRanking {
+  /** From `rankBestSellers`. */
+  bestSellerKeys: readonly string[];
+  rankedAtMs: number;
+}
+
+const compareByAge = (first: Product, second: Product) =>
+  first.createdAtMs - second.createdAtMs || (first.name < second.name ? -1 : 1);
+
+/**
+ * The order of Checkout's tiles: favourites, best sellers, the rest by name, and last the products created
+ * since the ranking, so that a new product moves no other tile. A model's oldest variant stands for it.
+ */
+export class ProductGrid {
+  /** Those of the featured tiles in their order, then the rest by name. */
+  readonly categories: string[];
+  readonly hasBestSellers: boolean;
+  readonly isEmpty: boolean;
+  private readonly variantsByGroupId = new Map<string, Product[]>();
+  private readonly featured: Product[];
+  private readonly unranked: Product[] = [];
+  private readonly added: Product[] = [];
+
+  constructor(products: readonly Product[], ranking: GridRanking | null) {
+    const ranks = new Map(ranking?.bestSellerKeys.map((key, index) => [key, index]));
+    const rankedAtMs = ranking?.rankedAtMs ?? Infinity;
+    const featured: Product[] = [];
+    const categories = new Set<string>();
+    for (const product of this.collapseModels(products)) {
+      categories.add(product.category);
+      if (product.isFavorite || ranks.has(getChoiceKey(product))) featured.push(product);
+      else if (product.createdAtMs > rankedAtMs) this.added.push(product);
+      else this.unranked.push(product);
+    }
+
+    const getRank = (product: Product) => ranks.get(getChoiceKey(product)) ?? ranks.size;
+    this.featured = sortByName(featured).sort(
+      (first, second) =>
+        Number(second.isFavorite) - Number(first.isFavorite) || getRank(first) - getRank(second),
+    );
+    this.added.sort(compareByAge);
+    this.isEmpty = categories.size === 0;
+    this.hasBestSellers = ranks.size > 0;
+    this.categories = [
+      ...new Set([
+        ...this.featured.map((product) => product.category),
+        ...sortByText([...categories], (category) => category),
+      ]),
+    ].filter(Boolean);
+  }
+
+  /** The first `count` tiles of `category`, or of the whole catalog for null. It sorts only what those need. */
+  getChoices(category: string | null, count: number): ProductChoice[] {
+    const selectCategory = (products: Product[]) =>
+      category === null ? products : products.filter((product) => product.category === category);
+    let tiles = selectCategory(this.featured);
+    if (tiles.length < count)
+      tiles = tiles.concat(sortFirstByName(selectCategory(this.unranked), count - tiles.length));
+    if (tiles.length < count) tiles = tiles.concat(selectCategory(this.added));
+    return getProductChoices(
+      tiles
+        .slice(0, count)
+        .flatMap((product) => this.variantsByGroupId.get(getChoiceKey(product)) ?? product),
+    );
+  }
+
+  /** Returns one unarchived product for each tile, and fills `variantsByGroupId`. */
+  private collapseModels(products: readonly Product[]): Product[] {
+    const tiles: Product[] = [];
+    for (const product of products) {
+      if (product.isArchived) continue;
+      if (!product.variant) tiles.push(product);
+      else {
+        const { groupId } = product.variant;
+        const variants = this.variantsByGroupId.get(groupId) ?? [];
+        this.variantsByGroupId.set(groupId, [...variants, product]);
+      }
+    }
+    for (const variants of this.variantsByGroupId.values())
+      tiles.push(...variants.sort(compareByAge).slice(0, 1));
+    return tiles;
+  }
+}

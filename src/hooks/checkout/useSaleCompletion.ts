@@ -1,0 +1,15 @@
+import { calculateChange } from '@marchante/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { useWorkspace } from '../appContext';
+
+/** Returns what leaves Payment after a sale: for the receipt when there is change to give, otherwise for Checkout. */
+export function useSaleCompletion(): (saleId: string) => void {
+  const navigation = useNavigation();
+  const { documents } = useWorkspace();
+  return (saleId) => {
+    const sale = documents.getDocument('sales', saleId);
+    if (sale && calculateChange(sale.payments) === 0) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('Receipt', { saleId }));
+  };
+}

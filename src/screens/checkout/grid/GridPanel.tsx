@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { ChipBar } from '@/components/molecules/ChipBar';
+import { useCheckout } from '@/hooks/checkout/useCheckout';
+import { useProductGrid } from '@/hooks/checkout/useProductGrid';
+
+import { EmptyCatalog } from './EmptyCatalog';
+import { TileList } from './TileList';
+
+interface GridPanelProps {
+  /** In dp. */
+  width: number;
+  /** Absent while the camera is open. */
+  onOpenCamera?(): void;
+}
+
+/** The category chips and their tiles. */
+export function GridPanel({ width, onOpenCamera }: GridPanelProps) {
+  const { t } = useTranslation();
+  const grid = useProductGrid();
+  const selectedCategory = useCheckout((state) => state.category);
+  const selectCategory = useCheckout((state) => state.selectCategory);
+  if (!grid) return null;
+  if (grid.isEmpty) return <EmptyCatalog onOpenCamera={onOpenCamera} />;
+
+  const hasChips = grid.categories.length > 1;
+  // The selected category is gone once its last product is archived or moved.
+  const category = (hasChips && grid.categories.find((name) => name === selectedCategory)) || null;
+  const firstLabel = t(grid.hasBestSellers ? 'checkout.grid.bestSellers' : 'checkout.grid.all');
+  return (
+    <>
+      {hasChips && (
+        <ChipBar
+          choices={[
+            { value: null, label: firstLabel },
+            ...grid.categories.map((name) => ({ value: name, label: name })),
+          ]}
+          value={category}
+          onChange={selectCategory}
+        />
+      )}
+      <TileList key={category} grid={grid} category={category} width={width} />
+    </>
+  );
+}

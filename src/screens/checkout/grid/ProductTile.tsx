@@ -1,0 +1,97 @@
+import {
+  formatTileQuantity,
+  getCategoryAppearance,
+  getPresentations,
+  isMeasuredKind,
+  type ProductChoice,
+} from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconTile } from '@/components/atoms/IconTile';
+import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { joinUnits } from '@/components/joinUnits';
+import { useCart } from '@/hooks/checkout/useCart';
+import { usePalette } from '@/theme/themes';
+import { RADIUS, SPACING } from '@/theme/tokens';
+
+import { formatTilePrice } from './formatTilePrice';
+
+const PICTURE_SIZE = 52;
+
+interface ProductTileProps {
+  choice: ProductChoice;
+  onSelect(choice: ProductChoice): void;
+}
+
+/** A change of the cart renders only the tile whose quantity differs. */
+export function ProductTile({ choice, onSelect }: ProductTileProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { name, product, products, variantGroupId } = choice;
+  const quantity = useCart(({ cart }) => formatTileQuantity(cart, products));
+  const price = formatTilePrice(t, choice);
+  const opensSheet =
+    variantGroupId !== null ||
+    product.isOpenPrice ||
+    isMeasuredKind(getPresentations(product)[0].kind);
+
+  return (
+    <Touchable
+      aria-label={`${name}, ${price}`}
+      aria-valuetext={quantity}
+      isRepeatable={!opensSheet}
+      onPress={() => onSelect(choice)}
+      style={[
+        styles.tile,
+        quantity !== undefined && styles.selectedTile,
+        {
+          backgroundColor: palette.surface,
+          borderColor: quantity === undefined ? palette.border : palette.primary,
+        },
+      ]}
+    >
+      <IconTile {...getCategoryAppearance(product.category)} size={PICTURE_SIZE} />
+      <Text variant="captionStrong" align="center" numberOfLines={3} style={styles.name}>
+        {joinUnits(name)}
+      </Text>
+      <Text variant="caption" color="secondary" align="center">
+        {price.replace(/\.00\b/, '')}
+      </Text>
+      {quantity !== undefined && (
+        <View style={[styles.quantity, { backgroundColor: palette.primary }]}>
+          <Text variant="label" color="onPrimary">
+            {quantity}
+          </Text>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+  },
+  // The padding gives back the thicker border, so that no tile moves.
+  selectedTile: {
+    borderWidth: 2,
+    paddingVertical: SPACING.sm - 1,
+    paddingHorizontal: SPACING.xs - 1,
+  },
+  name: { marginTop: SPACING.xs },
+  quantity: {
+    position: 'absolute',
+    top: SPACING.xs,
+    right: SPACING.xs,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderRadius: RADIUS.pill,
+  },
+});
