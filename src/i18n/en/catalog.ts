@@ -20,6 +20,9 @@ export const catalog: typeof spanish = {
     addFirst: 'Add a product',
     archived: 'Archived',
     openPrice: 'Open price',
+    fromPrice: 'From {{price}}',
+    sizeRange: '{{first}} to {{last}}',
+    colorCount: '{{count}} colors',
     emptyTitle: 'No products yet',
     emptyMessage: 'Add the first one, or bring your list from Excel or another point of sale.',
     noResults: 'Try another word or another category.',
@@ -156,6 +159,7 @@ export const catalog: typeof spanish = {
     title: 'Archived product',
     message: 'It is not offered at checkout or online. Its sales and stock are kept.',
     restore: 'Restore product',
+    modelMessage: 'Its {{count}} variants are restored, with their barcodes and stock.',
     restored: '{{name}} restored',
   },
   prices: {

@@ -18,6 +18,9 @@ export const catalog = {
     addFirst: 'Agregar producto',
     archived: 'Archivados',
     openPrice: 'Precio libre',
+    fromPrice: 'Desde {{price}}',
+    sizeRange: '{{first}} a {{last}}',
+    colorCount: '{{count}} colores',
     emptyTitle: 'Aún no tienes productos',
     emptyMessage: 'Agrega el primero o trae tu lista desde Excel u otro punto de venta.',
     noResults: 'Prueba con otra palabra u otra categoría.',
@@ -155,6 +158,7 @@ export const catalog = {
     message:
       'No aparece al vender ni en la tienda en línea. Sus ventas y existencias se conservan.',
     restore: 'Restaurar producto',
+    modelMessage: 'Se restauran sus {{count}} variantes, con sus códigos y existencias.',
     restored: 'Se restauró {{name}}',
   },
   prices: {

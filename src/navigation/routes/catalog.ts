@@ -6,7 +6,8 @@ import type { RouteTable } from '../routeTable';
 
 export interface CatalogParams {
   Catalog: undefined;
-  ProductEditor: { productId?: string; barcode?: string } | undefined;
+  /** A variant opens its model. `showsVariant` also shows that variant at the top. */
+  ProductEditor: { productId?: string; showsVariant?: boolean; barcode?: string } | undefined;
   QuickPrices: undefined;
 }
 

@@ -6,7 +6,7 @@ import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Notice } from '@/components/molecules/Notice';
 import { Screen } from '@/components/templates/Screen';
-import { useProductActions } from '@/hooks/catalog/useProductActions';
+import { useProductRestore } from '@/hooks/catalog/useProductRestore';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 
@@ -14,10 +14,10 @@ export function ArchivedProduct({ product }: { product: StoreDocument<'products'
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const { restoreProducts } = useProductActions();
+  const { name, productCount, restoreProduct } = useProductRestore(product);
   const restore = useAction(async () => {
-    await restoreProducts([product]);
-    showToast({ message: t('catalog.archived.restored', { name: product.name }) });
+    await restoreProduct();
+    showToast({ message: t('catalog.archived.restored', { name }) });
     navigation.goBack();
   }, 'inline');
 
@@ -36,9 +36,12 @@ export function ArchivedProduct({ product }: { product: StoreDocument<'products'
       <EmptyState
         icon="archive-outline"
         tone="neutral"
-        title={product.name}
+        title={name}
         message={t('catalog.archived.message')}
       />
+      {productCount > 1 && (
+        <Notice message={t('catalog.archived.modelMessage', { count: productCount })} />
+      )}
       {restore.errorMessage && <Notice tone="danger" message={restore.errorMessage} />}
     </Screen>
   );

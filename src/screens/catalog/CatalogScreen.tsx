@@ -1,4 +1,9 @@
-import { formatCount, type StoreDocument } from '@marchante/domain';
+import {
+  formatCount,
+  isRetailBarcode,
+  normalizeBarcode,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +17,8 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useBarcodeLookup } from '@/hooks/catalog/useBarcodeLookup';
-import {
-  useProductCounts,
-  useProductList,
-  type ProductFilter,
-} from '@/hooks/catalog/useProductList';
+import { useCatalogRows } from '@/hooks/catalog/useCatalogRows';
+import { useProductCounts, type ProductFilter } from '@/hooks/catalog/useProductList';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { CatalogMenu } from './CatalogMenu';
@@ -24,6 +26,7 @@ import { ProductFilterBar } from './ProductFilterBar';
 import { ProductRow } from './ProductRow';
 import { ScanSheet } from '../shared/CameraScanner';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
+import { ModelRow } from '../shared/ModelRow';
 import { SyncBadge } from '../shared/SyncBadge';
 
 const BARCODE_PATTERN = /^\d{8,}$/;
@@ -81,13 +84,14 @@ function ProductBrowser() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ProductFilter>('all');
   const [isScanning, setIsScanning] = useState(false);
-  const products = useProductList(query, filter);
+  const rows = useCatalogRows(query, filter);
   const counts = useProductCounts();
   // Restoring the last archived product removes that chip.
   if (filter === 'archived' && counts.archived === 0) setFilter('all');
 
   const openProduct = useCallback(
-    ({ id }: StoreDocument<'products'>) => navigation.navigate('ProductEditor', { productId: id }),
+    ({ id }: StoreDocument<'products'>) =>
+      navigation.navigate('ProductEditor', { productId: id, showsVariant: true }),
     [navigation],
   );
 
@@ -96,7 +100,13 @@ function ProductBrowser() {
     setIsScanning(false);
     setQuery('');
     if (match) openProduct(match.product);
-    else navigation.navigate('ProductEditor', { barcode });
+    else navigation.navigate('ProductEditor', { barcode: normalizeBarcode(barcode) });
+  }
+
+  /** Digits that match the end of a barcode are a search, and any other long number is a new product's code. */
+  function submitSearch(text: string): void {
+    const isNewCode = rows.length === 0 && BARCODE_PATTERN.test(text.trim());
+    if (isNewCode || isRetailBarcode(text) || findByBarcode(text)) openBarcode(text);
   }
 
   return (
@@ -108,9 +118,7 @@ function ProductBrowser() {
         })}
         value={query}
         onChangeText={setQuery}
-        onSubmitEditing={({ nativeEvent: { text } }) => {
-          if (BARCODE_PATTERN.test(text.trim()) || findByBarcode(text)) openBarcode(text.trim());
-        }}
+        onSubmitEditing={(event) => submitSearch(event.nativeEvent.text)}
         trailing={
           <IconButton
             icon="barcode-scan"
@@ -130,9 +138,18 @@ function ProductBrowser() {
       <CardList
         // A new list starts at the top.
         key={`${filter}/${Boolean(query)}`}
-        items={products}
-        getKey={(product) => product.id}
-        renderRow={(product) => <ProductRow product={product} onPress={openProduct} />}
+        items={rows}
+        getKey={({ product }) => product.id}
+        renderRow={(row) =>
+          row.variantGroupId ? (
+            <ModelRow
+              choice={row}
+              onPress={() => navigation.navigate('ProductEditor', { productId: row.product.id })}
+            />
+          ) : (
+            <ProductRow product={row.product} onPress={openProduct} />
+          )
+        }
         hasFloatingButton
         empty={
           <EmptyState

@@ -16,6 +16,23 @@ export function formatVariantName(groupName: string, { size, color }: VariantOpt
   return [groupName, size, color].filter(Boolean).join(' ');
 }
 
+type ModelVariant = Pick<ProductDetails, 'variant'>;
+
+/** The distinct sizes and colours of `products`, without blanks. */
+export function listVariantOptions(products: readonly ModelVariant[]) {
+  const listOptions = (name: keyof VariantOptions) => [
+    ...new Set(products.flatMap(({ variant }) => variant?.[name] || [])),
+  ];
+  return { sizes: sortSizes(listOptions('size')), colors: listOptions('color') };
+}
+
+/** Names some of a model's variants by the size or colour that they share: `Playera Rojo`. */
+export function formatSharedName(groupName: string, products: readonly ModelVariant[]): string {
+  const { sizes, colors } = listVariantOptions(products);
+  const getOnlyOption = (options: string[]) => (options.length === 1 ? options.join('') : '');
+  return formatVariantName(groupName, { size: getOnlyOption(sizes), color: getOnlyOption(colors) });
+}
+
 function getSizeSortText(size: string): string {
   const letterIndex = LETTER_SIZES.indexOf(size.toUpperCase());
   return letterIndex < 0 ? size : `#${letterIndex}`;
@@ -42,4 +59,17 @@ export function addVariantOptions(options: readonly string[], text: string): str
   for (const option of [...options, ...typedOptions.filter(Boolean)])
     if (!optionsByKey.has(foldText(option))) optionsByKey.set(foldText(option), option);
   return [...optionsByKey.values()];
+}
+
+/**
+ * Returns what restoring the archived `product` restores: its whole model when all of that is archived, and
+ * otherwise the product alone. `variants` are the model's products.
+ */
+export function listRestoredProducts<Value extends Pick<ProductDetails, 'variant' | 'isArchived'>>(
+  product: Value,
+  variants: readonly Value[],
+): readonly Value[] {
+  return variants.length > 0 && variants.every(({ isArchived }) => isArchived)
+    ? variants
+    : [product];
 }
