@@ -11,6 +11,7 @@ import {
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
+import { buildCustomerRows, buildExchangeRows } from './accountTicketRows';
 import { useDocument, useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
@@ -39,6 +40,7 @@ export function useSaleTicket(sale: StoreDocument<'sales'>): Ticket {
   const { formatDateAndTime } = useFormat();
   const { name, rfc, receiptFooter } = useStoreProfile();
   const customer = useDocument('customers', sale.customerId);
+  const exchangedReturn = useDocument('saleReturns', sale.exchangeReturnId);
 
   const sections: TicketRow[][] = [
     sale.status === 'voided' ? [{ label: t('payment.ticket.voided'), isTotal: true }] : [],
@@ -47,7 +49,8 @@ export function useSaleTicket(sale: StoreDocument<'sales'>): Ticket {
       value: formatMoney(line.subtotalCents),
     })),
     buildTotalRows(t, sale),
-    customer ? [{ label: t('payment.ticket.customer'), value: customer.name }] : [],
+    buildExchangeRows(t, exchangedReturn),
+    buildCustomerRows(t, sale, customer),
   ];
   return {
     title: name,

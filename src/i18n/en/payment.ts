@@ -62,6 +62,7 @@ export const payment: typeof spanish = {
     subtotal: 'Subtotal',
     discount: 'Discount',
     refunded: 'Refunded',
+    exchanged: 'Returned from {{receiptNumber}}',
     voided: 'Sale voided',
     customer: 'Customer',
   },

@@ -60,6 +60,7 @@ export const payment = {
     subtotal: 'Subtotal',
     discount: 'Descuento',
     refunded: 'Devuelto',
+    exchanged: 'Regresó de {{receiptNumber}}',
     voided: 'Venta cancelada',
     customer: 'Cliente',
   },

@@ -56,3 +56,14 @@ export function sumPaymentsByMethod(
 export function calculateChange(payments: readonly SalePayment[]): Cents {
   return sumCents(payments.map((payment) => payment.tenderedCents - getCollectedAmount(payment)));
 }
+
+/** The change that the customer has yet to receive. */
+export const calculateChangeDue = (payments: readonly SalePayment[]) =>
+  calculateChange(payments.filter((payment) => !payment.isChangeGiven));
+
+/** The money that the shop holds for an unfinished sale, and hands back if `payments` are removed. */
+export function getHeldMoney(payments: readonly SalePayment[]): CentsByMethod {
+  const { credit, store_credit, exchange, ...money } = sumPaymentsByMethod(payments);
+  const changeCents = calculateChangeDue(payments);
+  return changeCents > 0 ? addCentsByMethod(money, { cash: changeCents }) : money;
+}

@@ -11,6 +11,7 @@ import {
 import { getSaleReviewReasons } from './saleReview';
 import { idSchema } from '../core/fieldSchemas';
 import { defineItemType } from '../definitions/itemType';
+import { updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { Item } from '../shapes/item';
 
@@ -89,6 +90,10 @@ export const exchangeCreate = defineItemType({
     const returnChanges = documents.getDocument('sales', returnItem.payload.saleId)
       ? saleReturnCreate.getChanges(returnItem, documents)
       : (saleReturnCreate.getRetainedEffects?.(returnItem, documents)?.changes ?? []);
-    return [...returnChanges, ...saleCreate.getChanges(getSaleItem(item), documents)];
+    return [
+      ...returnChanges,
+      ...saleCreate.getChanges(getSaleItem(item), documents),
+      updateDocument('sales', item.entityId, () => ({ exchangeReturnId: returnItem.entityId })),
+    ];
   },
 });

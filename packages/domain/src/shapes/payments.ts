@@ -45,6 +45,8 @@ export const salePaymentSchema = z
     roundingCents: roundingCentsSchema.optional(),
     /** What the customer handed over. Only cash gives change. */
     tenderedCents: amountSchema,
+    /** In a split, the change of a part is handed over when that part is taken. */
+    isChangeGiven: z.literal(true).optional(),
     reference: z.string().trim().max(60, 'too_long').nullable(),
     /** The `payments` document of a Point charge. */
     chargeId: idSchema.nullable(),

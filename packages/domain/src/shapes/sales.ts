@@ -24,6 +24,8 @@ export interface Sale {
   status: 'completed' | 'voided';
   /** The customer's balance after a sale that changed it, as the selling phone knew it. */
   balanceAfterCents?: Cents;
+  /** In an exchange, the id of the return that this sale replaces. */
+  exchangeReturnId?: string;
   /** The void's part of `refunds`. Null until the sale is voided. */
   voidRefunds: CentsByMethod | null;
   /** The live invoice that includes this sale. */
