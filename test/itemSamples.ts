@@ -13,6 +13,7 @@ import {
 } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildPayment, buildProductPayload, buildSalePayload } from '@dev/memory/payloads';
+import { addPromotion, buildPromotionTerms } from '@dev/memory/promotions';
 import {
   addReturn,
   buildExchangePayload,
@@ -105,6 +106,14 @@ export const ITEM_SAMPLES = {
   'publication.update': ({ store, product }) => [
     store.storeId,
     { productIds: [product.id], isPublished: !product.isPublished },
+  ],
+
+  'promotionBatch.create': ({ store, product }) => [
+    randomUUID(),
+    {
+      additions: [{ id: randomUUID(), terms: buildPromotionTerms({ product }) }],
+      removedIds: [addPromotion(store, { product }).id],
+    },
   ],
 
   'customer.create': () => [randomUUID(), { name: 'Ana', phoneNumber: null, taxDetails: null }],

@@ -18,6 +18,7 @@ export const navigation: typeof spanish = {
     SalesHistory: 'Sales history',
     Reports: 'Reports',
     Invoices: 'Invoices',
+    Promotions: 'Promotions',
     PriceLists: 'Price lists',
     StorefrontSettings: 'Online store',
     FloorPlan: 'Floor plan',

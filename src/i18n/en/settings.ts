@@ -26,6 +26,10 @@ export const settings: typeof spanish = {
       title: 'Store details',
       hint: 'Name, RFC and time zone',
     },
+    PaymentSettings: {
+      title: 'Payments',
+      hint: 'Rounding, vouchers, top-ups and bills',
+    },
     ReceiptSettings: {
       title: 'Receipt',
       hint: 'Footer and paper width',

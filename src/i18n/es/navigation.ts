@@ -16,6 +16,7 @@ export const navigation = {
     SalesHistory: 'Historial de ventas',
     Reports: 'Reportes',
     Invoices: 'Facturas',
+    Promotions: 'Promociones',
     PriceLists: 'Listas de precios',
     StorefrontSettings: 'Tienda en línea',
     FloorPlan: 'Plano de la tienda',

@@ -24,6 +24,10 @@ export const settings = {
       title: 'Datos de la tienda',
       hint: 'Nombre, RFC y zona horaria',
     },
+    PaymentSettings: {
+      title: 'Cobro',
+      hint: 'Redondeo, vales, recargas y servicios',
+    },
     ReceiptSettings: {
       title: 'Ticket',
       hint: 'Mensaje final y ancho del papel',

@@ -6,6 +6,7 @@ import { customersRoutes, type CustomersParams } from './customers';
 import { importExportRoutes, type ImportExportParams } from './importExport';
 import { inventoryRoutes, type InventoryParams } from './inventory';
 import { invoicesRoutes, type InvoicesParams } from './invoices';
+import { pricingRoutes, type PricingParams } from './pricing';
 import { purchasingRoutes, type PurchasingParams } from './purchasing';
 import { salesRoutes, type SalesParams } from './sales';
 import { settingsRoutes, type SettingsParams } from './settings';
@@ -23,6 +24,7 @@ type RouteParams = AccountParams &
   ImportExportParams &
   InventoryParams &
   InvoicesParams &
+  PricingParams &
   PurchasingParams &
   SalesParams &
   SettingsParams &
@@ -43,6 +45,7 @@ export const ROUTES = {
   ...importExportRoutes,
   ...inventoryRoutes,
   ...invoicesRoutes,
+  ...pricingRoutes,
   ...purchasingRoutes,
   ...salesRoutes,
   ...settingsRoutes,

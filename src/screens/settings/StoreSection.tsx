@@ -11,6 +11,7 @@ import { useFeature } from '@/hooks/useAccess';
 
 const FREE_LINKS = [
   { route: 'StoreDetails', icon: 'storefront-outline' },
+  { route: 'PaymentSettings', icon: 'cash-multiple' },
   { route: 'ReceiptSettings', icon: 'receipt-text-outline' },
   { route: 'ScaleSettings', icon: 'scale' },
   { route: 'StorefrontSettings', icon: 'web' },

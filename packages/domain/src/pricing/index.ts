@@ -1,3 +1,4 @@
+export * from './billPaymentProduct';
 export * from './deposits';
 export * from './featuredPromotion';
 export * from './priceCart';
@@ -5,5 +6,6 @@ export * from './promotionCoverage';
 export * from './promotionForm';
 export * from './promotionItems';
 export * from './promotionLookup';
+export * from './promotionPreview';
 export { calculatePromotionTotal } from './promotionSavings';
 export * from './promotionTargets';

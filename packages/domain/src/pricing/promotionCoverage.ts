@@ -1,4 +1,4 @@
-import { foldText } from '../core/text';
+import { getNameKey } from '../core/text';
 import { ONE_UNIT } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 import type { Presentation } from '../shapes/product';
@@ -22,7 +22,7 @@ export function getTargetKey(target: PromotionTarget): string {
     case 'model':
       return `model/${target.groupId}`;
     case 'category':
-      return `category/${foldText(target.category)}`;
+      return `category/${getNameKey(target.category)}`;
   }
 }
 
@@ -37,8 +37,10 @@ export function getProductTargetKeys(product: Product): string[] {
   ];
 }
 
-export const coversPresentation = ({ unit }: PromotionTerms, presentation: PresentationSize) =>
-  unit === null || getUnitKey(unit) === getUnitKey(getPromotionUnit(presentation));
+export const coversPresentation = (
+  { unit }: Pick<PromotionTerms, 'unit'>,
+  presentation: PresentationSize,
+) => unit === null || getUnitKey(unit) === getUnitKey(getPromotionUnit(presentation));
 
 export const hasSchedule = ({ startDate, endDate, weekdays }: PromotionTerms) =>
   Boolean(startDate ?? endDate ?? weekdays);

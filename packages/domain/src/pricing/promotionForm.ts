@@ -30,10 +30,11 @@ export interface PromotionFormValues extends Pick<
 > {
   target: PromotionTarget | null;
   rule: RuleFormValues;
+  /** Empty is every day. */
   weekdays: number[];
 }
 
-const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+const WEEK_DAY_COUNT = 7;
 
 const quantitySchema = quantityTextSchema.refine((milli) => milli > 0, 'promotion_value_zero');
 const priceSchema = moneyTextSchema.refine((cents) => cents > 0, 'promotion_value_zero');
@@ -83,7 +84,7 @@ export const promotionFormSchema = z
     rule: promotionRuleFormSchema,
     startDate: z.string().nullable(),
     endDate: z.string().nullable(),
-    weekdays: z.array(z.int()).min(1, 'promotion_weekday_required'),
+    weekdays: z.array(z.int()),
   })
   .refine(({ rule, unit }) => unit !== null || rule.type === 'percentage', {
     path: ['target'],
@@ -92,6 +93,7 @@ export const promotionFormSchema = z
   .refine(({ rule, unit }) => !splitsCountedUnit(rule, unit), {
     path: ['rule', 'quantity'],
     error: 'promotion_quantity_fractional',
+    when: ({ issues }) => issues.length === 0,
   })
   .refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
     path: ['endDate'],
@@ -100,7 +102,7 @@ export const promotionFormSchema = z
   .transform(({ unit, weekdays, ...terms }): PromotionTerms => ({
     ...terms,
     unit: terms.rule.type === 'percentage' ? null : unit,
-    weekdays: weekdays.length === ALL_WEEKDAYS.length ? null : [...weekdays].sort(),
+    weekdays: [0, WEEK_DAY_COUNT].includes(weekdays.length) ? null : [...weekdays].sort(),
   })) as z.ZodType<PromotionTerms, PromotionFormValues>;
 
 function formatRuleTexts(rule: PromotionRule): Partial<RuleFormValues> {
@@ -130,7 +132,7 @@ export function getPromotionFormValues(terms: Partial<PromotionTerms>): Promotio
     unit,
     startDate,
     endDate,
-    weekdays: weekdays ?? ALL_WEEKDAYS,
+    weekdays: weekdays ?? [],
     rule: {
       type: rule?.type ?? 'bundle',
       quantity: '',

@@ -23,6 +23,7 @@ const GUARDED_TYPES = expandGroups([
       'product.update',
       'productBatch.create',
       'publication.update',
+      'promotionBatch.create',
     ],
   ],
   [

@@ -133,6 +133,26 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
     summarizeProducts(payload.productIds, documents),
   'zoneAssignment.update': ({ payload }, documents) =>
     summarizeProducts(payload.productIds, documents),
+  'promotionBatch.create': (
+    {
+      payload: {
+        additions,
+        removedIds: [removedId],
+      },
+    },
+    documents,
+  ) => {
+    const [first, ...otherAdditions] = additions;
+    const terms =
+      first?.terms ?? (removedId ? documents.getDocument('promotions', removedId) : undefined);
+    if (terms?.target.type === 'category') return { name: terms.target.category };
+    return terms?.target.type === 'product'
+      ? {
+          name: getProductName(terms.target.productId, documents),
+          otherNameCount: otherAdditions.length,
+        }
+      : {};
+  },
   'stockAdjustment.create': ({ payload: { productId, deltaMilli } }, documents) => {
     const product = documents.getDocument('products', productId);
     return product

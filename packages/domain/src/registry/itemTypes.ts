@@ -9,6 +9,7 @@ import type { DocumentReader } from '../documents/types';
 import { inventoryItemTypes } from '../inventory';
 import { invoiceItemTypes } from '../invoices';
 import { upgradeItem } from '../migrations/upgrade';
+import { pricingItemTypes } from '../pricing';
 import { purchasingItemTypes } from '../purchasing';
 import { saleItemTypes } from '../sales';
 import { getItemType, type Item, type ItemHeader } from '../shapes/item';
@@ -24,6 +25,7 @@ export const ITEM_TYPES = {
   ...customerItemTypes,
   ...inventoryItemTypes,
   ...invoiceItemTypes,
+  ...pricingItemTypes,
   ...purchasingItemTypes,
   ...saleItemTypes,
   ...shiftItemTypes,
