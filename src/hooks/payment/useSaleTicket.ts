@@ -1,8 +1,10 @@
 import {
   calculateChange,
-  describeSaleLine,
   formatMoney,
   sumDiscounts,
+  sumManualDiscounts,
+  sumReturnRefunds,
+  sumRounding,
   type Sale,
   type StoreDocument,
   type Ticket,
@@ -12,6 +14,7 @@ import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { buildCustomerRows, buildExchangeRows } from './accountTicketRows';
+import { buildSaleLineRows } from '../pricing/saleLineRows';
 import { useDocument, useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
@@ -20,17 +23,23 @@ const buildAmountRows = (label: string, cents: number): TicketRow[] =>
   cents === 0 ? [] : [{ label, value: formatMoney(cents) }];
 
 function buildTotalRows(t: TFunction, sale: Sale): TicketRow[] {
-  const discountCents = sumDiscounts(sale.lines);
+  const discountCents = sumManualDiscounts(sale.lines);
+  const savingCents = sumDiscounts(sale.lines, 'promotion');
   return [
-    ...buildAmountRows(t('payment.ticket.subtotal'), discountCents ? sale.subtotalCents : 0),
+    ...buildAmountRows(
+      t('payment.ticket.subtotal'),
+      discountCents ? sale.subtotalCents - savingCents : 0,
+    ),
     ...buildAmountRows(t('payment.ticket.discount'), -discountCents),
     { label: t('common.total'), value: formatMoney(sale.totalCents), isTotal: true },
+    ...buildAmountRows(t('pricing.ticket.rounding'), sumRounding(sale.payments)),
     ...sale.payments.map(({ method, reference, tenderedCents }) => ({
       label: [t(`common.paymentMethods.${method}`), reference].filter(Boolean).join(' · '),
       value: formatMoney(tenderedCents),
     })),
     ...buildAmountRows(t('payment.change'), calculateChange(sale.payments)),
-    ...buildAmountRows(t('payment.ticket.refunded'), -sale.refundedCents),
+    ...buildAmountRows(t('pricing.ticket.saved'), savingCents),
+    ...buildAmountRows(t('payment.ticket.refunded'), -sumReturnRefunds(sale)),
   ];
 }
 
@@ -44,10 +53,7 @@ export function useSaleTicket(sale: StoreDocument<'sales'>): Ticket {
 
   const sections: TicketRow[][] = [
     sale.status === 'voided' ? [{ label: t('payment.ticket.voided'), isTotal: true }] : [],
-    sale.lines.map((line) => ({
-      label: describeSaleLine(line),
-      value: formatMoney(line.subtotalCents),
-    })),
+    sale.lines.flatMap((line) => buildSaleLineRows(t, line)),
     buildTotalRows(t, sale),
     buildExchangeRows(t, exchangedReturn),
     buildCustomerRows(t, sale, customer),

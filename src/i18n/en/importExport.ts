@@ -181,6 +181,9 @@ export const importExport: typeof spanish = {
       saleTotal: 'Sale total',
       netTotal: 'Total after refunds',
       payments: 'Payments',
+      promotion: 'Promotion discount',
+      income: 'Income',
+      rounding: 'Rounding',
     },
     customerColumns: {
       name: 'Name',

@@ -76,7 +76,7 @@ export const pricing: typeof spanish = {
   },
   ticket: {
     rounding: 'Rounding',
-    promotions: 'Promotions',
+    promotion: 'Promotion: {{label}}',
     saved: 'You saved',
     deposit: 'Container of {{name}}',
     commission: 'Commission for {{name}}',

@@ -180,6 +180,9 @@ export const importExport = {
       saleTotal: 'Total de la venta',
       netTotal: 'Total tras devoluciones',
       payments: 'Formas de pago',
+      promotion: 'Descuento por promoción',
+      income: 'Ingreso',
+      rounding: 'Redondeo',
     },
     customerColumns: {
       name: 'Nombre',

@@ -74,7 +74,7 @@ export const pricing = {
   },
   ticket: {
     rounding: 'Redondeo',
-    promotions: 'Promociones',
+    promotion: 'Promoción {{label}}',
     saved: 'Ahorraste',
     deposit: 'Envase de {{name}}',
     commission: 'Comisión de {{name}}',

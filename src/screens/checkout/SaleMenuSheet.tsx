@@ -1,4 +1,5 @@
 import { isCartEmpty } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
@@ -7,6 +8,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useCanReturnContainers } from '@/hooks/pricing/useContainerReturn';
 import { usePermission } from '@/hooks/useAccess';
 
 import { formatDiscount } from './formatDiscount';
@@ -16,6 +18,14 @@ export function SaleMenuSheet() {
   const { openSheet, closeSheet, clearSale } = useCheckoutActions();
   const canDiscount = usePermission('applyDiscounts');
   const cart = useCart((state) => state.cart);
+  const navigation = useNavigation();
+  const canReturnContainers = useCanReturnContainers();
+
+  function openContainerReturn(): void {
+    closeSheet();
+    navigation.navigate('ContainerReturn');
+  }
+
   return (
     <Sheet title={t('checkout.menu.title')} onClose={closeSheet}>
       <RowGroup>
@@ -30,6 +40,13 @@ export function SaleMenuSheet() {
             title={t('checkout.discount.sale')}
             detail={formatDiscount(t, cart.discount)}
             onPress={() => openSheet({ type: 'discount' })}
+          />
+        )}
+        {canReturnContainers && (
+          <ListRow
+            leading={<IconTile icon="bottle-soda-classic-outline" tone="info" />}
+            title={t('pricing.containers.title')}
+            onPress={openContainerReturn}
           />
         )}
         {!isCartEmpty(cart) && (

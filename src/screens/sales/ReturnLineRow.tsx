@@ -16,6 +16,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { Stepper } from '@/components/molecules/Stepper';
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useFeedback } from '@/hooks/useFeedback';
+import { getSaleLineName } from '@/i18n/saleLineName';
 
 interface ReturnLineRowProps {
   line: SaleLine;
@@ -32,8 +33,8 @@ export function ReturnLineRow({ line, quantityMilli, onChange }: ReturnLineRowPr
   const isMeasured = isMeasuredLine(line);
   const name =
     isMeasured || line.presentationKind === 'piece'
-      ? line.name
-      : `${line.name} (${line.presentationLabel})`;
+      ? getSaleLineName(t, line)
+      : `${getSaleLineName(t, line)} (${line.presentationLabel})`;
   const formatMilli = (milli: number) =>
     formatLineQuantity({ ...line, quantityMilli: toMilli(milli) });
   // A measured line usually comes back whole.

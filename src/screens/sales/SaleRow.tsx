@@ -1,4 +1,9 @@
-import { formatMoney, type PaymentMethod, type StoreDocument } from '@marchante/domain';
+import {
+  formatMoney,
+  sumReturnRefunds,
+  type PaymentMethod,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -26,7 +31,8 @@ const METHOD_TILES: Record<PaymentMethod, { icon: IconName; tone: Tone }> = {
 const VOIDED_TILE = { icon: 'cancel', tone: 'neutral' } as const;
 
 /** `Leche entera 1 L +2`: the first product and the number of other lines. */
-function describeProducts({ lines }: StoreDocument<'sales'>): string {
+function describeProducts(sale: StoreDocument<'sales'>): string {
+  const lines = sale.lines.filter(({ kind }) => kind !== 'deposit' && kind !== 'commission');
   const name = lines[0]?.name ?? '';
   const shortName =
     name.length > MAX_DESCRIPTION_LENGTH ? `${name.slice(0, MAX_DESCRIPTION_LENGTH)}…` : name;
@@ -49,7 +55,7 @@ export function SaleRow({ sale, showsDay }: { sale: StoreDocument<'sales'>; show
       return (
         <Badge
           tone="warning"
-          label={t('sales.history.returned', { amount: formatMoney(sale.refundedCents) })}
+          label={t('sales.history.returned', { amount: formatMoney(sumReturnRefunds(sale)) })}
         />
       );
     return null;

@@ -8,6 +8,7 @@ import { Card } from '@/components/atoms/Card';
 import { Row } from '@/components/atoms/Stack';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
+import { useCanReturnContainers } from '@/hooks/pricing/useContainerReturn';
 import { usePermission } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -23,6 +24,7 @@ export function OpenShiftOverview({ shift }: { shift: StoreDocument<'shifts'> })
   const navigation = useNavigation();
   const { formatDayAndTime, getDate, getToday } = useFormat();
   const mayMoveCash = usePermission('moveCash');
+  const canReturnContainers = useCanReturnContainers();
 
   return (
     <>
@@ -56,6 +58,14 @@ export function OpenShiftOverview({ shift }: { shift: StoreDocument<'shifts'> })
               />
             ))}
           </Row>
+        )}
+        {canReturnContainers && (
+          <Button
+            variant="secondary"
+            icon="bottle-soda-classic-outline"
+            label={t('pricing.containers.title')}
+            onPress={() => navigation.navigate('ContainerReturn')}
+          />
         )}
       </Card>
       <ShiftSales shifts={[shift]} />

@@ -5,6 +5,7 @@ import {
   paymentMethodSchema,
   sumAllMethods,
   summarizeShifts,
+  sumNonIncome,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 
@@ -44,7 +45,10 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
     [headers.closedAt, ({ closedAtMs }) => formatTime(closedAtMs)],
     [headers.member, ({ memberId }) => documents.getDocument('members', memberId)?.displayName],
     [headers.saleCount, ({ totals }) => String(totals.saleCount)],
-    createMoneyColumn(headers.sales, ({ totals }) => sumAllMethods(totals.sales)),
+    createMoneyColumn(
+      headers.sales,
+      ({ totals }) => sumAllMethods(totals.sales) - sumNonIncome(totals.nonIncome),
+    ),
     ...paymentMethodSchema.options.map((method) =>
       createMoneyColumn(
         t(`common.paymentMethods.${method}`),
@@ -62,5 +66,19 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
     createMoneyColumn(headers.expectedCash, (close) => close.expectedCashCents),
     createMoneyColumn(headers.countedCash, (close) => close.countedCashCents),
     createMoneyColumn(headers.difference, (close) => close.differenceCents),
+    ...(['deposit', 'principal', 'rounding'] as const).map((part) =>
+      createMoneyColumn(
+        t(`pricing.nonIncome.${part}`),
+        ({ totals }) => totals.nonIncome?.[part] ?? 0,
+      ),
+    ),
+    createMoneyColumn(
+      t('pricing.nonIncome.debtRounding'),
+      ({ totals }) => totals.debtRoundingCents ?? 0,
+    ),
+    createMoneyColumn(
+      t('shifts.cash.depositRefunds'),
+      ({ totals }) => totals.depositRefundCents ?? 0,
+    ),
   ]);
 }

@@ -1,12 +1,19 @@
 import {
   formatMoneyInput,
+  getCollectedAmount,
+  isIncomeLine,
+  calculateUnreturnedValue,
+  sumRounding,
   formatQuantityInput,
   getBusinessDayStartMs,
   getLocalDateTime,
   sumDiscounts,
+  type SaleLine,
   type StoreDocument,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
+
+import { getSaleLineName } from '@/i18n/saleLineName';
 
 import { formatCsv } from './csv';
 import type { StoreQuery } from '../queries/storeQuery';
@@ -45,12 +52,12 @@ export async function exportSales(
   const formatPayments = ({ payments }: Sale) =>
     payments
       .map(
-        ({ method, amountCents }) =>
-          `${t(`common.paymentMethods.${method}`)} ${formatMoneyInput(amountCents)}`,
+        (payment) =>
+          `${t(`common.paymentMethods.${payment.method}`)} ${formatMoneyInput(getCollectedAmount(payment))}`,
       )
       .join(' + ');
-  const getNetCents = (sale: Sale) =>
-    sale.status === 'voided' ? 0 : sale.totalCents - sale.refundedCents;
+  const getIncomeCents = (sale: Sale, line: SaleLine) =>
+    sale.status === 'completed' && isIncomeLine(line) ? line.totalCents - line.refundedCents : 0;
 
   const headers = t('importExport.export.saleColumns', { returnObjects: true });
   return formatCsv(records, [
@@ -63,13 +70,17 @@ export async function exportSales(
       headers.customer,
       ({ sale }) => sale.customerId && documents.getDocument('customers', sale.customerId)?.name,
     ],
-    [headers.product, ({ line }) => line.name],
+    [headers.product, ({ line }) => getSaleLineName(t, line)],
     [headers.presentation, ({ line }) => line.presentationLabel],
     [headers.quantity, ({ line }) => formatQuantityInput(line.quantityMilli)],
     [headers.unitPrice, ({ line }) => formatMoneyInput(line.unitPriceCents)],
     [headers.discount, ({ line }) => formatMoneyInput(sumDiscounts([line]))],
     [headers.lineTotal, ({ line }) => formatMoneyInput(line.totalCents)],
-    [headers.taxRate, ({ line }) => line.taxRate && t(`catalog.taxRates.${line.taxRate}`)],
+    [
+      headers.taxRate,
+      ({ line }) =>
+        isIncomeLine(line) ? line.taxRate && t(`catalog.taxRates.${line.taxRate}`) : null,
+    ],
     [headers.returnedQuantity, ({ line }) => formatQuantityInput(line.returnedMilli)],
     [
       headers.saleTotal,
@@ -77,8 +88,15 @@ export async function exportSales(
     ],
     [
       headers.netTotal,
-      ({ sale, isFirstRow }) => (isFirstRow ? formatMoneyInput(getNetCents(sale)) : null),
+      ({ sale, isFirstRow }) =>
+        isFirstRow ? formatMoneyInput(calculateUnreturnedValue(sale)) : null,
     ],
     [headers.payments, ({ sale, isFirstRow }) => (isFirstRow ? formatPayments(sale) : null)],
+    [headers.promotion, ({ line }) => formatMoneyInput(sumDiscounts([line], 'promotion'))],
+    [headers.income, ({ sale, line }) => formatMoneyInput(getIncomeCents(sale, line))],
+    [
+      headers.rounding,
+      ({ sale, isFirstRow }) => (isFirstRow ? formatMoneyInput(sumRounding(sale.payments)) : null),
+    ],
   ]);
 }

@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { idSchema } from '../core/fieldSchemas';
 import {
   calculateBaseQuantity,
-  calculateQuantityForAmount,
   ONE_UNIT,
   positiveQuantitySchema,
   scaleInteger,
@@ -13,6 +12,7 @@ import {
 } from '../core/units';
 import { getUnitPrice } from '../customers/unitPrice';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import { calculateBestQuantity } from '../pricing/saleByAmount';
 import { isMeasuredKind, isMeasuredLine } from '../shapes/measuredUnits';
 import { DEFAULT_PRODUCT_DETAILS, type IdentifiedPresentation } from '../shapes/product';
 import { saleLineInputSchema } from '../shapes/saleLine';
@@ -43,13 +43,20 @@ const copyProduct = (product: StoreDocument<'products'>) => ({
   tracksStock: product.tracksStock,
 });
 
+/** Keeps the containers that the customer brought. Returns `line` itself when its deposit is the product's. */
+function setLineDeposit(line: CartEntry, { depositCents }: StoreDocument<'products'>): CartEntry {
+  if ((depositCents ?? undefined) === line.deposit?.unitCents) return line;
+  const broughtCount = line.deposit?.broughtCount ?? 0;
+  return { ...line, deposit: depositCents ? { unitCents: depositCents, broughtCount } : undefined };
+}
+
 /** One unit of the presentation, at its shelf price. */
 export function buildProductLine(
   id: string,
   product: StoreDocument<'products'>,
   presentation: IdentifiedPresentation,
 ): CartEntry {
-  return {
+  const line = {
     ...copyProduct(product),
     ...copyPresentation(presentation),
     id,
@@ -57,8 +64,9 @@ export function buildProductLine(
     unitPriceCents: presentation.priceCents,
     fixedAmountCents: null,
     discount: null,
-    isOpenPrice: product.isOpenPrice,
+    isOpenPrice: product.isOpenPrice && !product.isBillPayment,
   };
+  return setLineDeposit(line, product);
 }
 
 /** One piece of something that is not in the catalog. */
@@ -93,12 +101,8 @@ export function setLineQuantity(line: CartEntry, quantityMilli: number): CartEnt
 
 /** Sells the line by amount. Returns undefined when `amountCents` buys no valid quantity. */
 export function setLineAmount(line: CartEntry, amountCents: Cents): CartEntry | undefined {
-  const { unitPriceCents } = line;
-  if (unitPriceCents === 0) return undefined;
-  const sizedLine = setLineQuantity(
-    line,
-    calculateQuantityForAmount({ amountCents, unitPriceCents }),
-  );
+  if (line.unitPriceCents === 0) return undefined;
+  const sizedLine = setLineQuantity(line, calculateBestQuantity(line, amountCents));
   return sizedLine && { ...sizedLine, fixedAmountCents: amountCents };
 }
 
@@ -148,7 +152,7 @@ export function repriceLine(
   const isCurrent = Object.entries(copy).every(
     ([key, value]) => line[key as keyof typeof copy] === value,
   );
-  const currentLine = isCurrent ? line : { ...line, ...copy };
+  const currentLine = setLineDeposit(isCurrent ? line : { ...line, ...copy }, product);
   return line.isOpenPrice
     ? currentLine
     : setLinePrice(

@@ -64,9 +64,13 @@ export function buildReturnLines(
 export const sumReturnLines = (lines: readonly ReturnLine[]): Cents =>
   sumCents(lines.map((line) => line.refundCents));
 
+/** The money that the sale's returns have paid back, without its void. */
+export const sumReturnRefunds = (sale: Sale) =>
+  toCents(sumAllMethods(sale.refunds) - sumAllMethods(sale.voidRefunds ?? {}));
+
 /** The cash rounding of a completed sale that its returns have not undone. */
 const getUnrefundedRounding = (sale: Sale) =>
-  sumRounding(sale.payments) - (sumAllMethods(sale.refunds) - sale.refundedCents);
+  sumRounding(sale.payments) - (sumReturnRefunds(sale) - sale.refundedCents);
 
 /** What the customer paid for a completed sale and has not got back. */
 const getUnrefundedTotal = (sale: Sale) =>

@@ -44,17 +44,18 @@ export function buildSaleLines(pricedLine: SaleLineInput & LinePrice): SaleLine[
   const line = { ...fields, ...UNRETURNED, baseQuantityMilli: calculateBaseQuantity(fields) };
   const containerCount = countChargedContainers(pricedLine);
 
-  const lines: SaleLine[] = principalCents
-    ? [
-        buildNonIncomeLine({
-          kind: 'principal',
-          name,
-          unitPriceCents: principalCents,
-          quantityMilli,
-        }),
-        { ...line, kind: 'commission' },
-      ]
-    : [line];
+  const lines: SaleLine[] = [];
+  if (principalCents) {
+    lines.push(
+      buildNonIncomeLine({
+        kind: 'principal',
+        name,
+        unitPriceCents: principalCents,
+        quantityMilli,
+      }),
+    );
+    if (line.subtotalCents > 0) lines.push({ ...line, kind: 'commission' });
+  } else lines.push(line);
   if (deposit && containerCount > 0)
     lines.push(
       buildNonIncomeLine({
