@@ -1,8 +1,9 @@
 import {
   barcodeSchema,
+  BASE_PRESENTATION_KINDS,
+  buildNewCost,
   buildNewProductDetails,
-  buildUnlistedLine,
-  normalizeBarcode,
+  buildNewProductLine,
   ZERO_MILLI,
   type NewProductForm,
 } from '@marchante/domain';
@@ -18,14 +19,13 @@ export function useNewProduct(barcode: string | null) {
   const workspace = useWorkspace();
   const { addProduct, addPricedLine } = useCheckoutActions();
   const { createId } = workspace.services.device;
-  const label = t('checkout.newProduct.pieceLabel');
 
-  async function createProduct(form: NewProductForm): Promise<void> {
+  async function createProduct(form: NewProductForm, label: string): Promise<void> {
     // A scanner also reads QR codes, whose text can be too long for a barcode.
     const validBarcode = barcodeSchema.safeParse(barcode).data ?? null;
     const { entityId } = await workspace.submit('product.create', createId(), {
       details: buildNewProductDetails(form, { id: createId(), label }, validBarcode),
-      cost: null,
+      cost: buildNewCost(form.cost, createId),
       startingStockMilli: ZERO_MILLI,
     });
     const product = workspace.documents.getDocument('products', entityId);
@@ -33,9 +33,8 @@ export function useNewProduct(barcode: string | null) {
   }
 
   return useAction(async (form: NewProductForm, savesToCatalog: boolean) => {
-    if (savesToCatalog) return createProduct(form);
-    const line = { id: createId(), name: form.name, unitPriceCents: form.price };
-    const unlistedBarcode = barcode ? normalizeBarcode(barcode) : undefined;
-    return addPricedLine(buildUnlistedLine({ ...line, presentationLabel: label, unlistedBarcode }));
+    const label = t(`catalog.kinds.${BASE_PRESENTATION_KINDS[form.baseUnit]}`);
+    if (savesToCatalog) return createProduct(form, label);
+    return addPricedLine(buildNewProductLine(form, { id: createId(), label }, barcode));
   }, 'inline');
 }

@@ -13,18 +13,15 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { SearchField } from '@/components/molecules/SearchField';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
-import { AmountSheet } from '@/components/organisms/KeypadSheet';
 import { Screen } from '@/components/templates/Screen';
-import { useProductActions } from '@/hooks/catalog/useProductActions';
 import {
   useProductCounts,
   useProductList,
   type ProductFilter,
 } from '@/hooks/catalog/useProductList';
-import { useAction } from '@/hooks/useAction';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
+import { DailyPriceSheet } from './DailyPriceSheet';
 import { ProductFilterBar } from './ProductFilterBar';
 import { ProductPicture } from '../shared/ProductPicture';
 
@@ -32,30 +29,19 @@ type Product = StoreDocument<'products'>;
 
 export function QuickPricesScreen() {
   const { t } = useTranslation();
-  const { showToast } = useFeedback();
-  const { setPrice, restorePrices } = useProductActions();
   const isLoading = useIsLoadingDocuments();
   const counts = useProductCounts();
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<ProductFilter>(counts.measured > 0 ? 'measured' : 'all');
-  const [selectedProduct, setSelectedProduct] = useState<Product>();
+  const [selection, setSelection] = useState<{ products: Product[]; firstIndex: number }>();
   /** By product id, the price before this visit's first change. */
   const [previousPrices, setPreviousPrices] = useState<Record<string, Cents>>({});
-  const products = useProductList(query, filter);
+  const products = useProductList(query, filter).filter((product) => !product.isOpenPrice);
 
-  const undo = useAction(restorePrices);
-  const save = useAction(async (product: Product, priceCents: Cents) => {
-    await setPrice(product, priceCents);
-    setPreviousPrices({
-      [product.id]: getDefaultPresentation(product).priceCents,
-      ...previousPrices,
-    });
-    setSelectedProduct(undefined);
-    showToast({
-      message: t('catalog.prices.saved', { name: product.name, price: formatMoney(priceCents) }),
-      action: { label: t('common.undo'), onPress: () => void undo.run(product) },
-    });
-  });
+  function keepPreviousPrice(product: Product): void {
+    const { priceCents } = getDefaultPresentation(product);
+    setPreviousPrices((prices) => ({ [product.id]: priceCents, ...prices }));
+  }
 
   return (
     <Screen title={t('catalog.menu.prices')} layout="fill">
@@ -72,13 +58,13 @@ export function QuickPricesScreen() {
       />
       <CardList
         key={`${filter}/${Boolean(query)}`}
-        items={products.filter((product) => !product.isOpenPrice)}
+        items={products}
         getKey={(product) => product.id}
         renderRow={(product) => (
           <PriceRow
             product={product}
             previousCents={previousPrices[product.id]}
-            onPress={() => setSelectedProduct(product)}
+            onPress={() => setSelection({ products, firstIndex: products.indexOf(product) })}
           />
         )}
         empty={
@@ -93,17 +79,11 @@ export function QuickPricesScreen() {
           )
         }
       />
-      {selectedProduct && (
-        <AmountSheet
-          title={selectedProduct.name}
-          subtitle={t('catalog.prices.current', {
-            price: formatMoney(getDefaultPresentation(selectedProduct).priceCents),
-            label: getDefaultPresentation(selectedProduct).label,
-          })}
-          confirmLabel={t('catalog.prices.save')}
-          isLoading={save.isRunning}
-          onConfirm={(priceCents) => void save.run(selectedProduct, priceCents)}
-          onClose={() => setSelectedProduct(undefined)}
+      {selection && (
+        <DailyPriceSheet
+          {...selection}
+          onSaved={keepPreviousPrice}
+          onClose={() => setSelection(undefined)}
         />
       )}
     </Screen>

@@ -1,8 +1,8 @@
-import { isWeighedLine, setLinePrice, setLineQuantity, type CartEntry } from '@marchante/domain';
+import { isMeasuredLine, setLineQuantity, type CartEntry } from '@marchante/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AmountSheet, QuantitySheet } from '@/components/organisms/KeypadSheet';
+import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useFeedback } from '@/hooks/useFeedback';
 
@@ -12,6 +12,7 @@ import { CartCustomerSheet } from './CartCustomerSheet';
 import { DiscountSheet } from './DiscountSheet';
 import { formatLinePrice } from './formatUnitPrice';
 import { HeldCartsSheet } from './HeldCartsSheet';
+import { LinePriceSheet } from './LinePriceSheet';
 import { LineSheet } from './LineSheet';
 import { NewProductSheet } from './NewProductSheet';
 import { SaleMenuSheet } from './SaleMenuSheet';
@@ -38,11 +39,11 @@ export function CheckoutSheets() {
     case undefined:
       return null;
     case 'newLinePrice':
-      return <PriceSheet line={sheet.line} onPriced={addPricedLine} />;
+      return <LinePriceSheet line={sheet.line} onPriced={addPricedLine} />;
     case 'price':
-      return <PriceSheet line={sheet.line} onPriced={saveLine} />;
+      return <LinePriceSheet line={sheet.line} onPriced={saveLine} />;
     case 'quantity':
-      return isWeighedLine(sheet.line) ? (
+      return isMeasuredLine(sheet.line) ? (
         <WeightSheet line={sheet.line} />
       ) : (
         <CountSheet line={sheet.line} />
@@ -66,20 +67,6 @@ export function CheckoutSheets() {
     case 'heldCarts':
       return <HeldCartsSheet />;
   }
-}
-
-function PriceSheet({ line, onPriced }: { line: CartEntry; onPriced(line: CartEntry): void }) {
-  const { t } = useTranslation();
-  const { closeSheet } = useCheckoutActions();
-  return (
-    <AmountSheet
-      title={line.name}
-      subtitle={t(isWeighedLine(line) ? 'checkout.line.pricePerKilo' : 'checkout.line.price')}
-      confirmLabel={t('common.done')}
-      onConfirm={(priceCents) => onPriced(setLinePrice(line, priceCents))}
-      onClose={closeSheet}
-    />
-  );
 }
 
 function CountSheet({ line }: { line: CartEntry }) {

@@ -1,4 +1,5 @@
 import {
+  clearTypedPrice,
   formatLineQuantity,
   formatMoney,
   getPresentations,
@@ -34,7 +35,9 @@ export function LineSheet({ line }: { line: CartEntry }) {
           <PresentationChips
             presentations={presentations}
             selectedId={line.presentationId}
-            onSelect={(presentation) => saveLine(setLinePresentation(line, presentation))}
+            onSelect={(presentation) =>
+              saveLine(setLinePresentation(clearTypedPrice(line), presentation))
+            }
           />
         </Section>
       )}
@@ -45,12 +48,18 @@ export function LineSheet({ line }: { line: CartEntry }) {
           value={formatLineQuantity(line)}
           onPress={() => openSheet({ type: 'quantity', line })}
         />
-        {line.isOpenPrice && (
+        {(line.isOpenPrice || canDiscount) && (
           <ListRow
             hasChevron
             title={t('checkout.line.price')}
             value={formatMoney(line.unitPriceCents)}
             onPress={() => openSheet({ type: 'price', line })}
+          />
+        )}
+        {line.isPriceTyped && (
+          <ListRow
+            title={t('checkout.line.restorePrice')}
+            onPress={() => saveLine(clearTypedPrice(line))}
           />
         )}
         {canDiscount && (

@@ -1,14 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { hasValidCheckDigit, newProductFormSchema, parseScaleLabel } from '@marchante/domain';
+import {
+  BASE_PRESENTATION_KINDS,
+  baseUnitSchema,
+  hasValidCheckDigit,
+  newProductFormSchema,
+  parseScaleLabel,
+} from '@marchante/domain';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
+import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
@@ -25,7 +33,7 @@ interface NewProductSheetProps {
   name: string;
 }
 
-/** Asks for the name and price of something that the catalog lacks, without leaving the cart. */
+/** Asks for the name, unit and price of something that the catalog lacks, without leaving the cart. */
 export function NewProductSheet({ barcode, name }: NewProductSheetProps) {
   const { t } = useTranslation();
   const { closeSheet } = useCheckoutActions();
@@ -57,16 +65,23 @@ function BarcodeHint({ barcode }: { barcode: string }) {
 function NewProductForm({ barcode, name }: NewProductSheetProps) {
   const { t } = useTranslation();
   const canEditCatalog = usePermission('editCatalog');
+  const canViewCost = usePermission('viewCost');
   // The product can be among those that have not downloaded yet.
   const isCopyIncomplete = useIsCopyIncomplete();
   const [savesToCatalog, setSavesToCatalog] = useState(canEditCatalog && !isCopyIncomplete);
   const { run, isRunning, errorMessage } = useNewProduct(barcode);
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, resetField } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(newProductFormSchema),
-    defaultValues: { name, price: '' },
+    defaultValues: { name, baseUnit: 'piece' as const, price: '', cost: '' },
   });
   const submitForm = handleSubmit((form) => run(form, savesToCatalog));
+
+  function changeSavesToCatalog(saves: boolean): void {
+    setSavesToCatalog(saves);
+    // An invalid cost in the hidden field would block the form.
+    resetField('cost');
+  }
 
   return (
     <>
@@ -79,21 +94,50 @@ function NewProductForm({ barcode, name }: NewProductSheetProps) {
         submitBehavior="submit"
         onSubmitEditing={() => setFocus('price')}
       />
-      <FormTextField
+      <Controller
         control={control}
-        name="price"
-        label={t('checkout.line.price')}
-        prefix="$"
-        inputMode="decimal"
-        autoFocus={Boolean(name)}
-        onSubmitEditing={() => submitForm()}
+        name="baseUnit"
+        render={({ field }) => (
+          <SegmentedControl
+            choices={baseUnitSchema.options.map((value) => ({
+              value,
+              label: t(`catalog.kinds.${BASE_PRESENTATION_KINDS[value]}`),
+            }))}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
+      <Row align="flex-start">
+        <FormTextField
+          fill
+          control={control}
+          name="price"
+          label={t('checkout.line.price')}
+          prefix="$"
+          inputMode="decimal"
+          autoFocus={Boolean(name)}
+          onSubmitEditing={() => submitForm()}
+        />
+        {canViewCost && savesToCatalog && (
+          <FormTextField
+            fill
+            control={control}
+            name="cost"
+            label={t('checkout.newProduct.cost')}
+            placeholder={t('catalog.editor.optional')}
+            prefix="$"
+            inputMode="decimal"
+            onSubmitEditing={() => submitForm()}
+          />
+        )}
+      </Row>
       {canEditCatalog ? (
         <RowGroup>
           <SwitchRow
             label={t('checkout.newProduct.saveToCatalog')}
             value={savesToCatalog}
-            onChange={setSavesToCatalog}
+            onChange={changeSavesToCatalog}
           />
         </RowGroup>
       ) : (

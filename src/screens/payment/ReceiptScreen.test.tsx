@@ -66,3 +66,25 @@ test('opens again from Checkout while the cart is empty', async () => {
 
   expect(screen.getByLabelText('Entrega de cambio: $15.00')).toBeOnTheScreen();
 });
+
+test('a sale that is voided from the receipt looks voided there and on Checkout', async () => {
+  await openPayment('185');
+  await press('$200');
+  await press('Cancelar venta');
+  await press('Sí, cancelar');
+
+  expect(screen.queryByText('Entrega de cambio')).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Cancelar venta' })).toBeNull();
+  await press('Nueva venta');
+  expect(
+    screen.getByRole('button', { name: 'Última venta, $185.00, Cancelada' }),
+  ).toBeOnTheScreen();
+});
+
+test('offers a return', async () => {
+  await openPayment('185');
+  await press('$200');
+  await press(/^Devolver/);
+
+  expect(await screen.findByLabelText('Sumar Despensa armada')).toBeOnTheScreen();
+});

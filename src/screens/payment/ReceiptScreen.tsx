@@ -1,4 +1,9 @@
-import { calculateChange, formatMoney, type StoreDocument } from '@marchante/domain';
+import {
+  calculateChange,
+  formatMoney,
+  hasReturnableLines,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -15,13 +20,17 @@ import { Screen } from '@/components/templates/Screen';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
+import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
+import { VoidedNotices } from '../sales/VoidedNotices';
+import { VoidSaleButton } from '../sales/VoidSaleButton';
 import { SaleActions } from '../shared/SaleActions';
+import { TerminalRefundNotice } from '../terminals/TerminalRefundNotice';
 
 export function ReceiptScreen() {
   const { t } = useTranslation();
@@ -59,31 +68,61 @@ export function ReceiptScreen() {
   );
 }
 
-function Receipt({ sale }: { sale: StoreDocument<'sales'> }) {
+interface ReceiptProps {
+  sale: StoreDocument<'sales'>;
+}
+
+function Receipt({ sale }: ReceiptProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const ticket = useSaleTicket(sale);
   const isShortScreen = useIsShortScreen();
-  const isWaitingForSignal = !useIsOnline() && sale.version === 0;
-  const changeCents = calculateChange(sale.payments);
+  const mayReturn = usePermission('processReturns');
+  const mayVoid = usePermission('voidSales');
+  const isVoided = sale.status === 'voided';
   return (
     <>
       <Column align="center" gap="sm" style={isShortScreen ? styles.shortSummary : styles.summary}>
-        <IconTile icon="check" tone="success" size={isShortScreen ? 48 : 64} isRound />
-        <MainFigure
-          label={t(changeCents > 0 ? 'payment.receipt.giveChange' : 'payment.receipt.completed')}
-          value={formatMoney(changeCents > 0 ? changeCents : sale.totalCents)}
+        <IconTile
+          isRound
+          icon={isVoided ? 'cancel' : 'check'}
+          tone={isVoided ? 'danger' : 'success'}
+          size={isShortScreen ? 48 : 64}
         />
-        {isWaitingForSignal ? (
-          <Badge
-            tone="warning"
-            icon="cloud-off-outline"
-            label={t('payment.receipt.savedOffline')}
-          />
-        ) : (
-          <Badge tone="success" icon="check" label={t('payment.receipt.saved')} />
-        )}
+        {!isVoided && <LiveSaleSummary sale={sale} />}
       </Column>
+      {isVoided && <VoidedNotices sale={sale} />}
+      {(isVoided || sale.refundedCents > 0) && <TerminalRefundNotice sale={sale} />}
       <TicketCard ticket={ticket} />
+      {mayReturn && hasReturnableLines(sale) && (
+        <Button
+          variant="secondary"
+          icon="keyboard-return"
+          label={t('sales.return.action')}
+          onPress={() => navigation.navigate('SaleReturn', { saleId: sale.id })}
+        />
+      )}
+      {mayVoid && !isVoided && <VoidSaleButton sale={sale} />}
+    </>
+  );
+}
+
+function LiveSaleSummary({ sale }: ReceiptProps) {
+  const { t } = useTranslation();
+  const isWaitingForSignal = !useIsOnline() && sale.version === 0;
+  // After a return, the change was handed over long ago.
+  const changeCents = sale.refundedCents > 0 ? 0 : calculateChange(sale.payments);
+  return (
+    <>
+      <MainFigure
+        label={t(changeCents > 0 ? 'payment.receipt.giveChange' : 'payment.receipt.completed')}
+        value={formatMoney(changeCents > 0 ? changeCents : sale.totalCents)}
+      />
+      {isWaitingForSignal ? (
+        <Badge tone="warning" icon="cloud-off-outline" label={t('payment.receipt.savedOffline')} />
+      ) : (
+        <Badge tone="success" icon="check" label={t('payment.receipt.saved')} />
+      )}
     </>
   );
 }

@@ -15,35 +15,10 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { SaleLoader, type SaleProps } from './SaleLoader';
 import { SaleReturnList } from './SaleReturnList';
+import { VoidedNotices } from './VoidedNotices';
 import { VoidSaleButton } from './VoidSaleButton';
 import { SaleActions } from '../shared/SaleActions';
 import { TerminalRefundNotice } from '../terminals/TerminalRefundNotice';
-
-function VoidedNotices({ sale: { invoiceId } }: SaleProps) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const mayIssueInvoices = usePermission('issueInvoices');
-  return (
-    <>
-      <Notice
-        tone="danger"
-        icon="cancel"
-        title={t('sales.detail.voidedTitle')}
-        message={t('sales.detail.voidedMessage')}
-      />
-      {invoiceId && mayIssueInvoices && (
-        <Notice
-          tone="warning"
-          message={t('sales.detail.invoiceToCancel')}
-          action={{
-            label: t('sales.detail.openInvoice'),
-            onPress: () => navigation.navigate('InvoiceDetail', { invoiceId }),
-          }}
-        />
-      )}
-    </>
-  );
-}
 
 function SaleDetail({ sale }: SaleProps) {
   const { t } = useTranslation();

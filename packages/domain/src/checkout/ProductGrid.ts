@@ -1,5 +1,7 @@
 import { getChoiceKey, getProductChoices, type ProductChoice } from './productChoices';
-import { sortByName, sortByText, sortFirstByName } from '../catalog/productLists';
+import { createCategoryMatcher, getCategories } from '../catalog/categories';
+import { sortByName, sortFirstByName } from '../catalog/productLists';
+import { getNameKey } from '../core/text';
 import type { StoreDocument } from '../documents/types';
 
 type Product = StoreDocument<'products'>;
@@ -14,12 +16,21 @@ export interface GridRanking {
 const compareByAge = (first: Product, second: Product) =>
   first.createdAtMs - second.createdAtMs || (first.name < second.name ? -1 : 1);
 
+/** Each category in one spelling, in the order of its first featured tile, and otherwise by name. */
+function sortCategories(tiles: readonly Product[], featured: readonly Product[]): string[] {
+  const featuredKeys = [...new Set(featured.map((product) => product.category))].map(getNameKey);
+  const getRank = (category: string) => {
+    const index = featuredKeys.indexOf(getNameKey(category));
+    return index < 0 ? featuredKeys.length : index;
+  };
+  return getCategories(tiles).sort((first, second) => getRank(first) - getRank(second));
+}
+
 /**
  * The order of Checkout's tiles: favourites, best sellers, the rest by name, and last the products created
  * since the ranking, so that a new product moves no other tile. A model's oldest variant stands for it.
  */
 export class ProductGrid {
-  /** Those of the featured tiles in their order, then the rest by name. */
   readonly categories: string[];
   readonly hasBestSellers: boolean;
   readonly isEmpty: boolean;
@@ -32,9 +43,8 @@ export class ProductGrid {
     const ranks = new Map(ranking?.bestSellerKeys.map((key, index) => [key, index]));
     const rankedAtMs = ranking?.rankedAtMs ?? Infinity;
     const featured: Product[] = [];
-    const categories = new Set<string>();
-    for (const product of this.collapseModels(products)) {
-      categories.add(product.category);
+    const tiles = this.collapseModels(products);
+    for (const product of tiles) {
       if (product.isFavorite || ranks.has(getChoiceKey(product))) featured.push(product);
       else if (product.createdAtMs > rankedAtMs) this.added.push(product);
       else this.unranked.push(product);
@@ -46,20 +56,15 @@ export class ProductGrid {
         Number(second.isFavorite) - Number(first.isFavorite) || getRank(first) - getRank(second),
     );
     this.added.sort(compareByAge);
-    this.isEmpty = categories.size === 0;
+    this.isEmpty = tiles.length === 0;
     this.hasBestSellers = ranks.size > 0;
-    this.categories = [
-      ...new Set([
-        ...this.featured.map((product) => product.category),
-        ...sortByText([...categories], (category) => category),
-      ]),
-    ].filter(Boolean);
+    this.categories = sortCategories(tiles, this.featured);
   }
 
   /** The first `count` tiles of `category`, or of the whole catalog for null. It sorts only what those need. */
   getChoices(category: string | null, count: number): ProductChoice[] {
     const selectCategory = (products: Product[]) =>
-      category === null ? products : products.filter((product) => product.category === category);
+      category === null ? products : products.filter(createCategoryMatcher(category));
     let tiles = selectCategory(this.featured);
     if (tiles.length < count)
       tiles = tiles.concat(sortFirstByName(selectCategory(this.unranked), count - tiles.length));

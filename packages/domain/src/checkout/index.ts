@@ -10,4 +10,5 @@ export * from './productChoices';
 export * from './ProductGrid';
 export * from './scaleLabel';
 export * from './tileQuantity';
+export * from './typedPrice';
 export * from './typedQuantity';

@@ -30,10 +30,8 @@ function getLineReasons(
     },
     documents,
   );
-  if (
-    !product.isOpenPrice &&
-    (line.unitPriceCents !== catalogPriceCents || !matchesFixedAmount(line))
-  )
+  const hasExpectedPrice = line.isPriceTyped || line.unitPriceCents === catalogPriceCents;
+  if (!product.isOpenPrice && !(hasExpectedPrice && matchesFixedAmount(line)))
     reasons.push('price_mismatch');
   if (line.factorMilli !== presentation.factorMilli || line.tracksStock !== product.tracksStock)
     reasons.push('factor_mismatch');
@@ -53,7 +51,8 @@ export function getSaleReviewReasons(
   const mayDiscount = documents
     .getDocument('members', authorId)
     ?.permissions.includes('applyDiscounts');
-  if (!mayDiscount && sumManualDiscounts(priceCart(sale).lines) > 0)
+  const hasTypedPrice = sale.lines.some((line) => line.isPriceTyped);
+  if (!mayDiscount && (hasTypedPrice || sumManualDiscounts(priceCart(sale).lines) > 0))
     reasons.push('discount_not_permitted');
   if (hasUnmatchedPromotion(item, documents)) reasons.push('promotion_mismatch');
   if (hasUnmatchedCharge(sale.payments, documents)) reasons.push('terminal_charge_mismatch');

@@ -34,6 +34,8 @@ export const saleLineInputSchema = z.object({
   factorMilli: positiveQuantitySchema,
   quantityMilli: positiveQuantitySchema,
   unitPriceCents: priceSchema,
+  /** The cashier typed `unitPriceCents` over the catalog's price, which needs `applyDiscounts`. */
+  isPriceTyped: z.literal(true).optional(),
   /** Set when the line is sold by amount ("20 pesos of ham"). It replaces price × quantity. */
   fixedAmountCents: positiveAmountSchema.nullable(),
   discount: discountSchema.nullable(),

@@ -1,6 +1,5 @@
 import {
   formatTileQuantity,
-  getCategoryAppearance,
   getPresentations,
   isMeasuredKind,
   type ProductChoice,
@@ -8,15 +7,16 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { joinUnits } from '@/components/joinUnits';
 import { useCart } from '@/hooks/checkout/useCart';
+import { usePromotionLabel } from '@/hooks/pricing/usePromotionLabel';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { formatTilePrice } from './formatTilePrice';
+import { ProductPicture } from '../../shared/ProductPicture';
 
 const PICTURE_SIZE = 52;
 
@@ -32,6 +32,7 @@ export function ProductTile({ choice, onSelect }: ProductTileProps) {
   const { name, product, products, variantGroupId } = choice;
   const quantity = useCart(({ cart }) => formatTileQuantity(cart, products));
   const price = formatTilePrice(t, choice);
+  const promotion = usePromotionLabel(product);
   const opensSheet =
     variantGroupId !== null ||
     product.isOpenPrice ||
@@ -39,7 +40,7 @@ export function ProductTile({ choice, onSelect }: ProductTileProps) {
 
   return (
     <Touchable
-      aria-label={`${name}, ${price}`}
+      aria-label={[name, price, promotion].filter(Boolean).join(', ')}
       aria-valuetext={quantity}
       isRepeatable={!opensSheet}
       onPress={() => onSelect(choice)}
@@ -52,12 +53,16 @@ export function ProductTile({ choice, onSelect }: ProductTileProps) {
         },
       ]}
     >
-      <IconTile {...getCategoryAppearance(product.category)} size={PICTURE_SIZE} />
+      <ProductPicture isUnframed product={product} size={PICTURE_SIZE} />
       <Text variant="captionStrong" align="center" numberOfLines={3} style={styles.name}>
         {joinUnits(name)}
       </Text>
-      <Text variant="caption" color="secondary" align="center">
-        {price.replace(/\.00\b/, '')}
+      <Text
+        variant={promotion ? 'captionStrong' : 'caption'}
+        color={promotion ? 'success' : 'secondary'}
+        align="center"
+      >
+        {promotion ?? price.replace(/\.00\b/, '')}
       </Text>
       {quantity !== undefined && (
         <View style={[styles.quantity, { backgroundColor: palette.primary }]}>
