@@ -72,6 +72,21 @@ describe.each(SEEDS)('three phones with faults, seed %i', (seed) => {
     );
   });
 
+  test('no promotion that a phone knew is flagged', () => {
+    const reasons = simulation.store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
+    expect(reasons).not.toContain('promotion_mismatch');
+  });
+
+  test('every phone ends with the promotions of the server', () => {
+    const [expected, ...actual] = simulation.getReaders().map((reader) =>
+      reader
+        .getDocuments('promotions')
+        .map(({ id, removedAtMs }) => [id, removedAtMs])
+        .sort(),
+    );
+    expect(actual).toEqual([expected, expected, expected]);
+  });
+
   test('receipt numbers are unique', () => {
     const receiptNumbers = simulation.store.getDocuments('sales').map((sale) => sale.receiptNumber);
     expect(new Set(receiptNumbers).size).toBe(receiptNumbers.length);
@@ -108,6 +123,9 @@ test('the simulation exercises every action and fault', () => {
       'customerPayment',
       'stockAdjustment',
       'count',
+      'cashMovement',
+      'promotionBatch',
+      'promotedSale',
       'goodsReceipt',
       'receiptReversal',
       'supplierPayment',

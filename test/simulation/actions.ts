@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import {
   allocateRefund,
   buildReturnLines,
+  calculateReturnTotal,
   getPresentations,
   getVoidRefunds,
   getVoidShiftId,
-  sumReturnLines,
 } from '@marchante/domain';
 
+import { PRICING_ACTIONS } from './pricingActions';
 import { PURCHASING_ACTIONS } from './purchasingActions';
 import { getOrOpenShiftId, submitSale } from '../phoneActions';
 
@@ -52,7 +53,7 @@ async function returnOneUnit(simulation, phone) {
   const lineIndex = sale?.lines.findIndex((line) => line.returnedMilli < line.quantityMilli) ?? -1;
   if (lineIndex < 0) return;
   const lines = buildReturnLines(sale, { [lineIndex]: 1000 });
-  const refunds = allocateRefund(sale, sumReturnLines(lines));
+  const refunds = allocateRefund(sale, calculateReturnTotal(sale, lines));
   const shiftId = await getOrOpenShiftId(phone);
   await phone.workspace.submit('saleReturn.create', randomUUID(), {
     saleId: sale.id,
@@ -109,5 +110,6 @@ export const ACTIONS = [
   takePayment,
   adjustStock,
   countProduct,
+  ...PRICING_ACTIONS,
   ...PURCHASING_ACTIONS,
 ];

@@ -74,7 +74,8 @@ export class CostLedger {
   }
 
   private calculateSaleCost({ lines }) {
-    return lines.reduce((sum, { productId, costVersionId, quantityMilli, factorMilli }) => {
+    const goods = lines.filter(({ principalCents }) => !principalCents);
+    return goods.reduce((sum, { productId, costVersionId, quantityMilli, factorMilli }) => {
       const costCents = this.costsByVersion.get(costVersionId) ?? this.getCost(productId);
       return sum + (costCents * quantityMilli * factorMilli) / 1_000_000;
     }, 0);
