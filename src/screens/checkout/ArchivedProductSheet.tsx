@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useProductActions } from '@/hooks/catalog/useProductActions';
+import { useProductRestore } from '@/hooks/catalog/useProductRestore';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
@@ -20,10 +20,10 @@ interface ArchivedProductSheetProps {
 export function ArchivedProductSheet({ barcode, product }: ArchivedProductSheetProps) {
   const { t } = useTranslation();
   const { addByBarcode, openSheet, closeSheet } = useCheckoutActions();
-  const { restoreProducts } = useProductActions();
+  const { restoreProduct } = useProductRestore(product);
   const canRestore = usePermission('editCatalog');
   const restore = useAction(async () => {
-    await restoreProducts([product]);
+    await restoreProduct();
     closeSheet();
     addByBarcode(barcode);
   }, 'inline');

@@ -1,5 +1,6 @@
 import {
   getCategoryAppearance,
+  createCategoryMatcher,
   getCategories,
   getZoneNames,
   type StoreDocument,
@@ -38,7 +39,7 @@ export function ZoneProductsScreen() {
 
   function addCategory(category: string): void {
     setOpenSheet(undefined);
-    assignment.addProducts(products.filter((product) => product.category === category));
+    assignment.addProducts(products.filter(createCategoryMatcher(category)));
   }
 
   function renderRow(product: StoreDocument<'products'>) {

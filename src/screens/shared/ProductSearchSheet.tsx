@@ -1,9 +1,10 @@
-import { getCategoryAppearance, getPresentations } from '@marchante/domain';
+import { getPresentations, type ProductChoice, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/atoms/Badge';
 import { IconButton } from '@/components/atoms/IconButton';
-import { IconTile } from '@/components/atoms/IconTile';
+import { Row } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Notice } from '@/components/molecules/Notice';
@@ -12,9 +13,11 @@ import { SearchField } from '@/components/molecules/SearchField';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useScanHandler } from '@/components/scanner/useScanHandler';
 import { useBarcodeLookup, type BarcodeMatch } from '@/hooks/catalog/useBarcodeLookup';
-import { useProductSearch } from '@/hooks/catalog/useProductSearch';
+import { useSearchResults } from '@/hooks/catalog/useProductSearch';
 
 import { CameraScanner } from './CameraScanner';
+import { ModelRow } from './ModelRow';
+import { ProductPicture } from './ProductPicture';
 
 interface ProductSearchSheetProps {
   title: string;
@@ -37,7 +40,7 @@ function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) 
   const [query, setQuery] = useState('');
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [unknownBarcode, setUnknownBarcode] = useState<string>();
-  const products = useProductSearch(query);
+  const choices = useSearchResults(query);
   const findByBarcode = useBarcodeLookup();
 
   function selectBarcode(text: string): void {
@@ -49,7 +52,7 @@ function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) 
   }
 
   function submitSearch(text: string): void {
-    if (products.length === 0 || findByBarcode(text)) selectBarcode(text);
+    if (choices.length === 0 || findByBarcode(text)) selectBarcode(text);
   }
 
   useScanHandler(selectBarcode);
@@ -74,23 +77,65 @@ function ProductSearch({ onSelect }: Pick<ProductSearchSheetProps, 'onSelect'>) 
       {unknownBarcode ? (
         <Notice tone="warning" message={t('common.unknownBarcode', { barcode: unknownBarcode })} />
       ) : null}
-      {products.length === 0 && !isCameraOpen && (
+      {choices.length === 0 && !isCameraOpen && (
         <EmptyState
           icon="magnify"
           title={t(query.trim() ? 'common.noResults' : 'common.searchProductHint')}
         />
       )}
-      <RowGroup>
-        {products.map((product) => (
-          <ListRow
-            key={product.id}
-            title={product.name}
-            subtitle={product.category}
-            leading={<IconTile {...getCategoryAppearance(product.category)} />}
-            onPress={() => onSelect({ product, presentation: getPresentations(product)[0] })}
-          />
-        ))}
-      </RowGroup>
+      {/* A new query closes the open model. */}
+      <ResultList key={query} choices={choices} onSelect={onSelect} />
     </>
+  );
+}
+
+interface ResultListProps extends Pick<ProductSearchSheetProps, 'onSelect'> {
+  choices: ProductChoice[];
+}
+
+/** A model is one row, which opens the list of its variants. */
+function ResultList({ choices, onSelect }: ResultListProps) {
+  const { t } = useTranslation();
+  const [openGroupId, setOpenGroupId] = useState<string | null>();
+  const openModel = choices.find(({ variantGroupId }) => variantGroupId === openGroupId);
+
+  const renderProduct = (product: StoreDocument<'products'>) => (
+    <ListRow
+      key={product.id}
+      title={product.name}
+      subtitle={product.category}
+      leading={<ProductPicture product={product} />}
+      onPress={() => onSelect({ product, presentation: getPresentations(product)[0] })}
+    />
+  );
+
+  if (openModel)
+    return (
+      <>
+        <Row>
+          <Badge
+            tone="accent"
+            icon="arrow-left"
+            label={t('catalog.list.backToResults')}
+            onPress={() => setOpenGroupId(undefined)}
+          />
+        </Row>
+        <RowGroup>{openModel.products.map(renderProduct)}</RowGroup>
+      </>
+    );
+  return (
+    <RowGroup>
+      {choices.map((choice) =>
+        choice.variantGroupId ? (
+          <ModelRow
+            key={choice.variantGroupId}
+            choice={choice}
+            onPress={() => setOpenGroupId(choice.variantGroupId)}
+          />
+        ) : (
+          renderProduct(choice.product)
+        ),
+      )}
+    </RowGroup>
   );
 }

@@ -99,7 +99,7 @@ export function createCheckoutStore(workspace: Workspace) {
       get().openSheet(
         product
           ? { type: 'archivedProduct', barcode, product }
-          : { type: 'newProduct', barcode, name: '' },
+          : { type: 'newProduct', barcode: normalizeBarcode(barcode), name: '' },
       );
     }
 

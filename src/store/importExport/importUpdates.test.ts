@@ -35,6 +35,24 @@ describe('importing into a store', () => {
     expect(store.requireDocument('stock', product.id).quantityMilli).toBe(4000);
   });
 
+  test('a GTIN-14 that format 1 stored matches its row', async () => {
+    store.setDocument('products', store.addProduct({ name: 'Sal', priceCents: 900 }).id, {
+      barcodes: ['07500000001258'],
+    });
+
+    const { products } = await planFile('Código,Nombre,Precio\n07500000001258,Sal,9');
+
+    expect(products).toMatchObject([{ change: undefined }]);
+  });
+
+  test("a category takes the store's spelling", async () => {
+    store.addProduct({ name: 'Goma', category: 'Papelería' });
+
+    const { products } = await planFile('Nombre,Precio,Categoría\nLápiz,5,PAPELERIA');
+
+    expect(products).toMatchObject([{ details: { category: 'Papelería' } }]);
+  });
+
   test('the same name with another barcode is another product', async () => {
     store.addProduct({ name: 'Papas', barcodes: ['5'] });
 

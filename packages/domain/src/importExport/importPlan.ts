@@ -2,6 +2,7 @@ import type { ColumnMapping } from './importColumns';
 import type { ImportTable } from './importTable';
 import {
   createProductIdAllocator,
+  getPlainBarcode,
   indexCatalog,
   matchProducts,
   type CatalogIndex,
@@ -9,6 +10,7 @@ import {
 import type { ImportedProduct } from './readProduct';
 import { readProducts, skipRows } from './readProducts';
 import { getSkipCause, SkipError, type SkippedRow } from './skippedRow';
+import { createCategoryResolver } from '../catalog/categories';
 import { repricePresentations } from '../catalog/pricing';
 import {
   buildNewCost,
@@ -163,6 +165,12 @@ function checkUnit({ unit, presentations }: ImportedProduct, current: Product | 
     throw new SkipError({ reason: 'unit_mismatch' });
 }
 
+function mergeBarcodes(imported: ImportedProduct, current: Product | undefined): string[] {
+  const { barcodes = [] } = current ?? {};
+  const plainBarcodes = barcodes.map(getPlainBarcode);
+  return [...barcodes, ...imported.barcodes.filter((barcode) => !plainBarcodes.includes(barcode))];
+}
+
 /** Returns a function that gives one `variant` field to each product, joining the models that the store has. */
 function createVariantBuilder(matches: Map<ImportedProduct, Product>) {
   const groupIdsByKey = new Map<string, string>();
@@ -201,6 +209,14 @@ export function planImport(
   );
   const buildVariant = createVariantBuilder(matches);
   const allocateProductId = createProductIdAllocator(index);
+  const resolveCategory = createCategoryResolver(context.products);
+
+  /** A product keeps its spelling of its own category, so that an unedited export changes nothing. */
+  function mergeCategory({ fields }: ImportedProduct, current: Product | undefined): string {
+    const { category = '' } = current ?? {};
+    const importedCategory = resolveCategory(fields.category ?? category);
+    return importedCategory === resolveCategory(category) ? category : importedCategory;
+  }
 
   function planProduct(imported: ImportedProduct): PlannedProduct {
     const current = matches.get(imported);
@@ -212,7 +228,8 @@ export function planImport(
       ...(current ?? DEFAULT_PRODUCT_DETAILS),
       ...imported.fields,
       name,
-      barcodes: [...new Set([...(current?.barcodes ?? []), ...imported.barcodes])],
+      category: mergeCategory(imported, current),
+      barcodes: mergeBarcodes(imported, current),
       variant: buildVariant(imported, current),
       presentations: mergePresentations(imported, { productId, current }, context),
     };

@@ -1,11 +1,16 @@
 import type { ImportedProduct } from './readProduct';
 import { getAllBarcodes } from '../catalog/productLists';
 import { groupBy } from '../core/arrays';
+import { normalizeBarcode } from '../core/barcode';
 import { deriveUnusedId } from '../core/derivedId';
 import { foldText } from '../core/text';
 import type { StoreDocument } from '../documents/types';
 
 type Product = StoreDocument<'products'>;
+
+/** Format 1 stored a GS1 code as it was scanned, whereas a file's codes are read as plain ones. */
+export const getPlainBarcode = (barcode: string) =>
+  /^\d{1,13}$/.test(barcode) ? barcode : normalizeBarcode(barcode);
 
 /** The store's products by each of the keys that can identify a row. Unarchived products come first. */
 export function indexCatalog(catalog: readonly Product[]) {
@@ -14,7 +19,7 @@ export function indexCatalog(catalog: readonly Product[]) {
   );
   const byBarcode = new Map<string, Product[]>();
   for (const product of products)
-    for (const barcode of getAllBarcodes(product))
+    for (const barcode of getAllBarcodes(product).map(getPlainBarcode))
       byBarcode.set(barcode, [...(byBarcode.get(barcode) ?? []), product]);
   return {
     byBarcode,
@@ -39,7 +44,9 @@ const MATCHERS: ((imported: ImportedProduct, index: CatalogIndex) => Product[] |
   ({ barcodes }, { byBarcode }) =>
     barcodes.flatMap(
       (barcode) =>
-        byBarcode.get(barcode)?.filter((product) => product.barcodes.includes(barcode)) ?? [],
+        byBarcode
+          .get(barcode)
+          ?.filter((product) => product.barcodes.map(getPlainBarcode).includes(barcode)) ?? [],
     ),
   (imported, { bySku }) =>
     bySku.get(imported.fields.sku ?? '')?.filter((product) => lacksOtherBarcode(imported, product)),
