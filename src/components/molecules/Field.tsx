@@ -10,20 +10,24 @@ import { Text } from '../atoms/Text';
 export interface FieldProps {
   label: string;
   hint?: string;
+  /** Points something out without blocking the form. */
+  warning?: string;
   error?: string;
   /** Takes the remaining width of a Row. */
   fill?: boolean;
 }
 
-/** A label above a control, and its error or hint below. */
+/** A label above a control, and its error, warning or hint below. */
 export function Field({
   label,
   hint,
+  warning,
   error,
   fill,
   children,
 }: FieldProps & { children: ReactNode }) {
-  const message = error ?? hint;
+  const message = error ?? warning ?? hint;
+  const noteColor = warning ? 'warning' : 'secondary';
   return (
     <Column gap="xs" fill={fill}>
       <Text variant="captionStrong" color="secondary">
@@ -33,8 +37,8 @@ export function Field({
       {message ? (
         <Text
           variant="caption"
-          color={error ? 'danger' : 'secondary'}
-          role={error ? 'alert' : undefined}
+          color={error ? 'danger' : noteColor}
+          role={error || warning ? 'alert' : undefined}
         >
           {message}
         </Text>

@@ -17,6 +17,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 export function TextField({
   label,
   hint,
+  warning,
   error,
   fill,
   prefix,
@@ -30,7 +31,7 @@ export function TextField({
   const controlStyles = useControlStyles({ hasError: Boolean(error), isFocused });
   const scanFilterProps = useScanFilter(inputProps, isFocused);
   return (
-    <Field label={label} hint={hint} error={error} fill={fill}>
+    <Field label={label} hint={hint} warning={warning} error={error} fill={fill}>
       <View style={controlStyles.box}>
         {prefix ? <Text color="secondary">{prefix}</Text> : null}
         <TextInput

@@ -2,9 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import {
   buildProductFormChanges,
   buildProductFormValues,
+  createCategoryResolver,
   createProductFormSchema,
+  getAllBarcodes,
   getBaseUnitCost,
-  sortVariants,
+  isEditedProduct,
+  listDroppedVariants,
   type CodeOwners,
   type ProductForm,
   type ProductFormContext,
@@ -15,6 +18,7 @@ import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { readVariants } from '@/store/catalog/readVariants';
 import { submitProductChanges } from '@/store/catalog/submitProductChanges';
 import type { Workspace } from '@/store/Workspace';
 
@@ -35,27 +39,26 @@ function readContext(workspace: Workspace, product: Product | undefined): Produc
     product: saved,
     costCents: getBaseUnitCost(saved, workspace.documents) ?? null,
   });
-  const groupId = product?.variant?.groupId;
-  const variants = groupId
-    ? workspace.documents
-        .getDocuments('products')
-        .filter(({ variant }) => variant?.groupId === groupId)
-    : [];
-  return { edited: product && addCost(product), variants: sortVariants(variants).map(addCost) };
+  const variants = readVariants(workspace, product);
+  // Every row of a model opens the same form.
+  const edited = variants.find(({ isArchived }) => !isArchived) ?? product;
+  return { edited: edited && addCost(edited), variants: variants.map(addCost) };
 }
 
-function useCodeOwners({ edited, variants }: ProductFormContext): CodeOwners {
+const listSavedBarcodes = ({ edited, variants }: ProductFormContext) =>
+  [edited, ...variants].flatMap((saved) => (saved ? getAllBarcodes(saved.product) : []));
+
+function useCodeOwners(context: ProductFormContext): CodeOwners {
   const findByBarcode = useBarcodeLookup();
   const findByScaleCode = useScaleCodeLookup();
   return useMemo(() => {
-    const ownIds = [edited, ...variants].map((saved) => saved?.product.id);
     const getOtherName = (owner: Product | undefined) =>
-      ownIds.includes(owner?.id) ? undefined : owner?.name;
+      owner && !isEditedProduct(owner, context) ? owner.name : undefined;
     return {
       findBarcodeOwner: (text) => getOtherName(findByBarcode(text)?.product),
       findScaleCodeOwner: (scaleCode) => getOtherName(findByScaleCode(scaleCode)),
     };
-  }, [edited, variants, findByBarcode, findByScaleCode]);
+  }, [context, findByBarcode, findByScaleCode]);
 }
 
 /** The form for `product`, or for a new product that starts with `barcode`. */
@@ -73,13 +76,32 @@ export function useProductForm(product: Product | undefined, barcode: string | u
     }),
   );
   const codeOwners = useCodeOwners(context);
-  const resolver = useMemo(() => zodResolver(createProductFormSchema(codeOwners)), [codeOwners]);
+  const resolver = useMemo(
+    () => zodResolver(createProductFormSchema(codeOwners, listSavedBarcodes(context))),
+    [codeOwners, context],
+  );
   const form = useForm({ mode: 'onTouched', resolver, defaultValues });
 
+  /** The variants with stock that saving `values` would archive. */
+  function listDroppedStock(values: ProductForm) {
+    return listDroppedVariants(values, context.variants).flatMap((dropped) => {
+      const stockMilli = workspace.documents.getDocument('stock', dropped.id)?.quantityMilli ?? 0;
+      return dropped.tracksStock && stockMilli > 0 ? [{ product: dropped, stockMilli }] : [];
+    });
+  }
+
+  function saveProduct(values: ProductForm): Promise<void> {
+    const otherProducts = workspace.documents
+      .getDocuments('products')
+      .filter((other) => !isEditedProduct(other, context));
+    const category =
+      values.category === defaultValues.category
+        ? values.category
+        : createCategoryResolver(otherProducts)(values.category);
+    const changes = buildProductFormChanges({ ...values, category }, context, createId);
+    return submitProductChanges(workspace, changes);
+  }
+
   const editor: ProductEditor = { form, context, codeOwners };
-  return {
-    editor,
-    saveProduct: (values: ProductForm) =>
-      submitProductChanges(workspace, buildProductFormChanges(values, context, createId)),
-  };
+  return { editor, listDroppedStock, saveProduct };
 }

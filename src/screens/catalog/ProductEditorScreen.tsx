@@ -1,4 +1,8 @@
-import type { StoreDocument } from '@marchante/domain';
+import {
+  formatVariantName,
+  type ProductForm as ParsedForm,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,6 +21,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -25,14 +30,16 @@ import { IdentitySection } from './editor/IdentitySection';
 import { OptionsSection } from './editor/OptionsSection';
 import { PresentationsSection } from './editor/PresentationsSection';
 import { PriceSection } from './editor/PriceSection';
+import { SelectedVariantRow } from './editor/SelectedVariantRow';
 import { StockSection } from './editor/StockSection';
 import { VariantsSection } from './editor/VariantsSection';
+import { formatShortList } from './editor/variantText';
 
 type Product = StoreDocument<'products'>;
 
 export function ProductEditorScreen() {
   const { t } = useTranslation();
-  const { productId, barcode } = useScreenParams<'ProductEditor'>() ?? {};
+  const { productId, showsVariant, barcode } = useScreenParams<'ProductEditor'>() ?? {};
   const product = useDocument('products', productId);
   // Costs load after the first screen, and the form reads the cost once.
   const isCacheLoaded = useSyncStatus((status) => status.isCacheLoaded);
@@ -40,7 +47,14 @@ export function ProductEditorScreen() {
 
   if (product && wasArchived) return <ArchivedProduct product={product} />;
   if (!productId || (product && isCacheLoaded))
-    return <ProductForm key={productId} product={product} barcode={barcode} />;
+    return (
+      <ProductForm
+        key={productId}
+        product={product}
+        showsVariant={showsVariant}
+        barcode={barcode}
+      />
+    );
   return (
     <Screen title={t('catalog.editor.editTitle')}>
       {isCacheLoaded ? (
@@ -52,12 +66,19 @@ export function ProductEditorScreen() {
   );
 }
 
-function ProductForm({ product, barcode }: { product?: Product; barcode?: string }) {
+interface ProductFormProps {
+  product?: Product;
+  showsVariant?: boolean;
+  barcode?: string;
+}
+
+function ProductForm({ product, showsVariant, barcode }: ProductFormProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showToast } = useFeedback();
+  const { showToast, askConfirmation } = useFeedback();
+  const { formatStock } = useFormat();
   const { archiveProducts, restoreProducts } = useProductActions();
-  const { editor, saveProduct } = useProductForm(product, barcode);
+  const { editor, listDroppedStock, saveProduct } = useProductForm(product, barcode);
   const { control, formState, handleSubmit } = editor.form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
   const hasVariants = useWatch({ control, name: 'hasVariants' });
@@ -68,8 +89,27 @@ function ProductForm({ product, barcode }: { product?: Product; barcode?: string
     navigation.goBack();
   }
 
+  async function confirmDroppedStock(values: ParsedForm): Promise<boolean> {
+    const dropped = listDroppedStock(values);
+    if (dropped.length === 0) return true;
+    const stockMilli = dropped.reduce((sum, entry) => sum + entry.stockMilli, 0);
+    const names = dropped.flatMap(({ product: { variant } }) =>
+      variant ? formatVariantName('', variant) : [],
+    );
+    return askConfirmation({
+      title: t('catalog.variants.archiveTitle', { count: dropped.length }),
+      message: t('catalog.variants.archiveMessage', {
+        names: formatShortList(t, names),
+        stock: formatStock(stockMilli, values.baseUnit),
+      }),
+      confirmLabel: t('catalog.variants.archiveConfirm'),
+      isDestructive: true,
+    });
+  }
+
   const save = useAction(() =>
     handleSubmit(async (values) => {
+      if (!(await confirmDroppedStock(values))) return;
       await saveProduct(values);
       showToast({ message: t('catalog.editor.saved', { name: values.name }) });
       leaveEditor();
@@ -107,6 +147,9 @@ function ProductForm({ product, barcode }: { product?: Product; barcode?: string
       }
     >
       <Column gap="xl">
+        {product?.variant && showsVariant && (
+          <SelectedVariantRow editor={editor} product={product} />
+        )}
         {product?.variant && <Notice message={t('catalog.variants.editingModel')} />}
         <IdentitySection editor={editor} />
         <PriceSection editor={editor} />

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { getDefaultPresentation } from '@marchante/domain';
 import { screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -60,5 +61,71 @@ describe('list', () => {
     await press('Restaurar producto');
 
     expect(listOfferedNames(store)).toHaveLength(5);
+  });
+});
+
+describe('editor', () => {
+  test('a colour is renamed from its chip', async () => {
+    const store = await openCatalog();
+    await press(/^Tenis/);
+    await press('Blanco');
+    await fillField('Nombre del color', 'Marfil');
+    await press('Listo');
+    await press('Guardar');
+
+    expect(listOfferedNames(store)).toEqual(
+      ['Marfil', 'Negro'].flatMap((color) => [22, 23, 24].map((size) => `Tenis ${size} ${color}`)),
+    );
+  });
+
+  async function saveWithoutWhite() {
+    const store = await openCatalog();
+    await press(/^Tenis/);
+    await press('Blanco');
+    await press('Quitar color');
+    await press('Guardar');
+    return store;
+  }
+
+  test('asks before archiving variants that have stock', async () => {
+    const store = await saveWithoutWhite();
+
+    expect(await screen.findByText(/^Aún tienes 6 pzas de 22 Blanco/)).toBeOnTheScreen();
+    expect(listOfferedNames(store)).toHaveLength(6);
+  });
+
+  test('archives them once that is confirmed', async () => {
+    const store = await saveWithoutWhite();
+    await press('Archivar');
+
+    expect(listOfferedNames(store)).toHaveLength(3);
+  });
+
+  test("an own price is named, and can take the model's", async () => {
+    const store = await openCatalog();
+    await press(/^Tenis/);
+    expect(await screen.findByText('24 Negro ($379.00)')).toBeOnTheScreen();
+    await press('Igualar precio');
+    await press('Guardar');
+
+    const prices = store.getDocuments('products').map(getDefaultPresentation);
+    expect(new Set(prices.map(({ priceCents }) => priceCents))).toEqual(new Set([34_900]));
+  });
+
+  test("a saved variant's stock opens its adjustment", async () => {
+    await openCatalog();
+    await press(/^Tenis/);
+    await press('Existencias de 23 Negro: 2');
+
+    expect(await screen.findByText('Tenis 23 Negro')).toBeOnTheScreen();
+  });
+
+  test('a search for one variant leads to its details', async () => {
+    await openCatalog();
+    await fillField(/^Buscar en/, 'tenis negro 24');
+    await press(/^Tenis 24 Negro/);
+    await press(/^24 Negro/);
+
+    expect(await screen.findByLabelText('Precio propio')).toHaveDisplayValue('379.00');
   });
 });

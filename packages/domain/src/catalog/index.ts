@@ -2,6 +2,7 @@ import { productBatchCreate, productCreate, productUpdate } from './productItems
 
 export * from './categories';
 export * from './pictograms';
+export * from './presentationPrices';
 export * from './pricing';
 export * from './productChanges';
 export * from './productForm';

@@ -49,7 +49,8 @@ export function isBelowCost(
   return cost !== undefined && calculateUnitLoss(price, getPricingCost(cost)) > 0;
 }
 
-const scalePrice = (base: UnitPrice, factorMilli: Milli) =>
+/** The price of `factorMilli` base units in proportion to `base`. */
+export const scalePrice = (base: UnitPrice, factorMilli: Milli) =>
   toCents(scaleInteger(base.priceCents, factorMilli, base.factorMilli));
 
 /** True for a half kilo at half the price of `base`, a kilo. */

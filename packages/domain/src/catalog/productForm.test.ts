@@ -7,10 +7,11 @@ import { buildProductFormChanges } from './productFormChanges';
 import { buildProductFormValues, buildVariantGrid } from './productFormValues';
 import { getDefaultPresentation } from './productLists';
 
-const schema = createProductFormSchema({
+const owners = {
   findBarcodeOwner: (barcode) => (barcode === '0042100005264' ? 'Salsa' : undefined),
   findScaleCodeOwner: (scaleCode) => (scaleCode === 123 ? 'Jamón' : undefined),
-});
+};
+const schema = createProductFormSchema(owners);
 
 /** Opens the editor on `product`, or on a new product named Tenis at 349. */
 function openEditor(store, product) {
@@ -46,10 +47,10 @@ function getIssues(fields) {
   return issues.map(({ path, message }) => `${path.join('.')}: ${message}`);
 }
 
-function createStoreWithModel() {
+function createStoreWithModel(axes = {}) {
   const store = new MemoryStore();
   const editor = openEditor(store);
-  editor.setGrid({ sizes: ['22', '23'], colors: ['Blanco'] });
+  editor.setGrid({ sizes: ['22', '23'], colors: ['Blanco'], ...axes });
   Object.assign(editor.values.variants[0], { startingStock: '3', barcode: '111' });
   Object.assign(editor.values.variants[1], { startingStock: '2', barcode: '222', price: '379' });
   editor.save();
@@ -64,6 +65,7 @@ describe('validation', () => {
     [{ barcodes: [{ text: '15' }, { text: ' 15' }] }, 'barcodes.1.text: barcode_repeated'],
     [{ scaleCode: '00123' }, 'scaleCode: code_in_use'],
     [{ satProductKey: '123' }, 'satProductKey: invalid_sat_product_key'],
+    [{ startingStock: '2.5' }, 'startingStock: quantity_not_whole'],
     [{ hasVariants: true }, 'sizes: variants_required'],
   ])('%j is refused with %s', (fields, expectedIssue) => {
     expect(getIssues(fields)).toEqual([expectedIssue]);
@@ -71,6 +73,35 @@ describe('validation', () => {
 
   test('a hidden field does not block the save', () => {
     expect(getIssues({ tracksStock: false, startingStock: 'mucho' })).toEqual([]);
+  });
+
+  test('a product sold by the kilo can start with a fraction', () => {
+    expect(getIssues({ baseUnit: 'kg', startingStock: '2.5' })).toEqual([]);
+  });
+
+  test('a variant cannot start with a fraction of a piece', () => {
+    const editor = openEditor(new MemoryStore());
+    editor.setGrid({ sizes: ['22'] });
+    editor.values.variants[0].startingStock = '2.5';
+
+    expect(getIssues(editor.values)).toEqual(['variants.0.startingStock: quantity_not_whole']);
+  });
+
+  test('a scanned GS1 code is saved as its plain code', () => {
+    const editor = openEditor(new MemoryStore());
+    editor.values.barcodes = [{ text: ']d2010750000000125817270131' }];
+
+    expect(editor.getChanges()).toMatchObject([{ details: { barcodes: ['7500000001258'] } }]);
+  });
+
+  test('a saved GTIN-14 stays beside its plain code', () => {
+    const savedBarcodes = ['7500000001258', '07500000001258'];
+    const barcodes = savedBarcodes.map((text) => ({ text }));
+    const { values } = openEditor(new MemoryStore());
+
+    const form = createProductFormSchema(owners, savedBarcodes).parse({ ...values, barcodes });
+
+    expect(form.barcodes).toEqual(barcodes);
   });
 
   test('an open-price product needs no price', () => {
@@ -169,6 +200,89 @@ describe('variants', () => {
     editor.save();
 
     expect(listProducts(store, ({ isArchived }) => isArchived)).toEqual([false, true]);
+  });
+
+  const describeVariants = (store) =>
+    listProducts(store, ({ name, barcodes, isArchived }) => [name, ...barcodes, isArchived]);
+
+  test('a renamed colour keeps its variants and barcodes', () => {
+    const { store, firstVariant } = createStoreWithModel();
+    const editor = openEditor(store, firstVariant);
+
+    editor.setGrid({ colors: ['Marfil'] });
+    editor.save();
+
+    expect(describeVariants(store)).toEqual([
+      ['Tenis 22 Marfil', '111', false],
+      ['Tenis 23 Marfil', '222', false],
+    ]);
+  });
+
+  test('removing the only colour keeps the sizes', () => {
+    const { store, firstVariant } = createStoreWithModel();
+    const editor = openEditor(store, firstVariant);
+
+    editor.setGrid({ colors: [] });
+    editor.save();
+
+    expect(describeVariants(store)).toEqual([
+      ['Tenis 22', '111', false],
+      ['Tenis 23', '222', false],
+    ]);
+  });
+
+  test('the first of the first colours takes the variants of a model with sizes', () => {
+    const { store, firstVariant } = createStoreWithModel({ colors: [] });
+    const editor = openEditor(store, firstVariant);
+
+    editor.setGrid({ colors: ['Negro', 'Café'] });
+    editor.save();
+
+    expect(describeVariants(store)).toEqual([
+      ['Tenis 22 Negro', '111', false],
+      ['Tenis 23 Negro', '222', false],
+      ['Tenis 22 Café', false],
+      ['Tenis 23 Café', false],
+    ]);
+  });
+
+  test("a renamed colour's old name can be added as a new colour", () => {
+    const { store, firstVariant } = createStoreWithModel();
+    const editor = openEditor(store, firstVariant);
+
+    editor.setGrid({ colors: ['Marfil'] });
+    editor.setGrid({ colors: ['Marfil', 'Blanco'] });
+    editor.save();
+
+    expect(store.getDocuments('products')).toHaveLength(4);
+  });
+
+  test.each([0, 1, 2])("the model's price changes alike from variant %i", (index) => {
+    const { store } = createStoreWithModel({ sizes: ['22', '23', '24'] });
+    const editor = openEditor(store, store.getDocuments('products')[index]);
+
+    editor.values.presentations[0].price = '400';
+    editor.save();
+
+    expect(listProducts(store, (product) => getDefaultPresentation(product).priceCents)).toEqual([
+      40_000, 37_900, 40_000,
+    ]);
+  });
+
+  test.each([0, 1])('a variant without a cost keeps none when variant %i is saved', (index) => {
+    const store = new MemoryStore();
+    const model = { groupId: randomUUID(), groupName: 'Tenis', color: '' };
+    const products = [
+      store.addProduct({ name: 'Tenis 22', variant: { ...model, size: '22' }, costCents: 20_000 }),
+      store.addProduct({ name: 'Tenis 23', variant: { ...model, size: '23' } }),
+    ];
+    const editor = openEditor(store, products[index]);
+
+    editor.values.cost = '210';
+
+    expect(editor.getChanges()).toMatchObject([
+      { productId: products[0].id, cost: { costCents: 21_000 } },
+    ]);
   });
 
   test('adding an archived size again restores its product', () => {

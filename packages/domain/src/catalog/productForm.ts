@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
 import { formatVariantName, MAX_VARIANT_COUNT } from './variants';
+import { normalizeBarcode } from '../core/barcode';
 import { allowBlank, moneyTextSchema, nameSchema, quantityTextSchema } from '../core/fieldSchemas';
+import { ONE_UNIT, type Milli } from '../core/units';
+import { isMeasuredUnit } from '../shapes/measuredUnits';
 import {
   barcodeSchema,
   baseUnitSchema,
@@ -18,7 +21,8 @@ export interface CodeOwners {
 
 const { shape } = productDetailsSchema;
 const trimmedTextSchema = z.string().trim();
-const blankBarcodeSchema = allowBlank(barcodeSchema);
+/** `normalizeBarcodes` has already run, and left the saved codes as they are. */
+const blankBarcodeSchema = allowBlank(barcodeSchema.out);
 
 export const scaleCodeTextSchema = trimmedTextSchema
   .regex(/^\d{1,7}$/, 'invalid_scale_code')
@@ -46,6 +50,8 @@ const fieldsSchema = z.object({
       factor: quantityTextSchema.refine((milli) => milli > 0, 'zero_factor'),
       price: moneyTextSchema,
       barcode: blankBarcodeSchema,
+      /** It is priced in proportion to the default presentation, and changes with that price. */
+      followsPrice: z.boolean(),
     }),
   ),
   cost: allowBlank(moneyTextSchema),
@@ -71,6 +77,8 @@ const fieldsSchema = z.object({
       /** Blank, like `cost`, selects the model's. */
       price: allowBlank(moneyTextSchema),
       cost: allowBlank(moneyTextSchema),
+      /** The saved variant has no cost although the model has one, so a blank `cost` leaves it without. */
+      lacksCost: z.boolean(),
     }),
   ),
 });
@@ -102,6 +110,25 @@ function clearHiddenFields(values: ProductFormValues): ProductFormValues {
   };
 }
 
+/** Format 1 stored a GS1 code as it was scanned. A saved code stays so, since another may have its plain form. */
+function normalizeBarcodes(
+  values: ProductFormValues,
+  savedBarcodes: readonly string[],
+): ProductFormValues {
+  const normalize = (text: string | null) =>
+    text === null || savedBarcodes.includes(text) ? text : normalizeBarcode(text);
+  const normalizeEntry = <Entry extends { barcode: string | null }>(entry: Entry) => ({
+    ...entry,
+    barcode: normalize(entry.barcode),
+  });
+  return {
+    ...values,
+    barcodes: values.barcodes.map(({ text }) => ({ text: normalize(text) })),
+    presentations: values.presentations.map(normalizeEntry),
+    variants: values.variants.map(normalizeEntry),
+  };
+}
+
 type AddIssue = (message: string, ...path: (string | number)[]) => void;
 
 function checkCodes(form: ProductForm, owners: CodeOwners, addIssue: AddIssue): void {
@@ -129,15 +156,26 @@ function checkVariants(form: ProductForm, addIssue: AddIssue): void {
     addIssue('too_long', 'name');
 }
 
-export function createProductFormSchema(owners: CodeOwners) {
+function checkWholePieces(form: ProductForm, addIssue: AddIssue): void {
+  if (isMeasuredUnit(form.baseUnit)) return;
+  const checkStock = (stockMilli: Milli | null, ...path: (string | number)[]) => {
+    if (stockMilli && stockMilli % ONE_UNIT !== 0)
+      addIssue('quantity_not_whole', ...path, 'startingStock');
+  };
+  checkStock(form.startingStock);
+  form.variants.forEach((cell, index) => checkStock(cell.startingStock, 'variants', index));
+}
+
+export function createProductFormSchema(owners: CodeOwners, savedBarcodes: readonly string[] = []) {
   return z
     .custom<ProductFormValues>()
-    .transform(clearHiddenFields)
+    .transform((values) => normalizeBarcodes(clearHiddenFields(values), savedBarcodes))
     .pipe(fieldsSchema)
     .superRefine((form, context) => {
       const addIssue: AddIssue = (message, ...path) =>
         context.addIssue({ code: 'custom', message, path });
       checkCodes(form, owners, addIssue);
       checkVariants(form, addIssue);
+      checkWholePieces(form, addIssue);
     });
 }

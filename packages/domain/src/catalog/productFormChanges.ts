@@ -1,3 +1,4 @@
+import { repricePresentations } from './pricing';
 import {
   buildNewCost,
   buildProductCreate,
@@ -7,7 +8,6 @@ import {
 import type { ProductForm } from './productForm';
 import type { EditedProduct, ProductFormContext } from './productFormValues';
 import type { ProductChange } from './productItems';
-import { getDefaultPresentation } from './productLists';
 import { formatVariantName } from './variants';
 import { pickChangedFields } from '../core/changedFields';
 import { ZERO_CENTS, type Cents } from '../core/units';
@@ -72,6 +72,14 @@ function buildSingleChanges(
   ];
 }
 
+/** The variants that saving `form` archives. */
+export function listDroppedVariants(form: ProductForm, variants: readonly EditedProduct[]) {
+  const offeredIds = form.variants.flatMap((cell) => (cell.isOffered ? cell.productId : []));
+  return variants
+    .map(({ product }) => product)
+    .filter(({ id, isArchived }) => !isArchived && !offeredIds.includes(id));
+}
+
 function buildVariantChanges(
   form: ProductForm,
   { edited, variants }: ProductFormContext,
@@ -88,7 +96,7 @@ function buildVariantChanges(
       variant: { groupId, groupName: form.name, size, color },
     };
     const barcodes = cell.barcode ? [cell.barcode] : [];
-    const costCents = cell.cost ?? form.cost;
+    const costCents = cell.cost ?? (cell.lacksCost ? null : form.cost);
     const priceCents = cell.price ?? form.presentations[0]?.price ?? ZERO_CENTS;
     const saved = variants.find(({ product }) => product.id === cell.productId);
 
@@ -111,21 +119,20 @@ function buildVariantChanges(
       return buildProductCreate({ details, costCents, stockMilli: cell.startingStock }, createId);
     }
 
-    const { id, ...presentation } = getDefaultPresentation(saved.product);
     const updatedFields = {
       ...changedFields,
       ...fields,
       barcodes: [...new Set([...barcodes, ...saved.product.barcodes.slice(1)])],
-      presentations: { ...saved.product.presentations, [id]: { ...presentation, priceCents } },
+      presentations: repricePresentations(saved.product, priceCents),
       isArchived: false,
       costCents,
     };
     return buildUpdates(saved, updatedFields, createId);
   });
 
-  const archivings = variants
-    .filter(({ product }) => !offeredCells.some((cell) => cell.productId === product.id))
-    .flatMap(({ product }) => buildProductUpdates(product, { isArchived: true }));
+  const archivings = listDroppedVariants(form, variants).flatMap((product) =>
+    buildProductUpdates(product, { isArchived: true }),
+  );
   return [...cellChanges, ...archivings];
 }
 

@@ -1,6 +1,8 @@
+import { isPricedInProportion } from './pricing';
 import type { ProductFormValues, VariantCell } from './productForm';
 import { getDefaultPresentation } from './productLists';
-import { sortSizes, type VariantOptions } from './variants';
+import { createOptionRenamer, sortSizes, type VariantOptions } from './variants';
+import { groupBy } from '../core/arrays';
 import { formatMoneyInput, formatQuantityInput } from '../core/numberText';
 import type { Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
@@ -19,42 +21,90 @@ export interface ProductFormContext {
   variants: EditedProduct[];
 }
 
+/** Whether `product` is the edited product or a variant of the edited model. */
+export function isEditedProduct(product: EditedProduct['product'], { edited }: ProductFormContext) {
+  const groupId = edited?.product.variant?.groupId;
+  return groupId ? product.variant?.groupId === groupId : product.id === edited?.product.id;
+}
+
 const formatCost = (costCents: Cents | null) =>
   costCents === null ? '' : formatMoneyInput(costCents);
 
-function buildVariantCell(
-  options: VariantOptions,
-  { edited, variants }: ProductFormContext,
-): VariantCell {
-  const matches = variants.filter(
-    ({ product: { variant } }) => variant?.size === options.size && variant.color === options.color,
-  );
-  const saved = matches.find(({ product }) => !product.isArchived) ?? matches[0];
-  const cell = { ...options, isOffered: true, startingStock: '' };
-  if (!saved || !edited) return { ...cell, productId: null, barcode: '', price: '', cost: '' };
+const getPrice = ({ product }: EditedProduct) => getDefaultPresentation(product).priceCents;
 
-  const { priceCents } = getDefaultPresentation(saved.product);
-  const hasModelPrice = priceCents === getDefaultPresentation(edited.product).priceCents;
+/** The first of the most frequent values. */
+function getMode<Value>(values: readonly Value[]): Value | undefined {
+  const groups = [...groupBy(values, (value) => value).values()];
+  return groups.sort((first, second) => second.length - first.length)[0]?.[0];
+}
+
+/** A model's price and cost are those of most of its variants, whichever of them opened the editor. */
+function getModelPricing({ edited, variants }: ProductFormContext) {
+  const offered = variants.filter(({ product }) => !product.isArchived);
+  const products = offered.length > 0 ? offered : edited ? [edited] : [];
+  const costs = products.map(({ costCents }) => costCents);
+  // A known cost wins a tie with no cost.
+  costs.sort((first, second) => Number(first === null) - Number(second === null));
+  return { priceCents: getMode(products.map(getPrice)), costCents: getMode(costs) ?? null };
+}
+
+function buildSavedCell(saved: EditedProduct, context: ProductFormContext) {
+  const model = getModelPricing(context);
   return {
-    ...cell,
     productId: saved.product.id,
     barcode: saved.product.barcodes[0] ?? '',
-    price: hasModelPrice ? '' : formatMoneyInput(priceCents),
-    cost: saved.costCents === edited.costCents ? '' : formatCost(saved.costCents),
+    price: getPrice(saved) === model.priceCents ? '' : formatMoneyInput(getPrice(saved)),
+    cost: saved.costCents === model.costCents ? '' : formatCost(saved.costCents),
+    lacksCost: saved.costCents === null && model.costCents !== null,
   };
 }
 
-/** Returns one cell per colour and size. Cells that are already in `values.variants` keep what was typed. */
+const NEW_CELL = { productId: null, barcode: '', price: '', cost: '', lacksCost: false };
+
+/** The cell of the saved variant that has `options`, archived or not, unless one of `otherCells` holds it. */
+function buildVariantCell(
+  options: VariantOptions,
+  context: ProductFormContext,
+  otherCells: readonly VariantCell[],
+): VariantCell {
+  const matches = context.variants.filter(
+    ({ product: { id, variant } }) =>
+      variant?.size === options.size &&
+      variant.color === options.color &&
+      !otherCells.some(({ productId }) => productId === id),
+  );
+  const saved = matches.find(({ product }) => !product.isArchived) ?? matches[0];
+  const fields = saved ? buildSavedCell(saved, context) : NEW_CELL;
+  return { ...options, ...fields, isOffered: true, startingStock: '' };
+}
+
+/**
+ * Returns one cell per colour and size. A cell that is already in `values.variants` keeps its product and what was
+ * typed, also when its size or colour is renamed, or the model gains its first one or loses its last.
+ */
 export function buildVariantGrid(
   { sizes, colors, variants }: Pick<ProductFormValues, 'sizes' | 'colors' | 'variants'>,
   context: ProductFormContext,
 ): VariantCell[] {
   if (sizes.length + colors.length === 0) return [];
-  return (colors.length > 0 ? colors : ['']).flatMap((color) =>
-    (sizes.length > 0 ? sizes : ['']).map(
+  const gridSizes = sizes.length > 0 ? sizes : [''];
+  const gridColors = colors.length > 0 ? colors : [''];
+  const renameSize = createOptionRenamer(
+    variants.map(({ size }) => size),
+    gridSizes,
+  );
+  const renameColor = createOptionRenamer(
+    variants.map(({ color }) => color),
+    gridColors,
+  );
+  const keptCells = variants
+    .map((cell) => ({ ...cell, size: renameSize(cell.size), color: renameColor(cell.color) }))
+    .filter(({ size, color }) => gridSizes.includes(size) && gridColors.includes(color));
+  return gridColors.flatMap((color) =>
+    gridSizes.map(
       (size) =>
-        variants.find((cell) => cell.size === size && cell.color === color) ??
-        buildVariantCell({ size, color }, context),
+        keptCells.find((cell) => cell.size === size && cell.color === color) ??
+        buildVariantCell({ size, color }, context, keptCells),
     ),
   );
 }
@@ -77,6 +127,23 @@ function buildVariantValues(context: ProductFormContext) {
   return { ...axes, variants };
 }
 
+function buildPresentationValues(product: EditedProduct['product'], modelPriceCents?: Cents) {
+  const base = getDefaultPresentation(product);
+  return getPresentations(product).map((presentation) => {
+    const { id, kind, label, factorMilli, barcode } = presentation;
+    const priceCents = (id === base.id ? modelPriceCents : undefined) ?? presentation.priceCents;
+    return {
+      presentationId: id,
+      kind,
+      label,
+      factor: formatQuantityInput(factorMilli),
+      price: product.isOpenPrice && priceCents === 0 ? '' : formatMoneyInput(priceCents),
+      barcode,
+      followsPrice: isPricedInProportion(presentation, base),
+    };
+  });
+}
+
 /** `newProduct` fills the form when `context` has no edited product. */
 export function buildProductFormValues(
   context: ProductFormContext,
@@ -84,15 +151,9 @@ export function buildProductFormValues(
 ): ProductFormValues {
   const product = context.edited?.product;
   const details = product ?? DEFAULT_PRODUCT_DETAILS;
+  const model = getModelPricing(context);
   const presentations = product
-    ? getPresentations(product).map(({ id, kind, label, factorMilli, priceCents, barcode }) => ({
-        presentationId: id,
-        kind,
-        label,
-        factor: formatQuantityInput(factorMilli),
-        price: product.isOpenPrice && priceCents === 0 ? '' : formatMoneyInput(priceCents),
-        barcode,
-      }))
+    ? buildPresentationValues(product, model.priceCents)
     : [
         {
           presentationId: newProduct.presentationId,
@@ -101,6 +162,7 @@ export function buildProductFormValues(
           factor: '1',
           price: '',
           barcode: null,
+          followsPrice: true,
         },
       ];
   const barcodes = details.barcodes.length > 0 ? details.barcodes : [newProduct.barcode ?? ''];
@@ -116,7 +178,7 @@ export function buildProductFormValues(
     isPublished: details.isPublished,
     barcodes: barcodes.map((text) => ({ text })),
     presentations,
-    cost: formatCost(context.edited?.costCents ?? null),
+    cost: formatCost(model.costCents),
     startingStock: '',
     lowStock: details.lowStockMilli === null ? '' : formatQuantityInput(details.lowStockMilli),
     sku: details.sku ?? '',

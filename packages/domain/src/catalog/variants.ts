@@ -1,5 +1,7 @@
+import { z } from 'zod';
+
 import { sortByText } from './productLists';
-import { foldText } from '../core/text';
+import { getNameKey } from '../core/text';
 import { MAX_VARIANT_OPTION_LENGTH, type ProductDetails } from '../shapes/product';
 
 export const MAX_VARIANT_COUNT = 100;
@@ -50,6 +52,34 @@ export function sortVariants<Value extends Pick<ProductDetails, 'variant'>>(
 
 export const sortSizes = (sizes: readonly string[]) => sortByText(sizes, getSizeSortText);
 
+/**
+ * Returns a function from each of the `previous` sizes or colours to its name among `options`. When one option has
+ * gone and others have come in the same step, the first of those is its new name. A blank stands for no option.
+ */
+export function createOptionRenamer(
+  previous: readonly string[],
+  options: readonly string[],
+): (option: string) => string {
+  const removedOptions = new Set(previous.filter((option) => !options.includes(option)));
+  const newName = options.find((option) => !previous.includes(option));
+  return (option) =>
+    removedOptions.size === 1 && removedOptions.has(option) ? (newName ?? option) : option;
+}
+
+/** The new name of a size or colour, which none of the model's `otherOptions` can have. */
+export const createOptionFormSchema = (otherOptions: readonly string[]) =>
+  z.object({
+    name: z
+      .string()
+      .trim()
+      .min(1, 'required')
+      .max(MAX_VARIANT_OPTION_LENGTH, 'too_long')
+      .refine(
+        (name) => !otherOptions.map(getNameKey).includes(getNameKey(name)),
+        'option_repeated',
+      ),
+  });
+
 /** Adds the comma-separated sizes or colours in `text`, except those that `options` already has. */
 export function addVariantOptions(options: readonly string[], text: string): string[] {
   const optionsByKey = new Map<string, string>();
@@ -57,7 +87,7 @@ export function addVariantOptions(options: readonly string[], text: string): str
     .split(/[,;]/)
     .map((option) => option.trim().slice(0, MAX_VARIANT_OPTION_LENGTH));
   for (const option of [...options, ...typedOptions.filter(Boolean)])
-    if (!optionsByKey.has(foldText(option))) optionsByKey.set(foldText(option), option);
+    if (!optionsByKey.has(getNameKey(option))) optionsByKey.set(getNameKey(option), option);
   return [...optionsByKey.values()];
 }
 

@@ -11,9 +11,11 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/atoms/Badge';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Field } from '@/components/molecules/Field';
+import { FormNameField } from '@/components/molecules/FormNameField';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { useCategories } from '@/hooks/catalog/useCategories';
+import { useProductNames } from '@/hooks/catalog/useProductNames';
 
 import { BarcodeField, type EditorProps } from './fields';
 import { SuggestionChips } from './SuggestionChips';
@@ -23,13 +25,16 @@ const MAX_SUGGESTION_COUNT = 20;
 export function IdentitySection({ editor }: EditorProps) {
   const { t } = useTranslation();
   const { control } = editor.form;
+  const otherNames = useProductNames(editor.context);
   const isNew = !editor.context.edited;
   const hasVariants = useWatch({ control, name: 'hasVariants' });
   return (
     <Column>
-      <FormTextField
+      <FormNameField
         control={control}
         name="name"
+        otherNames={otherNames}
+        repeatedMessage={t('catalog.editor.repeatedName')}
         label={t('catalog.editor.name')}
         placeholder={t('catalog.editor.namePlaceholder')}
         autoCapitalize="sentences"

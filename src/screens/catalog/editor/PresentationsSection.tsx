@@ -1,9 +1,6 @@
 import {
-  calculateLineTotal,
-  formatMoneyInput,
+  formatProportionalPrice,
   MAX_PRESENTATION_COUNT,
-  parseMoney,
-  toMilli,
   type BaseUnit,
   type PresentationKind,
 } from '@marchante/domain';
@@ -15,13 +12,15 @@ import { Card } from '@/components/atoms/Card';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
-import { FormTextField, useFormField } from '@/components/molecules/FormTextField';
+import { FormNameField } from '@/components/molecules/FormNameField';
+import { useFormField } from '@/components/molecules/FormTextField';
 import { Section } from '@/components/molecules/Section';
 import { TextField } from '@/components/molecules/TextField';
 import { useServices } from '@/hooks/appContext';
 
-import { BarcodeField, MoneyField, type EditorProps } from './fields';
+import { BarcodeField, type EditorProps } from './fields';
 import { MarginLabel } from './MarginLabel';
+import { PresentationPriceField, syncPresentationPrices } from './PresentationPriceField';
 
 const OFFERED_KINDS: Record<BaseUnit, PresentationKind[]> = {
   piece: ['box', 'other', 'kilo'],
@@ -46,16 +45,13 @@ export function PresentationsSection({ editor }: EditorProps) {
     };
     if (kind !== 'halfKilo') {
       append(
-        { ...entry, factor: '', price: '' },
+        { ...entry, factor: '', price: '', followsPrice: false },
         { focusName: `presentations.${fields.length}.factor` },
       );
       return;
     }
-    const unitPriceCents = parseMoney(getValues('presentations.0.price'));
-    const price = unitPriceCents
-      ? formatMoneyInput(calculateLineTotal({ unitPriceCents, quantityMilli: toMilli(500) }))
-      : '';
-    append({ ...entry, factor: '0.5', price }, { shouldFocus: false });
+    const price = formatProportionalPrice(getValues('presentations.0'), '0.5');
+    append({ ...entry, factor: '0.5', price, followsPrice: true }, { shouldFocus: false });
   }
 
   return (
@@ -106,7 +102,8 @@ function PresentationCard({ editor, index, kind, onRemove }: PresentationCardPro
   const { t } = useTranslation();
   const { control, setValue } = editor.form;
   const path = `presentations.${index}` as const;
-  const [baseUnit, label] = useWatch({ control, name: ['baseUnit', `${path}.label`] });
+  const [baseUnit, presentations] = useWatch({ control, name: ['baseUnit', 'presentations'] });
+  const label = presentations[index]?.label;
   const { ref: factorRef, ...factorField } = useFormField({ control, name: `${path}.factor` });
   const factor = factorField.value as string;
 
@@ -121,12 +118,15 @@ function PresentationCard({ editor, index, kind, onRemove }: PresentationCardPro
   function changeFactor(factorText: string): void {
     if (label === getDefaultLabel(factor)) setValue(`${path}.label`, getDefaultLabel(factorText));
     factorField.onChange(factorText);
+    syncPresentationPrices(editor, index);
   }
 
   return (
     <Card>
-      <FormTextField
+      <FormNameField
         control={control}
+        otherNames={presentations.slice(0, index).map((earlier) => earlier.label)}
+        repeatedMessage={t('catalog.presentations.repeatedName')}
         name={`${path}.label`}
         label={t('catalog.presentations.name')}
         trailing={
@@ -149,7 +149,7 @@ function PresentationCard({ editor, index, kind, onRemove }: PresentationCardPro
           onBlur={factorField.onBlur}
           fill
         />
-        <MoneyField editor={editor} name={`${path}.price`} label={t('catalog.editor.price')} fill />
+        <PresentationPriceField editor={editor} index={index} label={t('catalog.editor.price')} />
       </Row>
       <MarginLabel editor={editor} index={index} />
       <BarcodeField

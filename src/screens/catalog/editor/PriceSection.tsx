@@ -10,6 +10,8 @@ import { usePermission } from '@/hooks/useAccess';
 
 import { MoneyField, type EditorProps } from './fields';
 import { MarginLabel } from './MarginLabel';
+import { OwnPriceNotices } from './OwnPriceNotices';
+import { PresentationPriceField } from './PresentationPriceField';
 
 export function PriceSection({ editor }: EditorProps) {
   const { t } = useTranslation();
@@ -23,12 +25,11 @@ export function PriceSection({ editor }: EditorProps) {
     <Section title={t('catalog.editor.priceSection')}>
       <Column>
         <Row gap="md" align="flex-start">
-          <MoneyField
+          <PresentationPriceField
             editor={editor}
-            name="presentations.0.price"
+            index={0}
             label={t('catalog.editor.priceOf', { label: label.toLowerCase() })}
             placeholder={isOpenPrice ? t('catalog.list.openPrice') : undefined}
-            fill
           />
           {canViewCost && (
             <MoneyField
@@ -41,6 +42,7 @@ export function PriceSection({ editor }: EditorProps) {
           )}
         </Row>
         <MarginLabel editor={editor} index={0} />
+        <OwnPriceNotices editor={editor} />
         <Field
           label={t('catalog.editor.taxRate')}
           hint={t(`catalog.editor.taxHints.${taxRate ?? 'unset'}`)}

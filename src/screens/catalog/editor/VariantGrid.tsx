@@ -1,30 +1,26 @@
-import {
-  formatQuantityInput,
-  formatVariantName,
-  groupBy,
-  type VariantCell,
-} from '@marchante/domain';
-import { useState } from 'react';
+import { formatQuantity, formatVariantName, groupBy, type VariantCell } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { Field, type FieldProps } from '@/components/molecules/Field';
 import { useFormField } from '@/components/molecules/FormTextField';
-import { RowGroup } from '@/components/molecules/RowGroup';
 import { TextField } from '@/components/molecules/TextField';
-import { Sheet } from '@/components/organisms/Sheet';
-import { usePermission } from '@/hooks/useAccess';
+import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
-import { SPACING } from '@/theme/tokens';
+import { usePalette } from '@/theme/themes';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
-import { BarcodeField, EditorSwitch, MoneyField, type EditorProps } from './fields';
-
-const formatCellName = (cell: VariantCell) => formatVariantName('', cell);
+import type { EditorProps } from './fields';
+import { VariantDetailsSheet } from './VariantDetailsSheet';
+import { formatTypedAmount } from './variantText';
 
 /** A card per colour, with a cell per size. */
 export function VariantGrid({
@@ -33,7 +29,8 @@ export function VariantGrid({
 }: EditorProps & { cells: (VariantCell & { id: string })[] }) {
   const { t } = useTranslation();
   const [openIndex, setOpenIndex] = useState<number>();
-  const openCell = openIndex === undefined ? undefined : cells[openIndex];
+  const canAdjust = usePermission('manageInventory');
+  const tracksStock = useWatch({ control: editor.form.control, name: 'tracksStock' });
   const hasSizes = cells.some((cell) => cell.size);
   const cellsByColor = groupBy(
     cells.map((cell, index) => ({ cell, index })),
@@ -41,10 +38,18 @@ export function VariantGrid({
   );
   if (cells.length === 0) return null;
 
+  const hints = [
+    tracksStock && cells.some((cell) => !cell.productId) && t('catalog.variants.stockHint'),
+    tracksStock &&
+      canAdjust &&
+      cells.some((cell) => cell.productId) &&
+      t('catalog.variants.adjustHint'),
+    t('catalog.variants.detailsHint'),
+  ];
   return (
     <>
       <Text variant="caption" color="secondary">
-        {t('catalog.variants.gridHint')}
+        {hints.filter(Boolean).join(' ')}
       </Text>
       {[...cellsByColor].map(([color, entries]) => (
         <Card key={color} style={styles.card}>
@@ -52,7 +57,7 @@ export function VariantGrid({
           <Row wrap gap="none" align="flex-start" style={styles.cells}>
             {entries.map(({ cell, index }) => (
               <View key={cell.id} style={styles.cell}>
-                <StockCell
+                <GridCell
                   editor={editor}
                   cell={cell}
                   index={index}
@@ -63,10 +68,9 @@ export function VariantGrid({
           </Row>
         </Card>
       ))}
-      {openCell && openIndex !== undefined && (
-        <VariantSheet
+      {openIndex !== undefined && (
+        <VariantDetailsSheet
           editor={editor}
-          cell={openCell}
           index={openIndex}
           onClose={() => setOpenIndex(undefined)}
         />
@@ -75,98 +79,107 @@ export function VariantGrid({
   );
 }
 
-interface CellProps extends EditorProps {
+interface GridCellProps extends EditorProps {
   cell: VariantCell;
   index: number;
+  onOpen(): void;
 }
 
-/** Takes a new variant's starting stock, and shows a saved one's current stock. */
-function StockCell({ editor, cell, index, onOpen }: CellProps & { onOpen(): void }) {
+/** Takes a new variant's starting stock, and shows a saved one's current stock. An own price stands under it. */
+function GridCell({ editor, cell, index, onOpen }: GridCellProps) {
   const { t } = useTranslation();
   const { control } = editor.form;
   const path = `variants.${index}` as const;
-  const { ref, value, onChange, onBlur } = useFormField({ control, name: `${path}.startingStock` });
-  const [tracksStock, isOffered, barcode] = useWatch({
+  const { ref, value, onChange, onBlur, error } = useFormField({
     control,
-    name: ['tracksStock', `${path}.isOffered`, `${path}.barcode`],
+    name: `${path}.startingStock`,
+  });
+  const [tracksStock, isOffered, barcode, price] = useWatch({
+    control,
+    name: ['tracksStock', `${path}.isOffered`, `${path}.barcode`, `${path}.price`],
   });
   const hasError = Boolean(useFormState({ control, name: path }).errors.variants?.[index]);
-  const stockMilli = useDocument('stock', cell.productId)?.quantityMilli ?? 0;
 
-  const name = formatCellName(cell);
-  const hasStock = tracksStock && isOffered;
-  const stockText = cell.productId ? formatQuantityInput(stockMilli) : (value as string);
+  const name = formatVariantName('', cell);
   const offeredIcon = barcode ? 'barcode' : 'pencil-outline';
+  const cellProps = {
+    label: cell.size || cell.color || t('catalog.variants.unnamed'),
+    hint: isOffered ? formatTypedAmount(price) : undefined,
+    error: error ?? (hasError ? t('catalog.variants.cellError') : undefined),
+    trailing: (
+      <View style={styles.cellButton}>
+        <IconButton
+          icon={isOffered ? offeredIcon : 'cancel'}
+          label={t('catalog.variants.detailsOf', { name })}
+          onPress={onOpen}
+        />
+      </View>
+    ),
+  };
+
+  if (!tracksStock || !isOffered)
+    return (
+      <FixedCell {...cellProps}>
+        <Text color="secondary" style={styles.figure}>
+          —
+        </Text>
+      </FixedCell>
+    );
+  if (cell.productId)
+    return (
+      <FixedCell {...cellProps}>
+        <SavedStock productId={cell.productId} name={name} />
+      </FixedCell>
+    );
   return (
     <TextField
+      {...cellProps}
       ref={ref}
-      label={cell.size || cell.color || t('catalog.variants.unnamed')}
       aria-label={t('catalog.variants.stockOf', { name })}
-      value={hasStock ? stockText : ''}
-      placeholder={hasStock ? '0' : '—'}
-      editable={hasStock && !cell.productId}
+      value={value as string}
+      placeholder="0"
       inputMode="numeric"
       onChangeText={onChange}
       onBlur={onBlur}
-      error={hasError ? t('catalog.variants.cellError') : undefined}
-      trailing={
-        <View style={styles.cellButton}>
-          <IconButton
-            icon={isOffered ? offeredIcon : 'cancel'}
-            label={t('catalog.variants.detailsOf', { name })}
-            onPress={onOpen}
-          />
-        </View>
-      }
     />
   );
 }
 
-function VariantSheet({ editor, cell, index, onClose }: CellProps & { onClose(): void }) {
-  const { t } = useTranslation();
-  const canViewCost = usePermission('viewCost');
-  const path = `variants.${index}` as const;
-  const isOffered = useWatch({ control: editor.form.control, name: `${path}.isOffered` });
+/** A cell without a text field. Its fill tells it from one that takes typing. */
+function FixedCell({
+  trailing,
+  children,
+  ...fieldProps
+}: FieldProps & { trailing: ReactNode; children: ReactNode }) {
+  const backgroundColor = usePalette().muted;
   return (
-    <Sheet title={formatCellName(cell)} onClose={onClose}>
-      <RowGroup>
-        <EditorSwitch
-          editor={editor}
-          name={`${path}.isOffered`}
-          label={t('catalog.variants.isOffered')}
-          description={t('catalog.variants.isOfferedHint')}
-        />
-      </RowGroup>
-      {isOffered && (
-        <>
-          <BarcodeField
-            editor={editor}
-            name={`${path}.barcode`}
-            label={t('catalog.editor.barcode')}
-            placeholder={t('catalog.editor.optional')}
-          />
-          <Row gap="md" align="flex-start">
-            <MoneyField
-              editor={editor}
-              name={`${path}.price`}
-              label={t('catalog.variants.price')}
-              placeholder={t('catalog.variants.sameAsModel')}
-              fill
-            />
-            {canViewCost && (
-              <MoneyField
-                editor={editor}
-                name={`${path}.cost`}
-                label={t('catalog.variants.cost')}
-                placeholder={t('catalog.variants.sameAsModel')}
-                fill
-              />
-            )}
-          </Row>
-        </>
-      )}
-      <Button label={t('common.done')} onPress={onClose} />
-    </Sheet>
+    <Field {...fieldProps}>
+      <Row style={[styles.fixedBox, { backgroundColor }]}>
+        {children}
+        {trailing}
+      </Row>
+    </Field>
+  );
+}
+
+/** Stock changes through an adjustment, which records its reason. */
+function SavedStock({ productId, name }: { productId: string; name: string }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canAdjust = usePermission('manageInventory');
+  const { runOrOpenPlan } = useFeature('inventory');
+  const quantity = formatQuantity(useDocument('stock', productId)?.quantityMilli ?? 0, 'piece');
+  if (!canAdjust) return <Text style={styles.figure}>{quantity}</Text>;
+  return (
+    <Touchable
+      aria-label={`${t('catalog.variants.stockOf', { name })}: ${quantity}`}
+      style={styles.stockButton}
+      onPress={() => runOrOpenPlan(() => navigation.navigate('StockAdjustment', { productId }))}
+    >
+      <Text variant="bodyStrong" color="accent" style={styles.link}>
+        {quantity}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -176,4 +189,8 @@ const styles = StyleSheet.create({
   cell: { width: '33.33%', padding: SPACING.xs },
   // Leaves the input room for three digits on a narrow phone.
   cellButton: { marginLeft: -SPACING.lg - SPACING.xs, marginRight: -SPACING.xs },
+  fixedBox: { minHeight: TOUCH_TARGET_SIZE + 2, borderRadius: RADIUS.card },
+  figure: { flex: 1, paddingLeft: 14 },
+  stockButton: { flex: 1, alignSelf: 'stretch', justifyContent: 'center', paddingLeft: 14 },
+  link: { textDecorationLine: 'underline' },
 });

@@ -12,6 +12,7 @@ import { Section } from '@/components/molecules/Section';
 import { TextField } from '@/components/molecules/TextField';
 
 import { EditorSwitch, type EditorProps } from './fields';
+import { OptionSheet } from './OptionSheet';
 import { SuggestionChips } from './SuggestionChips';
 import { VariantGrid } from './VariantGrid';
 
@@ -65,6 +66,7 @@ function OptionList({ editor, axis, onChange }: OptionListProps) {
   const { t } = useTranslation();
   const { ref, value, error } = useFormField({ control: editor.form.control, name: axis });
   const [text, setText] = useState('');
+  const [openOption, setOpenOption] = useState<string>();
   const options = value as string[];
 
   function addOptions(optionsText: string): void {
@@ -103,17 +105,24 @@ function OptionList({ editor, axis, onChange }: OptionListProps) {
             <Badge
               key={option}
               tone="accent"
-              icon="close"
+              icon="pencil-outline"
               label={option || t('catalog.variants.unnamed')}
-              onPress={() =>
-                onChange(
-                  axis,
-                  options.filter((other) => other !== option),
-                )
-              }
+              onPress={() => setOpenOption(option)}
             />
           ))}
         </Row>
+      )}
+      {openOption !== undefined && (
+        <OptionSheet
+          axis={axis}
+          option={openOption}
+          options={options}
+          onChange={(changedOptions) => {
+            setOpenOption(undefined);
+            onChange(axis, changedOptions);
+          }}
+          onClose={() => setOpenOption(undefined)}
+        />
       )}
     </Column>
   );

@@ -1,4 +1,4 @@
-import type { ProductFormValues } from '@marchante/domain';
+import { normalizeBarcode, type ProductFormValues } from '@marchante/domain';
 import { useState } from 'react';
 import { useController, useWatch, type FieldPathByValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -52,7 +52,7 @@ export function BarcodeField({ editor, name, ...props }: EditorFieldProps) {
 
   function fillBarcode(barcode: string): void {
     setIsScanning(false);
-    onChange(barcode);
+    onChange(normalizeBarcode(barcode));
   }
 
   return (
