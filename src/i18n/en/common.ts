@@ -20,6 +20,12 @@ export const common: typeof spanish = {
   search: 'Search',
   scan: 'Scan',
   clearSearch: 'Clear search',
+  repeatedName: {
+    priceList: 'You already have a list with this name.',
+    zone: 'You already have a zone with this name.',
+    supplier: 'You already have a supplier with this name.',
+    member: 'Someone on your team already has this name.',
+  },
   noResults: 'No results',
   noResultsHint: 'Check the spelling or try another word.',
   loading: 'Loading',

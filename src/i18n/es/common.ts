@@ -18,6 +18,12 @@ export const common = {
   search: 'Buscar',
   scan: 'Escanear',
   clearSearch: 'Borrar búsqueda',
+  repeatedName: {
+    priceList: 'Ya tienes una lista con este nombre.',
+    zone: 'Ya tienes una zona con este nombre.',
+    supplier: 'Ya tienes un proveedor con este nombre.',
+    member: 'Alguien de tu equipo ya tiene este nombre.',
+  },
   noResults: 'Sin resultados',
   noResultsHint: 'Revisa cómo está escrito o prueba con otra palabra.',
   loading: 'Cargando',

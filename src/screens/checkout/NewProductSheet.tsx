@@ -13,12 +13,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
+import { FormNameField } from '@/components/molecules/FormNameField';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useProductNames } from '@/hooks/catalog/useProductNames';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useNewProduct } from '@/hooks/checkout/useNewProduct';
 import { usePermission } from '@/hooks/useAccess';
@@ -65,6 +67,7 @@ function BarcodeHint({ barcode }: { barcode: string }) {
 function NewProductForm({ barcode, name }: NewProductSheetProps) {
   const { t } = useTranslation();
   const canEditCatalog = usePermission('editCatalog');
+  const otherNames = useProductNames();
   const canViewCost = usePermission('viewCost');
   // The product can be among those that have not downloaded yet.
   const isCopyIncomplete = useIsCopyIncomplete();
@@ -85,9 +88,11 @@ function NewProductForm({ barcode, name }: NewProductSheetProps) {
 
   return (
     <>
-      <FormTextField
+      <FormNameField
         control={control}
         name="name"
+        otherNames={otherNames}
+        repeatedMessage={t('catalog.editor.repeatedName')}
         label={t('checkout.newProduct.name')}
         autoFocus={!name}
         enterKeyHint="next"

@@ -1,33 +1,28 @@
-import { foldText } from '@marchante/domain';
 import { useMemo } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormNameField } from '@/components/molecules/FormNameField';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { useDocuments } from '@/hooks/useDocuments';
 
-/**
- * The name and phone number of the enclosing FormProvider. `customerId` is undefined for a new customer.
- * Two customers may share a name, so a repeated one only gets a hint.
- */
+/** The name and phone number of the enclosing FormProvider. `customerId` is undefined for a new customer. */
 export function ContactFields({ customerId }: { customerId?: string }) {
   const { t } = useTranslation();
   const { control } = useFormContext<{ name: string; phoneNumber: string }>();
-  const name = useWatch({ control, name: 'name' });
   const customers = useDocuments('customers');
   const otherNames = useMemo(
-    () =>
-      new Set(customers.filter(({ id }) => id !== customerId).map((other) => foldText(other.name))),
+    () => customers.filter(({ id }) => id !== customerId).map(({ name }) => name),
     [customers, customerId],
   );
-  const isDuplicate = otherNames.has(foldText(name.trim()));
   return (
     <>
-      <FormTextField
+      <FormNameField
         control={control}
         name="name"
         label={t('customers.editor.name')}
-        hint={isDuplicate ? t('customers.editor.duplicateName') : undefined}
+        otherNames={otherNames}
+        repeatedMessage={t('customers.editor.duplicateName')}
         autoCapitalize="words"
         autoFocus={!customerId}
       />

@@ -121,6 +121,9 @@ export function FloorPlanEditorScreen() {
       {editing && (
         <ZoneDetailsSheet
           details={editing.zone}
+          otherNames={Object.entries(zones).flatMap(([id, { name }]) =>
+            id === editing.zoneId ? [] : name,
+          )}
           onSave={saveDetails}
           onClose={() => setEditing(undefined)}
         />

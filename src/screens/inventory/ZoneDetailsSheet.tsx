@@ -4,13 +4,15 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { FormTextField } from '@/components/molecules/FormTextField';
+import { FormNameField } from '@/components/molecules/FormNameField';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Sheet } from '@/components/organisms/Sheet';
 
 interface ZoneDetailsSheetProps {
   details: ZoneDetails;
+  /** The names of the plan's other zones. */
+  otherNames: string[];
   onSave(details: ZoneDetails): void;
   onClose(): void;
 }
@@ -28,7 +30,7 @@ export function ZoneDetailsSheet({ onClose, ...formProps }: ZoneDetailsSheetProp
   );
 }
 
-function ZoneDetailsForm({ details, onSave }: Omit<ZoneDetailsSheetProps, 'onClose'>) {
+function ZoneDetailsForm({ details, otherNames, onSave }: Omit<ZoneDetailsSheetProps, 'onClose'>) {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     mode: 'onTouched',
@@ -39,10 +41,12 @@ function ZoneDetailsForm({ details, onSave }: Omit<ZoneDetailsSheetProps, 'onClo
   const save = handleSubmit((values) => onSave(values));
   return (
     <>
-      <FormTextField
+      <FormNameField
         autoFocus={!details.name}
         control={control}
         name="name"
+        otherNames={otherNames}
+        repeatedMessage={t('common.repeatedName.zone')}
         label={t('inventory.editor.zoneName')}
         placeholder={t('inventory.editor.zoneNameExample')}
         onSubmitEditing={() => void save()}

@@ -8,11 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
+import { FormNameField } from '@/components/molecules/FormNameField';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useProductNames } from '@/hooks/catalog/useProductNames';
 import { useBillPaymentProducts } from '@/hooks/pricing/useBillPaymentProducts';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -57,6 +59,7 @@ export function BillPaymentSection() {
 function NewBillPaymentSheet({ onClose }: { onClose(): void }) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
+  const otherNames = useProductNames();
   const { products, createProduct } = useBillPaymentProducts();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(billPaymentFormSchema),
@@ -76,9 +79,11 @@ function NewBillPaymentSheet({ onClose }: { onClose(): void }) {
   );
   return (
     <Sheet title={t('pricing.billPayment.newTitle')} onClose={onClose} isProtected>
-      <FormTextField
+      <FormNameField
         control={control}
         name="name"
+        otherNames={otherNames}
+        repeatedMessage={t('catalog.editor.repeatedName')}
         label={t('pricing.billPayment.name')}
         placeholder={t('pricing.billPayment.nameExample')}
         error={save.errorMessage}

@@ -45,3 +45,10 @@ test.each([
     ),
   ).toEqual(expected);
 });
+
+test.each([']d2010750000000125817270131', 'https://id.gs1.org/01/07500000001258'])(
+  'the GS1 code %s in the search field is one whole barcode',
+  (text) => {
+    expect([findTrailingBarcode(text), isTypedBarcode(text)]).toEqual([text, true]);
+  },
+);

@@ -147,6 +147,7 @@ function DetailsSheet({ priceList, onClose }: DetailsSheetProps) {
   return (
     <PriceListNameSheet
       title={t('customers.priceLists.edit')}
+      priceListId={priceList.id}
       name={priceList.name}
       onSave={saveName}
       onClose={onClose}

@@ -5,11 +5,14 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { FormTextField } from '@/components/molecules/FormTextField';
+import { FormNameField } from '@/components/molecules/FormNameField';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useAction } from '@/hooks/useAction';
+import { useDocuments } from '@/hooks/useDocuments';
 
 interface NameFormProps {
+  /** Undefined for a new list. */
+  priceListId?: string;
   name: string;
   onSave(name: string): Promise<void>;
 }
@@ -30,8 +33,9 @@ export function PriceListNameSheet({ title, onClose, children, ...form }: PriceL
   );
 }
 
-function NameForm({ name, onSave }: NameFormProps) {
+function NameForm({ priceListId, name, onSave }: NameFormProps) {
   const { t } = useTranslation();
+  const otherLists = useDocuments('priceLists').filter(({ id }) => id !== priceListId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(priceListDetailsSchema),
     mode: 'onTouched',
@@ -43,9 +47,11 @@ function NameForm({ name, onSave }: NameFormProps) {
   );
   return (
     <>
-      <FormTextField
+      <FormNameField
         control={control}
         name="name"
+        otherNames={otherLists.map((other) => other.name)}
+        repeatedMessage={t('common.repeatedName.priceList')}
         label={t('customers.priceLists.name')}
         placeholder={t('customers.priceLists.nameExample')}
         error={save.errorMessage}
