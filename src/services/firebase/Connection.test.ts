@@ -61,8 +61,8 @@ afterEach(async () => {
 });
 
 describe.each(OUTAGES)('a $status response', (outage) => {
-  test('at launch reads as an unreachable server', async () => {
-    expect(await launchDuringFailure(outage)).toBe('server_unreachable');
+  test('at launch reads as a failure of the server', async () => {
+    expect(await launchDuringFailure(outage)).toBe('server_failed');
   });
 
   test('at launch leaves the session for the same run', async () => {
@@ -79,10 +79,10 @@ describe.each(OUTAGES)('a $status response', (outage) => {
     expect(await launchDuringFailure(undefined)).toBe(server.userId);
   });
 
-  test('after launch reads as an unreachable server', async () => {
+  test('after launch reads as a failure of the server', async () => {
     server.failure = outage;
 
-    expect(await refreshIdentity()).toBe('server_unreachable');
+    expect(await refreshIdentity()).toBe('server_failed');
   });
 });
 
@@ -111,7 +111,7 @@ test("a proxy's error page does not end the session", async () => {
 
   server.failure = { status: 502 };
 
-  expect(await refreshIdentity()).toBe('server_unreachable');
+  expect(await refreshIdentity()).toBe('server_failed');
 });
 
 test('an expired ID token that the phone takes as current does not end the session', async () => {

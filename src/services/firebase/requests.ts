@@ -4,7 +4,6 @@ import pTimeout from 'p-timeout';
 export const REQUEST_TIMEOUT_MS = 45_000;
 
 const ERROR_CODES: Record<string, ErrorCode> = {
-  'auth/network-request-failed': 'offline',
   'auth/timeout': 'timeout',
   'auth/invalid-credential': 'wrong_credentials',
   'auth/invalid-email': 'wrong_credentials',
@@ -21,28 +20,44 @@ const ERROR_CODES: Record<string, ErrorCode> = {
   'deadline-exceeded': 'timeout',
   'resource-exhausted': 'rate_limited',
   unauthenticated: 'session_expired',
-  unavailable: 'offline',
-  // The lite Firestore SDK reports a lost connection as `unknown`.
-  unknown: 'offline',
+  internal: 'server_failed',
+  unavailable: 'server_failed',
+  unknown: 'server_failed',
   'functions/deadline-exceeded': 'timeout',
   'functions/unauthenticated': 'session_expired',
-  // The Functions SDK reports both a lost connection and a crashed function as `internal`.
-  'functions/internal': 'server_unreachable',
-  'functions/unavailable': 'server_unreachable',
+  'functions/internal': 'server_failed',
+  'functions/unavailable': 'server_failed',
+  'functions/unknown': 'server_failed',
 };
 
 interface FirebaseFailure {
   code?: string;
+  message?: string;
+  customData?: { message?: string };
   details?: { code?: ErrorCode; parameters?: ErrorParameters };
+}
+
+/** What `fetch` rejects with when no response arrives, on a phone, in Node and in a browser. */
+const FETCH_FAILURE = /fetch failed|failed to fetch|network request failed/i;
+
+/** Each SDK has one code for both a lost connection and a server error. Only its message tells them apart. */
+function toErrorCode({ code = '', message = '', customData }: FirebaseFailure): ErrorCode {
+  // The Functions SDK ends its message with the HTTP status, which is 0 without a response.
+  if (code === 'functions/internal' && message.endsWith('[0]')) return 'server_unreachable';
+  // The lite Firestore SDK.
+  if (code === 'unknown' && FETCH_FAILURE.test(message)) return 'offline';
+  // Auth reports an error page that is not JSON as a network failure.
+  if (code === 'auth/network-request-failed')
+    return customData?.message?.startsWith('SyntaxError') ? 'server_failed' : 'offline';
+  // Auth derives the code of a 403, 429 or 503 from the response's message, so no table can list them.
+  return ERROR_CODES[code] ?? (String(code).startsWith('auth/') ? 'server_failed' : 'unknown');
 }
 
 export function toAppError(cause: unknown): AppError {
   if (cause instanceof AppError) return cause;
-  const { code = '', details } = cause as FirebaseFailure;
-  // Auth derives the code of a 403, 429 or 503 from the response's message, so no table can list them.
-  const defaultCode = String(code).startsWith('auth/') ? 'server_unreachable' : 'unknown';
-  return new AppError(details?.code ?? ERROR_CODES[code] ?? defaultCode, {
-    parameters: details?.parameters,
+  const failure = cause as FirebaseFailure;
+  return new AppError(failure.details?.code ?? toErrorCode(failure), {
+    parameters: failure.details?.parameters,
     cause,
   });
 }

@@ -21,7 +21,7 @@ function getTokenUrl({ config, emulatorConfig }: Auth): string {
 }
 
 /**
- * Rejects with `session_expired` when Auth refuses `refreshToken`, and with `offline` or `server_unreachable`
+ * Rejects with `session_expired` when Auth refuses `refreshToken`, and with `offline` or `server_failed`
  * after any other failure. It calls the REST API because the SDK hides the error of its own check at launch.
  */
 export async function verifyRefreshToken(auth: Auth, refreshToken: string): Promise<void> {
@@ -38,7 +38,5 @@ export async function verifyRefreshToken(auth: Auth, refreshToken: string): Prom
   if (response.ok) return;
 
   const body: unknown = await response.json().catch(() => undefined);
-  throw new AppError(
-    refusalSchema.safeParse(body).success ? 'session_expired' : 'server_unreachable',
-  );
+  throw new AppError(refusalSchema.safeParse(body).success ? 'session_expired' : 'server_failed');
 }
