@@ -60,10 +60,11 @@ export function assertUploadAllowed(store, token, upload, nowMs) {
 
 export function assertCallAllowed(store, token, name, nowMs = Date.now()) {
   const { access } = CALLABLES[name];
-  if (access === 'anyone' || access === 'signedIn') return;
+  if (access === 'anyone') return;
   const member = getMember(store, token);
+  if (member && isSessionClosed(member, token)) throw new AppError('session_expired');
+  if (access === 'signedIn') return;
   assertAllowed(member);
-  if (isSessionClosed(member, token)) throw new AppError('session_expired');
   const denial =
     access === 'uploader'
       ? getMemberStatus(member, nowMs) === 'blocked' && 'member_inactive'

@@ -49,11 +49,29 @@ const HTTPS_ERROR_CODES: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   provider_unavailable: 'unavailable',
 };
 
+type CallerAuth = NonNullable<CallableRequest['auth']>;
+
+/** An ID token outlives the revocation of its session by up to an hour. */
+function assertSessionOpen({ token }: CallerAuth, member: StoreDocument<'members'>): void {
+  if (token.claimsVersion < member.minClaimsVersion) throw new AppError('session_expired');
+}
+
+/** The caller needs no store, but one who has a store needs an open session. */
+async function authorizeUser(auth: CallerAuth): Promise<{ userId: string }> {
+  const storeId: unknown = auth.token.storeId;
+  if (typeof storeId === 'string') {
+    const member = await readDocument({ storeId, collection: 'members', id: auth.uid });
+    if (member) assertSessionOpen(auth, member);
+  }
+  return { userId: auth.uid };
+}
+
 /** Checks the member document rather than the token's claims, which can be an hour old. */
 async function authorizeMember(
-  { uid: userId, token }: NonNullable<CallableRequest['auth']>,
+  auth: CallerAuth,
   access: 'uploader' | AccessRule,
 ): Promise<MemberCaller> {
+  const { uid: userId, token } = auth;
   const storeId: unknown = token.storeId;
   if (typeof storeId !== 'string') throw new AppError('permission_denied');
   const [member, profile] = await Promise.all([
@@ -61,7 +79,7 @@ async function authorizeMember(
     readDocument({ storeId, collection: 'profile', id: PROFILE_ID }),
   ]);
   if (!member || !profile) throw new AppError('permission_denied');
-  if (token.claimsVersion < member.minClaimsVersion) throw new AppError('session_expired');
+  assertSessionOpen(auth, member);
   if (access === 'uploader') {
     if (getMemberStatus(member, Date.now()) === 'blocked') throw new AppError('member_inactive');
   } else {
@@ -74,7 +92,7 @@ async function authorizeMember(
 async function authorizeCaller(request: CallableRequest, access: CallableDefinition['access']) {
   if (access === 'anyone') return { request };
   if (!request.auth) throw new AppError('session_expired');
-  if (access === 'signedIn') return { userId: request.auth.uid };
+  if (access === 'signedIn') return authorizeUser(request.auth);
   return authorizeMember(request.auth, access);
 }
 
