@@ -52,6 +52,21 @@ describe('permission edits', () => {
     );
   });
 
+  test('stay when a later save changes only the name', async () => {
+    const shop = await openStoreWithCashier();
+    await shop.callAsOwner('updateMember', {
+      memberId: shop.cashierId,
+      revokedPermissions: ['moveCash'],
+    });
+
+    await shop.callAsOwner('updateMember', { memberId: shop.cashierId, displayName: 'Alberto' });
+
+    expect(await readServerDocument(shop.store, 'members', shop.cashierId)).toMatchObject({
+      displayName: 'Alberto',
+      permissions: ['sell', 'takeCustomerPayments'],
+    });
+  });
+
   test('cannot give costs to a cashier', async () => {
     const shop = await openStoreWithCashier();
 

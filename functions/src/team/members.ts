@@ -1,4 +1,4 @@
-import { AppError, buildStatusFields, type Member } from '@marchante/domain';
+import { AppError, applyMemberChanges, buildStatusFields, type Member } from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { assertFreeSeat } from './seats';
@@ -31,11 +31,8 @@ async function editMember(
 
 export const updateMember = defineCallable(
   'updateMember',
-  async ({ memberId, displayName, access }, { storeId }) => {
-    await editMember({ storeId, memberId }, async (member) => {
-      if (access) assertStaff(member);
-      return { displayName, ...access };
-    });
+  async ({ memberId, ...changes }, { storeId }) => {
+    await editMember({ storeId, memberId }, async (member) => applyMemberChanges(member, changes));
     return {};
   },
 );
@@ -59,7 +56,7 @@ export const revokeMemberSessions = defineCallable(
   async ({ memberId }, { storeId }) => {
     assertStaff(await requireMember({ storeId, memberId }));
     await auth.revokeRefreshTokens(memberId);
-    // ID tokens outlive the revocation by up to an hour. The rules and callables refuse them by their version.
+    // The rules and callables refuse the ID tokens that were already issued by their version.
     await editMember({ storeId, memberId }, async ({ claimsVersion }) => ({
       minClaimsVersion: claimsVersion + 1,
     }));

@@ -8,9 +8,14 @@ export const updateReviewFlag = defineCallable(
   'updateReviewFlag',
   ({ flagId, isResolved }, { storeId }) =>
     firestore.runTransaction(async (transaction) => {
-      const location = { storeId, collection: 'reviewFlags', id: flagId } as const;
-      if (!(await readDocument(location, transaction))) throw new AppError('not_found');
-      patchDocument(transaction, location, { isResolved });
+      const locations = [flagId]
+        .flat()
+        .map((id) => ({ storeId, collection: 'reviewFlags', id }) as const);
+      const flags = await Promise.all(
+        locations.map((location) => readDocument(location, transaction)),
+      );
+      if (flags.includes(undefined)) throw new AppError('not_found');
+      for (const location of locations) patchDocument(transaction, location, { isResolved });
       return {};
     }),
 );

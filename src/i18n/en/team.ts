@@ -13,6 +13,8 @@ export const team: typeof spanish = {
       'Your user is deactivated. Ask the owner to tap “Accept uploads” in Team, then use this same code.',
     member_limit_reached: 'The store’s plan allows no more members. Tell the owner.',
     item_discarded: 'This change was already discarded.',
+    member_changed:
+      'Another phone changed this member’s access. Open them again to see how it stands.',
     owner_not_editable: 'The owner’s access cannot be changed.',
   },
   itemTypes: { 'rejectedItem.delete': 'Discarded change' },
@@ -20,6 +22,11 @@ export const team: typeof spanish = {
   name: 'Name',
   role: 'Role',
   roleHint: 'You can adjust their permissions once they join.',
+  lockedAccess: {
+    message:
+      'They will take a seat, but find all their screens locked until you have the {{plan}} plan.',
+    action: 'See plans',
+  },
   inactive: 'Deactivated',
   offline: 'Go online to invite or edit members.',
   invitesFailed: 'The invites could not be loaded.',
@@ -164,7 +171,19 @@ export const team: typeof spanish = {
     openSale: 'View sale',
     resolve: 'Reviewed',
     reopen: 'Reopen',
-    resolvedToast: 'Marked as reviewed',
+    resolvedToast_one: 'Marked as reviewed',
+    resolvedToast_other: '{{count}} marked as reviewed',
+    openCustomer: 'View customer',
+    openOrder: 'View order',
+    offline: 'With no signal this list can be incomplete. Go online to mark items as reviewed.',
+    tabHint_one: '{{count}} item to review',
+    tabHint_other: '{{count}} items to review',
+    select: {
+      start: 'Select several',
+      all: 'Select all',
+      none: 'Clear selection',
+      resolve: 'Mark as reviewed',
+    },
     reasons: {
       member_inactive: 'It arrived after the member was deactivated.',
       permission_denied: 'The member no longer had permission for it.',

@@ -11,6 +11,8 @@ export const team = {
       'Tu usuario está desactivado. Pide al dueño que toque «Recibir pendientes» en Equipo y usa este mismo código.',
     member_limit_reached: 'El plan de la tienda no admite más personas. Avisa al dueño.',
     item_discarded: 'Este cambio ya se descartó.',
+    member_changed:
+      'Otro teléfono cambió el acceso de esta persona. Ábrela de nuevo para ver cómo quedó.',
     owner_not_editable: 'El acceso del dueño no se puede cambiar.',
   },
   itemTypes: { 'rejectedItem.delete': 'Cambio descartado' },
@@ -18,6 +20,11 @@ export const team = {
   name: 'Nombre',
   role: 'Puesto',
   roleHint: 'Podrás ajustar sus permisos en cuanto entre.',
+  lockedAccess: {
+    message:
+      'Ocupará un lugar, pero verá todas sus pantallas bloqueadas hasta que tengas el plan {{plan}}.',
+    action: 'Ver planes',
+  },
   inactive: 'Desactivado',
   offline: 'Conéctate para invitar o editar a alguien.',
   invitesFailed: 'No se pudieron cargar las invitaciones.',
@@ -159,7 +166,19 @@ export const team = {
     openSale: 'Ver venta',
     resolve: 'Revisado',
     reopen: 'Reabrir',
-    resolvedToast: 'Marcado como revisado',
+    resolvedToast_one: 'Marcado como revisado',
+    resolvedToast_other: '{{count}} marcados como revisados',
+    openCustomer: 'Ver cliente',
+    openOrder: 'Ver pedido',
+    offline: 'Sin señal puede faltar algo en esta lista. Conéctate para marcarlo como revisado.',
+    tabHint_one: '{{count}} pendiente por revisar',
+    tabHint_other: '{{count}} pendientes por revisar',
+    select: {
+      start: 'Elegir varios',
+      all: 'Elegir todos',
+      none: 'Quitar todos',
+      resolve: 'Marcar como revisados',
+    },
     reasons: {
       member_inactive: 'Llegó cuando la persona ya estaba desactivada.',
       permission_denied: 'La persona ya no tenía permiso para hacerlo.',

@@ -4,7 +4,7 @@ import type { navigation } from '@/i18n/es/navigation';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/tokens';
 
-import { RejectedItemCountBadge } from '../team/RejectedItemCountBadge';
+import { OpenFlagCountBadge, RejectedItemCountBadge } from '../team/ReviewCountBadges';
 
 export type MenuRoute = keyof typeof navigation.routes;
 
@@ -46,7 +46,7 @@ export const MENU_SECTIONS: MenuSection[] = [
     tone: 'success',
     entries: [
       { route: 'Team', icon: 'account-group-outline' },
-      { route: 'ReviewList', icon: 'flag-outline' },
+      { route: 'ReviewList', icon: 'flag-outline', StatusBadge: OpenFlagCountBadge },
       { route: 'RejectedItems', icon: 'alert-circle-outline', StatusBadge: RejectedItemCountBadge },
       { route: 'TerminalSettings', icon: 'contactless-payment' },
       { route: 'DataExport', icon: 'file-export-outline' },

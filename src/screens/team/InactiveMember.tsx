@@ -12,6 +12,7 @@ import { useCallable } from '@/hooks/useCallable';
 import { useFormat } from '@/hooks/useFormat';
 
 import { ConnectionNotice } from './ConnectionNotice';
+import { LockedAccessNotice } from './LockedAccessNotice';
 import { MemberActions } from './MemberActions';
 import { MemberRow } from './MemberRow';
 
@@ -27,11 +28,14 @@ export function InactiveMember({ member }: { member: StoreDocument<'members'> })
     <Screen
       title={member.displayName}
       footer={
-        <Button
-          label={t('team.reactivate')}
-          isLoading={reactivate.isRunning}
-          onPress={reactivate.run}
-        />
+        <>
+          <LockedAccessNotice permissions={member.permissions} />
+          <Button
+            label={t('team.reactivate')}
+            isLoading={reactivate.isRunning}
+            onPress={reactivate.run}
+          />
+        </>
       }
     >
       <ConnectionNotice />

@@ -1,6 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { CALLABLES, type CallableInput, type StoreDocument } from '@marchante/domain';
+import {
+  getMemberChanges,
+  memberFormSchema,
+  type MemberForm,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +24,7 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { InactiveMember } from './InactiveMember';
+import { LockedAccessNotice } from './LockedAccessNotice';
 import { MemberAccessFields } from './MemberAccessFields';
 import { MemberActions } from './MemberActions';
 
@@ -40,20 +47,21 @@ function MemberEditor({ member }: { member: StoreDocument<'members'> }) {
   const { showToast } = useFeedback();
   const updateMember = useCallable('updateMember');
   const { id: memberId, displayName, role, permissions } = member;
+  // A later download must not turn the fields that the user left alone into changes.
+  const [initial] = useState<MemberForm>({
+    displayName,
+    access: role === 'owner' ? null : { role, permissions },
+  });
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(CALLABLES.updateMember.input),
+    resolver: zodResolver(memberFormSchema),
     mode: 'onTouched',
-    defaultValues: {
-      memberId,
-      displayName,
-      access: role === 'owner' ? null : { role, permissions },
-    },
+    defaultValues: initial,
   });
   const accessField = useController({ control, name: 'access' }).field;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
-  const save = useAction(async (changes: CallableInput<'updateMember'>) => {
-    await updateMember.mutateAsync(changes);
+  const save = useAction(async (edited: MemberForm) => {
+    await updateMember.mutateAsync({ memberId, ...getMemberChanges(initial, edited) });
     showToast({ message: t('settings.saved') });
     allowLeaving();
     navigation.goBack();
@@ -63,12 +71,15 @@ function MemberEditor({ member }: { member: StoreDocument<'members'> }) {
     <Screen
       title={displayName}
       footer={
-        <Button
-          label={t('common.save')}
-          disabled={!formState.isDirty}
-          isLoading={save.isRunning}
-          onPress={handleSubmit(save.run)}
-        />
+        <>
+          {accessField.value && <LockedAccessNotice permissions={accessField.value.permissions} />}
+          <Button
+            label={t('common.save')}
+            disabled={!formState.isDirty}
+            isLoading={save.isRunning}
+            onPress={handleSubmit(save.run)}
+          />
+        </>
       }
     >
       <ConnectionNotice />

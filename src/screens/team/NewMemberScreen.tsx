@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  DEFAULT_PERMISSIONS,
   newMemberSchema,
   staffRoleSchema,
   type CallableInput,
@@ -24,6 +25,7 @@ import { useCallable } from '@/hooks/useCallable';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { ConnectionNotice } from './ConnectionNotice';
+import { LockedAccessNotice } from './LockedAccessNotice';
 
 const ROLE_TILES = {
   cashier: { icon: 'cash-register', tone: 'success' },
@@ -54,11 +56,14 @@ export function NewMemberScreen() {
     <Screen
       title={t('team.add')}
       footer={
-        <Button
-          label={t('team.invite.create')}
-          isLoading={invite.isRunning}
-          onPress={handleSubmit(invite.run)}
-        />
+        <>
+          <LockedAccessNotice permissions={DEFAULT_PERMISSIONS[roleField.value]} />
+          <Button
+            label={t('team.invite.create')}
+            isLoading={invite.isRunning}
+            onPress={handleSubmit(invite.run)}
+          />
+        </>
       }
     >
       <ConnectionNotice />

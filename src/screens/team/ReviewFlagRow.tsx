@@ -1,78 +1,122 @@
-import type { StoreDocument } from '@marchante/domain';
+import type { FlagSummary, StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
-import { useReviewFlagUpdate } from '@/hooks/team/useReviewFlags';
-import { useAction } from '@/hooks/useAction';
+import { Touchable } from '@/components/atoms/Touchable';
+import { useFlagSummary } from '@/hooks/team/useReviewFlags';
 import { useDocument } from '@/hooks/useDocuments';
-import { useFeedback } from '@/hooks/useFeedback';
+import type { IconName } from '@/theme/icons';
+import type { Tone } from '@/theme/tokens';
 
 import { ReviewRow } from './ReviewRow';
+import { useFlagResolution } from './useFlagResolution';
 
-export function ReviewFlagRow({ flag }: { flag: StoreDocument<'reviewFlags'> }) {
+interface FlagProps {
+  flag: StoreDocument<'reviewFlags'>;
+}
+
+interface FlagDetailsProps extends FlagProps {
+  summary: FlagSummary;
+  icon: IconName;
+  tone: Tone;
+  children?: ReactNode;
+}
+
+function FlagDetails({ flag, summary, children, ...appearance }: FlagDetailsProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { showToast } = useFeedback();
-  const updateReviewFlag = useReviewFlagUpdate();
-  const { saleId, shiftId } = flag.summary;
-  // The summary of a sale's flag from format 1 holds only the sale's id.
-  const sale = useDocument('sales', saleId);
-  const summary = {
-    receiptNumber: sale?.receiptNumber,
-    amountCents: sale?.totalCents,
-    ...flag.summary,
-  };
-  // A rejected item changed no sale, but its cash is in the shift.
-  const opensSale = saleId && !flag.reasons.includes('rejected_with_cash');
-
-  const reopen = useAction(() => updateReviewFlag(flag.id, false));
-  const resolve = useAction(async () => {
-    await updateReviewFlag(flag.id, true);
-    showToast({
-      message: t('team.review.resolvedToast'),
-      action: { label: t('common.undo'), onPress: reopen.run },
-    });
-  });
-
+  const customer = useDocument('customers', summary.customerId);
   return (
     <ReviewRow
+      {...appearance}
       record={flag}
-      summary={summary}
-      icon={flag.isResolved ? 'check' : 'flag-outline'}
-      tone={flag.isResolved ? 'success' : 'warning'}
+      summary={customer ? { ...summary, name: customer.name, otherNameCount: 0 } : summary}
     >
       {flag.reasons.map((reason) => (
         <Text key={reason}>{t(`team.review.reasons.${reason}`)}</Text>
       ))}
-      <Row align="stretch">
-        {opensSale ? (
-          <Button
-            fill
-            variant="secondary"
-            label={t('team.review.openSale')}
-            onPress={() => navigation.navigate('SaleDetail', { saleId })}
-          />
-        ) : null}
-        {shiftId && !opensSale ? (
-          <Button
-            fill
-            variant="secondary"
-            label={t('team.review.openShift')}
-            onPress={() => navigation.navigate('ShiftDetail', { shiftId })}
-          />
-        ) : null}
+      {children}
+    </ReviewRow>
+  );
+}
+
+function FlagLinks({ flag, summary }: FlagProps & { summary: FlagSummary }) {
+  const { t } = useTranslation();
+  const { navigate } = useNavigation();
+  const { shiftId, purchaseOrderId } = summary;
+  const customerId = useDocument('customers', summary.customerId)?.id;
+  // A rejected item changed no sale, but its cash is in the shift.
+  const saleId = flag.reasons.includes('rejected_with_cash') ? undefined : summary.saleId;
+
+  const renderLink = (label: string, onPress: () => void) => (
+    <Button variant="secondary" size="compact" label={label} onPress={onPress} />
+  );
+  return (
+    <>
+      {saleId
+        ? renderLink(t('team.review.openSale'), () => navigate('SaleDetail', { saleId }))
+        : null}
+      {purchaseOrderId
+        ? renderLink(t('team.review.openOrder'), () =>
+            navigate('PurchaseOrder', { purchaseOrderId }),
+          )
+        : null}
+      {customerId
+        ? renderLink(t('team.review.openCustomer'), () =>
+            navigate('CustomerDetail', { customerId }),
+          )
+        : null}
+      {shiftId && !saleId
+        ? renderLink(t('team.review.openShift'), () => navigate('ShiftDetail', { shiftId }))
+        : null}
+    </>
+  );
+}
+
+export function ReviewFlagRow({ flag }: FlagProps) {
+  const { t } = useTranslation();
+  const summary = useFlagSummary(flag);
+  const { resolveFlags, reopenFlags, isRunning } = useFlagResolution();
+  const { id, isResolved } = flag;
+  return (
+    <FlagDetails
+      flag={flag}
+      summary={summary}
+      icon={isResolved ? 'check' : 'flag-outline'}
+      tone={isResolved ? 'success' : 'warning'}
+    >
+      <Row wrap>
+        <FlagLinks flag={flag} summary={summary} />
         <Button
-          fill
           variant="secondary"
-          icon={flag.isResolved ? 'undo' : 'check'}
-          label={t(flag.isResolved ? 'team.review.reopen' : 'team.review.resolve')}
-          isLoading={resolve.isRunning || reopen.isRunning}
-          onPress={flag.isResolved ? reopen.run : resolve.run}
+          size="compact"
+          icon={isResolved ? 'undo' : 'check'}
+          label={t(isResolved ? 'team.review.reopen' : 'team.review.resolve')}
+          isLoading={isRunning}
+          onPress={() => (isResolved ? reopenFlags([id]) : resolveFlags([id]))}
         />
       </Row>
-    </ReviewRow>
+    </FlagDetails>
+  );
+}
+
+export function SelectableFlagRow({
+  flag,
+  isSelected,
+  onToggle,
+}: FlagProps & { isSelected: boolean; onToggle(): void }) {
+  const summary = useFlagSummary(flag);
+  return (
+    <Touchable role="checkbox" aria-checked={isSelected} onPress={onToggle}>
+      <FlagDetails
+        flag={flag}
+        summary={summary}
+        icon={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        tone={isSelected ? 'accent' : 'neutral'}
+      />
+    </Touchable>
   );
 }

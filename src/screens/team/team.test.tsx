@@ -48,6 +48,17 @@ describe('invites', () => {
     expect(screen.getByText('Mari · Almacén')).toBeOnTheScreen();
   });
 
+  test('on Free, choosing a stock clerk warns that their screens are locked', async () => {
+    await openTeam(new MemoryStore({ plan: 'free' }));
+    await press('Agregar persona');
+
+    await press('Almacén', 'radio');
+
+    expect(
+      screen.getByText(/pantallas bloqueadas hasta que tengas el plan Básico/),
+    ).toBeOnTheScreen();
+  });
+
   test('the WhatsApp message ends with the code', async () => {
     const store = new MemoryStore();
     addInvite(store);
@@ -115,15 +126,32 @@ describe('members', () => {
   });
 
   test('saves a granted permission', async () => {
-    const { server } = await openMember('cashier');
+    const { server, memberId } = await openMember('cashier');
     server.callables.updateMember = jest.fn(() => ({}));
 
     await press('Dar descuentos', 'switch');
     await press('Guardar');
 
-    expect(server.callables.updateMember.mock.calls[0][0].access).toEqual({
-      role: 'cashier',
-      permissions: ['sell', 'moveCash', 'takeCustomerPayments', 'applyDiscounts'],
+    expect(server.callables.updateMember.mock.calls[0][0]).toEqual({
+      memberId,
+      grantedPermissions: ['applyDiscounts'],
+      revokedPermissions: [],
+    });
+  });
+
+  test('a save of the name does not send a permission that another phone has just revoked', async () => {
+    const { server, store, memberId } = await openMember('cashier');
+    server.callables.updateMember = jest.fn(() => ({}));
+    act(() => store.setDocument('members', memberId, { permissions: ['sell'] }));
+
+    await fillField('Nombre', 'Antonio');
+    await press('Guardar');
+
+    expect(server.callables.updateMember.mock.calls[0][0]).toEqual({
+      memberId,
+      displayName: 'Antonio',
+      grantedPermissions: [],
+      revokedPermissions: [],
     });
   });
 
@@ -174,6 +202,23 @@ test('reactivating at the member limit opens the Plan screen', async () => {
 });
 
 describe('the review list', () => {
+  function createStoreWithFlaggedSales(saleCount) {
+    const store = new MemoryStore();
+    const sale = {
+      shiftId: store.openShift(),
+      lines: [{ product: store.addProduct(), unitPriceCents: 1 }],
+    };
+    for (let index = 0; index < saleCount; index++) store.addSale(sale);
+    return store;
+  }
+
+  async function openReviewList(store) {
+    const { server } = await renderApp({ store });
+    server.callables.updateReviewFlag = ({ flagId: flagIds, isResolved }) =>
+      flagIds.forEach((flagId) => store.setDocument('reviewFlags', flagId, { isResolved }));
+    await openMenuEntry(/^Por revisar/);
+  }
+
   test('a flagged close opens its shift, with both expected figures', async () => {
     const store = new MemoryStore();
     const shiftId = store.openShift(43_700);
@@ -181,27 +226,56 @@ describe('the review list', () => {
       countedCashCents: 43_700,
       displayedCashCents: 40_000,
     });
-    await renderApp({ store });
-    await openMenuEntry('Por revisar');
+    await openReviewList(store);
 
     await press('Ver corte');
 
     expect(await screen.findByText('Caja exacta')).toBeOnTheScreen();
-    expect(screen.getByText('Al cerrar, el teléfono esperaba $400.00')).toBeOnTheScreen();
+    expect(screen.getByText('El teléfono esperaba al cerrar')).toBeOnTheScreen();
+    expect(screen.getByText('$400.00')).toBeOnTheScreen();
+  });
+
+  test('a flagged payment shows its amount and opens its customer', async () => {
+    const store = new MemoryStore();
+    const customerId = store.addCustomer({ name: 'Doña Mari' });
+    store.applyItem('customerPayment.create', customerId, {
+      shiftId: store.openShift(),
+      method: 'cash',
+      amountCents: 5000,
+    });
+    await openReviewList(store);
+    expect(await screen.findByText('$50.00')).toBeOnTheScreen();
+
+    await press('Ver cliente');
+
+    expect(await screen.findByRole('heading', { name: 'Doña Mari' })).toBeOnTheScreen();
+  });
+
+  test('Más counts the open flags with no connection', async () => {
+    await renderApp({ store: createStoreWithFlaggedSales(3), isConnected: false });
+
+    expect(await screen.findByHintText('3 pendientes por revisar')).toBeOnTheScreen();
   });
 
   test('a resolved flag leaves the open list', async () => {
-    const store = new MemoryStore();
-    const product = store.addProduct();
-    store.addSale({ shiftId: store.openShift(), lines: [{ product, unitPriceCents: 1 }] });
-    const { server } = await renderApp({ store });
-    server.callables.updateReviewFlag = ({ flagId, isResolved }) =>
-      store.setDocument('reviewFlags', flagId, { isResolved });
-    await openMenuEntry('Por revisar');
+    await openReviewList(createStoreWithFlaggedSales(1));
     await screen.findByText('Se cobró un precio distinto al del catálogo.');
 
     await press('Revisado');
 
     expect(await screen.findByText('Nada por revisar')).toBeOnTheScreen();
+  });
+
+  test('resolves the selected flags together', async () => {
+    const store = createStoreWithFlaggedSales(3);
+    await openReviewList(store);
+    await press('Elegir varios');
+    await press('Elegir todos');
+    await press(/precio distinto/, 'checkbox');
+
+    await press(/^Marcar como revisados/);
+
+    expect(await screen.findByText('2 marcados como revisados')).toBeOnTheScreen();
+    expect(store.getDocuments('reviewFlags').filter((flag) => !flag.isResolved)).toHaveLength(1);
   });
 });

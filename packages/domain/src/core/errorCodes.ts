@@ -37,6 +37,7 @@ type AccountErrorCode =
   | 'invite_for_other_phone'
   | 'invite_uploads_closed'
   | 'member_limit_reached'
+  | 'member_changed'
   | 'owner_not_editable'
   | 'item_discarded'
   | 'wrong_pin'

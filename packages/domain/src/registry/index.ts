@@ -1,4 +1,5 @@
 export * from './callables';
+export * from './flagSummary';
 export * from './itemApproval';
 export * from './itemSummary';
 export * from './itemTypes';

@@ -52,6 +52,7 @@ const RETENTION_RULES: { [Name in CollectionName]?: RetentionRule<Name> } = {
   costVersions: getCostVersionUseMs,
   promotions: ({ removedAtMs }) => removedAtMs ?? Infinity,
   payments: (charge) => (isChargeUnattached(charge) ? Infinity : charge.createdAtMs),
+  reviewFlags: ({ isResolved, createdAtMs }) => (isResolved ? createdAtMs : Infinity),
   rejectedItems: ({ settlement }) => settlement?.settledAtMs ?? Infinity,
 };
 

@@ -1,12 +1,16 @@
 import { z } from 'zod';
 
 import { inviteCodeSchema } from './inviteCode';
-import { memberAccessSchema, staffRoleSchema } from './memberAccess';
+import { staffRoleSchema } from './memberAccess';
+import { memberChangesSchema } from './memberChanges';
 import { memberStatusSchema } from './memberStatus';
 import { idSchema, memberIdSchema, nameSchema } from '../core/fieldSchemas';
 import type { CallableTable } from '../definitions/callable';
 
 const OWNER_ACCESS = { permission: 'manageStore' } as const;
+
+/** One transaction writes them. */
+export const MAX_FLAG_UPDATE_COUNT = 200;
 
 export const newMemberSchema = z.object({ displayName: nameSchema, role: staffRoleSchema });
 
@@ -43,12 +47,7 @@ export const teamCallables = {
   },
   updateMember: {
     access: OWNER_ACCESS,
-    input: z.object({
-      memberId: memberIdSchema,
-      displayName: nameSchema,
-      /** Null leaves the role and permissions as they are. */
-      access: memberAccessSchema.nullable(),
-    }),
+    input: memberChangesSchema.extend({ memberId: memberIdSchema }),
     output: z.object({}),
   },
   setMemberStatus: {
@@ -70,7 +69,11 @@ export const teamCallables = {
   },
   updateReviewFlag: {
     access: OWNER_ACCESS,
-    input: z.object({ flagId: idSchema, isResolved: z.boolean() }),
+    input: z.object({
+      /** One flag, or several. */
+      flagId: z.union([idSchema, z.array(idSchema).max(MAX_FLAG_UPDATE_COUNT)]),
+      isResolved: z.boolean(),
+    }),
     output: z.object({}),
   },
 } satisfies CallableTable;

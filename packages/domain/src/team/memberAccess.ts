@@ -6,6 +6,7 @@ import {
   roleSchema,
   type Permission,
 } from '../access/permissions';
+import { hasFeature, type Feature, type Plan } from '../access/plans';
 
 export const staffRoleSchema = roleSchema.exclude(['owner']);
 export type StaffRole = z.infer<typeof staffRoleSchema>;
@@ -45,4 +46,23 @@ export function grantPermission(permissions: Permission[], permission: Permissio
 /** Removes `permission` and those that require it. */
 export function revokePermission(permissions: Permission[], permission: Permission): Permission[] {
   return permissions.filter((held) => held !== permission && PREREQUISITES[held] !== permission);
+}
+
+/** The plan feature without which each of these opens no screen. */
+const PERMISSION_FEATURES: Partial<Record<Permission, Feature>> = {
+  manageInventory: 'inventory',
+  managePurchasing: 'suppliers',
+  viewCost: 'inventory',
+  issueInvoices: 'invoicing',
+};
+
+/** When `plan` locks everything that `permissions` allow, returns a feature that it lacks. */
+export function getBlockingFeature(
+  permissions: readonly Permission[],
+  plan: Plan,
+): Feature | undefined {
+  const features = permissions.map((permission) => PERMISSION_FEATURES[permission]);
+  return features.every((feature) => feature && !hasFeature(plan, feature))
+    ? features[0]
+    : undefined;
 }
