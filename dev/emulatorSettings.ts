@@ -9,6 +9,10 @@ import { getFunctionsUrl, PROJECT_ID, type Ports } from './ports';
 export function getEmulatorSettings(host: string, ports: Ports): PhoneSettings {
   return {
     storefrontBaseUrl: `${getFunctionsUrl(host, ports)}/storefront`,
+    legalUrls: {
+      privacyNotice: 'https://marchante.test/privacidad',
+      terms: 'https://marchante.test/terminos',
+    },
     firebase: {
       options: { apiKey: 'emulator', projectId: PROJECT_ID },
       configureClients({ auth, firestore, liteFirestore, functions }) {

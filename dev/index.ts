@@ -1,5 +1,6 @@
 import { App } from '@/App';
 import type { Services } from '@/services/types';
+import { createAppRuntime } from '@/store/appRuntime';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
@@ -30,5 +31,6 @@ const fakeBilling = new FakeBilling((url) => payFakeCheckout(url, metroUrl.hostn
 Object.assign(globalThis, { fakeBilling });
 
 const services: Services = { ...platformServices, createBilling: fakeBilling.createService };
+const runtime = createAppRuntime(services);
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(App, { runtime }));

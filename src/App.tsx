@@ -14,6 +14,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import {
   AppContext,
+  useAppContext,
   usePreferences,
   useSession,
   WorkspaceContext,
@@ -24,22 +25,15 @@ import { NotificationHost } from './navigation/NotificationHost';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FeedbackHost } from './screens/shared/FeedbackHost';
 import { RecoveryScreen } from './screens/shared/RecoveryScreen';
-import type { Services } from './services/types';
-import { createSessionStore } from './store/account/sessionStore';
+import type { AppRuntime } from './store/appRuntime';
 import { createFeedbackStore } from './store/feedbackStore';
-import { createPreferencesStore } from './store/preferencesStore';
 import { FONT_ASSETS } from './theme/fontAssets';
 import { THEMES } from './theme/themes';
 
 void SplashScreen.preventAutoHideAsync();
 
-function createAppContext(services: Services): AppContextValue {
-  return {
-    services,
-    sessionStore: createSessionStore(services),
-    preferencesStore: createPreferencesStore(services.storage),
-    feedbackStore: createFeedbackStore(),
-  };
+function createAppContext(runtime: AppRuntime): AppContextValue {
+  return { ...runtime, feedbackStore: createFeedbackStore() };
 }
 
 /** A request reports its own lack of connection, so TanStack Query neither pauses nor retries it. */
@@ -48,13 +42,14 @@ function createQueryClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
 }
 
-export function App({ services }: { services: Services }) {
-  const [context] = useState(() => createAppContext(services));
+export function App({ runtime }: { runtime: AppRuntime }) {
+  const [context] = useState(() => createAppContext(runtime));
   const [queryClient] = useState(createQueryClient);
 
+  // Android can destroy the screens and keep the process, whose sync engine goes on.
   useEffect(
     () => () => {
-      void context.sessionStore.getState().workspace?.close();
+      context.sessionStore.getState().lockSharedPhone();
       queryClient.clear();
     },
     [context, queryClient],
@@ -80,17 +75,16 @@ export function App({ services }: { services: Services }) {
 /** Loads fonts, preferences and the stored session. `retry` runs it again after a storage failure. */
 function useStartup() {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-  const loadPreferences = usePreferences((state) => state.loadPreferences);
-  const restoreSession = useSession((state) => state.restoreSession);
+  const { load } = useAppContext();
   const [status, setStatus] = useState<'loading' | 'ready' | 'failed'>('loading');
 
   useEffect(() => {
     if (status !== 'loading') return;
-    Promise.all([loadPreferences(), restoreSession()]).then(
+    load().then(
       () => setStatus('ready'),
       () => setStatus('failed'),
     );
-  }, [status, loadPreferences, restoreSession]);
+  }, [status, load]);
 
   return {
     status: areFontsLoaded || fontError ? status : 'loading',

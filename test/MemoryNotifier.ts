@@ -20,8 +20,8 @@ export class MemoryNotifier {
     this.notifications.push(notification);
   }
 
-  async dismissAll() {
-    this.notifications = [];
+  async dismissByPrefix(idPrefix) {
+    this.notifications = this.notifications.filter(({ id }) => !id.startsWith(idPrefix));
   }
 
   pressNotification({ payload }) {

@@ -15,6 +15,7 @@ export class TestPhone {
   backupStorage = new MemoryStorage();
   secretStorage = new MemoryStorage();
   isConnected = true;
+  isForeground = true;
   receivesSnapshots = true;
   clockOffsetMs = 0;
   /** The reads that Firestore would have billed to this phone. */
@@ -29,6 +30,8 @@ export class TestPhone {
   /** Sends a code to the mounted camera view. */
   showToCamera = undefined;
   sessionStore = undefined;
+  /** Runs the registered background task, as the system does. */
+  runBackgroundTask = undefined;
   /** Stands for what the user does on a provider's page. */
   visitPage = async (_url) => {};
   billing = new FakeBilling((url) => this.visitPage(url));
@@ -38,6 +41,7 @@ export class TestPhone {
   /** By connection id: `{ userId, claims }` as of the last sign-in or refresh. */
   private tokens = new Map();
   private connectionListeners = new Set();
+  private foregroundListeners = new Set();
 
   /** `overrides` replaces services, such as the in-memory backend with the emulators'. */
   constructor(
@@ -66,6 +70,11 @@ export class TestPhone {
   setConnected(isConnected) {
     this.isConnected = isConnected;
     this.connectionListeners.forEach((listener) => listener(isConnected));
+  }
+
+  setForeground(isForeground) {
+    this.isForeground = isForeground;
+    this.foregroundListeners.forEach((listener) => listener(isForeground));
   }
 
   /** Enrols a member without any screen, and waits for the first download. */
@@ -172,8 +181,9 @@ export class TestPhone {
           return () => this.connectionListeners.delete(listener);
         },
         watchForeground: (listener) => {
-          listener(true);
-          return () => {};
+          this.foregroundListeners.add(listener);
+          listener(this.isForeground);
+          return () => this.foregroundListeners.delete(listener);
         },
       },
       sharing: {
@@ -195,8 +205,13 @@ export class TestPhone {
       createBilling: this.billing.createService,
       createPush: () => this.push,
       notifier: this.notifier,
+      backgroundTask: { register: (run) => (this.runBackgroundTask = run) },
       WebView: () => null,
       storefrontBaseUrl: 'https://tienda.marchante.test',
+      legalUrls: {
+        privacyNotice: 'https://marchante.test/privacidad',
+        terms: 'https://marchante.test/terminos',
+      },
     };
   }
 }

@@ -1,9 +1,11 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useEffect } from 'react';
 
 import { MemoryServer } from './MemoryServer';
 import { TestPhone } from './TestPhone';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { App } from '../src/App';
+import { createAppRuntime } from '../src/store/appRuntime';
 
 /** The tab view updates its state 32 ms after a change of tab. */
 const TAB_TRANSITION_MS = 40;
@@ -17,9 +19,15 @@ export async function flushUpdates() {
   await waitInAct();
 }
 
+/** Unmounting it stands for the end of the app's process, which also stops the sync engine. */
+export function AppProcess({ runtime, hasScreens = true }) {
+  useEffect(() => () => void runtime.sessionStore.getState().workspace?.close(), [runtime]);
+  return hasScreens && <App runtime={runtime} />;
+}
+
 /** Starts the app on `phone`'s current storage, as a launch does. */
 export async function launchApp(phone) {
-  render(<App services={phone.services} />);
+  render(<AppProcess runtime={createAppRuntime(phone.services)} />);
   await flushUpdates();
 }
 

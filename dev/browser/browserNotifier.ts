@@ -12,14 +12,17 @@ export function createBrowserNotifier(): Notifier {
   const shownNotifications: string[] = [];
   Object.assign(window, { shownNotifications });
 
+  let bannerId = '';
   const removeBanner = () => document.getElementById('notification-preview')?.remove();
 
   return {
     onPress,
     requestPermission: async () => undefined,
     isBlocked: async () => false,
-    dismissAll: async () => removeBanner(),
-    async show({ title, body, payload }) {
+    async dismissByPrefix(idPrefix) {
+      if (bannerId.startsWith(idPrefix)) removeBanner();
+    },
+    async show({ id, title, body, payload }) {
       const banner = Object.assign(document.createElement('aside'), {
         id: 'notification-preview',
         onclick() {
@@ -33,6 +36,7 @@ export function createBrowserNotifier(): Notifier {
         `\n${body}`,
       );
       removeBanner();
+      bannerId = id;
       document.body.append(banner);
       setTimeout(() => banner.remove(), DISPLAY_DURATION_MS);
       shownNotifications.push(title);

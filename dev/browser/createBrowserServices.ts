@@ -32,6 +32,7 @@ function createPrefixedStorage(prefix: string): BackupStorage {
 export function createBrowserServices({
   firebase,
   storefrontBaseUrl,
+  legalUrls,
 }: PhoneSettings): Omit<Services, 'createBilling'> {
   exposePreviewControls();
   keepCoveredLayouts();
@@ -53,7 +54,10 @@ export function createBrowserServices({
     browser: expoBrowser,
     createPush: createFirestorePush,
     notifier: createBrowserNotifier(),
+    // A browser has no background task, so the JavaScript console runs it.
+    backgroundTask: { register: (run) => Object.assign(window, { runBackgroundTask: run }) },
     WebView: BrowserWebView,
     storefrontBaseUrl,
+    legalUrls,
   };
 }

@@ -19,6 +19,11 @@ export class FakePush implements PushService {
     return () => void this.handlers.delete(handler);
   }
 
+  /** It holds no backlog: a test message reaches only the handlers. */
+  async fetchMessages(): Promise<PushMessage[]> {
+    return [];
+  }
+
   /** Reaches the handlers whether or not the app has registered, as a message in flight would. */
   emitMessage(message: PushMessage): void {
     this.handlers.forEach((handler) => handler(message));

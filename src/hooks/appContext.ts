@@ -1,16 +1,13 @@
 import { createContext, useContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { Services } from '@/services/types';
-import type { SessionState, SessionStore } from '@/store/account/sessionStore';
+import type { SessionState } from '@/store/account/sessionStore';
+import type { AppRuntime } from '@/store/appRuntime';
 import type { FeedbackStore } from '@/store/feedbackStore';
-import type { PreferencesState, PreferencesStore } from '@/store/preferencesStore';
+import type { PreferencesState } from '@/store/preferencesStore';
 import type { Workspace } from '@/store/Workspace';
 
-export interface AppContextValue {
-  services: Services;
-  sessionStore: SessionStore;
-  preferencesStore: PreferencesStore;
+export interface AppContextValue extends AppRuntime {
   feedbackStore: FeedbackStore;
 }
 

@@ -1,10 +1,7 @@
 import {
   addBusinessDays,
-  formatQuantity,
-  formatQuantityWithUnit,
   getBusinessDate,
   getLocalDateTime,
-  isMeasuredUnit,
   type BaseUnit,
 } from '@marchante/domain';
 import { format } from 'date-fns/format';
@@ -13,6 +10,8 @@ import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import { formatStock } from '@/i18n/formatStock';
 
 import { useWorkspace } from './appContext';
 import { useStoreProfile } from './useDocuments';
@@ -57,14 +56,7 @@ export function useFormat() {
       /** `7 ene 2027, 10:42`, for text that leaves the app. */
       formatDateAndTime: (timestampMs: number) =>
         `${formatDate(getDate(timestampMs))}, ${formatTime(timestampMs)}`,
-      /** `24 pzas` or `9.250 kg`. */
-      formatStock: (milli: number, unit: BaseUnit) =>
-        isMeasuredUnit(unit)
-          ? formatQuantityWithUnit(milli, unit)
-          : t('common.pieces', {
-              count: Math.abs(milli) / 1000,
-              quantity: formatQuantity(milli, unit),
-            }),
+      formatStock: (milli: number, unit: BaseUnit) => formatStock(t, milli, unit),
     };
   }, [t, locale, clock, timezone]);
 }

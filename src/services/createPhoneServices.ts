@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { expoBackgroundTask } from './backgroundTask/expoBackgroundTask';
 import { createMercadoPagoBilling } from './billing/mercadoPagoBilling';
 import { expoBrowser } from './browser/expoBrowser';
 import { expoCamera } from './camera/expoCamera';
@@ -13,15 +14,20 @@ import { createFirestorePush } from './push/firestorePush';
 import { expoSharing } from './sharing/expoSharing';
 import { createFileBackupStorage } from './storage/fileBackupStorage';
 import { secureSecretStorage } from './storage/secureSecretStorage';
-import type { Services } from './types';
+import type { LegalUrls, Services } from './types';
 import { NativeWebView } from './webView/NativeWebView';
 
 export interface PhoneSettings {
   firebase: Pick<FirebaseSettings, 'options' | 'configureClients'>;
   storefrontBaseUrl: string;
+  legalUrls: LegalUrls;
 }
 
-export function createPhoneServices({ firebase, storefrontBaseUrl }: PhoneSettings): Services {
+export function createPhoneServices({
+  firebase,
+  storefrontBaseUrl,
+  legalUrls,
+}: PhoneSettings): Services {
   return {
     ...createFirebaseServices({
       ...firebase,
@@ -39,7 +45,9 @@ export function createPhoneServices({ firebase, storefrontBaseUrl }: PhoneSettin
     createBilling: (backend) => createMercadoPagoBilling(backend, expoBrowser),
     createPush: createFirestorePush,
     notifier: createNotifeeNotifier(),
+    backgroundTask: expoBackgroundTask,
     WebView: NativeWebView,
     storefrontBaseUrl,
+    legalUrls,
   };
 }

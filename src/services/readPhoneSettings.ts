@@ -29,5 +29,9 @@ export function readPhoneSettings(): PhoneSettings {
       'EXPO_PUBLIC_STOREFRONT_URL',
       process.env.EXPO_PUBLIC_STOREFRONT_URL,
     ),
+    legalUrls: {
+      privacyNotice: requireSetting('EXPO_PUBLIC_PRIVACY_URL', process.env.EXPO_PUBLIC_PRIVACY_URL),
+      terms: requireSetting('EXPO_PUBLIC_TERMS_URL', process.env.EXPO_PUBLIC_TERMS_URL),
+    },
   };
 }

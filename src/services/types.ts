@@ -1,5 +1,6 @@
 import type { AuthService } from './auth/types';
 import type { BackendFactory } from './backend/types';
+import type { BackgroundTaskService } from './backgroundTask/types';
 import type { BillingFactory } from './billing/types';
 import type { BrowserService } from './browser/types';
 import type { CameraService } from './camera/types';
@@ -11,7 +12,13 @@ import type { SharingService } from './sharing/types';
 import type { BackupStorage, KeyValueStorage, SecretStorage } from './storage/types';
 import type { WebViewComponent } from './webView/types';
 
-/** Everything that the app needs from outside. An entry point creates these and passes them to `App`. */
+/** The pages of the operator who runs the service. */
+export interface LegalUrls {
+  privacyNotice: string;
+  terms: string;
+}
+
+/** Everything that the app needs from outside. An entry point creates these and passes them to `createAppRuntime`. */
 export interface Services {
   auth: AuthService;
   getBackend: BackendFactory;
@@ -26,7 +33,9 @@ export interface Services {
   createBilling: BillingFactory;
   createPush: PushFactory;
   notifier: Notifier;
+  backgroundTask: BackgroundTaskService;
   WebView: WebViewComponent;
   /** The storefront's address without a store's slug. */
   storefrontBaseUrl: string;
+  legalUrls: LegalUrls;
 }

@@ -60,6 +60,7 @@ export class Workspace {
   private readonly outbox: Outbox;
   private readonly singletons = new Map<unknown, unknown>();
   private readonly cleanups: Unsubscribe[] = [];
+  private starting: Promise<void> | undefined;
 
   constructor(parts: WorkspaceParts) {
     this.services = parts.services;
@@ -159,6 +160,10 @@ export class Workspace {
   readonly listenToChanges: Backend['listenToChanges'] = (query, observer) =>
     this.backend.listenToChanges(query, observer);
 
+  /** Reads the changes of a collection that phones do not cache, once. */
+  readonly downloadChanges: Backend['downloadChanges'] = async (query, onPage) =>
+    this.getConnectedBackend().downloadChanges(query, onPage);
+
   /** The phone holds the collection's documents from the returned time on. Earlier ones load online. */
   getHistoryStartMs(collection: CollectionName): number {
     return this.engine.getHistoryStartMs(collection);
@@ -193,9 +198,10 @@ export class Workspace {
     this.cleanups.push(cleanup);
   }
 
-  /** Loads the collections that the first screen does not need, then syncs whenever there is a connection. */
+  /** Loads the collections that the first screen does not need, then syncs whenever there is a connection. Idempotent. */
   start(): Promise<void> {
-    return this.engine.start();
+    this.starting ??= this.engine.start();
+    return this.starting;
   }
 
   async close(): Promise<void> {

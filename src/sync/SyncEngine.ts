@@ -42,7 +42,8 @@ export class SyncEngine {
   private stopListening: Unsubscribe | undefined;
   private loading: Promise<void> | undefined;
   private unreadableValueCount = 0;
-  private isForeground = true;
+  /** Undefined until the device reports it, so that a background run starts no download. */
+  private isForeground: boolean | undefined;
   private isStopped = false;
 
   constructor(private readonly context: SyncContext) {
@@ -92,7 +93,7 @@ export class SyncEngine {
         this.updateTasks();
       }),
       device.watchForeground((isForeground) => {
-        if (isForeground && !this.isForeground) this.downloader.budget.grantDownload();
+        if (isForeground && this.isForeground === false) this.downloader.budget.grantDownload();
         this.isForeground = isForeground;
         this.updateStatus();
         this.updateTasks();
@@ -220,7 +221,7 @@ export class SyncEngine {
   }
 
   private canListen(): boolean {
-    return !this.isStopped && this.status.getState().isConnected && this.isForeground;
+    return !this.isStopped && this.status.getState().isConnected && this.isForeground === true;
   }
 
   private updateTasks(): void {

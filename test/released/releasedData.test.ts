@@ -98,9 +98,16 @@ describe('opening with no connection', () => {
   });
 
   test('restores the preferences', async () => {
-    const preferences = createPreferencesStore(phone.storage);
+    const preferences = createPreferencesStore(phone.services);
     await preferences.getState().loadPreferences();
     expect(preferences.getState().theme).toBe('dark');
+  });
+
+  test('keeps notifications off for the members of a phone that had them off', async () => {
+    const preferences = createPreferencesStore(phone.services);
+    await preferences.getState().loadPreferences();
+    const { enrolments } = phone.sessionStore.getState().session;
+    expect(preferences.getState().mutedMemberIds).toEqual(enrolments.map(({ id }) => id));
   });
 });
 

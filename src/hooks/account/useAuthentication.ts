@@ -1,4 +1,5 @@
 import { AppError, getErrorCode, type Credentials, type NewStore } from '@marchante/domain';
+import { useState } from 'react';
 
 import {
   loadAttemptId,
@@ -23,6 +24,9 @@ export function useAuthentication({
   const { auth, device, getBackend } = services;
   const enrolMember = useSession((state) => state.enrolMember);
   const storeId = useSession((state) => state.session?.storeId);
+
+  // The user whose store this form has requested. Repeating that request is not a second sign-up.
+  const [requestingUserId, setRequestingUserId] = useState<string>();
 
   const getStorelessBackend = (connectionId: string) => getBackend({ connectionId, storeId: null });
 
@@ -56,6 +60,9 @@ export function useAuthentication({
     return ({ email, password, ...store }: Credentials & NewStore) =>
       enrolWith(async (connectionId) => {
         await authenticate(connectionId, { email, password });
+        const { userId, claims } = await auth.refreshIdentity(connectionId);
+        if (claims && userId !== requestingUserId) throw new AppError('email_in_use');
+        setRequestingUserId(userId);
         await getStorelessBackend(connectionId).callFunction('createStore', store);
       });
   }

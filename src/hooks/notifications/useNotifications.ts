@@ -1,50 +1,51 @@
-import { getMessageKey, type PushMessage } from '@marchante/domain';
+import type { PushMessage } from '@marchante/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createMemberPush } from '@/store/notifications/memberPush';
+import {
+  dismissMessages,
+  showMessage,
+  type NotificationPayload,
+} from '@/store/notifications/showMessage';
+import { areNotificationsOn } from '@/store/preferencesStore';
 
 import { usePreferences, useServices, useWorkspace } from '../appContext';
 import { useSyncStatus } from '../useSyncStatus';
-import { useMessageText } from './useMessageText';
 
-interface NotificationPayload {
-  memberId: string;
-  message: PushMessage;
+/** The active member's notifications switch on this phone. */
+export function useNotificationSwitch() {
+  const { member } = useWorkspace();
+  const setNotificationsOn = usePreferences((state) => state.setNotificationsOn);
+  return {
+    isOn: usePreferences((state) => areNotificationsOn(state, member.id)),
+    setIsOn: (isOn: boolean) => setNotificationsOn(member.id, isOn),
+  };
 }
 
-/** Shows the active member's messages while the notifications switch is on. */
+/** Shows the active member's messages while their notifications switch is on. */
 export function useNotificationDisplay(): void {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { notifier } = workspace.services;
   const push = workspace.getSingleton(createMemberPush);
-  const getMessageText = useMessageText();
-  const isOn = usePreferences((state) => state.notificationsOn);
+  const { isOn } = useNotificationSwitch();
   // Registration records the server's time, which the phone learns with its first download.
   const hasDownloaded = useSyncStatus((status) => status.hasDownloaded);
 
-  const showMessage = useEffectEvent((message: PushMessage) => {
-    const payload: NotificationPayload = { memberId: workspace.member.id, message };
-    notifier
-      .show({
-        ...getMessageText(message),
-        id: getMessageKey(message),
-        channelName: t('notifications.channel'),
-        payload: JSON.stringify(payload),
-      })
-      .catch(console.warn);
+  const handleMessage = useEffectEvent((message: PushMessage) => {
+    showMessage(workspace, t, message).catch(console.warn);
   });
 
   useEffect(() => {
     if (!isOn) {
-      Promise.all([push.unregister(), notifier.dismissAll()]).catch(console.warn);
+      Promise.all([push.unregister(), dismissMessages(workspace)]).catch(console.warn);
       return undefined;
     }
     if (!hasDownloaded) return undefined;
     Promise.all([push.register(), notifier.requestPermission()]).catch(console.warn);
-    return push.onMessage((message) => showMessage(message));
-  }, [push, notifier, isOn, hasDownloaded]);
+    return push.onMessage((message) => handleMessage(message));
+  }, [workspace, push, notifier, isOn, hasDownloaded]);
 }
 
 /** Calls `onPress` for the notifications that were shown to the active member. */

@@ -31,6 +31,12 @@ export const account: typeof spanish = {
     createStore: 'Create my store for free',
     join: 'I have a code',
   },
+  legal: {
+    section: 'Legal',
+    consent: 'By continuing you accept the terms and the privacy notice.',
+    privacyNotice: 'Privacy notice',
+    terms: 'Terms of use',
+  },
   signUp: {
     title: 'Create your store',
     free: 'Start on the Free plan. No card needed.',

@@ -29,6 +29,12 @@ export const account = {
     createStore: 'Crear mi tienda gratis',
     join: 'Tengo un código',
   },
+  legal: {
+    section: 'Legal',
+    consent: 'Al continuar aceptas los términos y el aviso de privacidad.',
+    privacyNotice: 'Aviso de privacidad',
+    terms: 'Términos de uso',
+  },
   signUp: {
     title: 'Crea tu tienda',
     free: 'Empiezas con el plan Gratis, sin tarjeta.',

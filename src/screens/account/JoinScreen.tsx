@@ -13,6 +13,7 @@ import { useSession } from '@/hooks/appContext';
 import { SPACING } from '@/theme/tokens';
 
 import { InviteCodeFields } from './InviteCodeFields';
+import { LegalNotice } from './LegalNotice';
 import { SubmitButton } from './SubmitButton';
 
 export function JoinScreen() {
@@ -45,6 +46,7 @@ export function JoinScreen() {
           onPress={() => navigation.navigate('SignIn')}
         />
       )}
+      <LegalNotice />
     </Screen>
   );
 }

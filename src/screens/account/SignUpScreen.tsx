@@ -18,6 +18,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { EmailField, PasswordField } from './CredentialFields';
+import { LegalNotice } from './LegalNotice';
 import { StoreFields } from './StoreFields';
 import { SubmitButton } from './SubmitButton';
 
@@ -68,6 +69,7 @@ export function SignUpScreen() {
       />
       <EmailField control={control} name="email" />
       <PasswordField control={control} name="password" isNew={!unfinishedEmail} onSubmit={submit} />
+      <LegalNotice />
     </Screen>
   );
 }

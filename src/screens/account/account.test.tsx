@@ -155,6 +155,48 @@ describe('an expired session', () => {
 });
 
 describe('signing up', () => {
+  async function submitSignUp(memberId) {
+    await press('Crear mi tienda gratis');
+    await fillField('Nombre de la tienda', 'Frutería Chela');
+    await fillField('Tu nombre', 'Chela');
+    await fillField('Correo', `${memberId}@marchante.test`);
+    await fillField('Contraseña', PASSWORD);
+    await press('Crear tienda');
+  }
+
+  test("with an owner's e-mail and password says that the account exists", async () => {
+    const { store } = await launchSignedOut();
+
+    await submitSignUp(store.ownerId);
+
+    expect(await screen.findByText(/^Ese correo ya tiene una cuenta/)).toBeOnTheScreen();
+  });
+
+  test('links to the privacy notice', async () => {
+    const { phone } = await launchSignedOut();
+    await press('Crear mi tienda gratis');
+
+    await press('Aviso de privacidad');
+
+    expect(phone.sharedItems).toEqual([
+      { kind: 'url', value: 'https://marchante.test/privacidad' },
+    ]);
+  });
+
+  test('can be repeated after the response to a created store was lost', async () => {
+    const { server, store } = await launchSignedOut();
+    server.callables.createStore = ({ ownerName }, userId) => {
+      if (store.getDocument('members', userId)) return { storeId: store.storeId };
+      store.addMember('owner', { displayName: ownerName }, userId);
+      throw new AppError('timeout');
+    };
+    await submitSignUp('chela');
+
+    await press('Crear tienda');
+
+    expect(await findMoreTab()).toBeOnTheScreen();
+  });
+
   test('shows a malformed RFC and a short password beside their fields', async () => {
     await launchSignedOut();
     await press('Crear mi tienda gratis');

@@ -2,13 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Notice } from '@/components/molecules/Notice';
-import { usePreferences } from '@/hooks/appContext';
-import { useAreNotificationsBlocked } from '@/hooks/notifications/useNotifications';
+import {
+  useAreNotificationsBlocked,
+  useNotificationSwitch,
+} from '@/hooks/notifications/useNotifications';
 
 /** Explains why nothing appears although the switch is on. */
 export function NotificationPermissionNotice() {
   const { t } = useTranslation();
-  const isOn = usePreferences((state) => state.notificationsOn);
+  const { isOn } = useNotificationSwitch();
   const isBlocked = useAreNotificationsBlocked();
   if (!isOn || !isBlocked) return null;
   return (

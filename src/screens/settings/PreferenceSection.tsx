@@ -7,6 +7,7 @@ import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { usePreferences } from '@/hooks/appContext';
+import { useNotificationSwitch } from '@/hooks/notifications/useNotifications';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 
@@ -20,6 +21,8 @@ export function PreferenceSection() {
   const isOwner = usePermission('manageStore');
   const preferences = usePreferences((state) => state);
   const update = useAction(preferences.updatePreferences).run;
+  const notificationSwitch = useNotificationSwitch();
+  const setNotificationsOn = useAction(notificationSwitch.setIsOn).run;
   return (
     <Section title={t('settings.sections.phone')}>
       <RowGroup>
@@ -28,8 +31,8 @@ export function PreferenceSection() {
           description={t(
             isOwner ? 'settings.notificationsHint' : 'settings.staffNotificationsHint',
           )}
-          value={preferences.notificationsOn}
-          onChange={(notificationsOn) => update({ notificationsOn })}
+          value={notificationSwitch.isOn}
+          onChange={setNotificationsOn}
         />
       </RowGroup>
       <NotificationPermissionNotice />

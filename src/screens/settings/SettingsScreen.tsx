@@ -9,6 +9,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useActiveEnrolment, useEnrolments } from '@/hooks/account/useEnrolments';
 import { usePermission } from '@/hooks/useAccess';
 
+import { LegalSection } from './LegalSection';
 import { PreferenceSection } from './PreferenceSection';
 import { SignOutRow } from './SignOutRow';
 import { StoreSection } from './StoreSection';
@@ -59,6 +60,7 @@ export function SettingsScreen() {
           />
         </RowGroup>
       </Section>
+      <LegalSection />
     </Screen>
   );
 }

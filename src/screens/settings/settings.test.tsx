@@ -17,11 +17,21 @@ async function saveFooter(text) {
 }
 
 test('stores the notifications switch', async () => {
-  const { phone } = await openSettings();
+  const { phone, store } = await openSettings();
 
   await press('Notificaciones', 'switch');
 
-  expect(JSON.parse(phone.storage.values.get('v1/preferences')).notificationsOn).toBe(false);
+  expect(JSON.parse(phone.storage.values.get('v1/preferences')).mutedMemberIds).toEqual([
+    store.ownerId,
+  ]);
+});
+
+test('links to the terms', async () => {
+  const { phone } = await openSettings();
+
+  await press('Términos de uso');
+
+  expect(phone.sharedItems).toEqual([{ kind: 'url', value: 'https://marchante.test/terminos' }]);
 });
 
 test('stores the theme', async () => {

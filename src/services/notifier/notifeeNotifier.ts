@@ -39,7 +39,11 @@ export function createNotifeeNotifier(): Notifier {
 
   return {
     onPress,
-    dismissAll: () => notifee.cancelDisplayedNotifications(),
+    async dismissByPrefix(idPrefix) {
+      for (const { notification } of await notifee.getDisplayedNotifications())
+        if (notification.id?.startsWith(idPrefix))
+          await notifee.cancelDisplayedNotification(notification.id);
+    },
     async requestPermission() {
       await notifee.requestPermission();
     },

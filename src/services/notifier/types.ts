@@ -18,7 +18,8 @@ export interface Notifier {
   isBlocked(): Promise<boolean>;
   /** Shows it also while the app is in the foreground. */
   show(notification: LocalNotification): Promise<void>;
-  dismissAll(): Promise<void>;
+  /** Removes the shown notifications whose id starts with `idPrefix`. */
+  dismissByPrefix(idPrefix: string): Promise<void>;
   /** A press from before there was a handler, such as the one that launched the app, is delivered at once. */
   onPress(handler: (payload: string) => void): Unsubscribe;
 }

@@ -9,6 +9,11 @@ export interface PushService {
   /** Stops delivery. What happens before the next `register` is never delivered. */
   unregister(): Promise<void>;
   onMessage(handler: (message: PushMessage) => void): Unsubscribe;
+  /**
+   * For a background run, which cannot wait for a handler. Returns the undelivered messages of a member who has
+   * registered on this phone, also in an earlier launch. They then count as delivered.
+   */
+  fetchMessages(): Promise<PushMessage[]>;
 }
 
 /** How far delivery has got, in server time. */
@@ -19,7 +24,7 @@ export interface PushCursor {
 }
 
 export interface PushContext {
-  backend: Pick<Backend, 'listenToChanges'>;
+  backend: Pick<Backend, 'downloadChanges' | 'listenToChanges'>;
   memberId: string;
   getServerTimeMs(): number;
   /** Null while the member is not registered on this phone. */

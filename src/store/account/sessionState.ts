@@ -16,6 +16,8 @@ export interface SessionState {
   /** Unlocks the phone for `memberId`. The caller has verified their PIN. */
   activateMember(memberId: string): Promise<void>;
   lockPhone(): Promise<void>;
+  /** Locks a phone with several members, as a launch does. */
+  lockSharedPhone(): void;
   /** Sets the active member's PIN. */
   savePin(pin: string): Promise<void>;
   verifyPin(memberId: string, pin: string): Promise<void>;

@@ -177,7 +177,9 @@ describe('PINs', () => {
   test('stores equal PINs as different hashes', async () => {
     await getState().savePin('1111');
 
-    const hashes = [...phone.secretStorage.values.values()].map((text) => JSON.parse(text).hash);
+    const hashes = [...phone.secretStorage.values]
+      .filter(([key]) => key.startsWith('v1/pins/'))
+      .map(([, text]) => JSON.parse(text).hash);
     expect(new Set(hashes).size).toBe(2);
   });
 

@@ -11,6 +11,7 @@ import { checkAccess, watchAccessErrors } from './accessCheck';
 import { fetchMember, registerPhone, registerPhoneForUploads } from './enrolmentRequests';
 import { loadWorkspace } from './loadWorkspace';
 import { createPinStorage } from './pinStorage';
+import { updateSecretIndex } from './secretIndex';
 import type { SessionState } from './sessionState';
 import {
   finishRemoval,
@@ -142,9 +143,9 @@ export function createSessionStore(services: Services) {
 
     async function removeMembers(session: StoredSession, removal: Removal): Promise<void> {
       await startRemoval(services, removal);
-      await openSession(removeEnrolments(session, removal.enrolments)).finally(() =>
-        finishRemoval(services),
-      );
+      const nextSession = removeEnrolments(session, removal.enrolments);
+      await openSession(nextSession).finally(() => finishRemoval(services));
+      await updateSecretIndex(services, nextSession);
     }
 
     return {
@@ -157,7 +158,10 @@ export function createSessionStore(services: Services) {
           // The other members must be able to sell. The next launch or enrolment tries again.
           await finishRemoval(services).catch(() => undefined);
           const session = await readSession(services);
-          await openSession(session && lockIfShared(session));
+          await Promise.all([
+            updateSecretIndex(services, session),
+            openSession(session && lockIfShared(session)),
+          ]);
         }),
 
       enrolMember: (connectionId, options) =>
@@ -193,12 +197,15 @@ export function createSessionStore(services: Services) {
           );
           if (previous && previous.connectionId !== connectionId)
             await services.auth.signOut(previous.connectionId);
+          await updateSecretIndex(services, get().session);
         }),
 
       activateMember: (activeMemberId) =>
         changeSession((session) => saveSession({ ...session, activeMemberId, isLocked: false })),
 
       lockPhone: () => changeSession((session) => saveSession({ ...session, isLocked: true })),
+
+      lockSharedPhone: () => set(({ session }) => ({ session: session && lockIfShared(session) })),
 
       savePin: (pin) =>
         changeSession(async (session) => {
