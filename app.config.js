@@ -52,6 +52,10 @@ module.exports = {
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
     ['expo-build-properties', { android: { extraMavenRepos: [notifeeRepository] } }],
     [
       'expo-splash-screen',

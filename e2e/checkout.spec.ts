@@ -63,6 +63,35 @@ test('200 on credit is blocked at 900 of 1,000', { tag: '@check-7' }, async ({ p
   await expect(getButton(page, 'Terminar venta')).toBeDisabled();
 });
 
+test('a scan at 30 ms a key is told from typing, and ends on Enter, Tab or a pause', async ({
+  page,
+}) => {
+  const errors = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  await openStore(page, createCounterStore());
+  const searchField = page.getByLabel('Buscar o escanear');
+  const typeBarcode = (barcode) => page.keyboard.type(barcode, { delay: 30 });
+  const waitForScannerFocus = () =>
+    page.locator('[aria-label="Lector de códigos"]:focus').waitFor();
+
+  await searchField.pressSequentially('agua 600', { delay: 150 });
+  await page.waitForTimeout(1000);
+  await typeBarcode(BARCODES.soda);
+  await page.keyboard.press('Enter');
+  await expect(getButton(page, 'Cobrar $19.00')).toBeVisible();
+  await expect(searchField).toHaveValue('');
+
+  await waitForScannerFocus();
+  await typeBarcode(BARCODES.milk);
+  await page.keyboard.press('Tab');
+  await expect(getButton(page, 'Cobrar $47.50')).toBeVisible();
+
+  await waitForScannerFocus();
+  await typeBarcode(BARCODES.water);
+  await expect(getButton(page, 'Cobrar $53.50')).toBeVisible();
+  expect(errors).toEqual([]);
+});
+
 test('a hardware scanner keeps the focus from cart to next sale', async ({ page }) => {
   await openStore(page, createCounterStore());
   await scanBarcode(page, BARCODES.soda);

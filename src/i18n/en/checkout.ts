@@ -52,6 +52,10 @@ export const checkout: typeof spanish = {
     createOther: 'It is another product',
   },
   dailyPrices: { progress: '{{number}} of {{total}}', skip: 'Keep it and go on' },
+  ticket: {
+    measuredLine: '{{description}} at {{price}}/{{symbol}}',
+    countedLine: '{{description}} at {{price}} each',
+  },
   multiplier: 'The next product is added {{count}} times.',
   pendingScans_one: 'Your scan is added when you finish here.',
   pendingScans_other: 'Your {{count}} scans are added when you finish here.',

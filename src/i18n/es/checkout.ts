@@ -50,6 +50,10 @@ export const checkout = {
     createOther: 'Es otro producto',
   },
   dailyPrices: { progress: '{{number}} de {{total}}', skip: 'Dejar igual y seguir' },
+  ticket: {
+    measuredLine: '{{description}} a {{price}}/{{symbol}}',
+    countedLine: '{{description}} a {{price}} c/u',
+  },
   multiplier: 'Se agregan {{count}} del siguiente producto.',
   pendingScans_one: 'Lo que escaneaste se agrega al terminar aquí.',
   pendingScans_other: 'Los {{count}} que escaneaste se agregan al terminar aquí.',

@@ -7,15 +7,20 @@ import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useDocument } from '@/hooks/useDocuments';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { formatLinePrice } from './formatUnitPrice';
 import { LineQuantityControl } from './LineQuantityControl';
 import { StockWarning } from './StockWarning';
+import { ProductPicture } from '../shared/ProductPicture';
+
+const PICTURE_SIZE = 36;
 
 export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { openSheet } = useCheckoutActions();
+  const product = useDocument('products', line.productId);
   const { subtotalCents, totalCents } = priceLine(line);
   return (
     <Row wrap style={styles.row}>
@@ -24,13 +29,16 @@ export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
         onPress={() => openSheet({ type: 'line', line })}
         style={styles.description}
       >
-        <Text variant="bodyStrong" numberOfLines={3}>
-          {line.name}
-        </Text>
-        <Text variant="caption" color="secondary">
-          {formatLinePrice(t, line)}
-        </Text>
-        <StockWarning line={line} />
+        <ProductPicture product={product} size={PICTURE_SIZE} />
+        <Column fill gap="none">
+          <Text variant="bodyStrong" numberOfLines={3}>
+            {line.name}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {formatLinePrice(t, line)}
+          </Text>
+          <StockWarning line={line} />
+        </Column>
       </Touchable>
       <Row style={styles.amounts}>
         <LineQuantityControl line={line} />
@@ -50,13 +58,15 @@ export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 6, paddingHorizontal: SPACING.md, paddingVertical: 10 },
+  row: { gap: 6, padding: 10 },
   // A long total or large text moves the amounts under the name, instead of breaking its words.
   description: {
     flexGrow: 1,
-    flexBasis: 110,
+    flexBasis: 126,
     minHeight: TOUCH_TARGET_SIZE,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
   },
   amounts: { gap: 6, marginLeft: 'auto' },
   total: { minWidth: 62 },

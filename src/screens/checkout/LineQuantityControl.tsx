@@ -1,6 +1,6 @@
 import {
   formatLineQuantity,
-  isWeighedLine,
+  isMeasuredLine,
   ONE_UNIT,
   setLineQuantity,
   type CartEntry,
@@ -28,7 +28,7 @@ export function LineQuantityControl({ line }: { line: CartEntry }) {
     else if (step < 0) removeLine(line);
   }
 
-  if (!isWeighedLine(line))
+  if (!isMeasuredLine(line))
     return (
       <Stepper label={line.name} value={quantity} onStep={stepQuantity} onPressValue={openKeypad} />
     );

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { BARCODES } from '@test/counterStore';
+import { BARCODES, createCounterStore } from '@test/counterStore';
 import { openPayment } from '@test/openPayment';
-import { press, scanBarcode } from '@test/renderApp';
+import { press, renderApp, scanBarcode } from '@test/renderApp';
 
 test('says that an offline sale is saved', async () => {
   await openPayment('185', { isConnected: false });
@@ -28,6 +28,15 @@ test('shares as text', async () => {
   expect(phone.sharedItems[0].value).toContain(
     '1 × Despensa armada: $185.00\n\nTotal: $185.00\nEfectivo: $200.00\nCambio: $15.00',
   );
+});
+
+test('gives the unit price and the price per kilo', async () => {
+  await renderApp({ store: createCounterStore() });
+  for (const name of [/^Bolillo/, /^Bolillo/, /^Jitomate/, '½ kg', /^Cobrar/, 'Abrir caja', '$50'])
+    await press(name);
+
+  expect(screen.getByLabelText('2 × Bolillo a $3.00 c/u: $6.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('0.500 kg Jitomate a $30.00/kg: $15.00')).toBeOnTheScreen();
 });
 
 test('shares as a PDF named after the receipt number', async () => {

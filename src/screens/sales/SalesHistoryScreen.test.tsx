@@ -137,7 +137,7 @@ describe('detail', () => {
     await press('Compartir');
     await press(/Como mensaje/);
 
-    expect(phone.sharedItems[0].value).toContain('3 × Playera: $300.00');
+    expect(phone.sharedItems[0].value).toContain('3 × Playera a $100.00 c/u: $300.00');
   });
 
   test('offers a cashier neither a void nor a return by default', async () => {

@@ -1,3 +1,4 @@
+import { getCameraCodeKey } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
@@ -35,9 +36,11 @@ export function CameraScanner({ codeType = 'barcode', height = 220, onScan }: Ca
   });
 
   function handleCode(text: string): void {
+    const key = codeType === 'qr' ? text : getCameraCodeKey(text);
+    if (!key) return;
     const nowMs = device.getTimeMs();
-    const isRepeat = nowMs - (lastSeenAtMs.current.get(text) ?? 0) < REPEAT_GAP_MS;
-    lastSeenAtMs.current.set(text, nowMs);
+    const isRepeat = nowMs - (lastSeenAtMs.current.get(key) ?? 0) < REPEAT_GAP_MS;
+    lastSeenAtMs.current.set(key, nowMs);
     if (!isRepeat) onScan(text);
   }
 

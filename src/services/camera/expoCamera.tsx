@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import type { CameraService, CameraViewProps } from './types';
 
 const BARCODE_TYPES: Record<CameraViewProps['codeType'], BarcodeType[]> = {
-  barcode: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14'],
+  barcode: ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14', 'datamatrix', 'qr'],
   qr: ['qr'],
 };
 

@@ -1,4 +1,5 @@
 export * from './bestSellers';
+export * from './cameraCode';
 export * from './cart';
 export * from './cartEntry';
 export * from './cartPayments';
