@@ -43,7 +43,8 @@ export interface ProductOptions extends Partial<
   /** The price of one base unit. */
   priceCents?: number;
   costCents?: number;
-  stockMilli?: number;
+  /** Null leaves the stock unknown. */
+  stockMilli?: number | null;
   lowStockMilli?: number;
   /** Presentations after the base unit's. */
   otherPresentations?: PresentationOptions[];
@@ -54,7 +55,7 @@ export function buildProductPayload(options: ProductOptions = {}): ItemPayload<'
     name = 'Producto',
     priceCents = 1000,
     costCents,
-    stockMilli = 0,
+    stockMilli = options.tracksStock === false ? null : 0,
     lowStockMilli,
     otherPresentations = [],
     ...details
@@ -79,7 +80,7 @@ export function buildProductPayload(options: ProductOptions = {}): ItemPayload<'
     },
     cost:
       costCents === undefined ? null : { versionId: randomUUID(), costCents: toCents(costCents) },
-    startingStockMilli: toMilli(stockMilli),
+    startingStockMilli: stockMilli === null ? null : toMilli(stockMilli),
   };
 }
 

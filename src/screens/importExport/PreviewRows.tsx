@@ -36,7 +36,7 @@ export function PlannedProductRow({ planned }: { planned: PlannedProduct }) {
   const unitLabel = label === t(`catalog.kinds.${kind}`) ? undefined : label;
 
   function getDetail(): string | undefined {
-    if (change?.op === 'create' && details.tracksStock)
+    if (change?.op === 'create' && change.startingStockMilli !== null)
       return formatStock(change.startingStockMilli, details.baseUnit);
     const previousCents = current ? getDefaultPresentation(current).priceCents : priceCents;
     return previousCents === priceCents

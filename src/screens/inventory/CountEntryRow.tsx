@@ -12,7 +12,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { Stepper } from '@/components/molecules/Stepper';
 import type { CountEntry } from '@/hooks/inventory/useCountEntry';
 import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
-import { useDocument } from '@/hooks/useDocuments';
+import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 
 import { VarianceBadge } from './VarianceBadge';
 import { ProductPicture } from '../shared/ProductPicture';
@@ -28,7 +28,7 @@ interface CountEntryRowProps {
 export function CountEntryRow({ product, zoneKey, counted, entry }: CountEntryRowProps) {
   const { t } = useTranslation();
   const { zones } = useFloorPlan();
-  const stockMilli = useDocument('stock', product.id)?.quantityMilli ?? 0;
+  const stockMilli = useStockQuantity(product.id);
   const outcome = counted?.outcome;
   const format = (milli: number) => formatQuantity(milli, product.baseUnit);
   const joinZoneNames = (zoneIds: string[]) => getZoneNames(zoneIds, zones).join(', ');
@@ -48,14 +48,18 @@ export function CountEntryRow({ product, zoneKey, counted, entry }: CountEntryRo
 
   // After a count, the system quantity is the one at the time of that count.
   const systemMilli =
-    outcome?.status === 'applied' ? outcome.countedMilli - outcome.varianceMilli : stockMilli;
+    stockMilli !== undefined && outcome?.status === 'applied'
+      ? outcome.countedMilli - outcome.varianceMilli
+      : stockMilli;
 
   return (
     <ListRow
       leading={<ProductPicture product={product} size={32} />}
       title={product.name}
       subtitle={[
-        t('inventory.count.system', { quantity: format(systemMilli) }),
+        systemMilli === undefined
+          ? t('inventory.count.first')
+          : t('inventory.count.system', { quantity: format(systemMilli) }),
         getOtherZonesText(),
       ]
         .filter(Boolean)

@@ -1,13 +1,9 @@
-import {
-  calculateStockValue,
-  formatMoney,
-  ZERO_MILLI,
-  type StoreDocument,
-} from '@marchante/domain';
+import { calculateStockValue, formatMoney, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import { useStockFormat } from '@/hooks/inventory/useStockFormat';
+import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useDocument } from '@/hooks/useDocuments';
 
 import { StockLevelBadge } from './StockLevelBadge';
@@ -16,15 +12,17 @@ import { ProductPicture } from '../shared/ProductPicture';
 export function InventoryRow({ product }: { product: StoreDocument<'products'> }) {
   const navigation = useNavigation();
   const { formatStockWithEquivalent } = useStockFormat();
-  const quantityMilli = useDocument('stock', product.id)?.quantityMilli ?? ZERO_MILLI;
+  const quantityMilli = useStockQuantity(product.id);
   const cost = useDocument('costVersions', product.costVersionId);
   return (
     <ListRow
       title={product.name}
-      subtitle={formatStockWithEquivalent(product, quantityMilli)}
+      subtitle={
+        quantityMilli === undefined ? undefined : formatStockWithEquivalent(product, quantityMilli)
+      }
       leading={<ProductPicture product={product} />}
       detail={
-        cost && quantityMilli > 0
+        cost && quantityMilli && quantityMilli > 0
           ? formatMoney(calculateStockValue(quantityMilli, cost.costCents))
           : undefined
       }

@@ -20,7 +20,7 @@ import { ListPlaceholder } from './ListPlaceholder';
 import { ProductScanSearchField } from './ProductScanSearchField';
 import { SyncBadge } from '../shared/SyncBadge';
 
-const LEVEL_FILTERS = ['low', 'out', 'negative'] as const;
+const LEVEL_FILTERS = ['low', 'out', 'negative', 'unknown'] as const;
 
 export function InventoryScreen() {
   const { t } = useTranslation();

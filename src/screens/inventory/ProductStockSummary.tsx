@@ -1,6 +1,7 @@
 import {
   calculateStockValue,
   formatMoney,
+  getKnownQuantity,
   getZoneNames,
   ZERO_MILLI,
   type StoreDocument,
@@ -29,7 +30,8 @@ export function ProductStockSummary({ product }: { product: StoreDocument<'produ
   const stock = useDocument('stock', product.id);
   const cost = useDocument('costVersions', product.costVersionId);
   const { baseUnit, lowStockMilli } = product;
-  const quantityMilli = stock?.quantityMilli ?? ZERO_MILLI;
+  const knownMilli = getKnownQuantity(stock);
+  const quantityMilli = knownMilli ?? ZERO_MILLI;
   const equivalent = formatEquivalent(product, quantityMilli);
 
   return (
@@ -38,11 +40,11 @@ export function ProductStockSummary({ product }: { product: StoreDocument<'produ
         <Column gap="xs" align="center">
           <MainFigure
             label={t('inventory.product.stock')}
-            value={formatStock(quantityMilli, baseUnit)}
+            value={knownMilli === undefined ? '?' : formatStock(knownMilli, baseUnit)}
             color={quantityMilli < 0 ? 'danger' : 'default'}
           />
           {equivalent ? <Text color="secondary">{equivalent}</Text> : null}
-          <StockLevelBadge product={product} quantityMilli={quantityMilli} />
+          <StockLevelBadge product={product} quantityMilli={knownMilli} />
         </Column>
         <Divider isDashed />
         <ValueRow
@@ -71,11 +73,16 @@ export function ProductStockSummary({ product }: { product: StoreDocument<'produ
             />
             <ValueRow
               label={t('inventory.stockValue')}
-              value={formatMoney(calculateStockValue(quantityMilli, cost.costCents))}
+              value={
+                knownMilli === undefined
+                  ? '?'
+                  : formatMoney(calculateStockValue(knownMilli, cost.costCents))
+              }
             />
           </>
         )}
       </Card>
+      {knownMilli === undefined && <Notice message={t('inventory.product.unknownHint')} />}
       {quantityMilli < 0 && <Notice tone="warning" message={t('inventory.product.negativeHint')} />}
     </Column>
   );

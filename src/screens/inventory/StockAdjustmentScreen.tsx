@@ -3,6 +3,7 @@ import {
   adjustmentReasonSchema,
   canIncreaseStock,
   createAdjustmentFormSchema,
+  getAdjustedQuantity,
   isMeasuredUnit,
   type StoreDocument,
 } from '@marchante/domain';
@@ -21,6 +22,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
 import { useStockActions } from '@/hooks/inventory/useStockActions';
+import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
@@ -43,7 +45,7 @@ function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }
   const { showToast } = useFeedback();
   const { formatStock } = useFormat();
   const { adjustStock } = useStockActions(product.id);
-  const stockMilli = useDocument('stock', product.id)?.quantityMilli ?? 0;
+  const stockMilli = useStockQuantity(product.id);
   const { baseUnit } = product;
 
   const schema = createAdjustmentFormSchema(baseUnit);
@@ -56,6 +58,9 @@ function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }
   const directionField = useFormField({ control, name: 'isIncrease' });
   const reason = adjustmentReasonSchema.safeParse(reasonField.value).data;
   const adjustment = schema.safeParse(useWatch({ control })).data;
+  const resultMilli = adjustment && getAdjustedQuantity(stockMilli, adjustment.deltaMilli);
+  const formatKnownStock = (milli: number | undefined) =>
+    milli === undefined ? t('inventory.levels.unknown') : formatStock(milli, baseUnit);
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
   const save = useAction(
@@ -80,14 +85,11 @@ function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }
     >
       <Card>
         <Text variant="button">{product.name}</Text>
-        <ValueRow
-          label={t('inventory.adjustment.before')}
-          value={formatStock(stockMilli, baseUnit)}
-        />
+        <ValueRow label={t('inventory.adjustment.before')} value={formatKnownStock(stockMilli)} />
         <ValueRow
           label={t('inventory.adjustment.after')}
-          value={adjustment ? formatStock(stockMilli + adjustment.deltaMilli, baseUnit) : '—'}
-          valueColor={adjustment && stockMilli + adjustment.deltaMilli < 0 ? 'danger' : 'default'}
+          value={adjustment ? formatKnownStock(resultMilli) : '—'}
+          valueColor={resultMilli !== undefined && resultMilli < 0 ? 'danger' : 'default'}
         />
       </Card>
       <Field label={t('inventory.adjustment.reason')} error={reasonField.error}>

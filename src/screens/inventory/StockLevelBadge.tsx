@@ -3,18 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 
+const LEVEL_TONES = {
+  unknown: 'neutral',
+  low: 'warning',
+  out: 'danger',
+  negative: 'danger',
+} as const;
+
 /** Nothing while the level is normal. */
 export function StockLevelBadge({
   product,
   quantityMilli,
 }: {
   product: Product;
-  quantityMilli: number;
+  quantityMilli: number | undefined;
 }) {
   const { t } = useTranslation();
   const level = getStockLevel(quantityMilli, product.lowStockMilli);
   if (level === 'normal') return null;
-  return (
-    <Badge tone={level === 'low' ? 'warning' : 'danger'} label={t(`inventory.levels.${level}`)} />
-  );
+  return <Badge tone={LEVEL_TONES[level]} label={t(`inventory.levels.${level}`)} />;
 }

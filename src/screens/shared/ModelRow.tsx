@@ -50,7 +50,7 @@ export function ModelRow({ choice, onPress }: { choice: ProductChoice; onPress()
       subtitle={formatOptions(t, choice)}
       leading={<ProductPicture product={choice.product} />}
       value={formatPrice(t, choice)}
-      detail={tracksStock && !isSoldOut ? formatStock(stockMilli, baseUnit) : undefined}
+      detail={tracksStock && stockMilli ? formatStock(stockMilli, baseUnit) : undefined}
       trailing={isSoldOut && <Badge tone="danger" label={t('catalog.stock.out')} />}
       onPress={onPress}
     />

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Text } from '@/components/atoms/Text';
-import { useDocument } from '@/hooks/useDocuments';
+import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useFormat } from '@/hooks/useFormat';
 
-/** A product's stock, as a badge when it needs attention. Nothing for an untracked product. */
+/** A product's stock, as a badge when it needs attention. Nothing while it is untracked or unknown. */
 export function StockLabel({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();
   const { formatStock } = useFormat();
-  const quantityMilli = useDocument('stock', product.id)?.quantityMilli ?? 0;
-  if (!product.tracksStock) return null;
+  const quantityMilli = useStockQuantity(product.id);
+  if (!product.tracksStock || quantityMilli === undefined) return null;
 
   const quantity = formatStock(quantityMilli, product.baseUnit);
   switch (getStockLevel(quantityMilli, product.lowStockMilli)) {
@@ -26,7 +26,7 @@ export function StockLabel({ product }: { product: StoreDocument<'products'> }) 
           label={t('catalog.stock.low', { quantity, count: quantityMilli / 1000 })}
         />
       );
-    case 'normal':
+    default:
       return (
         <Text variant="caption" color="secondary">
           {quantity}

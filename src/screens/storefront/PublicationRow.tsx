@@ -2,17 +2,19 @@ import { formatMoney, getDefaultPresentation, type StoreDocument } from '@marcha
 import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useSetPublished } from '@/hooks/storefront/usePublication';
 import { useAction } from '@/hooks/useAction';
-import { useDocument } from '@/hooks/useDocuments';
 
 export function PublicationRow({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();
   const setPublished = useAction(useSetPublished());
-  const quantityMilli = useDocument('stock', product.id)?.quantityMilli ?? 0;
+  const quantityMilli = useStockQuantity(product.id);
   const facts = [
     !product.isOpenPrice && formatMoney(getDefaultPresentation(product).priceCents),
-    product.tracksStock && quantityMilli <= 0 ? t('storefront.products.soldOut') : product.category,
+    product.tracksStock && quantityMilli !== undefined && quantityMilli <= 0
+      ? t('storefront.products.soldOut')
+      : product.category,
   ];
   return (
     <SwitchRow

@@ -3,6 +3,7 @@ import {
   formatMoneyInput,
   formatQuantityInput,
   getBaseUnitCost,
+  getKnownQuantity,
   getPresentations,
   sortByName,
   type ImportField,
@@ -45,11 +46,10 @@ export function exportProducts(workspace: Workspace, t: TFunction): string {
       const costCents = getBaseUnitCost(product, workspace.documents) ?? null;
       return costCents ? formatMoneyInput(costCents) : null;
     }),
-    stock: onFirstRow(({ id, tracksStock }) =>
-      tracksStock
-        ? formatQuantityInput(documents.getDocument('stock', id)?.quantityMilli ?? 0)
-        : null,
-    ),
+    stock: onFirstRow(({ id, tracksStock }) => {
+      const quantityMilli = getKnownQuantity(documents.getDocument('stock', id));
+      return tracksStock && quantityMilli !== undefined ? formatQuantityInput(quantityMilli) : null;
+    }),
     lowStock: onFirstRow(({ lowStockMilli }) =>
       lowStockMilli === null ? null : formatQuantityInput(lowStockMilli),
     ),

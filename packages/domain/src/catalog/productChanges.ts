@@ -5,7 +5,7 @@ import {
   type ProductEdit,
 } from './productItems';
 import { pickChangedFields } from '../core/changedFields';
-import { ZERO_MILLI, type Cents, type Milli } from '../core/units';
+import type { Cents, Milli } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 import { MAX_UPLOAD_BYTE_COUNT } from '../documents/upload';
 import type { ProductDetails } from '../shapes/product';
@@ -42,7 +42,7 @@ export function buildProductCreate(
     productId,
     details: product.details,
     cost: buildNewCost(product.costCents, createId),
-    startingStockMilli: (product.details.tracksStock && product.stockMilli) || ZERO_MILLI,
+    startingStockMilli: product.details.tracksStock ? product.stockMilli : null,
   };
 }
 

@@ -15,6 +15,7 @@ import {
 } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { addStockDelta, getMovementRecordChanges } from '../inventory/stockChanges';
+import type { StockMovementLine } from '../shapes/inventory';
 import type { ItemHeader } from '../shapes/item';
 import { presentationSchema, productDetailsSchema, type ProductDetails } from '../shapes/product';
 
@@ -65,7 +66,8 @@ function editPresentations(
 const newProductSchema = z.object({
   details: productDetailsSchema,
   cost: newCostSchema.nullable(),
-  startingStockMilli: signedQuantitySchema,
+  /** Null leaves the stock unknown. */
+  startingStockMilli: signedQuantitySchema.nullable(),
   /** The id is derived from a file's row. When another phone has imported that row, its product stands. */
   isImported: z.literal(true).optional(),
 });
@@ -152,7 +154,7 @@ function getProductChanges(change: ProductChange): DocumentChange[] {
 
 function addStartingStock(
   { createdAtMs }: ItemHeader,
-  { productId, startingStockMilli: deltaMilli, isImported }: ProductCreation,
+  { productId, deltaMilli, isImported }: StockMovementLine & Pick<ProductCreation, 'isImported'>,
 ): DocumentChange {
   return upsertDocument('stock', productId, (stock) => {
     // A phone can download the other import's stock while its own item is still queued.
@@ -174,11 +176,14 @@ function getChanges(
 
   const stockedCreations = changes
     .filter((change) => change.op === 'create')
-    .filter((change) => change.startingStockMilli !== 0 && isCreatedByItem(change.productId));
-  const lines = stockedCreations.map(({ productId, startingStockMilli }) => ({
-    productId,
-    deltaMilli: startingStockMilli,
-  }));
+    .flatMap(({ productId, startingStockMilli: deltaMilli, isImported }) =>
+      deltaMilli !== null && isCreatedByItem(productId)
+        ? [{ productId, deltaMilli, isImported }]
+        : [],
+    );
+  const lines = stockedCreations
+    .filter(({ deltaMilli }) => deltaMilli !== 0)
+    .map(({ productId, deltaMilli }) => ({ productId, deltaMilli }));
   return [
     ...changes.flatMap(getProductChanges),
     ...getMovementRecordChanges(item, { reason: 'initial', lines }),

@@ -2,6 +2,7 @@ import { buildTimeline } from './countAdditions';
 import { getProductZoneIds } from './floorPlan';
 import { getZones } from './floorPlanItems';
 import { addStockDelta, type StockDelta } from './stockChanges';
+import { UNKNOWN_STOCK } from './unknownStock';
 import { groupBy } from '../core/arrays';
 import { DAY_MS } from '../core/time';
 import { sumMilli, toMilli, ZERO_MILLI, type Milli } from '../core/units';
@@ -31,8 +32,6 @@ interface CountContext {
   /** The product's movements other than counts, back to the earliest count of the round. */
   movements: StockDelta[];
 }
-
-const NO_STOCK: Stock = { quantityMilli: ZERO_MILLI, countedAtMs: null };
 
 const getCountTimes = (counts: ZoneCount[]) => counts.map((count) => count.countedAtMs);
 
@@ -94,7 +93,10 @@ function resolveCount(stock: Stock, context: CountContext): CountOutcome {
     status: 'applied',
     stock: { ...currentStock, zoneCounts },
     countedMilli: countedStock.quantityMilli,
-    varianceMilli: toMilli(currentStock.quantityMilli - stock.quantityMilli),
+    // A first count has nothing to differ from.
+    varianceMilli: stock.isUnknown
+      ? ZERO_MILLI
+      : toMilli(currentStock.quantityMilli - stock.quantityMilli),
   };
 }
 
@@ -133,7 +135,7 @@ export function evaluateCount(
   const zoneKey = zoneId ?? WHOLE_STORE_KEY;
   const entries = lines.map((line) => {
     const product = documents.getDocument('products', line.productId);
-    const stock = documents.getDocument('stock', line.productId) ?? NO_STOCK;
+    const stock = documents.getDocument('stock', line.productId) ?? UNKNOWN_STOCK;
     const assignedZoneIds = zoneId && product ? getProductZoneIds(product, zones) : [];
     const requiredZoneKeys = [...new Set([zoneKey, ...assignedZoneIds])];
     return { stock, context: { line, zoneKey, requiredZoneKeys, zones } };
@@ -148,7 +150,7 @@ export function evaluateCount(
   return entries.map(({ stock, context }) => {
     const movements = movementsByProduct.get(context.line.productId) ?? [];
     const getOutcome = (current: Stock | undefined) =>
-      resolveCount(current ?? NO_STOCK, { ...context, movements });
+      resolveCount(current ?? UNKNOWN_STOCK, { ...context, movements });
     return { line: context.line, outcome: getOutcome(stock), getOutcome };
   });
 }

@@ -20,6 +20,7 @@ export * from './movementHistory';
 export * from './stockAdjustment';
 export * from './stockChanges';
 export * from './stockFigures';
+export * from './unknownStock';
 
 export const inventoryItemTypes = {
   'stockAdjustment.create': stockAdjustmentCreate,

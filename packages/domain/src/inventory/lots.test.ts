@@ -105,7 +105,7 @@ describe('the waste of several products', () => {
     wasteTwoProducts();
 
     expect(shop.store.getDocuments('stock').map((stock) => stock.quantityMilli)).toEqual([
-      7000, 3000,
+      3000, 7000,
     ]);
   });
 

@@ -1,4 +1,5 @@
 import { addToTimeline, calculateTimelineStock } from './countAdditions';
+import { applyStockStart, UNKNOWN_STOCK } from './unknownStock';
 import { groupBy } from '../core/arrays';
 import { sumMilli, toMilli, type Milli } from '../core/units';
 import {
@@ -54,8 +55,10 @@ function getChangedTimeline(
 }
 
 /** Returns undefined when the last count already includes the movement. */
-export function addStockDelta(stock: Stock | undefined, delta: StockDelta): Stock | undefined {
-  if (!stock) return { quantityMilli: delta.deltaMilli, countedAtMs: null };
+export function addStockDelta(current: Stock | undefined, delta: StockDelta): Stock | undefined {
+  const stock = current ?? UNKNOWN_STOCK;
+  const startedStock = applyStockStart(stock, delta);
+  if (startedStock) return startedStock;
   if (isIncludedInCount(stock, delta)) return undefined;
 
   const timeline = getChangedTimeline(stock, delta);
@@ -135,9 +138,13 @@ export function getStockBeforeMovement(
   );
 }
 
-export type StockLevel = 'negative' | 'out' | 'low' | 'normal';
+export type StockLevel = 'unknown' | 'negative' | 'out' | 'low' | 'normal';
 
-export function getStockLevel(quantityMilli: number, lowStockMilli: Milli | null): StockLevel {
+export function getStockLevel(
+  quantityMilli: number | undefined,
+  lowStockMilli: Milli | null,
+): StockLevel {
+  if (quantityMilli === undefined) return 'unknown';
   if (quantityMilli < 0) return 'negative';
   if (quantityMilli === 0) return 'out';
   return lowStockMilli !== null && quantityMilli <= lowStockMilli ? 'low' : 'normal';

@@ -1,5 +1,6 @@
 import { getCostVersion } from './averageCost';
 import { getStockLevel, type StockLevel } from './stockChanges';
+import { getKnownQuantity } from './unknownStock';
 import {
   calculateLineTotal,
   ONE_UNIT,
@@ -16,8 +17,9 @@ import { getPresentations, type IdentifiedPresentation } from '../shapes/product
 
 export const isInventoryProduct = (product: Product) => product.tracksStock && !product.isArchived;
 
+/** Unknown stock has nothing to value, to average a cost with or to expire, so it gives 0. */
 export const getStockQuantity = (productId: string, documents: DocumentReader): Milli =>
-  documents.getDocument('stock', productId)?.quantityMilli ?? ZERO_MILLI;
+  getKnownQuantity(documents.getDocument('stock', productId)) ?? ZERO_MILLI;
 
 /** The average cost of one base unit. Undefined when the product has none or the member may not read it. */
 export const getBaseUnitCost = (product: Product, documents: DocumentReader): Cents | undefined =>
@@ -59,9 +61,9 @@ export function getStockStatus(
   product: StoreDocument<'products'>,
   documents: DocumentReader,
 ): StockStatus {
-  const quantityMilli = getStockQuantity(product.id, documents);
+  const quantityMilli = getKnownQuantity(documents.getDocument('stock', product.id));
   const level = getStockLevel(quantityMilli, product.lowStockMilli);
-  if (quantityMilli <= 0) return { level, valueCents: ZERO_CENTS };
+  if (quantityMilli === undefined || quantityMilli <= 0) return { level, valueCents: ZERO_CENTS };
   const costCents = getBaseUnitCost(product, documents);
   return { level, valueCents: costCents && calculateStockValue(quantityMilli, costCents) };
 }
@@ -78,7 +80,7 @@ export function summarizeInventory(
   products: readonly StoreDocument<'products'>[],
   getStatus: (product: StoreDocument<'products'>) => StockStatus,
 ): InventorySummary {
-  const countsByLevel = { negative: 0, out: 0, low: 0, normal: 0 };
+  const countsByLevel = { unknown: 0, negative: 0, out: 0, low: 0, normal: 0 };
   let valueCents = 0;
   let missingCostCount = 0;
   for (const product of products) {

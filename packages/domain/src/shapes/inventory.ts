@@ -13,7 +13,7 @@ export interface ZoneCount {
   additions?: CountAddition[];
 }
 
-/** Keyed by product id. A product without this document has no stock. */
+/** Keyed by product id. Without this document, a product's stock is unknown. */
 export interface Stock {
   quantityMilli: Milli;
   /** The last count already reflects every movement up to this time. */
@@ -26,6 +26,10 @@ export interface Stock {
   zoneCounts?: Record<string, ZoneCount>;
   /** Present when the last count had additions, to place the movements that arrive after it. */
   timeline?: CountTimeline;
+  /** Nobody has entered a quantity, so `quantityMilli` is only the sum of the movements. Read it with `getKnownQuantity`. */
+  isUnknown?: true;
+  /** Present when a delivery or an adjustment gave the first quantity. `omittedMilli` sums the movements before it. */
+  start?: { startedAtMs: number; omittedMilli: Milli };
   /** An import has added the starting stock. */
   isImported?: true;
 }

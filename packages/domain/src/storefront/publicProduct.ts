@@ -15,6 +15,7 @@ export interface PublicProduct extends Pick<ProductDetails, 'name' | 'category' 
   id: string;
   presentations: PublicPresentation[];
   tracksStock: boolean;
+  /** Also true while the stock is unknown. */
   hasStock: boolean;
 }
 
@@ -45,13 +46,13 @@ export function applyCatalogChanges(
 ): Map<string, PublicProduct> {
   const products = new Map(current);
   for (const product of changes.products) {
-    const hasStock = current.get(product.id)?.hasStock ?? false;
+    const hasStock = current.get(product.id)?.hasStock ?? true;
     if (isPublicProduct(product)) products.set(product.id, toPublicProduct(product, hasStock));
     else products.delete(product.id);
   }
-  for (const { id, quantityMilli } of changes.stock) {
+  for (const { id, quantityMilli, isUnknown } of changes.stock) {
     const product = products.get(id);
-    const hasStock = quantityMilli > 0;
+    const hasStock = isUnknown ?? quantityMilli > 0;
     if (product && product.hasStock !== hasStock) products.set(id, { ...product, hasStock });
   }
   return products;
