@@ -1,7 +1,8 @@
 import {
   formatMoney,
+  getHeldMoney,
   removeCartEntry,
-  sumPayments,
+  sumAllMethods,
   undoLastAddition,
   type CartEntry,
   type ProductChoice,
@@ -93,12 +94,13 @@ function createCheckoutActions(workspace: Workspace, feedbackStore: FeedbackStor
   async function clearSale(): Promise<void> {
     const { cart, clearCart, resumeCart } = cartStore.getState();
     checkout.closeSheet();
+    const heldCents = sumAllMethods(getHeldMoney(cart.payments));
     const isConfirmed =
-      cart.payments.length === 0 ||
+      heldCents === 0 ||
       (await askConfirmation({
         title: t('checkout.menu.clearPaidTitle'),
         message: t('checkout.menu.clearPaidMessage', {
-          amount: formatMoney(sumPayments(cart.payments)),
+          amount: formatMoney(heldCents),
         }),
         confirmLabel: t('checkout.menu.clear'),
         isDestructive: true,

@@ -1,4 +1,4 @@
-import { calculateChange } from '@marchante/domain';
+import { getCashToGive } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useWorkspace } from '../appContext';
@@ -9,7 +9,7 @@ export function useSaleCompletion(): (saleId: string) => void {
   const { documents } = useWorkspace();
   return (saleId) => {
     const sale = documents.getDocument('sales', saleId);
-    if (sale && calculateChange(sale.payments) === 0) navigation.goBack();
+    if (sale && getCashToGive(sale, documents) === 0) navigation.goBack();
     else navigation.dispatch(StackActions.replace('Receipt', { saleId }));
   };
 }

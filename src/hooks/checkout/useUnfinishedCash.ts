@@ -1,4 +1,4 @@
-import { sumPaymentsByMethod } from '@marchante/domain';
+import { getHeldMoney } from '@marchante/domain';
 
 import { useCart } from './useCart';
 
@@ -6,6 +6,6 @@ import { useCart } from './useCart';
 export function useUnfinishedCash(): number {
   return useCart(({ cart, heldCarts }) => {
     const carts = [cart, ...heldCarts.map((held) => held.cart)];
-    return sumPaymentsByMethod(carts.flatMap(({ payments }) => payments)).cash ?? 0;
+    return getHeldMoney(carts.flatMap(({ payments }) => payments)).cash ?? 0;
   });
 }

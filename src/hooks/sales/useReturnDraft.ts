@@ -1,10 +1,12 @@
 import {
   allocateReturnRefund,
+  buildCartExchange,
   buildReturnLines,
+  calculateReturnTotal,
   createEmptyCart,
   getRefundMethods,
   getReturnableQuantity,
-  sumReturnLines,
+  isCartEmpty,
   type PaymentMethod,
   type ReturnLine,
   type StoreDocument,
@@ -21,7 +23,7 @@ export type ReturnDraft = ReturnType<typeof useReturnDraft>;
 /** The return or exchange being prepared for `sale`. */
 export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const workspace = useWorkspace();
-  const { resumeCart } = workspace.getSingleton(createCartStore).getState();
+  const { createId } = workspace.services.device;
   const [chosenCustomerId, setCustomerId] = useState<string | null>(null);
   const customerId = sale.customerId ?? chosenCustomerId;
   const balanceCents = useDocument('balances', customerId)?.balanceCents ?? 0;
@@ -30,28 +32,29 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const [isWasteByLine, setIsWasteByLine] = useState<Record<number, boolean>>({});
   const [chosenMethod, setMethod] = useState<PaymentMethod>();
 
-  const method =
-    chosenMethod ?? (mode === 'refund' ? getRefundMethods(sale)[0] : undefined) ?? 'cash';
+  const method = chosenMethod ?? getRefundMethods(sale)[0] ?? 'cash';
   const lines = buildReturnLines(sale, quantitiesMilli).map((line): ReturnLine =>
     isWasteByLine[line.lineIndex] ? { ...line, isWaste: true } : line,
   );
-  const totalCents = sumReturnLines(lines);
+  const totalCents = calculateReturnTotal(sale, lines);
   const refunds = allocateReturnRefund(sale, totalCents, { method, balanceCents });
 
-  /** An exchange also starts a cart for the same customer, which puts a sale in progress on hold. */
   async function submitReturn(shiftId: string | null): Promise<void> {
-    const { createId } = workspace.services.device;
-    const exchangeSaleId = mode === 'exchange' ? createId() : undefined;
     await workspace.submit('saleReturn.create', createId(), {
       saleId: sale.id,
       shiftId,
       lines,
       refunds,
       ...(refunds.store_credit && chosenCustomerId && { customerId: chosenCustomerId }),
-      exchangeSaleId,
     });
-    if (exchangeSaleId)
-      resumeCart({ ...createEmptyCart(exchangeSaleId), customerId: sale.customerId });
+  }
+
+  /** Starts a cart with the returned lines. Returns whether that put a sale in progress on hold. */
+  function startExchange(): boolean {
+    const { cart, resumeCart } = workspace.getSingleton(createCartStore).getState();
+    const exchange = buildCartExchange(createId(), sale, lines);
+    resumeCart({ ...createEmptyCart(createId()), customerId: sale.customerId, exchange });
+    return !isCartEmpty(cart);
   }
 
   return {
@@ -71,5 +74,6 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
       setIsWasteByLine((current) => ({ ...current, [lineIndex]: isWaste })),
     selectAllLines: () => setQuantitiesMilli(sale.lines.map(getReturnableQuantity)),
     submitReturn,
+    startExchange,
   };
 }

@@ -1,5 +1,5 @@
 import {
-  getPaymentProgress,
+  getCartProgress,
   isChargeUnattached,
   isChargeUsable,
   isOrderOpen,
@@ -12,7 +12,7 @@ import { useWorkspace } from '../appContext';
 import { useCart } from '../checkout/useCart';
 import { useDocument } from '../useDocuments';
 import { useChargePolling } from './useChargeRequests';
-import { useSaleCharges, useUnresolvedCharges } from './useSaleCharges';
+import { useUnresolvedCharges } from './useSaleCharges';
 
 const POLL_INTERVAL_MS = 20_000;
 
@@ -40,10 +40,8 @@ export function useChargeAttachment(charge: StoreDocument<'payments'>) {
   const workspace = useWorkspace();
   const cart = useCart((state) => state.cart);
   const sale = useDocument('sales', charge.cartSaleId);
-  const otherPayments = useSaleCharges(cart.saleId).filter(
-    ({ chargeId }) => chargeId !== charge.id,
-  );
-  const { remainingCents } = getPaymentProgress(cart, otherPayments);
+  const otherCharges = useUnresolvedCharges().filter(({ id }) => id !== charge.id);
+  const { remainingCents } = getCartProgress(cart, otherCharges, workspace.documents);
   const isUsable = isChargeUsable(charge);
   return {
     /** The sale that its cart became, paid in some other way. */

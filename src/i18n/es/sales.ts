@@ -61,6 +61,7 @@ export const sales = {
     method: 'Se reembolsa en',
     creditHint: 'Lo fiado y el saldo a favor regresan a su cuenta.',
     externalHint: 'Haz el reembolso en tu terminal o en tu banco.',
+    exchangeHint: 'Lo que regresa pasa a la venta. Nada se registra hasta que la cobres.',
     debtCancelled: 'Se descuenta de su deuda',
     debtFirstHint: 'Primero se cancela lo que debe de esta venta.',
     chooseCustomer: 'Elegir a quién le queda a favor',
@@ -81,11 +82,17 @@ export const sales = {
   },
   exchange: {
     title: 'Cambio de {{receiptNumber}}: {{amount}} a favor',
-    empty: 'Agrega lo que se lleva. Si no lleva nada, entrégale el efectivo.',
-    dismiss: 'Entregado',
+    name: 'Cambio de {{receiptNumber}}',
+    returned: 'Lo regresa',
+    empty: 'Agrega lo que se lleva.',
     collect: 'La diferencia por cobrar es {{amount}}.',
-    refund: 'Al terminar la venta, entrégale {{amount}}.',
+    refund: 'Le sobran {{amount}}.',
     even: 'No hay diferencia.',
+    saleHeld: 'La venta anterior quedó en espera',
+    keepsCustomer: 'Un cambio se queda con el cliente de su venta.',
+    removeTitle: '¿Quitar lo que regresa?',
+    removeMessage:
+      'No se registra ninguna devolución y sus {{amount}} dejan de contar. Regrésale su mercancía.',
   },
   reports: {
     averageSale: 'Ticket promedio',

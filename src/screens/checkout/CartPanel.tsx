@@ -16,6 +16,7 @@ import { SPACING } from '@/theme/tokens';
 import { CartNotices } from './CartNotices';
 import { CartRow } from './CartRow';
 import { CustomerBadge } from './CustomerBadge';
+import { ReturnedLines } from './ReturnedLines';
 
 interface CartPanelProps {
   /** On a phone, where the cart takes the grid's place. */
@@ -24,7 +25,7 @@ interface CartPanelProps {
 
 export function CartPanel({ hasGridButton }: CartPanelProps) {
   const { t } = useTranslation();
-  const hasLines = useCart(({ cart }) => cart.lines.length > 0);
+  const hasLines = useCart(({ cart }) => cart.lines.length > 0 || cart.exchange !== undefined);
   return (
     <Column fill gap="sm">
       <CartHeader hasGridButton={hasGridButton} />
@@ -72,6 +73,7 @@ function CartTitle() {
 /** The newest line is first, so that the cashier sees each scan however long the cart is. */
 function CartEntries() {
   const lines = useCart(({ cart }) => cart.lines);
+  const exchange = useCart(({ cart }) => cart.exchange);
   const listRef = useRef<FlashListRef<CartEntry>>(null);
   const newestLine = lines.at(-1);
 
@@ -83,6 +85,7 @@ function CartEntries() {
       items={[...lines].reverse()}
       getKey={(line) => line.id}
       renderRow={(line) => <CartRow line={line} />}
+      footer={exchange && <ReturnedLines exchange={exchange} />}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { calculateCartTotal, formatMoney } from '@marchante/domain';
+import { calculateAmountToCharge, formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 export function ChargeButton() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const totalCents = useCart(({ cart }) => calculateCartTotal(cart));
+  const totalCents = useCart(({ cart }) => calculateAmountToCharge(cart));
   const hasLines = useCart(({ cart }) => cart.lines.length > 0);
   const { hideToast } = useFeedback();
 

@@ -1,4 +1,4 @@
-import { calculateCartTotal, formatMoney, isCartEmpty, type Cart } from '@marchante/domain';
+import { formatMoney, isCartEmpty, type Cart } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -7,6 +7,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useCartProgress } from '@/hooks/payment/useCartProgress';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -32,10 +33,21 @@ export function HeldCartsSheet() {
 }
 
 function HeldCartRow({ cart, heldAtMs }: { cart: Cart; heldAtMs: number }) {
+  const { t } = useTranslation();
   const { formatDayAndTime } = useFormat();
   const { closeSheet } = useCheckoutActions();
   const resumeCart = useCart((state) => state.resumeCart);
   const customer = useDocument('customers', cart.customerId);
+  const { totalCents, remainingCents, payments } = useCartProgress(cart);
+  const exchangeName =
+    cart.exchange && t('sales.exchange.name', { receiptNumber: cart.exchange.receiptNumber });
+  const names = [exchangeName, ...cart.lines.map((line) => line.name)].filter(Boolean);
+  const paid =
+    payments.length > 0 &&
+    t('payment.held.paid', {
+      amount: formatMoney(totalCents - remainingCents),
+      total: formatMoney(totalCents),
+    });
 
   function resumeSale(): void {
     resumeCart(cart);
@@ -45,9 +57,14 @@ function HeldCartRow({ cart, heldAtMs }: { cart: Cart; heldAtMs: number }) {
   return (
     <ListRow
       hasChevron
-      title={cart.lines.map((line) => line.name).join(', ')}
-      subtitle={[customer?.name, formatDayAndTime(heldAtMs)].filter(Boolean).join(' · ')}
-      value={formatMoney(calculateCartTotal(cart))}
+      title={names.join(', ') || t('payment.held.noLines')}
+      subtitle={[[customer?.name, formatDayAndTime(heldAtMs)].filter(Boolean).join(' · '), paid]
+        .filter(Boolean)
+        .join('\n')}
+      value={formatMoney(Math.abs(remainingCents))}
+      detail={
+        paid ? t(remainingCents < 0 ? 'payment.held.overpaid' : 'payment.held.owed') : undefined
+      }
       onPress={resumeSale}
     />
   );

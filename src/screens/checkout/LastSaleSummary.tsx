@@ -1,4 +1,4 @@
-import { calculateChange, formatMoney, type StoreDocument } from '@marchante/domain';
+import { getCashToGive, formatMoney, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +8,7 @@ import { Icon } from '@/components/atoms/Icon';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useWorkspace } from '@/hooks/appContext';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
 import { COMPACT_MAX_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
@@ -23,8 +24,9 @@ export function LastSaleSummary({ sale, isCartVisible }: { sale: Sale; isCartVis
   const navigation = useNavigation();
   const { showCart } = useCheckoutActions();
   const [isSharing, setIsSharing] = useState(false);
+  const { documents } = useWorkspace();
   const isVoided = sale.status === 'voided';
-  const changeCents = calculateChange(sale.payments);
+  const changeCents = getCashToGive(sale, documents);
 
   const total = formatMoney(sale.totalCents);
   const change = changeCents > 0 && `${t('payment.change')} ${formatMoney(changeCents)}`;

@@ -11,16 +11,24 @@ import { SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 interface CashPanelProps {
+  /** After cash rounding. */
   dueCents: Cents;
+  exactDueCents: Cents;
   tenderedText: string;
   onChangeText(text: string): void;
   /** Takes the payment at once. */
   onTender(tenderedCents: Cents): void;
 }
 
-const formatWholePesos = (cents: Cents) => formatMoney(cents).replace(/\.00$/, '');
+export const formatWholePesos = (cents: Cents) => formatMoney(cents).replace(/\.00$/, '');
 
-export function CashPanel({ dueCents, tenderedText, onChangeText, onTender }: CashPanelProps) {
+export function CashPanel({
+  dueCents,
+  exactDueCents,
+  tenderedText,
+  onChangeText,
+  onTender,
+}: CashPanelProps) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const tenderedCents = parseMoney(tenderedText) ?? 0;
@@ -32,6 +40,11 @@ export function CashPanel({ dueCents, tenderedText, onChangeText, onTender }: Ca
 
   return (
     <>
+      {dueCents !== exactDueCents && (
+        <Text variant="captionStrong" color="accent" align="center">
+          {t('payment.inCash', { amount: formatMoney(dueCents) })}
+        </Text>
+      )}
       <PresetKeys choices={tenders} onSelect={onTender} />
       <Card style={[styles.card, isShortScreen && styles.shortCard]}>
         <CashFigure

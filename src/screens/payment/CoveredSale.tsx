@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
-import type { PaymentController } from '@/hooks/payment/usePayment';
+import type { PaymentController } from '@/hooks/payment/paymentController';
 
 import { PaymentLayout } from './PaymentLayout';
 
@@ -25,7 +25,7 @@ export function CoveredSale({ controller }: CoveredSaleProps) {
           label={t('payment.finish')}
           disabled={isOverpaid}
           isLoading={isSubmitting}
-          onPress={submitPayment}
+          onPress={() => submitPayment()}
         />
       }
     >

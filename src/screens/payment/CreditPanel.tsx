@@ -1,79 +1,99 @@
-import { formatMoney, type Cents } from '@marchante/domain';
+import { formatMoney, toCents, type Cents } from '@marchante/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
-import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
-import { Row } from '@/components/atoms/Stack';
-import { Text } from '@/components/atoms/Text';
-import { EmptyState } from '@/components/molecules/EmptyState';
 import { Notice } from '@/components/molecules/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow';
-import { useCartCredit } from '@/hooks/payment/useCartCredit';
+import type { PaymentAccount } from '@/hooks/payment/usePaymentAccount';
+import { usePermission } from '@/hooks/useAccess';
+
+import { AccountCard, MissingCustomer } from './AccountCard';
+import { CreditLimitSheet } from './CreditLimitSheet';
 
 interface CreditPanelProps {
+  account: PaymentAccount | undefined;
   dueCents: Cents;
-  onChooseCustomer(): void;
+  onChooseCustomer?(): void;
   /** Puts `amountCents` on credit and leaves the rest to another method. */
   onSplit?(amountCents: Cents): void;
 }
 
-export function CreditPanel({ dueCents, onChooseCustomer, onSplit }: CreditPanelProps) {
+export function CreditPanel({ account, dueCents, onChooseCustomer, onSplit }: CreditPanelProps) {
   const { t } = useTranslation();
-  const credit = useCartCredit();
-  if (!credit)
+  if (!account)
     return (
-      <EmptyState icon="account-search-outline" title={t('payment.credit.needsCustomer')}>
-        <Button
-          variant="secondary"
-          label={t('payment.credit.chooseCustomer')}
-          onPress={onChooseCustomer}
-        />
-      </EmptyState>
+      <MissingCustomer
+        question={t('payment.credit.needsCustomer')}
+        onChooseCustomer={onChooseCustomer}
+      />
     );
 
-  const { customer, balanceCents, availableCents } = credit;
-  const amount = formatMoney(availableCents);
+  const { customer, balanceCents, availableCents } = account;
   const isOverLimit = dueCents > availableCents;
   return (
     <>
-      <Card>
-        <Row>
-          <Text variant="bodyStrong" numberOfLines={2} fill>
-            {customer.name}
-          </Text>
-          <Badge
-            tone="accent"
-            label={t('payment.credit.changeCustomer')}
-            onPress={onChooseCustomer}
-          />
-        </Row>
-        <Divider isDashed />
+      <AccountCard name={customer.name} onChooseCustomer={onChooseCustomer}>
         <ValueRow
           label={t('payment.credit.limit')}
           value={formatMoney(customer.creditLimitCents)}
         />
-        <ValueRow label={t('payment.credit.balance')} value={formatMoney(balanceCents)} />
+        <ValueRow
+          label={t(balanceCents < 0 ? 'customers.balance.inFavor' : 'payment.credit.balance')}
+          value={formatMoney(Math.abs(balanceCents))}
+        />
         <ValueRow
           isTotal
           label={t('payment.credit.available')}
-          value={amount}
+          value={formatMoney(availableCents)}
           valueColor={isOverLimit ? 'danger' : 'success'}
         />
-      </Card>
-      {isOverLimit && (
-        <Notice
-          tone="danger"
-          title={t('payment.credit.overLimitTitle')}
-          message={t('payment.credit.overLimit', { amount })}
-        />
+      </AccountCard>
+      {isOverLimit && <BlockedCredit account={account} dueCents={dueCents} onSplit={onSplit} />}
+    </>
+  );
+}
+
+/** The ways on from a payment over the limit: the owner raises it, or another method pays a part. */
+function BlockedCredit({
+  account: { customer, balanceCents, availableCents },
+  dueCents,
+  onSplit,
+}: Pick<CreditPanelProps, 'dueCents' | 'onSplit'> & { account: PaymentAccount }) {
+  const { t } = useTranslation();
+  const maySetLimit = usePermission('manageStore');
+  const [isLimitSheetOpen, setIsLimitSheetOpen] = useState(false);
+  const hasLimit = customer.creditLimitCents > 0;
+  const amount = formatMoney(availableCents);
+  const limitAction = t(hasLimit ? 'payment.credit.raiseLimit' : 'payment.credit.setLimit');
+  return (
+    <>
+      <Notice
+        tone="danger"
+        title={t(hasLimit ? 'payment.credit.overLimitTitle' : 'customers.balance.noLimit')}
+        message={[
+          t('payment.credit.overLimit', { amount }),
+          !maySetLimit && t('payment.credit.askOwner'),
+        ]
+          .filter(Boolean)
+          .join(' ')}
+      />
+      {maySetLimit && (
+        <Button variant="secondary" label={limitAction} onPress={() => setIsLimitSheetOpen(true)} />
       )}
-      {isOverLimit && availableCents > 0 && onSplit && (
+      {availableCents > 0 && onSplit && (
         <Button
           variant="secondary"
           label={t('payment.credit.useAvailable', { amount })}
           onPress={() => onSplit(availableCents)}
+        />
+      )}
+      {isLimitSheetOpen && (
+        <CreditLimitSheet
+          title={limitAction}
+          customer={customer}
+          requiredCents={toCents(balanceCents + dueCents)}
+          onClose={() => setIsLimitSheetOpen(false)}
         />
       )}
     </>

@@ -5,6 +5,7 @@ import { Icon } from '@/components/atoms/Icon';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
+import type { MethodChoice } from '@/hooks/payment/usePaymentMethods';
 import { useFeature } from '@/hooks/useAccess';
 import { usePalette } from '@/theme/themes';
 import { COMPACT_MAX_FONT_SCALE, RADIUS } from '@/theme/tokens';
@@ -16,19 +17,17 @@ const METHOD_ICONS = {
   transfer: 'bank-outline',
   terminal: 'contactless-payment',
   credit: 'notebook-outline',
+  voucher: 'ticket-outline',
+  store_credit: 'wallet-outline',
 } as const;
 
-/** `terminal` leaves the choice of Point or Clip to the terminal sheet. */
-export type MethodChoice = keyof typeof METHOD_ICONS;
-
-const METHODS = Object.keys(METHOD_ICONS) as MethodChoice[];
-
 interface MethodPickerProps {
+  methods: readonly MethodChoice[];
   value: MethodChoice | undefined;
   onChange(method: MethodChoice): void;
 }
 
-export function MethodPicker({ value, onChange }: MethodPickerProps) {
+export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const credit = useFeature('credit');
@@ -41,12 +40,12 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
 
   return (
     <Row wrap role="radiogroup" align="stretch" style={styles.group}>
-      {METHODS.map((method) => {
+      {methods.map((method) => {
         const isSelected = method === value;
         const isLocked = method === 'credit' && !credit.isIncluded;
         const color = isSelected ? 'accent' : 'default';
         const label = t(
-          method === 'terminal' ? 'payment.terminal' : `common.paymentMethods.${method}`,
+          method === 'terminal' ? 'payment.methods.terminal' : `common.paymentMethods.${method}`,
         );
         const selectMethod = () => onChange(method);
         return (
@@ -66,7 +65,7 @@ export function MethodPicker({ value, onChange }: MethodPickerProps) {
               style={styles.label}
               maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
             >
-              {method === 'transfer' ? t('payment.transferShort') : label}
+              {t(`payment.methods.${method}`)}
             </Text>
           </Touchable>
         );

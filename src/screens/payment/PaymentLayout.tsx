@@ -1,4 +1,4 @@
-import { formatMoney, type Cents, type SalePayment } from '@marchante/domain';
+import { calculateChange, formatMoney, type Cents, type SalePayment } from '@marchante/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,17 +9,17 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
 import { Screen } from '@/components/templates/Screen';
-import type { PaymentController } from '@/hooks/payment/usePayment';
+import type { PaymentController } from '@/hooks/payment/paymentController';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
-
-import { ExchangeNotice } from '../sales/ExchangeNotice';
 
 interface PaymentLayoutProps {
   controller: PaymentController;
   amountCents: Cents;
   /** Absent when `amountCents` is the sale's total. */
   amountLabel?: string;
+  /** False when `children` list the payments. */
+  hasPaymentBadges?: boolean;
   headerRight?: ReactNode;
   footer: ReactNode;
   children: ReactNode;
@@ -30,6 +30,7 @@ export function PaymentLayout({
   controller,
   amountCents,
   amountLabel,
+  hasPaymentBadges = true,
   headerRight,
   footer,
   children,
@@ -37,12 +38,12 @@ export function PaymentLayout({
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const isShortScreen = useIsShortScreen();
-  const { progress, errorMessage, canRemovePayment, removePayment } = controller;
+  const { progress, partWithChange, errorMessage, canRemovePayment, removePayment } = controller;
   return (
     <Screen title={t('payment.title')} headerRight={headerRight} footer={footer}>
       <Column gap={isShortScreen ? 'sm' : 'md'}>
         <AmountDue cents={amountCents} label={amountLabel} />
-        {progress.payments.length > 0 && (
+        {hasPaymentBadges && progress.payments.length > 0 && (
           <Row wrap justify="center">
             {progress.payments.map((payment, index) => (
               <PaymentBadge
@@ -53,7 +54,7 @@ export function PaymentLayout({
             ))}
           </Row>
         )}
-        <ExchangeNotice saleId={progress.saleId} totalCents={progress.totalCents} />
+        {partWithChange && <ChangeNotice payment={partWithChange} />}
         {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
         {children}
         {/* It takes a stray scan, whose Enter would otherwise press the focused button. */}
@@ -76,6 +77,21 @@ function AmountDue({ cents, label }: { cents: Cents; label?: string }) {
       </Text>
       <Text variant="figure">{amount}</Text>
     </Row>
+  );
+}
+
+function ChangeNotice({ payment }: { payment: SalePayment }) {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="success"
+      icon="cash-refund"
+      title={t('payment.split.giveChange', { amount: formatMoney(calculateChange([payment])) })}
+      message={t('payment.split.changeDetail', {
+        tendered: formatMoney(payment.tenderedCents),
+        amount: formatMoney(payment.amountCents),
+      })}
+    />
   );
 }
 

@@ -127,6 +127,70 @@ describe('split', () => {
     ]);
   });
 
+  test('typed cash stays when another method is chosen', async () => {
+    const { store } = await openPayment('104');
+    await pressKeys('50');
+    await selectMethod('Tarjeta');
+    await press('Terminar venta');
+
+    expect(getSavedPayments(store)).toMatchObject([
+      { method: 'cash', amountCents: 5000 },
+      { method: 'card', amountCents: 5400 },
+    ]);
+  });
+
+  test('typed cash for the whole sale is dropped with a message', async () => {
+    await openPayment('104');
+    await pressKeys('200');
+    await selectMethod('Tarjeta');
+
+    expect(screen.getByText('No se cobraron los $200.00 en efectivo.')).toBeOnTheScreen();
+  });
+
+  describe('a part of 70.00 that is paid with 100.00', () => {
+    async function payPart() {
+      await openPayment('185');
+      await press('Dividir pago');
+      await pressKeys('70');
+      await press('Elegir forma de pago');
+      await press('$100');
+    }
+
+    test('shows its change at once', async () => {
+      await payPart();
+
+      expect(screen.getByText('Entrega $30.00 de cambio')).toBeOnTheScreen();
+    });
+
+    test('accounts for that change when it is removed', async () => {
+      await payPart();
+      await press('Efectivo $70.00');
+
+      expect(
+        screen.getByText(/\$100\.00 y diste \$30\.00 de cambio\. Devuelve \$70\.00/),
+      ).toBeOnTheScreen();
+    });
+
+    test('does not ask for that change again at the end', async () => {
+      await payPart();
+      await selectMethod('Tarjeta');
+      await press('Terminar venta');
+
+      expect(screen.queryByText(/cambio/i)).toBeNull();
+    });
+  });
+
+  test('a held cart shows what is still owed', async () => {
+    await openPayment('185');
+    await payPartInCash('60');
+    await press('Atrás');
+    await press('Poner en espera');
+    await press('1 venta en espera');
+
+    expect(screen.getByText(/Pagó \$60\.00 de \$185\.00/)).toBeOnTheScreen();
+    expect(screen.getByText('$125.00')).toBeOnTheScreen();
+  });
+
   test('a payment survives a restart', async () => {
     const { phone } = await openPayment('185');
     await payPartInCash('100');
@@ -192,6 +256,14 @@ describe('terminal', () => {
     ]);
   });
 
+  test('an approved charge over the total must be refunded before another payment', async () => {
+    const app = await openPayment('100');
+    await approveCharge(app, 11_000);
+
+    expect(screen.getByRole('button', { name: 'Devolver $110.00 a la tarjeta' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Exacto' })).toBeNull();
+  });
+
   test('an approved Point charge counts toward the sale after a restart', async () => {
     const app = await openPayment('185');
     const chargeId = await approveCharge(app, 10_000);
@@ -203,6 +275,30 @@ describe('terminal', () => {
     expect(getSavedPayments(app.store)).toMatchObject([
       { method: 'cash', amountCents: 8500 },
       { method: 'terminal_point', amountCents: 10_000, chargeId },
+    ]);
+  });
+});
+
+describe('store credit', () => {
+  test('is no method while no customer has any', async () => {
+    await openPayment('100');
+
+    expect(screen.queryByRole('radio', { name: 'Saldo a favor' })).toBeNull();
+  });
+
+  test('pays a part on the Free plan', async () => {
+    const { store } = await openPayment('100', { plan: 'free' });
+    await act(async () => void store.addCustomer({ name: 'Doña Inés', balanceCents: -4000 }));
+    await selectMethod('Saldo a favor');
+    await press('Elegir cliente');
+    await press(/^Doña Inés/);
+    await press('Agregar pago $40.00');
+    await selectMethod('Efectivo');
+    await press('Exacto');
+
+    expect(getSavedPayments(store)).toMatchObject([
+      { method: 'store_credit', amountCents: 4000 },
+      { method: 'cash', amountCents: 6000 },
     ]);
   });
 });
@@ -236,6 +332,18 @@ describe('credit, with a limit of 1,000 and a balance of 900', () => {
 
     expect(screen.getByText('Solo tiene $100.00 disponibles.')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
+  });
+
+  test('200 passes once the owner raises the limit, and the sale keeps the new balance', async () => {
+    const { store } = await openPayment('200');
+    await selectCreditCustomer();
+    await press('Subir su límite');
+    await press('$1,500');
+    await press('Terminar venta');
+    await press(/^Última venta/);
+
+    expect(store.getDocuments('reviewFlags')).toEqual([]);
+    expect(screen.getByLabelText('Saldo por pagar: $1,100.00')).toBeOnTheScreen();
   });
 
   test('100 on credit and 100 in cash pass', async () => {

@@ -1,4 +1,4 @@
-import type { Cents, SalePayment } from '@marchante/domain';
+import { calculateAmountToCharge, type Cents, type SalePayment } from '@marchante/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,48 +11,89 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { useSaleCompletion } from '@/hooks/checkout/useSaleCompletion';
 import { usePayment } from '@/hooks/payment/usePayment';
+import { usePaymentAccount } from '@/hooks/payment/usePaymentAccount';
+import { usePaymentMethods } from '@/hooks/payment/usePaymentMethods';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
+import { useDocument } from '@/hooks/useDocuments';
 
+import { BlockedExchange } from './BlockedExchange';
+import { CoveredExchange } from './CoveredExchange';
 import { CoveredSale } from './CoveredSale';
 import { PaymentForm } from './PaymentForm';
+import { UnresolvedCharge } from './UnresolvedCharge';
+import { CartCustomerSheet } from '../checkout/CartCustomerSheet';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
+import { OpenOrderNotice } from '../terminals/OpenOrderNotice';
 import { TerminalPaymentSheet } from '../terminals/TerminalPaymentSheet';
 
 export function PaymentScreen() {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const shift = useOpenShift();
   const controller = usePayment(useSaleCompletion());
+  const { cart, progress, blockingCharge } = controller;
+  const { exchange } = cart;
+  const methods = usePaymentMethods();
+  const account = usePaymentAccount(cart.customerId, cart.payments);
+  const exchangedSale = useDocument('sales', exchange?.saleId);
   // Held here, because an approved charge resets the form while the sheet is still open.
   const [terminalCents, setTerminalCents] = useState<Cents>();
+  const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
   useFocusedKeepAwake();
 
-  const { progress, hasNothingToCharge, submitPayment } = controller;
-  if (hasNothingToCharge) return <NothingToCharge />;
+  if (controller.hasNothingToCharge) return <NothingToCharge />;
+  if (exchange && controller.exchangeError)
+    return <BlockedExchange exchange={exchange} errorCode={controller.exchangeError} />;
+
+  const chooseCustomer = exchange?.customerId ? undefined : () => setIsChoosingCustomer(true);
 
   function submitTerminalPayment(payment: SalePayment): void {
     setTerminalCents(undefined);
-    void submitPayment(payment);
+    void controller.submitPayment(payment);
+  }
+
+  function renderStep() {
+    const { remainingCents, settlement } = progress;
+    if (blockingCharge && terminalCents === undefined)
+      return <UnresolvedCharge controller={controller} charge={blockingCharge} />;
+    if (remainingCents > 0)
+      return (
+        <PaymentForm
+          controller={controller}
+          methods={methods}
+          account={account}
+          finishLabel={t('payment.finish')}
+          notices={terminalCents === undefined && <OpenOrderNotice saleId={cart.saleId} />}
+          onChooseCustomer={chooseCustomer}
+          onChargeTerminal={setTerminalCents}
+        />
+      );
+    const isPaidByGoods = remainingCents === 0 && calculateAmountToCharge(cart) === 0;
+    if (exchange && settlement && exchangedSale && isPaidByGoods)
+      return (
+        <CoveredExchange
+          controller={controller}
+          exchange={exchange}
+          settlement={settlement}
+          sale={exchangedSale}
+          onChooseCustomer={chooseCustomer}
+        />
+      );
+    return <CoveredSale controller={controller} />;
   }
 
   return (
     <>
-      {progress.remainingCents > 0 ? (
-        <PaymentForm
-          key={progress.payments.length}
-          controller={controller}
-          onChargeTerminal={setTerminalCents}
-        />
-      ) : (
-        <CoveredSale controller={controller} />
-      )}
+      {renderStep()}
       {isFocused && !shift && (
         <OpenShiftSheet onOpened={() => undefined} onClose={() => navigation.goBack()} />
       )}
+      {isChoosingCustomer && <CartCustomerSheet onClose={() => setIsChoosingCustomer(false)} />}
       {isFocused && terminalCents !== undefined && (
         <TerminalPaymentSheet
           amountCents={terminalCents}
-          saleId={progress.saleId}
+          saleId={cart.saleId}
           onPaid={submitTerminalPayment}
           onClose={() => setTerminalCents(undefined)}
         />

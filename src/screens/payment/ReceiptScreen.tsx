@@ -1,5 +1,5 @@
 import {
-  calculateChange,
+  getCashToGive,
   formatMoney,
   hasReturnableLines,
   type StoreDocument,
@@ -17,6 +17,7 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
 import { TicketCard } from '@/components/organisms/TicketCard';
 import { Screen } from '@/components/templates/Screen';
+import { useWorkspace } from '@/hooks/appContext';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
@@ -109,9 +110,10 @@ function Receipt({ sale }: ReceiptProps) {
 
 function LiveSaleSummary({ sale }: ReceiptProps) {
   const { t } = useTranslation();
+  const { documents } = useWorkspace();
   const isWaitingForSignal = !useIsOnline() && sale.version === 0;
   // After a return, the change was handed over long ago.
-  const changeCents = sale.refundedCents > 0 ? 0 : calculateChange(sale.payments);
+  const changeCents = sale.refundedCents > 0 ? 0 : getCashToGive(sale, documents);
   return (
     <>
       <MainFigure

@@ -1,23 +1,20 @@
-import { formatMoney } from '@marchante/domain';
+import { calculateCartTotal, formatMoney, type CartExchange } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useCart } from '@/hooks/checkout/useCart';
-import { useExchangedReturn } from '@/hooks/sales/useSaleReturns';
+import { useExchangeRemoval } from '@/hooks/checkout/useExchangeRemoval';
 
-interface ExchangeNoticeProps {
-  /** The cart's. */
-  saleId: string;
-  totalCents: number;
+/** The difference between the cart and the goods that it replaces. Renders nothing for any other cart. */
+export function ExchangeNotice(_props: { saleId?: string; totalCents?: number }) {
+  const exchange = useCart(({ cart }) => cart.exchange);
+  return exchange ? <ExchangeDifference exchange={exchange} /> : null;
 }
 
-/** The cash that changes hands when the cart replaces returned goods. Renders nothing for any other cart. */
-export function ExchangeNotice({ saleId, totalCents }: ExchangeNoticeProps) {
+function ExchangeDifference({ exchange }: { exchange: CartExchange }) {
   const { t } = useTranslation();
-  const saleReturn = useExchangedReturn(saleId);
-  const clearCart = useCart((state) => state.clearCart);
-  const refundCents = saleReturn?.refunds.cash;
-  if (!saleReturn || !refundCents) return null;
+  const totalCents = useCart(({ cart }) => calculateCartTotal(cart));
+  const removeExchange = useExchangeRemoval();
 
   function describeNextStep(differenceCents: number): string {
     if (totalCents === 0) return t('sales.exchange.empty');
@@ -31,13 +28,11 @@ export function ExchangeNotice({ saleId, totalCents }: ExchangeNoticeProps) {
       tone="accent"
       icon="swap-horizontal"
       title={t('sales.exchange.title', {
-        receiptNumber: saleReturn.receiptNumber,
-        amount: formatMoney(refundCents),
+        receiptNumber: exchange.receiptNumber,
+        amount: formatMoney(exchange.totalCents),
       })}
-      message={describeNextStep(totalCents - refundCents)}
-      action={
-        totalCents === 0 ? { label: t('sales.exchange.dismiss'), onPress: clearCart } : undefined
-      }
+      message={describeNextStep(totalCents - exchange.totalCents)}
+      action={{ label: t('common.remove'), onPress: () => removeExchange(exchange) }}
     />
   );
 }

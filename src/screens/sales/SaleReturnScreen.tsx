@@ -11,6 +11,7 @@ import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
 import { useReturnDraft } from '@/hooks/sales/useReturnDraft';
+import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -33,6 +34,7 @@ function ReturnForm({ sale }: SaleProps) {
   const draft = useReturnDraft(sale);
   const { choosePayingShift, payingShiftSheet } = usePayingShift();
   const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
+  const maySell = usePermission('sell');
   const hasLines = draft.lines.length > 0;
   const { allowLeaving } = useDiscardGuard(hasLines);
   const isExchange = draft.mode === 'exchange';
@@ -52,9 +54,15 @@ function ReturnForm({ sale }: SaleProps) {
     await draft.submitReturn(shiftId);
     allowLeaving();
     showToast({ message: t('sales.return.done', { amount }) });
-    if (isExchange) openCheckout();
-    else navigation.goBack();
+    navigation.goBack();
   });
+
+  function startExchange(): void {
+    const hasHeldSale = draft.startExchange();
+    if (hasHeldSale) showToast({ message: t('sales.exchange.saleHeld') });
+    allowLeaving();
+    openCheckout();
+  }
 
   async function confirmReturn(): Promise<void> {
     if (draft.refunds.store_credit && !draft.customerId) return setIsChoosingCustomer(true);
@@ -85,15 +93,17 @@ function ReturnForm({ sale }: SaleProps) {
           detail={amount}
           disabled={!hasLines || !hasReturnableLines(sale)}
           isLoading={saving.isRunning}
-          onPress={confirmReturn}
+          onPress={isExchange ? startExchange : confirmReturn}
         />
       }
     >
-      <SegmentedControl
-        choices={RETURN_MODES.map((value) => ({ value, label: t(`sales.return.${value}`) }))}
-        value={draft.mode}
-        onChange={draft.setMode}
-      />
+      {maySell && (
+        <SegmentedControl
+          choices={RETURN_MODES.map((value) => ({ value, label: t(`sales.return.${value}`) }))}
+          value={draft.mode}
+          onChange={draft.setMode}
+        />
+      )}
       {sale.status === 'voided' && (
         <Notice tone="danger" message={t('errors.sale_already_voided')} />
       )}
@@ -123,7 +133,8 @@ function ReturnForm({ sale }: SaleProps) {
         </RowGroup>
       </Section>
       <WastePicker sale={sale} draft={draft} />
-      {draft.totalCents > 0 && (
+      {isExchange && hasLines && <Notice message={t('sales.return.exchangeHint')} />}
+      {!isExchange && draft.totalCents > 0 && (
         <RefundMethodPicker
           methods={getRefundMethods(sale)}
           method={draft.method}

@@ -6,41 +6,18 @@ import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useChargeRequests } from '@/hooks/terminals/useChargeRequests';
 import { useChargeAttachment } from '@/hooks/terminals/useUnattachedCharges';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 
 import { ChargeMessage } from './ChargeMessage';
+import { PendingCharge } from './PendingCharge';
 import { RefundButton } from './RefundButton';
-import { TerminalCheck } from './TerminalCheck';
 
 interface UnattachedChargeProps {
   charge: StoreDocument<'payments'>;
   onClose(): void;
-}
-
-function WaitingCharge({ chargeId }: { chargeId: string }) {
-  const { t } = useTranslation();
-  const { cancelCharge } = useChargeRequests();
-  const cancel = useAction(() => cancelCharge(chargeId));
-  return (
-    <>
-      <ChargeMessage
-        icon="credit-card-wireless-outline"
-        tone="accent"
-        title={t('terminals.point.waitingTitle')}
-        message={t('terminals.point.waitingMessage')}
-      />
-      <Button
-        variant="secondary"
-        label={t('terminals.point.cancel')}
-        isLoading={cancel.isRunning}
-        onPress={cancel.run}
-      />
-    </>
-  );
 }
 
 function ApprovedCharge({ charge, onUsed }: { charge: StoreDocument<'payments'>; onUsed(): void }) {
@@ -102,10 +79,8 @@ export function UnattachedChargeSheet({ charge, onClose }: UnattachedChargeProps
       <MainFigure value={formatMoney(charge.amountCents - charge.refundedCents)} />
       {charge.status === 'approved' ? (
         <ApprovedCharge charge={charge} onUsed={openPayment} />
-      ) : charge.orderState === 'needsCheck' ? (
-        <TerminalCheck chargeId={charge.id} />
       ) : (
-        <WaitingCharge chargeId={charge.id} />
+        <PendingCharge charge={charge} />
       )}
     </Sheet>
   );

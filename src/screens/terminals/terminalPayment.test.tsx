@@ -190,8 +190,42 @@ describe('Point', () => {
     expect(await screen.findByText('Cobro de $100.00 sin resultado')).toBeOnTheScreen();
 
     await press(/^Cobrar \$/);
-    await openTerminalSheet();
     expect(screen.getByText('Esperando la tarjeta')).toBeOnTheScreen();
+  });
+
+  describe('a charge that was sent before a restart', () => {
+    async function reopenPayment({ isConnected = true } = {}) {
+      const app = await sendCharge();
+      act(() => app.phone.setConnected(isConnected));
+      await relaunchApp(app.phone);
+      await press(/^Cobrar \$/);
+      return app;
+    }
+
+    test('must be cancelled before cash is taken', async () => {
+      await reopenPayment();
+      expect(screen.queryByRole('button', { name: 'Exacto' })).toBeNull();
+
+      await press('Cancelar cobro');
+
+      expect(screen.getByRole('button', { name: 'Exacto' })).toBeOnTheScreen();
+    });
+
+    test('pays the sale once it is approved', async () => {
+      const { store } = await reopenPayment();
+      await receiveResult(store, PAID);
+      await press('Terminar venta');
+
+      expect(await readSavedPayments(store)).toMatchObject([{ method: 'terminal_point' }]);
+    });
+
+    test('can be left after a warning when there is no connection', async () => {
+      await reopenPayment({ isConnected: false });
+      await press('Cobrar de otra forma');
+      await press('Cobrar de otra forma');
+
+      expect(screen.getByText(/La terminal aún puede cobrar \$100\.00/)).toBeOnTheScreen();
+    });
   });
 
   test('without a connection it requires one', async () => {

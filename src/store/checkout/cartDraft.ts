@@ -1,6 +1,7 @@
 import { cartSchema, isItemOfType, timestampSchema, type Cart } from '@marchante/domain';
 import { z } from 'zod';
 
+import { addExchangeRefund } from './releasedExchanges';
 import type { Workspace } from '../Workspace';
 
 const DRAFT_NAME = 'carts';
@@ -19,6 +20,11 @@ const cartDraftSchema = z.object({
 });
 export type CartDraft = z.infer<typeof cartDraftSchema>;
 
+const storedDraftSchema = cartDraftSchema.extend({
+  /** Set by the upgrade from format 1. */
+  lacksExchangeRefunds: z.literal(true).optional(),
+});
+
 export function writeCartDraft(workspace: Workspace, draft: CartDraft): Promise<void> {
   return workspace.drafts.write(DRAFT_NAME, draft);
 }
@@ -28,7 +34,11 @@ async function isSaleCommitted(workspace: Workspace, draft: CartDraft): Promise<
   const nextNumber = workspace.getNextReceiptNumber();
   // A rejected sale is in the outbox only, and a confirmed one is in the `sales` cache only.
   for (const item of workspace.getPendingItems())
-    if (isItemOfType(item, 'sale.create') && item.entityId === saleId) return true;
+    if (
+      item.entityId === saleId &&
+      (isItemOfType(item, 'sale.create') || isItemOfType(item, 'exchange.create'))
+    )
+      return true;
   await workspace.waitUntilCacheLoaded();
   if (workspace.documents.getDocument('sales', saleId)) return true;
   // A full phone gives up that cache, and then only the used receipt number tells.
@@ -36,12 +46,31 @@ async function isSaleCommitted(workspace: Workspace, draft: CartDraft): Promise<
   return isNumberUsed && !workspace.syncStatus.getState().hasDownloaded;
 }
 
+function addExchangeRefunds(workspace: Workspace, draft: CartDraft): CartDraft {
+  return {
+    ...draft,
+    cart: addExchangeRefund(workspace, draft.cart),
+    heldCarts: draft.heldCarts.map((held) => ({
+      ...held,
+      cart: addExchangeRefund(workspace, held.cart),
+    })),
+  };
+}
+
+async function readStoredDraft(workspace: Workspace): Promise<CartDraft | undefined> {
+  const stored = await workspace.drafts.read(DRAFT_NAME, storedDraftSchema);
+  if (!stored?.lacksExchangeRefunds) return stored;
+  const { lacksExchangeRefunds, ...draft } = stored;
+  await workspace.waitUntilCacheLoaded();
+  return addExchangeRefunds(workspace, draft);
+}
+
 /** Returns the stored draft, with `emptyCart` in place of a cart whose sale was committed. */
 export async function readCartDraft(
   workspace: Workspace,
   emptyCart: Cart,
 ): Promise<CartDraft | undefined> {
-  const draft = await workspace.drafts.read(DRAFT_NAME, cartDraftSchema);
+  const draft = await readStoredDraft(workspace);
   if (!draft?.isCommitting) return draft;
   const isCommitted = await isSaleCommitted(workspace, draft);
   return { ...draft, cart: isCommitted ? emptyCart : draft.cart, isCommitting: false };

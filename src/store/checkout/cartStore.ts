@@ -1,14 +1,15 @@
 import {
   AppError,
   assignCartCustomer,
+  buildCartPayload,
   createEmptyCart,
-  getSaleLineInputs,
   isCartEmpty,
   repriceCart,
   repriceLine,
   saveCartEntry,
   type Cart,
   type CartEntry,
+  type ExchangeRefund,
   type SalePayment,
 } from '@marchante/domain';
 import { createStore } from 'zustand/vanilla';
@@ -36,7 +37,11 @@ export interface CartState extends CartDraft {
   /** Makes `cart`, a held or just cleared one, the current cart. A sale in progress goes on hold. */
   resumeCart(cart: Cart): void;
   /** Saves the sale and empties the cart. Rejects with an AppError, and then the cart is unchanged. */
-  commitSale(shiftId: string, payments: SalePayment[]): Promise<void>;
+  commitSale(
+    shiftId: string,
+    payments: SalePayment[],
+    exchangeRefund?: ExchangeRefund,
+  ): Promise<void>;
 }
 
 /** The member's current and held carts. Every change is saved, so they survive a restart. */
@@ -105,19 +110,21 @@ export function createCartStore(workspace: Workspace) {
       });
     },
 
-    async commitSale(shiftId, payments) {
+    async commitSale(shiftId, payments, exchangeRefund) {
       const { cart } = get();
       try {
         const receiptNumber = workspace.getNextReceiptNumber();
         await saveDraft({ isCommitting: true, receiptNumber });
-        await workspace.submit('sale.create', cart.saleId, {
-          receiptNumber,
-          shiftId,
-          customerId: cart.customerId,
-          lines: getSaleLineInputs(cart),
-          discount: cart.discount,
-          payments,
-        });
+        const payload = buildCartPayload(
+          cart,
+          { receiptNumber, shiftId, payments, exchangeRefund },
+          documents,
+        );
+        await workspace.submit(
+          cart.exchange ? 'exchange.create' : 'sale.create',
+          cart.saleId,
+          payload,
+        );
       } catch (error) {
         updateDraft({ isCommitting: false });
         throw error;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
 import { cartEntrySchema, repriceLine, setLineQuantity, type CartEntry } from './cartEntry';
+import { cartExchangeSchema } from './cartExchange';
 import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
-import { calculateBaseQuantity, ONE_UNIT, sumMilli, type Milli } from '../core/units';
+import { calculateBaseQuantity, ONE_UNIT, sumMilli, toCents, type Milli } from '../core/units';
+import { isAccountMethod } from '../customers/creditChanges';
 import type { DocumentReader } from '../documents/types';
 import { priceCart } from '../pricing/priceCart';
 import { discountSchema } from '../shapes/discount';
@@ -20,6 +22,8 @@ export const cartSchema = z.object({
   discount: discountSchema.nullable(),
   /** The payments taken so far, except Point charges, which are documents of their own. */
   payments: z.array(salePaymentSchema),
+  /** The returned goods, when the cart replaces them. Nothing is recorded until it is paid. */
+  exchange: cartExchangeSchema.optional(),
 });
 export type Cart = z.infer<typeof cartSchema>;
 
@@ -27,7 +31,8 @@ export function createEmptyCart(saleId: string): Cart {
   return { saleId, customerId: null, lines: [], discount: null, payments: [] };
 }
 
-export const isCartEmpty = (cart: Cart) => cart.lines.length === 0 && cart.payments.length === 0;
+export const isCartEmpty = (cart: Cart) =>
+  cart.lines.length === 0 && cart.payments.length === 0 && !cart.exchange;
 
 const canMergeLines = (first: CartEntry, second: CartEntry) =>
   (first.presentationId !== null || first.unlistedBarcode !== undefined) &&
@@ -56,13 +61,18 @@ export function saveCartEntry(cart: Cart, line: CartEntry): Cart {
 
 /**
  * The customer and the sale's discount leave with the last line, so that the next shopper inherits neither.
- * A customer who has paid a part stays.
+ * A customer who has paid a part or returned goods stays.
  */
 export function removeCartEntry(cart: Cart, lineId: string): Cart {
   const lines = cart.lines.filter(({ id }) => id !== lineId);
   if (lines.length > 0) return { ...cart, lines };
-  const customerId = cart.payments.length > 0 ? cart.customerId : null;
+  const customerId = cart.payments.length > 0 || cart.exchange ? cart.customerId : null;
   return { ...cart, lines, customerId, discount: null };
+}
+
+/** The customer leaves too when nothing else is in the cart. */
+export function removeCartExchange({ exchange, ...cart }: Cart): Cart {
+  return isCartEmpty(cart) ? createEmptyCart(cart.saleId) : cart;
 }
 
 /** Takes one unit off the last line, or removes that line when it is measured or its only unit. */
@@ -79,18 +89,22 @@ export function repriceCart(cart: Cart, documents: DocumentReader): Cart {
   return lines.every((line, index) => line === cart.lines[index]) ? cart : { ...cart, lines };
 }
 
-/** Applies the customer's prices, and drops any credit given to the previous customer. */
+/** Applies the customer's prices, and drops the payments from the previous customer's balance. An exchange keeps its sale's customer. */
 export function assignCartCustomer(
   cart: Cart,
   customerId: string | null,
   documents: DocumentReader,
 ): Cart {
-  if (customerId === cart.customerId) return cart;
-  const payments = cart.payments.filter(({ method }) => method !== 'credit');
+  if (customerId === cart.customerId || cart.exchange?.customerId) return cart;
+  const payments = cart.payments.filter(({ method }) => !isAccountMethod(method));
   return repriceCart({ ...cart, customerId, payments }, documents);
 }
 
 export const calculateCartTotal = (cart: Cart) => priceCart(cart).totalCents;
+
+/** The total less an exchange's returned goods. */
+export const calculateAmountToCharge = (cart: Cart) =>
+  toCents(Math.max(calculateCartTotal(cart) - (cart.exchange?.totalCents ?? 0), 0));
 
 export const getSaleLineInputs = (cart: Cart): SaleLineInput[] =>
   cart.lines.map(({ id, isOpenPrice, unlistedBarcode, ...line }) => line);

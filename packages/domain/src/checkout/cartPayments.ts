@@ -1,20 +1,18 @@
 import { calculateCartTotal, type Cart } from './cart';
 import { AppError } from '../core/errors';
 import { toCents, type Cents } from '../core/units';
-import { getAvailableCredit } from '../customers/creditChanges';
+import { getAvailableCredit, getStoreCredit, sumAccountMethods } from '../customers/creditChanges';
 import type { DocumentReader } from '../documents/types';
 import { calculateCashDue } from '../payment/cashRounding';
-import { sumPayments, sumPaymentsByMethod } from '../payment/paymentTotals';
+import { calculateChange, sumPayments, sumPaymentsByMethod } from '../payment/paymentTotals';
 import {
   salePaymentSchema,
   type CashRounding,
   type PaymentMethod,
   type SalePayment,
 } from '../shapes/payments';
-import type { SaleReturn } from '../shapes/sales';
 
 export interface PaymentProgress {
-  saleId: string;
   totalCents: Cents;
   payments: SalePayment[];
   /** Negative when the cart shrank below what was already paid. */
@@ -31,30 +29,17 @@ function selectCharges(charges: readonly SalePayment[], totalCents: Cents): Sale
   return selected;
 }
 
-type ExchangedReturn = Pick<SaleReturn, 'receiptNumber' | 'refunds'>;
-
-/** An exchange's cash refund stays in the drawer, so it counts as tendered. Any excess becomes change. */
-function getExchangePayments(
-  saleReturn: ExchangedReturn | undefined,
-  dueCents: Cents,
-): SalePayment[] {
-  const refundCents = saleReturn?.refunds.cash;
-  if (!refundCents || dueCents <= 0) return [];
-  return [{ ...buildCashPayment(dueCents, refundCents), reference: saleReturn.receiptNumber }];
-}
-
-/** `charges` are the cart's approved Point charges, and `exchangedReturn` is the return that it replaces. */
+/** `charges` are the cart's approved Point charges, and `exchangePayments` what its returned goods pay. */
 export function getPaymentProgress(
   cart: Cart,
   charges: readonly SalePayment[],
-  exchangedReturn?: ExchangedReturn,
+  exchangePayments: readonly SalePayment[] = [],
 ): PaymentProgress {
   const totalCents = calculateCartTotal(cart);
-  const takenPayments = [...cart.payments, ...selectCharges(charges, totalCents)];
-  const dueCents = toCents(totalCents - sumPayments(takenPayments));
-  const payments = [...getExchangePayments(exchangedReturn, dueCents), ...takenPayments];
+  const dueCents = toCents(totalCents - sumPayments(exchangePayments));
+  const payments = [...exchangePayments, ...cart.payments, ...selectCharges(charges, dueCents)];
   const remainingCents = toCents(totalCents - sumPayments(payments));
-  return { saleId: cart.saleId, totalCents, payments, remainingCents };
+  return { totalCents, payments, remainingCents };
 }
 
 /**
@@ -93,8 +78,13 @@ export function buildExactPayment(
   };
 }
 
-export function addCartPayment(cart: Cart, payment: SalePayment): Cart {
-  const parsed = salePaymentSchema.safeParse(payment);
+/** A payment that leaves some of `remainingCents` unpaid gets its change at once. */
+export function addCartPayment(cart: Cart, payment: SalePayment, remainingCents: Cents): Cart {
+  const isChangeGiven = payment.amountCents < remainingCents && calculateChange([payment]) > 0;
+  const parsed = salePaymentSchema.safeParse({
+    ...payment,
+    ...(isChangeGiven && { isChangeGiven }),
+  });
   if (!parsed.success) throw new AppError('invalid_item', { cause: parsed.error });
   return { ...cart, payments: [...cart.payments, parsed.data] };
 }
@@ -103,8 +93,20 @@ export function removeCartPayment(cart: Cart, payment: SalePayment): Cart {
   return { ...cart, payments: cart.payments.filter((other) => other !== payment) };
 }
 
-/** The customer's available credit less this cart's credit payments. Negative when they exceed it. */
-export function getUnusedCredit(cart: Cart, documents: DocumentReader): Cents {
-  const availableCents = cart.customerId ? getAvailableCredit(cart.customerId, documents) : 0;
-  return toCents(availableCents - (sumPaymentsByMethod(cart.payments).credit ?? 0));
+/** What the customer can still put on credit, and pay with store credit, after `payments`. */
+export function getUnusedCredit(
+  customerId: string,
+  payments: readonly SalePayment[],
+  documents: DocumentReader,
+) {
+  const paid = sumPaymentsByMethod(payments);
+  const availableCents = Math.max(
+    getAvailableCredit(customerId, documents) - sumAccountMethods(paid),
+    0,
+  );
+  const storeCreditCents = getStoreCredit(customerId, documents) - (paid.store_credit ?? 0);
+  return {
+    availableCents: toCents(availableCents),
+    storeCreditCents: toCents(Math.max(Math.min(storeCreditCents, availableCents), 0)),
+  };
 }

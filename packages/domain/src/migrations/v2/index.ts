@@ -1,3 +1,4 @@
+import { checkoutMigration } from './checkout';
 import { invoicesMigration } from './invoices';
 import { picturesMigration } from './pictures';
 import { purchasingMigration } from './purchasing';
@@ -8,6 +9,7 @@ import { teamMigration } from './team';
 
 /** From format 1 to format 2, one entry for each area. */
 export const V2_MIGRATIONS = [
+  checkoutMigration,
   invoicesMigration,
   picturesMigration,
   purchasingMigration,
