@@ -25,8 +25,8 @@ interface KeypadSheetProps<Value> {
   isLoading?: boolean;
   onConfirm(value: Value): void;
   onClose(): void;
-  /** Shown between the figure and the keypad. */
-  children?: ReactNode;
+  /** Shown between the figure and the keypad. A function receives the typed value, or undefined while there is none. */
+  children?: ReactNode | ((value: Value | undefined) => ReactNode);
 }
 
 /** Asks for an amount of money. */
@@ -43,7 +43,7 @@ export function AmountSheet({
   return (
     <Sheet {...sheetProps}>
       <MainFigure value={formatMoney(cents)} />
-      {children}
+      {typeof children === 'function' ? children(parseMoney(text)) : children}
       <Keypad value={text} onChange={setText} decimalCount={2} />
       <Button
         label={confirmLabel}
@@ -75,7 +75,7 @@ export function QuantitySheet({
         unit={getUnitSymbol(unit)}
         color={text ? 'default' : 'secondary'}
       />
-      {children}
+      {typeof children === 'function' ? children(parseQuantity(text)) : children}
       <Keypad value={text} onChange={setText} decimalCount={isMeasuredUnit(unit) ? 3 : 0} />
       <Button
         label={confirmLabel}

@@ -1,8 +1,10 @@
 import {
   buildReceiptCosts,
   calculateOrderTotal,
+  getCorrectionId,
   hasChangedFields,
   pickChangedFields,
+  type Cents,
   type OrderDetails,
   type OrderLine,
   type StoreDocument,
@@ -15,11 +17,17 @@ import { usePermission } from '../useAccess';
 interface ReceiptInput {
   /** Undefined for goods that arrive with no order. */
   orderId: string | undefined;
+  /** The reversed order that this receipt corrects. */
+  reversedOrderId: string | undefined;
   supplierId: string | null;
   lines: OrderLine[];
   /** The shift whose drawer pays the total. */
   payingShiftId: string | undefined;
+  isOnCredit: boolean;
+  backorderLines: OrderLine[] | undefined;
 }
+
+type Order = StoreDocument<'purchaseOrders'>;
 
 const MAX_PAYMENT_REASON_LENGTH = 120;
 
@@ -30,17 +38,17 @@ export function useOrderActions() {
   const { documents } = workspace;
   const { createId } = workspace.services.device;
 
-  function getPaymentReason(supplierId: string | null): string {
+  /** A cash movement's text, such as `Pago a proveedor: Lácteos del Norte`. */
+  function formatCashReason(action: string, supplierId: string | null): string {
     const supplier = supplierId ? documents.getDocument('suppliers', supplierId) : undefined;
-    return [t('purchasing.receipt.paymentReason'), supplier?.name]
-      .filter(Boolean)
-      .join(': ')
-      .slice(0, MAX_PAYMENT_REASON_LENGTH);
+    return [action, supplier?.name].filter(Boolean).join(': ').slice(0, MAX_PAYMENT_REASON_LENGTH);
   }
+  const getPaymentReason = (supplierId: string | null) =>
+    formatCashReason(t('purchasing.receipt.paymentReason'), supplierId);
 
   return {
     /** Creates an order, or updates the fields that differ from `initial`. Returns its id. */
-    async saveOrder(details: OrderDetails, initial?: StoreDocument<'purchaseOrders'>) {
+    async saveOrder(details: OrderDetails, initial?: Order) {
       const orderId = initial?.id ?? createId();
       if (!initial) await workspace.submit('purchaseOrder.create', orderId, details);
       else if (hasChangedFields<OrderDetails>(initial, details))
@@ -54,10 +62,11 @@ export function useOrderActions() {
 
     deleteOrder: (orderId: string) => workspace.submit('purchaseOrder.delete', orderId, {}),
 
-    async receiveGoods({ orderId, supplierId, lines, payingShiftId }: ReceiptInput) {
-      return workspace.submit('goodsReceipt.create', orderId ?? createId(), {
-        supplierId,
-        lines,
+    async receiveGoods({ orderId, payingShiftId, ...receipt }: ReceiptInput) {
+      const { supplierId, lines, reversedOrderId } = receipt;
+      const newOrderId = reversedOrderId ? getCorrectionId(reversedOrderId) : createId();
+      return workspace.submit('goodsReceipt.create', orderId ?? newOrderId, {
+        ...receipt,
         costs: canViewCost ? buildReceiptCosts(lines, documents, createId) : {},
         payment: payingShiftId
           ? {
@@ -69,5 +78,21 @@ export function useOrderActions() {
           : null,
       });
     },
+
+    /** `shiftId` is null when the money comes from elsewhere. */
+    payDebt: (order: Order, payment: { amountCents: Cents; shiftId: string | null }) =>
+      workspace.submit('supplierPayment.create', createId(), {
+        ...payment,
+        orderId: order.id,
+        reason: getPaymentReason(order.supplierId),
+      }),
+
+    reverseReceipt: (order: Order, refund: { amountCents: Cents; shiftId: string } | null) =>
+      workspace.submit('receiptReversal.create', order.id, {
+        refund: refund && {
+          ...refund,
+          reason: formatCashReason(t('purchasing.reversal.cashReason'), order.supplierId),
+        },
+      }),
   };
 }

@@ -3,19 +3,26 @@ import {
   buildOrderLine,
   findMatchingOrderLine,
   getLastReceivedLines,
+  getLastUnitCost,
   getOrderLineKey,
   getPurchasePresentation,
+  isOrderAwaited,
   MAX_ORDER_LINE_COUNT,
   ONE_UNIT,
   replaceOrderLine,
+  setOrderLineQuantity,
   suggestOrderLines,
   sumMilli,
+  type Cents,
   type IdentifiedPresentation,
   type OrderLine,
   type StoreDocument,
+  type SuggestionSources,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+
+import type { Workspace } from '@/store/Workspace';
 
 import { useWorkspace } from '../appContext';
 import { useDocuments } from '../useDocuments';
@@ -23,21 +30,36 @@ import { useFeedback } from '../useFeedback';
 
 type Product = StoreDocument<'products'>;
 
-/** Returns a function that suggests at most one order's worth of lines, omitting the products in `lines`. */
+/** What a suggestion reads, as the phone holds it now. */
+export const readSuggestionSources = (workspace: Workspace): SuggestionSources => ({
+  products: workspace.documents.getDocuments('products'),
+  orders: workspace.documents.getDocuments('purchaseOrders'),
+  nowMs: workspace.clock.getTimeMs(),
+  historyStartMs: workspace.getHistoryStartMs('stockMovements'),
+});
+
 export function useOrderSuggestion() {
+  const { t } = useTranslation();
   const workspace = useWorkspace();
-  const { documents, clock } = workspace;
-  return (supplierId: string | null, lines: readonly OrderLine[] = []) => {
-    const input = {
-      products: documents.getDocuments('products'),
-      orderedIds: new Set(lines.map((line) => line.productId)),
-      orders: documents.getDocuments('purchaseOrders'),
-      supplierId,
-      nowMs: clock.getTimeMs(),
-      historyStartMs: workspace.getHistoryStartMs('stockMovements'),
-      limit: MAX_ORDER_LINE_COUNT - lines.length,
-    };
-    return suggestOrderLines(input, documents);
+  const { documents } = workspace;
+  return {
+    /** Suggests at most one order's worth of lines, omitting the products in `lines`. */
+    suggestLines(supplierId: string | null, lines: readonly OrderLine[] = []): OrderLine[] {
+      const request = {
+        supplierId,
+        orderedIds: new Set(lines.map((line) => line.productId)),
+        limit: MAX_ORDER_LINE_COUNT - lines.length,
+      };
+      return suggestOrderLines({ ...readSuggestionSources(workspace), ...request }, documents);
+    },
+
+    /** Says why a suggestion is empty. */
+    describeEmptySuggestion(supplierId: string | null): string {
+      const hasAwaitedOrder = documents
+        .getDocuments('purchaseOrders')
+        .some((order) => isOrderAwaited(order) && (!supplierId || order.supplierId === supplierId));
+      return t(`purchasing.editor.${hasAwaitedOrder ? 'alreadyOrdered' : 'nothingToSuggest'}`);
+    },
   };
 }
 
@@ -90,11 +112,32 @@ export function useOrderLines(getInitialLines: () => OrderLine[]) {
 
   function changeLineQuantity(line: OrderLine, step: 1 | -1): void {
     const quantityMilli = sumMilli([line.quantityMilli, step * ONE_UNIT]);
-    if (quantityMilli > 0) replaceLine(line, { ...line, quantityMilli });
+    if (quantityMilli > 0) replaceLine(line, setOrderLineQuantity(line, quantityMilli));
     else removeLine(line);
   }
 
-  return { lines, createLine, addLines, replaceLine, removeLine, changeLineQuantity };
+  /** What the line's presentation last cost, when the line has another cost. */
+  function findDifferentCost({
+    productId,
+    factorMilli,
+    unitCostCents,
+  }: OrderLine): Cents | undefined {
+    const product = documents.getDocument('products', productId);
+    if (!product || unitCostCents === null) return undefined;
+    const lastLine = lastLines.get(productId);
+    const lastCents = getLastUnitCost({ product, factorMilli, lastLine }, documents);
+    return lastCents === null || lastCents === unitCostCents ? undefined : lastCents;
+  }
+
+  return {
+    lines,
+    createLine,
+    addLines,
+    replaceLine,
+    removeLine,
+    changeLineQuantity,
+    findDifferentCost,
+  };
 }
 
 export type OrderLinesEditor = ReturnType<typeof useOrderLines>;

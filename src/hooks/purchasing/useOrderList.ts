@@ -3,7 +3,7 @@ import { sortOrders, type PurchaseOrderStatus } from '@marchante/domain';
 import { LIST_PAGE_SIZE, useDocumentQuery } from '../useDocumentQuery';
 import { useStoreProfile } from '../useDocuments';
 
-export type OrderFilter = PurchaseOrderStatus | 'all';
+export type OrderFilter = Exclude<PurchaseOrderStatus, 'reversed'> | 'all';
 
 export function useOrderList(filter: OrderFilter) {
   const { documents, ...progress } = useDocumentQuery(

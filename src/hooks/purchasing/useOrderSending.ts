@@ -9,14 +9,19 @@ import {
 import { useWorkspace } from '../appContext';
 import { useDocument } from '../useDocuments';
 import { useOrderTicket } from './useOrderTicket';
+import { useSupplierActions } from './useSupplierActions';
 
 export type OrderChannel = 'whatsApp' | 'email' | 'shareSheet';
 
-/** Returns a function that hands the order's text to another app and then marks the order as sent. */
-export function useOrderSending(order: StoreDocument<'purchaseOrders'>) {
+/**
+ * Returns a function that hands the order's text to another app and then marks the order as sent.
+ * The supplier remembers `omitsCosts`.
+ */
+export function useOrderSending(order: StoreDocument<'purchaseOrders'>, omitsCosts: boolean) {
   const workspace = useWorkspace();
   const supplier = useDocument('suppliers', order.supplierId);
-  const ticket = useOrderTicket(order);
+  const ticket = useOrderTicket(order, { omitsCosts });
+  const { setOmitsCosts } = useSupplierActions();
   const { sharing } = workspace.services;
 
   /** Resolves with false when the user dismisses the share sheet. */
@@ -36,6 +41,9 @@ export function useOrderSending(order: StoreDocument<'purchaseOrders'>) {
   }
 
   return async (channel: OrderChannel) => {
-    if (await openChannel(channel)) await workspace.submit('orderDispatch.create', order.id, {});
+    if (!(await openChannel(channel))) return;
+    await workspace.submit('orderDispatch.create', order.id, {});
+    if (supplier && omitsCosts !== Boolean(supplier.omitsCosts))
+      await setOmitsCosts(supplier.id, omitsCosts);
   };
 }

@@ -6,7 +6,6 @@ import {
   getCurrentOrderLines,
   getOrderLineUnit,
   isMeasuredLine,
-  getOrderShortfall,
   type OrderLine,
   type StoreDocument,
   type Ticket,
@@ -27,22 +26,42 @@ export function usePresentationFormat(): (line: OrderLine) => string {
       : presentationLabel;
 }
 
-/** The order as it is shown and sent. After it is received, the ticket lists what arrived. */
-export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
-  const { t } = useTranslation();
-  const { formatDate, getDate } = useFormat();
+/** `2 × Refresco (Caja, 24 pzas)` or `5.500 kg Aguacate`. */
+export function useOrderLineFormat(): (line: OrderLine) => string {
   const formatPresentation = usePresentationFormat();
-  const storeName = useStoreProfile().name;
-  const supplier = useDocument('suppliers', order.supplierId);
-  const lines = getCurrentOrderLines(order);
-  const { receipt } = order;
-  const hasCosts = usePermission('viewCost') && lines.some((line) => line.unitCostCents !== null);
-
-  function formatLine(line: OrderLine): string {
+  return (line) => {
     const quantity = formatQuantityWithUnit(line.quantityMilli, getOrderLineUnit(line));
     if (isMeasuredLine(line)) return `${quantity} ${line.name}`;
     if (line.presentationKind === 'piece') return `${quantity} × ${line.name}`;
     return `${quantity} × ${line.name} (${formatPresentation(line)})`;
+  };
+}
+
+/** The order as it is shown and sent. After it is received, the ticket lists what arrived and its payments. */
+export function useOrderTicket(
+  order: StoreDocument<'purchaseOrders'>,
+  { omitsCosts = false } = {},
+): Ticket {
+  const { t } = useTranslation();
+  const { formatDate, formatDay, getDate } = useFormat();
+  const formatLine = useOrderLineFormat();
+  const storeName = useStoreProfile().name;
+  const supplier = useDocument('suppliers', order.supplierId);
+  const lines = getCurrentOrderLines(order);
+  const { receipt } = order;
+  const hasCosts =
+    usePermission('viewCost') && !omitsCosts && lines.some((line) => line.unitCostCents !== null);
+
+  function buildLineRow(line: OrderLine): TicketRow {
+    const expiry =
+      line.expiryDate && t('purchasing.lines.expires', { date: formatDate(line.expiryDate) });
+    return {
+      label: [formatLine(line), expiry].filter(Boolean).join('\n'),
+      value:
+        hasCosts && line.unitCostCents !== null
+          ? formatMoney(calculateOrderLineTotal(line))
+          : undefined,
+    };
   }
 
   function getTotalRows(): TicketRow[] {
@@ -51,24 +70,22 @@ export function useOrderTicket(order: StoreDocument<'purchaseOrders'>): Ticket {
     ];
     if (lines.some((line) => line.unitCostCents === null))
       rows.push({ label: t('purchasing.order.missingCosts') });
-    for (const { amountCents } of receipt?.payments ?? [])
-      rows.push({ label: t('purchasing.order.paidFromDrawer'), value: formatMoney(amountCents) });
+    for (const { source, paidAtMs, amountCents } of receipt?.payments ?? [])
+      rows.push({
+        label: `${t(`purchasing.order.paidFrom.${source}`)} · ${formatDay(getDate(paidAtMs))}`,
+        value: formatMoney(amountCents),
+      });
+    if (receipt?.reversal?.refundCents)
+      rows.push({
+        label: t('purchasing.order.refunded'),
+        value: formatMoney(receipt.reversal.refundCents),
+      });
     return rows;
   }
 
   const sections: TicketRow[][] = [
     supplier ? [{ label: t('purchasing.supplier'), value: supplier.name }] : [],
-    lines.map((line) => ({
-      label: formatLine(line),
-      value:
-        hasCosts && line.unitCostCents !== null
-          ? formatMoney(calculateOrderLineTotal(line))
-          : undefined,
-    })),
-    getOrderShortfall(order).map((line) => ({
-      label: formatLine(line),
-      value: t('purchasing.order.notDelivered'),
-    })),
+    lines.map(buildLineRow),
     hasCosts ? getTotalRows() : [],
   ];
   return {

@@ -22,6 +22,8 @@ export function useSupplierActions() {
         );
       return supplierId;
     },
+    setOmitsCosts: (supplierId: string, omitsCosts: boolean) =>
+      workspace.submit('supplier.update', supplierId, { omitsCosts }),
     setArchived: (supplierId: string, isArchived: boolean) =>
       workspace.submit('supplier.update', supplierId, { isArchived }),
   };

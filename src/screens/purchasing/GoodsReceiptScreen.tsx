@@ -1,16 +1,21 @@
-import { calculateOrderTotal, hasChangedFields } from '@marchante/domain';
+import {
+  calculateOrderTotal,
+  calculateShortfall,
+  findMatchingOrderLine,
+  hasChangedFields,
+  type OrderLine,
+} from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
-import { RowGroup } from '@/components/molecules/RowGroup';
-import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Screen } from '@/components/templates/Screen';
-import { useServices } from '@/hooks/appContext';
+import { useWorkspace } from '@/hooks/appContext';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
-import { useOrderLines } from '@/hooks/purchasing/useOrderLines';
-import { useOpenShift } from '@/hooks/shifts/useOpenShift';
+import { useOrderLines, type OrderLinesEditor } from '@/hooks/purchasing/useOrderLines';
+import { proposeDeliveryPrices } from '@/hooks/purchasing/usePriceReview';
+import { useDrawerCheck } from '@/hooks/shifts/useDrawerCheck';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -19,33 +24,52 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { OrderLinesList } from './OrderLinesList';
 import { OrderTotalButton } from './OrderTotalButton';
+import { PaymentSourceField, usePayingDrawerId, type PaymentSource } from './PaymentSourceField';
+import { BackorderSwitch } from './Shortfall';
 import { SupplierSelect } from './SupplierSelect';
 
 export function GoodsReceiptScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { device } = useServices();
+  const { documents, services } = useWorkspace();
   const { receiveGoods } = useOrderActions();
-  const shift = useOpenShift();
-  const canMoveCash = usePermission('moveCash');
+  const checkDrawer = useDrawerCheck();
+  const drawerId = usePayingDrawerId();
   const canViewCost = usePermission('viewCost');
-  const orderId = useScreenParams<'GoodsReceipt'>()?.purchaseOrderId;
-  const [order] = useState(useDocument('purchaseOrders', orderId));
+  const canEditCatalog = usePermission('editCatalog');
+  const params = useScreenParams<'GoodsReceipt'>() ?? {};
+  const { purchaseOrderId: orderId, reversedOrderId } = params;
+  const [order] = useState(useDocument('purchaseOrders', orderId ?? reversedOrderId));
   const orderedLines = order?.lines ?? [];
-  const [supplierId, setSupplierId] = useState(order?.supplierId ?? null);
-  const [isPaymentSelected, setIsPaymentSelected] = useState(false);
-  const editor = useOrderLines(() => orderedLines);
+  const initialLines = order?.receipt?.lines ?? orderedLines;
+  const [supplierId, setSupplierId] = useState(order?.supplierId ?? params.supplierId ?? null);
+  const [source, setSource] = useState<PaymentSource>(params.paymentSource ?? 'other');
+  const [keepsShortfall, setKeepsShortfall] = useState(false);
+  const editor = useOrderLines(() => initialLines);
   const { lines } = editor;
-  const { allowLeaving } = useDiscardGuard(hasChangedFields({ lines: orderedLines }, { lines }));
+  const { allowLeaving } = useDiscardGuard(hasChangedFields({ lines: initialLines }, { lines }));
 
-  const canPay = canMoveCash && canViewCost && calculateOrderTotal(lines) > 0;
-  const payingShiftId = canPay && isPaymentSelected ? shift?.id : undefined;
+  const totalCents = calculateOrderTotal(lines);
+  const hasTotal = canViewCost && totalCents > 0;
+  const shortfall = calculateShortfall(orderedLines, lines);
 
   const receive = useAction(async () => {
-    const { entityId } = await receiveGoods({ orderId, supplierId, lines, payingShiftId });
-    device.vibrate('success');
+    const payingShiftId = hasTotal && source === 'drawer' ? drawerId : undefined;
+    if (payingShiftId && !(await checkDrawer(payingShiftId, totalCents))) return;
+    const { entityId: purchaseOrderId } = await receiveGoods({
+      orderId,
+      reversedOrderId,
+      supplierId,
+      lines,
+      payingShiftId,
+      isOnCredit: hasTotal && source === 'credit',
+      backorderLines: keepsShortfall && shortfall.length > 0 ? shortfall : undefined,
+    });
+    services.device.vibrate('success');
     allowLeaving();
-    navigation.dispatch(StackActions.popTo('PurchaseOrder', { purchaseOrderId: entityId }));
+    navigation.dispatch(StackActions.popTo('PurchaseOrder', { purchaseOrderId }));
+    if (canEditCatalog && proposeDeliveryPrices(lines, documents).length > 0)
+      navigation.navigate('PriceReview', { type: 'delivery', purchaseOrderId });
   });
 
   return (
@@ -61,21 +85,57 @@ export function GoodsReceiptScreen() {
         />
       }
     >
-      <OrderLinesList editor={editor} orderedLines={orderedLines}>
-        {order && <Notice message={t('purchasing.receipt.hint')} />}
-        {!order?.supplierId && <SupplierSelect supplierId={supplierId} onChange={setSupplierId} />}
-        {canPay && (
-          <RowGroup>
-            <SwitchRow
-              label={t('purchasing.receipt.payFromDrawer')}
-              description={t(shift ? 'purchasing.receipt.payHint' : 'purchasing.receipt.noShift')}
-              value={payingShiftId !== undefined}
-              disabled={!shift}
-              onChange={setIsPaymentSelected}
+      <OrderLinesList
+        editor={editor}
+        orderedLines={orderedLines}
+        footer={
+          shortfall.length > 0 && lines.length > 0 ? (
+            <BackorderSwitch
+              lines={shortfall}
+              value={keepsShortfall}
+              onChange={setKeepsShortfall}
             />
-          </RowGroup>
+          ) : null
+        }
+      >
+        {order && <OrderNotice editor={editor} orderedLines={orderId ? orderedLines : []} />}
+        {!(orderId && order?.supplierId) && (
+          <SupplierSelect supplierId={supplierId} onChange={setSupplierId} />
         )}
+        {hasTotal && <PaymentSourceField allowsCredit value={source} onChange={setSource} />}
       </OrderLinesList>
     </Screen>
+  );
+}
+
+/** Points out the lines that still have the order's cost when the product's has changed since. */
+function OrderNotice({
+  editor,
+  orderedLines,
+}: {
+  editor: OrderLinesEditor;
+  orderedLines: OrderLine[];
+}) {
+  const { t } = useTranslation();
+  const staleCosts = editor.lines.flatMap((line) => {
+    const orderedLine = findMatchingOrderLine(orderedLines, { ...line, expiryDate: undefined });
+    const isUnedited =
+      orderedLine?.unitCostCents === line.unitCostCents && line.totalCostCents === undefined;
+    const lastCents = isUnedited ? editor.findDifferentCost(line) : undefined;
+    return lastCents === undefined ? [] : [{ line, lastCents }];
+  });
+  if (staleCosts.length === 0) return <Notice message={t('purchasing.receipt.hint')} />;
+
+  function takeLastCosts(): void {
+    for (const { line, lastCents } of staleCosts)
+      editor.replaceLine(line, { ...line, unitCostCents: lastCents });
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      message={t('purchasing.receipt.staleCosts', { count: staleCosts.length })}
+      action={{ label: t('purchasing.receipt.takeLastCosts'), onPress: takeLastCosts }}
+    />
   );
 }

@@ -3,6 +3,7 @@ import {
   formatMoney,
   formatQuantity,
   getOrderLineUnit,
+  type Cents,
   type OrderLine,
 } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
@@ -14,12 +15,15 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { Stepper } from '@/components/molecules/Stepper';
 import { usePresentationFormat } from '@/hooks/purchasing/useOrderTicket';
 import { usePermission } from '@/hooks/useAccess';
+import { useFormat } from '@/hooks/useFormat';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 interface OrderLineRowProps {
   line: OrderLine;
   /** While receiving, the same line as it was ordered. */
   orderedLine?: OrderLine;
+  /** While receiving, what the presentation last cost, when that differs. */
+  lastCostCents?: Cents;
   onEdit(): void;
   onStep(step: 1 | -1): void;
 }
@@ -27,11 +31,18 @@ interface OrderLineRowProps {
 const formatLineQuantity = (line: OrderLine) =>
   formatQuantity(line.quantityMilli, getOrderLineUnit(line));
 
-export function OrderLineRow({ line, orderedLine, onEdit, onStep }: OrderLineRowProps) {
+export function OrderLineRow({
+  line,
+  orderedLine,
+  lastCostCents,
+  onEdit,
+  onStep,
+}: OrderLineRowProps) {
   const { t } = useTranslation();
   const canViewCost = usePermission('viewCost');
   const presentation = usePresentationFormat()(line);
-  const { name, unitCostCents } = line;
+  const { formatDate } = useFormat();
+  const { name, unitCostCents, expiryDate } = line;
   const unitCost =
     unitCostCents === null ? t('purchasing.lines.noCost') : formatMoney(unitCostCents);
   return (
@@ -47,6 +58,16 @@ export function OrderLineRow({ line, orderedLine, onEdit, onStep }: OrderLineRow
         <Text variant="caption" color="secondary">
           {canViewCost ? `${presentation} · ${unitCost}` : presentation}
         </Text>
+        {lastCostCents !== undefined && unitCostCents !== null && (
+          <Text variant="captionStrong" color={unitCostCents > lastCostCents ? 'danger' : 'info'}>
+            {t('prices.costChange', { from: formatMoney(lastCostCents), to: unitCost })}
+          </Text>
+        )}
+        {expiryDate ? (
+          <Text variant="caption" color="secondary">
+            {t('purchasing.lines.expires', { date: formatDate(expiryDate) })}
+          </Text>
+        ) : null}
         {orderedLine && orderedLine.quantityMilli !== line.quantityMilli && (
           <Text variant="captionStrong" color="warning">
             {t('purchasing.lines.ordered', { quantity: formatLineQuantity(orderedLine) })}

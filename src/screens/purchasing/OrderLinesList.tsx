@@ -4,7 +4,7 @@ import {
   getPresentations,
   type OrderLine,
 } from '@marchante/domain';
-import { useState, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -22,11 +22,13 @@ import { ProductSearchSheet } from '../shared/ProductSearchSheet';
 
 interface OrderLinesListProps {
   editor: OrderLinesEditor;
-  /** While receiving, the order's lines. */
+  /** Given only while receiving: the order's lines, or none. */
   orderedLines?: OrderLine[];
   onSuggest?(): void;
   /** The fields above the lines. */
   children: ReactNode;
+  /** Shown under the lines. */
+  footer?: ReactElement | null;
 }
 
 type OpenSheet = { name: 'search' } | { name: 'line'; line: OrderLine; isNew: boolean };
@@ -34,13 +36,15 @@ type OpenSheet = { name: 'search' } | { name: 'line'; line: OrderLine; isNew: bo
 /** The editable lines of an order or a receipt. It fills a Screen whose layout is `fill`. */
 export function OrderLinesList({
   editor,
-  orderedLines = [],
+  orderedLines,
   onSuggest,
   children,
+  footer,
 }: OrderLinesListProps) {
   const { t } = useTranslation();
   const [sheet, setSheet] = useState<OpenSheet>();
   const { lines } = editor;
+  const isReceipt = orderedLines !== undefined;
   const openSearch = () => setSheet({ name: 'search' });
   const closeSheet = () => setSheet(undefined);
 
@@ -64,6 +68,7 @@ export function OrderLinesList({
     return (
       <OrderLineSheet
         line={line}
+        isReceipt={isReceipt}
         createLine={editor.createLine}
         onSave={saveLine}
         onRemove={isNew ? undefined : removeLine}
@@ -94,7 +99,11 @@ export function OrderLinesList({
         renderRow={(line) => (
           <OrderLineRow
             line={line}
-            orderedLine={findMatchingOrderLine(orderedLines, line)}
+            orderedLine={findMatchingOrderLine(orderedLines ?? [], {
+              ...line,
+              expiryDate: undefined,
+            })}
+            lastCostCents={isReceipt ? editor.findDifferentCost(line) : undefined}
             onEdit={() => setSheet({ name: 'line', line, isNew: false })}
             onStep={(step) => editor.changeLineQuantity(line, step)}
           />
@@ -110,6 +119,7 @@ export function OrderLinesList({
             )}
           </Column>
         }
+        footer={footer}
         empty={
           <EmptyState
             icon="package-variant"

@@ -27,7 +27,7 @@ export function PurchaseOrderEditorScreen() {
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const { saveOrder } = useOrderActions();
-  const suggestLines = useOrderSuggestion();
+  const { suggestLines, describeEmptySuggestion } = useOrderSuggestion();
   const params = useScreenParams<'PurchaseOrderEditor'>() ?? {};
   const [initial] = useState(useDocument('purchaseOrders', params.purchaseOrderId));
   const [supplierId, setSupplierId] = useState(initial?.supplierId ?? params.supplierId ?? null);
@@ -47,7 +47,7 @@ export function PurchaseOrderEditorScreen() {
       message:
         lines.length > 0
           ? t('purchasing.editor.suggested', { count: lines.length })
-          : t('purchasing.editor.nothingToSuggest'),
+          : describeEmptySuggestion(supplierId),
     });
   }
 

@@ -1,4 +1,4 @@
-import { getOrderTimeMs, type StoreDocument } from '@marchante/domain';
+import type { StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,18 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
-import { Notice } from '@/components/molecules/Notice';
 import { TicketCard } from '@/components/organisms/TicketCard';
 import { Screen } from '@/components/templates/Screen';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
 import { useOrderTicket } from '@/hooks/purchasing/useOrderTicket';
 import { useAction } from '@/hooks/useAction';
-import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
-import { ORDER_APPEARANCES } from './orderAppearance';
+import { OrderStatusNotice } from './OrderStatusNotice';
+import { ReceivedOrder } from './ReceivedOrder';
 import { SendOrderSheet } from './SendOrderSheet';
 import { DocumentLoader } from '../shared/DocumentLoader';
 
@@ -30,25 +28,25 @@ export function PurchaseOrderScreen() {
       title={t('purchasing.order.title')}
       missingState={{ icon: 'file-question-outline', title: t('inventory.missingDocument') }}
     >
-      {(order) => <PurchaseOrderDetail order={order} />}
+      {(order) =>
+        order.receipt ? (
+          <ReceivedOrder order={order} receipt={order.receipt} />
+        ) : (
+          <OpenOrder order={order} />
+        )
+      }
     </DocumentLoader>
   );
 }
 
-function PurchaseOrderDetail({ order }: { order: StoreDocument<'purchaseOrders'> }) {
+function OpenOrder({ order }: { order: StoreDocument<'purchaseOrders'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
-  const { formatDayAndTime } = useFormat();
   const { deleteOrder } = useOrderActions();
   const ticket = useOrderTicket(order);
-  const receiver = useDocument('members', order.receipt?.memberId);
   const [isSending, setIsSending] = useState(false);
   const { status, id: purchaseOrderId } = order;
-  const isOpen = !order.receipt;
-  const time = [formatDayAndTime(getOrderTimeMs(order)), receiver?.displayName]
-    .filter(Boolean)
-    .join(' · ');
 
   const remove = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -70,39 +68,33 @@ function PurchaseOrderDetail({ order }: { order: StoreDocument<'purchaseOrders'>
     label: t('purchasing.order.receive'),
     onPress: () => navigation.navigate('GoodsReceipt', { purchaseOrderId }),
   };
-  const footers = {
-    draft: <Button icon="send-outline" {...sendAction} />,
-    sent: <Button {...receiveAction} />,
-    received: <Button label={t('common.done')} onPress={() => navigation.goBack()} />,
-    reversed: null,
-  };
 
   return (
     <Screen
       title={t('purchasing.order.title')}
       headerRight={
-        isOpen && (
-          <Row gap="none">
-            <IconButton
-              icon="trash-can-outline"
-              label={t('purchasing.order.delete')}
-              onPress={remove.run}
-            />
-            <IconButton
-              icon="pencil-outline"
-              label={t('purchasing.editor.editTitle')}
-              onPress={() => navigation.navigate('PurchaseOrderEditor', { purchaseOrderId })}
-            />
-          </Row>
+        <Row gap="none">
+          <IconButton
+            icon="trash-can-outline"
+            label={t('purchasing.order.delete')}
+            onPress={remove.run}
+          />
+          <IconButton
+            icon="pencil-outline"
+            label={t('purchasing.editor.editTitle')}
+            onPress={() => navigation.navigate('PurchaseOrderEditor', { purchaseOrderId })}
+          />
+        </Row>
+      }
+      footer={
+        status === 'draft' ? (
+          <Button icon="send-outline" {...sendAction} />
+        ) : (
+          <Button {...receiveAction} />
         )
       }
-      footer={footers[status]}
     >
-      <Notice
-        {...ORDER_APPEARANCES[status]}
-        title={t(`purchasing.statuses.${status}`)}
-        message={t(`purchasing.order.${status}Notice`, { time })}
-      />
+      <OrderStatusNotice order={order} />
       <TicketCard ticket={ticket} />
       {status === 'draft' && <Button variant="secondary" icon="truck-outline" {...receiveAction} />}
       {status === 'sent' && <Button variant="secondary" icon="send-outline" {...sendAction} />}

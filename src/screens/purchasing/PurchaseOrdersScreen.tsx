@@ -1,16 +1,9 @@
-import {
-  calculateOrderTotal,
-  formatMoney,
-  getCurrentOrderLines,
-  getOrderTimeMs,
-  type StoreDocument,
-} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
+import { Column } from '@/components/atoms/Stack';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FloatingButton } from '@/components/molecules/FloatingButton';
@@ -20,12 +13,10 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useOrderSuggestion } from '@/hooks/purchasing/useOrderLines';
 import { useOrderList, type OrderFilter } from '@/hooks/purchasing/useOrderList';
-import { usePermission } from '@/hooks/useAccess';
-import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useFormat } from '@/hooks/useFormat';
 
-import { ORDER_APPEARANCES } from './orderAppearance';
+import { OrderRow } from './OrderRow';
+import { PurchasingAlerts } from './PurchasingAlerts';
 import { ListPlaceholder } from '../inventory/ListPlaceholder';
 import { NoRecentDocuments } from '../shared/NoRecentDocuments';
 import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
@@ -37,39 +28,42 @@ export function PurchaseOrdersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showToast } = useFeedback();
-  const suggestLines = useOrderSuggestion();
+  const { suggestLines, describeEmptySuggestion } = useOrderSuggestion();
   const [filter, setFilter] = useState<OrderFilter>('all');
   const { orders, hasOrders, ...list } = useOrderList(filter);
 
   function openSuggestedOrder(): void {
     const lines = suggestLines(null);
     if (lines.length > 0) navigation.navigate('PurchaseOrderEditor', { lines });
-    else showToast({ message: t('purchasing.editor.nothingToSuggest') });
+    else showToast({ message: describeEmptySuggestion(null) });
   }
 
   const shortcuts = (
-    <RowGroup>
-      <ListRow
-        hasChevron
-        title={t('purchasing.editor.suggest')}
-        subtitle={t('purchasing.list.suggestHint')}
-        leading={<IconTile icon="lightbulb-outline" />}
-        onPress={openSuggestedOrder}
-      />
-      <ListRow
-        hasChevron
-        title={t('purchasing.list.receiveWithoutOrder')}
-        subtitle={t('purchasing.list.receiveHint')}
-        leading={<IconTile icon="truck-outline" />}
-        onPress={() => navigation.navigate('GoodsReceipt')}
-      />
-      <ListRow
-        hasChevron
-        title={t('navigation.routes.Suppliers')}
-        leading={<IconTile icon="account-tie-outline" />}
-        onPress={() => navigation.navigate('Suppliers')}
-      />
-    </RowGroup>
+    <Column>
+      <PurchasingAlerts />
+      <RowGroup>
+        <ListRow
+          hasChevron
+          title={t('purchasing.editor.suggest')}
+          subtitle={t('purchasing.list.suggestHint')}
+          leading={<IconTile icon="lightbulb-outline" />}
+          onPress={openSuggestedOrder}
+        />
+        <ListRow
+          hasChevron
+          title={t('purchasing.list.receiveWithoutOrder')}
+          subtitle={t('purchasing.list.receiveHint')}
+          leading={<IconTile icon="truck-outline" />}
+          onPress={() => navigation.navigate('GoodsReceipt')}
+        />
+        <ListRow
+          hasChevron
+          title={t('navigation.routes.Suppliers')}
+          leading={<IconTile icon="account-tie-outline" />}
+          onPress={() => navigation.navigate('Suppliers')}
+        />
+      </RowGroup>
+    </Column>
   );
 
   return (
@@ -113,25 +107,5 @@ export function PurchaseOrdersScreen() {
         onPress={() => navigation.navigate('PurchaseOrderEditor')}
       />
     </Screen>
-  );
-}
-
-function OrderRow({ order }: { order: StoreDocument<'purchaseOrders'> }) {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { formatDay, getDate } = useFormat();
-  const canViewCost = usePermission('viewCost');
-  const supplier = useDocument('suppliers', order.supplierId);
-  const lines = getCurrentOrderLines(order);
-  const appearance = ORDER_APPEARANCES[order.status];
-  return (
-    <ListRow
-      title={supplier?.name ?? t('purchasing.noSupplier')}
-      subtitle={`${formatDay(getDate(getOrderTimeMs(order)))} · ${t('inventory.productCount', { count: lines.length })}`}
-      leading={<IconTile {...appearance} />}
-      value={canViewCost ? formatMoney(calculateOrderTotal(lines)) : undefined}
-      trailing={<Badge tone={appearance.tone} label={t(`purchasing.statuses.${order.status}`)} />}
-      onPress={() => navigation.navigate('PurchaseOrder', { purchaseOrderId: order.id })}
-    />
   );
 }

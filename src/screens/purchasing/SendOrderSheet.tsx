@@ -1,12 +1,15 @@
-import { formatPhoneNumber, type StoreDocument } from '@marchante/domain';
+import { calculateOrderTotal, formatPhoneNumber, type StoreDocument } from '@marchante/domain';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useOrderSending, type OrderChannel } from '@/hooks/purchasing/useOrderSending';
+import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 
@@ -18,7 +21,9 @@ interface SendOrderSheetProps {
 export function SendOrderSheet({ order, onClose }: SendOrderSheetProps) {
   const { t } = useTranslation();
   const supplier = useDocument('suppliers', order.supplierId);
-  const sendOrder = useOrderSending(order);
+  const hasCosts = usePermission('viewCost') && calculateOrderTotal(order.lines) > 0;
+  const [omitsCosts, setOmitsCosts] = useState(Boolean(supplier?.omitsCosts));
+  const sendOrder = useOrderSending(order, omitsCosts);
   const send = useAction(async (channel: OrderChannel) => {
     await sendOrder(channel);
     onClose();
@@ -27,6 +32,16 @@ export function SendOrderSheet({ order, onClose }: SendOrderSheetProps) {
   return (
     <Sheet title={t('purchasing.order.send')} subtitle={supplier?.name} onClose={onClose}>
       {send.errorMessage ? <Notice tone="danger" message={send.errorMessage} /> : null}
+      {hasCosts && (
+        <RowGroup>
+          <SwitchRow
+            label={t('purchasing.order.includeCosts')}
+            description={t(`purchasing.order.${omitsCosts ? 'costsOmitted' : 'costsIncluded'}`)}
+            value={!omitsCosts}
+            onChange={(includesCosts) => setOmitsCosts(!includesCosts)}
+          />
+        </RowGroup>
+      )}
       <RowGroup>
         <ListRow
           hasChevron

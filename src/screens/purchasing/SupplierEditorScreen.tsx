@@ -31,6 +31,7 @@ export function SupplierEditorScreen() {
   const restore = useAction((supplierId: string) => setArchived(supplierId, false));
   const archive = useAction(async ({ id, name }: StoreDocument<'suppliers'>) => {
     await setArchived(id, true);
+    allowLeaving();
     navigation.goBack();
     showToast({
       message: t('purchasing.suppliers.archivedToast', { name }),
@@ -53,20 +54,12 @@ export function SupplierEditorScreen() {
         />
       )}
       {supplier && !supplier.isArchived && (
-        <>
-          <Button
-            variant="secondary"
-            icon="truck-outline"
-            label={t('purchasing.editor.newTitle')}
-            onPress={() => navigation.navigate('PurchaseOrderEditor', { supplierId: supplier.id })}
-          />
-          <Button
-            variant="danger"
-            icon="archive-outline"
-            label={t('purchasing.suppliers.archive')}
-            onPress={() => archive.run(supplier)}
-          />
-        </>
+        <Button
+          variant="danger"
+          icon="archive-outline"
+          label={t('purchasing.suppliers.archive')}
+          onPress={() => archive.run(supplier)}
+        />
       )}
     </Screen>
   );

@@ -1,11 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatPhoneNumber, supplierDetailsSchema, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { Chip } from '@/components/atoms/Chip';
+import { Row } from '@/components/atoms/Stack';
+import { Field } from '@/components/molecules/Field';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { useSupplierActions } from '@/hooks/purchasing/useSupplierActions';
+import { useWeekdayNames } from '@/hooks/purchasing/useWeekdayNames';
 
 export function useSupplierForm(supplier?: StoreDocument<'suppliers'>) {
   const { saveSupplier } = useSupplierActions();
@@ -18,6 +22,7 @@ export function useSupplierForm(supplier?: StoreDocument<'suppliers'>) {
       name: initial?.name ?? '',
       phoneNumber: formatPhoneNumber(initial?.phoneNumber ?? ''),
       email: initial?.email ?? '',
+      visitDays: initial?.visitDays,
       note: initial?.note ?? '',
     },
   });
@@ -32,6 +37,14 @@ export function useSupplierForm(supplier?: StoreDocument<'suppliers'>) {
 
 export function SupplierFields({ control }: Pick<ReturnType<typeof useSupplierForm>, 'control'>) {
   const { t } = useTranslation();
+  const weekdayNames = useWeekdayNames();
+  const { value: visitDays = [], onChange } = useController({ control, name: 'visitDays' }).field;
+  const toggleVisitDay = (day: number) =>
+    onChange(
+      visitDays.includes(day)
+        ? visitDays.filter((other) => other !== day)
+        : [...visitDays, day].sort(),
+    );
   return (
     <>
       <FormTextField
@@ -40,6 +53,18 @@ export function SupplierFields({ control }: Pick<ReturnType<typeof useSupplierFo
         label={t('purchasing.suppliers.name')}
         autoCapitalize="words"
       />
+      <Field label={t('purchasing.suppliers.visitDays')} hint={t('purchasing.suppliers.visitHint')}>
+        <Row wrap gap="md">
+          {weekdayNames.map((name, index) => (
+            <Chip
+              key={name}
+              label={name}
+              isSelected={visitDays.includes(index)}
+              onPress={() => toggleVisitDay(index)}
+            />
+          ))}
+        </Row>
+      </Field>
       <FormTextField
         control={control}
         name="phoneNumber"

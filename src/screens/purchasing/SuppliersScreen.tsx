@@ -1,4 +1,4 @@
-import { formatPhoneNumber, matchesQuery, sortByName, type Supplier } from '@marchante/domain';
+import { formatMoney, matchesQuery, sortByName } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +12,9 @@ import { NoResults } from '@/components/molecules/NoResults';
 import { SearchField } from '@/components/molecules/SearchField';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
+import { useSupplierCaption } from '@/hooks/purchasing/useSupplierCaption';
+import { useSupplierDebts } from '@/hooks/purchasing/useSupplierVisits';
+import { usePermission } from '@/hooks/useAccess';
 import { useDocuments } from '@/hooks/useDocuments';
 
 import { ListPlaceholder } from '../inventory/ListPlaceholder';
@@ -20,6 +23,9 @@ export function SuppliersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const suppliers = useDocuments('suppliers');
+  const formatCaption = useSupplierCaption();
+  const debts = useSupplierDebts();
+  const canViewCost = usePermission('viewCost');
   const [query, setQuery] = useState('');
   const [isArchiveSelected, setIsArchiveSelected] = useState(false);
   const hasArchived = suppliers.some((supplier) => supplier.isArchived);
@@ -29,9 +35,10 @@ export function SuppliersScreen() {
       matchesQuery(`${name} ${phoneNumber ?? ''}`, query),
   );
 
-  const formatContact = ({ phoneNumber, email, note }: Supplier) =>
-    [phoneNumber ? formatPhoneNumber(phoneNumber) : email, note].filter(Boolean).join(' · ') ||
-    t('purchasing.suppliers.noContact');
+  function describeDebt(supplierId: string) {
+    const debt = canViewCost && debts.find((each) => each.supplierId === supplierId);
+    return debt ? { value: formatMoney(debt.debtCents), detail: t('purchasing.debts.badge') } : {};
+  }
 
   return (
     <Screen title={t('navigation.routes.Suppliers')} layout="fill">
@@ -60,14 +67,15 @@ export function SuppliersScreen() {
           <ListRow
             hasChevron
             title={supplier.name}
-            subtitle={formatContact(supplier)}
+            subtitle={formatCaption(supplier)}
             leading={
               <IconTile
                 icon="account-tie-outline"
                 tone={supplier.isArchived ? 'neutral' : 'info'}
               />
             }
-            onPress={() => navigation.navigate('SupplierEditor', { supplierId: supplier.id })}
+            {...describeDebt(supplier.id)}
+            onPress={() => navigation.navigate('Supplier', { supplierId: supplier.id })}
           />
         )}
         empty={

@@ -69,6 +69,7 @@ describe('suppliers', () => {
   test('can be renamed', async () => {
     await openSuppliers();
     await press(/Distribuidora del Valle/);
+    await press('Editar proveedor');
     await fillField('Nombre', 'Abastos del Valle');
     await press('Guardar');
     await waitFor(() =>
@@ -76,9 +77,31 @@ describe('suppliers', () => {
     );
   });
 
+  test('announce their visit the day before, with the cash to set aside', async () => {
+    store.applyItem('supplier.update', supplierId, { visitDays: [0, 1, 2, 3, 4, 5, 6] });
+    addOrder(store, { supplierId, lines });
+    await openPurchases();
+
+    await expectText('Aparta $480.00 · pedido listo');
+  });
+
+  test('store their visit days', async () => {
+    await openSuppliers();
+    await press(/Distribuidora del Valle/);
+    await press('Elegir días');
+    await press('Vie');
+    await press('Mar');
+    await press('Guardar');
+
+    await waitFor(() =>
+      expect(store.getDocument('suppliers', supplierId).visitDays).toEqual([1, 4]),
+    );
+  });
+
   test('can be archived', async () => {
     await openSuppliers();
     await press(/Distribuidora del Valle/);
+    await press('Editar proveedor');
     await press('Archivar proveedor');
 
     await waitFor(() => expect(store.getDocument('suppliers', supplierId).isArchived).toBe(true));
@@ -103,6 +126,39 @@ describe('an order', () => {
     await press(channel);
 
     expect(decodeURIComponent(phone.sharedItems[0].value)).toMatch(expectedUrl);
+  });
+
+  describe('with its costs switched off', () => {
+    async function sendWithoutCosts() {
+      const phone = await openOrder();
+      await press('Enviar pedido');
+      await press('Incluir costos y total', 'switch');
+      await press(/^Compartir/);
+      return phone;
+    }
+
+    test('is sent without amounts', async () => {
+      const [{ value }] = (await sendWithoutCosts()).sharedItems;
+
+      expect(value).toMatch(/^[^$]*2 × Refresco[^$]*$/);
+    });
+
+    test('leaves them off for that supplier', async () => {
+      await sendWithoutCosts();
+
+      await waitFor(() => expect(store.getDocument('suppliers', supplierId).omitsCosts).toBe(true));
+    });
+  });
+
+  test('asks to be sent again after an edit', async () => {
+    await openOrder();
+    await press('Enviar pedido');
+    await press(/^Compartir/);
+    await press('Editar pedido');
+    await press('Sumar Refresco');
+    await press(/^Guardar pedido/);
+
+    await expectText('Sin reenviar');
   });
 
   test('is deleted after asking', async () => {
@@ -149,7 +205,7 @@ describe('receiving', () => {
     await press('Recibir $264.00');
 
     await waitFor(() => expect(getStockQuantity(soda.id, store)).toBe(30_000));
-    expect(getBaseUnitCost(store.getDocument('products', soda.id), store)).toBe(1100);
+    expect(getBaseUnitCost(store.getDocument('products', soda.id), store)).toBe(1080);
   });
 
   test('works with no order', async () => {
@@ -174,7 +230,7 @@ describe('receiving', () => {
     await openMenuEntry(/^Compras/);
     await press(/Distribuidora del Valle/);
     await press('Recibir mercancía');
-    await press('Pagar de la caja', 'switch');
+    await press('De la caja', 'radio');
     await press('Recibir $480.00');
     return phone;
   }

@@ -19,12 +19,21 @@ const WEEK_COUNT = 6;
 
 interface CalendarSheetProps {
   selectedDate: string;
+  title?: string;
+  /** Without it, the last day is today. */
+  allowsFuture?: boolean;
   onSelect(businessDate: string): void;
   onClose(): void;
 }
 
-/** Picks one of the store's business days, up to today. */
-export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheetProps) {
+/** Picks one of the store's business days. */
+export function CalendarSheet({
+  selectedDate,
+  title,
+  allowsFuture,
+  onSelect,
+  onClose,
+}: CalendarSheetProps) {
   const { t } = useTranslation();
   const palette = usePalette();
   const { formatDate, getToday } = useFormat();
@@ -34,13 +43,13 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
 
   return (
     <Sheet
-      title={t('sales.period.chooseDate')}
+      title={title ?? t('sales.period.chooseDate')}
       headerRight={
         <Badge tone="accent" label={t('common.today')} onPress={() => onSelect(today)} />
       }
       onClose={onClose}
     >
-      <PeriodArrows period={month} onChange={setVisibleDate}>
+      <PeriodArrows period={month} allowsFuture={allowsFuture} onChange={setVisibleDate}>
         <Text variant="button" align="center" fill>
           {formatDate(month.startDate, 'LLLL y')}
         </Text>
@@ -61,7 +70,7 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
             key={date}
             aria-label={formatDate(date, 'PPP')}
             aria-selected={date === selectedDate}
-            disabled={date > today}
+            disabled={!allowsFuture && date > today}
             onPress={() => onSelect(date)}
             style={[
               styles.cell,

@@ -8,13 +8,15 @@ import { useFormat } from '@/hooks/useFormat';
 
 interface PeriodArrowsProps {
   period: Period;
-  /** Receives a date in the previous or the next period, never after today. */
+  /** Receives a date in the previous or the next period. */
   onChange(businessDate: string): void;
+  /** Without it, the last period is today's. */
+  allowsFuture?: boolean;
   /** The period's label. */
   children: ReactNode;
 }
 
-export function PeriodArrows({ period, onChange, children }: PeriodArrowsProps) {
+export function PeriodArrows({ period, onChange, allowsFuture, children }: PeriodArrowsProps) {
   const { t } = useTranslation();
   const { getToday } = useFormat();
   return (
@@ -32,7 +34,7 @@ export function PeriodArrows({ period, onChange, children }: PeriodArrowsProps) 
         isRepeatable
         icon="chevron-right"
         label={t(`sales.period.next.${period.unit}`)}
-        disabled={period.endDate >= getToday()}
+        disabled={!allowsFuture && period.endDate >= getToday()}
         onPress={() => onChange(addBusinessDays(period.endDate, 1))}
       />
     </Row>

@@ -69,7 +69,12 @@ function getPaymentChanges(
   // The retry of a rejected receipt finds its payment already recorded.
   const movement = documents.getDocument('cashMovements', movementId);
   if (movement && !includesItem(movement, item)) return [];
-  const payload = { ...payment, direction: 'out', kind: 'supplierPayment' } as const;
+  const payload = {
+    ...payment,
+    orderId: item.entityId,
+    direction: 'out',
+    kind: 'supplierPayment',
+  } as const;
   return getCashMovementChanges({ ...item, entityId: movementId, payload }, documents);
 }
 

@@ -16,13 +16,13 @@ import { getOriginalId, type Item } from '../shapes/item';
 import type { GoodsReceipt } from '../shapes/purchasing';
 import { getRetainedCash } from '../shifts/retainedCash';
 import { getCashMovementChanges } from '../shifts/shiftItems';
-import { getShiftRejection, getShiftReviewReasons } from '../shifts/shiftTotals';
+import { getShiftReviewReasons } from '../shifts/shiftTotals';
 import { getVoidShiftId } from '../shifts/voidShift';
 
 export const REVERSAL_ACCESS = { permission: 'manageStore', feature: 'suppliers' } as const;
 
 const receiptReversalSchema = z.object({
-  /** The cash that goes back into a drawer. */
+  /** The cash that goes back into a drawer. The owner may name any. */
   refund: z
     .object({ shiftId: idSchema, amountCents: positiveAmountSchema, reason: nameSchema })
     .nullable(),
@@ -71,13 +71,6 @@ export function countRecountedProducts(receipt: GoodsReceipt, documents: Documen
 const getReceipt = (item: ReversalItem, documents: DocumentReader) =>
   documents.getDocument('purchaseOrders', item.entityId)?.receipt;
 
-function getRefundRejection(item: ReversalItem, documents: DocumentReader) {
-  const shiftId = item.payload.refund?.shiftId;
-  const payments = getReceipt(item, documents)?.payments ?? [];
-  if (!shiftId || payments.some((payment) => payment.shiftId === shiftId)) return undefined;
-  return getShiftRejection(item, shiftId, documents);
-}
-
 function getRefundChanges(item: ReversalItem, documents: DocumentReader): DocumentChange[] {
   const { refund } = item.payload;
   if (!refund) return [];
@@ -115,13 +108,12 @@ export const receiptReversalCreate = defineItemType({
   getRejection(item, documents) {
     const receipt = getReceipt(item, documents);
     if (!receipt) return 'not_found';
-    return receipt.reversal ? 'receipt_already_reversed' : getRefundRejection(item, documents);
+    return receipt.reversal ? 'receipt_already_reversed' : undefined;
   },
 
   getRetainedEffects(item, documents) {
     const { refund } = item.payload;
-    if (!refund || getRefundRejection(item, documents)) return undefined;
-    if (!couldAuthorHold(item, REVERSAL_ACCESS.permission, documents)) return undefined;
+    if (!refund || !couldAuthorHold(item, REVERSAL_ACCESS.permission, documents)) return undefined;
     const cash = { shiftId: refund.shiftId, cashCents: refund.amountCents };
     return getRetainedCash(item, cash, documents);
   },

@@ -55,6 +55,14 @@ test('a payment from elsewhere moves no cash', () => {
   expect(shop.store.getDocuments('cashMovements')).toEqual([]);
 });
 
+test('a payment whose cash movement is voided is owed again', () => {
+  const item = buildPayment(5000, { shiftId });
+  shop.store.processItem(item);
+  shop.store.applyItem('cashMovementVoid.create', item.entityId, {});
+
+  expect(getDebt()).toBe(20_000);
+});
+
 test('a repeated payment id counts once', () => {
   const item = buildPayment(5000, { shiftId });
   shop.store.processItem(item);

@@ -82,7 +82,7 @@ export const supplierPaymentCreate = defineItemType({
   },
 
   getChanges(item, documents) {
-    const { orderId, amountCents, shiftId, reason } = item.payload;
+    const { orderId, amountCents, shiftId } = item.payload;
     const payment: SupplierPayment = {
       id: item.entityId,
       memberId: item.authorId,
@@ -96,9 +96,8 @@ export const supplierPaymentCreate = defineItemType({
     );
     if (!shiftId) return [orderChange];
     const payload = {
+      ...item.payload,
       shiftId,
-      amountCents,
-      reason,
       direction: 'out',
       kind: 'supplierPayment',
     } as const;

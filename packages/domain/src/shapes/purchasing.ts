@@ -48,6 +48,8 @@ export const supplierDetailsSchema = z.object({
   email: allowBlank(emailSchema),
   /** Weekday indexes, where Monday is 0. */
   visitDays: z.array(z.int().min(0).max(6)).max(7).optional(),
+  /** Its orders are sent without amounts. */
+  omitsCosts: z.boolean().optional(),
   note: noteSchema,
 });
 export type SupplierDetails = z.infer<typeof supplierDetailsSchema>;

@@ -111,6 +111,8 @@ export interface CashMovement {
   reason: string;
   /** Null when it is unknown. Cash that comes in as a `supplierPayment` undoes one. */
   kind: CashMovementKind | null;
+  /** The purchase order that it pays. */
+  orderId?: string;
   /** Arrived after the shift closed, so the shift's totals exclude it. */
   isLate: boolean;
   /** Set once the movement is voided. With `isLate`, its shift had closed, and its totals still include it. */

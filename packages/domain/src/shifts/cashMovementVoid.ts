@@ -10,7 +10,21 @@ import {
 } from './shiftTotals';
 import { AppError } from '../core/errors';
 import { defineItemType } from '../definitions/itemType';
-import { updateDocument } from '../documents/changes';
+import { updateDocument, type DocumentChange } from '../documents/changes';
+import type { StoreDocument } from '../documents/types';
+
+/** A delivery on credit is owed again by the amount of its voided payment. */
+function getOrderChanges({ id, orderId }: StoreDocument<'cashMovements'>): DocumentChange[] {
+  if (!orderId) return [];
+  return [
+    updateDocument('purchaseOrders', orderId, ({ receipt }) => ({
+      receipt: receipt && {
+        ...receipt,
+        payments: receipt.payments.filter((payment) => payment.id !== id),
+      },
+    })),
+  ];
+}
 
 /**
  * Takes a mistaken cash in or cash out off its shift. `entityId` is the movement's id. It corrects a record
@@ -55,6 +69,7 @@ export const cashMovementVoidCreate = defineItemType({
     return [
       updateDocument('cashMovements', movement.id, () => ({ voided })),
       ...getShiftChanges(item, shiftId, delta, documents),
+      ...getOrderChanges(movement),
     ];
   },
 });

@@ -74,7 +74,7 @@ export const cashMovementFormSchema = z.object({
 
 /** Records a cash movement under the item's `entityId` and adds it to its shift. */
 export function getCashMovementChanges(
-  item: CashMovementItem,
+  item: Item<CashMovementItem['payload'] & { orderId?: string }>,
   documents: DocumentReader,
 ): DocumentChange[] {
   const { shiftId, kind = null } = item.payload;

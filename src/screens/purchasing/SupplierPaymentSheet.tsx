@@ -1,0 +1,79 @@
+import { calculateOrderDebt, formatMoney, parseMoney, type StoreDocument } from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Column } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Keypad } from '@/components/molecules/Keypad';
+import { MainFigure } from '@/components/molecules/MainFigure';
+import { Notice } from '@/components/molecules/Notice';
+import { Sheet } from '@/components/organisms/Sheet';
+import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
+import { useDrawerCheck } from '@/hooks/shifts/useDrawerCheck';
+import { useAction } from '@/hooks/useAction';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { PaymentSourceField, usePayingDrawerId, type PaymentSource } from './PaymentSourceField';
+
+interface SupplierPaymentSheetProps {
+  order: StoreDocument<'purchaseOrders'>;
+  onClose(): void;
+}
+
+/** Pays a delivery's whole debt, or the part that is typed. */
+export function SupplierPaymentSheet({ order, onClose }: SupplierPaymentSheetProps) {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const { payDebt } = useOrderActions();
+  const checkDrawer = useDrawerCheck();
+  const drawerId = usePayingDrawerId();
+  const supplier = useDocument('suppliers', order.supplierId);
+  const [text, setText] = useState('');
+  const [source, setSource] = useState<PaymentSource>('drawer');
+  const debtCents = calculateOrderDebt(order);
+  const amountCents = parseMoney(text) ?? debtCents;
+  const remainingCents = debtCents - amountCents;
+
+  const pay = useAction(async () => {
+    const shiftId = (source === 'drawer' && drawerId) || null;
+    if (shiftId && !(await checkDrawer(shiftId, amountCents))) return;
+    await payDebt(order, { amountCents, shiftId });
+    onClose();
+    showToast({ message: t('purchasing.payment.saved', { amount: formatMoney(amountCents) }) });
+  }, 'inline');
+
+  function describeOutcome(): string {
+    if (remainingCents < 0)
+      return t('errors.payment_exceeds_debt', { debt: formatMoney(debtCents) });
+    if (remainingCents > 0)
+      return t('purchasing.payment.remaining', { amount: formatMoney(remainingCents) });
+    return t(text ? 'purchasing.payment.settles' : 'purchasing.payment.wholeDebt');
+  }
+
+  return (
+    <Sheet title={t('purchasing.payment.title')} subtitle={supplier?.name} onClose={onClose}>
+      <Column gap="none">
+        <MainFigure value={formatMoney(amountCents)} />
+        <Text
+          variant="captionStrong"
+          color={remainingCents < 0 ? 'danger' : 'secondary'}
+          align="center"
+          aria-live="polite"
+        >
+          {describeOutcome()}
+        </Text>
+      </Column>
+      <PaymentSourceField value={source} onChange={setSource} />
+      <Keypad value={text} onChange={setText} decimalCount={2} />
+      {pay.errorMessage ? <Notice tone="danger" message={pay.errorMessage} /> : null}
+      <Button
+        label={t('purchasing.payment.confirm')}
+        isLoading={pay.isRunning}
+        disabled={amountCents === 0 || remainingCents < 0}
+        onPress={pay.run}
+      />
+    </Sheet>
+  );
+}

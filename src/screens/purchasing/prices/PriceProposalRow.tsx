@@ -1,0 +1,155 @@
+import {
+  calculateLineTotal,
+  calculateMargin,
+  calculateUnitLoss,
+  formatMoney,
+  getDefaultPresentation,
+  type Cents,
+} from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Icon } from '@/components/atoms/Icon';
+import { Column, Row } from '@/components/atoms/Stack';
+import { Text, type ContentColor } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
+import { joinUnits } from '@/components/joinUnits';
+import type { PriceReviewRow } from '@/hooks/purchasing/usePriceReview';
+import { usePalette } from '@/theme/themes';
+import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { BelowCostWarning } from '../../shared/BelowCostWarning';
+import { ProductPicture } from '../../shared/ProductPicture';
+
+/** On a narrower screen, or with larger text, the picture would squeeze the name. */
+const PICTURE_MIN_WIDTH = 375;
+
+interface PriceProposalRowProps {
+  row: PriceReviewRow;
+  onToggle(): void;
+  onEditPrice(): void;
+}
+
+export function PriceProposalRow({ row, onToggle, onEditPrice }: PriceProposalRowProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { width, fontScale } = useWindowDimensions();
+  const { product, presentation, priceCents, costCents, isSelected } = row;
+  const isDefault = presentation.id === getDefaultPresentation(product).id;
+  const name = isDefault ? product.name : `${product.name} · ${presentation.label}`;
+  const isChanged = isSelected && priceCents !== presentation.priceCents;
+
+  return (
+    <Column gap="xs" style={styles.row}>
+      <Row>
+        <Touchable
+          role="checkbox"
+          aria-label={name}
+          aria-checked={isSelected}
+          onPress={onToggle}
+          style={styles.product}
+        >
+          <Icon
+            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            color={isSelected ? 'primary' : 'secondary'}
+            size={24}
+          />
+          {width / fontScale >= PICTURE_MIN_WIDTH && <ProductPicture product={product} />}
+          <Column gap="none" fill>
+            <Text variant="bodyStrong" numberOfLines={3}>
+              {joinUnits(name)}
+            </Text>
+            {costCents !== undefined && <CostLines row={row} costCents={costCents} />}
+          </Column>
+        </Touchable>
+        <Touchable
+          aria-label={t('prices.review.editPrice', { name, price: formatMoney(priceCents) })}
+          onPress={onEditPrice}
+          style={styles.prices}
+        >
+          <Text variant="caption" color="secondary" style={isChanged && styles.replacedPrice}>
+            {formatMoney(presentation.priceCents)}
+          </Text>
+          <Row style={[styles.newPrice, { backgroundColor: palette.muted }]}>
+            <Text variant="bodyStrong" color={isSelected ? 'default' : 'secondary'}>
+              {formatMoney(priceCents)}
+            </Text>
+          </Row>
+        </Touchable>
+      </Row>
+      {isChanged && (
+        <BelowCostWarning
+          costCents={costCents}
+          priceCents={priceCents}
+          factorMilli={presentation.factorMilli}
+        />
+      )}
+    </Column>
+  );
+}
+
+/** The cost of one sale unit, and what today's price makes of it. */
+function CostLines({ row, costCents }: { row: PriceReviewRow; costCents: Cents }) {
+  const { t } = useTranslation();
+  const { presentation, rise } = row;
+  const { priceCents, factorMilli } = presentation;
+  const formatCost = (unitPriceCents: Cents) =>
+    formatMoney(calculateLineTotal({ unitPriceCents, quantityMilli: factorMilli })).replace(
+      /\.00$/,
+      '',
+    );
+  const getMargin = (price: Cents, cost: Cents) =>
+    calculateMargin({ priceCents: price, factorMilli, costCents: cost }).percent;
+
+  function describeMargin(): { text: string; color: ContentColor } | undefined {
+    const lossCents = calculateUnitLoss(presentation, costCents);
+    if (lossCents > 0)
+      return { color: 'danger', text: t('prices.review.loss', { amount: formatMoney(lossCents) }) };
+    if (priceCents === 0 || row.priceCents === 0) return undefined;
+    const [from, to] = rise
+      ? [getMargin(priceCents, rise.fromCents), getMargin(priceCents, rise.toCents)]
+      : [getMargin(priceCents, costCents), getMargin(row.priceCents, costCents)];
+    if (from === to) return undefined;
+    return {
+      color: to < from ? 'warning' : 'success',
+      text: t('prices.review.marginChange', { from, to }),
+    };
+  }
+
+  const margin = describeMargin();
+  return (
+    <>
+      <Text variant="caption" color="secondary">
+        {rise
+          ? t('prices.costChange', {
+              from: formatCost(rise.fromCents),
+              to: formatCost(rise.toCents),
+            })
+          : t('prices.cost', { cost: formatCost(costCents) })}
+      </Text>
+      {margin && (
+        <Text variant="captionStrong" color={margin.color}>
+          {margin.text}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  product: {
+    flex: 1,
+    minHeight: TOUCH_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  prices: { alignItems: 'flex-end' },
+  replacedPrice: { textDecorationLine: 'line-through' },
+  newPrice: {
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADIUS.key,
+  },
+});

@@ -1,0 +1,144 @@
+import {
+  calculateUnitLoss,
+  formatMoney,
+  PRICE_ROUNDING_STEPS_CENTS,
+  type PriceProposal,
+} from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Column } from '@/components/atoms/Stack';
+import { Section } from '@/components/molecules/Section';
+import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import {
+  countProposalProducts,
+  usePriceReview,
+  type PriceReviewRow,
+} from '@/hooks/purchasing/usePriceReview';
+import { useAction } from '@/hooks/useAction';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useFeedback } from '@/hooks/useFeedback';
+
+import { PriceProposalRow } from './PriceProposalRow';
+import { BelowCostCountWarning } from '../../shared/BelowCostWarning';
+import { PriceSheet } from '../../shared/PriceSheet';
+
+const EXACT_STEP_CENTS = 1;
+
+/** Under a longer list the rounding control would be out of sight, so it goes above. */
+const MAX_ROWS_ABOVE_ROUNDING = 4;
+
+interface PriceReviewProps {
+  title: string;
+  proposals: readonly PriceProposal[];
+  /** The member chose the change: it can stay unrounded, and needs no button to decline it. */
+  isRequested?: boolean;
+  empty: ReactElement | null;
+  /** Shown above the rows. */
+  children: ReactNode;
+}
+
+/** Rounds the proposed prices, lets the member edit or skip each, and applies them in one step. */
+export function PriceReview({ title, proposals, isRequested, empty, children }: PriceReviewProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const [stepCents, setStepCents] = useState<number>(PRICE_ROUNDING_STEPS_CENTS[0]);
+  const [editedRow, setEditedRow] = useState<PriceReviewRow>();
+  const review = usePriceReview(proposals, stepCents);
+  const { rows, changedRows } = review;
+  const { allowLeaving } = useDiscardGuard(review.hasTypedPrices);
+  const lossRows = changedRows.filter(
+    ({ presentation, priceCents, costCents }) =>
+      costCents !== undefined && calculateUnitLoss({ ...presentation, priceCents }, costCents) > 0,
+  );
+
+  const undo = useAction((undoChanges: () => Promise<void>) => undoChanges());
+  const apply = useAction(async () => {
+    const { changes, undoChanges } = await review.applyPrices();
+    allowLeaving();
+    navigation.goBack();
+    showToast({
+      message: t('prices.review.applied', { count: changes.length }),
+      action: { label: t('common.undo'), onPress: () => void undo.run(undoChanges) },
+    });
+  });
+
+  const roundingControl = (
+    <Section title={t('prices.review.rounding')}>
+      <SegmentedControl
+        value={stepCents}
+        onChange={setStepCents}
+        choices={[
+          ...(isRequested ? [{ value: EXACT_STEP_CENTS, label: t('prices.review.exact') }] : []),
+          ...PRICE_ROUNDING_STEPS_CENTS.map((value) => ({
+            value,
+            label: formatMoney(value).replace(/\.00$/, ''),
+          })),
+        ]}
+      />
+    </Section>
+  );
+  const isRoundingAbove = rows.length > MAX_ROWS_ABOVE_ROUNDING;
+
+  const actions = (
+    <>
+      <Button
+        label={t('prices.review.apply', { count: changedRows.length })}
+        isLoading={apply.isRunning}
+        disabled={changedRows.length === 0}
+        onPress={apply.run}
+      />
+      {!isRequested && (
+        <Button
+          variant="secondary"
+          label={t('prices.review.skip')}
+          onPress={() => navigation.goBack()}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={title} layout="fill" footer={rows.length > 0 && actions}>
+      <CardList
+        items={rows}
+        getKey={(row) => row.key}
+        renderRow={(row) => (
+          <PriceProposalRow
+            row={row}
+            onToggle={() => review.toggleRow(row)}
+            onEditPrice={() => setEditedRow(row)}
+          />
+        )}
+        header={
+          <Column>
+            {children}
+            {isRoundingAbove && roundingControl}
+            {isRequested && (
+              <BelowCostCountWarning productCount={countProposalProducts(lossRows)} />
+            )}
+          </Column>
+        }
+        footer={rows.length > 0 && !isRoundingAbove ? roundingControl : null}
+        empty={empty}
+      />
+      {editedRow && (
+        <PriceSheet
+          product={editedRow.product}
+          presentation={editedRow.presentation}
+          confirmLabel={t('common.done')}
+          onConfirm={(priceCents) => {
+            review.setRowPrice(editedRow, priceCents);
+            setEditedRow(undefined);
+          }}
+          onClose={() => setEditedRow(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,85 @@
+import {
+  FALLBACK_MARGIN_PERCENT,
+  listProductsSoldAtLoss,
+  proposeMarginPrices,
+  sortByName,
+} from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Text } from '@/components/atoms/Text';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { Screen } from '@/components/templates/Screen';
+import { useWorkspace } from '@/hooks/appContext';
+import { countProposalProducts, proposeDeliveryPrices } from '@/hooks/purchasing/usePriceReview';
+import { useScreenParams } from '@/hooks/useScreenParams';
+import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+
+import { PercentagePrices } from './PercentagePrices';
+import { PriceReview } from './PriceReview';
+import { getProposalsTitle } from './proposalsTitle';
+import { ListPlaceholder } from '../../inventory/ListPlaceholder';
+
+export function PriceReviewScreen() {
+  const { t } = useTranslation();
+  const params = useScreenParams<'PriceReview'>();
+  if (useIsLoadingDocuments())
+    return (
+      <Screen title={t('prices.review.title')}>
+        <SkeletonRows />
+      </Screen>
+    );
+  if (params.type === 'percentage') return <PercentagePrices supplierId={params.supplierId} />;
+  return <MarginPrices orderId={params.type === 'delivery' ? params.purchaseOrderId : undefined} />;
+}
+
+/** The prices of a delivery's products, or without `orderId`, of the products sold at a loss. */
+function MarginPrices({ orderId }: { orderId: string | undefined }) {
+  const { t } = useTranslation();
+  const { documents } = useWorkspace();
+  // The rows are read once, so that they stay in place while their prices are saved.
+  const [proposals] = useState(() => {
+    if (orderId) {
+      const lines = documents.getDocument('purchaseOrders', orderId)?.receipt?.lines ?? [];
+      return proposeDeliveryPrices(lines, documents);
+    }
+    const products = listProductsSoldAtLoss(documents.getDocuments('products'), documents);
+    return proposeMarginPrices(sortByName(products), documents);
+  });
+  const fallbackCount = proposals.filter((proposal) => proposal.isFallback).length;
+
+  function getTitle(): string {
+    if (proposals.length === 0) return t('prices.review.title');
+    if (orderId) return getProposalsTitle(t, proposals);
+    return t('prices.review.lossTitle', { count: countProposalProducts(proposals) });
+  }
+
+  function getHintName() {
+    if (fallbackCount === 0) return 'kept';
+    return fallbackCount === proposals.length ? 'fallback' : 'mixed';
+  }
+
+  return (
+    <PriceReview
+      title={getTitle()}
+      proposals={proposals}
+      empty={
+        <ListPlaceholder>
+          <EmptyState
+            icon="check"
+            tone="success"
+            title={t('prices.review.emptyTitle')}
+            message={t('prices.review.emptyMessage')}
+          />
+        </ListPlaceholder>
+      }
+    >
+      {proposals.length > 0 && (
+        <Text color="secondary">
+          {t(`prices.review.hints.${getHintName()}`, { percent: FALLBACK_MARGIN_PERCENT })}
+        </Text>
+      )}
+    </PriceReview>
+  );
+}
