@@ -7,6 +7,7 @@ import {
   WHOLE_STORE_KEY,
 } from '@marchante/domain';
 
+import { readCartProgress } from '@/store/checkout/cartPayment';
 import { createCartStore } from '@/store/checkout/cartStore';
 import { createCountDraftStore } from '@/store/inventory/countDraftStore';
 import { createPreferencesStore } from '@/store/preferencesStore';
@@ -84,6 +85,18 @@ describe('opening with no connection', () => {
       .getDocuments('saleReturns')
       .find(({ exchangeSaleId }) => exchangeSaleId === cart.saleId);
     expect(calculateCartTotal(cart) - saleReturn.refunds.cash).toBe(600);
+  });
+
+  test('leaves 6.00 to pay of that exchange', async () => {
+    await loadDraft(createCartStore);
+    expect(readCartProgress(phone.workspace).remainingCents).toBe(600);
+  });
+
+  test("counts that exchange's refund once after a restart", async () => {
+    await loadDraft(createCartStore);
+    await phone.restart();
+    await loadDraft(createCartStore);
+    expect(readCartProgress(phone.workspace).remainingCents).toBe(600);
   });
 
   test("restores the other member's cart", async () => {
