@@ -6,12 +6,22 @@ import { createPromotionIndex } from '@/store/pricing/promotionIndex';
 import { useIndex } from '../useIndex';
 import { formatPromotionLabel } from './promotionLabel';
 
-/** The short label of today's best promotion on the product's default presentation, for its tile or row. */
-export function usePromotionLabel(product: StoreDocument<'products'>): string | undefined {
+type Product = StoreDocument<'products'>;
+
+/** Today's best promotion on the product's default presentation. */
+export function useFeaturedPromotion(product: Product): { id: string; label: string } | undefined {
   const { t } = useTranslation();
   const findPromotions = useIndex(createPromotionIndex);
   const [presentation] = getPresentations(product);
   const promotions = findPromotions(product, presentation);
   const featured = findFeaturedPromotion(promotions, presentation.priceCents);
-  return featured && formatPromotionLabel(t, featured.rule, presentation.kind);
+  return (
+    featured && {
+      id: featured.id,
+      label: formatPromotionLabel(t, featured.rule, presentation.kind),
+    }
+  );
 }
+
+/** The short label of that promotion, for the product's tile or row. */
+export const usePromotionLabel = (product: Product) => useFeaturedPromotion(product)?.label;

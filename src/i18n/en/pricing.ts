@@ -14,6 +14,7 @@ export const pricing: typeof spanish = {
     emptyMessage: '3 for $25, 2 for 1, a bulk price or a percentage. They apply by themselves.',
   },
   editor: {
+    start: 'Start a promotion',
     newTitle: 'New promotion',
     editTitle: 'Edit promotion',
     saved: 'Promotion saved',
@@ -119,10 +120,12 @@ export const pricing: typeof spanish = {
   },
   containers: {
     deposit: 'Container deposit',
-    depositHint: 'Charged for each container that the customer does not bring.',
-    returnable: 'Returnable',
+    depositHint:
+      'Only for a returnable. It is charged for each container that the customer does not bring.',
     brought: 'Brings empties',
-    broughtOf: 'Empties brought for {{name}}',
+    broughtOf: 'empties for {{name}}',
+    none: 'None',
+    all: 'All ({{quantity}})',
     title: 'Return containers',
     question: 'How many are there?',
     name: '{{amount}} container',

@@ -12,6 +12,7 @@ export const pricing = {
     emptyMessage: '3 por $25, 2×1, mayoreo o un porcentaje. Se aplican solas al cobrar.',
   },
   editor: {
+    start: 'Poner en promoción',
     newTitle: 'Nueva promoción',
     editTitle: 'Editar promoción',
     saved: 'Promoción guardada',
@@ -117,10 +118,11 @@ export const pricing = {
   },
   containers: {
     deposit: 'Importe del envase',
-    depositHint: 'Se cobra por cada envase que el cliente no traiga.',
-    returnable: 'Retornable',
+    depositHint: 'Solo si es retornable. Se cobra por cada envase que el cliente no traiga.',
     brought: 'Trae envases',
-    broughtOf: 'Envases que trae de {{name}}',
+    broughtOf: 'envases de {{name}}',
+    none: 'Ninguno',
+    all: 'Todos ({{quantity}})',
     title: 'Devolver envases',
     question: '¿Cuántos trae?',
     name: 'Envase de {{amount}}',

@@ -32,6 +32,7 @@ import { PresentationsSection } from './editor/PresentationsSection';
 import { PriceSection } from './editor/PriceSection';
 import { SelectedVariantRow } from './editor/SelectedVariantRow';
 import { StockSection } from './editor/StockSection';
+import { useIsBillPayment } from './editor/useIsBillPayment';
 import { VariantsSection } from './editor/VariantsSection';
 import { formatShortList } from './editor/variantText';
 
@@ -82,6 +83,7 @@ function ProductForm({ product, showsVariant, barcode }: ProductFormProps) {
   const { control, formState, handleSubmit } = editor.form;
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
   const hasVariants = useWatch({ control, name: 'hasVariants' });
+  const isBillPayment = useIsBillPayment(editor);
   const hasErrors = formState.isSubmitted && Object.keys(formState.errors).length > 0;
 
   function leaveEditor(): void {
@@ -153,9 +155,9 @@ function ProductForm({ product, showsVariant, barcode }: ProductFormProps) {
         {product?.variant && <Notice message={t('catalog.variants.editingModel')} />}
         <IdentitySection editor={editor} />
         <PriceSection editor={editor} />
-        {!hasVariants && <PresentationsSection editor={editor} />}
-        <StockSection editor={editor} />
-        <VariantsSection editor={editor} />
+        {!hasVariants && !isBillPayment && <PresentationsSection editor={editor} />}
+        {!isBillPayment && <StockSection editor={editor} />}
+        {!isBillPayment && <VariantsSection editor={editor} />}
         <OptionsSection editor={editor} />
         {product && (
           <Button

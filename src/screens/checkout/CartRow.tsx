@@ -1,4 +1,10 @@
-import { formatMoney, priceLine, type CartEntry } from '@marchante/domain';
+import {
+  calculateDeposit,
+  countBroughtContainers,
+  formatMoney,
+  setBroughtContainers,
+  type CartEntry,
+} from '@marchante/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +12,10 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
+import { Stepper } from '@/components/molecules/Stepper';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useLinePrice } from '@/hooks/checkout/useLinePrice';
+import { formatPromotionLabel } from '@/hooks/pricing/promotionLabel';
 import { useDocument } from '@/hooks/useDocuments';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
@@ -18,10 +27,19 @@ import { ProductPicture } from '../shared/ProductPicture';
 const PICTURE_SIZE = 36;
 
 export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
+  return (
+    <>
+      <ProductRow line={line} />
+      {line.deposit && <ContainerRow line={line} />}
+    </>
+  );
+});
+
+function ProductRow({ line }: { line: CartEntry }) {
   const { t } = useTranslation();
   const { openSheet } = useCheckoutActions();
   const product = useDocument('products', line.productId);
-  const { subtotalCents, totalCents } = priceLine(line);
+  const { subtotalCents, totalCents, promotionRule } = useLinePrice(line.id);
   return (
     <Row wrap style={styles.row}>
       <Touchable
@@ -34,16 +52,24 @@ export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
           <Text variant="bodyStrong" numberOfLines={3}>
             {line.name}
           </Text>
-          <Text variant="caption" color="secondary">
-            {formatLinePrice(t, line)}
-          </Text>
+          {/* A promotion's label replaces the price of a piece, but not the name of a box. */}
+          {(!promotionRule || line.presentationKind !== 'piece') && (
+            <Text variant="caption" color="secondary">
+              {formatLinePrice(t, line)}
+            </Text>
+          )}
+          {promotionRule && (
+            <Text variant="captionStrong" color="success">
+              {formatPromotionLabel(t, promotionRule, line.presentationKind)}
+            </Text>
+          )}
           <StockWarning line={line} />
         </Column>
       </Touchable>
       <Row style={styles.amounts}>
-        <LineQuantityControl line={line} />
+        {!line.principalCents && <LineQuantityControl line={line} />}
         <Column gap="none" align="flex-end" style={styles.total}>
-          {line.discount && (
+          {totalCents < subtotalCents && (
             <Text variant="caption" color="secondary" style={styles.formerAmount}>
               {formatMoney(subtotalCents)}
             </Text>
@@ -55,7 +81,38 @@ export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
       </Row>
     </Row>
   );
-});
+}
+
+/** The empty containers that the customer brings, and the deposit for the others. */
+function ContainerRow({ line }: { line: CartEntry }) {
+  const { t } = useTranslation();
+  const { openSheet, saveLine } = useCheckoutActions();
+  const broughtCount = countBroughtContainers(line);
+  const depositCents = calculateDeposit(line);
+  return (
+    <Row wrap style={[styles.row, styles.containerRow]}>
+      <Text variant="caption" color="secondary" style={styles.containerLabel}>
+        {t('pricing.containers.brought')}
+      </Text>
+      <Row style={styles.amounts}>
+        <Stepper
+          label={t('pricing.containers.broughtOf', { name: line.name })}
+          value={String(broughtCount)}
+          onStep={(step) => saveLine(setBroughtContainers(line, broughtCount + step))}
+          onPressValue={() => openSheet({ type: 'broughtContainers', line })}
+        />
+        <Text
+          variant="bodyStrong"
+          color={depositCents > 0 ? 'default' : 'secondary'}
+          align="right"
+          style={styles.total}
+        >
+          {formatMoney(depositCents)}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
 
 const styles = StyleSheet.create({
   row: { gap: 6, padding: 10 },
@@ -68,6 +125,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
+  containerRow: { paddingTop: 0 },
+  containerLabel: { flexGrow: 1, paddingLeft: PICTURE_SIZE + SPACING.sm },
   amounts: { gap: 6, marginLeft: 'auto' },
   total: { minWidth: 62 },
   formerAmount: { textDecorationLine: 'line-through' },

@@ -18,6 +18,8 @@ import { NewProductSheet } from './NewProductSheet';
 import { SaleMenuSheet } from './SaleMenuSheet';
 import { VariantSheet } from './VariantSheet';
 import { WeightSheet } from './WeightSheet';
+import { BroughtContainersSheet } from '../pricing/BroughtContainersSheet';
+import { PrincipalSheet } from '../pricing/PrincipalSheet';
 
 export function CheckoutSheets() {
   const sheet = useCheckout((state) => state.sheet);
@@ -52,6 +54,10 @@ export function CheckoutSheets() {
       return <LineSheet line={sheet.line} />;
     case 'discount':
       return <DiscountSheet line={sheet.line} />;
+    case 'principal':
+      return <PrincipalSheet line={sheet.line} />;
+    case 'broughtContainers':
+      return <BroughtContainersSheet line={sheet.line} />;
     case 'variants':
       return <VariantSheet groupId={sheet.groupId} groupName={sheet.groupName} />;
     case 'newProduct':

@@ -2,9 +2,9 @@ import {
   calculateDiscount,
   formatMoney,
   FULL_DISCOUNT_BASIS_POINTS,
+  getLineDiscountBase,
+  getSaleDiscountBase,
   parseMoney,
-  priceCart,
-  priceLine,
   ZERO_CENTS,
   type CartEntry,
   type Discount,
@@ -35,9 +35,7 @@ export function DiscountSheet({ line }: { line?: CartEntry }) {
   const [type, setType] = useState(currentDiscount?.type ?? 'percent');
   const [text, setText] = useState('');
 
-  const subtotalCents = line
-    ? priceLine(line).subtotalCents
-    : priceCart({ ...cart, discount: null }).totalCents;
+  const subtotalCents = line ? getLineDiscountBase(cart, line.id) : getSaleDiscountBase(cart);
   // A percentage with two decimals parses to basis points as pesos do to centavos.
   const hundredths = parseMoney(text) ?? ZERO_CENTS;
   const isPercent = type === 'percent';

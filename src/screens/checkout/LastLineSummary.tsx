@@ -1,9 +1,11 @@
 import {
+  calculateDeposit,
+  calculatePrincipal,
   describeSaleLine,
   formatMoney,
+  getPricedCart,
   isMeasuredLine,
   ONE_UNIT,
-  priceCart,
   type CartEntry,
 } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
@@ -26,14 +28,15 @@ export function LastLineSummary() {
   const { showCart } = useCheckoutActions();
   const cart = useCart((state) => state.cart);
   const customer = useDocument('customers', cart.customerId);
-  const line = priceCart(cart).lines.at(-1);
+  const line = getPricedCart(cart).lines.at(-1);
 
   const count = line
     ? t('checkout.bar.lineCount', { count: cart.lines.length })
     : t('checkout.bar.empty');
   const title = line && customer ? `${count} · ${customer.name}` : count;
   const description = line && describeSaleLine(line);
-  const amount = line && formatMoney(line.totalCents);
+  const amount =
+    line && formatMoney(line.totalCents + calculateDeposit(line) + calculatePrincipal(line));
   return (
     <>
       <Touchable

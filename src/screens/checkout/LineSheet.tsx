@@ -42,16 +42,27 @@ export function LineSheet({ line }: { line: CartEntry }) {
         </Section>
       )}
       <RowGroup>
-        <ListRow
-          hasChevron
-          title={t('checkout.line.quantity')}
-          value={formatLineQuantity(line)}
-          onPress={() => openSheet({ type: 'quantity', line })}
-        />
+        {line.principalCents ? (
+          <ListRow
+            hasChevron
+            title={t('pricing.billPayment.amount')}
+            value={formatMoney(line.principalCents)}
+            onPress={() => openSheet({ type: 'principal', line })}
+          />
+        ) : (
+          <ListRow
+            hasChevron
+            title={t('checkout.line.quantity')}
+            value={formatLineQuantity(line)}
+            onPress={() => openSheet({ type: 'quantity', line })}
+          />
+        )}
         {(line.isOpenPrice || canDiscount) && (
           <ListRow
             hasChevron
-            title={t('checkout.line.price')}
+            title={t(
+              line.principalCents ? 'pricing.billPayment.commission' : 'checkout.line.price',
+            )}
             value={formatMoney(line.unitPriceCents)}
             onPress={() => openSheet({ type: 'price', line })}
           />
@@ -68,6 +79,13 @@ export function LineSheet({ line }: { line: CartEntry }) {
             title={t('checkout.discount.title')}
             value={formatDiscount(t, line.discount)}
             onPress={() => openSheet({ type: 'discount', line })}
+          />
+        )}
+        {!canDiscount && line.discount && (
+          <ListRow
+            title={t('checkout.discount.remove')}
+            value={formatDiscount(t, line.discount)}
+            onPress={() => saveLine({ ...line, discount: null })}
           />
         )}
       </RowGroup>

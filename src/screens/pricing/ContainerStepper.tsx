@@ -10,23 +10,17 @@ const MAX_CONTAINER_COUNT = 9999;
 interface ContainerStepperProps {
   label: string;
   count: number;
-  maxCount?: number;
   onChange(count: number): void;
 }
 
 /** Counts empty containers, one at a time or on a keypad. */
-export function ContainerStepper({
-  label,
-  count,
-  maxCount = MAX_CONTAINER_COUNT,
-  onChange,
-}: ContainerStepperProps) {
+export function ContainerStepper({ label, count, onChange }: ContainerStepperProps) {
   const { t } = useTranslation();
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
 
   function changeCount(newCount: number): void {
     setIsKeypadOpen(false);
-    onChange(Math.min(Math.max(newCount, 0), maxCount));
+    onChange(Math.min(Math.max(newCount, 0), MAX_CONTAINER_COUNT));
   }
 
   return (

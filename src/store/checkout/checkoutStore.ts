@@ -6,7 +6,6 @@ import {
   normalizeBarcode,
   ONE_UNIT,
   parseScaleLabel,
-  repriceLine,
   setLineQuantity,
   splitMultiplier,
   type CartEntry,
@@ -16,6 +15,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 
 import { createArchivedProductIndex } from './archivedProductIndex';
+import { refreshLine } from './cartPrices';
 import { createCartStore } from './cartStore';
 import { createBarcodeIndex } from '../catalog/barcodeIndex';
 import { createScaleCodeIndex } from '../catalog/productIndex';
@@ -23,6 +23,7 @@ import type { Workspace } from '../Workspace';
 
 export type CheckoutSheet =
   | { type: 'newLinePrice' | 'price' | 'quantity' | 'line'; line: CartEntry }
+  | { type: 'principal' | 'broughtContainers'; line: CartEntry }
   /** Without a line, the discount is the whole sale's. */
   | { type: 'discount'; line?: CartEntry }
   | { type: 'variants'; groupId: string; groupName: string }
@@ -129,12 +130,13 @@ export function createCheckoutStore(workspace: Workspace) {
       },
 
       addProduct(product, presentation = getPresentations(product)[0]) {
-        const line = repriceLine(
+        const line = refreshLine(
+          workspace,
           buildProductLine(device.createId(), product, presentation),
           cartStore.getState().cart.customerId,
-          workspace.documents,
         );
-        if (line.isOpenPrice) get().openSheet({ type: 'newLinePrice', line });
+        if (product.isBillPayment) set({ sheet: { type: 'principal', line }, multiplier: null });
+        else if (line.isOpenPrice) get().openSheet({ type: 'newLinePrice', line });
         else get().addPricedLine(line);
       },
 

@@ -40,6 +40,8 @@ const fieldsSchema = z.object({
     isPublished: true,
   }).shape,
   baseUnit: baseUnitSchema,
+  isBillPayment: z.boolean(),
+  deposit: allowBlank(moneyTextSchema),
   barcodes: z.array(z.object({ text: blankBarcodeSchema })),
   /** The first is the default presentation. */
   presentations: z.array(
@@ -87,6 +89,24 @@ export type ProductFormValues = z.input<typeof fieldsSchema>;
 export type ProductForm = z.output<typeof fieldsSchema>;
 export type VariantCell = ProductFormValues['variants'][number];
 
+/** Only a single product that is sold by the piece can be a top-up or bill payment. */
+export const canBeBillPayment = (values: Pick<ProductFormValues, 'baseUnit' | 'hasVariants'>) =>
+  values.baseUnit === 'piece' && !values.hasVariants;
+
+/** A top-up has a commission in place of a price, and no stock, container or storefront listing. */
+function clearBillPaymentFields(values: ProductFormValues): ProductFormValues {
+  if (!values.isBillPayment || !canBeBillPayment(values))
+    return { ...values, isBillPayment: false };
+  return {
+    ...values,
+    presentations: values.presentations.slice(0, 1),
+    tracksStock: false,
+    isOpenPrice: false,
+    isPublished: false,
+    deposit: null,
+  };
+}
+
 /** Clears what the editor hides, so that an invisible field can neither block the save nor be saved. */
 function clearHiddenFields(values: ProductFormValues): ProductFormValues {
   const { hasVariants, tracksStock, isOpenPrice } = values;
@@ -98,6 +118,7 @@ function clearHiddenFields(values: ProductFormValues): ProductFormValues {
       .map((entry) => (isOpenPrice && !entry.price.trim() ? { ...entry, price: '0' } : entry)),
     startingStock: tracksStock && !hasVariants ? values.startingStock : null,
     lowStock: tracksStock ? values.lowStock : null,
+    deposit: values.baseUnit === 'piece' ? values.deposit : null,
     sku: hasVariants ? null : values.sku,
     scaleCode: hasVariants ? null : values.scaleCode,
     variants: values.variants
@@ -169,7 +190,9 @@ function checkWholePieces(form: ProductForm, addIssue: AddIssue): void {
 export function createProductFormSchema(owners: CodeOwners, savedBarcodes: readonly string[] = []) {
   return z
     .custom<ProductFormValues>()
-    .transform((values) => normalizeBarcodes(clearHiddenFields(values), savedBarcodes))
+    .transform((values) =>
+      normalizeBarcodes(clearHiddenFields(clearBillPaymentFields(values)), savedBarcodes),
+    )
     .pipe(fieldsSchema)
     .superRefine((form, context) => {
       const addIssue: AddIssue = (message, ...path) =>

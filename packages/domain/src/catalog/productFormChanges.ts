@@ -14,8 +14,12 @@ import { ZERO_CENTS, type Cents } from '../core/units';
 import { DEFAULT_PRODUCT_DETAILS, type ProductDetails } from '../shapes/product';
 
 /** The fields that all variants of a model have in common. */
-function getSharedFields(form: ProductForm) {
+function getSharedFields(form: ProductForm, edited: EditedProduct | undefined) {
+  const { isBillPayment, deposit } = form;
   return {
+    // These two are absent from a product that never had them.
+    ...((isBillPayment || edited?.product.isBillPayment) && { isBillPayment }),
+    ...((deposit || edited?.product.depositCents) && { depositCents: deposit || null }),
     category: form.category,
     baseUnit: form.baseUnit,
     taxRate: form.taxRate,
@@ -58,7 +62,7 @@ function buildSingleChanges(
   createId: CreateId,
 ): ProductChange[] {
   const fields = {
-    ...getSharedFields(form),
+    ...getSharedFields(form, edited),
     name: form.name,
     barcodes: form.barcodes.flatMap(({ text }) => text ?? []),
     sku: form.sku,
@@ -86,7 +90,7 @@ function buildVariantChanges(
   createId: CreateId,
 ): ProductChange[] {
   const groupId = edited?.product.variant?.groupId ?? createId();
-  const sharedFields = getSharedFields(form);
+  const sharedFields = getSharedFields(form, edited);
   const changedFields = edited && pickChangedFields<ProductDetails>(edited.product, sharedFields);
   const offeredCells = form.variants.filter((cell) => cell.isOffered);
 

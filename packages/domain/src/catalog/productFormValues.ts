@@ -174,6 +174,8 @@ export function buildProductFormValues(
     iepsBasisPoints: details.iepsBasisPoints,
     tracksStock: details.tracksStock,
     isOpenPrice: details.isOpenPrice,
+    isBillPayment: details.isBillPayment ?? false,
+    deposit: details.depositCents ? formatMoneyInput(details.depositCents) : '',
     isFavorite: details.isFavorite,
     isPublished: details.isPublished,
     barcodes: barcodes.map((text) => ({ text })),

@@ -63,8 +63,14 @@ export function dropOutgrownDiscounts(
   return { cart, droppedCents: sumCents(droppedAmountsCents) };
 }
 
-/** Undoes the edit from `before` to `after` in `cart`, and keeps whatever else has changed since. */
-export function revertCartEdit(cart: Cart, { before, after }: { before: Cart; after: Cart }): Cart {
+export interface CartEdit {
+  before: Cart;
+  after: Cart;
+}
+
+/** Undoes an edit in `cart`, and keeps whatever else has changed since. */
+export function revertCartEdit(cart: Cart, { before, after }: CartEdit): Cart {
+  if (cart.saleId !== before.saleId) return cart;
   const editedLines = before.lines.filter((line) => !after.lines.includes(line));
   const lines = cart.lines.map((line) => editedLines.find(({ id }) => id === line.id) ?? line);
   const removedLines = editedLines.filter((line) => !lines.includes(line));

@@ -1,5 +1,6 @@
 import {
   BASE_PRESENTATION_KINDS,
+  canBeBillPayment,
   DEFAULT_SAT_UNIT_KEYS,
   scaleCodeTextSchema,
 } from '@marchante/domain';
@@ -12,10 +13,12 @@ import { Column, Row } from '@/components/atoms/Stack';
 import { FormTextField, useFormField } from '@/components/molecules/FormTextField';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { TextField } from '@/components/molecules/TextField';
 import { FormSelectField } from '@/components/organisms/SelectField';
 
-import { EditorSwitch, type EditorProps } from './fields';
+import { EditorSwitch, MoneyField, type EditorProps } from './fields';
+import { useIsBillPayment } from './useIsBillPayment';
 
 const IEPS_RATES = [
   { basisPoints: 0, goods: 'none' },
@@ -25,21 +28,30 @@ const IEPS_RATES = [
   { basisPoints: 5300, goods: 'spirits' },
 ] as const;
 
+const OPTIONS = ['isFavorite', 'isOpenPrice', 'isPublished'] as const;
+const BILL_PAYMENT_OPTIONS = ['isFavorite'] as const;
 const ADVANCED_FIELDS = ['sku', 'scaleCode', 'satProductKey', 'satUnitKey'] as const;
 
 export function OptionsSection({ editor }: EditorProps) {
   const { t } = useTranslation();
-  const { control } = editor.form;
+  const { control, setValue } = editor.form;
   const { errors } = useFormState({ control });
-  const hasVariants = useWatch({ control, name: 'hasVariants' });
+  const [hasVariants, baseUnit] = useWatch({ control, name: ['hasVariants', 'baseUnit'] });
+  const isBillPayment = useIsBillPayment(editor);
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded && ADVANCED_FIELDS.some((name) => errors[name])) setIsExpanded(true);
+
+  function setIsBillPayment(value: boolean): void {
+    setValue('isBillPayment', value, { shouldDirty: true });
+    // A commission is a service.
+    if (value) setValue('taxRate', 'iva16', { shouldDirty: true });
+  }
 
   return (
     <>
       <Section title={t('catalog.editor.optionsSection')}>
         <RowGroup>
-          {(['isFavorite', 'isOpenPrice', 'isPublished'] as const).map((name) => (
+          {(isBillPayment ? BILL_PAYMENT_OPTIONS : OPTIONS).map((name) => (
             <EditorSwitch
               key={name}
               editor={editor}
@@ -48,7 +60,24 @@ export function OptionsSection({ editor }: EditorProps) {
               description={t(`catalog.editor.${name}Hint`)}
             />
           ))}
+          {canBeBillPayment({ baseUnit, hasVariants }) && (
+            <SwitchRow
+              label={t('pricing.billPayment.option')}
+              description={t('pricing.billPayment.optionHint')}
+              value={isBillPayment}
+              onChange={setIsBillPayment}
+            />
+          )}
         </RowGroup>
+        {baseUnit === 'piece' && !isBillPayment && (
+          <MoneyField
+            editor={editor}
+            name="deposit"
+            label={t('pricing.containers.deposit')}
+            hint={t('pricing.containers.depositHint')}
+            placeholder={t('catalog.editor.optional')}
+          />
+        )}
         {!isExpanded && (
           <Button
             variant="plain"

@@ -12,10 +12,14 @@ import { MoneyField, type EditorProps } from './fields';
 import { MarginLabel } from './MarginLabel';
 import { OwnPriceNotices } from './OwnPriceNotices';
 import { PresentationPriceField } from './PresentationPriceField';
+import { useIsBillPayment } from './useIsBillPayment';
+import { ProductPromotionRow } from '../../pricing/ProductPromotionRow';
 
 export function PriceSection({ editor }: EditorProps) {
   const { t } = useTranslation();
   const canViewCost = usePermission('viewCost');
+  const isBillPayment = useIsBillPayment(editor);
+  const product = editor.context.edited?.product;
   const { control, setValue } = editor.form;
   const [baseUnit, isOpenPrice, taxRate, label] = useWatch({
     control,
@@ -28,10 +32,14 @@ export function PriceSection({ editor }: EditorProps) {
           <PresentationPriceField
             editor={editor}
             index={0}
-            label={t('catalog.editor.priceOf', { label: label.toLowerCase() })}
-            placeholder={isOpenPrice ? t('catalog.list.openPrice') : undefined}
+            label={
+              isBillPayment
+                ? t('pricing.billPayment.commission')
+                : t('catalog.editor.priceOf', { label: label.toLowerCase() })
+            }
+            placeholder={isOpenPrice && !isBillPayment ? t('catalog.list.openPrice') : undefined}
           />
-          {canViewCost && (
+          {canViewCost && !isBillPayment && (
             <MoneyField
               editor={editor}
               name="cost"
@@ -41,8 +49,9 @@ export function PriceSection({ editor }: EditorProps) {
             />
           )}
         </Row>
-        <MarginLabel editor={editor} index={0} />
+        {!isBillPayment && <MarginLabel editor={editor} index={0} />}
         <OwnPriceNotices editor={editor} />
+        {product && !isBillPayment && !isOpenPrice && <ProductPromotionRow product={product} />}
         <Field
           label={t('catalog.editor.taxRate')}
           hint={t(`catalog.editor.taxHints.${taxRate ?? 'unset'}`)}

@@ -36,6 +36,7 @@ export function ProductTile({ choice, onSelect }: ProductTileProps) {
   const opensSheet =
     variantGroupId !== null ||
     product.isOpenPrice ||
+    product.isBillPayment ||
     isMeasuredKind(getPresentations(product)[0].kind);
 
   return (
