@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect, test, type Page } from '@playwright/test';
 
 import {
@@ -99,6 +101,75 @@ test('product editor', async ({ page }) => {
   await press(page, /^Rosca/);
   await scrollToTop(page, 'Existencias');
   await captureScreen(page, 'catalog-editor-saved');
+});
+
+function createShoeStore() {
+  const store = new MemoryStore();
+  const addModel = (groupName, colors, getFields) => {
+    const groupId = randomUUID();
+    for (const color of colors)
+      for (const size of ['22', '23', '24', '25', '26'])
+        store.addProduct({
+          name: `${groupName} ${size} ${color}`,
+          category: 'Calzado',
+          variant: { groupId, groupName, size, color },
+          ...getFields(`${size} ${color}`),
+        });
+  };
+  addModel('Tenis escolar', ['Blanco', 'Negro'], (options) => ({
+    priceCents: options === '26 Negro' ? 137_900 : 34_900,
+    costCents: options === '22 Blanco' ? undefined : 21_000,
+    stockMilli: options === '23 Blanco' ? 120_000 : 3000,
+  }));
+  addModel('Bota de trabajo', ['Café', 'Miel', 'Negro'], () => ({ priceCents: 89_000 }));
+  addModel('Sandalia de playa', ['Azul'], () => ({ priceCents: 15_000, isArchived: true }));
+  store.addProduct({ name: 'Agujetas', category: 'Accesorios', stockMilli: 40_000 });
+  return store;
+}
+
+test('models', async ({ page }) => {
+  await openStore(page, createShoeStore());
+  await page.getByLabel('Buscar o escanear').fill('tenis negros');
+  await press(page, /^Agregar Tenis escolar Negro/);
+  await captureScreen(page, 'catalog-model-narrowed');
+  await press(page, /^Agregar Tenis escolar 22/);
+
+  await openTab(page, 'Productos');
+  await captureScreen(page, 'catalog-model-list');
+  await press(page, 'Archivados');
+  await press(page, /^Sandalia/);
+  await captureScreen(page, 'catalog-model-archived');
+  await press(page, 'Atrás');
+  await press(page, 'Todos');
+
+  await page.getByLabel(/^Buscar en/).fill('tenis negro 26');
+  await press(page, /^Tenis escolar 26/);
+  await fillField(page, 'Nombre', 'bota de trabajo');
+  await captureScreen(page, 'catalog-model-selected-variant');
+  await scrollToTop(page, 'Precio por pieza');
+  await captureScreen(page, 'catalog-model-own-prices');
+  await fillField(page, 'Tallas', '27');
+  await press(page, 'Agregar tallas');
+  await fillField(page, 'Existencias de 27 Blanco', '2.5');
+  await scrollToTop(page, 'Colores');
+  await captureScreen(page, 'catalog-model-grid');
+  await press(page, 'Blanco');
+  await captureScreen(page, 'catalog-model-option');
+  await press(page, 'Quitar color');
+  await press(page, 'Guardar');
+  await captureScreen(page, 'catalog-model-archive-question');
+});
+
+test('a model in a product picker', async ({ page }) => {
+  const store = createShoeStore();
+  await openStore(page, store, store.addMember('stock'));
+  await openTab(page, 'Compras');
+  await press(page, /^Recibir sin pedido/);
+  await press(page, 'Agregar producto');
+  await fillField(page, 'Buscar producto', 'calzado');
+  await captureScreen(page, 'catalog-model-picker');
+  await press(page, /^Tenis escolar/);
+  await captureScreen(page, 'catalog-model-picker-variants');
 });
 
 test('import and export', async ({ page }) => {
