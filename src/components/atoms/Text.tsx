@@ -55,5 +55,6 @@ export function Text({
 
 const styles = StyleSheet.create({
   text: { fontVariant: ['tabular-nums'] },
-  fill: { flex: 1 },
+  // Without `minWidth`, a long word such as a payment's reference widens the text past its row.
+  fill: { flex: 1, minWidth: 0 },
 });

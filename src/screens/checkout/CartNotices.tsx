@@ -13,6 +13,7 @@ import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 
 import { ExchangeNotice } from '../sales/ExchangeNotice';
 import { ImpossibleDateNotice } from '../sync/ImpossibleDateNotice';
+import { OwedRefundNotice } from '../terminals/OwedRefundNotice';
 import { UnattachedChargeNotice } from '../terminals/UnattachedChargeNotice';
 
 export function CartNotices() {
@@ -25,6 +26,7 @@ export function CartNotices() {
     <>
       <ImpossibleDateNotice />
       <UnattachedChargeNotice />
+      <OwedRefundNotice />
       <CartExchangeNotice />
       {hasSaveFailed && <Notice tone="danger" message={t('checkout.draftNotSaved')} />}
       {paidCents > 0 && (

@@ -1,4 +1,10 @@
-import { describeSaleLine, formatMoney, listCentsByMethod } from '@marchante/domain';
+import {
+  describeSaleLine,
+  formatMoney,
+  isRefundPending,
+  listCentsByMethod,
+  type PaymentMethod,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
@@ -7,6 +13,7 @@ import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { useSaleReturns } from '@/hooks/sales/useSaleReturns';
+import { useSaleRefunds } from '@/hooks/terminals/useSaleRefunds';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 
@@ -19,42 +26,52 @@ export function SaleReturnList({ sale }: SaleProps) {
   const { formatDayAndTime } = useFormat();
   const getMemberName = useMemberNames();
   const saleReturns = useSaleReturns(sale);
-  const cards = saleReturns.documents.map(({ id, type, createdAtMs, memberId, lines, refunds }) => (
-    <Card key={id}>
-      <Row wrap justify="space-between">
-        <Text variant="bodyStrong">{t(`shifts.activity.${type}`)}</Text>
-        <Text variant="caption" color="secondary">
-          {getMemberName(memberId)} · {formatDayAndTime(createdAtMs)}
-        </Text>
-      </Row>
-      <Divider isDashed />
-      {lines.map(({ lineIndex, quantityMilli, refundCents, isWaste }) => {
-        const line = sale.lines[lineIndex];
-        return (
-          line && (
-            <ValueRow
-              key={lineIndex}
-              label={[
-                describeSaleLine({ ...line, quantityMilli }),
-                isWaste && t('sales.waste.label'),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-              value={formatMoney(refundCents)}
-            />
-          )
-        );
-      })}
-      {listCentsByMethod(refunds).map(({ method, amountCents }) => (
-        <ValueRow
-          key={method}
-          label={t('shifts.refundBy', { method: t(`common.paymentMethods.${method}`) })}
-          value={formatMoney(-amountCents)}
-          valueColor="danger"
-        />
-      ))}
-    </Card>
-  ));
+  const charges = useSaleRefunds(sale).map(({ charge }) => charge);
+  const getRefundLabel = (index: number, method: PaymentMethod) =>
+    t(
+      isRefundPending({ sale, charges, saleReturns: saleReturns.documents }, index, method)
+        ? 'terminals.refund.pendingBy'
+        : 'shifts.refundBy',
+      { method: t(`common.paymentMethods.${method}`) },
+    );
+  const cards = saleReturns.documents.map(
+    ({ id, type, createdAtMs, memberId, lines, refunds }, index) => (
+      <Card key={id}>
+        <Row wrap justify="space-between">
+          <Text variant="bodyStrong">{t(`shifts.activity.${type}`)}</Text>
+          <Text variant="caption" color="secondary">
+            {getMemberName(memberId)} · {formatDayAndTime(createdAtMs)}
+          </Text>
+        </Row>
+        <Divider isDashed />
+        {lines.map(({ lineIndex, quantityMilli, refundCents, isWaste }) => {
+          const line = sale.lines[lineIndex];
+          return (
+            line && (
+              <ValueRow
+                key={lineIndex}
+                label={[
+                  describeSaleLine({ ...line, quantityMilli }),
+                  isWaste && t('sales.waste.label'),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+                value={formatMoney(refundCents)}
+              />
+            )
+          );
+        })}
+        {listCentsByMethod(refunds).map(({ method, amountCents }) => (
+          <ValueRow
+            key={method}
+            label={getRefundLabel(index, method)}
+            value={formatMoney(-amountCents)}
+            valueColor="danger"
+          />
+        ))}
+      </Card>
+    ),
+  );
   return (
     <>
       {cards}

@@ -87,6 +87,35 @@ describe('voiding a sale', () => {
     expect(screen.getByText('Se devolvieron $100.00 a la tarjeta del cliente.')).toBeOnTheScreen();
   });
 
+  describe('without refunding the card', () => {
+    async function renderVoidedSale(ageMs = 0) {
+      const store = createStore();
+      const createdAtMs = Date.now() - ageMs;
+      const shiftId = store.openShift(0, { createdAtMs });
+      const lines = [{ product: store.getDocuments('products')[0] }];
+      const payments = [addApprovedCharge(store, { createdAtMs })];
+      const sale = store.addSale({ shiftId, lines, payments }, { createdAtMs });
+      store.applyItem('saleVoid.create', sale.id, { shiftId });
+      await renderShop({ store });
+    }
+
+    test.each([0, 60 * DAY_MS])(
+      'leaves a reminder at the counter, for a sale %i ms old',
+      async (ageMs) => {
+        await renderVoidedSale(ageMs);
+
+        expect(await screen.findByText('Falta devolver $100.00 a una tarjeta')).toBeOnTheScreen();
+      },
+    );
+
+    test('does not say that the money is back', async () => {
+      await renderVoidedSale();
+      await press('Ver venta');
+
+      expect(await screen.findByLabelText(/^Por devolver · .*−\$100\.00/)).toBeOnTheScreen();
+    });
+  });
+
   test.each([
     ['is on the phone', 0],
     ['is older than the history on the phone', 60 * DAY_MS],

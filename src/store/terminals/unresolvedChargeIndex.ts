@@ -1,4 +1,4 @@
-import { isChargeUnattached, type StoreDocument } from '@marchante/domain';
+import { getOwedRefund, isChargeUnattached, type StoreDocument } from '@marchante/domain';
 
 import { createDerivedIndex } from '../derivedIndex';
 import type { Workspace } from '../Workspace';
@@ -6,9 +6,13 @@ import type { Workspace } from '../Workspace';
 type Charge = StoreDocument<'payments'>;
 
 const isUnresolved = (charge: Charge | undefined): charge is Charge =>
-  charge !== undefined && (charge.orderState !== 'closed' || isChargeUnattached(charge));
+  charge !== undefined &&
+  (charge.orderState !== 'closed' || isChargeUnattached(charge) || getOwedRefund(charge) > 0);
 
-/** The charges that can still be approved or that no sale has used, oldest first. An update reads only the changed ones. */
+/**
+ * The charges that can still be approved, that no sale has used or that are owed a refund, oldest first. An update reads
+ * only the changed ones.
+ */
 export function createUnresolvedChargeIndex(workspace: Workspace) {
   const { documents } = workspace;
   const selectUnresolved = (candidates: readonly (Charge | undefined)[]) =>

@@ -34,6 +34,8 @@ export interface TerminalCharge {
   /** The cashier read the approval on the terminal, so the provider's API cannot refund it. */
   isApprovedByCashier: boolean;
   refundedCents: Cents;
+  /** What its sale's returns and void give back to the card, refunded yet or not. Absent until there is one. */
+  refundTotalCents?: Cents;
   cardType?: CardType;
 }
 

@@ -4,7 +4,7 @@ import { addApprovedCharge } from '@dev/memory/charges';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildPayment } from '@dev/memory/payloads';
 
-import { calculateRefundTotal } from './chargeRefund';
+import { calculateRefundTotal, getOwedRefund, isRefundPending } from './chargeRefund';
 
 let store, shiftId, lines;
 
@@ -111,6 +111,55 @@ describe('refund total', () => {
   });
 });
 
+describe('the refund owed to a card', () => {
+  const getOwedCents = (payment) => getOwedRefund(getCharge(payment));
+
+  function addPointSale() {
+    const payment = addApprovedCharge(store);
+    return { payment, sale: store.addSale({ shiftId, lines, payments: [payment] }) };
+  }
+
+  test('is the whole charge after a void', () => {
+    const { sale, payment } = addPointSale();
+    store.applyItem('saleVoid.create', sale.id, { shiftId });
+
+    expect(getOwedCents(payment)).toBe(10_000);
+  });
+
+  test('adds up over returns, less what was refunded', () => {
+    const { sale, payment } = addPointSale();
+    returnPieces(sale, 1, 'terminal_point');
+    store.setDocument('payments', payment.chargeId, { refundedCents: 2500 });
+    returnPieces(sale, 2, 'terminal_point');
+
+    expect(getOwedCents(payment)).toBe(5000);
+  });
+
+  test('is nothing after a return in cash', () => {
+    const { sale, payment } = addPointSale();
+    returnPieces(sale, 1, 'cash');
+
+    expect(getOwedCents(payment)).toBe(0);
+  });
+
+  test('leaves only the newest return pending once the earlier one is refunded', () => {
+    const { sale, payment } = addPointSale();
+    returnPieces(sale, 1, 'terminal_point');
+    returnPieces(sale, 1, 'terminal_point');
+    store.setDocument('payments', payment.chargeId, { refundedCents: 2500 });
+    const state = {
+      sale: store.getDocument('sales', sale.id),
+      charges: [getCharge(payment)],
+      saleReturns: store.getDocuments('saleReturns'),
+    };
+
+    expect([0, 1].map((index) => isRefundPending(state, index, 'terminal_point'))).toEqual([
+      true,
+      false,
+    ]);
+  });
+});
+
 describe('refund total of a charge that was attached to a card payment', () => {
   function addSaleAndCharge(cardAmountsCents, amountCents) {
     const payments = cardAmountsCents.map((cents) => buildPayment('card', cents));
@@ -131,6 +180,13 @@ describe('refund total of a charge that was attached to a card payment', () => {
     store.applyItem('saleVoid.create', sale.id, { shiftId });
 
     expect(getRefundTotal(charge)).toBe(10_000);
+  });
+
+  test('is owed to the card after a void', () => {
+    const { sale, charge } = addSaleAndCharge([10_000], 10_000);
+    store.applyItem('saleVoid.create', sale.id, { shiftId });
+
+    expect(getOwedRefund(getCharge(charge))).toBe(10_000);
   });
 
   test("is what a return leaves after an earlier card's payment", () => {

@@ -77,6 +77,20 @@ export function mayManageCharge(
   return charge.memberId === member.id || member.permissions.includes('viewAllShifts');
 }
 
+/** Names the charge on the sale's last card payment of its amount, so that a void or return finds it. */
+function linkCardPayment(saleId: string, charge: StoreDocument<'payments'>): DocumentChange {
+  return updateDocument('sales', saleId, ({ payments }) => {
+    const linked = payments
+      .filter((payment) => !payment.chargeId && isCardPaymentOf(charge, payment))
+      .at(-1);
+    return {
+      payments: payments.map((payment) =>
+        payment === linked ? { ...payment, chargeId: charge.id } : payment,
+      ),
+    };
+  });
+}
+
 /** Moves an unattached charge to another cart, or attaches it to the sale that recorded it as a card payment. */
 export const chargeUpdate = defineItemType({
   payloadSchema: z.union([
@@ -97,5 +111,11 @@ export const chargeUpdate = defineItemType({
     return sale && isSameSale && isRecordedAsCard(charge, sale) ? undefined : 'charge_not_usable';
   },
 
-  getChanges: ({ entityId, payload }) => [updateDocument('payments', entityId, () => payload)],
+  getChanges({ entityId, payload }, documents) {
+    const charge = documents.getDocument('payments', entityId);
+    return [
+      updateDocument('payments', entityId, () => payload),
+      ...(charge && 'saleId' in payload ? [linkCardPayment(payload.saleId, charge)] : []),
+    ];
+  },
 });
