@@ -82,6 +82,8 @@ export function buildSampleInvoices(): SampleInvoice[] {
   const buildGlobalContent = (periodicity: Periodicity): InvoiceContent => ({
     kind: 'global',
     period: getInvoicePeriod({ periodicity, date: exemptSale.businessDate }),
+    partNumber: 1,
+    unlistedTaxRates: [],
   });
 
   const variants = {

@@ -44,6 +44,7 @@ export const buildInvoiceDetails = (
   paymentForm: '01',
   itemizesIeps: false,
   withholdsIsr: false,
+  unlistedTaxRates: [],
   ...fields,
 });
 

@@ -52,7 +52,19 @@ const MEMBER_CALLABLES = expandGroups([
       'refundTerminalCharge',
     ],
   ],
-  [OWNER, 'free', ['refreshInvoice', 'cancelInvoice', 'getInvoiceXml', 'getStampedCfdi']],
+  [
+    OWNER,
+    'free',
+    [
+      'refreshInvoice',
+      'cancelInvoice',
+      'keepInvoice',
+      'getInvoiceXml',
+      'getStampedCfdi',
+      'getCancellationReceipt',
+      'getInvoiceKind',
+    ],
+  ],
   [OWNER, 'pro', ['saveIssuer', 'previewGlobalInvoice']],
 ]);
 

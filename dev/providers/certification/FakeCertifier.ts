@@ -16,6 +16,7 @@ import {
 } from '../../../functions/src/invoices/cfdi/xml';
 
 const STAMP_NAMESPACE = 'http://www.sat.gob.mx/TimbreFiscalDigital';
+const MAX_CANCELLATION_REQUEST_COUNT = 5;
 
 export interface StampRecord extends StatusQuery {
   sealedXml: string;
@@ -23,6 +24,11 @@ export interface StampRecord extends StatusQuery {
   replacedUuid: string;
   status: 'Vigente' | 'Cancelado';
   cancellationStatus: string;
+  cancellationRequestCount: number;
+  /** SAT takes minutes to list a new stamp. */
+  isListed: boolean;
+  /** False while related documents are valid. */
+  isCancellable: boolean;
 }
 
 export const getIssuerRfc = (root: Element) =>
@@ -36,7 +42,7 @@ function hasValidSignature(xml: string, root: Element): boolean {
   return verifier.checkSignature(xml);
 }
 
-/** A certification provider and SAT's registry, in memory. */
+/** SAT's rules and its registry of stamped documents, in memory. */
 export class FakeCertifier {
   readonly records: StampRecord[] = [];
   private readonly satKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).privateKey;
@@ -49,9 +55,17 @@ export class FakeCertifier {
     return this.records.find((record) => record.uuid === uuid);
   }
 
+  requireRecord(uuid: string): StampRecord {
+    const record = this.findByUuid(uuid);
+    requireRule(record !== undefined, '', `UUID: ${uuid} No Encontrado`);
+    return record;
+  }
+
   /** Returns the stamped XML. Throws a RefusalError. */
   stamp(sealedXml: string): string {
     const root = parseXml(sealedXml);
+    const [earlierStamp] = findElements(root, 'Complemento/TimbreFiscalDigital');
+    requireRule(!earlierStamp, '707', 'El XML ya contiene un timbre.');
     checkComprobante(root);
     const uuid = randomUUID().toUpperCase();
     const stamp = root.ownerDocument.createElementNS(STAMP_NAMESPACE, 'tfd:TimbreFiscalDigital');
@@ -78,19 +92,28 @@ export class FakeCertifier {
       replacedUuid: getAttribute(findElements(root, 'CfdiRelacionados/CfdiRelacionado')[0], 'UUID'),
       status: 'Vigente',
       cancellationStatus: '',
+      cancellationRequestCount: 0,
+      isListed: true,
+      isCancellable: true,
     });
     return stampedXml;
   }
 
-  /** Throws a RefusalError. A repeated request changes nothing. */
-  cancel(cancellationXml: string, needsAcceptance: boolean): void {
+  /** Throws a RefusalError for every code but 201. */
+  cancel(cancellationXml: string, needsAcceptance: boolean): StampRecord {
     const root = parseXml(cancellationXml);
     const [folio] = findElements(root, 'Folios/Folio');
-    const record = this.findByUuid(getAttribute(folio, 'UUID'));
+    const record = this.requireRecord(getAttribute(folio, 'UUID'));
     const reason = getAttribute(folio, 'Motivo');
     const replacement = this.findByUuid(getAttribute(folio, 'FolioSustitucion'));
+    record.cancellationRequestCount++;
+    requireRule(
+      record.cancellationRequestCount <= MAX_CANCELLATION_REQUEST_COUNT,
+      '799',
+      'Se excedió el límite de solicitudes.',
+    );
     requireRule(hasValidSignature(cancellationXml, root), '302', 'Sello mal formado o inválido.');
-    requireRule(record !== undefined, '205', 'UUID no encontrado.');
+    requireRule(record.isListed, '205', 'UUID no encontrado.');
     requireRule(record.issuerRfc === getIssuerRfc(root), '203', 'El UUID es de otro emisor.');
     requireRule(
       cancellationReasonSchema.safeParse(reason).success &&
@@ -98,9 +121,15 @@ export class FakeCertifier {
       '207',
       'Motivo de cancelación o folio de sustitución inválido.',
     );
-    if (record.status === 'Cancelado') return;
+    requireRule(
+      record.status === 'Vigente' && record.cancellationStatus !== 'En proceso',
+      '202',
+      'UUID previamente solicitado.',
+    );
+    requireRule(record.isCancellable, 'no_cancelable', 'El UUID tiene documentos relacionados.');
     record.status = needsAcceptance ? 'Vigente' : 'Cancelado';
     record.cancellationStatus = needsAcceptance ? 'En proceso' : 'Cancelado sin aceptación';
+    return record;
   }
 
   /** Plays the receiver, who answers a pending cancellation in SAT's portal. */
@@ -109,17 +138,5 @@ export class FakeCertifier {
     requireRule(record?.cancellationStatus === 'En proceso', '205', 'No hay solicitud en proceso.');
     record.status = isAccepted ? 'Cancelado' : 'Vigente';
     record.cancellationStatus = isAccepted ? 'Cancelado con aceptación' : 'Solicitud rechazada';
-  }
-
-  /** Like SAT, it finds an invoice only when all four values match. */
-  getStatus(query: StatusQuery) {
-    const record = this.findByUuid(query.uuid);
-    const isMatch =
-      record?.issuerRfc === query.issuerRfc &&
-      record.receiverRfc === query.receiverRfc &&
-      record.total === query.total;
-    return isMatch
-      ? { status: record.status, cancellationStatus: record.cancellationStatus }
-      : { status: 'No Encontrado', cancellationStatus: '' };
   }
 }

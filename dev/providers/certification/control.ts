@@ -1,5 +1,7 @@
-import type { CertificationBehavior } from '.';
+import type { StampControl } from '.';
 import type { StampRecord } from './FakeCertifier';
+import type { CertificationBehavior, Fault } from './faults';
+import type { Operation } from './soap';
 
 /** Directs the fake certification server that listens on `port`. */
 export function createCertificationControl(port: number) {
@@ -17,7 +19,14 @@ export function createCertificationControl(port: number) {
   return {
     setBehavior: (issuerRfc: string, behavior: CertificationBehavior) =>
       sendRequest(`issuers/${issuerRfc}`, { behavior }),
-    getStamps: (issuerRfc: string): Promise<StampRecord[]> => sendRequest(`issuers/${issuerRfc}`),
+    setFaults: (issuerRfc: string, faults: Fault[]) =>
+      sendRequest(`issuers/${issuerRfc}`, { faults }),
+    getStamps: async (issuerRfc: string): Promise<StampRecord[]> =>
+      (await sendRequest(`issuers/${issuerRfc}`)).stamps,
+    getOperations: async (issuerRfc: string): Promise<Operation[]> =>
+      (await sendRequest(`issuers/${issuerRfc}`)).operations,
+    /** Changes what SAT says about a stamped document. */
+    updateStamp: (uuid: string, fields: StampControl) => sendRequest(`stamps/${uuid}`, fields),
     answerCancellation: (uuid: string, isAccepted: boolean) =>
       sendRequest(`cancellations/${uuid}`, { isAccepted }),
   };

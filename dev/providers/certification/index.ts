@@ -1,109 +1,111 @@
-import {
-  json,
-  Router,
-  type ErrorRequestHandler,
-  type RequestHandler,
-  type Response,
-} from 'express';
+import { json, Router, text, type ErrorRequestHandler, type Response } from 'express';
 import { z } from 'zod';
 
-import { FakeCertifier, getIssuerRfc } from './FakeCertifier';
+import {
+  buildErrorResult,
+  FakeFinkok,
+  FINKOK_PASSWORD,
+  FINKOK_USERNAME,
+  getCallIssuerRfc,
+} from './FakeFinkok';
+import {
+  BEHAVIOR_EFFECTS,
+  behaviorSchema,
+  faultSchema,
+  type CertificationBehavior,
+  type Fault,
+  type FaultEffect,
+} from './faults';
+import { formatSoapFault, formatSoapResponse, readSoapCall, type Operation } from './soap';
 import { RefusalError } from './stampRules';
-import { parseXml } from '../../../functions/src/invoices/cfdi/xml';
 import type { FakeProvider } from '../fakeProvider';
 
-const CERTIFICATION_API_KEY = 'development-certification-key';
+interface IssuerState {
+  behavior: CertificationBehavior;
+  /** Each applies once, to the next request of its operation. */
+  faults: Fault[];
+  /** Of every request so far. */
+  operations: Operation[];
+}
 
-/** `stall` does the work but never answers. `pending` leaves a cancellation to the receiver. */
-const behaviorSchema = z.enum(['approve', 'refuse', 'stall', 'fail', 'pending']);
-export type CertificationBehavior = z.infer<typeof behaviorSchema>;
+const issuerControlSchema = z
+  .strictObject({ behavior: behaviorSchema, faults: z.array(faultSchema) })
+  .partial();
+const stampControlSchema = z
+  .strictObject({
+    status: z.enum(['Vigente', 'Cancelado']),
+    isListed: z.boolean(),
+    isCancellable: z.boolean(),
+  })
+  .partial();
+export type StampControl = z.infer<typeof stampControlSchema>;
 
-const xmlBodySchema = z.strictObject({ xml: z.string().min(1) });
-const statusBodySchema = z.strictObject({
-  uuid: z.string(),
-  issuerRfc: z.string(),
-  receiverRfc: z.string(),
-  total: z.string().regex(/^\d+\.\d\d$/),
-});
+function takeEffect(issuer: IssuerState, operation: Operation): FaultEffect | undefined {
+  const fault = issuer.faults.find((candidate) => candidate.operation === operation);
+  issuer.faults = issuer.faults.filter((candidate) => candidate !== fault);
+  return fault?.effect ?? BEHAVIOR_EFFECTS[issuer.behavior][operation];
+}
 
-const requireApiKey: RequestHandler = (request, response, next) => {
-  if (request.get('Authorization') === `Bearer ${CERTIFICATION_API_KEY}`) next();
-  else response.status(401).json({ message: 'Invalid API key' });
-};
+const sendXml = (response: Response, xml: string) => response.type('text/xml').send(xml);
 
-const sendError: ErrorRequestHandler = (error, _request, response, _next) => {
-  if (error instanceof RefusalError)
-    response.status(422).json({ code: error.code, message: error.message });
-  else response.status(400).json({ message: String(error) });
+const sendFault: ErrorRequestHandler = (error, _request, response, _next) => {
+  sendXml(response.status(500), formatSoapFault(String(error)));
 };
 
 function createRouter(): Router {
-  const certifier = new FakeCertifier();
+  const finkok = new FakeFinkok();
+  const { certifier } = finkok;
   // By issuer RFC, so that tests that run in parallel do not affect each other.
-  const behaviors = new Map<string, CertificationBehavior>();
-  const router = Router().use(json({ limit: '32mb' }));
-
-  /** Answers with the status and body that `handle` returns, unless the issuer's behavior says otherwise. */
-  function respond(
-    response: Response,
-    { xml, refusal }: { xml: string; refusal: RefusalError },
-    handle: (behavior: CertificationBehavior) => [status: number, body: object],
-  ): void {
-    const behavior = behaviors.get(getIssuerRfc(parseXml(xml))) ?? 'approve';
-    if (behavior === 'refuse') throw refusal;
-    const [status, body] =
-      behavior === 'fail' ? [503, { message: 'Service unavailable' }] : handle(behavior);
-    if (behavior !== 'stall') response.status(status).json(body);
+  const issuers = new Map<string, IssuerState>();
+  function getIssuer(rfc: string): IssuerState {
+    const issuer = issuers.get(rfc) ?? { behavior: 'approve', faults: [], operations: [] };
+    issuers.set(rfc, issuer);
+    return issuer;
   }
 
-  router.put('/control/issuers/:rfc', (request, response) => {
-    behaviors.set(request.params.rfc, behaviorSchema.parse(request.body.behavior));
+  const router = Router().use(json(), text({ type: 'text/xml', limit: '32mb' }));
+  router.put('/control/issuers/:rfc', ({ params, body }, response) => {
+    Object.assign(getIssuer(params.rfc), issuerControlSchema.parse(body));
     response.json({});
   });
-  router.get('/control/issuers/:rfc', (request, response) => {
-    response.json(certifier.records.filter((record) => record.issuerRfc === request.params.rfc));
+  router.get('/control/issuers/:rfc', ({ params }, response) => {
+    const stamps = certifier.records.filter(({ issuerRfc }) => issuerRfc === params.rfc);
+    response.json({ stamps, operations: getIssuer(params.rfc).operations });
   });
-  router.put('/control/cancellations/:uuid', (request, response) => {
-    certifier.answerCancellation(request.params.uuid, z.boolean().parse(request.body.isAccepted));
+  router.put('/control/stamps/:uuid', ({ params, body }, response) => {
+    Object.assign(certifier.requireRecord(params.uuid), stampControlSchema.parse(body));
+    response.json({});
+  });
+  router.put('/control/cancellations/:uuid', ({ params, body }, response) => {
+    certifier.answerCancellation(params.uuid, z.boolean().parse(body.isAccepted));
     response.json({});
   });
 
-  router.use(requireApiKey);
-  router.post('/stamps', (request, response) => {
-    const { xml } = xmlBodySchema.parse(request.body);
-    const refusal = new RefusalError(
-      'CFDI40145',
-      'El nombre del receptor no corresponde al RFC registrado en el SAT.',
-    );
-    respond(response, { xml, refusal }, () =>
-      certifier.findBySealedXml(xml)
-        ? [409, { code: '307', message: 'El CFDI contiene un timbre previo.' }]
-        : [200, { xml: certifier.stamp(xml) }],
-    );
+  router.post('/servicios/soap/:service', (request, response) => {
+    const call = readSoapCall(request);
+    const { operation } = call;
+    const issuer = getIssuer(getCallIssuerRfc(call));
+    const effect = takeEffect(issuer, operation);
+    issuer.operations.push(operation);
+    if (effect === 'fail') throw new Error('Service unavailable');
+
+    const result =
+      typeof effect === 'object'
+        ? buildErrorResult(operation, new RefusalError(effect.code, effect.message))
+        : finkok.runOperation(call, issuer.behavior === 'pending');
+    if (effect === 'lose') throw new Error('Internal error');
+    if (effect === 'garble') response.status(502).send('Bad gateway');
+    else if (effect !== 'stall') sendXml(response, formatSoapResponse(operation, result));
   });
-  router.post('/stamps/search', (request, response) => {
-    const { xml } = xmlBodySchema.parse(request.body);
-    response.json({ xml: certifier.findBySealedXml(xml)?.stampedXml ?? null });
-  });
-  router.post('/cancellations', (request, response) => {
-    const { xml } = xmlBodySchema.parse(request.body);
-    const refusal = new RefusalError('208', 'La fecha límite para cancelar ya pasó.');
-    respond(response, { xml, refusal }, (behavior) => {
-      certifier.cancel(xml, behavior === 'pending');
-      return [202, {}];
-    });
-  });
-  router.post('/status', (request, response) => {
-    response.json(certifier.getStatus(statusBodySchema.parse(request.body)));
-  });
-  return router.use(sendError);
+  return router.use(sendFault);
 }
 
 export const certificationProvider: FakeProvider = {
   createRouter,
   getEnvironment: ({ baseUrl }) => ({
-    CERTIFICATION_URL: baseUrl,
-    CERTIFICATION_TIMEOUT_MS: '10000',
+    FINKOK_URL: baseUrl,
+    FINKOK_USERNAME,
+    FINKOK_TIMEOUT_MS: '10000',
   }),
-  secrets: { CERTIFICATION_API_KEY },
+  secrets: { FINKOK_PASSWORD },
 };

@@ -1,19 +1,23 @@
 import {
   AppError,
+  calculateNetTotal,
   getCancellationFields,
   getCancellationReasons,
   getInvoicePeriod,
+  getInvoiceIssue,
   getReadScope,
+  listUnratedItems,
   sumNetTotals,
 } from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { getInvoiceLocation, readRelatedInvoice } from './invoiceDocument';
-import { readInvoiceFile } from './invoiceFile';
-import { findUninvoicedSales } from './invoiceSales';
-import { INVOICE_WORK_OPTIONS, runInvoiceWork } from './processInvoice';
+import { findUninvoicedSales } from './globalInvoiceSales';
+import { assertSameIssuer, getInvoiceLocation, readRelatedInvoice } from './invoiceDocument';
+import { readCancellationReceipt, readInvoiceFile } from './invoiceFile';
+import { getHeldSalesQuery } from './invoiceSales';
+import { INVOICE_WORK_OPTIONS, loadInvoiceWork } from './processInvoice';
 import { defineCallable, type MemberCaller } from '../shared/defineCallable';
-import { patchDocument, readDocument } from '../shared/documents';
+import { patchDocument, readDocument, readQuery } from '../shared/documents';
 import { firestore } from '../shared/firebase';
 
 const LARGE_INVOICE_OPTIONS = { memory: '1GiB' } as const;
@@ -57,14 +61,39 @@ export const getStampedCfdi = defineCallable(
   LARGE_INVOICE_OPTIONS,
 );
 
+export const getCancellationReceipt = defineCallable(
+  'getCancellationReceipt',
+  async ({ invoiceId }, caller) => {
+    const xml = await readCancellationReceipt(
+      (await readCallerInvoice(invoiceId, caller)).location,
+    );
+    if (!xml) throw new AppError('not_found');
+    return { xml };
+  },
+);
+
+export const getInvoiceKind = defineCallable(
+  'getInvoiceKind',
+  async ({ invoiceId }, { storeId }) => {
+    const invoice = await readDocument(getInvoiceLocation(storeId, invoiceId));
+    return { kind: invoice?.content.kind ?? null };
+  },
+);
+
 export const previewGlobalInvoice = defineCallable(
   'previewGlobalInvoice',
-  async (request, { storeId }) => {
-    const { sales, unpaidSaleCount } = await findUninvoicedSales(
-      storeId,
-      getInvoicePeriod(request),
-    );
-    return { saleCount: sales.length, totalCents: sumNetTotals(sales), unpaidSaleCount };
+  async ({ failedInvoiceId, ...request }, { storeId }) => {
+    const free = await findUninvoicedSales(storeId, getInvoicePeriod(request));
+    const heldSales = failedInvoiceId
+      ? await readQuery<'sales'>(getHeldSalesQuery(getInvoiceLocation(storeId, failedInvoiceId)))
+      : [];
+    const sales = [...heldSales.filter((sale) => calculateNetTotal(sale) > 0), ...free.sales];
+    return {
+      saleCount: sales.length,
+      totalCents: sumNetTotals(sales),
+      unpaidSaleCount: free.unpaidSaleCount,
+      unratedItems: listUnratedItems(sales, 'global'),
+    };
   },
   LARGE_INVOICE_OPTIONS,
 );
@@ -72,8 +101,9 @@ export const previewGlobalInvoice = defineCallable(
 export const refreshInvoice = defineCallable(
   'refreshInvoice',
   async ({ invoiceId }, caller) => {
-    await readCallerInvoice(invoiceId, caller);
-    await runInvoiceWork(caller.storeId, invoiceId);
+    const { location, invoice } = await readCallerInvoice(invoiceId, caller);
+    const { advanceInvoice, checkStampedInvoice } = await loadInvoiceWork();
+    await (invoice.status === 'stamped' ? checkStampedInvoice(location) : advanceInvoice(location));
     return {};
   },
   INVOICE_WORK_OPTIONS,
@@ -85,6 +115,7 @@ export const cancelInvoice = defineCallable('cancelInvoice', ({ invoiceId, reaso
     const { location, invoice } = await readCallerInvoice(invoiceId, caller, transaction);
     if (invoice.status !== 'stamped') throw new AppError('invoice_status_changed');
     if (!getCancellationReasons(invoice).includes(reason)) throw new AppError('invalid_input');
+    assertSameIssuer(invoice, caller.profile);
     const replacement = await readRelatedInvoice(
       transaction,
       location,
@@ -93,6 +124,15 @@ export const cancelInvoice = defineCallable('cancelInvoice', ({ invoiceId, reaso
     if ((reason === '01' || replacement) && replacement?.status !== 'stamped')
       throw new AppError('replacement_not_stamped');
     patchDocument(transaction, location, getCancellationFields(invoice, reason));
+    return {};
+  }),
+);
+
+export const keepInvoice = defineCallable('keepInvoice', ({ invoiceId }, caller) =>
+  firestore.runTransaction(async (transaction) => {
+    const { location, invoice } = await readCallerInvoice(invoiceId, caller, transaction);
+    if (getInvoiceIssue(invoice) !== 'notCancelled') throw new AppError('invoice_status_changed');
+    patchDocument(transaction, location, { error: null });
     return {};
   }),
 );

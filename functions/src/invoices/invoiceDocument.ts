@@ -1,8 +1,7 @@
-import type { Invoice, StoreDocument } from '@marchante/domain';
+import { AppError, getFormerIssuerRfc, type Invoice, type StoreProfile } from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { patchDocument, readDocument, type DocumentLocation } from '../shared/documents';
-import { firestore } from '../shared/firebase';
+import { readDocument, type DocumentLocation } from '../shared/documents';
 
 export type InvoiceLocation = DocumentLocation<'invoices'>;
 
@@ -11,12 +10,6 @@ export const getInvoiceLocation = (storeId: string, id: string): InvoiceLocation
   collection: 'invoices',
   id,
 });
-
-/** One attempt to move an invoice on from the status and revision that it had when the attempt began. */
-export interface InvoiceAttempt {
-  location: InvoiceLocation;
-  invoice: StoreDocument<'invoices'>;
-}
 
 /** Reads another invoice of the same store, such as the one that is being replaced. */
 export async function readRelatedInvoice(
@@ -27,20 +20,7 @@ export async function readRelatedInvoice(
   return id ? readDocument({ ...location, id }, transaction) : undefined;
 }
 
-/** Runs `run` in a transaction, unless another attempt or the user has moved the invoice on. */
-export function runIfCurrent<Result>(
-  { location, invoice }: InvoiceAttempt,
-  run: (transaction: Transaction, current: StoreDocument<'invoices'>) => Promise<Result>,
-): Promise<Result | undefined> {
-  return firestore.runTransaction(async (transaction) => {
-    const current = await readDocument(location, transaction);
-    const isCurrent = current?.status === invoice.status && current.revision === invoice.revision;
-    return isCurrent ? run(transaction, current) : undefined;
-  });
-}
-
-export async function patchIfCurrent(attempt: InvoiceAttempt, fields: Partial<Invoice>) {
-  await runIfCurrent(attempt, async (transaction) =>
-    patchDocument(transaction, attempt.location, fields),
-  );
+export function assertSameIssuer(invoice: Invoice, { issuer }: StoreProfile): void {
+  const rfc = getFormerIssuerRfc(invoice, issuer);
+  if (rfc) throw new AppError('issuer_changed', { parameters: { rfc } });
 }

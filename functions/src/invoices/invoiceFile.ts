@@ -7,13 +7,15 @@ import type { SealedXml } from './cfdi/cfdiXml';
 import type { InvoiceLocation } from './invoiceDocument';
 import { getStoreReference } from '../shared/documents';
 
-/** A global invoice can exceed Firestore's 1 MiB per document even when compressed. */
+/** A global invoice of format 1 can exceed Firestore's 1 MiB per document even when compressed. */
 const PART_BYTE_COUNT = 900_000;
 
 /** The server-only part of an invoice. `xml` is the sealed document, and then the stamped one. */
 export interface InvoiceFile extends SealedXml {
   /** The invoice revision that was sealed. */
   revision: number;
+  /** Absent in format 1. */
+  sealedAtMs?: number;
   cfdi: Cfdi;
   stamp: CfdiStamp | null;
 }
@@ -23,6 +25,22 @@ const getFileReference = ({ storeId, id }: InvoiceLocation) =>
 
 const getPartReference = (location: InvoiceLocation, index: number) =>
   getFileReference(location).collection('parts').doc(String(index));
+
+const getReceiptReference = (location: InvoiceLocation) =>
+  getFileReference(location).collection('receipts').doc('cancellation');
+
+/** Stores SAT's signed acknowledgement (`Acuse`) of the latest cancellation request. */
+export function writeCancellationReceipt(
+  transaction: Transaction,
+  location: InvoiceLocation,
+  xml: string,
+): void {
+  transaction.set(getReceiptReference(location), { xml });
+}
+
+export const readCancellationReceipt = async (
+  location: InvoiceLocation,
+): Promise<string | undefined> => (await getReceiptReference(location).get()).get('xml');
 
 export function writeInvoiceFile(
   transaction: Transaction,

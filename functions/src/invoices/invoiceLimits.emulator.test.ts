@@ -7,9 +7,9 @@ import {
 } from '@marchante/domain';
 import { admin } from '@test/emulatorPhone';
 
+import { findUninvoicedSales } from './globalInvoiceSales';
 import { getInvoiceLocation } from './invoiceDocument';
 import { readInvoiceFile, writeInvoiceFile } from './invoiceFile';
-import { findUninvoicedSales } from './invoiceSales';
 
 // The test's Admin SDK is already connected to the emulators.
 jest.mock('../shared/firebase', () => require('@test/emulatorPhone').admin);

@@ -1,33 +1,21 @@
 import {
   AppError,
-  findUnpaidSaleIds,
-  getEarliestTimeMs,
+  applyTaxRates,
   calculateNetTotal,
-  isCreditSale,
+  createTaxRateLookup,
+  hasUnratedLines,
   isLiveInvoice,
-  MAX_GLOBAL_INVOICE_SALE_COUNT,
-  splitIntoChunks,
-  type InvoicePeriod,
+  type InvoiceContent,
   type StoreDocument,
 } from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import {
-  readRelatedInvoice,
-  runIfCurrent,
-  type InvoiceAttempt,
-  type InvoiceLocation,
-} from './invoiceDocument';
-import { readInvoiceFile } from './invoiceFile';
+import { readRelatedInvoice, type InvoiceLocation } from './invoiceDocument';
+import { runLeasedTransaction, type InvoiceAttempt } from './invoiceLease';
 import { createLoadedReader, readDocumentsById } from './loadedDocuments';
-import {
-  getCollectionReference,
-  getDocumentReference,
-  patchDocument,
-  readQuery,
-} from '../shared/documents';
+import { getCollectionReference, patchDocument } from '../shared/documents';
 
-const SALES_PER_TRANSACTION = 400;
+export const SALES_PER_TRANSACTION = 400;
 
 export const getHeldSalesQuery = ({ storeId, id }: InvoiceLocation) =>
   getCollectionReference(storeId, 'sales').where('invoiceId', '==', id);
@@ -42,57 +30,29 @@ export function setSalesInvoice(
     patchDocument(transaction, { storeId, collection: 'sales', id }, { invoiceId });
 }
 
-async function readUnpaidSaleIds(storeId: string, sales: StoreDocument<'sales'>[]) {
-  const creditSales = sales.filter(isCreditSale);
-  if (creditSales.length === 0) return new Set<string>();
-  const customerIds = creditSales.map((sale) => sale.customerId);
-  // Balances are read last: a sale made in between then errs towards unpaid.
-  const creditMovements = await readQuery<'creditMovements'>(
-    getCollectionReference(storeId, 'creditMovements').where(
-      'createdAtMs',
-      '>',
-      getEarliestTimeMs(creditSales),
-    ),
-  );
-  const balances = await readDocumentsById(storeId, 'balances', customerIds);
-  return findUnpaidSaleIds(creditSales, createLoadedReader({ balances, creditMovements }));
-}
-
-/** Returns the period's paid sales that no invoice holds. Throws `too_many_sales` before reading any. */
-export async function findUninvoicedSales(storeId: string, period: InvoicePeriod) {
-  const query = getCollectionReference(storeId, 'sales')
-    .where('invoiceId', '==', null)
-    .where('status', '==', 'completed')
-    .where('businessDate', '>=', period.startDate)
-    .where('businessDate', '<=', period.endDate);
-  if ((await query.count().get()).data().count > MAX_GLOBAL_INVOICE_SALE_COUNT)
-    throw new AppError('too_many_sales');
-
-  const sales = (await readQuery<'sales'>(query)).filter((sale) => calculateNetTotal(sale) > 0);
-  const unpaidSaleIds = await readUnpaidSaleIds(storeId, sales);
-  return {
-    sales: sales.filter((sale) => !unpaidSaleIds.has(sale.id)),
-    unpaidSaleCount: unpaidSaleIds.size,
-  };
-}
-
-/** Reserves the period's sales for a global invoice, skipping any that another invoice takes first. */
-export async function reservePeriodSales(attempt: InvoiceAttempt, period: InvoicePeriod) {
-  const { location, invoice } = attempt;
-  const { storeId } = location;
-  const { sales } = await findUninvoicedSales(storeId, period);
-  for (const batch of splitIntoChunks(sales, SALES_PER_TRANSACTION)) {
-    await runIfCurrent(attempt, async (transaction) => {
-      // Once a concurrent attempt has sealed the invoice, a sale reserved here would be missing from its XML.
-      if ((await readInvoiceFile(transaction, location))?.revision === invoice.revision) return;
-      const snapshots = await transaction.getAll(
-        ...batch.map(({ id }) => getDocumentReference({ storeId, collection: 'sales', id })),
-        { fieldMask: ['invoiceId'] },
-      );
-      const freeSales = snapshots.filter((snapshot) => snapshot.get('invoiceId') === null);
-      setSalesInvoice(transaction, storeId, freeSales, invoice.id);
-    });
-  }
+/**
+ * Returns the sales that have something to invoice, oldest first and with every rate filled in, and a reader of their
+ * products. Throws `tax_rate_missing` while a rate is unset.
+ */
+export async function readRatedSales(
+  storeId: string,
+  candidates: readonly StoreDocument<'sales'>[],
+  { kind, unlistedTaxRates }: InvoiceContent,
+) {
+  const chargedSales = candidates
+    .filter((sale) => calculateNetTotal(sale) > 0)
+    .sort((first, second) => first.createdAtMs - second.createdAtMs);
+  // Only a named invoice states its products' SAT keys.
+  const productIds = chargedSales
+    .flatMap((sale) => sale.lines)
+    .filter((line) => kind === 'named' || !line.taxRate)
+    .map((line) => line.productId);
+  const documents = createLoadedReader({
+    products: await readDocumentsById(storeId, 'products', productIds),
+  });
+  const sales = applyTaxRates(chargedSales, createTaxRateLookup(unlistedTaxRates, documents));
+  if (hasUnratedLines(sales)) throw new AppError('tax_rate_missing');
+  return { sales, documents };
 }
 
 /** Returns whether the invoice may hold more sales. */
@@ -103,16 +63,18 @@ async function releaseSaleBatch(transaction: Transaction, { location, invoice }:
   );
   const nextHolder = replaced && isLiveInvoice(replaced) ? replaced : undefined;
   setSalesInvoice(transaction, location.storeId, heldSales.docs, nextHolder?.id ?? null);
-  if (nextHolder?.replacementInvoiceId === invoice.id)
-    patchDocument(transaction, { ...location, id: nextHolder.id }, { replacementInvoiceId: null });
+  if (nextHolder?.replacementInvoiceId === invoice.id) {
+    const fields = { replacementInvoiceId: null, error: null };
+    patchDocument(transaction, { ...location, id: nextHolder.id }, fields);
+  }
   return heldSales.size === SALES_PER_TRANSACTION;
 }
 
 /** Frees the sales of a cancelled or discarded invoice, or returns them to the live invoice that it was to replace. */
 export async function releaseSales(attempt: InvoiceAttempt): Promise<void> {
-  let hasMoreSales: boolean | undefined = true;
+  let hasMoreSales = true;
   while (hasMoreSales)
-    hasMoreSales = await runIfCurrent(attempt, (transaction) =>
+    hasMoreSales = await runLeasedTransaction(attempt, (transaction) =>
       releaseSaleBatch(transaction, attempt),
     );
 }

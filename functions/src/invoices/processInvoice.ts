@@ -1,7 +1,7 @@
 import { onDocumentWritten } from 'firebase-functions/firestore';
 import { onSchedule } from 'firebase-functions/scheduler';
 
-import { certificationApiKey } from './certification/settings';
+import { finkokPassword } from './certification/settings';
 import { getInvoiceLocation } from './invoiceDocument';
 import { checkEachDocument } from '../shared/checkEachDocument';
 import { credentialsKey } from '../shared/encryption';
@@ -9,31 +9,33 @@ import { firestore } from '../shared/firebase';
 
 /** Sized for the largest global invoice. */
 export const INVOICE_WORK_OPTIONS = {
-  secrets: [credentialsKey, certificationApiKey],
+  secrets: [credentialsKey, finkokPassword],
   memory: '2GiB' as const,
   timeoutSeconds: 540,
 };
 
 /** The XML libraries load only in the functions that need them. */
-export async function runInvoiceWork(storeId: string, invoiceId: string): Promise<void> {
-  const { advanceInvoice } = await import('./advanceInvoice');
-  await advanceInvoice(getInvoiceLocation(storeId, invoiceId));
-}
+export const loadInvoiceWork = () => import('./advanceInvoice');
 
 export const processInvoice = onDocumentWritten(
   { ...INVOICE_WORK_OPTIONS, document: 'stores/{storeId}/invoices/{invoiceId}', retry: true },
-  async ({ data, params }) => {
-    if (data?.before.get('status') !== data?.after.get('status'))
-      await runInvoiceWork(params.storeId, params.invoiceId);
+  async ({ data, params: { storeId, invoiceId } }) => {
+    if (data?.before.get('status') === data?.after.get('status')) return;
+    const { advanceInvoice } = await loadInvoiceWork();
+    // The lease's holder can still fail, so the event must be delivered again.
+    if ((await advanceInvoice(getInvoiceLocation(storeId, invoiceId))) === 'leased')
+      throw new Error(`Another attempt holds the lease of invoice ${invoiceId}`);
   },
 );
 
 /** Polls pending cancellations, and resumes drafts whose trigger has run out of retries. */
 export const reconcileInvoices = onSchedule(
   { ...INVOICE_WORK_OPTIONS, schedule: 'every 60 minutes' },
-  () =>
-    checkEachDocument(
+  async () => {
+    const { advanceInvoice } = await loadInvoiceWork();
+    await checkEachDocument(
       firestore.collectionGroup('invoices').where('status', 'in', ['draft', 'cancelling']),
-      ({ storeId, id }) => runInvoiceWork(storeId, id),
-    ),
+      ({ storeId, id }) => advanceInvoice(getInvoiceLocation(storeId, id)),
+    );
+  },
 );

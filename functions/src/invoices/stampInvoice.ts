@@ -1,23 +1,30 @@
-import { AppError, getCancellationFields } from '@marchante/domain';
+import { getCancellationFields, HOUR_MS, MINUTE_MS, type InvoiceError } from '@marchante/domain';
 
-import type { CertificationService } from './certification/types';
+import { MAX_PROVIDER_TIMEOUT_MS } from './certification/settings';
+import type { CertificationService, StampResult } from './certification/types';
 import { readStamp } from './cfdi/cfdiXml';
-import {
-  patchIfCurrent,
-  readRelatedInvoice,
-  runIfCurrent,
-  type InvoiceAttempt,
-} from './invoiceDocument';
+import { readStampWrites } from './invoiceContent';
+import { readRelatedInvoice } from './invoiceDocument';
+import { DeferredStepError, failStep } from './invoiceFailure';
 import { writeInvoiceFile, type InvoiceFile } from './invoiceFile';
+import { runLeasedTransaction, saveProgress, type InvoiceAttempt } from './invoiceLease';
 import { sealInvoice } from './sealInvoice';
 import { patchDocument } from '../shared/documents';
 
+/** How long after a request the provider can still be making a stamp that a search does not find. */
+export const STAMP_SETTLING_MS = MAX_PROVIDER_TIMEOUT_MS + MINUTE_MS;
+
+/** SAT refuses a document whose date is older. */
+const SEAL_LIFETIME_MS = 72 * HOUR_MS;
+
 /** Stamping a replacement also starts the cancellation of the invoice that it replaces. */
 async function saveStamp(attempt: InvoiceAttempt, file: InvoiceFile, stampedXml: string) {
-  const { location, invoice } = attempt;
+  const { location } = attempt;
   const stamp = readStamp(stampedXml, file.signature);
-  await runIfCurrent(attempt, async (transaction) => {
+  await runLeasedTransaction(attempt, async (transaction, invoice) => {
     const replaced = await readRelatedInvoice(transaction, location, invoice.replacedInvoiceId);
+    const writeContentChanges = await readStampWrites(transaction, location, invoice);
+    writeContentChanges();
     writeInvoiceFile(transaction, location, { ...file, xml: stampedXml, stamp });
     patchDocument(transaction, location, {
       status: 'stamped',
@@ -31,18 +38,52 @@ async function saveStamp(attempt: InvoiceAttempt, file: InvoiceFile, stampedXml:
   });
 }
 
-/** Takes a draft to `stamped` or `failed`. Throws when the outcome is unknown. */
+/** Saves an earlier request's stamp. Otherwise it fails the invoice with `error`, once no stamp can still appear. */
+async function recoverStampOrFail(
+  attempt: InvoiceAttempt,
+  service: CertificationService,
+  file: InvoiceFile,
+  error: InvoiceError,
+): Promise<void> {
+  const { sentAtMs, isDuplicate } = attempt.progress;
+  const isSettled = sentAtMs === null || Date.now() - sentAtMs >= STAMP_SETTLING_MS;
+  const stampedXml = await service.fetchStamp(file.xml);
+  if (stampedXml) return saveStamp(attempt, file, stampedXml);
+  if (isDuplicate || !isSettled) throw new DeferredStepError({ code: 'provider_unavailable' });
+  await failStep(attempt, error);
+}
+
+/** Registering on every attempt needs no record, and also repairs an issuer that the provider reports as unknown. */
+async function sendFile(
+  attempt: InvoiceAttempt,
+  service: CertificationService,
+  file: InvoiceFile,
+): Promise<StampResult> {
+  const registration = await service.registerIssuer(file.cfdi.issuer.rfc);
+  if (registration.outcome !== 'registered') return registration;
+  await saveProgress(attempt, { sentAtMs: Date.now() });
+  return service.stamp(file.xml);
+}
+
+/** Takes a draft of any kind to `stamped` or `failed`. Throws when it must be tried again. */
 export async function stampInvoice(attempt: InvoiceAttempt, service: CertificationService) {
   const file = await sealInvoice(attempt);
-  if (!file) return;
+  // Format 1 sealed unset rates as 0%, so its files are never sent.
+  if (file.sealedAtMs === undefined)
+    return recoverStampOrFail(attempt, service, file, { code: 'invoice_outdated' });
 
-  const result = await service.stamp(file.xml);
-  // A refusal is checked too: a stamped document that is sent again after 72 hours is refused for its date.
-  const stampedXml =
-    result.outcome === 'stamped' ? result.stampedXml : await service.fetchStamp(file.xml);
-  if (stampedXml) return saveStamp(attempt, file, stampedXml);
+  const earlierSentAtMs = attempt.progress.sentAtMs;
+  const result = await sendFile(attempt, service, file);
+  if (result.outcome === 'stamped') return saveStamp(attempt, file, result.stampedXml);
+  if (result.outcome === 'duplicate') {
+    await saveProgress(attempt, { isDuplicate: true });
+    return recoverStampOrFail(attempt, service, file, { code: 'provider_unavailable' });
+  }
 
-  // A duplicate's stamp can take some seconds to become retrievable.
-  if (result.outcome !== 'refused') throw new AppError('provider_unavailable');
-  await patchIfCurrent(attempt, { status: 'failed', error: { providerMessage: result.message } });
+  const error = { providerMessage: result.message };
+  const isExpired = Date.now() - file.sealedAtMs > SEAL_LIFETIME_MS;
+  if (result.outcome === 'deferred' && !isExpired) throw new DeferredStepError(error);
+  // This request stamped nothing, but an earlier one may have: a stamped document is refused too once it expires.
+  await saveProgress(attempt, { sentAtMs: earlierSentAtMs });
+  await recoverStampOrFail(attempt, service, file, error);
 }

@@ -21,6 +21,8 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
   const getInvoiceXml = useCallable('getInvoiceXml').mutateAsync;
   const refreshInvoice = useCallable('refreshInvoice').mutateAsync;
   const cancelInvoice = useCallable('cancelInvoice').mutateAsync;
+  const keepInvoice = useCallable('keepInvoice').mutateAsync;
+  const getCancellationReceipt = useCallable('getCancellationReceipt').mutateAsync;
 
   const invoiceId = invoice.id;
   const numberText = invoice.number ? formatInvoiceNumber(invoice.number) : '';
@@ -38,6 +40,14 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
       const { xml } = await getInvoiceXml({ invoiceId });
       await sharing.shareFile({ content: xml, fileName: `${fileName}.xml`, mimeType: 'text/xml' });
     },
+    async shareCancellationReceipt() {
+      const { xml } = await getCancellationReceipt({ invoiceId });
+      await sharing.shareFile({
+        content: xml,
+        fileName: `Acuse-${fileName}.xml`,
+        mimeType: 'text/xml',
+      });
+    },
     /** Resolves with the status after the server's attempt. */
     async refreshStatus() {
       await refreshInvoice({ invoiceId });
@@ -45,6 +55,10 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
     },
     async requestCancellation(reason: CancellationReason) {
       await cancelInvoice({ invoiceId, reason });
+      await workspace.fetchDocument('invoices', invoiceId);
+    },
+    async keepInvoice() {
+      await keepInvoice({ invoiceId });
       await workspace.fetchDocument('invoices', invoiceId);
     },
     retryGlobalInvoice: () => workspace.submit('globalInvoice.update', invoiceId, {}),

@@ -1,6 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  applyTaxRates,
   BLANK_TAX_DETAILS,
+  createTaxRateLookup,
+  hasUnratedLines,
   buildNamedConcepts,
   calculateInvoiceTotals,
   findKnownReceiver,
@@ -12,6 +15,7 @@ import {
   rfcSchema,
   type NamedInvoiceDetails,
   type StoreDocument,
+  type UnlistedTaxRate,
 } from '@marchante/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -29,6 +33,7 @@ export interface InvoiceFormSource {
   sales: StoreDocument<'sales'>[];
   /** A failed invoice to correct, or a stamped one to replace. */
   baseInvoice: StoreDocument<'invoices'> | undefined;
+  unlistedTaxRates: UnlistedTaxRate[];
 }
 
 function getMode(baseInvoice: InvoiceFormSource['baseInvoice']): 'create' | 'correct' | 'replace' {
@@ -37,10 +42,10 @@ function getMode(baseInvoice: InvoiceFormSource['baseInvoice']): 'create' | 'cor
 }
 
 function buildDefaultDetails(
-  { sales, baseInvoice }: InvoiceFormSource,
+  { sales, baseInvoice, unlistedTaxRates }: InvoiceFormSource,
   { documents }: Workspace,
 ): NamedInvoiceDetails {
-  if (baseInvoice?.content.kind === 'named') return baseInvoice.content;
+  if (baseInvoice?.content.kind === 'named') return { ...baseInvoice.content, unlistedTaxRates };
   const [customerId, ...otherIds] = new Set(sales.flatMap((sale) => sale.customerId ?? []));
   const customer =
     customerId && otherIds.length === 0
@@ -52,12 +57,13 @@ function buildDefaultDetails(
     paymentForm: getMainPaymentForm(sales),
     itemizesIeps: false,
     withholdsIsr: findLastIsrWithholding(documents.getDocuments('invoices')) ?? true,
+    unlistedTaxRates,
   };
 }
 
-/** The named invoice form, with its live totals. */
+/** The named invoice form, with its live totals. They are undefined while a rate is unset. */
 export function useInvoiceForm(source: InvoiceFormSource) {
-  const { sales, baseInvoice } = source;
+  const { sales, baseInvoice, unlistedTaxRates } = source;
   const workspace = useWorkspace();
   const { documents } = workspace;
   const { issuer } = useStoreProfile();
@@ -70,7 +76,7 @@ export function useInvoiceForm(source: InvoiceFormSource) {
     delayError: ERROR_DELAY_MS,
     defaultValues,
   });
-  const { control, getValues, setValue } = form;
+  const { control, clearErrors, getValues, setValue } = form;
   const [rfcText, customerId, itemizesIeps, requestsWithholding] = useWatch({
     control,
     name: ['receiver.rfc', 'customerId', 'itemizesIeps', 'withholdsIsr'],
@@ -101,17 +107,21 @@ export function useInvoiceForm(source: InvoiceFormSource) {
     if (lastWithholding !== undefined && isUnedited) setValue('withholdsIsr', lastWithholding);
   }, [lastWithholding, mode, defaultValues, getValues, setValue]);
 
-  const totals = useMemo(
-    () =>
-      calculateInvoiceTotals(buildNamedConcepts(sales, { itemizesIeps, withholdsIsr }, documents)),
-    [sales, itemizesIeps, withholdsIsr, documents],
-  );
+  const totals = useMemo(() => {
+    const ratedSales = applyTaxRates(sales, createTaxRateLookup(unlistedTaxRates, documents));
+    if (hasUnratedLines(ratedSales)) return undefined;
+    const options = { itemizesIeps, withholdsIsr };
+    return calculateInvoiceTotals(buildNamedConcepts(ratedSales, options, documents));
+  }, [sales, unlistedTaxRates, itemizesIeps, withholdsIsr, documents]);
 
+  /** The fields follow the customer. Details typed before choosing anyone stay for a customer who has none. */
   function selectCustomer(selectedId: string | null): void {
+    if (selectedId === customerId) return;
     const customer = selectedId ? documents.getDocument('customers', selectedId) : undefined;
     setValue('customerId', selectedId, { shouldDirty: true });
-    if (customer?.taxDetails)
-      setValue('receiver', customer.taxDetails, { shouldDirty: true, shouldValidate: true });
+    if (!customer?.taxDetails && customerId === null) return;
+    setValue('receiver', customer?.taxDetails ?? BLANK_TAX_DETAILS, { shouldDirty: true });
+    clearErrors('receiver');
   }
 
   /** Queues the request and returns the invoice's id. */

@@ -26,8 +26,12 @@ export function useInvoiceText() {
       number
         ? t('invoices.numberedInvoice', { number: formatInvoiceNumber(number) })
         : t('invoices.invoice'),
-    getReceiverName: ({ content }: Invoice) =>
-      content.kind === 'named' ? content.receiver.legalName : t('invoices.globalInvoice'),
+    getReceiverName({ content, nextPartId }: Invoice) {
+      if (content.kind === 'named') return content.receiver.legalName;
+      return content.partNumber > 1 || nextPartId
+        ? t('invoices.globalPart', { number: content.partNumber })
+        : t('invoices.globalInvoice');
+    },
     /** The provider's text is shown verbatim. */
     getErrorText: (error: InvoiceError) =>
       'providerMessage' in error

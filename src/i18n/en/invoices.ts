@@ -6,6 +6,7 @@ export const invoices: typeof spanish = {
   invoice: 'Invoice',
   numberedInvoice: 'Invoice {{number}}',
   globalInvoice: 'Global invoice',
+  globalPart: 'Global invoice, part {{number}}',
   stamp: 'Stamp',
   saleCount_one: '{{count}} sale',
   saleCount_other: '{{count, number}} sales',
@@ -36,6 +37,9 @@ export const invoices: typeof spanish = {
     cancelled: 'Canceled',
     emptyTitle: 'No invoices yet',
     emptyMessage: "Invoice from a sale's receipt, or pick several sales here.",
+    attention_one: '{{count}} invoice needs your attention.',
+    attention_other: '{{count}} invoices need your attention.',
+    showPending: 'Show',
     createGlobal: 'Create a global invoice',
     globalHint: 'For sales with no invoice requested',
   },
@@ -64,7 +68,11 @@ export const invoices: typeof spanish = {
     replaceMessage: 'Once this invoice is stamped, we will ask to cancel the earlier one.',
     receiver: 'Customer details',
     pickCustomer: 'Pick customer',
-    remembered: 'These details are saved to {{name}}.',
+    remembered: 'Once it is stamped, these details are saved to {{name}}.',
+    ratesMissingTitle: 'The IVA rate is missing',
+    ratesMissingMessage:
+      "Only someone who edits the catalog can choose it. Save the invoice with the customer's details, and the owner finishes it in Invoices.",
+    saveForOwner: 'Save for the owner',
     receipt: 'Receipt {{number}}',
     itemizesIeps: 'Itemize IEPS',
     itemizesIepsHint: 'Only if an IEPS payer asks for it.',
@@ -75,6 +83,25 @@ export const invoices: typeof spanish = {
     subtotal: 'Subtotal',
     discount: 'Discount',
     withholding: '{{tax}} withheld',
+  },
+  taxRates: {
+    title: 'Choose the IVA',
+    intro:
+      'These were sold before their IVA was chosen. Confirm it to invoice; your prices stay the same.',
+    guide:
+      'Most food is 0%, and nearly everything else 16%. The 8% is only for the border. If in doubt, ask your accountant.',
+    scope:
+      "A product's rate is saved in the catalog. For items outside the catalog, it applies only to this invoice.",
+    unlisted: 'Not in the catalog',
+    uncategorized: 'No category',
+    suggested: 'Suggested',
+    namesAndMore: '{{names}} and {{count, number}} more',
+    expand: 'Choose one by one',
+    collapse: 'Hide the list',
+    unanswered_one: '{{count}} left to choose',
+    unanswered_other: '{{count, number}} left to choose',
+    choose: 'Choose IVA',
+    confirm: 'Confirm IVA',
   },
   global: {
     intro: "One invoice to the general public for a period's uninvoiced sales.",
@@ -90,13 +117,45 @@ export const invoices: typeof spanish = {
     uninvoiced: 'Not invoiced',
     unpaid_one: '{{count}} credit sale is left out until it is paid.',
     unpaid_other: '{{count}} credit sales are left out until they are paid.',
+    offline:
+      'We save it and stamp it when the signal returns. If a rate is missing, it waits under Pending.',
+    splitHint: 'If the sales do not fit in one invoice, we stamp them in several parts.',
+    unstamped:
+      'This period already has an unstamped global invoice. Finish or discard it before making another.',
+    openUnstamped: 'Open that invoice',
     syncHint: 'Before stamping, check that every phone has uploaded its sales.',
     confirmTitle: 'Stamp the global invoice?',
     confirmMessage: 'The sales of {{period}} cannot be invoiced separately unless you cancel it.',
   },
+  unreadable: {
+    global: {
+      title: 'This sale is already in the global invoice',
+      message:
+        'Note the customer\'s details and tell the owner. To invoice it in their name, the owner cancels the global invoice with the reason "A customer asked for their invoice".',
+    },
+    named: {
+      title: 'Someone else has invoiced this sale',
+      message: 'Ask the owner to share or correct the invoice.',
+    },
+    missing: {
+      title: 'This invoice was not created',
+      message: 'Its request was rejected. Pending uploads has the reason.',
+    },
+  },
+  issues: {
+    badge: 'To review',
+    notCancelledTitle: 'It could not be canceled',
+    duplicatedTitle: 'This one and its replacement are both valid',
+    duplicatedMessage: 'Request the cancellation again, or cancel the replacement.',
+    salesChangedTitle: 'A sale changed',
+    salesChangedMessage: 'It was voided or had a return, and the invoice still declares all of it.',
+    reissue: { named: 'Cancel or replace it.', global: 'Cancel it and stamp the period again.' },
+    askOwner: 'Tell the owner.',
+    checkSat: 'Check with SAT',
+    stillValid: 'SAT still lists it as valid.',
+    keep: 'Keep it valid',
+  },
   detail: {
-    missingTitle: 'You cannot see this invoice here',
-    missingMessage: 'Someone else made it, or its request was rejected and is in Pending uploads.',
     uuid: 'Fiscal folio (UUID)',
     stampedAt: 'Stamped',
     requestedAt: 'Requested',
@@ -105,17 +164,21 @@ export const invoices: typeof spanish = {
     queuedMessage: 'It is saved, and will be stamped when the signal returns.',
     delayedTitle: 'The service is not responding',
     delayedMessage: 'We will keep trying. Nothing reaches SAT twice.',
+    deferredTitle: 'Still waiting',
+    chooseRates: 'Something was sold before its IVA was chosen. Choose it to stamp the invoice.',
+    askOwnerForRates:
+      'The invoice is saved. Ask the owner to open it in More › Invoices › Pending and choose the IVA.',
+    nextPart: 'Continues in',
+    globalHint:
+      'To invoice one of its sales to a customer, cancel it with the reason "A customer asked for their invoice".',
     failedTitle: 'It could not be stamped',
     cancellingTitle: 'Cancellation in progress',
     cancellingMessage:
       'It is still valid. If SAT needs their consent, the customer has 3 business days.',
-    notCancelledTitle: 'It could not be canceled',
     cancellationReason: 'Reason for cancellation',
     cancelledTitle: 'No longer valid with SAT',
     cancelledMessage: 'Its sales are no longer tied to it.',
     reissueGlobal: "Invoice the customer's sale, then stamp this period's global invoice again.",
-    salesChangedTitle: 'A sale changed',
-    salesChangedMessage: 'It was voided or had a return. The invoice must be canceled or replaced.',
     sharingOffline: 'You can share or cancel it when the signal returns.',
     replaces: 'Replaces',
     replacedBy: 'Replaced by',
@@ -133,6 +196,7 @@ export const invoices: typeof spanish = {
     subtitle: 'Choose the reason. This cannot be undone.',
     confirm: 'Request cancellation',
     replace: 'Make the replacement',
+    shareReceipt: "Share SAT's receipt",
     reasonKey: 'SAT reason {{reason}}',
     reasons: {
       '01': 'It has errors and I am replacing it',
@@ -157,6 +221,10 @@ export const invoices: typeof spanish = {
     password: 'Key password',
     productKeys:
       "Each product can have its own SAT keys. Without them we use 01010101 and its presentation's unit.",
+    changeRfcTitle: 'Change the RFC?',
+    changeRfcMessage:
+      "Invoices stamped with {{rfc}} can no longer be canceled or replaced here, only in SAT's portal.",
+    changeRfc: 'Change RFC',
     saved: 'Tax details saved',
   },
   errors: {
@@ -166,7 +234,8 @@ export const invoices: typeof spanish = {
     generic_issuer_rfc: "Enter your business's RFC, not a generic one.",
     invalid_series: 'Use 1 to 10 letters or digits.',
     sale_not_invoiceable: 'A sale is voided, returned or for $0, and cannot be invoiced.',
-    sale_already_invoiced: 'A sale is already in another invoice.',
+    sale_already_invoiced:
+      'A sale is already in another invoice, which can be the global one. To invoice it again, the owner must cancel that one.',
     credit_sale_unpaid: 'This is a credit sale. It can be invoiced once the customer pays it.',
     issuer_missing: "The store's tax details and seal certificate are missing.",
     invoice_status_changed: "The invoice's status changed. Open it again.",

@@ -4,6 +4,7 @@ export const invoices = {
   invoice: 'Factura',
   numberedInvoice: 'Factura {{number}}',
   globalInvoice: 'Factura global',
+  globalPart: 'Factura global, parte {{number}}',
   stamp: 'Timbrar',
   saleCount_one: '{{count}} venta',
   saleCount_other: '{{count, number}} ventas',
@@ -34,6 +35,9 @@ export const invoices = {
     cancelled: 'Canceladas',
     emptyTitle: 'Aún no hay facturas',
     emptyMessage: 'Factura desde el ticket de una venta, o elige varias ventas aquí.',
+    attention_one: '{{count}} factura necesita tu atención.',
+    attention_other: '{{count}} facturas necesitan tu atención.',
+    showPending: 'Ver',
     createGlobal: 'Hacer factura global',
     globalHint: 'Las ventas que nadie pidió facturar',
   },
@@ -62,7 +66,11 @@ export const invoices = {
     replaceMessage: 'Al timbrar esta factura pediremos la cancelación de la anterior.',
     receiver: 'Datos del cliente',
     pickCustomer: 'Elegir cliente',
-    remembered: 'Los datos se guardan en la ficha de {{name}}.',
+    remembered: 'Al timbrar, los datos se guardan en la ficha de {{name}}.',
+    ratesMissingTitle: 'Falta elegir el IVA',
+    ratesMissingMessage:
+      'Solo quien edita el catálogo puede elegirlo. Guarda la factura con los datos del cliente, y el dueño la termina en Facturas.',
+    saveForOwner: 'Guardar para el dueño',
     receipt: 'Ticket {{number}}',
     itemizesIeps: 'Desglosar IEPS',
     itemizesIepsHint: 'Solo si el cliente paga IEPS y lo pide.',
@@ -73,6 +81,24 @@ export const invoices = {
     subtotal: 'Subtotal',
     discount: 'Descuento',
     withholding: 'Retención de {{tax}}',
+  },
+  taxRates: {
+    title: 'Elige el IVA',
+    intro: 'Esto se vendió sin IVA elegido. Confírmalo para facturar; tus precios no cambian.',
+    guide:
+      'Casi todos los alimentos llevan 0%, y casi todo lo demás 16%. El 8% es solo para la frontera. Si dudas, pregunta a tu contador.',
+    scope:
+      'El IVA de un producto se guarda en el catálogo. El de lo que está fuera del catálogo vale solo para esta factura.',
+    unlisted: 'Fuera del catálogo',
+    uncategorized: 'Sin categoría',
+    suggested: 'Sugerido',
+    namesAndMore: '{{names}} y {{count, number}} más',
+    expand: 'Elegir uno por uno',
+    collapse: 'Ocultar la lista',
+    unanswered_one: 'Falta elegir {{count}}',
+    unanswered_other: 'Falta elegir {{count, number}}',
+    choose: 'Elegir IVA',
+    confirm: 'Confirmar IVA',
   },
   global: {
     intro: 'Reúne las ventas de un periodo que no tienen factura, a nombre del público en general.',
@@ -88,15 +114,49 @@ export const invoices = {
     uninvoiced: 'Sin facturar',
     unpaid_one: '{{count}} venta fiada queda fuera hasta que se pague.',
     unpaid_other: '{{count}} ventas fiadas quedan fuera hasta que se paguen.',
+    offline:
+      'La guardamos y se timbra al volver la señal. Si falta algún IVA, quedará en Pendientes.',
+    splitHint: 'Si las ventas no caben en una factura, las timbramos en varias partes.',
+    unstamped:
+      'Este periodo ya tiene una factura global sin timbrar. Termínala o descártala antes de hacer otra.',
+    openUnstamped: 'Abrir esa factura',
     syncHint: 'Antes de timbrar, revisa que todos los teléfonos hayan subido sus ventas.',
     confirmTitle: '¿Timbrar la factura global?',
     confirmMessage:
       'Las ventas de {{period}} ya no se podrán facturar por separado sin cancelarla.',
   },
+  unreadable: {
+    global: {
+      title: 'Esta venta ya está en la factura global',
+      message:
+        'Anota los datos del cliente y avísale al dueño. Para facturarla a su nombre, tiene que cancelar la global con el motivo «Un cliente pidió su factura».',
+    },
+    named: {
+      title: 'Otra persona ya facturó esta venta',
+      message: 'Pídele al dueño que comparta o corrija la factura.',
+    },
+    missing: {
+      title: 'Esta factura no se creó',
+      message: 'Su solicitud fue rechazada. El motivo está en Pendientes por subir.',
+    },
+  },
+  issues: {
+    badge: 'Por revisar',
+    notCancelledTitle: 'No se pudo cancelar',
+    duplicatedTitle: 'Esta y su sustituta siguen vigentes',
+    duplicatedMessage: 'Pide la cancelación otra vez, o cancela la sustituta.',
+    salesChangedTitle: 'Una venta cambió',
+    salesChangedMessage: 'Se canceló o tuvo una devolución, y la factura aún la declara completa.',
+    reissue: {
+      named: 'Cancélala o sustitúyela.',
+      global: 'Cancélala y timbra el periodo otra vez.',
+    },
+    askOwner: 'Avísale al dueño.',
+    checkSat: 'Consultar al SAT',
+    stillValid: 'Para el SAT sigue vigente.',
+    keep: 'Dejarla vigente',
+  },
   detail: {
-    missingTitle: 'No puedes ver esta factura aquí',
-    missingMessage:
-      'La hizo otra persona, o su solicitud fue rechazada y está en Pendientes por subir.',
     uuid: 'Folio fiscal (UUID)',
     stampedAt: 'Timbrada',
     requestedAt: 'Solicitada',
@@ -105,18 +165,21 @@ export const invoices = {
     queuedMessage: 'Quedó guardada. Se timbra sola al volver la señal.',
     delayedTitle: 'El servicio no responde',
     delayedMessage: 'Seguiremos intentando. Nada se envía por duplicado al SAT.',
+    deferredTitle: 'Sigue en espera',
+    chooseRates: 'Algo se vendió sin IVA elegido. Elígelo para timbrarla.',
+    askOwnerForRates:
+      'La factura quedó guardada. Pídele al dueño que la abra en Más › Facturas › Pendientes y elija el IVA.',
+    nextPart: 'Continúa en',
+    globalHint:
+      'Para facturar una de sus ventas a un cliente, cancélala con el motivo «Un cliente pidió su factura».',
     failedTitle: 'No se pudo timbrar',
     cancellingTitle: 'Cancelación en proceso',
     cancellingMessage:
       'Sigue vigente. Si el SAT pide su aceptación, el cliente tiene 3 días hábiles.',
-    notCancelledTitle: 'No se pudo cancelar',
     cancellationReason: 'Motivo de cancelación',
     cancelledTitle: 'Ya no es válida ante el SAT',
     cancelledMessage: 'Sus ventas ya no están ligadas a ella.',
     reissueGlobal: 'Factura la venta al cliente y vuelve a timbrar la global de este periodo.',
-    salesChangedTitle: 'Una venta cambió',
-    salesChangedMessage:
-      'Se canceló o tuvo una devolución. Hay que cancelar o sustituir la factura.',
     sharingOffline: 'Podrás compartirla o cancelarla al volver la señal.',
     replaces: 'Sustituye a',
     replacedBy: 'Sustituida por',
@@ -134,6 +197,7 @@ export const invoices = {
     subtitle: 'Elige el motivo. No se puede deshacer.',
     confirm: 'Pedir cancelación',
     replace: 'Hacer la sustituta',
+    shareReceipt: 'Compartir acuse del SAT',
     reasonKey: 'Motivo {{reason}} del SAT',
     reasons: {
       '01': 'Tiene errores y la sustituyo',
@@ -158,6 +222,10 @@ export const invoices = {
     password: 'Contraseña de la llave',
     productKeys:
       'Cada producto puede llevar sus claves del SAT. Sin ellas usamos 01010101 y la unidad de su presentación.',
+    changeRfcTitle: '¿Cambiar el RFC?',
+    changeRfcMessage:
+      'Las facturas que timbraste con {{rfc}} ya no se podrán cancelar ni sustituir desde aquí, solo en el portal del SAT.',
+    changeRfc: 'Cambiar RFC',
     saved: 'Datos fiscales guardados',
   },
   errors: {
@@ -167,7 +235,8 @@ export const invoices = {
     generic_issuer_rfc: 'Escribe el RFC de tu negocio, no uno genérico.',
     invalid_series: 'Usa de 1 a 10 letras o números.',
     sale_not_invoiceable: 'Una venta está cancelada, devuelta o es de $0, y no se puede facturar.',
-    sale_already_invoiced: 'Una venta ya está en otra factura.',
+    sale_already_invoiced:
+      'Una venta ya está en otra factura, que puede ser la global. Para facturarla de nuevo, el dueño debe cancelar esa.',
     credit_sale_unpaid: 'Esta venta es fiada. Se podrá facturar cuando el cliente la pague.',
     issuer_missing: 'Faltan los datos fiscales y el sello digital de la tienda.',
     invoice_status_changed: 'La factura cambió de estado. Ábrela de nuevo.',

@@ -1,4 +1,4 @@
-import { NAMED_INVOICE_ACCESS, OWNER_INVOICE_ACCESS } from '@marchante/domain';
+import { NAMED_INVOICE_ACCESS, OWNER_INVOICE_ACCESS, type InvoicePeriod } from '@marchante/domain';
 
 import { GlobalInvoiceScreen } from '@/screens/invoices/GlobalInvoiceScreen';
 import { InvoiceDetailScreen } from '@/screens/invoices/InvoiceDetailScreen';
@@ -15,7 +15,8 @@ export interface InvoicesParams {
   /** `baseInvoiceId` is a failed invoice to correct, or a stamped one to replace. */
   InvoiceEditor: { saleIds: string[]; baseInvoiceId?: string };
   InvoiceDetail: { invoiceId: string };
-  GlobalInvoice: undefined;
+  /** With parameters, it asks for a failed invoice's missing rates and retries it. */
+  GlobalInvoice: { failedInvoiceId: string; period: InvoicePeriod } | undefined;
   InvoiceSettings: undefined;
 }
 

@@ -1,49 +1,50 @@
-import {
-  formatMoney,
-  getErrorCode,
-  getInvoicePeriod,
-  getPeriodicities,
-  listInvoicePeriods,
-  type InvoicePeriod,
-  type Periodicity,
-} from '@marchante/domain';
+import { getErrorCode, type UnlistedTaxRate } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
-import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
+import { RowGroup } from '@/components/molecules/RowGroup';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
-import { SelectField } from '@/components/organisms/SelectField';
+import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
 import { useGlobalInvoice } from '@/hooks/invoices/useGlobalInvoice';
 import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
+import { useMissingTaxRates } from '@/hooks/invoices/useTaxRates';
 import { useAction } from '@/hooks/useAction';
-import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenParams } from '@/hooks/useScreenParams';
 import { getErrorMessage } from '@/i18n/errorMessages';
 
+import { GlobalInvoicePreview } from './GlobalInvoicePreview';
+import { getLatestPeriod, InvoicePeriodFields } from './InvoicePeriodFields';
+import { InvoiceRow } from './InvoiceRow';
 import { IssuerNotice } from './IssuerNotice';
 import { OfflineNotice } from './OfflineNotice';
 import { StampButton } from './StampButton';
-
-const SELECTABLE_PERIOD_COUNT = 36;
+import { TaxRatesForm } from './TaxRatesForm';
 
 export function GlobalInvoiceScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const retry = useScreenParams<'GlobalInvoice'>();
   const { askConfirmation } = useFeedback();
-  const { issuer } = useStoreProfile();
-  const today = useFormat().getToday();
+  const { getToday } = useFormat();
   const { formatPeriod } = useInvoiceText();
-  const getLatestPeriod = (periodicity: Periodicity) =>
-    listInvoicePeriods(periodicity, today, 1)[0] as InvoicePeriod;
-  const [period, setPeriod] = useState(() => getLatestPeriod('monthly'));
-  const { periodicity } = period;
-  const { preview, submitGlobalInvoice } = useGlobalInvoice(period);
+  const [{ period, unlistedTaxRates }, setRequest] = useState(() => ({
+    period: retry?.period ?? getLatestPeriod('monthly', getToday()),
+    unlistedTaxRates: [] as UnlistedTaxRate[],
+  }));
+  const [isChoosingRates, setIsChoosingRates] = useState(false);
+  const { preview, unstampedInvoice, earlierRates, submitGlobalInvoice } = useGlobalInvoice(
+    period,
+    retry?.failedInvoiceId ?? null,
+  );
+  const { missingItems } = useMissingTaxRates(preview.data?.unratedItems ?? [], unlistedTaxRates);
   const isTooLarge = getErrorCode(preview.error) === 'too_many_sales';
 
   const submit = useAction(async () => {
@@ -53,71 +54,85 @@ export function GlobalInvoiceScreen() {
       confirmLabel: t('invoices.stamp'),
     });
     if (!isConfirmed) return;
-    const invoiceId = await submitGlobalInvoice();
-    navigation.dispatch(StackActions.replace('InvoiceDetail', { invoiceId }));
+    const invoiceId = await submitGlobalInvoice(unlistedTaxRates);
+    if (retry) navigation.goBack();
+    else navigation.dispatch(StackActions.replace('InvoiceDetail', { invoiceId }));
   });
 
+  if (isChoosingRates) {
+    return (
+      <TaxRatesForm
+        items={missingItems}
+        earlierRates={earlierRates}
+        onConfirmed={(chosenRates) => {
+          setRequest({ period, unlistedTaxRates: [...unlistedTaxRates, ...chosenRates] });
+          setIsChoosingRates(false);
+        }}
+      />
+    );
+  }
+
+  function renderAction() {
+    if (unstampedInvoice) {
+      const invoiceId = unstampedInvoice.id;
+      const openInvoice = () => navigation.navigate('InvoiceDetail', { invoiceId });
+      return <Button label={t('invoices.global.openUnstamped')} onPress={openInvoice} />;
+    }
+    if (missingItems.length > 0)
+      return (
+        <Button label={t('invoices.taxRates.choose')} onPress={() => setIsChoosingRates(true)} />
+      );
+    return (
+      <StampButton
+        totalCents={preview.data?.totalCents}
+        isLoading={submit.isRunning}
+        disabled={preview.isLoading || isTooLarge || preview.data?.saleCount === 0}
+        onPress={submit.run}
+      />
+    );
+  }
+
   return (
-    <Screen
-      title={t('invoices.globalInvoice')}
-      footer={
-        <StampButton
-          totalCents={preview.data?.totalCents}
-          isLoading={submit.isRunning}
-          disabled={preview.isLoading || isTooLarge || preview.data?.saleCount === 0}
-          onPress={submit.run}
-        />
-      }
-    >
+    <Screen title={t('invoices.globalInvoice')} footer={renderAction()}>
       <Text color="secondary">{t('invoices.global.intro')}</Text>
       <IssuerNotice />
-      <SelectField
-        label={t('invoices.global.periodicity')}
-        choices={getPeriodicities(issuer?.taxRegime).map((value) => ({
-          value,
-          label: t(`invoices.global.periodicities.${value}`),
-        }))}
-        value={periodicity}
-        onChange={(value) => setPeriod(getLatestPeriod(value))}
-      />
-      <SelectField
-        label={t('invoices.global.period')}
-        choices={listInvoicePeriods(periodicity, today, SELECTABLE_PERIOD_COUNT).map((choice) => ({
-          value: choice.startDate,
-          label: formatPeriod(choice),
-        }))}
-        value={period.startDate}
-        onChange={(date) => setPeriod(getInvoicePeriod({ periodicity, date }))}
-      />
-      <OfflineNotice message={t('invoices.editor.offline')} />
-      {preview.isLoading && <SkeletonRows rowCount={2} />}
-      {preview.error && (
-        <Notice
-          tone="danger"
-          message={getErrorMessage(t, preview.error)}
-          action={isTooLarge ? undefined : { label: t('common.retry'), onPress: preview.refetch }}
-        />
-      )}
-      {preview.data && (
+      {retry ? (
         <Card>
-          <MainFigure
-            label={t('invoices.global.uninvoiced')}
-            value={formatMoney(preview.data.totalCents)}
-          />
-          <Text color="secondary" align="center">
-            {preview.data.saleCount > 0
-              ? t('invoices.saleCount', { count: preview.data.saleCount })
-              : t('errors.nothing_to_invoice')}
-          </Text>
+          <ValueRow label={t('invoices.global.period')} value={formatPeriod(period)} />
         </Card>
-      )}
-      {preview.data?.unpaidSaleCount ? (
-        <Notice
-          tone="warning"
-          message={t('invoices.global.unpaid', { count: preview.data.unpaidSaleCount })}
+      ) : (
+        <InvoicePeriodFields
+          period={period}
+          onChange={(chosenPeriod) => setRequest({ period: chosenPeriod, unlistedTaxRates: [] })}
         />
-      ) : null}
-      <Notice message={t('invoices.global.syncHint')} />
+      )}
+      {unstampedInvoice ? (
+        <>
+          <Notice tone="warning" message={t('invoices.global.unstamped')} />
+          <RowGroup>
+            <InvoiceRow invoice={unstampedInvoice} />
+          </RowGroup>
+        </>
+      ) : (
+        <>
+          <OfflineNotice message={t('invoices.global.offline')} />
+          {preview.isLoading && <SkeletonRows rowCount={2} />}
+          {preview.error && (
+            <Notice
+              tone="danger"
+              message={getErrorMessage(t, preview.error)}
+              action={
+                isTooLarge ? undefined : { label: t('common.retry'), onPress: preview.refetch }
+              }
+            />
+          )}
+          {preview.data && <GlobalInvoicePreview {...preview.data} />}
+          {missingItems.length > 0 && (
+            <Notice tone="warning" message={t('errors.tax_rate_missing')} />
+          )}
+          <Notice message={t('invoices.global.syncHint')} />
+        </>
+      )}
     </Screen>
   );
 }

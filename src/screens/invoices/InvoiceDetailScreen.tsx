@@ -1,8 +1,8 @@
 import {
   calculateNetTotal,
   formatMoney,
+  getFormerIssuerRfc,
   getReceiverRfc,
-  haveSalesChanged,
   type StoreDocument,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -16,7 +16,6 @@ import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
 import { MainFigure } from '@/components/molecules/MainFigure';
-import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
@@ -24,16 +23,19 @@ import { useHeldSales } from '@/hooks/invoices/useInvoiceSales';
 import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useDocumentQuery } from '@/hooks/useDocumentQuery';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { CancelInvoiceSheet } from './CancelInvoiceSheet';
 import { InvoiceFacts } from './InvoiceFacts';
-import { FailedInvoiceFooter, SharingFooter } from './InvoiceFooters';
+import { CancellationReceiptButton, FailedInvoiceFooter, SharingFooter } from './InvoiceFooters';
+import { FormerIssuerNotice, InvoiceIssueNotice } from './InvoiceIssueNotice';
 import { InvoiceRow } from './InvoiceRow';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { InvoiceStatusNotice } from './InvoiceStatusNotice';
 import { OfflineNotice } from './OfflineNotice';
+import { UnreadableInvoice } from './UnreadableInvoice';
 import { DocumentLoader } from '../shared/DocumentLoader';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
 
@@ -88,13 +90,15 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
   const { sales: heldSales, progress } = useHeldSales(invoice);
   const [isChoosingReason, setIsChoosingReason] = useState(false);
   const { status, content, amounts, stamp, saleIds } = invoice;
-  const canCancel = usePermission('manageStore') && status === 'stamped';
+  const mayCancel = usePermission('manageStore') && status === 'stamped';
+  const hasFormerIssuer = getFormerIssuerRfc(invoice, useStoreProfile().issuer) !== undefined;
+  const canCancel = mayCancel && !hasFormerIssuer;
 
   const openEditor = () =>
     runOrOpenPlan(() =>
       navigation.navigate('InvoiceEditor', { saleIds, baseInvoiceId: invoice.id }),
     );
-  const cancelAction = { label: t('common.cancel'), onPress: () => setIsChoosingReason(true) };
+  const openReasons = () => setIsChoosingReason(true);
   const footer = stamp ? (
     <SharingFooter invoice={invoice} />
   ) : (
@@ -104,17 +108,17 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
   return (
     <Screen
       title={getTitle(invoice)}
-      headerRight={<InvoiceStatusBadge status={status} />}
+      headerRight={<InvoiceStatusBadge invoice={invoice} />}
       footer={footer}
     >
-      <InvoiceStatusNotice invoice={invoice} />
-      {status === 'stamped' && haveSalesChanged(invoice, heldSales) && (
-        <Notice
-          tone="warning"
-          title={t('invoices.detail.salesChangedTitle')}
-          message={t('invoices.detail.salesChangedMessage')}
-          action={canCancel ? cancelAction : undefined}
+      {status === 'stamped' ? (
+        <InvoiceIssueNotice
+          invoice={invoice}
+          heldSales={heldSales}
+          onCancel={canCancel ? openReasons : undefined}
         />
+      ) : (
+        <InvoiceStatusNotice invoice={invoice} />
       )}
       {stamp && <OfflineNotice message={t('invoices.detail.sharingOffline')} />}
       <Card>
@@ -140,14 +144,23 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
         title={t('invoices.detail.replacedBy')}
         invoiceId={invoice.replacementInvoiceId}
       />
+      <RelatedInvoice
+        title={t('invoices.detail.nextPart')}
+        invoiceId={stamp && invoice.nextPartId}
+      />
       {content.kind === 'named' && <InvoicedSales sales={heldSales} />}
       <MissingDocumentsNotice progress={progress} title={t('sales.history.incomplete')} />
+      {status === 'cancelled' && invoice.cancellation?.hasReceipt && (
+        <CancellationReceiptButton invoice={invoice} />
+      )}
+      {mayCancel && hasFormerIssuer && <FormerIssuerNotice invoice={invoice} />}
+      {canCancel && content.kind === 'global' && (
+        <Text variant="caption" color="secondary">
+          {t('invoices.detail.globalHint')}
+        </Text>
+      )}
       {canCancel && (
-        <Button
-          variant="danger"
-          label={t('invoices.cancellation.action')}
-          onPress={cancelAction.onPress}
-        />
+        <Button variant="danger" label={t('invoices.cancellation.action')} onPress={openReasons} />
       )}
       {isChoosingReason && (
         <CancelInvoiceSheet
@@ -162,16 +175,13 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
 
 export function InvoiceDetailScreen() {
   const { t } = useTranslation();
+  const { invoiceId } = useScreenParams<'InvoiceDetail'>();
   return (
     <DocumentLoader
       collection="invoices"
-      id={useScreenParams<'InvoiceDetail'>().invoiceId}
+      id={invoiceId}
       title={t('invoices.invoice')}
-      missingState={{
-        icon: 'file-hidden',
-        title: t('invoices.detail.missingTitle'),
-        message: t('invoices.detail.missingMessage'),
-      }}
+      missingState={<UnreadableInvoice invoiceId={invoiceId} />}
     >
       {(invoice) => <InvoiceDetail key={invoice.id} invoice={invoice} />}
     </DocumentLoader>

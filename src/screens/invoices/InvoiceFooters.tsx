@@ -1,10 +1,11 @@
-import type { StoreDocument } from '@marchante/domain';
+import { isWaitingForTaxRates, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
+import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 
@@ -43,7 +44,20 @@ export function FailedInvoiceFooter({ invoice, onCorrect }: FooterProps & { onCo
   const { askConfirmation } = useFeedback();
   const actions = useInvoiceActions(invoice);
   const retry = useAction(actions.retryGlobalInvoice);
-  const isGlobal = invoice.content.kind === 'global';
+  const { runOrOpenPlan } = useFeature('invoicing');
+  const asksForRates = usePermission('editCatalog') && isWaitingForTaxRates(invoice);
+  const { id: failedInvoiceId, content } = invoice;
+
+  function getMainAction() {
+    if (content.kind === 'named') {
+      const label = t(asksForRates ? 'invoices.taxRates.choose' : 'invoices.detail.correct');
+      return { label, onPress: onCorrect };
+    }
+    if (!asksForRates) return { label: t('common.retry'), onPress: retry.run };
+    const openRates = () =>
+      navigation.navigate('GlobalInvoice', { failedInvoiceId, period: content.period });
+    return { label: t('invoices.taxRates.choose'), onPress: () => runOrOpenPlan(openRates) };
+  }
 
   const discard = useAction(async () => {
     const isConfirmed = await askConfirmation({
@@ -65,11 +79,22 @@ export function FailedInvoiceFooter({ invoice, onCorrect }: FooterProps & { onCo
         label={t('invoices.detail.discard')}
         onPress={discard.run}
       />
-      <Button
-        fill
-        label={t(isGlobal ? 'common.retry' : 'invoices.detail.correct')}
-        onPress={isGlobal ? retry.run : onCorrect}
-      />
+      <Button fill {...getMainAction()} />
     </Row>
+  );
+}
+
+/** Shares SAT's acknowledgement of the cancellation. */
+export function CancellationReceiptButton({ invoice }: FooterProps) {
+  const { t } = useTranslation();
+  const share = useAction(useInvoiceActions(invoice).shareCancellationReceipt);
+  return (
+    <Button
+      variant="secondary"
+      icon="file-check-outline"
+      label={t('invoices.cancellation.shareReceipt')}
+      isLoading={share.isRunning}
+      onPress={share.run}
+    />
   );
 }

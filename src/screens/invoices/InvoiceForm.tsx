@@ -1,10 +1,16 @@
-import { formatPaymentForm, paymentFormSchema, type NamedInvoiceDetails } from '@marchante/domain';
+import {
+  formatPaymentForm,
+  isWaitingForTaxRates,
+  paymentFormSchema,
+  type NamedInvoiceDetails,
+} from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
+import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Notice } from '@/components/molecules/Notice';
@@ -50,6 +56,12 @@ export function InvoiceForm(source: InvoiceFormSource) {
     else navigation.dispatch(StackActions.replace('InvoiceDetail', { invoiceId }));
   });
 
+  const submitProps = {
+    isLoading: submit.isRunning,
+    disabled: invoiceForm.hasInvalidRfc || saleError !== undefined,
+    onPress: form.handleSubmit(submit.run),
+  };
+
   const renderSwitch = (name: 'itemizesIeps' | 'withholdsIsr') => (
     <Controller
       control={control}
@@ -69,16 +81,22 @@ export function InvoiceForm(source: InvoiceFormSource) {
     <Screen
       title={t(`invoices.editor.titles.${mode}`)}
       footer={
-        <StampButton
-          totalCents={totals.totalCents}
-          isLoading={submit.isRunning}
-          disabled={invoiceForm.hasInvalidRfc || saleError !== undefined}
-          onPress={form.handleSubmit(submit.run)}
-        />
+        totals ? (
+          <StampButton totalCents={totals.totalCents} {...submitProps} />
+        ) : (
+          <Button label={t('invoices.editor.saveForOwner')} {...submitProps} />
+        )
       }
     >
       {saleError && <Notice tone="warning" message={t(`errors.${saleError}`)} />}
-      {mode === 'correct' && baseInvoice?.error && (
+      {!totals && (
+        <Notice
+          tone="warning"
+          title={t('invoices.editor.ratesMissingTitle')}
+          message={t('invoices.editor.ratesMissingMessage')}
+        />
+      )}
+      {mode === 'correct' && baseInvoice?.error && !isWaitingForTaxRates(baseInvoice) && (
         <Notice tone="danger" message={getErrorText(baseInvoice.error)} />
       )}
       {mode === 'replace' && <Notice message={t('invoices.editor.replaceMessage')} />}
@@ -117,15 +135,17 @@ export function InvoiceForm(source: InvoiceFormSource) {
         {invoiceForm.canWithhold && renderSwitch('withholdsIsr')}
       </RowGroup>
 
-      <Section
-        title={
-          sales.length === 1
-            ? t('invoices.editor.receipt', { number: sales[0]?.receiptNumber })
-            : t('invoices.saleCount', { count: sales.length })
-        }
-      >
-        <InvoiceTotalsCard totals={totals} />
-      </Section>
+      {totals && (
+        <Section
+          title={
+            sales.length === 1
+              ? t('invoices.editor.receipt', { number: sales[0]?.receiptNumber })
+              : t('invoices.saleCount', { count: sales.length })
+          }
+        >
+          <InvoiceTotalsCard totals={totals} />
+        </Section>
+      )}
 
       {isPickingCustomer && (
         <CustomerPickerSheet

@@ -11,7 +11,7 @@ export function InvoiceRow({ invoice }: { invoice: StoreDocument<'invoices'> }) 
   const navigation = useNavigation();
   const { formatDay, getDate } = useFormat();
   const { formatPeriod, getReceiverName } = useInvoiceText();
-  const { content, number, amounts, status } = invoice;
+  const { content, number, amounts } = invoice;
   const dateText =
     content.kind === 'global'
       ? formatPeriod(content.period)
@@ -22,7 +22,7 @@ export function InvoiceRow({ invoice }: { invoice: StoreDocument<'invoices'> }) 
       title={getReceiverName(invoice)}
       subtitle={number ? `${formatInvoiceNumber(number)} · ${dateText}` : dateText}
       value={amounts ? formatMoney(amounts.totalCents) : undefined}
-      trailing={<InvoiceStatusBadge status={status} />}
+      trailing={<InvoiceStatusBadge invoice={invoice} />}
       onPress={() => navigation.navigate('InvoiceDetail', { invoiceId: invoice.id })}
     />
   );

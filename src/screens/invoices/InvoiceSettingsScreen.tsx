@@ -78,13 +78,24 @@ function StoredSeal({ onReplace }: { onReplace(): void }) {
 export function InvoiceSettingsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showToast } = useFeedback();
+  const { askConfirmation, showToast } = useFeedback();
+  const { issuer } = useStoreProfile();
   const { form, isUploadingSeal, startSealUpload, pickSealFile, saveValues } = useIssuerForm();
   const { control } = form;
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
   const pickFile = useAction(pickSealFile);
 
+  const confirmRfcChange = (rfc: string) =>
+    askConfirmation({
+      title: t('invoices.settings.changeRfcTitle'),
+      message: t('invoices.settings.changeRfcMessage', { rfc }),
+      confirmLabel: t('invoices.settings.changeRfc'),
+      isDestructive: true,
+    });
+
   const save = useAction(async (values: IssuerFormValues) => {
+    const changesRfc = issuer && issuer.rfc !== values.details.rfc;
+    if (changesRfc && !(await confirmRfcChange(issuer.rfc))) return;
     await saveValues(values);
     showToast({ message: t('invoices.settings.saved') });
     allowLeaving();

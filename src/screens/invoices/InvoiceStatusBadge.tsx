@@ -1,4 +1,4 @@
-import type { InvoiceStatus } from '@marchante/domain';
+import { getInvoiceIssue, type Invoice, type InvoiceStatus } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -13,7 +13,9 @@ const STATUS_TONES: Record<InvoiceStatus, Tone> = {
   discarded: 'neutral',
 };
 
-export function InvoiceStatusBadge({ status }: { status: InvoiceStatus }) {
+export function InvoiceStatusBadge({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
+  const { status } = invoice;
+  if (getInvoiceIssue(invoice)) return <Badge tone="warning" label={t('invoices.issues.badge')} />;
   return <Badge tone={STATUS_TONES[status]} label={t(`invoices.statuses.${status}`)} />;
 }

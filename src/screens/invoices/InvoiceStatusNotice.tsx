@@ -1,22 +1,27 @@
-import type { StoreDocument } from '@marchante/domain';
+import { isWaitingForTaxRates, type InvoiceError, type StoreDocument } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
 import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
+import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 
 import { OfflineNotice } from './OfflineNotice';
 
-/** Says what is happening to the invoice and what to do next. */
+const isProviderSilent = (error: InvoiceError) =>
+  'code' in error && error.code === 'provider_unavailable';
+
+/** Says what is happening to an invoice that is not simply stamped, and what to do next. */
 export function InvoiceStatusNotice({ invoice }: { invoice: StoreDocument<'invoices'> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { showToast } = useFeedback();
   const { getErrorText } = useInvoiceText();
   const { refreshStatus } = useInvoiceActions(invoice);
+  const mayEditCatalog = usePermission('editCatalog');
   const { status, error, cancellation } = invoice;
 
   const refresh = useAction(async () => {
@@ -30,16 +35,27 @@ export function InvoiceStatusNotice({ invoice }: { invoice: StoreDocument<'invoi
 
   if (status === 'draft' && !isOnline)
     return <OfflineNotice message={t('invoices.detail.queuedMessage')} />;
-  if (error && (status === 'failed' || status === 'stamped')) {
-    const title = t(`invoices.detail.${status === 'failed' ? 'failedTitle' : 'notCancelledTitle'}`);
-    return <Notice tone="danger" title={title} message={getErrorText(error)} />;
+  if (isWaitingForTaxRates(invoice)) {
+    const message = t(`invoices.detail.${mayEditCatalog ? 'chooseRates' : 'askOwnerForRates'}`);
+    return (
+      <Notice tone="warning" title={t('invoices.editor.ratesMissingTitle')} message={message} />
+    );
   }
+  if (error && status === 'failed')
+    return (
+      <Notice
+        tone="danger"
+        title={t('invoices.detail.failedTitle')}
+        message={getErrorText(error)}
+      />
+    );
   if (error) {
+    const retryMessage = t('invoices.detail.delayedMessage');
     return (
       <Notice
         tone="warning"
-        title={t('invoices.detail.delayedTitle')}
-        message={t('invoices.detail.delayedMessage')}
+        title={t(`invoices.detail.${isProviderSilent(error) ? 'delayedTitle' : 'deferredTitle'}`)}
+        message={isProviderSilent(error) ? retryMessage : `${getErrorText(error)}\n${retryMessage}`}
         action={getRefreshAction(t('common.retry'))}
       />
     );
@@ -64,13 +80,13 @@ export function InvoiceStatusNotice({ invoice }: { invoice: StoreDocument<'invoi
       />
     );
   }
-  if (!cancellation) return null;
+  if (status !== 'cancelled') return null;
   return (
     <Notice
       tone="neutral"
       title={t('invoices.detail.cancelledTitle')}
       message={t(
-        `invoices.detail.${cancellation.reason === '04' ? 'reissueGlobal' : 'cancelledMessage'}`,
+        `invoices.detail.${cancellation?.reason === '04' ? 'reissueGlobal' : 'cancelledMessage'}`,
       )}
     />
   );

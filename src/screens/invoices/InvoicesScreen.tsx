@@ -20,6 +20,7 @@ import { useInvoiceList } from '@/hooks/invoices/useInvoiceList';
 import { usePermission } from '@/hooks/useAccess';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
+import { AttentionNotice } from './AttentionNotice';
 import { InvoiceRow } from './InvoiceRow';
 import { IssuerNotice } from './IssuerNotice';
 import { NoRecentDocuments } from '../shared/NoRecentDocuments';
@@ -53,6 +54,7 @@ export function InvoicesScreen() {
   const header = (
     <Column>
       <IssuerNotice />
+      <AttentionNotice onShow={() => setFilter('pending')} />
       {isOwner && (
         <RowGroup>
           <ListRow

@@ -1,4 +1,6 @@
-import { AppError, DAY_MS } from '@marchante/domain';
+import { randomUUID } from 'node:crypto';
+
+import { AppError, DAY_MS, DEFAULT_PERMISSIONS, listInvoicePeriods } from '@marchante/domain';
 import { screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
@@ -29,6 +31,9 @@ function addFailedInvoice(sale = addSale()) {
   store.setDocument('invoices', invoiceId, { status: 'failed', error });
   return invoiceId;
 }
+
+const addGlobalInvoice = (date) =>
+  store.applyItem('globalInvoice.create', randomUUID(), { periodicity: 'daily', date });
 
 async function openInvoices(options) {
   const app = await renderApp({ store, ...options });
@@ -80,6 +85,27 @@ describe('the editor', () => {
 
   test("starts from the details of the sale's customer", async () => {
     await openEditor([addSale({ customerId: store.addCustomer({ taxDetails: TEST_RECEIVER }) })]);
+
+    expect(screen.getByLabelText('RFC')).toHaveDisplayValue(TEST_RECEIVER.rfc);
+  });
+
+  test('clears the details when the next customer has none', async () => {
+    store.addCustomer({ name: 'Lupita' });
+    await openEditor([
+      addSale({ customerId: store.addCustomer({ name: 'Fonda', taxDetails: TEST_RECEIVER }) }),
+    ]);
+    await press('Fonda');
+    await press(/Lupita/);
+
+    expect(screen.getByLabelText('RFC')).toHaveDisplayValue('');
+  });
+
+  test('keeps typed details for a customer who has none', async () => {
+    store.addCustomer({ name: 'Lupita' });
+    await openEditor([addSale()]);
+    await fillField('RFC', TEST_RECEIVER.rfc);
+    await press('Elegir cliente');
+    await press(/Lupita/);
 
     expect(screen.getByLabelText('RFC')).toHaveDisplayValue(TEST_RECEIVER.rfc);
   });
@@ -156,6 +182,29 @@ describe('the detail', () => {
     await expectText('Una venta cambió');
   });
 
+  test('says why an invoice of the former RFC cannot be cancelled', async () => {
+    addStampedInvoice();
+    setTestIssuer(store, { rfc: 'GOMA750101AB1' });
+    await openInvoice();
+
+    await expectText(/es del RFC MUPG800315AB1/);
+    expect(screen.queryByRole('button', { name: 'Cancelar factura' })).toBeNull();
+  });
+
+  test('tells a cashier that the global invoice holds the sale', async () => {
+    const permissions = [...DEFAULT_PERMISSIONS.cashier, 'issueInvoices'];
+    const author = { authorId: store.addMember('cashier', { permissions }) };
+    const sale = addSale({ shiftId: store.openShift(0, author) }, author);
+    store.setDocument('sales', sale.id, { invoiceId: addGlobalInvoice(sale.businessDate) });
+    const { server } = await renderApp({ store, memberId: author.authorId });
+    server.callables.getInvoiceKind = () => ({ kind: 'global' });
+    await openMenuEntry('Historial de ventas');
+    await press(new RegExp(sale.receiptNumber));
+    await press('Factura');
+
+    await expectText('Esta venta ya está en la factura global');
+  });
+
   test('starts reason 01 with the replacement', async () => {
     const invoiceId = addStampedInvoice();
     await openInvoice();
@@ -189,6 +238,32 @@ test('the list finds an invoice by its RFC', async () => {
   expect(screen.queryByText('FONDA DEL MERCADO')).toBeNull();
 });
 
+test('the list keeps pending an old invoice whose sale is voided now', async () => {
+  const old = { createdAtMs: Date.now() - 60 * DAY_MS };
+  const sale = addSale({}, old);
+  markStamped(store, addInvoice(store, [sale], {}, old));
+  store.applyItem('saleVoid.create', sale.id, { shiftId });
+  await openInvoices({ isConnected: false });
+  await press('Ver');
+
+  await expectText('Por revisar');
+});
+
+test("the global invoice leads to its period's failed invoice", async () => {
+  const invoiceId = addGlobalInvoice(
+    listInvoicePeriods('monthly', addSale().businessDate, 1)[0].startDate,
+  );
+  store.setDocument('invoices', invoiceId, {
+    status: 'failed',
+    error: { providerMessage: 'CFDI40139' },
+  });
+  await openInvoices({ isConnected: false });
+  await press(/^Hacer factura global/);
+  await press('Abrir esa factura');
+
+  await expectText('CFDI40139');
+});
+
 test('the global invoice refuses a period with too many sales', async () => {
   const { server } = await openInvoices();
   server.callables.previewGlobalInvoice = () => {
@@ -213,6 +288,15 @@ describe('the settings', () => {
     await press('Guardar');
 
     expect(await screen.findAllByText('Falta este dato.')).toHaveLength(3);
+  });
+
+  test('warn before the RFC changes', async () => {
+    await openInvoices();
+    await press('Datos fiscales');
+    await fillField('RFC', 'GOMA750101AB1');
+    await press('Guardar');
+
+    await expectText(/con MUPG800315AB1 ya no se podrán cancelar/);
   });
 
   test('refuse a file that is too large for a seal', async () => {

@@ -1,5 +1,5 @@
 import type { CollectionName, StoreDocument } from '@marchante/domain';
-import type { ComponentProps, ReactElement } from 'react';
+import { isValidElement, type ComponentProps, type ReactElement } from 'react';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ErrorState } from '@/components/molecules/ErrorState';
@@ -12,7 +12,8 @@ interface DocumentLoaderProps<Name extends CollectionName> {
   id: string;
   /** The screen's title while there is no document. */
   title: string;
-  missingState: ComponentProps<typeof EmptyState>;
+  /** An element is mounted only once the document is known to be missing or unreadable. */
+  missingState: ComponentProps<typeof EmptyState> | ReactElement;
   children(document: StoreDocument<Name>): ReactElement;
 }
 
@@ -30,7 +31,8 @@ export function DocumentLoader<Name extends CollectionName>({
 
   function renderState() {
     if (error) return <ErrorState error={error} onRetry={retry} />;
-    return isComplete ? <EmptyState {...missingState} /> : <SkeletonRows />;
+    if (!isComplete) return <SkeletonRows />;
+    return isValidElement(missingState) ? missingState : <EmptyState {...missingState} />;
   }
 
   return <Screen title={title}>{renderState()}</Screen>;

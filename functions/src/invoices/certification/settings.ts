@@ -1,22 +1,38 @@
+import { MINUTE_MS } from '@marchante/domain';
 import { defineSecret } from 'firebase-functions/params';
 import { z } from 'zod';
 
-import type { CertificationSettings } from './httpCertificationService';
+export const finkokPassword = defineSecret('FINKOK_PASSWORD');
 
-export const certificationApiKey = defineSecret('CERTIFICATION_API_KEY');
+/** The lease and the wait after an unknown outcome both allow for a request this long. */
+export const MAX_PROVIDER_TIMEOUT_MS = MINUTE_MS;
+
+export interface FinkokSettings {
+  baseUrl: string;
+  username: string;
+  password: string;
+  timeoutMs: number;
+}
 
 const environmentSchema = z.object({
-  CERTIFICATION_URL: z.url({ protocol: /^https?$/ }),
-  CERTIFICATION_TIMEOUT_MS: z.coerce.number().int().positive().default(30_000),
+  FINKOK_URL: z.url({ protocol: /^https?$/ }),
+  FINKOK_USERNAME: z.string().min(1),
+  FINKOK_TIMEOUT_MS: z.coerce
+    .number()
+    .int()
+    .positive()
+    .max(MAX_PROVIDER_TIMEOUT_MS)
+    .default(30_000),
 });
 
-export function readCertificationSettings(): CertificationSettings {
+export function readFinkokSettings(): FinkokSettings {
   const environment = environmentSchema.safeParse(process.env);
   if (!environment.success)
-    throw new Error(`Invalid certification settings:\n${z.prettifyError(environment.error)}`);
+    throw new Error(`Invalid settings in functions/.env:\n${z.prettifyError(environment.error)}`);
   return {
-    baseUrl: environment.data.CERTIFICATION_URL,
-    timeoutMs: environment.data.CERTIFICATION_TIMEOUT_MS,
-    apiKey: certificationApiKey.value(),
+    baseUrl: environment.data.FINKOK_URL.replace(/\/$/, ''),
+    username: environment.data.FINKOK_USERNAME,
+    password: finkokPassword.value(),
+    timeoutMs: environment.data.FINKOK_TIMEOUT_MS,
   };
 }

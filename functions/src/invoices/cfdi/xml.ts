@@ -40,6 +40,10 @@ export function findElements(parent: Element, path: string): Element[] {
 export const getAttribute = (element: Element | undefined, name: string) =>
   element?.getAttribute(name) ?? '';
 
+/** Returns the trimmed text of the first element at `path`, or an empty string. */
+export const getText = (parent: Element, path: string) =>
+  findElements(parent, path)[0]?.textContent?.trim() ?? '';
+
 export const serializeXml = (root: Element) =>
   `<?xml version="1.0" encoding="UTF-8"?>${new XMLSerializer().serializeToString(root)}`;
 

@@ -3,10 +3,11 @@ import { z } from 'zod';
 import type { StampedCfdi } from './cfdi';
 import { OWNER_INVOICE_ACCESS } from './invoiceItems';
 import { periodRequestSchema } from './periods';
+import type { UnratedItem } from './unsetTaxRates';
 import { idSchema } from '../core/fieldSchemas';
 import { amountSchema } from '../core/units';
 import type { CallableTable } from '../definitions/callable';
-import { cancellationReasonSchema } from '../shapes/invoices';
+import { cancellationReasonSchema, type InvoiceContent } from '../shapes/invoices';
 import { issuerDetailsSchema } from '../shapes/taxDetails';
 
 /** SAT's .cer and .key files are under 2 KB. */
@@ -36,10 +37,19 @@ export const invoiceCallables = {
   },
   previewGlobalInvoice: {
     access: OWNER_INVOICE_ACCESS,
-    input: periodRequestSchema,
-    output: z.object({ saleCount: z.int(), totalCents: amountSchema, unpaidSaleCount: z.int() }),
+    input: periodRequestSchema.extend({
+      /** The sales that this invoice holds count too, because its retry keeps them. */
+      failedInvoiceId: idSchema.nullable().default(null),
+    }),
+    output: z.object({
+      saleCount: z.int(),
+      totalCents: amountSchema,
+      unpaidSaleCount: z.int(),
+      /** Sold without a rate. Their products can have one by now. */
+      unratedItems: z.array(z.custom<UnratedItem>()),
+    }),
   },
-  /** Retries a pending stamp or cancellation at once. */
+  /** Retries a pending stamp or cancellation at once. For a stamped invoice, it reads SAT's status. */
   refreshInvoice: {
     access: { permission: 'issueInvoices' },
     input: invoiceReferenceSchema,
@@ -49,6 +59,23 @@ export const invoiceCallables = {
     access: { permission: 'manageStore' },
     input: invoiceReferenceSchema.extend({ reason: cancellationReasonSchema }),
     output: z.object({}),
+  },
+  /** Gives up a cancellation that failed, so that the invoice is no longer pending. */
+  keepInvoice: {
+    access: { permission: 'manageStore' },
+    input: invoiceReferenceSchema,
+    output: z.object({}),
+  },
+  /** All that a cashier learns of another member's invoice. Null when it does not exist. */
+  getInvoiceKind: {
+    access: { permission: 'issueInvoices' },
+    input: invoiceReferenceSchema,
+    output: z.object({ kind: z.custom<InvoiceContent['kind']>().nullable() }),
+  },
+  getCancellationReceipt: {
+    access: { permission: 'issueInvoices' },
+    input: invoiceReferenceSchema,
+    output: z.object({ xml: z.string() }),
   },
   getInvoiceXml: {
     access: { permission: 'issueInvoices' },

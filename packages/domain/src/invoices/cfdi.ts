@@ -29,7 +29,7 @@ const PERIODICITY_KEYS: Record<Periodicity, string> = {
   bimonthly: '05',
 };
 
-interface CfdiHeader {
+export interface CfdiHeader {
   series: string;
   folio: number;
   /** `YYYY-MM-DDTHH:mm:ss` in the store's timezone. */

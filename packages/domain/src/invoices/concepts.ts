@@ -5,6 +5,7 @@ import {
   sumTaxAmounts,
   type TaxAmount,
 } from './taxes';
+import { AppError } from '../core/errors';
 import {
   ONE_UNIT,
   scaleInteger,
@@ -82,12 +83,18 @@ const getKeptSubtotal = (line: SaleLine) =>
 /** SAT refuses concepts without a value, so free and fully refunded lines are left out. */
 export const getChargedLines = (sale: Sale) => sale.lines.filter((line) => getKeptTotal(line) > 0);
 
+/** A rate is never guessed. `applyTaxRates` fills in the unset ones that a member has chosen. */
+function requireTaxRate({ taxRate }: SaleLine) {
+  if (!taxRate) throw new AppError('tax_rate_missing');
+  return taxRate;
+}
+
 function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
   const extractLineTaxes = (getGrossCents: (line: SaleLine) => Cents) =>
     extractTaxes(
       lines.map((line) => ({
         grossCents: getGrossCents(line),
-        taxRate: line.taxRate ?? 'iva0',
+        taxRate: requireTaxRate(line),
         iepsBasisPoints: itemizesIeps ? line.iepsBasisPoints : 0,
       })),
     );

@@ -10,11 +10,15 @@ export * from './callables';
 export * from './cfdi';
 export * from './concepts';
 export * from './invoiceableSales';
+export * from './invoiceIssues';
 export * from './invoiceItems';
 export * from './invoiceLookup';
 export * from './invoicePage';
+export * from './invoiceSize';
 export * from './periods';
 export * from './taxes';
+export * from './taxRateQuestions';
+export * from './unsetTaxRates';
 
 export const invoiceItemTypes = {
   'invoice.create': invoiceCreate,

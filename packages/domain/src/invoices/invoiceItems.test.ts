@@ -53,11 +53,17 @@ describe('a request', () => {
     expect(getHolderId(freeSale)).toBeNull();
   });
 
-  test('remembers the receiver on the customer', () => {
+  test("leaves the customer's details alone until the stamp", () => {
     const customerId = store.addCustomer();
     addInvoice(store, [addSale()], { customerId });
 
-    expect(store.requireDocument('customers', customerId).taxDetails).toEqual(TEST_RECEIVER);
+    expect(store.requireDocument('customers', customerId).taxDetails).toBeNull();
+  });
+
+  test('is kept, without a total, while a rate is unset', () => {
+    const sale = addSale({ lines: [{ product: store.addProduct({ taxRate: null }) }] });
+
+    expect(getInvoice(addInvoice(store, [sale]))).toMatchObject({ status: 'draft', amounts: null });
   });
 
   test('is rejected for a voided sale', () => {
@@ -180,6 +186,14 @@ describe('a replacement', () => {
 
     expect(requestInvoice([sale], { replacedInvoiceId })).toBeNull();
     expect(getHolderId(sale)).toBe(getInvoice(replacedInvoiceId).replacementInvoiceId);
+  });
+
+  test("is rejected for an invoice of the store's former RFC", () => {
+    const sale = addSale();
+    const replacedInvoiceId = addStampedInvoice(sale);
+    setTestIssuer(store, { rfc: 'GOMA750101AB1' });
+
+    expect(requestInvoice([sale], { replacedInvoiceId })).toBe('invoice_status_changed');
   });
 
   test('is rejected when the invoice already has one', () => {

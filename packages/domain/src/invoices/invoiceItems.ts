@@ -2,19 +2,22 @@ import { z } from 'zod';
 
 import { buildNamedConcepts, calculateInvoiceTotals, isWithholdingApplicable } from './concepts';
 import { getSaleInvoicingError, sumNetTotals } from './invoiceableSales';
+import { getFormerIssuerRfc } from './invoiceIssues';
 import { getInvoicePeriod, getPeriodicities, periodRequestSchema } from './periods';
+import { applyTaxRates, createTaxRateLookup, hasUnratedLines } from './unsetTaxRates';
 import type { AccessRule } from '../access/accessRule';
 import type { Permission } from '../access/permissions';
 import { getItemBusinessDate } from '../account/storeTime';
 import type { ErrorCode } from '../core/errorCodes';
 import { idSchema } from '../core/fieldSchemas';
 import { defineItemType } from '../definitions/itemType';
-import { createDocument, updateDocument, type DocumentChange } from '../documents/changes';
+import { createDocument, updateDocument } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { calculateNetTotal } from '../sales/refunds';
 import { PROFILE_ID } from '../shapes/account';
 import {
   MAX_NAMED_INVOICE_SALE_COUNT,
+  unlistedTaxRatesSchema,
   type Invoice,
   type InvoiceContent,
 } from '../shapes/invoices';
@@ -34,8 +37,11 @@ export const namedInvoiceDetailsSchema = z.object({
   paymentForm: paymentFormSchema,
   itemizesIeps: z.boolean(),
   withholdsIsr: z.boolean(),
+  unlistedTaxRates: unlistedTaxRatesSchema,
 });
 export type NamedInvoiceDetails = z.output<typeof namedInvoiceDetailsSchema>;
+
+const globalRatesSchema = z.object({ unlistedTaxRates: unlistedTaxRatesSchema.optional() });
 
 const getIssuer = (documents: DocumentReader) =>
   documents.getDocument('profile', PROFILE_ID)?.issuer ?? null;
@@ -51,9 +57,9 @@ function canAuthorRead(item: ItemHeader, owned: { memberId: string }, documents:
   return owned.memberId === item.authorId || authorHasPermission(item, 'viewAllShifts', documents);
 }
 
-function buildDraft(item: ItemHeader, content: InvoiceContent): Invoice {
+export function buildDraftInvoice(memberId: string, content: InvoiceContent): Invoice {
   return {
-    memberId: item.authorId,
+    memberId,
     content,
     saleIds: [],
     status: 'draft',
@@ -63,6 +69,8 @@ function buildDraft(item: ItemHeader, content: InvoiceContent): Invoice {
     stamp: null,
     error: null,
     cancellation: null,
+    uncreditedReturnIds: [],
+    nextPartId: null,
     replacedInvoiceId: null,
     replacementInvoiceId: null,
   };
@@ -76,19 +84,18 @@ function buildNamedFields(
   const withholdsIsr =
     details.withholdsIsr && isWithholdingApplicable(getIssuer(documents), details.receiver.rfc);
   const content = { ...details, kind: 'named', withholdsIsr } as const;
-  const sales = getSales(saleIds, documents).filter((sale) => calculateNetTotal(sale) > 0);
+  const sales = applyTaxRates(
+    getSales(saleIds, documents).filter((sale) => calculateNetTotal(sale) > 0),
+    createTaxRateLookup(content.unlistedTaxRates, documents),
+  );
+  // The request is kept, and fails when the server comes to seal it, so that the owner can supply the rates.
+  if (hasUnratedLines(sales)) return { content, saleIds, amounts: null };
   const amounts = {
     saleCount: sales.length,
     salesTotalCents: sumNetTotals(sales),
     totalCents: calculateInvoiceTotals(buildNamedConcepts(sales, content, documents)).totalCents,
   };
   return { content, saleIds, amounts };
-}
-
-function rememberReceiver({ customerId, receiver }: NamedInvoiceDetails): DocumentChange[] {
-  return customerId
-    ? [updateDocument('customers', customerId, () => ({ taxDetails: receiver }))]
-    : [];
 }
 
 function getNewInvoiceRejection(item: ItemHeader, documents: DocumentReader) {
@@ -106,7 +113,8 @@ function getReplacementRejection(
   const isReplaceable =
     replaced?.status === 'stamped' &&
     replaced.content.kind === 'named' &&
-    !replaced.replacementInvoiceId;
+    !replaced.replacementInvoiceId &&
+    !getFormerIssuerRfc(replaced, getIssuer(documents));
   return isReplaceable ? undefined : 'invoice_status_changed';
 }
 
@@ -157,12 +165,11 @@ export const invoiceCreate = defineItemType({
     const fields = buildNamedFields(details, saleIds, documents);
     return [
       createDocument('invoices', invoiceId, {
-        ...buildDraft(item, fields.content),
+        ...buildDraftInvoice(item.authorId, fields.content),
         ...fields,
         replacedInvoiceId,
       }),
       ...saleIds.map((saleId) => updateDocument('sales', saleId, () => ({ invoiceId }))),
-      ...rememberReceiver(details),
       ...(replacedInvoiceId
         ? [
             updateDocument('invoices', replacedInvoiceId, () => ({
@@ -184,7 +191,6 @@ export const invoiceUpdate = defineItemType({
       ...buildNamedFields(payload, invoice.saleIds, documents),
       ...getRedraftFields(invoice),
     })),
-    ...rememberReceiver(payload),
   ],
 });
 
@@ -200,7 +206,7 @@ export const invoiceDelete = defineItemType({
 
 /** Writes only the draft. The period's sales exceed one transaction, so the server reserves them in batches. */
 export const globalInvoiceCreate = defineItemType({
-  payloadSchema: periodRequestSchema,
+  payloadSchema: periodRequestSchema.extend(globalRatesSchema.shape),
   access: OWNER_INVOICE_ACCESS,
 
   getRejection(item, documents) {
@@ -214,19 +220,26 @@ export const globalInvoiceCreate = defineItemType({
     );
   },
 
-  getChanges: (item) => [
-    createDocument(
-      'invoices',
-      item.entityId,
-      buildDraft(item, { kind: 'global', period: getInvoicePeriod(item.payload) }),
-    ),
-  ],
+  getChanges({ entityId, authorId, payload }) {
+    const draft = buildDraftInvoice(authorId, {
+      kind: 'global',
+      period: getInvoicePeriod(payload),
+      partNumber: 1,
+      unlistedTaxRates: payload.unlistedTaxRates ?? [],
+    });
+    return [createDocument('invoices', entityId, draft)];
+  },
 });
 
-/** Tries a failed global invoice again. */
+/** Tries a failed global invoice again. Without `unlistedTaxRates`, it keeps its own. */
 export const globalInvoiceUpdate = defineItemType({
-  payloadSchema: z.object({}),
+  payloadSchema: globalRatesSchema,
   access: OWNER_INVOICE_ACCESS,
   getRejection: (item, documents) => getFailedInvoiceRejection(item, documents, 'global'),
-  getChanges: ({ entityId }) => [updateDocument('invoices', entityId, getRedraftFields)],
+  getChanges: ({ entityId, payload }) => [
+    updateDocument('invoices', entityId, (invoice) => ({
+      content: { ...invoice.content, ...payload },
+      ...getRedraftFields(invoice),
+    })),
+  ],
 });

@@ -1,21 +1,25 @@
 import { getReceiverRfc } from './cfdi';
-import { sumNetTotals } from './invoiceableSales';
+import { isInvoicePending } from './invoiceIssues';
 import { sortNewestFirst } from '../core/sortNewestFirst';
 import { matchesQuery } from '../core/text';
 import type { StoreDocument } from '../documents/types';
 import type { Customer, CustomerTaxDetails } from '../shapes/customers';
-import { formatInvoiceNumber, type Invoice, type InvoiceStatus } from '../shapes/invoices';
-import type { Sale } from '../shapes/sales';
+import {
+  formatInvoiceNumber,
+  type Invoice,
+  type InvoicePeriod,
+  type UnlistedTaxRate,
+} from '../shapes/invoices';
 import { GENERAL_PUBLIC_NAME, getPersonType } from '../shapes/satCatalogs';
 
 type StoredInvoice = StoreDocument<'invoices'>;
 
 export const INVOICE_FILTERS = {
-  all: ['draft', 'failed', 'stamped', 'cancelling', 'cancelled'],
-  pending: ['draft', 'failed', 'cancelling'],
-  stamped: ['stamped'],
-  cancelled: ['cancelled'],
-} satisfies Record<string, InvoiceStatus[]>;
+  all: ({ status }) => status !== 'discarded',
+  pending: isInvoicePending,
+  stamped: ({ status }) => status === 'stamped',
+  cancelled: ({ status }) => status === 'cancelled',
+} satisfies Record<string, (invoice: Invoice) => boolean>;
 export type InvoiceFilter = keyof typeof INVOICE_FILTERS;
 
 function getSearchText({ content, number, stamp }: Invoice): string {
@@ -32,12 +36,10 @@ export function searchInvoices(
   filter: InvoiceFilter,
   query: string,
 ): StoredInvoice[] {
-  const statuses: InvoiceStatus[] = INVOICE_FILTERS[filter];
   return sortNewestFirst(
     invoices.filter(
       (invoice) =>
-        statuses.includes(invoice.status) &&
-        (!query || matchesQuery(getSearchText(invoice), query)),
+        INVOICE_FILTERS[filter](invoice) && (!query || matchesQuery(getSearchText(invoice), query)),
     ),
   );
 }
@@ -68,10 +70,24 @@ export function findLastIsrWithholding(invoices: readonly StoredInvoice[]): bool
   return lastToCompany?.withholdsIsr;
 }
 
-/** Whether a sale was voided or returned after sealing. `heldSales` can be a subset, as on a phone. */
-export function haveSalesChanged({ amounts }: Invoice, heldSales: readonly Sale[]): boolean {
-  return (
-    heldSales.some((sale) => sale.status === 'voided') ||
-    (heldSales.length === amounts?.saleCount && sumNetTotals(heldSales) !== amounts.salesTotalCents)
+/** The rates that the newest global invoice gave to items that are not in the catalog. */
+export function findLastGlobalRates(invoices: readonly StoredInvoice[]): UnlistedTaxRate[] {
+  const globalInvoices = invoices.filter(
+    ({ content }) => content.kind === 'global' && content.unlistedTaxRates.length > 0,
+  );
+  return sortNewestFirst(globalInvoices)[0]?.content.unlistedTaxRates ?? [];
+}
+
+/** Finds an unstamped global invoice that can hold sales of `period`, whatever its own periodicity. */
+export function findUnstampedGlobalInvoice(
+  invoices: readonly StoredInvoice[],
+  period: InvoicePeriod,
+) {
+  return invoices.find(
+    ({ status, content }) =>
+      (status === 'draft' || status === 'failed') &&
+      content.kind === 'global' &&
+      content.period.startDate <= period.endDate &&
+      content.period.endDate >= period.startDate,
   );
 }

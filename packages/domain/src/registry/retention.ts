@@ -1,18 +1,16 @@
 import { COLLECTIONS } from '../documents/collections';
 import type { CollectionName, DocumentReader, StoreDocument } from '../documents/types';
-import { INVOICE_FILTERS } from '../invoices/invoiceLookup';
+import { isInvoicePending } from '../invoices/invoiceIssues';
 import { hasUnrecordedPurchase } from '../purchasing/purchaseHistory';
 import { calculateOrderDebt } from '../purchasing/supplierDebts';
-import type { InvoiceStatus } from '../shapes/invoices';
 import { isChargeUnattached } from '../terminals/chargeAttachment';
+import { getOwedRefund } from '../terminals/chargeRefund';
 
 /** The time from which a phone counts a document's age. Infinity keeps the document however old it is. */
 type RetentionRule<Name extends CollectionName> = (
   document: StoreDocument<Name>,
   documents: DocumentReader,
 ) => number;
-
-const PENDING_INVOICE_STATUSES: InvoiceStatus[] = INVOICE_FILTERS.pending;
 
 const getShiftUseMs: RetentionRule<'shifts'> = ({ close }) => close?.closedAtMs ?? Infinity;
 
@@ -29,11 +27,8 @@ const getOrderUseMs: RetentionRule<'purchaseOrders'> = (order, documents) => {
   return Math.max(receipt.receivedAtMs, ...receipt.payments.map((payment) => payment.paidAtMs));
 };
 
-/** A stamped invoice has an `error` when its cancellation was refused. */
-const getInvoiceUseMs: RetentionRule<'invoices'> = ({ status, error, stamp, createdAtMs }) =>
-  PENDING_INVOICE_STATUSES.includes(status) || error
-    ? Infinity
-    : (stamp?.stampedAtMs ?? createdAtMs);
+const getInvoiceUseMs: RetentionRule<'invoices'> = (invoice) =>
+  isInvoicePending(invoice) ? Infinity : (invoice.stamp?.stampedAtMs ?? invoice.createdAtMs);
 
 /** A cost that is only queued replaces none, because the server can still reject it. */
 const getCostVersionUseMs: RetentionRule<'costVersions'> = (cost, documents) => {
@@ -51,7 +46,8 @@ const RETENTION_RULES: { [Name in CollectionName]?: RetentionRule<Name> } = {
   invoices: getInvoiceUseMs,
   costVersions: getCostVersionUseMs,
   promotions: ({ removedAtMs }) => removedAtMs ?? Infinity,
-  payments: (charge) => (isChargeUnattached(charge) ? Infinity : charge.createdAtMs),
+  payments: (charge) =>
+    isChargeUnattached(charge) || getOwedRefund(charge) > 0 ? Infinity : charge.createdAtMs,
   reviewFlags: ({ isResolved, createdAtMs }) => (isResolved ? createdAtMs : Infinity),
   rejectedItems: ({ settlement }) => settlement?.settledAtMs ?? Infinity,
 };

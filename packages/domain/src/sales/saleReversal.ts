@@ -1,4 +1,5 @@
 import { getNonIncome } from './income';
+import { getInvoiceMarks } from './invoiceMark';
 import { sumReturnLines } from './refunds';
 import { addToSalesSummary, getSaleSummaryKey } from './salesSummary';
 import { scaleInteger, sumCents, toCents, toMilli, type Cents } from '../core/units';
@@ -11,6 +12,7 @@ import type { ItemHeader } from '../shapes/item';
 import type { ReturnLine, SaleReturn } from '../shapes/sales';
 import { describeReturn } from '../shifts/shiftActivity';
 import { getShiftChanges, isLateForShift } from '../shifts/shiftTotals';
+import { getRefundMarks } from '../terminals/chargeRefund';
 
 interface Reversal extends Pick<
   SaleReturn,
@@ -95,6 +97,8 @@ export function getReversalChanges(
       nonIncome,
       lines: summaryLines,
     }),
+    ...getInvoiceMarks(sale, item.entityId, reversal.lines, documents),
+    ...getRefundMarks(item, sale, refunds),
     ...getStockChanges(item, { reason: type, lines: stockLines, note: receiptNumber }),
     ...(shiftId
       ? getShiftChanges(

@@ -15,8 +15,6 @@ export const invoicesMigration: Migration = {
       details: addUnlistedRates(request.details),
     }),
     'invoice.update': addUnlistedRates,
-    'globalInvoice.create': addUnlistedRates,
-    'globalInvoice.update': addUnlistedRates,
   },
   documents: {
     // The defaults come first, because the server patches these fields into a format 1 document.

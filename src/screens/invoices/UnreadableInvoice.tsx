@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ErrorState } from '@/components/molecules/ErrorState';
+import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { useInvoiceKind } from '@/hooks/invoices/useInvoiceKind';
+
+const ICONS = {
+  global: 'account-group-outline',
+  named: 'file-account-outline',
+  missing: 'file-hidden',
+} as const;
+
+/** Says why the member cannot open an invoice, and what to do instead. */
+export function UnreadableInvoice({ invoiceId }: { invoiceId: string }) {
+  const { t } = useTranslation();
+  const { data, error, refetch } = useInvoiceKind(invoiceId);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!data) return <SkeletonRows />;
+  const cause = data.kind ?? 'missing';
+  return (
+    <EmptyState
+      icon={ICONS[cause]}
+      title={t(`invoices.unreadable.${cause}.title`)}
+      message={t(`invoices.unreadable.${cause}.message`)}
+    />
+  );
+}
