@@ -49,8 +49,11 @@ test('a produce stand', async ({ page }) => {
   await press(page, /^Jitomate/);
   await pressKeys(page, '1250');
   await captureScreen(page, 'counter-grams');
-  for (const name of [/^Agregar \$/, /^Aguacate/, '½ kg', /^Cilantro/, /^Cilantro/])
+  for (const name of [/^Agregar \$/, /^Aguacate/, '½ kg', /^Cilantro/, /^Cilantro/]) {
     await press(page, name);
+    // Playwright scrolls the grid while it retries a click that the guard takes.
+    await page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+  }
   await captureScreen(page, 'counter-grid');
   await captureTabletScreen(page, 'counter-tablet');
 

@@ -1,3 +1,4 @@
+import { isCartEmpty } from '@marchante/domain';
 import { StyleSheet, View } from 'react-native';
 
 import { useCart } from '@/hooks/checkout/useCart';
@@ -13,7 +14,7 @@ import { LastSaleSummary } from './LastSaleSummary';
  */
 export function SaleBar({ isCartVisible }: { isCartVisible: boolean }) {
   const lastSaleId = useCart(({ cart, lastSaleId }) =>
-    cart.lines.length === 0 && !cart.customerId ? lastSaleId : null,
+    isCartEmpty(cart) && !cart.customerId ? lastSaleId : null,
   );
   const lastSale = useDocument('sales', lastSaleId);
   if (!lastSale && isCartVisible) return null;
