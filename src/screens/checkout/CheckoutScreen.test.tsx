@@ -308,8 +308,23 @@ describe('rendering', () => {
 
     expect(new Set(mockOnTextRender.mock.calls.flat())).toEqual(
       new Set([
-        ...['Leche entera 1 L', 'Pieza · $28.50', '1', '$28.50'],
+        ...['Leche entera 1\u00A0L', 'Pieza · $28.50', '1', '$28.50'],
         ...['Venta · 3 productos', 'Cobrar', '$53.50'],
+      ]),
+    );
+  });
+
+  test('a tap renders no tile but its own', async () => {
+    await renderCheckout();
+    await press('Bolillo, $3.00');
+    mockOnTextRender.mockClear();
+
+    await press('Agua 500 ml, $6.00');
+
+    expect(new Set(mockOnTextRender.mock.calls.flat())).toEqual(
+      new Set([
+        ...['Agua 500\u00A0ml', '$6', '1'],
+        ...['2 productos', '1 × Agua 500 ml', '$6.00', 'Cobrar', '$9.00'],
       ]),
     );
   });
@@ -319,7 +334,7 @@ describe('rendering', () => {
     await renderCheckout();
     await scanBarcode(BARCODES.soda);
     mockOnTextRender.mockImplementation((text) => {
-      if (text === 'Leche entera 1 L') throw new Error('render failed');
+      if (text === 'Leche entera 1\u00A0L') throw new Error('render failed');
     });
     await scanBarcode(BARCODES.milk);
     mockOnTextRender.mockReset();

@@ -50,11 +50,15 @@ export function LastLineSummary() {
           <Text variant="captionStrong" {...LINE_PROPS}>
             {title}
           </Text>
-          <Text variant="caption" color="secondary" {...LINE_PROPS}>
-            {description ?? t('checkout.bar.hint')}
-          </Text>
+          <View style={styles.lastLine}>
+            <Text variant="caption" color="secondary" style={styles.description} {...LINE_PROPS}>
+              {description ?? t('checkout.bar.hint')}
+            </Text>
+            <Text variant="caption" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+              {amount}
+            </Text>
+          </View>
         </View>
-        {line && <Text variant="bodyStrong">{amount}</Text>}
       </Touchable>
       {line ? <UndoButton line={line} /> : <CustomerBadge />}
     </>
@@ -87,5 +91,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   texts: { flex: 1 },
+  lastLine: { flexDirection: 'row', gap: 6 },
+  description: { flexShrink: 1 },
   undo: { marginRight: -SPACING.md },
 });

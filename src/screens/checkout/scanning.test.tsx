@@ -51,6 +51,18 @@ describe('a scan into a visible field', () => {
   });
 });
 
+test("a result's layout event that arrives after the results shrank is ignored", async () => {
+  await renderCheckout();
+  await fillField(SEARCH, 'ml');
+  let cell = screen.getAllByRole('button', { name: /^Agregar .* ml$/ }).at(-1);
+  while (!cell.props.onLayout) cell = cell.parent;
+  const { onLayout } = cell.props;
+
+  await fillField(SEARCH, 'ml zzzz');
+
+  expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
+});
+
 describe('5*', () => {
   test('in the search field sells five of the next scan only', async () => {
     await renderCheckout();
