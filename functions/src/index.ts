@@ -5,6 +5,7 @@ export * from './billing';
 export * from './catalog';
 export * from './invoices';
 export * from './mercadoPago';
+export * from './notifications';
 export * from './storefront';
 export * from './terminals';
 export * from './sync';

@@ -1,0 +1,1 @@
+export { deleteOldNotifications } from './deleteOldNotifications';
