@@ -43,3 +43,35 @@ test('plan', async ({ page }) => {
   await press(page, 'Cancelar suscripción');
   await captureState('¿Cancelar la suscripción?', 'cancel');
 });
+
+test('a late refusal and a plan that starts later', async ({ page }) => {
+  const store = new MemoryStore({ plan: 'free' });
+  async function purchasePlan(name: string) {
+    await page.getByRole('radio', { name: new RegExp(`^${name},`) }).click();
+    await press(page, new RegExp(`^Contratar ${name}`));
+    await fillField(page, 'Correo de Mercado Pago', 'lupita@correo.com');
+  }
+
+  await openStore(page, store);
+  await openMenuEntry(page, 'Plan$');
+  await setProviderMode(store, 'check');
+  await purchasePlan('Pro');
+  await press(page, 'Pagar con Mercado Pago');
+  await getText(page, 'Pago en proceso').waitFor();
+  await chargeLastSubscription(store, 'rejected');
+  await getText(page, 'Pago rechazado').waitFor();
+  await page.locator('#notification-preview').waitFor({ state: 'detached' });
+  await captureScreen(page, 'billing-refused-later');
+
+  await setProviderMode(store, 'approve');
+  await purchasePlan('Pro');
+  await press(page, 'Pagar con Mercado Pago');
+  await press(page, 'Cancelar suscripción');
+  await press(page, 'Sí, cancelar');
+  await getText(page, /^Ya no habrá más cobros/).waitFor();
+  await purchasePlan('Básico');
+  await captureScreen(page, 'billing-deferred-purchase');
+  await press(page, 'Autorizar en Mercado Pago');
+  await getText(page, /Después pasas a Básico/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'billing-deferred');
+});

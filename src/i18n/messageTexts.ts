@@ -39,6 +39,13 @@ export function getMessageText(
           ? t('notifications.orderReceived.fromSupplier', { name: message.supplierName })
           : t('notifications.orderReceived.withoutSupplier'),
       };
+    case 'planPaymentRefused':
+      return {
+        title: t('notifications.planPaymentRefused.title', {
+          plan: t(`common.plans.${message.plan}`),
+        }),
+        body: t('notifications.planPaymentRefused.body'),
+      };
     case 'summary':
       return {
         title: t(`notifications.summaries.${message.eventType}`, { total: message.count }),

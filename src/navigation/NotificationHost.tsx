@@ -24,12 +24,15 @@ function getDestination(message: PushMessage, plan: Plan): { name: RouteName; pa
       return { name: 'PendingUploads' };
     case 'memberItemRejected':
       return { name: 'RejectedItems' };
+    case 'planPaymentRefused':
+      return { name: 'Plan' };
     case 'summary': {
       const lists = {
         lowStock: hasInventory ? 'Inventory' : 'Catalog',
         orderReceived: 'PurchaseOrders',
         itemRejected: 'PendingUploads',
         memberItemRejected: 'RejectedItems',
+        planPaymentRefused: 'Plan',
       } as const;
       return { name: lists[message.eventType] };
     }

@@ -33,6 +33,8 @@ const createSchema = z.strictObject({
     ...amountFields,
     frequency: z.literal(1),
     frequency_type: z.literal('months'),
+    start_date: z.iso.datetime({ offset: true }).optional(),
+    end_date: z.iso.datetime({ offset: true }).optional(),
   }),
 });
 const updateSchema = z.strictObject({
@@ -56,6 +58,8 @@ export interface FakeSubscription {
   storeId: string;
   status: 'pending' | 'authorized' | 'paused' | 'cancelled';
   amountPesos: number;
+  /** Before this time the checkout only validates the card. */
+  startsAtMs: number;
   installments: Installment[];
 }
 
@@ -107,11 +111,13 @@ export class FakeSubscriptions {
     return Router()
       .post('/preapproval', (request, response) => {
         const body = parseInput(createSchema, request.body);
+        const { start_date: startDate, end_date: endDate } = body.auto_recurring;
         const subscription: FakeSubscription = {
           id: randomBytes(16).toString('hex'),
           storeId: body.external_reference,
           status: 'pending',
           amountPesos: body.auto_recurring.transaction_amount,
+          startsAtMs: startDate && endDate ? Date.parse(startDate) : Date.now(),
           installments: [],
         };
         this.subscriptions.set(subscription.id, this.authorize(request, subscription));
@@ -158,14 +164,22 @@ export class FakeSubscriptions {
       .post('/checkout/:id', (request, response) => {
         const subscription = this.requireSubscription(request.params.id);
         const paymentStatus = MODE_PAYMENTS[this.modes.getMode(subscription.storeId)];
-        if (paymentStatus && subscription.status === 'pending') {
-          subscription.status = 'authorized';
-          void this.chargeSubscription(subscription, paymentStatus);
-        }
+        if (paymentStatus && subscription.status === 'pending')
+          this.completeCheckout(subscription, paymentStatus);
         response
           .set('Access-Control-Allow-Origin', '*')
           .send(renderPage('<p>Close this window.</p>'));
       });
+  }
+
+  private completeCheckout(subscription: FakeSubscription, paymentStatus: PaymentStatus): void {
+    if (subscription.startsAtMs <= Date.now()) {
+      subscription.status = 'authorized';
+      void this.chargeSubscription(subscription, paymentStatus);
+    } else if (paymentStatus !== 'rejected') {
+      subscription.status = 'authorized';
+      void this.notify({ type: 'subscription_preapproval', data: { id: subscription.id } });
+    }
   }
 
   private authorize(request: Request, subscription: FakeSubscription): FakeSubscription {

@@ -164,3 +164,45 @@ test('a downgrade takes effect with the next renewal', async () => {
   await chargeLastSubscription(store, 'approved');
   expect(await readPlan()).toBe('basic');
 });
+
+describe('Basic after a cancelled Pro', () => {
+  async function purchaseBasicAfterPro() {
+    const shop = await openFreeStore();
+    await shop.purchase('pro');
+    await shop.billing.cancel();
+    await shop.purchase('basic');
+    return shop;
+  }
+
+  test('charges nothing until Pro ends', async () => {
+    const { store, readSubscriptions } = await purchaseBasicAfterPro();
+
+    const [pro, basic] = await readSubscriptions();
+    const { paidUntilMs } = await readServerDocument(store, 'subscriptions', pro.id);
+    expect(basic).toMatchObject({
+      status: 'authorized',
+      startsAtMs: paidUntilMs,
+      installments: [],
+    });
+  });
+
+  test('keeps Pro meanwhile', async () => {
+    const { readPlan } = await purchaseBasicAfterPro();
+
+    expect(await readPlan()).toBe('pro');
+  });
+});
+
+test('a pending payment that is refused later notifies the owner once', async () => {
+  const { store, backend, billing, purchase } = await openFreeStore();
+  await setProviderMode(store, 'check');
+  await purchase('pro').catch(() => {});
+
+  await chargeLastSubscription(store, 'rejected');
+  await billing.restore();
+
+  const filters = [['memberId', '==', store.ownerId]];
+  expect(await backend.queryDocuments({ collection: 'notifications', filters })).toMatchObject([
+    { event: { type: 'planPaymentRefused', plan: 'pro' } },
+  ]);
+});

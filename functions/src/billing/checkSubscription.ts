@@ -1,17 +1,23 @@
+import { randomUUID } from 'node:crypto';
+
 import {
   AppError,
   evaluateReceipt,
   getHighestPlan,
   getSubscriptionStatus,
+  isNewLateRefusal,
   PROFILE_ID,
+  type PaidPlan,
   type Plan,
   type StoreDocument,
   type SubscriptionReceipt,
 } from '@marchante/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { cancelPreapproval, readReceipt } from './subscriptionApi';
 import {
   getCollectionReference,
+  insertDocument,
   patchDocument,
   readDocument,
   readQuery,
@@ -37,6 +43,19 @@ export async function readActivePlan(storeId: string): Promise<{ plan: Plan }> {
   return { plan: profile?.plan ?? 'free' };
 }
 
+async function notifyOwnerOfRefusal(transaction: Transaction, storeId: string, plan: PaidPlan) {
+  const profile = await readDocument(
+    { storeId, collection: 'profile', id: PROFILE_ID },
+    transaction,
+  );
+  if (!profile) return;
+  insertDocument(
+    transaction,
+    { storeId, collection: 'notifications', id: randomUUID() },
+    { memberId: profile.ownerId, event: { type: 'planPaymentRefused', plan } },
+  );
+}
+
 /** The only place that writes a store's plan. */
 function saveReceipt(
   { storeId, id }: SubscriptionLocation,
@@ -56,6 +75,8 @@ function saveReceipt(
     if (current.checkedAtMs > readAtMs) return current;
 
     const fields = evaluateReceipt(current, receipt, readAtMs);
+    if (isNewLateRefusal(current, fields))
+      await notifyOwnerOfRefusal(transaction, storeId, fields.renewalPlan);
     if (fields.grantedPlan !== current.grantedPlan) {
       const otherPlans = subscriptions
         .filter((other) => other.id !== id)

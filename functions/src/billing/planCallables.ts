@@ -2,6 +2,7 @@ import {
   AppError,
   canRenewAs,
   evaluateReceipt,
+  getPurchaseStartMs,
   getSubscriptionStatus,
   type PaidPlan,
 } from '@marchante/domain';
@@ -28,7 +29,13 @@ const SUBSCRIPTION_TITLES: Record<PaidPlan, string> = {
   pro: 'Marchante Pro',
 };
 
-async function createCheckout(storeId: string, plan: PaidPlan, payerEmail: string) {
+interface Purchase {
+  plan: PaidPlan;
+  payerEmail: string;
+  startsAtMs: number | null;
+}
+
+async function createCheckout(storeId: string, { plan, payerEmail, startsAtMs }: Purchase) {
   const prices = readPlanPrices();
   const amountCents = prices[plan];
   const createdAtMs = Date.now();
@@ -36,13 +43,14 @@ async function createCheckout(storeId: string, plan: PaidPlan, payerEmail: strin
     storeId,
     payerEmail,
     amountCents,
+    startsAtMs,
     title: SUBSCRIPTION_TITLES[plan],
   }).catch((cause: unknown) => {
     // The e-mail is the only field of the request that the user chooses.
     throw isRefusal(cause, 400) ? new AppError('payer_email_refused', { cause }) : cause;
   });
   const subscription = evaluateReceipt(
-    { prices, renewalPlan: plan },
+    { prices, renewalPlan: plan, startsAtMs },
     { status: 'pending', renewalAmountCents: amountCents, payments: [] },
     createdAtMs,
   );
@@ -72,7 +80,8 @@ export const startPlanPurchase = defineCallable(
       if (status === 'paymentPending') throw new AppError('purchase_pending');
       if (status === 'checkoutOpen') await endSubscription({ storeId, id: subscription.id });
     }
-    const checkout = await createCheckout(storeId, plan, payerEmail);
+    const startsAtMs = getPurchaseStartMs(subscriptions, plan, Date.now());
+    const checkout = await createCheckout(storeId, { plan, payerEmail, startsAtMs });
     return { ...(await readActivePlan(storeId)), checkout };
   },
   OPTIONS,

@@ -1,4 +1,4 @@
-import type { SubscriptionPayment, SubscriptionReceipt } from '@marchante/domain';
+import { DAY_MS, type SubscriptionPayment, type SubscriptionReceipt } from '@marchante/domain';
 import { z } from 'zod';
 
 import {
@@ -11,6 +11,7 @@ import {
 import { platformAccessToken, readSetting } from '../mercadoPago/settings';
 
 const CURRENCY = 'MXN';
+const DEFERRED_DURATION_MS = 10 * 365 * DAY_MS;
 const REJECTED_STATUSES = ['rejected', 'cancelled', 'refunded', 'charged_back'];
 
 const preapprovalSchema = z.object({
@@ -41,6 +42,12 @@ const toAmountFields = (amountCents: number) => ({
   currency_id: CURRENCY,
 });
 
+/** Mercado Pago can ignore a `start_date` that has no `end_date`. */
+const toDateFields = (startsAtMs: number) => ({
+  start_date: new Date(startsAtMs).toISOString(),
+  end_date: new Date(startsAtMs + DEFERRED_DURATION_MS).toISOString(),
+});
+
 /** An installment's own `processed` status also means that its retries ran out, so only its payment counts. */
 function toPayment(installment: z.infer<typeof installmentSchema>): SubscriptionPayment {
   const paymentStatus = installment.payment?.status ?? '';
@@ -57,6 +64,8 @@ export function createPreapproval(subscription: {
   title: string;
   payerEmail: string;
   amountCents: number;
+  /** Null charges at once. */
+  startsAtMs: number | null;
 }) {
   return requestAsPlatform({
     method: 'POST',
@@ -71,6 +80,7 @@ export function createPreapproval(subscription: {
         frequency: 1,
         frequency_type: 'months',
         ...toAmountFields(subscription.amountCents),
+        ...(subscription.startsAtMs !== null && toDateFields(subscription.startsAtMs)),
       },
     },
     responseSchema: z.object({ id: z.string(), init_point: z.url() }),

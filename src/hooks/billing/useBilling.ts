@@ -1,4 +1,11 @@
-import { getSubscriptionStatus, PROFILE_ID, type PaidPlan, type Plan } from '@marchante/domain';
+import {
+  DAY_MS,
+  getPurchaseStartMs,
+  getSubscriptionStatus,
+  PROFILE_ID,
+  type PaidPlan,
+  type Plan,
+} from '@marchante/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
@@ -7,8 +14,10 @@ import type { BillingService } from '@/services/billing/types';
 import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';
 import { useDocumentQuery } from '../useDocumentQuery';
-import { useStoreProfile } from '../useDocuments';
 import { useSyncStatus } from '../useSyncStatus';
+
+/** How long the Plan screen tells of a refused first payment. */
+const REFUSAL_DISPLAY_MS = 7 * DAY_MS;
 
 export function usePlanPrices() {
   const workspace = useWorkspace();
@@ -23,7 +32,6 @@ export function usePlanPrices() {
 /** The store's subscription and the actions on it. A member who cannot manage the store sees none. */
 export function useBilling() {
   const workspace = useWorkspace();
-  const { plan } = useStoreProfile();
   const canManage = usePermission('manageStore');
   const { documents, retry: refetch } = useDocumentQuery(
     { collection: 'subscriptions' },
@@ -40,18 +48,30 @@ export function useBilling() {
     }
   }
 
-  // A webhook can change the plan while the screen is open.
-  const reloadSubscriptions = useEffectEvent(() => canManage && refetch());
-  useEffect(() => void reloadSubscriptions(), [plan]);
+  // A webhook can decide a payment while the screen is open.
+  const reloadSubscriptions = useEffectEvent(refetch);
+  useEffect(() => {
+    if (!canManage) return undefined;
+    return workspace.listenToChanges(
+      { collection: 'subscriptions', filters: [], sinceMs: workspace.clock.getTimeMs() },
+      { onNext: () => reloadSubscriptions(), onError: () => reloadSubscriptions() },
+    );
+  }, [workspace, canManage]);
 
+  const nowMs = workspace.clock.getTimeMs();
   const [newest] = documents;
-  const isPending = newest && getSubscriptionStatus(newest) === 'paymentPending';
+  const newestStatus = newest && getSubscriptionStatus(newest);
+  const isRecent = newest && nowMs < newest.checkedAtMs + REFUSAL_DISPLAY_MS;
   return {
     canManage,
-    /** The newest subscription that was ever paid. */
+    /** The newest subscription that has had paid days. */
     subscription: documents.find(({ paidUntilMs }) => paidUntilMs !== null),
     /** The plan whose first payment the provider is still processing. */
-    pendingPlan: isPending ? newest.renewalPlan : undefined,
+    pendingPlan: newestStatus === 'paymentPending' ? newest?.renewalPlan : undefined,
+    /** The plan whose first payment the provider has refused, until the next purchase. */
+    refusedPlan: isRecent && newestStatus === 'refused' ? newest.renewalPlan : undefined,
+    /** Null when a purchase of `plan` is charged at once. */
+    getStartMs: (plan: PaidPlan) => getPurchaseStartMs(documents, plan, nowMs),
     purchasePlan: (planId: PaidPlan, payerEmail: string) =>
       runRequest((billing) => billing.purchase(planId, payerEmail)),
     restorePlan: () => runRequest((billing) => billing.restore()),

@@ -26,6 +26,7 @@ export const billing: typeof spanish = {
   pricesFailed: 'The prices did not load',
   subscribe: 'Get {{plan}}',
   activated: 'Done. You now have the {{plan}} plan.',
+  scheduled: 'Done. Your new {{plan}} plan starts on {{date}}.',
   restore: 'Restore purchase',
   restored: 'Your active plan is {{plan}}.',
   nothingToRestore: 'There is no approved payment yet.',
@@ -34,10 +35,18 @@ export const billing: typeof spanish = {
     terms: 'You pay today and it renews every month.\nCancel at any time.',
     replacementTerms:
       'You pay today and it replaces your current subscription. Its remaining days are not refunded.',
+    deferredTerms:
+      'You pay nothing today. The first payment is on {{date}}, when your paid days end.',
+    authorize: 'Authorize in Mercado Pago',
     email: 'Mercado Pago email',
     emailHint: 'The email of the account you will pay with.',
     submit: 'Pay with Mercado Pago',
     waiting: 'Waiting for the payment',
+  },
+  refused: {
+    title: 'Payment refused',
+    message:
+      'Mercado Pago did not accept the payment for the {{plan}} plan. Nothing was charged; try another card.',
   },
   pending: {
     title: 'Payment in progress',

@@ -21,7 +21,12 @@ export const notifications: typeof spanish = {
     fromSupplier: 'The goods from {{name}} are now in your stock.',
     withoutSupplier: 'The goods are now in your stock.',
   },
+  planPaymentRefused: {
+    title: 'The {{plan}} plan could not be charged',
+    body: 'Mercado Pago refused the payment. Tap to check it.',
+  },
   summaries: {
+    planPaymentRefused: '{{total}} plan payments were refused',
     lowStock: '{{total}} products are running low',
     itemRejected: '{{total}} changes failed to upload',
     memberItemRejected: '{{total}} changes by your team were not applied',

@@ -22,6 +22,7 @@ export const billing = {
   pricesFailed: 'No se pudieron cargar los precios',
   subscribe: 'Contratar {{plan}}',
   activated: 'Listo, ya tienes el plan {{plan}}.',
+  scheduled: 'Listo. Tu nuevo plan {{plan}} empieza el {{date}}.',
   restore: 'Restaurar compra',
   restored: 'Tu plan activo es {{plan}}.',
   nothingToRestore: 'Todavía no hay ningún pago aprobado.',
@@ -30,10 +31,18 @@ export const billing = {
     terms: 'Se cobra hoy y se renueva cada mes.\nCancela cuando quieras.',
     replacementTerms:
       'Se cobra hoy y reemplaza tu suscripción actual. Los días que le quedan no se reembolsan.',
+    deferredTerms:
+      'Hoy no pagas nada. El primer cobro es el {{date}}, cuando terminan los días que ya pagaste.',
+    authorize: 'Autorizar en Mercado Pago',
     email: 'Correo de Mercado Pago',
     emailHint: 'El de la cuenta con la que vas a pagar.',
     submit: 'Pagar con Mercado Pago',
     waiting: 'Esperando el pago',
+  },
+  refused: {
+    title: 'Pago rechazado',
+    message:
+      'Mercado Pago no aceptó el pago del plan {{plan}}. No se cobró nada; prueba con otra tarjeta.',
   },
   pending: {
     title: 'Pago en proceso',

@@ -19,7 +19,12 @@ export const notifications = {
     fromSupplier: 'La mercancía de {{name}} ya está en tus existencias.',
     withoutSupplier: 'La mercancía ya está en tus existencias.',
   },
+  planPaymentRefused: {
+    title: 'No se pudo cobrar el plan {{plan}}',
+    body: 'Mercado Pago rechazó el pago. Toca para revisarlo.',
+  },
   summaries: {
+    planPaymentRefused: '{{total}} pagos de tu plan fueron rechazados',
     lowStock: '{{total}} productos por agotarse',
     itemRejected: '{{total}} cambios no se pudieron subir',
     memberItemRejected: '{{total}} cambios de tu equipo no se aplicaron',

@@ -15,7 +15,7 @@ function saveSubscription(
   const amountCents = PRICES[plan];
   const payments = [{ status: payment, amountCents, dueAtMs: Date.now() - ageDayCount * DAY_MS }];
   const subscription = evaluateReceipt(
-    { prices: PRICES, renewalPlan: plan },
+    { prices: PRICES, renewalPlan: plan, startsAtMs: null },
     { status, renewalAmountCents: amountCents, payments },
     Date.now(),
   );
@@ -179,4 +179,60 @@ test('a lapsed plan says how to get it back', async () => {
   await openPlan({ store: createSubscribedStore('pro', { ageDayCount: 45 }) });
 
   expect(await screen.findByText(/^Contrata de nuevo/)).toBeOnTheScreen();
+});
+
+describe('Basic after a cancelled Pro', () => {
+  async function openBasicPurchase() {
+    const store = createSubscribedStore('pro', { status: 'cancelled' });
+    const { callables } = await openPlan({ store });
+    callables.verifyPlanPurchase = () => {
+      const startsAtMs = store.getDocument('subscriptions', CHECKOUT.subscriptionId).paidUntilMs;
+      const subscription = evaluateReceipt(
+        { prices: PRICES, renewalPlan: 'basic', startsAtMs },
+        { status: 'authorized', renewalAmountCents: PRICES.basic, payments: [] },
+        Date.now(),
+      );
+      store.setDocument('subscriptions', 'subscription-2', subscription);
+      return { plan: 'pro' };
+    };
+    await press(/^Básico,/, 'radio');
+    await press(/^Contratar Básico/);
+  }
+
+  test('says that nothing is charged today', async () => {
+    await openBasicPurchase();
+
+    expect(await screen.findByText(/^Hoy no pagas nada/)).toBeOnTheScreen();
+  });
+
+  test('says when Basic starts', async () => {
+    await openBasicPurchase();
+
+    await press('Autorizar en Mercado Pago');
+
+    expect(await screen.findByText(/^Listo. Tu nuevo plan Básico empieza el/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^Tienes Pro hasta el .* pasas a Básico/)).toBeOnTheScreen();
+  });
+});
+
+test('a pending payment that is refused later shows the refusal', async () => {
+  const store = createSubscribedStore('basic', { payment: 'pending' });
+  await openPlan({ store });
+  await screen.findByText('Pago en proceso');
+
+  act(() => void saveSubscription(store, 'basic', { status: 'cancelled', payment: 'rejected' }));
+
+  expect(await screen.findByText('Pago rechazado')).toBeOnTheScreen();
+});
+
+test('a failure after the sheet was closed is shown', async () => {
+  const { callables } = await openPlan();
+  let rejectPayment;
+  callables.verifyPlanPurchase = () => new Promise((_resolve, reject) => (rejectPayment = reject));
+  await purchaseBasic();
+  await press('Cerrar');
+
+  await act(async () => rejectPayment(new AppError('purchase_refused')));
+
+  expect(await screen.findByText(/^Mercado Pago rechazó el pago/)).toBeOnTheScreen();
 });

@@ -55,7 +55,7 @@ export function PlanScreen() {
   );
   const [isPurchasing, setIsPurchasing] = useState(false);
 
-  const { subscription, pendingPlan, canManage } = billing;
+  const { subscription, pendingPlan, refusedPlan, canManage } = billing;
   const isRenewing = subscription?.providerStatus === 'authorized';
   const getPrice = (option: Plan) => (option === 'free' ? 0 : prices.data?.[option]);
   const priceCents = getPrice(plan);
@@ -122,6 +122,13 @@ export function PlanScreen() {
           message={t('billing.pending.message', { plan: t(`common.plans.${pendingPlan}`) })}
         />
       )}
+      {refusedPlan && (
+        <Notice
+          tone="danger"
+          title={t('billing.refused.title')}
+          message={t('billing.refused.message', { plan: t(`common.plans.${refusedPlan}`) })}
+        />
+      )}
       {subscription && <SubscriptionNotice subscription={subscription} />}
       {isConnected && prices.error && !prices.data && (
         <Notice
@@ -172,6 +179,7 @@ export function PlanScreen() {
         <PurchaseSheet
           plan={plan}
           priceCents={priceCents}
+          startDate={actions.getStartDate(plan)}
           replacesPaidPlan={currentPlan !== 'free'}
           onClose={() => setIsPurchasing(false)}
           onPurchase={async (payerEmail) => {

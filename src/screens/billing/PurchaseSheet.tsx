@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { formatMoney, planPurchaseSchema, type PaidPlan } from '@marchante/domain';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -11,16 +12,46 @@ import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useWorkspace } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
+import { getErrorMessage } from '@/i18n/errorMessages';
 
 interface PurchaseProps {
   plan: PaidPlan;
   priceCents: number;
+  /** The day of the first payment, when it waits for the end of a paid month. */
+  startDate: string | undefined;
   /** The store has paid days left, which a new subscription does not refund. */
   replacesPaidPlan: boolean;
   onPurchase(payerEmail: string): Promise<void>;
 }
 
-function PurchaseForm({ plan, priceCents, replacesPaidPlan, onPurchase }: PurchaseProps) {
+/** A payment outlasts the sheet, so an error that the sheet can no longer show becomes a toast. */
+function usePurchase(onPurchase: PurchaseProps['onPurchase']) {
+  const { t } = useTranslation();
+  const { showToast } = useFeedback();
+  const isMounted = useRef(false);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
+  return useAction(async (payerEmail: string) => {
+    try {
+      await onPurchase(payerEmail);
+    } catch (error) {
+      if (isMounted.current) throw error;
+      showToast({ message: getErrorMessage(t, error) });
+    }
+  }, 'inline');
+}
+
+function PurchaseForm({
+  plan,
+  priceCents,
+  startDate,
+  replacesPaidPlan,
+  onPurchase,
+}: PurchaseProps) {
   const { t } = useTranslation();
   const { member } = useWorkspace();
   const { control, handleSubmit } = useForm({
@@ -28,15 +59,16 @@ function PurchaseForm({ plan, priceCents, replacesPaidPlan, onPurchase }: Purcha
     resolver: zodResolver(planPurchaseSchema),
     defaultValues: { plan, payerEmail: member.email ?? '' },
   });
-  const purchase = useAction(
-    handleSubmit(({ payerEmail }) => onPurchase(payerEmail)),
-    'inline',
-  );
+  const purchase = usePurchase(onPurchase);
+  const termsName = replacesPaidPlan ? 'replacementTerms' : 'terms';
+  const submitName = startDate ? 'authorize' : 'submit';
   return (
     <>
       <MainFigure value={formatMoney(priceCents)} label={t('billing.purchase.monthly')} />
       <Text variant="caption" color="secondary" align="center">
-        {t(replacesPaidPlan ? 'billing.purchase.replacementTerms' : 'billing.purchase.terms')}
+        {startDate
+          ? t('billing.purchase.deferredTerms', { date: startDate })
+          : t(`billing.purchase.${termsName}`)}
       </Text>
       <FormTextField
         control={control}
@@ -50,9 +82,9 @@ function PurchaseForm({ plan, priceCents, replacesPaidPlan, onPurchase }: Purcha
       />
       {purchase.errorMessage && <Notice tone="danger" message={purchase.errorMessage} />}
       <Button
-        label={t(purchase.isRunning ? 'billing.purchase.waiting' : 'billing.purchase.submit')}
+        label={t(`billing.purchase.${purchase.isRunning ? 'waiting' : submitName}`)}
         isLoading={purchase.isRunning}
-        onPress={purchase.run}
+        onPress={handleSubmit(({ payerEmail }) => purchase.run(payerEmail))}
       />
     </>
   );

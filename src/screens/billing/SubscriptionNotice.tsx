@@ -2,24 +2,27 @@ import { getSubscriptionStatus, RENEWAL_GRACE_MS, type Subscription } from '@mar
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
+import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 
 /** Says what happens at the end of the paid month. */
 export function SubscriptionNotice({ subscription }: { subscription: Subscription }) {
   const { t } = useTranslation();
   const { formatDate, getDate } = useFormat();
+  // It can be higher than `grantedPlan`, while a cancelled subscription has paid days left.
+  const { plan } = useStoreProfile();
   const { paidUntilMs, grantedPlan, renewalPlan } = subscription;
   if (paidUntilMs === null) return null;
 
   const values = {
     date: formatDate(getDate(paidUntilMs)),
     graceDate: formatDate(getDate(paidUntilMs + RENEWAL_GRACE_MS)),
-    plan: t(`common.plans.${grantedPlan}`),
+    plan: t(`common.plans.${plan}`),
     nextPlan: t(`common.plans.${renewalPlan}`),
   };
   switch (getSubscriptionStatus(subscription)) {
     case 'active':
-      return renewalPlan === grantedPlan ? (
+      return renewalPlan === plan ? (
         <Notice tone="success" message={t('billing.status.renews', values)} />
       ) : (
         <Notice icon="calendar-outline" message={t('billing.status.changes', values)} />

@@ -5,19 +5,34 @@ import { useWorkspace } from '@/hooks/appContext';
 import type { useBilling } from '@/hooks/billing/useBilling';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useFormat } from '@/hooks/useFormat';
 
 /** The Plan screen's actions, with their confirmations and result messages. */
 export function usePlanActions(billing: ReturnType<typeof useBilling>) {
   const { t } = useTranslation();
   const { member, clock } = useWorkspace();
   const { showToast, askConfirmation } = useFeedback();
+  const { formatDate, getDate } = useFormat();
+
+  /** Undefined when a purchase of `plan` is charged at once. */
+  function getStartDate(plan: PaidPlan): string | undefined {
+    const startMs = billing.getStartMs(plan);
+    return startMs === null ? undefined : formatDate(getDate(startMs));
+  }
 
   return {
+    getStartDate,
+
     /** Resolves for a pending payment too, which the screen then shows. */
     async purchase(plan: PaidPlan, payerEmail: string) {
+      const date = getStartDate(plan);
       try {
         const activePlan = await billing.purchasePlan(plan, payerEmail);
-        showToast({ message: t('billing.activated', { plan: t(`common.plans.${activePlan}`) }) });
+        showToast({
+          message: date
+            ? t('billing.scheduled', { plan: t(`common.plans.${plan}`), date })
+            : t('billing.activated', { plan: t(`common.plans.${activePlan}`) }),
+        });
       } catch (error) {
         if (getErrorCode(error) !== 'purchase_pending') throw error;
       }

@@ -1,6 +1,12 @@
-import { canRenewAs, evaluateReceipt, getSubscriptionStatus } from './subscription';
+import {
+  canRenewAs,
+  evaluateReceipt,
+  getPurchaseStartMs,
+  getSubscriptionStatus,
+  isNewLateRefusal,
+} from './subscription';
 
-const TERMS = { prices: { basic: 9900, pro: 19_900 }, renewalPlan: 'pro' };
+const TERMS = { prices: { basic: 9900, pro: 19_900 }, renewalPlan: 'pro', startsAtMs: null };
 
 const buildPayment = (date, status = 'approved', amountCents = 19_900) => ({
   status,
@@ -8,9 +14,9 @@ const buildPayment = (date, status = 'approved', amountCents = 19_900) => ({
   dueAtMs: Date.parse(date),
 });
 
-function evaluateOn(date, receipt) {
+function evaluateOn(date, receipt, terms = TERMS) {
   const defaults = { status: 'authorized', renewalAmountCents: 19_900, payments: [] };
-  return evaluateReceipt(TERMS, { ...defaults, ...receipt }, Date.parse(date));
+  return evaluateReceipt(terms, { ...defaults, ...receipt }, Date.parse(date));
 }
 
 const JANUARY_PAYMENT = buildPayment('2027-01-10');
@@ -87,4 +93,62 @@ test('an upgrade needs a checkout', () => {
   const payments = [buildPayment('2027-01-10', 'approved', 9900)];
 
   expect(canRenewAs(evaluateOn('2027-01-20', { payments }), 'pro')).toBe(false);
+});
+
+describe('a purchase after a cancellation', () => {
+  const END_MS = Date.parse('2027-02-10');
+
+  const getStartMs = (date, cancelledCents, plan) => {
+    const payments = [buildPayment('2027-01-10', 'approved', cancelledCents)];
+    const cancelled = evaluateOn('2027-01-20', { status: 'cancelled', payments });
+    return getPurchaseStartMs([cancelled], plan, Date.parse(date));
+  };
+
+  const evaluateBasicOn = (date, receipt = {}) =>
+    evaluateOn(
+      date,
+      { renewalAmountCents: 9900, ...receipt },
+      { ...TERMS, renewalPlan: 'basic', startsAtMs: END_MS },
+    );
+
+  test.each(['basic', 'pro'])('of Pro starts %s when the paid month ends', (plan) => {
+    expect(getStartMs('2027-01-20', 19_900, plan)).toBe(END_MS);
+  });
+
+  test('of Basic starts Pro at once', () => {
+    expect(getStartMs('2027-01-20', 9900, 'pro')).toBeNull();
+  });
+
+  test('starts at once when the paid month is over', () => {
+    expect(getStartMs('2027-02-11', 19_900, 'basic')).toBeNull();
+  });
+
+  test.each(['pending', 'cancelled'])('grants nothing while it is %s', (status) => {
+    expect(evaluateBasicOn('2027-01-21', { status }).grantedPlan).toBe('free');
+  });
+
+  test('leaves no gap between the end of the month and its first payment', () => {
+    expect(evaluateBasicOn('2027-02-10T01:00Z').grantedPlan).toBe('basic');
+  });
+
+  test('lapses 10 days after a first payment that never comes', () => {
+    expect(evaluateBasicOn('2027-02-20').grantedPlan).toBe('free');
+  });
+
+  test('counts its month from the first payment', () => {
+    const payments = [buildPayment('2027-02-10', 'approved', 9900)];
+
+    expect(evaluateBasicOn('2027-02-11', { payments }).paidUntilMs).toBe(Date.parse('2027-03-10'));
+  });
+});
+
+test.each([
+  [true, 'a pending payment', { payments: [buildPayment('2027-01-10', 'pending')] }],
+  [true, 'an active subscription', { payments: [JANUARY_PAYMENT] }],
+  [false, 'an open checkout', { status: 'pending' }],
+  [false, 'a known refusal', { payments: REJECTED_RENEWAL }],
+])('a refusal is new and late (%s) after %s', (isExpected, _name, previousReceipt) => {
+  const refused = evaluateOn('2027-02-11', { payments: [buildPayment('2027-02-10', 'rejected')] });
+
+  expect(isNewLateRefusal(evaluateOn('2027-01-11', previousReceipt), refused)).toBe(isExpected);
 });

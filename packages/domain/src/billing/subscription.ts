@@ -48,16 +48,35 @@ function addMonth(timestampMs: number): number {
   return date.setUTCMonth(date.getUTCMonth() + 1);
 }
 
-/** Decides what `receipt` gives the store at `nowMs`. Only an approved payment of a plan's price counts. */
+type SubscriptionTerms = Pick<Subscription, 'prices' | 'renewalPlan' | 'startsAtMs'>;
+
+/** The plan that is paid for, and until when. Only an approved payment of a plan's price counts. */
+function getPaidPeriod(
+  { prices, renewalPlan, startsAtMs }: SubscriptionTerms,
+  status: SubscriptionReceipt['status'],
+  lastPaid: SubscriptionPayment | undefined,
+): { plan: PaidPlan; untilMs: number } | undefined {
+  if (lastPaid) {
+    const plan = findPlanByPrice(prices, lastPaid.amountCents);
+    return plan && { plan, untilMs: addMonth(lastPaid.dueAtMs) };
+  }
+  // An earlier subscription paid for these days, so the first payment is handled as a renewal.
+  return startsAtMs && status === 'authorized'
+    ? { plan: renewalPlan, untilMs: startsAtMs }
+    : undefined;
+}
+
+/** Decides what `receipt` gives the store at `nowMs`. */
 export function evaluateReceipt(
-  { prices, renewalPlan }: Pick<Subscription, 'prices' | 'renewalPlan'>,
+  terms: SubscriptionTerms,
   receipt: SubscriptionReceipt,
   nowMs: number,
 ): Subscription {
+  const { prices, renewalPlan, startsAtMs } = terms;
   const newestFirst = [...receipt.payments].sort((first, second) => second.dueAtMs - first.dueAtMs);
   const lastPaid = newestFirst.find((payment) => payment.status === 'approved');
-  const paidPlan = lastPaid && findPlanByPrice(prices, lastPaid.amountCents);
-  const paidUntilMs = lastPaid && paidPlan ? addMonth(lastPaid.dueAtMs) : null;
+  const paidPeriod = getPaidPeriod(terms, receipt.status, lastPaid);
+  const paidUntilMs = paidPeriod?.untilMs ?? null;
 
   const graceMs = receipt.status === 'authorized' ? RENEWAL_GRACE_MS : 0;
   const isGranted = paidUntilMs !== null && nowMs < paidUntilMs + graceMs;
@@ -66,8 +85,9 @@ export function evaluateReceipt(
   return {
     prices,
     renewalPlan: findPlanByPrice(prices, receipt.renewalAmountCents) ?? renewalPlan,
-    grantedPlan: paidPlan && isGranted ? paidPlan : 'free',
+    grantedPlan: paidPeriod && isGranted ? paidPeriod.plan : 'free',
     providerStatus: receipt.status,
+    startsAtMs,
     paidUntilMs,
     isLastPaymentRejected: lastDecided?.status === 'rejected',
     checkedAtMs: nowMs,
@@ -95,5 +115,28 @@ export function canRenewAs(subscription: Subscription, plan: PaidPlan): boolean 
   return (
     getSubscriptionStatus(subscription) === 'active' &&
     comparePlans(plan, subscription.grantedPlan) <= 0
+  );
+}
+
+/** When a new subscription to `plan` starts: after the paid days of one that covers it, or at once for null. */
+export function getPurchaseStartMs(
+  subscriptions: readonly Subscription[],
+  plan: PaidPlan,
+  nowMs: number,
+): number | null {
+  const endTimesMs = subscriptions
+    .filter((subscription) => getSubscriptionStatus(subscription) === 'ending')
+    .filter(({ grantedPlan }) => comparePlans(plan, grantedPlan) <= 0)
+    .map(({ paidUntilMs }) => paidUntilMs ?? 0);
+  const startMs = Math.max(0, ...endTimesMs);
+  return startMs > nowMs ? startMs : null;
+}
+
+/** Whether a check has found a refusal that came after the checkout, when no screen waits for it. */
+export function isNewLateRefusal(previous: Subscription, next: Subscription): boolean {
+  return (
+    next.isLastPaymentRejected &&
+    !previous.isLastPaymentRejected &&
+    getSubscriptionStatus(previous) !== 'checkoutOpen'
   );
 }

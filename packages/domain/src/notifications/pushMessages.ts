@@ -16,6 +16,7 @@ export function getMessageKey(message: PushMessage): string {
       return `orderReceived/${message.purchaseOrderId}`;
     case 'itemRejected':
     case 'memberItemRejected':
+    case 'planPaymentRefused':
       return message.type;
     case 'summary':
       return message.eventType;

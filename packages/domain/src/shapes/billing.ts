@@ -15,7 +15,9 @@ export interface Subscription {
   /** The plan that it gives the store at `checkedAtMs`. */
   grantedPlan: Plan;
   providerStatus: 'pending' | 'authorized' | 'paused' | 'cancelled';
-  /** The end of the last paid month. Null before the first approved payment. */
+  /** Set when the first payment waits for the end of a month that an earlier subscription has paid. */
+  startsAtMs: number | null;
+  /** The end of the last paid month. Before the first approved payment, `startsAtMs` once authorized, or null. */
   paidUntilMs: number | null;
   isLastPaymentRejected: boolean;
   /** When the provider was last read. */

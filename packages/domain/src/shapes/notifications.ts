@@ -1,3 +1,4 @@
+import type { PaidPlan } from './billing';
 import type { BaseUnit } from './product';
 import type { ErrorCode } from '../core/errorCodes';
 import type { Milli } from '../core/units';
@@ -13,6 +14,7 @@ export type NotificationEvent =
   | { type: 'itemRejected'; itemType: string; rejection: ErrorCode }
   /** Tells the owner of another member's rejected item. */
   | { type: 'memberItemRejected'; itemType: string; memberName: string }
+  | { type: 'planPaymentRefused'; plan: PaidPlan }
   | { type: 'orderReceived'; purchaseOrderId: string; supplierName: string | null };
 
 export interface Notification {

@@ -1,3 +1,4 @@
+import { billingMigration } from './billing';
 import { checkoutMigration } from './checkout';
 import { invoicesMigration } from './invoices';
 import { picturesMigration } from './pictures';
@@ -9,6 +10,7 @@ import { teamMigration } from './team';
 
 /** From format 1 to format 2, one entry for each area. */
 export const V2_MIGRATIONS = [
+  billingMigration,
   checkoutMigration,
   invoicesMigration,
   picturesMigration,
