@@ -119,6 +119,8 @@ test('invoices', async ({ page, context }) => {
   await certification.answerCancellation((await certification.getStamps(rfc))[1].uuid, true);
   await press(page, 'Consultar');
   await captureWhenVisible(page, 'Ya no es válida', 'detail-cancelled');
+  await getButton(page, 'Compartir acuse del SAT').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'invoices-detail-receipt');
   await press(page, 'Atrás');
 
   await certification.setBehavior(rfc, 'refuse');
@@ -139,6 +141,9 @@ test('invoices', async ({ page, context }) => {
   await press(page, /^Timbrar \$/);
   await press(page, 'Timbrar');
   await captureWhenVisible(page, 'El servicio no responde', 'detail-delayed');
+  await certification.setBehavior(rfc, 'suspend');
+  await press(page, 'Reintentar');
+  await captureWhenVisible(page, 'Sigue en espera', 'detail-deferred');
   await press(page, 'Atrás');
 
   await captureScreen(page, 'invoices-list');

@@ -23,9 +23,12 @@ test('terminal settings and refund', async ({ page }) => {
   const store = createCounterStore();
   const shiftId = store.openShift();
   const lines = [{ product: store.getDocuments('products')[0], quantityMilli: 6000 }];
-  const payments = [addApprovedCharge(store, { amountCents: 11_400 })];
+  const payments = [
+    addApprovedCharge(store, { amountCents: 11_400, orderId: 'ORD01JQ4S4KY8HWQ6NA5PXB65B3D3' }),
+  ];
   store.applyItem('saleVoid.create', store.addSale({ shiftId, lines, payments }).id, { shiftId });
   await openStore(page, store);
+  await captureState(page, 'a una tarjeta', 'refund-reminder');
 
   await openMenuEntry(page, 'Terminal de pago');
   await captureState(page, 'Conectar Mercado Pago', 'settings-empty');
@@ -37,6 +40,8 @@ test('terminal settings and refund', async ({ page }) => {
   await openMenuEntry(page, 'Historial de ventas');
   await press(page, /Z-0001/);
   await captureState(page, 'Falta devolver a la tarjeta', 'refund-owed');
+  await getText(page, 'Por devolver').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'terminals-receipt');
 });
 
 test('terminal payment', async ({ page }) => {

@@ -25,7 +25,13 @@ import {
 import { getTestPorts } from '@dev/ports';
 
 const STORE_PATH = 'stores/store';
-const SERVER_COLLECTIONS = ['outcomes', 'itemFailures', 'credentials'];
+const SERVER_COLLECTIONS = [
+  'outcomes',
+  'itemFailures',
+  'credentials',
+  'invoiceFiles',
+  'invoiceLeases',
+];
 const ALL_COLLECTIONS = [...COLLECTION_NAMES, ...SERVER_COLLECTIONS];
 
 const SHARED = [
