@@ -17,6 +17,7 @@ import { CartNotices } from './CartNotices';
 import { CartRow } from './CartRow';
 import { CustomerBadge } from './CustomerBadge';
 import { ReturnedLines } from './ReturnedLines';
+import { SavingBanner } from '../pricing/SavingBanner';
 
 interface CartPanelProps {
   /** On a phone, where the cart takes the grid's place. */
@@ -85,7 +86,12 @@ function CartEntries() {
       items={[...lines].reverse()}
       getKey={(line) => line.id}
       renderRow={(line) => <CartRow line={line} />}
-      footer={exchange && <ReturnedLines exchange={exchange} />}
+      footer={
+        <>
+          <SavingBanner />
+          {exchange && <ReturnedLines exchange={exchange} />}
+        </>
+      }
     />
   );
 }

@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { memo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -8,6 +8,7 @@ import { ToastClearance } from '@/components/atoms/ToastClearance';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useCart } from '@/hooks/checkout/useCart';
+import { useCartPriceNotices } from '@/hooks/checkout/useCartPriceNotices';
 import { useIsCartOpen } from '@/hooks/checkout/useCheckout';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { usePalette } from '@/theme/themes';
@@ -20,16 +21,15 @@ import { CheckoutSheets } from './CheckoutSheets';
 import { GridPanel } from './grid/GridPanel';
 import { ProductEntry } from './ProductEntry';
 import { SaleBar } from './SaleBar';
+import { CashTotalHint } from '../pricing/CashTotalHint';
 import { SyncBadge } from '../shared/SyncBadge';
 
 const SIDE_PANEL_WIDTH = 384;
 
 export function CheckoutScreen() {
   const isFocused = useIsFocused();
-  const refreshPrices = useCart((state) => state.refreshPrices);
   useFocusedKeepAwake();
-  // Prices change only here, never while the cashier is taking the payment.
-  useFocusEffect(refreshPrices);
+  useCartPriceNotices();
   return (
     <>
       <CheckoutLayout />
@@ -77,6 +77,7 @@ const CheckoutLayout = memo(function CheckoutLayout() {
           <Column style={[styles.sidePanel, { borderColor: palette.border }]}>
             <CartPanel />
             <SaleBar isCartVisible />
+            <CashTotalHint />
             <CartActions />
             <ToastClearance height={PRIMARY_ACTION_HEIGHT + SPACING.lg} />
           </Column>
@@ -98,9 +99,11 @@ function PhonePanel({ isCameraOpen, grid }: { isCameraOpen: boolean; grid: React
 }
 
 function PhoneFooter({ isCameraOpen }: { isCameraOpen: boolean }) {
+  const isCartOpen = useIsCartOpen(isCameraOpen);
   return (
     <>
-      <SaleBar isCartVisible={useIsCartOpen(isCameraOpen)} />
+      <SaleBar isCartVisible={isCartOpen} />
+      {isCartOpen && <CashTotalHint />}
       <CartActions />
     </>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { usePermission } from '@/hooks/useAccess';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { ArchivedProductSheet } from './ArchivedProductSheet';
@@ -26,6 +27,13 @@ export function CheckoutSheets() {
   const pendingScans = useCheckout((state) => state.pendingScans);
   const { closeSheet, addPricedLine, saveLine, processPendingScan } = useCheckoutActions();
   const { hideToast } = useFeedback();
+  const canDiscount = usePermission('applyDiscounts');
+  const isSheetForbidden = sheet?.type === 'discount' && !canDiscount;
+
+  // The permission can be revoked while the sheet is open.
+  useEffect(() => {
+    if (isSheetForbidden) closeSheet();
+  }, [isSheetForbidden, closeSheet]);
 
   // On a small screen, a toast's Undo would lie on the sheet's keypad.
   useEffect(() => {

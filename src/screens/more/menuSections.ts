@@ -25,6 +25,7 @@ export const MENU_SECTIONS: MenuSection[] = [
       { route: 'SalesHistory', icon: 'receipt-text-outline' },
       { route: 'Reports', icon: 'chart-bar' },
       { route: 'Invoices', icon: 'file-document-outline' },
+      { route: 'Promotions', icon: 'sale-outline' },
       { route: 'PriceLists', icon: 'tag-multiple-outline' },
       { route: 'StorefrontSettings', icon: 'web' },
     ],

@@ -29,12 +29,8 @@ export function ScheduleSection({ form: { control } }: { form: PromotionForm }) 
     <Section title={t('pricing.schedule.title')}>
       <Column>
         <Row gap="md" align="flex-start">
-          <DateField control={control} name="startDate" earliestDate={today} />
-          <DateField
-            control={control}
-            name="endDate"
-            earliestDate={startDate && startDate > today ? startDate : today}
-          />
+          <DateField control={control} name="startDate" defaultDate={today} />
+          <DateField control={control} name="endDate" defaultDate={startDate ?? today} />
         </Row>
         <WeekdayField control={control} />
       </Column>
@@ -44,10 +40,11 @@ export function ScheduleSection({ form: { control } }: { form: PromotionForm }) 
 
 interface DateFieldProps extends ControlProps {
   name: 'startDate' | 'endDate';
-  earliestDate: string;
+  /** Where the calendar opens while there is no date. */
+  defaultDate: string;
 }
 
-function DateField({ control, name, earliestDate }: DateFieldProps) {
+function DateField({ control, name, defaultDate }: DateFieldProps) {
   const { t } = useTranslation();
   const { formatDay } = useFormat();
   const date = useWatch({ control, name });
@@ -85,7 +82,9 @@ function DateField({ control, name, earliestDate }: DateFieldProps) {
       </Row>
       {isSheetOpen && (
         <CalendarSheet
-          selectedDate={date && date > earliestDate ? date : earliestDate}
+          allowsFuture
+          title={label}
+          selectedDate={date ?? defaultDate}
           onSelect={selectDate}
           onClose={() => setIsSheetOpen(false)}
         />

@@ -3,11 +3,12 @@ import {
   assignCartCustomer,
   buildCartPayload,
   createEmptyCart,
+  dropOutgrownDiscounts,
   isCartEmpty,
-  repriceCart,
-  repriceLine,
+  revertCartEdit,
   saveCartEntry,
   type Cart,
+  type CartEdit,
   type CartEntry,
   type ExchangeRefund,
   type SalePayment,
@@ -15,6 +16,7 @@ import {
 import { createStore } from 'zustand/vanilla';
 
 import { readCartDraft, writeCartDraft, type CartDraft, type HeldCart } from './cartDraft';
+import { findRepricedName, refreshLine, refreshLines, type PriceNotice } from './cartPrices';
 import type { Workspace } from '../Workspace';
 
 const MAX_HELD_CART_COUNT = 20;
@@ -25,8 +27,13 @@ export interface CartState extends CartDraft {
   /** The latest change is in memory only. */
   hasSaveFailed: boolean;
   lastSaleId: string | null;
+  /** The latest change of a price or a discount that the cashier did not ask for. */
+  notice: PriceNotice | null;
+  /** Also removes an amount discount that the update leaves too large, with a notice. */
   updateCart(update: (cart: Cart) => Cart): void;
-  /** Adds or replaces a line, at the price for the cart's customer. */
+  /** Undoes the edit of a `discountDropped` notice. */
+  revertEdit(edit: CartEdit): void;
+  /** Adds or replaces a line, at the price for the cart's customer. The product's other lines take that price too. */
   saveLine(line: CartEntry): void;
   setCustomer(customerId: string | null): void;
   /** Follows the catalog's prices, until the first payment fixes them. */
@@ -70,7 +77,25 @@ export function createCartStore(workspace: Workspace) {
     // Saving now would overwrite the stored carts.
     if (!isLoaded) return void loading.then(() => updateCart(update));
     const updatedCart = update(cart);
-    if (updatedCart !== cart) updateDraft({ cart: updatedCart });
+    if (updatedCart === cart) return;
+    const { cart: after, droppedCents } = dropOutgrownDiscounts(cart, updatedCart);
+    updateDraft({ cart: after });
+    if (droppedCents > 0)
+      store.setState({
+        notice: {
+          type: 'discountDropped',
+          amountCents: droppedCents,
+          edit: { before: cart, after },
+        },
+      });
+  }
+
+  /** Brings the lines of `productId`, or all lines, to today's prices, with a notice when the total changes. */
+  function followCatalog(cart: Cart, productId?: string | null): Cart {
+    const refreshedCart = refreshLines(workspace, cart, productId);
+    const name = findRepricedName(cart, refreshedCart);
+    if (name) store.setState({ notice: { type: 'priceChanged', name } });
+    return refreshedCart;
   }
 
   function getHeldCartsWithCurrent(): HeldCart[] {
@@ -78,8 +103,7 @@ export function createCartStore(workspace: Workspace) {
     return isCartEmpty(cart) ? heldCarts : [...heldCarts, { cart, heldAtMs: clock.getTimeMs() }];
   }
 
-  const refreshCartPrices = (cart: Cart) =>
-    cart.payments.length > 0 ? cart : repriceCart(cart, documents);
+  const refreshCartPrices = (cart: Cart) => (cart.payments.length > 0 ? cart : followCatalog(cart));
 
   const store = createStore<CartState>((set, get) => ({
     cart: createCart(),
@@ -88,12 +112,22 @@ export function createCartStore(workspace: Workspace) {
     isLoaded: false,
     hasSaveFailed: false,
     lastSaleId: null,
+    notice: null,
 
     updateCart,
+    revertEdit: (edit) => updateCart((cart) => refreshCartPrices(revertCartEdit(cart, edit))),
     saveLine: (line) =>
-      updateCart((cart) => saveCartEntry(cart, repriceLine(line, cart.customerId, documents))),
+      updateCart((cart) =>
+        saveCartEntry(
+          followCatalog(cart, line.productId),
+          refreshLine(workspace, line, cart.customerId),
+        ),
+      ),
     setCustomer: (customerId) =>
-      updateCart((cart) => assignCartCustomer(cart, customerId, documents)),
+      updateCart((cart) => {
+        const assignedCart = assignCartCustomer(cart, customerId, documents);
+        return assignedCart === cart ? cart : refreshLines(workspace, assignedCart);
+      }),
     refreshPrices: () => updateCart(refreshCartPrices),
     clearCart: () => updateCart(createCart),
 
@@ -105,9 +139,10 @@ export function createCartStore(workspace: Workspace) {
 
     resumeCart(cart) {
       updateDraft({
-        cart: refreshCartPrices(cart),
+        cart,
         heldCarts: getHeldCartsWithCurrent().filter((held) => held.cart.saleId !== cart.saleId),
       });
+      updateCart(refreshCartPrices);
     },
 
     async commitSale(shiftId, payments, exchangeRefund) {

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { cartEntrySchema, repriceLine, setLineQuantity, type CartEntry } from './cartEntry';
 import { cartExchangeSchema } from './cartExchange';
+import { getPricedCart } from './pricedCart';
 import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
 import { calculateBaseQuantity, ONE_UNIT, sumMilli, toCents, type Milli } from '../core/units';
 import { isAccountMethod } from '../customers/creditChanges';
 import type { DocumentReader } from '../documents/types';
-import { priceCart } from '../pricing/priceCart';
 import { discountSchema } from '../shapes/discount';
 import { isMeasuredLine } from '../shapes/measuredUnits';
 import { salePaymentSchema } from '../shapes/payments';
@@ -40,6 +40,8 @@ const canMergeLines = (first: CartEntry, second: CartEntry) =>
   first.productId === second.productId &&
   first.presentationId === second.presentationId &&
   first.unitPriceCents === second.unitPriceCents &&
+  !first.principalCents &&
+  !second.discount &&
   !isMeasuredLine(first);
 
 /** Counts a repeated presentation on its existing line, and moves that line to the end. */
@@ -100,14 +102,20 @@ export function assignCartCustomer(
   return repriceCart({ ...cart, customerId, payments }, documents);
 }
 
-export const calculateCartTotal = (cart: Cart) => priceCart(cart).totalCents;
+export const calculateCartTotal = (cart: Cart) => getPricedCart(cart).totalCents;
 
 /** The total less an exchange's returned goods. */
 export const calculateAmountToCharge = (cart: Cart) =>
   toCents(Math.max(calculateCartTotal(cart) - (cart.exchange?.totalCents ?? 0), 0));
 
-export const getSaleLineInputs = (cart: Cart): SaleLineInput[] =>
-  cart.lines.map(({ id, isOpenPrice, unlistedBarcode, ...line }) => line);
+/** Each line keeps only the promotion that it got, so that the server has nothing to choose. */
+export function getSaleLineInputs(cart: Cart): SaleLineInput[] {
+  const pricedLines = getPricedCart(cart).lines;
+  return cart.lines.map(({ id, isOpenPrice, unlistedBarcode, promotions, ...line }, index) => {
+    const promotion = pricedLines[index]?.promotion;
+    return promotion ? { ...line, promotions: [promotion] } : line;
+  });
+}
 
 /** The base units of one product over all its lines. */
 export function getCartBaseQuantity(cart: Cart, productId: string | null): Milli {

@@ -1,6 +1,5 @@
 import type { Cart } from './cart';
 import type { CartEntry } from './cartEntry';
-import { getPricedCart } from './pricedCart';
 import { hasChangedFields } from '../core/changedFields';
 import { ONE_UNIT, sumMilli, toCents, toMilli, type Cents } from '../core/units';
 import { getListPrice } from '../customers/unitPrice';
@@ -48,7 +47,7 @@ export function attachPromotions(line: CartEntry, sources: PromotionSources): Ca
 export interface NextOffer {
   name: string;
   count: number;
-  /** What `count` more units add to the total. */
+  /** What `count` more units add to the total, before any discount on the whole sale. */
   extraCents: Cents;
 }
 
@@ -68,6 +67,9 @@ function countMissingUnits({ id, rule }: LinePromotion, lines: readonly CartEntr
 const isCountedPromotionLine = ({ promotions, presentationKind: kind, factorMilli }: CartEntry) =>
   promotions !== undefined && !isMeasuredKind(getPromotionUnit({ kind, factorMilli }).kind);
 
+const sharesPromotion = (first: CartEntry, second: CartEntry) =>
+  first.promotions?.some(({ id }) => second.promotions?.some((other) => other.id === id));
+
 /** How many more units of the newest promoted line would complete a promotion, and what they would cost. */
 export function findNextOffer(cart: Cart): NextOffer | undefined {
   const line = cart.lines.filter(isCountedPromotionLine).at(-1);
@@ -78,9 +80,9 @@ export function findNextOffer(cart: Cart): NextOffer | undefined {
   if (!line || !count) return undefined;
 
   const largerLine = { ...line, quantityMilli: toMilli(line.quantityMilli + count * ONE_UNIT) };
-  const lines = cart.lines.map((other) => (other === line ? largerLine : other));
-  const priced = getPricedCart(cart);
-  const larger = priceCart({ ...cart, lines });
+  const groupLines = cart.lines.filter((other) => other !== line && sharesPromotion(other, line));
+  const priced = priceCart({ lines: [...groupLines, line], discount: null });
+  const larger = priceCart({ lines: [...groupLines, largerLine], discount: null });
   const sumSavings = ({ lines: pricedLines }: typeof priced) =>
     sumDiscounts(pricedLines, 'promotion');
   if (sumSavings(larger) <= sumSavings(priced)) return undefined;
