@@ -231,18 +231,10 @@ test('sales', async ({ page }) => {
   await captureScreen(page, 'sales-return-waste');
 
   await selectSegment(page, 'Cambio');
-  await press(page, 'Efectivo');
   await press(page, /^Cambiar por otro/);
-  await press(page, 'Sí, devolver');
-  await pressKeys(page, '500');
-  await press(page, 'Abrir caja');
   await addProduct(page, 'Leche entera 1 L');
-  await captureScreen(page, 'sales-exchange');
-  await openPayment(page);
-  await captureScreen(page, 'sales-exchange-payment-covered');
-  await press(page, 'Atrás');
   await addProduct(page, 'Detergente en polvo 900 g');
-  await openPayment(page);
+  await openPayment(page, '500');
   await captureScreen(page, 'sales-exchange-payment');
   await press(page, 'Atrás');
 

@@ -8,6 +8,7 @@ import { createRandom } from '@dev/seed/random';
 import { ACTIONS } from './actions';
 import { CostLedger } from './costModel';
 import { FAULTS } from './faults';
+import { calculateCreditorBalance, splitExchange } from './paymentModel';
 import { calculateBalance, calculateStock, findCountedQuantity, getStockDelta } from './stockModel';
 import { MemoryServer } from '../MemoryServer';
 import { TestPhone } from '../TestPhone';
@@ -83,6 +84,7 @@ export class SyncSimulation {
       balanceCents: OPENING_BALANCE_CENTS,
       creditLimitCents: 90_000_000,
     });
+    this.creditorId = this.store.addCustomer({ balanceCents: -OPENING_BALANCE_CENTS });
     this.server.getTimeMs = () => this.nowMs;
     this.server.onOutcome = (itemId, { rejection }, writes) =>
       this.recordOutcome(itemId, rejection, writes);
@@ -142,7 +144,8 @@ export class SyncSimulation {
         const includedItems = this.appliedItems.slice(0, appliedCount);
         const queuedItems = workspace
           .getPendingItems()
-          .filter((item) => !item.isRejected && !includedItems.some(({ id }) => id === item.id));
+          .filter((item) => !item.isRejected && !includedItems.some(({ id }) => id === item.id))
+          .flatMap(splitExchange);
         if (!queuedItems.every((item) => this.hasPredictableEffect(item, productId, workspace)))
           return [];
 
@@ -166,16 +169,21 @@ export class SyncSimulation {
   }
 
   getAppliedActions() {
-    // A customer payment's entityId is the customer, so its first id tells two payments apart.
+    // The entityId of a customer payment or a payout is the customer, so its first id tells two of them apart.
     return this.appliedItems
       .filter((item) => item.entity !== 'shift')
       .map((item) =>
-        item.entity === 'customerPayment' ? { ...item, entityId: getOriginalId(item) } : item,
+        ['customerPayment', 'storeCreditPayout'].includes(item.entity)
+          ? { ...item, entityId: getOriginalId(item) }
+          : item,
       );
   }
 
+  /** Without the parts of exchanges, which the server can reject. */
   getAppliedEntityIds(entity) {
-    return this.appliedItems.filter((item) => item.entity === entity).map((item) => item.entityId);
+    return this.appliedItems
+      .filter((item) => item.entity === entity && !item.isExchangePart)
+      .map((item) => item.entityId);
   }
 
   getReaders() {
@@ -196,6 +204,10 @@ export class SyncSimulation {
     return calculateBalance(this.appliedItems, OPENING_BALANCE_CENTS);
   }
 
+  calculateExpectedCreditorBalance() {
+    return calculateCreditorBalance(this.appliedItems, -OPENING_BALANCE_CENTS);
+  }
+
   /**
    * A queued count or receipt reversal, and a queued void of a sale with returns, depend on which other items the phone has
    * downloaded, and a reversal needs its sale in the cache. An item that the server rejected may or may not still
@@ -203,7 +215,9 @@ export class SyncSimulation {
    */
   private hasPredictableEffect(item, productId, { documents }) {
     const hasReturns = (saleId) =>
-      [...this.itemsById.values()].some(({ payload }) => payload.saleId === saleId);
+      [...this.itemsById.values()]
+        .flatMap(splitExchange)
+        .some(({ payload }) => payload.saleId === saleId);
     const isRejected = this.server.outcomes.get(`${item.authorId}_${item.id}`)?.rejection;
     const saleId = item.entity === 'saleVoid' ? item.entityId : item.payload.saleId;
     return (
@@ -277,7 +291,8 @@ export class SyncSimulation {
       this.eventNames.add('rejection');
       this.costs.recordRejectedItem(item, costVersions);
     } else {
-      this.appliedItems.push(item);
+      if (item.entity === 'exchange') this.eventNames.add('exchange');
+      this.appliedItems.push(...splitExchange(item));
       this.costs.recordAppliedItem(item, costVersions, (productId) =>
         calculateStock(this.appliedItems, productId, STARTING_STOCK_MILLI),
       );

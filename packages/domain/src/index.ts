@@ -3,8 +3,6 @@ export * from './account';
 export * from './billing';
 export * from './catalog';
 export * from './checkout';
-export * from './checkout/cartExchange';
-export * from './checkout/cartProgress';
 export * from './core';
 export * from './customers';
 export * from './definitions';

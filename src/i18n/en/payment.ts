@@ -19,7 +19,7 @@ export const payment: typeof spanish = {
   chooseMethod: 'How is the rest paid?',
   fullyPaid: 'Nothing is left to pay',
   overpaid: 'The payments are {{amount}} over the total. Remove a payment or add products.',
-  inCash: 'In cash: {{amount}}',
+  rounded: '{{amount}}, rounded',
   cashNotTaken: 'The {{amount}} in cash was not taken.',
   accountPaymentsRemoved: 'The {{amount}} charged to the previous customer was removed.',
   methods: {
@@ -31,6 +31,8 @@ export const payment: typeof spanish = {
     voucher: 'Vouchers',
     store_credit: 'Balance',
   },
+  signOut:
+    'They have unfinished sales that already took {{money}}. Finish them or give that money back, because it is not recorded.',
   held: {
     paid: 'Paid {{amount}} of {{total}}',
     owed: 'To pay',
@@ -47,7 +49,7 @@ export const payment: typeof spanish = {
   },
   exchange: {
     toPay: 'To pay',
-    giveCash: 'Give in cash',
+    giveCash: 'To give back',
     returns: 'Returned from {{receiptNumber}}',
     takes: 'New goods',
     difference: 'In their favor',
@@ -61,7 +63,7 @@ export const payment: typeof spanish = {
     approved: 'Charged on the Point',
     approvedTitle: 'This sale was already charged to a card',
     tooLarge:
-      'The charge is more than what is left to pay of {{total}}. Add back what you removed to use it, or refund it and charge again.',
+      'The charge is more than what is left to pay. Add back what you removed to use it, or refund it and charge again.',
     partlyRefunded: 'Part of it was refunded. Refund the rest and charge again.',
     stillOpen:
       'The terminal can still charge {{amount}}. Cancel it there before you take another payment.',

@@ -83,10 +83,9 @@ export const sales: typeof spanish = {
     confirmMessage: 'Waste does not go back into stock. This cannot be undone.',
   },
   exchange: {
-    title: 'Exchange of {{receiptNumber}}: {{amount}} in their favor',
+    title: 'Returning {{amount}}',
     name: 'Exchange of {{receiptNumber}}',
-    returned: 'Returned',
-    empty: 'Add what they are taking.',
+    empty: 'Add what they take in exchange.',
     collect: 'The difference to charge is {{amount}}.',
     refund: 'They have {{amount}} left over.',
     even: 'There is no difference.',

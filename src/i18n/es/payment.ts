@@ -17,7 +17,7 @@ export const payment = {
   chooseMethod: '¿Cómo paga el resto?',
   fullyPaid: 'Ya no falta nada por pagar',
   overpaid: 'Los pagos pasan del total por {{amount}}. Quita un pago o agrega productos.',
-  inCash: 'En efectivo: {{amount}}',
+  rounded: '{{amount}}, redondeado',
   cashNotTaken: 'No se cobraron los {{amount}} en efectivo.',
   accountPaymentsRemoved: 'Se quitaron {{amount}} cargados al cliente anterior.',
   methods: {
@@ -29,6 +29,8 @@ export const payment = {
     voucher: 'Vales',
     store_credit: 'A favor',
   },
+  signOut:
+    'Tiene ventas sin terminar que ya recibieron {{money}}. Termínalas o devuelve ese dinero, porque no queda registrado.',
   held: {
     paid: 'Pagó {{amount}} de {{total}}',
     owed: 'Por pagar',
@@ -45,7 +47,7 @@ export const payment = {
   },
   exchange: {
     toPay: 'Por pagar',
-    giveCash: 'Entrégale en efectivo',
+    giveCash: 'Por devolver',
     returns: 'Regresa de {{receiptNumber}}',
     takes: 'Se lleva',
     difference: 'A su favor',
@@ -59,7 +61,7 @@ export const payment = {
     approved: 'Cobrado en la Point',
     approvedTitle: 'Esta venta ya se cobró a una tarjeta',
     tooLarge:
-      'El cobro es mayor que lo que queda por pagar de {{total}}. Vuelve a agregar lo que quitaste para usarlo, o devuélvelo y cobra de nuevo.',
+      'El cobro pasa de lo que falta por pagar. Vuelve a agregar lo que quitaste para usarlo, o devuélvelo y cobra de nuevo.',
     partlyRefunded: 'Ya se devolvió una parte. Devuelve el resto y cobra de nuevo.',
     stillOpen:
       'La terminal aún puede cobrar {{amount}}. Cancélalo allí antes de cobrar de otra forma.',

@@ -81,10 +81,9 @@ export const sales = {
     confirmMessage: 'La merma no vuelve a existencias. No se puede deshacer.',
   },
   exchange: {
-    title: 'Cambio de {{receiptNumber}}: {{amount}} a favor',
+    title: 'Regresa {{amount}}',
     name: 'Cambio de {{receiptNumber}}',
-    returned: 'Lo regresa',
-    empty: 'Agrega lo que se lleva.',
+    empty: 'Agrega lo que se lleva a cambio.',
     collect: 'La diferencia por cobrar es {{amount}}.',
     refund: 'Le sobran {{amount}}.',
     even: 'No hay diferencia.',

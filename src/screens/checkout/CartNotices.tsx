@@ -1,10 +1,4 @@
-import {
-  calculateCartTotal,
-  formatMoney,
-  priceCart,
-  sumDiscounts,
-  sumPayments,
-} from '@marchante/domain';
+import { formatMoney, priceCart, sumDiscounts, sumPayments } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
@@ -27,7 +21,7 @@ export function CartNotices() {
       <ImpossibleDateNotice />
       <UnattachedChargeNotice />
       <OwedRefundNotice />
-      <CartExchangeNotice />
+      <ExchangeNotice />
       {hasSaveFailed && <Notice tone="danger" message={t('checkout.draftNotSaved')} />}
       {paidCents > 0 && (
         <Notice
@@ -45,10 +39,4 @@ export function CartNotices() {
       )}
     </>
   );
-}
-
-function CartExchangeNotice() {
-  const saleId = useCart(({ cart }) => cart.saleId);
-  const totalCents = useCart(({ cart }) => calculateCartTotal(cart));
-  return <ExchangeNotice saleId={saleId} totalCents={totalCents} />;
 }

@@ -15,7 +15,10 @@ export function ReturnedLines({ exchange }: { exchange: CartExchange }) {
           key={lineIndex}
           leading={<IconTile icon="arrow-u-left-top" tone="info" />}
           title={description}
-          subtitle={[t('sales.exchange.returned'), isWaste && t('sales.waste.label')]
+          subtitle={[
+            t('payment.exchange.returns', { receiptNumber: exchange.receiptNumber }),
+            isWaste && t('sales.waste.label'),
+          ]
             .filter(Boolean)
             .join(' · ')}
           value={formatMoney(-refundCents)}

@@ -13,7 +13,6 @@ import { useIsShortScreen } from '@/theme/useIsShortScreen';
 interface CashPanelProps {
   /** After cash rounding. */
   dueCents: Cents;
-  exactDueCents: Cents;
   tenderedText: string;
   onChangeText(text: string): void;
   /** Takes the payment at once. */
@@ -22,13 +21,7 @@ interface CashPanelProps {
 
 export const formatWholePesos = (cents: Cents) => formatMoney(cents).replace(/\.00$/, '');
 
-export function CashPanel({
-  dueCents,
-  exactDueCents,
-  tenderedText,
-  onChangeText,
-  onTender,
-}: CashPanelProps) {
+export function CashPanel({ dueCents, tenderedText, onChangeText, onTender }: CashPanelProps) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
   const tenderedCents = parseMoney(tenderedText) ?? 0;
@@ -40,11 +33,6 @@ export function CashPanel({
 
   return (
     <>
-      {dueCents !== exactDueCents && (
-        <Text variant="captionStrong" color="accent" align="center">
-          {t('payment.inCash', { amount: formatMoney(dueCents) })}
-        </Text>
-      )}
       <PresetKeys choices={tenders} onSelect={onTender} />
       <Card style={[styles.card, isShortScreen && styles.shortCard]}>
         <CashFigure

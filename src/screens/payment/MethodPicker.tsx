@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
 import { Row } from '@/components/atoms/Stack';
@@ -8,7 +8,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import type { MethodChoice } from '@/hooks/payment/usePaymentMethods';
 import { useFeature } from '@/hooks/useAccess';
 import { usePalette } from '@/theme/themes';
-import { COMPACT_MAX_FONT_SCALE, RADIUS } from '@/theme/tokens';
+import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 const METHOD_ICONS = {
@@ -20,6 +20,9 @@ const METHOD_ICONS = {
   voucher: 'ticket-outline',
   store_credit: 'wallet-outline',
 } as const;
+
+/** As many as fit a 360 dp screen. More of them scroll, so that the keypad keeps its room. */
+const MAX_FITTING_COUNT = 5;
 
 interface MethodPickerProps {
   methods: readonly MethodChoice[];
@@ -38,8 +41,9 @@ export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
     borderColor: palette.primary,
   };
 
-  return (
-    <Row wrap role="radiogroup" align="stretch" style={styles.group}>
+  const isScrolling = methods.length > MAX_FITTING_COUNT;
+  const tiles = (
+    <Row wrap={!isScrolling} role="radiogroup" align="stretch" style={styles.group}>
       {methods.map((method) => {
         const isSelected = method === value;
         const isLocked = method === 'credit' && !credit.isIncluded;
@@ -55,7 +59,12 @@ export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
             aria-label={label}
             aria-checked={isSelected}
             onPress={isLocked ? () => credit.runOrOpenPlan(selectMethod) : selectMethod}
-            style={[styles.method, { minHeight }, isSelected ? selectedColors : restingColors]}
+            style={[
+              styles.method,
+              isScrolling && styles.scrollingMethod,
+              { minHeight },
+              isSelected ? selectedColors : restingColors,
+            ]}
           >
             <Icon name={isLocked ? 'lock-outline' : METHOD_ICONS[method]} color={color} />
             <Text
@@ -72,10 +81,26 @@ export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
       })}
     </Row>
   );
+  if (!isScrolling) return tiles;
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {tiles}
+    </ScrollView>
+  );
 }
 
 const styles = StyleSheet.create({
-  group: { gap: 6 },
+  group: { gap: 6, flexGrow: 1 },
+  scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  scrollerContent: { flexGrow: 1, paddingHorizontal: SPACING.lg },
+  // At 360 and 390 dp, this leaves the sixth tile partly visible.
+  scrollingMethod: { minWidth: 58 },
   // The tiles are equal until large text makes a label wider than this.
   label: { minWidth: 48 },
   method: {

@@ -88,6 +88,8 @@ export function PaymentEntry({
   const hasReference = method === 'card' || method === 'transfer' || method === 'voucher';
   // Only the cash that ends the payment is rounded.
   const rounding = isSplit ? undefined : cashRounding;
+  const askedCents =
+    method === 'cash' && rounding ? calculateCashDue(dueCents, rounding) : dueCents;
   const buildCash = (cents: Cents) => buildCashPayment(dueCents, cents, rounding);
 
   function buildPayment(): SalePayment | undefined {
@@ -125,6 +127,7 @@ export function PaymentEntry({
   }
 
   function getAmountLabel(): string | undefined {
+    if (askedCents !== dueCents) return t('payment.rounded', { amount: formatMoney(dueCents) });
     if (isSplit) return t('payment.partOf', { amount: formatMoney(remainingCents) });
     return payments.length > 0 ? t('payment.remaining') : undefined;
   }
@@ -133,7 +136,7 @@ export function PaymentEntry({
     <>
       <PaymentLayout
         controller={controller}
-        amountCents={dueCents}
+        amountCents={askedCents}
         amountLabel={getAmountLabel()}
         headerRight={
           canSplit && (
@@ -174,8 +177,7 @@ export function PaymentEntry({
         )}
         {method === 'cash' && (
           <CashPanel
-            dueCents={rounding ? calculateCashDue(dueCents, rounding) : dueCents}
-            exactDueCents={dueCents}
+            dueCents={askedCents}
             tenderedText={tenderedText}
             onChangeText={setTenderedText}
             onTender={(cents) => submitPayment(buildCash(cents))}

@@ -34,10 +34,7 @@ export function UnresolvedCharge({ controller, charge }: UnresolvedChargeProps) 
   const { isUnreachable } = useChargePolling(isOrderOpen(charge) ? [charge] : [], POLL_INTERVAL_MS);
   const state = charge.status === 'approved' ? 'approved' : 'pending';
   const amountCents = toCents(charge.amountCents - charge.refundedCents);
-  const values = {
-    amount: formatMoney(amountCents),
-    total: formatMoney(controller.progress.totalCents),
-  };
+  const values = { amount: formatMoney(amountCents) };
 
   async function payOtherwise(): Promise<void> {
     const isConfirmed = await askConfirmation({

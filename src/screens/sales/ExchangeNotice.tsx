@@ -6,7 +6,7 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useExchangeRemoval } from '@/hooks/checkout/useExchangeRemoval';
 
 /** The difference between the cart and the goods that it replaces. Renders nothing for any other cart. */
-export function ExchangeNotice(_props: { saleId?: string; totalCents?: number }) {
+export function ExchangeNotice() {
   const exchange = useCart(({ cart }) => cart.exchange);
   return exchange ? <ExchangeDifference exchange={exchange} /> : null;
 }
@@ -27,10 +27,7 @@ function ExchangeDifference({ exchange }: { exchange: CartExchange }) {
     <Notice
       tone="accent"
       icon="swap-horizontal"
-      title={t('sales.exchange.title', {
-        receiptNumber: exchange.receiptNumber,
-        amount: formatMoney(exchange.totalCents),
-      })}
+      title={t('sales.exchange.title', { amount: formatMoney(exchange.totalCents) })}
       message={describeNextStep(totalCents - exchange.totalCents)}
       action={{ label: t('common.remove'), onPress: () => removeExchange(exchange) }}
     />
