@@ -161,6 +161,10 @@ export const ITEM_SAMPLES = {
     randomUUID(),
     buildCountPayload({ product, quantityMilli: 17_000 }),
   ],
+  'productCount.create': ({ product }) => [
+    randomUUID(),
+    buildCountPayload({ product, quantityMilli: 17_000 }),
+  ],
   'floorPlan.create': () => [
     randomUUID(),
     {

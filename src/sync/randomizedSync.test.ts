@@ -123,6 +123,7 @@ test('the simulation exercises every action and fault', () => {
       'customerPayment',
       'stockAdjustment',
       'count',
+      'productCount',
       'cashMovement',
       'promotionBatch',
       'promotedSale',

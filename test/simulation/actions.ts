@@ -91,7 +91,8 @@ async function countProduct({ random, products }, { workspace }) {
     quantityMilli: 1000 * random.getInteger(200),
     countedAtMs: workspace.clock.createTimestamp().createdAtMs,
   };
-  await workspace.submit('count.create', randomUUID(), {
+  const itemType = line.quantityMilli % 2000 === 0 ? 'count.create' : 'productCount.create';
+  await workspace.submit(itemType, randomUUID(), {
     countId: randomUUID(),
     zoneId: null,
     lines: [line],

@@ -50,7 +50,7 @@ export function getStockDelta(item, productId, items) {
 }
 
 export const findCountedQuantity = (item, productId) =>
-  item.entity === 'count'
+  ['count', 'productCount'].includes(item.entity)
     ? item.payload.lines.find((line) => line.productId === productId)
     : undefined;
 

@@ -4,7 +4,6 @@ import {
   buildNewCost,
   buildNewProductDetails,
   buildNewProductLine,
-  ZERO_MILLI,
   type NewProductForm,
 } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
@@ -26,7 +25,7 @@ export function useNewProduct(barcode: string | null) {
     const { entityId } = await workspace.submit('product.create', createId(), {
       details: buildNewProductDetails(form, { id: createId(), label }, validBarcode),
       cost: buildNewCost(form.cost, createId),
-      startingStockMilli: ZERO_MILLI,
+      startingStockMilli: null,
     });
     const product = workspace.documents.getDocument('products', entityId);
     if (product) addProduct(product);

@@ -11,7 +11,7 @@ export function useStockActions(productId: string) {
 
     /** Applies a count of the product's total in the store. */
     countProduct: (quantityMilli: Milli) =>
-      workspace.submit('count.create', createId(), {
+      workspace.submit('productCount.create', createId(), {
         countId: createId(),
         zoneId: null,
         lines: [{ productId, quantityMilli, countedAtMs: workspace.clock.getTimeMs() }],

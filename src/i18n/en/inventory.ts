@@ -57,7 +57,6 @@ export const inventory: typeof spanish = {
       l: 'Cost per liter',
     },
     unknownHint: 'Its stock starts when you count it or receive an order.',
-    saveQuantity: 'Save stock',
     negativeHint: 'More was sold than was recorded. Count it to correct this.',
     movements: 'Movements',
     noMovements: 'No recent movements',

@@ -55,7 +55,6 @@ export const inventory = {
       l: 'Costo por litro',
     },
     unknownHint: 'Sus existencias empiezan cuando lo cuentas o recibes un pedido.',
-    saveQuantity: 'Guardar existencias',
     negativeHint: 'Se vendió más de lo que había registrado. Cuéntalo para corregirlo.',
     movements: 'Movimientos',
     noMovements: 'Sin movimientos recientes',

@@ -1,4 +1,4 @@
-import type { Milli, StoreDocument } from '@marchante/domain';
+import type { StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,9 @@ import { Column, Row } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Section } from '@/components/molecules/Section';
 import { CardList } from '@/components/organisms/CardList';
-import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { Screen } from '@/components/templates/Screen';
 import { useProductMovements } from '@/hooks/inventory/useProductMovements';
-import { useStockActions } from '@/hooks/inventory/useStockActions';
-import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { ListPlaceholder } from './ListPlaceholder';
@@ -22,6 +18,7 @@ import { MissingDocumentScreen } from './MissingDocumentScreen';
 import { MovementRow } from './MovementRow';
 import { ProductStockSummary } from './ProductStockSummary';
 import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
+import { ProductCountSheet } from '../shared/ProductCountSheet';
 
 export function ProductStockScreen() {
   const { t } = useTranslation();
@@ -38,16 +35,8 @@ export function ProductStockScreen() {
 function ProductStock({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { showToast } = useFeedback();
-  const { countProduct } = useStockActions(product.id);
   const history = useProductMovements(product.id);
   const [isCounting, setIsCounting] = useState(false);
-
-  const saveCount = useAction(async (quantityMilli: Milli) => {
-    await countProduct(quantityMilli);
-    setIsCounting(false);
-    showToast({ message: t('inventory.review.applied') });
-  });
 
   return (
     <Screen
@@ -87,18 +76,7 @@ function ProductStock({ product }: { product: StoreDocument<'products'> }) {
         }
         footer={<OlderDocumentsFooter list={history} />}
       />
-      {isCounting && (
-        <QuantitySheet
-          allowsZero
-          title={product.name}
-          subtitle={t('inventory.product.countHint')}
-          unit={product.baseUnit}
-          confirmLabel={t('inventory.review.apply')}
-          isLoading={saveCount.isRunning}
-          onConfirm={saveCount.run}
-          onClose={() => setIsCounting(false)}
-        />
-      )}
+      {isCounting && <ProductCountSheet product={product} onClose={() => setIsCounting(false)} />}
     </Screen>
   );
 }

@@ -79,3 +79,14 @@ export const countCreate = defineItemType({
     ];
   },
 });
+
+/** One product's total in the store. Every plan has it, because every plan shows a product's stock. */
+export const productCountCreate: typeof countCreate = {
+  ...countCreate,
+  payloadSchema: z.object({
+    countId: idSchema,
+    zoneId: z.null(),
+    lines: z.array(countedQuantitySchema).length(1),
+  }),
+  access: { permission: 'manageInventory' },
+};

@@ -1,4 +1,4 @@
-import { countCreate } from './countItems';
+import { countCreate, productCountCreate } from './countItems';
 import {
   floorPlanCreate,
   floorPlanDelete,
@@ -26,6 +26,7 @@ export const inventoryItemTypes = {
   'stockAdjustment.create': stockAdjustmentCreate,
   'waste.create': wasteCreate,
   'count.create': countCreate,
+  'productCount.create': productCountCreate,
   'floorPlan.create': floorPlanCreate,
   'floorPlan.update': floorPlanUpdate,
   'floorPlan.delete': floorPlanDelete,

@@ -86,9 +86,9 @@ test('an upward adjustment starts the stock, and later sales lower it', () => {
 });
 
 test('a first count starts the stock, also on the Free plan', () => {
-  const { count, getQuantity } = createSoldProduct({ plan: 'basic' });
+  const { count, getQuantity } = createSoldProduct({ plan: 'free' });
 
-  count('count.create', 10_000);
+  count('productCount.create', 10_000);
 
   expect(getQuantity()).toBe(10_000);
 });

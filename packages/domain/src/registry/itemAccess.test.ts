@@ -45,6 +45,7 @@ const GUARDED_TYPES = expandGroups([
   [SELLERS, 'free', ['charge.update', 'cashMovementVoid.create']],
   [STOCK_KEEPERS, 'basic', ['stockAdjustment.create', 'count.create', 'zoneAssignment.update']],
   [STOCK_KEEPERS, 'basic', ['waste.create', 'supplierPayment.create']],
+  [STOCK_KEEPERS, 'free', ['productCount.create']],
   [OWNER, 'basic', ['receiptReversal.create']],
   [STOCK_KEEPERS, 'basic', ['floorPlan.create', 'floorPlan.update', 'floorPlan.delete']],
   [

@@ -169,6 +169,11 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
       payload.lines.map((line) => line.productId),
       documents,
     ),
+  'productCount.create': ({ payload }, documents) =>
+    summarizeProducts(
+      payload.lines.map((line) => line.productId),
+      documents,
+    ),
   'goodsReceipt.create': ({ payload: { lines, payment } }) => ({
     ...summarizeNames(lines),
     amountCents: payment?.amountCents,

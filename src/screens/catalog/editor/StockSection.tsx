@@ -1,29 +1,20 @@
-import { useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/atoms/Stack';
-import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
-import { useFeature, usePermission } from '@/hooks/useAccess';
 
+import { CurrentStockRow } from './CurrentStockRow';
 import { EditorSwitch, QuantityField, type EditorProps } from './fields';
-import { StockLabel } from '../../shared/StockLabel';
 
 export function StockSection({ editor }: EditorProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const canAdjust = usePermission('manageInventory');
-  const { runOrOpenPlan } = useFeature('inventory');
   const product = editor.context.edited?.product;
   const [tracksStock, hasVariants] = useWatch({
     control: editor.form.control,
     name: ['tracksStock', 'hasVariants'],
   });
-
-  const openStock = (productId: string) =>
-    runOrOpenPlan(() => navigation.navigate('ProductStock', { productId }));
 
   return (
     <Section title={t('catalog.editor.stockSection')}>
@@ -36,12 +27,7 @@ export function StockSection({ editor }: EditorProps) {
             description={t('catalog.editor.tracksStockHint')}
           />
           {product?.tracksStock && tracksStock && !hasVariants && (
-            <ListRow
-              title={t('catalog.editor.currentStock')}
-              trailing={<StockLabel product={product} />}
-              hasChevron={canAdjust}
-              onPress={canAdjust ? () => openStock(product.id) : undefined}
-            />
+            <CurrentStockRow product={product} />
           )}
         </RowGroup>
         {tracksStock && (
@@ -51,7 +37,7 @@ export function StockSection({ editor }: EditorProps) {
                 editor={editor}
                 name="startingStock"
                 label={t('catalog.editor.startingStock')}
-                placeholder="0"
+                placeholder={t('catalog.editor.optional')}
                 fill
               />
             )}

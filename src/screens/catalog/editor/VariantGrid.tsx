@@ -13,6 +13,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { Field, type FieldProps } from '@/components/molecules/Field';
 import { useFormField } from '@/components/molecules/FormTextField';
 import { TextField } from '@/components/molecules/TextField';
+import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
 import { usePalette } from '@/theme/themes';
@@ -21,6 +22,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import type { EditorProps } from './fields';
 import { VariantDetailsSheet } from './VariantDetailsSheet';
 import { formatTypedAmount } from './variantText';
+import { ProductCountSheet } from '../../shared/ProductCountSheet';
 
 /** A card per colour, with a cell per size. */
 export function VariantGrid({
@@ -137,7 +139,7 @@ function GridCell({ editor, cell, index, onOpen }: GridCellProps) {
       ref={ref}
       aria-label={t('catalog.variants.stockOf', { name })}
       value={value as string}
-      placeholder="0"
+      placeholder="?"
       inputMode="numeric"
       onChangeText={onChange}
       onBlur={onBlur}
@@ -162,24 +164,38 @@ function FixedCell({
   );
 }
 
-/** Stock changes through an adjustment, which records its reason. */
+/** Stock changes through an adjustment, which records its reason. A first quantity, or a plan without those, takes a count. */
 function SavedStock({ productId, name }: { productId: string; name: string }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canAdjust = usePermission('manageInventory');
-  const { runOrOpenPlan } = useFeature('inventory');
-  const quantity = formatQuantity(useDocument('stock', productId)?.quantityMilli ?? 0, 'piece');
+  const hasInventory = useFeature('inventory').isIncluded;
+  const product = useDocument('products', productId);
+  const quantityMilli = useStockQuantity(productId);
+  const [isCounting, setIsCounting] = useState(false);
+  const quantity = quantityMilli === undefined ? '?' : formatQuantity(quantityMilli, 'piece');
+
+  function openCorrection(): void {
+    if (hasInventory && quantityMilli !== undefined)
+      navigation.navigate('StockAdjustment', { productId });
+    else setIsCounting(true);
+  }
   if (!canAdjust) return <Text style={styles.figure}>{quantity}</Text>;
   return (
-    <Touchable
-      aria-label={`${t('catalog.variants.stockOf', { name })}: ${quantity}`}
-      style={styles.stockButton}
-      onPress={() => runOrOpenPlan(() => navigation.navigate('StockAdjustment', { productId }))}
-    >
-      <Text variant="bodyStrong" color="accent" style={styles.link}>
-        {quantity}
-      </Text>
-    </Touchable>
+    <>
+      <Touchable
+        aria-label={`${t('catalog.variants.stockOf', { name })}: ${quantity}`}
+        style={styles.stockButton}
+        onPress={openCorrection}
+      >
+        <Text variant="bodyStrong" color="accent" style={styles.link}>
+          {quantity}
+        </Text>
+      </Touchable>
+      {isCounting && product && (
+        <ProductCountSheet product={product} onClose={() => setIsCounting(false)} />
+      )}
+    </>
   );
 }
 
