@@ -9,6 +9,9 @@ const notifeeRepository = path.join(
   'android/libs',
 );
 
+const CAMERA_PERMISSION =
+  'Marchante usa la cámara para leer códigos y tomar fotos de tus productos.';
+
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
   name: 'Marchante',
@@ -62,9 +65,17 @@ module.exports = {
       { image: resolveFile('assets/mark.png'), imageWidth: 220, backgroundColor: '#7C3AED' },
     ],
     [
+      'expo-image-picker',
+      {
+        photosPermission: 'Marchante usa la foto que elijas como imagen de un producto.',
+        cameraPermission: CAMERA_PERMISSION,
+        microphonePermission: false,
+      },
+    ],
+    [
       'expo-camera',
       {
-        cameraPermission: 'Marchante usa la cámara para leer códigos de barras y QR.',
+        cameraPermission: CAMERA_PERMISSION,
         microphonePermission: false,
         recordAudioAndroid: false,
       },

@@ -4,6 +4,7 @@ import { AppError } from '@marchante/domain';
 
 import { createMemoryBackend } from './createMemoryBackend';
 import { MemoryNotifier } from './MemoryNotifier';
+import { MemoryPhotos } from './MemoryPhotos';
 import { MemoryStorage } from './MemoryStorage';
 import { FakeBilling } from '../dev/billing/FakeBilling';
 import { FakePush } from '../dev/push/FakePush';
@@ -37,6 +38,7 @@ export class TestPhone {
   billing = new FakeBilling((url) => this.visitPage(url));
   push = new FakePush();
   notifier = new MemoryNotifier();
+  photos = new MemoryPhotos();
 
   /** By connection id: `{ userId, claims }` as of the last sign-in or refresh. */
   private tokens = new Map();
@@ -205,6 +207,7 @@ export class TestPhone {
       createBilling: this.billing.createService,
       createPush: () => this.push,
       notifier: this.notifier,
+      photos: this.photos,
       backgroundTask: { register: (run) => (this.runBackgroundTask = run) },
       WebView: () => null,
       storefrontBaseUrl: 'https://tienda.marchante.test',

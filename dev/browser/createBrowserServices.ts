@@ -10,6 +10,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserCamera } from './browserCamera';
 import { browserFiles } from './browserFiles';
 import { createBrowserNotifier } from './browserNotifier';
+import { browserPhotos } from './browserPhotos';
 import { browserSharing } from './browserSharing';
 import { BrowserWebView } from './BrowserWebView';
 import { keepCoveredLayouts } from './keepCoveredLayouts';
@@ -51,6 +52,7 @@ export function createBrowserServices({
     sharing: browserSharing,
     files: browserFiles,
     camera: browserCamera,
+    photos: browserPhotos,
     browser: expoBrowser,
     createPush: createFirestorePush,
     notifier: createBrowserNotifier(),

@@ -10,6 +10,7 @@ import { invoices as invoicesEn } from './en/invoices';
 import { navigation as navigationEn } from './en/navigation';
 import { notifications as notificationsEn } from './en/notifications';
 import { payment as paymentEn } from './en/payment';
+import { pictures as picturesEn } from './en/pictures';
 import { prices as pricesEn } from './en/prices';
 import { pricing as pricingEn } from './en/pricing';
 import { purchasing as purchasingEn } from './en/purchasing';
@@ -32,6 +33,7 @@ import { invoices as invoicesEs } from './es/invoices';
 import { navigation as navigationEs } from './es/navigation';
 import { notifications as notificationsEs } from './es/notifications';
 import { payment as paymentEs } from './es/payment';
+import { pictures as picturesEs } from './es/pictures';
 import { prices as pricesEs } from './es/prices';
 import { pricing as pricingEs } from './es/pricing';
 import { purchasing as purchasingEs } from './es/purchasing';
@@ -57,6 +59,7 @@ export const AREAS = {
   navigation: { es: navigationEs, en: navigationEn },
   notifications: { es: notificationsEs, en: notificationsEn },
   payment: { es: paymentEs, en: paymentEn },
+  pictures: { es: picturesEs, en: picturesEn },
   prices: { es: pricesEs, en: pricesEn },
   pricing: { es: pricingEs, en: pricingEn },
   purchasing: { es: purchasingEs, en: purchasingEn },

@@ -10,6 +10,7 @@ import { expoFiles } from './files/expoFiles';
 import type { FirebaseSettings } from './firebase/clients';
 import { createFirebaseServices } from './firebase/firebaseServices';
 import { createNotifeeNotifier } from './notifier/notifeeNotifier';
+import { createExpoPhotos } from './photos/expoPhotos';
 import { createFirestorePush } from './push/firestorePush';
 import { expoSharing } from './sharing/expoSharing';
 import { createFileBackupStorage } from './storage/fileBackupStorage';
@@ -41,6 +42,7 @@ export function createPhoneServices({
     sharing: expoSharing,
     files: expoFiles,
     camera: expoCamera,
+    photos: createExpoPhotos(),
     browser: expoBrowser,
     createBilling: (backend) => createMercadoPagoBilling(backend, expoBrowser),
     createPush: createFirestorePush,

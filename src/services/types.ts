@@ -7,6 +7,7 @@ import type { CameraService } from './camera/types';
 import type { DeviceService } from './device/types';
 import type { FileService } from './files/types';
 import type { Notifier } from './notifier/types';
+import type { PhotoService } from './photos/types';
 import type { PushFactory } from './push/types';
 import type { SharingService } from './sharing/types';
 import type { BackupStorage, KeyValueStorage, SecretStorage } from './storage/types';
@@ -29,6 +30,7 @@ export interface Services {
   sharing: SharingService;
   files: FileService;
   camera: CameraService;
+  photos: PhotoService;
   browser: BrowserService;
   createBilling: BillingFactory;
   createPush: PushFactory;

@@ -21,6 +21,7 @@ import type { Services } from '@/services/types';
 import type { DocumentView } from '@/sync/DocumentView';
 import { getMemberPrefix } from '@/sync/MemberCache';
 import type { Outbox, OutboxEvent } from '@/sync/Outbox';
+import type { PhotoLibrary } from '@/sync/PhotoLibrary';
 import type { ServerClock } from '@/sync/ServerClock';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
@@ -38,6 +39,7 @@ interface WorkspaceParts {
   engine: SyncEngine;
   outbox: Outbox;
   clock: ServerClock;
+  photos: PhotoLibrary;
 }
 
 /**
@@ -54,6 +56,7 @@ export class Workspace {
   readonly syncStatus: Omit<SyncEngine['status'], 'setState'>;
   readonly clock: ServerClock;
   readonly drafts: Drafts;
+  readonly photos: PhotoLibrary;
   private readonly session: StoredSession;
   private readonly backend: Backend;
   private readonly engine: SyncEngine;
@@ -79,6 +82,7 @@ export class Workspace {
     this.syncStatus = parts.engine.status;
     this.outbox = parts.outbox;
     this.clock = parts.clock;
+    this.photos = parts.photos;
     this.drafts = new Drafts(
       parts.services.storage,
       `${getMemberPrefix(this.storeId, this.member.id)}drafts/`,
@@ -132,8 +136,9 @@ export class Workspace {
   }
 
   /** Uploads and downloads at once, without waiting for a retry delay. Failures show in `syncStatus`. */
-  syncNow(): Promise<void> {
-    return this.engine.syncNow();
+  async syncNow(): Promise<void> {
+    await this.engine.syncNow();
+    void this.photos.uploader.sendNow();
   }
 
   /** Resolves once `documents` holds every stored collection, not only the startup ones. */
@@ -200,12 +205,16 @@ export class Workspace {
 
   /** Loads the collections that the first screen does not need, then syncs whenever there is a connection. Idempotent. */
   start(): Promise<void> {
-    this.starting ??= this.engine.start();
+    this.starting ??= this.engine.start().then(() => {
+      // A failure leaves the stored photo requests for the next launch, and must not stop the sales.
+      this.photos.start().catch(() => undefined);
+    });
     return this.starting;
   }
 
   async close(): Promise<void> {
     this.cleanups.splice(0).forEach((cleanup) => cleanup());
+    this.photos.stop();
     await this.engine.stop();
   }
 

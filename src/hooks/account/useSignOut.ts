@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { getMemberItems } from '@/store/account/sessionStore';
 
 import { useSession, useWorkspace } from '../appContext';
+import { usePendingPhotoCount } from '../catalog/usePhotos';
 import { useAction } from '../useAction';
 import { useFeedback } from '../useFeedback';
 import type { Enrolment } from './useEnrolments';
@@ -30,6 +31,8 @@ export function useSignOut(member: Enrolment) {
   const signOut = useSession((state) => state.signOut);
   const { status, queuedCount, rejectedCount } = useMemberOutbox(member);
 
+  const photoCount = usePendingPhotoCount(member.id);
+
   const { run, isRunning } = useAction(async () => {
     const isConfirmed = await askConfirmation({
       title: t('account.signOut.title', { name: member.displayName }),
@@ -37,6 +40,7 @@ export function useSignOut(member: Enrolment) {
         t(status === 'empty' ? 'account.signOut.message' : 'account.signOut.cart'),
         queuedCount > 0 && t('account.signOut.undeliverable', { count: queuedCount }),
         rejectedCount > 0 && t('account.signOut.rejected', { count: rejectedCount }),
+        photoCount > 0 && t('pictures.signOut', { count: photoCount }),
         t(member.email ? 'account.signOut.needsPassword' : 'account.signOut.needsCode'),
       ]
         .filter(Boolean)

@@ -6,6 +6,8 @@ import {
   createProductFormSchema,
   getAllBarcodes,
   getBaseUnitCost,
+  getFormPhotoIds,
+  getStockQuantity,
   isEditedProduct,
   listDroppedVariants,
   type CodeOwners,
@@ -85,7 +87,7 @@ export function useProductForm(product: Product | undefined, barcode: string | u
   /** The variants with stock that saving `values` would archive. */
   function listDroppedStock(values: ProductForm) {
     return listDroppedVariants(values, context.variants).flatMap((dropped) => {
-      const stockMilli = workspace.documents.getDocument('stock', dropped.id)?.quantityMilli ?? 0;
+      const stockMilli = getStockQuantity(dropped.id, workspace.documents);
       return dropped.tracksStock && stockMilli > 0 ? [{ product: dropped, stockMilli }] : [];
     });
   }
@@ -99,7 +101,13 @@ export function useProductForm(product: Product | undefined, barcode: string | u
         ? values.category
         : createCategoryResolver(otherProducts)(values.category);
     const changes = buildProductFormChanges({ ...values, category }, context, createId);
-    return submitProductChanges(workspace, changes);
+    const photoIds = {
+      previousIds: getFormPhotoIds(defaultValues),
+      nextIds: getFormPhotoIds(values),
+    };
+    return workspace.photos.saveWithProducts(photoIds, () =>
+      submitProductChanges(workspace, changes),
+    );
   }
 
   const editor: ProductEditor = { form, context, codeOwners };

@@ -1,5 +1,4 @@
 import {
-  getCategoryAppearance,
   createCategoryMatcher,
   getCategories,
   getZoneNames,
@@ -10,7 +9,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
-import { IconTile } from '@/components/atoms/IconTile';
 import { Row } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -24,6 +22,7 @@ import { useZoneAssignment } from '@/hooks/inventory/useZoneAssignment';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { MissingDocumentScreen } from './MissingDocumentScreen';
+import { ProductPicture } from '../shared/ProductPicture';
 import { ProductSearchSheet } from '../shared/ProductSearchSheet';
 
 export function ZoneProductsScreen() {
@@ -49,7 +48,7 @@ export function ZoneProductsScreen() {
       <ListRow
         title={product.name}
         subtitle={zoneNames ? t('inventory.alsoIn', { zoneNames }) : product.category}
-        leading={<IconTile {...getCategoryAppearance(product.category)} />}
+        leading={<ProductPicture product={product} />}
         trailing={
           <IconButton
             icon="close"

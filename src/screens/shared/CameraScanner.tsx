@@ -1,17 +1,15 @@
 import { getCameraCodeKey } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
-import { Column, Row } from '@/components/atoms/Stack';
-import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useServices } from '@/hooks/appContext';
 import { DARK_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
+
+import { CameraPermissionGate } from './CameraPermissionGate';
 
 /** The camera repeats a code while it is in view. It counts again after being out of view for this long. */
 const REPEAT_GAP_MS = 1200;
@@ -29,11 +27,6 @@ export function CameraScanner({ codeType = 'barcode', height = 220, onScan }: Ca
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastSeenAtMs = useRef(new Map<string, number>());
-  const permission = useQuery({
-    queryKey: ['cameraPermission'],
-    queryFn: () => camera.requestPermission(),
-    gcTime: 0,
-  });
 
   function handleCode(text: string): void {
     const key = codeType === 'qr' ? text : getCameraCodeKey(text);
@@ -44,52 +37,25 @@ export function CameraScanner({ codeType = 'barcode', height = 220, onScan }: Ca
     if (!isRepeat) onScan(text);
   }
 
-  if (!permission.isPending && permission.data !== 'granted') {
-    return (
-      <Column gap="sm">
-        <Notice
-          icon="camera-off-outline"
-          tone="warning"
-          title={t('common.camera.deniedTitle')}
-          message={t('common.camera.deniedMessage')}
-        />
-        <Row align="stretch">
-          {permission.data === 'blocked' && (
-            <Button
-              fill
-              size="compact"
-              variant="secondary"
-              label={t('common.camera.openSettings')}
-              onPress={() => void Linking.openSettings()}
-            />
-          )}
-          <Button
-            fill
-            size="compact"
-            variant="secondary"
-            label={t('common.camera.allow')}
-            onPress={() => void permission.refetch()}
-          />
-        </Row>
-      </Column>
-    );
-  }
-
   return (
-    <View style={[styles.viewfinder, { height }]}>
-      {permission.data && isFocused && (
-        <camera.View codeType={codeType} isTorchOn={isTorchOn} onCode={handleCode} />
+    <CameraPermissionGate deniedMessage={t('common.camera.deniedMessage')}>
+      {(isGranted) => (
+        <View style={[styles.viewfinder, { height }]}>
+          {isGranted && isFocused && (
+            <camera.View codeType={codeType} isTorchOn={isTorchOn} onCode={handleCode} />
+          )}
+          <View style={[styles.frame, codeType === 'qr' ? styles.squareFrame : styles.wideFrame]} />
+          <View style={styles.torch}>
+            <IconButton
+              variant={isTorchOn ? 'primary' : 'secondary'}
+              icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
+              label={t(isTorchOn ? 'common.camera.torchOff' : 'common.camera.torchOn')}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          </View>
+        </View>
       )}
-      <View style={[styles.frame, codeType === 'qr' ? styles.squareFrame : styles.wideFrame]} />
-      <View style={styles.torch}>
-        <IconButton
-          variant={isTorchOn ? 'primary' : 'secondary'}
-          icon={isTorchOn ? 'flashlight' : 'flashlight-off'}
-          label={t(isTorchOn ? 'common.camera.torchOff' : 'common.camera.torchOn')}
-          onPress={() => setIsTorchOn(!isTorchOn)}
-        />
-      </View>
-    </View>
+    </CameraPermissionGate>
   );
 }
 

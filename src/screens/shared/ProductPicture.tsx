@@ -4,12 +4,14 @@ import {
   getProductPictogram,
   type ProductDetails,
 } from '@marchante/domain';
-import { memo } from 'react';
+import { Image } from 'expo-image';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { PictogramImage } from '@/components/atoms/PictogramImage';
 import { Text } from '@/components/atoms/Text';
+import { usePhotoUri } from '@/hooks/catalog/usePhotos';
 import { usePalette } from '@/theme/themes';
 import { FONTS, RADIUS } from '@/theme/tokens';
 
@@ -30,12 +32,30 @@ export const ProductPicture = memo(function ProductPicture({
   isUnframed,
 }: ProductPictureProps) {
   if (!product) return <IconTile icon="tag-outline" tone="neutral" size={size} />;
+  const drawing = <Drawing product={product} size={size} isUnframed={isUnframed} />;
   return (
     <View aria-hidden pointerEvents="none" style={{ width: size, height: size }}>
-      <Drawing product={product} size={size} isUnframed={isUnframed} />
+      {product.photoId ? <Photo photoId={product.photoId} fallback={drawing} /> : drawing}
     </View>
   );
 });
+
+/** Shows `fallback` while the phone lacks the photo's file. */
+function Photo({ photoId, fallback }: { photoId: string; fallback: ReactNode }) {
+  const backgroundColor = usePalette().muted;
+  const { uri, isMissing } = usePhotoUri(photoId);
+  if (isMissing) return fallback;
+  return (
+    <Image
+      testID={`photo-${photoId}`}
+      source={uri}
+      // Clears a recycled cell at once. The source is a local file already, so a disk cache would only copy it.
+      recyclingKey={photoId}
+      cachePolicy="memory"
+      style={[styles.photo, { backgroundColor }]}
+    />
+  );
+}
 
 interface DrawingProps extends ProductPictureProps {
   product: PicturedProduct;
@@ -68,5 +88,6 @@ function Drawing({ product, size, isUnframed }: DrawingProps) {
 }
 
 const styles = StyleSheet.create({
+  photo: { flex: 1, borderRadius: RADIUS.key },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.key },
 });

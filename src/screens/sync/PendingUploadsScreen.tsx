@@ -5,6 +5,7 @@ import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
+import { usePendingPhotoCount } from '@/hooks/catalog/usePhotos';
 import { usePendingUploads } from '@/hooks/sync/usePendingUploads';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -33,7 +34,8 @@ export function PendingUploadsScreen() {
     if (await askConfirmation(request)) await discardItem(item);
   });
 
-  const hasItems = rows.length + hiddenRowCount > 0;
+  const photoCount = usePendingPhotoCount();
+  const hasItems = rows.length + hiddenRowCount + photoCount > 0;
   return (
     <Screen
       title={t('navigation.routes.PendingUploads')}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/atoms/Stack';
 import { Notice } from '@/components/molecules/Notice';
+import { usePendingPhotoCount } from '@/hooks/catalog/usePhotos';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
@@ -21,6 +22,7 @@ export function SyncNotices({ hiddenRowCount, needsRegistration }: SyncNoticesPr
   const { uploadError, downloadError, unreadableCount, clockStatus } = useSyncStatus(
     (status) => status,
   );
+  const photoCount = usePendingPhotoCount();
   const error = isOnline && (uploadError ?? downloadError);
 
   return (
@@ -52,6 +54,9 @@ export function SyncNotices({ hiddenRowCount, needsRegistration }: SyncNoticesPr
       <ImpossibleDateNotice />
       {clockStatus === 'corrected' && (
         <Notice tone="warning" icon="clock-alert-outline" message={t('sync.wrongClock')} />
+      )}
+      {photoCount > 0 && (
+        <Notice icon="image-outline" message={t('pictures.pending', { count: photoCount })} />
       )}
       {hiddenRowCount > 0 && (
         <Notice

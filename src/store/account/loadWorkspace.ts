@@ -1,5 +1,6 @@
 import type { Services } from '@/services/types';
 import type { Outbox } from '@/sync/Outbox';
+import { PhotoLibrary } from '@/sync/PhotoLibrary';
 import { ServerClock } from '@/sync/ServerClock';
 import { SyncEngine } from '@/sync/SyncEngine';
 import type { SyncContext } from '@/sync/types';
@@ -20,7 +21,9 @@ export async function loadWorkspace({ session, ...context }: WorkspaceOptions): 
   const member = getActiveEnrolment(session);
   const backend = services.getBackend({ connectionId: member.connectionId, storeId });
   const clock = await ServerClock.load(services);
-  const engine = new SyncEngine({ ...context, storeId, clock, active: { member, backend } });
+  const syncContext = { ...context, storeId, clock, active: { member, backend } };
+  const engine = new SyncEngine(syncContext);
+  const photos = new PhotoLibrary({ ...syncContext, syncStatus: engine.status }, engine.documents);
   await engine.loadStartupCollections();
-  return new Workspace({ services, session, member, backend, engine, outbox, clock });
+  return new Workspace({ services, session, member, backend, engine, outbox, clock, photos });
 }

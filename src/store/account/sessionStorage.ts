@@ -53,13 +53,14 @@ export async function startRemoval(services: Services, removal: Removal): Promis
 export async function finishRemoval(services: Services): Promise<void> {
   const removal = await readRemoval(services);
   if (!removal) return;
-  const { storage, auth } = services;
+  const { storage, auth, photos } = services;
   const { storeId, enrolments, includesOutbox } = removal;
   const session = await readSession(services);
 
   if (includesOutbox) await removeAllStoreData(services, storeId);
   else if (!session) await removeStoreCache(storage, storeId);
   else for (const { id } of enrolments) await removeMemberData(storage, storeId, id);
+  if (!session) await photos.files.remove(await photos.files.listIds());
   await writeSession(services, session);
 
   for (const { id, connectionId } of enrolments) {

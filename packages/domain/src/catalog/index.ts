@@ -1,6 +1,7 @@
 import { productBatchCreate, productCreate, productUpdate } from './productItems';
 
 export * from './categories';
+export * from './colorPhotos';
 export * from './pictograms';
 export * from './presentationPrices';
 export * from './pricing';

@@ -32,6 +32,7 @@ const fieldsSchema = z.object({
   ...productDetailsSchema.pick({
     name: true,
     category: true,
+    pictogram: true,
     taxRate: true,
     iepsBasisPoints: true,
     tracksStock: true,
@@ -63,6 +64,8 @@ const fieldsSchema = z.object({
   scaleCode: allowBlank(scaleCodeTextSchema),
   satProductKey: allowBlank(trimmedTextSchema.pipe(shape.satProductKey.unwrap())),
   satUnitKey: allowBlank(trimmedTextSchema.toUpperCase().pipe(shape.satUnitKey.unwrap())),
+  /** Read with `getColorPhotoId`. */
+  colorPhotos: z.array(z.object({ color: z.string(), photoId: shape.photoId })),
   hasVariants: z.boolean(),
   sizes: z.array(z.string()),
   colors: z.array(z.string()),

@@ -1,3 +1,4 @@
+import { getColorPhotoId } from './colorPhotos';
 import { repricePresentations } from './pricing';
 import {
   buildNewCost,
@@ -22,6 +23,7 @@ function getSharedFields(form: ProductForm, edited: EditedProduct | undefined) {
     ...((deposit || edited?.product.depositCents) && { depositCents: deposit || null }),
     category: form.category,
     baseUnit: form.baseUnit,
+    pictogram: form.pictogram,
     taxRate: form.taxRate,
     iepsBasisPoints: form.iepsBasisPoints,
     lowStockMilli: form.lowStock,
@@ -65,6 +67,7 @@ function buildSingleChanges(
     ...getSharedFields(form, edited),
     name: form.name,
     barcodes: form.barcodes.flatMap(({ text }) => text ?? []),
+    photoId: getColorPhotoId(form.colorPhotos, ''),
     sku: form.sku,
     scaleCode: form.scaleCode,
     presentations: buildPresentations(form.presentations),
@@ -98,6 +101,7 @@ function buildVariantChanges(
     const fields = {
       name: formatVariantName(form.name, { size, color }),
       variant: { groupId, groupName: form.name, size, color },
+      photoId: getColorPhotoId(form.colorPhotos, color),
     };
     const barcodes = cell.barcode ? [cell.barcode] : [];
     const costCents = cell.cost ?? (cell.lacksCost ? null : form.cost);

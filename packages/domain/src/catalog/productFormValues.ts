@@ -144,6 +144,17 @@ function buildPresentationValues(product: EditedProduct['product'], modelPriceCe
   });
 }
 
+/** The photo of each saved colour. An archived variant's counts only when no size of its colour is on sale. */
+function listColorPhotos({ edited, variants }: ProductFormContext) {
+  if (!edited) return [];
+  const products = (edited.product.variant ? variants : [edited]).map(({ product }) => product);
+  return [...groupBy(products, ({ variant }) => variant?.color ?? '')].map(([color, sizes]) => {
+    const offeredSizes = sizes.filter(({ isArchived }) => !isArchived);
+    const source = (offeredSizes.length > 0 ? offeredSizes : sizes).find(({ photoId }) => photoId);
+    return { color, photoId: source?.photoId ?? null };
+  });
+}
+
 /** `newProduct` fills the form when `context` has no edited product. */
 export function buildProductFormValues(
   context: ProductFormContext,
@@ -170,6 +181,8 @@ export function buildProductFormValues(
     name: product?.variant?.groupName ?? product?.name ?? '',
     category: details.category,
     baseUnit: details.baseUnit,
+    pictogram: details.pictogram,
+    colorPhotos: listColorPhotos(context),
     taxRate: details.taxRate,
     iepsBasisPoints: details.iepsBasisPoints,
     tracksStock: details.tracksStock,

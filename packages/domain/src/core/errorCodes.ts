@@ -50,6 +50,7 @@ type BillingErrorCode =
 type CatalogErrorCode =
   | 'invalid_presentation_count'
   | 'barcode_in_use'
+  | 'photo_failed'
   | 'file_too_large'
   | 'file_too_many_rows'
   | 'file_empty'

@@ -18,6 +18,7 @@ import { useCategories } from '@/hooks/catalog/useCategories';
 import { useProductNames } from '@/hooks/catalog/useProductNames';
 
 import { BarcodeField, type EditorProps } from './fields';
+import { PictureField } from './PictureFields';
 import { SuggestionChips } from './SuggestionChips';
 
 const MAX_SUGGESTION_COUNT = 20;
@@ -30,15 +31,19 @@ export function IdentitySection({ editor }: EditorProps) {
   const hasVariants = useWatch({ control, name: 'hasVariants' });
   return (
     <Column>
-      <FormNameField
-        control={control}
-        name="name"
-        otherNames={otherNames}
-        repeatedMessage={t('catalog.editor.repeatedName')}
-        label={t('catalog.editor.name')}
-        placeholder={t('catalog.editor.namePlaceholder')}
-        autoCapitalize="sentences"
-      />
+      <Row gap="lg" align="flex-start">
+        <PictureField editor={editor} />
+        <FormNameField
+          fill
+          control={control}
+          name="name"
+          otherNames={otherNames}
+          repeatedMessage={t('catalog.editor.repeatedName')}
+          label={t('catalog.editor.name')}
+          placeholder={t('catalog.editor.namePlaceholder')}
+          autoCapitalize="sentences"
+        />
+      </Row>
       {!hasVariants && <BarcodeList editor={editor} />}
       <CategoryField editor={editor} />
       {isNew && !hasVariants && <BaseUnitField editor={editor} />}

@@ -1,4 +1,9 @@
-import { addVariantOptions, buildVariantGrid, sortSizes } from '@marchante/domain';
+import {
+  addVariantOptions,
+  buildVariantGrid,
+  movePhotosToColors,
+  sortSizes,
+} from '@marchante/domain';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +18,7 @@ import { TextField } from '@/components/molecules/TextField';
 
 import { EditorSwitch, type EditorProps } from './fields';
 import { OptionSheet } from './OptionSheet';
+import { ColorPhotosField } from './PictureFields';
 import { SuggestionChips } from './SuggestionChips';
 import { VariantGrid } from './VariantGrid';
 
@@ -27,6 +33,7 @@ export function VariantsSection({ editor }: EditorProps) {
   if (!canChoose && !hasVariants) return null;
 
   function changeOptions(axis: Axis, options: string[]): void {
+    if (axis === 'colors') setValue('colorPhotos', movePhotosToColors(getValues(), options));
     setValue(axis, axis === 'sizes' ? sortSizes(options) : options, { shouldDirty: true });
     replace(buildVariantGrid(getValues(), editor.context));
     editor.form.clearErrors(['sizes', 'variants']);
@@ -49,6 +56,7 @@ export function VariantsSection({ editor }: EditorProps) {
           <>
             <OptionList editor={editor} axis="sizes" onChange={changeOptions} />
             <OptionList editor={editor} axis="colors" onChange={changeOptions} />
+            <ColorPhotosField editor={editor} />
             <VariantGrid editor={editor} cells={fields} />
           </>
         )}
