@@ -64,9 +64,12 @@ function CartHeader({ hasGridButton }: CartPanelProps) {
 function CartTitle() {
   const { t } = useTranslation();
   const count = useCart(({ cart }) => cart.lines.length);
+  // A customer's name leaves room for the count alone.
+  const hasCustomer = useCart(({ cart }) => cart.customerId !== null);
+  const countKey = hasCustomer ? 'checkout.bar.lineCount' : 'checkout.cartTitleWithCount';
   return (
     <Text variant="overline" color="secondary" role="heading" fill>
-      {count > 0 ? t('checkout.cartTitleWithCount', { count }) : t('checkout.cartTitle')}
+      {count > 0 ? t(countKey, { count }) : t('checkout.cartTitle')}
     </Text>
   );
 }
