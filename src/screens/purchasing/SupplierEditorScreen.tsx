@@ -44,7 +44,7 @@ export function SupplierEditorScreen() {
       title={t(supplier ? 'purchasing.suppliers.editTitle' : 'purchasing.suppliers.newTitle')}
       footer={<Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />}
     >
-      <SupplierFields control={form.control} />
+      <SupplierFields control={form.control} supplierId={supplier?.id} />
       {supplier?.isArchived && (
         <Button
           variant="secondary"

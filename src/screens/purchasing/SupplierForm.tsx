@@ -7,9 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/atoms/Chip';
 import { Row } from '@/components/atoms/Stack';
 import { Field } from '@/components/molecules/Field';
+import { FormNameField } from '@/components/molecules/FormNameField';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { useSupplierActions } from '@/hooks/purchasing/useSupplierActions';
 import { useWeekdayNames } from '@/hooks/purchasing/useWeekdayNames';
+import { useDocuments } from '@/hooks/useDocuments';
 
 export function useSupplierForm(supplier?: StoreDocument<'suppliers'>) {
   const { saveSupplier } = useSupplierActions();
@@ -35,8 +37,16 @@ export function useSupplierForm(supplier?: StoreDocument<'suppliers'>) {
   };
 }
 
-export function SupplierFields({ control }: Pick<ReturnType<typeof useSupplierForm>, 'control'>) {
+interface SupplierFieldsProps extends Pick<ReturnType<typeof useSupplierForm>, 'control'> {
+  /** Undefined for a new supplier. */
+  supplierId?: string;
+}
+
+export function SupplierFields({ control, supplierId }: SupplierFieldsProps) {
   const { t } = useTranslation();
+  const otherSuppliers = useDocuments('suppliers').filter(
+    ({ id, isArchived }) => id !== supplierId && !isArchived,
+  );
   const weekdayNames = useWeekdayNames();
   const { value: visitDays = [], onChange } = useController({ control, name: 'visitDays' }).field;
   const toggleVisitDay = (day: number) =>
@@ -47,9 +57,11 @@ export function SupplierFields({ control }: Pick<ReturnType<typeof useSupplierFo
     );
   return (
     <>
-      <FormTextField
+      <FormNameField
         control={control}
         name="name"
+        otherNames={otherSuppliers.map(({ name }) => name)}
+        repeatedMessage={t('common.repeatedName.supplier')}
         label={t('purchasing.suppliers.name')}
         autoCapitalize="words"
       />

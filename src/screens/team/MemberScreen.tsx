@@ -12,7 +12,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { FormTextField } from '@/components/molecules/FormTextField';
 import { Notice } from '@/components/molecules/Notice';
 import { Screen } from '@/components/templates/Screen';
 import { useAction } from '@/hooks/useAction';
@@ -27,6 +26,7 @@ import { InactiveMember } from './InactiveMember';
 import { LockedAccessNotice } from './LockedAccessNotice';
 import { MemberAccessFields } from './MemberAccessFields';
 import { MemberActions } from './MemberActions';
+import { MemberNameField } from './MemberNameField';
 
 export function MemberScreen() {
   const { t } = useTranslation();
@@ -83,12 +83,7 @@ function MemberEditor({ member }: { member: StoreDocument<'members'> }) {
       }
     >
       <ConnectionNotice />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('team.name')}
-        autoCapitalize="words"
-      />
+      <MemberNameField control={control} name="displayName" memberId={memberId} />
       {accessField.value ? (
         <>
           <MemberAccessFields value={accessField.value} onChange={accessField.onChange} />

@@ -15,7 +15,6 @@ import { Icon } from '@/components/atoms/Icon';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Touchable } from '@/components/atoms/Touchable';
 import { Field } from '@/components/molecules/Field';
-import { FormTextField } from '@/components/molecules/FormTextField';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Screen } from '@/components/templates/Screen';
@@ -26,6 +25,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { LockedAccessNotice } from './LockedAccessNotice';
+import { MemberNameField } from './MemberNameField';
 
 const ROLE_TILES = {
   cashier: { icon: 'cash-register', tone: 'success' },
@@ -67,12 +67,7 @@ export function NewMemberScreen() {
       }
     >
       <ConnectionNotice />
-      <FormTextField
-        control={control}
-        name="displayName"
-        label={t('team.name')}
-        autoCapitalize="words"
-      />
+      <MemberNameField control={control} name="displayName" />
       <Field label={t('team.role')} hint={t('team.roleHint')}>
         <RowGroup>
           {staffRoleSchema.options.map((role) => (
