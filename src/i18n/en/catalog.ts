@@ -33,6 +33,10 @@ export const catalog: typeof spanish = {
     title: 'More actions',
     prices: 'Change prices',
     pricesHint: 'For prices that change daily',
+    percentage: 'Raise or lower prices',
+    percentageHint: 'A percentage on a category or a supplier',
+    losses: 'Products at a loss',
+    lossesHint: 'Those that sell below their cost',
     import: 'Import a file',
     importHint: 'From Excel or another app',
     export: 'Export data',
@@ -61,7 +65,6 @@ export const catalog: typeof spanish = {
       l: 'Cost per liter',
     },
     margin: 'You earn {{amount}} · {{percent}}% margin',
-    loss: 'You lose {{amount}} on each sale',
     taxRate: 'IVA included in the price',
     taxHints: {
       unset: 'You can sell without choosing it. We ask when you invoice.',

@@ -3,12 +3,14 @@ import type { prices as spanish } from '../es/prices';
 export const prices: typeof spanish = {
   belowCost: {
     loss: 'You lose {{amount}} on each sale',
+    badge: 'At a loss',
     count_one: '{{count}} product falls below its cost.',
     count_other: '{{count}} products fall below their cost.',
   },
   cost: 'Cost {{cost}}',
   costAndMargin: 'Cost {{cost}} · {{percent}}% margin',
   costChange: 'Cost {{from}} → {{to}}',
+  lastPurchaseHint: 'Against the last purchase, at {{cost}}. The cost above is the average.',
   review: {
     title: 'Prices and costs',
     action: 'Review their prices',
@@ -36,7 +38,6 @@ export const prices: typeof spanish = {
   },
   percentage: {
     title: 'Raise or lower prices',
-    menuHint: 'A percentage on a category or a supplier',
     forSupplier: 'Raise or lower their prices',
     scope: 'Products of',
     scopes: { supplier: 'Supplier', category: 'Category' },

@@ -62,7 +62,7 @@ export const purchasing: typeof spanish = {
     title: 'Order',
     ticketTitle: 'Order from {{storeName}}',
     receiptTitle: 'Goods received',
-    paidFrom: { drawer: 'Paid from the drawer', other: 'Paid separately' },
+    paidFrom: { drawer: 'Paid from the drawer', other: 'Paid with other money' },
     refunded: 'Back in the drawer',
     missingCosts: 'The total excludes products without a cost.',
     draftNotice: 'Not yet sent to the supplier.',
@@ -105,11 +105,11 @@ export const purchasing: typeof spanish = {
     reorder: 'Order it again',
   },
   payment: {
-    sources: { drawer: 'From drawer', other: 'Paid separately', credit: 'Owed' },
+    sources: { drawer: 'Drawer', other: 'Other money', credit: 'Owed' },
     hints: {
       drawer: 'Recorded as a cash out.',
-      other: 'By transfer or with other money. The drawer does not change.',
-      noShift: 'The drawer does not change. Open it to pay with its cash.',
+      other: 'Paid, but not from the drawer.',
+      noShift: 'Open your register to pay with its cash.',
       credit: 'It joins your debts to suppliers.',
     },
     title: 'Pay the supplier',

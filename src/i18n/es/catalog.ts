@@ -31,6 +31,10 @@ export const catalog = {
     title: 'Más acciones',
     prices: 'Cambiar precios',
     pricesHint: 'Para lo que cambia a diario',
+    percentage: 'Subir o bajar precios',
+    percentageHint: 'Un porcentaje a una categoría o un proveedor',
+    losses: 'Productos con pérdida',
+    lossesHint: 'Los que se venden por debajo de su costo',
     import: 'Importar archivo',
     importHint: 'De Excel u otro punto de venta',
     export: 'Exportar datos',
@@ -59,7 +63,6 @@ export const catalog = {
       l: 'Costo por litro',
     },
     margin: 'Ganas {{amount}} · margen de {{percent}}%',
-    loss: 'Pierdes {{amount}} en cada venta',
     taxRate: 'IVA incluido en el precio',
     taxHints: {
       unset: 'Puedes vender sin elegirlo. Te lo preguntamos al facturar.',

@@ -1,12 +1,14 @@
 export const prices = {
   belowCost: {
     loss: 'Pierdes {{amount}} en cada venta',
+    badge: 'Con pérdida',
     count_one: '{{count}} producto queda por debajo de su costo.',
     count_other: '{{count}} productos quedan por debajo de su costo.',
   },
   cost: 'Costo {{cost}}',
   costAndMargin: 'Costo {{cost}} · margen de {{percent}}%',
   costChange: 'Costo {{from}} → {{to}}',
+  lastPurchaseHint: 'Contra la última compra, a {{cost}}. El costo de arriba es el promedio.',
   review: {
     title: 'Precios y costos',
     action: 'Revisa sus precios',
@@ -34,7 +36,6 @@ export const prices = {
   },
   percentage: {
     title: 'Subir o bajar precios',
-    menuHint: 'Un porcentaje a una categoría o un proveedor',
     forSupplier: 'Subir o bajar sus precios',
     scope: 'Productos de',
     scopes: { supplier: 'Proveedor', category: 'Categoría' },

@@ -60,7 +60,7 @@ export const purchasing = {
     title: 'Pedido',
     ticketTitle: 'Pedido de {{storeName}}',
     receiptTitle: 'Mercancía recibida',
-    paidFrom: { drawer: 'Pagado de la caja', other: 'Pagado aparte' },
+    paidFrom: { drawer: 'Pagado de la caja', other: 'Pagado con otro dinero' },
     refunded: 'Regresó a la caja',
     missingCosts: 'El total no incluye los productos sin costo.',
     draftNotice: 'Aún no se envía al proveedor.',
@@ -103,11 +103,11 @@ export const purchasing = {
     reorder: 'Pedirlo de nuevo',
   },
   payment: {
-    sources: { drawer: 'De la caja', other: 'Pagado aparte', credit: 'Se debe' },
+    sources: { drawer: 'De la caja', other: 'Otro dinero', credit: 'Se debe' },
     hints: {
       drawer: 'Se anota como salida de efectivo.',
-      other: 'Por transferencia o con otro dinero. La caja no cambia.',
-      noShift: 'La caja no cambia. Ábrela si pagas con su efectivo.',
+      other: 'Ya se pagó, sin tocar la caja.',
+      noShift: 'Abre tu caja si pagas con su efectivo.',
       credit: 'Queda en tus deudas con proveedores.',
     },
     title: 'Pagar al proveedor',

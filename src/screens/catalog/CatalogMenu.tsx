@@ -11,18 +11,34 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { usePermission } from '@/hooks/useAccess';
 import { SPACING } from '@/theme/tokens';
 
-const ENTRIES = [
-  { name: 'prices', route: 'QuickPrices', icon: 'tag-edit-outline' },
-  { name: 'import', route: 'CatalogImport', icon: 'file-import-outline' },
-  { name: 'export', route: 'DataExport', icon: 'file-export-outline' },
-] as const;
-
 /** The header button that leads to the actions on the whole catalog. */
 export function CatalogMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canExport = usePermission('manageStore');
+  const canViewCost = usePermission('viewCost');
   const [isOpen, setIsOpen] = useState(false);
+
+  const entries = [
+    { name: 'prices', icon: 'tag-edit-outline', open: () => navigation.navigate('QuickPrices') },
+    {
+      name: 'percentage',
+      icon: 'percent-outline',
+      open: () => navigation.navigate('PriceReview', { type: 'percentage' }),
+    },
+    {
+      name: 'losses',
+      icon: 'trending-down',
+      open: () => navigation.navigate('PriceReview', { type: 'loss' }),
+    },
+    {
+      name: 'import',
+      icon: 'file-import-outline',
+      open: () => navigation.navigate('CatalogImport'),
+    },
+    { name: 'export', icon: 'file-export-outline', open: () => navigation.navigate('DataExport') },
+  ] as const;
+  const hiddenNames = [!canViewCost && 'losses', !canExport && 'export'];
 
   return (
     <View style={styles.button}>
@@ -34,8 +50,9 @@ export function CatalogMenu() {
       {isOpen && (
         <Sheet title={t('catalog.menu.title')} onClose={() => setIsOpen(false)}>
           <RowGroup>
-            {ENTRIES.filter(({ name }) => name !== 'export' || canExport).map(
-              ({ name, route, icon }) => (
+            {entries
+              .filter(({ name }) => !hiddenNames.includes(name))
+              .map(({ name, icon, open }) => (
                 <ListRow
                   key={name}
                   title={t(`catalog.menu.${name}`)}
@@ -44,11 +61,10 @@ export function CatalogMenu() {
                   hasChevron
                   onPress={() => {
                     setIsOpen(false);
-                    navigation.navigate(route);
+                    open();
                   }}
                 />
-              ),
-            )}
+              ))}
           </RowGroup>
         </Sheet>
       )}

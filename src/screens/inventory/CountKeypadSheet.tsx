@@ -1,4 +1,9 @@
-import { getPackages, type CountedQuantity, type StoreDocument } from '@marchante/domain';
+import {
+  getPackages,
+  type CountedQuantity,
+  type Milli,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -23,6 +28,12 @@ export function CountKeypadSheet({ product, line, entry }: CountKeypadSheetProps
     entry.closeKeypad();
   }
 
+  /** A typed quantity replaces the line's, so the package adds to it. */
+  function addPackage(factorMilli: Milli, typedMilli: Milli | undefined): void {
+    if (typedMilli === undefined) entry.addQuantity(product, factorMilli);
+    else entry.setQuantity(product, typedMilli + factorMilli);
+  }
+
   return (
     <QuantitySheet
       allowsZero
@@ -39,26 +50,28 @@ export function CountKeypadSheet({ product, line, entry }: CountKeypadSheetProps
       onConfirm={(milli) => runAndClose(() => entry.setQuantity(product, milli))}
       onClose={entry.closeKeypad}
     >
-      {(line || packages.length > 0) && (
-        <Row wrap justify="center" gap="md">
-          {packages.map(({ id, label, factorMilli }) => (
-            <Badge
-              key={id}
-              tone="accent"
-              icon="plus"
-              label={`${label} (${formatStock(factorMilli, product.baseUnit)})`}
-              onPress={() => runAndClose(() => entry.addQuantity(product, factorMilli))}
-            />
-          ))}
-          {line && (
-            <Badge
-              icon="close"
-              label={t('inventory.count.leaveUncounted')}
-              onPress={() => runAndClose(() => entry.removeLine(product))}
-            />
-          )}
-        </Row>
-      )}
+      {(typedMilli) =>
+        (line || packages.length > 0) && (
+          <Row wrap justify="center" gap="md">
+            {packages.map(({ id, label, factorMilli }) => (
+              <Badge
+                key={id}
+                tone="accent"
+                icon="plus"
+                label={`${label} (${formatStock(factorMilli, product.baseUnit)})`}
+                onPress={() => runAndClose(() => addPackage(factorMilli, typedMilli))}
+              />
+            ))}
+            {line && (
+              <Badge
+                icon="close"
+                label={t('inventory.count.leaveUncounted')}
+                onPress={() => runAndClose(() => entry.removeLine(product))}
+              />
+            )}
+          </Row>
+        )
+      }
     </QuantitySheet>
   );
 }

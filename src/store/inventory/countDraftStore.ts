@@ -94,8 +94,10 @@ export function createCountDraftStore(workspace: Workspace) {
           countedAtMs: clock.createTimestamp().createdAtMs,
         }),
 
-      addQuantity(zoneKey, productId, deltaMilli) {
+      async addQuantity(zoneKey, productId, deltaMilli) {
         const line = getLines(zoneKey).find((candidate) => candidate.productId === productId);
+        // Subtracting from an uncounted product must not count it as 0.
+        if (!line && deltaMilli < 0) return undefined;
         const quantityMilli = toMilli(Math.max((line?.quantityMilli ?? 0) + deltaMilli, 0));
         if (!line || deltaMilli <= 0) return get().setQuantity(zoneKey, productId, quantityMilli);
 

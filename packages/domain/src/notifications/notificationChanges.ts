@@ -82,6 +82,8 @@ export function getNotificationChanges(
   const ownerId = documents.getDocument('profile', PROFILE_ID)?.ownerId;
   if (!ownerId) return [];
   if (rejection) return getRejectionNotifications(item, { rejection, ownerId }, documents);
+  // The owner makes the reversal, and usually enters the goods again at once.
+  if (getItemType(item) === 'receiptReversal.create') return [];
   return writes
     .flatMap((write) => getWriteEvents(write, documents))
     .map((event, index) =>

@@ -191,6 +191,15 @@ describe('a payment of 200.00 from a drawer of 500.00', () => {
   });
 });
 
+test('no low stock is announced', () => {
+  shop = createPurchasingFixture({ lowStockMilli: 10_000 });
+  shop.reverse(shop.receive(100, 1000));
+
+  expect(shop.store.getDocuments('notifications').map(({ event }) => event.type)).toEqual([
+    'orderReceived',
+  ]);
+});
+
 test('the debt is cancelled', () => {
   const orderId = shop.receive(10, 2000, { isOnCredit: true });
   shop.reverse(orderId);

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { usePermission } from '@/hooks/useAccess';
 
 import { BarcodeField, EditorSwitch, MoneyField, type EditorProps } from './fields';
+import { MarginLabel } from './MarginLabel';
 
 interface VariantDetailsSheetProps extends EditorProps {
   /** Of the cell in the form's `variants`. */
@@ -59,6 +60,9 @@ export function VariantDetailsSheet({ editor, index, onClose }: VariantDetailsSh
               />
             )}
           </Row>
+          {!(cell.lacksCost && !cell.cost) && (
+            <MarginLabel editor={editor} index={0} variant={cell} />
+          )}
         </>
       )}
       <Button label={t('common.done')} onPress={onClose} />

@@ -1,14 +1,21 @@
-import { formatMoney, getPresentations, type ListPrice, type Product } from '@marchante/domain';
+import {
+  calculateUnitLoss,
+  formatMoney,
+  getPresentations,
+  type ListPrice,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
+import { usePricingCost } from '@/hooks/catalog/usePricingCost';
 
 import { ProductPicture } from '../../shared/ProductPicture';
 
 interface ListPriceRowProps {
-  product: Product;
+  product: StoreDocument<'products'>;
   listPrice: ListPrice | undefined;
   onPress(): void;
 }
@@ -22,6 +29,15 @@ export function ListPriceRow({ product, listPrice, onPress }: ListPriceRowProps)
   const listPriceCents = pricesCents[presentation.id];
   const regularPrice = formatMoney(presentation.priceCents);
   const isListed = listPriceCents !== undefined;
+  const costCents = usePricingCost(product.id);
+  const isLoss = presentations.some(({ id, factorMilli }) => {
+    const priceCents = pricesCents[id];
+    return (
+      priceCents !== undefined &&
+      costCents !== undefined &&
+      calculateUnitLoss({ priceCents, factorMilli }, costCents) > 0
+    );
+  });
   return (
     <ListRow
       title={product.name}
@@ -34,7 +50,10 @@ export function ListPriceRow({ product, listPrice, onPress }: ListPriceRowProps)
       value={isListed ? formatMoney(listPriceCents) : undefined}
       trailing={
         isListed ? (
-          <Badge tone="accent" label={t('customers.priceLists.listed')} />
+          <Badge
+            tone={isLoss ? 'danger' : 'accent'}
+            label={t(isLoss ? 'prices.belowCost.badge' : 'customers.priceLists.listed')}
+          />
         ) : (
           <Text color="secondary">{regularPrice}</Text>
         )

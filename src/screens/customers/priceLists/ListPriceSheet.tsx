@@ -5,19 +5,24 @@ import {
   formatMoneyInput,
   getPresentations,
   moneyTextSchema,
+  parseMoney,
   type ListPrice,
   type StoreDocument,
 } from '@marchante/domain';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/atoms/Button';
+import { Column } from '@/components/atoms/Stack';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
+import { usePricingCost } from '@/hooks/catalog/usePricingCost';
 import { usePriceListActions } from '@/hooks/customers/usePriceLists';
 import { useAction } from '@/hooks/useAction';
+
+import { BelowCostWarning } from '../../shared/BelowCostWarning';
 
 /** By presentation id. */
 const pricesSchema = z.record(z.string(), allowBlank(moneyTextSchema));
@@ -62,6 +67,8 @@ function ListPriceForm({ priceListId, product, listPrice, onClose }: ListPriceSh
       }),
     ),
   });
+  const typedPrices = useWatch({ control });
+  const costCents = usePricingCost(product.id);
 
   const save = useAction(
     handleSubmit(async (prices) => {
@@ -75,18 +82,24 @@ function ListPriceForm({ priceListId, product, listPrice, onClose }: ListPriceSh
 
   return (
     <>
-      {presentations.map(({ id, label, priceCents }, index) => (
-        <FormTextField
-          key={id}
-          control={control}
-          name={id}
-          label={label}
-          hint={t('customers.priceLists.regularPrice', { amount: formatMoney(priceCents) })}
-          prefix="$"
-          inputMode="decimal"
-          autoFocus={index === 0}
-          selectTextOnFocus
-        />
+      {presentations.map(({ id, label, priceCents, factorMilli }, index) => (
+        <Column key={id} gap="xs">
+          <FormTextField
+            control={control}
+            name={id}
+            label={label}
+            hint={t('customers.priceLists.regularPrice', { amount: formatMoney(priceCents) })}
+            prefix="$"
+            inputMode="decimal"
+            autoFocus={index === 0}
+            selectTextOnFocus
+          />
+          <BelowCostWarning
+            costCents={costCents}
+            priceCents={parseMoney(typedPrices[id] ?? '')}
+            factorMilli={factorMilli}
+          />
+        </Column>
       ))}
       {save.errorMessage ? <Notice tone="danger" message={save.errorMessage} /> : null}
       <Button label={t('common.save')} isLoading={save.isRunning} onPress={save.run} />

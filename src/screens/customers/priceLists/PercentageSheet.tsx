@@ -7,6 +7,7 @@ import {
   formatMoney,
   getCategories,
   getPresentations,
+  isBelowCost,
   percentageTextSchema,
   type ListPrice,
 } from '@marchante/domain';
@@ -21,10 +22,13 @@ import { Notice } from '@/components/molecules/Notice';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { FormSelectField } from '@/components/organisms/SelectField';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useWorkspace } from '@/hooks/appContext';
 import { usePriceListActions } from '@/hooks/customers/usePriceLists';
 import { useAction } from '@/hooks/useAction';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+
+import { BelowCostCountWarning } from '../../shared/BelowCostWarning';
 
 const DIRECTIONS = ['discount', 'markup'] as const;
 
@@ -64,6 +68,7 @@ export function PercentageSheet(props: PercentageSheetProps) {
 function PercentageForm({ priceListId, listPrices, onClose }: PercentageSheetProps) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
+  const { documents } = useWorkspace();
   const { editListPrices } = usePriceListActions();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -79,9 +84,21 @@ function PercentageForm({ priceListId, listPrices, onClose }: PercentageSheetPro
     ? products.filter(createCategoryMatcher(values.category))
     : products;
   const replacedCount = targets.filter(({ id }) => listPrices.has(id)).length;
+  const typedBasisPoints = formSchema.safeParse(values).data?.basisPoints;
 
-  function describeExample(): string | undefined {
-    const basisPoints = formSchema.safeParse(values).data?.basisPoints;
+  function countBelowCost(basisPoints: number): number {
+    return targets.filter((product) =>
+      Object.values(product.presentations).some(({ priceCents, factorMilli }) =>
+        isBelowCost(
+          product,
+          { priceCents: applyPercentage(priceCents, basisPoints), factorMilli },
+          documents,
+        ),
+      ),
+    ).length;
+  }
+
+  function describeExample(basisPoints: number | undefined): string | undefined {
     const [product] = targets;
     if (!product || !basisPoints) return undefined;
     const [{ priceCents }] = getPresentations(product);
@@ -117,9 +134,12 @@ function PercentageForm({ priceListId, listPrices, onClose }: PercentageSheetPro
         control={control}
         name="percentage"
         label={t('customers.priceLists.percentage')}
-        hint={describeExample()}
+        hint={describeExample(typedBasisPoints)}
         suffix="%"
         inputMode="decimal"
+      />
+      <BelowCostCountWarning
+        productCount={typedBasisPoints ? countBelowCost(typedBasisPoints) : 0}
       />
       {replacedCount > 0 && (
         <Notice

@@ -109,7 +109,7 @@ function CostLines({ row, costCents }: { row: PriceReviewRow; costCents: Cents }
     const [from, to] = rise
       ? [getMargin(priceCents, rise.fromCents), getMargin(priceCents, rise.toCents)]
       : [getMargin(priceCents, costCents), getMargin(row.priceCents, costCents)];
-    if (from === to) return undefined;
+    if (from === to || to < 0) return undefined;
     return {
       color: to < from ? 'warning' : 'success',
       text: t('prices.review.marginChange', { from, to }),
