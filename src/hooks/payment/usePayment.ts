@@ -7,8 +7,6 @@ import {
   isCartEmpty,
   removeCartPayment,
   sumAllMethods,
-  type Cart,
-  type CartProgress,
   type ErrorCode,
   type ExchangeRefund,
   type SalePayment,
@@ -20,10 +18,12 @@ import { useTranslation } from 'react-i18next';
 import { areChargesLoading, takeCartPayment } from '@/store/checkout/cartPayment';
 
 import { useCartProgress } from './useCartProgress';
+import { usePaymentAccount } from './usePaymentAccount';
 import { useWorkspace } from '../appContext';
 import { useCart, useMemberCartStore } from '../checkout/useCart';
 import { useOpenShift } from '../shifts/useOpenShift';
 import { useAction } from '../useAction';
+import { useDocument } from '../useDocuments';
 import { useFeedback } from '../useFeedback';
 
 export type CartPaymentController = ReturnType<typeof usePayment>;
@@ -38,6 +38,24 @@ function describeRemoval(t: TFunction, payment: SalePayment): string {
   });
 }
 
+function usePaymentState() {
+  const workspace = useWorkspace();
+  const cart = useCart((state) => state.cart);
+  const { exchange } = cart;
+  const exchangeError: ErrorCode | undefined =
+    exchange &&
+    (workspace.getAccessDenial({ permission: 'processReturns' }) ??
+      getExchangeError(exchange, workspace.documents));
+  return {
+    cart,
+    progress: useCartProgress(cart),
+    account: usePaymentAccount(cart.customerId, cart.payments),
+    exchangedSale: useDocument('sales', exchange?.saleId),
+    /** Why the cart's returned goods cannot be taken back. */
+    exchangeError,
+  };
+}
+
 /** The `PaymentController` of the current cart. It commits the sale once the payments cover its total. */
 export function usePayment(onCompleted: (saleId: string) => void) {
   const { t } = useTranslation();
@@ -45,20 +63,17 @@ export function usePayment(onCompleted: (saleId: string) => void) {
   const workspace = useWorkspace();
   const { device } = workspace.services;
   const cartStore = useMemberCartStore();
-  const liveCart = useCart((state) => state.cart);
-  const liveProgress = useCartProgress(liveCart);
+  const liveState = usePaymentState();
   const shift = useOpenShift();
   const [dismissedChargeIds, setDismissedChargeIds] = useState<string[]>([]);
   const [lastPayment, setLastPayment] = useState<SalePayment>();
-  // The commit empties the cart while the screen is still visible.
-  const [stateBeforeCommit, setStateBeforeCommit] = useState<{
-    cart: Cart;
-    progress: CartProgress;
-  }>();
-  const { cart, progress } = stateBeforeCommit ?? { cart: liveCart, progress: liveProgress };
+  // The commit changes the cart, the balance and an exchanged sale while the screen is still visible.
+  const [stateBeforeCommit, setStateBeforeCommit] = useState<typeof liveState>();
+  const state = stateBeforeCommit ?? liveState;
+  const { cart, progress } = state;
 
   async function commitSale(shiftId: string, payments: SalePayment[], refund?: ExchangeRefund) {
-    setStateBeforeCommit({ cart, progress });
+    setStateBeforeCommit(state);
     try {
       await cartStore.getState().commitSale(shiftId, payments, refund);
     } catch (error) {
@@ -95,18 +110,8 @@ export function usePayment(onCompleted: (saleId: string) => void) {
     cartStore.getState().updateCart((current) => removeCartPayment(current, payment));
   }
 
-  const exchangeError: ErrorCode | undefined =
-    cart.exchange && !stateBeforeCommit
-      ? (workspace.getAccessDenial({ permission: 'processReturns' }) ??
-        getExchangeError(cart.exchange, workspace.documents))
-      : undefined;
-
   return {
-    cart,
-    progress,
-    isCommitting: stateBeforeCommit !== undefined,
-    /** Why the cart's returned goods cannot be taken back. */
-    exchangeError,
+    ...state,
     hasNothingToCharge: isCartEmpty(cart),
     submitPayment: (payment?: SalePayment) => submission.run(payment),
     /** Commits an exchange that its returned goods cover. */

@@ -77,12 +77,12 @@ export function CoveredExchange({
           value={formatMoney(sumAllMethods(refunds))}
         />
       </Card>
-      {sumAllMethods(refunds) > 0 && !controller.isCommitting && (
+      {sumAllMethods(refunds) > 0 && (
         <RefundMethodPicker
           methods={methods}
           method={method}
           refunds={refunds}
-          customerId={cart.customerId}
+          account={controller.account}
           onChangeMethod={setMethod}
           onChooseCustomer={onChooseCustomer}
         />

@@ -11,10 +11,8 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { useSaleCompletion } from '@/hooks/checkout/useSaleCompletion';
 import { usePayment } from '@/hooks/payment/usePayment';
-import { usePaymentAccount } from '@/hooks/payment/usePaymentAccount';
 import { usePaymentMethods } from '@/hooks/payment/usePaymentMethods';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
-import { useDocument } from '@/hooks/useDocuments';
 
 import { BlockedExchange } from './BlockedExchange';
 import { CoveredExchange } from './CoveredExchange';
@@ -32,11 +30,9 @@ export function PaymentScreen() {
   const isFocused = useIsFocused();
   const shift = useOpenShift();
   const controller = usePayment(useSaleCompletion());
-  const { cart, progress, blockingCharge } = controller;
+  const { cart, progress, account, exchangedSale, blockingCharge } = controller;
   const { exchange } = cart;
   const methods = usePaymentMethods();
-  const account = usePaymentAccount(cart.customerId, cart.payments);
-  const exchangedSale = useDocument('sales', exchange?.saleId);
   // Held here, because an approved charge resets the form while the sheet is still open.
   const [terminalCents, setTerminalCents] = useState<Cents>();
   const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);

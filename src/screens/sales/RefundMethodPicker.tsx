@@ -16,7 +16,7 @@ import { Text } from '@/components/atoms/Text';
 import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { describeBalance } from '@/hooks/customers/movementLabel';
-import { useDocument } from '@/hooks/useDocuments';
+import type { PaymentAccount } from '@/hooks/payment/usePaymentAccount';
 
 import { getRefundLabel } from './refundText';
 
@@ -25,7 +25,7 @@ interface RefundMethodPickerProps {
   method: PaymentMethod;
   refunds: CentsByMethod;
   /** Whose balance the refund changes. */
-  customerId: string | null;
+  account: PaymentAccount | undefined;
   onChangeMethod(method: PaymentMethod): void;
   /** Absent when the refunded sale has its own customer. */
   onChooseCustomer?(): void;
@@ -36,13 +36,11 @@ export function RefundMethodPicker({
   methods,
   method,
   refunds,
-  customerId,
+  account,
   onChangeMethod,
   onChooseCustomer,
 }: RefundMethodPickerProps) {
   const { t } = useTranslation();
-  const customer = useDocument('customers', customerId);
-  const balanceCents = useDocument('balances', customerId)?.balanceCents ?? 0;
   const parts = listCentsByMethod(refunds);
   const hasChoice = methods.length > 1 && parts.some((part) => part.method !== 'credit');
   const accountCents = sumAccountMethods(refunds);
@@ -73,12 +71,12 @@ export function RefundMethodPicker({
             value={formatMoney(part.amountCents)}
           />
         ))}
-        {customer && accountCents > 0 && (
+        {account && accountCents > 0 && (
           <>
             <Divider isDashed />
             <ValueRow
-              label={customer.name}
-              value={describeBalance(t, balanceCents - accountCents)}
+              label={account.customer.name}
+              value={describeBalance(t, account.balanceCents - accountCents)}
             />
           </>
         )}
@@ -91,7 +89,7 @@ export function RefundMethodPicker({
           <Button
             variant="secondary"
             icon="account-search-outline"
-            label={t(customer ? 'sales.return.changeCustomer' : 'sales.return.chooseCustomer')}
+            label={t(account ? 'sales.return.changeCustomer' : 'sales.return.chooseCustomer')}
             onPress={onChooseCustomer}
           />
         )}

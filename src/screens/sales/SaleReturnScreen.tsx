@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
+import { usePaymentAccount } from '@/hooks/payment/usePaymentAccount';
 import { useReturnDraft } from '@/hooks/sales/useReturnDraft';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
@@ -34,6 +35,7 @@ function ReturnForm({ sale }: SaleProps) {
   const draft = useReturnDraft(sale);
   const { choosePayingShift, payingShiftSheet } = usePayingShift();
   const [isChoosingCustomer, setIsChoosingCustomer] = useState(false);
+  const account = usePaymentAccount(draft.customerId, []);
   const maySell = usePermission('sell');
   const hasLines = draft.lines.length > 0;
   const { allowLeaving } = useDiscardGuard(hasLines);
@@ -139,7 +141,7 @@ function ReturnForm({ sale }: SaleProps) {
           methods={getRefundMethods(sale)}
           method={draft.method}
           refunds={draft.refunds}
-          customerId={draft.customerId}
+          account={account}
           onChangeMethod={draft.setMethod}
           onChooseCustomer={sale.customerId ? undefined : () => setIsChoosingCustomer(true)}
         />

@@ -80,5 +80,8 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
       t('shifts.cash.depositRefunds'),
       ({ totals }) => totals.depositRefundCents ?? 0,
     ),
+    createMoneyColumn(t('shifts.cash.payouts'), ({ totals }) =>
+      sumAllMethods(totals.payouts ?? {}),
+    ),
   ]);
 }
