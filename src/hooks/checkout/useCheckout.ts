@@ -118,9 +118,14 @@ function createCheckoutActions(workspace: Workspace, feedbackStore: FeedbackStor
     cartStore.getState().holdCart();
   }
 
-  function selectChoice({ name, product, variantGroupId }: ProductChoice): void {
+  function selectChoice({ name, product, products, variantGroupId }: ProductChoice): void {
     if (variantGroupId)
-      checkout.openSheet({ type: 'variants', groupId: variantGroupId, groupName: name });
+      checkout.openSheet({
+        type: 'variants',
+        groupId: variantGroupId,
+        name,
+        variantIds: products.map(({ id }) => id),
+      });
     else checkout.addProduct(product);
   }
 

@@ -174,6 +174,15 @@ describe('adding products', () => {
     expect(screen.getByLabelText('Editar Tenis urbano 26 Blanco')).toBeOnTheScreen();
   });
 
+  test('a search that names a colour offers only its sizes', async () => {
+    await renderCheckout();
+    await search('tenis blancos');
+    await press('Agregar Tenis urbano Blanco');
+
+    expect(await screen.findByLabelText('Agregar Tenis urbano 26 Blanco')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Agregar Tenis urbano 26 Negro')).toBeNull();
+  });
+
   test('a search with no results offers to sell under that name', async () => {
     await renderCheckout();
     await search('Veladora');

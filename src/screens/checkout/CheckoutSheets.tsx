@@ -67,7 +67,9 @@ export function CheckoutSheets() {
     case 'broughtContainers':
       return <BroughtContainersSheet line={sheet.line} />;
     case 'variants':
-      return <VariantSheet groupId={sheet.groupId} groupName={sheet.groupName} />;
+      return (
+        <VariantSheet groupId={sheet.groupId} name={sheet.name} variantIds={sheet.variantIds} />
+      );
     case 'newProduct':
       return <NewProductSheet barcode={sheet.barcode} name={sheet.name} />;
     case 'archivedProduct':

@@ -15,18 +15,24 @@ import { SPACING } from '@/theme/tokens';
 import { formatProductPrice } from './formatUnitPrice';
 import { StockLabel } from '../shared/StockLabel';
 
+interface VariantSheetProps {
+  groupId: string;
+  name: string;
+  variantIds: string[];
+}
+
 /** A model's sizes by colour, each with its stock. */
-export function VariantSheet({ groupId, groupName }: { groupId: string; groupName: string }) {
+export function VariantSheet({ groupId, name, variantIds }: VariantSheetProps) {
   const { t } = useTranslation();
   const { closeSheet } = useCheckoutActions();
-  const variants = useVariantLookup()(groupId);
+  const variants = useVariantLookup()(groupId).filter(({ id }) => variantIds.includes(id));
   const prices = new Set(variants.map((product) => formatProductPrice(t, product)));
   const sharedPrice = prices.size === 1 ? [...prices][0] : undefined;
   // A model without sizes shows its colours as the tiles of one group.
   const groups = groupBy(variants, ({ variant }) => (variant?.size ? variant.color : ''));
 
   return (
-    <Sheet title={groupName} subtitle={sharedPrice} onClose={closeSheet}>
+    <Sheet title={name} subtitle={sharedPrice} onClose={closeSheet}>
       {[...groups].map(([color, products]) => (
         <Column key={color} gap="sm">
           {color ? <Section title={color} /> : null}

@@ -26,7 +26,8 @@ export type CheckoutSheet =
   | { type: 'principal' | 'broughtContainers'; line: CartEntry }
   /** Without a line, the discount is the whole sale's. */
   | { type: 'discount'; line?: CartEntry }
-  | { type: 'variants'; groupId: string; groupName: string }
+  /** `variantIds` are all of the model's, or those that a search named. */
+  | { type: 'variants'; groupId: string; name: string; variantIds: string[] }
   | { type: 'newProduct'; barcode: string | null; name: string }
   | { type: 'archivedProduct'; barcode: string; product: StoreDocument<'products'> }
   | { type: 'customer' | 'menu' | 'heldCarts' | 'bareAmount' };
