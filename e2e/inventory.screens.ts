@@ -59,7 +59,7 @@ function buildShop() {
   const supplierId = addSupplier(store, {
     phoneNumber: '5512345678',
     email: 'pedidos@delvalle.mx',
-    note: 'Pasa los martes',
+    visitDays: [1, 4],
   });
   const dairyId = addSupplier(store, { name: 'Lácteos San Juan', phoneNumber: '3311112222' });
   addSupplier(store, { name: 'Central de Abasto, bodega 14' });
@@ -180,6 +180,7 @@ test('zone count', async ({ page }) => {
   await press(page, /^Revisar/);
   await captureScreen(page, 'count-review');
   await press(page, 'Aplicar conteo');
+  await captureScreen(page, 'count-zones-pending');
   await press(page, 'Conteos anteriores');
   await captureScreen(page, 'count-history');
   await press(page, /2 diferencias$/);
@@ -193,7 +194,9 @@ test('purchasing', async ({ page }) => {
   await press(page, 'Proveedores');
   await captureScreen(page, 'purchasing-suppliers');
   await press(page, /^Distribuidora del Valle/);
+  await press(page, 'Editar proveedor');
   await captureScreen(page, 'purchasing-supplier-editor');
+  await press(page, 'Atrás');
   await press(page, 'Atrás');
   await press(page, 'Atrás');
   await press(page, /Borrador$/);

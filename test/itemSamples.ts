@@ -218,10 +218,14 @@ export const ITEM_SAMPLES = {
     const fields = { payment: buildReceiptPayment(shop), backorderLines: buildLines(shop) };
     return [addDraftOrder(shop), buildReceiptPayload(shop.store, lines, fields)];
   },
-  'receiptReversal.create': (shop) => [
-    addReceipt(shop, { payment: buildReceiptPayment(shop), backorderLines: buildLines(shop) }),
-    { refund: { shiftId: shop.shiftId, amountCents: 700, reason: 'Anulación' } },
-  ],
+  'receiptReversal.create'(shop) {
+    const fields = { payment: buildReceiptPayment(shop), backorderLines: buildLines(shop) };
+    const { id, receipt } = shop.store.getDocument('purchaseOrders', addReceipt(shop, fields));
+    return [
+      id,
+      { receipt, refund: { shiftId: shop.shiftId, amountCents: 700, reason: 'Anulación' } },
+    ];
+  },
   'supplierPayment.create': (shop) => [
     randomUUID(),
     {

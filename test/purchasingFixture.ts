@@ -63,8 +63,10 @@ export function createPurchasingFixture(productOptions = {}) {
         },
         options,
       ),
-    reverse: (orderId, refund = null) =>
-      store.tryItem('receiptReversal.create', orderId, { refund }),
+    reverse(orderId, refund = null, options) {
+      const { receipt } = store.getDocument('purchaseOrders', orderId);
+      return store.tryItem('receiptReversal.create', orderId, { receipt, refund }, options);
+    },
     suggest: (supplierId = null) =>
       suggestOrderLines({ ...getSources(), supplierId, limit: 10 }, store),
     getOrder: (orderId) => store.getDocument('purchaseOrders', orderId),

@@ -61,7 +61,10 @@ async function reverseReceipt(simulation, phone) {
   if (!order) return;
   const shiftId = await pickShiftId(simulation, phone);
   const refund = shiftId && { shiftId, amountCents: PAYMENT_CENTS, reason: 'Anulación' };
-  await phone.workspace.submit('receiptReversal.create', order.id, { refund });
+  await phone.workspace.submit('receiptReversal.create', order.id, {
+    receipt: order.receipt,
+    refund,
+  });
   if (shiftId) simulation.recordCash(shiftId, PAYMENT_CENTS);
 }
 

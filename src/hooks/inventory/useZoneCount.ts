@@ -1,6 +1,7 @@
 import {
   COUNT_ROUND_DURATION_MS,
   createCountEvaluator,
+  findPendingZones,
   listAppliedCounts,
   WHOLE_STORE_KEY,
   type CountedProduct,
@@ -22,10 +23,10 @@ import { useDocuments } from '../useDocuments';
 import { useDocumentReader } from './useDocumentReader';
 import { useFloorPlan, useZoneProducts } from './useFloorPlan';
 
-export type ZoneCountStatus = 'counting' | 'counted' | 'uncounted';
+/** A `pending` zone's count waits for a `missing` one. */
+export type ZoneCountStatus = 'counting' | 'pending' | 'missing' | 'counted' | 'uncounted';
 
 const COUNT_COLLECTIONS = ['products', 'stock', 'stockMovements', 'floorPlans'] as const;
-const HISTORY_COLLECTIONS = ['stockMovements'] as const;
 const NO_LINES: CountedQuantity[] = [];
 
 export function useCountDraft<Selection>(select: (state: CountDraftState) => Selection): Selection {
@@ -62,8 +63,16 @@ export function useZoneCountStatus(): (zoneKey: string) => ZoneCountStatus {
   const { clock } = useWorkspace();
   const sessions = useDocuments('countSessions');
   const linesByZone = useCountDraft((state) => state.linesByZone);
+  const products = useDocuments('products');
+  const documents = useDocumentReader(COUNT_COLLECTIONS);
+  const { waitingZoneIds, missingZoneIds } = useMemo(
+    () => findPendingZones({ products, nowMs: clock.getTimeMs() }, documents),
+    [products, clock, documents],
+  );
   return (zoneKey) => {
     if (linesByZone[zoneKey]?.length) return 'counting';
+    if (missingZoneIds.has(zoneKey)) return 'missing';
+    if (waitingZoneIds.has(zoneKey)) return 'pending';
     const sinceMs = clock.getTimeMs() - COUNT_ROUND_DURATION_MS;
     const isCounted = sessions.some(
       (session) => session.zoneId === zoneKey && session.createdAtMs > sinceMs,
@@ -86,7 +95,7 @@ export function useZoneName(): (zoneKey: string | null) => string {
 export function useAppliedCounts() {
   const historyStartMs = useWorkspace().getHistoryStartMs('stockMovements');
   const sessions = useDocuments('countSessions');
-  const documents = useDocumentReader(HISTORY_COLLECTIONS);
+  const documents = useDocumentReader(COUNT_COLLECTIONS);
   const olderSessions = sessions.filter(({ createdAtMs }) => createdAtMs < historyStartMs);
   const progress = useDocumentQuery({
     collection: 'stockMovements',

@@ -5,6 +5,7 @@ import {
   hasChangedFields,
   pickChangedFields,
   type Cents,
+  type GoodsReceipt,
   type OrderDetails,
   type OrderLine,
   type StoreDocument,
@@ -87,8 +88,13 @@ export function useOrderActions() {
         reason: getPaymentReason(order.supplierId),
       }),
 
-    reverseReceipt: (order: Order, refund: { amountCents: Cents; shiftId: string } | null) =>
+    reverseReceipt: (
+      order: Order,
+      receipt: GoodsReceipt,
+      refund: { amountCents: Cents; shiftId: string } | null,
+    ) =>
       workspace.submit('receiptReversal.create', order.id, {
+        receipt,
         refund: refund && {
           ...refund,
           reason: formatCashReason(t('purchasing.reversal.cashReason'), order.supplierId),

@@ -50,6 +50,7 @@ export const inventory: typeof spanish = {
     minimum: 'Minimum',
     lastCount: 'Last count',
     neverCounted: 'Never',
+    lastPurchase: 'Last purchase',
     cost: {
       piece: 'Cost per piece',
       kg: 'Cost per kilo',
@@ -72,6 +73,7 @@ export const inventory: typeof spanish = {
     return: 'Return',
     count: 'Count',
     receive: 'Purchase',
+    reversal: 'Purchase reversed',
     adjust: 'Adjustment',
   },
   adjustmentReasons: {
@@ -186,6 +188,8 @@ export const inventory: typeof spanish = {
     deletedZone: 'Deleted zone',
     status: {
       counting: 'Counting',
+      pending: 'Pending',
+      missing: 'To count',
       counted: 'Counted',
     },
     progress: '{{name}} · {{counted}} of {{total}}',
@@ -228,8 +232,46 @@ export const inventory: typeof spanish = {
     superseded_other: '{{count}} products have a newer count and do not change.',
     apply: 'Apply count',
     applied: 'Count applied',
+    saved: 'Count saved. {{zoneNames}} is still to be counted.',
+    expired_one:
+      '{{count}} product was not adjusted, because it was not counted in {{zoneNames}} within 24 hours. Count it again in all of its zones.',
+    expired_other:
+      '{{count}} products were not adjusted, because they were not counted in {{zoneNames}} within 24 hours. Count them again in all of their zones.',
+  },
+  waste: {
+    title: 'Record waste',
+    save: 'Save waste',
+    saved_one: 'Subtracted {{count}} product',
+    saved_other: 'Subtracted {{count}} products',
+    emptyTitle: 'What was lost?',
+    emptyMessage: 'Find or scan everything that spoiled, broke or is missing.',
+    quantityHint: 'How much was lost?',
+    stock: '{{quantity}} in stock',
+    limit: 'The limit is {{limit}} products. Save, and continue in another entry.',
+  },
+  lossCheck: {
+    title: 'Subtract more than there is?',
+    line: '{{name}}: subtracting {{quantity}}, with {{stock}} in stock.',
+    more: 'And {{count}} more.',
+    confirm: 'Subtract',
+    cancel: 'Correct it',
+  },
+  expiry: {
+    title: 'Expiring',
+    hint: 'What should be left, if the oldest goods sell first.',
+    expires: 'Expires {{day}}',
+    expired: 'Expired {{day}}',
+    promote: 'Put it on sale',
+    wasteExpired: 'Write off what expired',
+    emptyTitle: 'Nothing expires in {{dayCount}} days',
+    emptyMessage: 'Enter the expiry date when you receive goods, and they will show here.',
   },
   history: {
+    pending: 'Pending',
+    expired: 'Not applied',
+    deferred_one: '{{count}} product depended on another count. Any difference shows in that one.',
+    deferred_other:
+      '{{count}} products depended on another count. Any differences show in that one.',
     title: 'Past counts',
     emptyTitle: 'No recent counts',
     emptyMessage: 'After you apply one, its differences show here.',

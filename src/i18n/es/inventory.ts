@@ -48,6 +48,7 @@ export const inventory = {
     minimum: 'Mínimo',
     lastCount: 'Último conteo',
     neverCounted: 'Nunca',
+    lastPurchase: 'Última compra',
     cost: {
       piece: 'Costo por pieza',
       kg: 'Costo por kilo',
@@ -70,6 +71,7 @@ export const inventory = {
     return: 'Devolución',
     count: 'Conteo',
     receive: 'Compra',
+    reversal: 'Compra anulada',
     adjust: 'Ajuste',
   },
   adjustmentReasons: {
@@ -184,6 +186,8 @@ export const inventory = {
     deletedZone: 'Zona eliminada',
     status: {
       counting: 'Contando',
+      pending: 'Pendiente',
+      missing: 'Por contar',
       counted: 'Contado',
     },
     progress: '{{name}} · {{counted}} de {{total}}',
@@ -226,8 +230,46 @@ export const inventory = {
     superseded_other: '{{count}} productos ya tienen un conteo más nuevo y no cambian.',
     apply: 'Aplicar conteo',
     applied: 'Conteo aplicado',
+    saved: 'Conteo guardado. Falta contar {{zoneNames}}.',
+    expired_one:
+      '{{count}} producto no se ajustó, porque no se contó en {{zoneNames}} en 24 horas. Cuéntalo de nuevo en todas sus zonas.',
+    expired_other:
+      '{{count}} productos no se ajustaron, porque no se contaron en {{zoneNames}} en 24 horas. Cuéntalos de nuevo en todas sus zonas.',
+  },
+  waste: {
+    title: 'Registrar merma',
+    save: 'Guardar merma',
+    saved_one: 'Se restó {{count}} producto',
+    saved_other: 'Se restaron {{count}} productos',
+    emptyTitle: '¿Qué se perdió?',
+    emptyMessage: 'Busca o escanea todo lo que se echó a perder, se rompió o falta.',
+    quantityHint: '¿Cuánto se perdió?',
+    stock: 'Hay {{quantity}}',
+    limit: 'El máximo es de {{limit}} productos. Guarda y sigue en otra merma.',
+  },
+  lossCheck: {
+    title: '¿Restar más de lo que hay?',
+    line: '{{name}}: restas {{quantity}} y hay {{stock}}.',
+    more: 'Y {{count}} más.',
+    confirm: 'Restar',
+    cancel: 'Corregir',
+  },
+  expiry: {
+    title: 'Por caducar',
+    hint: 'Lo que debería quedar, si se vende primero lo más antiguo.',
+    expires: 'Caduca {{day}}',
+    expired: 'Caducó {{day}}',
+    promote: 'Ponerlo en oferta',
+    wasteExpired: 'Dar de baja lo caducado',
+    emptyTitle: 'Nada caduca en {{dayCount}} días',
+    emptyMessage: 'Anota la caducidad al recibir mercancía y aquí te avisamos.',
   },
   history: {
+    pending: 'Pendiente',
+    expired: 'Sin aplicar',
+    deferred_one: '{{count}} producto dependía de otro conteo. Si tuvo diferencia, está en ese.',
+    deferred_other:
+      '{{count}} productos dependían de otro conteo. Si tuvieron diferencias, están en ese.',
     title: 'Conteos anteriores',
     emptyTitle: 'Sin conteos recientes',
     emptyMessage: 'Cuando apliques uno, aquí verás sus diferencias.',

@@ -1,12 +1,19 @@
-import { FLOOR_PLAN_ACCESS, INVENTORY_ACCESS } from '@marchante/domain';
+import {
+  FLOOR_PLAN_ACCESS,
+  INVENTORY_ACCESS,
+  type WasteLine,
+  type WasteReason,
+} from '@marchante/domain';
 
 import { CountDetailScreen, CountHistoryScreen } from '@/screens/inventory/CountHistoryScreen';
 import { CountReviewScreen } from '@/screens/inventory/CountReviewScreen';
+import { ExpiringGoodsScreen } from '@/screens/inventory/ExpiringGoodsScreen';
 import { FloorPlanEditorScreen } from '@/screens/inventory/FloorPlanEditorScreen';
 import { FloorPlanScreen } from '@/screens/inventory/FloorPlanScreen';
 import { InventoryScreen } from '@/screens/inventory/InventoryScreen';
 import { ProductStockScreen } from '@/screens/inventory/ProductStockScreen';
 import { StockAdjustmentScreen } from '@/screens/inventory/StockAdjustmentScreen';
+import { WasteScreen } from '@/screens/inventory/WasteScreen';
 import { ZoneCountsScreen } from '@/screens/inventory/ZoneCountsScreen';
 import { ZoneProductsScreen } from '@/screens/inventory/ZoneProductsScreen';
 
@@ -16,6 +23,9 @@ export interface InventoryParams {
   Inventory: undefined;
   ProductStock: { productId: string };
   StockAdjustment: { productId: string };
+  /** `lines` and `reason` prefill it. */
+  Waste: { lines?: WasteLine[]; reason?: WasteReason } | undefined;
+  ExpiringGoods: undefined;
   FloorPlan: undefined;
   FloorPlanEditor: undefined;
   ZoneProducts: { zoneId: string };
@@ -29,6 +39,8 @@ export const inventoryRoutes: RouteTable<InventoryParams> = {
   Inventory: { component: InventoryScreen, ...INVENTORY_ACCESS },
   ProductStock: { component: ProductStockScreen, ...INVENTORY_ACCESS },
   StockAdjustment: { component: StockAdjustmentScreen, ...INVENTORY_ACCESS },
+  Waste: { component: WasteScreen, ...INVENTORY_ACCESS },
+  ExpiringGoods: { component: ExpiringGoodsScreen, ...INVENTORY_ACCESS },
   FloorPlan: { component: FloorPlanScreen, ...FLOOR_PLAN_ACCESS },
   FloorPlanEditor: { component: FloorPlanEditorScreen, ...FLOOR_PLAN_ACCESS },
   ZoneProducts: { component: ZoneProductsScreen, ...FLOOR_PLAN_ACCESS },

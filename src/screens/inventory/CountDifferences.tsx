@@ -25,12 +25,19 @@ const COST_COLLECTIONS = ['products', 'costVersions'] as const;
 interface CountDifferencesProps {
   productCount: number;
   differences: StockMovementLine[];
+  /** The products whose difference this count cannot tell, because it takes another count. */
+  deferredCount: number;
   /** Shown between the figures and the list. */
   children?: ReactNode;
 }
 
 /** A count's figures and the products that differ from the system, before or after it is applied. */
-export function CountDifferences({ productCount, differences, children }: CountDifferencesProps) {
+export function CountDifferences({
+  productCount,
+  differences,
+  deferredCount,
+  children,
+}: CountDifferencesProps) {
   const { t } = useTranslation();
   // Both are 0 for a member whose phone holds no costs.
   const { shortageCents, surplusCents } = calculateVarianceValues(
@@ -48,7 +55,7 @@ export function CountDifferences({ productCount, differences, children }: CountD
             <FigureTile label={t('inventory.review.counted')} value={String(productCount)} />
             <FigureTile
               label={t('inventory.review.differences')}
-              value={String(differences.length)}
+              value={deferredCount === productCount ? '—' : String(differences.length)}
             />
           </Row>
           {(shortageCents > 0 || surplusCents > 0) && (
@@ -64,7 +71,11 @@ export function CountDifferences({ productCount, differences, children }: CountD
           {children}
         </Column>
       }
-      empty={<EmptyState icon="check" tone="success" title={t('inventory.review.noDifferences')} />}
+      empty={
+        deferredCount === 0 ? (
+          <EmptyState icon="check" tone="success" title={t('inventory.review.noDifferences')} />
+        ) : null
+      }
     />
   );
 }

@@ -6,6 +6,13 @@ import { useZoneCountStatus } from '@/hooks/inventory/useZoneCount';
 import type { ZoneAppearance } from './FloorGrid';
 import { FloorMap } from './FloorMap';
 
+const STATUS_TONES = {
+  counting: 'accent',
+  pending: 'warning',
+  missing: 'warning',
+  counted: 'success',
+} as const;
+
 interface CountFloorMapProps {
   activeZoneKey?: string;
   onSelectZone(zoneId: string): void;
@@ -27,7 +34,7 @@ export function CountFloorMap({ activeZoneKey, onSelectZone }: CountFloorMapProp
     }
     return {
       isSelected,
-      tone: status === 'counted' ? 'success' : 'accent',
+      tone: STATUS_TONES[status],
       caption: t(`inventory.count.status.${status}`),
     };
   }

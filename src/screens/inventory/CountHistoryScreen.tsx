@@ -1,14 +1,18 @@
-import type { AppliedCount } from '@marchante/domain';
+import { getZoneNames, type AppliedCount } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
+import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
+import { Notice } from '@/components/molecules/Notice';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
+import { useWorkspace } from '@/hooks/appContext';
+import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
 import { useAppliedCounts, useZoneName } from '@/hooks/inventory/useZoneCount';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
@@ -25,6 +29,20 @@ function useCountCaption({ createdAtMs, memberId }: AppliedCount): string {
   return [useFormat().formatDayAndTime(createdAtMs), author?.displayName]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** Whether the count still waits for other zones, or waited in vain. Undefined when it does neither. */
+function useOpenRounds({ openRounds }: AppliedCount) {
+  const { clock } = useWorkspace();
+  const { zones } = useFloorPlan();
+  if (openRounds.length === 0) return undefined;
+  const isPending = openRounds.some((round) => round.expiresAtMs >= clock.getTimeMs());
+  const missingZoneIds = new Set(openRounds.flatMap((round) => round.missingZoneIds));
+  return {
+    status: isPending ? 'pending' : 'expired',
+    count: openRounds.length,
+    zoneNames: getZoneNames([...missingZoneIds], zones).join(', '),
+  } as const;
 }
 
 export function CountHistoryScreen() {
@@ -55,6 +73,7 @@ function AppliedCountRow({ count }: { count: AppliedCount }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const differenceCount = count.differences.length;
+  const rounds = useOpenRounds(count);
   return (
     <ListRow
       title={useZoneName()(count.zoneId)}
@@ -62,12 +81,20 @@ function AppliedCountRow({ count }: { count: AppliedCount }) {
       leading={<IconTile icon="clipboard-check-outline" tone="info" />}
       detail={t('inventory.productCount', { count: count.productCount })}
       trailing={
-        differenceCount > 0 && (
-          <Badge
-            tone="warning"
-            label={t('inventory.differenceCount', { count: differenceCount })}
-          />
-        )
+        <Column gap="xs" align="flex-end">
+          {rounds && (
+            <Badge
+              tone={rounds.status === 'pending' ? 'warning' : 'neutral'}
+              label={t(`inventory.history.${rounds.status}`)}
+            />
+          )}
+          {differenceCount > 0 && (
+            <Badge
+              tone="warning"
+              label={t('inventory.differenceCount', { count: differenceCount })}
+            />
+          )}
+        </Column>
       }
       onPress={() => navigation.navigate('CountDetail', { countId: count.countId })}
     />
@@ -83,10 +110,32 @@ export function CountDetailScreen() {
 }
 
 function CountDetail({ count }: { count: AppliedCount }) {
+  const { t } = useTranslation();
+  const rounds = useOpenRounds(count);
+  const settledCount = count.deferredCount - count.openRounds.length;
   return (
     <Screen title={useZoneName()(count.zoneId)} layout="fill">
       <Text color="secondary">{useCountCaption(count)}</Text>
-      <CountDifferences productCount={count.productCount} differences={count.differences} />
+      <CountDifferences
+        productCount={count.productCount}
+        differences={count.differences}
+        deferredCount={count.deferredCount}
+      >
+        {rounds && (
+          <Notice
+            tone="warning"
+            icon="map-marker-multiple-outline"
+            title={t(`inventory.history.${rounds.status}`)}
+            message={t(`inventory.review.${rounds.status}`, {
+              count: rounds.count,
+              zoneNames: rounds.zoneNames,
+            })}
+          />
+        )}
+        {settledCount > 0 && (
+          <Notice message={t('inventory.history.deferred', { count: settledCount })} />
+        )}
+      </CountDifferences>
     </Screen>
   );
 }

@@ -36,13 +36,18 @@ export function CountReviewScreen() {
   const outcomes = countedProducts.map((counted) => counted.outcome);
   const pendingOutcomes = outcomes.filter((outcome) => outcome.status === 'pending');
   const missingZoneIds = new Set(pendingOutcomes.flatMap((outcome) => outcome.missingZoneIds));
+  const zoneNames = getZoneNames([...missingZoneIds], zones).join(', ');
   const supersededCount = outcomes.filter((outcome) => outcome.status === 'superseded').length;
 
   const apply = useAction(async () => {
     await applyCount(zoneKey);
     device.vibrate('success');
     navigation.goBack();
-    showToast({ message: t('inventory.review.applied') });
+    showToast({
+      message: zoneNames
+        ? t('inventory.review.saved', { zoneNames })
+        : t('inventory.review.applied'),
+    });
   });
 
   // Applying empties the draft while this screen is still visible.
@@ -62,6 +67,7 @@ export function CountReviewScreen() {
       ) : (
         <CountDifferences
           productCount={countedProducts.length}
+          deferredCount={pendingOutcomes.length + supersededCount}
           differences={getCountMovementLines(countedProducts.filter(hasVariance))}
         >
           {uncountedCount > 0 && (
@@ -72,10 +78,12 @@ export function CountReviewScreen() {
           )}
           {pendingOutcomes.length > 0 && (
             <Notice
+              tone="warning"
               icon="map-marker-multiple-outline"
+              title={t('inventory.count.missingZones', { zoneNames })}
               message={t('inventory.review.pending', {
                 count: pendingOutcomes.length,
-                zoneNames: getZoneNames([...missingZoneIds], zones).join(', '),
+                zoneNames,
               })}
             />
           )}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
+import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -16,6 +17,7 @@ import { useInventoryList, type InventoryFilter } from '@/hooks/inventory/useInv
 import { usePermission } from '@/hooks/useAccess';
 
 import { InventoryRow } from './InventoryRow';
+import { InventoryShortcuts } from './InventoryShortcuts';
 import { ListPlaceholder } from './ListPlaceholder';
 import { ProductScanSearchField } from './ProductScanSearchField';
 import { SyncBadge } from '../shared/SyncBadge';
@@ -72,7 +74,14 @@ export function InventoryScreen() {
         onEndReached={loadMore}
         getKey={(product) => product.id}
         renderRow={(product) => <InventoryRow product={product} />}
-        header={canViewCost && !isFiltered ? valueCard : null}
+        header={
+          isFiltered ? null : (
+            <Column>
+              {canViewCost && valueCard}
+              <InventoryShortcuts />
+            </Column>
+          )
+        }
         empty={
           query.trim() || filter === 'all' ? (
             <NoResults />

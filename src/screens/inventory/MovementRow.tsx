@@ -26,15 +26,16 @@ export function MovementRow({ movement, line, unit }: ProductMovement & { unit: 
   const author = useDocument('members', movement.memberId);
   const { reason, adjustmentReason, note, createdAtMs } = movement;
   const caption = [formatDayAndTime(createdAtMs), author?.displayName].filter(Boolean).join(' · ');
+  const isReversal = reason === 'receive' && line.deltaMilli < 0;
   // An adjustment's note is free text. Any other movement's is a receipt number.
   const [titleParts, subtitleParts] = adjustmentReason
     ? [[t(`inventory.adjustmentReasons.${adjustmentReason}`)], [caption, note]]
-    : [[t(`inventory.movementReasons.${reason}`), note], [caption]];
+    : [[t(`inventory.movementReasons.${isReversal ? 'reversal' : reason}`), note], [caption]];
   return (
     <ListRow
       title={titleParts.filter(Boolean).join(' ')}
       subtitle={subtitleParts.filter(Boolean).join('\n')}
-      leading={<IconTile {...APPEARANCES[reason]} />}
+      leading={<IconTile {...APPEARANCES[isReversal ? 'void' : reason]} />}
       value={
         line.deltaMilli === 0 ? t('inventory.count.equal') : formatDelta(line.deltaMilli, unit)
       }

@@ -71,6 +71,12 @@ export function ProductStockSummary({ product }: { product: StoreDocument<'produ
               label={t(`inventory.product.cost.${baseUnit}`)}
               value={formatMoney(cost.costCents)}
             />
+            {cost.purchase && cost.purchase.costCents !== cost.costCents && (
+              <ValueRow
+                label={t('inventory.product.lastPurchase')}
+                value={formatMoney(cost.purchase.costCents)}
+              />
+            )}
             <ValueRow
               label={t('inventory.stockValue')}
               value={

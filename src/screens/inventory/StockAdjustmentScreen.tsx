@@ -5,6 +5,7 @@ import {
   createAdjustmentFormSchema,
   getAdjustedQuantity,
   isMeasuredUnit,
+  toMilli,
   type StoreDocument,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
@@ -21,6 +22,7 @@ import { FormTextField, useFormField } from '@/components/molecules/FormTextFiel
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
+import { useLossCheck } from '@/hooks/inventory/useLossCheck';
 import { useStockActions } from '@/hooks/inventory/useStockActions';
 import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useAction } from '@/hooks/useAction';
@@ -44,6 +46,7 @@ function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }
   const navigation = useNavigation();
   const { showToast } = useFeedback();
   const { formatStock } = useFormat();
+  const checkLoss = useLossCheck();
   const { adjustStock } = useStockActions(product.id);
   const stockMilli = useStockQuantity(product.id);
   const { baseUnit } = product;
@@ -65,6 +68,8 @@ function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }
 
   const save = useAction(
     handleSubmit(async (values) => {
+      const loss = { productId: product.id, quantityMilli: toMilli(-values.deltaMilli) };
+      if (values.deltaMilli < 0 && !(await checkLoss([loss]))) return;
       await adjustStock(values);
       allowLeaving();
       navigation.goBack();

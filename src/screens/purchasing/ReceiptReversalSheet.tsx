@@ -39,6 +39,7 @@ export function ReceiptReversalSheet({ order, receipt, onClose }: ReceiptReversa
   const reverse = useAction(async () => {
     await reverseReceipt(
       order,
+      receipt,
       refund && refundShiftId ? { amountCents: refund.amountCents, shiftId: refundShiftId } : null,
     );
     onClose();

@@ -2,6 +2,7 @@ import { getDefaultPresentation } from './productLists';
 import { calculateLineTotal, scaleInteger, toCents, type Cents, type Milli } from '../core/units';
 import type { DocumentReader } from '../documents/types';
 import { getCostVersion, getPricingCost } from '../inventory/averageCost';
+import { calculateStockValue } from '../inventory/stockFigures';
 import type { Product } from '../shapes/catalog';
 import type { ProductDetails } from '../shapes/product';
 
@@ -32,11 +33,7 @@ export interface UnitPrice {
 
 /** What one sale unit loses, or 0 when its price covers `costCents`, which is per base unit. */
 export function calculateUnitLoss({ priceCents, factorMilli }: UnitPrice, costCents: Cents): Cents {
-  const unitCostCents = calculateLineTotal({
-    unitPriceCents: costCents,
-    quantityMilli: factorMilli,
-  });
-  return toCents(Math.max(unitCostCents - priceCents, 0));
+  return toCents(Math.max(calculateStockValue(factorMilli, costCents) - priceCents, 0));
 }
 
 /** False when the cost is unknown or hidden from the member. */

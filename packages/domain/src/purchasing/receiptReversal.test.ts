@@ -172,7 +172,7 @@ describe('a payment of 200.00 from a drawer of 500.00', () => {
   test("does not go back with a clerk's reversal", () => {
     const refund = { shiftId, amountCents: 20_000, reason: 'Anulación' };
     const authorId = shop.store.addMember('stock');
-    shop.store.tryItem('receiptReversal.create', orderId, { refund }, { authorId });
+    shop.reverse(orderId, refund, { authorId });
 
     expect(shop.getCash(shiftId)).toBe(30_000);
   });

@@ -5,7 +5,7 @@ import { getReversalCostChanges } from './receiptCosts';
 import { getBackorderId } from './shortfall';
 import { sumSupplierPayments } from './supplierDebts';
 import { deriveId } from '../core/derivedId';
-import { idSchema, nameSchema } from '../core/fieldSchemas';
+import { idSchema, nameSchema, timestampSchema } from '../core/fieldSchemas';
 import { positiveAmountSchema, toMilli, ZERO_CENTS, type Cents } from '../core/units';
 import { couldAuthorHold } from '../definitions/authorRole';
 import { defineItemType } from '../definitions/itemType';
@@ -13,7 +13,7 @@ import { updateDocument, upsertDocument, type DocumentChange } from '../document
 import type { DocumentReader } from '../documents/types';
 import { getStockChanges, isIncludedInCount } from '../inventory/stockChanges';
 import { getOriginalId, type Item } from '../shapes/item';
-import type { GoodsReceipt } from '../shapes/purchasing';
+import { orderLinesSchema, type GoodsReceipt } from '../shapes/purchasing';
 import { getRetainedCash } from '../shifts/retainedCash';
 import { getCashMovementChanges } from '../shifts/shiftItems';
 import { getShiftReviewReasons } from '../shifts/shiftTotals';
@@ -21,7 +21,11 @@ import { getVoidShiftId } from '../shifts/voidShift';
 
 export const REVERSAL_ACCESS = { permission: 'manageStore', feature: 'suppliers' } as const;
 
+const receivedGoodsSchema = z.object({ lines: orderLinesSchema, receivedAtMs: timestampSchema });
+
 const receiptReversalSchema = z.object({
+  /** A copy, so that a member of the same phone who cannot read orders gets its stock and cost versions. */
+  receipt: receivedGoodsSchema,
   /** The cash that goes back into a drawer. The owner may name any. */
   refund: z
     .object({ shiftId: idSchema, amountCents: positiveAmountSchema, reason: nameSchema })
@@ -80,7 +84,7 @@ function getRefundChanges(item: ReversalItem, documents: DocumentReader): Docume
 
 function getGoodsChanges(
   item: ReversalItem,
-  { lines, receivedAtMs }: GoodsReceipt,
+  { lines, receivedAtMs }: z.infer<typeof receivedGoodsSchema>,
   documents: DocumentReader,
 ): DocumentChange[] {
   const stockLines = getReceivedStockLines(lines, documents).map((line) => ({
@@ -122,8 +126,7 @@ export const receiptReversalCreate = defineItemType({
     refund ? getShiftReviewReasons(refund.shiftId, documents) : [],
 
   getChanges(item, documents) {
-    const receipt = getReceipt(item, documents);
-    if (!receipt) return [];
+    const receipt = getReceipt(item, documents) ?? item.payload.receipt;
     const reversal = {
       memberId: item.authorId,
       reversedAtMs: item.createdAtMs,
