@@ -60,7 +60,9 @@ service cloud.firestore {
       allow read: if collection == 'costVersions' && hasPermission('viewCost');
       allow read: if collection in ['saleCosts', 'shiftCosts', 'salesSummaries'] && hasPermission('viewProfit');
       allow read: if collection == 'creditMovements' && hasPermission('takeCustomerPayments');
-      allow read: if collection in ['stockMovements', 'countSessions'] && hasPermission('manageInventory');
+      allow read: if collection == 'countSessions' && hasPermission('manageInventory');
+      allow read: if collection == 'stockMovements' && hasPermission('manageInventory')
+        && (hasPermission('viewCost') || isOwnDocument());
       allow read: if collection in ['suppliers', 'purchaseOrders'] && hasPermission('managePurchasing');
       allow read: if collection in ['invites', 'reviewFlags', 'subscriptions'] && hasPermission('manageStore');
       allow read: if collection == 'rejectedItems' && (hasPermission('manageStore') || isOwnDocument());

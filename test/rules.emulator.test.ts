@@ -70,6 +70,7 @@ const createMember = (role, fields = {}) => ({
 const MEMBERS = {
   owner: createMember('owner'),
   cashier: createMember('cashier'),
+  countingCashier: createMember('cashier', { permissions: ['sell', 'manageInventory'] }),
   clerk: createMember('stock'),
   deactivated: createMember('cashier', { active: false, uploadDeadlineMs: Date.now() + DAY_MS }),
   expired: createMember('cashier', { active: false, uploadDeadlineMs: Date.now() - DAY_MS }),
@@ -94,6 +95,12 @@ const CALLERS = [
     uploads: true,
   },
   { name: 'cashier', readsAll: [...SHARED, 'creditMovements'], readsOwn: BY_AUTHOR, uploads: true },
+  {
+    name: 'countingCashier',
+    readsAll: [...SHARED, 'countSessions'],
+    readsOwn: [...BY_AUTHOR, 'stockMovements'],
+    uploads: true,
+  },
   {
     name: 'clerk',
     readsAll: [

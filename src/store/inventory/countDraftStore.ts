@@ -1,13 +1,15 @@
 import {
   AppError,
   appendAddition,
-  countedQuantitySchema,
+  countDraftLineSchema,
+  getReadScope,
   isCountExpired,
   MAX_COUNT_LINE_COUNT,
   MAX_QUANTITY_MILLI,
   splitIntoChunks,
   toMilli,
   WHOLE_STORE_KEY,
+  type CountDraftLine,
   type CountedQuantity,
 } from '@marchante/domain';
 import { z } from 'zod';
@@ -23,7 +25,7 @@ const MAX_DRAFT_LINE_COUNT = 5000;
 const draftSchema = z.object({
   activeZoneKey: z.string().nullable(),
   /** By zone id, or by WHOLE_STORE_KEY. */
-  linesByZone: z.record(z.string(), z.array(countedQuantitySchema)),
+  linesByZone: z.record(z.string(), z.array(countDraftLineSchema)),
 });
 type CountDraft = z.infer<typeof draftSchema>;
 
@@ -58,6 +60,9 @@ async function assignCountedProducts(
 export function createCountDraftStore(workspace: Workspace) {
   const { clock, drafts } = workspace;
   const { device } = workspace.services;
+  const readsAllMovements = getReadScope('stockMovements', workspace.member.permissions) === 'all';
+  const getStockMilli = (productId: string) =>
+    workspace.documents.getDocument('stock', productId)?.quantityMilli ?? 0;
 
   const store = createStore<CountDraftState>((set, get) => {
     const getLines = (zoneKey: string) => get().linesByZone[zoneKey] ?? [];
@@ -68,10 +73,10 @@ export function createCountDraftStore(workspace: Workspace) {
       return drafts.write(DRAFT_NAME, { activeZoneKey, linesByZone });
     }
 
-    const saveLines = (zoneKey: string, lines: CountedQuantity[]) =>
+    const saveLines = (zoneKey: string, lines: CountDraftLine[]) =>
       saveDraft({ linesByZone: { ...get().linesByZone, [zoneKey]: lines } });
 
-    async function saveLine(zoneKey: string, line: CountedQuantity): Promise<void> {
+    async function saveLine(zoneKey: string, line: CountDraftLine): Promise<void> {
       if (line.quantityMilli > MAX_QUANTITY_MILLI) throw new AppError('count_quantity_too_large');
       const otherLines = getLines(zoneKey).filter(({ productId }) => productId !== line.productId);
       const isNewLine = otherLines.length === getLines(zoneKey).length;
@@ -92,6 +97,7 @@ export function createCountDraftStore(workspace: Workspace) {
           productId,
           quantityMilli: toMilli(quantityMilli),
           countedAtMs: clock.createTimestamp().createdAtMs,
+          systemStockMilli: readsAllMovements ? undefined : getStockMilli(productId),
         }),
 
       async addQuantity(zoneKey, productId, deltaMilli) {

@@ -14,6 +14,8 @@ interface CollectionPolicy {
   reader: 'member' | 'server' | Permission;
   /** Other members read the documents whose `memberId` is theirs. */
   allowsOwnDocuments?: true;
+  /** Without this permission too, a `reader` reads only the documents whose `memberId` is theirs. */
+  readsOwnWithout?: Permission;
   /** Added after format 1, so an upgraded phone's copy counts as complete before its first download of it. */
   isOptional?: true;
 }
@@ -50,7 +52,8 @@ export const COLLECTIONS = {
   saleCosts: { cache: 'history', reader: 'viewProfit' },
   salesSummaries: { cache: 'history', reader: 'viewProfit' },
   creditMovements: { cache: 'history', reader: 'takeCustomerPayments' },
-  stockMovements: { cache: 'history', reader: 'manageInventory' },
+  // Movements show every shift's sales, so they need a permission that no cashier can hold.
+  stockMovements: { cache: 'history', reader: 'manageInventory', readsOwnWithout: 'viewCost' },
   countSessions: { cache: 'history', reader: 'manageInventory' },
   photos: { cache: 'none', reader: 'member' },
   invites: { cache: 'none', reader: 'manageStore' },
@@ -72,7 +75,8 @@ export function getReadScope(
   collection: CollectionName,
   permissions: readonly Permission[],
 ): ReadScope {
-  const { reader, allowsOwnDocuments }: CollectionPolicy = COLLECTIONS[collection];
-  if (reader === 'member' || (reader !== 'server' && permissions.includes(reader))) return 'all';
-  return allowsOwnDocuments ? 'own' : 'none';
+  const { reader, allowsOwnDocuments, readsOwnWithout }: CollectionPolicy = COLLECTIONS[collection];
+  const isReader = reader === 'member' || (reader !== 'server' && permissions.includes(reader));
+  if (!isReader) return allowsOwnDocuments ? 'own' : 'none';
+  return readsOwnWithout && !permissions.includes(readsOwnWithout) ? 'own' : 'all';
 }

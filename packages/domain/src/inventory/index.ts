@@ -15,6 +15,7 @@ export * from './countRules';
 export * from './floorPlan';
 export * from './floorPlanItems';
 export * from './floorPlanTemplates';
+export * from './hiddenMovements';
 export * from './lots';
 export * from './movementHistory';
 export * from './stockAdjustment';
