@@ -83,10 +83,15 @@ export class Workspace {
     this.outbox = parts.outbox;
     this.clock = parts.clock;
     this.photos = parts.photos;
-    this.drafts = new Drafts(
-      parts.services.storage,
-      `${getMemberPrefix(this.storeId, this.member.id)}drafts/`,
-      parts.engine,
+    this.drafts = this.openMemberDrafts(this.member.id);
+  }
+
+  /** The drafts of any member of this phone. `drafts` is the active member's, and the only one to write to. */
+  openMemberDrafts(memberId: string): Drafts {
+    return new Drafts(
+      this.services.storage,
+      `${getMemberPrefix(this.storeId, memberId)}drafts/`,
+      this.engine,
     );
   }
 

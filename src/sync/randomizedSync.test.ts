@@ -112,6 +112,13 @@ describe.each(SEEDS)('three phones with faults, seed %i', (seed) => {
       .map((reader) => reader.getDocument('balances', simulation.customerId).balanceCents);
     expect(balances).toEqual(Array(4).fill(simulation.calculateExpectedBalance()));
   });
+
+  test('the server and every phone end with the store credit that the applied actions imply', () => {
+    const balances = simulation
+      .getReaders()
+      .map((reader) => reader.getDocument('balances', simulation.creditorId).balanceCents);
+    expect(balances).toEqual(Array(4).fill(simulation.calculateExpectedCreditorBalance()));
+  });
 });
 
 test('the simulation exercises every action and fault', () => {
@@ -120,7 +127,10 @@ test('the simulation exercises every action and fault', () => {
       'sale',
       'saleVoid',
       'saleReturn',
+      'exchange',
       'customerPayment',
+      'storeCreditPayout',
+      'cashMovementVoid',
       'stockAdjustment',
       'count',
       'productCount',

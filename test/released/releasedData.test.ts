@@ -7,6 +7,7 @@ import {
   WHOLE_STORE_KEY,
 } from '@marchante/domain';
 
+import { readMemberCarts } from '@/store/checkout/cartDraft';
 import { readCartProgress } from '@/store/checkout/cartPayment';
 import { createCartStore } from '@/store/checkout/cartStore';
 import { createCountDraftStore } from '@/store/inventory/countDraftStore';
@@ -17,6 +18,7 @@ import {
   openReleasedPhone,
   RELEASED_BUSINESS_DATE,
   RELEASED_CASHIER_ID,
+  RELEASED_OWNER_ID,
 } from './releasedShop';
 import { getSyncStatus } from '../phoneActions';
 import { TestPhone } from '../TestPhone';
@@ -97,6 +99,11 @@ describe('opening with no connection', () => {
     await phone.restart();
     await loadDraft(createCartStore);
     expect(readCartProgress(phone.workspace).remainingCents).toBe(600);
+  });
+
+  test("finds the money in a member's carts before that member has opened them", async () => {
+    const carts = await readMemberCarts(phone.workspace, RELEASED_OWNER_ID);
+    expect(carts.map(({ payments }) => payments[0].amountCents)).toEqual([15_000, 6000, 2000]);
   });
 
   test("restores the other member's cart", async () => {

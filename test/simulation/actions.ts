@@ -9,6 +9,7 @@ import {
   getVoidShiftId,
 } from '@marchante/domain';
 
+import { PAYMENT_ACTIONS } from './paymentActions';
 import { PRICING_ACTIONS } from './pricingActions';
 import { PURCHASING_ACTIONS } from './purchasingActions';
 import { getOrOpenShiftId, submitSale } from '../phoneActions';
@@ -111,6 +112,7 @@ export const ACTIONS = [
   takePayment,
   adjustStock,
   countProduct,
+  ...PAYMENT_ACTIONS,
   ...PRICING_ACTIONS,
   ...PURCHASING_ACTIONS,
 ];

@@ -1,4 +1,4 @@
-import { getMemberOutboxStatus } from '@marchante/domain';
+import { formatMoney, getMemberOutboxStatus, listCentsByMethod } from '@marchante/domain';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +6,7 @@ import { getMemberItems } from '@/store/account/sessionStore';
 
 import { useSession, useWorkspace } from '../appContext';
 import { usePendingPhotoCount } from '../catalog/usePhotos';
+import { useUnfinishedMoneyReader } from '../checkout/useUnfinishedCash';
 import { useAction } from '../useAction';
 import { useFeedback } from '../useFeedback';
 import type { Enrolment } from './useEnrolments';
@@ -30,13 +31,21 @@ export function useSignOut(member: Enrolment) {
   const { askConfirmation } = useFeedback();
   const signOut = useSession((state) => state.signOut);
   const { status, queuedCount, rejectedCount } = useMemberOutbox(member);
+  const readUnfinishedMoney = useUnfinishedMoneyReader();
 
   const photoCount = usePendingPhotoCount(member.id);
 
   const { run, isRunning } = useAction(async () => {
+    const money = listCentsByMethod(await readUnfinishedMoney(member.id))
+      .map(
+        ({ method, amountCents }) =>
+          `${formatMoney(amountCents)} (${t(`common.paymentMethods.${method}`)})`,
+      )
+      .join(', ');
     const isConfirmed = await askConfirmation({
       title: t('account.signOut.title', { name: member.displayName }),
       message: [
+        money && t('payment.signOut', { money }),
         t(status === 'empty' ? 'account.signOut.message' : 'account.signOut.cart'),
         queuedCount > 0 && t('account.signOut.undeliverable', { count: queuedCount }),
         rejectedCount > 0 && t('account.signOut.rejected', { count: rejectedCount }),

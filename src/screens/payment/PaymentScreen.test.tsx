@@ -7,6 +7,7 @@ import { openPayment } from '@test/openPayment';
 import {
   fillField,
   flushUpdates,
+  openMenuEntry,
   openTab,
   press,
   pressKeys,
@@ -358,6 +359,17 @@ describe('credit, with a limit of 1,000 and a balance of 900', () => {
       { method: 'cash', amountCents: 10_000 },
     ]);
   });
+});
+
+test('signing out names the money taken for a held cart', async () => {
+  await openPayment('185');
+  await payPartInCash('60');
+  await press('Atrás');
+  await press('Poner en espera');
+  await openMenuEntry('Ajustes');
+  await press(/^Cerrar sesión/);
+
+  expect(screen.getByText(/ya recibieron \$60\.00 \(Efectivo\)/)).toBeOnTheScreen();
 });
 
 test('closing the register names the cash taken for an unfinished sale', async () => {

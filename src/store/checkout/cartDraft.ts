@@ -25,6 +25,11 @@ const storedDraftSchema = cartDraftSchema.extend({
   lacksExchangeRefunds: z.literal(true).optional(),
 });
 
+export const listCarts = ({ cart, heldCarts }: CartDraft): Cart[] => [
+  cart,
+  ...heldCarts.map((held) => held.cart),
+];
+
 export function writeCartDraft(workspace: Workspace, draft: CartDraft): Promise<void> {
   return workspace.drafts.write(DRAFT_NAME, draft);
 }
@@ -74,4 +79,12 @@ export async function readCartDraft(
   if (!draft?.isCommitting) return draft;
   const isCommitted = await isSaleCommitted(workspace, draft);
   return { ...draft, cart: isCommitted ? emptyCart : draft.cart, isCommitting: false };
+}
+
+/** The stored carts of any member of this phone. */
+export async function readMemberCarts(workspace: Workspace, memberId: string): Promise<Cart[]> {
+  const stored = await workspace.openMemberDrafts(memberId).read(DRAFT_NAME, storedDraftSchema);
+  if (!stored) return [];
+  const draft = stored.lacksExchangeRefunds ? addExchangeRefunds(workspace, stored) : stored;
+  return listCarts(draft);
 }
