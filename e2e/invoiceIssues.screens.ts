@@ -67,8 +67,8 @@ test('missing IVA rates', async ({ page }) => {
   await press(page, 'Elegir IVA');
   await captureWhenVisible(page, 'Fuera del catálogo', 'rates');
   await page.getByRole('radio', { name: '16%' }).first().click();
-  await getButton(page, 'Elegir uno por uno').first().click();
-  await getText(page, /^Jugo de naranja 1 L$/).scrollIntoViewIfNeeded();
+  await press(page, 'Elegir uno por uno');
+  await getText(page, /^Jitomate$/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'invoices-rates-expanded');
   await press(page, 'Confirmar IVA');
   await expect(getButton(page, 'Timbrar $140.00')).toBeEnabled();

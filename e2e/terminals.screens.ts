@@ -23,12 +23,11 @@ test('terminal settings and refund', async ({ page }) => {
   const store = createCounterStore();
   const shiftId = store.openShift();
   const lines = [{ product: store.getDocuments('products')[0], quantityMilli: 6000 }];
-  const payments = [
-    addApprovedCharge(store, { amountCents: 11_400, orderId: 'ORD01JQ4S4KY8HWQ6NA5PXB65B3D3' }),
-  ];
+  const reference = 'ORD01JQ4S4KY8HWQ6NA5PXB65B3D3';
+  const payments = [{ ...addApprovedCharge(store, { amountCents: 11_400 }), reference }];
   store.applyItem('saleVoid.create', store.addSale({ shiftId, lines, payments }).id, { shiftId });
   await openStore(page, store);
-  await captureState(page, 'a una tarjeta', 'refund-reminder');
+  await captureState(page, 'A la tarjeta de un cliente', 'refund-reminder');
 
   await openMenuEntry(page, 'Terminal de pago');
   await captureState(page, 'Conectar Mercado Pago', 'settings-empty');

@@ -13,6 +13,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import { findUninvoicedSales } from './globalInvoiceSales';
 import { assertSameIssuer, getInvoiceLocation, readRelatedInvoice } from './invoiceDocument';
+import { DeferredStepError } from './invoiceFailure';
 import { readCancellationReceipt, readInvoiceFile } from './invoiceFile';
 import { getHeldSalesQuery } from './invoiceSales';
 import { INVOICE_WORK_OPTIONS, loadInvoiceWork } from './processInvoice';
@@ -103,7 +104,14 @@ export const refreshInvoice = defineCallable(
   async ({ invoiceId }, caller) => {
     const { location, invoice } = await readCallerInvoice(invoiceId, caller);
     const { advanceInvoice, checkStampedInvoice } = await loadInvoiceWork();
-    await (invoice.status === 'stamped' ? checkStampedInvoice(location) : advanceInvoice(location));
+    try {
+      await (invoice.status === 'stamped'
+        ? checkStampedInvoice(location)
+        : advanceInvoice(location));
+    } catch (error) {
+      // The invoice itself shows why its step is deferred.
+      if (!(error instanceof DeferredStepError)) throw error;
+    }
     return {};
   },
   INVOICE_WORK_OPTIONS,

@@ -86,8 +86,7 @@ export const invoices: typeof spanish = {
   },
   taxRates: {
     title: 'Choose the IVA',
-    intro:
-      'These were sold before their IVA was chosen. Confirm it to invoice; your prices stay the same.',
+    intro: 'Confirm the IVA of what was sold. Your prices stay the same.',
     guide:
       'Most food is 0%, and nearly everything else 16%. The 8% is only for the border. If in doubt, ask your accountant.',
     scope:
@@ -151,6 +150,7 @@ export const invoices: typeof spanish = {
     salesChangedMessage: 'It was voided or had a return, and the invoice still declares all of it.',
     reissue: { named: 'Cancel or replace it.', global: 'Cancel it and stamp the period again.' },
     askOwner: 'Tell the owner.',
+    changes: 'Changes since it was stamped',
     checkSat: 'Check with SAT',
     stillValid: 'SAT still lists it as valid.',
     keep: 'Keep it valid',
@@ -186,6 +186,7 @@ export const invoices: typeof spanish = {
     shareXml: 'XML',
     correct: 'Fix and retry',
     checkStatus: 'Check',
+    stillUnstamped: 'It is not stamped yet. We will keep trying.',
     stillPending: 'SAT has not confirmed the cancellation yet.',
     discard: 'Discard',
     discardTitle: 'Discard this invoice?',

@@ -84,7 +84,7 @@ export const invoices = {
   },
   taxRates: {
     title: 'Elige el IVA',
-    intro: 'Esto se vendió sin IVA elegido. Confírmalo para facturar; tus precios no cambian.',
+    intro: 'Confirma el IVA de lo vendido. Tus precios no cambian.',
     guide:
       'Casi todos los alimentos llevan 0%, y casi todo lo demás 16%. El 8% es solo para la frontera. Si dudas, pregunta a tu contador.',
     scope:
@@ -152,6 +152,7 @@ export const invoices = {
       global: 'Cancélala y timbra el periodo otra vez.',
     },
     askOwner: 'Avísale al dueño.',
+    changes: 'Cambios después de timbrar',
     checkSat: 'Consultar al SAT',
     stillValid: 'Para el SAT sigue vigente.',
     keep: 'Dejarla vigente',
@@ -187,6 +188,7 @@ export const invoices = {
     shareXml: 'XML',
     correct: 'Corregir',
     checkStatus: 'Consultar',
+    stillUnstamped: 'Aún no se timbra. Seguiremos intentando.',
     stillPending: 'El SAT aún no confirma la cancelación.',
     discard: 'Descartar',
     discardTitle: '¿Descartar esta factura?',

@@ -35,6 +35,7 @@ import { InvoiceRow } from './InvoiceRow';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { InvoiceStatusNotice } from './InvoiceStatusNotice';
 import { OfflineNotice } from './OfflineNotice';
+import { UncreditedReturns } from './UncreditedReturns';
 import { UnreadableInvoice } from './UnreadableInvoice';
 import { DocumentLoader } from '../shared/DocumentLoader';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
@@ -138,6 +139,7 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
           </Text>
         </Column>
       </Card>
+      {status === 'stamped' && <UncreditedReturns returnIds={invoice.uncreditedReturnIds ?? []} />}
       <InvoiceFacts invoice={invoice} />
       <RelatedInvoice title={t('invoices.detail.replaces')} invoiceId={invoice.replacedInvoiceId} />
       <RelatedInvoice

@@ -25,8 +25,9 @@ export function InvoiceStatusNotice({ invoice }: { invoice: StoreDocument<'invoi
   const { status, error, cancellation } = invoice;
 
   const refresh = useAction(async () => {
-    if ((await refreshStatus()) === 'cancelling')
-      showToast({ message: t('invoices.detail.stillPending') });
+    const isUnchanged = (await refreshStatus()) === status;
+    const message = t(`invoices.detail.${status === 'draft' ? 'stillUnstamped' : 'stillPending'}`);
+    if (isUnchanged) showToast({ message });
   });
   const getRefreshAction = (label: string) => ({
     label: refresh.isRunning ? t('common.loading') : label,

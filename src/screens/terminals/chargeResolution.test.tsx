@@ -104,13 +104,13 @@ describe('voiding a sale', () => {
       async (ageMs) => {
         await renderVoidedSale(ageMs);
 
-        expect(await screen.findByText('Falta devolver $100.00 a una tarjeta')).toBeOnTheScreen();
+        expect(await screen.findByText('Falta devolver $100.00')).toBeOnTheScreen();
       },
     );
 
     test('does not say that the money is back', async () => {
       await renderVoidedSale();
-      await press('Ver venta');
+      await press('Ver');
 
       expect(await screen.findByLabelText(/^Por devolver · .*−\$100\.00/)).toBeOnTheScreen();
     });
