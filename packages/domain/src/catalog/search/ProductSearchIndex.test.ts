@@ -218,6 +218,10 @@ describe('categories', () => {
     expect(searchNames(products, 'verduras')).toEqual(['Sopa de verduras', 'Papa']);
   });
 
+  test('two letters are too few for a category', () => {
+    expect(searchNames(products, 'ce')).toEqual([]);
+  });
+
   test('one word can match the category and another the name', () => {
     expect(searchNames(products, 'cerveza bohemia')).toEqual(['Bohemia']);
   });

@@ -7,6 +7,8 @@ import { sortVariants } from '../variants';
 
 export const SEARCH_RESULT_LIMIT = 50;
 
+type Postings<Product> = Map<string, Set<SearchEntry<Product>>>;
+
 function getLowestPenalty(terms: readonly string[], penaltiesByTerm: TermPenalties): number {
   let lowestPenalty = Infinity;
   // These loops run for every candidate, and Hermes has no JIT to remove an iterator's cost.
@@ -25,7 +27,9 @@ function getWordPenalty(entry: SearchEntry<unknown>, word: QueryWord): number {
     namePenalty,
     word.missingPenalty,
     word.isSize && !entry.hasSize ? PENALTIES.missingSize : Infinity,
-    getLowestPenalty(entry.categoryTerms, word.penaltiesByTerm) + PENALTIES.category,
+    word.matchesCategory
+      ? getLowestPenalty(entry.categoryTerms, word.penaltiesByTerm) + PENALTIES.category
+      : Infinity,
   );
   for (let index = 0; index < word.splits.length; index++) {
     const parts = word.splits[index] as QueryWord[];
@@ -86,7 +90,8 @@ function selectBestProducts<Product extends SearchableProduct>(
  */
 export class ProductSearchIndex<Product extends SearchableProduct> {
   private readonly entriesById = new Map<string, SearchEntry<Product>>();
-  private readonly entriesByTerm = new Map<string, Set<SearchEntry<Product>>>();
+  private readonly entriesByNameTerm: Postings<Product> = new Map();
+  private readonly entriesByCategoryTerm: Postings<Product> = new Map();
   private readonly vocabulary = new Vocabulary();
   private readonly codeIndex = new CodeIndex<SearchEntry<Product>>();
 
@@ -101,15 +106,8 @@ export class ProductSearchIndex<Product extends SearchableProduct> {
     const entry = buildSearchEntry(product);
     this.entriesById.set(product.id, entry);
     this.codeIndex.addEntry(entry);
-    for (const term of [...entry.nameTerms, ...entry.categoryTerms]) {
-      const entries = this.entriesByTerm.get(term);
-      if (entries) {
-        entries.add(entry);
-      } else {
-        this.entriesByTerm.set(term, new Set([entry]));
-        this.vocabulary.addTerm(term);
-      }
-    }
+    this.addPostings(this.entriesByNameTerm, entry.nameTerms, entry);
+    this.addPostings(this.entriesByCategoryTerm, entry.categoryTerms, entry);
   }
 
   removeProduct(id: string): void {
@@ -117,13 +115,8 @@ export class ProductSearchIndex<Product extends SearchableProduct> {
     if (!entry) return;
     this.entriesById.delete(id);
     this.codeIndex.removeEntry(entry);
-    for (const term of [...entry.nameTerms, ...entry.categoryTerms]) {
-      const entries = this.entriesByTerm.get(term);
-      entries?.delete(entry);
-      if (entries?.size !== 0) continue;
-      this.entriesByTerm.delete(term);
-      this.vocabulary.removeTerm(term);
-    }
+    this.removePostings(this.entriesByNameTerm, entry.nameTerms, entry);
+    this.removePostings(this.entriesByCategoryTerm, entry.categoryTerms, entry);
   }
 
   /**
@@ -135,6 +128,36 @@ export class ProductSearchIndex<Product extends SearchableProduct> {
     for (const { entry, penalty } of this.codeIndex.findMatches(query))
       addPenalty(ranks, entry, penalty + entry.sortName.length);
     return selectBestProducts(ranks, limit);
+  }
+
+  private addPostings(
+    postings: Postings<Product>,
+    terms: string[],
+    entry: SearchEntry<Product>,
+  ): void {
+    for (const term of terms) {
+      const entries = postings.get(term);
+      if (entries) {
+        entries.add(entry);
+      } else {
+        postings.set(term, new Set([entry]));
+        this.vocabulary.addTerm(term);
+      }
+    }
+  }
+
+  private removePostings(
+    postings: Postings<Product>,
+    terms: string[],
+    entry: SearchEntry<Product>,
+  ): void {
+    for (const term of terms) {
+      const entries = postings.get(term);
+      entries?.delete(entry);
+      if (entries?.size === 0) postings.delete(term);
+      if (!this.entriesByNameTerm.has(term) && !this.entriesByCategoryTerm.has(term))
+        this.vocabulary.removeTerm(term);
+    }
   }
 
   private rankByWords(words: QueryWord[]): Map<SearchEntry<Product>, number> {
@@ -150,12 +173,22 @@ export class ProductSearchIndex<Product extends SearchableProduct> {
     return ranks;
   }
 
-  /** The entries of each term of the required word that has the fewest. */
+  private getCandidates(word: QueryWord): Set<SearchEntry<Product>>[] {
+    const terms = getCandidateTerms(word);
+    const findEntries = (postings: Postings<Product>) =>
+      terms.flatMap((term) => postings.get(term) ?? []);
+    const nameEntries = findEntries(this.entriesByNameTerm);
+    return word.matchesCategory
+      ? [...nameEntries, ...findEntries(this.entriesByCategoryTerm)]
+      : nameEntries;
+  }
+
+  /** The candidates of the required word that has the fewest. */
   private getRarestCandidates(words: QueryWord[]): Set<SearchEntry<Product>>[] {
     const countEntries = (sets: Set<unknown>[]) => sets.reduce((sum, set) => sum + set.size, 0);
     const [rarestCandidates = []] = words
       .filter(isRequiredWord)
-      .map((word) => getCandidateTerms(word).flatMap((term) => this.entriesByTerm.get(term) ?? []))
+      .map((word) => this.getCandidates(word))
       .sort((first, second) => countEntries(first) - countEntries(second));
     return rarestCandidates;
   }

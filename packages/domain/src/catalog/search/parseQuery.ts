@@ -13,6 +13,9 @@ import { isLinkingWord, isNumeral, splitWords } from './words';
 const MAX_WORD_COUNT = 16;
 const MAX_WORD_LENGTH = 30;
 
+/** One or two letters start the categories of most of a catalog. */
+const MIN_CATEGORY_WORD_LENGTH = 3;
+
 const MAX_SPLIT_PART_COUNT = 3;
 const MIN_SPLIT_WORD_LENGTH = 4;
 const MIN_SPLIT_PREFIX_LENGTH = 3;
@@ -26,6 +29,7 @@ export interface QueryWord {
   missingPenalty: number;
   /** The word is part of a size with its unit, which a name that states no size can lack. */
   isSize: boolean;
+  matchesCategory: boolean;
 }
 
 const createWord = (penaltiesByTerm: TermPenalties, missingPenalty = Infinity): QueryWord => ({
@@ -33,6 +37,7 @@ const createWord = (penaltiesByTerm: TermPenalties, missingPenalty = Infinity): 
   splits: [],
   missingPenalty,
   isSize: false,
+  matchesCategory: false,
 });
 
 function parseLinkingWord(word: string, vocabulary: Vocabulary): QueryWord {
@@ -78,7 +83,10 @@ function parseWord(word: string, vocabulary: Vocabulary, isLast: boolean): Query
       ? createWord(vocabulary.matchStart(word), PENALTIES.variation)
       : parseLinkingWord(word, vocabulary);
 
-  const queryWord = createWord(vocabulary.matchWithTypos(word));
+  const queryWord = {
+    ...createWord(vocabulary.matchWithTypos(word)),
+    matchesCategory: word.length >= MIN_CATEGORY_WORD_LENGTH,
+  };
   if (word.length < MIN_SPLIT_WORD_LENGTH || isNumeral(word)) return queryWord;
   // A term of the catalog is split only into whole terms, or `ensalada` would find all that is `salada`.
   const options = { maxPartCount: MAX_SPLIT_PART_COUNT, isLenient: !vocabulary.hasTerm(word) };
