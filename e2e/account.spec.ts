@@ -43,6 +43,7 @@ test('an owner signs up on Free and stays signed in after a restart with no serv
   await fillField(page, 'Correo', `${randomUUID()}@marchante.test`);
   await fillField(page, 'Contraseña', 'una clave larga');
   await press(page, 'Crear tienda');
+  await press(page, 'Saltar');
   await openMenuEntry(page, 'Equipo');
   await expect(getText(page, 'Plan Gratis')).toBeVisible();
 

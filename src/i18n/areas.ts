@@ -17,6 +17,7 @@ import { purchasing as purchasingEn } from './en/purchasing';
 import { sales as salesEn } from './en/sales';
 import { settings as settingsEn } from './en/settings';
 import { shifts as shiftsEn } from './en/shifts';
+import { starter as starterEn } from './en/starter';
 import { storefront as storefrontEn } from './en/storefront';
 import { sync as syncEn } from './en/sync';
 import { team as teamEn } from './en/team';
@@ -40,6 +41,7 @@ import { purchasing as purchasingEs } from './es/purchasing';
 import { sales as salesEs } from './es/sales';
 import { settings as settingsEs } from './es/settings';
 import { shifts as shiftsEs } from './es/shifts';
+import { starter as starterEs } from './es/starter';
 import { storefront as storefrontEs } from './es/storefront';
 import { sync as syncEs } from './es/sync';
 import { team as teamEs } from './es/team';
@@ -66,6 +68,7 @@ export const AREAS = {
   sales: { es: salesEs, en: salesEn },
   settings: { es: settingsEs, en: settingsEn },
   shifts: { es: shiftsEs, en: shiftsEn },
+  starter: { es: starterEs, en: starterEn },
   storefront: { es: storefrontEs, en: storefrontEn },
   sync: { es: syncEs, en: syncEn },
   team: { es: teamEs, en: teamEn },

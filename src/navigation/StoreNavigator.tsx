@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useTradeQuestion } from '@/hooks/account/useTradeQuestion';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 
 import { GuardedScreen } from './GuardedScreen';
@@ -32,6 +33,7 @@ function TabNavigator() {
 /** The screens of a signed-in member. */
 export function StoreNavigator() {
   const { stackRoutes } = useMemberRoutes();
+  useTradeQuestion();
   return (
     <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />

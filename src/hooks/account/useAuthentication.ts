@@ -6,6 +6,7 @@ import {
   readQueuedAuthorIds,
   removeAttemptId,
 } from '@/store/account/inviteRedemption';
+import { createTradeQuestionStore } from '@/store/account/tradeQuestionStore';
 
 import { useAppContext, useSession } from '../appContext';
 
@@ -57,14 +58,17 @@ export function useAuthentication({
   }
 
   function createStoreWith(authenticate: typeof auth.signIn) {
-    return ({ email, password, ...store }: Credentials & NewStore) =>
-      enrolWith(async (connectionId) => {
+    return async ({ email, password, ...store }: Credentials & NewStore) => {
+      await enrolWith(async (connectionId) => {
         await authenticate(connectionId, { email, password });
         const { userId, claims } = await auth.refreshIdentity(connectionId);
         if (claims && userId !== requestingUserId) throw new AppError('email_in_use');
         setRequestingUserId(userId);
         await getStorelessBackend(connectionId).callFunction('createStore', store);
       });
+      const { workspace } = sessionStore.getState();
+      workspace?.getSingleton(createTradeQuestionStore).setState({ isDue: true });
+    };
   }
 
   return {

@@ -64,7 +64,7 @@ export const checkout: typeof spanish = {
   scanBeepHint: 'The camera beeps when it reads a code',
   firstProduct: {
     title: 'Add your first product',
-    message: 'Scan it, enter its name and price, and start selling.',
+    message: 'Choose a usual one or scan it, give it a price, and start selling.',
     scan: 'Scan a product',
     import: 'Import a file',
   },

@@ -62,7 +62,7 @@ export const checkout = {
   scanBeepHint: 'La cámara suena al leer un código',
   firstProduct: {
     title: 'Agrega tu primer producto',
-    message: 'Escanéalo, ponle nombre y precio, y ya puedes cobrarlo.',
+    message: 'Elígelo de los usuales o escanéalo, ponle precio, y ya puedes cobrarlo.',
     scan: 'Escanear un producto',
     import: 'Importar un archivo',
   },

@@ -1,6 +1,10 @@
+import type { Trade } from '@marchante/domain';
+
 import { CatalogScreen } from '@/screens/catalog/CatalogScreen';
 import { ProductEditorScreen } from '@/screens/catalog/ProductEditorScreen';
 import { QuickPricesScreen } from '@/screens/catalog/QuickPricesScreen';
+import { StarterProductsScreen } from '@/screens/catalog/starter/StarterProductsScreen';
+import { TradeScreen } from '@/screens/catalog/starter/TradeScreen';
 
 import type { RouteTable } from '../routeTable';
 
@@ -9,10 +13,14 @@ export interface CatalogParams {
   /** A variant opens its model. `showsVariant` also shows that variant at the top. */
   ProductEditor: { productId?: string; showsVariant?: boolean; barcode?: string } | undefined;
   QuickPrices: undefined;
+  Trade: undefined;
+  StarterProducts: { trades: Trade[] };
 }
 
 export const catalogRoutes: RouteTable<CatalogParams> = {
   Catalog: { component: CatalogScreen, permission: 'editCatalog' },
   ProductEditor: { component: ProductEditorScreen, permission: 'editCatalog' },
   QuickPrices: { component: QuickPricesScreen, permission: 'editCatalog' },
+  Trade: { component: TradeScreen, permission: 'editCatalog' },
+  StarterProducts: { component: StarterProductsScreen, permission: 'editCatalog' },
 };

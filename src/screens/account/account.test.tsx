@@ -95,7 +95,7 @@ describe('signing in', () => {
     await fillField('Contraseña', PASSWORD);
     await press('Crear tienda');
 
-    expect(await findMoreTab()).toBeOnTheScreen();
+    expect(await screen.findByText('¿Qué vendes?')).toBeOnTheScreen();
   });
 
   test('sends a password reset link to the typed address', async () => {
@@ -194,7 +194,7 @@ describe('signing up', () => {
 
     await press('Crear tienda');
 
-    expect(await findMoreTab()).toBeOnTheScreen();
+    expect(await screen.findByText('¿Qué vendes?')).toBeOnTheScreen();
   });
 
   test('shows a malformed RFC and a short password beside their fields', async () => {

@@ -31,6 +31,7 @@ export function CatalogMenu() {
       icon: 'trending-down',
       open: () => navigation.navigate('PriceReview', { type: 'loss' }),
     },
+    { name: 'starter', icon: 'basket-outline', open: () => navigation.navigate('Trade') },
     {
       name: 'import',
       icon: 'file-import-outline',

@@ -69,6 +69,12 @@ function EmptyCatalog() {
       />
       <Button
         variant="secondary"
+        icon="basket-outline"
+        label={t('starter.open')}
+        onPress={() => navigation.navigate('Trade')}
+      />
+      <Button
+        variant="secondary"
         icon="file-import-outline"
         label={t('catalog.menu.import')}
         onPress={() => navigation.navigate('CatalogImport')}

@@ -1,14 +1,8 @@
-import {
-  getCategoryAppearance,
-  getPresentations,
-  isTypedBarcode,
-  type ProductChoice,
-} from '@marchante/domain';
+import { getPresentations, isTypedBarcode, type ProductChoice } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
-import { IconTile } from '@/components/atoms/IconTile';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -21,6 +15,7 @@ import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { formatProductPrice, formatUnitPrice } from './formatUnitPrice';
+import { ProductPicture } from '../shared/ProductPicture';
 import { StockLabel } from '../shared/StockLabel';
 
 interface SearchResultsProps {
@@ -81,7 +76,7 @@ function SearchResultRow({ choice, onSelected }: { choice: ProductChoice; onSele
               ? t('checkout.variantCount', { count: products.length })
               : defaultPresentation.label
           }
-          leading={<IconTile {...getCategoryAppearance(product.category)} />}
+          leading={<ProductPicture product={product} />}
           value={formatProductPrice(t, product)}
           trailing={!variantGroupId && <StockLabel product={product} />}
         />

@@ -15,8 +15,11 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { Stepper } from '@/components/molecules/Stepper';
 import { usePresentationFormat } from '@/hooks/purchasing/useOrderTicket';
 import { usePermission } from '@/hooks/useAccess';
+import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+
+import { ProductPicture } from '../shared/ProductPicture';
 
 interface OrderLineRowProps {
   line: OrderLine;
@@ -42,11 +45,13 @@ export function OrderLineRow({
   const canViewCost = usePermission('viewCost');
   const presentation = usePresentationFormat()(line);
   const { formatDate } = useFormat();
+  const product = useDocument('products', line.productId);
   const { name, unitCostCents, expiryDate } = line;
   const unitCost =
     unitCostCents === null ? t('purchasing.lines.noCost') : formatMoney(unitCostCents);
   return (
     <Row style={styles.row}>
+      <ProductPicture product={product} size={32} />
       <Touchable
         aria-label={t('purchasing.lines.edit', { name })}
         onPress={onEdit}

@@ -13,6 +13,7 @@ export * from './productItems';
 export * from './productLists';
 export * from './search/ProductSearchIndex';
 export * from './taxRateSuggestion';
+export * from './starterProducts';
 export * from './variants';
 
 export const catalogItemTypes = {

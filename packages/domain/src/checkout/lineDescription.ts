@@ -3,9 +3,6 @@ import type { SaleLineInput } from '../shapes/saleLine';
 
 type LineQuantity = Pick<SaleLineInput, 'presentationKind' | 'quantityMilli'>;
 
-/** @deprecated Use `isMeasuredLine`. */
-export const isWeighedLine = isMeasuredLine;
-
 /** `0.750 kg` or `2.5 m` for a measured line, `2` for a counted one. */
 export function formatLineQuantity(line: LineQuantity): string {
   return formatQuantityWithUnit(line.quantityMilli, getSaleUnit(line.presentationKind));

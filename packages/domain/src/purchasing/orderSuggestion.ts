@@ -5,15 +5,15 @@ import { getLatestShortfalls } from './shortfall';
 import { DAY_MS } from '../core/time';
 import { calculateBaseQuantity, ONE_UNIT, toMilli } from '../core/units';
 import type { DocumentReader, StoreDocument } from '../documents/types';
-import { getPackages, getStockQuantity, isInventoryProduct } from '../inventory/stockFigures';
+import { getPackages, isInventoryProduct } from '../inventory/stockFigures';
+import { getKnownQuantity, SALE_REASONS } from '../inventory/unknownStock';
 import type { Product } from '../shapes/catalog';
-import type { StockMovementLine, StockMovementReason } from '../shapes/inventory';
+import type { StockMovementLine } from '../shapes/inventory';
 import { getPresentations, type IdentifiedPresentation } from '../shapes/product';
 import type { OrderLine, PurchaseOrder } from '../shapes/purchasing';
 
 const MAX_SALES_PERIOD_MS = 14 * DAY_MS;
 const WEEK_DAY_COUNT = 7;
-const SALE_REASONS: StockMovementReason[] = ['sale', 'void', 'return'];
 
 /** Returns each product's line in its latest receipt, by product id. */
 export function getLastReceivedLines(orders: readonly PurchaseOrder[]): Map<string, OrderLine> {
@@ -101,8 +101,11 @@ export function createOrderSuggester(sources: SuggestionSources, documents: Docu
     const soldMilli = Math.max(-(saleDeltas.get(id) ?? 0), 0);
     const demandMilli = (soldMilli * dayCount * DAY_MS) / salesPeriodMs;
     const incomingMilli = incoming.get(id) ?? 0;
-    const availableMilli = Math.max(getStockQuantity(id, documents), 0) + incomingMilli;
-    const isLow = lowStockMilli !== null && availableMilli <= lowStockMilli;
+    const stockMilli = getKnownQuantity(documents.getDocument('stock', id));
+    // Unknown stock is not low, and what it sells is still replaced.
+    const availableMilli = Math.max(stockMilli ?? 0, 0) + incomingMilli;
+    const isLow =
+      stockMilli !== undefined && lowStockMilli !== null && availableMilli <= lowStockMilli;
     const reserveMilli = lowStockMilli ?? 0;
     const targetMilli = reserveMilli + Math.max(demandMilli, reserveMilli, ONE_UNIT);
     const missingMilli = isLow || availableMilli < demandMilli ? targetMilli - availableMilli : 0;

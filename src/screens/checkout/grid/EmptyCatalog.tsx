@@ -43,9 +43,15 @@ function FirstProductPrompt({ onOpenCamera }: EmptyCatalogProps) {
       title={t('checkout.firstProduct.title')}
       message={t('checkout.firstProduct.message')}
     >
+      <Button
+        size="regular"
+        icon="basket-outline"
+        label={t('starter.open')}
+        onPress={() => navigation.navigate('Trade')}
+      />
       {onOpenCamera && (
         <Button
-          size="regular"
+          variant="secondary"
           icon="barcode-scan"
           label={t('checkout.firstProduct.scan')}
           onPress={onOpenCamera}

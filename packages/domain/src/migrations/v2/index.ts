@@ -5,6 +5,7 @@ import { picturesMigration } from './pictures';
 import { purchasingMigration } from './purchasing';
 import { salesMigration } from './sales';
 import { shiftsMigration } from './shifts';
+import { startingStockMigration } from './startingStock';
 import { taxRatesMigration } from './taxRates';
 import { teamMigration } from './team';
 
@@ -17,6 +18,7 @@ export const V2_MIGRATIONS = [
   purchasingMigration,
   salesMigration,
   shiftsMigration,
+  startingStockMigration,
   taxRatesMigration,
   teamMigration,
 ];

@@ -1,0 +1,2 @@
+export * from './starterProducts';
+export type { StarterUnit, Trade } from './types';
