@@ -12,7 +12,9 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { getSaleLineName } from '@/i18n/saleLineName';
 import { createCartStore } from '@/store/checkout/cartStore';
 
 import { useWorkspace } from '../appContext';
@@ -22,6 +24,7 @@ export type ReturnDraft = ReturnType<typeof useReturnDraft>;
 
 /** The return or exchange being prepared for `sale`. */
 export function useReturnDraft(sale: StoreDocument<'sales'>) {
+  const { t } = useTranslation();
   const workspace = useWorkspace();
   const { createId } = workspace.services.device;
   const [chosenCustomerId, setCustomerId] = useState<string | null>(null);
@@ -52,7 +55,8 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
   /** Starts a cart with the returned lines. Returns whether that put a sale in progress on hold. */
   function startExchange(): boolean {
     const { cart, resumeCart } = workspace.getSingleton(createCartStore).getState();
-    const exchange = buildCartExchange(createId(), sale, lines);
+    const namedLines = sale.lines.map((line) => ({ ...line, name: getSaleLineName(t, line) }));
+    const exchange = buildCartExchange(createId(), { ...sale, lines: namedLines }, lines);
     resumeCart({ ...createEmptyCart(createId()), customerId: sale.customerId, exchange });
     return !isCartEmpty(cart);
   }

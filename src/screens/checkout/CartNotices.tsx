@@ -1,9 +1,10 @@
-import { formatMoney, priceCart, sumDiscounts, sumPayments } from '@marchante/domain';
+import { formatMoney, getPricedCart, sumDiscounts, sumPayments } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { usePermission } from '@/hooks/useAccess';
 
 import { ExchangeNotice } from '../sales/ExchangeNotice';
 import { ImpossibleDateNotice } from '../sync/ImpossibleDateNotice';
@@ -12,10 +13,8 @@ import { UnattachedChargeNotice } from '../terminals/UnattachedChargeNotice';
 
 export function CartNotices() {
   const { t } = useTranslation();
-  const { openSheet } = useCheckoutActions();
   const hasSaveFailed = useCart((state) => state.hasSaveFailed);
   const paidCents = useCart(({ cart }) => sumPayments(cart.payments));
-  const discountCents = useCart(({ cart }) => sumDiscounts(priceCart(cart).lines, 'sale'));
   return (
     <>
       <ImpossibleDateNotice />
@@ -29,14 +28,31 @@ export function CartNotices() {
           message={t('checkout.paymentsTaken', { amount: formatMoney(paidCents) })}
         />
       )}
-      {discountCents > 0 && (
-        <Notice
-          tone="success"
-          icon="sale-outline"
-          message={`${t('checkout.discount.sale')}: ${formatMoney(discountCents)}`}
-          action={{ label: t('common.edit'), onPress: () => openSheet({ type: 'discount' }) }}
-        />
-      )}
+      <SaleDiscountNotice />
     </>
+  );
+}
+
+/** Without the permission, which can be revoked during a sale, the discount can only be removed. */
+function SaleDiscountNotice() {
+  const { t } = useTranslation();
+  const { openSheet } = useCheckoutActions();
+  const canDiscount = usePermission('applyDiscounts');
+  const updateCart = useCart((state) => state.updateCart);
+  const discountCents = useCart(({ cart }) => sumDiscounts(getPricedCart(cart).lines, 'sale'));
+  if (discountCents === 0) return null;
+
+  const removeDiscount = () => updateCart((cart) => ({ ...cart, discount: null }));
+  return (
+    <Notice
+      tone="success"
+      icon="sale-outline"
+      message={`${t('checkout.discount.sale')}: ${formatMoney(discountCents)}`}
+      action={
+        canDiscount
+          ? { label: t('common.edit'), onPress: () => openSheet({ type: 'discount' }) }
+          : { label: t('common.remove'), onPress: removeDiscount }
+      }
+    />
   );
 }

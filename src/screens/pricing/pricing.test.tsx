@@ -1,4 +1,4 @@
-import { PROFILE_ID } from '@marchante/domain';
+import { GRANTABLE_PERMISSIONS, PROFILE_ID } from '@marchante/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import { addPromotion } from '@dev/memory/promotions';
@@ -161,6 +161,21 @@ describe('20.00 off a box that becomes a piece', () => {
     await press('Deshacer');
     expect(getChargeButton('$76.00')).toBeOnTheScreen();
   });
+});
+
+test("a sale's discount can only be removed once the permission is revoked", async () => {
+  const memberId = store.addMember('cashier', { permissions: GRANTABLE_PERMISSIONS.cashier });
+  await renderApp({ store, memberId });
+  await scanBarcode(BARCODES.soda);
+  await press('Opciones de la venta');
+  await press(/^Descuento/);
+  await giveDiscount('2');
+  await changeOnServer(() =>
+    store.setDocument('members', memberId, { permissions: ['sell'], claimsVersion: 2 }),
+  );
+
+  await press('Quitar');
+  expect(getChargeButton('$19.00')).toBeOnTheScreen();
 });
 
 test('the receipt shows the promotion and the rounding', async () => {

@@ -1,5 +1,4 @@
 import {
-  describeSaleLine,
   formatMoney,
   isRefundPending,
   listCentsByMethod,
@@ -12,6 +11,7 @@ import { Divider } from '@/components/atoms/Divider';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { ValueRow } from '@/components/molecules/ValueRow';
+import { describeStoredLine } from '@/hooks/pricing/saleLineRows';
 import { useSaleReturns } from '@/hooks/sales/useSaleReturns';
 import { useSaleRefunds } from '@/hooks/terminals/useSaleRefunds';
 import { useFormat } from '@/hooks/useFormat';
@@ -51,7 +51,7 @@ export function SaleReturnList({ sale }: SaleProps) {
               <ValueRow
                 key={lineIndex}
                 label={[
-                  describeSaleLine({ ...line, quantityMilli }),
+                  describeStoredLine(t, { ...line, quantityMilli }),
                   isWaste && t('sales.waste.label'),
                 ]
                   .filter(Boolean)

@@ -17,6 +17,7 @@ import {
 } from '../core/units';
 import type { DocumentReader } from '../documents/types';
 import { sumDiscounts } from '../pricing/priceCart';
+import { isIncomeLine } from '../sales/income';
 import { getReturnableQuantity } from '../sales/refunds';
 import type { NamedInvoiceOptions } from '../shapes/invoices';
 import { isMeasuredUnit } from '../shapes/measuredUnits';
@@ -80,8 +81,9 @@ const getKeptSubtotal = (line: SaleLine) =>
       scaleInteger(sumDiscounts([line]), getReturnableQuantity(line), line.quantityMilli),
   );
 
-/** SAT refuses concepts without a value, so free and fully refunded lines are left out. */
-export const getChargedLines = (sale: Sale) => sale.lines.filter((line) => getKeptTotal(line) > 0);
+/** An invoice holds only income. SAT refuses concepts without a value, so free and fully refunded lines are left out too. */
+export const getChargedLines = (sale: Sale) =>
+  sale.lines.filter((line) => isIncomeLine(line) && getKeptTotal(line) > 0);
 
 /** A rate is never guessed. `applyTaxRates` fills in the unset ones that a member has chosen. */
 function requireTaxRate({ taxRate }: SaleLine) {
@@ -118,7 +120,8 @@ function describeLine(line: SaleLine, documents: Pick<DocumentReader, 'getDocume
     defaultUnitKey === DEFAULT_SAT_UNIT_KEYS[BASE_PRESENTATION_KINDS[line.baseUnit]];
   const factorMilli = isInMeasuredBaseUnit ? line.factorMilli : ONE_UNIT;
   const keptMilli = scaleInteger(getReturnableQuantity(line), factorMilli, ONE_UNIT);
-  const description = isPackage ? `${line.name} (${line.presentationLabel})` : line.name;
+  const name = line.kind === 'commission' ? `Comisión por ${line.name}` : line.name;
+  const description = isPackage ? `${name} (${line.presentationLabel})` : name;
   return {
     productKey: product?.satProductKey ?? DEFAULT_SAT_PRODUCT_KEY,
     unitKey: (isPackage ? null : product?.satUnitKey) ?? defaultUnitKey,

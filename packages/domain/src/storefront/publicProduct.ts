@@ -23,10 +23,10 @@ export const isPublicProduct = (product: StoreDocument<'products'>) =>
   product.isPublished && !product.isArchived && !product.isDeleted;
 
 function toPublicProduct(product: StoreDocument<'products'>, hasStock: boolean): PublicProduct {
-  const { id, name, category, variant, tracksStock, isOpenPrice } = product;
+  const { id, name, category, variant, tracksStock, isOpenPrice, isBillPayment } = product;
   const presentations = getPresentations(product).map(({ label, priceCents, kind }) => ({
     label,
-    priceCents: isOpenPrice ? null : priceCents,
+    priceCents: isOpenPrice || isBillPayment ? null : priceCents,
     saleUnit: getSaleUnit(kind),
   }));
   return { id, name, category, variant, presentations, tracksStock, hasStock };
