@@ -42,6 +42,8 @@ export interface ProductOptions extends Partial<
 > {
   /** The price of one base unit. */
   priceCents?: number;
+  /** Of the base unit's presentation. */
+  label?: string;
   costCents?: number;
   /** Null leaves the stock unknown. */
   stockMilli?: number | null;
@@ -54,6 +56,7 @@ export function buildProductPayload(options: ProductOptions = {}): ItemPayload<'
   const {
     name = 'Producto',
     priceCents = 1000,
+    label,
     costCents,
     stockMilli = options.tracksStock === false ? null : 0,
     lowStockMilli,
@@ -64,6 +67,7 @@ export function buildProductPayload(options: ProductOptions = {}): ItemPayload<'
     kind: BASE_PRESENTATION_KINDS[details.baseUnit ?? 'piece'],
     factorMilli: 1000,
     priceCents,
+    ...(label && { label }),
   };
   const presentations = [basePresentation, ...otherPresentations].map((presentation, sortIndex) => [
     randomUUID(),

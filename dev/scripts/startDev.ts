@@ -1,4 +1,4 @@
-// Starts the emulators, the fake providers and Metro, and seeds the demo shop on the first run.
+// Starts the emulators, the fake providers and Metro, and seeds the demo shops on the first run.
 // Usage: startDev.ts [--lan] [options of `expo start`]
 import type { Role } from '@marchante/domain';
 
@@ -9,6 +9,8 @@ import {
   connectTestTerminal,
   getMercadoPagoUrl,
 } from '../providers/mercadoPago/connectTestTerminal';
+import { buildProduceStand } from '../seed/demoProduceStand';
+import { buildShoeShop } from '../seed/demoShoeShop';
 import { buildDemoStore } from '../seed/demoStore';
 import { connectAdmin, publishStore, TEST_PASSWORD } from '../seed/publishStore';
 import { publishStorefront } from '../seed/publishStorefront';
@@ -18,6 +20,16 @@ const DEMO_EMAILS: Record<Role, string> = {
   cashier: 'cajero@marchante.test',
   stock: 'almacen@marchante.test',
 };
+
+/** Each has only an owner. */
+const SMALL_SHOPS = [
+  {
+    title: 'Produce stand (Free)',
+    email: 'fruteria@marchante.test',
+    buildStore: buildProduceStand,
+  },
+  { title: 'Shoe shop (Basic)', email: 'zapateria@marchante.test', buildStore: buildShoeShop },
+];
 
 const ports = getPorts(0);
 
@@ -29,10 +41,13 @@ const NETWORK_MESSAGE = isLan
   ? 'Open to your network, without authentication: anyone on it can read and change the demo data.'
   : 'Only this computer can connect. For a phone on your network, run: npm run dev -- --lan';
 
-async function seedDemoStore(): Promise<void> {
-  const { users } = await connectAdmin(ports).auth.getUsers([{ email: DEMO_EMAILS.owner }]);
-  if (users.length > 0) return;
-  console.log('Seeding the demo shop…');
+async function hasAccount(email: string): Promise<boolean> {
+  return (await connectAdmin(ports).auth.getUsers([{ email }])).users.length > 0;
+}
+
+async function seedGrocery(): Promise<void> {
+  if (await hasAccount(DEMO_EMAILS.owner)) return;
+  console.log('Seeding: Grocery (Pro)…');
   const store = buildDemoStore(Date.now());
   await publishStorefront(store, ports);
   await publishStore(
@@ -41,6 +56,14 @@ async function seedDemoStore(): Promise<void> {
     (memberId) => DEMO_EMAILS[store.requireDocument('members', memberId).role],
   );
   await connectTestTerminal(store.storeId, ports);
+}
+
+async function seedSmallShops(): Promise<void> {
+  for (const { title, email, buildStore } of SMALL_SHOPS) {
+    if (await hasAccount(email)) continue;
+    console.log(`Seeding: ${title}…`);
+    await publishStore(buildStore(Date.now()), ports, () => email);
+  }
 }
 
 runWithChildren(async (onSpawn) => {
@@ -52,10 +75,11 @@ runWithChildren(async (onSpawn) => {
     dataDirectory: '.emulator-data',
     onSpawn,
   });
-  await seedDemoStore();
-  console.log(
-    `\nDemo logins: ${Object.values(DEMO_EMAILS).join(', ')}\nPassword: ${TEST_PASSWORD}`,
-  );
+  await seedGrocery();
+  await seedSmallShops();
+  console.log(`\nDemo logins, all with the password ${TEST_PASSWORD}`);
+  console.log(`  Grocery (Pro): ${Object.values(DEMO_EMAILS).join(', ')}`);
+  for (const { title, email } of SMALL_SHOPS) console.log(`  ${title}: ${email}`);
   console.log(`Fake card terminal: ${getMercadoPagoUrl(ports)}/`);
   console.log(`Browser preview: http://localhost:${ports.metro}`);
   console.log(`${NETWORK_MESSAGE}\n`);

@@ -1,24 +1,14 @@
-import { randomUUID } from 'node:crypto';
-
-import {
-  calculateExpectedCash,
-  DAY_MS,
-  getBusinessDate,
-  getPresentations,
-  HOUR_MS,
-  MINUTE_MS,
-  PROFILE_ID,
-  toCents,
-  type PaymentMethod,
-} from '@marchante/domain';
+import { isMeasuredUnit, PROFILE_ID, toCents, type PaymentMethod } from '@marchante/domain';
 
 import { addBackOffice } from './demoBackOffice';
+import { addSalesHistory, findProduct, getSetupOptions, repeatByRank } from './demoHistory';
+import { addProducePromotions, FRONT_PRODUCE } from './demoProduceStand';
 import { DEMO_PRODUCTS } from './demoProducts';
-import { createRandom, type Random } from './random';
+import { createRandom } from './random';
 import { MemoryStore } from '../memory/MemoryStore';
+import type { ProductOptions } from '../memory/payloads';
+import { addPromotion } from '../memory/promotions';
 
-const DAY_COUNT = 14;
-const SHIFT_DURATION_MS = 6 * HOUR_MS;
 const METHODS: PaymentMethod[] = [
   ...Array<PaymentMethod>(15).fill('cash'),
   'card',
@@ -27,7 +17,6 @@ const METHODS: PaymentMethod[] = [
   'transfer',
   'credit',
 ];
-const CASH_DIFFERENCES_CENTS = [0, 0, 0, 0, -1000, -350, 200];
 
 const CUSTOMERS = [
   {
@@ -46,65 +35,46 @@ const CUSTOMERS = [
   { name: 'Taller de la esquina', creditLimitCents: toCents(200_000) },
 ];
 
-interface ShiftPlan {
-  authorId: string;
-  openedAtMs: number;
-}
+const MARZIPAN = {
+  name: 'Mazapán grande',
+  category: 'Dulces y galletas',
+  priceCents: 1000,
+  costCents: 600,
+};
+const RETURNABLE_SODA = {
+  name: 'Refresco retornable 2 L',
+  category: 'Bebidas',
+  taxRate: 'iva16',
+  priceCents: 3200,
+  costCents: 2500,
+  depositCents: toCents(1000),
+  otherPresentations: [{ kind: 'box', label: 'Caja de 8', factorMilli: 8000, priceCents: 24_000 }],
+} satisfies ProductOptions;
+const TOP_UP: ProductOptions = {
+  name: 'Recarga',
+  category: 'Servicios',
+  taxRate: 'iva16',
+  priceCents: 200,
+  isBillPayment: true,
+  tracksStock: false,
+  isFavorite: true,
+};
 
-function addShift(store: MemoryStore, random: Random, { authorId, openedAtMs }: ShiftPlan): void {
-  const products = store.getDocuments('products');
-  const favorites = products.filter((product) => product.isFavorite);
-  const customerIds = store.getDocuments('customers').map((customer) => customer.id);
-  const closedAtMs = openedAtMs + SHIFT_DURATION_MS;
-  const shiftId = store.openShift(50_000, { authorId, createdAtMs: openedAtMs });
+/** In about the order of their sales. */
+const FAVORITE_NAMES = [
+  ...FRONT_PRODUCE.map(({ name }) => name),
+  'Huevo blanco',
+  RETURNABLE_SODA.name,
+  MARZIPAN.name,
+  'Bolillo',
+  'Jamón de pavo',
+];
 
-  for (
-    let createdAtMs = openedAtMs + MINUTE_MS;
-    createdAtMs < closedAtMs;
-    createdAtMs += (8 + random.getInteger(40)) * MINUTE_MS
-  ) {
-    const soldProducts = new Set(
-      Array.from({ length: 1 + random.getInteger(4) }, () =>
-        random.pickValue(random.getInteger(5) ? products : favorites),
-      ),
-    );
-    const lines = [...soldProducts].map((product) => ({
-      product,
-      quantityMilli:
-        getPresentations(product)[0].kind === 'kilo'
-          ? 250 + 50 * random.getInteger(16)
-          : 1000 * (1 + random.getInteger(2)),
-    }));
-    const method = random.pickValue(METHODS);
-    store.addSale(
-      {
-        shiftId,
-        lines,
-        method,
-        customerId: method === 'credit' ? random.pickValue(customerIds) : null,
-      },
-      { authorId, createdAtMs },
-    );
-  }
-
-  const options = { authorId, createdAtMs: closedAtMs };
-  if (random.getInteger(3) === 0) {
-    store.applyItem(
-      'cashMovement.create',
-      randomUUID(),
-      {
-        shiftId,
-        direction: 'out',
-        amountCents: toCents(35_000),
-        reason: 'Repartidor del pan',
-        kind: 'supplierPayment',
-      },
-      options,
-    );
-  }
-  const displayedCashCents = calculateExpectedCash(store.requireDocument('shifts', shiftId));
-  const countedCashCents = toCents(displayedCashCents + random.pickValue(CASH_DIFFERENCES_CENTS));
-  store.applyItem('shiftClose.create', shiftId, { countedCashCents, displayedCashCents }, options);
+/** `DEMO_PRODUCTS` after the featured products, which replace those of the same name. */
+function listProducts(): ProductOptions[] {
+  const featured = [...FRONT_PRODUCE, MARZIPAN, RETURNABLE_SODA];
+  const featuredNames = new Set<string | undefined>(featured.map(({ name }) => name));
+  return [...featured, ...DEMO_PRODUCTS.filter(({ name }) => !featuredNames.has(name))];
 }
 
 /** A Pro grocery with an owner, a cashier, a stock clerk, and the closed shifts of the two weeks before `nowMs`. */
@@ -114,35 +84,38 @@ export function buildDemoStore(nowMs: number): MemoryStore {
   const cashierId = store.addMember('cashier');
   store.addMember('stock');
   store.setDocument('profile', PROFILE_ID, { receiptFooter: '¡Gracias por su compra!' });
+  const setupOptions = getSetupOptions(store, nowMs);
 
-  const today = getBusinessDate({
-    timestampMs: nowMs,
-    timezone: store.requireDocument('profile', PROFILE_ID).timezone,
-  });
-  const firstOpeningMs = Date.parse(`${today}T08:00:00-06:00`) - DAY_COUNT * DAY_MS;
-
-  for (const product of DEMO_PRODUCTS) {
-    const unitCount = (product.isFavorite ? 70 : 14) + random.getInteger(40);
-    store.addProduct(
-      { ...product, stockMilli: unitCount * (product.baseUnit === 'kg' ? 500 : 1000) },
-      { createdAtMs: firstOpeningMs - HOUR_MS },
+  const products = listProducts().map((product) => {
+    const isFavorite = FAVORITE_NAMES.some((name) => name === product.name);
+    const unitCount = (isFavorite ? 110 : 14) + random.getInteger(40);
+    const stockMilli = unitCount * (isMeasuredUnit(product.baseUnit ?? 'piece') ? 500 : 1000);
+    return store.addProduct(
+      { ...product, isFavorite, isPublished: true, stockMilli },
+      setupOptions,
     );
-  }
+  });
+  store.addProduct(TOP_UP, setupOptions);
   const [wholesaleCustomerId = ''] = CUSTOMERS.map((customer) =>
-    store.addCustomer(customer, { createdAtMs: firstOpeningMs - HOUR_MS }),
+    store.addCustomer(customer, setupOptions),
   );
 
-  for (let dayIndex = 0; dayIndex <= DAY_COUNT; dayIndex++) {
-    const openedAtMs = firstOpeningMs + dayIndex * DAY_MS;
-    const shifts = [
-      { authorId: store.ownerId, openedAtMs },
-      { authorId: cashierId, openedAtMs: openedAtMs + SHIFT_DURATION_MS },
-    ];
-    for (const shift of shifts)
-      if (shift.openedAtMs + SHIFT_DURATION_MS < nowMs) addShift(store, random, shift);
-  }
+  const favorites = FAVORITE_NAMES.map((name) => findProduct(store, name));
+  addSalesHistory(
+    store,
+    { random, nowMs },
+    {
+      authorIds: [store.ownerId, cashierId],
+      products: [...products, ...repeatByRank(favorites)],
+      methods: METHODS,
+      maxLineCount: 4,
+      maxPieceCount: 2,
+      saleIntervalMinutes: 28,
+      supplierPayment: { reason: 'Repartidor del pan', amountCents: 35_000 },
+    },
+  );
+  addProducePromotions(store);
+  addPromotion(store, { product: findProduct(store, MARZIPAN.name) });
   addBackOffice(store, wholesaleCustomerId);
-  // Otherwise the first launch would show two weeks of low-stock alerts.
-  store.collections.delete('notifications');
   return store;
 }
