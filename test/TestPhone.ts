@@ -30,6 +30,7 @@ export class TestPhone {
   cameraPermission = 'granted';
   /** Sends a code to the mounted camera view. */
   showToCamera = undefined;
+  beepCount = 0;
   sessionStore = undefined;
   /** Runs the registered background task, as the system does. */
   runBackgroundTask = undefined;
@@ -196,6 +197,7 @@ export class TestPhone {
         openUrl: recordShare('url'),
       },
       files: { pickFile: async () => this.pickedFile },
+      sound: { playBeep: () => void this.beepCount++ },
       camera: {
         requestPermission: async () => this.cameraPermission,
         View: ({ onCode }) => {

@@ -3,6 +3,7 @@ import type { PhoneSettings } from '@/services/createPhoneServices';
 import { createExpoDevice } from '@/services/device/expoDevice';
 import { createFirebaseServices } from '@/services/firebase/firebaseServices';
 import { createFirestorePush } from '@/services/push/firestorePush';
+import { createExpoSound } from '@/services/sound/expoSound';
 import type { BackupStorage } from '@/services/storage/types';
 import type { Services } from '@/services/types';
 import AsyncStorage from '@react-native-async-storage/async-storage';
@@ -52,6 +53,7 @@ export function createBrowserServices({
     sharing: browserSharing,
     files: browserFiles,
     camera: browserCamera,
+    sound: createExpoSound(),
     photos: browserPhotos,
     browser: expoBrowser,
     createPush: createFirestorePush,

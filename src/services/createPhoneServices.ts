@@ -13,6 +13,7 @@ import { createNotifeeNotifier } from './notifier/notifeeNotifier';
 import { createExpoPhotos } from './photos/expoPhotos';
 import { createFirestorePush } from './push/firestorePush';
 import { expoSharing } from './sharing/expoSharing';
+import { createExpoSound } from './sound/expoSound';
 import { createFileBackupStorage } from './storage/fileBackupStorage';
 import { secureSecretStorage } from './storage/secureSecretStorage';
 import type { LegalUrls, Services } from './types';
@@ -42,6 +43,7 @@ export function createPhoneServices({
     sharing: expoSharing,
     files: expoFiles,
     camera: expoCamera,
+    sound: createExpoSound(),
     photos: createExpoPhotos(),
     browser: expoBrowser,
     createBilling: (backend) => createMercadoPagoBilling(backend, expoBrowser),

@@ -10,6 +10,7 @@ import type { Notifier } from './notifier/types';
 import type { PhotoService } from './photos/types';
 import type { PushFactory } from './push/types';
 import type { SharingService } from './sharing/types';
+import type { SoundService } from './sound/types';
 import type { BackupStorage, KeyValueStorage, SecretStorage } from './storage/types';
 import type { WebViewComponent } from './webView/types';
 
@@ -30,6 +31,7 @@ export interface Services {
   sharing: SharingService;
   files: FileService;
   camera: CameraService;
+  sound: SoundService;
   photos: PhotoService;
   browser: BrowserService;
   createBilling: BillingFactory;

@@ -11,6 +11,7 @@ const STORAGE_KEY = `${STORAGE_PREFIX}preferences`;
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   language: z.enum(['es', 'en']).default('es'),
+  isScanBeepOn: z.boolean().default(true),
   /** The members who have turned their notifications off. */
   mutedMemberIds: z.array(z.string()).default([]),
 });

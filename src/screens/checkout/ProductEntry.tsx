@@ -116,13 +116,18 @@ export function ProductEntry({
         <SearchResults query={query} onSelected={endSearch} />
       ) : (
         <>
-          {isCameraOpen && <CameraScanner height={VIEWFINDER_HEIGHT} onScan={handleScan} />}
+          {isCameraOpen && <CheckoutCamera onScan={handleScan} />}
           {children}
         </>
       )}
       <HardwareScannerField onScan={handleScan} />
     </Column>
   );
+}
+
+function CheckoutCamera({ onScan }: { onScan(text: string): void }) {
+  const hasSheet = useCheckout((state) => state.sheet !== null);
+  return <CameraScanner height={VIEWFINDER_HEIGHT} ignoresLastCode={hasSheet} onScan={onScan} />;
 }
 
 function MultiplierNotice() {

@@ -1,7 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { BARCODES, createCounterStore } from '@test/counterStore';
-import { fillField, flushUpdates, press, renderApp, scanBarcode } from '@test/renderApp';
+import {
+  fillField,
+  flushUpdates,
+  openMenuEntry,
+  openTab,
+  press,
+  renderApp,
+  scanBarcode,
+} from '@test/renderApp';
 
 const UNKNOWN_BARCODE = '7501000111206';
 const SEARCH = 'Buscar o escanear';
@@ -61,6 +69,49 @@ test("a result's layout event that arrives after the results shrank is ignored",
   await fillField(SEARCH, 'ml zzzz');
 
   expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 60 } } })).not.toThrow();
+});
+
+describe('the camera', () => {
+  async function showToCamera(phone, ...texts) {
+    await screen.findByLabelText('Encender linterna');
+    await flushUpdates();
+    for (const text of texts) act(() => phone.showToCamera(text));
+    await flushUpdates();
+  }
+
+  test("beeps and adds once for a package's EAN, DataMatrix and promotional QR", async () => {
+    const { phone } = await renderCheckout();
+    await press('Escanear con la cámara');
+    await showToCamera(phone, BARCODES.soda, `010${BARCODES.soda}17271231`, 'https://example.com');
+
+    expect(phone.beepCount).toBe(1);
+    expect(getChargeButton('$19.00')).toBeOnTheScreen();
+  });
+
+  test('is silent with the setting off', async () => {
+    const { phone } = await renderCheckout();
+    await openMenuEntry(/^Ajustes/);
+    await press(/^Sonido al escanear/, 'switch');
+    await press('Atrás');
+    await openTab('Vender');
+    await press('Escanear con la cámara');
+    await showToCamera(phone, BARCODES.soda);
+
+    expect(phone.beepCount).toBe(0);
+    expect(getChargeButton('$19.00')).toBeOnTheScreen();
+  });
+
+  test('does not count again the package whose name is being typed', async () => {
+    const { phone } = await renderCheckout();
+    await press('Escanear con la cámara');
+    await showToCamera(phone, UNKNOWN_BARCODE);
+    const { device } = phone.services;
+    jest.spyOn(device, 'getTimeMs').mockReturnValue(device.getTimeMs() + 5000);
+    act(() => phone.showToCamera(UNKNOWN_BARCODE));
+    await enterNewProduct('Pan de caja', '45');
+
+    expect(getChargeButton('$45.00')).toBeOnTheScreen();
+  });
 });
 
 describe('5*', () => {

@@ -34,6 +34,12 @@ export function PreferenceSection() {
           value={notificationSwitch.isOn}
           onChange={setNotificationsOn}
         />
+        <SwitchRow
+          label={t('checkout.scanBeep')}
+          description={t('checkout.scanBeepHint')}
+          value={preferences.isScanBeepOn}
+          onChange={(isScanBeepOn) => update({ isScanBeepOn })}
+        />
       </RowGroup>
       <NotificationPermissionNotice />
       <Card>

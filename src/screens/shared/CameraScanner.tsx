@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useServices } from '@/hooks/appContext';
+import { usePreferences, useServices } from '@/hooks/appContext';
 import { DARK_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
 
 import { CameraPermissionGate } from './CameraPermissionGate';
@@ -17,16 +17,25 @@ const REPEAT_GAP_MS = 1200;
 interface CameraScannerProps {
   codeType?: 'barcode' | 'qr';
   height?: number;
+  /** While a sheet asks about the last item, whose package goes in and out of view, its code does not count again. */
+  ignoresLastCode?: boolean;
   onScan(text: string): void;
 }
 
 /** A viewfinder that scans continuously, with a torch and the permission states. */
-export function CameraScanner({ codeType = 'barcode', height = 220, onScan }: CameraScannerProps) {
+export function CameraScanner({
+  codeType = 'barcode',
+  height = 220,
+  ignoresLastCode,
+  onScan,
+}: CameraScannerProps) {
   const { t } = useTranslation();
-  const { camera, device } = useServices();
+  const { camera, device, sound } = useServices();
+  const isBeepOn = usePreferences((state) => state.isScanBeepOn);
   const isFocused = useIsFocused();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const lastSeenAtMs = useRef(new Map<string, number>());
+  const lastScannedKey = useRef<string>(undefined);
 
   function handleCode(text: string): void {
     const key = codeType === 'qr' ? text : getCameraCodeKey(text);
@@ -34,7 +43,11 @@ export function CameraScanner({ codeType = 'barcode', height = 220, onScan }: Ca
     const nowMs = device.getTimeMs();
     const isRepeat = nowMs - (lastSeenAtMs.current.get(key) ?? 0) < REPEAT_GAP_MS;
     lastSeenAtMs.current.set(key, nowMs);
-    if (!isRepeat) onScan(text);
+    if (isRepeat || (ignoresLastCode && key === lastScannedKey.current)) return;
+
+    lastScannedKey.current = key;
+    if (isBeepOn) sound.playBeep();
+    onScan(text);
   }
 
   return (
@@ -64,7 +77,7 @@ export function ScanSheet({
   codeType,
   onScan,
   onClose,
-}: Omit<CameraScannerProps, 'height'> & { onClose(): void }) {
+}: Pick<CameraScannerProps, 'codeType' | 'onScan'> & { onClose(): void }) {
   const { t } = useTranslation();
   const { device } = useServices();
 
