@@ -93,9 +93,10 @@ test('team', async ({ page }) => {
   await openMenuEntry(page, 'Por revisar');
   await captureWhenShown(page, /precio distinto al/, 'team-review');
   await page.getByRole('radio', { name: 'Revisados' }).click();
-  await captureWhenShown(page, 'Aún no has revisado nada', 'team-review-empty');
+  await captureWhenShown(page, 'Ver anteriores', 'team-review-empty');
   await setConnected(page, false);
-  await captureWhenShown(page, 'No se pudo cargar', 'team-review-offline');
+  await page.getByRole('radio', { name: 'Pendientes' }).click();
+  await captureWhenShown(page, /^Sin señal puede faltar/, 'team-review-offline');
   await press(page, 'Atrás');
   await openMenuEntry(page, 'Equipo');
   await captureWhenShown(page, 'Requiere conexión', 'team-offline');

@@ -96,3 +96,30 @@ test('flagged cash', async ({ page }) => {
   await getText(page, 'El teléfono esperaba al cerrar').waitFor();
   await captureScreen(page, 'review-close');
 });
+
+test('flagged payments', async ({ page }) => {
+  const store = new MemoryStore();
+  const cashier = { authorId: store.addMember('cashier') };
+  const customerId = store.addCustomer({ name: 'Doña Mari' });
+  const product = store.addProduct({ name: 'Leche entera 1 L', priceCents: 2850 });
+  const shiftId = store.openShift(0, cashier);
+  for (const unitPriceCents of [2500, 2600])
+    store.addSale({ shiftId, lines: [{ product, unitPriceCents }] }, cashier);
+  const payment = { shiftId, method: 'cash', amountCents: 15_000 };
+  store.applyItem('customerPayment.create', customerId, payment, cashier);
+
+  await openStore(page, store);
+  await openTab(page, 'Más');
+  await getButton(page, /^Por revisar/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'review-menu');
+  await press(page, /^Por revisar/);
+  await getText(page, 'Ver cliente').waitFor();
+  await captureScreen(page, 'review-payment');
+  await press(page, 'Elegir varios');
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'review-selection');
+  await press(page, 'Elegir todos');
+  await press(page, /^Marcar como revisados/);
+  await getText(page, '3 marcados como revisados').waitFor();
+  await captureScreen(page, 'review-cleared');
+});

@@ -22,6 +22,7 @@ import { useDocumentQuery } from '../useDocumentQuery';
 import { useDocuments } from '../useDocuments';
 import { useDocumentReader } from './useDocumentReader';
 import { useFloorPlan, useZoneProducts } from './useFloorPlan';
+import { useReadsAllMovements } from './useProductMovements';
 
 /** A `pending` zone's count waits for a `missing` one. */
 export type ZoneCountStatus = 'counting' | 'pending' | 'missing' | 'counted' | 'uncounted';
@@ -93,8 +94,15 @@ export function useZoneName(): (zoneKey: string | null) => string {
 
 /** The recent counts whose differences are known. A busy shop keeps fewer days of movements than of counts. */
 export function useAppliedCounts() {
-  const historyStartMs = useWorkspace().getHistoryStartMs('stockMovements');
-  const sessions = useDocuments('countSessions');
+  const workspace = useWorkspace();
+  const historyStartMs = workspace.getHistoryStartMs('stockMovements');
+  const readsAllMovements = useReadsAllMovements();
+  const allSessions = useDocuments('countSessions');
+  const sessions = useMemo(
+    () =>
+      allSessions.filter(({ memberId }) => readsAllMovements || memberId === workspace.member.id),
+    [allSessions, readsAllMovements, workspace],
+  );
   const documents = useDocumentReader(COUNT_COLLECTIONS);
   const olderSessions = sessions.filter(({ createdAtMs }) => createdAtMs < historyStartMs);
   const progress = useDocumentQuery({

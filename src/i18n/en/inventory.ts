@@ -60,6 +60,7 @@ export const inventory: typeof spanish = {
     unknownHint: 'Its stock starts when you count it or receive an order.',
     negativeHint: 'More was sold than was recorded. Count it to correct this.',
     movements: 'Movements',
+    ownMovements: 'Your movements',
     noMovements: 'No recent movements',
     counted: 'Counted {{quantity}}',
     count: 'Count',

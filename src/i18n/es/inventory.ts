@@ -58,6 +58,7 @@ export const inventory = {
     unknownHint: 'Sus existencias empiezan cuando lo cuentas o recibes un pedido.',
     negativeHint: 'Se vendió más de lo que había registrado. Cuéntalo para corregirlo.',
     movements: 'Movimientos',
+    ownMovements: 'Tus movimientos',
     noMovements: 'Sin movimientos recientes',
     counted: 'Había {{quantity}}',
     count: 'Contar',

@@ -9,7 +9,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { Section } from '@/components/molecules/Section';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
-import { useProductMovements } from '@/hooks/inventory/useProductMovements';
+import { useProductMovements, useReadsAllMovements } from '@/hooks/inventory/useProductMovements';
 import { useDocument } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
@@ -36,6 +36,7 @@ function ProductStock({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const history = useProductMovements(product.id);
+  const readsAllMovements = useReadsAllMovements();
   const [isCounting, setIsCounting] = useState(false);
 
   return (
@@ -66,7 +67,13 @@ function ProductStock({ product }: { product: StoreDocument<'products'> }) {
         header={
           <Column gap="lg">
             <ProductStockSummary product={product} />
-            <Section title={t('inventory.product.movements')} />
+            <Section
+              title={t(
+                readsAllMovements
+                  ? 'inventory.product.movements'
+                  : 'inventory.product.ownMovements',
+              )}
+            />
           </Column>
         }
         empty={

@@ -1,6 +1,7 @@
 import { COUNT_ROUND_DURATION_MS, evaluateCount, type CountedProduct } from './countRules';
 import { getProductZoneIds } from './floorPlan';
 import { getZones } from './floorPlanItems';
+import { includeHiddenMovements, type CountDraftLine } from './hiddenMovements';
 import { getBaseUnitCost } from './stockFigures';
 import { groupBy } from '../core/arrays';
 import { calculateLineTotal, sumCents, type Cents } from '../core/units';
@@ -136,9 +137,10 @@ export function listAppliedCounts(
 /** Like `evaluateCount`, but decides each line object once. It is valid until `documents` changes. */
 export function createCountEvaluator(zoneId: string | null, documents: DocumentReader) {
   const results = new WeakMap<CountedQuantity, CountedProduct>();
-  return (lines: readonly CountedQuantity[]): CountedProduct[] => {
+  return (lines: readonly CountDraftLine[]): CountedProduct[] => {
     const newLines = lines.filter((line) => !results.has(line));
-    for (const counted of evaluateCount({ zoneId, lines: newLines }, documents))
+    const reader = includeHiddenMovements(newLines, documents);
+    for (const counted of evaluateCount({ zoneId, lines: newLines }, reader))
       results.set(counted.line, counted);
     return lines.flatMap((line) => results.get(line) ?? []);
   };
