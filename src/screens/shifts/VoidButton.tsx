@@ -1,9 +1,9 @@
-import type { VoidTarget } from '@marchante/domain';
+import { getVoidShiftId, type VoidTarget } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
+import { useWorkspace } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
-import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { usePayingShift } from './usePayingShift';
@@ -32,11 +32,11 @@ export function VoidButton({
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
   const { choosePayingShift, payingShiftSheet } = usePayingShift();
-  const targetShift = useDocument('shifts', target.shiftId);
-  const openShiftId = targetShift?.close ? undefined : targetShift?.id;
+  const { documents } = useWorkspace();
   const voiding = useAction(onVoid);
 
   async function confirmVoid(): Promise<void> {
+    const openShiftId = getVoidShiftId(target, null, documents) ?? undefined;
     const cashSource = t(openShiftId ? 'sales.void.fromSaleShift' : 'sales.void.fromOpenShift');
     const isConfirmed = await askConfirmation({
       title: confirmationTitle,
