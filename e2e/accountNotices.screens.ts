@@ -37,3 +37,17 @@ test('a stock clerk on Free', async ({ page }) => {
   await page.getByRole('radio', { name: 'Almacén' }).click();
   await captureScreen(page, 'team-new-member-locked');
 });
+
+test("a cashier's product history", async ({ page }) => {
+  const store = new MemoryStore({ plan: 'basic' });
+  const cashierId = store.addMember('cashier', { permissions: ['sell', 'manageInventory'] });
+  const lines = [{ product: store.addProduct({ name: 'Leche entera 1 L', stockMilli: 24_000 }) }];
+  for (const options of [{ authorId: store.ownerId }, { authorId: cashierId }])
+    store.addSale({ shiftId: store.openShift(0, options), lines }, options);
+
+  await openStore(page, store, cashierId);
+  await openMenuEntry(page, 'Inventario');
+  await press(page, /Leche entera/);
+  await getText(page, 'Tus movimientos').waitFor();
+  await captureScreen(page, 'inventory-own-movements');
+});

@@ -113,7 +113,7 @@ export const common: typeof spanish = {
   errors: {
     unknown: 'Something went wrong. Try again.',
     offline: 'Requires connection. Try again when the signal returns.',
-    timeout: 'The connection is too slow. Try again.',
+    timeout: 'The answer is taking too long. Try again.',
     server_unreachable: 'The server did not answer. Check your connection and try again.',
     server_failed: 'Our server failed. Your signal is not the cause; try again in a moment.',
     item_failed: 'The server could not save this change after several attempts.',

@@ -111,7 +111,7 @@ export const common = {
   errors: {
     unknown: 'Algo falló. Inténtalo de nuevo.',
     offline: 'Requiere conexión. Inténtalo cuando vuelva la señal.',
-    timeout: 'La conexión está muy lenta. Inténtalo de nuevo.',
+    timeout: 'La respuesta tarda demasiado. Inténtalo de nuevo.',
     server_unreachable: 'No hay respuesta del servidor. Revisa tu conexión e inténtalo de nuevo.',
     server_failed: 'Nuestro servidor tuvo una falla. No es tu señal; inténtalo en un momento.',
     item_failed: 'El servidor no pudo guardar este cambio después de varios intentos.',

@@ -220,3 +220,14 @@ test("a cashier on a shared phone sees only the count of the owner's items", asy
   expect(screen.getByText(/1 cambio de otra persona/)).toBeOnTheScreen();
   expect(screen.queryByText('Venta A-0001')).toBeNull();
 });
+
+test('a failure of the server does not blame the signal', async () => {
+  const phone = await createPhoneWithOfflineSale();
+  phone.deliverUpload = () => Promise.reject(new AppError('server_failed'));
+  phone.setConnected(true);
+
+  await openPendingUploads(phone);
+
+  expect(await screen.findAllByText(/^Nuestro servidor tuvo una falla/)).not.toHaveLength(0);
+  expect(screen.queryByText(/^Sin señal/)).toBeNull();
+});

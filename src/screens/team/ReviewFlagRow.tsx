@@ -52,7 +52,7 @@ function FlagLinks({ flag, summary }: FlagProps & { summary: FlagSummary }) {
   const saleId = flag.reasons.includes('rejected_with_cash') ? undefined : summary.saleId;
 
   const renderLink = (label: string, onPress: () => void) => (
-    <Button variant="secondary" size="compact" label={label} onPress={onPress} />
+    <Button fill variant="secondary" size="compact" label={label} onPress={onPress} />
   );
   return (
     <>
@@ -91,6 +91,7 @@ export function ReviewFlagRow({ flag }: FlagProps) {
       <Row wrap>
         <FlagLinks flag={flag} summary={summary} />
         <Button
+          fill
           variant="secondary"
           size="compact"
           icon={isResolved ? 'undo' : 'check'}
