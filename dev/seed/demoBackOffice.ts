@@ -13,7 +13,7 @@ import type { MemoryStore } from '../memory/MemoryStore';
 
 const WHOLESALE_BASIS_POINTS = -800;
 
-/** Adds a floor plan, suppliers with a draft order, and a wholesale price list for `wholesaleCustomerId`. */
+/** Adds a floor plan, suppliers with visit days and a draft order, and a wholesale price list for `wholesaleCustomerId`. */
 export function addBackOffice(store: MemoryStore, wholesaleCustomerId: string): void {
   const getProducts = (...categories: string[]) =>
     store.getDocuments('products').filter((product) => categories.includes(product.category));
@@ -33,10 +33,15 @@ export function addBackOffice(store: MemoryStore, wholesaleCustomerId: string): 
   );
   assignProducts(store, zones.counterId, getProducts('Dulces y galletas', 'Huevo'));
 
-  addSupplier(store, { name: 'Central de Abasto, bodega 14', phoneNumber: '5550100201' });
+  addSupplier(store, {
+    name: 'Central de Abasto, bodega 14',
+    phoneNumber: '5550100201',
+    visitDays: [0, 3],
+  });
   const supplierId = addSupplier(store, {
     name: 'Distribuidora del Valle',
     phoneNumber: '5550100202',
+    visitDays: [0, 1, 2, 3, 4, 5],
   });
   const lines = getProducts('Bebidas')
     .slice(0, 3)
