@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { MAX_PHOTO_BASE64_LENGTH } from '@marchante/domain';
-
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import { MAX_PHOTO_BASE64_LENGTH } from '@marchante/domain';
 import { callAsOwner, publishTestStore, readServerDocument } from '@test/inProcessFunctions';
 import { createJpegBase64 } from '@test/MemoryPhotos';
 
