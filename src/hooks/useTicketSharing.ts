@@ -1,6 +1,7 @@
 import { buildTicketPage, formatTicketText, type Ticket } from '@marchante/domain';
 
 import { useServices } from './appContext';
+import { useTicketPrinting } from './printing/useTicketPrinting';
 import { useAction } from './useAction';
 import { useStoreProfile } from './useDocuments';
 
@@ -8,11 +9,12 @@ import { useStoreProfile } from './useDocuments';
 export function useTicketSharing(ticket: Ticket, fileName: string) {
   const { sharing } = useServices();
   const { paperWidthMm } = useStoreProfile();
+  const { printTickets } = useTicketPrinting();
   return {
     shareText: useAction(() => sharing.shareText(formatTicketText(ticket))).run,
     sharePdf: useAction(() =>
       sharing.sharePdf({ ...buildTicketPage(ticket, paperWidthMm), fileName: `${fileName}.pdf` }),
     ).run,
-    printTicket: useAction(() => sharing.print(buildTicketPage(ticket, paperWidthMm))).run,
+    printTicket: () => printTickets([ticket]),
   };
 }

@@ -2,6 +2,7 @@ import type { Ticket } from '@marchante/domain';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BarcodeImage } from '../atoms/BarcodeImage';
 import { Card } from '../atoms/Card';
 import { Divider } from '../atoms/Divider';
 import { Row } from '../atoms/Stack';
@@ -17,6 +18,11 @@ export function TicketCard({ ticket }: { ticket: Ticket }) {
           {ticket.subtitle}
         </Text>
       </Row>
+      {ticket.figure ? (
+        <Text variant="title" align="center">
+          {ticket.figure}
+        </Text>
+      ) : null}
       {ticket.sections.map((rows, sectionIndex) => (
         <Fragment key={sectionIndex}>
           <Divider isDashed />
@@ -25,6 +31,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }) {
           ))}
         </Fragment>
       ))}
+      {ticket.barcode && <BarcodeImage barcode={ticket.barcode} />}
       {ticket.footer ? (
         <Text variant="caption" color="secondary" align="center">
           {ticket.footer}

@@ -10,5 +10,6 @@ export * from './phoneNumber';
 export * from './sortNewestFirst';
 export * from './text';
 export * from './ticket';
+export * from './ticketPage';
 export * from './time';
 export * from './units';

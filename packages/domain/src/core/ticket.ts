@@ -1,70 +1,53 @@
-import { escapeMarkup } from './text';
-
 export interface TicketRow {
   label: string;
   value?: string;
   isTotal?: boolean;
 }
 
-/** A receipt, close or statement, already translated. One ticket is shown, shared as text and printed. */
+export interface Barcode {
+  /** The encoded characters, which are also written under the bars. */
+  text: string;
+  symbology: 'ean13' | 'ean8' | 'code128';
+  /** One character per module, without quiet zones: `1` is a bar and `0` a space. */
+  modules: string;
+}
+
+/**
+ * A receipt, close, statement or label, already translated. The same ticket is shown, shared as text or PDF, and
+ * encoded for a thermal printer. Its parts appear in this order, and an empty part takes no line.
+ */
 export interface Ticket {
   title: string;
   subtitle: string;
+  /** One large centred amount, such as a label's price. */
+  figure?: string;
   sections: TicketRow[][];
+  barcode?: Barcode;
   footer?: string;
 }
 
-export function formatTicketText({ title, subtitle, sections, footer }: Ticket): string {
+export type PaperWidthMm = 58 | 80;
+
+export function formatTicketText(ticket: Ticket): string {
+  const { title, subtitle, figure, sections, barcode, footer } = ticket;
   const formatRow = ({ label, value }: TicketRow) => (value ? `${label}: ${value}` : label);
   return [
-    `${title}\n${subtitle}`,
+    [title, subtitle, figure].filter(Boolean).join('\n'),
     ...sections.map((rows) => rows.map(formatRow).join('\n')),
+    barcode?.text,
     footer,
   ]
     .filter(Boolean)
     .join('\n\n');
 }
 
-const POINTS_PER_MM = 72 / 25.4;
-const LINE_HEIGHT_POINTS = 12;
-const CHARACTER_WIDTH_POINTS = 5.4;
-/** Thermal printers leave about this much of each edge blank. */
-const MARGIN_MM = 4;
+/** The widest blank margin that EAN-13, EAN-8 and Code 128 require beside their bars. */
+const QUIET_ZONE_MODULE_COUNT = 11;
 
-/** Estimates generously, because a ticket that overflows is cut into two pages. */
-function estimateHeightPoints(
-  { title, subtitle, sections, footer = '' }: Ticket,
-  paperWidthMm: number,
-): number {
-  const charactersPerLine =
-    ((paperWidthMm - 2 * MARGIN_MM) * POINTS_PER_MM) / CHARACTER_WIDTH_POINTS;
-  const countLines = (text: string, reservedCount = 0) =>
-    Math.ceil((text.length + 1) / Math.max(charactersPerLine - reservedCount, 6));
-  const lineCounts = [
-    ...[title, subtitle, ...footer.split('\n')].map((text) => countLines(text)),
-    ...sections.flat().map(({ label, value = '' }) => countLines(label, value.length + 1)),
-  ];
-  return Math.ceil(
-    (lineCounts.reduce((sum, count) => sum + count, 0) + sections.length + 4) * LINE_HEIGHT_POINTS,
+/** Returns the bars as an SVG path that is 1 unit high and `moduleCount` units wide, with both quiet zones. */
+export function buildBarcodePath({ modules }: Barcode): { path: string; moduleCount: number } {
+  const bars = [...modules.matchAll(/1+/g)].map(
+    ({ 0: bar, index }) => `M${QUIET_ZONE_MODULE_COUNT + index} 0h${bar.length}v1h-${bar.length}z`,
   );
-}
-
-export function buildTicketPage(
-  ticket: Ticket,
-  paperWidthMm: 58 | 80,
-): { html: string; widthPoints: number; heightPoints: number } {
-  const widthPoints = Math.round(paperWidthMm * POINTS_PER_MM);
-  const heightPoints = estimateHeightPoints(ticket, paperWidthMm);
-  const formatRow = ({ label, value = '', isTotal }: TicketRow) =>
-    `<div class="row${isTotal ? ' total' : ''}"><span>${escapeMarkup(label)}</span><span>${escapeMarkup(value)}</span></div>`;
-  const html = `<!doctype html><html><head><meta charset="utf-8"><meta name="viewport" content="width=device-width"><style>
-@page{size:${widthPoints}pt ${heightPoints}pt;margin:0}
-body{box-sizing:border-box;width:${paperWidthMm}mm;margin:0;padding:${MARGIN_MM}mm;font:9pt/${LINE_HEIGHT_POINTS}pt sans-serif;color:#000;background:#fff}
-header,footer{text-align:center;white-space:pre-line;overflow-wrap:anywhere}footer{margin-top:6pt}
-section{margin-top:5pt;padding-top:5pt;border-top:1px dashed}
-.row{display:flex;justify-content:space-between;gap:4pt}.row :first-child{overflow-wrap:anywhere}.row :last-child{text-align:right}.total{font-weight:bold}
-</style></head><body><header><b>${escapeMarkup(ticket.title)}</b><br>${escapeMarkup(ticket.subtitle)}</header>${ticket.sections
-    .map((rows) => `<section>${rows.map(formatRow).join('')}</section>`)
-    .join('')}<footer>${escapeMarkup(ticket.footer ?? '')}</footer></body></html>`;
-  return { html, widthPoints, heightPoints };
+  return { path: bars.join(''), moduleCount: modules.length + 2 * QUIET_ZONE_MODULE_COUNT };
 }
