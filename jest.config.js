@@ -10,7 +10,7 @@ const shared = {
 const nodeProject = {
   ...shared,
   testEnvironment: 'node',
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes)'],
+  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|ensure-string)'],
   transform: {
     '\\.[jt]s$': [
       'babel-jest',
@@ -39,7 +39,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
       transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|react-error-boundary|intl-pluralrules|@exodus/bytes))',
+        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|react-error-boundary|intl-pluralrules|@exodus/bytes|ensure-string))',
       ],
     },
   ],
