@@ -14,6 +14,7 @@ import {
   type DocumentChange,
 } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
+import { buildCostVersionFields } from '../inventory/averageCost';
 import { addStockDelta, getMovementRecordChanges } from '../inventory/stockChanges';
 import type { StockMovementLine } from '../shapes/inventory';
 import type { ItemHeader } from '../shapes/item';
@@ -32,7 +33,9 @@ const createCostVersion = (productId: string, { versionId, costCents }: NewCost)
 export function getCostChanges(productId: string, cost: NewCost): DocumentChange[] {
   return [
     createCostVersion(productId, cost),
-    updateDocument('products', productId, () => ({ costVersionId: cost.versionId })),
+    updateDocument('products', productId, (product) =>
+      buildCostVersionFields(product, cost.versionId),
+    ),
   ];
 }
 

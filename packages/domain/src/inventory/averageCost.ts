@@ -29,6 +29,12 @@ export function calculateAverageCost({
 export const getCostVersion = ({ costVersionId }: Product, documents: DocumentReader) =>
   costVersionId ? documents.getDocument('costVersions', costVersionId) : undefined;
 
+/** The fields that make `costVersionId` the current cost of an existing `product`. */
+export const buildCostVersionFields = (product: Product, costVersionId: string | null) => ({
+  costVersionId,
+  ...(!product.costVersionId && costVersionId && { backfillCostVersionId: costVersionId }),
+});
+
 export const getPurchaseCost = ({ costCents, purchase }: ProductCost): PurchaseCost =>
   purchase ?? { costCents };
 

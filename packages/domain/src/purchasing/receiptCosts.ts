@@ -12,7 +12,7 @@ import {
   type DocumentChange,
 } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
-import { calculateAverageCost } from '../inventory/averageCost';
+import { buildCostVersionFields, calculateAverageCost } from '../inventory/averageCost';
 import { getBaseUnitCost, getStockQuantity } from '../inventory/stockFigures';
 import type { CostHistory } from '../shapes/catalog';
 import type { ItemHeader } from '../shapes/item';
@@ -82,7 +82,7 @@ function getVersionChanges(
   return [
     ...(cost ? [createDocument('costVersions', versionId, { productId, ...cost, history })] : []),
     updateDocument('products', productId, (product) => ({
-      costVersionId,
+      ...buildCostVersionFields(product, costVersionId),
       replacedCostVersionId: product.costVersionId,
     })),
   ];

@@ -14,6 +14,8 @@ export interface Product extends ProductDetails {
   costVersionId: string | null;
   /** The version that the last receipt or reversal replaced, for a phone that still has that item queued. */
   replacedCostVersionId?: string | null;
+  /** The first version after a time without a cost. It values what was sold or lost in that time. */
+  backfillCostVersionId?: string;
   zoneIds: string[];
   /** The suppliers that have delivered it. Both fields are absent until a receipt of format 2 or later. */
   supplierIds?: string[];
