@@ -30,6 +30,7 @@ const DOMAIN_ORDER = [
   'pricing',
   'sales',
   'checkout',
+  'layaways',
   'purchasing',
   'invoices',
   'storefront',

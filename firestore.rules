@@ -57,6 +57,7 @@ service cloud.firestore {
         ] && isActiveMember();
       allow read: if collection in ['shifts', 'sales', 'saleReturns', 'cashMovements', 'payments', 'invoices']
         && (hasPermission('viewAllShifts') || isOwnDocument());
+      allow read: if collection == 'layaways' && hasPermission('sell');
       allow read: if collection == 'costVersions' && hasPermission('viewCost');
       allow read: if collection in ['saleCosts', 'shiftCosts', 'salesSummaries'] && hasPermission('viewProfit');
       allow read: if collection == 'creditMovements' && hasPermission('takeCustomerPayments');

@@ -11,6 +11,7 @@ import {
   buildPurchaseLine,
   buildReceiptPayload,
 } from '@dev/memory/inventoryFixtures';
+import { addLayaway, buildLayawayPayload } from '@dev/memory/layaways';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildPayment, buildProductPayload, buildSalePayload } from '@dev/memory/payloads';
 import { addPromotion, buildPromotionTerms } from '@dev/memory/promotions';
@@ -46,6 +47,8 @@ const buildSplitSale = ({ shiftId, product, customerId }) => ({
 });
 const addCashSale = ({ store, shiftId, product }) =>
   store.addSale({ shiftId, lines: [{ product }] });
+const addSampleLayaway = (shop, paidCents = 1000) =>
+  addLayaway(shop.store, { ...buildSplitSale(shop), payments: [buildPayment('cash', paidCents)] });
 const addPriceList = ({ store }) =>
   store.applyItem('priceList.create', randomUUID(), { name: 'Mayoreo' });
 const buildLines = ({ store, product }, fields = {}) => [
@@ -262,6 +265,26 @@ export const ITEM_SAMPLES = {
     addReturn(shop.store, sale.id);
     return [sale.id, buildVoidPayload(sale, null, shop.store)];
   },
+
+  'layaway.create': (shop) => [
+    randomUUID(),
+    buildLayawayPayload({
+      ...buildSplitSale(shop),
+      payments: [buildPayment('cash', 500), buildPayment('credit', 500)],
+    }),
+  ],
+  'layaway.update': (shop) => [addSampleLayaway(shop), { dueDate: '2027-03-01' }],
+  // Its phone has missed an instalment, so 5.00 of it become store credit.
+  'layawayPayment.create': (shop) => [
+    addSampleLayaway(shop),
+    { shiftId: shop.shiftId, payment: buildPayment('cash', 2500) },
+  ],
+  'layawayDelivery.create': (shop) => [addSampleLayaway(shop, 3000), { shiftId: shop.shiftId }],
+  'layawayCancellation.create': (shop) => [
+    addSampleLayaway(shop),
+    { shiftId: shop.shiftId, refunds: { cash: 600 }, keptCents: 300 },
+  ],
+
   'charge.update': ({ store }) => [addApprovedCharge(store).chargeId, { cartSaleId: randomUUID() }],
 
   'shift.create': () => [randomUUID(), { openingCashCents: 20_000 }],

@@ -94,10 +94,15 @@ const CALLERS = [
     readsOwn: ['notifications'],
     uploads: true,
   },
-  { name: 'cashier', readsAll: [...SHARED, 'creditMovements'], readsOwn: BY_AUTHOR, uploads: true },
+  {
+    name: 'cashier',
+    readsAll: [...SHARED, 'creditMovements', 'layaways'],
+    readsOwn: BY_AUTHOR,
+    uploads: true,
+  },
   {
     name: 'countingCashier',
-    readsAll: [...SHARED, 'countSessions'],
+    readsAll: [...SHARED, 'countSessions', 'layaways'],
     readsOwn: [...BY_AUTHOR, 'stockMovements'],
     uploads: true,
   },

@@ -7,6 +7,7 @@ import { customers as customersEn } from './en/customers';
 import { importExport as importExportEn } from './en/importExport';
 import { inventory as inventoryEn } from './en/inventory';
 import { invoices as invoicesEn } from './en/invoices';
+import { layaways as layawaysEn } from './en/layaways';
 import { navigation as navigationEn } from './en/navigation';
 import { notifications as notificationsEn } from './en/notifications';
 import { payment as paymentEn } from './en/payment';
@@ -31,6 +32,7 @@ import { customers as customersEs } from './es/customers';
 import { importExport as importExportEs } from './es/importExport';
 import { inventory as inventoryEs } from './es/inventory';
 import { invoices as invoicesEs } from './es/invoices';
+import { layaways as layawaysEs } from './es/layaways';
 import { navigation as navigationEs } from './es/navigation';
 import { notifications as notificationsEs } from './es/notifications';
 import { payment as paymentEs } from './es/payment';
@@ -58,6 +60,7 @@ export const AREAS = {
   importExport: { es: importExportEs, en: importExportEn },
   inventory: { es: inventoryEs, en: inventoryEn },
   invoices: { es: invoicesEs, en: invoicesEn },
+  layaways: { es: layawaysEs, en: layawaysEn },
   navigation: { es: navigationEs, en: navigationEn },
   notifications: { es: notificationsEs, en: notificationsEn },
   payment: { es: paymentEs, en: paymentEn },

@@ -10,6 +10,7 @@ export * from './documents';
 export * from './importExport';
 export * from './inventory';
 export * from './invoices';
+export * from './layaways';
 export * from './migrations';
 export * from './notifications';
 export * from './payment';

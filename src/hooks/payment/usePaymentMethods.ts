@@ -7,7 +7,7 @@ import { useIndex } from '../useIndex';
 
 /** `terminal` leaves the choice of Point or Clip to the terminal sheet. */
 export type MethodChoice =
-  Exclude<PaymentMethod, 'terminal_point' | 'terminal_clip' | 'exchange'> | 'terminal';
+  Exclude<PaymentMethod, 'terminal_point' | 'terminal_clip' | 'exchange' | 'layaway'> | 'terminal';
 
 /** The methods that the store takes. Store credit is among them only while some customer has it. */
 export function usePaymentMethods(): MethodChoice[] {

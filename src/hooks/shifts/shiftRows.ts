@@ -81,7 +81,7 @@ export function buildShiftFactRows(
   return rows;
 }
 
-/** Refunds, customer payments and payouts by method, which follow the sales by method. */
+/** Refunds, customer payments, layaway money and payouts by method, which follow the sales by method. */
 export function buildOtherPaymentRows(t: TFunction, totals: ShiftTotals): TicketRow[] {
   return [
     ...listCentsByMethod(totals.refunds).map(({ method, amountCents }) => ({
@@ -91,6 +91,14 @@ export function buildOtherPaymentRows(t: TFunction, totals: ShiftTotals): Ticket
     ...listCentsByMethod(totals.customerPayments).map(({ method, amountCents }) => ({
       label: t('shifts.customerPaymentBy', { method: t(`common.paymentMethods.${method}`) }),
       value: formatSignedMoney(amountCents),
+    })),
+    ...listCentsByMethod(totals.layawayPayments ?? {}).map(({ method, amountCents }) => ({
+      label: t('shifts.layawayPaymentBy', { method: t(`common.paymentMethods.${method}`) }),
+      value: formatSignedMoney(amountCents),
+    })),
+    ...listCentsByMethod(totals.layawayRefunds ?? {}).map(({ method, amountCents }) => ({
+      label: t('shifts.layawayRefundBy', { method: t(`common.paymentMethods.${method}`) }),
+      value: formatSignedMoney(-amountCents),
     })),
     ...listCentsByMethod(totals.payouts ?? {}).map(({ method, amountCents }) => ({
       label: t('shifts.payoutBy', { method: t(`common.paymentMethods.${method}`) }),

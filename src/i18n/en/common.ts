@@ -95,6 +95,7 @@ export const common: typeof spanish = {
     inventory: 'Inventory',
     floorPlan: 'Floor plan and zone counts',
     suppliers: 'Suppliers and purchases',
+    layaways: 'Layaways',
     priceLists: 'Price lists',
     credit: 'Customer credit',
     invoicing: 'Invoicing',
@@ -109,6 +110,7 @@ export const common: typeof spanish = {
     credit: 'Credit',
     store_credit: 'Store credit',
     exchange: 'Returned goods',
+    layaway: 'Layaway',
   },
   errors: {
     unknown: 'Something went wrong. Try again.',

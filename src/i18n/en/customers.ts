@@ -56,6 +56,7 @@ export const customers: typeof spanish = {
     void: 'Void {{receiptNumber}}',
     return: 'Return {{receiptNumber}}',
     payout: 'Store credit paid out',
+    layaway: 'Layaway {{receiptNumber}}',
     paymentVoid: 'Payment voided',
     payment: 'Payment',
     payment_cash: 'Cash payment',

@@ -73,6 +73,8 @@ export const inventory: typeof spanish = {
     void: 'Voided sale',
     return: 'Return',
     count: 'Count',
+    layaway: 'Layaway',
+    layawayCancellation: 'Cancelled layaway',
     receive: 'Purchase',
     reversal: 'Purchase reversed',
     adjust: 'Adjustment',

@@ -191,6 +191,8 @@ export const team: typeof spanish = {
       over_credit_limit: 'The customer went over their credit limit.',
       payment_over_balance: 'The payment was larger than the debt.',
       store_credit_exceeded: 'More store credit was used than the customer had.',
+      layaway_overpaid:
+        'Another phone had already charged or closed the layaway. The surplus became store credit.',
       missing_customer: 'The customer no longer exists.',
       shift_closed: 'It arrived after its shift was closed.',
       missing_shift: 'The opening of its register did not arrive.',

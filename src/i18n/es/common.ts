@@ -93,6 +93,7 @@ export const common = {
     inventory: 'Inventario',
     floorPlan: 'Plano y conteo por zonas',
     suppliers: 'Proveedores y compras',
+    layaways: 'Apartados',
     priceLists: 'Listas de precios',
     credit: 'Fiado',
     invoicing: 'Facturación',
@@ -107,6 +108,7 @@ export const common = {
     credit: 'Fiado',
     store_credit: 'Saldo a favor',
     exchange: 'Mercancía devuelta',
+    layaway: 'Apartado',
   },
   errors: {
     unknown: 'Algo falló. Inténtalo de nuevo.',

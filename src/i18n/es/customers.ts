@@ -54,6 +54,7 @@ export const customers = {
     void: 'Cancelación {{receiptNumber}}',
     return: 'Devolución {{receiptNumber}}',
     payout: 'Saldo a favor entregado',
+    layaway: 'Apartado {{receiptNumber}}',
     paymentVoid: 'Abono cancelado',
     payment: 'Abono',
     payment_cash: 'Abono en efectivo',

@@ -71,6 +71,8 @@ export const inventory = {
     void: 'Venta cancelada',
     return: 'Devolución',
     count: 'Conteo',
+    layaway: 'Apartado',
+    layawayCancellation: 'Apartado cancelado',
     receive: 'Compra',
     reversal: 'Compra anulada',
     adjust: 'Ajuste',

@@ -186,6 +186,8 @@ export const team = {
       over_credit_limit: 'El cliente quedó por encima de su límite de fiado.',
       payment_over_balance: 'El abono fue mayor que la deuda.',
       store_credit_exceeded: 'Se usó más saldo a favor del que tenía el cliente.',
+      layaway_overpaid:
+        'Otro teléfono ya había cobrado o cerrado el apartado. Lo que sobró quedó como saldo a favor.',
       missing_customer: 'El cliente ya no existe.',
       shift_closed: 'Llegó después del corte de su turno.',
       missing_shift: 'No llegó la apertura de su caja.',

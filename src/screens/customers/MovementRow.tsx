@@ -24,6 +24,7 @@ const APPEARANCES: Record<CreditMovement['type'], { icon: IconName; tone: Tone }
   void: { icon: 'cancel', tone: 'danger' },
   return: { icon: 'arrow-u-left-top', tone: 'info' },
   payout: { icon: 'wallet-outline', tone: 'warning' },
+  layaway: { icon: 'tag-heart-outline', tone: 'accent' },
 };
 
 interface MovementRowProps {

@@ -14,6 +14,8 @@ const APPEARANCES: Record<StockMovementReason, { icon: IconName; tone: Tone }> =
   sale: { icon: 'cart-outline', tone: 'accent' },
   void: { icon: 'cancel', tone: 'neutral' },
   return: { icon: 'keyboard-return', tone: 'neutral' },
+  layaway: { icon: 'tag-heart-outline', tone: 'accent' },
+  layawayCancellation: { icon: 'tag-off-outline', tone: 'neutral' },
   count: { icon: 'clipboard-check-outline', tone: 'info' },
   receive: { icon: 'truck-outline', tone: 'success' },
   adjust: { icon: 'tune-variant', tone: 'warning' },

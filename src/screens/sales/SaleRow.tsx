@@ -27,6 +27,7 @@ const METHOD_TILES: Record<PaymentMethod, { icon: IconName; tone: Tone }> = {
   credit: { icon: 'notebook-outline', tone: 'warning' },
   store_credit: { icon: 'wallet-outline', tone: 'success' },
   exchange: { icon: 'swap-horizontal', tone: 'accent' },
+  layaway: { icon: 'tag-heart-outline', tone: 'accent' },
 };
 const VOIDED_TILE = { icon: 'cancel', tone: 'neutral' } as const;
 

@@ -27,6 +27,7 @@ const METHOD_COLORS: Record<PaymentMethod, ContentColor> = {
   credit: 'warning',
   store_credit: 'default',
   exchange: 'accent',
+  layaway: 'info',
 };
 
 interface PaymentMethodsCardProps {

@@ -19,6 +19,8 @@ const ACTIVITY_ICONS: Record<ShiftActivity['type'], IconName> = {
   customerPayment: 'hand-coin-outline',
   customerPaymentVoid: 'cancel',
   payout: 'wallet-outline',
+  layawayPayment: 'tag-heart-outline',
+  layawayRefund: 'tag-off-outline',
   cashIn: 'cash-plus',
   cashOut: 'cash-minus',
   depositRefund: 'bottle-soda-classic-outline',

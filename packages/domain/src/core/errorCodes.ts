@@ -109,6 +109,9 @@ type InvoiceErrorCode =
   | 'seal_is_efirma'
   | 'seal_not_valid_now';
 
+type LayawayErrorCode =
+  'layaway_already_delivered' | 'layaway_already_cancelled' | 'layaway_unpaid';
+
 type PurchasingErrorCode =
   | 'order_already_received'
   | 'order_already_received_payment_kept'
@@ -152,6 +155,7 @@ export type ErrorCode =
   | CustomerErrorCode
   | InventoryErrorCode
   | InvoiceErrorCode
+  | LayawayErrorCode
   | PurchasingErrorCode
   | SaleErrorCode
   | ShiftErrorCode

@@ -35,6 +35,7 @@ export const COLLECTIONS = {
   costVersions: { cache: 'deferred', reader: 'viewCost' },
   shiftCosts: { cache: 'deferred', reader: 'viewProfit' },
   floorPlans: { cache: 'deferred', reader: 'member' },
+  layaways: { cache: 'deferred', reader: 'sell', isOptional: true },
   suppliers: { cache: 'deferred', reader: 'managePurchasing' },
   purchaseOrders: { cache: 'deferred', reader: 'managePurchasing' },
   invoices: { cache: 'deferred', reader: 'viewAllShifts', allowsOwnDocuments: true },

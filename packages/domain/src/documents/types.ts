@@ -4,6 +4,7 @@ import type { CatalogDocuments } from '../shapes/catalog';
 import type { CustomerDocuments } from '../shapes/customers';
 import type { InventoryDocuments } from '../shapes/inventory';
 import type { InvoiceDocuments } from '../shapes/invoices';
+import type { LayawayDocuments } from '../shapes/layaways';
 import type { NotificationDocuments } from '../shapes/notifications';
 import type { PhotoDocuments } from '../shapes/photos';
 import type { PricingDocuments } from '../shapes/promotion';
@@ -20,6 +21,7 @@ export type DocumentFields = AccountDocuments &
   CustomerDocuments &
   InventoryDocuments &
   InvoiceDocuments &
+  LayawayDocuments &
   NotificationDocuments &
   PricingDocuments &
   PhotoDocuments &

@@ -11,7 +11,13 @@ export const UNKNOWN_STOCK: Stock = {
   isUnknown: true,
 };
 
-export const SALE_REASONS: StockMovementReason[] = ['sale', 'void', 'return'];
+export const SALE_REASONS: StockMovementReason[] = [
+  'sale',
+  'void',
+  'return',
+  'layaway',
+  'layawayCancellation',
+];
 
 /** Undefined until someone has entered a quantity. */
 export const getKnownQuantity = (stock: Stock | undefined): Milli | undefined =>

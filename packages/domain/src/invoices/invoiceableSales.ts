@@ -25,6 +25,8 @@ const PAYMENT_FORMS: Record<PaymentMethod, PaymentForm> = {
   credit: '01',
   store_credit: '17',
   exchange: '17',
+  // No sale has this payment: a layaway's sale lists its instalments.
+  layaway: '01',
 };
 
 export const sumNetTotals = (sales: readonly Sale[]) => sumCents(sales.map(calculateNetTotal));

@@ -2,7 +2,7 @@ import { parseItem, type ItemPayload, type ItemType } from './itemTypes';
 import type { ProductChange } from '../catalog/productItems';
 import { getDefaultPresentation } from '../catalog/productLists';
 import type { DocumentReader } from '../documents/types';
-import { sumAllMethods } from '../payment/paymentTotals';
+import { sumAllMethods, sumPayments } from '../payment/paymentTotals';
 import { priceCart } from '../pricing/priceCart';
 import { getVoidRefunds } from '../sales/refunds';
 import { getItemType, type Item, type ItemSummary } from '../shapes/item';
@@ -47,6 +47,13 @@ const summarizeSale: Summarizer<ItemPayload<'sale.create'>> = ({ entityId, paylo
   shiftId: payload.shiftId,
 });
 
+function summarizeLayawayReference(layawayId: string, documents: DocumentReader): ItemSummary {
+  const layaway = documents.getDocument('layaways', layawayId);
+  if (!layaway) return {};
+  const { receiptNumber, customerId } = layaway;
+  return { receiptNumber, name: documents.getDocument('customers', customerId)?.name };
+}
+
 const summarizeClose: Summarizer<ItemPayload<'shiftClose.create'>> = ({ entityId, payload }) => ({
   amountCents: payload.countedCashCents,
   shiftId: entityId,
@@ -73,6 +80,27 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
       shiftId: payload.shiftId ?? undefined,
     };
   },
+  'layaway.create': ({ payload: { receiptNumber, customerId, payments, shiftId } }, documents) => ({
+    receiptNumber,
+    name: documents.getDocument('customers', customerId)?.name,
+    amountCents: sumPayments(payments),
+    shiftId,
+  }),
+  'layaway.update': ({ entityId }, documents) => summarizeLayawayReference(entityId, documents),
+  'layawayPayment.create': ({ entityId, payload }, documents) => ({
+    ...summarizeLayawayReference(entityId, documents),
+    amountCents: payload.payment.amountCents,
+    shiftId: payload.shiftId,
+  }),
+  'layawayDelivery.create': ({ entityId, payload }, documents) => ({
+    ...summarizeLayawayReference(entityId, documents),
+    shiftId: payload.shiftId,
+  }),
+  'layawayCancellation.create': ({ entityId, payload }, documents) => ({
+    ...summarizeLayawayReference(entityId, documents),
+    amountCents: sumAllMethods(payload.refunds),
+    shiftId: payload.shiftId ?? undefined,
+  }),
   'customerPayment.create': ({ entityId, payload }, documents) => ({
     name: documents.getDocument('customers', entityId)?.name,
     amountCents: payload.amountCents,

@@ -8,6 +8,7 @@ import type { DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { inventoryItemTypes } from '../inventory';
 import { invoiceItemTypes } from '../invoices';
+import { layawayItemTypes } from '../layaways';
 import { upgradeItem } from '../migrations/upgrade';
 import { pricingItemTypes } from '../pricing';
 import { purchasingItemTypes } from '../purchasing';
@@ -25,6 +26,7 @@ export const ITEM_TYPES = {
   ...customerItemTypes,
   ...inventoryItemTypes,
   ...invoiceItemTypes,
+  ...layawayItemTypes,
   ...pricingItemTypes,
   ...purchasingItemTypes,
   ...saleItemTypes,

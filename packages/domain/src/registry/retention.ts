@@ -30,6 +30,9 @@ const getOrderUseMs: RetentionRule<'purchaseOrders'> = (order, documents) => {
 const getInvoiceUseMs: RetentionRule<'invoices'> = (invoice) =>
   isInvoicePending(invoice) ? Infinity : (invoice.stamp?.stampedAtMs ?? invoice.createdAtMs);
 
+const getLayawayUseMs: RetentionRule<'layaways'> = ({ close, instalments }) =>
+  Math.max(close?.closedAtMs ?? Infinity, ...instalments.map(({ paidAtMs }) => paidAtMs));
+
 /** A cost that is only queued replaces none, because the server can still reject it. */
 const getCostVersionUseMs: RetentionRule<'costVersions'> = (cost, documents) => {
   const currentId = documents.getDocument('products', cost.productId)?.costVersionId;
@@ -44,6 +47,7 @@ const RETENTION_RULES: { [Name in CollectionName]?: RetentionRule<Name> } = {
   shiftCosts: getShiftCostUseMs,
   purchaseOrders: getOrderUseMs,
   invoices: getInvoiceUseMs,
+  layaways: getLayawayUseMs,
   costVersions: getCostVersionUseMs,
   promotions: ({ removedAtMs }) => removedAtMs ?? Infinity,
   payments: (charge) =>

@@ -2,28 +2,26 @@ import { z } from 'zod';
 
 import { getNonIncome } from './income';
 import { getAccountRefusal, getAccountReviewReasons } from './saleAccount';
-import { buildSaleLines } from './saleLines';
+import { buildSaleLines, listStockLines } from './saleLines';
 import { getSaleReviewReasons } from './saleReview';
 import { addToSalesSummary, getStoreHour } from './salesSummary';
 import { getItemBusinessDate } from '../account/storeTime';
 import { idSchema } from '../core/fieldSchemas';
-import {
-  calculateLineTotal,
-  sumCents,
-  toCents,
-  toMilli,
-  ZERO_CENTS,
-  type Cents,
-} from '../core/units';
+import { calculateLineTotal, sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import { getCreditChanges, isAccountMethod, sumAccountMethods } from '../customers/creditChanges';
 import { defineItemType } from '../definitions/itemType';
-import { createDocument } from '../documents/changes';
+import { createDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
-import { sumPayments, sumPaymentsByMethod, sumRounding } from '../payment/paymentTotals';
+import {
+  sumAllMethods,
+  sumPayments,
+  sumPaymentsByMethod,
+  sumRounding,
+} from '../payment/paymentTotals';
 import { priceCart } from '../pricing/priceCart';
 import { discountSchema } from '../shapes/discount';
-import type { Item } from '../shapes/item';
+import type { Item, ItemHeader } from '../shapes/item';
 import { MAX_PAYMENT_COUNT, salePaymentSchema } from '../shapes/payments';
 import { MAX_SALE_LINE_COUNT, saleLineInputSchema, type SaleLine } from '../shapes/saleLine';
 import type { Sale } from '../shapes/sales';
@@ -61,9 +59,22 @@ function calculateLineCost(line: SaleLine, documents: DocumentReader): Cents {
     : ZERO_CENTS;
 }
 
-function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale & { hour: string } {
-  const { receiptNumber, shiftId, customerId, payments, balanceAfterCents } = item.payload;
-  const { lines, subtotalCents, totalCents } = priceCart(item.payload);
+type NewSale = Sale & { hour: string };
+type SaleContent = Pick<
+  Sale,
+  | 'receiptNumber'
+  | 'shiftId'
+  | 'customerId'
+  | 'lines'
+  | 'payments'
+  | 'subtotalCents'
+  | 'totalCents'
+  | 'balanceAfterCents'
+>;
+
+function getSaleContent(input: SaleInput): SaleContent {
+  const { receiptNumber, shiftId, customerId, payments, balanceAfterCents } = input;
+  const { lines, subtotalCents, totalCents } = priceCart(input);
   return {
     receiptNumber,
     shiftId,
@@ -71,18 +82,53 @@ function buildSale(item: Item<SaleInput>, documents: DocumentReader): Sale & { h
     payments,
     ...(balanceAfterCents !== undefined && { balanceAfterCents }),
     lines: lines.flatMap(buildSaleLines),
+    subtotalCents,
+    totalCents,
+  };
+}
+
+export function buildSale(
+  item: ItemHeader,
+  content: SaleContent,
+  documents: DocumentReader,
+): NewSale {
+  return {
+    ...content,
     businessDate: getItemBusinessDate(item, documents),
     hour: getStoreHour(item.createdAtMs, documents),
     memberId: item.authorId,
-    subtotalCents,
-    totalCents,
     refundedCents: ZERO_CENTS,
     refunds: {},
     status: 'completed',
     voidRefunds: null,
     invoiceId: null,
-    isLate: isLateForShift(item, shiftId, documents),
+    isLate: isLateForShift(item, content.shiftId, documents),
   };
+}
+
+/** Stores `sale` under the item's `entityId`, and counts it in its shift and in the reports. */
+export function getSaleChanges(
+  item: ItemHeader,
+  sale: NewSale,
+  documents: DocumentReader,
+): DocumentChange[] {
+  const { lines } = sale;
+  const lineCostsCents = lines.map((line) => calculateLineCost(line, documents));
+  const costCents = sumCents(lineCostsCents);
+  const revenue = sumPaymentsByMethod(sale.payments);
+  const nonIncome = getNonIncome(lines, sumRounding(sale.payments));
+  const sales = sale.isLayaway ? { layaway: sumAllMethods(revenue) } : revenue;
+  return [
+    createDocument('sales', item.entityId, sale),
+    createDocument('saleCosts', item.entityId, { lineCostsCents }),
+    addToSalesSummary(sale, { saleCount: 1, costCents, revenue, nonIncome, lines }),
+    ...getShiftChanges(
+      item,
+      sale.shiftId,
+      { saleCount: 1, sales, nonIncome, costCents },
+      documents,
+    ),
+  ];
 }
 
 /** `exchangedCents` is what the same item's return refunds by `exchange`. */
@@ -125,27 +171,13 @@ export const saleCreate = defineItemType({
   ],
 
   getChanges(item, documents) {
-    const sale = buildSale(item, documents);
-    const { customerId, lines, receiptNumber } = sale;
-    const lineCostsCents = lines.map((line) => calculateLineCost(line, documents));
-    const costCents = sumCents(lineCostsCents);
-    const revenue = sumPaymentsByMethod(sale.payments);
-    const nonIncome = getNonIncome(lines, sumRounding(sale.payments));
-    const accountCents = sumAccountMethods(revenue);
-    const stockLines = lines.flatMap(({ productId, tracksStock, baseQuantityMilli }) =>
-      productId && tracksStock ? [{ productId, deltaMilli: toMilli(-baseQuantityMilli) }] : [],
-    );
+    const sale = buildSale(item, getSaleContent(item.payload), documents);
+    const { customerId, receiptNumber } = sale;
+    const accountCents = sumAccountMethods(sumPaymentsByMethod(sale.payments));
+    const stockLines = listStockLines(sale.lines, -1);
     return [
-      createDocument('sales', item.entityId, sale),
-      createDocument('saleCosts', item.entityId, { lineCostsCents }),
-      addToSalesSummary(sale, { saleCount: 1, costCents, revenue, nonIncome, lines }),
+      ...getSaleChanges(item, sale, documents),
       ...getStockChanges(item, { reason: 'sale', lines: stockLines, note: receiptNumber }),
-      ...getShiftChanges(
-        item,
-        sale.shiftId,
-        { saleCount: 1, sales: revenue, nonIncome, costCents },
-        documents,
-      ),
       ...getChargeAttachments(item.entityId, sale.payments),
       ...(customerId && accountCents > 0
         ? getCreditChanges(item, {

@@ -7,6 +7,7 @@ import {
   ZERO_MILLI,
 } from '../core/units';
 import { countChargedContainers } from '../pricing/deposits';
+import type { StockMovementLine } from '../shapes/inventory';
 import type { LinePrice, SaleLine, SaleLineInput } from '../shapes/saleLine';
 
 const UNRETURNED = { returnedMilli: ZERO_MILLI, refundedCents: ZERO_CENTS };
@@ -66,4 +67,11 @@ export function buildSaleLines(pricedLine: SaleLineInput & LinePrice): SaleLine[
       }),
     );
   return lines;
+}
+
+/** `sign` -1 takes the goods of `lines` out of stock, and 1 puts them back. */
+export function listStockLines(lines: readonly SaleLine[], sign: 1 | -1): StockMovementLine[] {
+  return lines.flatMap(({ productId, tracksStock, baseQuantityMilli }) =>
+    productId && tracksStock ? [{ productId, deltaMilli: toMilli(sign * baseQuantityMilli) }] : [],
+  );
 }

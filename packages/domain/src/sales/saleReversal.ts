@@ -79,7 +79,8 @@ export function getReversalChanges(
     productId && restoresStock ? [{ productId, deltaMilli: baseQuantityMilli }] : [],
   );
   const activity = describeReturn({ id: item.entityId, type, refunds, receiptNumber, saleId });
-  const removesSaleFromShift = type === 'void' && shiftId === sale.shiftId;
+  // A layaway's sale is not in its shift under the methods of `refunds`.
+  const removesSaleFromShift = type === 'void' && shiftId === sale.shiftId && !sale.isLayaway;
   const shiftDelta = removesSaleFromShift ? { saleCount, sales: revenue } : { refunds };
 
   return [

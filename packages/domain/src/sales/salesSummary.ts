@@ -1,10 +1,11 @@
-import { getStoreTimezone } from '../account/storeTime';
+import { getItemBusinessDate, getStoreTimezone } from '../account/storeTime';
 import { getLocalDateTime, HOUR_MS } from '../core/time';
-import { sumCents, sumMilli, type Cents } from '../core/units';
+import { sumCents, sumMilli, ZERO_CENTS, type Cents } from '../core/units';
 import { upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { addNonIncome } from '../payment/nonIncome';
 import { addCentsByMethod } from '../payment/paymentTotals';
+import type { ItemHeader } from '../shapes/item';
 import type { NonIncome } from '../shapes/nonIncome';
 import type { CentsByMethod } from '../shapes/payments';
 import type { SaleLine } from '../shapes/saleLine';
@@ -17,6 +18,7 @@ interface SalesSummaryDelta {
   revenue: CentsByMethod;
   nonIncome: NonIncome;
   lines: Pick<SaleLine, 'productId' | 'baseQuantityMilli' | 'totalCents'>[];
+  keptLayawayCents?: Cents;
 }
 
 function addProductTotals(
@@ -81,7 +83,7 @@ export function getSaleSummaryKey(
 
 export function addToSalesSummary(
   key: SummaryKey,
-  { saleCount, costCents, revenue, nonIncome, lines }: SalesSummaryDelta,
+  { saleCount, costCents, revenue, nonIncome, lines, keptLayawayCents }: SalesSummaryDelta,
 ): DocumentChange {
   const { businessDate, memberId, hour } = key;
   return upsertDocument('salesSummaries', getSummaryId(key), (summary) => ({
@@ -93,5 +95,29 @@ export function addToSalesSummary(
     revenue: addCentsByMethod(summary?.revenue ?? {}, revenue),
     nonIncome: addNonIncome(summary?.nonIncome, nonIncome),
     products: addProductTotals(summary?.products, lines),
+    ...((summary?.keptLayawayCents ?? keptLayawayCents) && {
+      keptLayawayCents: sumCents([summary?.keptLayawayCents ?? 0, keptLayawayCents ?? 0]),
+    }),
   }));
+}
+
+/** Counts what `item`, a layaway's cancellation, keeps, in the summary of its own author and hour. */
+export function addKeptLayawayMoney(
+  item: ItemHeader,
+  keptLayawayCents: Cents,
+  documents: DocumentReader,
+): DocumentChange {
+  const key = {
+    businessDate: getItemBusinessDate(item, documents),
+    memberId: item.authorId,
+    hour: getStoreHour(item.createdAtMs, documents),
+  };
+  return addToSalesSummary(key, {
+    saleCount: 0,
+    costCents: ZERO_CENTS,
+    revenue: {},
+    nonIncome: {},
+    lines: [],
+    keptLayawayCents,
+  });
 }

@@ -90,6 +90,7 @@ export type ReviewReason =
   | 'over_credit_limit'
   | 'payment_over_balance'
   | 'store_credit_exceeded'
+  | 'layaway_overpaid'
   | 'missing_customer'
   | 'shift_closed'
   | 'missing_shift'

@@ -29,13 +29,25 @@ export interface Balance {
 export interface CreditMovement {
   customerId: string;
   memberId: string;
-  /** A `void` reverses a sale (`saleId`) or a payment (`paymentId`). A `payout` hands over store credit. */
-  type: 'opening' | 'openingCorrection' | 'charge' | 'payment' | 'void' | 'return' | 'payout';
+  /**
+   * A `void` reverses a sale (`saleId`) or a payment (`paymentId`). A `payout` hands over store credit. A `layaway` is an
+   * instalment from the balance, or a refund to it.
+   */
+  type:
+    | 'opening'
+    | 'openingCorrection'
+    | 'charge'
+    | 'payment'
+    | 'void'
+    | 'return'
+    | 'payout'
+    | 'layaway';
   /** Positive when the customer owes more. */
   deltaCents: Cents;
   /** On a rounded payment and on its void: the cash that came in is this less `deltaCents`. */
   roundingCents?: Cents;
   saleId?: string;
+  layawayId?: string;
   receiptNumber?: string;
   paymentId?: string;
   /** Set on a payment, on its void and on a payout. */

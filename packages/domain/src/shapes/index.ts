@@ -8,6 +8,7 @@ export * from './floorPlan';
 export * from './inventory';
 export * from './invoices';
 export * from './item';
+export * from './layaways';
 export * from './measuredUnits';
 export * from './nonIncome';
 export * from './notifications';

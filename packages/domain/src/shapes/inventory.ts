@@ -35,7 +35,15 @@ export interface Stock {
 }
 
 export type StockMovementReason =
-  'initial' | 'sale' | 'void' | 'return' | 'count' | 'receive' | 'adjust';
+  | 'initial'
+  | 'sale'
+  | 'void'
+  | 'return'
+  | 'layaway'
+  | 'layawayCancellation'
+  | 'count'
+  | 'receive'
+  | 'adjust';
 
 export interface StockMovementLine {
   productId: string;

@@ -18,6 +18,8 @@ export const paymentMethodSchema = z.enum([
   'store_credit',
   // The value of returned goods. Only an exchange refunds it, and its own sale spends it.
   'exchange',
+  // Only in a shift's sales: a delivered layaway, whose instalments counted in their own shifts.
+  'layaway',
 ]);
 export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
@@ -54,6 +56,7 @@ export const salePaymentSchema = z
     cardType: cardTypeSchema.optional(),
   })
   .refine(({ method, amountCents, roundingCents = 0, tenderedCents }) => {
+    if (method === 'layaway') return false;
     if (method !== 'cash') return roundingCents === 0 && tenderedCents === amountCents;
     const cashCents = amountCents + roundingCents;
     return cashCents >= 0 && tenderedCents >= cashCents;

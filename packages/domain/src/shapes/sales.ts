@@ -26,6 +26,8 @@ export interface Sale {
   balanceAfterCents?: Cents;
   /** In an exchange, the id of the return that this sale replaces. */
   exchangeReturnId?: string;
+  /** The delivery of the layaway with this id. `payments` are its instalments, which counted in their own shifts. */
+  isLayaway?: true;
   /** The void's part of `refunds`. Null until the sale is voided. */
   voidRefunds: CentsByMethod | null;
   /** The live invoice that includes this sale. */
@@ -87,6 +89,8 @@ export interface SalesSummary {
   /** The money collected. Less `nonIncome`, it is the shop's sales. */
   revenue: CentsByMethod;
   nonIncome?: NonIncome;
+  /** What the shop kept of the layaways that it cancelled. It is income, and is not in `revenue`. */
+  keptLayawayCents?: Cents;
   products: Record<string, ProductSalesTotals>;
 }
 

@@ -18,6 +18,10 @@ export interface ShiftTotals {
   depositRefundCents?: Cents;
   /** Store credit paid out to customers. Absent until there is some. */
   payouts?: CentsByMethod;
+  /** Down payments and instalments. They are not sales until their layaway is delivered. */
+  layawayPayments?: CentsByMethod;
+  /** What cancelled layaways paid back. */
+  layawayRefunds?: CentsByMethod;
   cashInCents: Cents;
   cashOutCents: Cents;
   /**
@@ -38,6 +42,8 @@ export interface ShiftActivity {
     | 'customerPayment'
     | 'customerPaymentVoid'
     | 'payout'
+    | 'layawayPayment'
+    | 'layawayRefund'
     | 'cashIn'
     | 'cashOut'
     | 'depositRefund'
@@ -52,6 +58,7 @@ export interface ShiftActivity {
   /** A receipt number or a cash movement's reason. */
   description?: string;
   saleId?: string;
+  layawayId?: string;
   /** Set on a customer payment, on its void and on a payout. */
   customerId?: string;
 }

@@ -2,6 +2,7 @@ import { sortNewestFirst } from '../core/sortNewestFirst';
 import { sumCents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
 import { sumAllMethods, sumPaymentsByMethod } from '../payment/paymentTotals';
+import type { CentsByMethod } from '../shapes/payments';
 import type { CashMovement, Shift, ShiftActivity } from '../shapes/shifts';
 
 export interface ShiftActivitySources {
@@ -22,7 +23,7 @@ const describeSale = (sale: StoreDocument<'sales'>): ActivityDetails => ({
   id: sale.id,
   type: 'sale',
   amountCents: sale.totalCents,
-  cashCents: sumPaymentsByMethod(sale.payments).cash ?? 0,
+  cashCents: sale.isLayaway ? 0 : (sumPaymentsByMethod(sale.payments).cash ?? 0),
   description: sale.receiptNumber,
   saleId: sale.id,
 });
@@ -76,6 +77,18 @@ export function describeCreditMovement(
     customerId: movement.customerId,
   };
 }
+
+export const describeLayawayRefund = (
+  { id, receiptNumber }: StoreDocument<'layaways'>,
+  refunds: CentsByMethod,
+): ActivityDetails => ({
+  id,
+  type: 'layawayRefund',
+  amountCents: 0 - sumAllMethods(refunds),
+  cashCents: 0 - (refunds.cash ?? 0),
+  description: receiptNumber,
+  layawayId: id,
+});
 
 function listCashMovementVoids(movements: ShiftActivitySources['cashMovements']): ShiftActivity[] {
   return movements.flatMap((movement) => {

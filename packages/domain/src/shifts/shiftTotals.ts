@@ -32,15 +32,19 @@ export function addShiftTotals(totals: ShiftTotals, delta: Partial<ShiftTotals>)
     (totals[field] ?? delta[field]) !== undefined && {
       [field]: sumCents([totals[field] ?? 0, delta[field] ?? 0]),
     };
+  const addOptionalMethods = (field: 'payouts' | 'layawayPayments' | 'layawayRefunds') =>
+    (totals[field] ?? delta[field]) && {
+      [field]: addCentsByMethod(totals[field] ?? {}, delta[field] ?? {}),
+    };
   const nonIncome = addNonIncome(totals.nonIncome, delta.nonIncome);
   return {
     saleCount: totals.saleCount + (delta.saleCount ?? 0),
     sales: addCentsByMethod(totals.sales, delta.sales ?? {}),
     customerPayments: addCentsByMethod(totals.customerPayments, delta.customerPayments ?? {}),
     refunds: addCentsByMethod(totals.refunds, delta.refunds ?? {}),
-    ...((totals.payouts ?? delta.payouts) && {
-      payouts: addCentsByMethod(totals.payouts ?? {}, delta.payouts ?? {}),
-    }),
+    ...addOptionalMethods('payouts'),
+    ...addOptionalMethods('layawayPayments'),
+    ...addOptionalMethods('layawayRefunds'),
     ...(nonIncome && { nonIncome }),
     ...addOptionalCents('debtRoundingCents'),
     ...addOptionalCents('depositRefundCents'),
@@ -71,9 +75,11 @@ export function getExpectedCashParts({
     opening: openingCashCents,
     sales: totals.sales.cash ?? 0,
     customerPayments: totals.customerPayments.cash ?? 0,
+    layawayPayments: totals.layawayPayments?.cash ?? 0,
     cashIn: totals.cashInCents,
     cashOut: 0 - totals.cashOutCents,
     refunds: 0 - (totals.refunds.cash ?? 0),
+    layawayRefunds: 0 - (totals.layawayRefunds?.cash ?? 0),
     depositRefunds: 0 - (totals.depositRefundCents ?? 0),
     payouts: 0 - (totals.payouts?.cash ?? 0),
     unmatched: sumCents(Object.values(totals.unmatchedCash ?? {})),
