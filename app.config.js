@@ -52,6 +52,15 @@ module.exports = {
     resolveFile('plugins/withAsyncStorageSize.js'),
     resolveFile('plugins/withHttpTimeouts.js'),
     resolveFile('plugins/withScannerConfigChanges.js'),
+    resolveFile('plugins/withLegacyScanPermissions.js'),
+    [
+      'react-native-ble-manager',
+      {
+        neverForLocation: true,
+        bluetoothAlwaysPermission:
+          'Marchante usa Bluetooth para imprimir en tu impresora de tickets.',
+      },
+    ],
     'expo-background-task',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',

@@ -12,6 +12,7 @@ import { browserCamera } from './browserCamera';
 import { browserFiles } from './browserFiles';
 import { createBrowserNotifier } from './browserNotifier';
 import { browserPhotos } from './browserPhotos';
+import { createBrowserPrinter } from './browserPrinter';
 import { browserSharing } from './browserSharing';
 import { BrowserWebView } from './BrowserWebView';
 import { keepCoveredLayouts } from './keepCoveredLayouts';
@@ -51,6 +52,7 @@ export function createBrowserServices({
     secretStorage,
     device: createExpoDevice(),
     sharing: browserSharing,
+    bluetooth: createBrowserPrinter().bluetooth,
     files: browserFiles,
     camera: browserCamera,
     sound: createExpoSound(),

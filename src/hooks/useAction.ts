@@ -39,5 +39,10 @@ export function useAction<Parameters extends unknown[]>(
     }
   }
 
-  return { run, isRunning, errorMessage: failure && getErrorMessage(t, failure.error) };
+  return {
+    run,
+    isRunning,
+    errorMessage: failure && getErrorMessage(t, failure.error),
+    errorCode: failure && getErrorCode(failure.error),
+  };
 }

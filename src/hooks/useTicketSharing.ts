@@ -5,16 +5,17 @@ import { useTicketPrinting } from './printing/useTicketPrinting';
 import { useAction } from './useAction';
 import { useStoreProfile } from './useDocuments';
 
-/** Shares or prints a ticket at the store's paper width. `fileName` has no extension. */
+/** Shares or prints a ticket. A PDF has the store's paper width, and `fileName` has no extension. */
 export function useTicketSharing(ticket: Ticket, fileName: string) {
   const { sharing } = useServices();
   const { paperWidthMm } = useStoreProfile();
-  const { printTickets } = useTicketPrinting();
+  const { printTickets, isPrinting } = useTicketPrinting();
   return {
     shareText: useAction(() => sharing.shareText(formatTicketText(ticket))).run,
     sharePdf: useAction(() =>
       sharing.sharePdf({ ...buildTicketPage(ticket, paperWidthMm), fileName: `${fileName}.pdf` }),
     ).run,
     printTicket: () => printTickets([ticket]),
+    isPrinting,
   };
 }

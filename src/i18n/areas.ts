@@ -14,6 +14,7 @@ import { payment as paymentEn } from './en/payment';
 import { pictures as picturesEn } from './en/pictures';
 import { prices as pricesEn } from './en/prices';
 import { pricing as pricingEn } from './en/pricing';
+import { printing as printingEn } from './en/printing';
 import { purchasing as purchasingEn } from './en/purchasing';
 import { sales as salesEn } from './en/sales';
 import { settings as settingsEn } from './en/settings';
@@ -39,6 +40,7 @@ import { payment as paymentEs } from './es/payment';
 import { pictures as picturesEs } from './es/pictures';
 import { prices as pricesEs } from './es/prices';
 import { pricing as pricingEs } from './es/pricing';
+import { printing as printingEs } from './es/printing';
 import { purchasing as purchasingEs } from './es/purchasing';
 import { sales as salesEs } from './es/sales';
 import { settings as settingsEs } from './es/settings';
@@ -67,6 +69,7 @@ export const AREAS = {
   pictures: { es: picturesEs, en: picturesEn },
   prices: { es: pricesEs, en: pricesEn },
   pricing: { es: pricingEs, en: pricingEn },
+  printing: { es: printingEs, en: printingEn },
   purchasing: { es: purchasingEs, en: purchasingEn },
   sales: { es: salesEs, en: salesEn },
   settings: { es: settingsEs, en: settingsEn },

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
 import { useTradeQuestion } from '@/hooks/account/useTradeQuestion';
 import { MoreScreen } from '@/screens/more/MoreScreen';
+import { AutomaticPrinting } from '@/screens/printing/AutomaticPrinting';
 
 import { GuardedScreen } from './GuardedScreen';
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
@@ -35,13 +36,16 @@ export function StoreNavigator() {
   const { stackRoutes } = useMemberRoutes();
   useTradeQuestion();
   return (
-    <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Screen name="Tabs" component={TabNavigator} />
-      {stackRoutes.map(([name, route]) => (
-        <Stack.Screen key={name} name={name}>
-          {() => <GuardedScreen {...route} />}
-        </Stack.Screen>
-      ))}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        {stackRoutes.map(([name, route]) => (
+          <Stack.Screen key={name} name={name}>
+            {() => <GuardedScreen {...route} />}
+          </Stack.Screen>
+        ))}
+      </Stack.Navigator>
+      <AutomaticPrinting />
+    </>
   );
 }

@@ -3,6 +3,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import { expoBackgroundTask } from './backgroundTask/expoBackgroundTask';
 import { createMercadoPagoBilling } from './billing/mercadoPagoBilling';
+import { createBleManagerBluetooth } from './bluetooth/bleManagerBluetooth';
 import { expoBrowser } from './browser/expoBrowser';
 import { expoCamera } from './camera/expoCamera';
 import { createExpoDevice } from './device/expoDevice';
@@ -41,6 +42,7 @@ export function createPhoneServices({
     secretStorage: secureSecretStorage,
     device: createExpoDevice(),
     sharing: expoSharing,
+    bluetooth: createBleManagerBluetooth(),
     files: expoFiles,
     camera: expoCamera,
     sound: createExpoSound(),

@@ -2,6 +2,7 @@ import type { AuthService } from './auth/types';
 import type { BackendFactory } from './backend/types';
 import type { BackgroundTaskService } from './backgroundTask/types';
 import type { BillingFactory } from './billing/types';
+import type { BluetoothService } from './bluetooth/types';
 import type { BrowserService } from './browser/types';
 import type { CameraService } from './camera/types';
 import type { DeviceService } from './device/types';
@@ -29,6 +30,7 @@ export interface Services {
   secretStorage: SecretStorage;
   device: DeviceService;
   sharing: SharingService;
+  bluetooth: BluetoothService;
   files: FileService;
   camera: CameraService;
   sound: SoundService;

@@ -3,6 +3,7 @@ import type { Services } from '@/services/types';
 import { createSessionStore, type SessionStore } from './account/sessionStore';
 import { runBackgroundSync } from './backgroundSync';
 import { createPreferencesStore, type PreferencesStore } from './preferencesStore';
+import { PrinterLink } from './printing/PrinterLink';
 
 /**
  * What lives as long as the process, with or without a screen. The screens and the system's background task run
@@ -12,6 +13,7 @@ export interface AppRuntime {
   services: Services;
   sessionStore: SessionStore;
   preferencesStore: PreferencesStore;
+  printerLink: PrinterLink;
   /** Opens the stored preferences and session. Only a call after a failure does it again. */
   load(): Promise<void>;
 }
@@ -40,5 +42,5 @@ export function createAppRuntime(services: Services): AppRuntime {
     await load();
     await runBackgroundSync(sessionStore, preferencesStore);
   });
-  return { services, sessionStore, preferencesStore, load };
+  return { services, sessionStore, preferencesStore, printerLink: new PrinterLink(services), load };
 }

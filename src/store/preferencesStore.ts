@@ -8,10 +8,21 @@ import { readSession } from './account/sessionStorage';
 
 const STORAGE_KEY = `${STORAGE_PREFIX}preferences`;
 
+const pairedPrinterSchema = z.object({
+  deviceId: z.string(),
+  name: z.string(),
+  paperWidthMm: z.literal([58, 80]),
+  printsReceipts: z.boolean(),
+  printsCloses: z.boolean(),
+  opensDrawer: z.boolean(),
+});
+export type PairedPrinter = z.infer<typeof pairedPrinterSchema>;
+
 const preferencesSchema = z.object({
   theme: z.enum(['system', 'light', 'dark']).default('system'),
   language: z.enum(['es', 'en']).default('es'),
   isScanBeepOn: z.boolean().default(true),
+  printer: pairedPrinterSchema.nullable().default(null),
   /** The members who have turned their notifications off. */
   mutedMemberIds: z.array(z.string()).default([]),
 });

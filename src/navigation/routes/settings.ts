@@ -1,3 +1,4 @@
+import { PrinterSettingsScreen } from '@/screens/printing/PrinterSettingsScreen';
 import { AccountDeletionScreen } from '@/screens/settings/AccountDeletionScreen';
 import { ReceiptSettingsScreen } from '@/screens/settings/ReceiptSettingsScreen';
 import { ScaleSettingsScreen } from '@/screens/settings/ScaleSettingsScreen';
@@ -9,6 +10,7 @@ import type { RouteTable } from '../routeTable';
 
 export interface SettingsParams {
   Settings: undefined;
+  PrinterSettings: undefined;
   StoreDetails: undefined;
   ReceiptSettings: undefined;
   ScaleSettings: undefined;
@@ -18,6 +20,7 @@ export interface SettingsParams {
 
 export const settingsRoutes: RouteTable<SettingsParams> = {
   Settings: { component: SettingsScreen },
+  PrinterSettings: { component: PrinterSettingsScreen },
   StoreDetails: { component: StoreDetailsScreen, permission: 'manageStore' },
   ReceiptSettings: { component: ReceiptSettingsScreen, permission: 'manageStore' },
   ScaleSettings: { component: ScaleSettingsScreen, permission: 'manageStore' },

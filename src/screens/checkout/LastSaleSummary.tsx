@@ -11,9 +11,11 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { useWorkspace } from '@/hooks/appContext';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
+import { usePairedPrinter } from '@/hooks/printing/usePairedPrinter';
 import { COMPACT_MAX_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { InvoiceButton } from '../invoices/InvoiceButton';
+import { PrintSaleButton } from '../printing/PrintSaleButton';
 import { ShareTicketSheet } from '../shared/ShareTicketSheet';
 
 type Sale = StoreDocument<'sales'>;
@@ -25,6 +27,7 @@ export function LastSaleSummary({ sale, isCartVisible }: { sale: Sale; isCartVis
   const { showCart } = useCheckoutActions();
   const [isSharing, setIsSharing] = useState(false);
   const { documents } = useWorkspace();
+  const printer = usePairedPrinter();
   const isVoided = sale.status === 'voided';
   const changeCents = getCashToGive(sale, documents);
 
@@ -62,6 +65,7 @@ export function LastSaleSummary({ sale, isCartVisible }: { sale: Sale; isCartVis
           </Text>
         </View>
       </Touchable>
+      {printer && <PrintSaleButton sale={sale} />}
       <IconButton
         icon="share-variant-outline"
         label={t('common.share')}

@@ -1,7 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
+import { IconTile } from '@/components/atoms/IconTile';
 import { Field } from '@/components/molecules/Field';
+import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
@@ -18,6 +21,7 @@ const THEME_NAMES = ['light', 'dark', 'system'] as const;
 
 export function PreferenceSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOwner = usePermission('manageStore');
   const preferences = usePreferences((state) => state);
   const update = useAction(preferences.updatePreferences).run;
@@ -39,6 +43,13 @@ export function PreferenceSection() {
           description={t('checkout.scanBeepHint')}
           value={preferences.isScanBeepOn}
           onChange={(isScanBeepOn) => update({ isScanBeepOn })}
+        />
+        <ListRow
+          hasChevron
+          title={t('printing.title')}
+          subtitle={preferences.printer?.name ?? t('printing.linkHint')}
+          leading={<IconTile icon="printer-pos-outline" size={36} />}
+          onPress={() => navigation.navigate('PrinterSettings')}
         />
       </RowGroup>
       <NotificationPermissionNotice />

@@ -11,7 +11,8 @@ import { TicketCard } from '@/components/organisms/TicketCard';
 import { Screen } from '@/components/templates/Screen';
 import { useProfileForm } from '@/hooks/settings/useProfileForm';
 
-const PAPER_CHOICES = [58, 80].map((value) => ({ value, label: `${value} mm` }));
+import { PAPER_CHOICES } from './paperChoices';
+
 const EXAMPLE_TOTAL = formatMoney(toCents(2250));
 
 export function ReceiptSettingsScreen() {

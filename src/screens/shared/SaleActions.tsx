@@ -15,7 +15,7 @@ export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
   const { t } = useTranslation();
   const [isChoosingFormat, setIsChoosingFormat] = useState(false);
   const ticket = useSaleTicket(sale);
-  const { printTicket } = useTicketSharing(ticket, sale.receiptNumber);
+  const { printTicket, isPrinting } = useTicketSharing(ticket, sale.receiptNumber);
 
   return (
     <Row align="stretch">
@@ -33,6 +33,7 @@ export function SaleActions({ sale }: { sale: StoreDocument<'sales'> }) {
         size="compact"
         icon="printer-outline"
         label={t('common.print')}
+        isLoading={isPrinting}
         onPress={printTicket}
       />
       <InvoiceButton fill sale={sale} />

@@ -21,7 +21,7 @@ interface TicketFooterProps {
 export function TicketFooter({ ticket, fileName, action }: TicketFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { printTicket } = useTicketSharing(ticket, fileName);
+  const { printTicket, isPrinting } = useTicketSharing(ticket, fileName);
   const [isSharing, setIsSharing] = useState(false);
   const doneAction = { label: t('common.done'), onPress: () => navigation.goBack() };
   return (
@@ -38,6 +38,7 @@ export function TicketFooter({ ticket, fileName, action }: TicketFooterProps) {
         variant="secondary"
         icon="printer-outline"
         label={t('common.print')}
+        disabled={isPrinting}
         onPress={printTicket}
       />
       <Button fill {...(action ?? doneAction)} />

@@ -112,6 +112,13 @@ type InvoiceErrorCode =
 type LayawayErrorCode =
   'layaway_already_delivered' | 'layaway_already_cancelled' | 'layaway_unpaid';
 
+type PrintingErrorCode =
+  | 'bluetooth_denied'
+  | 'bluetooth_off'
+  | 'bluetooth_unsupported'
+  | 'printer_unreachable'
+  | 'printer_unsupported';
+
 type PurchasingErrorCode =
   | 'order_already_received'
   | 'order_already_received_payment_kept'
@@ -156,6 +163,7 @@ export type ErrorCode =
   | InventoryErrorCode
   | InvoiceErrorCode
   | LayawayErrorCode
+  | PrintingErrorCode
   | PurchasingErrorCode
   | SaleErrorCode
   | ShiftErrorCode

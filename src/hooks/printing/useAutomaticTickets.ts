@@ -1,0 +1,42 @@
+import type { OutboxItem } from '@marchante/domain';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import type { PairedPrinter } from '@/store/preferencesStore';
+import {
+  getAutomaticTicket,
+  movesDrawerCash,
+  type AutomaticTicket,
+} from '@/store/printing/automaticPrinting';
+
+import { usePrinterActions } from './usePairedPrinter';
+import { useWorkspace } from '../appContext';
+
+/** Follows the actions saved on this phone. It opens the drawer for them, and returns the tickets that are due. */
+export function useAutomaticTickets(printer: PairedPrinter) {
+  const workspace = useWorkspace();
+  const { openDrawer } = usePrinterActions();
+  const [dueTickets, setDueTickets] = useState<AutomaticTicket[]>([]);
+
+  const handleItem = useEffectEvent((item: OutboxItem) => {
+    if (printer.opensDrawer && movesDrawerCash(item, workspace)) void openDrawer();
+    const ticket = getAutomaticTicket(item, printer);
+    if (ticket) setDueTickets((tickets) => [...tickets, ticket]);
+  });
+
+  useEffect(
+    () =>
+      workspace.subscribeToPendingItems(({ queued }) => {
+        // The retry of a rejected item is no new action.
+        const newItems = queued.filter(({ originalId }) => !originalId);
+        // The listener runs inside the save, which printing must neither delay nor fail.
+        for (const item of newItems) setTimeout(() => handleItem(item));
+      }),
+    [workspace],
+  );
+
+  return {
+    dueTickets,
+    removeTicket: (ticket: AutomaticTicket) =>
+      setDueTickets((tickets) => tickets.filter((dueTicket) => dueTicket !== ticket)),
+  };
+}

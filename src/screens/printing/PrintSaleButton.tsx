@@ -1,0 +1,20 @@
+import type { StoreDocument } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/atoms/IconButton';
+import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
+import { useTicketPrinting } from '@/hooks/printing/useTicketPrinting';
+
+export function PrintSaleButton({ sale }: { sale: StoreDocument<'sales'> }) {
+  const { t } = useTranslation();
+  const ticket = useSaleTicket(sale);
+  const { printTickets, isPrinting } = useTicketPrinting();
+  return (
+    <IconButton
+      icon="printer-outline"
+      label={t('common.print')}
+      disabled={isPrinting}
+      onPress={() => printTickets([ticket])}
+    />
+  );
+}
