@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { formatVariantName } from '@marchante/domain';
 
 import { addSalesHistory, findProduct, getSetupOptions } from './demoHistory';
+import { addDemoLayaways, type DemoLayaway } from './demoLayaways';
 import { createRandom } from './random';
 import { addSupplier } from '../memory/inventoryFixtures';
 import { MemoryStore } from '../memory/MemoryStore';
@@ -37,6 +38,24 @@ const ACCESSORIES: [name: string, price: number][] = [
   ['Plantillas de gel', 85],
   ['Mochila', 320],
   ['Bolsa de mano', 380],
+];
+
+/** The second one is overdue. */
+const LAYAWAYS: DemoLayaway[] = [
+  {
+    customerName: 'Estética La Esquina',
+    phoneNumber: '5555550121',
+    productNames: [formatVariantName('Tenis escolar', { size: '20', color: 'Blanco' }), 'Mochila'],
+    downPaymentCents: 20_000,
+    termDayCount: 21,
+  },
+  {
+    customerName: 'Taller El Torno',
+    phoneNumber: '5555550122',
+    productNames: [formatVariantName('Bota de trabajo', { size: '27', color: 'Miel' })],
+    downPaymentCents: 30_000,
+    termDayCount: 10,
+  },
 ];
 
 const getPricing = (price: number): ProductOptions => ({
@@ -86,6 +105,7 @@ export function buildShoeShop(nowMs: number): MemoryStore {
       saleIntervalMinutes: 80,
     },
   );
+  addDemoLayaways(store, nowMs, LAYAWAYS);
   addPromotion(store, {
     product: findProduct(store, 'Mochila'),
     rule: { type: 'percentage', basisPoints: 2000 },

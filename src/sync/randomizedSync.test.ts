@@ -1,4 +1,10 @@
-import { calculateExpectedCash, getBaseUnitCost, HOUR_MS, sumCents } from '@marchante/domain';
+import {
+  calculateExpectedCash,
+  getBaseUnitCost,
+  getStoreCredit,
+  HOUR_MS,
+  sumCents,
+} from '@marchante/domain';
 
 import { getSyncStatus } from '@test/phoneActions';
 import { SyncSimulation } from '@test/simulation/SyncSimulation';
@@ -87,6 +93,23 @@ describe.each(SEEDS)('three phones with faults, seed %i', (seed) => {
     expect(actual).toEqual([expected, expected, expected]);
   });
 
+  test('each delivered layaway is one sale in the reports', () => {
+    const { store } = simulation;
+    const countApplied = (entity) =>
+      simulation.getAppliedActions().filter((item) => item.entity === entity).length;
+    const saleCounts = store.getDocuments('salesSummaries').map((summary) => summary.saleCount);
+    expect(sumCents(saleCounts)).toBe(
+      countApplied('sale') - countApplied('saleVoid') + countApplied('layawayDelivery'),
+    );
+  });
+
+  test('what two phones overpaid for a layaway is store credit everywhere', () => {
+    const credits = simulation
+      .getReaders()
+      .map((reader) => getStoreCredit(simulation.layawayCustomerId, reader));
+    expect(credits).toEqual(Array(4).fill(simulation.calculateExpectedLayawayCredit()));
+  });
+
   test('receipt numbers are unique', () => {
     const receiptNumbers = simulation.store.getDocuments('sales').map((sale) => sale.receiptNumber);
     expect(new Set(receiptNumbers).size).toBe(receiptNumbers.length);
@@ -128,6 +151,10 @@ test('the simulation exercises every action and fault', () => {
       'saleVoid',
       'saleReturn',
       'exchange',
+      'layaway',
+      'layawayPayment',
+      'layawayDelivery',
+      'layawayCancellation',
       'customerPayment',
       'storeCreditPayout',
       'cashMovementVoid',

@@ -8,6 +8,7 @@ import { createRandom } from '@dev/seed/random';
 import { ACTIONS } from './actions';
 import { CostLedger } from './costModel';
 import { FAULTS } from './faults';
+import { calculateLayawayCredit } from './layawayModel';
 import { calculateCreditorBalance, splitExchange } from './paymentModel';
 import { calculateBalance, calculateStock, findCountedQuantity, getStockDelta } from './stockModel';
 import { MemoryServer } from '../MemoryServer';
@@ -85,6 +86,7 @@ export class SyncSimulation {
       creditLimitCents: 90_000_000,
     });
     this.creditorId = this.store.addCustomer({ balanceCents: -OPENING_BALANCE_CENTS });
+    this.layawayCustomerId = this.store.addCustomer();
     this.server.getTimeMs = () => this.nowMs;
     this.server.onOutcome = (itemId, { rejection }, writes) =>
       this.recordOutcome(itemId, rejection, writes);
@@ -169,11 +171,12 @@ export class SyncSimulation {
   }
 
   getAppliedActions() {
-    // The entityId of a customer payment or a payout is the customer, so its first id tells two of them apart.
+    // The entityId of an edit, a payment or a payout is its subject, so its first id tells two of them apart.
     return this.appliedItems
       .filter((item) => item.entity !== 'shift')
       .map((item) =>
-        ['customerPayment', 'storeCreditPayout'].includes(item.entity)
+        item.op === 'update' ||
+        ['customerPayment', 'storeCreditPayout', 'layawayPayment'].includes(item.entity)
           ? { ...item, entityId: getOriginalId(item) }
           : item,
       );
@@ -204,12 +207,16 @@ export class SyncSimulation {
     return calculateBalance(this.appliedItems, OPENING_BALANCE_CENTS);
   }
 
+  calculateExpectedLayawayCredit() {
+    return calculateLayawayCredit(this.appliedItems);
+  }
+
   calculateExpectedCreditorBalance() {
     return calculateCreditorBalance(this.appliedItems, -OPENING_BALANCE_CENTS);
   }
 
   /**
-   * A queued count or receipt reversal, and a queued void of a sale with returns, depend on which other items the phone has
+   * A queued count, receipt reversal or layaway cancellation, and a queued void of a sale with returns, depend on which other items the phone has
    * downloaded, and a reversal needs its sale in the cache. An item that the server rejected may or may not still
    * show. The final state checks them all.
    */
@@ -224,7 +231,7 @@ export class SyncSimulation {
       !isRejected &&
       (!saleId || documents.getDocument('sales', saleId)) &&
       !findCountedQuantity(item, productId) &&
-      item.entity !== 'receiptReversal' &&
+      !['receiptReversal', 'layawayCancellation'].includes(item.entity) &&
       !(item.entity === 'saleVoid' && hasReturns(item.entityId))
     );
   }

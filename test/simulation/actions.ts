@@ -9,6 +9,7 @@ import {
   getVoidShiftId,
 } from '@marchante/domain';
 
+import { LAYAWAY_ACTIONS } from './layawayActions';
 import { PAYMENT_ACTIONS } from './paymentActions';
 import { PRICING_ACTIONS } from './pricingActions';
 import { PURCHASING_ACTIONS } from './purchasingActions';
@@ -112,6 +113,7 @@ export const ACTIONS = [
   takePayment,
   adjustStock,
   countProduct,
+  ...LAYAWAY_ACTIONS,
   ...PAYMENT_ACTIONS,
   ...PRICING_ACTIONS,
   ...PURCHASING_ACTIONS,

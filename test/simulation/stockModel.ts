@@ -1,3 +1,5 @@
+import { isLayawayCreation } from './layawayModel';
+
 // What each item means for stock and credit, worked out from payloads without the domain's rules.
 
 const getBaseQuantity = (line, quantityMilli) => (quantityMilli * line.factorMilli) / 1000;
@@ -22,7 +24,11 @@ export function getStockDelta(item, productId, items) {
     sumLines(sale.lines, (line) => getBaseQuantity(line, line.quantityMilli));
   const { entity, entityId, payload } = item;
 
-  if (entity === 'sale') return -sumSold(payload);
+  if (entity === 'sale' || isLayawayCreation(item)) return -sumSold(payload);
+  if (entity === 'layawayCancellation')
+    return sumSold(
+      items.find((other) => isLayawayCreation(other) && other.entityId === entityId).payload,
+    );
   if (entity === 'goodsReceipt') return sumSold(payload);
   if (entity === 'receiptReversal') return -sumSold(findReceipt(items, entityId).payload);
   if (entity === 'waste') return -sumLines(payload.lines, (line) => line.quantityMilli);

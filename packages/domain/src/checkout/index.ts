@@ -4,6 +4,7 @@ export * from './cart';
 export * from './cartDiscounts';
 export * from './cartEntry';
 export * from './cartExchange';
+export * from './cartLayaway';
 export * from './cartPayments';
 export * from './cartProgress';
 export * from './cartPromotions';

@@ -12,4 +12,5 @@ export * from './text';
 export * from './ticket';
 export * from './ticketPage';
 export * from './time';
+export * from './wordFilter';
 export * from './units';

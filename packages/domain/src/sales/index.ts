@@ -8,6 +8,7 @@ export * from './income';
 export * from './periods';
 export * from './refunds';
 export * from './saleCreate';
+export * from './saleLines';
 export * from './saleReturn';
 export * from './saleSearch';
 export * from './salesReport';

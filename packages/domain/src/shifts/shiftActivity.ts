@@ -1,7 +1,7 @@
 import { sortNewestFirst } from '../core/sortNewestFirst';
 import { sumCents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
-import { sumAllMethods, sumPaymentsByMethod } from '../payment/paymentTotals';
+import { getCollectedAmount, sumAllMethods, sumPaymentsByMethod } from '../payment/paymentTotals';
 import type { CentsByMethod } from '../shapes/payments';
 import type { CashMovement, Shift, ShiftActivity } from '../shapes/shifts';
 
@@ -10,6 +10,7 @@ export interface ShiftActivitySources {
   saleReturns: readonly StoreDocument<'saleReturns'>[];
   cashMovements: readonly StoreDocument<'cashMovements'>[];
   creditMovements: readonly StoreDocument<'creditMovements'>[];
+  layaways?: readonly StoreDocument<'layaways'>[];
 }
 
 type ActivityDetails = Omit<ShiftActivity, 'memberId' | 'createdAtMs' | 'isLate'>;
@@ -90,6 +91,36 @@ export const describeLayawayRefund = (
   layawayId: id,
 });
 
+/** The instalments and the refund of `layaway`, each with its shift. */
+function listLayawayActivity(
+  layaway: StoreDocument<'layaways'>,
+): (ShiftActivity & { shiftId: string | null })[] {
+  const { id: layawayId, receiptNumber, close, cancellation } = layaway;
+  const payments = layaway.instalments.map((instalment, index) => {
+    const { memberId, shiftId, paidAtMs, isLate, method, excessCents = 0 } = instalment;
+    const amountCents = getCollectedAmount(instalment) + excessCents;
+    return {
+      id: `${layawayId}_${index}`,
+      type: 'layawayPayment' as const,
+      amountCents,
+      cashCents: method === 'cash' ? amountCents : 0,
+      description: receiptNumber,
+      layawayId,
+      memberId,
+      shiftId,
+      createdAtMs: paidAtMs,
+      isLate,
+    };
+  });
+  if (!close || !cancellation || sumAllMethods(cancellation.refunds) === 0) return payments;
+  const { refunds, shiftId, isLate } = cancellation;
+  const { memberId, closedAtMs: createdAtMs } = close;
+  return [
+    ...payments,
+    { ...describeLayawayRefund(layaway, refunds), memberId, shiftId, createdAtMs, isLate },
+  ];
+}
+
 function listCashMovementVoids(movements: ShiftActivitySources['cashMovements']): ShiftActivity[] {
   return movements.flatMap((movement) => {
     if (!movement.voided) return [];
@@ -109,7 +140,9 @@ export function listShiftActivity(
 ): ShiftActivity[] {
   const isInShift = (document: { shiftId?: string | null }) => document.shiftId === shiftId;
 
-  function selectActivity<Document extends StoreDocument<keyof ShiftActivitySources>>(
+  function selectActivity<
+    Document extends StoreDocument<Exclude<keyof ShiftActivitySources, 'layaways'>>,
+  >(
     documents: readonly Document[],
     describeDocument: (document: Document) => ActivityDetails,
   ): ShiftActivity[] {
@@ -128,6 +161,7 @@ export function listShiftActivity(
     ...selectActivity(sources.cashMovements, describeCashMovement),
     ...listCashMovementVoids(sources.cashMovements.filter(isInShift)),
     ...selectActivity(sources.creditMovements, describeCreditMovement),
+    ...(sources.layaways ?? []).flatMap(listLayawayActivity).filter(isInShift),
     ...Object.values(externalActivity),
   ];
   return sortNewestFirst([...new Map(rows.map((row) => [`${row.type}_${row.id}`, row])).values()]);
