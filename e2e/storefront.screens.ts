@@ -2,10 +2,26 @@ import { randomUUID } from 'node:crypto';
 
 import { expect, test } from '@playwright/test';
 
-import { fillField, getButton, openMenuEntry, openStore, press, setConnected } from './support/app';
+import {
+  fillField,
+  getButton,
+  openMenuEntry,
+  openStore,
+  press,
+  pressKeys,
+  setConnected,
+  signIn,
+} from './support/app';
 import { captureScreen } from './support/captureScreen';
-import { getStorefrontUrl, openStorefront } from './support/storefront';
+import {
+  changeProduct,
+  getStorefrontUrl,
+  openAppLink,
+  openStorefront,
+  sendOrder,
+} from './support/storefront';
 import { MemoryStore } from '../dev/memory/MemoryStore';
+import { addPromotion } from '../dev/memory/promotions';
 
 function buildStore() {
   const store = new MemoryStore();
@@ -26,7 +42,8 @@ function buildStore() {
     ],
   });
   addProduct('Refresco de cola 600 ml', 'Bebidas', 1900);
-  addProduct('Agua natural 1.5 L', 'Bebidas', 1500);
+  addProduct('Agua natural 1.5 L', 'Bebidas', 1500, { photoId: randomUUID() });
+  addPromotion(store, { product: addProduct('Chocolate de mesa', 'Abarrotes', 1000) });
   addProduct('Cerveza clara 355 ml', 'Bebidas', 2400, { isPublished: false });
   addProduct('Plátano Tabasco', 'Frutas', 2400, { baseUnit: 'kg' });
   addProduct('Arreglo frutal para regalo', 'Frutas', 0, { isOpenPrice: true });
@@ -43,16 +60,30 @@ function buildStore() {
 }
 
 test('storefront page', async ({ page }) => {
-  const url = await openStorefront(buildStore());
+  const store = buildStore();
+  const url = await openStorefront(store);
   await page.goto(url);
   await captureScreen(page, 'storefront-page');
   await press(page, /^Agregar Aceite/);
   await press(page, /^Agregar Aceite/);
+  await press(page, /^Agregar Atún/);
+  for (let count = 0; count < 3; count++) await press(page, /^Agregar Chocolate/);
   await page.goto(`${url}?category=Frutas`);
   await press(page, /^Agregar Plátano/);
+  await press(page, /^Agregar Arreglo/);
+  await expect(getButton(page, /Ver pedido/)).toContainText('$151.00');
   await captureScreen(page, 'storefront-page-category');
   await press(page, /Ver pedido/);
   await captureScreen(page, 'storefront-page-order');
+  const tuna = store.getDocuments('products').find(({ name }) => name.startsWith('Atún'));
+  await changeProduct(store, tuna?.id ?? '', { isPublished: false });
+  await press(page, 'Enviar por WhatsApp');
+  await expect(page.getByText('Ya no está disponible')).toBeVisible();
+  await captureScreen(page, 'storefront-page-order-changed');
+  await page.goto((await sendOrder(page)).split('\n').at(-1) ?? '');
+  await captureScreen(page, 'storefront-page-sent-order');
+  const appUrl =
+    (await page.getByRole('link', { name: 'Abrir en Marchante' }).getAttribute('href')) ?? '';
   await page.goto(`${url}?q=tenis`);
   await page.getByText('Ver 5 opciones').click();
   await captureScreen(page, 'storefront-page-variants');
@@ -62,6 +93,22 @@ test('storefront page', async ({ page }) => {
   await captureScreen(page, 'storefront-page-no-results');
   await page.goto(getStorefrontUrl('no-existe'));
   await captureScreen(page, 'storefront-page-not-found');
+
+  await signIn(page, store.ownerId);
+  await openAppLink(page, `${appUrl}-1x00000000000000`);
+  await expect(getButton(page, 'Poner precio')).toBeVisible();
+  await captureScreen(page, 'storefront-order');
+  await press(page, 'Poner precio');
+  await pressKeys(page, '250');
+  await press(page, 'Listo');
+  await press(page, /^Pasar a la venta/);
+  await captureScreen(page, 'storefront-order-cart');
+  await openAppLink(page, appUrl.replace(/-[^-]+$/, ''));
+  await expect(getButton(page, /^Guardar en espera/)).toBeVisible();
+  await captureScreen(page, 'storefront-order-hold');
+  await openAppLink(page, 'marchante://storefront/otra?order=1');
+  await expect(page.getByText('Este pedido es de otra tienda')).toBeVisible();
+  await captureScreen(page, 'storefront-order-other-store');
 });
 
 test('storefront settings', async ({ page }) => {

@@ -22,6 +22,7 @@ import {
 } from './hooks/appContext';
 import { i18n } from './i18n';
 import { NotificationHost } from './navigation/NotificationHost';
+import { OrderLinkHost } from './navigation/OrderLinkHost';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FeedbackHost } from './screens/shared/FeedbackHost';
 import { RecoveryScreen } from './screens/shared/RecoveryScreen';
@@ -133,6 +134,7 @@ function ThemedApp() {
             {workspace && <NotificationHost />}
           </PaperProvider>
         </ErrorBoundary>
+        <OrderLinkHost />
       </NavigationContainer>
     </WorkspaceContext>
   );

@@ -31,6 +31,10 @@ export class TestPhone {
   /** Sends a code to the mounted camera view. */
   showToCamera = undefined;
   beepCount = 0;
+  /** The link that launches the app. */
+  launchUrl = undefined;
+  /** Opens a link in the running app. */
+  openLink = undefined;
   sessionStore = undefined;
   /** Runs the registered background task, as the system does. */
   runBackgroundTask = undefined;
@@ -182,6 +186,11 @@ export class TestPhone {
           this.connectionListeners.add(listener);
           listener(this.isConnected);
           return () => this.connectionListeners.delete(listener);
+        },
+        watchLinks: (listener) => {
+          this.openLink = listener;
+          if (this.launchUrl) listener(this.launchUrl);
+          return () => (this.openLink = undefined);
         },
         watchForeground: (listener) => {
           this.foregroundListeners.add(listener);

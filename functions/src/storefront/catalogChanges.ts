@@ -7,12 +7,16 @@ import {
 } from '@marchante/domain';
 import { Timestamp, type DocumentSnapshot, type Query } from 'firebase-admin/firestore';
 
-import type { PublicProducts } from './shards';
+import type { PublicContent } from './shards';
 import { getCollectionReference, toStoreDocument } from '../shared/documents';
 import { firestore } from '../shared/firebase';
 
 /** A write takes its `updatedAt` during its commit request, which times out after this long. */
 const COMMIT_TIMEOUT_MS = MINUTE_MS;
+
+interface ContentChanges extends CatalogChanges {
+  promotions: StoreDocument<'promotions'>[];
+}
 
 function toDocuments<Name extends CollectionName>(snapshots: DocumentSnapshot[]) {
   return snapshots.flatMap((snapshot) => toStoreDocument<Name>(snapshot) ?? []);
@@ -29,30 +33,38 @@ async function readStock(storeId: string, products: StoreDocument<'products'>[])
   return toDocuments<'stock'>(await firestore.getAll(...products.map(({ id }) => stock.doc(id))));
 }
 
-/** Reads what the first snapshot needs: every published product, with its stock. */
-export async function readPublishedProducts(storeId: string): Promise<CatalogChanges> {
+/** Reads what the first snapshot needs: every published product, with its stock, and the promotions. */
+export async function readPublishedContent(storeId: string): Promise<ContentChanges> {
   const products = await readWithTombstones<'products'>(
     getCollectionReference(storeId, 'products').where('isPublished', '==', true),
   );
-  return { products, stock: await readStock(storeId, products) };
+  const promotions = await readWithTombstones<'promotions'>(
+    getCollectionReference(storeId, 'promotions').where('removedAtMs', '==', null),
+  );
+  return { products, promotions, stock: await readStock(storeId, products) };
 }
 
-/** Reads the products and stock written since `snapshot` was last refreshed. */
+/** Reads the products, stock and promotions written since `snapshot` was last refreshed. */
 export async function readCatalogChanges(
   storeId: string,
-  snapshot: { products: PublicProducts; refreshedAtMs: number },
-): Promise<CatalogChanges> {
+  snapshot: PublicContent & { refreshedAtMs: number },
+): Promise<ContentChanges> {
   const since = Timestamp.fromMillis(snapshot.refreshedAtMs - COMMIT_TIMEOUT_MS);
   const readChanged = <Name extends CollectionName>(collection: Name) =>
     readWithTombstones<Name>(
       getCollectionReference(storeId, collection).where('updatedAt', '>=', since),
     );
-  const [products, changedStock] = await Promise.all([
+  const [products, changedStock, promotions] = await Promise.all([
     readChanged('products'),
     readChanged('stock'),
+    readChanged('promotions'),
   ]);
   const addedProducts = products.filter(
     (product) => isPublicProduct(product) && !snapshot.products.has(product.id),
   );
-  return { products, stock: [...changedStock, ...(await readStock(storeId, addedProducts))] };
+  return {
+    products,
+    promotions,
+    stock: [...changedStock, ...(await readStock(storeId, addedProducts))],
+  };
 }

@@ -1,11 +1,22 @@
 import { randomUUID } from 'node:crypto';
 
-import { applyCatalogChanges, buildListingCatalog, type ListingCatalog } from '@marchante/domain';
+import {
+  applyCatalogChanges,
+  applyPromotionChanges,
+  buildListingCatalog,
+  type ListingCatalog,
+} from '@marchante/domain';
 import { LRUCache } from 'lru-cache';
 
-import { readCatalogChanges, readPublishedProducts } from './catalogChanges';
+import { readCatalogChanges, readPublishedContent } from './catalogChanges';
 import { getManifestReference, getShardReference } from './references';
-import { decodeShards, encodeChangedShards, SHARD_INDEXES, type PublicProducts } from './shards';
+import {
+  decodeShards,
+  encodeChangedShards,
+  SHARD_FORMAT,
+  SHARD_INDEXES,
+  type PublicContent,
+} from './shards';
 import { firestore } from '../shared/firebase';
 
 /** A page view refreshes a snapshot that is older than this. */
@@ -13,6 +24,8 @@ const MAX_SNAPSHOT_AGE_MS = 30_000;
 const MAX_CACHED_PRODUCT_COUNT = 100_000;
 
 interface Manifest {
+  /** Absent in format 1. */
+  format?: number;
   /** Changes whenever a shard does. */
   version: string;
   refreshedAtMs: number;
@@ -20,21 +33,26 @@ interface Manifest {
 
 interface Snapshot {
   version: string;
-  products: PublicProducts;
+  content: PublicContent;
   catalog: ListingCatalog;
 }
 
 /** This instance's decoded snapshots, by store id. Each use checks the version against the manifest. */
 const snapshots = new LRUCache<string, Snapshot>({
   maxSize: MAX_CACHED_PRODUCT_COUNT,
-  sizeCalculation: (snapshot) => snapshot.products.size + 1,
+  sizeCalculation: (snapshot) => snapshot.content.products.size + 1,
 });
 /** Lets simultaneous page views of one store share their reads. */
 const pendingLoads = new Map<string, Promise<ListingCatalog>>();
 
-function buildSnapshot(version: string, products: PublicProducts): Snapshot {
-  return { version, products, catalog: buildListingCatalog(products.values()) };
+function buildSnapshot(version: string, content: PublicContent): Snapshot {
+  const catalog = buildListingCatalog(content.products.values(), content.promotions.values());
+  return { version, content, catalog };
 }
+
+/** A snapshot holds only copies, so one in another format is built again instead of upgraded. */
+const isReadable = (manifest: Manifest | undefined): manifest is Required<Manifest> =>
+  manifest?.format === SHARD_FORMAT;
 
 async function readManifest(storeId: string): Promise<Manifest | undefined> {
   return (await getManifestReference(storeId).get()).data() as Manifest | undefined;
@@ -69,17 +87,19 @@ async function saveSnapshot(
 
 async function refreshSnapshot(storeId: string, manifest: Manifest | undefined): Promise<Snapshot> {
   const refreshedAtMs = Date.now();
-  const current = manifest
-    ? await readSnapshot(storeId, manifest)
-    : buildSnapshot(randomUUID(), new Map());
-  const changes = manifest
-    ? await readCatalogChanges(storeId, { ...manifest, products: current.products })
-    : await readPublishedProducts(storeId);
-  const products = applyCatalogChanges(current.products, changes);
-  const shards = encodeChangedShards(current.products, products);
-  const snapshot = shards.size > 0 ? buildSnapshot(randomUUID(), products) : current;
+  const current = isReadable(manifest) ? await readSnapshot(storeId, manifest) : undefined;
+  const changes =
+    manifest && current
+      ? await readCatalogChanges(storeId, { ...manifest, ...current.content })
+      : await readPublishedContent(storeId);
+  const content = {
+    products: applyCatalogChanges(current?.content.products ?? new Map(), changes),
+    promotions: applyPromotionChanges(current?.content.promotions ?? new Map(), changes.promotions),
+  };
+  const shards = encodeChangedShards(current?.content, content);
+  const snapshot = current && shards.size === 0 ? current : buildSnapshot(randomUUID(), content);
 
-  const next = { version: snapshot.version, refreshedAtMs };
+  const next = { format: SHARD_FORMAT, version: snapshot.version, refreshedAtMs };
   await saveSnapshot(storeId, { previous: manifest, next, shards });
   snapshots.set(storeId, snapshot);
   return snapshot;
@@ -87,7 +107,7 @@ async function refreshSnapshot(storeId: string, manifest: Manifest | undefined):
 
 async function loadCatalog(storeId: string): Promise<ListingCatalog> {
   const manifest = await readManifest(storeId);
-  const isFresh = manifest && Date.now() - manifest.refreshedAtMs < MAX_SNAPSHOT_AGE_MS;
+  const isFresh = isReadable(manifest) && Date.now() - manifest.refreshedAtMs < MAX_SNAPSHOT_AGE_MS;
   const snapshot = isFresh ? readSnapshot(storeId, manifest) : refreshSnapshot(storeId, manifest);
   return (await snapshot).catalog;
 }

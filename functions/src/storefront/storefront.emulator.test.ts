@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { buildSalePayload } from '@dev/memory/payloads';
+import { buildPromotionTerms } from '@dev/memory/promotions';
 import { getFunctionsUrl } from '@dev/ports';
 import { getPresentations, HOUR_MS } from '@marchante/domain';
 import { admin, createEmulatorPhone, ports, publishTestStore } from '@test/emulatorPhone';
+import { createJpegBase64 } from '@test/MemoryPhotos';
 import { Query, Timestamp } from 'firebase-admin/firestore';
 
 import { getPublicCatalog, refreshPublicCatalog } from './publicCatalog';
-import { getManifestReference } from './references';
+import { getManifestReference, getShardReference } from './references';
 import { removeStorefront } from './removeStorefront';
 
 // The modules under test share the test's connection to the emulator.
@@ -30,11 +33,18 @@ async function openStorefront(name = `Tienda ${randomUUID().slice(0, 8)}`) {
     priceCents: 1900,
     stockMilli: 1000,
     isPublished: true,
+    photoId: randomUUID(),
   });
-  const hiddenProduct = store.addProduct({ name: 'Cigarros', stockMilli: 5000 });
+  const hiddenProduct = store.addProduct({
+    name: 'Cigarros',
+    stockMilli: 5000,
+    photoId: randomUUID(),
+  });
   const cashierId = store.addMember('cashier');
   await publishTestStore(store);
   const phone = await createEmulatorPhone().signIn(store.ownerId);
+  for (const { photoId } of [product, hiddenProduct])
+    await phone.backend.callFunction('savePhoto', { photoId, jpegBase64: createJpegBase64() });
   const updateStorefront = (input) => phone.backend.callFunction('updateStorefront', input);
   const { slug } = await updateStorefront(PUBLISHED);
 
@@ -107,6 +117,30 @@ describe('the page', () => {
     expect(headers.get('content-security-policy')).toMatch(/^default-src 'none';(?!.*unsafe)/);
   });
 
+  test("serves a published product's photo for the browser's cache only", async () => {
+    const response = await fetchPage(`${storefront.slug}?photo=${storefront.product.photoId}`);
+
+    expect(response.headers.get('cache-control')).toBe('private, max-age=31536000, immutable');
+    expect(Buffer.from(await response.arrayBuffer()).toString('base64')).toBe(createJpegBase64());
+  });
+
+  test("refuses a hidden product's photo", async () => {
+    const { slug, hiddenProduct } = storefront;
+
+    expect((await fetchPage(`${slug}?photo=${hiddenProduct.photoId}`)).status).toBe(404);
+  });
+
+  test('serves a pictogram for any cache', async () => {
+    const { headers } = await fetchPage(`${storefront.slug}?pictogram=banana`);
+
+    expect(headers.get('content-type')).toContain('image/svg+xml');
+    expect(headers.get('cache-control')).toBe('public, max-age=2592000');
+  });
+
+  test('explains an order link that was cut', async () => {
+    expect(await fetchText(`${storefront.slug}?order=2x4f`)).toContain('está incompleto');
+  });
+
   test('answers 304 while it is unchanged', async () => {
     const etag = (await fetchPage(storefront.slug)).headers.get('etag');
     // Without its own Cache-Control, fetch adds `no-cache` to a conditional request.
@@ -149,6 +183,23 @@ describe('an expired snapshot', () => {
     ).toContain('Agotado');
   });
 
+  test('takes a new promotion', async () => {
+    const { product, fetchTextAfter } = await openStorefront();
+    const additions = [{ id: randomUUID(), terms: buildPromotionTerms({ product }) }];
+
+    expect(
+      await fetchTextAfter(['promotionBatch.create', randomUUID(), { additions, removedIds: [] }]),
+    ).toContain('3 por $25');
+  });
+
+  test('stops serving the photo of a product that was hidden', async () => {
+    const { store, slug, product, fetchTextAfter } = await openStorefront();
+    const payload = { productIds: [product.id], isPublished: false };
+    await fetchTextAfter(['publication.update', store.storeId, payload]);
+
+    expect((await fetchPage(`${slug}?photo=${product.photoId}`)).status).toBe(404);
+  });
+
   test('follows the publication of products', async () => {
     const { store, product, hiddenProduct, fetchTextAfter } = await openStorefront();
     const text = await fetchTextAfter(
@@ -159,6 +210,15 @@ describe('an expired snapshot', () => {
     expect(text).toContain('Cigarros');
     expect(text).not.toMatch(/Refresco|Agotado/);
   });
+});
+
+test('a snapshot in format 1 is built again', async () => {
+  const { store, slug } = await openStorefront();
+  const entries = gzipSync(JSON.stringify([{ id: 'old', name: 'Viejo', presentations: [] }]));
+  await getShardReference(store.storeId, 0).set({ entries });
+  await getManifestReference(store.storeId).set({ version: 'old', refreshedAtMs: Date.now() });
+
+  expect(await fetchText(slug)).toContain('Refresco');
 });
 
 describe('the reads of a page view', () => {

@@ -6,6 +6,7 @@ import { createExpoDevice } from './expoDevice';
 jest.mock('@react-native-community/netinfo', () => ({ configure: jest.fn(), refresh: jest.fn() }));
 jest.mock('expo-crypto', () => ({}));
 jest.mock('expo-haptics', () => ({}));
+jest.mock('expo-linking', () => ({}));
 jest.mock('react-native', () => ({ AppState: { addEventListener: jest.fn() } }));
 
 test('reads the connection again when the app returns to the foreground', () => {

@@ -6,6 +6,7 @@ import {
   notificationAsync,
   NotificationFeedbackType,
 } from 'expo-haptics';
+import { addEventListener, getInitialURL } from 'expo-linking';
 import { AppState } from 'react-native';
 
 import type { DeviceService } from './types';
@@ -37,6 +38,11 @@ export function createExpoDevice(): DeviceService {
       const subscription = AppState.addEventListener('change', (state) =>
         listener(state !== 'background'),
       );
+      return () => subscription.remove();
+    },
+    watchLinks(listener) {
+      getInitialURL().then((url) => url && listener(url), console.warn);
+      const subscription = addEventListener('url', ({ url }) => listener(url));
       return () => subscription.remove();
     },
     // A phone without a vibrator rejects, which needs no handling.

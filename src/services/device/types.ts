@@ -14,5 +14,7 @@ export interface DeviceService {
   watchConnection(listener: (isConnected: boolean) => void): Unsubscribe;
   /** Calls `listener` with the current state and on each change. */
   watchForeground(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Calls `listener` with the URL that launched the app, if any, and with each one that opens it later. */
+  watchLinks(listener: (url: string) => void): Unsubscribe;
   vibrate(feedback: 'scan' | 'success' | 'error'): void;
 }

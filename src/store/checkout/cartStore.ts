@@ -41,6 +41,8 @@ export interface CartState extends CartDraft {
   /** Starts a new sale with an empty cart. */
   clearCart(): void;
   holdCart(): void;
+  /** Puts a new cart on hold, and leaves the current one as it is. */
+  addHeldCart(cart: Cart): void;
   /** Makes `cart`, a held or just cleared one, the current cart. A sale in progress goes on hold. */
   resumeCart(cart: Cart): void;
   /** Saves the sale and empties the cart. Rejects with an AppError, and then the cart is unchanged. */
@@ -103,6 +105,11 @@ export function createCartStore(workspace: Workspace) {
     return isCartEmpty(cart) ? heldCarts : [...heldCarts, { cart, heldAtMs: clock.getTimeMs() }];
   }
 
+  function assertCanHoldCart(): void {
+    if (store.getState().heldCarts.length >= MAX_HELD_CART_COUNT)
+      throw new AppError('held_carts_full', { parameters: { limit: MAX_HELD_CART_COUNT } });
+  }
+
   const refreshCartPrices = (cart: Cart) => (cart.payments.length > 0 ? cart : followCatalog(cart));
 
   const store = createStore<CartState>((set, get) => ({
@@ -132,9 +139,13 @@ export function createCartStore(workspace: Workspace) {
     clearCart: () => updateCart(createCart),
 
     holdCart() {
-      if (get().heldCarts.length >= MAX_HELD_CART_COUNT)
-        throw new AppError('held_carts_full', { parameters: { limit: MAX_HELD_CART_COUNT } });
+      assertCanHoldCart();
       updateDraft({ cart: createCart(), heldCarts: getHeldCartsWithCurrent() });
+    },
+
+    addHeldCart(cart) {
+      assertCanHoldCart();
+      updateDraft({ heldCarts: [...get().heldCarts, { cart, heldAtMs: clock.getTimeMs() }] });
     },
 
     resumeCart(cart) {

@@ -9,11 +9,13 @@ import { STYLES } from './styles';
 const getHashSource = (source: string) =>
   `'sha256-${createHash('sha256').update(source).digest('base64')}'`;
 
-/** Admits the page's own style sheet and script by their hashes, and no request for any resource. */
+/** Admits the page's own style sheet and script by their hashes, and requests only to its own origin. */
 export const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
   `style-src ${getHashSource(STYLES)}`,
   `script-src ${getHashSource(ORDER_SCRIPT)}`,
+  "img-src 'self'",
+  "connect-src 'self'",
   "base-uri 'none'",
   "form-action 'self'",
 ].join('; ');

@@ -1,81 +1,55 @@
-import {
-  formatMoney,
-  getCategoryAppearance,
-  getUnitSymbol,
-  type Listing,
-  type Offer,
-} from '@marchante/domain';
+import { formatMoney, type Listing, type Offer } from '@marchante/domain';
 
 import { html, type Markup } from './html';
 import { renderIcon } from './icons';
-import type { Messages } from './messages';
+import {
+  renderOfferAction,
+  renderPicture,
+  renderPrice,
+  renderPromotion,
+  renderSoldOutBadge,
+} from './offerParts';
+import type { PageContext } from './pageContext';
+import { buildLink } from './pageQuery';
 
-/** A longer list of offers starts collapsed. */
-const MAX_EXPANDED_OFFER_COUNT = 4;
+/** The offer that stands for the listing: the first one with a photo, or else the first. */
+export const getCoverOffer = ({ offers }: Listing) =>
+  offers.find((offer) => offer.product.photoId) ?? (offers[0] as Offer);
 
-function renderPrice({ priceCents }: Offer, messages: Messages): Markup {
-  return priceCents === null
-    ? html`<i>${messages.openPrice}</i>`
-    : html`<b>${formatMoney(priceCents)}</b>`;
-}
-
-/** The order script turns an element with `data-name` into a stepper. */
-function renderOfferAction(listing: Listing, offer: Offer, messages: Messages): Markup {
-  if (offer.isSoldOut) return html`<span class="badge danger">${messages.soldOut}</span>`;
-  return html`<span
-    data-id="${offer.id}"
-    data-name="${listing.name} (${offer.label})"
-    data-price-cents="${offer.priceCents}"
-    data-unit="${getUnitSymbol(offer.saleUnit)}"
-  ></span>`;
-}
-
-function renderOffers(listing: Listing, messages: Messages): Markup {
-  const rows = listing.offers.map(
-    (offer) =>
-      html`<li class="row ${offer.isSoldOut && 'sold-out'}">
-        <span class="fill">${offer.label}</span>
-        <p class="price">${renderPrice(offer, messages)}</p>
-        ${renderOfferAction(listing, offer, messages)}
-      </li>`,
-  );
-  const list = html`<ul class="offers">
-    ${rows}
-  </ul>`;
-  if (rows.length <= MAX_EXPANDED_OFFER_COUNT) return list;
-  return html`<details class="offers">
-    <summary>${messages.showOffers(rows.length)} ${renderIcon('chevron-down')}</summary>
-    ${list}
-  </details>`;
-}
-
-function renderLowestPrice({ offers }: Listing, messages: Messages): Markup | false {
+function renderLowestPrice({ offers }: Listing, { messages }: PageContext): Markup {
   const pricesCents = offers.flatMap((offer) => offer.priceCents ?? []);
-  if (offers.length <= MAX_EXPANDED_OFFER_COUNT || pricesCents.length === 0) return false;
-  return html`<p class="price">
-    ${new Set(pricesCents).size > 1 && html`<span>${messages.from}</span>`}
-    <b>${formatMoney(Math.min(...pricesCents))}</b>
-  </p>`;
+  if (pricesCents.length === 0) return html`<i>${messages.openPrice}</i>`;
+  return html`${new Set(pricesCents).size > 1 && html`<span>${messages.from}</span>`}
+    <b>${formatMoney(Math.min(...pricesCents))}</b>`;
 }
 
-export function renderListingCard(listing: Listing, messages: Messages): Markup {
-  const { icon, tone } = getCategoryAppearance(listing.category);
-  const onlyOffer = listing.offers.length === 1 ? listing.offers[0] : undefined;
-  const isSoldOut = listing.offers.every((offer) => offer.isSoldOut);
-  const price = onlyOffer
-    ? html`<p class="price">${renderPrice(onlyOffer, messages)} <span>${onlyOffer.label}</span></p>`
-    : renderLowestPrice(listing, messages);
-  const isCollapsed = listing.offers.length > MAX_EXPANDED_OFFER_COUNT;
+function renderOptionsLink({ id, offers }: Listing, { query, messages }: PageContext): Markup {
+  return html`<a class="options" href="${buildLink(query, { product: id, page: query.page })}">
+    ${messages.showOffers(offers.length)} ${renderIcon('chevron-right')}
+  </a>`;
+}
+
+/** A card orders a product's default presentation and links to any other offers, so that its size is bounded. */
+export function renderListingCard(listing: Listing, context: PageContext): Markup {
+  const { messages } = context;
+  const offer = getCoverOffer(listing);
+  const hasVariants = listing.offers.some(({ product }) => product !== offer.product);
+  const isSoldOut = listing.offers.every((candidate) => candidate.isSoldOut);
+  const isPlainPiece = offer.kind === 'piece' && !offer.product.variant;
+  const price = hasVariants
+    ? renderLowestPrice(listing, context)
+    : html`${renderPrice(offer, messages)} <span>${!isPlainPiece && offer.label}</span>`;
+  const actions = isSoldOut
+    ? renderSoldOutBadge(messages)
+    : [
+        !hasVariants && renderOfferAction(offer, context),
+        listing.offers.length > 1 && renderOptionsLink(listing, context),
+      ];
   return html`<article class="${isSoldOut && 'sold-out'}">
-    <div class="row">
-      <span class="tile ${tone}">${renderIcon(icon)}</span>
-      <div class="fill">
-        <h3>${listing.name}</h3>
-        ${price}
-      </div>
-      ${onlyOffer && renderOfferAction(listing, onlyOffer, messages)}
-      ${isCollapsed && isSoldOut && html`<span class="badge danger">${messages.soldOut}</span>`}
-    </div>
-    ${!onlyOffer && renderOffers(listing, messages)}
+    ${renderPicture(offer.product)}
+    <h3>${listing.name}</h3>
+    <p class="price">${price}</p>
+    ${renderPromotion(offer, context)}
+    <div class="actions">${actions}</div>
   </article>`;
 }

@@ -10,6 +10,10 @@ const pageQuerySchema = z.object({
     .catch(''),
   category: z.string().max(60).catch(''),
   page: z.coerce.number().int().min(1).catch(1),
+  /** The id of the listing to show alone, with all its offers. */
+  product: z.uuid().catch(''),
+  /** The lines of an order to show in place of the catalog. */
+  order: z.string().catch(''),
   /** Overrides the browser's colour scheme. */
   theme: z.enum(['light', 'dark']).optional().catch(undefined),
   lang: z.enum(['es', 'en']).catch('es'),
@@ -22,12 +26,12 @@ const DEFAULT_QUERY = pageQuerySchema.parse({});
 
 export const parsePageQuery = (parameters: unknown) => pageQuerySchema.parse(parameters);
 
-/** The parameters of `query` with `changes` that differ from their defaults. The page restarts at 1. */
+/** The parameters of `query` with `changes` that differ from their defaults. The link leads to the catalog's first page. */
 export function getLinkParameters(
   query: PageQuery,
   changes: Partial<PageQuery>,
 ): [string, string][] {
-  return Object.entries({ ...query, page: 1, ...changes })
+  return Object.entries({ ...query, page: 1, product: '', order: '', ...changes })
     .filter(([name, value]) => value !== DEFAULT_QUERY[name as keyof PageQuery])
     .map(([name, value]) => [name, String(value)]);
 }

@@ -3,11 +3,16 @@ import { buildListingCatalog } from '@marchante/domain';
 import { parsePageQuery } from './pageQuery';
 import { renderShopPage } from './shopPage';
 
-const shop = { slug: 'la-esquina', name: 'La Esquina', phoneNumber: '5512345678' };
+const shop = {
+  slug: 'la-esquina',
+  name: 'La Esquina',
+  phoneNumber: '5512345678',
+  businessDate: '2027-01-10',
+};
 const MARKUP_TEXT = '"><img src=x>';
 
 function buildCatalog(text, listingCount = 1) {
-  const presentations = [{ label: text, priceCents: 1900, saleUnit: 'piece' as const }];
+  const presentations = [{ label: text, priceCents: 1900, kind: 'piece', offerId: 'a' }];
   const product = { name: text, category: text, variant: null, presentations, tracksStock: false };
   return buildListingCatalog(
     Array.from({ length: listingCount }, (_, index) => ({ ...product, id: String(index) })),
@@ -21,7 +26,7 @@ test('the store name, the catalog and the search stay text', () => {
   const page = renderShopPage({ ...shop, name: MARKUP_TEXT }, buildCatalog(MARKUP_TEXT), query);
 
   expect(page).toContain('<h3>&#34;&#62;&#60;img src=x&#62;</h3>');
-  expect(page).not.toContain('<img');
+  expect(page).not.toContain('<img src=x');
 });
 
 test('every link but WhatsApp is a query string that keeps the theme', () => {

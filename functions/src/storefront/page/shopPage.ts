@@ -1,6 +1,5 @@
 import {
-  buildWhatsAppUrl,
-  formatPhoneNumber,
+  findListing,
   getListingPage,
   groupBy,
   type ListingCatalog,
@@ -9,36 +8,17 @@ import {
 
 import { html, type Markup } from './html';
 import { renderIcon } from './icons';
-import { renderDocument, renderEmptyState } from './layout';
+import { renderEmptyState } from './layout';
 import { renderListingCard } from './listingCard';
+import { renderListingDetail } from './listingDetail';
 import { MESSAGES } from './messages';
 import { renderOrderPanel } from './orderPanel';
+import { createPageContext, type PageContext, type Shop } from './pageContext';
 import { buildLink, getLinkParameters, MAX_SEARCH_LENGTH, type PageQuery } from './pageQuery';
+import { renderShopFrame } from './shopFrame';
 
 /** Bounds the page's size. The search finds the products of any further category. */
 const MAX_CATEGORY_LINK_COUNT = 100;
-
-export interface Shop {
-  slug: string;
-  name: string;
-  phoneNumber: string | null;
-}
-
-function renderHeader({ name, phoneNumber }: Shop, query: PageQuery): Markup {
-  const messages = MESSAGES[query.lang];
-  const contact =
-    phoneNumber &&
-    html`<p>${messages.tagline}</p>
-      <a class="contact" href="${buildWhatsAppUrl(phoneNumber, messages.greeting)}">
-        ${renderIcon('whatsapp')} ${formatPhoneNumber(phoneNumber)}
-      </a>`;
-  return html`<header>
-    <div class="column">
-      <h1><a href="${buildLink(query, { q: '', category: '' })}">${name}</a></h1>
-      ${contact}
-    </div>
-  </header>`;
-}
 
 /** A search covers every category, and choosing a category clears the search. */
 function renderFilters({ categories }: ListingCatalog, query: PageQuery): Markup {
@@ -89,8 +69,8 @@ function renderPager({ pageNumber, pageCount }: ListingPage, query: PageQuery): 
   </nav>`;
 }
 
-function renderListings(catalog: ListingCatalog, query: PageQuery): Markup {
-  const messages = MESSAGES[query.lang];
+function renderListings(catalog: ListingCatalog, context: PageContext): Markup {
+  const { query, messages } = context;
   if (catalog.entries.length === 0) return renderEmptyState('storefront-outline', messages.empty);
 
   const page = getListingPage(catalog, {
@@ -109,7 +89,7 @@ function renderListings(catalog: ListingCatalog, query: PageQuery): Markup {
       html`<section>
         ${catalog.categories.length > 0 && html`<h2>${category || messages.uncategorized}</h2>`}
         <div class="listings">
-          ${listings.map((listing) => renderListingCard(listing, messages))}
+          ${listings.map((listing) => renderListingCard(listing, context))}
         </div>
       </section>`,
   );
@@ -117,19 +97,15 @@ function renderListings(catalog: ListingCatalog, query: PageQuery): Markup {
   ${sections} ${page.pageCount > 1 && renderPager(page, query)}`;
 }
 
+/** A shared link can outlive its product, and then shows the catalog. */
 export function renderShopPage(shop: Shop, catalog: ListingCatalog, query: PageQuery): string {
-  const messages = MESSAGES[query.lang];
-  const { slug, name, phoneNumber } = shop;
-  const { code, name: languageName } = messages.otherLanguage;
-  const body = html`${renderHeader(shop, query)}
-    ${catalog.entries.length > 0 && renderFilters(catalog, query)}
-    <main class="column">${renderListings(catalog, query)}</main>
-    <footer class="column">
-      <p>${messages.priceNotice}</p>
-      <a lang="${code}" href="${buildLink(query, { lang: code, page: query.page })}"
-        >${languageName}</a
-      >
-    </footer>
-    ${phoneNumber && renderOrderPanel({ slug, phoneNumber }, messages)}`;
-  return renderDocument({ title: name, description: messages.description(name), body }, query);
+  const { slug, phoneNumber } = shop;
+  const context = createPageContext(shop, catalog, query);
+  const listing = query.product && findListing(catalog, { id: query.product, query: query.q });
+  const content = listing
+    ? html`<main class="column narrow">${renderListingDetail(listing, context)}</main>`
+    : html`${catalog.entries.length > 0 && renderFilters(catalog, query)}
+        <main class="column">${renderListings(catalog, context)}</main>`;
+  const bottomBar = phoneNumber ? renderOrderPanel({ slug, phoneNumber }, context.messages) : null;
+  return renderShopFrame(shop, query, { content, bottomBar });
 }

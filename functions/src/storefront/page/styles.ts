@@ -1,4 +1,4 @@
-// The colours are those of LOOK.md. The page loads no font, so that it is one request.
+// The colours are those of LOOK.md. The page loads no font, to stay small.
 
 const LIGHT_COLORS = `
 color-scheme: light;
@@ -37,8 +37,8 @@ body {
 }
 a { color: inherit; text-decoration: none }
 button, input { border: 0; background: none; color: inherit; font: inherit }
-button, summary { cursor: pointer; touch-action: manipulation }
-a:active, button:active, summary:active { opacity: 0.6 }
+button { cursor: pointer; touch-action: manipulation }
+a:active, button:active { opacity: 0.6 }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px }
 ul { list-style: none }
 svg { width: 22px; height: 22px; flex: none; fill: currentColor }
@@ -82,25 +82,42 @@ main > .hint { margin-bottom: -12px }
 h2 { font-size: 1.25rem; letter-spacing: -0.01em }
 h3 { font-size: inherit; font-weight: 600; text-wrap: balance }
 section h2 { margin-bottom: 10px }
-.listings { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(340px, 100%), 1fr)); gap: 8px; align-items: start }
-article { padding: 12px; border: 1px solid var(--border); border-radius: 12px; background: var(--card) }
-.tile { display: grid; flex: none; place-items: center; width: 52px; height: 52px; border-radius: 10px }
-.tile svg { width: 28px; height: 28px }
-.price span { margin-left: 2px; color: var(--secondary); font-size: 0.8125rem }
-.price span:first-child { margin-left: 0 }
-.price b { font-size: 1rem }
-.price i { font-size: 0.8125rem; font-style: normal; font-weight: 600 }
-.sold-out .tile { background: var(--muted); color: var(--secondary) }
+.narrow { max-width: 560px; gap: 12px }
+.listings { display: grid; grid-template-columns: repeat(auto-fill, minmax(min(9.25rem, 100%), 1fr)); gap: 8px }
+article, .card { border: 1px solid var(--border); border-radius: 12px; background: var(--card) }
+article { display: flex; flex-direction: column; gap: 2px; padding: 8px }
+article h3 { margin-top: 6px; line-height: 1.25 }
+article > h3, article > .price, article > .promotion { padding-inline: 4px }
+.actions { margin-top: auto; padding-top: 8px }
+.actions .stepper { justify-content: space-between }
+.actions .stepper:not(.active) button { flex: 1 }
+.actions .badge, .options { display: flex; align-items: center; justify-content: center; min-height: 48px; border-radius: 12px; font-size: 0.875rem }
+.options { color: var(--primary); font-weight: 600 }
+.options:only-child { background: var(--accent-fill); color: var(--accent) }
+.options:not(:only-child) { margin-bottom: -8px }
+.options svg { width: 18px; margin-right: -6px }
+.tile { display: grid; flex: none; place-items: center }
+.picture {
+  position: relative; display: grid; flex: none; place-items: center; overflow: hidden;
+  aspect-ratio: 1; border-radius: 10px; font-size: 2.5rem; font-weight: 700;
+}
+.neutral { background: var(--muted) }
+.picture img { position: absolute; width: 100%; height: 100%; object-fit: cover }
+.picture .pictogram { width: 62%; height: 62% }
+.row > .picture { width: 48px; font-size: 1.125rem }
+.summary > .picture { width: 136px; font-size: 2.5rem }
+.price span { color: var(--secondary); font-size: 0.8125rem }
+.price b { font-size: 1.0625rem }
+.price i, .promotion { font-size: 0.8125rem; font-style: normal; font-weight: 600 }
+.amount { flex: none }
+.promotion { color: var(--success) }
+.sold-out .picture { filter: grayscale(1); opacity: 0.6 }
 .sold-out .fill, .sold-out b { color: var(--secondary) }
 .badge { flex: none; padding: 3px 10px; border-radius: 20px; font-size: 0.75rem; font-weight: 600 }
-article > .offers { margin: 12px 0 -8px }
-.offers li { min-height: 60px; padding-left: 4px; border-top: 1px solid var(--border) }
-summary {
-  display: flex; align-items: center; justify-content: space-between; min-height: 48px; padding-inline: 4px 12px;
-  border-top: 1px solid var(--border); color: var(--primary); font-weight: 600; list-style: none;
-}
-summary::-webkit-details-marker { display: none }
-[open] summary svg { rotate: 180deg }
+.card li { min-height: 68px; padding: 8px 12px }
+.card li + li { border-top: 1px solid var(--border) }
+.back { gap: 2px; min-height: 48px; margin: -4px 0 -8px -6px; color: var(--primary); font-weight: 600 }
+.notice { margin-block: 4px 8px; padding: 12px; border-radius: 12px; font-size: 0.8125rem; font-weight: 600 }
 
 .stepper { display: flex; flex: none; align-items: center; border-radius: 12px; background: var(--accent-fill); color: var(--accent) }
 .stepper button, .icon-button { display: grid; place-items: center; width: 48px; height: 48px }
@@ -138,6 +155,13 @@ dialog {
 }
 dialog::backdrop { background: rgb(0 0 0 / 0.55) }
 dialog li { padding-block: 8px; border-bottom: 1px solid var(--border) }
-dialog .hint { margin-bottom: 16px }
+dialog > .hint { margin-block: 4px 16px }
+#total-notes { color: var(--text) }
+.line-change { color: var(--warning); font-size: 0.8125rem; font-weight: 600 }
+.unavailable .line-name { color: var(--secondary); text-decoration: line-through }
+.order-bar .hint { margin-bottom: 8px; text-align: center }
+[aria-busy=true] { opacity: 0.5 }
+main .total { margin-top: 0 }
+main .total + .hint { margin-top: -8px }
 .total { margin-top: 16px; font-size: 1.125rem; font-weight: 700 }
 `;

@@ -5,6 +5,9 @@ import type { Presentation } from '../shapes/product';
 import type { PromotionTarget, PromotionTerms, PromotionUnit } from '../shapes/promotion';
 
 type Product = StoreDocument<'products'>;
+/** What a promotion's target can name. The storefront's products have no more. */
+export type TargetedProduct = Pick<Product, 'id' | 'variant' | 'category'> &
+  Partial<Pick<Product, 'isOpenPrice' | 'isBillPayment'>>;
 type PresentationSize = Pick<Presentation, 'kind' | 'factorMilli'>;
 
 /** A half kilo counts by its weight, together with kilos. */
@@ -27,7 +30,7 @@ export function getTargetKey(target: PromotionTarget): string {
 }
 
 /** The keys of the targets that include `product`. Without a shelf price for goods, it is in none. */
-export function getProductTargetKeys(product: Product): string[] {
+export function getProductTargetKeys(product: TargetedProduct): string[] {
   const { id: productId, variant, category, isOpenPrice, isBillPayment } = product;
   if (isOpenPrice || isBillPayment) return [];
   return [

@@ -4,21 +4,21 @@ import {
   getTargetKey,
   hasSchedule,
   isScheduledOn,
+  type TargetedProduct,
 } from './promotionCoverage';
 import { groupBy } from '../core/arrays';
-import type { StoreDocument } from '../documents/types';
 import type { Presentation } from '../shapes/product';
-import type { LinePromotion } from '../shapes/promotion';
+import type { LinePromotion, Promotion } from '../shapes/promotion';
 
 /** Returns today's promotions for a presentation of `product`, in order of id. */
 export type PromotionLookup = (
-  product: StoreDocument<'products'>,
+  product: TargetedProduct,
   presentation: Pick<Presentation, 'kind' | 'factorMilli'>,
 ) => LinePromotion[];
 
 /** A lookup costs the same however many `promotions` there are. */
 export function createPromotionLookup(
-  promotions: readonly StoreDocument<'promotions'>[],
+  promotions: readonly (Promotion & { id: string })[],
   getToday: () => string,
 ): PromotionLookup {
   const promotionsByTarget = groupBy(
@@ -26,7 +26,7 @@ export function createPromotionLookup(
     (promotion) => getTargetKey(promotion.target),
   );
   // Finding the store's day is slower than the rest of a lookup, and most promotions do not need it.
-  const isScheduled = (promotion: StoreDocument<'promotions'>) =>
+  const isScheduled = (promotion: Promotion) =>
     !hasSchedule(promotion) || isScheduledOn(promotion, getToday());
   return (product, presentation) =>
     getProductTargetKeys(product)

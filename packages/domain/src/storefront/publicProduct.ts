@@ -1,19 +1,22 @@
+import { getOfferId } from './orderLink';
 import type { Cents } from '../core/units';
 import type { StoreDocument } from '../documents/types';
-import { getSaleUnit } from '../shapes/measuredUnits';
-import { getPresentations, type BaseUnit, type ProductDetails } from '../shapes/product';
+import { getPresentations, type Presentation, type ProductDetails } from '../shapes/product';
 
-export interface PublicPresentation {
-  label: string;
+export interface PublicPresentation extends Pick<Presentation, 'label' | 'kind' | 'factorMilli'> {
+  offerId: string;
   /** Null for an open price. */
   priceCents: Cents | null;
-  saleUnit: BaseUnit;
 }
 
 /** All that the storefront knows about a product: no cost, barcode or stock figure. */
-export interface PublicProduct extends Pick<ProductDetails, 'name' | 'category' | 'variant'> {
+export interface PublicProduct extends Pick<
+  ProductDetails,
+  'name' | 'category' | 'variant' | 'pictogram' | 'photoId'
+> {
   id: string;
   presentations: PublicPresentation[];
+  hasDeposit: boolean;
   tracksStock: boolean;
   /** Also true while the stock is unknown. */
   hasStock: boolean;
@@ -23,13 +26,27 @@ export const isPublicProduct = (product: StoreDocument<'products'>) =>
   product.isPublished && !product.isArchived && !product.isDeleted;
 
 function toPublicProduct(product: StoreDocument<'products'>, hasStock: boolean): PublicProduct {
-  const { id, name, category, variant, tracksStock, isOpenPrice, isBillPayment } = product;
-  const presentations = getPresentations(product).map(({ label, priceCents, kind }) => ({
-    label,
-    priceCents: isOpenPrice || isBillPayment ? null : priceCents,
-    saleUnit: getSaleUnit(kind),
+  const { id, name, category, variant, pictogram, photoId, tracksStock } = product;
+  const presentations = getPresentations(product).map((presentation) => ({
+    offerId: getOfferId(id, presentation),
+    label: presentation.label,
+    kind: presentation.kind,
+    factorMilli: presentation.factorMilli,
+    priceCents: product.isOpenPrice || product.isBillPayment ? null : presentation.priceCents,
   }));
-  return { id, name, category, variant, presentations, tracksStock, hasStock };
+  const hasDeposit = Boolean(product.depositCents);
+  return {
+    id,
+    name,
+    category,
+    variant,
+    pictogram,
+    photoId,
+    presentations,
+    hasDeposit,
+    tracksStock,
+    hasStock,
+  };
 }
 
 export interface CatalogChanges {
