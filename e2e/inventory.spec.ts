@@ -81,8 +81,9 @@ test('zones can be dragged and resized, but not onto another zone', async ({ pag
   const initial = await aisle.boundingBox();
   const cellWidth = (initial.width + 6) / 4;
   async function dragByCells(locator, cellCount) {
+    // `hover` waits until the previous tap's DoubleTapGuard is gone.
+    await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
-    await page.mouse.move(x + width / 2, y + height / 2);
     await page.mouse.down();
     await page.mouse.move(x + width / 2 + cellCount * cellWidth, y + height / 2, { steps: 12 });
     await page.mouse.up();

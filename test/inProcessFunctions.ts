@@ -47,5 +47,7 @@ export function muteFailureLogs() {
 afterEach(async () => {
   jest.restoreAllMocks();
   await firestore.recursiveDelete(firestore.collection('stores'));
+  const { users } = await auth.listUsers();
+  if (users.length > 0) await auth.deleteUsers(users.map(({ uid }) => uid));
 });
 afterAll(() => Promise.all([firestore.terminate(), admin.firestore.terminate()]));

@@ -41,8 +41,8 @@ export async function renderApp({
   store = new MemoryStore(),
   memberId = store.ownerId,
   isConnected = true,
+  server = new MemoryServer(store),
 } = {}) {
-  const server = new MemoryServer(store);
   const phone = await new TestPhone(server).signIn(memberId);
   await phone.close();
   phone.setConnected(isConnected);

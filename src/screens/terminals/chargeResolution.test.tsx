@@ -4,6 +4,7 @@ import { DAY_MS } from '@marchante/domain';
 import { screen } from '@testing-library/react-native';
 
 import { addApprovedCharge } from '@dev/memory/charges';
+import { MemoryServer } from '@test/MemoryServer';
 import { openMenuEntry, press } from '@test/renderApp';
 import { addProduct, createStore, readSavedPayments, renderShop } from '@test/terminalShop';
 
@@ -95,8 +96,10 @@ describe('voiding a sale', () => {
       const lines = [{ product: store.getDocuments('products')[0] }];
       const payments = [addApprovedCharge(store, { createdAtMs })];
       const sale = store.addSale({ shiftId, lines, payments }, { createdAtMs });
+      // A server dates only the writes that it has seen, and the void is today's.
+      const server = new MemoryServer(store);
       store.applyItem('saleVoid.create', sale.id, { shiftId });
-      await renderShop({ store });
+      await renderShop({ store, server });
     }
 
     test.each([0, 60 * DAY_MS])(
