@@ -7,5 +7,6 @@ export * from './invoices';
 export * from './mercadoPago';
 export * from './notifications';
 export * from './storefront';
+export * from './team';
 export * from './terminals';
 export * from './sync';

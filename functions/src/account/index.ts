@@ -1,4 +1,3 @@
-export * from '../team';
 export { createStore } from './createStore';
 export { deleteAccount } from './deleteAccount';
 export { deleteStore, purgeStore } from './deleteStore';

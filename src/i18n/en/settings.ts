@@ -56,7 +56,7 @@ export const settings: typeof spanish = {
     footer: 'Receipt footer',
     footerHint: 'A thank-you, your hours or your phone number.',
     paperWidth: 'Paper width',
-    paperWidthHint: 'For printing and for the PDF.',
+    paperWidthHint: 'For the PDF and for printing without Bluetooth.',
     exampleLine: '0.750 kg Tomato',
   },
   scale: {

@@ -54,7 +54,7 @@ export const settings = {
     footer: 'Mensaje al final del ticket',
     footerHint: 'Un agradecimiento, tu horario o tu teléfono.',
     paperWidth: 'Ancho del papel',
-    paperWidthHint: 'Para imprimir y para el PDF.',
+    paperWidthHint: 'Para el PDF y para imprimir sin Bluetooth.',
     exampleLine: '0.750 kg Jitomate',
   },
   scale: {

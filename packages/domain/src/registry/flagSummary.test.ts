@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { addLayaway } from '@dev/memory/layaways';
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import { buildPayment } from '@dev/memory/payloads';
 import { addVoid } from '@dev/memory/reversals';
 
 import { summarizeFlag } from './flagSummary';
@@ -78,6 +80,13 @@ describe('a flag of format 1', () => {
 
 test("a sale's flag names its customer", () => {
   store.addSale({ shiftId, customerId, lines: [{ product, unitPriceCents: 1 }] });
+
+  expect(summarizeFlag(store.getDocuments('reviewFlags')[0], store).customerId).toBe(customerId);
+});
+
+test("a layaway's flag names its customer", () => {
+  const lines = [{ product, unitPriceCents: 2000 }];
+  addLayaway(store, { shiftId, customerId, lines, payments: [buildPayment('cash', 500)] });
 
   expect(summarizeFlag(store.getDocuments('reviewFlags')[0], store).customerId).toBe(customerId);
 });

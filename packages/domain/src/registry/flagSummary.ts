@@ -54,14 +54,21 @@ const paymentSource = defineSource('creditMovements', ({ deltaCents, customerId,
   shiftId,
 }));
 
+const layawaySource = defineSource('layaways', ({ customerId }) => ({ customerId }));
+
 /** By item type, the document that the item wrote. */
 const FLAG_SOURCES: Partial<Record<string, FlagSource>> = {
   'sale.create': saleSource,
+  'exchange.create': saleSource,
   'saleReturn.create': reversalSource,
   'saleVoid.create': reversalSource,
   // A payment's `entityId` is its customer. Its movement has the item's id, as the flag does.
   'customerPayment.create': { ...paymentSource, getId: (flag) => flag.id },
   'customerPaymentVoid.create': paymentSource,
+  'layaway.create': layawaySource,
+  'layawayPayment.create': layawaySource,
+  'layawayDelivery.create': layawaySource,
+  'layawayCancellation.create': layawaySource,
   'cashMovement.create': defineSource('cashMovements', ({ reason, amountCents, shiftId }) => ({
     name: reason,
     amountCents,
