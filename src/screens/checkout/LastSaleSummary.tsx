@@ -20,7 +20,7 @@ import { ShareTicketSheet } from '../shared/ShareTicketSheet';
 
 type Sale = StoreDocument<'sales'>;
 
-/** Confirms the sale that has just ended, and keeps its receipt, share and invoice one tap away. */
+/** Confirms the sale that has just ended, and keeps its receipt, share or print, and invoice one tap away. */
 export function LastSaleSummary({ sale, isCartVisible }: { sale: Sale; isCartVisible: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -65,12 +65,16 @@ export function LastSaleSummary({ sale, isCartVisible }: { sale: Sale; isCartVis
           </Text>
         </View>
       </Touchable>
-      {printer && <PrintSaleButton sale={sale} />}
-      <IconButton
-        icon="share-variant-outline"
-        label={t('common.share')}
-        onPress={() => setIsSharing(true)}
-      />
+      {/* A small phone has room for one of the two. The receipt has both. */}
+      {printer ? (
+        <PrintSaleButton sale={sale} />
+      ) : (
+        <IconButton
+          icon="share-variant-outline"
+          label={t('common.share')}
+          onPress={() => setIsSharing(true)}
+        />
+      )}
       <InvoiceButton variant="plain" sale={sale} />
       {isSharing && <ShareSaleSheet sale={sale} onClose={() => setIsSharing(false)} />}
     </>
