@@ -21,7 +21,7 @@ import {
   buildReturnPayload,
   buildVoidPayload,
 } from '@dev/memory/reversals';
-import { addInvoice, buildInvoiceDetails, setTestIssuer } from '@dev/sat/testInvoices';
+import { addInvoice, buildInvoiceDetails, markStamped, setTestIssuer } from '@dev/sat/testInvoices';
 
 const GLOBAL_INVOICE_PERIOD = { periodicity: 'monthly', date: '2025-01-01' };
 const NEW_PRODUCT = { name: 'Bolillo', costCents: 200, stockMilli: 40_000 };
@@ -75,6 +75,13 @@ function markFailed(store, invoiceId) {
 }
 const addFailedInvoice = (shop) =>
   markFailed(shop.store, addInvoice(shop.store, [addCashSale(shop)]));
+
+function addUncreditedReturn(shop) {
+  const sale = addCashSale(shop);
+  const invoiceId = addInvoice(shop.store, [sale]);
+  markStamped(shop.store, invoiceId);
+  return { invoiceId, saleReturnId: addReturn(shop.store, sale.id).id };
+}
 
 const buildProductEdit = (shop) => ({
   details: {},
@@ -198,6 +205,21 @@ export const ITEM_SAMPLES = {
   ],
   'invoice.update': (shop) => [addFailedInvoice(shop), buildInvoiceDetails()],
   'invoice.delete': (shop) => [addFailedInvoice(shop), {}],
+  'creditNote.create': (shop) => [randomUUID(), addUncreditedReturn(shop)],
+  'relatedInvoice.update': (shop) => [
+    markFailed(
+      shop.store,
+      shop.store.applyItem('creditNote.create', randomUUID(), addUncreditedReturn(shop)),
+    ),
+    {},
+  ],
+  'invoiceDeferral.update': (shop) => {
+    const invoiceId = addInvoice(shop.store, [addCashSale(shop)]);
+    shop.store.setDocument('invoices', invoiceId, {
+      deferral: { paidCents: 0, balanceCents: 1000, isPaused: true, withheldCents: {} },
+    });
+    return [invoiceId, {}];
+  },
   'globalInvoice.create': () => [randomUUID(), GLOBAL_INVOICE_PERIOD],
   'globalInvoice.update': ({ store }) => [
     markFailed(store, store.applyItem('globalInvoice.create', randomUUID(), GLOBAL_INVOICE_PERIOD)),

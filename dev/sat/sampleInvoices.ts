@@ -4,20 +4,27 @@ import {
   customerTaxDetailsSchema,
   getInvoicePeriod,
   issuerDetailsSchema,
-  type InvoiceContent,
+  toCents,
+  toInvoicedSale,
+  type Cfdi,
+  type NamedInvoiceContent,
+  type SalesContent,
   type NamedInvoiceDetails,
   type Periodicity,
 } from '@marchante/domain';
 
-import { buildInvoiceDetails, sealTestCfdi, TEST_ISSUER } from './testInvoices';
+import { buildSampleComplement, buildSampleCreditNote } from './relatedSamples';
+import { buildInvoiceDetails, buildTestHeader, sealTestCfdi, TEST_ISSUER } from './testInvoices';
 import { createTestSeal } from './testSeal';
-import type { SealedXml } from '../../functions/src/invoices/cfdi/cfdiXml';
+import { buildSealedXml, type SealedXml } from '../../functions/src/invoices/cfdi/cfdiXml';
 import { openSeal } from '../../functions/src/invoices/cfdi/seal';
+import { addLayaway } from '../memory/layaways';
 import { MemoryStore } from '../memory/MemoryStore';
 import type { LineOptions, ProductOptions } from '../memory/payloads';
 
 export interface SampleInvoice extends SealedXml {
   name: string;
+  cfdi: Cfdi;
   certificate: X509Certificate;
 }
 
@@ -66,20 +73,38 @@ function buildSales(store: MemoryStore) {
     method: 'card',
     lines: [buildLine({ name: 'Periódico', priceCents: 1500, taxRate: 'exempt' })],
   });
-  return { sales: [mixedSale, exemptSale], exemptSale };
+  const unpaidSale = {
+    shiftId,
+    customerId: store.addCustomer({ creditLimitCents: toCents(100_000) }),
+    lines: [
+      buildLine({ name: 'Detergente', priceCents: 25_550, taxRate: 'iva16' }),
+      buildLine({ name: 'Frijol', priceCents: 14_450, taxRate: 'iva0' }),
+    ],
+  };
+  const creditSale = store.addSale({ ...unpaidSale, method: 'credit' });
+  const amountCents = toCents(10_000);
+  const layawayId = addLayaway(store, {
+    ...unpaidSale,
+    payments: [
+      { method: 'cash', amountCents, tenderedCents: amountCents, reference: null, chargeId: null },
+    ],
+  });
+  const layaway = toInvoicedSale(store.requireDocument('layaways', layawayId));
+  return { mixedSale, exemptSale, creditSale, layaway };
 }
 
-const buildNamedContent = (details: Partial<NamedInvoiceDetails> = {}): InvoiceContent => ({
+const buildNamedContent = (details: Partial<NamedInvoiceDetails> = {}): NamedInvoiceContent => ({
   kind: 'named',
   ...buildInvoiceDetails({ receiver: RECEIVER, ...details }),
 });
 
-/** One sealed invoice of each shape that the app can write, with markup and `|` in every name. */
+/** One sealed document of each shape that the app can write, with markup and `|` in every name. */
 export function buildSampleInvoices(): SampleInvoice[] {
   const store = new MemoryStore();
-  const { sales, exemptSale } = buildSales(store);
+  const { mixedSale, exemptSale, creditSale, layaway } = buildSales(store);
+  const sales = [mixedSale, exemptSale];
   const seal = openSeal(createTestSeal(ISSUER.rfc));
-  const buildGlobalContent = (periodicity: Periodicity): InvoiceContent => ({
+  const buildGlobalContent = (periodicity: Periodicity): SalesContent => ({
     kind: 'global',
     period: getInvoicePeriod({ periodicity, date: exemptSale.businessDate }),
     partNumber: 1,
@@ -92,15 +117,40 @@ export function buildSampleInvoices(): SampleInvoice[] {
     'named-withholding': { content: buildNamedContent({ withholdsIsr: true }) },
     'named-exempt': { content: buildNamedContent(), sales: [exemptSale] },
     'named-replacement': { content: buildNamedContent(), replacedUuid: randomUUID() },
+    deferred: { content: buildNamedContent(), sales: [creditSale] },
+    'deferred-layaway': { content: buildNamedContent(), sales: [layaway] },
     'global-daily': { content: buildGlobalContent('daily') },
     'global-bimonthly': {
       content: buildGlobalContent('bimonthly'),
       issuer: { ...ISSUER, taxRegime: '621' },
     },
   };
-  return Object.entries(variants).map(([name, variant]) => ({
-    ...sealTestCfdi({ store, sales, seal, issuer: ISSUER, ...variant }),
-    name,
-    certificate: seal.certificate,
-  }));
+  const header = buildTestHeader(seal, ISSUER);
+  const buildCreditNote = (content: SalesContent, sale = mixedSale) =>
+    buildSampleCreditNote(header, { content, sale, store });
+  const buildComplement = (paymentsCents: number[], sale = creditSale, details = {}) =>
+    buildSampleComplement(header, { content: buildNamedContent(details), sale, paymentsCents });
+  const relatedCfdis = {
+    'credit-note': buildCreditNote(buildNamedContent()),
+    'credit-note-withholding': buildCreditNote(buildNamedContent({ withholdsIsr: true })),
+    'credit-note-global': buildCreditNote(buildGlobalContent('daily')),
+    'credit-note-unpaid': buildCreditNote(buildNamedContent(), creditSale),
+    'payment-first': buildComplement([15_000]),
+    'payment-second': buildComplement([15_000, 25_000]),
+    'payment-ieps': buildComplement([4321], mixedSale, { itemizesIeps: true }),
+    'payment-withholding': buildComplement([4321], mixedSale, { withholdsIsr: true }),
+    'payment-exempt': buildComplement([500], exemptSale),
+  };
+
+  return [
+    ...Object.entries(variants).map(([name, variant]) => ({
+      name,
+      ...sealTestCfdi({ store, sales, seal, issuer: ISSUER, ...variant }),
+    })),
+    ...Object.entries(relatedCfdis).map(([name, cfdi]) => ({
+      name,
+      cfdi,
+      ...buildSealedXml(cfdi, seal),
+    })),
+  ].map((sample) => ({ ...sample, certificate: seal.certificate }));
 }

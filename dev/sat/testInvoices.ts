@@ -5,11 +5,12 @@ import {
   DAY_MS,
   getLocalDateTime,
   PROFILE_ID,
+  type CfdiHeader,
   type CustomerTaxDetails,
-  type InvoiceContent,
   type IssuerDetails,
   type NamedInvoiceDetails,
-  type Sale,
+  type SalesContent,
+  type StoreDocument,
 } from '@marchante/domain';
 
 import { buildSealedXml } from '../../functions/src/invoices/cfdi/cfdiXml';
@@ -88,11 +89,22 @@ export function markStamped(store: MemoryStore, invoiceId: string, folio = 1): v
   });
 }
 
+export const TEST_TIMEZONE = 'America/Mexico_City';
+
+export const buildTestHeader = (seal: Seal, issuer: IssuerDetails): CfdiHeader => ({
+  issuer,
+  replacedUuid: null,
+  series: issuer.series,
+  folio: 1,
+  issuedAt: getLocalDateTime({ timestampMs: Date.now(), timezone: TEST_TIMEZONE }),
+  certificateNumber: getCertificateNumber(seal.certificate),
+});
+
 interface TestCfdiOptions {
   store: MemoryStore;
-  sales: Sale[];
+  sales: StoreDocument<'sales'>[];
   seal: Seal;
-  content?: InvoiceContent;
+  content?: SalesContent;
   issuer?: IssuerDetails;
   replacedUuid?: string | null;
 }
@@ -106,14 +118,7 @@ export function sealTestCfdi({
   issuer = TEST_ISSUER,
   replacedUuid = null,
 }: TestCfdiOptions) {
-  const header = {
-    issuer,
-    replacedUuid,
-    series: issuer.series,
-    folio: 1,
-    issuedAt: getLocalDateTime({ timestampMs: Date.now(), timezone: 'America/Mexico_City' }),
-    certificateNumber: getCertificateNumber(seal.certificate),
-  };
+  const header = { ...buildTestHeader(seal, issuer), replacedUuid };
   const cfdi = buildCfdi(header, content, sales, store);
   return { cfdi, ...buildSealedXml(cfdi, seal) };
 }

@@ -17,6 +17,7 @@ import { FakeCertifier } from '../providers/certification/FakeCertifier';
 const SAT_FILES = {
   invoiceSchema: '4/cfdv40.xsd',
   stampSchema: 'TimbreFiscalDigital/TimbreFiscalDigitalv11.xsd',
+  paymentsSchema: 'Pagos/Pagos20.xsd',
   invoiceStylesheet: '4/cadenaoriginal_4_0/cadenaoriginal_4_0.xslt',
   stampStylesheet: 'TimbreFiscalDigital/cadenaoriginal_TFD_1_1.xslt',
 };
@@ -31,10 +32,11 @@ function runTool(command: 'xmllint' | 'xsltproc', commandArguments: string[], in
   return result.stdout;
 }
 
-/** Complemento is a strict wildcard, so a stamped invoice needs both schemas at once. */
+/** Complemento is a strict wildcard, so a stamped invoice needs every schema at once. */
 function buildCombinedSchema(): string {
   const imports = Object.entries({
     'http://www.sat.gob.mx/cfd/4': getSatPath('invoiceSchema'),
+    'http://www.sat.gob.mx/Pagos20': getSatPath('paymentsSchema'),
     'http://www.sat.gob.mx/TimbreFiscalDigital': getSatPath('stampSchema'),
   }).map(
     ([namespace, file]) =>

@@ -22,17 +22,26 @@ export interface StampRecord extends StatusQuery {
   sealedXml: string;
   stampedXml: string;
   replacedUuid: string;
+  /** The invoice of a credit note or a complement. */
+  originalUuid: string;
   status: 'Vigente' | 'Cancelado';
   cancellationStatus: string;
   cancellationRequestCount: number;
   /** SAT takes minutes to list a new stamp. */
   isListed: boolean;
-  /** False while related documents are valid. */
+  /** Tests set it to false for a related document from outside the app. */
   isCancellable: boolean;
 }
 
 export const getIssuerRfc = (root: Element) =>
   getAttribute(root, 'RfcEmisor') || getAttribute(findElements(root, 'Emisor')[0], 'Rfc');
+
+function getRelatedUuid(root: Element, relationKey: string): string {
+  const relations = findElements(root, 'CfdiRelacionados').find(
+    (element) => getAttribute(element, 'TipoRelacion') === relationKey,
+  );
+  return getAttribute(relations && findElements(relations, 'CfdiRelacionado')[0], 'UUID');
+}
 
 function hasValidSignature(xml: string, root: Element): boolean {
   const [signature] = findElements(root, 'Signature');
@@ -61,6 +70,15 @@ export class FakeCertifier {
     return record;
   }
 
+  isCancellable({ uuid, isCancellable }: StampRecord): boolean {
+    return (
+      isCancellable &&
+      !this.records.some(
+        ({ originalUuid, status }) => originalUuid === uuid && status === 'Vigente',
+      )
+    );
+  }
+
   /** Returns the stamped XML. Throws a RefusalError. */
   stamp(sealedXml: string): string {
     const root = parseXml(sealedXml);
@@ -79,7 +97,8 @@ export class FakeCertifier {
     });
     const satSeal = sign('sha256', Buffer.from(buildCadena(stamp)), this.satKey);
     stamp.setAttribute('SelloSAT', satSeal.toString('base64'));
-    appendElement(root, 'Complemento').appendChild(stamp);
+    const [complement] = findElements(root, 'Complemento');
+    (complement ?? appendElement(root, 'Complemento')).appendChild(stamp);
 
     const stampedXml = serializeXml(root);
     this.records.push({
@@ -89,7 +108,13 @@ export class FakeCertifier {
       issuerRfc: getIssuerRfc(root),
       receiverRfc: getAttribute(findElements(root, 'Receptor')[0], 'Rfc'),
       total: getAttribute(root, 'Total'),
-      replacedUuid: getAttribute(findElements(root, 'CfdiRelacionados/CfdiRelacionado')[0], 'UUID'),
+      replacedUuid: getRelatedUuid(root, '04'),
+      originalUuid:
+        getRelatedUuid(root, '01') ||
+        getAttribute(
+          findElements(root, 'Complemento/Pagos/Pago/DoctoRelacionado')[0],
+          'IdDocumento',
+        ),
       status: 'Vigente',
       cancellationStatus: '',
       cancellationRequestCount: 0,
@@ -126,7 +151,11 @@ export class FakeCertifier {
       '202',
       'UUID previamente solicitado.',
     );
-    requireRule(record.isCancellable, 'no_cancelable', 'El UUID tiene documentos relacionados.');
+    requireRule(
+      this.isCancellable(record),
+      'no_cancelable',
+      'El UUID tiene documentos relacionados.',
+    );
     record.status = needsAcceptance ? 'Vigente' : 'Cancelado';
     record.cancellationStatus = needsAcceptance ? 'En proceso' : 'Cancelado sin aceptación';
     return record;

@@ -127,7 +127,9 @@ export class FakeFinkok {
       sat: {
         CodigoEstatus: 'S - Comprobante obtenido satisfactoriamente.',
         Estado: record.status,
-        EsCancelable: record.isCancellable ? 'Cancelable con aceptación' : 'No cancelable',
+        EsCancelable: this.certifier.isCancellable(record)
+          ? 'Cancelable con aceptación'
+          : 'No cancelable',
         EstatusCancelacion: record.cancellationStatus,
       },
     };

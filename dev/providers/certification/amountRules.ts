@@ -23,9 +23,10 @@ function readDecimal(element: Element | undefined, name: string): Decimal {
   };
 }
 
-const readValue = (element: Element | undefined, name: string) => readDecimal(element, name).value;
+export const readValue = (element: Element | undefined, name: string) =>
+  readDecimal(element, name).value;
 
-const sumValues = (elements: Element[], name: string) =>
+export const sumValues = (elements: Element[], name: string) =>
   elements.reduce((sum, element) => sum + readValue(element, name), 0n);
 
 const getLowerBound = ({ value, step }: Decimal) => value - step / 2n;
@@ -38,19 +39,21 @@ function isWithinLimits(amount: Decimal, lowerProduct: bigint, upperProduct: big
   return lowerProduct / step <= stepCount && stepCount <= (upperProduct + step - 1n) / step;
 }
 
-function findTaxViolation(tax: Element): string | undefined {
-  const base = readDecimal(tax, 'Base');
+/** `suffix` follows each attribute's name in a payment complement. */
+export function findTaxViolation(tax: Element, suffix = ''): string | undefined {
+  const [rateName, amountName] = [`TasaOCuota${suffix}`, `Importe${suffix}`];
+  const base = readDecimal(tax, `Base${suffix}`);
   if (base.value <= 0n) return 'CFDI40174';
-  if (getAttribute(tax, 'TipoFactor') === 'Exento')
-    return tax.hasAttribute('TasaOCuota') || tax.hasAttribute('Importe') ? 'CFDI40177' : undefined;
-  if (!tax.hasAttribute('TasaOCuota') || !tax.hasAttribute('Importe')) return 'CFDI40178';
+  if (getAttribute(tax, `TipoFactor${suffix}`) === 'Exento')
+    return tax.hasAttribute(rateName) || tax.hasAttribute(amountName) ? 'CFDI40177' : undefined;
+  if (!tax.hasAttribute(rateName) || !tax.hasAttribute(amountName)) return 'CFDI40178';
   if (
-    getAttribute(tax, 'Impuesto') === '002' &&
-    !IVA_RATES.includes(getAttribute(tax, 'TasaOCuota'))
+    getAttribute(tax, `Impuesto${suffix}`) === '002' &&
+    !IVA_RATES.includes(getAttribute(tax, rateName))
   )
     return 'CFDI40179';
-  const rate = readValue(tax, 'TasaOCuota');
-  const amount = readDecimal(tax, 'Importe');
+  const rate = readValue(tax, rateName);
+  const amount = readDecimal(tax, amountName);
   return isWithinLimits(amount, getLowerBound(base) * rate, getUpperBound(base) * rate)
     ? undefined
     : 'CFDI40180';
@@ -70,7 +73,7 @@ function findConceptViolation(concept: Element): string | undefined {
   if (!isWithinLimits(amount, lowerProduct, upperProduct)) return 'CFDI40167';
   if (getTransfers(concept).length === 0) return 'CFDI40171';
   return [...getTransfers(concept), ...getWithholdings(concept)]
-    .map(findTaxViolation)
+    .map((tax) => findTaxViolation(tax))
     .find(Boolean);
 }
 

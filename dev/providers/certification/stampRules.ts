@@ -9,6 +9,7 @@ import {
 } from '@marchante/domain';
 
 import { findAmountViolation } from './amountRules';
+import { findPaymentViolation } from './paymentRules';
 import { buildCadena } from '../../../functions/src/invoices/cfdi/cadena';
 import {
   getCertificateNumber,
@@ -65,6 +66,8 @@ function checkDate(root: Element): void {
 function checkParties(root: Element, issuer?: Element, receiver?: Element): void {
   const receiverRfc = getAttribute(receiver, 'Rfc');
   const receiverRegime = getAttribute(receiver, 'RegimenFiscalReceptor');
+  const type = getAttribute(root, 'TipoDeComprobante');
+  const admittedUses = type === 'P' ? ['CP01'] : getCompatibleUses(receiverRegime);
   const isGlobal = findElements(root, 'InformacionGlobal').length > 0;
   requireRule(
     getCompatibleRegimes(getAttribute(issuer, 'Rfc')).includes(
@@ -79,7 +82,7 @@ function checkParties(root: Element, issuer?: Element, receiver?: Element): void
     'El régimen fiscal del receptor no corresponde a su tipo de persona.',
   );
   requireRule(
-    getCompatibleUses(receiverRegime).includes(getAttribute(receiver, 'UsoCFDI')),
+    admittedUses.includes(getAttribute(receiver, 'UsoCFDI')),
     'CFDI40161',
     'El uso del CFDI no corresponde al régimen del receptor.',
   );
@@ -90,7 +93,7 @@ function checkParties(root: Element, issuer?: Element, receiver?: Element): void
     'Con un RFC genérico, el domicilio fiscal debe ser el lugar de expedición.',
   );
   requireRule(
-    (getAttribute(receiver, 'Nombre') === GENERAL_PUBLIC_NAME) === isGlobal,
+    (type === 'I' && getAttribute(receiver, 'Nombre') === GENERAL_PUBLIC_NAME) === isGlobal,
     'CFDI40130',
     'PUBLICO EN GENERAL requiere el nodo InformacionGlobal.',
   );
@@ -103,7 +106,15 @@ export function checkComprobante(root: Element): void {
   checkSeal(root, getAttribute(issuer, 'Rfc'));
   checkDate(root);
   checkParties(root, issuer, receiver);
-  const amountViolation = findAmountViolation(root);
+  requireRule(
+    (getAttribute(root, 'MetodoPago') === 'PPD') === (getAttribute(root, 'FormaPago') === '99'),
+    'CFDI40105',
+    'La forma de pago 99 corresponde solo al método PPD.',
+  );
+  const amountViolation =
+    getAttribute(root, 'TipoDeComprobante') === 'P'
+      ? findPaymentViolation(root)
+      : findAmountViolation(root);
   if (amountViolation)
     throw new RefusalError(amountViolation, 'Un importe no cumple las reglas de cálculo del SAT.');
 }

@@ -1,4 +1,4 @@
-import { isLiveInvoice } from '@marchante/domain';
+import { isLiveInvoice, isRelatedContent } from '@marchante/domain';
 
 import { advanceCancellation, adoptExternalCancellation } from './cancellation';
 import { createFinkokService } from './certification/finkokService';
@@ -7,13 +7,18 @@ import type { InvoiceLocation } from './invoiceDocument';
 import { recordFailure } from './invoiceFailure';
 import { runWithLease, type InvoiceAttempt } from './invoiceLease';
 import { releaseSales } from './invoiceSales';
+import { releaseRelatedContent } from './relatedContent';
 import { stampInvoice } from './stampInvoice';
 
 const createService = () => createFinkokService(readFinkokSettings());
 
 async function runStep(attempt: InvoiceAttempt): Promise<void> {
   const { invoice } = attempt;
-  if (!isLiveInvoice(invoice)) return releaseSales(attempt);
+  const { content } = invoice;
+  if (!isLiveInvoice(invoice))
+    return isRelatedContent(content)
+      ? releaseRelatedContent(attempt, content)
+      : releaseSales(attempt);
   try {
     if (invoice.status === 'draft') await stampInvoice(attempt, createService());
     else await advanceCancellation(attempt, createService());

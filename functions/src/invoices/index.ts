@@ -1,3 +1,4 @@
+export * from './complementTriggers';
 export * from './invoiceCallables';
 export { processInvoice, reconcileInvoices } from './processInvoice';
 export * from './saveIssuer';

@@ -123,6 +123,7 @@ export const cancelInvoice = defineCallable('cancelInvoice', ({ invoiceId, reaso
     const { location, invoice } = await readCallerInvoice(invoiceId, caller, transaction);
     if (invoice.status !== 'stamped') throw new AppError('invoice_status_changed');
     if (!getCancellationReasons(invoice).includes(reason)) throw new AppError('invalid_input');
+    if (invoice.relatedIds.length > 0) throw new AppError('invoice_has_related_documents');
     assertSameIssuer(invoice, caller.profile);
     const replacement = await readRelatedInvoice(
       transaction,

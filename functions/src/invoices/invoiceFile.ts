@@ -1,6 +1,6 @@
 import { gunzipSync, gzipSync } from 'node:zlib';
 
-import type { Cfdi, CfdiStamp } from '@marchante/domain';
+import type { Cfdi, CfdiStamp, FilledTaxRates, Invoice } from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import type { SealedXml } from './cfdi/cfdiXml';
@@ -17,7 +17,15 @@ export interface InvoiceFile extends SealedXml {
   /** Absent in format 1. */
   sealedAtMs?: number;
   cfdi: Cfdi;
+  /** Absent in format 1 and in a related document. */
+  filledTaxRates?: FilledTaxRates;
   stamp: CfdiStamp | null;
+}
+
+/** The document to seal, and what follows from it. A transaction reads before it writes, hence `writeChanges`. */
+export interface SealableContent extends Pick<InvoiceFile, 'cfdi' | 'filledTaxRates'> {
+  fields: Partial<Invoice>;
+  writeChanges?(): void;
 }
 
 const getFileReference = ({ storeId, id }: InvoiceLocation) =>

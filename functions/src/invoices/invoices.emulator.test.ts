@@ -302,3 +302,19 @@ describe('the global invoice', () => {
     expect(error.code).toBe('nothing_to_invoice');
   });
 });
+
+test("a customer's payment of a deferred invoice gets its complement with no request", async () => {
+  const customerId = store.addCustomer({ creditLimitCents: 50_000 });
+  const creditSale = addSale({ method: 'credit', customerId });
+  await openStore();
+  const { id } = await stampInvoice({ sales: [creditSale] });
+
+  await submitItem('customerPayment.create', customerId, {
+    shiftId,
+    method: 'cash',
+    amountCents: 500,
+  });
+
+  const { relatedIds } = await waitForInvoice(id, (invoice) => invoice.relatedIds.length > 0);
+  expect((await waitForStatus(relatedIds[0], 'stamped')).amounts.totalCents).toBe(500);
+});

@@ -1,4 +1,5 @@
 import { type CollectionName, type DocumentReader, type StoreDocument } from '@marchante/domain';
+import type { Transaction } from 'firebase-admin/firestore';
 
 import { getDocumentReference, toStoreDocument } from '../shared/documents';
 import { firestore } from '../shared/firebase';
@@ -7,12 +8,14 @@ import { firestore } from '../shared/firebase';
 export async function readDocumentsById<Name extends CollectionName>(
   storeId: string,
   collection: Name,
-  ids: (string | null)[],
+  ids: readonly (string | null)[],
+  transaction?: Transaction,
 ): Promise<StoreDocument<Name>[]> {
   const references = [...new Set(ids)].flatMap((id) =>
     id ? [getDocumentReference({ storeId, collection, id })] : [],
   );
-  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
+  const snapshots =
+    references.length > 0 ? await (transaction ?? firestore).getAll(...references) : [];
   return snapshots.flatMap((snapshot) => toStoreDocument<Name>(snapshot) ?? []);
 }
 

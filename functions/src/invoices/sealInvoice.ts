@@ -1,13 +1,21 @@
-import { AppError, MAX_CFDI_BYTE_COUNT, PROFILE_ID, type StoreDocument } from '@marchante/domain';
+import {
+  AppError,
+  isRelatedContent,
+  MAX_CFDI_BYTE_COUNT,
+  PROFILE_ID,
+  type StoreDocument,
+} from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { buildSealedXml } from './cfdi/cfdiXml';
 import { assertSealIsUsable, getCertificateNumber } from './cfdi/seal';
-import { prepareContent, readContent } from './invoiceContent';
+import { reserveGlobalSales } from './globalInvoiceSales';
 import { assertSameIssuer, readRelatedInvoice, type InvoiceLocation } from './invoiceDocument';
 import { readInvoiceFile, writeInvoiceFile, type InvoiceFile } from './invoiceFile';
 import { runLeasedTransaction, type InvoiceAttempt } from './invoiceLease';
 import { getIssueDateTime } from './issueTime';
+import { readRelatedContent } from './relatedContent';
+import { readSalesContent } from './salesContent';
 import { readSeal } from './storedSeal';
 import { getStoreReference, patchDocument, readDocument } from '../shared/documents';
 
@@ -37,23 +45,28 @@ async function createInvoiceFile(
   const replaced = await readRelatedInvoice(transaction, location, invoice.replacedInvoiceId);
   if (replaced) assertSameIssuer(replaced, profile);
   const number = invoice.number ?? (await readNextNumber(transaction, storeId, issuer.series));
-  const { cfdi, fields, writeChanges } = await readContent(transaction, location, invoice, {
+  const header = {
     ...number,
     issuer,
     issuedAt: getIssueDateTime(timezone),
     certificateNumber: getCertificateNumber(seal.certificate),
     replacedUuid: replaced?.stamp?.uuid ?? null,
-  });
+  };
+  const { content, amounts, saleIds } = invoice;
+  const { cfdi, fields, filledTaxRates, writeChanges } = isRelatedContent(content)
+    ? await readRelatedContent(transaction, location, { content, amounts }, { header, profile })
+    : await readSalesContent(transaction, location, { content, saleIds }, header);
   const file = {
     ...buildSealedXml(cfdi, seal),
     cfdi,
+    filledTaxRates,
     revision: invoice.revision,
     sealedAtMs: Date.now(),
     stamp: null,
   };
   if (Buffer.byteLength(file.xml) > MAX_CFDI_BYTE_COUNT) throw new AppError('invoice_too_large');
 
-  writeChanges();
+  writeChanges?.();
   writeInvoiceFile(transaction, location, file);
   if (!invoice.number)
     transaction.set(getFolioReference(storeId, number.series), { lastFolio: number.folio });
@@ -69,7 +82,7 @@ export async function sealInvoice(attempt: InvoiceAttempt): Promise<InvoiceFile>
   );
   if (file?.revision === invoice.revision) return file;
 
-  await prepareContent(attempt);
+  if (invoice.content.kind === 'global') await reserveGlobalSales(attempt, invoice.content);
   return runLeasedTransaction(attempt, (transaction, current) =>
     createInvoiceFile(transaction, location, current),
   );

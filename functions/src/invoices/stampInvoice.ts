@@ -3,11 +3,11 @@ import { getCancellationFields, HOUR_MS, MINUTE_MS, type InvoiceError } from '@m
 import { MAX_PROVIDER_TIMEOUT_MS } from './certification/settings';
 import type { CertificationService, StampResult } from './certification/types';
 import { readStamp } from './cfdi/cfdiXml';
-import { readStampWrites } from './invoiceContent';
 import { readRelatedInvoice } from './invoiceDocument';
 import { DeferredStepError, failStep } from './invoiceFailure';
 import { writeInvoiceFile, type InvoiceFile } from './invoiceFile';
 import { runLeasedTransaction, saveProgress, type InvoiceAttempt } from './invoiceLease';
+import { readStampWrites } from './salesContent';
 import { sealInvoice } from './sealInvoice';
 import { patchDocument } from '../shared/documents';
 

@@ -1,4 +1,5 @@
 import { HOUR_MS } from '@marchante/domain';
+import { createInvoicedShop } from '@test/deferredInvoice';
 import { firestore, functions, muteFailureLogs } from '@test/inProcessFunctions';
 import { addGlobalInvoice, addProductSale, createDraft } from '@test/invoiceDraft';
 import { waitUntil } from '@test/waitUntil';
@@ -181,3 +182,44 @@ test.each([
   },
   240_000,
 );
+
+const createDeferredDraft = () =>
+  createInvoicedShop(({ addCreditSale }) => addCreditSale([{ priceCents: 11_600 }]).id);
+
+const CREATE_DRAFT_BY_KIND = {
+  'deferred invoice': async () => (await createDeferredDraft()).invoice,
+  async 'credit note'() {
+    const shop = await createDeferredDraft();
+    await shop.invoice.deliverEvent();
+    return shop.submitCreditNote();
+  },
+  async complement() {
+    const shop = await createDeferredDraft();
+    await shop.invoice.deliverEvent();
+    await shop.submitPayment(5000);
+    await shop.deliverComplementEvents();
+    return (await shop.listRelated())[0];
+  },
+};
+
+describe.each(Object.keys(CREATE_DRAFT_BY_KIND))('a %s', (kind) => {
+  test.each([
+    ['a timeout', [['stamp', 'stall']]],
+    [
+      'a lost stamp and a lost recovery',
+      [
+        ['stamp', 'lose'],
+        ['stamped', 'lose'],
+      ],
+    ],
+  ])('has one stamp after %s, under concurrent retries', async (_name, faults) => {
+    const draft = await CREATE_DRAFT_BY_KIND[kind]();
+    const earlierUuids = await draft.readStampedUuids();
+    await draft.setFaults(...faults);
+
+    await retryUntilStamped(draft);
+
+    const { stamp } = await draft.readInvoice();
+    expect(await draft.readStampedUuids()).toEqual([...earlierUuids, stamp.uuid]);
+  });
+});

@@ -4,6 +4,8 @@ import {
   formatInvoiceNumber,
   getReceiverRfc,
   type CancellationReason,
+  isRelatedContent,
+  type InvoiceContent,
   type StoreDocument,
 } from '@marchante/domain';
 import { toString as renderQrCode } from 'qrcode';
@@ -11,6 +13,13 @@ import { toString as renderQrCode } from 'qrcode';
 import { useServices, useWorkspace } from '../appContext';
 import { useCallable } from '../useCallable';
 import { useStoreProfile } from '../useDocuments';
+
+const FILE_NAMES: Record<InvoiceContent['kind'], string> = {
+  named: 'Factura',
+  global: 'Factura',
+  creditNote: 'Nota-de-credito',
+  complement: 'Complemento-de-pago',
+};
 
 /** What can be done with one invoice. Each action rejects with an AppError. */
 export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
@@ -26,7 +35,7 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
 
   const invoiceId = invoice.id;
   const numberText = invoice.number ? formatInvoiceNumber(invoice.number) : '';
-  const fileName = `Factura-${numberText}-${getReceiverRfc(invoice.content)}`;
+  const fileName = `${FILE_NAMES[invoice.content.kind]}-${numberText}-${getReceiverRfc(invoice.content)}`;
 
   return {
     async sharePdf() {
@@ -61,7 +70,12 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
       await keepInvoice({ invoiceId });
       await workspace.fetchDocument('invoices', invoiceId);
     },
-    retryGlobalInvoice: () => workspace.submit('globalInvoice.update', invoiceId, {}),
+    /** A named invoice is corrected instead. */
+    retryInvoice: () =>
+      isRelatedContent(invoice.content)
+        ? workspace.submit('relatedInvoice.update', invoiceId, {})
+        : workspace.submit('globalInvoice.update', invoiceId, {}),
+    resumeComplements: () => workspace.submit('invoiceDeferral.update', invoiceId, {}),
     discardInvoice: () => workspace.submit('invoice.delete', invoiceId, {}),
   };
 }

@@ -3,6 +3,7 @@ import {
   applyTaxRates,
   BLANK_TAX_DETAILS,
   createTaxRateLookup,
+  hasUnpaidSales,
   hasUnratedLines,
   buildNamedConcepts,
   calculateInvoiceTotals,
@@ -54,7 +55,7 @@ function buildDefaultDetails(
   return {
     customerId: customer?.id ?? null,
     receiver: customer?.taxDetails ?? BLANK_TAX_DETAILS,
-    paymentForm: getMainPaymentForm(sales),
+    paymentForm: getMainPaymentForm(sales, documents),
     itemizesIeps: false,
     withholdsIsr: findLastIsrWithholding(documents.getDocuments('invoices')) ?? true,
     unlistedTaxRates,
@@ -114,6 +115,8 @@ export function useInvoiceForm(source: InvoiceFormSource) {
     return calculateInvoiceTotals(buildNamedConcepts(ratedSales, options, documents));
   }, [sales, unlistedTaxRates, itemizesIeps, withholdsIsr, documents]);
 
+  const isDeferred = useMemo(() => hasUnpaidSales(sales, documents), [sales, documents]);
+
   /** The fields follow the customer. Details typed before choosing anyone stay for a customer who has none. */
   function selectCustomer(selectedId: string | null): void {
     if (selectedId === customerId) return;
@@ -146,11 +149,10 @@ export function useInvoiceForm(source: InvoiceFormSource) {
     customerId,
     totals,
     canWithhold,
+    isDeferred,
     hasIeps: sales.some((sale) => sale.lines.some((line) => line.iepsBasisPoints > 0)),
     hasInvalidRfc: rfcText.trim() !== '' && rfc === undefined,
-    saleError: isSubmitted
-      ? undefined
-      : getSaleInvoicingError(sales, baseInvoice?.id ?? null, documents),
+    saleError: isSubmitted ? undefined : getSaleInvoicingError(sales, baseInvoice?.id ?? null),
     selectCustomer,
     submitInvoice,
   };

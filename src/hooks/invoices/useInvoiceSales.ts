@@ -6,6 +6,7 @@ import {
   isLiveInvoice,
   matchesQuery,
   sortNewestFirst,
+  toInvoicedSale,
   type StoreDocument,
 } from '@marchante/domain';
 import { useMemo } from 'react';
@@ -14,14 +15,29 @@ import { useWorkspace } from '../appContext';
 import { useDocumentQuery } from '../useDocumentQuery';
 import { useDocuments } from '../useDocuments';
 
-/** The given sales, newest first. An id that the server lacks too is a `not_found` error. */
+/** The undelivered layaways among `ids`, as sales. */
+function useLayawaySales(ids: readonly string[]) {
+  const layaways = useDocuments('layaways');
+  return useMemo(
+    () =>
+      layaways
+        .filter(({ id, status }) => status !== 'delivered' && ids.includes(id))
+        .map(toInvoicedSale),
+    [layaways, ids],
+  );
+}
+
+const omitIds = (ids: readonly string[], omitted: readonly { id: string }[]) =>
+  ids.filter((id) => !omitted.some((document) => document.id === id));
+
+/** The given sales and layaways, newest first. An id that the server lacks too is a `not_found` error. */
 export function useSalesById(saleIds: readonly string[]) {
-  const {
-    documents: sales,
-    isComplete,
-    error,
-    retry,
-  } = useDocumentQuery({ collection: 'sales', ids: saleIds });
+  const layawaySales = useLayawaySales(saleIds);
+  const { documents, isComplete, error, retry } = useDocumentQuery({
+    collection: 'sales',
+    ids: omitIds(saleIds, layawaySales),
+  });
+  const sales = useMemo(() => [...layawaySales, ...documents], [layawaySales, documents]);
   const hasAllSales = sales.length === saleIds.length;
   return {
     sales,
@@ -33,16 +49,20 @@ export function useSalesById(saleIds: readonly string[]) {
 
 /** The sales that an invoice holds. Those of a global invoice are too many to download, so only the phone's count. */
 export function useHeldSales(invoice: StoreDocument<'invoices'>) {
+  const layawaySales = useLayawaySales(invoice.saleIds);
   const progress = useDocumentQuery(
-    { collection: 'sales', ids: invoice.saleIds },
-    { enabled: isLiveInvoice(invoice) },
+    { collection: 'sales', ids: omitIds(invoice.saleIds, layawaySales) },
+    { enabled: isLiveInvoice(invoice) && invoice.content.kind === 'named' },
   );
   const phoneSales = useDocuments('sales');
   const sales = useMemo(
-    () => sortNewestFirst(phoneSales.filter((sale) => sale.invoiceId === invoice.id)),
-    [phoneSales, invoice.id],
+    () =>
+      sortNewestFirst(
+        [...layawaySales, ...phoneSales].filter((sale) => sale.invoiceId === invoice.id),
+      ),
+    [layawaySales, phoneSales, invoice.id],
   );
-  return { sales, progress };
+  return { sales, layawayIds: layawaySales.map(({ id }) => id), progress };
 }
 
 /** The cached sales without an invoice that match `query`, newest first. */

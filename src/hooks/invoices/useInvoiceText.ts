@@ -1,6 +1,8 @@
 import {
   formatInvoiceNumber,
+  isRelatedContent,
   type Invoice,
+  type InvoiceContent,
   type InvoiceError,
   type InvoicePeriod,
 } from '@marchante/domain';
@@ -9,6 +11,10 @@ import { useTranslation } from 'react-i18next';
 import { translateErrorCode } from '@/i18n/errorMessages';
 
 import { useFormat } from '../useFormat';
+
+/** The texts call both a named and a global one an invoice. */
+export const getKindKey = (content: InvoiceContent) =>
+  isRelatedContent(content) ? content.kind : 'invoice';
 
 export function useInvoiceText() {
   const { t } = useTranslation();
@@ -22,12 +28,12 @@ export function useInvoiceText() {
 
   return {
     formatPeriod,
-    getTitle: ({ number }: Invoice) =>
-      number
-        ? t('invoices.numberedInvoice', { number: formatInvoiceNumber(number) })
-        : t('invoices.invoice'),
+    getTitle({ content, number }: Invoice) {
+      const kindName = t(`invoices.kinds.${getKindKey(content)}.name`);
+      return number ? `${kindName} ${formatInvoiceNumber(number)}` : kindName;
+    },
     getReceiverName({ content, nextPartId }: Invoice) {
-      if (content.kind === 'named') return content.receiver.legalName;
+      if (content.kind !== 'global') return content.receiver.legalName;
       return content.partNumber > 1 || nextPartId
         ? t('invoices.globalPart', { number: content.partNumber })
         : t('invoices.globalInvoice');

@@ -14,6 +14,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
+import { getKindKey } from '@/hooks/invoices/useInvoiceText';
 import { useAction } from '@/hooks/useAction';
 
 interface CancelInvoiceSheetProps {
@@ -35,12 +36,18 @@ export function CancelInvoiceSheet({ invoice, onReplace, onClose }: CancelInvoic
     onClose();
   }, 'inline');
 
+  const title = t(`invoices.kinds.${getKindKey(invoice.content)}.cancel`);
+  if (invoice.relatedIds.length > 0) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        <Notice tone="warning" message={t('errors.invoice_has_related_documents')} />
+        <Button variant="secondary" size="large" label={t('common.close')} onPress={onClose} />
+      </Sheet>
+    );
+  }
+
   return (
-    <Sheet
-      title={t('invoices.cancellation.action')}
-      subtitle={t('invoices.cancellation.subtitle')}
-      onClose={onClose}
-    >
+    <Sheet title={title} subtitle={t('invoices.cancellation.subtitle')} onClose={onClose}>
       <RowGroup>
         {getCancellationReasons(invoice).map((reason) => {
           const isSelected = reason === selectedReason;

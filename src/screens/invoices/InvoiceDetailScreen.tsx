@@ -20,42 +20,33 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { useHeldSales } from '@/hooks/invoices/useInvoiceSales';
-import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
+import { getKindKey, useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { useFeature, usePermission } from '@/hooks/useAccess';
-import { useDocumentQuery } from '@/hooks/useDocumentQuery';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { CancelInvoiceSheet } from './CancelInvoiceSheet';
+import { InvoiceBalanceCard } from './InvoiceBalanceCard';
 import { InvoiceFacts } from './InvoiceFacts';
 import { CancellationReceiptButton, FailedInvoiceFooter, SharingFooter } from './InvoiceFooters';
 import { FormerIssuerNotice, InvoiceIssueNotice } from './InvoiceIssueNotice';
-import { InvoiceRow } from './InvoiceRow';
 import { InvoiceStatusBadge } from './InvoiceStatusBadge';
 import { InvoiceStatusNotice } from './InvoiceStatusNotice';
 import { OfflineNotice } from './OfflineNotice';
+import { RelatedInvoices } from './RelatedInvoices';
 import { UncreditedReturns } from './UncreditedReturns';
 import { UnreadableInvoice } from './UnreadableInvoice';
 import { DocumentLoader } from '../shared/DocumentLoader';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';
 
-function RelatedInvoice({ title, invoiceId }: { title: string; invoiceId: string | null }) {
-  const [invoice] = useDocumentQuery({
-    collection: 'invoices',
-    ids: invoiceId ? [invoiceId] : [],
-  }).documents;
-  if (!invoice) return null;
-  return (
-    <Section title={title}>
-      <RowGroup>
-        <InvoiceRow invoice={invoice} />
-      </RowGroup>
-    </Section>
-  );
-}
-
-function InvoicedSales({ sales }: { sales: StoreDocument<'sales'>[] }) {
+function InvoicedSales({
+  sales,
+  layawayIds,
+}: {
+  sales: StoreDocument<'sales'>[];
+  layawayIds: string[];
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormat();
@@ -72,7 +63,7 @@ function InvoicedSales({ sales }: { sales: StoreDocument<'sales'>[] }) {
             subtitle={formatDayAndTime(sale.createdAtMs)}
             value={formatMoney(calculateNetTotal(sale))}
             onPress={
-              canOpenSales
+              canOpenSales && !layawayIds.includes(sale.id)
                 ? () => navigation.navigate('SaleDetail', { saleId: sale.id })
                 : undefined
             }
@@ -88,7 +79,7 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
   const navigation = useNavigation();
   const { getTitle, getReceiverName } = useInvoiceText();
   const { runOrOpenPlan } = useFeature('invoicing');
-  const { sales: heldSales, progress } = useHeldSales(invoice);
+  const { sales: heldSales, layawayIds, progress } = useHeldSales(invoice);
   const [isChoosingReason, setIsChoosingReason] = useState(false);
   const { status, content, amounts, stamp, saleIds } = invoice;
   const mayCancel = usePermission('manageStore') && status === 'stamped';
@@ -99,6 +90,13 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
     runOrOpenPlan(() =>
       navigation.navigate('InvoiceEditor', { saleIds, baseInvoiceId: invoice.id }),
     );
+  function getAmountLabel(count: number): string {
+    if (content.kind === 'complement')
+      return t('invoices.complement.installment', { number: content.installmentNumber });
+    return content.kind === 'creditNote'
+      ? t('invoices.creditNote.amount')
+      : t('invoices.saleCount', { count });
+  }
   const openReasons = () => setIsChoosingReason(true);
   const footer = stamp ? (
     <SharingFooter invoice={invoice} />
@@ -125,7 +123,7 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
       <Card>
         {amounts && (
           <MainFigure
-            label={t('invoices.saleCount', { count: amounts.saleCount })}
+            label={getAmountLabel(amounts.saleCount)}
             value={formatMoney(amounts.totalCents)}
             color={status === 'cancelled' ? 'secondary' : 'default'}
           />
@@ -139,18 +137,11 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
           </Text>
         </Column>
       </Card>
-      {status === 'stamped' && <UncreditedReturns returnIds={invoice.uncreditedReturnIds ?? []} />}
+      <UncreditedReturns invoice={invoice} />
+      <InvoiceBalanceCard invoice={invoice} />
+      <RelatedInvoices invoice={invoice} />
       <InvoiceFacts invoice={invoice} />
-      <RelatedInvoice title={t('invoices.detail.replaces')} invoiceId={invoice.replacedInvoiceId} />
-      <RelatedInvoice
-        title={t('invoices.detail.replacedBy')}
-        invoiceId={invoice.replacementInvoiceId}
-      />
-      <RelatedInvoice
-        title={t('invoices.detail.nextPart')}
-        invoiceId={stamp && invoice.nextPartId}
-      />
-      {content.kind === 'named' && <InvoicedSales sales={heldSales} />}
+      {content.kind === 'named' && <InvoicedSales sales={heldSales} layawayIds={layawayIds} />}
       <MissingDocumentsNotice progress={progress} title={t('sales.history.incomplete')} />
       {status === 'cancelled' && invoice.cancellation?.hasReceipt && (
         <CancellationReceiptButton invoice={invoice} />
@@ -162,7 +153,11 @@ function InvoiceDetail({ invoice }: { invoice: StoreDocument<'invoices'> }) {
         </Text>
       )}
       {canCancel && (
-        <Button variant="danger" label={t('invoices.cancellation.action')} onPress={openReasons} />
+        <Button
+          variant="danger"
+          label={t(`invoices.kinds.${getKindKey(content)}.cancel`)}
+          onPress={openReasons}
+        />
       )}
       {isChoosingReason && (
         <CancelInvoiceSheet

@@ -30,7 +30,9 @@ function InvoiceEditor({ sales, baseInvoice }: Omit<InvoiceFormSource, 'unlisted
   ) : (
     <TaxRatesForm
       items={missingItems}
-      earlierRates={baseInvoice?.content.unlistedTaxRates ?? NO_RATES}
+      earlierRates={
+        baseInvoice?.content.kind === 'named' ? baseInvoice.content.unlistedTaxRates : NO_RATES
+      }
       onConfirmed={setUnlistedTaxRates}
     />
   );

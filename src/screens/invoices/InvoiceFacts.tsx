@@ -35,25 +35,36 @@ export function InvoiceFacts({ invoice }: { invoice: StoreDocument<'invoices'> }
         ],
       ]
     : [];
-  const contentFacts: Fact[] =
-    content.kind === 'named'
-      ? [
-          [t('invoices.fields.taxRegime'), formatTaxRegime(content.receiver.taxRegime)],
-          [t('invoices.fields.zip'), content.receiver.zip],
-          [t('invoices.fields.cfdiUse'), formatCfdiUse(content.receiver.cfdiUse)],
-          [t('invoices.fields.paymentForm'), formatPaymentForm(content.paymentForm)],
-        ]
-      : [
-          [t('invoices.global.period'), formatPeriod(content.period)],
-          [
-            t('invoices.global.periodicity'),
-            t(`invoices.global.periodicities.${content.period.periodicity}`),
-          ],
-        ];
+
+  function getContentFacts(): Fact[] {
+    if (content.kind === 'global') {
+      return [
+        [t('invoices.global.period'), formatPeriod(content.period)],
+        [
+          t('invoices.global.periodicity'),
+          t(`invoices.global.periodicities.${content.period.periodicity}`),
+        ],
+      ];
+    }
+    const { receiver, paymentForm } = content;
+    const paidAtFacts: Fact[] =
+      content.kind === 'complement'
+        ? [[t('invoices.complement.paidAt'), formatDateAndTime(content.paidAtMs)]]
+        : [];
+    return [
+      [t('invoices.fields.taxRegime'), formatTaxRegime(receiver.taxRegime)],
+      [t('invoices.fields.zip'), receiver.zip],
+      [t('invoices.fields.cfdiUse'), formatCfdiUse(receiver.cfdiUse)],
+      invoice.deferral
+        ? [t('invoices.deferral.method'), t('invoices.deferral.methodName')]
+        : [t('invoices.fields.paymentForm'), formatPaymentForm(paymentForm)],
+      ...paidAtFacts,
+    ];
+  }
 
   return (
     <Card>
-      {[...stampFacts, ...cancellationFacts, ...contentFacts].map(([label, value]) => (
+      {[...stampFacts, ...cancellationFacts, ...getContentFacts()].map(([label, value]) => (
         <Column key={label} gap="none">
           <Text variant="caption" color="secondary">
             {label}

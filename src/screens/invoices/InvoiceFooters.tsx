@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
+import { getKindKey } from '@/hooks/invoices/useInvoiceText';
 import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -43,7 +44,7 @@ export function FailedInvoiceFooter({ invoice, onCorrect }: FooterProps & { onCo
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
   const actions = useInvoiceActions(invoice);
-  const retry = useAction(actions.retryGlobalInvoice);
+  const retry = useAction(actions.retryInvoice);
   const { runOrOpenPlan } = useFeature('invoicing');
   const asksForRates = usePermission('editCatalog') && isWaitingForTaxRates(invoice);
   const { id: failedInvoiceId, content } = invoice;
@@ -53,7 +54,8 @@ export function FailedInvoiceFooter({ invoice, onCorrect }: FooterProps & { onCo
       const label = t(asksForRates ? 'invoices.taxRates.choose' : 'invoices.detail.correct');
       return { label, onPress: onCorrect };
     }
-    if (!asksForRates) return { label: t('common.retry'), onPress: retry.run };
+    if (content.kind !== 'global' || !asksForRates)
+      return { label: t('common.retry'), onPress: retry.run };
     const openRates = () =>
       navigation.navigate('GlobalInvoice', { failedInvoiceId, period: content.period });
     return { label: t('invoices.taxRates.choose'), onPress: () => runOrOpenPlan(openRates) };
@@ -61,8 +63,8 @@ export function FailedInvoiceFooter({ invoice, onCorrect }: FooterProps & { onCo
 
   const discard = useAction(async () => {
     const isConfirmed = await askConfirmation({
-      title: t('invoices.detail.discardTitle'),
-      message: t('invoices.detail.discardMessage'),
+      title: t(`invoices.kinds.${getKindKey(content)}.discardTitle`),
+      message: t(`invoices.kinds.${getKindKey(content)}.discardMessage`),
       confirmLabel: t('invoices.detail.discard'),
       isDestructive: true,
     });

@@ -100,6 +100,13 @@ export function InvoiceForm(source: InvoiceFormSource) {
         <Notice tone="danger" message={getErrorText(baseInvoice.error)} />
       )}
       {mode === 'replace' && <Notice message={t('invoices.editor.replaceMessage')} />}
+      {invoiceForm.isDeferred && (
+        <Notice
+          icon="calendar-clock-outline"
+          title={t('invoices.deferral.title')}
+          message={t('invoices.deferral.message')}
+        />
+      )}
       <IssuerNotice />
       <OfflineNotice message={t('invoices.editor.offline')} />
 
@@ -116,12 +123,14 @@ export function InvoiceForm(source: InvoiceFormSource) {
       >
         <Column>
           <TaxDetailsFields control={control} name="receiver" />
-          <FormSelectField
-            control={control}
-            name="paymentForm"
-            label={t('invoices.fields.paymentForm')}
-            choices={PAYMENT_FORM_CHOICES}
-          />
+          {!invoiceForm.isDeferred && (
+            <FormSelectField
+              control={control}
+              name="paymentForm"
+              label={t('invoices.fields.paymentForm')}
+              choices={PAYMENT_FORM_CHOICES}
+            />
+          )}
           {customer && (
             <Text variant="caption" color="secondary">
               {t('invoices.editor.remembered', { name: customer.name })}

@@ -77,12 +77,34 @@ interface InvoiceIssueNoticeProps extends InvoiceProps {
   onCancel: (() => void) | undefined;
 }
 
+function MissingComplementNotice({ invoice }: InvoiceProps) {
+  const { t } = useTranslation();
+  const resume = useAction(useInvoiceActions(invoice).resumeComplements);
+  return (
+    <Notice
+      tone="warning"
+      title={t('invoices.complement.missingTitle')}
+      message={t('invoices.complement.missingMessage')}
+      action={{ label: t('invoices.stamp'), onPress: resume.run }}
+    />
+  );
+}
+
 /** What keeps a stamped invoice pending, and how to resolve it. */
 export function InvoiceIssueNotice({ invoice, heldSales, onCancel }: InvoiceIssueNoticeProps) {
   const { t } = useTranslation();
   const { getErrorText } = useInvoiceText();
   const isOwner = usePermission('manageStore');
-  const { error, content } = invoice;
+  const { error, content, deferral, uncreditedReturnIds } = invoice;
+  const cancelAction = onCancel && { label: t('common.cancel'), onPress: onCancel };
+  // An invoice of format 1 did not record its returns, so none can get a credit note.
+  const salesChangedStep = uncreditedReturnIds
+    ? t('invoices.issues.credit')
+    : t(
+        isOwner
+          ? `invoices.issues.reissue.${content.kind === 'global' ? 'global' : 'named'}`
+          : 'invoices.issues.askOwner',
+      );
   return (
     <>
       {error && <FailedCancellation invoice={invoice} errorText={getErrorText(error)} />}
@@ -90,12 +112,19 @@ export function InvoiceIssueNotice({ invoice, heldSales, onCancel }: InvoiceIssu
         <Notice
           tone="warning"
           title={t('invoices.issues.salesChangedTitle')}
-          message={`${t('invoices.issues.salesChangedMessage')} ${t(
-            isOwner ? `invoices.issues.reissue.${content.kind}` : 'invoices.issues.askOwner',
-          )}`}
-          action={onCancel && { label: t('common.cancel'), onPress: onCancel }}
+          message={`${t('invoices.issues.salesChangedMessage')} ${salesChangedStep}`}
+          action={uncreditedReturnIds ? undefined : cancelAction}
         />
       )}
+      {content.kind === 'complement' && content.isPaymentVoided && (
+        <Notice
+          tone="warning"
+          title={t('invoices.complement.voidedTitle')}
+          message={t(isOwner ? 'invoices.complement.voidedMessage' : 'invoices.issues.askOwner')}
+          action={cancelAction}
+        />
+      )}
+      {deferral?.isPaused && <MissingComplementNotice invoice={invoice} />}
     </>
   );
 }

@@ -41,7 +41,6 @@ export function InvoiceSalePickerScreen() {
   function toggleSale(sale: StoredSale): void {
     if (saleIds.includes(sale.id))
       setSelectedSales(selectedSales.filter(({ id }) => id !== sale.id));
-    else if (unpaidSaleIds.has(sale.id)) showToast({ message: t('errors.credit_sale_unpaid') });
     else if (saleIds.length < MAX_NAMED_INVOICE_SALE_COUNT)
       setSelectedSales([...selectedSales, sale]);
     else
@@ -52,13 +51,12 @@ export function InvoiceSalePickerScreen() {
     const isSelected = saleIds.includes(sale.id);
     const isUnpaid = unpaidSaleIds.has(sale.id);
     const customerName = customerNames.get(sale.customerId);
-    const unselectedIcon = isUnpaid ? 'lock-outline' : 'checkbox-blank-outline';
     return (
       <Touchable role="checkbox" aria-checked={isSelected} onPress={() => toggleSale(sale)}>
         <ListRow
           leading={
             <Icon
-              name={isSelected ? 'checkbox-marked' : unselectedIcon}
+              name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
               size={26}
               color={isSelected ? 'primary' : 'secondary'}
             />

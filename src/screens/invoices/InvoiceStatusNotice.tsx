@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
-import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
+import { getKindKey, useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -87,7 +87,9 @@ export function InvoiceStatusNotice({ invoice }: { invoice: StoreDocument<'invoi
       tone="neutral"
       title={t('invoices.detail.cancelledTitle')}
       message={t(
-        `invoices.detail.${cancellation?.reason === '04' ? 'reissueGlobal' : 'cancelledMessage'}`,
+        cancellation?.reason === '04'
+          ? 'invoices.detail.reissueGlobal'
+          : `invoices.kinds.${getKindKey(invoice.content)}.cancelledMessage`,
       )}
     />
   );

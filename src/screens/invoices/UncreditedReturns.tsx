@@ -1,35 +1,79 @@
-import { formatMoney, sumReturnLines } from '@marchante/domain';
+import {
+  formatMoney,
+  sumReturnLines,
+  type InvoicedReturn,
+  type StoreDocument,
+} from '@marchante/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
+import { Column } from '@/components/atoms/Stack';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
-import { useDocumentQuery } from '@/hooks/useDocumentQuery';
+import { useCreditNotes } from '@/hooks/invoices/useCreditNotes';
+import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
+import { useFeature } from '@/hooks/useAccess';
+import { useAction } from '@/hooks/useAction';
+import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 
-/** The returns and voids that an invoice does not reflect. A global invoice lists its sales nowhere else. */
-export function UncreditedReturns({ returnIds }: { returnIds: string[] }) {
+interface UncreditedReturnsProps {
+  invoice: StoreDocument<'invoices'>;
+  /** Limits the list to one sale's. */
+  saleId?: string;
+}
+
+/** The returns and voids that an invoice still declares, each with the offer of its credit note. */
+export function UncreditedReturns({ invoice, saleId }: UncreditedReturnsProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { askConfirmation } = useFeedback();
   const { formatDayAndTime } = useFormat();
-  const { documents: saleReturns } = useDocumentQuery({
-    collection: 'saleReturns',
-    ids: returnIds,
+  const { getTitle, getReceiverName } = useInvoiceText();
+  const { isIncluded, runOrOpenPlan } = useFeature('invoicing');
+  const { uncreditedReturns, canCredit, requestCreditNote } = useCreditNotes(invoice);
+  const saleReturns = uncreditedReturns.filter((entry) => !saleId || entry.saleId === saleId);
+
+  const credit = useAction(async (saleReturn: InvoicedReturn) => {
+    const isConfirmed = await askConfirmation({
+      title: t('invoices.creditNote.confirmTitle'),
+      message: t('invoices.creditNote.confirmMessage', {
+        invoice: getTitle(invoice),
+        receiver: getReceiverName(invoice),
+      }),
+      confirmLabel: t('invoices.stamp'),
+    });
+    if (!isConfirmed) return;
+    const invoiceId = await requestCreditNote(saleReturn);
+    navigation.dispatch(StackActions.push('InvoiceDetail', { invoiceId }));
   });
-  if (saleReturns.length === 0) return null;
+
+  if (invoice.status !== 'stamped' || saleReturns.length === 0) return null;
   return (
-    <Section title={t('invoices.issues.changes')}>
-      <RowGroup>
-        {saleReturns.map(({ id, type, receiptNumber, createdAtMs, lines }) => (
-          <ListRow
-            key={id}
-            leading={<IconTile icon="keyboard-return" tone="warning" />}
-            title={`${t(`shifts.activity.${type}`)} · ${receiptNumber}`}
-            subtitle={formatDayAndTime(createdAtMs)}
-            value={formatMoney(-sumReturnLines(lines))}
-          />
-        ))}
-      </RowGroup>
+    <Section title={t('invoices.creditNote.missing')}>
+      {saleReturns.map((saleReturn) => (
+        <Column key={saleReturn.id} gap="sm">
+          <RowGroup>
+            <ListRow
+              leading={<IconTile icon="keyboard-return" tone="warning" />}
+              title={`${t(`invoices.creditNote.causes.${saleReturn.type}`)} · ${saleReturn.receiptNumber}`}
+              subtitle={formatDayAndTime(saleReturn.createdAtMs)}
+              value={formatMoney(-sumReturnLines(saleReturn.lines))}
+            />
+          </RowGroup>
+          {canCredit && (
+            <Button
+              variant="secondary"
+              icon={isIncluded ? 'file-undo-outline' : 'lock-outline'}
+              label={t('invoices.creditNote.create')}
+              onPress={() => runOrOpenPlan(() => credit.run(saleReturn))}
+            />
+          )}
+        </Column>
+      ))}
     </Section>
   );
 }

@@ -17,7 +17,8 @@ export function UnreadableInvoice({ invoiceId }: { invoiceId: string }) {
   const { data, error, refetch } = useInvoiceKind(invoiceId);
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <SkeletonRows />;
-  const cause = data.kind ?? 'missing';
+  const existingCause = data.kind === 'global' ? 'global' : 'named';
+  const cause = data.kind ? existingCause : 'missing';
   return (
     <EmptyState
       icon={ICONS[cause]}

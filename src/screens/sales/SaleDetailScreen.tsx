@@ -17,6 +17,7 @@ import { SaleLoader, type SaleProps } from './SaleLoader';
 import { SaleReturnList } from './SaleReturnList';
 import { VoidedNotices } from './VoidedNotices';
 import { VoidSaleButton } from './VoidSaleButton';
+import { CreditNoteOffer } from '../invoices/CreditNoteOffer';
 import { SaleActions } from '../shared/SaleActions';
 import { TerminalRefundNotice } from '../terminals/TerminalRefundNotice';
 
@@ -45,6 +46,7 @@ function SaleDetail({ sale }: SaleProps) {
       {isVoided && <VoidedNotices sale={sale} />}
       {sale.isLate && <Notice icon="clock-alert-outline" message={t('sales.detail.late')} />}
       <TerminalRefundNotice sale={sale} />
+      {!isVoided && sale.refundedCents > 0 && <CreditNoteOffer sale={sale} />}
       <TicketCard ticket={ticket} />
       <SaleActions sale={sale} />
       <SaleReturnList sale={sale} />

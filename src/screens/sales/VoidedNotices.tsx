@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
-import { usePermission } from '@/hooks/useAccess';
 
 import type { SaleProps } from './SaleLoader';
+import { CreditNoteOffer } from '../invoices/CreditNoteOffer';
 
-export function VoidedNotices({ sale: { invoiceId } }: SaleProps) {
+export function VoidedNotices({ sale }: SaleProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const mayIssueInvoices = usePermission('issueInvoices');
   return (
     <>
       <Notice
@@ -18,16 +15,7 @@ export function VoidedNotices({ sale: { invoiceId } }: SaleProps) {
         title={t('sales.detail.voidedTitle')}
         message={t('sales.detail.voidedMessage')}
       />
-      {invoiceId && mayIssueInvoices && (
-        <Notice
-          tone="warning"
-          message={t('sales.detail.invoiceToCancel')}
-          action={{
-            label: t('sales.detail.openInvoice'),
-            onPress: () => navigation.navigate('InvoiceDetail', { invoiceId }),
-          }}
-        />
-      )}
+      <CreditNoteOffer sale={sale} />
     </>
   );
 }

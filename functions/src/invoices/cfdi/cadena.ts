@@ -1,6 +1,7 @@
 import { findElements, getChildElements } from './xml';
 
 const TAX_ATTRIBUTES = 'Base Impuesto TipoFactor TasaOCuota Importe';
+const PAID_INVOICE_TAX_ATTRIBUTES = 'BaseDR ImpuestoDR TipoFactorDR TasaOCuotaDR ImporteDR';
 
 /** The signed attributes of each element that we write, in the order of SAT's XSLT. */
 const SIGNED_ATTRIBUTES: Record<string, string> = {
@@ -15,6 +16,16 @@ const SIGNED_ATTRIBUTES: Record<string, string> = {
     'ClaveProdServ NoIdentificacion Cantidad ClaveUnidad Descripcion ValorUnitario Importe Descuento ObjetoImp',
   Traslado: TAX_ATTRIBUTES,
   Retencion: TAX_ATTRIBUTES,
+  Pagos: 'Version',
+  Totales:
+    'TotalRetencionesISR TotalTrasladosBaseIVA16 TotalTrasladosImpuestoIVA16 TotalTrasladosBaseIVA8 TotalTrasladosImpuestoIVA8 TotalTrasladosBaseIVA0 TotalTrasladosImpuestoIVA0 TotalTrasladosBaseIVAExento MontoTotalPagos',
+  Pago: 'FechaPago FormaDePagoP MonedaP TipoCambioP Monto',
+  DoctoRelacionado:
+    'IdDocumento Serie Folio MonedaDR EquivalenciaDR NumParcialidad ImpSaldoAnt ImpPagado ImpSaldoInsoluto ObjetoImpDR',
+  RetencionDR: PAID_INVOICE_TAX_ATTRIBUTES,
+  TrasladoDR: PAID_INVOICE_TAX_ATTRIBUTES,
+  RetencionP: 'ImpuestoP ImporteP',
+  TrasladoP: 'BaseP ImpuestoP TipoFactorP TasaOCuotaP ImporteP',
   TimbreFiscalDigital: 'Version UUID FechaTimbrado RfcProvCertif Leyenda SelloCFD NoCertificadoSAT',
 };
 
@@ -36,7 +47,9 @@ function collectTaxSummaryValues(summary: Element): string[] {
 }
 
 function collectValues(element: Element): string[] {
-  if (element.localName === 'Complemento') return [];
+  // The stamp is added after sealing.
+  if (element.localName === 'Complemento')
+    return findElements(element, 'Pagos').flatMap(collectValues);
   if (
     element.localName === 'Impuestos' &&
     element.parentNode === element.ownerDocument.documentElement

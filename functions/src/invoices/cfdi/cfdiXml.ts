@@ -3,6 +3,7 @@ import { sign } from 'node:crypto';
 import {
   calculateUnitValueMicros,
   formatMoneyInput,
+  isDeferredCfdi,
   sumTaxAmounts,
   type Cfdi,
   type CfdiStamp,
@@ -12,7 +13,9 @@ import {
 } from '@marchante/domain';
 
 import { buildCadena } from './cadena';
+import { appendPaymentBody, PAYMENTS_NAMESPACE, PAYMENTS_SCHEMA_URL } from './paymentXml';
 import type { Seal } from './seal';
+import { appendList, getTaxAttributes, getWithholdingTotalAttributes } from './taxXml';
 import {
   appendElement,
   createRootElement,
@@ -25,33 +28,10 @@ import {
 
 const CFDI_NAMESPACE = 'http://www.sat.gob.mx/cfd/4';
 const CFDI_SCHEMA_URL = 'http://www.sat.gob.mx/sitio_internet/cfd/4/cfdv40.xsd';
+const XMLNS_NAMESPACE = 'http://www.w3.org/2000/xmlns/';
 const XSI_NAMESPACE = 'http://www.w3.org/2001/XMLSchema-instance';
 
-const TAX_KEYS: Record<TaxAmount['tax'], string> = { isr: '001', iva: '002', ieps: '003' };
-
 const formatOptionalMoney = (cents: number) => (cents > 0 ? formatMoneyInput(cents) : undefined);
-
-function getTaxAttributes({ tax, rateBasisPoints, baseCents, amountCents }: TaxAmount) {
-  const common = { Base: formatMoneyInput(baseCents), Impuesto: TAX_KEYS[tax] };
-  if (rateBasisPoints === null) return { ...common, TipoFactor: 'Exento' };
-  return {
-    ...common,
-    TipoFactor: 'Tasa',
-    TasaOCuota: (rateBasisPoints / 10_000).toFixed(6),
-    Importe: formatMoneyInput(amountCents),
-  };
-}
-
-/** Appends nothing for an empty list, which the schema forbids. */
-function appendList(
-  parent: Element,
-  [listName, entryName]: [string, string],
-  entries: Record<string, string>[],
-): void {
-  if (entries.length === 0) return;
-  const list = appendElement(parent, listName);
-  for (const attributes of entries) appendElement(list, entryName, attributes);
-}
 
 function appendConcept(parent: Element, concept: InvoiceConcept): void {
   const element = appendElement(parent, 'Concepto', {
@@ -82,32 +62,59 @@ function appendTaxSummary(root: Element, { transfers, withholdings }: InvoiceTot
   appendList(
     summary,
     ['Retenciones', 'Retencion'],
-    withholdings.map(({ tax, amountCents }) => ({
-      Impuesto: TAX_KEYS[tax],
-      Importe: formatMoneyInput(amountCents),
-    })),
+    withholdings.map(getWithholdingTotalAttributes),
   );
   appendList(summary, ['Traslados', 'Traslado'], transfers.map(getTaxAttributes));
 }
 
-function buildComprobante(cfdi: Cfdi): Element {
-  const { issuer, receiver, totals, globalInformation, replacedUuid } = cfdi;
+/** SAT requires a complement's namespace and schema on the root. */
+function createComprobante({ payment }: Cfdi): Element {
   const root = createRootElement(CFDI_NAMESPACE, 'cfdi:Comprobante');
-  root.setAttributeNS(XSI_NAMESPACE, 'xsi:schemaLocation', `${CFDI_NAMESPACE} ${CFDI_SCHEMA_URL}`);
+  const schemaLocations = [CFDI_NAMESPACE, CFDI_SCHEMA_URL];
+  if (payment) {
+    root.setAttributeNS(XMLNS_NAMESPACE, 'xmlns:pago20', PAYMENTS_NAMESPACE);
+    schemaLocations.push(PAYMENTS_NAMESPACE, PAYMENTS_SCHEMA_URL);
+  }
+  root.setAttributeNS(XSI_NAMESPACE, 'xsi:schemaLocation', schemaLocations.join(' '));
+  return root;
+}
+
+function getTypeAttributes(cfdi: Cfdi) {
+  const { totals } = cfdi;
+  if (cfdi.payment) return { SubTotal: '0', Moneda: 'XXX', Total: '0', TipoDeComprobante: 'P' };
+  return {
+    FormaPago: cfdi.paymentForm,
+    SubTotal: formatMoneyInput(totals.subtotalCents),
+    Descuento: formatOptionalMoney(totals.discountCents),
+    Moneda: 'MXN',
+    Total: formatMoneyInput(totals.totalCents),
+    TipoDeComprobante: cfdi.creditedUuid ? 'E' : 'I',
+    MetodoPago: isDeferredCfdi(cfdi) ? 'PPD' : 'PUE',
+  };
+}
+
+function appendRelation(root: Element, relationKey: string, uuid: string): void {
+  const relations = appendElement(root, 'CfdiRelacionados', { TipoRelacion: relationKey });
+  appendElement(relations, 'CfdiRelacionado', { UUID: uuid });
+}
+
+function appendSalesBody(root: Element, { concepts, totals }: Cfdi): void {
+  const list = appendElement(root, 'Conceptos');
+  for (const concept of concepts) appendConcept(list, concept);
+  appendTaxSummary(root, totals);
+}
+
+function buildComprobante(cfdi: Cfdi): Element {
+  const { issuer, receiver, globalInformation, replacedUuid, creditedUuid, payment } = cfdi;
+  const root = createComprobante(cfdi);
   setAttributes(root, {
     Version: '4.0',
     Serie: cfdi.series,
     Folio: String(cfdi.folio),
     Fecha: cfdi.issuedAt,
-    FormaPago: cfdi.paymentForm,
     NoCertificado: cfdi.certificateNumber,
-    SubTotal: formatMoneyInput(totals.subtotalCents),
-    Descuento: formatOptionalMoney(totals.discountCents),
-    Moneda: 'MXN',
-    Total: formatMoneyInput(totals.totalCents),
-    TipoDeComprobante: 'I',
+    ...getTypeAttributes(cfdi),
     Exportacion: '01',
-    MetodoPago: 'PUE',
     LugarExpedicion: issuer.zip,
   });
   if (globalInformation) {
@@ -117,10 +124,8 @@ function buildComprobante(cfdi: Cfdi): Element {
       Año: globalInformation.year,
     });
   }
-  if (replacedUuid) {
-    const relations = appendElement(root, 'CfdiRelacionados', { TipoRelacion: '04' });
-    appendElement(relations, 'CfdiRelacionado', { UUID: replacedUuid });
-  }
+  if (replacedUuid) appendRelation(root, '04', replacedUuid);
+  if (creditedUuid) appendRelation(root, '01', creditedUuid);
   appendElement(root, 'Emisor', {
     Rfc: issuer.rfc,
     Nombre: issuer.legalName,
@@ -133,9 +138,8 @@ function buildComprobante(cfdi: Cfdi): Element {
     RegimenFiscalReceptor: receiver.taxRegime,
     UsoCFDI: receiver.cfdiUse,
   });
-  const concepts = appendElement(root, 'Conceptos');
-  for (const concept of cfdi.concepts) appendConcept(concepts, concept);
-  appendTaxSummary(root, totals);
+  if (payment) appendPaymentBody(root, payment, cfdi.paymentForm);
+  else appendSalesBody(root, cfdi);
   return root;
 }
 

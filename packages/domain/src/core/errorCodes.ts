@@ -77,11 +77,13 @@ type InventoryErrorCode =
   | 'count_too_long'
   | 'count_quantity_too_large';
 
-export type SaleInvoicingError =
-  'sale_not_invoiceable' | 'sale_already_invoiced' | 'credit_sale_unpaid';
+export type SaleInvoicingError = 'sale_not_invoiceable' | 'sale_already_invoiced';
 
 type InvoiceErrorCode =
   | SaleInvoicingError
+  | 'return_already_credited'
+  | 'invoice_has_related_documents'
+  | 'original_invoice_cancelled'
   | 'issuer_missing'
   | 'invoice_status_changed'
   | 'invalid_invoice_period'

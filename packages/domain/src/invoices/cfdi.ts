@@ -5,21 +5,19 @@ import {
   type InvoiceConcept,
   type InvoiceTotals,
 } from './concepts';
-import { getMainPaymentForm } from './invoiceableSales';
-import type { DocumentReader } from '../documents/types';
+import { hasUnpaidSales } from './invoiceableSales';
+import { getDeclaredReceiver, getGeneralPublic } from './receivers';
+import { getMainPaymentForm } from './salePayments';
+import type { TaxAmount } from './taxes';
+import type { Cents } from '../core/units';
+import type { DocumentReader, StoreDocument } from '../documents/types';
 import { calculateNetTotal } from '../sales/refunds';
 import type { CustomerTaxDetails } from '../shapes/customers';
-import type { InvoiceContent, InvoicePeriod, Periodicity } from '../shapes/invoices';
-import type { Sale } from '../shapes/sales';
-import {
-  GENERAL_PUBLIC_NAME,
-  GENERAL_PUBLIC_RFC,
-  isGenericRfc,
-  NO_FISCAL_EFFECT_USE,
-  NO_OBLIGATIONS_REGIME,
-  type PaymentForm,
-} from '../shapes/satCatalogs';
+import type { InvoicePeriod, Periodicity, SalesContent } from '../shapes/invoices';
+import { UNDEFINED_FORM, type CfdiPaymentForm } from '../shapes/satCatalogs';
 import type { Taxpayer } from '../shapes/taxDetails';
+
+type StoredSale = StoreDocument<'sales'>;
 
 const PERIODICITY_KEYS: Record<Periodicity, string> = {
   daily: '01',
@@ -39,13 +37,30 @@ export interface CfdiHeader {
   replacedUuid: string | null;
 }
 
-/** An income CFDI 4.0 in pesos, paid in full. Both the XML and the PDF are written from it. */
+/** The Pagos 2.0 complement: one payment of one invoice. */
+export interface CfdiPayment {
+  /** In the format of `issuedAt`. */
+  paidAt: string;
+  invoice: { uuid: string; series: string; folio: number };
+  installmentNumber: number;
+  previousBalanceCents: Cents;
+  amountCents: Cents;
+  remainingBalanceCents: Cents;
+  transfers: TaxAmount[];
+  withholdings: TaxAmount[];
+}
+
+/** A CFDI 4.0 in pesos. Both the XML and the PDF are written from it. */
 export interface Cfdi extends CfdiHeader {
   receiver: CustomerTaxDetails;
-  paymentForm: PaymentForm;
+  paymentForm: CfdiPaymentForm;
   globalInformation: { periodicityKey: string; monthsKey: string; year: string } | null;
   concepts: InvoiceConcept[];
   totals: InvoiceTotals;
+  /** Only in a credit note: the UUID of the invoice that it lowers. */
+  creditedUuid?: string;
+  /** Only in a payment complement, which has no concepts and a total of 0. */
+  payment?: CfdiPayment;
 }
 
 /** The certification provider's TimbreFiscalDigital. */
@@ -64,8 +79,7 @@ export interface StampedCfdi extends Cfdi {
   stamp: CfdiStamp;
 }
 
-export const getReceiverRfc = (content: InvoiceContent) =>
-  content.kind === 'named' ? content.receiver.rfc : GENERAL_PUBLIC_RFC;
+export const isDeferredCfdi = ({ paymentForm }: Cfdi) => paymentForm === UNDEFINED_FORM;
 
 function getGlobalInformation({ periodicity, endDate }: InvoicePeriod) {
   const month = Number(endDate.slice(5, 7));
@@ -78,40 +92,32 @@ function getGlobalInformation({ periodicity, endDate }: InvoicePeriod) {
   };
 }
 
-function buildGlobalBody(period: InvoicePeriod, sales: readonly Sale[], issuer: Taxpayer) {
-  const largestSale = sales.reduce((largest, sale) =>
+export const findLargestSale = (sales: readonly StoredSale[]) =>
+  sales.reduce((largest, sale) =>
     calculateNetTotal(sale) > calculateNetTotal(largest) ? sale : largest,
   );
-  return {
-    receiver: {
-      rfc: GENERAL_PUBLIC_RFC,
-      legalName: GENERAL_PUBLIC_NAME,
-      taxRegime: NO_OBLIGATIONS_REGIME,
-      zip: issuer.zip,
-      cfdiUse: NO_FISCAL_EFFECT_USE,
-    },
-    paymentForm: getMainPaymentForm([largestSale]),
-    globalInformation: getGlobalInformation(period),
-    concepts: buildGlobalConcepts(sales),
-  };
-}
 
-/** `sales` is not empty, and each has a positive net total. `documents` supplies the products' SAT keys. */
+/**
+ * `sales` is not empty, and each has a positive net total. `documents` supplies the products' SAT keys, and the balances and
+ * credit movements that tell whether and how credit sales were paid.
+ */
 export function buildCfdi(
   header: CfdiHeader,
-  content: InvoiceContent,
-  sales: readonly Sale[],
-  documents: Pick<DocumentReader, 'getDocument'>,
+  content: SalesContent,
+  sales: readonly StoredSale[],
+  documents: DocumentReader,
 ): Cfdi {
-  const body =
+  const body: Pick<Cfdi, 'receiver' | 'paymentForm' | 'globalInformation' | 'concepts'> =
     content.kind === 'global'
-      ? buildGlobalBody(content.period, sales, header.issuer)
+      ? {
+          receiver: getGeneralPublic(header.issuer),
+          paymentForm: getMainPaymentForm([findLargestSale(sales)], documents),
+          globalInformation: getGlobalInformation(content.period),
+          concepts: buildGlobalConcepts(sales),
+        }
       : {
-          // SAT requires the issuer's ZIP with a generic RFC.
-          receiver: isGenericRfc(content.receiver.rfc)
-            ? { ...content.receiver, zip: header.issuer.zip }
-            : content.receiver,
-          paymentForm: content.paymentForm,
+          receiver: getDeclaredReceiver(content.receiver, header.issuer),
+          paymentForm: hasUnpaidSales(sales, documents) ? UNDEFINED_FORM : content.paymentForm,
           globalInformation: null,
           concepts: buildNamedConcepts(sales, content, documents),
         };

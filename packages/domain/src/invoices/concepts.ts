@@ -19,7 +19,7 @@ import type { DocumentReader } from '../documents/types';
 import { sumDiscounts } from '../pricing/priceCart';
 import { isIncomeLine } from '../sales/income';
 import { getReturnableQuantity } from '../sales/refunds';
-import type { NamedInvoiceOptions } from '../shapes/invoices';
+import type { GrossAmount, NamedInvoiceOptions } from '../shapes/invoices';
 import { isMeasuredUnit } from '../shapes/measuredUnits';
 import { BASE_PRESENTATION_KINDS, type PresentationKind } from '../shapes/product';
 import type { SaleLine } from '../shapes/saleLine';
@@ -91,15 +91,18 @@ function requireTaxRate({ taxRate }: SaleLine) {
   return taxRate;
 }
 
+const toGrossAmount = (line: SaleLine, grossCents: Cents, itemizesIeps: boolean): GrossAmount => ({
+  grossCents,
+  taxRate: requireTaxRate(line),
+  iepsBasisPoints: itemizesIeps ? line.iepsBasisPoints : 0,
+});
+
+export const listGrossAmounts = (sale: Sale, itemizesIeps: boolean) =>
+  getChargedLines(sale).map((line) => toGrossAmount(line, getKeptTotal(line), itemizesIeps));
+
 function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
   const extractLineTaxes = (getGrossCents: (line: SaleLine) => Cents) =>
-    extractTaxes(
-      lines.map((line) => ({
-        grossCents: getGrossCents(line),
-        taxRate: requireTaxRate(line),
-        iepsBasisPoints: itemizesIeps ? line.iepsBasisPoints : 0,
-      })),
-    );
+    extractTaxes(lines.map((line) => toGrossAmount(line, getGrossCents(line), itemizesIeps)));
   const charged = extractLineTaxes(getKeptTotal);
   const undiscounted = extractLineTaxes(getKeptSubtotal);
   const amountCents = toCents(Math.max(undiscounted.netCents, charged.netCents));

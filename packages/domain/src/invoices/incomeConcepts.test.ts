@@ -47,5 +47,5 @@ test("the global invoice's total has none either", () => {
 test('a top-up with no commission cannot be invoiced', () => {
   const product = shop.store.addProduct({ priceCents: 0, isBillPayment: true });
   const topUpSale = shop.addSale({ lines: [{ product, principalCents: 5000 }] });
-  expect(getSaleInvoicingError([topUpSale], null, shop.store)).toBe('sale_not_invoiceable');
+  expect(getSaleInvoicingError([topUpSale], null)).toBe('sale_not_invoiceable');
 });

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { buildNamedConcepts, calculateInvoiceTotals, isWithholdingApplicable } from './concepts';
 import { getSaleInvoicingError, sumNetTotals } from './invoiceableSales';
+import { getInvoicedSales } from './invoicedSales';
 import { getFormerIssuerRfc } from './invoiceIssues';
 import { getInvoicePeriod, getPeriodicities, periodRequestSchema } from './periods';
 import { applyTaxRates, createTaxRateLookup, hasUnratedLines } from './unsetTaxRates';
@@ -43,17 +44,18 @@ export type NamedInvoiceDetails = z.output<typeof namedInvoiceDetailsSchema>;
 
 const globalRatesSchema = z.object({ unlistedTaxRates: unlistedTaxRatesSchema.optional() });
 
-const getIssuer = (documents: DocumentReader) =>
+export const getIssuer = (documents: DocumentReader) =>
   documents.getDocument('profile', PROFILE_ID)?.issuer ?? null;
-
-const getSales = (saleIds: string[], documents: DocumentReader) =>
-  saleIds.flatMap((saleId) => documents.getDocument('sales', saleId) ?? []);
 
 function authorHasPermission(item: ItemHeader, permission: Permission, documents: DocumentReader) {
   return documents.getDocument('members', item.authorId)?.permissions.includes(permission) ?? false;
 }
 
-function canAuthorRead(item: ItemHeader, owned: { memberId: string }, documents: DocumentReader) {
+export function canAuthorRead(
+  item: ItemHeader,
+  owned: { memberId: string },
+  documents: DocumentReader,
+) {
   return owned.memberId === item.authorId || authorHasPermission(item, 'viewAllShifts', documents);
 }
 
@@ -70,6 +72,9 @@ export function buildDraftInvoice(memberId: string, content: InvoiceContent): In
     error: null,
     cancellation: null,
     uncreditedReturnIds: [],
+    relatedIds: [],
+    deferral: null,
+    debtorIds: [],
     nextPartId: null,
     replacedInvoiceId: null,
     replacementInvoiceId: null,
@@ -85,7 +90,7 @@ function buildNamedFields(
     details.withholdsIsr && isWithholdingApplicable(getIssuer(documents), details.receiver.rfc);
   const content = { ...details, kind: 'named', withholdsIsr } as const;
   const sales = applyTaxRates(
-    getSales(saleIds, documents).filter((sale) => calculateNetTotal(sale) > 0),
+    getInvoicedSales(saleIds, documents).filter((sale) => calculateNetTotal(sale) > 0),
     createTaxRateLookup(content.unlistedTaxRates, documents),
   );
   // The request is kept, and fails when the server comes to seal it, so that the owner can supply the rates.
@@ -98,7 +103,7 @@ function buildNamedFields(
   return { content, saleIds, amounts };
 }
 
-function getNewInvoiceRejection(item: ItemHeader, documents: DocumentReader) {
+export function getNewInvoiceRejection(item: ItemHeader, documents: DocumentReader) {
   if (documents.getDocument('invoices', item.entityId)) return 'duplicate_id';
   return getIssuer(documents) ? undefined : 'issuer_missing';
 }
@@ -115,21 +120,22 @@ function getReplacementRejection(
     replaced.content.kind === 'named' &&
     !replaced.replacementInvoiceId &&
     !getFormerIssuerRfc(replaced, getIssuer(documents));
-  return isReplaceable ? undefined : 'invoice_status_changed';
+  if (!isReplaceable) return 'invoice_status_changed';
+  return replaced.relatedIds.length > 0 ? 'invoice_has_related_documents' : undefined;
 }
 
-function getFailedInvoiceRejection(
+export function getFailedInvoiceRejection(
   item: ItemHeader,
   documents: DocumentReader,
-  kind?: InvoiceContent['kind'],
+  kinds?: InvoiceContent['kind'][],
 ): ErrorCode | undefined {
   const invoice = documents.getDocument('invoices', item.entityId);
-  if (!invoice || (kind && invoice.content.kind !== kind)) return 'not_found';
+  if (!invoice || (kinds && !kinds.includes(invoice.content.kind))) return 'not_found';
   if (!canAuthorRead(item, invoice, documents)) return 'permission_denied';
   return invoice.status === 'failed' ? undefined : 'invoice_status_changed';
 }
 
-const getRedraftFields = (invoice: Invoice) =>
+export const getRedraftFields = (invoice: Invoice) =>
   ({ status: 'draft', error: null, revision: invoice.revision + 1 }) as const;
 
 /** Writes the draft and reserves its sales. The server stamps it afterwards. */
@@ -147,15 +153,17 @@ export const invoiceCreate = defineItemType({
 
   getRejection(item, documents) {
     const { saleIds, replacedInvoiceId } = item.payload;
-    const sales = getSales(saleIds, documents);
+    const sales = getInvoicedSales(saleIds, documents);
     if (sales.length < saleIds.length) return 'not_found';
-    if (!sales.every((sale) => canAuthorRead(item, sale, documents))) return 'permission_denied';
+    // Every seller reads every layaway.
+    if (!sales.every((sale) => sale.isLayaway || canAuthorRead(item, sale, documents)))
+      return 'permission_denied';
     return (
       getNewInvoiceRejection(item, documents) ??
       (replacedInvoiceId
         ? getReplacementRejection(item, replacedInvoiceId, documents)
         : undefined) ??
-      getSaleInvoicingError(sales, replacedInvoiceId, documents)
+      getSaleInvoicingError(sales, replacedInvoiceId)
     );
   },
 
@@ -169,7 +177,11 @@ export const invoiceCreate = defineItemType({
         ...fields,
         replacedInvoiceId,
       }),
-      ...saleIds.map((saleId) => updateDocument('sales', saleId, () => ({ invoiceId }))),
+      ...saleIds.map((id) =>
+        updateDocument(documents.getDocument('sales', id) ? 'sales' : 'layaways', id, () => ({
+          invoiceId,
+        })),
+      ),
       ...(replacedInvoiceId
         ? [
             updateDocument('invoices', replacedInvoiceId, () => ({
@@ -185,7 +197,7 @@ export const invoiceCreate = defineItemType({
 export const invoiceUpdate = defineItemType({
   payloadSchema: namedInvoiceDetailsSchema,
   access: NAMED_INVOICE_ACCESS,
-  getRejection: (item, documents) => getFailedInvoiceRejection(item, documents, 'named'),
+  getRejection: (item, documents) => getFailedInvoiceRejection(item, documents, ['named']),
   getChanges: ({ entityId, payload }, documents) => [
     updateDocument('invoices', entityId, (invoice) => ({
       ...buildNamedFields(payload, invoice.saleIds, documents),
@@ -194,7 +206,7 @@ export const invoiceUpdate = defineItemType({
   ],
 });
 
-/** Discards a failed invoice of either kind. The server then releases its sales. */
+/** Discards a failed invoice of any kind. The server then releases what it held. */
 export const invoiceDelete = defineItemType({
   payloadSchema: z.object({}),
   access: { permission: 'issueInvoices' },
@@ -235,7 +247,7 @@ export const globalInvoiceCreate = defineItemType({
 export const globalInvoiceUpdate = defineItemType({
   payloadSchema: globalRatesSchema,
   access: OWNER_INVOICE_ACCESS,
-  getRejection: (item, documents) => getFailedInvoiceRejection(item, documents, 'global'),
+  getRejection: (item, documents) => getFailedInvoiceRejection(item, documents, ['global']),
   getChanges: ({ entityId, payload }) => [
     updateDocument('invoices', entityId, (invoice) => ({
       content: { ...invoice.content, ...payload },

@@ -1,5 +1,5 @@
-import { getReceiverRfc } from './cfdi';
 import { isInvoicePending } from './invoiceIssues';
+import { getReceiverRfc } from './receivers';
 import { sortNewestFirst } from '../core/sortNewestFirst';
 import { matchesQuery } from '../core/text';
 import type { StoreDocument } from '../documents/types';
@@ -24,7 +24,7 @@ export type InvoiceFilter = keyof typeof INVOICE_FILTERS;
 
 function getSearchText({ content, number, stamp }: Invoice): string {
   return [
-    content.kind === 'named' ? content.receiver.legalName : `global ${GENERAL_PUBLIC_NAME}`,
+    content.kind === 'global' ? `global ${GENERAL_PUBLIC_NAME}` : content.receiver.legalName,
     getReceiverRfc(content),
     number && formatInvoiceNumber(number),
     stamp?.uuid,
@@ -72,10 +72,10 @@ export function findLastIsrWithholding(invoices: readonly StoredInvoice[]): bool
 
 /** The rates that the newest global invoice gave to items that are not in the catalog. */
 export function findLastGlobalRates(invoices: readonly StoredInvoice[]): UnlistedTaxRate[] {
-  const globalInvoices = invoices.filter(
-    ({ content }) => content.kind === 'global' && content.unlistedTaxRates.length > 0,
+  const rateLists = sortNewestFirst(invoices).map(({ content }) =>
+    content.kind === 'global' ? content.unlistedTaxRates : [],
   );
-  return sortNewestFirst(globalInvoices)[0]?.content.unlistedTaxRates ?? [];
+  return rateLists.find((rates) => rates.length > 0) ?? [];
 }
 
 /** Finds an unstamped global invoice that can hold sales of `period`, whatever its own periodicity. */

@@ -1,4 +1,4 @@
-import type { StampedCfdi } from './cfdi';
+import { isDeferredCfdi, type CfdiPayment, type StampedCfdi } from './cfdi';
 import { calculateUnitValueMicros, type InvoiceConcept, type InvoiceTotals } from './concepts';
 import { formatTaxName } from './taxes';
 import { formatMoney, formatMoneyInput, formatQuantityInput } from '../core/numberText';
@@ -64,9 +64,10 @@ function renderConcept(concept: InvoiceConcept): string {
   );
 }
 
+const renderTotal = (label: string, cents: number) =>
+  renderRow('td', [label], [formatMoney(cents)]);
+
 function renderTotals(totals: InvoiceTotals): string {
-  const renderTotal = (label: string, cents: number) =>
-    renderRow('td', [label], [formatMoney(cents)]);
   return [
     renderTotal('Subtotal', totals.subtotalCents),
     totals.discountCents > 0 ? renderTotal('Descuento', -totals.discountCents) : '',
@@ -78,17 +79,74 @@ function renderTotals(totals: InvoiceTotals): string {
   ].join('');
 }
 
-function renderPaymentBlock({ paymentForm, globalInformation, replacedUuid }: StampedCfdi): string {
+function renderPaymentBlock(cfdi: StampedCfdi): string {
+  const { paymentForm, globalInformation, replacedUuid, creditedUuid } = cfdi;
   const period =
     globalInformation &&
     `periodicidad ${globalInformation.periodicityKey}, meses ${globalInformation.monthsKey}, año ${globalInformation.year}`;
   return renderBlock('Pago', [
     renderField('Forma de pago', formatPaymentForm(paymentForm)),
-    renderField('Método de pago', 'PUE · Pago en una sola exhibición'),
+    renderField(
+      'Método de pago',
+      isDeferredCfdi(cfdi)
+        ? 'PPD · Pago en parcialidades o diferido'
+        : 'PUE · Pago en una sola exhibición',
+    ),
     renderField('Moneda', 'MXN'),
     period ? renderField('Factura global', period) : '',
     replacedUuid ? renderField('Sustituye a (relación 04)', replacedUuid) : '',
+    creditedUuid ? renderField('Nota de crédito de (relación 01)', creditedUuid) : '',
   ]);
+}
+
+function renderSalesBody(cfdi: StampedCfdi): string {
+  const headings = renderRow(
+    'th',
+    ['Clave', 'Ticket', 'Cantidad', 'Descripción', 'Impuestos'],
+    ['Valor unitario', 'Descuento', 'Importe'],
+  );
+  return `<table><thead>${headings}</thead><tbody>${cfdi.concepts.map(renderConcept).join('')}</tbody></table>
+<section>${renderPaymentBlock(cfdi)}<div><table class="totals">${renderTotals(cfdi.totals)}</table></div></section>`;
+}
+
+function renderComplementBody({ paymentForm }: StampedCfdi, payment: CfdiPayment): string {
+  const { invoice, transfers, withholdings } = payment;
+  const headings = renderRow(
+    'th',
+    ['Factura', 'Folio fiscal', 'Parcialidad'],
+    ['Saldo anterior', 'Importe pagado', 'Saldo insoluto'],
+  );
+  const paidInvoice = renderRow(
+    'td',
+    [formatInvoiceNumber(invoice), invoice.uuid, String(payment.installmentNumber)],
+    [payment.previousBalanceCents, payment.amountCents, payment.remainingBalanceCents].map(
+      (cents) => formatMoney(cents),
+    ),
+  );
+  const paymentBlock = renderBlock('Pago', [
+    renderField('Fecha de pago', payment.paidAt),
+    renderField('Forma de pago', formatPaymentForm(paymentForm)),
+    renderField('Moneda del pago', 'MXN'),
+    renderField('Concepto', '84111506 · 1 ACT · Pago · $0'),
+  ]);
+  const totals = [
+    ...transfers.map((tax) =>
+      renderTotal(`${formatTaxName(tax)} sobre ${formatMoney(tax.baseCents)}`, tax.amountCents),
+    ),
+    ...withholdings.map((tax) =>
+      renderTotal(`Retención de ${formatTaxName(tax)}`, -tax.amountCents),
+    ),
+    renderTotal('Monto del pago', payment.amountCents),
+  ];
+  return `<table><thead>${headings}</thead><tbody>${paidInvoice}</tbody></table>
+<section>${paymentBlock}<div><table class="totals">${totals.join('')}</table></div></section>`;
+}
+
+function getTypeNames({ payment, creditedUuid }: StampedCfdi) {
+  if (payment) return { title: 'Complemento de pago', type: 'pago' };
+  return creditedUuid
+    ? { title: 'Nota de crédito', type: 'egreso' }
+    : { title: 'Factura', type: 'ingreso' };
 }
 
 /** Returns the HTML of the printed representation. `qrSvg` encodes `buildVerificationUrl(cfdi)`. */
@@ -118,18 +176,13 @@ export function buildInvoicePage(
     renderField('Certificado del SAT', stamp.satCertificateNumber),
     renderField('RFC del proveedor de certificación', stamp.providerRfc),
   ]);
-  const conceptHeadings = renderRow(
-    'th',
-    ['Clave', 'Ticket', 'Cantidad', 'Descripción', 'Impuestos'],
-    ['Valor unitario', 'Descuento', 'Importe'],
-  );
+  const { title, type } = getTypeNames(cfdi);
   return `<!DOCTYPE html><html lang="es"><head><meta charset="utf-8"><style>${STYLES}</style></head><body>
 ${options.isCancelled ? '<p class="cancelled">CANCELADA</p>' : ''}
 <header><h1>${escapeMarkup(options.storeName)}</h1>
-<div class="amount"><h1>Factura ${escapeMarkup(formatInvoiceNumber(cfdi))}</h1><span>CFDI 4.0 de ingreso</span></div></header>
+<div class="amount"><h1>${title} ${escapeMarkup(formatInvoiceNumber(cfdi))}</h1><span>CFDI 4.0 de ${type}</span></div></header>
 <section>${issuerBlock}${receiverBlock}</section>
-<table><thead>${conceptHeadings}</thead><tbody>${cfdi.concepts.map(renderConcept).join('')}</tbody></table>
-<section>${renderPaymentBlock(cfdi)}<div><table class="totals">${renderTotals(cfdi.totals)}</table></div></section>
+${cfdi.payment ? renderComplementBody(cfdi, cfdi.payment) : renderSalesBody(cfdi)}
 <section><div class="qr">${options.qrSvg}</div>${stampBlock}</section>
 <div class="seals">${renderSeal('Sello digital del CFDI', stamp.issuerSeal)}${renderSeal('Sello del SAT', stamp.satSeal)}
 ${renderSeal('Cadena original del complemento de certificación digital del SAT', stamp.cadena)}</div>

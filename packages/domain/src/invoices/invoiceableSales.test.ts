@@ -1,7 +1,7 @@
 import { addApprovedCharge } from '@dev/memory/charges';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
-import { getMainPaymentForm } from './invoiceableSales';
+import { getMainPaymentForm } from './salePayments';
 import { buildChargePayment } from '../terminals/chargeAttachment';
 
 test.each([
@@ -17,5 +17,5 @@ test.each([
     payments: [buildChargePayment(store.requireDocument('payments', chargeId))],
   });
 
-  expect(getMainPaymentForm([sale])).toBe(expectedForm);
+  expect(getMainPaymentForm([sale], store)).toBe(expectedForm);
 });

@@ -5,29 +5,10 @@ import { getBalance } from '../customers/creditChanges';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { sumPayments } from '../payment/paymentTotals';
 import { calculateNetTotal } from '../sales/refunds';
-import type { PaymentMethod, SalePayment } from '../shapes/payments';
 import type { Sale } from '../shapes/sales';
-import type { PaymentForm } from '../shapes/satCatalogs';
 
 type StoredSale = StoreDocument<'sales'>;
 type StoredMovement = StoreDocument<'creditMovements'>;
-
-const CREDIT_CARD_FORM: PaymentForm = '04';
-
-/** A card of unknown type counts as debit, the more common one. */
-const PAYMENT_FORMS: Record<PaymentMethod, PaymentForm> = {
-  cash: '01',
-  transfer: '03',
-  card: '28',
-  terminal_point: '28',
-  terminal_clip: '28',
-  voucher: '08',
-  credit: '01',
-  store_credit: '17',
-  exchange: '17',
-  // No sale has this payment: a layaway's sale lists its instalments.
-  layaway: '01',
-};
 
 export const sumNetTotals = (sales: readonly Sale[]) => sumCents(sales.map(calculateNetTotal));
 
@@ -37,16 +18,20 @@ export const isCreditSale = (sale: Sale) =>
 export const getEarliestTimeMs = (sales: readonly StoredSale[]) =>
   sales.reduce((earliestMs, sale) => Math.min(earliestMs, sale.createdAtMs), Infinity);
 
-/** The customer's charges after `sale`, less their voids and returns. */
+/** A layaway and its sale have one id. */
+export const getMovementSaleId = ({ saleId, layawayId }: StoredMovement) => saleId ?? layawayId;
+
+/** The customer's other charges after `sale`, less their voids and returns. */
 function sumLaterCharges(sale: StoredSale, customerMovements: StoredMovement[]): Cents {
   const laterSaleIds = new Set(
     customerMovements
-      .filter(({ type, createdAtMs }) => type === 'charge' && createdAtMs > sale.createdAtMs)
-      .map((movement) => movement.saleId),
+      .filter(({ deltaCents, createdAtMs }) => deltaCents > 0 && createdAtMs > sale.createdAtMs)
+      .flatMap((movement) => getMovementSaleId(movement) ?? []),
   );
+  laterSaleIds.delete(sale.id);
   return sumCents(
     customerMovements
-      .filter(({ saleId }) => saleId !== undefined && laterSaleIds.has(saleId))
+      .filter((movement) => laterSaleIds.has(getMovementSaleId(movement) ?? ''))
       .map((movement) => movement.deltaCents),
   );
 }
@@ -72,30 +57,18 @@ export function findUnpaidSaleIds(
   return new Set(debtorSales.filter(isUnpaid).map((sale) => sale.id));
 }
 
-const getPaymentForm = ({ method, cardType }: SalePayment) =>
-  cardType === 'credit' ? CREDIT_CARD_FORM : PAYMENT_FORMS[method];
-
-/** The form that paid the most. */
-export function getMainPaymentForm(sales: readonly Sale[]): PaymentForm {
-  const paymentsByForm = groupBy(
-    sales.flatMap((sale) => sale.payments),
-    getPaymentForm,
-  );
-  const [main] = [...paymentsByForm].sort(
-    ([, first], [, second]) => sumPayments(second) - sumPayments(first),
-  );
-  return main?.[0] ?? PAYMENT_FORMS.cash;
-}
+/** Whether a layaway has instalments left, or a credit sale is unpaid. A named invoice of `sales` is then deferred. */
+export const hasUnpaidSales = (sales: readonly StoredSale[], documents: DocumentReader) =>
+  sales.some((sale) => sumPayments(sale.payments) < sale.totalCents) ||
+  findUnpaidSaleIds(sales, documents).size > 0;
 
 /** `holderInvoiceId` is the invoice that may already hold the sales: the one being corrected or replaced. */
 export function getSaleInvoicingError(
   sales: readonly StoredSale[],
   holderInvoiceId: string | null,
-  documents: DocumentReader,
 ): SaleInvoicingError | undefined {
   if (sales.length === 0 || sales.some((sale) => calculateNetTotal(sale) <= 0))
     return 'sale_not_invoiceable';
-  if (sales.some(({ invoiceId }) => invoiceId !== null && invoiceId !== holderInvoiceId))
-    return 'sale_already_invoiced';
-  return findUnpaidSaleIds(sales, documents).size > 0 ? 'credit_sale_unpaid' : undefined;
+  const isHeld = ({ invoiceId }: Sale) => invoiceId !== null && invoiceId !== holderInvoiceId;
+  return sales.some(isHeld) ? 'sale_already_invoiced' : undefined;
 }

@@ -1,5 +1,6 @@
 import { groupBy } from '../core/arrays';
 import { allocateCents, scaleInteger, sumCents, toCents, type Cents } from '../core/units';
+import type { GrossAmount } from '../shapes/invoices';
 import type { TaxRate } from '../shapes/product';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
@@ -18,13 +19,6 @@ export interface TaxAmount {
   rateBasisPoints: number | null;
   baseCents: Cents;
   amountCents: Cents;
-}
-
-export interface GrossAmount {
-  grossCents: Cents;
-  taxRate: TaxRate;
-  /** 0 leaves any IEPS inside the price. */
-  iepsBasisPoints: number;
 }
 
 export const sumTaxAmounts = (taxes: readonly TaxAmount[]) =>

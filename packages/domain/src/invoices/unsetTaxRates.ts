@@ -1,7 +1,7 @@
 import { getChargedLines } from './concepts';
 import type { Cents } from '../core/units';
-import type { DocumentReader } from '../documents/types';
-import type { InvoiceContent, UnlistedTaxRate } from '../shapes/invoices';
+import type { DocumentReader, StoreDocument } from '../documents/types';
+import type { SalesContent, UnlistedTaxRate } from '../shapes/invoices';
 import type { TaxRate } from '../shapes/product';
 import type { Sale } from '../shapes/sales';
 
@@ -49,13 +49,49 @@ export function applyTaxRates<RatedSale extends Sale>(
   }));
 }
 
+/** By sale id, the rate of each line of a sale that was invoiced with an unset one. */
+export type FilledTaxRates = Record<string, (TaxRate | null)[]>;
+
+type StoredSale = StoreDocument<'sales'>;
+
+/** Records what `applyTaxRates` made of `storedSales`, because a product's rate can change after the invoice. */
+export function listFilledTaxRates(
+  storedSales: readonly StoredSale[],
+  ratedSales: readonly StoredSale[],
+): FilledTaxRates {
+  const unratedIds = new Set(
+    storedSales.filter((sale) => hasUnratedLines([sale])).map(({ id }) => id),
+  );
+  return Object.fromEntries(
+    ratedSales
+      .filter(({ id }) => unratedIds.has(id))
+      .map(({ id, lines }) => [id, lines.map((line) => line.taxRate)]),
+  );
+}
+
+/** Returns copies with the rates that their invoice declared. One of format 1 has no record: it declared unset rates as 0%. */
+export function applyFilledTaxRates(
+  sales: readonly StoredSale[],
+  filledTaxRates: FilledTaxRates | undefined,
+): StoredSale[] {
+  const getRate = (saleId: string, lineIndex: number) =>
+    filledTaxRates ? (filledTaxRates[saleId]?.[lineIndex] ?? null) : 'iva0';
+  return sales.map((sale) => ({
+    ...sale,
+    lines: sale.lines.map((line, index) => ({
+      ...line,
+      taxRate: line.taxRate ?? getRate(sale.id, index),
+    })),
+  }));
+}
+
 /**
  * Returns each invoiceable item of `sales` that has no rate, once. Bare amounts share one name, so a named invoice
  * tells unlisted items apart by price too. A global invoice has too many prices to ask about.
  */
 export function listUnratedItems(
   sales: readonly Sale[],
-  kind: InvoiceContent['kind'],
+  kind: SalesContent['kind'],
 ): UnratedItem[] {
   const itemsByKey = new Map<string, UnratedItem>();
   for (const { productId, name, taxRate, ...line } of sales.flatMap(getChargedLines)) {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { getClosedLayawayRejection, sumLayawayPayments } from './layawayBalance';
 import { buildLayawayClose, getAccountChanges, isClosableBy } from './layawayChanges';
+import { buildLayawayReturn } from './layawayReturn';
 import { idSchema } from '../core/fieldSchemas';
 import { amountSchema, positiveAmountSchema, toCents, type Cents } from '../core/units';
 import { getBalance, sumAccountMethods } from '../customers/creditChanges';
@@ -11,6 +12,7 @@ import { updateDocument } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { getStockChanges } from '../inventory/stockChanges';
 import { listCentsByMethod, sumAllMethods, sumPaymentsByMethod } from '../payment/paymentTotals';
+import { getInvoiceMarks } from '../sales/invoiceMark';
 import { listStockLines } from '../sales/saleLines';
 import { addKeptLayawayMoney } from '../sales/salesSummary';
 import type { Item } from '../shapes/item';
@@ -133,6 +135,12 @@ export const layawayCancellationCreate = defineItemType({
         lines,
         note: layaway.receiptNumber,
       }),
+      ...getInvoiceMarks(
+        layaway,
+        layaway.id,
+        buildLayawayReturn(layaway, cancellation).lines,
+        documents,
+      ),
       ...getRefundShiftChanges(item, layaway, documents),
       ...getAccountChanges(item, layaway, 0 - sumAccountMethods(refunds) - excessCents),
       ...(keptCents > 0 ? [addKeptLayawayMoney(item, keptCents, documents)] : []),

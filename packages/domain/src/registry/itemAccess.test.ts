@@ -40,6 +40,8 @@ const GUARDED_TYPES = expandGroups([
       'storeCreditPayout.create',
       'layawayCancellation.create',
       'invoice.delete',
+      'relatedInvoice.update',
+      'invoiceDeferral.update',
       'rejectedItem.delete',
     ],
   ],
@@ -66,7 +68,13 @@ const GUARDED_TYPES = expandGroups([
   [
     OWNER,
     'pro',
-    ['invoice.create', 'invoice.update', 'globalInvoice.create', 'globalInvoice.update'],
+    [
+      'invoice.create',
+      'invoice.update',
+      'globalInvoice.create',
+      'globalInvoice.update',
+      'creditNote.create',
+    ],
   ],
 ]);
 

@@ -1,6 +1,6 @@
 import { COLLECTIONS } from '../documents/collections';
 import type { CollectionName, DocumentReader, StoreDocument } from '../documents/types';
-import { isInvoicePending } from '../invoices/invoiceIssues';
+import { hasBalance, isInvoicePending } from '../invoices/invoiceIssues';
 import { hasUnrecordedPurchase } from '../purchasing/purchaseHistory';
 import { calculateOrderDebt } from '../purchasing/supplierDebts';
 import { isChargeUnattached } from '../terminals/chargeAttachment';
@@ -28,7 +28,9 @@ const getOrderUseMs: RetentionRule<'purchaseOrders'> = (order, documents) => {
 };
 
 const getInvoiceUseMs: RetentionRule<'invoices'> = (invoice) =>
-  isInvoicePending(invoice) ? Infinity : (invoice.stamp?.stampedAtMs ?? invoice.createdAtMs);
+  isInvoicePending(invoice) || hasBalance(invoice)
+    ? Infinity
+    : (invoice.stamp?.stampedAtMs ?? invoice.createdAtMs);
 
 const getLayawayUseMs: RetentionRule<'layaways'> = ({ close, instalments }) =>
   Math.max(close?.closedAtMs ?? Infinity, ...instalments.map(({ paidAtMs }) => paidAtMs));

@@ -1,3 +1,4 @@
+import { isIncomeLine } from './income';
 import { updateDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import { isLiveInvoice } from '../shapes/invoices';
@@ -8,12 +9,16 @@ import type { ReturnLine, Sale } from '../shapes/sales';
  * one takes the sale back if the replacement is discarded or cancelled.
  */
 export function getInvoiceMarks(
-  { invoiceId }: Sale,
+  { invoiceId, lines: saleLines }: Pick<Sale, 'invoiceId' | 'lines'>,
   saleReturnId: string,
   lines: readonly ReturnLine[],
   documents: DocumentReader,
 ): DocumentChange[] {
-  if (!invoiceId || lines.every((line) => line.refundCents === 0)) return [];
+  const refundsIncome = lines.some(({ lineIndex, refundCents }) => {
+    const saleLine = saleLines[lineIndex];
+    return refundCents > 0 && saleLine !== undefined && isIncomeLine(saleLine);
+  });
+  if (!invoiceId || !refundsIncome) return [];
   const replacedInvoiceId = documents.getDocument('invoices', invoiceId)?.replacedInvoiceId;
   return (replacedInvoiceId ? [invoiceId, replacedInvoiceId] : [invoiceId]).map((id) =>
     updateDocument('invoices', id, (invoice) =>

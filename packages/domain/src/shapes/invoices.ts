@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import type { CustomerTaxDetails } from './customers';
-import { taxRateSchema } from './product';
-import type { PaymentForm } from './satCatalogs';
+import { taxRateSchema, type TaxRate } from './product';
+import type { CfdiPaymentForm, PaymentForm } from './satCatalogs';
 import type { ErrorCode } from '../core/errorCodes';
 import type { ErrorParameters } from '../core/errors';
 import { nameSchema } from '../core/fieldSchemas';
@@ -42,6 +42,7 @@ export type CancellationReason = z.infer<typeof cancellationReasonSchema>;
 
 export interface NamedInvoiceOptions {
   receiver: CustomerTaxDetails;
+  /** Has no effect in a deferred invoice. */
   paymentForm: PaymentForm;
   itemizesIeps: boolean;
   /** Has an effect only where `isWithholdingApplicable`. */
@@ -62,7 +63,62 @@ export interface GlobalInvoiceContent {
   unlistedTaxRates: UnlistedTaxRate[];
 }
 
-export type InvoiceContent = NamedInvoiceContent | GlobalInvoiceContent;
+/** An amount that includes its taxes. */
+export interface GrossAmount {
+  grossCents: Cents;
+  taxRate: TaxRate;
+  /** 0 leaves any IEPS inside the price. */
+  iepsBasisPoints: number;
+}
+
+export interface CreditNoteContent {
+  kind: 'creditNote';
+  /** The invoice that it lowers. */
+  invoiceId: string;
+  receiver: CustomerTaxDetails;
+  /** A `saleReturns` id, or that of a cancelled layaway. */
+  saleReturnId: string;
+  paymentForm: CfdiPaymentForm;
+}
+
+/** One payment of a deferred invoice. Only the server creates it. */
+export interface ComplementContent {
+  kind: 'complement';
+  invoiceId: string;
+  receiver: CustomerTaxDetails;
+  /** A credit movement's id, or `<saleId>_<index>` for a payment made with the sale or an instalment. */
+  paymentId: string;
+  paidAtMs: number;
+  paymentForm: PaymentForm;
+  installmentNumber: number;
+  previousBalanceCents: Cents;
+  /** By sale id. */
+  salesPaidCents: Record<string, Cents>;
+  /** The payment by rate, before any withholding. */
+  taxShares: GrossAmount[];
+  isPaymentVoided: boolean;
+}
+
+/** Declares sales as income. */
+export type SalesContent = NamedInvoiceContent | GlobalInvoiceContent;
+/** Refers to a stamped invoice. */
+export type RelatedContent = CreditNoteContent | ComplementContent;
+export type InvoiceContent = SalesContent | RelatedContent;
+
+export const isRelatedContent = (content: InvoiceContent): content is RelatedContent =>
+  content.kind === 'creditNote' || content.kind === 'complement';
+
+/** The state of an invoice that was sealed with something owed (`PPD`). */
+export interface InvoiceDeferral {
+  /** The sum of its live complements. */
+  paidCents: Cents;
+  /** What its complements and its sales' returns leave unpaid. */
+  balanceCents: Cents;
+  /** A valid payment's complement was cancelled or discarded. None is issued meanwhile, so the invoice can be cancelled. */
+  isPaused: boolean;
+  /** The withheld tax, by sale id. */
+  withheldCents: Record<string, Cents>;
+}
 
 export interface InvoiceCancellation {
   reason: CancellationReason;
@@ -83,10 +139,11 @@ export type InvoiceStatus =
 export type InvoiceError =
   { providerMessage: string } | { code: ErrorCode; parameters?: ErrorParameters };
 
+/** Any CFDI: an invoice, a credit note or a payment complement. */
 export interface Invoice {
   memberId: string;
   content: InvoiceContent;
-  /** Empty for a global invoice, whose sales are found by their `invoiceId`. */
+  /** Empty for a global invoice, whose sales are found by their `invoiceId`. A related document does not hold these. */
   saleIds: string[];
   status: InvoiceStatus;
   /** Rises with each correction and cancellation request, so that a late attempt at an earlier one changes nothing. */
@@ -99,10 +156,15 @@ export interface Invoice {
   error: InvoiceError | null;
   cancellation: InvoiceCancellation | null;
   /**
-   * The `saleReturns` (returns and voids) of its sales since it was sealed, which it therefore still declares. Null in
-   * an invoice of format 1, which did not record them.
+   * The `saleReturns` (returns and voids) and cancelled layaways since it was sealed that no credit note covers. Null
+   * in an invoice of format 1, which did not record them.
    */
   uncreditedReturnIds: string[] | null;
+  /** Its live credit notes and complements, oldest first. */
+  relatedIds: string[];
+  deferral: InvoiceDeferral | null;
+  /** The customers whose accounts pay a deferred invoice. Its complements carry them too, so one query finds both. */
+  debtorIds: string[];
   /** The global invoice that takes the rest of the period. The server creates it when this one is stamped. */
   nextPartId: string | null;
   /** The two ends of a replacement, which is cancellation reason 01. */
@@ -124,6 +186,7 @@ export const formatInvoiceNumber = ({ series, folio }: NonNullable<Invoice['numb
 export function getCancellationReasons({
   content,
 }: Pick<Invoice, 'content'>): CancellationReason[] {
+  if (isRelatedContent(content)) return ['02', '03'];
   return content.kind === 'global' ? ['02', '03', '04'] : ['01', '02', '03'];
 }
 

@@ -10,6 +10,9 @@ export const NO_OBLIGATIONS_REGIME = '616';
 export const INCORPORATION_REGIME = '621';
 export const SIMPLIFIED_REGIME = '626';
 export const NO_FISCAL_EFFECT_USE = 'S01';
+export const RETURNS_USE = 'G02';
+/** Only a payment complement states it, so no form offers it. */
+export const PAYMENTS_USE = 'CP01';
 
 export type PersonType = 'individual' | 'company';
 type UseGroup = 'business' | 'returns' | 'personal' | 'any';
@@ -82,19 +85,29 @@ const CFDI_USES: Record<string, { name: string; group: UseGroup }> = {
 export const paymentFormSchema = z.enum(['01', '28', '04', '03', '02', '08', '17']);
 export type PaymentForm = z.infer<typeof paymentFormSchema>;
 
-const PAYMENT_FORM_NAMES: Record<PaymentForm, string> = {
+/** The form of a credit note that lowers an unpaid invoice. */
+export const FORGIVEN_DEBT_FORM = '15';
+/** The form of a deferred (`PPD`) invoice. */
+export const UNDEFINED_FORM = '99';
+/** Includes the forms that a member cannot choose. */
+export type CfdiPaymentForm = PaymentForm | typeof FORGIVEN_DEBT_FORM | typeof UNDEFINED_FORM;
+
+const PAYMENT_FORM_NAMES: Record<CfdiPaymentForm, string> = {
   '01': 'Efectivo',
   '02': 'Cheque nominativo',
   '03': 'Transferencia electrónica de fondos',
   '04': 'Tarjeta de crédito',
   '08': 'Vales de despensa',
+  '15': 'Condonación',
   '17': 'Compensación',
   '28': 'Tarjeta de débito',
+  '99': 'Por definir',
 };
 
 export const formatTaxRegime = (key: string) => `${key} · ${TAX_REGIMES[key]?.name ?? ''}`;
-export const formatCfdiUse = (key: string) => `${key} · ${CFDI_USES[key]?.name ?? ''}`;
-export const formatPaymentForm = (key: PaymentForm) => `${key} · ${PAYMENT_FORM_NAMES[key]}`;
+export const formatCfdiUse = (key: string) =>
+  `${key} · ${key === PAYMENTS_USE ? 'Pagos' : (CFDI_USES[key]?.name ?? '')}`;
+export const formatPaymentForm = (key: CfdiPaymentForm) => `${key} · ${PAYMENT_FORM_NAMES[key]}`;
 
 /** `rfc` is normalized. */
 export const getPersonType = (rfc: string): PersonType =>

@@ -20,6 +20,9 @@ export const invoicesMigration: Migration = {
     // The defaults come first, because the server patches these fields into a format 1 document.
     invoices: ({ content, cancellation, ...invoice }: InvoiceV1) => ({
       uncreditedReturnIds: null,
+      relatedIds: [],
+      deferral: null,
+      debtorIds: [],
       nextPartId: null,
       ...invoice,
       content: addUnlistedRates(

@@ -1,4 +1,4 @@
-// The steps of stamping that depend on the document's kind. The lease, the seal, the stamp and the cancellation do not.
+// The steps of stamping a named or global invoice.
 import { isDeepStrictEqual } from 'node:util';
 
 import {
@@ -6,42 +6,43 @@ import {
   buildCfdi,
   buildDraftInvoice,
   calculateNetTotal,
+  findLargestSale,
+  getDeferralFields,
+  isCreditSale,
+  isDeferredCfdi,
+  listFilledTaxRates,
   sumNetTotals,
   type CfdiHeader,
   type Invoice,
+  type SalesContent,
 } from '@marchante/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 
-import { reserveGlobalSales } from './globalInvoiceSales';
+import { readDebtorAccounts } from './customerLedger';
 import type { InvoiceLocation } from './invoiceDocument';
-import type { InvoiceAttempt } from './invoiceLease';
-import { getHeldSalesQuery, readRatedSales, setSalesInvoice } from './invoiceSales';
-import { insertDocument, patchDocument, readDocument, readQuery } from '../shared/documents';
+import type { SealableContent } from './invoiceFile';
+import { readHeldSales, readRatedSales, setSalesInvoice } from './invoiceSales';
+import { createLoadedReader } from './loadedDocuments';
+import { insertDocument, patchDocument, readDocument } from '../shared/documents';
 
-/** The work before sealing that exceeds one transaction. */
-export async function prepareContent(attempt: InvoiceAttempt): Promise<void> {
-  const { content } = attempt.invoice;
-  if (content.kind === 'global') await reserveGlobalSales(attempt, content);
-}
-
-/**
- * Returns the document to seal, and the invoice's `fields` that follow from it. A transaction reads before it writes,
- * so the other writes are left to `writeChanges`.
- */
-export async function readContent(
+export async function readSalesContent(
   transaction: Transaction,
   location: InvoiceLocation,
-  { content }: Invoice,
+  { content, saleIds }: Pick<Invoice, 'saleIds'> & { content: SalesContent },
   header: CfdiHeader,
-) {
+): Promise<SealableContent> {
   const { storeId } = location;
   // A held sale can have been voided or returned since the request.
-  const heldSales = await readQuery<'sales'>(getHeldSalesQuery(location), transaction);
-  const droppedSales = heldSales.filter((sale) => calculateNetTotal(sale) <= 0);
-  const { sales, documents } = await readRatedSales(storeId, heldSales, content);
+  const heldSales = await readHeldSales(transaction, location, { content, saleIds });
+  // A cancelled layaway has no sale to write to. It is released with the invoice.
+  const droppedSales = heldSales.filter((sale) => calculateNetTotal(sale) <= 0 && !sale.isLayaway);
+  const { sales, products } = await readRatedSales(storeId, heldSales, content);
   if (sales.length === 0) throw new AppError('nothing_to_invoice');
 
-  const cfdi = buildCfdi(header, content, sales, documents);
+  // A global invoice states the payment form of its largest sale alone.
+  const payingSales = content.kind === 'global' ? [findLargestSale(sales)] : sales;
+  const accounts = await readDebtorAccounts(transaction, storeId, payingSales.filter(isCreditSale));
+  const cfdi = buildCfdi(header, content, sales, createLoadedReader({ products, ...accounts }));
   const fields: Partial<Invoice> = {
     saleIds: content.kind === 'named' ? sales.map((sale) => sale.id) : [],
     uncreditedReturnIds: [],
@@ -50,10 +51,14 @@ export async function readContent(
       salesTotalCents: sumNetTotals(sales),
       totalCents: cfdi.totals.totalCents,
     },
+    ...(content.kind === 'named' && isDeferredCfdi(cfdi)
+      ? getDeferralFields(sales, content)
+      : { deferral: null, debtorIds: [] }),
   };
   return {
     cfdi,
     fields,
+    filledTaxRates: listFilledTaxRates(heldSales, sales),
     writeChanges: () => setSalesInvoice(transaction, storeId, droppedSales, null),
   };
 }
@@ -74,8 +79,8 @@ export async function readStampWrites(
     };
   }
 
+  if (content.kind !== 'named' || !content.customerId) return () => {};
   const { customerId, receiver } = content;
-  if (!customerId) return () => {};
   const customerLocation = { ...location, collection: 'customers', id: customerId } as const;
   const customer = await readDocument(customerLocation, transaction);
   return () => {

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+
+import { DEFAULT_PERMISSIONS } from '@marchante/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { addReturn } from '@dev/memory/reversals';
+import { addInvoice, markStamped, setTestIssuer } from '@dev/sat/testInvoices';
+import { createDeferredShop } from '@test/deferredShop';
+import { openMenuEntry, press, renderApp } from '@test/renderApp';
+
+const PRODUCTS = [{ priceCents: 11_600, taxRate: 'iva16' }, { priceCents: 5000 }];
+
+let shop, store;
+
+beforeEach(() => {
+  shop = createDeferredShop();
+  store = shop.store;
+  setTestIssuer(store);
+});
+
+function addStampedInvoice(sale) {
+  const invoiceId = addInvoice(store, [sale]);
+  markStamped(store, invoiceId);
+  return invoiceId;
+}
+
+async function openSale({ receiptNumber }, options = {}) {
+  await renderApp({ store, ...options });
+  await openMenuEntry(/^Historial de ventas/);
+  await press(new RegExp(receiptNumber));
+}
+
+async function openInvoice(name) {
+  await renderApp({ store });
+  await openMenuEntry(/^Facturas/);
+  await press(name);
+}
+
+const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+test('a returned sale offers its credit note', async () => {
+  const sale = shop.addCreditSale(PRODUCTS, { method: 'cash' });
+  addStampedInvoice(sale);
+  const saleReturnId = addReturn(store, sale.id).id;
+  await openSale(sale);
+
+  await press('Hacer nota de crédito');
+  await press('Timbrar');
+
+  await expectText('Timbrando');
+  expect(store.getDocuments('invoices')).toContainEqual(
+    expect.objectContaining({ content: expect.objectContaining({ saleReturnId }) }),
+  );
+});
+
+test('a cashier who cannot invoice learns that the owner makes the credit note', async () => {
+  const memberId = store.addMember('cashier', { permissions: DEFAULT_PERMISSIONS.cashier });
+  const author = { authorId: memberId };
+  const lines = [{ product: store.addProduct() }];
+  const sale = store.addSale({ shiftId: store.openShift(0, author), lines }, author);
+  addStampedInvoice(sale);
+  addReturn(store, sale.id);
+  await openSale(sale, { memberId });
+
+  await expectText(/El dueño hace su nota de crédito/);
+});
+
+test('an invoice with a credit note says what to cancel first', async () => {
+  const sale = shop.addCreditSale(PRODUCTS, { method: 'cash' });
+  const request = {
+    invoiceId: addStampedInvoice(sale),
+    saleReturnId: addReturn(store, sale.id).id,
+  };
+  store.applyItem('creditNote.create', randomUUID(), request);
+  await openInvoice(/F-1/);
+
+  await press('Cancelar factura');
+
+  await expectText(/Cancela o descarta esos primero/);
+});
+
+test('the form of an unpaid sale explains PPD in place of the payment form', async () => {
+  await openSale(shop.addCreditSale(PRODUCTS));
+
+  await press('Facturar');
+
+  await expectText('Aún no se paga completa');
+  expect(screen.queryByRole('button', { name: /^Forma de pago/ })).toBeNull();
+});
+
+test('a missing complement can be requested again', async () => {
+  const invoiceId = addStampedInvoice(shop.addCreditSale(PRODUCTS));
+  const deferral = { paidCents: 0, balanceCents: 16_600, isPaused: true, withheldCents: {} };
+  store.setDocument('invoices', invoiceId, { deferral });
+  await openInvoice(/F-1/);
+
+  await press('Timbrar');
+
+  await waitFor(() =>
+    expect(store.requireDocument('invoices', invoiceId).deferral.isPaused).toBe(false),
+  );
+});
