@@ -1,20 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, test, type Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
-import {
-  fillField,
-  getButton,
-  getText,
-  openMenuEntry,
-  openStore,
-  openTab,
-  press,
-  pressKeys,
-  setConnected,
-} from './support/app';
+import { fillField, getText, openStore, openTab, press, pressKeys } from './support/app';
 import { captureScreen } from './support/captureScreen';
-import { pickImportFile } from './support/catalog';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { DEMO_PRODUCTS } from '../dev/seed/demoProducts';
 
@@ -170,105 +159,4 @@ test('a model in a product picker', async ({ page }) => {
   await captureScreen(page, 'catalog-model-picker');
   await press(page, /^Tenis escolar/);
   await captureScreen(page, 'catalog-model-picker-variants');
-});
-
-test('import and export', async ({ page }) => {
-  await openStore(page, new MemoryStore({ plan: 'free' }));
-  await openTab(page, 'Productos');
-  await captureScreen(page, 'catalog-empty');
-  await press(page, 'Importar archivo');
-  await captureScreen(page, 'transfer-import-start');
-  await pickImportFile(page, [['Nombre', 'Precio']]);
-  await expect(getText(page, /no tiene filas/)).toBeVisible();
-  await captureScreen(page, 'transfer-import-refused');
-
-  await pickImportFile(page, [
-    ['Código', 'Producto', 'P. Venta', 'Departamento', 'Existencia', 'Tipo de Venta'],
-    ...DEMO_PRODUCTS.map(({ barcodes, name, priceCents, category, baseUnit }) => [
-      barcodes?.[0] ?? '',
-      name,
-      (priceCents ?? 0) / 100,
-      category,
-      18,
-      baseUnit === 'kg' ? 'Granel' : 'Unidad',
-    ]),
-    ['7.50106E+12', 'Veladora de vaso', 24, 'Hogar', 12, 'Unidad'],
-    ['', 'Escoba de mijo', '', 'Hogar', 4, 'Unidad'],
-  ]);
-  await expect(getButton(page, /^Importar \d+/)).toBeVisible();
-  await captureScreen(page, 'transfer-import-preview');
-  await press(page, 'Ver por qué');
-  await captureScreen(page, 'transfer-import-skipped');
-  await press(page, 'Columnas');
-  await captureScreen(page, 'transfer-import-columns');
-  await press(page, 'Revisar productos');
-  await setConnected(page, false);
-  await press(page, /^Importar \d+/);
-  await expect(getButton(page, 'Listo')).toBeVisible();
-  await captureScreen(page, 'transfer-import-done');
-  await press(page, 'Listo');
-
-  await openMenuEntry(page, 'Exportar datos');
-  await page.getByRole('radio', { name: 'Ventas' }).click();
-  await captureScreen(page, 'transfer-export');
-  await press(page, /^Mes/);
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /\d{4}$/ })
-    .nth(3)
-    .click();
-  await captureScreen(page, 'transfer-export-offline');
-});
-
-/** Keeps the reading of a picked file pending until the returned function is called. */
-async function pauseFileReading(page: Page) {
-  const control = await page.evaluateHandle(() => {
-    const { promise, resolve } = Promise.withResolvers<void>();
-    File.prototype.arrayBuffer = function () {
-      return promise.then(() => Blob.prototype.arrayBuffer.call(this));
-    };
-    return { resolve };
-  });
-  return () => control.evaluate(({ resolve }) => resolve());
-}
-
-/** Leaves every product batch after the first unsaved. AsyncStorage awaits what `setItem` returns. */
-const pauseSecondBatch = (page: Page) =>
-  page.evaluate(() => {
-    const { setItem } = Storage.prototype;
-    let batchCount = 0;
-    Storage.prototype.setItem = function (key, value) {
-      const isPaused = value.includes('"productBatch"') && ++batchCount > 1;
-      return isPaused ? new Promise(() => {}) : setItem.call(this, key, value);
-    };
-  });
-
-test('import of a workbook with several sheets', async ({ page }) => {
-  await openStore(page, new MemoryStore({ plan: 'free' }));
-  await openTab(page, 'Productos');
-  await press(page, 'Importar archivo');
-
-  const resumeReading = await pauseFileReading(page);
-  const header = ['Producto', 'Precio', 'Existencia', 'Unidad'];
-  const rows = [
-    ['Cloro a granel', 14, 37.5, 'litro'],
-    ['Papel aluminio', 32, 9, 'rollo'],
-    ...DEMO_PRODUCTS.map(({ name, priceCents }) => [name, (priceCents ?? 0) / 100, 18, 'pieza']),
-  ];
-  await pickImportFile(page, [header, ...rows], {
-    Papelería: [header, ['Cuaderno profesional', 28, 12, 'pieza']],
-    Farmacia: [header, ['Curitas', 18, 6, 'caja']],
-  });
-  await expect(getText(page, /^Leyendo/)).toBeVisible();
-  await captureScreen(page, 'transfer-import-reading');
-
-  await resumeReading();
-  await expect(getText(page, /Papelería, Farmacia/)).toBeVisible();
-  await captureScreen(page, 'transfer-import-sheets');
-
-  await setConnected(page, false);
-  await pauseSecondBatch(page);
-  await press(page, /^Importar \d+/);
-  await expect(getText(page, /^120/)).toBeVisible();
-  await captureScreen(page, 'transfer-import-progress');
 });

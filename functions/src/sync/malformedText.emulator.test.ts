@@ -1,12 +1,9 @@
-import { i18n } from '@/i18n';
 import { submitProductChanges } from '@/store/catalog/submitProductChanges';
-import { planStoreImport } from '@/store/importExport/planStoreImport';
-import { readSpreadsheet } from '@/store/importExport/readSpreadsheet';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { utils, write } from '@e965/xlsx';
 import { createEmulatorPhone, publishTestStore, readServerDocument } from '@test/emulatorPhone';
+import { planImportFile } from '@test/importFixture';
 import { getSyncStatus, submitSale } from '@test/phoneActions';
-import { createPickedFile } from '@test/pickedFile';
 import { waitUntil } from '@test/waitUntil';
 
 async function signInToNewStore() {
@@ -27,8 +24,7 @@ function buildWorkbook(name) {
 }
 
 async function importProduct({ workspace }, name) {
-  const table = await readSpreadsheet(createPickedFile(buildWorkbook(name)));
-  const plan = await planStoreImport(workspace, { table, mapping: table.detectedMapping }, i18n.t);
+  const plan = await planImportFile(workspace, buildWorkbook(name));
   await submitProductChanges(workspace, [plan.products[0].change]);
   return workspace.documents.getDocuments('products')[0];
 }

@@ -208,12 +208,11 @@ export const catalog: typeof spanish = {
     variants_required: 'Add at least one size or color.',
     option_repeated: 'The model already has a size or a color with this name.',
     too_many_variants: 'A model has up to 100 combinations.',
-    file_too_large: 'The file is over 20 MB. Split it into parts.',
-    file_too_many_rows: 'The file has over 50,000 rows. Split it into parts.',
-    file_empty: 'The file has no product rows.',
+    file_too_large:
+      'The file is over 20 MB, or is an Excel workbook that is too large inside. Save only the sheet that you need as CSV, or split it into parts.',
+    file_too_many_rows: 'The file has over {{limit}} rows. Split it into parts.',
+    file_empty: 'The file has no rows with data.',
     file_unreadable: 'The file could not be read. Save it as .xlsx or .csv, without a password.',
-    file_unsupported_encoding:
-      'The accents cannot be read because the file was saved as a Macintosh or MS-DOS CSV. Save it as .xlsx or “CSV UTF-8”.',
     file_several_tables: 'The file has several lists side by side. Put them one below the other.',
     file_unclosed_quote:
       'Row {{row}} has an unclosed quote ("). Correct it, or save the file as .xlsx.',

@@ -9,7 +9,7 @@ export const starter: typeof spanish = {
     title: 'What do you sell?',
     message: 'We have the products ready. You only give them a price.',
     import: 'I already have my products',
-    importHint: 'Excel, eleventa, Loyverse, Square',
+    importHint: 'Excel, eleventa, Loyverse, Square, Shopify',
   },
   trades: {
     groceries: { name: 'Groceries', hint: 'Eggs, bread, bulk' },

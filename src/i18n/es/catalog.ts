@@ -207,12 +207,11 @@ export const catalog = {
     variants_required: 'Agrega al menos una talla o un color.',
     option_repeated: 'El modelo ya tiene una talla o un color con este nombre.',
     too_many_variants: 'Un modelo lleva hasta 100 combinaciones.',
-    file_too_large: 'El archivo pesa más de 20 MB. Divídelo en partes.',
-    file_too_many_rows: 'El archivo tiene más de 50,000 filas. Divídelo en partes.',
-    file_empty: 'El archivo no tiene filas de productos.',
+    file_too_large:
+      'El archivo pesa más de 20 MB, o es un libro de Excel demasiado grande por dentro. Guarda solo la hoja que necesitas como CSV, o divídelo en partes.',
+    file_too_many_rows: 'El archivo tiene más de {{limit}} filas. Divídelo en partes.',
+    file_empty: 'El archivo no tiene filas con datos.',
     file_unreadable: 'No se pudo leer el archivo. Guárdalo como .xlsx o .csv, sin contraseña.',
-    file_unsupported_encoding:
-      'Los acentos no se pueden leer porque el archivo se guardó como CSV de Macintosh o MS-DOS. Guárdalo como .xlsx o «CSV UTF-8».',
     file_several_tables:
       'El archivo tiene varias listas, una al lado de otra. Ponlas una debajo de otra.',
     file_unclosed_quote:

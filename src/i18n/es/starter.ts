@@ -7,7 +7,7 @@ export const starter = {
     title: '¿Qué vendes?',
     message: 'Te dejamos los productos listos. Tú solo les pones precio.',
     import: 'Ya tengo mis productos',
-    importHint: 'Excel, eleventa, Loyverse, Square',
+    importHint: 'Excel, eleventa, Loyverse, Square, Shopify',
   },
   trades: {
     groceries: { name: 'Abarrotes', hint: 'Huevo, pan, a granel' },

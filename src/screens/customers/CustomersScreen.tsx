@@ -12,6 +12,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
+import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import type { Choice } from '@/components/molecules/choice';
@@ -36,9 +37,19 @@ export function CustomersScreen() {
   const canAdd = usePermission('editCustomers');
   const isLoading = useIsLoadingDocuments();
   const openEditor = () => navigation.navigate('CustomerEditor', {});
+  const openImport = () => navigation.navigate('CustomerImport');
+  const importLabel = t('importExport.import.customers.title');
+  const headerRight = (
+    <>
+      <SyncBadge />
+      {canAdd && accounts.length > 0 && (
+        <IconButton icon="file-import-outline" label={importLabel} onPress={openImport} />
+      )}
+    </>
+  );
 
   return (
-    <Screen title={t('navigation.routes.Customers')} headerRight={<SyncBadge />} layout="fill">
+    <Screen title={t('navigation.routes.Customers')} headerRight={headerRight} layout="fill">
       {accounts.length > 0 && <CustomerList accounts={accounts} hasFloatingButton={canAdd} />}
       {accounts.length > 0 && canAdd && (
         <FloatingButton label={t('customers.list.add')} onPress={openEditor} />
@@ -53,7 +64,15 @@ export function CustomersScreen() {
           )}
         >
           {canAdd && (
-            <Button icon="plus" label={t('customers.list.addFirst')} onPress={openEditor} />
+            <>
+              <Button icon="plus" label={t('customers.list.addFirst')} onPress={openEditor} />
+              <Button
+                variant="secondary"
+                icon="file-import-outline"
+                label={importLabel}
+                onPress={openImport}
+              />
+            </>
           )}
         </EmptyState>
       )}

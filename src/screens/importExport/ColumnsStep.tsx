@@ -1,10 +1,4 @@
-import {
-  assignColumn,
-  COMMON_IMPORT_FIELDS,
-  hasRequiredColumns,
-  IMPORT_FIELDS,
-  type ImportField,
-} from '@marchante/domain';
+import { assignColumn, hasMainColumns, IMPORT_FIELDS, type ImportField } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,7 +10,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { ChoiceSheet } from '@/components/organisms/SelectField';
 import { Screen } from '@/components/templates/Screen';
-import type { ImportSource } from '@/hooks/importExport/useCatalogImport';
+import type { ImportSource } from '@/hooks/importExport/useImport';
 import { usePermission } from '@/hooks/useAccess';
 
 const MAX_SAMPLE_LENGTH = 48;
@@ -33,7 +27,7 @@ export function ColumnsStep({
   const [mapping, setMapping] = useState(source.mapping);
   const [showsAllFields, setShowsAllFields] = useState(false);
   const [openField, setOpenField] = useState<ImportField>();
-  const { headers, rows } = source.table;
+  const { kind, headers, rows } = source.table;
 
   const columns = headers.map((header, columnIndex) => ({
     value: columnIndex,
@@ -42,11 +36,12 @@ export function ColumnsStep({
       .trim()
       .slice(0, MAX_SAMPLE_LENGTH),
   }));
-  const commonFields: readonly ImportField[] = COMMON_IMPORT_FIELDS;
-  const fields = IMPORT_FIELDS.filter((field) => field !== 'cost' || canViewCost).filter(
-    (field) => showsAllFields || commonFields.includes(field) || field in source.mapping,
-  );
-  const canIdentifyProducts = (mapping.name ?? mapping.barcode ?? mapping.sku) !== undefined;
+  const { common, other } = IMPORT_FIELDS[kind];
+  const fields = [
+    ...common.filter((field) => field !== 'cost' || canViewCost),
+    ...other.filter((field) => showsAllFields || field in source.mapping),
+  ];
+  const canIdentifyRows = (mapping.name ?? mapping.barcode ?? mapping.sku) !== undefined;
 
   function selectColumn(field: ImportField, columnIndex: number | undefined): void {
     setMapping(assignColumn(mapping, field, columnIndex));
@@ -58,19 +53,19 @@ export function ColumnsStep({
       title={t('importExport.import.columns')}
       footer={
         <Button
-          label={t('importExport.import.showPreview')}
-          disabled={!canIdentifyProducts}
+          label={t(`importExport.import.${kind}.showReview`)}
+          disabled={!canIdentifyRows}
           onPress={() => onConfirm({ ...source, mapping })}
         />
       }
     >
-      {hasRequiredColumns(mapping) ? (
+      {hasMainColumns(mapping, kind) ? (
         <Text color="secondary">{t('importExport.import.columnsHint')}</Text>
       ) : (
         <Notice
           tone="warning"
-          title={t('importExport.import.missingColumns')}
-          message={t('importExport.import.missingColumnsHint')}
+          title={t(`importExport.import.${kind}.missingColumns`)}
+          message={t(`importExport.import.${kind}.missingColumnsHint`)}
         />
       )}
       <RowGroup>

@@ -37,6 +37,14 @@ describe('files as people save them', () => {
       'codes under a header that usually means the name',
       CLEAN_FILE.replace('Código,Nombre', 'Artículo,Descripción'),
     ],
+    [
+      'a header repeated on every page',
+      CLEAN_FILE.replace('\n07', '\nCódigo,Nombre,Precio,Existencia\n07'),
+    ],
+    [
+      'a barcode in scientific notation with every digit',
+      CLEAN_FILE.replace('036000291452', '3.6000291452E+10'),
+    ],
     ['a lost leading zero', CLEAN_FILE.replace('036000291452', '36000291452')],
     [
       'semicolons and decimal commas',
@@ -71,6 +79,12 @@ describe('files as people save them', () => {
     const products = await previewProducts('Código,Nombre,Precio\n012,Lima,5\n12,Pera,6');
 
     expect(products.map(({ barcodes }) => barcodes)).toEqual([['012'], ['12']]);
+  });
+
+  test('a barcode in the SKU column can have spaces between thousands', async () => {
+    const products = await previewProducts('Clave,Nombre,Precio\n7 501 000 000 012,Sal,9');
+
+    expect(products).toMatchObject([{ barcodes: ['7501000000012'] }]);
   });
 
   test('a placeholder is not a barcode', async () => {
@@ -116,7 +130,10 @@ describe('files as people save them', () => {
       ['Sal', 9],
     ];
 
-    const table = await readSpreadsheet(createPickedFile(buildWorkbook(sheet, [['Notas']], sheet)));
+    const table = await readSpreadsheet(
+      createPickedFile(buildWorkbook(sheet, [['Notas']], sheet)),
+      'products',
+    );
 
     expect(table.unreadSheetNames).toEqual(['Sheet3']);
   });

@@ -1,6 +1,6 @@
 import { setUpImportStore } from '@test/importFixture';
 
-const { previewProducts } = setUpImportStore();
+const { previewProducts, getSkipReasons } = setUpImportStore();
 
 describe('other programs', () => {
   test('eleventa', async () => {
@@ -73,5 +73,27 @@ describe('other programs', () => {
       },
       { name: 'Pastel Rebanada', sku: 'P1' },
     ]);
+  });
+});
+
+describe('Shopify', () => {
+  const FILE = [
+    'Handle,Title,Type,Option1 Name,Option1 Value,Variant SKU,Variant Inventory Qty,Variant Price,Variant Barcode,Image Src,Cost per item,Status',
+    "gorra,Gorra,Ropa,Color,Azul,G-A,4,150.00,'036000291452,,80.00,active",
+    'gorra,,,,Roja,G-R,1,150.00,,,80.00,',
+    'gorra,,,,,,,,,https://example.com/gorra.jpg,,',
+    'cinto,Cinto,Ropa,Title,Default Title,C-1,9,210.00,,,,archived',
+  ].join('\n');
+
+  test('options make variants, and Default Title makes none', async () => {
+    expect(await previewProducts(FILE)).toMatchObject([
+      { name: 'Gorra Azul', barcodes: ['0036000291452'], costCents: 8000, stockMilli: 4000 },
+      { name: 'Gorra Roja', category: 'Ropa', variant: { color: 'Roja' }, priceCents: 15_000 },
+      { name: 'Cinto', variant: null, sku: 'C-1', isArchived: true },
+    ]);
+  });
+
+  test('an image row is no product', async () => {
+    expect(await getSkipReasons(FILE)).toEqual([[4, 'image_row']]);
   });
 });

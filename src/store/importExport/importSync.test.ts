@@ -23,7 +23,7 @@ describe('when two phones import one file offline', () => {
     second = await new TestPhone(fixture.server).signIn();
     for (const phone of [first, second]) {
       phone.setConnected(false);
-      await importFile(FILE, phone);
+      await importFile(FILE, { phone });
     }
   });
 

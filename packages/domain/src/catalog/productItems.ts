@@ -23,6 +23,8 @@ import { presentationSchema, productDetailsSchema, type ProductDetails } from '.
 /** A product writes up to three documents, and a transaction about 450. */
 export const MAX_BATCH_PRODUCT_COUNT = 120;
 
+const MAX_SUPPLIER_EDIT_COUNT = 10;
+
 export const newCostSchema = z.object({ versionId: idSchema, costCents: priceSchema });
 export type NewCost = z.infer<typeof newCostSchema>;
 
@@ -66,6 +68,11 @@ function editPresentations(
   return productDetailsSchema.shape.presentations.safeParse(presentations).data;
 }
 
+/** By supplier id: whether the product gains or loses that supplier. */
+const supplierEditsSchema = z
+  .record(idSchema, z.boolean())
+  .refine((edits) => Object.keys(edits).length <= MAX_SUPPLIER_EDIT_COUNT);
+
 const newProductSchema = z.object({
   details: productDetailsSchema,
   cost: newCostSchema.nullable(),
@@ -73,13 +80,18 @@ const newProductSchema = z.object({
   startingStockMilli: signedQuantitySchema.nullable(),
   /** The id is derived from a file's row. When another phone has imported that row, its product stands. */
   isImported: z.literal(true).optional(),
+  suppliers: supplierEditsSchema.optional(),
 });
 
-const productEditSchema = z.object({
+export const productEditSchema = z.object({
   /** Only the changed fields. The base unit is fixed because stock and costs are measured in it. */
   details: productDetailsSchema.omit({ presentations: true, baseUnit: true }).partial(),
   presentations: presentationEditsSchema,
+  /** Null keeps the cost. */
   cost: newCostSchema.nullable(),
+  /** Makes the cost unknown again. */
+  isCostCleared: z.literal(true).optional(),
+  suppliers: supplierEditsSchema.optional(),
 });
 export type ProductEdit = z.infer<typeof productEditSchema>;
 
@@ -122,7 +134,8 @@ function getRejection(
 ): ErrorCode | undefined {
   const author = documents.getDocument('members', item.authorId);
   const setsHiddenCost =
-    changes.some((change) => change.cost) && !author?.permissions.includes('viewCost');
+    changes.some((change) => change.cost || 'isCostCleared' in change) &&
+    !author?.permissions.includes('viewCost');
   // Every product is read before the first verdict, so that the server loads them in one batch.
   const rejection = changes.map((change) => getStateRejection(change, documents)).find(Boolean);
   return rejection ?? (setsHiddenCost ? 'permission_denied' : undefined);
@@ -147,13 +160,31 @@ function getCreationChanges({ productId, details, cost }: ProductCreation): Docu
   ];
 }
 
-function getProductChanges(change: ProductChange): DocumentChange[] {
-  if (change.op === 'create') return getCreationChanges(change);
+function getEditChanges(change: Extract<ProductChange, { op: 'update' }>): DocumentChange[] {
   return [
-    updateDocument('products', change.productId, (product) => getEditedFields(product, change)),
+    updateDocument('products', change.productId, (product) => ({
+      ...getEditedFields(product, change),
+      ...(change.isCostCleared && { costVersionId: null }),
+    })),
     ...(change.cost ? getCostChanges(change.productId, change.cost) : []),
   ];
 }
+
+function getSupplierChanges({ productId, suppliers }: ProductChange): DocumentChange[] {
+  if (!suppliers) return [];
+  return [
+    updateDocument('products', productId, ({ supplierIds = [] }) => ({
+      supplierIds: [...new Set([...supplierIds, ...Object.keys(suppliers)])].filter(
+        (supplierId) => suppliers[supplierId] !== false,
+      ),
+    })),
+  ];
+}
+
+const getProductChanges = (change: ProductChange): DocumentChange[] => [
+  ...(change.op === 'create' ? getCreationChanges(change) : getEditChanges(change)),
+  ...getSupplierChanges(change),
+];
 
 function addStartingStock(
   { createdAtMs }: ItemHeader,

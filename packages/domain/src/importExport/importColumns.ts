@@ -1,7 +1,10 @@
+import { CORRECTABLE_WORDS, HEADER_MATCHERS } from './headerPatterns';
+import { isWithinOneEdit } from './spelling';
 import { foldText } from '../core/text';
 
-/** The columns that people's files have, in the order that the mapping shows them. */
-export const COMMON_IMPORT_FIELDS = [
+export type ImportKind = 'products' | 'customers';
+
+const COMMON_PRODUCT_FIELDS = [
   'name',
   'price',
   'barcode',
@@ -14,16 +17,19 @@ export const COMMON_IMPORT_FIELDS = [
   'size',
   'color',
   'taxRate',
+  'wholesalePrice',
+  'wholesaleMinimum',
+  'supplier',
 ] as const;
 
-export const IMPORT_FIELDS = [
-  ...COMMON_IMPORT_FIELDS,
+const OTHER_PRODUCT_FIELDS = [
   'isSoldByWeight',
   'tracksStock',
   'isOpenPrice',
   'isFavorite',
   'isPublished',
   'isArchived',
+  'status',
   'scaleCode',
   'ieps',
   'satProductKey',
@@ -39,70 +45,26 @@ export const IMPORT_FIELDS = [
   'productId',
 ] as const;
 
-export type ImportField = (typeof IMPORT_FIELDS)[number];
+const COMMON_CUSTOMER_FIELDS = ['name', 'lastName', 'phoneNumber', 'debt', 'creditLimit'] as const;
+const OTHER_CUSTOMER_FIELDS = [
+  'rfc',
+  'legalName',
+  'taxRegime',
+  'zip',
+  'cfdiUse',
+  'isArchived',
+] as const;
+
+/** In the order that the mapping shows them. `common` are the columns that people's files have. */
+export const IMPORT_FIELDS = {
+  products: { common: COMMON_PRODUCT_FIELDS, other: OTHER_PRODUCT_FIELDS },
+  customers: { common: COMMON_CUSTOMER_FIELDS, other: OTHER_CUSTOMER_FIELDS },
+};
+
+export type ImportField = (typeof IMPORT_FIELDS)[ImportKind]['common' | 'other'][number];
 
 /** The column index of each field that the file has. */
 export type ColumnMapping = Partial<Record<ImportField, number>>;
-
-/** In order of priority: a field takes the first free column that matches, and keeps it. */
-const HEADER_PATTERNS: [ImportField, string][] = [
-  ['productId', 'id marchante|marchante id'],
-  [
-    'name',
-    'nombre|name|(nombre|descripcion) (producto|articulo)|(item|product) name|producto nombre',
-  ],
-  ['name', 'productos?|articulos?|product|item'],
-  ['name', 'descripcion|description|concepto'],
-  ['price', '(precio|p) (venta|publico)|precio venta publico|pvp|(sale|selling|retail) price'],
-  ['price', 'precios?|price'],
-  ['price', 'default price|precio (defecto|predeterminado)'],
-  [
-    'price',
-    '(precio|price|precio venta) 1|precio (unitario|menudeo|neto|con iva|kg|kilo)|unit price|venta',
-  ],
-  ['cost', 'cost[oe]?|(precio|p) (cost[oe]|compra)|(default )?unit cost|cost price'],
-  ['cost', 'costo (unitario|compra|promedio)|ultimo costo|purchase cost|compra'],
-  ['barcode', '(codigos?|cod) barras?|bar ?codes?|gtin|ean( 13)?|upc'],
-  ['barcode', 'codigo|cod|code|codigo (producto|articulo)'],
-  ['sku', 'sku|ref|referencia|codigo interno'],
-  ['sku', 'clave|clave (producto|articulo)|codigo'],
-  ['stock', 'existencias?|(in )?stock|(existencias?|stock|inventario) (actual|inicial)'],
-  ['stock', 'inventario'],
-  ['stock', 'cantidad|quantity|qty|current quantity.*'],
-  [
-    'lowStock',
-    '(inv|inventario|existencias?|stock) (minim[oa]s?|baj[oa]s?)|minimo|low stock|stock alert count.*',
-  ],
-  ['category', 'categorias?|category|reporting category'],
-  ['category', 'departamento|depto|categories|department|familia|linea'],
-  ['isSoldByWeight', 'vendido peso|sold by weight|granel'],
-  ['unit', 'tipo venta|se vende|sold by|unit and precision'],
-  ['unit', 'unidad|unidad (medida|venta)|unit|um'],
-  ['tracksStock', '(seguir|seguimiento|llevar|controla|usa) (inventario|existencias)|track stock'],
-  ['size', 'tallas?|size|variation name|nombre variacion|variante|opcion 1 valor|option 1 value'],
-  ['color', 'colou?r|opcion 2 valor|option 2 value'],
-  ['thirdOption', 'opcion 3 valor|option 3 value'],
-  ['firstOptionName', 'opcion 1 nombre|option 1 name'],
-  ['groupKey', 'handle|id modelo|model id'],
-  ['groupName', 'nombre modelo|model name'],
-  ['taxRate', '(tasa )?iva|iva rate|(impuesto |tax )?iva 16'],
-  ['ieps', '(tasa )?ieps|ieps rate'],
-  ['satProductKey', 'clave (producto )?sat|clave prod serv|sat product key'],
-  ['satUnitKey', 'clave unidad( sat)?|unidad sat|sat unit key'],
-  ['scaleCode', 'codigo bascula|plu|scale code'],
-  ['isOpenPrice', 'precio libre|open price'],
-  ['isFavorite', 'favorito|favou?rite'],
-  ['isPublished', 'publicado|published'],
-  ['isArchived', 'archivado|archived'],
-  ['presentationLabel', 'nombre presentacion|selling unit name'],
-  ['presentationKind', 'tipo presentacion|selling unit type'],
-  ['factor', 'contenido presentacion|selling unit contents'],
-  ['presentationBarcode', 'codigo presentacion|selling unit barcode'],
-];
-
-const HEADER_MATCHERS = HEADER_PATTERNS.map(
-  ([field, pattern]) => [field, new RegExp(`^(${pattern})$`)] as const,
-);
 
 const FILLER_WORDS = new Set(['a', 'al', 'de', 'del', 'el', 'en', 'la', 'por']);
 
@@ -121,18 +83,50 @@ function normalizeHeader(header: string): string {
     .join(' ');
 }
 
-/** Recognises the headers of Loyverse, eleventa, Square, this app's export and ordinary spreadsheets. */
-export function detectColumns(headers: readonly string[]): ColumnMapping {
-  const freeHeaders: (string | undefined)[] = headers.map(normalizeHeader);
-  const mapping: ColumnMapping = {};
-  for (const [field, matcher] of HEADER_MATCHERS) {
-    if (field in mapping) continue;
-    const columnIndex = freeHeaders.findIndex((header) => header && matcher.test(header));
+const correctWord = (word: string) =>
+  CORRECTABLE_WORDS.includes(word)
+    ? word
+    : (CORRECTABLE_WORDS.find((known) => isWithinOneEdit(word, known)) ?? word);
+
+const correctHeader = (header: string) => header.replace(/[a-z]{5,}/g, correctWord);
+
+/** Returns `mapping` with the fields that it lacks and that the free columns among `normalizedHeaders` name. */
+function matchHeaders(
+  normalizedHeaders: string[],
+  kind: ImportKind,
+  mapping: ColumnMapping = {},
+): ColumnMapping {
+  const matchedMapping = { ...mapping };
+  const usedIndexes = new Set(Object.values(mapping));
+  for (const [field, matcher] of HEADER_MATCHERS[kind]) {
+    if (field in matchedMapping) continue;
+    const columnIndex = normalizedHeaders.findIndex(
+      (header, index) => !usedIndexes.has(index) && matcher.test(header),
+    );
     if (columnIndex < 0) continue;
-    mapping[field] = columnIndex;
-    freeHeaders[columnIndex] = undefined;
+    matchedMapping[field] = columnIndex;
+    usedIndexes.add(columnIndex);
   }
-  return mapping;
+  return matchedMapping;
+}
+
+/** Recognises the headers of Loyverse, eleventa, Square, Shopify, this app's export and ordinary spreadsheets. */
+export function detectColumns(headers: readonly string[], kind: ImportKind): ColumnMapping {
+  const normalizedHeaders = headers.map(normalizeHeader);
+  const exactMapping = matchHeaders(normalizedHeaders, kind);
+  const correctedHeaders = normalizedHeaders.map(correctHeader);
+  const hasCorrections = correctedHeaders.some(
+    (header, index) => header !== normalizedHeaders[index],
+  );
+  return hasCorrections ? matchHeaders(correctedHeaders, kind, exactMapping) : exactMapping;
+}
+
+/** Whether `header` names `field` only after the correction of a typing error. */
+export function isMisspeltHeader(header: string, field: ImportField, kind: ImportKind): boolean {
+  const matchesField = (text: string) =>
+    HEADER_MATCHERS[kind].some(([other, matcher]) => other === field && matcher.test(text));
+  const normalizedHeader = normalizeHeader(header);
+  return !matchesField(normalizedHeader) && matchesField(correctHeader(normalizedHeader));
 }
 
 /** Whether a price or stock header, such as `Precio por kilo`, says that the products are sold by weight. */
@@ -158,6 +152,6 @@ export function assignColumn(
   );
 }
 
-/** Whether the mapping can create products. Updating them takes only a code or a name. */
-export const hasRequiredColumns = ({ name, price }: ColumnMapping) =>
-  name !== undefined && price !== undefined;
+/** Whether the mapping has the columns that nearly every file has. Without them, the owner is asked first. */
+export const hasMainColumns = ({ name, price }: ColumnMapping, kind: ImportKind) =>
+  name !== undefined && (kind === 'customers' || price !== undefined);

@@ -1,17 +1,14 @@
-import type { ColumnMapping } from './importColumns';
-import type { ImportTable } from './importTable';
-import {
-  createProductIdAllocator,
-  getPlainBarcode,
-  indexCatalog,
-  matchProducts,
-  type CatalogIndex,
-} from './matchProducts';
+import type { Assumption, AssumptionKind, ImportAnswers } from './assumptions';
+import { listColumnAssumptions, omitFields } from './columnAssumptions';
+import { findRepeatedNames, removeDuplicateCodes } from './duplicates';
+import type { ImportField } from './importColumns';
+import { createProductIdAllocator, indexCatalog, matchProducts } from './matchProducts';
+import { createDetailsMerger, type MergeContext } from './mergeDetails';
+import { createWholesalePlanner, type PlannedWholesale } from './planWholesale';
 import type { ImportedProduct } from './readProduct';
-import { readProducts, skipRows } from './readProducts';
-import { getSkipCause, SkipError, type SkippedRow } from './skippedRow';
-import { createCategoryResolver } from '../catalog/categories';
-import { repricePresentations } from '../catalog/pricing';
+import { readProducts } from './readProducts';
+import type { ImportInput } from './RowReader';
+import type { SkippedRow, SkipReason } from './skippedRow';
 import {
   buildNewCost,
   buildProductCreate,
@@ -19,239 +16,210 @@ import {
   type CreateId,
 } from '../catalog/productChanges';
 import type { ProductChange } from '../catalog/productItems';
-import { getAllBarcodes, getDefaultPresentation } from '../catalog/productLists';
-import { deriveId, deriveUnusedId } from '../core/derivedId';
-import { formatQuantityInput } from '../core/numberText';
-import { foldText } from '../core/text';
-import { ONE_UNIT, ZERO_CENTS, type Cents } from '../core/units';
+import { getDefaultPresentation } from '../catalog/productLists';
+import { deriveId } from '../core/derivedId';
+import { foldText, getNameKey } from '../core/text';
+import type { Cents, Milli } from '../core/units';
 import type { StoreDocument } from '../documents/types';
-import {
-  BASE_PRESENTATION_KINDS,
-  DEFAULT_PRODUCT_DETAILS,
-  getPresentations,
-  MAX_BARCODE_COUNT,
-  MAX_PRESENTATION_COUNT,
-  type BaseUnit,
-  type ProductDetails,
-} from '../shapes/product';
+import type { ProductDetails } from '../shapes/product';
 
 type Product = StoreDocument<'products'>;
 
-export interface ImportContext {
-  /** Every product of the store, archived ones included. */
-  products: readonly Product[];
+export interface ImportContext extends MergeContext {
+  promotions: readonly StoreDocument<'promotions'>[];
+  suppliers: readonly StoreDocument<'suppliers'>[];
+  /** The fields that the member's permissions or the store's plan do not allow. Their columns are not read. */
+  lockedFields: readonly ImportField[];
+  canCountStock: boolean;
   getCost(product: Product): Cents | null;
+  getStock(product: Product): Milli | null;
   createId: CreateId;
-  /** The label of a base unit's own presentation, in the app's language. */
-  unitLabels: Record<BaseUnit, string>;
 }
 
 export interface PlannedProduct {
   row: number;
+  productId: string;
   /** The product as it will be after the import. */
   details: ProductDetails;
   /** Undefined for a new product. */
   current: Product | undefined;
+  currentCostCents: Cents | null;
   /** Undefined when the store already has the product as the file describes it. */
   change: ProductChange | undefined;
+  /** The count that replaces an existing product's stock. */
+  count: { currentMilli: Milli | null; countedMilli: Milli } | undefined;
+  wholesale: PlannedWholesale | undefined;
+  /** The supplier that the product gains. */
+  supplier: { id: string; name: string } | undefined;
 }
 
-export interface ImportPlan {
-  products: PlannedProduct[];
+export const isProductChanged = ({ change, count, wholesale }: PlannedProduct) =>
+  Boolean(change ?? count ?? wholesale);
+
+/** What the review shows of any import, besides its records. */
+export interface ImportReview {
+  assumptions: Assumption[];
   skippedRows: SkippedRow[];
 }
 
-/** Updates the presentations that have the file's labels and adds the others. It removes none. */
-function mergePresentations(
-  imported: ImportedProduct,
-  { productId, current }: { productId: string; current: Product | undefined },
-  { unitLabels }: ImportContext,
-): ProductDetails['presentations'] {
-  const [{ label, priceCents }] = imported.presentations;
-  if (current && label === undefined)
-    return priceCents === undefined
-      ? current.presentations
-      : repricePresentations(current, priceCents);
-
-  const baseUnit = current?.baseUnit ?? imported.fields.baseUnit ?? 'piece';
-  const presentations = { ...current?.presentations };
-  const unmatched = new Set(current && getPresentations(current));
-  let nextSortIndex = Math.max(-1, ...[...unmatched].map(({ sortIndex }) => sortIndex)) + 1;
-
-  for (const fields of imported.presentations) {
-    const match = [...unmatched].find(
-      (saved) => foldText(saved.label) === foldText(fields.label ?? ''),
-    );
-    if (match) {
-      const { id, ...saved } = match;
-      presentations[id] = { ...saved, ...fields };
-      unmatched.delete(match);
-    } else {
-      if (fields.priceCents === undefined && !imported.fields.isOpenPrice)
-        throw new SkipError({ reason: 'missing_price' });
-      const id = deriveUnusedId(
-        `${productId}/${fields.label ?? ''}`,
-        (other) => other in presentations,
-      );
-      presentations[id] = {
-        kind: BASE_PRESENTATION_KINDS[baseUnit],
-        label: imported.unit?.label ?? unitLabels[baseUnit],
-        factorMilli: ONE_UNIT,
-        priceCents: ZERO_CENTS,
-        barcode: null,
-        sortIndex: nextSortIndex++,
-        ...fields,
-      };
-    }
-  }
-  return presentations;
+export interface ProductImportPlan extends ImportReview {
+  products: PlannedProduct[];
 }
 
-function checkDetails(
-  details: ProductDetails,
-  current: Product | undefined,
-  index: CatalogIndex,
-): void {
-  if (details.barcodes.length > MAX_BARCODE_COUNT)
-    throw new SkipError({ reason: 'too_many_values', field: 'barcode' });
-  if (Object.keys(details.presentations).length > MAX_PRESENTATION_COUNT)
-    throw new SkipError({ reason: 'too_many_values', field: 'presentationLabel' });
-  if (current && details.baseUnit !== current.baseUnit)
-    throw new SkipError({ reason: 'unit_mismatch' });
-  if (details.isArchived) return;
+/** An existing product keeps its unit and its tracking, so these are not assumed of it. */
+const NEW_PRODUCT_KINDS: AssumptionKind[] = [
+  'fractional_stock',
+  'fractional_pieces',
+  'unknown_unit',
+];
 
-  function checkCode(code: string | number, owners: Product[] | undefined): void {
-    const owner = owners?.find((product) => product !== current && !product.isArchived);
-    if (owner)
-      throw new SkipError({ reason: 'code_in_use', value: String(code), otherName: owner.name });
-  }
-  for (const barcode of getAllBarcodes(details)) checkCode(barcode, index.byBarcode.get(barcode));
-  if (details.scaleCode !== null)
-    checkCode(details.scaleCode, index.byScaleCode.get(details.scaleCode));
+/** A price by the dozen or by the kilo must not replace that of a product sold by the piece. */
+function hasOtherUnit({ unit, fields, presentations }: ImportedProduct, current: Product): boolean {
+  // Format 1 imported litres and metres as pieces with that label.
+  const isSameLabel =
+    foldText(getDefaultPresentation(current).label) === foldText(unit?.label ?? '');
+  if (isSameLabel && presentations[0].label === undefined) return false;
+  if (unit?.kind === 'multiple' && presentations[0].label === undefined) return true;
+  return fields.baseUnit !== undefined && fields.baseUnit !== current.baseUnit;
 }
 
-function buildChange(
-  { fields, costCents, stockMilli }: ImportedProduct,
-  {
-    productId,
-    details,
-    current,
-  }: Pick<PlannedProduct, 'details' | 'current'> & { productId: string },
-  { getCost, createId }: ImportContext,
-): ProductChange | undefined {
-  if (current) {
-    const isCostChanged = costCents !== undefined && costCents !== getCost(current);
-    return buildProductUpdates(
-      current,
-      details,
-      isCostChanged ? buildNewCost(costCents, createId) : null,
-    )[0];
-  }
-  if (!fields.baseUnit && stockMilli && stockMilli % ONE_UNIT !== 0)
-    throw new SkipError({ reason: 'fractional_pieces', value: formatQuantityInput(stockMilli) });
-  const creation = buildProductCreate(
-    { details, costCents: costCents ?? null, stockMilli: stockMilli ?? null },
-    // The cost version's id stays random: cashiers read it, and could recover the cost from a derived one.
-    createId,
-    productId,
+/** Returns `imported` without the cells that cannot apply to the existing product `current`. */
+function restrictToProduct(imported: ImportedProduct, current: Product): ImportedProduct {
+  const [reader] = imported.readers;
+  reader.assumptions = reader.assumptions
+    .filter(({ kind }) => !NEW_PRODUCT_KINDS.includes(kind))
+    .filter(({ kind }) => kind !== 'stock_text' || current.tracksStock)
+    .map((other) => (other.kind === 'stock_text' ? { ...other, kind: 'unreadable_cell' } : other));
+  if (!hasOtherUnit(imported, current)) return imported;
+
+  reader.addAssumption('unit_mismatch', 'unit');
+  const { lowStockMilli: _lowStockMilli, ...fields } = imported.fields;
+  const unitValues = { costCents: undefined, stockMilli: undefined, wholesale: undefined };
+  return { ...imported, ...unitValues, fields, presentations: [{}] };
+}
+
+/** Returns a function that gives a supplier's name the store's supplier, or the id that a new one gets. */
+function createSupplierResolver(suppliers: ImportContext['suppliers']) {
+  const suppliersByKey = new Map(
+    [...suppliers]
+      .sort((first, second) => Number(second.isArchived) - Number(first.isArchived))
+      .map(({ id, name }) => [getNameKey(name), { id, name }]),
   );
-  return { ...creation, isImported: true };
-}
-
-/** A price by the dozen must not replace that of a product sold by the piece. */
-function checkUnit({ unit, presentations }: ImportedProduct, current: Product | undefined): void {
-  if (!current || unit?.kind !== 'multiple' || presentations[0].label !== undefined) return;
-  if (foldText(getDefaultPresentation(current).label) !== foldText(unit.label))
-    throw new SkipError({ reason: 'unit_mismatch' });
-}
-
-function mergeBarcodes(imported: ImportedProduct, current: Product | undefined): string[] {
-  const { barcodes = [] } = current ?? {};
-  const plainBarcodes = barcodes.map(getPlainBarcode);
-  return [...barcodes, ...imported.barcodes.filter((barcode) => !plainBarcodes.includes(barcode))];
-}
-
-/** Returns a function that gives one `variant` field to each product, joining the models that the store has. */
-function createVariantBuilder(matches: Map<ImportedProduct, Product>) {
-  const groupIdsByKey = new Map<string, string>();
-  for (const [{ variant }, product] of matches)
-    if (variant && product.variant) groupIdsByKey.set(variant.groupKey, product.variant.groupId);
-
-  return (
-    { variant }: ImportedProduct,
-    current: Product | undefined,
-  ): ProductDetails['variant'] => {
-    if (!variant) return current?.variant ?? null;
-    const { groupKey, ...fields } = variant;
-    const groupId =
-      current?.variant?.groupId ??
-      groupIdsByKey.get(groupKey) ??
-      deriveId(`model:${groupKey}/${foldText(fields.groupName)}`);
-    groupIdsByKey.set(groupKey, groupId);
-    return { ...fields, groupId };
+  return (name: string) => {
+    const key = getNameKey(name);
+    const supplier = suppliersByKey.get(key) ?? { id: deriveId(`supplier:${key}`), name };
+    suppliersByKey.set(key, supplier);
+    return supplier;
   };
 }
 
-/**
- * Decides what importing `table` does to the store. A blank cell keeps the product's value, and stock is set
- * only on new products, so importing a file again changes nothing.
- */
-export function planImport(
-  table: ImportTable,
-  mapping: ColumnMapping,
-  context: ImportContext,
-): ImportPlan {
-  const { products, skippedRows } = readProducts(table, mapping);
-  const index = indexCatalog(context.products);
-  const matches = matchProducts(
-    products.map(({ product }) => product),
-    index,
-  );
-  const buildVariant = createVariantBuilder(matches);
-  const allocateProductId = createProductIdAllocator(index);
-  const resolveCategory = createCategoryResolver(context.products);
+function planCount(
+  { stockMilli, readers: [reader] }: ImportedProduct,
+  current: Product,
+  answer: ImportAnswers['different_stock'],
+  { canCountStock, getStock }: ImportContext,
+): PlannedProduct['count'] {
+  const currentMilli = getStock(current);
+  if (!canCountStock || stockMilli === undefined || stockMilli === currentMilli) return undefined;
+  reader.addAssumption('different_stock', 'stock');
+  if (answer === 'keep') return undefined;
+  if (stockMilli < 0) return reader.addAssumption('omitted_value', 'stock');
+  return { currentMilli, countedMilli: stockMilli };
+}
 
-  /** A product keeps its spelling of its own category, so that an unedited export changes nothing. */
-  function mergeCategory({ fields }: ImportedProduct, current: Product | undefined): string {
-    const { category = '' } = current ?? {};
-    const importedCategory = resolveCategory(fields.category ?? category);
-    return importedCategory === resolveCategory(category) ? category : importedCategory;
+function buildChange(
+  { costCents, stockMilli }: ImportedProduct,
+  planned: Omit<PlannedProduct, 'change'>,
+  createId: CreateId,
+): ProductChange | undefined {
+  const { productId, details, current, supplier } = planned;
+  const supplierLink = supplier && { suppliers: { [supplier.id]: true } };
+  if (!current) {
+    const product = { details, costCents: costCents ?? null, stockMilli: stockMilli ?? null };
+    // The cost version's id stays random: cashiers read it, and could recover the cost from a derived one.
+    return {
+      ...buildProductCreate(product, createId, productId),
+      ...supplierLink,
+      isImported: true,
+    };
+  }
+  const isCostChanged = costCents !== undefined && costCents !== planned.currentCostCents;
+  const cost = isCostChanged ? buildNewCost(costCents, createId) : null;
+  const [update] = buildProductUpdates(current, details, cost);
+  if (!supplierLink) return update;
+  return {
+    ...(update ?? { op: 'update', productId, details: {}, presentations: {}, cost: null }),
+    ...supplierLink,
+  };
+}
+
+/** Decides what importing a file of products does to the store. Importing it again changes nothing. */
+export function planProductImport(input: ImportInput, context: ImportContext): ProductImportPlan {
+  const { answers } = input;
+  const index = indexCatalog(context.products);
+  const mapping = omitFields(input.mapping, context.lockedFields);
+  const { products, skippedRows } = readProducts({ ...input, mapping }, index);
+  const repeatedProducts = findRepeatedNames(products);
+  removeDuplicateCodes(products, index, answers.duplicate_code);
+  const matches = matchProducts(products, index, answers.reused_key);
+  const allocateProductId = createProductIdAllocator(index);
+  const mergeDetails = createDetailsMerger(matches, answers, context);
+  const planWholesale = createWholesalePlanner(context.promotions, answers.wholesale_minimum);
+  const resolveSupplier = createSupplierResolver(context.suppliers);
+
+  /** Asks the questions whose answer can leave a new product out. */
+  function isDeclined(imported: ImportedProduct): boolean {
+    const [reader] = imported.readers;
+    const isRepeated = repeatedProducts.has(imported);
+    if (isRepeated) reader.addAssumption('duplicate_name');
+    if (isRepeated && answers.duplicate_name === 'skip') return true;
+    const lacksPrice =
+      imported.presentations[0].priceCents === undefined && !imported.fields.isOpenPrice;
+    if (lacksPrice) reader.addAssumption('missing_price');
+    return lacksPrice && answers.missing_price === 'skip';
   }
 
-  function planProduct(imported: ImportedProduct): PlannedProduct {
-    const current = matches.get(imported);
-    const name = imported.fields.name ?? current?.name;
-    if (!name) throw new SkipError({ reason: 'missing_name' });
-    checkUnit(imported, current);
+  function planProduct(source: ImportedProduct): PlannedProduct | SkipReason {
+    const current = matches.get(source);
+    const name = source.fields.name ?? current?.name;
+    if (!name) return 'missing_name';
+    if (!current && isDeclined(source)) return 'declined';
+
+    const imported = current ? restrictToProduct(source, current) : source;
     const productId = current?.id ?? allocateProductId(imported);
-    const details: ProductDetails = {
-      ...(current ?? DEFAULT_PRODUCT_DETAILS),
-      ...imported.fields,
-      name,
-      category: mergeCategory(imported, current),
-      barcodes: mergeBarcodes(imported, current),
-      variant: buildVariant(imported, current),
-      presentations: mergePresentations(imported, { productId, current }, context),
-    };
-    checkDetails(details, current, index);
-    return {
-      row: imported.row,
+    const details = mergeDetails(imported, { productId, name, current });
+    const supplier = imported.supplierName ? resolveSupplier(imported.supplierName) : undefined;
+    const planned = {
+      row: imported.readers[0].source.row,
+      productId,
       details,
       current,
-      change: buildChange(imported, { productId, details, current }, context),
+      currentCostCents: current ? context.getCost(current) : null,
+      count:
+        current && details.tracksStock
+          ? planCount(imported, current, answers.different_stock, context)
+          : undefined,
+      wholesale: planWholesale(imported, { productId, details }),
+      supplier: supplier && !current?.supplierIds?.includes(supplier.id) ? supplier : undefined,
     };
+    return { ...planned, change: buildChange(imported, planned, context.createId) };
   }
 
   const plannedProducts: PlannedProduct[] = [];
-  for (const { product, readers } of products) {
-    try {
-      plannedProducts.push(planProduct(product));
-    } catch (error) {
-      skippedRows.push(...skipRows(readers, getSkipCause(error)));
+  const assumptions = listColumnAssumptions(input, context.lockedFields);
+  for (const imported of products) {
+    const planned = planProduct(imported);
+    const isSkipped = typeof planned === 'string';
+    if (!isSkipped) plannedProducts.push(planned);
+    const name = isSkipped ? imported.fields.name : planned.details.name;
+    for (const reader of imported.readers) {
+      if (isSkipped) skippedRows.push(reader.buildSkippedRow(planned));
+      if (name) assumptions.push(...reader.assumptions.map((other) => ({ ...other, name })));
     }
   }
   return {
     products: plannedProducts,
+    assumptions,
     skippedRows: skippedRows.sort((first, second) => first.row - second.row),
   };
 }

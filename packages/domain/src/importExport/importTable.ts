@@ -1,36 +1,56 @@
-import { detectColumns, hasRequiredColumns, type ColumnMapping } from './importColumns';
+import {
+  detectColumns,
+  hasMainColumns,
+  type ColumnMapping,
+  type ImportKind,
+} from './importColumns';
+import { formatCount } from '../catalog/productLists';
 import { groupBy } from '../core/arrays';
 import { AppError } from '../core/errors';
 
 export const MAX_IMPORT_BYTE_COUNT = 20 * 1024 * 1024;
-export const MAX_IMPORT_ROW_COUNT = 50_000;
-/** The header is among this many first rows. */
+/** Products are saved in batches, whereas a customer takes up to three outbox items. */
+export const MAX_IMPORT_ROW_COUNTS: Record<ImportKind, number> = {
+  products: 50_000,
+  customers: 3_000,
+};
+/** The header is among this many first non-empty rows. */
 export const HEADER_SEARCH_ROW_COUNT = 30;
+
+export const createRowLimitError = (kind: ImportKind) =>
+  new AppError('file_too_many_rows', {
+    parameters: { limit: formatCount(MAX_IMPORT_ROW_COUNTS[kind]) },
+  });
 
 /** A number is a workbook's numeric cell, which has no separators to interpret. */
 export type SheetCell = string | number;
 
-export interface ImportRow {
+export interface SheetRow {
   /** As the spreadsheet numbers it. */
   row: number;
   cells: readonly SheetCell[];
+}
+
+export interface ImportRow extends SheetRow {
   /** An unquoted separator has shifted the cells. */
   hasExtraCells: boolean;
 }
 
 export interface ImportTable {
+  kind: ImportKind;
   /** One per column; blank where the file has none. */
   headers: string[];
   /** The non-empty rows under the header. */
   rows: ImportRow[];
   detectedMapping: ColumnMapping;
-  /** The other sheets of a workbook that have a name and a price column. */
+  /** The other sheets of a workbook that have the main columns. */
   unreadSheetNames: string[];
 }
 
-type SheetRows = readonly (readonly SheetCell[])[];
+/** The non-empty rows of a sheet. */
+type Sheet = readonly SheetRow[];
 
-const isFilled = (cell: SheetCell) => typeof cell === 'number' || cell.trim() !== '';
+export const isFilledCell = (cell: SheetCell) => typeof cell === 'number' || cell.trim() !== '';
 
 /** Returns the first of the values with the highest score. */
 export function findHighestScoring<Value>(
@@ -42,75 +62,86 @@ export function findHighestScoring<Value>(
 }
 
 /** Recognised headers count first, and filled cells break a tie. One recognised word can be a title or a name. */
-function scoreHeader(cells: readonly SheetCell[]): number {
-  const fieldCount = Object.keys(detectColumns(cells.map(String))).length;
-  return (fieldCount > 1 ? fieldCount * 1000 : 0) + cells.filter(isFilled).length;
+function scoreHeader({ cells }: SheetRow, kind: ImportKind): number {
+  const fieldCount = Object.keys(detectColumns(cells.map(String), kind)).length;
+  return (fieldCount > 1 ? fieldCount * 1000 : 0) + cells.filter(isFilledCell).length;
 }
 
-const findHeader = (sheet: SheetRows) =>
-  findHighestScoring(sheet.slice(0, HEADER_SEARCH_ROW_COUNT), scoreHeader) ?? [];
+const findHeader = (sheet: Sheet, kind: ImportKind): SheetRow =>
+  findHighestScoring(sheet.slice(0, HEADER_SEARCH_ROW_COUNT), (row) => scoreHeader(row, kind)) ?? {
+    row: 0,
+    cells: [],
+  };
 
-/** How much `sheet` looks like a catalog, to choose among a workbook's sheets or a text's separators. */
-export const scoreSheet = (sheet: SheetRows) => scoreHeader(findHeader(sheet));
+/** How much `sheet` looks like a list of `kind`, to choose among a workbook's sheets or a text's separators. */
+export const scoreSheet = (sheet: Sheet, kind: ImportKind) =>
+  scoreHeader(findHeader(sheet, kind), kind);
 
-export const isCatalogSheet = (sheet: SheetRows) =>
-  hasRequiredColumns(detectColumns(findHeader(sheet).map(String)));
+export const isImportableSheet = (sheet: Sheet, kind: ImportKind) =>
+  hasMainColumns(detectColumns(findHeader(sheet, kind).cells.map(String), kind), kind);
 
 /** `Artículo` and `Producto` head the codes in some files, and the names are then under `Descripción`. */
-function detectMapping(headers: string[], rows: readonly Pick<ImportRow, 'cells'>[]) {
-  const mapping = detectColumns(headers);
+function detectMapping(headers: string[], rows: Sheet, kind: ImportKind) {
+  const mapping = detectColumns(headers, kind);
   const { name: nameIndex } = mapping;
   if (nameIndex === undefined) return mapping;
   const codeRows = rows.filter(({ cells }) => /^\d+$/.test(`${cells[nameIndex]}`.trim()));
   if (codeRows.length <= rows.length / 2) return mapping;
   const codeMapping = detectColumns(
     headers.map((header, columnIndex) => (columnIndex === nameIndex ? 'codigo' : header)),
+    kind,
   );
   return codeMapping.name === undefined ? mapping : codeMapping;
 }
 
-/** A printed price list can repeat its columns side by side. */
-function hasSeveralTables(headers: string[], { name, price }: ColumnMapping): boolean {
-  return [name, price].every(
+/** A printed list can repeat its columns side by side. */
+function hasSeveralTables(headers: string[], { name, price, debt }: ColumnMapping): boolean {
+  return [name, price ?? debt].every(
     (columnIndex) =>
       columnIndex !== undefined && headers.includes(headers[columnIndex] ?? '', columnIndex + 1),
   );
 }
 
-function getCommonCellCount(rows: readonly Pick<ImportRow, 'cells'>[]): number {
+/** Some programs end every row but the header with a separator, so the usual cell count is also allowed. */
+function markExtraCells(rows: Sheet, headerLength: number): ImportRow[] {
   const groups = [...groupBy(rows, ({ cells }) => cells.length)];
-  return findHighestScoring(groups, ([, group]) => group.length)?.[0] ?? 0;
+  const usualCellCount = findHighestScoring(groups, ([, group]) => group.length)?.[0] ?? 0;
+  const maxCellCount = Math.max(headerLength, usualCellCount);
+  return rows.map(({ row, cells }) => ({
+    row,
+    cells,
+    hasExtraCells: cells.length > maxCellCount || cells.slice(headerLength).some(isFilledCell),
+  }));
 }
 
 /** Finds the header under any title rows. Throws an AppError for a sheet with no rows, too many, or several tables. */
-export function buildImportTable(sheet: SheetRows, unreadSheetNames: string[] = []): ImportTable {
-  const header = findHeader(sheet);
+export function buildImportTable(
+  sheet: Sheet,
+  kind: ImportKind,
+  unreadSheetNames: string[] = [],
+): ImportTable {
+  const header = findHeader(sheet, kind);
+  const headerTexts = header.cells.map((cell) => String(cell).trim());
   const hasHeader =
-    Object.keys(detectColumns(header.map(String))).length > 1 ||
-    !header.some((cell) => /^[$\d.,]+$/.test(`${cell}`.trim()));
-  const firstRow = hasHeader ? sheet.indexOf(header) + 2 : 1;
+    Object.keys(detectColumns(headerTexts, kind)).length > 1 ||
+    !headerTexts.some((text) => /^[$\d.,]+$/.test(text));
+  // A printed report repeats its header on every page.
+  const isRepeatedHeader = ({ cells }: SheetRow) =>
+    headerTexts.every((text, columnIndex) => String(cells[columnIndex] ?? '').trim() === text);
+  const rows = hasHeader
+    ? sheet.filter((sheetRow) => sheetRow.row > header.row && !isRepeatedHeader(sheetRow))
+    : sheet;
+  if (rows.length === 0) throw new AppError('file_empty');
+  if (rows.length > MAX_IMPORT_ROW_COUNTS[kind]) throw createRowLimitError(kind);
 
-  const rows = sheet
-    .map((cells, index) => ({ row: index + 1, cells }))
-    .filter(({ row, cells }) => row >= firstRow && cells.some(isFilled));
-  const lastRow = rows.at(-1)?.row;
-  if (lastRow === undefined) throw new AppError('file_empty');
-  if (lastRow - firstRow >= MAX_IMPORT_ROW_COUNT) throw new AppError('file_too_many_rows');
-
-  const headers = header.map((cell) => (hasHeader ? String(cell).trim() : ''));
-  const detectedMapping = detectMapping(headers, rows);
+  const headers = headerTexts.map((text) => (hasHeader ? text : ''));
+  const detectedMapping = detectMapping(headers, rows, kind);
   if (hasSeveralTables(headers, detectedMapping)) throw new AppError('file_several_tables');
-
-  // Some programs end every row but the header with a separator.
-  const maxCellCount = Math.max(header.length, getCommonCellCount(rows));
   return {
+    kind,
     headers,
     detectedMapping,
     unreadSheetNames,
-    rows: rows.map(({ row, cells }) => ({
-      row,
-      cells,
-      hasExtraCells: cells.length > maxCellCount || cells.slice(header.length).some(isFilled),
-    })),
+    rows: markExtraCells(rows, headers.length),
   };
 }

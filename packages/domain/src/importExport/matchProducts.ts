@@ -1,36 +1,46 @@
+import type { ImportAnswers } from './assumptions';
 import type { ImportedProduct } from './readProduct';
-import { getAllBarcodes } from '../catalog/productLists';
+import { getPlainBarcode, isShortKey } from './sheetCodes';
+import { areNamesRelated } from './spelling';
+import { getAllBarcodes, getDefaultPresentation } from '../catalog/productLists';
 import { groupBy } from '../core/arrays';
-import { normalizeBarcode } from '../core/barcode';
 import { deriveUnusedId } from '../core/derivedId';
 import { foldText } from '../core/text';
 import type { StoreDocument } from '../documents/types';
 
 type Product = StoreDocument<'products'>;
 
-/** Format 1 stored a GS1 code as it was scanned, whereas a file's codes are read as plain ones. */
-export const getPlainBarcode = (barcode: string) =>
-  /^\d{1,13}$/.test(barcode) ? barcode : normalizeBarcode(barcode);
+/** A product that someone has restored since the undo is an ordinary one again. */
+export const isUndoneProduct = ({ isArchived, isImportUndone }: Product) =>
+  isArchived && Boolean(isImportUndone);
 
-/** The store's products by each of the keys that can identify a row. Unarchived products come first. */
+/**
+ * The store's products by each of the keys that can identify a row, the unarchived ones first. Only its id finds
+ * a product of an undone import, so that the file can be imported anew with other answers.
+ */
 export function indexCatalog(catalog: readonly Product[]) {
-  const products = [...catalog].sort(
-    (first, second) => Number(first.isArchived) - Number(second.isArchived),
-  );
+  const products = catalog
+    .filter((product) => !isUndoneProduct(product))
+    .sort((first, second) => Number(first.isArchived) - Number(second.isArchived));
   const byBarcode = new Map<string, Product[]>();
   for (const product of products)
     for (const barcode of getAllBarcodes(product).map(getPlainBarcode))
       byBarcode.set(barcode, [...(byBarcode.get(barcode) ?? []), product]);
   return {
     byBarcode,
-    byId: groupBy(products, (product) => product.id),
-    bySku: groupBy(products, (product) => product.sku),
-    byScaleCode: groupBy(products, (product) => product.scaleCode),
+    byId: groupBy(catalog, (product) => product.id),
+    bySku: groupBy(products, (product) => product.sku || undefined),
     byName: groupBy(products, (product) => foldText(product.name)),
   };
 }
 
 export type CatalogIndex = ReturnType<typeof indexCatalog>;
+
+export const hasSameName = ({ fields }: ImportedProduct, product: Product) =>
+  foldText(fields.name ?? '') === foldText(product.name);
+
+const hasSamePrice = ({ presentations }: ImportedProduct, product: Product) =>
+  presentations[0].priceCents === getDefaultPresentation(product).priceCents;
 
 const lacksOtherBarcode = (imported: ImportedProduct, product: Product) =>
   imported.barcodes.length === 0 || product.barcodes.length === 0;
@@ -38,41 +48,77 @@ const lacksOtherBarcode = (imported: ImportedProduct, product: Product) =>
 const lacksOtherSku = ({ fields }: ImportedProduct, product: Product) =>
   !fields.sku || !product.sku;
 
-/** From the most to the least certain. */
-const MATCHERS: ((imported: ImportedProduct, index: CatalogIndex) => Product[] | undefined)[] = [
-  ({ sourceId }, { byId }) => byId.get(sourceId ?? ''),
-  ({ barcodes }, { byBarcode }) =>
-    barcodes.flatMap(
-      (barcode) =>
-        byBarcode
-          .get(barcode)
-          ?.filter((product) => product.barcodes.map(getPlainBarcode).includes(barcode)) ?? [],
-    ),
-  (imported, { bySku }) =>
-    bySku.get(imported.fields.sku ?? '')?.filter((product) => lacksOtherBarcode(imported, product)),
-  (imported, { byName }) =>
-    byName
-      .get(foldText(imported.fields.name ?? ''))
-      ?.filter(
-        (product) => lacksOtherBarcode(imported, product) && lacksOtherSku(imported, product),
-      ),
+/** The products that share a barcode or the SKU with `imported`, each with that `key`. */
+function findByKey(imported: ImportedProduct, { byBarcode, bySku }: CatalogIndex) {
+  const { sku } = imported.fields;
+  const barcodeMatches = imported.barcodes.flatMap((key) =>
+    (byBarcode.get(key) ?? [])
+      .filter((product) => product.barcodes.map(getPlainBarcode).includes(key))
+      .map((product) => ({ product, key, field: 'barcode' as const })),
+  );
+  const skuMatches = sku
+    ? (bySku.get(sku) ?? [])
+        .filter((product) => lacksOtherBarcode(imported, product))
+        .map((product) => ({ product, key: sku, field: 'sku' as const }))
+    : [];
+  return [...barcodeMatches, ...skuMatches];
+}
+
+/** A short key identifies a product only with a related name, or in a file without names. */
+function findByTrustedKey(imported: ImportedProduct, index: CatalogIndex, field: string) {
+  const { name } = imported.fields;
+  return findByKey(imported, index)
+    .filter((match) => match.field === field)
+    .filter(({ key, product }) => !name || !isShortKey(key) || areNamesRelated(name, product.name))
+    .map(({ product }) => product);
+}
+
+const findById = ({ sourceId }: ImportedProduct, { byId }: CatalogIndex) =>
+  byId.get(sourceId ?? '') ?? [];
+
+const findByName = (imported: ImportedProduct, { byName }: CatalogIndex) =>
+  (byName.get(foldText(imported.fields.name ?? '')) ?? []).filter(
+    (product) => lacksOtherBarcode(imported, product) && lacksOtherSku(imported, product),
+  );
+
+/** From the most to the least certain. A name or a price tells apart the rows that share an id, an SKU or a name. */
+const MATCHERS: ((imported: ImportedProduct, index: CatalogIndex) => Product[])[] = [
+  (imported, index) => findById(imported, index).filter((other) => hasSameName(imported, other)),
+  findById,
+  (imported, index) => findByTrustedKey(imported, index, 'barcode'),
+  (imported, index) =>
+    findByTrustedKey(imported, index, 'sku').filter((other) => hasSameName(imported, other)),
+  (imported, index) => findByTrustedKey(imported, index, 'sku'),
+  (imported, index) => findByName(imported, index).filter((other) => hasSamePrice(imported, other)),
+  findByName,
 ];
 
 /** Pairs each imported product with the store's product that it describes. No product is paired twice. */
 export function matchProducts(
   importedProducts: readonly ImportedProduct[],
   index: CatalogIndex,
+  answer: ImportAnswers['reused_key'],
 ): Map<ImportedProduct, Product> {
   const matches = new Map<ImportedProduct, Product>();
   const matchedIds = new Set<string>();
-  for (const findCandidates of MATCHERS) {
-    for (const imported of importedProducts) {
-      if (matches.has(imported)) continue;
-      const product = findCandidates(imported, index)?.find(({ id }) => !matchedIds.has(id));
-      if (!product) continue;
-      matches.set(imported, product);
-      matchedIds.add(product.id);
+  const listUnmatched = () => importedProducts.filter((imported) => !matches.has(imported));
+  function addMatch(imported: ImportedProduct, product: Product): void {
+    matches.set(imported, product);
+    matchedIds.add(product.id);
+  }
+
+  if (index.byId.size === 0) return matches;
+  for (const findCandidates of MATCHERS)
+    for (const imported of listUnmatched()) {
+      const product = findCandidates(imported, index).find(({ id }) => !matchedIds.has(id));
+      if (product) addMatch(imported, product);
     }
+
+  for (const imported of listUnmatched()) {
+    const match = findByKey(imported, index).find(({ product }) => !matchedIds.has(product.id));
+    if (!match) continue;
+    imported.readers[0].addAssumption('reused_key', match.field, { otherName: match.product.name });
+    if (answer === 'update') addMatch(imported, match.product);
   }
   return matches;
 }
@@ -80,18 +126,18 @@ export function matchProducts(
 /** What tells a new product from the others, from the most to the least certain. */
 function getIdentityKey({ sourceId, barcodes: [barcode], fields }: ImportedProduct): string {
   if (sourceId) return `id:${sourceId}`;
-  if (barcode) return `barcode:${barcode}`;
-  // Unrelated files can number their products alike, so an SKU counts only with its name.
-  return `name:${foldText(fields.name ?? '')}/sku:${fields.sku ?? ''}`;
+  if (barcode && !isShortKey(barcode)) return `barcode:${barcode}`;
+  return `name:${foldText(fields.name ?? '')}/sku:${fields.sku ?? barcode ?? ''}`;
 }
 
 /** Returns a function that gives a new product the id that another phone would give to the same row. */
 export function createProductIdAllocator({ byId }: CatalogIndex) {
-  const allocatedIds = new Set<string>();
+  const lastIdsByKey = new Map<string, string>();
   return (imported: ImportedProduct): string => {
-    const key = `${imported.fields.baseUnit ?? 'piece'}/${getIdentityKey(imported)}`;
-    const productId = deriveUnusedId(key, (id) => byId.has(id) || allocatedIds.has(id));
-    allocatedIds.add(productId);
+    const baseUnit = imported.fields.baseUnit ?? imported.assumedFields.baseUnit ?? 'piece';
+    const key = `${baseUnit}/${getIdentityKey(imported)}`;
+    const productId = deriveUnusedId(lastIdsByKey.get(key) ?? key, (id) => byId.has(id));
+    lastIdsByKey.set(key, productId);
     return productId;
   };
 }

@@ -1,22 +1,29 @@
-import { NO_PATTERN, YES_PATTERN, type Keywords, type RowReader } from './RowReader';
+import type { ImportAnswers } from './assumptions';
+import { readStock, type RowStock } from './readStock';
+import {
+  MAX_NAME_LENGTH,
+  NO_PATTERN,
+  YES_PATTERN,
+  type Keywords,
+  type RowReader,
+} from './RowReader';
 import { restoreBarcodes } from './sheetCodes';
 import {
   getBaseUnit,
-  readStockQuantity,
-  readStockUnit,
+  readQuantityUnit,
   readUnit,
+  readUnitQuantity,
+  type RowUnit,
   type SheetUnit,
 } from './sheetUnits';
-import { SkipError } from './skippedRow';
 import { scaleCodeTextSchema } from '../catalog/productForm';
 import { formatVariantName, type VariantOptions } from '../catalog/variants';
-import { hasValidCheckDigit } from '../core/barcode';
-import { nameSchema } from '../core/fieldSchemas';
+import { hasValidCheckDigit, normalizeBarcode } from '../core/barcode';
 import { foldText } from '../core/text';
-import { MAX_QUANTITY_MILLI, ZERO_CENTS, type Cents, type Milli } from '../core/units';
+import { ZERO_CENTS, type Cents, type Milli } from '../core/units';
 import {
+  barcodeSchema,
   MAX_CATEGORY_LENGTH,
-  MAX_CODE_LENGTH,
   MAX_IEPS_BASIS_POINTS,
   MAX_VARIANT_OPTION_LENGTH,
   productDetailsSchema,
@@ -30,21 +37,30 @@ export type ImportedPresentation = Partial<Omit<Presentation, 'sortIndex'>>;
 
 /** What a file says about one product. A field that the file leaves blank is absent. */
 export interface ImportedProduct {
-  row: number;
+  /** The product's own row, then one per further presentation. */
+  readers: [RowReader, ...RowReader[]];
   /** The product's id in the store that exported it. */
   sourceId: string | undefined;
   fields: Partial<Omit<ProductDetails, 'barcodes' | 'presentations' | 'variant'>>;
+  assumedFields: RowStock['assumedFields'];
   barcodes: string[];
-  /** What one piece is, when the file names something else: a roll, a dozen, a litre. */
-  unit: { kind: SheetUnit; label: string } | undefined;
+  unit: RowUnit | undefined;
   variant: (VariantOptions & { groupKey: string; groupName: string }) | undefined;
   presentations: [ImportedPresentation, ...ImportedPresentation[]];
   costCents: Cents | undefined;
   stockMilli: Milli | undefined;
+  wholesale: { priceCents: Cents; minQuantityMilli: Milli | undefined } | undefined;
+  supplierName: string | undefined;
+}
+
+export interface ReadContext {
+  answers: ImportAnswers;
+  /** The unit that a price or stock header names. */
+  headerUnit: 'kg' | undefined;
+  isStoreBarcode(barcode: string): boolean;
 }
 
 const { shape } = productDetailsSchema;
-const MAX_NAME_LENGTH = nameSchema.maxLength ?? Infinity;
 
 /** A space or a slash can also be part of one code, so it separates only two whole barcodes. */
 const BARCODE_SEPARATOR = /[|,;]|(?<=\d{8})[ /]+(?=\d{8})/;
@@ -68,7 +84,7 @@ const KIND_KEYWORDS: Keywords<PresentationKind> = [
   ['other', /^(paquete|pack)$/],
 ];
 
-function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
+export function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
   const definedFields: Partial<Fields> = {};
   for (const key in fields) if (fields[key] !== undefined) definedFields[key] = fields[key];
   return definedFields;
@@ -77,18 +93,32 @@ function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
 const hasVariablePrice = (reader: RowReader) =>
   /^(variable|libre)$/.test(reader.getWord('price') ?? '');
 
-function readBarcodes(reader: RowReader, field: 'barcode' | 'presentationBarcode'): string[] {
-  const codes = (reader.readCode(field)?.split(BARCODE_SEPARATOR) ?? [])
+function readBarcodes(
+  reader: RowReader,
+  field: 'barcode' | 'presentationBarcode',
+  { isStoreBarcode }: ReadContext,
+): string[] {
+  const text = reader.readCode(field);
+  if (text === undefined) return [];
+  const isExported = reader.isExportedCode(field);
+  const codes = isStoreBarcode(text) ? [text] : text.split(isExported ? '|' : BARCODE_SEPARATOR);
+  const barcodes = codes
     .map((code) => code.trim())
-    .filter(Boolean);
-  const barcodes = [...new Set(codes.flatMap(restoreBarcodes))];
-  for (const barcode of barcodes) reader.readText(field, MAX_CODE_LENGTH, barcode);
-  return barcodes;
+    .filter(Boolean)
+    // Neither an exported code nor one that the store has can have lost a leading zero.
+    .flatMap((code) =>
+      isExported || isStoreBarcode(code) ? normalizeBarcode(code) : restoreBarcodes(code),
+    )
+    .flatMap((barcode) => reader.readValue(field, barcodeSchema, barcode) ?? []);
+  return [...new Set(barcodes)];
 }
 
 function readOptions(reader: RowReader, modelReader: RowReader): VariantOptions {
-  // Square names the only variation of a plain item "Regular".
-  const isPlainItem = reader.getWord('size') === 'regular' && !reader.getText('groupKey');
+  const firstWord = reader.getWord('size');
+  // Square names the only variation of a plain item "Regular", and Shopify names it "Default Title".
+  const isPlainItem = reader.getText('groupKey')
+    ? firstWord === 'default title'
+    : firstWord === 'regular';
   const firstOption = isPlainItem ? undefined : reader.getText('size');
   const secondOption = [reader.getText('color'), reader.getText('thirdOption')]
     .filter(Boolean)
@@ -104,7 +134,7 @@ function readOptions(reader: RowReader, modelReader: RowReader): VariantOptions 
 function readIdentity(reader: RowReader, modelReader: RowReader) {
   const options = readOptions(reader, modelReader);
   const hasOptions = Boolean(options.size || options.color);
-  const ownName = reader.readText('name', MAX_NAME_LENGTH);
+  const ownName = reader.readName();
   const modelName = reader.readText('groupName', MAX_NAME_LENGTH);
   const groupName =
     modelName ?? (hasOptions ? (ownName ?? modelReader.getText('name')) : undefined);
@@ -118,89 +148,105 @@ function readIdentity(reader: RowReader, modelReader: RowReader) {
   };
 }
 
-export function readPresentation(reader: RowReader): ImportedPresentation {
-  if (reader.source.hasExtraCells) throw new SkipError({ reason: 'extra_cells' });
+/** Other programs export a missing price as 0. */
+function readPrice(reader: RowReader): Cents | undefined {
+  if (hasVariablePrice(reader)) return ZERO_CENTS;
+  const priceCents = reader.readMoney('price');
+  return priceCents === 0 && !reader.getText('productId') ? undefined : priceCents;
+}
+
+function readPresentation(reader: RowReader, context: ReadContext): ImportedPresentation {
   return omitUndefined({
     label: reader.readText('presentationLabel', MAX_NAME_LENGTH),
     kind: reader.readKeyword('presentationKind', KIND_KEYWORDS),
     factorMilli: reader.readQuantity('factor', 'kg', 1),
-    priceCents: hasVariablePrice(reader) ? ZERO_CENTS : reader.readMoney('price'),
-    barcode: readBarcodes(reader, 'presentationBarcode')[0],
+    priceCents: readPrice(reader),
+    barcode: readBarcodes(reader, 'presentationBarcode', context)[0],
   });
 }
 
-/** `modelReader` is the first row of the product's model: Loyverse writes the shared fields only there. */
+function readWholesale(reader: RowReader, unit: SheetUnit | undefined) {
+  const priceCents = reader.readMoney('wholesalePrice');
+  if (!priceCents) return undefined;
+  const minQuantityMilli = readUnitQuantity(reader, 'wholesaleMinimum', unit) || undefined;
+  return { priceCents, minQuantityMilli };
+}
+
+/** `Activo` does not count as an instruction to restore a product. */
+const hasInactiveStatus = (reader: RowReader) =>
+  /^(archived|archivado|draft|borrador|inactivo|baja)$/.test(reader.getWord('status') ?? '');
+
+function readTaxFields(reader: RowReader, modelReader: RowReader) {
+  return {
+    taxRate:
+      reader.readKeyword('taxRate', TAX_KEYWORDS) ??
+      modelReader.readKeyword('taxRate', TAX_KEYWORDS),
+    iepsBasisPoints: reader.readBasisPoints('ieps', MAX_IEPS_BASIS_POINTS),
+    satProductKey: reader.readValue(
+      'satProductKey',
+      shape.satProductKey,
+      reader.readCode('satProductKey')?.replace(/^\d{7}$/, '0$&'),
+    ),
+    satUnitKey: reader.readValue(
+      'satUnitKey',
+      shape.satUnitKey,
+      reader.getText('satUnitKey')?.toUpperCase(),
+    ),
+  };
+}
+
+/** `modelReader` is the first row of the product's model: Loyverse and Shopify write the shared fields only there. */
 export function readProduct(
-  reader: RowReader,
+  readers: ImportedProduct['readers'],
   modelReader: RowReader,
-  headerUnit: 'kg' | undefined,
+  context: ReadContext,
 ): ImportedProduct {
-  const presentation = readPresentation(reader);
+  const [reader, ...otherReaders] = readers;
+  const getSharedText = (field: 'category' | 'supplier') =>
+    reader.getText(field) ?? modelReader.getText(field);
   const { name, variant } = readIdentity(reader, modelReader);
-  const unit = readUnit(reader) ?? readUnit(modelReader) ?? readStockUnit(reader);
-  const baseUnit = unit ? getBaseUnit(unit.kind, presentation.kind) : headerUnit;
+  const unit = readUnit(reader) ?? readUnit(modelReader);
+  const unitKind = unit?.kind ?? readQuantityUnit(reader, 'stock') ?? context.headerUnit;
+  const stock = readStock(reader, unitKind, context.answers);
   const sourceId = reader.getText('productId');
-  const sku = reader.readText('sku', MAX_CODE_LENGTH, reader.readCode('sku'));
-  const barcodes = readBarcodes(reader, 'barcode');
+  const sku = reader.readValue('sku', shape.sku, reader.readCode('sku'));
+  const barcodes = readBarcodes(reader, 'barcode', context);
   // Square and many spreadsheets keep the barcode in the SKU column.
   if (!sourceId && barcodes.length === 0 && sku && sku.length >= 12 && hasValidCheckDigit(sku))
     barcodes.push(...restoreBarcodes(sku));
-  if (
-    barcodes.length === 0 &&
-    !sku &&
-    /^((gran |sub ?)?total(es)?( general)?|suma):?$/i.test(name ?? '')
-  )
-    throw new SkipError({ reason: 'total_row' });
-
-  // eleventa writes N/A as the stock of an untracked product.
-  const isStockInapplicable = reader.getWord('stock') === 'n/a';
-  const readStock = (field: 'stock' | 'lowStock', minMilli: number) =>
-    isStockInapplicable
-      ? undefined
-      : readStockQuantity(reader, field, unit?.kind ?? headerUnit, minMilli);
 
   return {
-    row: reader.source.row,
+    readers,
     sourceId,
     barcodes,
-    unit: unit?.label ? { kind: unit.kind, label: unit.label } : undefined,
+    unit,
     variant,
-    presentations: [presentation],
+    presentations: [
+      readPresentation(reader, context),
+      ...otherReaders.map((otherReader) => readPresentation(otherReader, context)),
+    ],
     // Other programs export an unknown cost as 0.
     costCents: reader.readMoney('cost') || undefined,
-    stockMilli: readStock('stock', -MAX_QUANTITY_MILLI),
+    stockMilli: stock.stockMilli,
+    wholesale: readWholesale(reader, unitKind ?? stock.assumedFields.baseUnit),
+    supplierName: reader.readText('supplier', MAX_NAME_LENGTH, getSharedText('supplier')),
+    assumedFields: stock.assumedFields,
     fields: omitUndefined({
+      ...readTaxFields(reader, modelReader),
       name,
       sku,
-      baseUnit,
-      category: reader.readText(
-        'category',
-        MAX_CATEGORY_LENGTH,
-        reader.getText('category') ?? modelReader.getText('category'),
-      ),
-      lowStockMilli: readStock('lowStock', 0),
-      taxRate:
-        reader.readKeyword('taxRate', TAX_KEYWORDS) ??
-        modelReader.readKeyword('taxRate', TAX_KEYWORDS),
-      iepsBasisPoints: reader.readBasisPoints('ieps', MAX_IEPS_BASIS_POINTS),
+      baseUnit: unitKind && getBaseUnit(unitKind),
+      category: reader.readText('category', MAX_CATEGORY_LENGTH, getSharedText('category')),
+      lowStockMilli: stock.lowStockMilli,
       scaleCode: reader.readValue('scaleCode', scaleCodeTextSchema),
-      satProductKey: reader.readValue(
-        'satProductKey',
-        shape.satProductKey,
-        reader.readCode('satProductKey')?.replace(/^\d{7}$/, '0$&'),
-      ),
-      satUnitKey: reader.readValue(
-        'satUnitKey',
-        shape.satUnitKey,
-        reader.getText('satUnitKey')?.toUpperCase(),
-      ),
-      tracksStock: isStockInapplicable
-        ? false
-        : (reader.readBoolean('tracksStock') ?? modelReader.readBoolean('tracksStock')),
+      tracksStock:
+        stock.tracksStock ??
+        reader.readBoolean('tracksStock') ??
+        modelReader.readBoolean('tracksStock'),
       isOpenPrice: hasVariablePrice(reader) || reader.readBoolean('isOpenPrice'),
       isFavorite: reader.readBoolean('isFavorite'),
       isPublished: reader.readBoolean('isPublished'),
-      isArchived: reader.readBoolean('isArchived'),
+      isArchived: hasInactiveStatus(modelReader) || reader.readBoolean('isArchived'),
     }),
   };
 }

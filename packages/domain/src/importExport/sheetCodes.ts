@@ -18,3 +18,10 @@ export function restoreBarcodes(code: string): string[] {
   // Shops' own codes are often 7 or 10 digits long, and one in ten passes the check, so those keep both forms.
   return barcode.length === 11 ? [restored] : [barcode, restored];
 }
+
+/** Format 1 stored a GS1 code as it was scanned, whereas a file's codes are read as plain ones. */
+export const getPlainBarcode = (barcode: string) =>
+  /^\d{1,13}$/.test(barcode) ? barcode : normalizeBarcode(barcode);
+
+/** Unrelated lists number their products alike, and no manufacturer's barcode is this short. */
+export const isShortKey = (code: string) => code.length < 8;

@@ -62,16 +62,33 @@ function resolveSeparator(
   }
 }
 
+/** How to read a number such as `1,250` when the file does not settle it. */
+export type NumberReading = 'thousands' | 'decimals';
+
+/** Prices have two decimals at most, and weights rarely reach thousands. */
+function guessReading(digits: string, kind: NumberKind): NumberReading {
+  if (kind === 'piece') return digits.includes(',') ? 'thousands' : 'decimals';
+  return kind === 'money' ? 'thousands' : 'decimals';
+}
+
+/**
+ * Returns undefined when `text` is not a number. When the file does not settle an ambiguous one, `chooseReading`
+ * receives its likeliest reading and decides.
+ */
 export function parseSheetNumber(
   text: string,
   kind: NumberKind,
   fileSeparator: DecimalSeparator | undefined,
-): number | 'invalid_number' | 'ambiguous_number' {
+  chooseReading: (likeliest: NumberReading) => NumberReading,
+): number | undefined {
   const { sign, digits } = splitSign(text);
   const isAmbiguous = AMBIGUOUS_NUMBER.test(digits);
   const separator = isAmbiguous
     ? resolveSeparator(digits, kind, fileSeparator)
     : getOwnSeparator(digits);
-  if (!separator) return isAmbiguous ? 'ambiguous_number' : 'invalid_number';
-  return sign * Number(digits.replace(separator === '.' ? /,/g : /\./g, '').replace(',', '.'));
+  if (separator)
+    return sign * Number(digits.replace(separator === '.' ? /,/g : /\./g, '').replace(',', '.'));
+  if (!isAmbiguous) return undefined;
+  const reading = chooseReading(guessReading(digits, kind));
+  return sign * Number(digits.replace(/[.,]/, reading === 'decimals' ? '.' : ''));
 }

@@ -1,13 +1,12 @@
-import type { Keywords, RowReader } from './RowReader';
-import type { Milli } from '../core/units';
-import { getSaleUnit } from '../shapes/measuredUnits';
-import type { BaseUnit, PresentationKind } from '../shapes/product';
+import { findKeyword, type Keywords, type RowReader } from './RowReader';
+import { MAX_QUANTITY_MILLI, type Milli } from '../core/units';
+import { isMeasuredUnit } from '../shapes/measuredUnits';
+import type { BaseUnit } from '../shapes/product';
 
-/**
- * What a unit column can name. All but `kg` are stocked as pieces: one piece is one `package` (a box, a
- * roll), one `multiple` (a dozen) or one `measure` (a litre).
- */
-export type SheetUnit = 'kg' | 'piece' | 'package' | 'multiple' | 'measure';
+/** What a unit column can name. A `package` (a box, a roll) and a `multiple` (a dozen) are stocked as pieces. */
+export type SheetUnit = BaseUnit | 'package' | 'multiple';
+
+const MAX_UNIT_LABEL_LENGTH = 40;
 
 const KILO_WORDS = 'kg|kgm|kilo|kilogramo?|granel|peso|weight';
 const PIECE_WORDS =
@@ -16,10 +15,11 @@ const PACKAGE_WORDS = [
   'paq|pqt|paquete|pack|xpk|kit|juego|jgo|set|par|pair|pr|caja|cja?|box|xbx|case|cajetilla|carton|reja',
   'bolsa|bag|costal|saco|bulto|botella|bottle|lata|can|frasco|jar|bote|cubeta|garrafa|garrafon|tubo|vaso',
   'sobre|rollo|roll|xro|tira|barra|blister|charola|cono|manojo|atado|ramo|racimo|bunch|hoja|pliego|rebanada',
+  'gal|galon|gallon|yarda|yard|yd',
 ].join('|');
 const MULTIPLE_WORDS = 'docena|doc|dozen|dzn?|media docena|decena|ciento|millar|gruesa';
-const MEASURE_WORDS =
-  'l|lt|ltr|litro|litre|liter|gal|galon|gallon|m|mt|mtr|metro|metre|meter|yarda|yard|yd';
+const LITER_WORDS = 'l|lt|ltr|litro|litre|liter';
+const METER_WORDS = 'm|mt|mtr|metro|metre|meter';
 
 /** Also matches the plural, `por` before the word, and Square's precision after it (`kg 0.001`). */
 const buildPattern = (words: string, suffix = ' [\\d.]{1,10}') =>
@@ -37,60 +37,69 @@ const UNIT_KEYWORDS: Keywords<SheetUnit> = [
     /^(\d[\d.,/]{0,10} ?(k?gr?|kilo|gramo|ml|lt?|litro|oz|m|cm|pza?|pieza)s?|medio (kilo|litro))$/,
   ],
   ['multiple', buildPattern(MULTIPLE_WORDS)],
-  ['measure', buildPattern(MEASURE_WORDS)],
+  ['l', buildPattern(LITER_WORDS)],
+  ['m', buildPattern(METER_WORDS)],
 ];
 
-/** A `measure` is stocked in metres or litres when its presentation's `kind` says so, as in the app's export. */
-export function getBaseUnit(unit: SheetUnit, kind: PresentationKind = 'piece'): BaseUnit {
-  if (unit === 'measure') return getSaleUnit(kind);
-  return unit === 'kg' ? 'kg' : 'piece';
-}
+export const getBaseUnit = (unit: SheetUnit): BaseUnit =>
+  unit === 'package' || unit === 'multiple' ? 'piece' : unit;
 
-interface RowUnit {
+export interface RowUnit {
   kind: SheetUnit;
-  /** The file's own word. Undefined for a base unit, which the app names. */
+  /** The file's own word, when a unit column has one. */
   label?: string;
 }
 
-function buildRowUnit(kind: SheetUnit, text: string): RowUnit {
-  if (kind === 'kg' || kind === 'piece') return { kind };
-  const word = text.replace(/^(a|por|per) | 0?\.0*1$/gi, '');
-  return { kind, label: word.charAt(0).toUpperCase() + word.slice(1).toLowerCase() };
+function formatUnitLabel(text: string): string {
+  const word = text.replace(/^(a|por|per) | (0?\.0*1|1\.0+)$/gi, '');
+  return (word.charAt(0).toUpperCase() + word.slice(1).toLowerCase())
+    .slice(0, MAX_UNIT_LABEL_LENGTH)
+    .trim();
 }
 
+/** An unknown word becomes the name of a package, so that its price stays the price of one of those. */
 export function readUnit(reader: RowReader): RowUnit | undefined {
   const isSoldByWeight = reader.readBoolean('isSoldByWeight');
   if (isSoldByWeight !== undefined) return { kind: isSoldByWeight ? 'kg' : 'piece' };
-  const kind = reader.readKeyword('unit', UNIT_KEYWORDS, 'unsupported_unit');
-  return kind && buildRowUnit(kind, reader.getText('unit') ?? '');
+  const text = reader.getText('unit');
+  if (text === undefined) return undefined;
+  const kind = findKeyword(reader.getWord('unit'), UNIT_KEYWORDS);
+  if (!kind) reader.addAssumption('unknown_unit', 'unit');
+  return { kind: kind ?? 'package', label: formatUnitLabel(text) };
 }
 
+type QuantityField = 'stock' | 'lowStock' | 'wholesaleMinimum';
+
+const MIN_QUANTITIES_MILLI: Record<QuantityField, number> = {
+  stock: -MAX_QUANTITY_MILLI,
+  lowStock: 0,
+  wholesaleMinimum: 0,
+};
+
 /** Splits a cell such as `12.5 kg` into its number and its unit. */
-function splitQuantity(reader: RowReader, field: 'stock' | 'lowStock') {
+function splitQuantity(reader: RowReader, field: QuantityField) {
   const [, number, word] = /^(.*\d) ?([a-z]+)\.?$/i.exec(reader.getText(field) ?? '') ?? [];
-  if (!number || !word) return undefined;
-  const kind = UNIT_KEYWORDS.find(([, pattern]) => pattern.test(word.toLowerCase()))?.[0];
+  const kind = findKeyword(word?.toLowerCase(), UNIT_KEYWORDS);
   return kind && { number, kind };
 }
 
 /**
- * The base unit written in the stock cell. Any other unit there (`3 cajas`) does not say what the price is
+ * The base unit written in a quantity's cell. Any other unit there (`3 cajas`) does not say what the price is
  * for, and leaves the cell unreadable.
  */
-export function readStockUnit(reader: RowReader): RowUnit | undefined {
-  const kind = splitQuantity(reader, 'stock')?.kind;
-  return kind === 'kg' || kind === 'piece' ? { kind } : undefined;
+export function readQuantityUnit(reader: RowReader, field: QuantityField): BaseUnit | undefined {
+  const kind = splitQuantity(reader, field)?.kind;
+  return kind === 'package' || kind === 'multiple' ? undefined : kind;
 }
 
 /** Reads a quantity that can end in the row's own `unit`. */
-export function readStockQuantity(
+export function readUnitQuantity(
   reader: RowReader,
-  field: 'stock' | 'lowStock',
-  unit: SheetUnit | undefined,
-  minMilli: number,
+  field: QuantityField,
+  unit: SheetUnit = 'piece',
 ): Milli | undefined {
   const parts = splitQuantity(reader, field);
-  const text = parts && parts.kind === unit ? parts.number : undefined;
-  const hasDecimals = unit === 'kg' || unit === 'measure';
-  return reader.readQuantity(field, hasDecimals ? 'kg' : 'piece', minMilli, text);
+  const text = parts?.kind === unit ? parts.number : undefined;
+  const numberKind = isMeasuredUnit(getBaseUnit(unit)) ? 'kg' : 'piece';
+  return reader.readQuantity(field, numberKind, MIN_QUANTITIES_MILLI[field], text);
 }

@@ -99,6 +99,8 @@ export const productDetailsSchema = z.object({
   depositCents: priceSchema.min(1).nullish(),
   isFavorite: z.boolean(),
   isArchived: z.boolean(),
+  /** It was archived by undoing the import that created it. */
+  isImportUndone: z.boolean().optional(),
   isPublished: z.boolean(),
   /** Null selects the invoice defaults. */
   satProductKey: z

@@ -1,0 +1,163 @@
+import {
+  formatCount,
+  formatMoney,
+  sumCents,
+  type AssumptionKind,
+  type ImportAnswers,
+} from '@marchante/domain';
+import { usePreventRemove } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/atoms/Button';
+import { Card } from '@/components/atoms/Card';
+import { Column } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { ListRow } from '@/components/molecules/ListRow';
+import { MainFigure } from '@/components/molecules/MainFigure';
+import { RowGroup } from '@/components/molecules/RowGroup';
+import { Section } from '@/components/molecules/Section';
+import { ValueRow } from '@/components/molecules/ValueRow';
+import { Screen } from '@/components/templates/Screen';
+import type { ImportPlan, ImportSource } from '@/hooks/importExport/useImport';
+import { groupAssumptions } from '@/i18n/importAssumptions';
+
+import { AssumptionGroups } from './AssumptionGroups';
+import { getCountParameters, groupByOutcome, OUTCOMES, type Outcome } from './planEntries';
+import { PlanEntryRow } from './PlanEntryRow';
+import { AssumptionList, OutcomeList } from './ReviewLists';
+
+const SAMPLE_COUNT = 3;
+
+interface ReviewStepProps {
+  source: ImportSource;
+  plan: ImportPlan;
+  onAnswer(answers: Partial<ImportAnswers>): void;
+  onEditColumns(): void;
+  onPickFile(): void;
+  onImport(): void;
+}
+
+/** What the owner compares with the total of their notebook. */
+function sumNewDebts(plan: ImportPlan) {
+  const customers = 'customers' in plan ? plan.customers : [];
+  return sumCents(
+    customers.map(
+      ({ before, after }) => after.openingBalanceCents - (before?.openingBalanceCents ?? 0),
+    ),
+  );
+}
+
+export function ReviewStep({
+  source,
+  plan,
+  onAnswer,
+  onEditColumns,
+  onPickFile,
+  onImport,
+}: ReviewStepProps) {
+  const { t } = useTranslation();
+  const entries = useMemo(() => groupByOutcome(plan), [plan]);
+  const groups = useMemo(() => groupAssumptions(plan.assumptions), [plan]);
+  const [openList, setOpenList] = useState<Outcome | AssumptionKind>();
+  const openGroup = groups.find(({ kind }) => kind === openList);
+  const openOutcome = OUTCOMES.find((outcome) => outcome === openList);
+  usePreventRemove(Boolean(openGroup ?? openOutcome), () => setOpenList(undefined));
+
+  const { fileName, table, mapping, answers } = source;
+  if (openOutcome) return <OutcomeList outcome={openOutcome} entries={entries[openOutcome]} />;
+  if (openGroup)
+    return (
+      <AssumptionList
+        group={openGroup}
+        answers={answers}
+        onAnswer={onAnswer}
+        onEditColumns={onEditColumns}
+      />
+    );
+
+  const { kind } = table;
+  const count = entries.create.length + entries.update.length;
+  const debtCents = sumNewDebts(plan);
+  const sampleOutcome = entries.update.length > 0 ? 'update' : 'create';
+  return (
+    <Screen
+      title={t(`importExport.import.${kind}.title`)}
+      footer={
+        count > 0 ? (
+          <Button
+            label={t(`importExport.import.${kind}.confirm`, getCountParameters(count))}
+            onPress={onImport}
+          />
+        ) : (
+          <Button
+            icon="folder-open-outline"
+            label={t('importExport.import.pickOtherFile')}
+            onPress={onPickFile}
+          />
+        )
+      }
+    >
+      <Column gap="none">
+        <MainFigure value={formatCount(count)} />
+        <Text color="secondary" align="center">
+          {count > 0
+            ? t(`importExport.import.${kind}.ready`, { count, fileName })
+            : t('importExport.import.nothingToSave', { fileName })}
+        </Text>
+      </Column>
+      {debtCents > 0 && (
+        <Card>
+          <ValueRow label={t('importExport.import.totalDebt')} value={formatMoney(debtCents)} />
+        </Card>
+      )}
+      {groups.length > 0 && (
+        <Section title={t('importExport.import.assumptions')}>
+          <AssumptionGroups
+            groups={groups}
+            answers={answers}
+            onAnswer={onAnswer}
+            onOpen={setOpenList}
+          />
+        </Section>
+      )}
+      {count > 0 && (
+        <Section
+          title={t(
+            sampleOutcome === 'update'
+              ? 'importExport.import.changes'
+              : 'importExport.import.sample',
+          )}
+        >
+          <RowGroup>
+            {entries[sampleOutcome].slice(0, SAMPLE_COUNT).map((entry) => (
+              <PlanEntryRow key={entry.row} entry={entry} />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+      <Section title={t('importExport.import.contents')}>
+        <RowGroup>
+          {OUTCOMES.filter((outcome) => entries[outcome].length > 0).map((outcome) => (
+            <ListRow
+              key={outcome}
+              title={t(`importExport.import.outcomes.${outcome}`)}
+              value={formatCount(entries[outcome].length)}
+              hasChevron
+              onPress={() => setOpenList(outcome)}
+            />
+          ))}
+          <ListRow
+            title={t('importExport.import.columns')}
+            detail={t('importExport.import.columnCount', {
+              readCount: Object.keys(mapping).length,
+              totalCount: table.headers.length,
+            })}
+            hasChevron
+            onPress={onEditColumns}
+          />
+        </RowGroup>
+      </Section>
+    </Screen>
+  );
+}
