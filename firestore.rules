@@ -59,7 +59,7 @@ service cloud.firestore {
         && (hasPermission('viewAllShifts') || isOwnDocument());
       allow read: if collection == 'layaways' && hasPermission('sell');
       allow read: if collection == 'costVersions' && hasPermission('viewCost');
-      allow read: if collection in ['saleCosts', 'shiftCosts', 'salesSummaries'] && hasPermission('viewProfit');
+      allow read: if collection in ['saleCosts', 'shiftCosts', 'salesSummaries', 'expenses'] && hasPermission('viewProfit');
       allow read: if collection == 'creditMovements' && hasPermission('takeCustomerPayments');
       allow read: if collection == 'countSessions' && hasPermission('manageInventory');
       allow read: if collection == 'stockMovements' && hasPermission('manageInventory')

@@ -193,15 +193,16 @@ test('register of a lost phone', async ({ page }) => {
 test('sales', async ({ page }) => {
   await openStore(page, buildStore());
   await openMenuEntry(page, 'Reportes');
-  await expect(getText(page, 'No hay ventas en este periodo')).toBeVisible();
+  await expect(getText(page, 'No hay ventas ni gastos en este periodo')).toBeVisible();
   await captureScreen(page, 'sales-report-empty');
   await press(page, 'Día anterior');
-  await captureScreen(page, 'sales-report-day');
-  await selectSegment(page, 'Semana');
-  await captureScreen(page, 'sales-report-week');
-  await selectSegment(page, 'Mes');
-  await captureScreen(page, 'sales-report-month');
-  await captureScrolledTo(page, 'Más vendidos', 'sales-report-lists');
+  for (const [unit, label] of Object.entries({ day: 'Día', week: 'Semana', month: 'Mes' })) {
+    await selectSegment(page, label);
+    await press(page, /^Ventas/);
+    await captureScreen(page, `sales-report-${unit}`);
+    if (unit === 'month') await captureScrolledTo(page, 'Más vendidos', 'sales-report-lists');
+    await press(page, 'Atrás');
+  }
   await press(page, 'Atrás');
 
   await openMenuEntry(page, 'Historial de ventas');

@@ -30,8 +30,8 @@ export function createPricingShop() {
         ...options,
       }),
     getExpectedCash: () => calculateExpectedCash(getShift()),
-    getShiftSummary: () => summarizeShifts([getShift()], store.getDocuments('shiftCosts')),
+    getShiftSummary: () => summarizeShifts([getShift()], store.getDocuments('shiftCosts'), store),
     getReport: () =>
-      buildSalesReport(getSummaries(), getPeriod('day', getSummaries()[0].businessDate)),
+      buildSalesReport(getSummaries(), getPeriod('day', getSummaries()[0].businessDate), store),
   };
 }

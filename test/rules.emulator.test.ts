@@ -6,6 +6,7 @@ import {
   DAY_MS,
   DEFAULT_PERMISSIONS,
   getReadScope,
+  GRANTABLE_PERMISSIONS,
   MAX_UPLOAD_BYTE_COUNT,
   permissionSchema,
 } from '@marchante/domain';
@@ -71,6 +72,7 @@ const MEMBERS = {
   owner: createMember('owner'),
   cashier: createMember('cashier'),
   countingCashier: createMember('cashier', { permissions: ['sell', 'manageInventory'] }),
+  trustedCashier: createMember('cashier', { permissions: GRANTABLE_PERMISSIONS.cashier }),
   clerk: createMember('stock'),
   deactivated: createMember('cashier', { active: false, uploadDeadlineMs: Date.now() + DAY_MS }),
   expired: createMember('cashier', { active: false, uploadDeadlineMs: Date.now() - DAY_MS }),
@@ -240,6 +242,16 @@ describe.each(CALLERS)('$name', ({ name, readsAll, readsOwn, uploads }) => {
       uploads,
     );
   });
+});
+
+test('a cashier with every grantable permission lists no cost, expense or profit', async () => {
+  const database = connectAs('trustedCashier');
+  const names = ['costVersions', 'saleCosts', 'shiftCosts', 'salesSummaries', 'expenses'];
+  const listOwn = (name) =>
+    getDocs(
+      query(collection(database, STORE_PATH, name), where('memberId', '==', 'trustedCashier')),
+    );
+  expect(await filterAllowed(names, listOwn)).toEqual([]);
 });
 
 test.each(permissionSchema.options)(

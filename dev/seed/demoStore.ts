@@ -1,6 +1,7 @@
 import { isMeasuredUnit, PROFILE_ID, toCents, type PaymentMethod } from '@marchante/domain';
 
 import { addBackOffice } from './demoBackOffice';
+import { addExpensesAndLosses } from './demoExpenses';
 import { addSalesHistory, findProduct, getSetupOptions, repeatByRank } from './demoHistory';
 import { addProducePromotions, FRONT_PRODUCE } from './demoProduceStand';
 import { DEMO_PRODUCTS } from './demoProducts';
@@ -117,5 +118,6 @@ export function buildDemoStore(nowMs: number): MemoryStore {
   addProducePromotions(store);
   addPromotion(store, { product: findProduct(store, MARZIPAN.name) });
   addBackOffice(store, wholesaleCustomerId);
+  addExpensesAndLosses(store, nowMs);
   return store;
 }

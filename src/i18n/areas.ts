@@ -4,6 +4,7 @@ import { catalog as catalogEn } from './en/catalog';
 import { checkout as checkoutEn } from './en/checkout';
 import { common as commonEn } from './en/common';
 import { customers as customersEn } from './en/customers';
+import { expenses as expensesEn } from './en/expenses';
 import { importExport as importExportEn } from './en/importExport';
 import { inventory as inventoryEn } from './en/inventory';
 import { invoices as invoicesEn } from './en/invoices';
@@ -16,6 +17,7 @@ import { prices as pricesEn } from './en/prices';
 import { pricing as pricingEn } from './en/pricing';
 import { printing as printingEn } from './en/printing';
 import { purchasing as purchasingEn } from './en/purchasing';
+import { reports as reportsEn } from './en/reports';
 import { sales as salesEn } from './en/sales';
 import { settings as settingsEn } from './en/settings';
 import { shifts as shiftsEn } from './en/shifts';
@@ -30,6 +32,7 @@ import { catalog as catalogEs } from './es/catalog';
 import { checkout as checkoutEs } from './es/checkout';
 import { common as commonEs } from './es/common';
 import { customers as customersEs } from './es/customers';
+import { expenses as expensesEs } from './es/expenses';
 import { importExport as importExportEs } from './es/importExport';
 import { inventory as inventoryEs } from './es/inventory';
 import { invoices as invoicesEs } from './es/invoices';
@@ -42,6 +45,7 @@ import { prices as pricesEs } from './es/prices';
 import { pricing as pricingEs } from './es/pricing';
 import { printing as printingEs } from './es/printing';
 import { purchasing as purchasingEs } from './es/purchasing';
+import { reports as reportsEs } from './es/reports';
 import { sales as salesEs } from './es/sales';
 import { settings as settingsEs } from './es/settings';
 import { shifts as shiftsEs } from './es/shifts';
@@ -59,6 +63,7 @@ export const AREAS = {
   checkout: { es: checkoutEs, en: checkoutEn },
   common: { es: commonEs, en: commonEn },
   customers: { es: customersEs, en: customersEn },
+  expenses: { es: expensesEs, en: expensesEn },
   importExport: { es: importExportEs, en: importExportEn },
   inventory: { es: inventoryEs, en: inventoryEn },
   invoices: { es: invoicesEs, en: invoicesEn },
@@ -71,6 +76,7 @@ export const AREAS = {
   pricing: { es: pricingEs, en: pricingEn },
   printing: { es: printingEs, en: printingEn },
   purchasing: { es: purchasingEs, en: purchasingEn },
+  reports: { es: reportsEs, en: reportsEn },
   sales: { es: salesEs, en: salesEn },
   settings: { es: settingsEs, en: settingsEn },
   shifts: { es: shiftsEs, en: shiftsEn },

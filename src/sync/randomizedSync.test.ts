@@ -4,9 +4,11 @@ import {
   getStoreCredit,
   HOUR_MS,
   sumCents,
+  sumExpenses,
 } from '@marchante/domain';
 
 import { getSyncStatus } from '@test/phoneActions';
+import { calculateExpectedExpenses } from '@test/simulation/expenseActions';
 import { SyncSimulation } from '@test/simulation/SyncSimulation';
 
 const STEP_COUNT = 180;
@@ -110,6 +112,21 @@ describe.each(SEEDS)('three phones with faults, seed %i', (seed) => {
     expect(credits).toEqual(Array(4).fill(simulation.calculateExpectedLayawayCredit()));
   });
 
+  test('the server ends with the expenses that the applied actions imply', () => {
+    const expenses = simulation.store.getDocuments('expenses');
+    expect(Object.fromEntries(expenses.map(({ id, amountCents }) => [id, amountCents]))).toEqual(
+      calculateExpectedExpenses(simulation.appliedItems),
+    );
+  });
+
+  test("the owner's phones end with the expenses of the server, and the others with none", () => {
+    const totalCents = sumExpenses(simulation.store.getDocuments('expenses'));
+    const workspaces = simulation.phones.map((phone) => phone.workspace);
+    expect(
+      workspaces.map(({ documents }) => sumExpenses(documents.getDocuments('expenses'))),
+    ).toEqual(workspaces.map(({ member }) => (member.role === 'owner' ? totalCents : 0)));
+  });
+
   test('receipt numbers are unique', () => {
     const receiptNumbers = simulation.store.getDocuments('sales').map((sale) => sale.receiptNumber);
     expect(new Set(receiptNumbers).size).toBe(receiptNumbers.length);
@@ -168,6 +185,7 @@ test('the simulation exercises every action and fault', () => {
       'receiptReversal',
       'supplierPayment',
       'waste',
+      'expense',
     ]
       .concat([
         'clockJump',

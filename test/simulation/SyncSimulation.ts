@@ -171,11 +171,11 @@ export class SyncSimulation {
   }
 
   getAppliedActions() {
-    // The entityId of an edit, a payment or a payout is its subject, so its first id tells two of them apart.
+    // The entityId of an edit, a deletion, a payment or a payout is its subject, so its first id tells two of them apart.
     return this.appliedItems
       .filter((item) => item.entity !== 'shift')
       .map((item) =>
-        item.op === 'update' ||
+        item.op !== 'create' ||
         ['customerPayment', 'storeCreditPayout', 'layawayPayment'].includes(item.entity)
           ? { ...item, entityId: getOriginalId(item) }
           : item,

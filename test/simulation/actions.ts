@@ -9,6 +9,7 @@ import {
   getVoidShiftId,
 } from '@marchante/domain';
 
+import { EXPENSE_ACTIONS } from './expenseActions';
 import { LAYAWAY_ACTIONS } from './layawayActions';
 import { PAYMENT_ACTIONS } from './paymentActions';
 import { PRICING_ACTIONS } from './pricingActions';
@@ -114,6 +115,7 @@ export const ACTIONS = [
   adjustStock,
   countProduct,
   ...LAYAWAY_ACTIONS,
+  ...EXPENSE_ACTIONS,
   ...PAYMENT_ACTIONS,
   ...PRICING_ACTIONS,
   ...PURCHASING_ACTIONS,

@@ -1,4 +1,5 @@
 import {
+  buildNewCost,
   buildProductUpdates,
   repricePresentations,
   type Cents,
@@ -33,6 +34,16 @@ export function useProductActions() {
       updateProducts(products, { isArchived: false }),
     setPrice: (product: Product, priceCents: Cents) =>
       updateProducts([product], { presentations: repricePresentations(product, priceCents) }),
+    /** `costCents` is per base unit. */
+    setCost: (product: Product, costCents: Cents) =>
+      submitProductChanges(
+        workspace,
+        buildProductUpdates(
+          product,
+          {},
+          buildNewCost(costCents, workspace.services.device.createId),
+        ),
+      ),
     /** Undoes `setPrice`, given the same `product`. */
     restorePrices: (product: Product) =>
       updateProducts([product], { presentations: product.presentations }),

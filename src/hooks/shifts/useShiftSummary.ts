@@ -1,12 +1,14 @@
 import { summarizeShifts, type ShiftSummary, type StoreDocument } from '@marchante/domain';
 
+import { useCostReader } from '../reports/useCostReader';
 import { usePermission } from '../useAccess';
 import { useDocumentQuery } from '../useDocumentQuery';
 import { useSyncStatus } from '../useSyncStatus';
 
-/** `profitCents` is null for a member who may not see it, and until the costs have downloaded. */
+/** For a member who may not see profit, and until the costs have downloaded, `profitCents` is null. */
 export type VisibleShiftSummary = Omit<ShiftSummary, 'profitCents'> & {
   profitCents: number | null;
+  costs: readonly StoreDocument<'shiftCosts'>[];
 };
 
 export function useShiftSummary(shifts: readonly StoreDocument<'shifts'>[]): VisibleShiftSummary {
@@ -21,8 +23,8 @@ export function useShiftSummary(shifts: readonly StoreDocument<'shifts'>[]): Vis
     { enabled: mayViewProfit },
   );
   const hasDownloaded = useSyncStatus((status) => status.hasDownloaded);
-  const summary = summarizeShifts(shifts, costs.documents);
+  const summary = summarizeShifts(shifts, costs.documents, useCostReader());
   return mayViewProfit && hasDownloaded && costs.isComplete
-    ? summary
-    : { ...summary, profitCents: null };
+    ? { ...summary, costs: costs.documents }
+    : { ...summary, profitCents: null, uncostedCents: 0, costs: [] };
 }

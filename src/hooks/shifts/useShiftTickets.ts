@@ -27,7 +27,7 @@ import { useFormat } from '../useFormat';
 import { useMemberNames } from '../useMemberNames';
 
 function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[] {
-  const { totals, netSalesCents, profitCents } = summary;
+  const { totals, netSalesCents, profitCents, uncostedCents } = summary;
   return [
     {
       label: t('shifts.salesCount', { count: totals.saleCount }),
@@ -37,6 +37,9 @@ function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[]
     ...(profitCents === null
       ? []
       : [{ label: t('shifts.profit'), value: formatMoney(profitCents) }]),
+    ...(uncostedCents === 0
+      ? []
+      : [{ label: t('reports.uncosted.label'), value: formatMoney(uncostedCents) }]),
     ...listCentsByMethod(totals.sales).map(({ method, amountCents }) => ({
       label: t(`common.paymentMethods.${method}`),
       value: formatMoney(amountCents),

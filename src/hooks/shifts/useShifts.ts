@@ -1,4 +1,4 @@
-import { addBusinessDays, getBusinessDayStartMs, sortNewestFirst } from '@marchante/domain';
+import { sortNewestFirst } from '@marchante/domain';
 import { useMemo } from 'react';
 
 import { createOpenShiftIndex, isOwnShift } from '@/store/shifts/openShiftIndex';
@@ -37,18 +37,4 @@ export function usePayingShiftLookup() {
     const otherShifts = shifts.filter((shift) => !shift.close && !isOwnShift(workspace, shift));
     return { ownShift, otherShifts: sortNewestFirst(otherShifts) };
   };
-}
-
-/** The shifts that were opened on `businessDate`, newest first. */
-export function useDayShifts(businessDate: string) {
-  const { documents } = useWorkspace();
-  const startMs = getBusinessDayStartMs(businessDate, documents);
-  return useDocumentQuery({
-    collection: 'shifts',
-    filters: [
-      ['createdAtMs', '>=', startMs],
-      ['createdAtMs', '<', getBusinessDayStartMs(addBusinessDays(businessDate, 1), documents)],
-    ],
-    oldestMs: startMs,
-  });
 }

@@ -62,6 +62,7 @@ export const inventory: typeof spanish = {
     movements: 'Movements',
     ownMovements: 'Your movements',
     noMovements: 'No recent movements',
+    wasted: 'Waste: {{quantity}}',
     counted: 'Counted {{quantity}}',
     count: 'Count',
     countHint: 'How much is there in the whole store?',

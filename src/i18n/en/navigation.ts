@@ -17,6 +17,7 @@ export const navigation: typeof spanish = {
     PurchaseOrders: 'Purchases',
     SalesHistory: 'Sales history',
     Reports: 'Reports',
+    Expenses: 'Expenses',
     Invoices: 'Invoices',
     Promotions: 'Promotions',
     PriceLists: 'Price lists',

@@ -106,7 +106,7 @@ export const sales: typeof spanish = {
     unknownProduct: 'Deleted product',
     byMember: 'By member',
     memberProfit: 'Profit {{amount}}',
-    note: 'Voids and returns are already subtracted. A product without a cost counts entirely as profit.',
+    note: 'Voids and returns are already subtracted.',
     emptyTitle: 'No sales in this period',
     emptyMessage: 'Choose another date or a longer period.',
   },

@@ -120,7 +120,6 @@ export const shifts: typeof spanish = {
       title: 'Cash out',
       submit: 'Record cash out',
       saved: '{{amount}} taken from the drawer',
-      reasons: ['Supplier payment', "Owner's withdrawal", 'Shop expense', 'Wages'],
     },
   },
   activity: {

@@ -60,6 +60,7 @@ export const inventory = {
     movements: 'Movimientos',
     ownMovements: 'Tus movimientos',
     noMovements: 'Sin movimientos recientes',
+    wasted: 'Merma: {{quantity}}',
     counted: 'Había {{quantity}}',
     count: 'Contar',
     countHint: '¿Cuánto hay en toda la tienda?',

@@ -15,6 +15,7 @@ export const navigation = {
     PurchaseOrders: 'Compras',
     SalesHistory: 'Historial de ventas',
     Reports: 'Reportes',
+    Expenses: 'Gastos',
     Invoices: 'Facturas',
     Promotions: 'Promociones',
     PriceLists: 'Listas de precios',

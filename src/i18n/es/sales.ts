@@ -104,7 +104,7 @@ export const sales = {
     unknownProduct: 'Producto eliminado',
     byMember: 'Por persona',
     memberProfit: 'Ganancia {{amount}}',
-    note: 'Ya se restaron cancelaciones y devoluciones. Un producto sin costo cuenta completo como ganancia.',
+    note: 'Ya se restaron cancelaciones y devoluciones.',
     emptyTitle: 'No hay ventas en este periodo',
     emptyMessage: 'Elige otra fecha o un periodo más largo.',
   },

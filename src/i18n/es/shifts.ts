@@ -118,7 +118,6 @@ export const shifts = {
       title: 'Salida de efectivo',
       submit: 'Registrar salida',
       saved: 'Salieron {{amount}} de la caja',
-      reasons: ['Pago a proveedor', 'Retiro del dueño', 'Gasto de la tienda', 'Sueldo'],
     },
   },
   activity: {

@@ -3,11 +3,13 @@ import { billingRoutes, type BillingParams } from './billing';
 import { catalogRoutes, type CatalogParams } from './catalog';
 import { checkoutRoutes, type CheckoutParams } from './checkout';
 import { customersRoutes, type CustomersParams } from './customers';
+import { expensesRoutes, type ExpensesParams } from './expenses';
 import { importExportRoutes, type ImportExportParams } from './importExport';
 import { inventoryRoutes, type InventoryParams } from './inventory';
 import { invoicesRoutes, type InvoicesParams } from './invoices';
 import { pricingRoutes, type PricingParams } from './pricing';
 import { purchasingRoutes, type PurchasingParams } from './purchasing';
+import { reportsRoutes, type ReportsParams } from './reports';
 import { salesRoutes, type SalesParams } from './sales';
 import { settingsRoutes, type SettingsParams } from './settings';
 import { shiftsRoutes, type ShiftsParams } from './shifts';
@@ -21,11 +23,13 @@ type RouteParams = AccountParams &
   CatalogParams &
   CheckoutParams &
   CustomersParams &
+  ExpensesParams &
   ImportExportParams &
   InventoryParams &
   InvoicesParams &
   PricingParams &
   PurchasingParams &
+  ReportsParams &
   SalesParams &
   SettingsParams &
   ShiftsParams &
@@ -42,11 +46,13 @@ export const ROUTES = {
   ...catalogRoutes,
   ...checkoutRoutes,
   ...customersRoutes,
+  ...expensesRoutes,
   ...importExportRoutes,
   ...inventoryRoutes,
   ...invoicesRoutes,
   ...pricingRoutes,
   ...purchasingRoutes,
+  ...reportsRoutes,
   ...salesRoutes,
   ...settingsRoutes,
   ...shiftsRoutes,

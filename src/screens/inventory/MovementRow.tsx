@@ -1,6 +1,7 @@
 import type { BaseUnit, ProductMovement, StockMovementReason } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useStockFormat } from '@/hooks/inventory/useStockFormat';
@@ -33,13 +34,25 @@ export function MovementRow({ movement, line, unit }: ProductMovement & { unit: 
   const [titleParts, subtitleParts] = adjustmentReason
     ? [[t(`inventory.adjustmentReasons.${adjustmentReason}`)], [caption, note]]
     : [[t(`inventory.movementReasons.${isReversal ? 'reversal' : reason}`), note], [caption]];
+
+  function formatValue(): string | undefined {
+    if (line.deltaMilli !== 0) return formatDelta(line.deltaMilli, unit);
+    return line.wastedMilli ? undefined : t('inventory.count.equal');
+  }
+
   return (
     <ListRow
       title={titleParts.filter(Boolean).join(' ')}
       subtitle={subtitleParts.filter(Boolean).join('\n')}
       leading={<IconTile {...APPEARANCES[isReversal ? 'void' : reason]} />}
-      value={
-        line.deltaMilli === 0 ? t('inventory.count.equal') : formatDelta(line.deltaMilli, unit)
+      value={formatValue()}
+      trailing={
+        line.wastedMilli !== undefined && (
+          <Badge
+            tone="warning"
+            label={t('inventory.product.wasted', { quantity: formatStock(line.wastedMilli, unit) })}
+          />
+        )
       }
       detail={
         line.countedMilli === undefined

@@ -24,6 +24,7 @@ export const MENU_SECTIONS: MenuSection[] = [
       { route: 'Customers', icon: 'account-multiple-outline' },
       { route: 'SalesHistory', icon: 'receipt-text-outline' },
       { route: 'Reports', icon: 'chart-bar' },
+      { route: 'Expenses', icon: 'cash-minus' },
       { route: 'Invoices', icon: 'file-document-outline' },
       { route: 'Promotions', icon: 'sale-outline' },
       { route: 'PriceLists', icon: 'tag-multiple-outline' },

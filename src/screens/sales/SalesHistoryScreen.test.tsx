@@ -259,6 +259,7 @@ describe('reports', () => {
     addReturn(store, addSale().id);
 
     await openReports({ isConnected: false });
+    await press(/^Ventas/);
 
     expect(screen.getByLabelText('Ventas · 1: $200.00')).toBeOnTheScreen();
     expect(
@@ -272,6 +273,7 @@ describe('reports', () => {
 
     await press('Mes', 'radio');
     await goBackThreeMonths();
+    await press(/^Ventas/);
 
     expect(await screen.findByLabelText('Ventas · 1: $300.00')).toBeOnTheScreen();
   });
@@ -284,6 +286,7 @@ describe('reports', () => {
 
     await press('Mes', 'radio');
     await goBackThreeMonths();
+    await press(/^Ventas/);
 
     expect(await screen.findByLabelText('Ventas · 25: $7,500.00')).toBeOnTheScreen();
   });

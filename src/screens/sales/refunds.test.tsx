@@ -120,7 +120,8 @@ describe('a cash out of 5,000.00 from a drawer of 250.00', () => {
     await press('Abrir caja');
     await press('Salida');
     await fillField('Importe', '5000');
-    await fillField('Motivo', 'Gas');
+    await press('Luz, agua y gas');
+    await fillField('Nota (opcional)', 'Gas');
     await press('Registrar salida');
   }
 

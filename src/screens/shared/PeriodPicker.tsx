@@ -1,9 +1,8 @@
 import type { Period } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { useFormat } from '@/hooks/useFormat';
+import { usePeriodLabel } from '@/hooks/sales/usePeriodLabel';
 
 import { CalendarSheet } from './CalendarSheet';
 import { PeriodArrows } from './PeriodArrows';
@@ -16,16 +15,8 @@ interface PeriodPickerProps {
 
 /** Steps through days, weeks or months. Its label opens a calendar. */
 export function PeriodPicker({ period, onChange }: PeriodPickerProps) {
-  const { t } = useTranslation();
-  const { formatDate, formatDay } = useFormat();
+  const label = usePeriodLabel(period);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
-  const { unit, startDate, endDate } = period;
-  const dayPattern = t('common.dayPattern');
-  const labels = {
-    day: formatDay(startDate),
-    week: `${formatDate(startDate, dayPattern)} – ${formatDate(endDate)}`,
-    month: formatDate(startDate, 'LLLL y'),
-  };
 
   function selectDate(businessDate: string): void {
     setIsCalendarOpen(false);
@@ -39,13 +30,13 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps) {
           fill
           variant="secondary"
           icon="calendar-outline"
-          label={labels[unit]}
+          label={label}
           onPress={() => setIsCalendarOpen(true)}
         />
       </PeriodArrows>
       {isCalendarOpen && (
         <CalendarSheet
-          selectedDate={startDate}
+          selectedDate={period.startDate}
           onSelect={selectDate}
           onClose={() => setIsCalendarOpen(false)}
         />

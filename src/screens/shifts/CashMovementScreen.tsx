@@ -1,14 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { calculateExpectedCash, cashMovementFormSchema, formatMoney } from '@marchante/domain';
+import {
+  calculateExpectedCash,
+  cashInFormSchema,
+  cashOutFormSchema,
+  formatMoney,
+  NON_EXPENSE_KINDS,
+} from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Chip } from '@/components/atoms/Chip';
 import { Row } from '@/components/atoms/Stack';
-import { FormTextField } from '@/components/molecules/FormTextField';
+import { Field } from '@/components/molecules/Field';
+import { FormTextField, useFormField } from '@/components/molecules/FormTextField';
 import { Screen } from '@/components/templates/Screen';
+import { useExpenseActions } from '@/hooks/expenses/useExpenseActions';
 import { useDrawerCheck } from '@/hooks/shifts/useDrawerCheck';
 import { useShiftActions } from '@/hooks/shifts/useShiftActions';
 import { useAction } from '@/hooks/useAction';
@@ -17,36 +26,45 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
-export function CashMovementScreen() {
+import { CategoryChips } from '../expenses/CategoryChips';
+
+/** What the forms of both directions share: the amount field's props, and leaving after a save. */
+function useMovementScreen(isDirty: boolean) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { shiftId, direction } = useScreenParams<'CashMovement'>();
   const shift = useDocument('shifts', shiftId);
-  const { addCashMovement } = useShiftActions();
-  const checkDrawer = useDrawerCheck();
   const { showToast } = useFeedback();
-  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
-    resolver: zodResolver(cashMovementFormSchema),
-    defaultValues: { amountCents: '', reason: '' },
-    mode: 'onTouched',
-  });
-  const typedReason = useWatch({ control, name: 'reason' });
-  const { allowLeaving } = useDiscardGuard(formState.isDirty);
-
-  const saving = useAction(() =>
-    handleSubmit(async (values) => {
-      if (direction === 'out' && !(await checkDrawer(shiftId, values.amountCents))) return;
-      const isSupplierPayment =
-        direction === 'out' && values.reason === t('purchasing.receipt.paymentReason');
-      const kind = isSupplierPayment ? 'supplierPayment' : null;
-      await addCashMovement({ shiftId, direction, kind, ...values });
-      const amount = formatMoney(values.amountCents);
+  const { allowLeaving } = useDiscardGuard(isDirty);
+  return {
+    shiftId,
+    amountProps: {
+      autoFocus: true,
+      name: 'amountCents',
+      label: t('shifts.movement.amount'),
+      hint:
+        shift &&
+        t('shifts.movement.available', { amount: formatMoney(calculateExpectedCash(shift)) }),
+      prefix: '$',
+      inputMode: 'decimal',
+    } as const,
+    finishSaving(amountCents: number): void {
+      const amount = formatMoney(amountCents);
       showToast({ message: t(`shifts.movement.${direction}.saved`, { amount }) });
       allowLeaving();
       navigation.goBack();
-    })(),
-  );
+    },
+  };
+}
 
+interface MovementLayoutProps {
+  saving: { isRunning: boolean; run(): void };
+  children: ReactNode;
+}
+
+function MovementLayout({ saving, children }: MovementLayoutProps) {
+  const { t } = useTranslation();
+  const { direction } = useScreenParams<'CashMovement'>();
   return (
     <Screen
       title={t(`shifts.movement.${direction}.title`)}
@@ -58,17 +76,34 @@ export function CashMovementScreen() {
         />
       }
     >
+      {children}
+    </Screen>
+  );
+}
+
+function CashInForm() {
+  const { t } = useTranslation();
+  const { addCashMovement } = useShiftActions();
+  const { control, formState, handleSubmit, setFocus, setValue } = useForm({
+    resolver: zodResolver(cashInFormSchema),
+    defaultValues: { amountCents: '', reason: '' },
+    mode: 'onTouched',
+  });
+  const typedReason = useWatch({ control, name: 'reason' });
+  const { shiftId, amountProps, finishSaving } = useMovementScreen(formState.isDirty);
+
+  const saving = useAction(() =>
+    handleSubmit(async (values) => {
+      await addCashMovement({ shiftId, direction: 'in', kind: null, ...values });
+      finishSaving(values.amountCents);
+    })(),
+  );
+
+  return (
+    <MovementLayout saving={saving}>
       <FormTextField
-        autoFocus
+        {...amountProps}
         control={control}
-        name="amountCents"
-        label={t('shifts.movement.amount')}
-        hint={
-          shift &&
-          t('shifts.movement.available', { amount: formatMoney(calculateExpectedCash(shift)) })
-        }
-        prefix="$"
-        inputMode="decimal"
         enterKeyHint="next"
         onSubmitEditing={() => setFocus('reason')}
       />
@@ -80,7 +115,7 @@ export function CashMovementScreen() {
         onSubmitEditing={() => saving.run()}
       />
       <Row wrap gap="md">
-        {t(`shifts.movement.${direction}.reasons`, { returnObjects: true }).map((reason) => (
+        {t('shifts.movement.in.reasons', { returnObjects: true }).map((reason) => (
           <Chip
             key={reason}
             label={reason}
@@ -89,6 +124,64 @@ export function CashMovementScreen() {
           />
         ))}
       </Row>
-    </Screen>
+    </MovementLayout>
   );
+}
+
+function CashOutForm() {
+  const { t } = useTranslation();
+  const { addCashMovement } = useShiftActions();
+  const { addDrawerExpense } = useExpenseActions();
+  const checkDrawer = useDrawerCheck();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(cashOutFormSchema),
+    defaultValues: { amountCents: '', purpose: '', note: '' },
+    mode: 'onTouched',
+  });
+  const purposeField = useFormField({ control, name: 'purpose' });
+  const { shiftId, amountProps, finishSaving } = useMovementScreen(formState.isDirty);
+
+  const saving = useAction(() =>
+    handleSubmit(async ({ amountCents, purpose, note }) => {
+      if (!(await checkDrawer(shiftId, amountCents))) return;
+      if (purpose === 'supplierPayment' || purpose === 'withdrawal') {
+        const reason = note || t(`expenses.cashOut.${purpose}`);
+        await addCashMovement({ shiftId, direction: 'out', kind: purpose, amountCents, reason });
+      } else await addDrawerExpense(shiftId, { amountCents, category: purpose, note });
+      finishSaving(amountCents);
+    })(),
+  );
+
+  return (
+    <MovementLayout saving={saving}>
+      <FormTextField {...amountProps} control={control} />
+      <Field label={t('expenses.cashOut.purpose')} error={purposeField.error}>
+        <Row wrap gap="md">
+          {NON_EXPENSE_KINDS.map((kind) => (
+            <Chip
+              key={kind}
+              label={t(`expenses.cashOut.${kind}`)}
+              isSelected={kind === purposeField.value}
+              onPress={() => purposeField.onChange(kind)}
+            />
+          ))}
+        </Row>
+      </Field>
+      <Field label={t('expenses.cashOut.expense')}>
+        <CategoryChips value={purposeField.value} onChange={purposeField.onChange} />
+      </Field>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('expenses.editor.note')}
+        enterKeyHint="done"
+        onSubmitEditing={() => saving.run()}
+      />
+    </MovementLayout>
+  );
+}
+
+export function CashMovementScreen() {
+  const { direction } = useScreenParams<'CashMovement'>();
+  return direction === 'in' ? <CashInForm /> : <CashOutForm />;
 }

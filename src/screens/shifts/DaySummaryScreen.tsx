@@ -9,8 +9,8 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
+import { usePeriodShifts } from '@/hooks/reports/usePeriodDocuments';
 import { buildDayCashRows } from '@/hooks/shifts/shiftRows';
-import { useDayShifts } from '@/hooks/shifts/useShifts';
 import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
 import { useDayTicket } from '@/hooks/shifts/useShiftTickets';
 import { useFormat } from '@/hooks/useFormat';
@@ -20,14 +20,16 @@ import { DifferenceBanner } from './DifferenceBanner';
 import { ShiftRow } from './ShiftRow';
 import { ShiftSales } from './ShiftSales';
 import { TicketFooter } from './TicketFooter';
+import { DaySalesDifferenceCard } from '../reports/DaySalesDifferenceCard';
 import { OfflineTotalsNotice } from '../shared/OfflineTotalsNotice';
 import { PeriodPicker } from '../shared/PeriodPicker';
 
 export function DaySummaryScreen() {
   const { t } = useTranslation();
   const [businessDate, setBusinessDate] = useState(useFormat().getToday);
-  const { documents: shifts, isComplete, error, retry } = useDayShifts(businessDate);
-  const { totals, counts } = useShiftSummary(shifts);
+  const period = getPeriod('day', businessDate);
+  const { documents: shifts, isComplete, error, retry } = usePeriodShifts(period);
+  const { totals, counts, netSalesCents } = useShiftSummary(shifts);
   const ticket = useDayTicket(businessDate, shifts);
   const openCount = shifts.filter((shift) => !shift.close).length;
   const hasShifts = isComplete && shifts.length > 0;
@@ -38,7 +40,7 @@ export function DaySummaryScreen() {
       title={title}
       footer={hasShifts && <TicketFooter ticket={ticket} fileName={`${title} ${businessDate}`} />}
     >
-      <PeriodPicker period={getPeriod('day', businessDate)} onChange={setBusinessDate} />
+      <PeriodPicker period={period} onChange={setBusinessDate} />
       {error ? <ErrorState error={error} onRetry={retry} /> : <OfflineTotalsNotice />}
       {!isComplete && !error && <SkeletonRows />}
       {isComplete && !hasShifts && (
@@ -55,6 +57,7 @@ export function DaySummaryScreen() {
           ))}
           {openCount > 0 && <Notice message={t('shifts.day.openCount', { count: openCount })} />}
           <ShiftSales shifts={shifts} />
+          <DaySalesDifferenceCard period={period} shiftSalesCents={netSalesCents} />
           <Section title={t('shifts.day.shifts')}>
             <RowGroup>
               {shifts.map((shift) => (

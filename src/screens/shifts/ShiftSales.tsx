@@ -5,13 +5,14 @@ import { buildOtherPaymentRows } from '@/hooks/shifts/shiftRows';
 import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
 
 import { NonIncomeCard } from '../pricing/NonIncomeCard';
+import { UncostedSalesNotice } from '../reports/UncostedSalesNotice';
 import { PaymentMethodsCard } from '../shared/PaymentMethodsCard';
 import { SalesTiles } from '../shared/SalesTiles';
 
 /** The sales, profit and payment methods of one shift or several. */
 export function ShiftSales({ shifts }: { shifts: readonly StoreDocument<'shifts'>[] }) {
   const { t } = useTranslation();
-  const { totals, netSalesCents, profitCents } = useShiftSummary(shifts);
+  const { totals, netSalesCents, profitCents, costs } = useShiftSummary(shifts);
   return (
     <>
       <SalesTiles
@@ -19,6 +20,7 @@ export function ShiftSales({ shifts }: { shifts: readonly StoreDocument<'shifts'
         revenueCents={netSalesCents}
         profitCents={profitCents}
       />
+      <UncostedSalesNotice costRecords={costs} />
       <PaymentMethodsCard amounts={totals.sales} otherRows={buildOtherPaymentRows(t, totals)} />
       <NonIncomeCard totals={totals} />
     </>

@@ -36,8 +36,8 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
     header: string,
     getCents: (close: Close) => number,
   ): CsvColumn<Close> => [header, (close) => formatMoneyInput(getCents(close))];
-  const getProfitCents = (close: Close) =>
-    summarizeShifts([close], costsByShiftId.get(close.id) ?? []).profitCents;
+  const summarizeClose = (close: Close) =>
+    summarizeShifts([close], costsByShiftId.get(close.id) ?? [], documents);
 
   const headers = t('importExport.export.closeColumns', { returnObjects: true });
   return formatCsv(closes, [
@@ -56,7 +56,7 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
       ),
     ),
     createMoneyColumn(headers.refunds, ({ totals }) => sumAllMethods(totals.refunds)),
-    createMoneyColumn(headers.profit, getProfitCents),
+    createMoneyColumn(headers.profit, (close) => summarizeClose(close).profitCents),
     createMoneyColumn(headers.customerPayments, ({ totals }) =>
       sumAllMethods(totals.customerPayments),
     ),
@@ -83,5 +83,6 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
     createMoneyColumn(t('shifts.cash.payouts'), ({ totals }) =>
       sumAllMethods(totals.payouts ?? {}),
     ),
+    createMoneyColumn(t('reports.uncosted.label'), (close) => summarizeClose(close).uncostedCents),
   ]);
 }

@@ -52,6 +52,7 @@ export const COLLECTIONS = {
   payments: { cache: 'history', reader: 'viewAllShifts', allowsOwnDocuments: true },
   saleCosts: { cache: 'history', reader: 'viewProfit' },
   salesSummaries: { cache: 'history', reader: 'viewProfit' },
+  expenses: { cache: 'history', reader: 'viewProfit', isOptional: true },
   creditMovements: { cache: 'history', reader: 'takeCustomerPayments' },
   // Movements show every shift's sales, so they need a permission that no cashier can hold.
   stockMovements: { cache: 'history', reader: 'manageInventory', readsOwnWithout: 'viewCost' },

@@ -2,6 +2,7 @@ import type { AccountDocuments } from '../shapes/account';
 import type { BillingDocuments } from '../shapes/billing';
 import type { CatalogDocuments } from '../shapes/catalog';
 import type { CustomerDocuments } from '../shapes/customers';
+import type { ExpenseDocuments } from '../shapes/expenses';
 import type { InventoryDocuments } from '../shapes/inventory';
 import type { InvoiceDocuments } from '../shapes/invoices';
 import type { LayawayDocuments } from '../shapes/layaways';
@@ -19,6 +20,7 @@ export type DocumentFields = AccountDocuments &
   BillingDocuments &
   CatalogDocuments &
   CustomerDocuments &
+  ExpenseDocuments &
   InventoryDocuments &
   InvoiceDocuments &
   LayawayDocuments &

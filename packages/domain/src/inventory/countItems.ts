@@ -1,14 +1,19 @@
 import { z } from 'zod';
 
 import { getCountMovementLines } from './countReview';
-import { evaluateCount } from './countRules';
+import { evaluateCount, type CountedProduct, type CountOutcome } from './countRules';
 import { FLOOR_PLAN_ACCESS, getZones } from './floorPlanItems';
-import { getMovementRecordChanges } from './stockChanges';
+import { getMovementRecordChanges, trackUnsoldTime } from './stockChanges';
+import { getStockLossChanges, isUnrecordedDelivery } from './stockLosses';
 import { idSchema } from '../core/fieldSchemas';
 import { DAY_MS } from '../core/time';
+import { toMilli } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { createDocument, upsertDocument } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
 import { countedQuantitySchema, type CountedQuantity } from '../shapes/count';
+import type { Stock } from '../shapes/inventory';
+import type { ItemHeader } from '../shapes/item';
 
 /** A line can write a stock document and a low-stock notification. A longer count is several items. */
 export const MAX_COUNT_LINE_COUNT = 200;
@@ -29,6 +34,40 @@ function clampLineTimes({ additions, ...line }: CountedQuantity, nowMs: number):
       ...addition,
       addedAtMs: Math.min(addition.addedAtMs, nowMs),
     })),
+  };
+}
+
+type AppliedOutcome = Extract<CountOutcome, { status: 'applied' }>;
+
+/** Whether the variance is a loss or a gain of the shop. */
+const isVarianceValued = ({ stock, varianceMilli }: AppliedOutcome, documents: DocumentReader) =>
+  !isUnrecordedDelivery(
+    { stockMilli: stock.quantityMilli - varianceMilli, deltaMilli: varianceMilli },
+    documents,
+  );
+
+const listShortages = (products: readonly CountedProduct[], documents: DocumentReader) =>
+  products.flatMap(({ line: { productId }, outcome }) =>
+    outcome.status === 'applied' && isVarianceValued(outcome, documents)
+      ? [{ productId, quantityMilli: toMilli(-outcome.varianceMilli) }]
+      : [],
+  );
+
+/** Adds what later items need to know of the count to the stock that it gives. */
+function annotateCountedStock(
+  item: ItemHeader,
+  { previous, outcome }: { previous: Stock | undefined; outcome: AppliedOutcome },
+  documents: DocumentReader,
+): Stock {
+  const { phoneId, sequence, originalId, createdAtMs } = item;
+  const isValued = previous && !previous.isUnknown && isVarianceValued(outcome, documents);
+  return {
+    ...trackUnsoldTime(previous, outcome.stock, { timeMs: createdAtMs, isSale: false }),
+    ...(!originalId && { countedBy: { phoneId, sequence } }),
+    ...(isValued && {
+      varianceSinceMs:
+        previous.varianceSinceMs ?? previous.countedAtMs ?? previous.start?.startedAtMs ?? 0,
+    }),
   };
 }
 
@@ -55,7 +94,6 @@ export const countCreate = defineItemType({
     const lines = item.payload.lines
       .filter((line) => !isCountExpired(line, item.createdAtMs))
       .map((line) => clampLineTimes(line, item.createdAtMs));
-    const countedBy = !item.originalId && { phoneId: item.phoneId, sequence: item.sequence };
     const products = evaluateCount({ zoneId, lines }, documents);
     // The variances depend on current stock, so a phone's copy is an estimate until the server's arrives.
     const movementLines = getCountMovementLines(products);
@@ -69,12 +107,17 @@ export const countCreate = defineItemType({
       }),
       ...getMovementRecordChanges(item, { reason: 'count', lines: movementLines }),
       ...products.map(({ line, getOutcome }) =>
-        upsertDocument('stock', line.productId, (stock) => {
-          const outcome = getOutcome(stock);
-          return outcome.status === 'applied' && countedBy
-            ? { ...outcome.stock, countedBy }
+        upsertDocument('stock', line.productId, (previous) => {
+          const outcome = getOutcome(previous);
+          return outcome.status === 'applied'
+            ? annotateCountedStock(item, { previous, outcome }, documents)
             : outcome.stock;
         }),
+      ),
+      ...getStockLossChanges(
+        item,
+        { reason: 'count', lines: listShortages(products, documents) },
+        documents,
       ),
     ];
   },

@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { removeExpiredGoods } from './lots';
 import { getMissingProductReasons } from './missingProducts';
 import { getStockBeforeMovement, getStockChanges } from './stockChanges';
+import { getStockLossChanges, isUnrecordedDelivery } from './stockLosses';
+import { getKnownQuantity } from './unknownStock';
 import { idSchema, noteSchema, quantityTextSchema } from '../core/fieldSchemas';
 import {
   ONE_UNIT,
@@ -48,13 +50,30 @@ export const createAdjustmentFormSchema = (unit: BaseUnit) =>
       deltaMilli: toMilli(isIncrease && canIncreaseStock(reason) ? quantity : -quantity),
     }));
 
+function getLossChanges(
+  item: ItemHeader,
+  { reason, lines }: { reason: AdjustmentReason; lines: StockMovementLine[] },
+  documents: DocumentReader,
+): DocumentChange[] {
+  const lossLines = lines.flatMap(({ productId, deltaMilli }) => {
+    const stockMilli = getKnownQuantity(documents.getDocument('stock', productId));
+    if (isUnrecordedDelivery({ stockMilli, deltaMilli }, documents)) return [];
+    return { productId, quantityMilli: toMilli(-deltaMilli) };
+  });
+  const lossReason = reason === 'correction' ? 'count' : reason;
+  return getStockLossChanges(item, { reason: lossReason, lines: lossLines }, documents);
+}
+
 function getAdjustmentChanges(
   item: ItemHeader,
   { reason, note, lines }: { reason: AdjustmentReason; note: string; lines: StockMovementLine[] },
   documents: DocumentReader,
 ): DocumentChange[] {
   const movement = { reason: 'adjust' as const, adjustmentReason: reason, note, lines };
-  const stockChanges = getStockChanges(item, movement);
+  const stockChanges = [
+    ...getStockChanges(item, movement, documents),
+    ...getLossChanges(item, { reason, lines }, documents),
+  ];
   if (reason !== 'expiry') return stockChanges;
 
   const stockBefore = getStockBeforeMovement(item, movement, documents);

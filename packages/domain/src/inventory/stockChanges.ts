@@ -1,7 +1,8 @@
 import { addToTimeline, calculateTimelineStock } from './countAdditions';
+import { getStockLossChanges } from './stockLosses';
 import { applyStockStart, UNKNOWN_STOCK } from './unknownStock';
 import { groupBy } from '../core/arrays';
-import { sumMilli, toMilli, type Milli } from '../core/units';
+import { sumMilli, toMilli, ZERO_MILLI, type Milli } from '../core/units';
 import {
   createDocument,
   includesItem,
@@ -92,10 +93,14 @@ function followsLastCount(item: ItemHeader, stock: Stock | undefined): boolean {
 }
 
 const sumByProduct = (lines: readonly StockMovementLine[]): StockMovementLine[] =>
-  [...groupBy(lines, (line) => line.productId)].map(([productId, group]) => ({
-    productId,
-    deltaMilli: sumMilli(group.map((line) => line.deltaMilli)),
-  }));
+  [...groupBy(lines, (line) => line.productId)].map(([productId, group]) => {
+    const wastedMilli = sumMilli(group.map((line) => line.wastedMilli ?? 0));
+    return {
+      productId,
+      deltaMilli: sumMilli(group.map((line) => line.deltaMilli)),
+      ...(wastedMilli > 0 && { wastedMilli }),
+    };
+  });
 
 function addItemDelta(
   item: ItemHeader,
@@ -108,16 +113,60 @@ function addItemDelta(
   return addStockDelta(stock, { reason, deltaMilli, createdAtMs });
 }
 
+/** Restarts `unsoldSinceMs` at `timeMs` after a sale, and when goods arrive at an empty shelf. */
+export function trackUnsoldTime(
+  previous: Stock | undefined,
+  stock: Stock,
+  { timeMs, isSale }: { timeMs: number; isSale: boolean },
+): Stock {
+  const previousMs = previous?.unsoldSinceMs;
+  const isRestocked = previous && previous.quantityMilli <= 0 && stock.quantityMilli > 0;
+  if (isSale || isRestocked) return { ...stock, unsoldSinceMs: Math.max(previousMs ?? 0, timeMs) };
+  return previousMs === undefined ? stock : { ...stock, unsoldSinceMs: previousMs };
+}
+
+/**
+ * The part of a late movement that a count has already recorded as a variance. An offline phone's sale, for
+ * example, showed as a shortage.
+ */
+function getMiscountedQuantity(
+  item: ItemHeader,
+  movement: MovementInput,
+  { productId, deltaMilli }: StockMovementLine,
+  documents: DocumentReader,
+): Milli {
+  const stock = documents.getDocument('stock', productId);
+  const timeMs = movement.effectiveAtMs ?? item.createdAtMs;
+  if (!stock || timeMs <= (stock.varianceSinceMs ?? Infinity) || includesItem(stock, item))
+    return ZERO_MILLI;
+  const changed = addItemDelta(item, movement, deltaMilli, stock) ?? stock;
+  return toMilli(deltaMilli - (changed.quantityMilli - stock.quantityMilli));
+}
+
 /** Records the item's stock movement and adds its deltas to stock. */
-export function getStockChanges(item: ItemHeader, movement: MovementInput): DocumentChange[] {
-  const lines = sumByProduct(movement.lines).filter((line) => line.deltaMilli !== 0);
+export function getStockChanges(
+  item: ItemHeader,
+  movement: MovementInput,
+  documents: DocumentReader,
+): DocumentChange[] {
+  const lines = sumByProduct(movement.lines).filter(
+    (line) => line.deltaMilli !== 0 || line.wastedMilli,
+  );
+  const deltaLines = lines.filter((line) => line.deltaMilli !== 0);
+  const countCorrections = deltaLines.map((line) => ({
+    productId: line.productId,
+    quantityMilli: getMiscountedQuantity(item, movement, line, documents),
+  }));
+  const isSale = movement.reason === 'sale' || movement.reason === 'layaway';
   return [
     ...getMovementRecordChanges(item, { ...movement, lines }),
-    ...lines.map(({ productId, deltaMilli }) =>
-      upsertDocument('stock', productId, (stock) =>
-        addItemDelta(item, movement, deltaMilli, stock),
-      ),
+    ...deltaLines.map(({ productId, deltaMilli }) =>
+      upsertDocument('stock', productId, (stock) => {
+        const changed = addItemDelta(item, movement, deltaMilli, stock);
+        return changed && trackUnsoldTime(stock, changed, { timeMs: item.createdAtMs, isSale });
+      }),
     ),
+    ...getStockLossChanges(item, { reason: 'count', lines: countCorrections }, documents),
   ];
 }
 

@@ -96,7 +96,7 @@ export const layawayCreate = defineItemType({
     const lines = listStockLines(layaway.lines, -1);
     return [
       createDocument('layaways', item.entityId, layaway),
-      ...getStockChanges(item, { reason: 'layaway', lines, note: receiptNumber }),
+      ...getStockChanges(item, { reason: 'layaway', lines, note: receiptNumber }, documents),
       ...getPaymentChanges(item, { customerId, receiptNumber, payments }, documents),
     ];
   },

@@ -207,7 +207,7 @@ export const goodsReceiptCreate = defineItemType({
         receipt: buildReceipt(item, effectiveAtMs ?? item.createdAtMs),
       })),
       ...getBackorderChanges(item),
-      ...getStockChanges(item, movement),
+      ...getStockChanges(item, movement, documents),
       ...getReceiptCostChanges(
         item,
         { lines, costs, stockBefore: replacesCosts ? new Map() : stockBefore },

@@ -93,7 +93,11 @@ function getGoodsChanges(
   }));
   const isOwnLot = (lot: { orderId: string }) => lot.orderId === item.entityId;
   return [
-    ...getStockChanges(item, { reason: 'receive', lines: stockLines, effectiveAtMs: receivedAtMs }),
+    ...getStockChanges(
+      item,
+      { reason: 'receive', lines: stockLines, effectiveAtMs: receivedAtMs },
+      documents,
+    ),
     ...getReversalCostChanges(item, lines, documents),
     ...lines.map(({ productId }) =>
       updateDocument('products', productId, ({ lots }) =>

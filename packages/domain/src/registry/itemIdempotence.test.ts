@@ -48,6 +48,7 @@ function isPredictedByPhone(item, { collection, document }) {
   if (collection === 'rejectedItems') return !item.originalId;
   // A count's variance needs the stock from before it, so a phone that holds the counted stock lists none yet.
   if (collection === 'stockMovements') return document.reason !== 'count';
+  if (collection === 'salesSummaries') return !['count', 'productCount'].includes(item.entity);
   return COLLECTIONS[collection].cache !== 'none';
 }
 

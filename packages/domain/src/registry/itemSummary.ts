@@ -146,6 +146,14 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
       shiftId: movement?.shiftId,
     };
   },
+  'expense.create': ({ payload }) => ({
+    name: payload.note || undefined,
+    amountCents: payload.amountCents,
+  }),
+  'expense.delete': ({ entityId }, documents) => {
+    const expense = documents.getDocument('expenses', entityId);
+    return { name: expense?.note || undefined, amountCents: expense?.amountCents };
+  },
   'product.create': ({ entityId, payload }, documents) =>
     summarizeProductChange({ ...payload, op: 'create', productId: entityId }, documents),
   'product.update': ({ entityId, payload }, documents) =>

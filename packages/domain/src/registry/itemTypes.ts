@@ -6,6 +6,7 @@ import { customerItemTypes } from '../customers';
 import type { ItemTypeDefinition } from '../definitions/itemType';
 import type { DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
+import { expenseItemTypes } from '../expenses';
 import { inventoryItemTypes } from '../inventory';
 import { invoiceItemTypes } from '../invoices';
 import { layawayItemTypes } from '../layaways';
@@ -24,6 +25,7 @@ export const ITEM_TYPES = {
   ...accountItemTypes,
   ...catalogItemTypes,
   ...customerItemTypes,
+  ...expenseItemTypes,
   ...inventoryItemTypes,
   ...invoiceItemTypes,
   ...layawayItemTypes,

@@ -38,3 +38,6 @@ export function listPeriodDates({ startDate, endDate }: Period): string[] {
   const dayCount = (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS + 1;
   return Array.from({ length: dayCount }, (_, index) => addBusinessDays(startDate, index));
 }
+
+export const isInPeriod = (businessDate: string, { startDate, endDate }: Period) =>
+  businessDate >= startDate && businessDate <= endDate;

@@ -4,10 +4,10 @@ import { getNonIncome } from './income';
 import { getAccountRefusal, getAccountReviewReasons } from './saleAccount';
 import { buildSaleLines, listStockLines } from './saleLines';
 import { getSaleReviewReasons } from './saleReview';
-import { addToSalesSummary, getStoreHour } from './salesSummary';
+import { addToSalesSummary } from './salesSummary';
 import { getItemBusinessDate } from '../account/storeTime';
 import { idSchema } from '../core/fieldSchemas';
-import { calculateLineTotal, sumCents, toCents, ZERO_CENTS, type Cents } from '../core/units';
+import { calculateLineTotal, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import { getCreditChanges, isAccountMethod, sumAccountMethods } from '../customers/creditChanges';
 import { defineItemType } from '../definitions/itemType';
 import { createDocument, type DocumentChange } from '../documents/changes';
@@ -27,6 +27,7 @@ import { MAX_SALE_LINE_COUNT, saleLineInputSchema, type SaleLine } from '../shap
 import type { Sale } from '../shapes/sales';
 import { getRetainedCash } from '../shifts/retainedCash';
 import { getShiftChanges, getShiftRejection, isLateForShift } from '../shifts/shiftTotals';
+import { getStoreHour } from '../summaries/summaryChanges';
 import { getChargeAttachments } from '../terminals/chargeAttachment';
 
 export const saleInputSchema = z.object({
@@ -37,6 +38,8 @@ export const saleInputSchema = z.object({
   discount: discountSchema.nullable(),
   payments: z.array(salePaymentSchema).max(MAX_PAYMENT_COUNT),
   balanceAfterCents: z.int().transform(toCents).optional(),
+  /** Only in a sale from format 1, whose close keeps the profit that it showed. */
+  takesMissingCostAsZero: z.literal(true).optional(),
 });
 export type SaleInput = z.infer<typeof saleInputSchema>;
 
@@ -48,15 +51,17 @@ function findCostVersion({ costVersionId, productId }: SaleLine, documents: Docu
   return currentId ? documents.getDocument('costVersions', currentId) : undefined;
 }
 
-function calculateLineCost(line: SaleLine, documents: DocumentReader): Cents {
+/** Null when it is unknown. */
+function calculateLineCost(line: SaleLine, documents: DocumentReader): Cents | null {
   // Only goods have a cost.
-  const costVersion = !line.kind && findCostVersion(line, documents);
+  if (line.kind) return ZERO_CENTS;
+  const costVersion = findCostVersion(line, documents);
   return costVersion
     ? calculateLineTotal({
         unitPriceCents: costVersion.costCents,
         quantityMilli: line.baseQuantityMilli,
       })
-    : ZERO_CENTS;
+    : null;
 }
 
 type NewSale = Sale & { hour: string };
@@ -111,23 +116,21 @@ export function getSaleChanges(
   item: ItemHeader,
   sale: NewSale,
   documents: DocumentReader,
+  missingCostCents: Cents | null = null,
 ): DocumentChange[] {
-  const { lines } = sale;
-  const lineCostsCents = lines.map((line) => calculateLineCost(line, documents));
-  const costCents = sumCents(lineCostsCents);
+  const lines = sale.lines.map((line) => ({
+    ...line,
+    costCents: calculateLineCost(line, documents) ?? missingCostCents,
+  }));
+  const lineCostsCents = lines.map((line) => line.costCents);
   const revenue = sumPaymentsByMethod(sale.payments);
   const nonIncome = getNonIncome(lines, sumRounding(sale.payments));
   const sales = sale.isLayaway ? { layaway: sumAllMethods(revenue) } : revenue;
   return [
     createDocument('sales', item.entityId, sale),
     createDocument('saleCosts', item.entityId, { lineCostsCents }),
-    addToSalesSummary(sale, { saleCount: 1, costCents, revenue, nonIncome, lines }),
-    ...getShiftChanges(
-      item,
-      sale.shiftId,
-      { saleCount: 1, sales, nonIncome, costCents },
-      documents,
-    ),
+    addToSalesSummary(sale, { saleCount: 1, revenue, nonIncome, lines }),
+    ...getShiftChanges(item, sale.shiftId, { saleCount: 1, sales, nonIncome, lines }, documents),
   ];
 }
 
@@ -174,10 +177,15 @@ export const saleCreate = defineItemType({
     const sale = buildSale(item, getSaleContent(item.payload), documents);
     const { customerId, receiptNumber } = sale;
     const accountCents = sumAccountMethods(sumPaymentsByMethod(sale.payments));
+    const missingCostCents = item.payload.takesMissingCostAsZero ? ZERO_CENTS : null;
     const stockLines = listStockLines(sale.lines, -1);
     return [
-      ...getSaleChanges(item, sale, documents),
-      ...getStockChanges(item, { reason: 'sale', lines: stockLines, note: receiptNumber }),
+      ...getSaleChanges(item, sale, documents, missingCostCents),
+      ...getStockChanges(
+        item,
+        { reason: 'sale', lines: stockLines, note: receiptNumber },
+        documents,
+      ),
       ...getChargeAttachments(item.entityId, sale.payments),
       ...(customerId && accountCents > 0
         ? getCreditChanges(item, {

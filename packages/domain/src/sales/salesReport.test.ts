@@ -22,7 +22,7 @@ const addSale = (localTime, options = {}, authorId = undefined) =>
     { createdAtMs: getTimeMs(localTime), authorId },
   );
 const getReport = (unit, businessDate) =>
-  buildSalesReport(store.getDocuments('salesSummaries'), getPeriod(unit, businessDate));
+  buildSalesReport(store.getDocuments('salesSummaries'), getPeriod(unit, businessDate), store);
 const getNonZeroPoints = (report) => report.points.filter((point) => point.revenueCents !== 0);
 
 describe('periods', () => {
@@ -109,7 +109,7 @@ test("the owner's return of a cashier's sale counts against the cashier", () => 
   addReturn(store, sale.id, { shiftId });
 
   expect(getReport('day', '2026-03-11').members).toEqual([
-    { memberId: cashierId, saleCount: 1, revenueCents: 6000, profitCents: 2000 },
+    { memberId: cashierId, saleCount: 1, revenueCents: 6000, profitCents: 2000, uncostedCents: 0 },
   ]);
 });
 

@@ -1,11 +1,13 @@
-import { listPeriodDates, type Period } from './periods';
+import { isInPeriod, listPeriodDates, type Period } from './periods';
 import { groupBy } from '../core/arrays';
 import { scaleInteger, sumCents } from '../core/units';
+import type { DocumentReader } from '../documents/types';
 import { addNonIncome, sumNonIncome } from '../payment/nonIncome';
 import { addCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
 import type { NonIncome } from '../shapes/nonIncome';
 import type { CentsByMethod } from '../shapes/payments';
-import type { ProductSalesTotals, SalesSummary } from '../shapes/sales';
+import type { ProductSalesTotals, SalesSummary } from '../shapes/summaries';
+import { calculateGrossProfit } from '../summaries/uncostedSales';
 
 const BEST_SELLER_COUNT = 10;
 /** A day's chart spans at least these hours, and more when there are sales outside them. */
@@ -14,10 +16,13 @@ const USUAL_HOURS = [8, 20];
 export interface SalesTotals {
   saleCount: number;
   revenueCents: number;
+  /** Of the sales whose cost is known. */
   profitCents: number;
+  /** The part of `revenueCents` whose cost is unknown. */
+  uncostedCents: number;
 }
 
-export interface ReportPoint extends Omit<SalesTotals, 'saleCount'> {
+export interface ReportPoint extends Pick<SalesTotals, 'revenueCents' | 'profitCents'> {
   /** An hour (`08`) in a day's report, and a business date in the others. */
   key: string;
 }
@@ -30,8 +35,8 @@ export interface BestSeller {
 
 export interface SalesReport extends SalesTotals {
   averageSaleCents: number;
-  /** Profit as a whole percentage of revenue. */
-  marginPercent: number;
+  /** Profit as a whole percentage of the revenue whose cost is known. Null without such revenue. */
+  marginPercent: number | null;
   points: ReportPoint[];
   /** The money collected, which is `revenueCents` plus `nonIncome`. */
   revenueByMethod: CentsByMethod;
@@ -48,33 +53,36 @@ const compareByRevenue = (first: { revenueCents: number }, second: { revenueCent
 export const calculateSummaryIncome = ({ revenue, nonIncome }: SalesSummary) =>
   sumAllMethods(revenue) - sumNonIncome(nonIncome);
 
-function sumSummaries(summaries: readonly SalesSummary[]): SalesTotals {
+function sumSummaries(summaries: readonly SalesSummary[], documents: DocumentReader): SalesTotals {
   const revenueCents = sumCents(summaries.map(calculateSummaryIncome));
+  const { profitCents, uncostedCents } = calculateGrossProfit(revenueCents, summaries, documents);
   return {
     saleCount: summaries.reduce((count, summary) => count + summary.saleCount, 0),
     revenueCents,
-    profitCents: revenueCents - sumCents(summaries.map((summary) => summary.costCents)),
+    profitCents,
+    uncostedCents,
   };
 }
 
-function buildPoint(key: string, summaries: readonly SalesSummary[] = []): ReportPoint {
-  const { revenueCents, profitCents } = sumSummaries(summaries);
-  return { key, revenueCents, profitCents };
-}
-
-function buildHourlyPoints(summaries: readonly SalesSummary[]): ReportPoint[] {
-  const summariesByHour = groupBy(summaries, (summary) => summary.hour);
-  const hours = [...USUAL_HOURS, ...[...summariesByHour.keys()].map(Number)];
+function listHours(summaries: readonly SalesSummary[]): string[] {
+  const hours = [...USUAL_HOURS, ...summaries.map((summary) => Number(summary.hour))];
   const firstHour = Math.min(...hours);
-  return Array.from({ length: Math.max(...hours) - firstHour + 1 }, (_, index) => {
-    const key = String(firstHour + index).padStart(2, '0');
-    return buildPoint(key, summariesByHour.get(key));
-  });
+  return Array.from({ length: Math.max(...hours) - firstHour + 1 }, (_, index) =>
+    String(firstHour + index).padStart(2, '0'),
+  );
 }
 
-function buildDailyPoints(summaries: readonly SalesSummary[], period: Period): ReportPoint[] {
-  const summariesByDate = groupBy(summaries, (summary) => summary.businessDate);
-  return listPeriodDates(period).map((key) => buildPoint(key, summariesByDate.get(key)));
+function buildPoints(
+  summaries: readonly SalesSummary[],
+  period: Period,
+  documents: DocumentReader,
+): ReportPoint[] {
+  const isHourly = period.unit === 'day';
+  const groups = groupBy(summaries, (summary) => (isHourly ? summary.hour : summary.businessDate));
+  return (isHourly ? listHours(summaries) : listPeriodDates(period)).map((key) => {
+    const { revenueCents, profitCents } = sumSummaries(groups.get(key) ?? [], documents);
+    return { key, revenueCents, profitCents };
+  });
 }
 
 function findBestSellers(summaries: readonly SalesSummary[]): BestSeller[] {
@@ -87,7 +95,10 @@ function findBestSellers(summaries: readonly SalesSummary[]): BestSeller[] {
       if (seller) {
         seller.baseQuantityMilli += totals.baseQuantityMilli;
         seller.revenueCents += totals.revenueCents;
-      } else sellers.set(productId, { productId, ...totals });
+      } else {
+        const { baseQuantityMilli, revenueCents } = totals;
+        sellers.set(productId, { productId, baseQuantityMilli, revenueCents });
+      }
     }
   }
   return [...sellers.values()]
@@ -100,23 +111,25 @@ function findBestSellers(summaries: readonly SalesSummary[]): BestSeller[] {
 export function buildSalesReport(
   allSummaries: readonly SalesSummary[],
   period: Period,
+  documents: DocumentReader,
 ): SalesReport {
-  const summaries = allSummaries.filter(
-    ({ businessDate }) => businessDate >= period.startDate && businessDate <= period.endDate,
-  );
-  const totals = sumSummaries(summaries);
-  const { saleCount, revenueCents, profitCents } = totals;
+  const summaries = allSummaries.filter(({ businessDate }) => isInPeriod(businessDate, period));
+  const totals = sumSummaries(summaries, documents);
+  const { saleCount, revenueCents, profitCents, uncostedCents } = totals;
+  const costedCents = revenueCents - uncostedCents;
   return {
     ...totals,
     averageSaleCents: saleCount > 0 ? scaleInteger(revenueCents, 1, saleCount) : 0,
-    marginPercent: revenueCents > 0 ? scaleInteger(profitCents, 100, revenueCents) : 0,
-    points:
-      period.unit === 'day' ? buildHourlyPoints(summaries) : buildDailyPoints(summaries, period),
+    marginPercent: costedCents > 0 ? scaleInteger(profitCents, 100, costedCents) : null,
+    points: buildPoints(summaries, period, documents),
     revenueByMethod: summaries.map((summary) => summary.revenue).reduce(addCentsByMethod, {}),
     nonIncome: summaries.map((summary) => summary.nonIncome).reduce(addNonIncome, undefined),
     bestSellers: findBestSellers(summaries),
     members: [...groupBy(summaries, (summary) => summary.memberId)]
-      .map(([memberId, memberSummaries]) => ({ memberId, ...sumSummaries(memberSummaries) }))
+      .map(([memberId, memberSummaries]) => ({
+        memberId,
+        ...sumSummaries(memberSummaries, documents),
+      }))
       .filter((member) => member.saleCount > 0 || member.revenueCents !== 0)
       .sort(compareByRevenue),
   };

@@ -1,48 +1,47 @@
-import { getItemBusinessDate, getStoreTimezone } from '../account/storeTime';
-import { getLocalDateTime, HOUR_MS } from '../core/time';
-import { sumCents, sumMilli, ZERO_CENTS, type Cents } from '../core/units';
-import { upsertDocument, type DocumentChange } from '../documents/changes';
+import { HOUR_MS } from '../core/time';
+import { sumCents, sumMilli, type Cents } from '../core/units';
+import type { DocumentChange } from '../documents/changes';
 import type { DocumentReader, StoreDocument } from '../documents/types';
 import { addNonIncome } from '../payment/nonIncome';
 import { addCentsByMethod } from '../payment/paymentTotals';
 import type { ItemHeader } from '../shapes/item';
 import type { NonIncome } from '../shapes/nonIncome';
 import type { CentsByMethod } from '../shapes/payments';
-import type { SaleLine } from '../shapes/saleLine';
-import type { ProductSalesTotals, SalesSummary } from '../shapes/sales';
+import type { ProductSalesTotals } from '../shapes/summaries';
+import {
+  getItemSummaryKey,
+  getStoreHour,
+  getSummaryId,
+  updateSummary,
+  type SummaryKey,
+} from '../summaries/summaryChanges';
+import { addUncostedSales, sumKnownCosts, type CostedLine } from '../summaries/uncostedSales';
 
 /** Positive for a sale, negative for a void or a return. */
 interface SalesSummaryDelta {
   saleCount: number;
-  costCents: Cents;
   revenue: CentsByMethod;
   nonIncome: NonIncome;
-  lines: Pick<SaleLine, 'productId' | 'baseQuantityMilli' | 'totalCents'>[];
-  keptLayawayCents?: Cents;
+  lines: readonly CostedLine[];
 }
 
 function addProductTotals(
-  totals: Record<string, ProductSalesTotals> | undefined,
-  lines: SalesSummaryDelta['lines'],
+  totals: Record<string, ProductSalesTotals>,
+  lines: readonly CostedLine[],
 ): Record<string, ProductSalesTotals> {
   const sums = { ...totals };
-  for (const { productId, baseQuantityMilli, totalCents } of lines) {
-    if (!productId) continue;
-    sums[productId] = {
-      baseQuantityMilli: sumMilli([sums[productId]?.baseQuantityMilli ?? 0, baseQuantityMilli]),
-      revenueCents: sumCents([sums[productId]?.revenueCents ?? 0, totalCents]),
+  for (const line of lines) {
+    if (!line.productId) continue;
+    const sum = sums[line.productId];
+    const costCents = sumCents([sum?.costCents ?? 0, line.costCents ?? 0]);
+    sums[line.productId] = {
+      baseQuantityMilli: sumMilli([sum?.baseQuantityMilli ?? 0, line.baseQuantityMilli]),
+      revenueCents: sumCents([sum?.revenueCents ?? 0, line.totalCents]),
+      ...(costCents !== 0 && { costCents }),
     };
   }
   return sums;
 }
-
-type SummaryKey = Pick<SalesSummary, 'businessDate' | 'memberId' | 'hour'>;
-
-const getSummaryId = ({ businessDate, memberId, hour }: SummaryKey) =>
-  `${businessDate}_${memberId}_${hour}`;
-
-export const getStoreHour = (timestampMs: number, documents: DocumentReader) =>
-  getLocalDateTime({ timestampMs, timezone: getStoreTimezone(documents) }).slice(11, 13);
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => String(hour).padStart(2, '0'));
 
@@ -83,23 +82,23 @@ export function getSaleSummaryKey(
 
 export function addToSalesSummary(
   key: SummaryKey,
-  { saleCount, costCents, revenue, nonIncome, lines, keptLayawayCents }: SalesSummaryDelta,
+  { saleCount, revenue, nonIncome, lines }: SalesSummaryDelta,
 ): DocumentChange {
-  const { businessDate, memberId, hour } = key;
-  return upsertDocument('salesSummaries', getSummaryId(key), (summary) => ({
-    businessDate,
-    hour,
-    memberId,
-    saleCount: (summary?.saleCount ?? 0) + saleCount,
-    costCents: sumCents([summary?.costCents ?? 0, costCents]),
-    revenue: addCentsByMethod(summary?.revenue ?? {}, revenue),
-    nonIncome: addNonIncome(summary?.nonIncome, nonIncome),
-    products: addProductTotals(summary?.products, lines),
-    ...((summary?.keptLayawayCents ?? keptLayawayCents) && {
-      keptLayawayCents: sumCents([summary?.keptLayawayCents ?? 0, keptLayawayCents ?? 0]),
-    }),
+  return updateSummary(key, (summary) => ({
+    saleCount: summary.saleCount + saleCount,
+    costCents: sumCents([summary.costCents, sumKnownCosts(lines)]),
+    revenue: addCentsByMethod(summary.revenue, revenue),
+    nonIncome: addNonIncome(summary.nonIncome, nonIncome),
+    products: addProductTotals(summary.products, lines),
+    uncostedSales: addUncostedSales(summary.uncostedSales, lines),
   }));
 }
+
+const addToSummaryField = (
+  key: SummaryKey,
+  field: 'keptLayawayCents' | 'laterReversalCents' | 'earlierSaleReversalCents',
+  cents: number,
+) => updateSummary(key, (summary) => ({ [field]: sumCents([summary[field] ?? 0, cents]) }));
 
 /** Counts what `item`, a layaway's cancellation, keeps, in the summary of its own author and hour. */
 export function addKeptLayawayMoney(
@@ -107,17 +106,23 @@ export function addKeptLayawayMoney(
   keptLayawayCents: Cents,
   documents: DocumentReader,
 ): DocumentChange {
-  const key = {
-    businessDate: getItemBusinessDate(item, documents),
-    memberId: item.authorId,
-    hour: getStoreHour(item.createdAtMs, documents),
-  };
-  return addToSalesSummary(key, {
-    saleCount: 0,
-    costCents: ZERO_CENTS,
-    revenue: {},
-    nonIncome: {},
-    lines: [],
+  return addToSummaryField(
+    getItemSummaryKey(item, documents),
+    'keptLayawayCents',
     keptLayawayCents,
-  });
+  );
+}
+
+/** Notes in both days' summaries that `item` reverses `incomeCents` of an earlier day's sale. */
+export function getLaterReversalChanges(
+  item: ItemHeader,
+  { saleKey, incomeCents }: { saleKey: SummaryKey; incomeCents: number },
+  documents: DocumentReader,
+): DocumentChange[] {
+  const itemKey = getItemSummaryKey(item, documents);
+  if (itemKey.businessDate <= saleKey.businessDate) return [];
+  return [
+    addToSummaryField(saleKey, 'laterReversalCents', incomeCents),
+    addToSummaryField(itemKey, 'earlierSaleReversalCents', incomeCents),
+  ];
 }

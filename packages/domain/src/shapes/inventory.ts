@@ -30,6 +30,10 @@ export interface Stock {
   isUnknown?: true;
   /** Present when a delivery or an adjustment gave the first quantity. `omittedMilli` sums the movements before it. */
   start?: { startedAtMs: number; omittedMilli: Milli };
+  /** Counts have valued as variances the movements that they had missed since this time. */
+  varianceSinceMs?: number;
+  /** The last sale, or a later arrival at an empty shelf. Absent before either, and null when it is unknown. */
+  unsoldSinceMs?: number | null;
   /** An import has added the starting stock. */
   isImported?: true;
 }
@@ -50,6 +54,8 @@ export interface StockMovementLine {
   deltaMilli: Milli;
   /** Only in a count: the total over the product's zones. */
   countedMilli?: Milli;
+  /** Only in a return: what came back as waste, which `deltaMilli` excludes. */
+  wastedMilli?: Milli;
 }
 
 /** All of one outbox item's stock deltas, keyed by the item id. */

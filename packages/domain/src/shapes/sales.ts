@@ -1,6 +1,6 @@
-import type { NonIncome } from './nonIncome';
 import type { CentsByMethod, SalePayment } from './payments';
 import type { SaleLine } from './saleLine';
+import type { SalesSummary } from './summaries';
 import type { Cents, Milli } from '../core/units';
 
 export interface Sale {
@@ -38,8 +38,8 @@ export interface Sale {
 
 /** Keyed by sale id. */
 export interface SaleCost {
-  /** By line index. 0 for a line without a cost. */
-  lineCostsCents: Cents[];
+  /** By line index. Null when the cost was unknown, which format 1 stored as 0. */
+  lineCostsCents: (Cents | null)[];
 }
 
 export interface ReturnLine {
@@ -68,30 +68,6 @@ export interface SaleReturn {
   exchangeSaleId?: string;
   /** Arrived after the shift closed, so the shift's totals exclude it. */
   isLate: boolean;
-}
-
-export interface ProductSalesTotals {
-  baseQuantityMilli: Milli;
-  revenueCents: Cents;
-}
-
-/**
- * One member's sales in one hour, net of their voids and returns, keyed `<businessDate>_<memberId>_<hour>`.
- * Reports read only these.
- */
-export interface SalesSummary {
-  businessDate: string;
-  /** The store's local hour, `00` to `23`. */
-  hour: string;
-  memberId: string;
-  saleCount: number;
-  costCents: Cents;
-  /** The money collected. Less `nonIncome`, it is the shop's sales. */
-  revenue: CentsByMethod;
-  nonIncome?: NonIncome;
-  /** What the shop kept of the layaways that it cancelled. It is income, and is not in `revenue`. */
-  keptLayawayCents?: Cents;
-  products: Record<string, ProductSalesTotals>;
 }
 
 export interface SaleDocuments {

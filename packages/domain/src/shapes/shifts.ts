@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { NonIncome } from './nonIncome';
 import type { CentsByMethod } from './payments';
+import type { UncostedSales } from './summaries';
 import type { Cents } from '../core/units';
 
 export interface ShiftTotals {
@@ -100,6 +101,7 @@ export interface Shift {
 /** Keyed by shift id: the cost of the goods sold, net of voids and returns. */
 export interface ShiftCost {
   costCents: Cents;
+  uncostedSales?: UncostedSales;
 }
 
 export const cashMovementKindSchema = z.enum([

@@ -10,7 +10,7 @@ import {
 } from './shiftTotals';
 import { AppError } from '../core/errors';
 import { defineItemType } from '../definitions/itemType';
-import { updateDocument, type DocumentChange } from '../documents/changes';
+import { deleteDocument, updateDocument, type DocumentChange } from '../documents/changes';
 import type { StoreDocument } from '../documents/types';
 
 /** A delivery on credit is owed again by the amount of its voided payment. */
@@ -70,6 +70,7 @@ export const cashMovementVoidCreate = defineItemType({
       updateDocument('cashMovements', movement.id, () => ({ voided })),
       ...getShiftChanges(item, shiftId, delta, documents),
       ...getOrderChanges(movement),
+      ...(movement.kind === 'expense' ? [deleteDocument('expenses', movement.id)] : []),
     ];
   },
 });

@@ -2,6 +2,7 @@ import { cashMovementVoidCreate } from './cashMovementVoid';
 import { forcedCloseCreate, shiftCloseCreate } from './shiftClose';
 import { cashMovementCreate, shiftCreate } from './shiftItems';
 
+export * from './cashMovementForm';
 export * from './denominations';
 export * from './shiftActivity';
 export * from './shiftClose';

@@ -11,11 +11,13 @@ import {
   getShiftReviewReasons,
   isLateForShift,
 } from './shiftTotals';
-import { idSchema, moneyTextSchema, nameSchema } from '../core/fieldSchemas';
+import { getItemBusinessDate } from '../account/storeTime';
+import { idSchema, nameSchema } from '../core/fieldSchemas';
 import { amountSchema, positiveAmountSchema } from '../core/units';
 import { defineItemType } from '../definitions/itemType';
 import { createDocument, upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
+import { expenseCategorySchema } from '../shapes/expenses';
 import type { Item } from '../shapes/item';
 import { cashMovementKindSchema, type Shift } from '../shapes/shifts';
 
@@ -64,24 +66,37 @@ const cashMovementSchema = z.object({
   amountCents: positiveAmountSchema,
   reason: nameSchema,
   kind: cashMovementKindSchema.nullish(),
+  /** For a cash out of kind `expense`. The default is `other`. */
+  expenseCategory: expenseCategorySchema.optional(),
 });
 type CashMovementItem = Item<z.infer<typeof cashMovementSchema>>;
 
-export const cashMovementFormSchema = z.object({
-  amountCents: moneyTextSchema.refine((cents) => cents > 0, 'cash_amount_required'),
-  reason: cashMovementSchema.shape.reason,
-});
+function getExpenseChanges(item: CashMovementItem, documents: DocumentReader): DocumentChange[] {
+  const { shiftId, direction, kind, amountCents, reason, expenseCategory } = item.payload;
+  if (direction !== 'out' || kind !== 'expense') return [];
+  return [
+    createDocument('expenses', item.entityId, {
+      businessDate: getItemBusinessDate(item, documents),
+      category: expenseCategory ?? 'other',
+      amountCents,
+      note: reason,
+      memberId: item.authorId,
+      shiftId,
+    }),
+  ];
+}
 
 /** Records a cash movement under the item's `entityId` and adds it to its shift. */
 export function getCashMovementChanges(
   item: Item<CashMovementItem['payload'] & { orderId?: string }>,
   documents: DocumentReader,
 ): DocumentChange[] {
-  const { shiftId, kind = null } = item.payload;
+  const { expenseCategory: _expenseCategory, ...movement } = item.payload;
+  const { shiftId, kind = null } = movement;
   const isLate = isLateForShift(item, shiftId, documents);
   return [
     createDocument('cashMovements', item.entityId, {
-      ...item.payload,
+      ...movement,
       kind,
       memberId: item.authorId,
       isLate,
@@ -95,6 +110,7 @@ export function getCashMovementChanges(
       },
       documents,
     ),
+    ...getExpenseChanges(item, documents),
   ];
 }
 

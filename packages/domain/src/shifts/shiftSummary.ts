@@ -1,9 +1,10 @@
 import { addShiftTotals, EMPTY_SHIFT_TOTALS } from './shiftTotals';
 import { sumCents, toCents, type Cents } from '../core/units';
-import type { StoreDocument } from '../documents/types';
+import type { DocumentReader, StoreDocument } from '../documents/types';
 import { sumNonIncome } from '../payment/nonIncome';
 import { sumAllMethods } from '../payment/paymentTotals';
 import type { ShiftClose, ShiftTotals } from '../shapes/shifts';
+import { calculateGrossProfit } from '../summaries/uncostedSales';
 
 export type CashCount = Pick<
   ShiftClose,
@@ -14,7 +15,10 @@ export interface ShiftSummary {
   totals: ShiftTotals;
   /** Sales less refunds, without deposits, principals and cash rounding. */
   netSalesCents: Cents;
-  profitCents: Cents;
+  /** Of the sales whose cost is known. */
+  profitCents: number;
+  /** The part of `netSalesCents` whose cost is unknown. */
+  uncostedCents: number;
   /** From `sumCountsBySign`. Empty when no shift has closed. */
   counts: CashCount[];
 }
@@ -46,18 +50,19 @@ function sumCountsBySign(counts: readonly CashCount[]): CashCount[] {
 export function summarizeShifts(
   shifts: readonly StoreDocument<'shifts'>[],
   shiftCosts: readonly StoreDocument<'shiftCosts'>[],
+  documents: DocumentReader,
 ): ShiftSummary {
   const shiftIds = new Set(shifts.map((shift) => shift.id));
   const totals = shifts.map((shift) => shift.totals).reduce(addShiftTotals, EMPTY_SHIFT_TOTALS);
   const netSalesCents = calculateNetSales(totals);
-  const costCents = sumCents(
-    shiftCosts.filter((cost) => shiftIds.has(cost.id)).map((cost) => cost.costCents),
-  );
+  const costs = shiftCosts.filter((cost) => shiftIds.has(cost.id));
+  const { profitCents, uncostedCents } = calculateGrossProfit(netSalesCents, costs, documents);
   const counts = shifts.flatMap((shift) => shift.close ?? []);
   return {
     totals,
     netSalesCents,
-    profitCents: toCents(netSalesCents - costCents),
+    profitCents,
+    uncostedCents,
     counts: sumCountsBySign(counts),
   };
 }

@@ -12,6 +12,7 @@ import { addCentsByMethod } from '../payment/paymentTotals';
 import type { ReviewReason } from '../shapes/account';
 import { getOriginalId, type ItemHeader } from '../shapes/item';
 import type { CashMovement, Shift, ShiftActivity, ShiftTotals } from '../shapes/shifts';
+import { addUncostedSales, sumKnownCosts, type CostedLine } from '../summaries/uncostedSales';
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   saleCount: 0,
@@ -114,7 +115,8 @@ export const buildShift = (item: ItemHeader, openingCashCents: Cents): Shift => 
 });
 
 interface ShiftDelta extends Partial<Omit<ShiftTotals, 'unmatchedCash'>> {
-  costCents?: Cents;
+  /** The sold or returned lines, for the shift's cost. */
+  lines?: readonly CostedLine[];
   /** Replaces the item's entry in `unmatchedCash`. The default removes it. */
   unmatchedCashCents?: Cents;
   /** Describes an item that another member or phone can add to the shift. */
@@ -150,7 +152,7 @@ function getExternalActivityChanges(
 function getTotalsChanges(
   item: ItemHeader,
   shiftId: string,
-  { costCents, unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta,
+  { lines = [], unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta,
   documents: DocumentReader,
 ): DocumentChange[] {
   if (isClosedWithoutItem(item, shiftId, documents)) return [];
@@ -160,11 +162,12 @@ function getTotalsChanges(
     const unmatchedCash = { [getOriginalId(item)]: unmatchedCashCents };
     return { ...shift, totals: addShiftTotals(shift.totals, { ...delta, unmatchedCash }) };
   });
-  if (!costCents) return [totalsChange];
+  if (lines.every((line) => line.costCents === 0)) return [totalsChange];
   return [
     totalsChange,
     upsertDocument('shiftCosts', shiftId, (cost) => ({
-      costCents: sumCents([cost?.costCents ?? 0, costCents]),
+      costCents: sumCents([cost?.costCents ?? 0, sumKnownCosts(lines)]),
+      uncostedSales: addUncostedSales(cost?.uncostedSales, lines),
     })),
   ];
 }

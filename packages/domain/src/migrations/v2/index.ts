@@ -3,6 +3,7 @@ import { checkoutMigration } from './checkout';
 import { invoicesMigration } from './invoices';
 import { picturesMigration } from './pictures';
 import { purchasingMigration } from './purchasing';
+import { reportsMigration } from './reports';
 import { salesMigration } from './sales';
 import { shiftsMigration } from './shifts';
 import { startingStockMigration } from './startingStock';
@@ -16,6 +17,7 @@ export const V2_MIGRATIONS = [
   invoicesMigration,
   picturesMigration,
   purchasingMigration,
+  reportsMigration,
   salesMigration,
   shiftsMigration,
   startingStockMigration,

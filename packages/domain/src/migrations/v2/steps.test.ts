@@ -9,6 +9,7 @@ test("a queued sale's discounts become line discounts", () => {
     {
       lines: [{ discount: { type: 'amount', amountCents: 250 } }, { discount: null }],
       discount: null,
+      takesMissingCostAsZero: true,
     },
   );
 });

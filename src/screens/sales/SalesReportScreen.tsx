@@ -1,34 +1,39 @@
-import { formatMoney, getPeriod, type Period, type PeriodUnit } from '@marchante/domain';
-import { useMemo, useState } from 'react';
+import { formatMoney, getPeriod, sumKeptLayaways, type Period } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IconTile } from '@/components/atoms/IconTile';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { FigureTile } from '@/components/molecules/FigureTile';
-import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { ListRow } from '@/components/molecules/ListRow';
+import { Notice } from '@/components/molecules/Notice';
+import { RowGroup } from '@/components/molecules/RowGroup';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useSalesReport } from '@/hooks/sales/useSalesReport';
-import { useFormat } from '@/hooks/useFormat';
+import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { BestSellerList, MemberSalesList } from './ReportLists';
 import { SalesChartCard } from './SalesChartCard';
 import { NonIncomeCard } from '../pricing/NonIncomeCard';
+import { UncostedSalesNotice } from '../reports/UncostedSalesNotice';
 import { OfflineTotalsNotice } from '../shared/OfflineTotalsNotice';
 import { PaymentMethodsCard } from '../shared/PaymentMethodsCard';
 import { PeriodPicker } from '../shared/PeriodPicker';
 import { SalesTiles } from '../shared/SalesTiles';
 
-const PERIOD_UNITS: PeriodUnit[] = ['day', 'week', 'month'];
-
 function PeriodReport({ period }: { period: Period }) {
   const { t } = useTranslation();
-  const { report, isComplete, error, retry } = useSalesReport(period);
+  const navigation = useNavigation();
+  const { report, summaries, isComplete, error, retry } = useSalesReport(period);
   if (error) return <ErrorState error={error} onRetry={retry} />;
   if (!isComplete) return <SkeletonRows />;
-  if (report.saleCount === 0)
+  const keptCents = sumKeptLayaways(summaries);
+  if (report.saleCount === 0 && keptCents === 0)
     return (
       <>
         <OfflineTotalsNotice />
@@ -47,14 +52,29 @@ function PeriodReport({ period }: { period: Period }) {
         revenueCents={report.revenueCents}
         profitCents={report.profitCents}
       />
+      <UncostedSalesNotice costRecords={summaries} />
+      {keptCents > 0 && (
+        <Notice message={t('reports.keptLayaways', { amount: formatMoney(keptCents) })} />
+      )}
       <SalesChartCard unit={period.unit} points={report.points} />
       <Row wrap gap="md">
         <FigureTile
           label={t('sales.reports.averageSale')}
           value={formatMoney(report.averageSaleCents)}
         />
-        <FigureTile label={t('sales.reports.margin')} value={`${report.marginPercent}%`} />
+        {report.marginPercent !== null && (
+          <FigureTile label={t('sales.reports.margin')} value={`${report.marginPercent}%`} />
+        )}
       </Row>
+      <RowGroup>
+        <ListRow
+          hasChevron
+          leading={<IconTile icon="chart-donut" />}
+          title={t('reports.margins.title')}
+          subtitle={t('reports.margins.link')}
+          onPress={() => navigation.navigate('Margins', { period })}
+        />
+      </RowGroup>
       <PaymentMethodsCard amounts={report.revenueByMethod} />
       <NonIncomeCard totals={report} />
       <BestSellerList bestSellers={report.bestSellers} />
@@ -66,20 +86,13 @@ function PeriodReport({ period }: { period: Period }) {
   );
 }
 
-export function ReportsScreen() {
+export function SalesReportScreen() {
   const { t } = useTranslation();
-  const [unit, setUnit] = useState<PeriodUnit>('day');
-  const [businessDate, setBusinessDate] = useState(useFormat().getToday);
-  const period = useMemo(() => getPeriod(unit, businessDate), [unit, businessDate]);
+  const [period, setPeriod] = useState(useScreenParams<'SalesReport'>().period);
   return (
-    <Screen title={t('navigation.routes.Reports')}>
-      <SegmentedControl
-        choices={PERIOD_UNITS.map((value) => ({ value, label: t(`sales.period.${value}`) }))}
-        value={unit}
-        onChange={setUnit}
-      />
-      <PeriodPicker period={period} onChange={setBusinessDate} />
-      <PeriodReport key={`${unit}_${period.startDate}`} period={period} />
+    <Screen title={t('reports.lines.sales')}>
+      <PeriodPicker period={period} onChange={(date) => setPeriod(getPeriod(period.unit, date))} />
+      <PeriodReport key={period.startDate} period={period} />
     </Screen>
   );
 }

@@ -1,0 +1,5 @@
+export * from './daySales';
+export * from './losses';
+export * from './netResult';
+export * from './productResults';
+export * from './unsoldStock';

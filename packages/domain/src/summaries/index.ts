@@ -1,0 +1,2 @@
+export * from './summaryChanges';
+export * from './uncostedSales';

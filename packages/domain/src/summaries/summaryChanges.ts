@@ -1,0 +1,36 @@
+import { getItemBusinessDate, getStoreTimezone } from '../account/storeTime';
+import { getLocalDateTime } from '../core/time';
+import { ZERO_CENTS } from '../core/units';
+import { upsertDocument, type DocumentChange } from '../documents/changes';
+import type { DocumentReader } from '../documents/types';
+import type { ItemHeader } from '../shapes/item';
+import type { SalesSummary } from '../shapes/summaries';
+
+export type SummaryKey = Pick<SalesSummary, 'businessDate' | 'memberId' | 'hour'>;
+
+const EMPTY_TOTALS = { saleCount: 0, costCents: ZERO_CENTS, revenue: {}, products: {} };
+
+export const getSummaryId = ({ businessDate, memberId, hour }: SummaryKey) =>
+  `${businessDate}_${memberId}_${hour}`;
+
+export const getStoreHour = (timestampMs: number, documents: DocumentReader) =>
+  getLocalDateTime({ timestampMs, timezone: getStoreTimezone(documents) }).slice(11, 13);
+
+/** The summary of the item's author and time. */
+export const getItemSummaryKey = (item: ItemHeader, documents: DocumentReader): SummaryKey => ({
+  businessDate: getItemBusinessDate(item, documents),
+  memberId: item.authorId,
+  hour: getStoreHour(item.createdAtMs, documents),
+});
+
+/** Starts the summary when it is missing. */
+export function updateSummary(
+  key: SummaryKey,
+  getFields: (summary: SalesSummary) => Partial<SalesSummary>,
+): DocumentChange {
+  const { businessDate, memberId, hour } = key;
+  return upsertDocument('salesSummaries', getSummaryId(key), (current) => {
+    const summary = current ?? { businessDate, memberId, hour, ...EMPTY_TOTALS };
+    return { ...summary, ...getFields(summary) };
+  });
+}

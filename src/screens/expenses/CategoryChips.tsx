@@ -1,0 +1,26 @@
+import { expenseCategorySchema, type ExpenseCategory } from '@marchante/domain';
+import { useTranslation } from 'react-i18next';
+
+import { Chip } from '@/components/atoms/Chip';
+import { Row } from '@/components/atoms/Stack';
+
+interface CategoryChipsProps {
+  value: string;
+  onChange(category: ExpenseCategory): void;
+}
+
+export function CategoryChips({ value, onChange }: CategoryChipsProps) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="md">
+      {expenseCategorySchema.options.map((category) => (
+        <Chip
+          key={category}
+          label={t(`expenses.categories.${category}`)}
+          isSelected={category === value}
+          onPress={() => onChange(category)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,110 @@
+import {
+  formatMoney,
+  formatSignedMoney,
+  getCashShortage,
+  getPeriod,
+  listProductLosses,
+  type NetResult,
+  type ProductLoss,
+} from '@marchante/domain';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/atoms/Badge';
+import { Card } from '@/components/atoms/Card';
+import { Column } from '@/components/atoms/Stack';
+import { EmptyState } from '@/components/molecules/EmptyState';
+import { ListRow } from '@/components/molecules/ListRow';
+import { MainFigure } from '@/components/molecules/MainFigure';
+import { ValueRow } from '@/components/molecules/ValueRow';
+import { CardList } from '@/components/organisms/CardList';
+import { Screen } from '@/components/templates/Screen';
+import { useCostReader } from '@/hooks/reports/useCostReader';
+import { useNetResult } from '@/hooks/reports/useNetResult';
+import { useDocument } from '@/hooks/useDocuments';
+import { useFormat } from '@/hooks/useFormat';
+import { useScreenParams } from '@/hooks/useScreenParams';
+
+import { PeriodPicker } from '../shared/PeriodPicker';
+import { ProductPicture } from '../shared/ProductPicture';
+import { QueryPlaceholder } from '../shared/QueryPlaceholder';
+import { ShiftRow } from '../shifts/ShiftRow';
+
+const formatLoss = (lossCents: number) =>
+  lossCents === 0 ? formatMoney(0) : formatSignedMoney(-lossCents);
+
+function LossTotals({ result }: { result: NetResult }) {
+  const { t } = useTranslation();
+  return (
+    <Column>
+      <MainFigure
+        label={t(result.lossCents < 0 ? 'reports.losses.surplus' : 'reports.losses.total')}
+        value={formatMoney(Math.abs(result.lossCents))}
+      />
+      <Card>
+        <ValueRow label={t('reports.losses.waste')} value={formatLoss(result.wasteCents)} />
+        <ValueRow
+          label={t('reports.losses.counts')}
+          value={formatLoss(result.countShortageCents)}
+        />
+        <ValueRow label={t('reports.losses.cash')} value={formatLoss(result.cashShortageCents)} />
+      </Card>
+    </Column>
+  );
+}
+
+function ProductLossRow({ loss }: { loss: ProductLoss }) {
+  const { t } = useTranslation();
+  const { formatStock } = useFormat();
+  const product = useDocument('products', loss.productId);
+  const { quantityMilli, costCents, uncostedMilli } = loss;
+  const reason = t(
+    quantityMilli < 0 ? 'reports.losses.countSurplus' : `reports.losses.reasons.${loss.reason}`,
+  );
+  const quantity = product && formatStock(Math.abs(quantityMilli), product.baseUnit);
+  return (
+    <ListRow
+      leading={<ProductPicture product={product} />}
+      title={product?.name ?? t('sales.reports.unknownProduct')}
+      subtitle={[reason, quantity].filter(Boolean).join(' · ')}
+      value={costCents === 0 && uncostedMilli !== 0 ? undefined : formatLoss(costCents)}
+      trailing={
+        uncostedMilli !== 0 && <Badge tone="warning" label={t('reports.uncosted.missing')} />
+      }
+    />
+  );
+}
+
+export function LossesScreen() {
+  const { t } = useTranslation();
+  const reader = useCostReader();
+  const [period, setPeriod] = useState(useScreenParams<'Losses'>().period);
+  const { result, sources, ...progress } = useNetResult(period);
+  const rows = [
+    ...listProductLosses(sources.summaries, reader),
+    ...sources.shifts.filter((shift) => getCashShortage(shift) !== 0),
+  ];
+  return (
+    <Screen title={t('reports.lines.losses')} layout="fill">
+      <PeriodPicker period={period} onChange={(date) => setPeriod(getPeriod(period.unit, date))} />
+      <QueryPlaceholder progress={progress}>
+        <CardList
+          items={rows}
+          getKey={(row) => ('reason' in row ? `${row.reason}_${row.productId}` : row.id)}
+          renderRow={(row) =>
+            'reason' in row ? <ProductLossRow loss={row} /> : <ShiftRow shift={row} />
+          }
+          header={rows.length > 0 ? <LossTotals result={result} /> : null}
+          empty={
+            <EmptyState
+              icon="check-circle-outline"
+              tone="success"
+              title={t('reports.losses.emptyTitle')}
+              message={t('reports.losses.emptyMessage')}
+            />
+          }
+        />
+      </QueryPlaceholder>
+    </Screen>
+  );
+}
