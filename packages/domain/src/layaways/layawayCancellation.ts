@@ -130,11 +130,15 @@ export const layawayCancellationCreate = defineItemType({
         cancellation,
         shiftIds: shiftId ? [...new Set([...shiftIds, shiftId])] : shiftIds,
       })),
-      ...getStockChanges(item, {
-        reason: 'layawayCancellation',
-        lines,
-        note: layaway.receiptNumber,
-      }),
+      ...getStockChanges(
+        item,
+        {
+          reason: 'layawayCancellation',
+          lines,
+          note: layaway.receiptNumber,
+        },
+        documents,
+      ),
       ...getInvoiceMarks(
         layaway,
         layaway.id,

@@ -37,7 +37,9 @@ const getLayawayUseMs: RetentionRule<'layaways'> = ({ close, instalments }) =>
 
 /** A cost that is only queued replaces none, because the server can still reject it. */
 const getCostVersionUseMs: RetentionRule<'costVersions'> = (cost, documents) => {
-  const currentId = documents.getDocument('products', cost.productId)?.costVersionId;
+  const product = documents.getDocument('products', cost.productId);
+  if (product?.backfillCostVersionId === cost.id) return Infinity;
+  const currentId = product?.costVersionId;
   const current = currentId ? documents.getDocument('costVersions', currentId) : undefined;
   const isReplaced = current !== undefined && current.id !== cost.id && current.version > 0;
   return isReplaced ? cost.createdAtMs : Infinity;
