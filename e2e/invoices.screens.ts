@@ -11,7 +11,13 @@ import {
   setConnected,
 } from './support/app';
 import { captureScreen } from './support/captureScreen';
-import { certification, fillIssuer, fillReceiver, requestCancellation } from './support/invoices';
+import {
+  capturePdf,
+  certification,
+  fillIssuer,
+  fillReceiver,
+  requestCancellation,
+} from './support/invoices';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 import { createIssuerRfc, TEST_RECEIVER } from '../dev/sat/testInvoices';
 
@@ -65,7 +71,7 @@ async function requestInvoice(page: Page, receiptNumber: string, receiver) {
   await press(page, /^Timbrar/);
 }
 
-test('invoices', async ({ page, context }) => {
+test('invoices', async ({ page }) => {
   const rfc = createIssuerRfc();
   await openStore(page, buildStore());
   await openMenuEntry(page, 'Facturas');
@@ -99,13 +105,7 @@ test('invoices', async ({ page, context }) => {
   await setConnected(page, true);
   await captureWhenVisible(page, 'Folio fiscal (UUID)', 'detail-stamped');
 
-  await press(page, 'Compartir PDF');
-  const pdfPage = await context.newPage();
-  await pdfPage.setViewportSize({ width: 760, height: 980 });
-  await pdfPage.setContent(await page.locator('#share-preview iframe').getAttribute('srcdoc'));
-  await pdfPage.screenshot({ path: 'screenshots/invoices-pdf.png', fullPage: true });
-  await pdfPage.close();
-  await press(page, 'Close preview');
+  await capturePdf(page, 'invoices-pdf');
   await press(page, 'Atrás');
 
   await requestInvoice(page, 'Z-0005', { rfc: 'TSO991022PB6', legalName: 'Tortillas del Sol' });

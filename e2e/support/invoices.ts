@@ -46,6 +46,17 @@ export async function fillIssuer(page: Page, rfc: string) {
   await fillField(page, 'Contraseña de la llave', seal.password);
 }
 
+/** Saves the open document's PDF as `screenshots/<name>.png`. */
+export async function capturePdf(page: Page, name: string) {
+  await press(page, 'Compartir PDF');
+  const pdfPage = await page.context().newPage();
+  await pdfPage.setViewportSize({ width: 760, height: 980 });
+  await pdfPage.setContent(await page.locator('#share-preview iframe').getAttribute('srcdoc'));
+  await pdfPage.screenshot({ path: `screenshots/${name}.png`, fullPage: true });
+  await pdfPage.close();
+  await press(page, 'Close preview');
+}
+
 export async function requestCancellation(page: Page, reasonLabel: RegExp) {
   await page.getByRole('radio', { name: reasonLabel }).click();
   await press(page, 'Pedir cancelación');

@@ -4,7 +4,6 @@ import {
   buildDraftInvoice,
   calculateInvoiceBalance,
   getComplementAmount,
-  getInvoiceIssue,
   hasBalance,
   isLiveInvoice,
   listAccountPayments,
@@ -51,12 +50,17 @@ const isComplement = (invoice: StoredInvoice): invoice is StoredComplement =>
   invoice.content.kind === 'complement';
 
 /** A complement states the balance that the earlier ones leave, so it waits until each of them is final. */
-const acceptsNextComplement = (invoice: Invoice, complements: readonly Invoice[]) =>
-  !invoice.deferral?.isPaused &&
-  !invoice.replacementInvoiceId &&
-  complements.every(
-    (complement) => complement.status === 'stamped' && !getInvoiceIssue(complement),
-  );
+function acceptsNextComplement(
+  invoice: Invoice,
+  complements: readonly StoredComplement[],
+  { movements }: CustomerLedger,
+) {
+  // The event that marks a voided payment's complement can arrive after that of a later payment.
+  const voidedIds = new Set(movements.filter(({ isVoided }) => isVoided).map(({ id }) => id));
+  const isFinal = ({ status, error, content }: StoredComplement) =>
+    status === 'stamped' && !error && !content.isPaymentVoided && !voidedIds.has(content.paymentId);
+  return !invoice.deferral?.isPaused && !invoice.replacementInvoiceId && complements.every(isFinal);
+}
 
 function buildComplementDraft(
   { memberId, debtorIds }: Invoice,
@@ -89,7 +93,7 @@ async function readInvoiceWrites(
   const deferredInvoice = { id, content, sales, complements };
 
   const declaredIds = new Set(complements.map((complement) => complement.paymentId));
-  const next = acceptsNextComplement(invoice, storedComplements)
+  const next = acceptsNextComplement(invoice, storedComplements, ledger)
     ? planNextComplement(deferredInvoice, [
         ...sales
           .flatMap(listCounterPayments)

@@ -1,15 +1,24 @@
-import { getCashToGive } from '@marchante/domain';
+import { getCashToGive, type DocumentReader, type Sale } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useWorkspace } from '../appContext';
 
-/** Returns what leaves Payment after a sale: for the receipt when there is change to give, otherwise for Checkout. */
+function exchangesInvoicedGoods({ exchangeReturnId }: Sale, documents: DocumentReader): boolean {
+  const saleReturn = exchangeReturnId && documents.getDocument('saleReturns', exchangeReturnId);
+  return Boolean(saleReturn && documents.getDocument('sales', saleReturn.saleId)?.invoiceId);
+}
+
+/**
+ * Returns what leaves Payment after a sale: for the receipt when there is change to give or a credit note to offer,
+ * otherwise for Checkout.
+ */
 export function useSaleCompletion(): (saleId: string) => void {
   const navigation = useNavigation();
   const { documents } = useWorkspace();
   return (saleId) => {
     const sale = documents.getDocument('sales', saleId);
-    if (sale && getCashToGive(sale, documents) === 0) navigation.goBack();
+    if (sale && getCashToGive(sale, documents) === 0 && !exchangesInvoicedGoods(sale, documents))
+      navigation.goBack();
     else navigation.dispatch(StackActions.replace('Receipt', { saleId }));
   };
 }

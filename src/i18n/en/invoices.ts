@@ -38,14 +38,15 @@ export const invoices: typeof spanish = {
     causes: { return: 'Return', void: 'Voided sale', layawayCancellation: 'Cancelled layaway' },
     create: 'Make credit note',
     confirmTitle: 'Stamp the credit note?',
-    confirmMessage: 'It tells SAT what was returned, and takes it off: {{invoice}} ({{receiver}}).',
+    confirmMessage:
+      'It tells SAT what was returned, and takes it off invoice {{number}} ({{receiver}}).',
     leftToOwner: 'This sale has an invoice. The owner makes its credit note in Invoices › Pending.',
     amount: 'Taken off the invoice',
   },
   deferral: {
     title: 'Not fully paid yet',
     message:
-      "It is invoiced as paid in instalments (PPD). Each payment, today's included, gets its complement, which is stamped automatically.",
+      'It is invoiced as paid in instalments (PPD). Each payment, past or future, gets its complement, which is stamped automatically.',
     method: 'Payment method',
     methodName: 'PPD · In instalments or deferred',
     paid: 'Paid',

@@ -40,7 +40,8 @@ export const invoices = {
     },
     create: 'Hacer nota de crédito',
     confirmTitle: '¿Timbrar la nota de crédito?',
-    confirmMessage: 'Le avisa al SAT de lo devuelto y lo resta de: {{invoice}} ({{receiver}}).',
+    confirmMessage:
+      'Informa al SAT lo devuelto y lo resta de la factura {{number}} ({{receiver}}).',
     leftToOwner:
       'Esta venta tiene factura. El dueño hace su nota de crédito en Facturas › Pendientes.',
     amount: 'Se resta de la factura',
@@ -48,7 +49,7 @@ export const invoices = {
   deferral: {
     title: 'Aún no se paga completa',
     message:
-      'Se factura como pago en parcialidades (PPD). Cada pago, también el de hoy, lleva su complemento, que se timbra solo.',
+      'Se factura como pago en parcialidades (PPD). Cada pago, hecho o por hacer, lleva su complemento, que se timbra solo.',
     method: 'Método de pago',
     methodName: 'PPD · En parcialidades o diferido',
     paid: 'Pagado',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/molecules/Notice';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocumentQuery } from '@/hooks/useDocumentQuery';
+import { useDocument } from '@/hooks/useDocuments';
 
 import { UncreditedReturns } from './UncreditedReturns';
 
@@ -23,4 +24,10 @@ export function CreditNoteOffer({ sale: { id, invoiceId } }: CreditNoteOfferProp
   if (!invoiceId || isLoading) return null;
   if (!invoice) return <Notice message={t('invoices.creditNote.leftToOwner')} />;
   return <UncreditedReturns invoice={invoice} saleId={id} />;
+}
+
+/** The offer for the sale whose goods an exchange took back. */
+export function ExchangeCreditNoteOffer({ saleReturnId }: { saleReturnId: string }) {
+  const sale = useDocument('sales', useDocument('saleReturns', saleReturnId)?.saleId);
+  return sale ? <CreditNoteOffer sale={sale} /> : null;
 }

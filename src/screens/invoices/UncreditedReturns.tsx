@@ -1,4 +1,5 @@
 import {
+  formatInvoiceNumber,
   formatMoney,
   sumReturnLines,
   type InvoicedReturn,
@@ -32,7 +33,7 @@ export function UncreditedReturns({ invoice, saleId }: UncreditedReturnsProps) {
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
   const { formatDayAndTime } = useFormat();
-  const { getTitle, getReceiverName } = useInvoiceText();
+  const { getReceiverName } = useInvoiceText();
   const { isIncluded, runOrOpenPlan } = useFeature('invoicing');
   const { uncreditedReturns, canCredit, requestCreditNote } = useCreditNotes(invoice);
   const saleReturns = uncreditedReturns.filter((entry) => !saleId || entry.saleId === saleId);
@@ -41,7 +42,7 @@ export function UncreditedReturns({ invoice, saleId }: UncreditedReturnsProps) {
     const isConfirmed = await askConfirmation({
       title: t('invoices.creditNote.confirmTitle'),
       message: t('invoices.creditNote.confirmMessage', {
-        invoice: getTitle(invoice),
+        number: invoice.number && formatInvoiceNumber(invoice.number),
         receiver: getReceiverName(invoice),
       }),
       confirmLabel: t('invoices.stamp'),

@@ -28,6 +28,7 @@ import { useIsOnline } from '@/hooks/useSyncStatus';
 import { SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
+import { CreditNoteOffer, ExchangeCreditNoteOffer } from '../invoices/CreditNoteOffer';
 import { VoidedNotices } from '../sales/VoidedNotices';
 import { VoidSaleButton } from '../sales/VoidSaleButton';
 import { SaleActions } from '../shared/SaleActions';
@@ -94,6 +95,8 @@ function Receipt({ sale }: ReceiptProps) {
       </Column>
       {isVoided && <VoidedNotices sale={sale} />}
       {(isVoided || sale.refundedCents > 0) && <TerminalRefundNotice sale={sale} />}
+      {!isVoided && sale.refundedCents > 0 && <CreditNoteOffer sale={sale} />}
+      {sale.exchangeReturnId && <ExchangeCreditNoteOffer saleReturnId={sale.exchangeReturnId} />}
       <TicketCard ticket={ticket} />
       {mayReturn && hasReturnableLines(sale) && (
         <Button
