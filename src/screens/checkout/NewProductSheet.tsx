@@ -4,10 +4,12 @@ import {
   baseUnitSchema,
   hasValidCheckDigit,
   newProductFormSchema,
+  ONE_UNIT,
+  parseMoney,
   parseScaleLabel,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -27,6 +29,7 @@ import { usePermission } from '@/hooks/useAccess';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsCopyIncomplete } from '@/hooks/useSyncStatus';
 
+import { BelowCostWarning } from '../shared/BelowCostWarning';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 
 interface NewProductSheetProps {
@@ -78,6 +81,7 @@ function NewProductForm({ barcode, name }: NewProductSheetProps) {
     resolver: zodResolver(newProductFormSchema),
     defaultValues: { name, baseUnit: 'piece' as const, price: '', cost: '' },
   });
+  const [price, cost] = useWatch({ control, name: ['price', 'cost'] });
   const submitForm = handleSubmit((form) => run(form, savesToCatalog));
 
   function changeSavesToCatalog(saves: boolean): void {
@@ -137,6 +141,11 @@ function NewProductForm({ barcode, name }: NewProductSheetProps) {
           />
         )}
       </Row>
+      <BelowCostWarning
+        priceCents={parseMoney(price)}
+        costCents={parseMoney(cost ?? '')}
+        factorMilli={ONE_UNIT}
+      />
       {canEditCatalog ? (
         <RowGroup>
           <SwitchRow

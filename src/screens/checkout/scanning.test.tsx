@@ -179,6 +179,15 @@ describe('an unknown barcode', () => {
     expect(getChargeButton('$6.00')).toBeOnTheScreen();
   });
 
+  test('points out a price below the typed cost', async () => {
+    await renderCheckout();
+    await scanBarcode(UNKNOWN_BARCODE);
+    await fillField('Precio', '12');
+    await fillField('Costo', '14');
+
+    expect(screen.getByText('Pierdes $2.00 en cada venta')).toBeOnTheScreen();
+  });
+
   test('asks no cost of a member who may not see it', async () => {
     const store = createCounterStore();
     const memberId = store.addMember('cashier', { permissions: ['sell', 'editCatalog'] });

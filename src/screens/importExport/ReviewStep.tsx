@@ -1,6 +1,7 @@
 import {
   formatCount,
   formatMoney,
+  isPlannedBelowCost,
   sumCents,
   type AssumptionKind,
   type ImportAnswers,
@@ -26,6 +27,7 @@ import { AssumptionGroups } from './AssumptionGroups';
 import { getCountParameters, groupByOutcome, OUTCOMES, type Outcome } from './planEntries';
 import { PlanEntryRow } from './PlanEntryRow';
 import { AssumptionList, OutcomeList } from './ReviewLists';
+import { BelowCostCountWarning } from '../shared/BelowCostWarning';
 
 const SAMPLE_COUNT = 3;
 
@@ -110,6 +112,9 @@ export function ReviewStep({
         <Card>
           <ValueRow label={t('importExport.import.totalDebt')} value={formatMoney(debtCents)} />
         </Card>
+      )}
+      {'products' in plan && (
+        <BelowCostCountWarning productCount={plan.products.filter(isPlannedBelowCost).length} />
       )}
       {groups.length > 0 && (
         <Section title={t('importExport.import.assumptions')}>

@@ -54,6 +54,12 @@ describe('import', () => {
     expect(await screen.findByLabelText('Buscar en 2 productos')).toBeOnTheScreen();
   });
 
+  test('points out the prices that are below their cost', async () => {
+    await pickFile('Nombre,Precio,Costo\nSal,9,12\nPan,3,2');
+
+    expect(await screen.findByText('1 producto queda por debajo de su costo.')).toBeOnTheScreen();
+  });
+
   test.each([
     ['Windows-1252', () => Buffer.from('Nombre;Precio\nPiña;26,50', 'latin1')],
     ['UTF-16', () => Buffer.from('\ufeffNombre\tPrecio\nPiña\t26.50', 'utf16le')],

@@ -9,6 +9,7 @@ import type { ImportedProduct } from './readProduct';
 import { readProducts } from './readProducts';
 import type { ImportInput } from './RowReader';
 import type { SkippedRow, SkipReason } from './skippedRow';
+import { calculateUnitLoss } from '../catalog/pricing';
 import {
   buildNewCost,
   buildProductCreate,
@@ -55,6 +56,15 @@ export interface PlannedProduct {
 
 export const isProductChanged = ({ change, count, wholesale }: PlannedProduct) =>
   Boolean(change ?? count ?? wholesale);
+
+/** Whether the import saves the product with a price that its cost, new or current, exceeds. */
+export function isPlannedBelowCost({ change, details, currentCostCents }: PlannedProduct): boolean {
+  const costCents = change?.cost?.costCents ?? currentCostCents;
+  if (!change || costCents === null || details.isOpenPrice) return false;
+  return Object.values(details.presentations).some(
+    (price) => calculateUnitLoss(price, costCents) > 0,
+  );
+}
 
 /** What the review shows of any import, besides its records. */
 export interface ImportReview {
