@@ -75,6 +75,7 @@ export const reports: typeof spanish = {
     waste: 'Waste',
     counts: 'Count differences',
     cash: 'Cash differences',
+    lateCash: 'Excludes {{amount}} explained by sales or payments that arrived after the close.',
     emptyTitle: 'No waste or shortages',
     emptyMessage: 'Waste, count shortages and the differences of your closes appear here.',
   },

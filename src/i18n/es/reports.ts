@@ -73,6 +73,8 @@ export const reports = {
     waste: 'Merma',
     counts: 'Diferencias al contar',
     cash: 'Diferencias de caja',
+    lateCash:
+      'Sin contar {{amount}} que explican las ventas o pagos que llegaron después del corte.',
     emptyTitle: 'Sin merma ni faltantes',
     emptyMessage: 'Aquí verás la merma, lo que falte al contar y las diferencias de tus cortes.',
   },

@@ -4,6 +4,7 @@ import {
   getCashShortage,
   getPeriod,
   listProductLosses,
+  sumLateCash,
   type NetResult,
   type ProductLoss,
 } from '@marchante/domain';
@@ -13,6 +14,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { Column } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
 import { MainFigure } from '@/components/molecules/MainFigure';
@@ -33,7 +35,7 @@ import { ShiftRow } from '../shifts/ShiftRow';
 const formatLoss = (lossCents: number) =>
   lossCents === 0 ? formatMoney(0) : formatSignedMoney(-lossCents);
 
-function LossTotals({ result }: { result: NetResult }) {
+function LossTotals({ result, lateCashCents }: { result: NetResult; lateCashCents: number }) {
   const { t } = useTranslation();
   return (
     <Column>
@@ -48,6 +50,11 @@ function LossTotals({ result }: { result: NetResult }) {
           value={formatLoss(result.countShortageCents)}
         />
         <ValueRow label={t('reports.losses.cash')} value={formatLoss(result.cashShortageCents)} />
+        {lateCashCents !== 0 && (
+          <Text variant="caption" color="secondary">
+            {t('reports.losses.lateCash', { amount: formatMoney(Math.abs(lateCashCents)) })}
+          </Text>
+        )}
       </Card>
     </Column>
   );
@@ -94,7 +101,11 @@ export function LossesScreen() {
           renderRow={(row) =>
             'reason' in row ? <ProductLossRow loss={row} /> : <ShiftRow shift={row} />
           }
-          header={rows.length > 0 ? <LossTotals result={result} /> : null}
+          header={
+            rows.length > 0 ? (
+              <LossTotals result={result} lateCashCents={sumLateCash(sources.summaries)} />
+            ) : null
+          }
           empty={
             <EmptyState
               icon="check-circle-outline"

@@ -49,3 +49,7 @@ export function listProductLosses(
 /** The cash that a close lacked, negative when it was over. Without its opening, a shift's difference is unknown. */
 export const getCashShortage = ({ close, isOpeningMissing }: StoreDocument<'shifts'>) =>
   close && !isOpeningMissing ? 0 - close.differenceCents : 0;
+
+/** The part of the closes' surplus that late sales explain, less the shortage that late refunds do. */
+export const sumLateCash = (summaries: readonly SalesSummary[]) =>
+  sumCents(summaries.map((summary) => summary.lateCashCents ?? 0));

@@ -35,6 +35,20 @@ test('cash that is over at a close adds to the result', () => {
   expect(shop.getResult().netCents).toBe(300);
 });
 
+test('a sale that arrives after the close which counted its cash is not a surplus too', () => {
+  shop.closeShift(53_000);
+  shop.addSale({}, { ...getTimeOptions('10:00'), phoneId: shop.store.addPhone() });
+
+  expect(shop.getResult()).toMatchObject({ cashShortageCents: 0, netCents: 1000 });
+});
+
+test('a sale that is made after a close leaves its difference', () => {
+  shop.closeShift(49_000);
+  shop.addSale({}, { ...getTimeOptions('21:00'), phoneId: shop.store.addPhone() });
+
+  expect(shop.getResult().cashShortageCents).toBe(1000);
+});
+
 test('money kept from a cancelled layaway is income without a cost', () => {
   shop.addSale();
   shop.store.setDocument('salesSummaries', shop.getSummaries()[0].id, { keptLayawayCents: 5000 });

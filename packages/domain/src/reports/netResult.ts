@@ -1,4 +1,4 @@
-import { getCashShortage, listProductLosses } from './losses';
+import { getCashShortage, listProductLosses, sumLateCash } from './losses';
 import { getBusinessDayStartMs } from '../account/storeTime';
 import { addBusinessDays } from '../core/time';
 import { sumCents } from '../core/units';
@@ -72,7 +72,7 @@ export function calculateNetResult(
   const countShortageCents = sumCents(
     losses.filter((loss) => loss.reason === 'count').map((loss) => loss.costCents),
   );
-  const cashShortageCents = sumCents(shifts.map(getCashShortage));
+  const cashShortageCents = sumCents(shifts.map(getCashShortage)) + sumLateCash(summaries);
   const expenseCents = sumExpenses(expenses);
   const lossCents = stockLossCents + cashShortageCents;
   return {

@@ -9,6 +9,7 @@ import type { NonIncome } from '../shapes/nonIncome';
 import type { CentsByMethod } from '../shapes/payments';
 import type { ProductSalesTotals } from '../shapes/summaries';
 import {
+  addToSummaryField,
   getItemSummaryKey,
   getStoreHour,
   getSummaryId,
@@ -93,12 +94,6 @@ export function addToSalesSummary(
     uncostedSales: addUncostedSales(summary.uncostedSales, lines),
   }));
 }
-
-const addToSummaryField = (
-  key: SummaryKey,
-  field: 'keptLayawayCents' | 'laterReversalCents' | 'earlierSaleReversalCents',
-  cents: number,
-) => updateSummary(key, (summary) => ({ [field]: sumCents([summary[field] ?? 0, cents]) }));
 
 /** Counts what `item`, a layaway's cancellation, keeps, in the summary of its own author and hour. */
 export function addKeptLayawayMoney(

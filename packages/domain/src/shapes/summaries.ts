@@ -55,6 +55,8 @@ export interface SalesSummary {
   laterReversalCents?: Cents;
   /** Sales of earlier days that were voided or returned in this hour. Their own summaries exclude them. */
   earlierSaleReversalCents?: Cents;
+  /** Cash that moved before a close and arrived after it, so that the close took it for a difference. */
+  lateCashCents?: Cents;
   /** From format 1, which recorded no cost in `products` and took a missing cost as 0. */
   lacksProductCosts?: true;
 }

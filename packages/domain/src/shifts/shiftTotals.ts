@@ -12,6 +12,7 @@ import { addCentsByMethod } from '../payment/paymentTotals';
 import type { ReviewReason } from '../shapes/account';
 import { getOriginalId, type ItemHeader } from '../shapes/item';
 import type { CashMovement, Shift, ShiftActivity, ShiftTotals } from '../shapes/shifts';
+import { addToSummaryField, getItemSummaryKey } from '../summaries/summaryChanges';
 import { addUncostedSales, sumKnownCosts, type CostedLine } from '../summaries/uncostedSales';
 
 export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
@@ -123,23 +124,40 @@ interface ShiftDelta extends Partial<Omit<ShiftTotals, 'unmatchedCash'>> {
   activity?: Omit<ShiftActivity, 'memberId' | 'createdAtMs' | 'cashCents' | 'isLate'>;
 }
 
+function calculateCashDelta({ unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta): number {
+  const totals = addShiftTotals(EMPTY_SHIFT_TOTALS, delta);
+  return calculateExpectedCash({ openingCashCents: ZERO_CENTS, totals }) + unmatchedCashCents;
+}
+
+/** A retry adds nothing, because the cash of its first attempt was retained. */
+function getLateCashChanges(
+  item: ItemHeader,
+  shiftId: string,
+  delta: ShiftDelta,
+  documents: DocumentReader,
+): DocumentChange[] {
+  const closedAtMs = documents.getDocument('shifts', shiftId)?.close?.closedAtMs ?? 0;
+  const cashCents = calculateCashDelta(delta);
+  if (item.originalId || item.createdAtMs >= closedAtMs || cashCents === 0) return [];
+  return [addToSummaryField(getItemSummaryKey(item, documents), 'lateCashCents', cashCents)];
+}
+
 /** The item's row in `externalActivity`, which replaces that of its rejected attempt. */
 function getExternalActivityChanges(
   item: ItemHeader,
   shiftId: string,
-  { activity, unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta,
+  { activity, ...delta }: ShiftDelta,
   documents: DocumentReader,
 ): DocumentChange[] {
   const shift = documents.getDocument('shifts', shiftId);
   const isExternal = shift && (shift.memberId !== item.authorId || shift.phoneId !== item.phoneId);
   if (!activity || !isExternal) return [];
 
-  const totals = addShiftTotals(EMPTY_SHIFT_TOTALS, delta);
   const row: ShiftActivity = {
     ...activity,
     memberId: item.authorId,
     createdAtMs: item.createdAtMs,
-    cashCents: calculateExpectedCash({ openingCashCents: ZERO_CENTS, totals }) + unmatchedCashCents,
+    cashCents: calculateCashDelta(delta),
     isLate: isLateForShift(item, shiftId, documents),
   };
   return [
@@ -153,9 +171,7 @@ function getTotalsChanges(
   item: ItemHeader,
   shiftId: string,
   { lines = [], unmatchedCashCents = ZERO_CENTS, ...delta }: ShiftDelta,
-  documents: DocumentReader,
 ): DocumentChange[] {
-  if (isClosedWithoutItem(item, shiftId, documents)) return [];
   const totalsChange = upsertDocument('shifts', shiftId, (current) => {
     const shift: Shift = current ?? { ...buildShift(item, ZERO_CENTS), isOpeningMissing: true };
     if (shift.close) return undefined;
@@ -180,7 +196,9 @@ export function getShiftChanges(
   documents: DocumentReader,
 ): DocumentChange[] {
   return [
-    ...getTotalsChanges(item, shiftId, delta, documents),
+    ...(isClosedWithoutItem(item, shiftId, documents)
+      ? getLateCashChanges(item, shiftId, delta, documents)
+      : getTotalsChanges(item, shiftId, delta)),
     ...getExternalActivityChanges(item, shiftId, delta, documents),
   ];
 }

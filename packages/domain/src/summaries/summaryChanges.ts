@@ -1,6 +1,6 @@
 import { getItemBusinessDate, getStoreTimezone } from '../account/storeTime';
 import { getLocalDateTime } from '../core/time';
-import { ZERO_CENTS } from '../core/units';
+import { sumCents, ZERO_CENTS } from '../core/units';
 import { upsertDocument, type DocumentChange } from '../documents/changes';
 import type { DocumentReader } from '../documents/types';
 import type { ItemHeader } from '../shapes/item';
@@ -34,3 +34,9 @@ export function updateSummary(
     return { ...summary, ...getFields(summary) };
   });
 }
+
+export const addToSummaryField = (
+  key: SummaryKey,
+  field: 'keptLayawayCents' | 'laterReversalCents' | 'earlierSaleReversalCents' | 'lateCashCents',
+  cents: number,
+) => updateSummary(key, (summary) => ({ [field]: sumCents([summary[field] ?? 0, cents]) }));
