@@ -90,9 +90,10 @@ async function pauseFileReading(page: Page) {
 const pauseSecondBatch = (page: Page) =>
   page.evaluate(() => {
     const { setItem } = Storage.prototype;
-    let batchCount = 0;
+    let firstBatch: string | undefined;
     Storage.prototype.setItem = function (key, value) {
-      const isPaused = value.includes('"productBatch"') && ++batchCount > 1;
+      // An item is stored twice, in the database and in its backup.
+      const isPaused = value.includes('"productBatch"') && value !== (firstBatch ??= value);
       return isPaused ? new Promise(() => {}) : setItem.call(this, key, value);
     };
   });

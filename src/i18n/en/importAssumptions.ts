@@ -28,7 +28,7 @@ export const importAssumptions: typeof spanish = {
   missing_price: {
     title_one: '{{total}} has no price',
     title_other: '{{total}} have no price',
-    hint: 'It is asked at each sale.',
+    hint: 'The file does not say what it sells for.',
     answers: { ask: 'Ask at the sale', skip: 'Leave out' },
   },
   duplicate_code: {

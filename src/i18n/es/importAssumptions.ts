@@ -26,7 +26,7 @@ export const importAssumptions = {
   missing_price: {
     title_one: '{{total}} no tiene precio',
     title_other: '{{total}} no tienen precio',
-    hint: 'Se pregunta al venderlos.',
+    hint: 'El archivo no dice en cuánto se vende.',
     answers: { ask: 'Preguntar al vender', skip: 'No importar' },
   },
   duplicate_code: {

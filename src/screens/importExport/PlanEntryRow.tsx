@@ -37,17 +37,20 @@ function ProductRow({ planned }: { planned: PlannedProduct }) {
   const { priceCents, kind, label } = getDefaultPresentation(details);
   const price = [formatMoney(priceCents), getUnitSymbol(getSaleUnit(kind))].filter(Boolean);
   const stockMilli = change?.op === 'create' ? change.startingStockMilli : null;
+  const lines = [
+    joinParts([
+      t('importExport.import.row', { row }),
+      details.isArchived && t('importExport.fields.isArchived'),
+      label !== t(`catalog.kinds.${kind}`) && label,
+      details.barcodes[0],
+    ]),
+    wholesale && formatWholesale(t, wholesale.terms.rule),
+    supplier?.name,
+  ];
   return (
     <ListRow
       title={details.name}
-      subtitle={joinParts([
-        t('importExport.import.row', { row }),
-        details.isArchived && t('importExport.fields.isArchived'),
-        label !== t(`catalog.kinds.${kind}`) && label,
-        details.barcodes[0],
-        wholesale && formatWholesale(t, wholesale.terms.rule),
-        supplier?.name,
-      ])}
+      subtitle={lines.filter(Boolean).join('\n')}
       leading={picture}
       value={details.isOpenPrice ? t('catalog.list.openPrice') : price.join(' / ')}
       detail={stockMilli === null ? undefined : formatStock(stockMilli, details.baseUnit)}

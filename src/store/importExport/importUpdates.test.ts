@@ -61,6 +61,15 @@ describe('importing into a store', () => {
     expect(store.getDocuments('products')).toHaveLength(2);
   });
 
+  test('an SKU that many products share matches only with the name', async () => {
+    for (let index = 0; index < 6; index++)
+      store.addProduct({ name: `Vela ${index}`, sku: 'GENERICO' });
+
+    const { products } = await planFile('SKU,Nombre,Precio\nGENERICO,Pan,3\nGENERICO,Vela 4,9');
+
+    expect(products.map(({ current }) => current?.name)).toEqual([undefined, 'Vela 4']);
+  });
+
   test('the barcode of a box is not given to a new product', async () => {
     store.addProduct({
       otherPresentations: [{ kind: 'box', factorMilli: 12_000, priceCents: 9000, barcode: '5' }],

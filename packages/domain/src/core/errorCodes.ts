@@ -55,7 +55,6 @@ type CatalogErrorCode =
   | 'file_too_many_rows'
   | 'file_empty'
   | 'file_unreadable'
-  | 'file_unsupported_encoding'
   | 'file_several_tables'
   | 'file_unclosed_quote';
 

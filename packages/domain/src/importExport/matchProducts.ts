@@ -10,6 +10,9 @@ import type { StoreDocument } from '../documents/types';
 
 type Product = StoreDocument<'products'>;
 
+/** An SKU that more products share is a placeholder, and identifies none of them. */
+const MAX_SKU_PRODUCT_COUNT = 5;
+
 /** A product that someone has restored since the undo is an ordinary one again. */
 export const isUndoneProduct = ({ isArchived, isImportUndone }: Product) =>
   isArchived && Boolean(isImportUndone);
@@ -26,10 +29,11 @@ export function indexCatalog(catalog: readonly Product[]) {
   for (const product of products)
     for (const barcode of getAllBarcodes(product).map(getPlainBarcode))
       byBarcode.set(barcode, [...(byBarcode.get(barcode) ?? []), product]);
+  const skuGroups = [...groupBy(products, (product) => product.sku)];
   return {
     byBarcode,
     byId: groupBy(catalog, (product) => product.id),
-    bySku: groupBy(products, (product) => product.sku || undefined),
+    bySku: new Map(skuGroups.filter(([, group]) => group.length <= MAX_SKU_PRODUCT_COUNT)),
     byName: groupBy(products, (product) => foldText(product.name)),
   };
 }
@@ -46,7 +50,7 @@ const lacksOtherBarcode = (imported: ImportedProduct, product: Product) =>
   imported.barcodes.length === 0 || product.barcodes.length === 0;
 
 const lacksOtherSku = ({ fields }: ImportedProduct, product: Product) =>
-  !fields.sku || !product.sku;
+  !fields.sku || !product.sku || fields.sku === product.sku;
 
 /** The products that share a barcode or the SKU with `imported`, each with that `key`. */
 function findByKey(imported: ImportedProduct, { byBarcode, bySku }: CatalogIndex) {
