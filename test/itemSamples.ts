@@ -113,6 +113,10 @@ export const ITEM_SAMPLES = {
       ],
     },
   ],
+  'barcodeBatch.create': ({ product }) => [
+    randomUUID(),
+    { additions: [{ productId: product.id, barcode: '0400000000015' }] },
+  ],
   'publication.update': ({ store, product }) => [
     store.storeId,
     { productIds: [product.id], isPublished: !product.isPublished },

@@ -8,6 +8,7 @@ import { expenses as expensesEn } from './en/expenses';
 import { importExport as importExportEn } from './en/importExport';
 import { inventory as inventoryEn } from './en/inventory';
 import { invoices as invoicesEn } from './en/invoices';
+import { labels as labelsEn } from './en/labels';
 import { layaways as layawaysEn } from './en/layaways';
 import { navigation as navigationEn } from './en/navigation';
 import { notifications as notificationsEn } from './en/notifications';
@@ -36,6 +37,7 @@ import { expenses as expensesEs } from './es/expenses';
 import { importExport as importExportEs } from './es/importExport';
 import { inventory as inventoryEs } from './es/inventory';
 import { invoices as invoicesEs } from './es/invoices';
+import { labels as labelsEs } from './es/labels';
 import { layaways as layawaysEs } from './es/layaways';
 import { navigation as navigationEs } from './es/navigation';
 import { notifications as notificationsEs } from './es/notifications';
@@ -68,6 +70,7 @@ export const AREAS = {
   inventory: { es: inventoryEs, en: inventoryEn },
   invoices: { es: invoicesEs, en: invoicesEn },
   layaways: { es: layawaysEs, en: layawaysEn },
+  labels: { es: labelsEs, en: labelsEn },
   navigation: { es: navigationEs, en: navigationEn },
   notifications: { es: notificationsEs, en: notificationsEn },
   payment: { es: paymentEs, en: paymentEn },

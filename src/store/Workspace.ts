@@ -107,9 +107,12 @@ export class Workspace {
     return this.outbox.getPhoneId();
   }
 
+  getPhoneLetter(): string {
+    return this.outbox.getNextReceipt().letter ?? this.session.phoneLetter;
+  }
+
   getNextReceiptNumber(): string {
-    const { letter = this.session.phoneLetter, counter } = this.outbox.getNextReceipt();
-    return formatReceiptNumber(letter, counter);
+    return formatReceiptNumber(this.getPhoneLetter(), this.outbox.getNextReceipt().counter);
   }
 
   /** Saves one user action. Resolves once it is in storage; rejects with an AppError. */

@@ -38,6 +38,8 @@ export const catalog: typeof spanish = {
     losses: 'Products at a loss',
     lossesHint: 'Those that sell below their cost',
     import: 'Import a file',
+    labels: 'Labels',
+    labelsHint: 'With a price and a barcode',
     starter: 'Usual products',
     starterHint: 'Those of your trade, ready for a price',
     importHint: 'From Excel or another app',

@@ -96,6 +96,7 @@ export const common: typeof spanish = {
     floorPlan: 'Floor plan and zone counts',
     suppliers: 'Suppliers and purchases',
     layaways: 'Layaways',
+    labels: 'Labels and barcodes',
     priceLists: 'Price lists',
     credit: 'Customer credit',
     invoicing: 'Invoicing',

@@ -35,6 +35,8 @@ export const catalog = {
     percentageHint: 'Un porcentaje a una categoría o un proveedor',
     losses: 'Productos con pérdida',
     lossesHint: 'Los que se venden por debajo de su costo',
+    labels: 'Etiquetas',
+    labelsHint: 'Con precio y código de barras',
     starter: 'Productos usuales',
     starterHint: 'Los de tu giro, listos para ponerles precio',
     import: 'Importar archivo',

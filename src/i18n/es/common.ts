@@ -94,6 +94,7 @@ export const common = {
     floorPlan: 'Plano y conteo por zonas',
     suppliers: 'Proveedores y compras',
     layaways: 'Apartados',
+    labels: 'Etiquetas y códigos de barras',
     priceLists: 'Listas de precios',
     credit: 'Fiado',
     invoicing: 'Facturación',

@@ -31,6 +31,7 @@ export function CatalogMenu() {
       icon: 'trending-down',
       open: () => navigation.navigate('PriceReview', { type: 'loss' }),
     },
+    { name: 'labels', icon: 'barcode', open: () => navigation.navigate('Labels') },
     { name: 'starter', icon: 'basket-outline', open: () => navigation.navigate('Trade') },
     {
       name: 'import',

@@ -6,20 +6,21 @@ import type { ProductFilter } from '@/hooks/catalog/useProductList';
 /** The chips are not virtualized, and an import can make a category of every product. */
 const MAX_CATEGORY_CHIP_COUNT = 80;
 
-interface ProductFilterBarProps {
+/** `Extra` names a screen's own filters. */
+interface ProductFilterBarProps<Extra> {
   /** The chips before and after the categories. */
-  leading: Choice<ProductFilter>[];
-  trailing?: Choice<ProductFilter>[];
-  value: ProductFilter;
-  onChange(filter: ProductFilter): void;
+  leading: Choice<ProductFilter | Extra>[];
+  trailing?: Choice<ProductFilter | Extra>[];
+  value: ProductFilter | Extra;
+  onChange(filter: ProductFilter | Extra): void;
 }
 
-export function ProductFilterBar({
+export function ProductFilterBar<Extra = never>({
   leading,
   trailing = [],
   value,
   onChange,
-}: ProductFilterBarProps) {
+}: ProductFilterBarProps<NoInfer<Extra>>) {
   const categoryChoices = useCategories()
     .slice(0, MAX_CATEGORY_CHIP_COUNT)
     .map((category): Choice<ProductFilter> => ({ value: `category:${category}`, label: category }));

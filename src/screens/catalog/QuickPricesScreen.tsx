@@ -23,6 +23,7 @@ import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 
 import { DailyPriceSheet } from './DailyPriceSheet';
 import { ProductFilterBar } from './ProductFilterBar';
+import { LabelsLink } from '../labels/LabelsLink';
 import { ProductPicture } from '../shared/ProductPicture';
 
 type Product = StoreDocument<'products'>;
@@ -37,6 +38,7 @@ export function QuickPricesScreen() {
   /** By product id, the price before this visit's first change. */
   const [previousPrices, setPreviousPrices] = useState<Record<string, Cents>>({});
   const products = useProductList(query, filter).filter((product) => !product.isOpenPrice);
+  const changedIds = Object.keys(previousPrices);
 
   function keepPreviousPrice(product: Product): void {
     const { priceCents } = getDefaultPresentation(product);
@@ -59,6 +61,14 @@ export function QuickPricesScreen() {
       <CardList
         key={`${filter}/${Boolean(query)}`}
         items={products}
+        header={
+          changedIds.length > 0 ? (
+            <LabelsLink
+              title={t('labels.forChangedPrices', { count: changedIds.length })}
+              source={{ productIds: changedIds }}
+            />
+          ) : null
+        }
         getKey={(product) => product.id}
         renderRow={(product) => (
           <PriceRow

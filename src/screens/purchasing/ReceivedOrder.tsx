@@ -32,6 +32,7 @@ import { getProposalsTitle } from './prices/proposalsTitle';
 import { ReceiptReversalSheet } from './ReceiptReversalSheet';
 import { ShortfallCard } from './Shortfall';
 import { SupplierPaymentSheet } from './SupplierPaymentSheet';
+import { LabelsLink } from '../labels/LabelsLink';
 
 const PRICE_COLLECTIONS = ['products', 'costVersions'] as const;
 
@@ -73,6 +74,9 @@ export function ReceivedOrder({ order, receipt }: ReceivedOrderProps) {
         </Card>
       )}
       {!receipt.reversal && <PriceReviewRow order={order} receipt={receipt} />}
+      {!receipt.reversal && (
+        <LabelsLink title={t('labels.forDelivery')} source={{ purchaseOrderId: order.id }} />
+      )}
       <ShortfallCard order={order} />
       <TicketCard ticket={ticket} />
       {canReverse && !receipt.reversal && (

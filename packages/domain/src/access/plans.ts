@@ -4,7 +4,7 @@ import { z } from 'zod';
 export const planSchema = z.enum(['free', 'basic', 'pro']);
 export type Plan = z.infer<typeof planSchema>;
 
-const BASIC_FEATURES = ['inventory', 'floorPlan', 'suppliers', 'layaways'] as const;
+const BASIC_FEATURES = ['inventory', 'floorPlan', 'suppliers', 'labels', 'layaways'] as const;
 const PRO_FEATURES = [...BASIC_FEATURES, 'priceLists', 'credit', 'invoicing'] as const;
 export type Feature = (typeof PRO_FEATURES)[number];
 

@@ -4,6 +4,10 @@ export function getPhoneLetter(phoneIndex: number): string {
   return prefix + String.fromCharCode(65 + (phoneIndex % 26));
 }
 
+/** The inverse of `getPhoneLetter`. */
+export const getPhoneIndex = (phoneLetter: string) =>
+  [...phoneLetter].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0) - 1;
+
 export function formatReceiptNumber(phoneLetter: string, counter: number): string {
   return `${phoneLetter}-${String(counter).padStart(4, '0')}`;
 }

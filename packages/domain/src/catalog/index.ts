@@ -1,7 +1,9 @@
+import { barcodeBatchCreate } from './labels';
 import { productBatchCreate, productCreate, productUpdate } from './productItems';
 
 export * from './categories';
 export * from './colorPhotos';
+export * from './labels';
 export * from './pictograms';
 export * from './presentationPrices';
 export * from './pricing';
@@ -20,4 +22,5 @@ export const catalogItemTypes = {
   'product.create': productCreate,
   'product.update': productUpdate,
   'productBatch.create': productBatchCreate,
+  'barcodeBatch.create': barcodeBatchCreate,
 };

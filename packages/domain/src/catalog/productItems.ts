@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { getDefaultPresentation } from './productLists';
 import { getRestoredCodeRejection } from './restoredCodes';
 import type { ErrorCode } from '../core/errorCodes';
 import { idSchema } from '../core/fieldSchemas';
@@ -186,6 +187,18 @@ const getProductChanges = (change: ProductChange): DocumentChange[] => [
   ...getSupplierChanges(change),
 ];
 
+/** Must precede the edit's own change, since it compares the edit with the stored price. */
+function getPriceTimeChanges({ createdAtMs }: ItemHeader, change: ProductChange): DocumentChange[] {
+  if (change.op === 'create' || Object.keys(change.presentations).length === 0) return [];
+  return [
+    updateDocument('products', change.productId, (product) => {
+      const { priceCents } = getDefaultPresentation(getEditedFields(product, change));
+      const isChanged = priceCents !== getDefaultPresentation(product).priceCents;
+      return isChanged ? { priceChangedAtMs: createdAtMs } : undefined;
+    }),
+  ];
+}
+
 function addStartingStock(
   { createdAtMs }: ItemHeader,
   { productId, deltaMilli, isImported }: StockMovementLine & Pick<ProductCreation, 'isImported'>,
@@ -219,6 +232,7 @@ function getChanges(
     .filter(({ deltaMilli }) => deltaMilli !== 0)
     .map(({ productId, deltaMilli }) => ({ productId, deltaMilli }));
   return [
+    ...changes.flatMap((change) => getPriceTimeChanges(item, change)),
     ...changes.flatMap(getProductChanges),
     ...getMovementRecordChanges(item, { reason: 'initial', lines }),
     ...stockedCreations.map((change) => addStartingStock(item, change)),

@@ -24,13 +24,17 @@ export function normalizeBarcode(text: string): string {
 /** Whether `text` is a whole retail barcode, in any form, rather than a name or the end of a barcode. */
 export const isRetailBarcode = (text: string) => hasValidCheckDigit(normalizeBarcode(text));
 
+/** Completes the `digits` of a GTIN. */
+export function appendCheckDigit(digits: string): string {
+  const sum = [...digits]
+    .reverse()
+    .reduce((total, digit, index) => total + Number(digit) * (index % 2 ? 1 : 3), 0);
+  return `${digits}${(10 - (sum % 10)) % 10}`;
+}
+
 /** Whether `barcode` is an EAN-8, UPC-A, EAN-13 or GTIN-14 with the right check digit. */
 export function hasValidCheckDigit(barcode: string): boolean {
-  if (!/^(\d{8}|\d{12,14})$/.test(barcode)) return false;
-  const sum = [...barcode]
-    .reverse()
-    .reduce((total, digit, index) => total + Number(digit) * (index % 2 ? 3 : 1), 0);
-  return sum % 10 === 0;
+  return /^(\d{8}|\d{12,14})$/.test(barcode) && appendCheckDigit(barcode.slice(0, -1)) === barcode;
 }
 
 function expandUpcEBody(digits: string): string {

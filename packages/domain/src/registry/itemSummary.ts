@@ -165,6 +165,11 @@ const SUMMARIZERS: { [Type in ItemType]?: Summarizer<ItemPayload<Type>> } = {
       ? { name: summary.name, otherNameCount: otherChanges.length }
       : summary;
   },
+  'barcodeBatch.create': ({ payload }, documents) =>
+    summarizeProducts(
+      payload.additions.map(({ productId }) => productId),
+      documents,
+    ),
   'publication.update': ({ payload }, documents) =>
     summarizeProducts(payload.productIds, documents),
   'zoneAssignment.update': ({ payload }, documents) =>

@@ -17,6 +17,8 @@ export interface Product extends ProductDetails {
   /** The first version after a time without a cost. It values what was sold or lost in that time. */
   backfillCostVersionId?: string;
   zoneIds: string[];
+  /** When an edit last changed the default presentation's price. Absent until one does. */
+  priceChangedAtMs?: number;
   /** The suppliers that have delivered it. Both fields are absent until a receipt of format 2 or later. */
   supplierIds?: string[];
   /** The presentation in which it last arrived. */

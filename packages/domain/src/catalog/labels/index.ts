@@ -1,0 +1,4 @@
+export * from './barcodeItem';
+export * from './inStoreBarcode';
+export * from './labelSelection';
+export * from './labelSheet';
