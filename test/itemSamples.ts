@@ -24,6 +24,7 @@ import {
 import { addInvoice, buildInvoiceDetails, markStamped, setTestIssuer } from '@dev/sat/testInvoices';
 
 const GLOBAL_INVOICE_PERIOD = { periodicity: 'monthly', date: '2025-01-01' };
+const NEW_EXPENSE = { businessDate: '2025-01-01', category: 'rent', amountCents: 9000, note: '' };
 const NEW_PRODUCT = { name: 'Bolillo', costCents: 200, stockMilli: 40_000 };
 
 /** A store with an open shift, a product and a customer who owes 300.00. */
@@ -321,6 +322,11 @@ export const ITEM_SAMPLES = {
   'forcedClose.create': ({ shiftId }) => [
     shiftId,
     { countedCashCents: 49_000, displayedCashCents: 50_000 },
+  ],
+  'expense.create': () => [randomUUID(), NEW_EXPENSE],
+  'expense.delete': ({ store }) => [
+    store.applyItem('expense.create', randomUUID(), NEW_EXPENSE),
+    {},
   ],
   'cashMovementVoid.create': ({ store, shiftId }) => [
     store.applyItem('cashMovement.create', randomUUID(), {

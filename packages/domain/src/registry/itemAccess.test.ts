@@ -51,6 +51,7 @@ const GUARDED_TYPES = expandGroups([
   [STOCK_KEEPERS, 'basic', ['stockAdjustment.create', 'count.create', 'zoneAssignment.update']],
   [STOCK_KEEPERS, 'basic', ['waste.create', 'supplierPayment.create']],
   [STOCK_KEEPERS, 'free', ['productCount.create']],
+  [OWNER, 'free', ['expense.create', 'expense.delete']],
   [OWNER, 'basic', ['barcodeBatch.create', 'receiptReversal.create']],
   [STOCK_KEEPERS, 'basic', ['floorPlan.create', 'floorPlan.update', 'floorPlan.delete']],
   [
