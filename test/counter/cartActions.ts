@@ -119,7 +119,7 @@ async function payCart(simulation) {
 }
 
 /** Another cart can have used the customer's credit since this one's payment. The cart then stays. */
-function ignoreAccountRefusal(error) {
+export function ignoreAccountRefusal(error) {
   if (!['credit_limit_exceeded', 'store_credit_exceeded'].includes(error.code)) throw error;
 }
 

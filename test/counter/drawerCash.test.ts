@@ -1,6 +1,7 @@
 import { CART_ACTIONS, clearAllCarts } from './cartActions';
 import { CounterSimulation } from './CounterSimulation';
 import { DRAWER_ACTIONS } from './drawerActions';
+import { LAYAWAY_ACTIONS } from './layawayActions';
 import { getSyncStatus } from '../phoneActions';
 
 const STEP_COUNT = 200;
@@ -10,6 +11,7 @@ const SEEDS = Array.from({ length: 12 }, (_, index) => index + 1);
 const ACTIONS = [
   ...CART_ACTIONS,
   ...DRAWER_ACTIONS,
+  ...LAYAWAY_ACTIONS,
   (simulation) => simulation.restartPhone(),
   (simulation) => simulation.syncPhone(),
 ];
@@ -59,6 +61,7 @@ test('the days exercise every way that cash moves', () => {
       ...['tender', 'change', 'splitChange', 'rounding', 'removedPayment', 'clearedCart'],
       ...['card', 'voucher', 'credit', 'store_credit', 'exchange', 'exchangeRefund'],
       ...['refund', 'void', 'customerPayment', 'payout', 'cashIn', 'depositRefund'],
+      ...['downPayment', 'instalment', 'layawayDelivery', 'layawayRefund'],
       ...['cashMovementVoid', 'close', 'crash'],
     ]),
   );

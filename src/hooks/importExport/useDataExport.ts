@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { buildAllShiftsQuery, exportCloses } from '@/store/importExport/exportCloses';
 import { exportCustomers } from '@/store/importExport/exportCustomers';
+import { buildAllLayawaysQuery, exportLayaways } from '@/store/importExport/exportLayaways';
 import { exportProducts } from '@/store/importExport/exportProducts';
 import { buildMonthSalesQuery, exportSales } from '@/store/importExport/exportSales';
 
@@ -12,6 +13,7 @@ const EXPORTERS = {
   products: exportProducts,
   sales: exportSales,
   customers: exportCustomers,
+  layaways: exportLayaways,
   closes: exportCloses,
 };
 
@@ -26,6 +28,7 @@ export function useDataExport(month: string) {
     products: true,
     customers: true,
     sales: workspace.queries.isCached(buildMonthSalesQuery(workspace, month)),
+    layaways: workspace.queries.isCached(buildAllLayawaysQuery(workspace)),
     closes: workspace.queries.isCached(buildAllShiftsQuery(workspace)),
   };
   return {

@@ -1,14 +1,17 @@
 import {
+  calculateCartTotal,
   calculateChange,
   formatMoney,
   getExchangeError,
   getHeldMoney,
   isAccountMethod,
   isCartEmpty,
+  limitToDownPayment,
   removeCartPayment,
   sumAllMethods,
   type ErrorCode,
   type ExchangeRefund,
+  type LayawayTerms,
   type SalePayment,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
@@ -38,9 +41,10 @@ function describeRemoval(t: TFunction, payment: SalePayment): string {
   });
 }
 
-function usePaymentState() {
+function usePaymentState(layawayTerms: LayawayTerms | undefined) {
   const workspace = useWorkspace();
   const cart = useCart((state) => state.cart);
+  const progress = useCartProgress(cart);
   const { exchange } = cart;
   const exchangeError: ErrorCode | undefined =
     exchange &&
@@ -48,7 +52,7 @@ function usePaymentState() {
       getExchangeError(exchange, workspace.documents));
   return {
     cart,
-    progress: useCartProgress(cart),
+    progress: layawayTerms ? limitToDownPayment(progress, layawayTerms.downPaymentCents) : progress,
     account: usePaymentAccount(cart.customerId, cart.payments),
     exchangedSale: useDocument('sales', exchange?.saleId),
     /** Why the cart's returned goods cannot be taken back. */
@@ -56,14 +60,17 @@ function usePaymentState() {
   };
 }
 
-/** The `PaymentController` of the current cart. It commits the sale once the payments cover its total. */
-export function usePayment(onCompleted: (saleId: string) => void) {
+/**
+ * The `PaymentController` of the current cart. It commits the sale once the payments cover its total or, with
+ * `layawayTerms`, the layaway once they cover the down payment.
+ */
+export function usePayment(onCompleted: (saleId: string) => void, layawayTerms?: LayawayTerms) {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
   const workspace = useWorkspace();
   const { device } = workspace.services;
   const cartStore = useMemberCartStore();
-  const liveState = usePaymentState();
+  const liveState = usePaymentState(layawayTerms);
   const shift = useOpenShift();
   const [dismissedChargeIds, setDismissedChargeIds] = useState<string[]>([]);
   const [lastPayment, setLastPayment] = useState<SalePayment>();
@@ -72,10 +79,12 @@ export function usePayment(onCompleted: (saleId: string) => void) {
   const state = stateBeforeCommit ?? liveState;
   const { cart, progress } = state;
 
-  async function commitSale(shiftId: string, payments: SalePayment[], refund?: ExchangeRefund) {
+  async function commitCart(shiftId: string, payments: SalePayment[], refund?: ExchangeRefund) {
     setStateBeforeCommit(state);
     try {
-      await cartStore.getState().commitSale(shiftId, payments, refund);
+      if (layawayTerms)
+        await cartStore.getState().commitLayaway(shiftId, payments, layawayTerms.dueDate);
+      else await cartStore.getState().commitSale(shiftId, payments, refund);
     } catch (error) {
       setStateBeforeCommit(undefined);
       device.vibrate('error');
@@ -90,10 +99,15 @@ export function usePayment(onCompleted: (saleId: string) => void) {
     const isAlreadyCommitted = cartStore.getState().cart.saleId !== cart.saleId;
     if (isAlreadyCommitted) return;
 
-    const { payments, remainingCents } = takeCartPayment(workspace, payment, dismissedChargeIds);
+    const { payments, remainingCents } = takeCartPayment(
+      workspace,
+      payment,
+      dismissedChargeIds,
+      layawayTerms,
+    );
     if (remainingCents !== 0)
       setLastPayment(payment?.chargeId ? undefined : cartStore.getState().cart.payments.at(-1));
-    else if (shift) await commitSale(shift.id, payments, refund);
+    else if (shift) await commitCart(shift.id, payments, refund);
   }, 'inline');
 
   async function removePayment(payment: SalePayment): Promise<void> {
@@ -112,6 +126,8 @@ export function usePayment(onCompleted: (saleId: string) => void) {
 
   return {
     ...state,
+    title: layawayTerms && t('layaways.downPayment'),
+    leavesBalance: progress.totalCents < calculateCartTotal(cart),
     hasNothingToCharge: isCartEmpty(cart),
     submitPayment: (payment?: SalePayment) => submission.run(payment),
     /** Commits an exchange that its returned goods cover. */

@@ -19,7 +19,7 @@ import { useDocument, useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';
 
 /** Returns no row for an amount of 0. */
-const buildAmountRows = (label: string, cents: number): TicketRow[] =>
+export const buildAmountRows = (label: string, cents: number): TicketRow[] =>
   cents === 0 ? [] : [{ label, value: formatMoney(cents) }];
 
 function buildTotalRows(t: TFunction, sale: Sale): TicketRow[] {
@@ -33,6 +33,7 @@ function buildTotalRows(t: TFunction, sale: Sale): TicketRow[] {
     ...buildAmountRows(t('payment.ticket.discount'), -discountCents),
     { label: t('common.total'), value: formatMoney(sale.totalCents), isTotal: true },
     ...buildAmountRows(t('pricing.ticket.rounding'), sumRounding(sale.payments)),
+    ...(sale.isLayaway ? [{ label: t('layaways.receipt.saleOrigin') }] : []),
     ...sale.payments.map(({ method, reference, tenderedCents }) => ({
       label: [t(`common.paymentMethods.${method}`), reference].filter(Boolean).join(' · '),
       value: formatMoney(tenderedCents),

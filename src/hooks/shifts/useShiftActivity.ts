@@ -9,7 +9,7 @@ import { useMemo } from 'react';
 import { useWorkspace } from '../appContext';
 import { combineProgress, useDocumentQuery, type QueryFilter } from '../useDocumentQuery';
 
-function useShiftDocuments<Name extends keyof ShiftActivitySources>(
+function useShiftDocuments<Name extends Exclude<keyof ShiftActivitySources, 'layaways'>>(
   collection: Name,
   shift: StoreDocument<'shifts'>,
   otherFilters: QueryFilter[] = [],
@@ -25,11 +25,25 @@ function useShiftDocuments<Name extends keyof ShiftActivitySources>(
   );
 }
 
+function useShiftLayaways(shift: StoreDocument<'shifts'>) {
+  const { member } = useWorkspace();
+  return useDocumentQuery(
+    {
+      collection: 'layaways',
+      filters: [['shiftIds', 'array-contains', shift.id]],
+      // A match can be older, but a phone keeps a layaway from its last use.
+      oldestMs: shift.createdAtMs,
+    },
+    { enabled: getReadScope('layaways', member.permissions) !== 'none' },
+  );
+}
+
 export function useShiftActivity(shift: StoreDocument<'shifts'>) {
   const lateSales = useShiftDocuments('sales', shift, [['isLate', '==', true]]);
   const saleReturns = useShiftDocuments('saleReturns', shift);
   const cashMovements = useShiftDocuments('cashMovements', shift);
   const creditMovements = useShiftDocuments('creditMovements', shift);
+  const layaways = useShiftLayaways(shift);
   const activity = useMemo(
     () =>
       listShiftActivity(
@@ -39,6 +53,7 @@ export function useShiftActivity(shift: StoreDocument<'shifts'>) {
           saleReturns: saleReturns.documents,
           cashMovements: cashMovements.documents,
           creditMovements: creditMovements.documents,
+          layaways: layaways.documents,
         },
         shift.externalActivity,
       ),
@@ -49,7 +64,11 @@ export function useShiftActivity(shift: StoreDocument<'shifts'>) {
       saleReturns.documents,
       cashMovements.documents,
       creditMovements.documents,
+      layaways.documents,
     ],
   );
-  return { activity, ...combineProgress([lateSales, saleReturns, cashMovements, creditMovements]) };
+  return {
+    activity,
+    ...combineProgress([lateSales, saleReturns, cashMovements, creditMovements, layaways]),
+  };
 }

@@ -164,6 +164,11 @@ export const importExport: typeof spanish = {
         hint: 'Balances, limits and tax details',
         fileName: 'customers',
       },
+      layaways: {
+        title: 'Layaways',
+        hint: 'Down payments, instalments and balances',
+        fileName: 'layaways',
+      },
       closes: {
         title: 'Cash closes',
         hint: 'Sales, profit and cash difference',

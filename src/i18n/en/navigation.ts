@@ -15,6 +15,7 @@ export const navigation: typeof spanish = {
     Inventory: 'Inventory',
     ZoneCounts: 'Count',
     PurchaseOrders: 'Purchases',
+    Layaways: 'Layaways',
     SalesHistory: 'Sales history',
     Reports: 'Reports',
     Expenses: 'Expenses',

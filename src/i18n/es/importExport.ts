@@ -164,6 +164,11 @@ export const importExport = {
         hint: 'Saldos, límites y datos fiscales',
         fileName: 'clientes',
       },
+      layaways: {
+        title: 'Apartados',
+        hint: 'Anticipos, abonos y lo que falta',
+        fileName: 'apartados',
+      },
       closes: {
         title: 'Cortes de caja',
         hint: 'Ventas, ganancia y diferencia',

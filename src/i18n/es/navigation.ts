@@ -13,6 +13,7 @@ export const navigation = {
     Inventory: 'Inventario',
     ZoneCounts: 'Conteo',
     PurchaseOrders: 'Compras',
+    Layaways: 'Apartados',
     SalesHistory: 'Historial de ventas',
     Reports: 'Reportes',
     Expenses: 'Gastos',

@@ -1,3 +1,5 @@
+import type { LayawayTerms } from '@marchante/domain';
+
 import { CheckoutScreen } from '@/screens/checkout/CheckoutScreen';
 import { PaymentScreen } from '@/screens/payment/PaymentScreen';
 import { ReceiptScreen } from '@/screens/payment/ReceiptScreen';
@@ -6,7 +8,8 @@ import type { RouteTable } from '../routeTable';
 
 export interface CheckoutParams {
   Checkout: undefined;
-  Payment: undefined;
+  /** With `layawayTerms` it takes the down payment, and the cart becomes a layaway. */
+  Payment: { layawayTerms: LayawayTerms } | undefined;
   Receipt: { saleId: string };
 }
 

@@ -7,6 +7,7 @@ import { expensesRoutes, type ExpensesParams } from './expenses';
 import { importExportRoutes, type ImportExportParams } from './importExport';
 import { inventoryRoutes, type InventoryParams } from './inventory';
 import { invoicesRoutes, type InvoicesParams } from './invoices';
+import { layawaysRoutes, type LayawaysParams } from './layaways';
 import { pricingRoutes, type PricingParams } from './pricing';
 import { purchasingRoutes, type PurchasingParams } from './purchasing';
 import { reportsRoutes, type ReportsParams } from './reports';
@@ -27,6 +28,7 @@ type RouteParams = AccountParams &
   ImportExportParams &
   InventoryParams &
   InvoicesParams &
+  LayawaysParams &
   PricingParams &
   PurchasingParams &
   ReportsParams &
@@ -50,6 +52,7 @@ export const ROUTES = {
   ...importExportRoutes,
   ...inventoryRoutes,
   ...invoicesRoutes,
+  ...layawaysRoutes,
   ...pricingRoutes,
   ...purchasingRoutes,
   ...reportsRoutes,

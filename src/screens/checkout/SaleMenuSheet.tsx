@@ -1,4 +1,4 @@
-import { isCartEmpty } from '@marchante/domain';
+import { canLayAway, isCartEmpty } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -9,7 +9,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useCanReturnContainers } from '@/hooks/pricing/useContainerReturn';
-import { usePermission } from '@/hooks/useAccess';
+import { useFeature, usePermission } from '@/hooks/useAccess';
 
 import { formatDiscount } from './formatDiscount';
 
@@ -20,10 +20,11 @@ export function SaleMenuSheet() {
   const cart = useCart((state) => state.cart);
   const navigation = useNavigation();
   const canReturnContainers = useCanReturnContainers();
+  const hasLayaways = useFeature('layaways').isIncluded;
 
-  function openContainerReturn(): void {
+  function openScreen(route: 'ContainerReturn' | 'NewLayaway'): void {
     closeSheet();
-    navigation.navigate('ContainerReturn');
+    navigation.navigate(route as never);
   }
 
   return (
@@ -42,11 +43,19 @@ export function SaleMenuSheet() {
             onPress={() => openSheet({ type: 'discount' })}
           />
         )}
+        {hasLayaways && canLayAway(cart) && (
+          <ListRow
+            leading={<IconTile icon="tag-heart-outline" />}
+            title={t('layaways.new.action')}
+            subtitle={t('layaways.new.actionHint')}
+            onPress={() => openScreen('NewLayaway')}
+          />
+        )}
         {canReturnContainers && (
           <ListRow
             leading={<IconTile icon="bottle-soda-classic-outline" tone="info" />}
             title={t('pricing.containers.title')}
-            onPress={openContainerReturn}
+            onPress={() => openScreen('ContainerReturn')}
           />
         )}
         {!isCartEmpty(cart) && (

@@ -27,6 +27,7 @@ import { CustomerPaymentFlow } from './CustomerPaymentFlow';
 import { MovementRow } from './MovementRow';
 import { PaymentDetailSheet } from './PaymentDetailSheet';
 import { PayoutSheet } from './PayoutSheet';
+import { CustomerLayaways } from '../layaways/CustomerLayaways';
 import { OlderDocumentsFooter } from '../shared/OlderDocumentsFooter';
 
 export function CustomerDetailScreen() {
@@ -80,6 +81,7 @@ function CustomerDetail({ customer }: { customer: StoreDocument<'customers'> }) 
         />
       )}
       <CustomerFacts customer={customer} />
+      <CustomerLayaways customerId={customer.id} />
       <Section title={t('customers.detail.movements')} />
     </Column>
   );

@@ -42,7 +42,7 @@ export function MovementRow({
   const { member } = useWorkspace();
   const readsAllSales = usePermission('viewAllShifts');
   const readsOwnSales = usePermission('sell');
-  const { saleId, type, memberId, isVoided } = movement;
+  const { saleId, layawayId, type, memberId, isVoided } = movement;
   const { icon, tone } = APPEARANCES[type];
   // The author of a void or return can differ from the author of its sale.
   const isOwnSale = type === 'charge' && memberId === member.id;
@@ -50,6 +50,8 @@ export function MovementRow({
 
   function getPressHandler() {
     if (type === 'payment') return () => onOpenPayment(movement.id);
+    if (layawayId && readsOwnSales)
+      return () => navigation.navigate('LayawayDetail', { layawayId });
     return canOpenSale ? () => navigation.navigate('SaleDetail', { saleId }) : undefined;
   }
 

@@ -25,6 +25,7 @@ const KINDS = [
   { kind: 'products', icon: 'tag-outline', tone: 'info' },
   { kind: 'sales', icon: 'receipt-text-outline', tone: 'accent' },
   { kind: 'customers', icon: 'account-multiple-outline', tone: 'success' },
+  { kind: 'layaways', icon: 'tag-heart-outline', tone: 'accent' },
   { kind: 'closes', icon: 'cash-register', tone: 'warning' },
 ] as const;
 

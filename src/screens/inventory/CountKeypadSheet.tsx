@@ -12,6 +12,8 @@ import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import type { CountEntry } from '@/hooks/inventory/useCountEntry';
 import { useFormat } from '@/hooks/useFormat';
 
+import { ReservedStockNotice } from '../layaways/ReservedStockNotice';
+
 interface CountKeypadSheetProps {
   product: StoreDocument<'products'>;
   line: CountedQuantity | undefined;
@@ -50,28 +52,31 @@ export function CountKeypadSheet({ product, line, entry }: CountKeypadSheetProps
       onConfirm={(milli) => runAndClose(() => entry.setQuantity(product, milli))}
       onClose={entry.closeKeypad}
     >
-      {(typedMilli) =>
-        (line || packages.length > 0) && (
-          <Row wrap justify="center" gap="md">
-            {packages.map(({ id, label, factorMilli }) => (
-              <Badge
-                key={id}
-                tone="accent"
-                icon="plus"
-                label={`${label} (${formatStock(factorMilli, product.baseUnit)})`}
-                onPress={() => runAndClose(() => addPackage(factorMilli, typedMilli))}
-              />
-            ))}
-            {line && (
-              <Badge
-                icon="close"
-                label={t('inventory.count.leaveUncounted')}
-                onPress={() => runAndClose(() => entry.removeLine(product))}
-              />
-            )}
-          </Row>
-        )
-      }
+      {(typedMilli) => (
+        <>
+          <ReservedStockNotice product={product} />
+          {(line || packages.length > 0) && (
+            <Row wrap justify="center" gap="md">
+              {packages.map(({ id, label, factorMilli }) => (
+                <Badge
+                  key={id}
+                  tone="accent"
+                  icon="plus"
+                  label={`${label} (${formatStock(factorMilli, product.baseUnit)})`}
+                  onPress={() => runAndClose(() => addPackage(factorMilli, typedMilli))}
+                />
+              ))}
+              {line && (
+                <Badge
+                  icon="close"
+                  label={t('inventory.count.leaveUncounted')}
+                  onPress={() => runAndClose(() => entry.removeLine(product))}
+                />
+              )}
+            </Row>
+          )}
+        </>
+      )}
     </QuantitySheet>
   );
 }

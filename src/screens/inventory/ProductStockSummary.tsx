@@ -21,6 +21,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 
 import { StockLevelBadge } from './StockLevelBadge';
+import { ReservedStockNotice } from '../layaways/ReservedStockNotice';
 
 export function ProductStockSummary({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();
@@ -88,6 +89,7 @@ export function ProductStockSummary({ product }: { product: StoreDocument<'produ
           </>
         )}
       </Card>
+      <ReservedStockNotice product={product} />
       {knownMilli === undefined && <Notice message={t('inventory.product.unknownHint')} />}
       {quantityMilli < 0 && <Notice tone="warning" message={t('inventory.product.negativeHint')} />}
     </Column>

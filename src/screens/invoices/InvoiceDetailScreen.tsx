@@ -51,6 +51,10 @@ function InvoicedSales({
   const navigation = useNavigation();
   const { formatDayAndTime } = useFormat();
   const canOpenSales = usePermission('sell');
+  const openSale = (id: string) =>
+    layawayIds.includes(id)
+      ? navigation.navigate('LayawayDetail', { layawayId: id })
+      : navigation.navigate('SaleDetail', { saleId: id });
   if (sales.length === 0) return null;
   return (
     <Section title={t('invoices.sales')}>
@@ -62,11 +66,7 @@ function InvoicedSales({
             title={sale.receiptNumber}
             subtitle={formatDayAndTime(sale.createdAtMs)}
             value={formatMoney(calculateNetTotal(sale))}
-            onPress={
-              canOpenSales && !layawayIds.includes(sale.id)
-                ? () => navigation.navigate('SaleDetail', { saleId: sale.id })
-                : undefined
-            }
+onPress={canOpenSales ? () => openSale(sale.id) : undefined}
           />
         ))}
       </RowGroup>

@@ -22,6 +22,7 @@ export const MENU_SECTIONS: MenuSection[] = [
       { route: 'Checkout', icon: 'cart-outline' },
       { route: 'Register', icon: 'cash-register' },
       { route: 'Customers', icon: 'account-multiple-outline' },
+      { route: 'Layaways', icon: 'tag-heart-outline' },
       { route: 'SalesHistory', icon: 'receipt-text-outline' },
       { route: 'Reports', icon: 'chart-bar' },
       { route: 'Expenses', icon: 'cash-minus' },

@@ -9,10 +9,11 @@ import { PaymentLayout } from './PaymentLayout';
 
 interface CoveredSaleProps {
   controller: PaymentController;
+  finishLabel: string;
 }
 
 /** Payment with nothing left to take: after a failed save, a late approval, a full discount or a smaller cart. */
-export function CoveredSale({ controller }: CoveredSaleProps) {
+export function CoveredSale({ controller, finishLabel }: CoveredSaleProps) {
   const { t } = useTranslation();
   const { progress, submitPayment, isSubmitting } = controller;
   const isOverpaid = progress.remainingCents < 0;
@@ -22,7 +23,7 @@ export function CoveredSale({ controller }: CoveredSaleProps) {
       amountCents={progress.totalCents}
       footer={
         <Button
-          label={t('payment.finish')}
+          label={finishLabel}
           disabled={isOverpaid}
           isLoading={isSubmitting}
           onPress={() => submitPayment()}

@@ -87,7 +87,7 @@ export function PaymentEntry({
   const canSplit = payments.length < MAX_PAYMENT_COUNT - 1;
   const hasReference = method === 'card' || method === 'transfer' || method === 'voucher';
   // Only the cash that ends the payment is rounded.
-  const rounding = isSplit ? undefined : cashRounding;
+  const rounding = isSplit || controller.leavesBalance ? undefined : cashRounding;
   const askedCents =
     method === 'cash' && rounding ? calculateCashDue(dueCents, rounding) : dueCents;
   const buildCash = (cents: Cents) => buildCashPayment(dueCents, cents, rounding);

@@ -40,7 +40,11 @@ export function PaymentLayout({
   const isShortScreen = useIsShortScreen();
   const { progress, partWithChange, errorMessage, canRemovePayment, removePayment } = controller;
   return (
-    <Screen title={t('payment.title')} headerRight={headerRight} footer={footer}>
+    <Screen
+      title={controller.title ?? t('payment.title')}
+      headerRight={headerRight}
+      footer={footer}
+    >
       <Column gap={isShortScreen ? 'sm' : 'md'}>
         <AmountDue cents={amountCents} label={amountLabel} />
         {hasPaymentBadges && progress.payments.length > 0 && (

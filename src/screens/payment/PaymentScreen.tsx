@@ -10,9 +10,11 @@ import { Screen } from '@/components/templates/Screen';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { useSaleCompletion } from '@/hooks/checkout/useSaleCompletion';
+import { useLayawayCompletion } from '@/hooks/layaways/useLayawayCompletion';
 import { usePayment } from '@/hooks/payment/usePayment';
 import { usePaymentMethods } from '@/hooks/payment/usePaymentMethods';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
+import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { BlockedExchange } from './BlockedExchange';
 import { CoveredExchange } from './CoveredExchange';
@@ -29,7 +31,10 @@ export function PaymentScreen() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const shift = useOpenShift();
-  const controller = usePayment(useSaleCompletion());
+  const layawayTerms = useScreenParams<'Payment'>()?.layawayTerms;
+  const completeSale = useSaleCompletion();
+  const completeLayaway = useLayawayCompletion();
+  const controller = usePayment(layawayTerms ? completeLayaway : completeSale, layawayTerms);
   const { cart, progress, account, exchangedSale, blockingCharge } = controller;
   const { exchange } = cart;
   const methods = usePaymentMethods();
@@ -42,7 +47,9 @@ export function PaymentScreen() {
   if (exchange && controller.exchangeError)
     return <BlockedExchange exchange={exchange} errorCode={controller.exchangeError} />;
 
-  const chooseCustomer = exchange?.customerId ? undefined : () => setIsChoosingCustomer(true);
+  const isCustomerFixed = Boolean(exchange?.customerId ?? layawayTerms);
+  const chooseCustomer = isCustomerFixed ? undefined : () => setIsChoosingCustomer(true);
+  const finishLabel = t(layawayTerms ? 'layaways.new.finish' : 'payment.finish');
 
   function submitTerminalPayment(payment: SalePayment): void {
     setTerminalCents(undefined);
@@ -59,7 +66,7 @@ export function PaymentScreen() {
           controller={controller}
           methods={methods}
           account={account}
-          finishLabel={t('payment.finish')}
+          finishLabel={finishLabel}
           notices={terminalCents === undefined && <OpenOrderNotice saleId={cart.saleId} />}
           onChooseCustomer={chooseCustomer}
           onChargeTerminal={setTerminalCents}
@@ -76,7 +83,7 @@ export function PaymentScreen() {
           onChooseCustomer={chooseCustomer}
         />
       );
-    return <CoveredSale controller={controller} />;
+    return <CoveredSale controller={controller} finishLabel={finishLabel} />;
   }
 
   return (

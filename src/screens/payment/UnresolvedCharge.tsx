@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
-import type { CartPaymentController } from '@/hooks/payment/usePayment';
+import type { PaymentController } from '@/hooks/payment/paymentController';
 import { useChargePolling } from '@/hooks/terminals/useChargeRequests';
 import { useFeedback } from '@/hooks/useFeedback';
 
@@ -22,12 +22,16 @@ import { RefundButton } from '../terminals/RefundButton';
 const POLL_INTERVAL_MS = 4000;
 
 interface UnresolvedChargeProps {
-  controller: CartPaymentController;
+  controller: PaymentController & { dismissCharge(chargeId: string): void };
   charge: StoreDocument<'payments'>;
+  /** The defaults are a cart's. `usableMessage` explains an approved charge that has no refund. */
+  texts?: { back: string; approvedTitle: string; usableMessage: string };
+  /** Uses an approved charge. A cart counts the ones that fit by itself. */
+  mainAction?: { label: string; onPress(): void };
 }
 
-/** Takes the place of the payment form until the cart's own Point charge is used, cancelled or refunded. */
-export function UnresolvedCharge({ controller, charge }: UnresolvedChargeProps) {
+/** Takes the place of the payment form until its own Point charge is used, cancelled or refunded. */
+export function UnresolvedCharge({ controller, charge, texts, mainAction }: UnresolvedChargeProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { askConfirmation } = useFeedback();
@@ -35,6 +39,11 @@ export function UnresolvedCharge({ controller, charge }: UnresolvedChargeProps) 
   const state = charge.status === 'approved' ? 'approved' : 'pending';
   const amountCents = toCents(charge.amountCents - charge.refundedCents);
   const values = { amount: formatMoney(amountCents) };
+  const { back, approvedTitle, usableMessage } = texts ?? {
+    back: t('payment.backToCart'),
+    approvedTitle: t('payment.charge.approvedTitle'),
+    usableMessage: t('payment.charge.tooLarge'),
+  };
 
   async function payOtherwise(): Promise<void> {
     const isConfirmed = await askConfirmation({
@@ -48,7 +57,7 @@ export function UnresolvedCharge({ controller, charge }: UnresolvedChargeProps) 
 
   return (
     <PaymentLayout
-      controller={{ ...controller, errorMessage: undefined }}
+      controller={mainAction ? controller : { ...controller, errorMessage: undefined }}
       amountCents={amountCents}
       amountLabel={t(`payment.charge.${state}`)}
       footer={
@@ -60,7 +69,7 @@ export function UnresolvedCharge({ controller, charge }: UnresolvedChargeProps) 
               onPress={payOtherwise}
             />
           )}
-          <Button label={t('payment.backToCart')} onPress={() => navigation.goBack()} />
+          <Button {...(mainAction ?? { label: back, onPress: () => navigation.goBack() })} />
         </>
       }
     >
@@ -74,11 +83,8 @@ export function UnresolvedCharge({ controller, charge }: UnresolvedChargeProps) 
           <ChargeMessage
             icon="credit-card-check-outline"
             tone="warning"
-            title={t('payment.charge.approvedTitle')}
-            message={t(
-              isChargeUsable(charge) ? 'payment.charge.tooLarge' : 'payment.charge.partlyRefunded',
-              values,
-            )}
+            title={approvedTitle}
+            message={isChargeUsable(charge) ? usableMessage : t('payment.charge.partlyRefunded')}
           />
           <RefundButton charge={charge} refundTotalCents={charge.amountCents} />
         </>

@@ -1,6 +1,7 @@
 import type { StoreDocument, Ticket } from '@marchante/domain';
 import { useEffect, useEffectEvent } from 'react';
 
+import { useLayawayTicket } from '@/hooks/layaways/useLayawayTicket';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
 import { useAutomaticTickets } from '@/hooks/printing/useAutomaticTickets';
 import {
@@ -25,10 +26,12 @@ export function AutomaticPrinting() {
   return printer && <DueJobs printer={printer} />;
 }
 
+const JOBS = { sales: SaleJob, layaways: LayawayJob, shifts: ShiftJob };
+
 function DueJobs({ printer }: { printer: PairedPrinter }) {
   const { dueTickets, removeTicket } = useAutomaticTickets(printer);
   return dueTickets.map((ticket) => {
-    const Job = ticket.collection === 'sales' ? SaleJob : ShiftJob;
+    const Job = JOBS[ticket.collection];
     return <Job key={ticket.id} id={ticket.id} onSent={() => removeTicket(ticket)} />;
   });
 }
@@ -38,6 +41,11 @@ function SaleJob({ id, onSent }: JobProps & { id: string }) {
   return sale && <ReceiptJob sale={sale} onSent={onSent} />;
 }
 
+function LayawayJob({ id, onSent }: JobProps & { id: string }) {
+  const layaway = useDocument('layaways', id);
+  return layaway && <LayawayReceiptJob layaway={layaway} onSent={onSent} />;
+}
+
 function ShiftJob({ id, onSent }: JobProps & { id: string }) {
   const shift = useDocument('shifts', id);
   return shift && <CloseJob shift={shift} onSent={onSent} />;
@@ -45,6 +53,10 @@ function ShiftJob({ id, onSent }: JobProps & { id: string }) {
 
 function ReceiptJob({ sale, onSent }: JobProps & { sale: StoreDocument<'sales'> }) {
   return <TicketJob ticket={useSaleTicket(sale)} onSent={onSent} />;
+}
+
+function LayawayReceiptJob({ layaway, onSent }: JobProps & { layaway: StoreDocument<'layaways'> }) {
+  return <TicketJob ticket={useLayawayTicket(layaway)} onSent={onSent} />;
 }
 
 function CloseJob({ shift, onSent }: JobProps & { shift: StoreDocument<'shifts'> }) {

@@ -22,6 +22,7 @@ interface CalendarSheetProps {
   title?: string;
   /** Without it, the last day is today. */
   allowsFuture?: boolean;
+  earliestDate?: string;
   onSelect(businessDate: string): void;
   onClose(): void;
 }
@@ -31,6 +32,7 @@ export function CalendarSheet({
   selectedDate,
   title,
   allowsFuture,
+  earliestDate = '',
   onSelect,
   onClose,
 }: CalendarSheetProps) {
@@ -70,7 +72,7 @@ export function CalendarSheet({
             key={date}
             aria-label={formatDate(date, 'PPP')}
             aria-selected={date === selectedDate}
-            disabled={!allowsFuture && date > today}
+            disabled={date < earliestDate || (!allowsFuture && date > today)}
             onPress={() => onSelect(date)}
             style={[
               styles.cell,

@@ -6,6 +6,8 @@ import { useStockActions } from '@/hooks/inventory/useStockActions';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 
+import { ReservedStockNotice } from '../layaways/ReservedStockNotice';
+
 interface ProductCountSheetProps {
   product: StoreDocument<'products'>;
   onClose(): void;
@@ -33,6 +35,8 @@ export function ProductCountSheet({ product, onClose }: ProductCountSheetProps) 
       isLoading={saveCount.isRunning}
       onConfirm={saveCount.run}
       onClose={onClose}
-    />
+    >
+      <ReservedStockNotice product={product} />
+    </QuantitySheet>
   );
 }

@@ -38,7 +38,7 @@ export function ShiftActivityRow({ entry, shiftMemberId }: ShiftActivityRowProps
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatTime } = useFormat();
-  const { type, amountCents, createdAtMs, saleId, customerId, memberId } = entry;
+  const { type, amountCents, createdAtMs, saleId, layawayId, customerId, memberId } = entry;
   const customer = useDocument('customers', customerId);
   const otherAuthor = useDocument('members', memberId === shiftMemberId ? null : memberId);
   const cashMovement = useDocument('cashMovements', entry.id);
@@ -50,6 +50,7 @@ export function ShiftActivityRow({ entry, shiftMemberId }: ShiftActivityRowProps
 
   function getPressHandler() {
     if (cashMovement) return () => setIsSheetOpen(true);
+    if (layawayId) return () => navigation.navigate('LayawayDetail', { layawayId });
     // The owner can refund a colleague's sale from a cashier's drawer, and the cashier cannot read that sale.
     const canOpenSale = saleId && (readsAllSales || isSaleCached || !otherAuthor);
     if (canOpenSale) return () => navigation.navigate('SaleDetail', { saleId });

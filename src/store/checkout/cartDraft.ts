@@ -6,6 +6,8 @@ import type { Workspace } from '../Workspace';
 
 const DRAFT_NAME = 'carts';
 
+const COMMIT_ITEM_TYPES = ['sale.create', 'exchange.create', 'layaway.create'] as const;
+
 const heldCartSchema = z.object({ cart: cartSchema, heldAtMs: timestampSchema });
 export type HeldCart = z.infer<typeof heldCartSchema>;
 
@@ -39,13 +41,12 @@ async function isSaleCommitted(workspace: Workspace, draft: CartDraft): Promise<
   const nextNumber = workspace.getNextReceiptNumber();
   // A rejected sale is in the outbox only, and a confirmed one is in the `sales` cache only.
   for (const item of workspace.getPendingItems())
-    if (
-      item.entityId === saleId &&
-      (isItemOfType(item, 'sale.create') || isItemOfType(item, 'exchange.create'))
-    )
+    if (item.entityId === saleId && COMMIT_ITEM_TYPES.some((type) => isItemOfType(item, type)))
       return true;
   await workspace.waitUntilCacheLoaded();
-  if (workspace.documents.getDocument('sales', saleId)) return true;
+  const { documents } = workspace;
+  if (documents.getDocument('sales', saleId) ?? documents.getDocument('layaways', saleId))
+    return true;
   // A full phone gives up that cache, and then only the used receipt number tells.
   const isNumberUsed = (draft.receiptNumber ?? nextNumber) !== nextNumber;
   return isNumberUsed && !workspace.syncStatus.getState().hasDownloaded;

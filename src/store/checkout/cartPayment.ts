@@ -2,7 +2,9 @@ import {
   addCartPayment,
   AppError,
   getCartProgress,
+  limitToDownPayment,
   type CartProgress,
+  type LayawayTerms,
   type SalePayment,
 } from '@marchante/domain';
 
@@ -10,13 +12,15 @@ import { createCartStore } from './cartStore';
 import { createUnresolvedChargeIndex } from '../terminals/unresolvedChargeIndex';
 import type { Workspace } from '../Workspace';
 
-export function readCartProgress(workspace: Workspace): CartProgress {
+/** With `layawayTerms`, the progress of the down payment. */
+export function readCartProgress(workspace: Workspace, layawayTerms?: LayawayTerms): CartProgress {
   const { cart } = workspace.getSingleton(createCartStore).getState();
-  return getCartProgress(
+  const progress = getCartProgress(
     cart,
     workspace.readIndex(createUnresolvedChargeIndex),
     workspace.documents,
   );
+  return layawayTerms ? limitToDownPayment(progress, layawayTerms.downPaymentCents) : progress;
 }
 
 /** Point charges load after the first screen. A store without a terminal has none to wait for. */
@@ -31,8 +35,9 @@ export function takeCartPayment(
   workspace: Workspace,
   payment: SalePayment | undefined,
   dismissedChargeIds: readonly string[] = [],
+  layawayTerms?: LayawayTerms,
 ): CartProgress {
-  const progress = readCartProgress(workspace);
+  const progress = readCartProgress(workspace, layawayTerms);
   if (progress.unresolvedCharges.some(({ id }) => !dismissedChargeIds.includes(id)))
     throw new AppError('charge_unresolved');
   if (!payment || payment.chargeId) return progress;
@@ -41,5 +46,5 @@ export function takeCartPayment(
 
   const { updateCart } = workspace.getSingleton(createCartStore).getState();
   updateCart((cart) => addCartPayment(cart, payment, progress.remainingCents));
-  return readCartProgress(workspace);
+  return readCartProgress(workspace, layawayTerms);
 }

@@ -1,6 +1,7 @@
 import {
   AppError,
   assignCartCustomer,
+  buildCartLayaway,
   buildCartPayload,
   createEmptyCart,
   dropOutgrownDiscounts,
@@ -51,6 +52,8 @@ export interface CartState extends CartDraft {
     payments: SalePayment[],
     exchangeRefund?: ExchangeRefund,
   ): Promise<void>;
+  /** Like `commitSale`, for a layaway whose down payment is `payments`. */
+  commitLayaway(shiftId: string, payments: SalePayment[], dueDate: string): Promise<void>;
 }
 
 /** The member's current and held carts. Every change is saved, so they survive a restart. */
@@ -112,7 +115,23 @@ export function createCartStore(workspace: Workspace) {
 
   const refreshCartPrices = (cart: Cart) => (cart.payments.length > 0 ? cart : followCatalog(cart));
 
-  const store = createStore<CartState>((set, get) => ({
+  async function commitCart(
+    submitCart: (receiptNumber: string) => Promise<unknown>,
+    lastSaleId: string | null,
+  ): Promise<void> {
+    try {
+      const receiptNumber = workspace.getNextReceiptNumber();
+      await saveDraft({ isCommitting: true, receiptNumber });
+      await submitCart(receiptNumber);
+    } catch (error) {
+      updateDraft({ isCommitting: false });
+      throw error;
+    }
+    store.setState({ lastSaleId });
+    updateDraft({ cart: createCart(), isCommitting: false });
+  }
+
+  const store = createStore<CartState>((_set, get) => ({
     cart: createCart(),
     heldCarts: [],
     isCommitting: false,
@@ -156,27 +175,26 @@ export function createCartStore(workspace: Workspace) {
       updateCart(refreshCartPrices);
     },
 
-    async commitSale(shiftId, payments, exchangeRefund) {
+    commitSale(shiftId, payments, exchangeRefund) {
       const { cart } = get();
-      try {
-        const receiptNumber = workspace.getNextReceiptNumber();
-        await saveDraft({ isCommitting: true, receiptNumber });
-        const payload = buildCartPayload(
-          cart,
-          { receiptNumber, shiftId, payments, exchangeRefund },
-          documents,
-        );
-        await workspace.submit(
+      const submitSale = (receiptNumber: string) =>
+        workspace.submit(
           cart.exchange ? 'exchange.create' : 'sale.create',
           cart.saleId,
-          payload,
+          buildCartPayload(cart, { receiptNumber, shiftId, payments, exchangeRefund }, documents),
         );
-      } catch (error) {
-        updateDraft({ isCommitting: false });
-        throw error;
-      }
-      set({ lastSaleId: cart.saleId });
-      updateDraft({ cart: createCart(), isCommitting: false });
+      return commitCart(submitSale, cart.saleId);
+    },
+
+    commitLayaway(shiftId, payments, dueDate) {
+      const { cart } = get();
+      const submitLayaway = (receiptNumber: string) =>
+        workspace.submit(
+          'layaway.create',
+          cart.saleId,
+          buildCartLayaway(cart, { receiptNumber, shiftId, payments, dueDate }),
+        );
+      return commitCart(submitLayaway, null);
     },
   }));
 

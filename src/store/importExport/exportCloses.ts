@@ -83,6 +83,11 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
     createMoneyColumn(t('shifts.cash.payouts'), ({ totals }) =>
       sumAllMethods(totals.payouts ?? {}),
     ),
+    ...(['layawayPayments', 'layawayRefunds'] as const).map((field) =>
+      createMoneyColumn(t(`shifts.cash.${field}`), ({ totals }) =>
+        sumAllMethods(totals[field] ?? {}),
+      ),
+    ),
     createMoneyColumn(t('reports.uncosted.label'), (close) => summarizeClose(close).uncostedCents),
   ]);
 }

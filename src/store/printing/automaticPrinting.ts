@@ -12,7 +12,7 @@ import type { Workspace } from '../Workspace';
 
 /** The document whose ticket prints by itself. */
 export interface AutomaticTicket {
-  collection: 'sales' | 'shifts';
+  collection: 'sales' | 'layaways' | 'shifts';
   id: string;
 }
 
@@ -24,6 +24,9 @@ export function getAutomaticTicket(
     case 'sale.create':
     case 'exchange.create':
       return printsReceipts ? { collection: 'sales', id: item.entityId } : undefined;
+    case 'layaway.create':
+    case 'layawayPayment.create':
+      return printsReceipts ? { collection: 'layaways', id: item.entityId } : undefined;
     case 'shiftClose.create':
       return printsCloses ? { collection: 'shifts', id: item.entityId } : undefined;
     default:

@@ -1,0 +1,21 @@
+import { calculateChangeDue } from '@marchante/domain';
+import { StackActions, useNavigation } from '@react-navigation/native';
+
+import { useWorkspace } from '../appContext';
+
+/** NewLayaway and Payment. */
+const FLOW_SCREEN_COUNT = 2;
+
+/** Returns what leaves Payment after a down payment: the layaway's receipt, over Checkout. */
+export function useLayawayCompletion(): (layawayId: string) => void {
+  const navigation = useNavigation();
+  const { documents } = useWorkspace();
+  return (layawayId) => {
+    const instalments = documents.getDocument('layaways', layawayId)?.instalments ?? [];
+    navigation.dispatch(StackActions.pop(FLOW_SCREEN_COUNT));
+    navigation.navigate('LayawayReceipt', {
+      layawayId,
+      changeCents: calculateChangeDue(instalments),
+    });
+  };
+}
