@@ -35,17 +35,16 @@ export async function createInvoicedShop(addSaleId) {
     return item.id;
   }
 
-  /** Delivers every document's event to the triggers that draft complements, all at once. */
+  /** Delivers every document's event to the triggers that draft complements. Movements come out of order, newest first. */
   async function deliverComplementEvents() {
     const params = { storeId };
-    const [movements, invoices, layaways] = await Promise.all(
-      ['creditMovements', 'invoices', 'layaways'].map(readCollection),
-    );
-    await Promise.all([
-      ...movements.map((data) => functions.processCreditMovement.run({ params, data })),
-      ...invoices.map((after) => functions.processDeferredInvoice.run({ params, data: { after } })),
-      ...layaways.map((after) => functions.processInvoicedLayaway.run({ params, data: { after } })),
-    ]);
+    const movements = await readCollection('creditMovements');
+    movements.sort((first, second) => second.get('createdAtMs') - first.get('createdAtMs'));
+    for (const data of movements) await functions.processCreditMovement.run({ params, data });
+    for (const after of await readCollection('layaways'))
+      await functions.processInvoicedLayaway.run({ params, data: { after } });
+    for (const after of await readCollection('invoices'))
+      await functions.processDeferredInvoice.run({ params, data: { after } });
   }
 
   const readVersions = async () =>
