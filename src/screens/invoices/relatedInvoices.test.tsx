@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_PERMISSIONS } from '@marchante/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildCancellationPayload } from '@dev/memory/layaways';
 import { addReturn } from '@dev/memory/reversals';
-import { addInvoice, markStamped, setTestIssuer } from '@dev/sat/testInvoices';
-import { createDeferredShop } from '@test/deferredShop';
+import { addInvoice, markStamped, setTestIssuer, TEST_RECEIVER } from '@dev/sat/testInvoices';
+import { buildPayment, createDeferredShop } from '@test/deferredShop';
 import { openMenuEntry, press, renderApp } from '@test/renderApp';
 
 const PRODUCTS = [{ priceCents: 11_600, taxRate: 'iva16' }, { priceCents: 5000 }];
@@ -99,4 +100,42 @@ test('a missing complement can be requested again', async () => {
   await waitFor(() =>
     expect(store.requireDocument('invoices', invoiceId).deferral.isPaused).toBe(false),
   );
+});
+
+describe('a layaway', () => {
+  let layawayId;
+
+  beforeEach(() => {
+    store.setDocument('customers', shop.customerId, { name: 'Rosa', taxDetails: TEST_RECEIVER });
+    layawayId = shop.addLayaway(PRODUCTS, buildPayment('cash', 5000));
+  });
+
+  test('is invoiced for its whole total before its delivery', async () => {
+    await renderApp({ store });
+    await openMenuEntry('Apartados');
+    await press(/^Rosa/);
+
+    await press('Facturar');
+    await press('Timbrar $166.00');
+
+    await expectText('Timbrando');
+    await waitFor(() =>
+      expect(store.requireDocument('layaways', layawayId).invoiceId).not.toBeNull(),
+    );
+  });
+
+  test('that is cancelled gets its credit note from the invoice', async () => {
+    const invoiceId = addStampedInvoice({ id: layawayId });
+    const layaway = store.requireDocument('layaways', layawayId);
+    const cancellation = buildCancellationPayload(store, layaway, { shiftId: shop.shiftId });
+    store.applyItem('layawayCancellation.create', layawayId, cancellation);
+    await openInvoice(/F-1/);
+
+    await press('Hacer nota de crédito');
+    await press('Timbrar');
+
+    await waitFor(() =>
+      expect(store.requireDocument('invoices', invoiceId).relatedIds).toHaveLength(1),
+    );
+  });
 });
