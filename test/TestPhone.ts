@@ -7,6 +7,7 @@ import { MemoryNotifier } from './MemoryNotifier';
 import { MemoryPhotos } from './MemoryPhotos';
 import { MemoryStorage } from './MemoryStorage';
 import { FakeBilling } from '../dev/billing/FakeBilling';
+import { FakePrinter } from '../dev/printer/FakePrinter';
 import { FakePush } from '../dev/push/FakePush';
 import { createSessionStore } from '../src/store/account/sessionStore';
 
@@ -43,6 +44,7 @@ export class TestPhone {
   billing = new FakeBilling((url) => this.visitPage(url));
   push = new FakePush();
   notifier = new MemoryNotifier();
+  printer = new FakePrinter();
   photos = new MemoryPhotos();
 
   /** By connection id: `{ userId, claims }` as of the last sign-in or refresh. */
@@ -205,6 +207,7 @@ export class TestPhone {
         print: recordShare('print'),
         openUrl: recordShare('url'),
       },
+      bluetooth: this.printer.bluetooth,
       files: { pickFile: async () => this.pickedFile },
       sound: { playBeep: () => void this.beepCount++ },
       camera: {

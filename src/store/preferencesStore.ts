@@ -14,6 +14,7 @@ const pairedPrinterSchema = z.object({
   paperWidthMm: z.literal([58, 80]),
   printsReceipts: z.boolean(),
   printsCloses: z.boolean(),
+  printsLabels: z.boolean(),
   opensDrawer: z.boolean(),
 });
 export type PairedPrinter = z.infer<typeof pairedPrinterSchema>;

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import type { PairedPrinter } from '@/store/preferencesStore';
 import {
+  buildRepricedLabel,
   getAutomaticTicket,
   movesDrawerCash,
   type AutomaticTicket,
@@ -11,16 +12,18 @@ import {
 import { usePrinterActions } from './usePairedPrinter';
 import { useWorkspace } from '../appContext';
 
-/** Follows the actions saved on this phone. It opens the drawer for them, and returns the tickets that are due. */
+/** Follows the actions saved on this phone. It opens the drawer, prints labels, and returns the other due tickets. */
 export function useAutomaticTickets(printer: PairedPrinter) {
   const workspace = useWorkspace();
-  const { openDrawer } = usePrinterActions();
+  const { openDrawer, sendTickets } = usePrinterActions();
   const [dueTickets, setDueTickets] = useState<AutomaticTicket[]>([]);
 
-  const handleItem = useEffectEvent((item: OutboxItem) => {
+  const handleItem = useEffectEvent(async (item: OutboxItem) => {
     if (printer.opensDrawer && movesDrawerCash(item, workspace)) void openDrawer();
     const ticket = getAutomaticTicket(item, printer);
     if (ticket) setDueTickets((tickets) => [...tickets, ticket]);
+    const label = printer.printsLabels && (await buildRepricedLabel(item, workspace));
+    if (label) await sendTickets([label]);
   });
 
   useEffect(

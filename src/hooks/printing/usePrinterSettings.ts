@@ -50,7 +50,12 @@ export function usePrinterPairing() {
   const { run, isRunning } = useAction(async ({ id, name }: BluetoothDevice) => {
     setDeviceId(id);
     await printerLink.verify(id);
-    const switches = { printsReceipts: false, printsCloses: false, opensDrawer: false };
+    const switches = {
+      printsReceipts: false,
+      printsCloses: false,
+      printsLabels: false,
+      opensDrawer: false,
+    };
     await updatePreferences({ printer: { deviceId: id, name, paperWidthMm, ...switches } });
     await printTestPage();
   });

@@ -33,6 +33,7 @@ export const printing: typeof spanish = {
   switches: {
     printsReceipts: { label: 'Print every sale', hint: 'The receipt prints when it is paid' },
     printsCloses: { label: 'Print the close', hint: 'It prints when you close your register' },
+    printsLabels: { label: 'Print labels', hint: "When a single product's price changes" },
     opensDrawer: { label: 'Open the drawer', hint: 'Whenever cash comes in or goes out' },
   },
   openDrawer: 'Open the drawer now',

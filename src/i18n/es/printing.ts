@@ -31,6 +31,7 @@ export const printing = {
   switches: {
     printsReceipts: { label: 'Imprimir cada venta', hint: 'El ticket sale al terminar de cobrar' },
     printsCloses: { label: 'Imprimir el corte', hint: 'Sale al cerrar tu caja' },
+    printsLabels: { label: 'Imprimir etiquetas', hint: 'Al cambiar el precio de un solo producto' },
     opensDrawer: { label: 'Abrir el cajón', hint: 'Cada vez que entra o sale efectivo' },
   },
   openDrawer: 'Abrir el cajón ahora',

@@ -13,18 +13,20 @@ import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Screen } from '@/components/templates/Screen';
 import type { PairedPrinter } from '@/hooks/printing/usePairedPrinter';
 import { usePrinterSettings } from '@/hooks/printing/usePrinterSettings';
-import { usePermission } from '@/hooks/useAccess';
+import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useFeedback } from '@/hooks/useFeedback';
 
 import { PAPER_CHOICES } from '../settings/paperChoices';
 
-const SWITCH_NAMES = ['printsReceipts', 'printsCloses', 'opensDrawer'] as const;
+const SWITCH_NAMES = ['printsReceipts', 'printsCloses', 'printsLabels', 'opensDrawer'] as const;
 
 export function PairedPrinterSettings({ printer }: { printer: PairedPrinter }) {
   const { t } = useTranslation();
   const { askConfirmation } = useFeedback();
   // Nothing records this opening of the drawer, so it is the owner's.
   const mayTestDrawer = usePermission('manageStore');
+  const hasLabels = useFeature('labels').isIncluded;
+  const switchNames = SWITCH_NAMES.filter((name) => name !== 'printsLabels' || hasLabels);
   const { updatePrinter, removePrinter, testPage, drawerTest } = usePrinterSettings(printer);
 
   async function confirmRemoval(): Promise<void> {
@@ -69,7 +71,7 @@ export function PairedPrinterSettings({ printer }: { printer: PairedPrinter }) {
       </Card>
       <Section title={t('printing.automatic')}>
         <RowGroup>
-          {SWITCH_NAMES.map((name) => (
+          {switchNames.map((name) => (
             <SwitchRow
               key={name}
               label={t(`printing.switches.${name}.label`)}

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { FakePrinter } from '@dev/printer/FakePrinter';
+import { addLayaway } from '@dev/memory/layaways';
+import { buildPayment } from '@dev/memory/payloads';
 import { BARCODES, createCounterStore } from '@test/counterStore';
 import {
   flushUpdates,
@@ -13,12 +14,9 @@ import {
   scanBarcode,
 } from '@test/renderApp';
 
-async function openCounter() {
-  const { phone } = await renderApp({ store: createCounterStore(), isConnected: false });
-  phone.printer = new FakePrinter();
-  phone.services.bluetooth = phone.printer.bluetooth;
-  return { phone };
-}
+let store;
+
+const openCounter = () => renderApp({ store, isConnected: false });
 
 async function openPrinterSettings() {
   const app = await openCounter();
@@ -57,6 +55,10 @@ const readPaper = (phone) => phone.printer.lines.join('\n');
 // The timers of a connection outlive a test, and fake ones are discarded with it.
 beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
 afterEach(() => jest.useRealTimers());
+
+beforeEach(() => {
+  store = createCounterStore();
+});
 
 describe('pairing', () => {
   test('prints a test page', async () => {
@@ -187,4 +189,32 @@ test('a close prints by itself, with its count', async () => {
   await waitForCut(phone);
 
   expect(readPaper(phone)).toMatch(/^Contado +\$19\.00$/m);
+});
+
+test("a layaway's payment opens the drawer and prints its receipt", async () => {
+  addLayaway(store, {
+    customerId: store.addCustomer({ name: 'Rosa' }),
+    shiftId: store.openShift(),
+    lines: [{ product: store.addProduct({ name: 'Botas', priceCents: 50_000 }) }],
+    payments: [buildPayment('cash', 2000)],
+  });
+  const phone = await openCounterWithPrinter('Imprimir cada venta', 'Abrir el cajón');
+  await openMenuEntry('Apartados');
+  for (const name of [/^Rosa/, 'Liquidar y entregar', 'Abrir caja', 'Exacto']) await press(name);
+  await waitForCut(phone);
+
+  expect(readPaper(phone).match(/\[\w+\]|Botas/g)).toEqual(['[pulse]', 'Botas', '[cut]']);
+});
+
+test('a changed price prints its label', async () => {
+  const phone = await openCounterWithPrinter('Imprimir etiquetas');
+  await openTab('Productos');
+  await press('Más acciones');
+  await press(/^Cambiar precios/);
+  await press(/^Jitomate/);
+  await pressKeys('27.5');
+  await press(/^Guardar/);
+  await waitForCut(phone);
+
+  expect(readPaper(phone).replaceAll(' ', '')).toMatch(/^Jitomate\n.*\n\$27\.50\n/);
 });

@@ -1,11 +1,16 @@
 import {
   calculateExpectedCash,
+  canHaveLabel,
   getDocumentChanges,
   getItemType,
+  LABEL_ACCESS,
   type OutboxItem,
   type Shift,
+  type Ticket,
 } from '@marchante/domain';
 
+import { findLabelBarcode } from '../labels/labelBarcodes';
+import { buildLabelTicket } from '../labels/labelTickets';
 import type { PairedPrinter } from '../preferencesStore';
 import { createOpenShiftIndex } from '../shifts/openShiftIndex';
 import type { Workspace } from '../Workspace';
@@ -32,6 +37,18 @@ export function getAutomaticTicket(
     default:
       return undefined;
   }
+}
+
+/** The new label of a product whose price `item` changes. A batch has none, since it could use up the roll. */
+export async function buildRepricedLabel(
+  item: OutboxItem,
+  workspace: Workspace,
+): Promise<Ticket | undefined> {
+  if (getItemType(item) !== 'product.update' || workspace.getAccessDenial(LABEL_ACCESS))
+    return undefined;
+  const product = workspace.documents.getDocument('products', item.entityId);
+  if (product?.priceChangedAtMs !== item.createdAtMs || !canHaveLabel(product)) return undefined;
+  return buildLabelTicket(product, findLabelBarcode(workspace, product));
 }
 
 /** Whether `item` changes the expected cash of this phone's open shift, as a cash sale, refund or payment does. */
