@@ -1,6 +1,7 @@
 import { calculateLayawayBalance, formatMoney, sumLayawayPayments } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { Divider } from '@/components/atoms/Divider';
 import { ProgressBar } from '@/components/atoms/ProgressBar';
@@ -8,7 +9,7 @@ import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { ValueRow } from '@/components/molecules/ValueRow';
-import { buildCancellationRows } from '@/hooks/layaways/layawayText';
+import { buildCancellationRows, describeLayawayStatus } from '@/hooks/layaways/layawayText';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 
@@ -16,15 +17,21 @@ import type { LayawayProps } from './LayawayLoader';
 
 export function LayawayBalanceCard({ layaway }: LayawayProps) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useFormat();
+  const { formatDayAndTime, getToday } = useFormat();
   const getMemberName = useMemberNames();
   const { totalCents, status, close, cancellation } = layaway;
   const balanceCents = calculateLayawayBalance(layaway);
   const paid = formatMoney(sumLayawayPayments(layaway));
+  const statusBadge = (
+    <Row justify="center">
+      <Badge {...describeLayawayStatus(t, layaway, getToday())} />
+    </Row>
+  );
 
   if (close && status !== 'open')
     return (
       <Card>
+        {statusBadge}
         <MainFigure
           label={t('common.total')}
           value={formatMoney(totalCents)}
@@ -45,6 +52,7 @@ export function LayawayBalanceCard({ layaway }: LayawayProps) {
 
   return (
     <Card>
+      {statusBadge}
       <MainFigure
         label={t('layaways.balance')}
         value={formatMoney(balanceCents)}

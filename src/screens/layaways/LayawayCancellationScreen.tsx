@@ -105,7 +105,7 @@ function LayawayCancellation({ layaway }: LayawayProps) {
           <SegmentedControl
             choices={LAYAWAY_REFUND_METHODS.map((value) => ({
               value,
-              label: t(`common.paymentMethods.${value}`),
+              label: t(`payment.methods.${value}`),
             }))}
             value={method}
             onChange={setMethod}

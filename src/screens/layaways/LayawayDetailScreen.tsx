@@ -2,7 +2,6 @@ import { formatMoney, formatPhoneNumber, getCollectedAmount } from '@marchante/d
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -11,7 +10,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { useWorkspace } from '@/hooks/appContext';
-import { describeInstalment, describeLayawayStatus } from '@/hooks/layaways/layawayText';
+import { describeInstalment } from '@/hooks/layaways/layawayText';
 import { useLayawayActions } from '@/hooks/layaways/useLayawayActions';
 import { useLayawayMessages } from '@/hooks/layaways/useLayawayTicket';
 import { usePermission } from '@/hooks/useAccess';
@@ -75,7 +74,6 @@ function LayawayDetail({ layaway }: LayawayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { member } = useWorkspace();
-  const { getToday } = useFormat();
   const mayCancel = usePermission('voidSales');
   const readsAllSales = usePermission('viewAllShifts');
   const { id: layawayId, receiptNumber, status, close } = layaway;
@@ -95,11 +93,7 @@ function LayawayDetail({ layaway }: LayawayProps) {
   }
 
   return (
-    <Screen
-      title={t('layaways.name', { receiptNumber })}
-      headerRight={<Badge {...describeLayawayStatus(t, layaway, getToday())} />}
-      footer={renderFooter()}
-    >
+    <Screen title={t('layaways.name', { receiptNumber })} footer={renderFooter()}>
       <LayawayBalanceCard layaway={layaway} />
       {status === 'cancelled' && <CreditNoteOffer sale={layaway} />}
       <RowGroup>

@@ -1,17 +1,21 @@
 import { calculateLayawayBalance, formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
-import { ListRow } from '@/components/molecules/ListRow';
+import { Column, Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
+import { Touchable } from '@/components/atoms/Touchable';
 import { describeLayawayStatus } from '@/hooks/layaways/layawayText';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { SPACING } from '@/theme/tokens';
 
 import type { LayawayProps } from './LayawayLoader';
 import { ProductPicture } from '../shared/ProductPicture';
 
-/** Its figure is the balance, or the total once there is none. */
+/** Its figure is the balance while it is open, and then the total. The badge has its own line, to leave the names their width. */
 export function LayawayRow({ layaway }: LayawayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -21,13 +25,31 @@ export function LayawayRow({ layaway }: LayawayProps) {
   const product = useDocument('products', lines[0]?.productId);
   const goods = t('layaways.list.goods', { name: lines[0]?.name, count: lines.length - 1 });
   return (
-    <ListRow
-      title={customer?.name ?? t('layaways.name', { receiptNumber })}
-      subtitle={`${receiptNumber} · ${lines.length > 1 ? goods : lines[0]?.name}`}
-      leading={<ProductPicture product={product} />}
-      value={formatMoney(calculateLayawayBalance(layaway) || totalCents)}
-      trailing={<Badge {...describeLayawayStatus(t, layaway, getToday())} />}
+    <Touchable
+      style={styles.row}
       onPress={() => navigation.navigate('LayawayDetail', { layawayId })}
-    />
+    >
+      <ProductPicture product={product} />
+      <Column gap="xs" fill>
+        <Column gap="none">
+          <Text variant="bodyStrong" numberOfLines={2}>
+            {customer?.name ?? t('layaways.name', { receiptNumber })}
+          </Text>
+          <Text variant="caption" color="secondary">
+            {`${receiptNumber} · ${lines.length > 1 ? goods : lines[0]?.name}`}
+          </Text>
+        </Column>
+        <Row wrap justify="space-between">
+          <Badge {...describeLayawayStatus(t, layaway, getToday())} />
+          <Text variant="bodyStrong">
+            {formatMoney(layaway.status === 'open' ? calculateLayawayBalance(layaway) : totalCents)}
+          </Text>
+        </Row>
+      </Column>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: SPACING.md },
+});
