@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '@marchante/domain';
-import { test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import {
   fillField,
+  getText,
   openMenuEntry,
   openStore,
   openTab,
@@ -49,9 +50,11 @@ test('result', async ({ page }) => {
   await openStore(page, buildStore());
   await openMenuEntry(page, 'Reportes');
   await press(page, 'Día anterior');
+  await expect(getText(page, /que el día anterior$/)).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'reports-day');
   await press(page, 'Día siguiente');
   await selectSegment(page, 'Mes');
+  await expect(getText(page, /en ventas sin costo$/)).toBeVisible();
   await captureScreen(page, 'reports-month');
 
   await press(page, /^Costo de lo vendido/);

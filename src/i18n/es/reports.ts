@@ -50,10 +50,10 @@ export const reports = {
     noCategory: 'Sin categoría',
     productCount_one: '{{count}} producto',
     productCount_other: '{{count}} productos',
-    cost: 'Costo {{amount}}',
-    profit: 'Ganas {{amount}} · {{percent}}%',
-    loss: 'Pierdes {{amount}}',
-    unknown: 'Sin costo',
+    cost: 'costo {{amount}}',
+    profit: 'Ganaste {{amount}}',
+    loss: 'Perdiste {{amount}}',
+    lossBadge: 'Pérdida',
     partial: 'El margen omite {{amount}} sin costo',
     olderSales:
       'Las ventas hechas con la versión anterior de la app no tienen costo por producto, y no entran en estos márgenes.',
@@ -73,6 +73,7 @@ export const reports = {
     waste: 'Merma',
     counts: 'Diferencias al contar',
     cash: 'Diferencias de caja',
+    close: 'Corte de {{name}}',
     lateCash:
       'Sin contar {{amount}} que explican las ventas o pagos que llegaron después del corte.',
     emptyTitle: 'Sin merma ni faltantes',

@@ -7,12 +7,15 @@ import {
   sumLateCash,
   type NetResult,
   type ProductLoss,
+  type StoreDocument,
 } from '@marchante/domain';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
+import { IconTile } from '@/components/atoms/IconTile';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -23,14 +26,15 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useCostReader } from '@/hooks/reports/useCostReader';
 import { useNetResult } from '@/hooks/reports/useNetResult';
+import { describeDifference } from '@/hooks/shifts/shiftRows';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useMemberNames } from '@/hooks/useMemberNames';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { PeriodPicker } from '../shared/PeriodPicker';
 import { ProductPicture } from '../shared/ProductPicture';
 import { QueryPlaceholder } from '../shared/QueryPlaceholder';
-import { ShiftRow } from '../shifts/ShiftRow';
 
 const formatLoss = (lossCents: number) =>
   lossCents === 0 ? formatMoney(0) : formatSignedMoney(-lossCents);
@@ -82,6 +86,23 @@ function ProductLossRow({ loss }: { loss: ProductLoss }) {
   );
 }
 
+function CashDifferenceRow({ shift }: { shift: StoreDocument<'shifts'> }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDay, getDate } = useFormat();
+  const getMemberName = useMemberNames();
+  const shortageCents = getCashShortage(shift);
+  return (
+    <ListRow
+      leading={<IconTile icon="cash-register" tone={shortageCents > 0 ? 'danger' : 'neutral'} />}
+      title={t('reports.losses.close', { name: getMemberName(shift.memberId) })}
+      subtitle={`${formatDay(getDate(shift.createdAtMs))} · ${describeDifference(t, -shortageCents)}`}
+      value={formatLoss(shortageCents)}
+      onPress={() => navigation.navigate('ShiftDetail', { shiftId: shift.id })}
+    />
+  );
+}
+
 export function LossesScreen() {
   const { t } = useTranslation();
   const reader = useCostReader();
@@ -99,7 +120,7 @@ export function LossesScreen() {
           items={rows}
           getKey={(row) => ('reason' in row ? `${row.reason}_${row.productId}` : row.id)}
           renderRow={(row) =>
-            'reason' in row ? <ProductLossRow loss={row} /> : <ShiftRow shift={row} />
+            'reason' in row ? <ProductLossRow loss={row} /> : <CashDifferenceRow shift={row} />
           }
           header={
             rows.length > 0 ? (

@@ -9,45 +9,35 @@ import {
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import { Text } from '@/components/atoms/Text';
+import { Badge } from '@/components/atoms/Badge';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useFormat } from '@/hooks/useFormat';
 
 import { ProductPicture } from '../shared/ProductPicture';
 
-function MarginText({ totals }: { totals: MarginTotals }) {
+function MarginBadge({ totals }: { totals: MarginTotals }) {
   const { t } = useTranslation();
   const margin = calculateSalesMargin(totals);
-  if (!margin)
-    return (
-      <Text variant="captionStrong" color="warning">
-        {t('reports.margins.unknown')}
-      </Text>
-    );
-  const isLoss = margin.profitCents < 0;
-  return (
-    <Text variant="captionStrong" color={isLoss ? 'danger' : 'success'} align="right">
-      {t(isLoss ? 'reports.margins.loss' : 'reports.margins.profit', {
-        amount: formatMoney(Math.abs(margin.profitCents)),
-        percent: margin.percent,
-      })}
-    </Text>
-  );
+  if (!margin) return <Badge tone="warning" label={t('reports.uncosted.missing')} />;
+  if (margin.profitCents < 0) return <Badge tone="danger" label={t('reports.margins.lossBadge')} />;
+  return <Badge tone="success" label={`${margin.percent}%`} />;
 }
 
-/** `firstLine`, then the cost, then the sales that the margin omits. */
-function buildSubtitle(t: TFunction, firstLine: string | undefined, totals: MarginTotals): string {
-  const hasMargin = calculateSalesMargin(totals) !== undefined;
+/** `quantity` and the cost, then the profit, then the sales that the margin omits. */
+function buildSubtitle(t: TFunction, quantity: string | undefined, totals: MarginTotals) {
+  const margin = calculateSalesMargin(totals);
+  if (!margin) return quantity;
   const omittedCents = totals.revenueCents - totals.costedRevenueCents;
+  const cost = t('reports.margins.cost', { amount: formatMoney(totals.costCents) });
   return [
-    firstLine,
-    hasMargin && t('reports.margins.cost', { amount: formatMoney(totals.costCents) }),
-    hasMargin &&
-      omittedCents > 0 &&
-      t('reports.margins.partial', { amount: formatMoney(omittedCents) }),
-  ]
-    .filter(Boolean)
-    .join('\n');
+    [quantity, cost].filter(Boolean).join(' · '),
+    t(margin.profitCents < 0 ? 'reports.margins.loss' : 'reports.margins.profit', {
+      amount: formatMoney(Math.abs(margin.profitCents)),
+    }),
+    ...(omittedCents > 0
+      ? [t('reports.margins.partial', { amount: formatMoney(omittedCents) })]
+      : []),
+  ].join('\n');
 }
 
 interface CategoryMarginRowProps {
@@ -64,7 +54,7 @@ export function CategoryMarginRow({ result, onPress }: CategoryMarginRowProps) {
       title={result.category ?? t('reports.margins.noCategory')}
       subtitle={buildSubtitle(t, productCount, result)}
       value={formatMoney(result.revenueCents)}
-      trailing={<MarginText totals={result} />}
+      trailing={<MarginBadge totals={result} />}
       onPress={onPress}
     />
   );
@@ -85,7 +75,7 @@ export function ProductMarginRow({ result, product }: ProductMarginRowProps) {
       title={product?.name ?? t('sales.reports.unknownProduct')}
       subtitle={buildSubtitle(t, quantity, result)}
       value={formatMoney(result.revenueCents)}
-      trailing={<MarginText totals={result} />}
+      trailing={<MarginBadge totals={result} />}
     />
   );
 }

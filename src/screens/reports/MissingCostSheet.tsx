@@ -39,7 +39,7 @@ function CostOutcome({ product, costCents }: { product: Product; costCents: Cent
   return (
     <Text variant="captionStrong" color="secondary" align="center">
       {margin
-        ? t('reports.margins.profit', { ...margin, amount: formatMoney(margin.profitCents) })
+        ? t('catalog.editor.margin', { ...margin, amount: formatMoney(margin.profitCents) })
         : t('reports.uncosted.zeroHint')}
     </Text>
   );
