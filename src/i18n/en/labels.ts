@@ -5,8 +5,8 @@ export const labels: typeof spanish = {
   filters: {
     all: 'All',
     selected: 'Chosen',
-    changedToday: 'Changed today',
-    changedRecently: 'Changed in 7 days',
+    changedToday: 'New price today',
+    changedRecently: 'New price in 7 days',
     uncoded: 'No barcode',
   },
   productCount_one: '{{total}} product',

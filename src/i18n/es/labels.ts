@@ -3,8 +3,8 @@ export const labels = {
   filters: {
     all: 'Todos',
     selected: 'Elegidos',
-    changedToday: 'Cambió hoy',
-    changedRecently: 'Cambió en 7 días',
+    changedToday: 'Precio nuevo hoy',
+    changedRecently: 'Precio nuevo en 7 días',
     uncoded: 'Sin código',
   },
   productCount_one: '{{total}} producto',

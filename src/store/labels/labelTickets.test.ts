@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import { EscPosDecoder } from '@dev/printer/EscPosDecoder';
 import { MemoryServer } from '@test/MemoryServer';
 import { TestPhone } from '@test/TestPhone';
 
 import { prepareLabels } from './labelTickets';
 import { createBarcodeIndex } from '../catalog/barcodeIndex';
+import { encodeTicket } from '../printing/escPos';
 
 const MAKER_BARCODE = '7501000000012';
 
@@ -54,6 +58,30 @@ test('a label of an open price has no price', async () => {
 
   expect((await prepareLabel(await openOfflinePhone(), product)).figure).toBeUndefined();
 });
+
+test("a variant's label has its size and colour apart from the model's name", async () => {
+  const variant = { groupId: randomUUID(), groupName: 'Tenis', size: '22', color: 'Blanco' };
+  const product = store.addProduct({ name: 'Tenis 22 Blanco', variant });
+
+  expect(await prepareLabel(await openOfflinePhone(), product)).toMatchObject({
+    title: 'Tenis',
+    subtitle: '22 · Blanco',
+  });
+});
+
+test.each([[[]], [['TOR-14X2-GALV1']]])(
+  'a 58 mm printer draws the bars of a product with the codes %j',
+  async (barcodes) => {
+    const product = store.addProduct({ barcodes });
+    const label = await prepareLabel(await openOfflinePhone(), product);
+    const outputs = [];
+    new EscPosDecoder(58, (output) => outputs.push(output)).write(encodeTicket(label, 58));
+
+    expect(outputs).toContainEqual(
+      expect.objectContaining({ type: 'barcode', text: label.barcode.text }),
+    );
+  },
+);
 
 test('a second print reuses the generated barcode', async () => {
   const product = store.addProduct();

@@ -12,15 +12,21 @@ import type { Workspace } from '../Workspace';
 
 type Product = StoreDocument<'products'>;
 
-/** The name and the shelf price of the default presentation. A promotion would outlive its paper. */
+/**
+ * The regular price of the default presentation, since a label outlasts a promotion. A variant's size and colour are
+ * in the subtitle, so that they stay when a long name is cut.
+ */
 export async function buildLabelTicket(
   product: Product,
   barcodeText: string | undefined,
 ): Promise<Ticket> {
   const { kind, label, priceCents } = getDefaultPresentation(product);
+  const { variant } = product;
   return {
-    title: product.name,
-    subtitle: kind === 'piece' ? '' : label,
+    title: variant?.groupName ?? product.name,
+    subtitle: [variant?.size, variant?.color, kind !== 'piece' && label]
+      .filter(Boolean)
+      .join(' · '),
     figure: product.isOpenPrice ? undefined : formatMoney(priceCents),
     sections: [],
     barcode: barcodeText ? await encodeBarcode(barcodeText) : undefined,

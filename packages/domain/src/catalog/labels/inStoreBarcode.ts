@@ -36,8 +36,8 @@ export function createBarcodeGenerator(phoneLetter: string, usedBarcodes: Iterab
 
   return (productId: string): string => {
     let serial = parseInt(deriveId(productId).slice(0, 8), 16);
-    while (takenBarcodes.has(buildBarcode(serial))) serial++;
-    const barcode = buildBarcode(serial);
+    let barcode = buildBarcode(serial);
+    while (takenBarcodes.has(barcode)) barcode = buildBarcode(++serial);
     takenBarcodes.add(barcode);
     return barcode;
   };

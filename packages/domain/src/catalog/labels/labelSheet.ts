@@ -16,12 +16,12 @@ const STYLES = `
 body{margin:0;font:8pt/9pt sans-serif;color:#000;background:#fff}
 section{display:grid;grid-template-columns:repeat(3,2.625in);grid-auto-rows:1in;column-gap:0.125in;padding:0.5in 0 0 0.1875in}
 section+section{break-before:page}
-article{display:flex;flex-direction:column;justify-content:space-between;box-sizing:border-box;padding:4pt 6pt;overflow:hidden}
+article{display:flex;flex-direction:column;justify-content:space-between;box-sizing:border-box;padding:4pt 6pt;overflow:hidden;outline:0.25pt solid #ddd}
 header{display:flex;gap:4pt;height:27pt}
 header>b{flex:1;min-width:0;overflow:hidden;overflow-wrap:anywhere}
 header>div{text-align:right}
 h1{margin:0;font-size:18pt;line-height:19pt}h1.long{font-size:14pt}
-small{display:block;max-width:72pt;margin-left:auto;font-size:7pt;line-height:8pt;white-space:nowrap;overflow:hidden;text-overflow:ellipsis}
+small{display:block;max-width:90pt;margin-left:auto;font-size:7pt;line-height:8pt;white-space:nowrap;overflow:hidden;text-overflow:ellipsis}
 figure{margin:0;font-size:7pt;line-height:8pt;letter-spacing:1pt;text-align:center}
 svg{display:block;max-width:100%;height:26pt;margin:0 auto 1pt}`;
 
