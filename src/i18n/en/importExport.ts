@@ -231,8 +231,6 @@ export const importExport: typeof spanish = {
       difference: 'Difference',
     },
   },
-  errors: {
-    file_unsupported_encoding: 'The accents cannot be read. Save the file as .xlsx or “CSV UTF-8”.',
-  },
+  errors: {},
   itemTypes: {},
 };

@@ -231,9 +231,6 @@ export const importExport = {
       difference: 'Diferencia',
     },
   },
-  errors: {
-    file_unsupported_encoding:
-      'Los acentos no se pueden leer. Guarda el archivo como .xlsx o «CSV UTF-8».',
-  },
+  errors: {},
   itemTypes: {},
 };

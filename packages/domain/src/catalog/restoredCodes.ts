@@ -2,11 +2,12 @@ import { getAllBarcodes } from './productLists';
 import { getBarcodeCandidates } from '../core/barcode';
 import { AppError } from '../core/errors';
 import type { DocumentReader, StoreDocument } from '../documents/types';
+import type { ProductDetails } from '../shapes/product';
 
 type Product = StoreDocument<'products'>;
 
 /** Barcodes are strings and scale codes are numbers, so the two never collide. */
-const getCodes = (product: Product) =>
+export const getProductCodes = (product: ProductDetails): (string | number)[] =>
   product.scaleCode === null
     ? getAllBarcodes(product)
     : [...getAllBarcodes(product), product.scaleCode];
@@ -29,9 +30,9 @@ export function getRestoredCodeRejection(
     documents
       .getDocumentsCreatedAfter('products', -Infinity)
       .filter(({ id, isArchived }) => !isArchived && !editedIds.has(id))
-      .flatMap((product) => getCodes(product).map((code) => [code, product] as const)),
+      .flatMap((product) => getProductCodes(product).map((code) => [code, product] as const)),
   );
-  for (const code of restoredProducts.flatMap(getCodes)) {
+  for (const code of restoredProducts.flatMap(getProductCodes)) {
     const readings = typeof code === 'string' ? getBarcodeCandidates(code) : [code];
     const owner = readings.map((reading) => ownersByCode.get(reading)).find(Boolean);
     if (owner)

@@ -1,6 +1,6 @@
 import type { RowReader } from './RowReader';
 import { getPlainBarcode } from './sheetCodes';
-import { getAllBarcodes } from '../catalog/productLists';
+import { getProductCodes } from '../catalog/restoredCodes';
 import { expandUpcE } from '../core/barcode';
 import type { StoreDocument } from '../documents/types';
 import type { ProductDetails } from '../shapes/product';
@@ -8,11 +8,6 @@ import type { ProductDetails } from '../shapes/product';
 type Product = StoreDocument<'products'>;
 /** Barcodes are strings and scale codes are numbers, so the two never collide. */
 type Code = string | number;
-
-const listCodes = (product: ProductDetails): Code[] =>
-  product.scaleCode === null
-    ? getAllBarcodes(product)
-    : [...getAllBarcodes(product), product.scaleCode];
 
 /** Eight digits can be both an EAN-8 and a UPC-E, so both readings share a key. */
 function getCodeKey(code: Code): Code {
@@ -51,14 +46,15 @@ function removeCodes(
 export function createCodeAssigner(products: readonly Product[]) {
   const ownerNamesByKey = new Map<Code, string>();
   function addOwner(product: ProductDetails): void {
-    for (const code of listCodes(product)) ownerNamesByKey.set(getCodeKey(code), product.name);
+    for (const code of getProductCodes(product))
+      ownerNamesByKey.set(getCodeKey(code), product.name);
   }
   for (const product of products) if (!product.isArchived) addOwner(product);
 
   return (details: ProductDetails, current: Product | undefined, reader: RowReader) => {
     if (details.isArchived) return details;
-    const ownKeys = current && !current.isArchived ? listCodes(current).map(getCodeKey) : [];
-    const takenCodes = listCodes(details).filter((code) => {
+    const ownKeys = current && !current.isArchived ? getProductCodes(current).map(getCodeKey) : [];
+    const takenCodes = getProductCodes(details).filter((code) => {
       const key = getCodeKey(code);
       return ownerNamesByKey.has(key) && !ownKeys.includes(key);
     });
