@@ -43,12 +43,17 @@ export const saleInputSchema = z.object({
 });
 export type SaleInput = z.infer<typeof saleInputSchema>;
 
-/** The version that the line names. Without it, the product's current cost is the closest known. */
+/**
+ * The version that the line names or, when that is missing, the product's current cost. A line that names none takes
+ * the backfill cost, as it would have if it had arrived before that cost.
+ */
 function findCostVersion({ costVersionId, productId }: SaleLine, documents: DocumentReader) {
   const namedVersion = costVersionId && documents.getDocument('costVersions', costVersionId);
   if (namedVersion) return namedVersion;
-  const currentId = productId && documents.getDocument('products', productId)?.costVersionId;
-  return currentId ? documents.getDocument('costVersions', currentId) : undefined;
+  const product = productId ? documents.getDocument('products', productId) : undefined;
+  if (!product?.costVersionId) return undefined;
+  const backfillId = costVersionId ? undefined : product.backfillCostVersionId;
+  return documents.getDocument('costVersions', backfillId ?? product.costVersionId);
 }
 
 /** Null when it is unknown. */

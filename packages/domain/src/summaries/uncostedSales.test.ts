@@ -56,6 +56,15 @@ describe.each([
     expect(getFigures().profitCents).toBe(600);
   });
 
+  test('a sale that arrives after both costs takes the first one too', () => {
+    shop.receiveGoods({ product: soda, unitCostCents: 1400 });
+    shop.setCost(soda, 1900);
+    const sale = { shiftId: shop.shiftId, lines: [{ product: soda }] };
+    shop.store.addSale(sale, getTimeOptions('10:00'));
+
+    expect(getFigures().profitCents).toBe(600);
+  });
+
   test('a return takes its part of the sales without a cost', () => {
     addReturn(shop.store, shop.addSale({ product: soda, quantityMilli: 3000 }).id);
 
