@@ -36,6 +36,7 @@ const DOMAIN_ORDER = [
   'purchasing',
   'reports',
   'invoices',
+  'accounting',
   'storefront',
   'importExport',
   'notifications',

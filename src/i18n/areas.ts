@@ -1,4 +1,5 @@
 import { account as accountEn } from './en/account';
+import { accounting as accountingEn } from './en/accounting';
 import { billing as billingEn } from './en/billing';
 import { catalog as catalogEn } from './en/catalog';
 import { checkout as checkoutEn } from './en/checkout';
@@ -27,7 +28,9 @@ import { storefront as storefrontEn } from './en/storefront';
 import { sync as syncEn } from './en/sync';
 import { team as teamEn } from './en/team';
 import { terminals as terminalsEn } from './en/terminals';
+import { today as todayEn } from './en/today';
 import { account as accountEs } from './es/account';
+import { accounting as accountingEs } from './es/accounting';
 import { billing as billingEs } from './es/billing';
 import { catalog as catalogEs } from './es/catalog';
 import { checkout as checkoutEs } from './es/checkout';
@@ -56,10 +59,12 @@ import { storefront as storefrontEs } from './es/storefront';
 import { sync as syncEs } from './es/sync';
 import { team as teamEs } from './es/team';
 import { terminals as terminalsEs } from './es/terminals';
+import { today as todayEs } from './es/today';
 
 /** Each area's text. Its optional `errors` and `itemTypes` also join the tables of those names. */
 export const AREAS = {
   account: { es: accountEs, en: accountEn },
+  accounting: { es: accountingEs, en: accountingEn },
   billing: { es: billingEs, en: billingEn },
   catalog: { es: catalogEs, en: catalogEn },
   checkout: { es: checkoutEs, en: checkoutEn },
@@ -88,4 +93,5 @@ export const AREAS = {
   sync: { es: syncEs, en: syncEn },
   team: { es: teamEs, en: teamEn },
   terminals: { es: terminalsEs, en: terminalsEn },
+  today: { es: todayEs, en: todayEn },
 };

@@ -1,5 +1,6 @@
 export * from './access';
 export * from './account';
+export * from './accounting';
 export * from './billing';
 export * from './catalog';
 export * from './checkout';

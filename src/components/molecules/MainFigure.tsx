@@ -6,6 +6,9 @@ import { Text, type ContentColor } from '../atoms/Text';
 /** `$999,999.99`, the longest amount that fits a 360 dp screen in the display size. */
 const MAX_DISPLAY_LENGTH = 11;
 
+export const getFigureVariant = (value: string) =>
+  value.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display';
+
 interface MainFigureProps {
   label?: string;
   value: string;
@@ -28,7 +31,7 @@ export function MainFigure({ label, value, unit, color }: MainFigureProps) {
         </Text>
       ) : null}
       <Row wrap align="baseline" justify="center" style={styles.figure}>
-        <Text variant={value.length > MAX_DISPLAY_LENGTH ? 'figure' : 'display'} color={color}>
+        <Text variant={getFigureVariant(value)} color={color}>
           {value}
         </Text>
         {unit ? (

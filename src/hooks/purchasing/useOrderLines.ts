@@ -17,26 +17,17 @@ import {
   type IdentifiedPresentation,
   type OrderLine,
   type StoreDocument,
-  type SuggestionSources,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { Workspace } from '@/store/Workspace';
+import { readSuggestionSources } from '@/store/purchasing/suggestionSources';
 
 import { useWorkspace } from '../appContext';
 import { useDocuments } from '../useDocuments';
 import { useFeedback } from '../useFeedback';
 
 type Product = StoreDocument<'products'>;
-
-/** What a suggestion reads, as the phone holds it now. */
-export const readSuggestionSources = (workspace: Workspace): SuggestionSources => ({
-  products: workspace.documents.getDocuments('products'),
-  orders: workspace.documents.getDocuments('purchaseOrders'),
-  nowMs: workspace.clock.getTimeMs(),
-  historyStartMs: workspace.getHistoryStartMs('stockMovements'),
-});
 
 export function useOrderSuggestion() {
   const { t } = useTranslation();

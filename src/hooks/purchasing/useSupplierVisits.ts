@@ -6,7 +6,8 @@ import {
 } from '@marchante/domain';
 import { useMemo } from 'react';
 
-import { readSuggestionSources } from './useOrderLines';
+import { readSuggestionSources } from '@/store/purchasing/suggestionSources';
+
 import { useWorkspace } from '../appContext';
 import { useDocumentReader } from '../inventory/useDocumentReader';
 import { useDocuments } from '../useDocuments';

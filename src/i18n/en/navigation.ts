@@ -19,6 +19,7 @@ export const navigation: typeof spanish = {
     SalesHistory: 'Sales history',
     Reports: 'Reports',
     Expenses: 'Expenses',
+    AccountantExport: 'For my accountant',
     Invoices: 'Invoices',
     Promotions: 'Promotions',
     PriceLists: 'Price lists',

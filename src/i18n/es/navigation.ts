@@ -17,6 +17,7 @@ export const navigation = {
     SalesHistory: 'Historial de ventas',
     Reports: 'Reportes',
     Expenses: 'Gastos',
+    AccountantExport: 'Para mi contador',
     Invoices: 'Facturas',
     Promotions: 'Promociones',
     PriceLists: 'Listas de precios',

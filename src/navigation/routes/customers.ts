@@ -3,6 +3,7 @@ import { CustomerEditorScreen } from '@/screens/customers/CustomerEditorScreen';
 import { CustomersScreen } from '@/screens/customers/CustomersScreen';
 import { PriceListEditorScreen } from '@/screens/customers/priceLists/PriceListEditorScreen';
 import { PriceListsScreen } from '@/screens/customers/priceLists/PriceListsScreen';
+import { OverdueCustomersScreen } from '@/screens/today/OverdueCustomersScreen';
 
 import type { RouteTable } from '../routeTable';
 
@@ -11,6 +12,7 @@ export interface CustomersParams {
   CustomerDetail: { customerId: string };
   /** Without `customerId` it adds a customer. */
   CustomerEditor: { customerId?: string };
+  OverdueCustomers: undefined;
   PriceLists: undefined;
   PriceListEditor: { priceListId: string };
 }
@@ -21,6 +23,7 @@ export const customersRoutes: RouteTable<CustomersParams> = {
   Customers: { component: CustomersScreen, permission: 'takeCustomerPayments' },
   CustomerDetail: { component: CustomerDetailScreen, permission: 'takeCustomerPayments' },
   CustomerEditor: { component: CustomerEditorScreen, permission: 'editCustomers' },
+  OverdueCustomers: { component: OverdueCustomersScreen, permission: 'takeCustomerPayments' },
   PriceLists: { component: PriceListsScreen, ...priceListAccess },
   PriceListEditor: { component: PriceListEditorScreen, ...priceListAccess },
 };

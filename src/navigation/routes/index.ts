@@ -1,4 +1,5 @@
 import { accountRoutes, type AccountParams } from './account';
+import { accountingRoutes, type AccountingParams } from './accounting';
 import { billingRoutes, type BillingParams } from './billing';
 import { catalogRoutes, type CatalogParams } from './catalog';
 import { checkoutRoutes, type CheckoutParams } from './checkout';
@@ -20,6 +21,7 @@ import { teamRoutes, type TeamParams } from './team';
 import { terminalsRoutes, type TerminalsParams } from './terminals';
 
 type RouteParams = AccountParams &
+  AccountingParams &
   BillingParams &
   CatalogParams &
   CheckoutParams &
@@ -44,6 +46,7 @@ export type RouteName = keyof RouteParams;
 
 export const ROUTES = {
   ...accountRoutes,
+  ...accountingRoutes,
   ...billingRoutes,
   ...catalogRoutes,
   ...checkoutRoutes,

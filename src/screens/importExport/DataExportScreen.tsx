@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-import { subMonths } from 'date-fns/subMonths';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -12,7 +9,6 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
-import { SelectField } from '@/components/organisms/SelectField';
 import { Screen } from '@/components/templates/Screen';
 import { useDataExport, type ExportKind } from '@/hooks/importExport/useDataExport';
 import { useAction } from '@/hooks/useAction';
@@ -20,6 +16,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useIsCopyIncomplete, useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
 
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
+import { MonthField } from '../shared/MonthField';
 
 const KINDS = [
   { kind: 'products', icon: 'tag-outline', tone: 'info' },
@@ -29,12 +26,9 @@ const KINDS = [
   { kind: 'closes', icon: 'cash-register', tone: 'warning' },
 ] as const;
 
-/** Five years, for which SAT requires records. */
-const MONTH_COUNT = 60;
-
 export function DataExportScreen() {
   const { t } = useTranslation();
-  const { getToday, formatDate } = useFormat();
+  const { getToday } = useFormat();
   const isOnline = useIsOnline();
   const isLoading = useIsLoadingDocuments();
   const isCopyIncomplete = useIsCopyIncomplete();
@@ -43,12 +37,6 @@ export function DataExportScreen() {
   const { shareExport, isCachedByKind } = useDataExport(month);
   const share = useAction(shareExport);
   const needsConnection = !isCachedByKind[selectedKind] && !isOnline;
-
-  const monthChoices = Array.from({ length: MONTH_COUNT }, (_, monthCount) => {
-    const value = format(subMonths(parseISO(getToday()), monthCount), 'yyyy-MM');
-    const label = formatDate(`${value}-01`, 'LLLL yyyy');
-    return { value, label: label.charAt(0).toUpperCase() + label.slice(1) };
-  });
 
   return (
     <Screen
@@ -101,14 +89,7 @@ export function DataExportScreen() {
           </Touchable>
         ))}
       </RowGroup>
-      {selectedKind === 'sales' && (
-        <SelectField
-          label={t('importExport.export.month')}
-          choices={monthChoices}
-          value={month}
-          onChange={setMonth}
-        />
-      )}
+      {selectedKind === 'sales' && <MonthField value={month} onChange={setMonth} />}
     </Screen>
   );
 }

@@ -26,6 +26,7 @@ export const MENU_SECTIONS: MenuSection[] = [
       { route: 'SalesHistory', icon: 'receipt-text-outline' },
       { route: 'Reports', icon: 'chart-bar' },
       { route: 'Expenses', icon: 'cash-minus' },
+      { route: 'AccountantExport', icon: 'file-table-outline' },
       { route: 'Invoices', icon: 'file-document-outline' },
       { route: 'Promotions', icon: 'sale-outline' },
       { route: 'PriceLists', icon: 'tag-multiple-outline' },

@@ -75,6 +75,7 @@ function EmptyResult({ period }: { period: Period }) {
 
 export function ReportsScreen() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [unit, setUnit] = useState<PeriodUnit>('day');
   const [businessDate, setBusinessDate] = useState(useFormat().getToday);
   const [isSharing, setIsSharing] = useState(false);
@@ -87,6 +88,17 @@ export function ReportsScreen() {
   return (
     <Screen
       title={t('navigation.routes.Reports')}
+      footer={
+        unit === 'month' && (
+          <Button
+            icon="file-table-outline"
+            label={t('navigation.routes.AccountantExport')}
+            onPress={() =>
+              navigation.navigate('AccountantExport', { month: period.startDate.slice(0, 7) })
+            }
+          />
+        )
+      }
       headerRight={
         progress.isComplete &&
         hasActivity && (

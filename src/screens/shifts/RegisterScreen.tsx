@@ -1,25 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
+import type { StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { Notice } from '@/components/molecules/Notice';
 import { Screen } from '@/components/templates/Screen';
 import { useFocusedOpenShift } from '@/hooks/shifts/useOpenShift';
 import { usePermission } from '@/hooks/useAccess';
+import { useFormat } from '@/hooks/useFormat';
 
 import { OpenShiftOverview } from './OpenShiftOverview';
 import { OtherOpenShifts } from './OtherOpenShifts';
+import { OwnShiftRows } from './OwnShiftRows';
+import { RegisterFooter } from './RegisterFooter';
 import { RegisterLinks } from './RegisterLinks';
 import { ShiftActivityList } from './ShiftActivityList';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
 import { SyncBadge } from '../shared/SyncBadge';
+import { TodayOverview } from '../today/TodayOverview';
+
+function CashierOverview({ shift }: { shift: StoreDocument<'shifts'> | undefined }) {
+  const { t } = useTranslation();
+  return shift ? (
+    <OpenShiftOverview shift={shift} />
+  ) : (
+    <EmptyState
+      icon="cash-register"
+      title={t('shifts.closedTitle')}
+      message={t('shifts.closedMessage')}
+    />
+  );
+}
 
 export function RegisterScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { getDate, getToday } = useFormat();
   const shift = useFocusedOpenShift();
   const mayViewAllShifts = usePermission('viewAllShifts');
+  const mayViewProfit = usePermission('viewProfit');
   const [isOpening, setIsOpening] = useState(false);
   const closeSheet = () => setIsOpening(false);
 
@@ -29,23 +48,22 @@ export function RegisterScreen() {
       headerRight={<SyncBadge />}
       footer={
         shift ? (
-          <Button
-            label={t('shifts.startClose')}
-            onPress={() => navigation.navigate('CloseShift', { shiftId: shift.id })}
-          />
+          <RegisterFooter shiftId={shift.id} />
         ) : (
           <Button label={t('common.openShift.confirm')} onPress={() => setIsOpening(true)} />
         )
       }
     >
-      {shift ? (
-        <OpenShiftOverview shift={shift} />
+      {shift && getDate(shift.createdAtMs) < getToday() && (
+        <Notice tone="warning" message={t('shifts.openForDays')} />
+      )}
+      {mayViewProfit ? (
+        <>
+          <TodayOverview />
+          <OwnShiftRows shift={shift} />
+        </>
       ) : (
-        <EmptyState
-          icon="cash-register"
-          title={t('shifts.closedTitle')}
-          message={t('shifts.closedMessage')}
-        />
+        <CashierOverview shift={shift} />
       )}
       {mayViewAllShifts && <OtherOpenShifts />}
       <RegisterLinks />

@@ -23,6 +23,7 @@ export * from './customerPaymentVoid';
 export * from './customerSearch';
 export * from './ledger';
 export * from './listPricing';
+export * from './overdueDebts';
 export * from './priceListItems';
 export * from './storeCreditPayout';
 export * from './unitPrice';

@@ -1,3 +1,4 @@
+export * from './dayComparison';
 export * from './daySales';
 export * from './losses';
 export * from './netResult';

@@ -53,7 +53,10 @@ const compareByRevenue = (first: { revenueCents: number }, second: { revenueCent
 export const calculateSummaryIncome = ({ revenue, nonIncome }: SalesSummary) =>
   sumAllMethods(revenue) - sumNonIncome(nonIncome);
 
-function sumSummaries(summaries: readonly SalesSummary[], documents: DocumentReader): SalesTotals {
+export function sumSummaries(
+  summaries: readonly SalesSummary[],
+  documents: DocumentReader,
+): SalesTotals {
   const revenueCents = sumCents(summaries.map(calculateSummaryIncome));
   const { profitCents, uncostedCents } = calculateGrossProfit(revenueCents, summaries, documents);
   return {

@@ -1,0 +1,27 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { subMonths } from 'date-fns/subMonths';
+import { useTranslation } from 'react-i18next';
+
+import { SelectField } from '@/components/organisms/SelectField';
+import { useFormat } from '@/hooks/useFormat';
+
+/** Five years, for which SAT requires records. */
+const MONTH_COUNT = 60;
+
+interface MonthFieldProps {
+  /** `YYYY-MM`. */
+  value: string;
+  onChange(month: string): void;
+}
+
+export function MonthField(props: MonthFieldProps) {
+  const { t } = useTranslation();
+  const { getToday, formatDate } = useFormat();
+  const choices = Array.from({ length: MONTH_COUNT }, (_, monthCount) => {
+    const value = format(subMonths(parseISO(getToday()), monthCount), 'yyyy-MM');
+    const label = formatDate(`${value}-01`, 'LLLL yyyy');
+    return { value, label: label.charAt(0).toUpperCase() + label.slice(1) };
+  });
+  return <SelectField label={t('importExport.export.month')} choices={choices} {...props} />;
+}
