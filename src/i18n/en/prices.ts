@@ -26,6 +26,7 @@ export const prices: typeof spanish = {
     loss: 'You now lose {{amount}}',
     marginChange: 'Margin {{from}}% to {{to}}%',
     editPrice: 'New price of {{name}}: {{price}}',
+    printLabels: 'Print labels',
     rounding: 'Round to',
     exact: 'Centavos',
     apply_one: 'Change {{count}} price',

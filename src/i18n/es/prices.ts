@@ -24,6 +24,7 @@ export const prices = {
     loss: 'Hoy pierdes {{amount}}',
     marginChange: 'Margen de {{from}}% a {{to}}%',
     editPrice: 'Nuevo precio de {{name}}: {{price}}',
+    printLabels: 'Imprimir etiquetas',
     rounding: 'Redondear a',
     exact: 'Centavos',
     apply_one: 'Cambiar {{count}} precio',

@@ -131,6 +131,14 @@ describe('milk at 28.50 that arrives at 31.00', () => {
     await waitForValue(getPrice, 3700);
   });
 
+  test('goes on to its label when asked', async () => {
+    await receiveRise();
+    await press('Imprimir etiquetas', 'switch');
+    await press('Cambiar 1 precio');
+
+    expect(await screen.findByRole('heading', { name: 'Etiquetas' })).toBeOnTheScreen();
+  });
+
   test('returns to 28.50 with Undo', async () => {
     await receiveRise();
     await press('Cambiar 1 precio');

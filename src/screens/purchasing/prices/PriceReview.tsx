@@ -1,6 +1,7 @@
 import {
   calculateUnitLoss,
   formatMoney,
+  LABEL_ACCESS,
   PRICE_ROUNDING_STEPS_CENTS,
   type PriceProposal,
 } from '@marchante/domain';
@@ -10,8 +11,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
+import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import {
@@ -19,6 +22,7 @@ import {
   usePriceReview,
   type PriceReviewRow,
 } from '@/hooks/purchasing/usePriceReview';
+import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -29,8 +33,8 @@ import { PriceSheet } from '../../shared/PriceSheet';
 
 const EXACT_STEP_CENTS = 1;
 
-/** Under a longer list the rounding control would be out of sight, so it goes above. */
-const MAX_ROWS_ABOVE_ROUNDING = 4;
+/** Under a longer list the options would be out of sight, so they go above. */
+const MAX_ROWS_ABOVE_OPTIONS = 4;
 
 interface PriceReviewProps {
   title: string;
@@ -49,6 +53,9 @@ export function PriceReview({ title, proposals, isRequested, empty, children }: 
   const { showToast } = useFeedback();
   const [stepCents, setStepCents] = useState<number>(PRICE_ROUNDING_STEPS_CENTS[0]);
   const [editedRow, setEditedRow] = useState<PriceReviewRow>();
+  const [printsLabels, setPrintsLabels] = useState(false);
+  const mayPrintLabels = usePermission(LABEL_ACCESS.permission);
+  const labelFeature = useFeature(LABEL_ACCESS.feature);
   const review = usePriceReview(proposals, stepCents);
   const { rows, changedRows } = review;
   const { allowLeaving } = useDiscardGuard(review.hasTypedPrices);
@@ -62,13 +69,15 @@ export function PriceReview({ title, proposals, isRequested, empty, children }: 
     const { changes, undoChanges } = await review.applyPrices();
     allowLeaving();
     navigation.goBack();
+    const productIds = [...new Set(changes.map((change) => change.productId))];
+    if (printsLabels) navigation.navigate('Labels', { productIds });
     showToast({
       message: t('prices.review.applied', { count: changes.length }),
       action: { label: t('common.undo'), onPress: () => void undo.run(undoChanges) },
     });
   });
 
-  const roundingControl = (
+  const options = (
     <Section title={t('prices.review.rounding')}>
       <SegmentedControl
         value={stepCents}
@@ -81,9 +90,18 @@ export function PriceReview({ title, proposals, isRequested, empty, children }: 
           })),
         ]}
       />
+      {mayPrintLabels && labelFeature.isIncluded && (
+        <RowGroup>
+          <SwitchRow
+            label={t('prices.review.printLabels')}
+            value={printsLabels}
+            onChange={setPrintsLabels}
+          />
+        </RowGroup>
+      )}
     </Section>
   );
-  const isRoundingAbove = rows.length > MAX_ROWS_ABOVE_ROUNDING;
+  const areOptionsAbove = rows.length > MAX_ROWS_ABOVE_OPTIONS;
 
   const actions = (
     <>
@@ -118,13 +136,13 @@ export function PriceReview({ title, proposals, isRequested, empty, children }: 
         header={
           <Column>
             {children}
-            {isRoundingAbove && roundingControl}
+            {areOptionsAbove && options}
             {isRequested && (
               <BelowCostCountWarning productCount={countProposalProducts(lossRows)} />
             )}
           </Column>
         }
-        footer={rows.length > 0 && !isRoundingAbove ? roundingControl : null}
+        footer={rows.length > 0 && !areOptionsAbove ? options : null}
         empty={empty}
       />
       {editedRow && (
