@@ -2,14 +2,6 @@
 import { addLayaway } from '@dev/memory/layaways';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 
-export const buildPayment = (method, amountCents) => ({
-  method,
-  amountCents,
-  tenderedCents: amountCents,
-  reference: null,
-  chargeId: null,
-});
-
 export function createDeferredShop(store = new MemoryStore()) {
   const shiftId = store.openShift();
   const customerId = store.addCustomer({ creditLimitCents: 1_000_000 });

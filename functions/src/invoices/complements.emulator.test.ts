@@ -1,5 +1,5 @@
+import { buildPayment } from '@dev/memory/payloads';
 import { createInvoicedShop } from '@test/deferredInvoice';
-import { buildPayment } from '@test/deferredShop';
 import { readServerDocument } from '@test/inProcessFunctions';
 
 const PRODUCTS = [

@@ -4,9 +4,10 @@ import { DEFAULT_PERMISSIONS } from '@marchante/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCancellationPayload } from '@dev/memory/layaways';
+import { buildPayment } from '@dev/memory/payloads';
 import { addReturn } from '@dev/memory/reversals';
 import { addInvoice, markStamped, setTestIssuer, TEST_RECEIVER } from '@dev/sat/testInvoices';
-import { buildPayment, createDeferredShop } from '@test/deferredShop';
+import { createDeferredShop } from '@test/deferredShop';
 import { openMenuEntry, press, renderApp } from '@test/renderApp';
 
 const PRODUCTS = [{ priceCents: 11_600, taxRate: 'iva16' }, { priceCents: 5000 }];

@@ -1,6 +1,7 @@
+import { buildPayment } from '@dev/memory/payloads';
 import { addReturn } from '@dev/memory/reversals';
 import { buildInvoiceDetails } from '@dev/sat/testInvoices';
-import { buildPayment, createDeferredShop } from '@test/deferredShop';
+import { createDeferredShop } from '@test/deferredShop';
 
 import { calculateInvoiceBalance, getComplementAmount, planNextComplement } from './complements';
 import { getInvoicedSale } from './invoicedSales';

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildCancellationPayload } from '@dev/memory/layaways';
+import { buildPayment } from '@dev/memory/payloads';
 import { addReturn, addVoid } from '@dev/memory/reversals';
 import {
   addInvoice,
@@ -9,7 +10,7 @@ import {
   setTestIssuer,
   TEST_RECEIVER,
 } from '@dev/sat/testInvoices';
-import { buildPayment, createDeferredShop } from '@test/deferredShop';
+import { createDeferredShop } from '@test/deferredShop';
 
 import { getInvoiceIssue } from './invoiceIssues';
 

@@ -5,7 +5,7 @@ import { buildReturnPayload } from '@dev/memory/reversals';
 import { createPricingShop } from '@test/pricingShop';
 
 import { getRefundMethods } from './refunds';
-import { getMainPaymentForm } from '../invoices/invoiceableSales';
+import { getMainPaymentForm } from '../invoices/salePayments';
 
 let shop, lines;
 const sellSplit = () =>
@@ -49,5 +49,5 @@ test('a sale paid in vouchers alone offers no cash refund', () => {
 });
 
 test('a sale paid mostly in vouchers is invoiced with form 08', () => {
-  expect(getMainPaymentForm([sellSplit()])).toBe('08');
+  expect(getMainPaymentForm([sellSplit()], shop.store)).toBe('08');
 });
