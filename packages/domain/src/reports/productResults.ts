@@ -15,8 +15,6 @@ export interface MarginTotals {
 export interface ProductResult extends MarginTotals {
   productId: string;
   baseQuantityMilli: number;
-  /** The part of `revenueCents` that waits for the product's cost. */
-  uncostedCents: number;
 }
 
 export interface CategoryResult extends MarginTotals {
@@ -44,19 +42,15 @@ export function listProductResults(
 ): ProductResult[] {
   const results = new Map<string, ProductResult>();
 
-  function getResult(productId: string): ProductResult {
-    let result = results.get(productId);
-    if (!result) {
-      result = {
-        productId,
-        baseQuantityMilli: 0,
-        revenueCents: 0,
-        costedRevenueCents: 0,
-        costCents: 0,
-        uncostedCents: 0,
-      };
-      results.set(productId, result);
-    }
+  function addResult(productId: string): ProductResult {
+    const result = {
+      productId,
+      baseQuantityMilli: 0,
+      revenueCents: 0,
+      costedRevenueCents: 0,
+      costCents: 0,
+    };
+    results.set(productId, result);
     return result;
   }
 
@@ -64,18 +58,17 @@ export function listProductResults(
     // A busy month has about 200,000 entries, and `Object.entries` would allocate an array for each.
     for (const productId in products) {
       const totals = products[productId] as ProductSalesTotals;
-      const result = getResult(productId);
+      const result = results.get(productId) ?? addResult(productId);
       result.baseQuantityMilli += totals.baseQuantityMilli;
       result.revenueCents += totals.revenueCents;
       if (lacksProductCosts) continue;
       result.costedRevenueCents += totals.revenueCents;
       result.costCents += totals.costCents ?? 0;
     }
+    if (lacksProductCosts) continue;
     for (const line of valueUncostedSales(uncostedSales, documents)) {
-      if (!line.productId) continue;
-      const result = getResult(line.productId);
-      if (line.costCents === null) result.uncostedCents += line.totalCents;
-      if (lacksProductCosts) continue;
+      const result = line.productId ? results.get(line.productId) : undefined;
+      if (!result) continue;
       if (line.costCents === null) result.costedRevenueCents -= line.totalCents;
       else result.costCents += line.costCents;
     }
