@@ -186,7 +186,7 @@ describe('an open layaway', () => {
     await press('Una parte', 'radio');
     await pressKeys('5');
     await press('Listo');
-    await press('Saldo a favor', 'radio');
+    await press('A favor', 'radio');
     await press('Confirmar cancelación');
     await press('Sí, cancelar');
 
