@@ -12,13 +12,14 @@ import { combineProgress, useDocumentQuery, type QueryFilter } from '../useDocum
 function useShiftDocuments<Name extends Exclude<keyof ShiftActivitySources, 'layaways'>>(
   collection: Name,
   shift: StoreDocument<'shifts'>,
-  otherFilters: QueryFilter[] = [],
+  { filters = [], ids }: { filters?: QueryFilter[]; ids?: string[] } = {},
 ) {
   const { member } = useWorkspace();
   return useDocumentQuery(
     {
       collection,
-      filters: [['shiftId', '==', shift.id], ...otherFilters],
+      ids,
+      filters: [['shiftId', '==', shift.id], ...filters],
       oldestMs: shift.createdAtMs,
     },
     { enabled: getReadScope(collection, member.permissions) !== 'none' },
@@ -39,7 +40,12 @@ function useShiftLayaways(shift: StoreDocument<'shifts'>) {
 }
 
 export function useShiftActivity(shift: StoreDocument<'shifts'>) {
-  const lateSales = useShiftDocuments('sales', shift, [['isLate', '==', true]]);
+  // An open shift has no late sales, so its screen never reads the list of sales.
+  const lateSales = useShiftDocuments(
+    'sales',
+    shift,
+    shift.close ? { filters: [['isLate', '==', true]] } : { ids: [] },
+  );
   const saleReturns = useShiftDocuments('saleReturns', shift);
   const cashMovements = useShiftDocuments('cashMovements', shift);
   const creditMovements = useShiftDocuments('creditMovements', shift);

@@ -16,16 +16,6 @@ import { UncostedSalesNotice } from '../reports/UncostedSalesNotice';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 import { UnattachedChargeNotice } from '../terminals/UnattachedChargeNotice';
 
-function SalesSection() {
-  const sales = useTodaySales();
-  return (
-    <>
-      <TodayCard {...sales} />
-      <UncostedSalesNotice costRecords={sales.summaries} />
-    </>
-  );
-}
-
 function AttentionRows({ attention }: { attention: Attention }) {
   const { t } = useTranslation();
   const rows = useAttentionRows(attention);
@@ -63,16 +53,23 @@ function AttentionSection() {
   );
 }
 
+function TodaySections() {
+  const sales = useTodaySales();
+  return (
+    <>
+      <TodayCard {...sales} />
+      <UncostedSalesNotice costRecords={sales.summaries} />
+      {/* A new day changes what is due, with no change in any document. */}
+      <AttentionSection key={sales.today} />
+    </>
+  );
+}
+
 /** For the owner. It shows no figure while any of the store's documents can be missing. */
 export function TodayOverview() {
   const isLoading = useIsLoadingDocuments();
   const isCopyIncomplete = useIsCopyIncomplete();
   if (isLoading) return <SkeletonRows rowCount={3} />;
   if (isCopyIncomplete) return <IncompleteCopyNotice />;
-  return (
-    <>
-      <SalesSection />
-      <AttentionSection />
-    </>
-  );
+  return <TodaySections />;
 }
