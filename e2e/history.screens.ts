@@ -20,7 +20,7 @@ async function openOldStore(page: Page) {
   const product = store.addProduct({ priceCents: 58_000, costCents: 41_000, taxRate: 'iva16' });
   const supplierId = addSupplier(store);
   const lines = [buildPurchaseLine(store, { product, quantityMilli: 6000 })];
-  [90, 75, 60, 2, 1].forEach((dayCount, index) =>
+  [90, 75, 70, 2, 1].forEach((dayCount, index) =>
     addStampedInvoice(store, { product, folio: index + 1 }, getPastOptions(dayCount)),
   );
   for (const dayCount of [90, 75, 60])

@@ -2,8 +2,8 @@ import {
   COLLECTIONS,
   DAY_MS,
   getHashBucket,
+  getHistoryDayCount,
   getLastUseMs,
-  HISTORY_DAY_COUNT,
   isPrunedCollection,
   SCHEMA_VERSION,
   splitIntoChunks,
@@ -25,6 +25,8 @@ const SHARD_COUNT = 64;
 const SHARDS_PER_HISTORY_DAY = 8;
 
 const SHARDS_PER_READ = 16;
+
+const FORMAT_1_HISTORY_DAY_COUNT = 35;
 
 const CURSOR_NAME = 'cursor';
 const PRUNED_BEFORE_NAME = 'prunedBefore';
@@ -64,7 +66,17 @@ export class CollectionCache {
 
   /** This pruned collection holds every readable document created at or after the returned time. */
   getHistoryStartMs(nowMs: number): number {
-    return Math.max(this.prunedBeforeMs, nowMs - HISTORY_DAY_COUNT * DAY_MS);
+    return Math.max(this.prunedBeforeMs, nowMs - this.getCoveredDayCount() * DAY_MS);
+  }
+
+  /** When the copy covers fewer days than the collection keeps, rewinds the cursor to download the rest. */
+  extendHistory(nowMs: number): void {
+    const dayCount = getHistoryDayCount(this.collection);
+    if (this.getCoveredDayCount() >= dayCount) return;
+    const sinceMs = Math.min(this.cursor.sinceMs ?? Infinity, nowMs - dayCount * DAY_MS);
+    this.setCursor({ ...this.cursor, sinceMs });
+    this.prunedBeforeMs = 0;
+    this.isPruneUnsaved = true;
   }
 
   /** Reads storage once. Every write waits for it, so that no shard is replaced by a part of itself. */
@@ -105,7 +117,11 @@ export class CollectionCache {
     const dayIndexes = new Map<string, number>();
     for (const document of this.documents.values())
       dayIndexes.set(document.id, getDayIndex(getLastUseMs(this.collection, document, reader)));
-    const firstKeptDayIndex = getFirstKeptDayIndex(dayIndexes.values(), nowMs);
+    const firstKeptDayIndex = getFirstKeptDayIndex(
+      dayIndexes.values(),
+      nowMs,
+      getHistoryDayCount(this.collection),
+    );
 
     const previousCount = this.documents.size;
     for (const [id, dayIndex] of dayIndexes)
@@ -154,6 +170,12 @@ export class CollectionCache {
   close(): Promise<void> {
     this.isClosed = true;
     return this.writeQueue.onIdle();
+  }
+
+  private getCoveredDayCount(): number {
+    return COLLECTIONS[this.collection].cache === 'history' && this.isComplete()
+      ? (this.cursor.historyDayCount ?? FORMAT_1_HISTORY_DAY_COUNT)
+      : getHistoryDayCount(this.collection);
   }
 
   private queueWrite(write: () => Promise<void>): Promise<void> {

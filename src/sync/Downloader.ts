@@ -1,4 +1,4 @@
-import { COLLECTIONS, getErrorCode, MINUTE_MS } from '@marchante/domain';
+import { COLLECTIONS, getErrorCode, getHistoryDayCount, MINUTE_MS } from '@marchante/domain';
 
 import type { ChangeQuery, Unsubscribe } from '@/services/backend/types';
 
@@ -93,15 +93,16 @@ export class Downloader {
   }
 
   private async downloadCollection(cache: CollectionCache, nowMs: number): Promise<void> {
-    const { sinceMs, progress } = cache.getCursor();
-    const startedAtMs = progress?.startedAtMs ?? nowMs;
+    cache.extendHistory(nowMs);
+    const cursor = cache.getCursor();
+    const startedAtMs = cursor.progress?.startedAtMs ?? nowMs;
     let pageCount = 0;
     try {
       await this.context.active.backend.downloadChanges(
-        { ...this.getChangeQuery(cache), startAfter: progress?.position },
+        { ...this.getChangeQuery(cache), startAfter: cursor.progress?.position },
         async ({ documents, position }) => {
           this.view.mergeDocuments(cache.collection, documents);
-          if (position) cache.setCursor({ sinceMs, progress: { startedAtMs, position } });
+          if (position) cache.setCursor({ ...cursor, progress: { startedAtMs, position } });
           if (++pageCount % PAGES_PER_SAVE > 0) return;
           if (getPolicy(cache) === 'history') await this.pruneAndSave(cache, nowMs);
           else await this.cache.saveCollection(cache);
@@ -133,5 +134,8 @@ export class Downloader {
 /** Records that the cache holds what the server had written by `serverTimeMs`. */
 function advanceCursor(cache: CollectionCache, serverTimeMs: number): void {
   const { sinceMs = 0 } = cache.getCursor();
-  cache.setCursor({ sinceMs: Math.max(sinceMs, serverTimeMs - CURSOR_OVERLAP_MS) });
+  cache.setCursor({
+    sinceMs: Math.max(sinceMs, serverTimeMs - CURSOR_OVERLAP_MS),
+    historyDayCount: getHistoryDayCount(cache.collection),
+  });
 }

@@ -3,6 +3,8 @@ import { z } from 'zod';
 const downloadCursorSchema = z.object({
   /** Every server write before this time is cached. Absent until the first download ends. */
   sinceMs: z.number().optional(),
+  /** How many days of a `history` collection the finished downloads cover. Absent in format 1. */
+  historyDayCount: z.int().optional(),
   /** Present while a download is unfinished: the server's time at its start, and its last document. */
   progress: z
     .object({ startedAtMs: z.number(), position: z.tuple([z.int(), z.int(), z.string()]) })

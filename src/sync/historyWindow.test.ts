@@ -15,7 +15,7 @@ test.each([
       Array(documentCount).fill(TODAY_INDEX - age),
     ).flat();
 
-    expect(TODAY_INDEX - getFirstKeptDayIndex(dayIndexes, TODAY_INDEX * DAY_MS)).toBe(
+    expect(TODAY_INDEX - getFirstKeptDayIndex(dayIndexes, TODAY_INDEX * DAY_MS, 35)).toBe(
       expectedDayCount,
     );
   },

@@ -43,7 +43,7 @@ describe('past closes', () => {
   test('grow by one page at a time until none is left', async () => {
     addClosedShift(store, product);
     for (let index = 0; index <= LIST_PAGE_SIZE; index++)
-      addClosedShift(store, product, getPastOptions(40 + index));
+      addClosedShift(store, product, getPastOptions(70 + index));
     await openCloses();
     const rowCounts = [getRowCount()];
 

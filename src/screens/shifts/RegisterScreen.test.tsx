@@ -218,7 +218,7 @@ test('late items are listed beside a close that stays the same', async () => {
 
 test('the late items of a close older than the history load online', async () => {
   store.setDocument('profile', PROFILE_ID, { createdAtMs: Date.now() - 400 * DAY_MS });
-  const options = { createdAtMs: Date.now() - 60 * DAY_MS };
+  const options = { createdAtMs: Date.now() - 70 * DAY_MS };
   store.addSale({ shiftId: addClosedShift(options), lines: [{ product }] }, options);
   await renderApp({ store });
 

@@ -55,9 +55,9 @@ describe.each(['shifts', 'shiftCosts'])('%s', (collection) => {
     return shiftId;
   }
 
-  test('leave 35 days after the close', async () => {
-    addClosedShift(store, product, getPastOptions(37));
-    const { shiftId } = addClosedShift(store, product, getPastOptions(34));
+  test('leave 63 days after the close', async () => {
+    addClosedShift(store, product, getPastOptions(65));
+    const { shiftId } = addClosedShift(store, product, getPastOptions(62));
 
     expect(await listKeptIds(collection)).toEqual([shiftId]);
   });
@@ -82,7 +82,7 @@ test('an old queued item does not reopen a shift that the phone has dropped', as
   phone.deliverUpload = () => Promise.reject(new Error('The upload is lost'));
   const movement = { shiftId, direction: 'in', amountCents: 100, reason: 'Cambio' };
   await phone.workspace.submit('cashMovement.create', randomUUID(), movement);
-  phone.server.getTimeMs = () => Date.now() + 40 * DAY_MS;
+  phone.server.getTimeMs = () => Date.now() + 70 * DAY_MS;
   phone.setConnected(true);
   await phone.sync();
 

@@ -1,13 +1,26 @@
 import type { CollectionName } from './types';
 import type { Permission } from '../access/permissions';
 
-/** A phone keeps history documents for at most this many days after their creation. */
+/** A phone keeps a pruned document for at most this many days after its last use. */
 export const HISTORY_DAY_COUNT = 35;
+
+/** The same for the documents that reports read: two months of 31 days, and a margin for a clock change. */
+const REPORT_HISTORY_DAY_COUNT = 63;
+
+const REPORT_COLLECTIONS: readonly CollectionName[] = [
+  'salesSummaries',
+  'expenses',
+  'shifts',
+  'shiftCosts',
+];
+
+export const getHistoryDayCount = (collection: CollectionName) =>
+  REPORT_COLLECTIONS.includes(collection) ? REPORT_HISTORY_DAY_COUNT : HISTORY_DAY_COUNT;
 
 interface CollectionPolicy {
   /**
    * `startup` loads before the first screen, `deferred` right after it, and `history` is deferred and
-   * downloaded only for HISTORY_DAY_COUNT days. `none` is read online only.
+   * downloaded only for `getHistoryDayCount` days. `none` is read online only.
    */
   cache: 'startup' | 'deferred' | 'history' | 'none';
   /** Who reads every document: all active members, holders of one permission, or no client. */
