@@ -1,3 +1,6 @@
+/** Packages that ship only ES modules, which Jest must transform. */
+const ESM_PACKAGES = '@exodus/bytes|ensure-string|p-map|p-queue|p-timeout';
+
 const shared = {
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -5,12 +8,14 @@ const shared = {
     '^@dev/(.*)$': '<rootDir>/dev/$1',
   },
   modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+  // p-queue starts its next task in a microtask, which must not wait for a fake clock.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
 };
 
 const nodeProject = {
   ...shared,
   testEnvironment: 'node',
-  transformIgnorePatterns: ['/node_modules/(?!@exodus/bytes|ensure-string)'],
+  transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES})`],
   transform: {
     '\\.[jt]s$': [
       'babel-jest',
@@ -39,7 +44,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setupScreens.ts'],
       transformIgnorePatterns: [
-        '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|react-error-boundary|intl-pluralrules|@exodus/bytes|ensure-string))',
+        `/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@gorhom|@shopify/flash-list|react-error-boundary|intl-pluralrules|${ESM_PACKAGES}))`,
       ],
     },
   ],

@@ -1,7 +1,7 @@
 import { compressPhoto, getCentralSquare } from '@/services/photos/compressPhoto';
 import type { PhotoCameraProps, PhotoFiles, PhotoService } from '@/services/photos/types';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import { PHOTO_SIZE } from '@marchante/domain';
-import { fromByteArray, toByteArray } from 'base64-js';
 import { useEffect, useImperativeHandle } from 'react';
 
 import { browserFiles } from './browserFiles';
@@ -19,10 +19,10 @@ const files: PhotoFiles = {
   },
   async readBase64(photoId) {
     const blob = await readBlob(photoId);
-    return blob && fromByteArray(new Uint8Array(await blob.arrayBuffer()));
+    return blob && toBase64(new Uint8Array(await blob.arrayBuffer()));
   },
   async writeBase64(photoId, jpegBase64) {
-    const blob = new Blob([new Uint8Array(toByteArray(jpegBase64))], { type: 'image/jpeg' });
+    const blob = new Blob([fromBase64(jpegBase64)], { type: 'image/jpeg' });
     await (await openCache()).put(`/${photoId}`, new Response(blob));
   },
   async listIds() {

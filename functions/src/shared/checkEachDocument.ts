@@ -1,7 +1,8 @@
 import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import pMap from 'p-map';
 
 export const CHECK_PAGE_SIZE = 100;
-const WORKER_COUNT = 10;
+const CHECK_CONCURRENCY = 10;
 
 async function* readInPages(query: Query): AsyncGenerator<QueryDocumentSnapshot> {
   let page: QueryDocumentSnapshot[] = [];
@@ -15,19 +16,15 @@ async function* readInPages(query: Query): AsyncGenerator<QueryDocumentSnapshot>
 
 /**
  * Runs `check` on each result of a query over every store's collection. A failure is logged and left for the
- * next run. The workers share one iterator, so a slow check delays only its own worker.
+ * next run.
  */
 export async function checkEachDocument(
   query: Query,
   check: (location: { storeId: string; id: string }) => Promise<unknown>,
 ): Promise<void> {
-  const documents = readInPages(query);
-  async function runWorker(): Promise<void> {
-    for await (const { id, ref } of documents) {
-      await check({ storeId: ref.parent.parent?.id ?? '', id }).catch((error: unknown) =>
-        console.error(`The check of ${ref.path} failed`, error),
-      );
-    }
-  }
-  await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
+  const checkDocument = ({ id, ref }: QueryDocumentSnapshot) =>
+    check({ storeId: ref.parent.parent?.id ?? '', id }).catch((error: unknown) =>
+      console.error(`The check of ${ref.path} failed`, error),
+    );
+  await pMap(readInPages(query), checkDocument, { concurrency: CHECK_CONCURRENCY });
 }

@@ -1,7 +1,16 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 
 import { LIGHT_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
+
+const SVG_OPTIONS = {
+  ecc: 'M',
+  border: 0,
+  blackColor: LIGHT_PALETTE.text,
+  whiteColor: LIGHT_PALETTE.surface,
+} as const;
 
 interface QrCodeProps {
   value: string;
@@ -12,10 +21,10 @@ interface QrCodeProps {
 
 /** Dark on light in both themes, because many scanners cannot read an inverted code. */
 export function QrCode({ value, size, label }: QrCodeProps) {
-  const { text, surface } = LIGHT_PALETTE;
+  const svg = useMemo(() => renderSVG(value, SVG_OPTIONS), [value]);
   return (
     <View accessible role="img" aria-label={label} style={styles.quietZone}>
-      <QRCode value={value} size={size} color={text} backgroundColor={surface} />
+      <SvgXml xml={svg} width={size} height={size} />
     </View>
   );
 }

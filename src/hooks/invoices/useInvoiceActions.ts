@@ -8,7 +8,7 @@ import {
   type InvoiceContent,
   type StoreDocument,
 } from '@marchante/domain';
-import { toString as renderQrCode } from 'qrcode';
+import { renderSVG } from 'uqr';
 
 import { useServices, useWorkspace } from '../appContext';
 import { useCallable } from '../useCallable';
@@ -40,7 +40,7 @@ export function useInvoiceActions(invoice: StoreDocument<'invoices'>) {
   return {
     async sharePdf() {
       const cfdi = await getStampedCfdi({ invoiceId });
-      const qrSvg = await renderQrCode(buildVerificationUrl(cfdi), { type: 'svg', margin: 2 });
+      const qrSvg = renderSVG(buildVerificationUrl(cfdi), { ecc: 'M', border: 2 });
       const isCancelled = invoice.status === 'cancelled';
       const html = buildInvoicePage(cfdi, { storeName, qrSvg, isCancelled });
       await sharing.sharePdf({ html, fileName: `${fileName}.pdf` });

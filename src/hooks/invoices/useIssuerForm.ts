@@ -1,3 +1,4 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   AppError,
@@ -5,7 +6,6 @@ import {
   MAX_SEAL_FILE_BYTE_COUNT,
   sealPasswordSchema,
 } from '@marchante/domain';
-import { fromByteArray } from 'base64-js';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -63,7 +63,7 @@ export function useIssuerForm() {
       const file = await files.pickFile();
       if (!file) return;
       if (file.byteCount > MAX_SEAL_FILE_BYTE_COUNT) throw new AppError('seal_file_too_large');
-      const base64 = fromByteArray(await file.readBytes());
+      const base64 = toBase64(await file.readBytes());
       form.setValue(
         field,
         { name: file.name, base64 },

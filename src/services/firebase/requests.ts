@@ -65,7 +65,10 @@ export function toAppError(cause: unknown): AppError {
 /** Runs a Firebase request with a timeout. Rejects with an AppError. */
 export async function runRequest<Result>(request: () => Promise<Result>): Promise<Result> {
   try {
-    return await pTimeout(request(), REQUEST_TIMEOUT_MS, new AppError('timeout'));
+    return await pTimeout(request(), {
+      milliseconds: REQUEST_TIMEOUT_MS,
+      message: new AppError('timeout'),
+    });
   } catch (error) {
     throw toAppError(error);
   }

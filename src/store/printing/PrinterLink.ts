@@ -10,11 +10,11 @@ import { findPrintCharacteristic } from './printerProfiles';
 const CONNECT_TIMEOUT_MS = 6000;
 /** A printer withholds its response while its buffer is full. */
 const WRITE_TIMEOUT_MS = 10_000;
-/** A printer takes one phone at a time. Shorter than `CONNECT_TIMEOUT_MS`, so that a waiting phone gets its turn. */
+/** A printer accepts one connection. Shorter than `CONNECT_TIMEOUT_MS`, so that another phone's attempt succeeds. */
 const IDLE_TIMEOUT_MS = 3000;
 /** Cheap printers drop longer writes, whatever MTU they agree to. */
 const MAX_CHUNK_LENGTH = 100;
-/** Without responses, only this pace of 1,000 bytes a second keeps the printer's buffer from overflowing. */
+/** Without responses, only this rate of 1,000 bytes a second keeps the printer's buffer from overflowing. */
 const UNACKNOWLEDGED_MS_PER_BYTE = 1;
 
 interface Channel {
@@ -31,15 +31,15 @@ export class PrinterLink {
 
   constructor(private readonly services: Pick<Services, 'bluetooth' | 'device'>) {}
 
-  /** Rejects with an AppError unless `deviceId` is a printer within reach. */
+  /** Rejects with an AppError unless `deviceId` is a printer within range. */
   verify(deviceId: string): Promise<void> {
     return this.send(deviceId, new Uint8Array());
   }
 
   /**
-   * Resolves once the printer has taken `bytes`, and rejects with an AppError. When the link breaks it reconnects once
-   * and starts over, because the printer may have lost any part of them. A message whose turn comes after
-   * `maxDelayMs` is dropped.
+   * Resolves once `bytes` are written, and rejects with an AppError. After a disconnection it reconnects once and
+   * resends them all, because the printer may have lost any part. A message that is dequeued after `maxDelayMs` is
+   * dropped.
    */
   send(deviceId: string, bytes: Uint8Array, maxDelayMs = Infinity): Promise<void> {
     const { device } = this.services;
@@ -57,7 +57,9 @@ export class PrinterLink {
     clearTimeout(this.idleTimer);
     if (this.channel?.deviceId !== deviceId) await this.closeChannel();
     try {
-      this.channel ??= await pTimeout(this.openChannel(deviceId), CONNECT_TIMEOUT_MS);
+      this.channel ??= await pTimeout<Channel>(this.openChannel(deviceId), {
+        milliseconds: CONNECT_TIMEOUT_MS,
+      });
       await run(this.channel);
     } catch (cause) {
       this.channel = undefined;
@@ -85,7 +87,7 @@ export class PrinterLink {
     const chunkLength = Math.min(connection.maxWriteLength, MAX_CHUNK_LENGTH);
     for (let offset = 0; offset < bytes.length; offset += chunkLength) {
       const chunk = bytes.subarray(offset, offset + chunkLength);
-      await pTimeout(connection.write(characteristic, chunk), WRITE_TIMEOUT_MS);
+      await pTimeout(connection.write(characteristic, chunk), { milliseconds: WRITE_TIMEOUT_MS });
       if (!characteristic.hasResponse)
         await this.services.device.sleep(chunk.length * UNACKNOWLEDGED_MS_PER_BYTE);
     }
