@@ -26,7 +26,7 @@ const platformServices = isBrowser
       require('@/services/createPhoneServices') as typeof import('@/services/createPhoneServices')
     ).createPhoneServices(settings);
 
-// A purchase is steered from the JavaScript console, such as with `fakeBilling.delayMs = 5000`.
+// A purchase is controlled from the JavaScript console, such as with `fakeBilling.delayMs = 5000`.
 const fakeBilling = new FakeBilling((url) => payFakeCheckout(url, metroUrl.hostname));
 Object.assign(globalThis, { fakeBilling });
 

@@ -63,7 +63,7 @@ test('200 on credit is blocked at 900 of 1,000', { tag: '@check-7' }, async ({ p
   await expect(getButton(page, 'Terminar venta')).toBeDisabled();
 });
 
-test('a scan at 30 ms a key is told from typing, and ends on Enter, Tab or a pause', async ({
+test('a scan at 30 ms a key is distinguished from typing, and ends on Enter, Tab or a pause', async ({
   page,
 }) => {
   const errors = [];

@@ -6,7 +6,10 @@ import { BARCODES, createCounterStore } from '../test/counterStore';
 
 const TAP_INTERVAL_MS = 150;
 
-/** Taps the same point twice, whatever is there the second time. The page times the taps, so load cannot part them. */
+/**
+ * Taps the same point twice, whatever is there the second time. The page times the taps, so CPU load cannot delay the
+ * second.
+ */
 async function tapTwice(target: Locator) {
   await target.click({ trial: true });
   await target.evaluate(async (element, intervalMs) => {

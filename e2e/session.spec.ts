@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { admin, getButton, openStore, openTab, ports, press, pressKeys } from './support/app';
 import { MemoryStore } from '../dev/memory/MemoryStore';
 
-test('a shift opened while Auth answers 503 since launch uploads once it recovers', async ({
+test('a shift opened while Auth responds with 503 since launch uploads once it recovers', async ({
   page,
 }) => {
   const store = new MemoryStore();

@@ -47,7 +47,7 @@ export function App({ runtime }: { runtime: AppRuntime }) {
   const [context] = useState(() => createAppContext(runtime));
   const [queryClient] = useState(createQueryClient);
 
-  // Android can destroy the screens and keep the process, whose sync engine goes on.
+  // Android can destroy the screens and keep the process, whose sync engine keeps running.
   useEffect(
     () => () => {
       context.sessionStore.getState().lockSharedPhone();

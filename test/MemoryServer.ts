@@ -80,7 +80,7 @@ export class MemoryServer {
     upload.result = await applyUpload(this, upload, upload.receivedAtMs);
   }
 
-  /** Transactions run one at a time, which is what Firestore's isolation amounts to. */
+  /** Transactions run one at a time, which is equivalent to Firestore's serializable isolation. */
   runTransaction(run) {
     const result = this.lastTransaction.then(() =>
       run({

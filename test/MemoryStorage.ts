@@ -2,7 +2,7 @@
 export class MemoryStorage {
   values = new Map<string, string>();
   beforeWrite = (_key: string) => {};
-  /** In characters of keys and values. A write that would pass it fails, and a removal never does. */
+  /** In characters of keys and values. A write that would exceed it fails, and a removal never does. */
   quota = Infinity;
 
   async getItem(key) {

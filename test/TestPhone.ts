@@ -39,7 +39,7 @@ export class TestPhone {
   sessionStore = undefined;
   /** Runs the registered background task, as the system does. */
   runBackgroundTask = undefined;
-  /** Stands for what the user does on a provider's page. */
+  /** Simulates what the user does on a provider's page. */
   visitPage = async (_url) => {};
   billing = new FakeBilling((url) => this.visitPage(url));
   push = new FakePush();

@@ -37,9 +37,9 @@ function pollChanges(read, observer) {
 }
 
 /**
- * The Firestore emulator's listeners are unreliable: one that starts while its document is being written can
- * answer with the old version and never send the new one, and concurrent answers corrupt Node's gRPC stream.
- * These phones poll instead. The browser tests run the production listeners.
+ * The Firestore emulator's listeners are unreliable: one that starts while its document is being written can return
+ * the old version and never send the new one, and concurrent responses corrupt Node's gRPC stream. These phones poll
+ * instead. The browser tests run the production listeners.
  */
 function replaceListeners(backend, listenedCollections) {
   const listen = (collection, read, observer) =>

@@ -1,5 +1,5 @@
 // firestore.rules and the callables' access check, for the memory backend. `token` is `{ userId, claims }` as
-// of its last refresh. `memoryRules.emulator.test.ts` holds these verdicts to the real ones.
+// of its last refresh. `memoryRules.emulator.test.ts` checks these results against the emulator's.
 import {
   AppError,
   CALLABLES,

@@ -19,7 +19,7 @@ export async function flushUpdates() {
   await waitInAct();
 }
 
-/** Unmounting it stands for the end of the app's process, which also stops the sync engine. */
+/** Unmounting it simulates the end of the app's process, which also stops the sync engine. */
 export function AppProcess({ runtime, hasScreens = true }) {
   useEffect(() => () => void runtime.sessionStore.getState().workspace?.close(), [runtime]);
   return hasScreens && <App runtime={runtime} />;

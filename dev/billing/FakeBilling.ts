@@ -33,7 +33,7 @@ export class FakeBilling {
   }
 }
 
-/** Pays at the fake server's checkout, which answers according to its mode. `host` is the server's machine. */
+/** Pays at the fake server's checkout, which responds according to its mode. `host` is the server's machine. */
 export async function payFakeCheckout(checkoutUrl: string, host = '127.0.0.1'): Promise<void> {
   await fetch(checkoutUrl.replace('127.0.0.1', host), { method: 'POST' });
 }

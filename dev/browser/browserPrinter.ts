@@ -41,7 +41,7 @@ function renderOutput(output: PrinterOutput): HTMLElement {
   }
 }
 
-/** The paper hangs from the top of the page until it is clicked. */
+/** The paper is shown at the top of the page until it is clicked. */
 function getPaper(columnCount: number): HTMLElement {
   const existingPaper = document.getElementById('printer-paper');
   if (existingPaper) return existingPaper;
@@ -50,7 +50,7 @@ function getPaper(columnCount: number): HTMLElement {
   return document.body.appendChild(paper);
 }
 
-/** The printer is steered from the JavaScript console, such as with `fakePrinter.isOn = false`. */
+/** The printer is controlled from the JavaScript console, such as with `fakePrinter.isOn = false`. */
 export function createBrowserPrinter(): FakePrinter {
   const fakePrinter: FakePrinter = new FakePrinter((output) =>
     getPaper(fakePrinter.paperWidthMm === 58 ? 32 : 48).append(renderOutput(output)),

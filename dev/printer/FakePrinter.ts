@@ -18,14 +18,18 @@ export const FAKE_HEADPHONES: BluetoothDevice = {
   name: 'Audífonos BT-20',
   serviceIds: ['180f'],
 };
-const DEVICE_NAME_CHARACTERISTIC = { serviceId: '1800', characteristicId: '2a00', hasResponse: true };
+const DEVICE_NAME_CHARACTERISTIC = {
+  serviceId: '1800',
+  characteristicId: '2a00',
+  hasResponse: true,
+};
 
 const sleep = (durationMs: number) => new Promise((resolve) => setTimeout(resolve, durationMs));
 
-/** A phone's Bluetooth with a receipt printer and headphones in range. Its public fields steer it. */
+/** A phone's Bluetooth with a receipt printer and headphones in range. Its public fields control its behavior. */
 export class FakePrinter {
   radio: 'on' | 'off' | 'denied' | 'unsupported' = 'on';
-  /** A printer that is off, out of range or connected to another phone neither advertises nor answers. */
+  /** A printer that is off, out of range or connected to another phone neither advertises nor responds. */
   isOn = true;
   paperWidthMm: PaperWidthMm = 58;
   maxWriteLength = 20;
@@ -48,7 +52,9 @@ export class FakePrinter {
 
   /** The printed text, with `[cut]`, `[pulse]` and `[barcode]` for the rest. */
   get lines(): string[] {
-    return this.outputs.map((output) => (output.type === 'text' ? output.text : `[${output.type}]`));
+    return this.outputs.map((output) =>
+      output.type === 'text' ? output.text : `[${output.type}]`,
+    );
   }
 
   readonly bluetooth: BluetoothService = {
@@ -63,7 +69,7 @@ export class FakePrinter {
     connect: async (deviceId) => {
       this.assertRadioOn();
       if (deviceId === FAKE_HEADPHONES.id) return this.connectHeadphones();
-      // iOS keeps trying for ever.
+      // On iOS, a connection attempt has no timeout.
       if (deviceId !== FAKE_PRINTER.id || !this.isOn) return new Promise(() => undefined);
       return (this.connection ??= this.connectPrinter());
     },

@@ -7,7 +7,7 @@ interface AccountExport {
   users: { localId: string; validSince?: string }[];
 }
 
-/** The Auth emulator revokes the tokens of every account that it imports. This puts back the exported `validSince`. */
+/** The Auth emulator revokes the tokens of every account that it imports. This restores the exported `validSince`. */
 export async function restoreSessions(dataDirectory: string, ports: Ports): Promise<void> {
   const exportPath = path.join(dataDirectory, 'auth_export/accounts.json');
   if (!existsSync(exportPath)) return;

@@ -70,7 +70,7 @@ export async function scanBarcode(page: Page, barcode: string) {
   await expect(page.locator('[aria-label="Lector de códigos"]:focus')).toHaveCount(1);
   await page.keyboard.type(barcode);
   await page.keyboard.press('Enter');
-  // react-native-web ignores `submitBehavior` and blurs the field in a timer, which would cut the next scan.
+  // react-native-web ignores `submitBehavior` and blurs the field in a timer, which would truncate the next scan.
   await page.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
 }
 

@@ -30,7 +30,7 @@ export async function changeProduct({ storeId }: MemoryStore, productId: string,
     .update({ refreshedAtMs: Date.now() - 31_000 });
 }
 
-/** Presses Send in the open order, and returns the message. A stand-in page answers for WhatsApp. */
+/** Presses Send in the open order, and returns the message. A stand-in page replaces WhatsApp. */
 export async function sendOrder(page: Page): Promise<string> {
   await page.route('https://wa.me/**', (route) => route.fulfill({ body: 'WhatsApp' }));
   await press(page, 'Enviar por WhatsApp');

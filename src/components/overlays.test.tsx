@@ -57,7 +57,7 @@ async function renderOverlay(element) {
   await act(async () => undefined);
 }
 
-/** As on Android, the newest listener that returns true takes the press. */
+/** As on Android, the newest listener that returns true consumes the press. */
 const pressBackButton = () => act(() => void backListeners.findLast((listener) => listener()));
 
 function showKeyboardOverField(fieldTop) {

@@ -21,7 +21,7 @@ export function useDocument<Name extends CollectionName>(
 
 /**
  * Every cached document of a collection, in no particular order. A screen in the background stops following
- * it, so that a sale never pays for rebuilding a list that nobody sees.
+ * it, so that a sale never rebuilds a hidden list.
  */
 export function useDocuments<Name extends CollectionName>(
   collection: Name,

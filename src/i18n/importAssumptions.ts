@@ -21,7 +21,7 @@ export function groupAssumptions(assumptions: readonly Assumption[]): Assumption
   })).filter((group) => group.assumptions.length > 0);
 }
 
-/** Tells the user which cell was doubtful. Undefined when the group's title says it all. */
+/** Tells the user which cell was doubtful. Undefined when the group's title is sufficient. */
 export function describeAssumption(
   t: TFunction,
   { kind, field, value, otherName }: Assumption,

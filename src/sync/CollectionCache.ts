@@ -166,7 +166,7 @@ export class CollectionCache {
     });
   }
 
-  /** Resolves when this instance has made its last write, so that another can take over its keys. */
+  /** Resolves when this instance has made its last write, so that another can write its keys. */
   close(): Promise<void> {
     this.isClosed = true;
     return this.writeQueue.onIdle();
@@ -192,7 +192,7 @@ export class CollectionCache {
     const unreadableNames: string[] = [];
     let storedCursor: unknown;
 
-    // Each batch is parsed in one go, so small batches keep the screen responsive.
+    // Each batch is parsed synchronously, so small batches keep the screen responsive.
     for (const batch of splitIntoChunks(keys, SHARDS_PER_READ)) {
       await readStoredValues(this.storage, batch, (key, value) => {
         const name = key.slice(this.prefix.length);

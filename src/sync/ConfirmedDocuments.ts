@@ -116,7 +116,7 @@ async function saveCollection(memberCache: MemberCache, collection: CollectionNa
   if (cache) await memberCache.saveCollection(cache);
 }
 
-/** One member's refused token must not hold another's items. Their next download brings the documents. */
+/** One member's refused token must not block another's items. Their next download brings the documents. */
 function ignoreAccessError(error: unknown): StoreDocument[] {
   if (ACCESS_ERRORS.includes(getErrorCode(error))) return [];
   throw error;

@@ -38,7 +38,7 @@ export class Downloader {
       return;
     }
 
-    // A weak connection goes first to what a sale needs, and never to repeating what is already there.
+    // On a weak connection, the collections that a sale needs download first, and nothing cached is downloaded again.
     const caches = [...this.cache.collections.values()];
     const incomplete = caches.filter((cache) => !cache.isComplete());
     if (incomplete.length === 0) this.budget.spendDownload();

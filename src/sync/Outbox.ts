@@ -133,7 +133,7 @@ export class Outbox {
     });
   }
 
-  /** Never rejects: an item whose failure was not stored is sent again, and gets the same answer. */
+  /** Never rejects: an item whose failure was not stored is sent again, and gets the same outcome. */
   recordFailures(
     failures: { itemId: string; error: ErrorCode; isRejected: boolean }[],
   ): Promise<void> {
@@ -190,7 +190,7 @@ export class Outbox {
     };
   }
 
-  /** The counters go first: a crash between the two writes then skips a number instead of reusing one. */
+  /** The counters are written first: a crash between the two writes then skips a number instead of reusing one. */
   private async storeEntry(entry: OutboxEntry, receiptCount: number): Promise<void> {
     const { saleCount } = this.counters;
     const counters = { ...this.counters, sequence: entry.item.sequence };

@@ -81,7 +81,7 @@ export class PhotoLibrary {
     if (replacedIds.size === 0) return;
     const usedIds = this.getUsedIds();
     for (const photoId of replacedIds)
-      // The products are saved, and a photo that stays on the server harms nobody.
+      // The products are saved, and an orphaned photo on the server has no effect.
       if (!usedIds.has(photoId)) await this.uploader.enqueue('delete', photoId).catch(() => {});
   }
 

@@ -16,7 +16,7 @@ const photoRequestSchema = z.object({
 });
 export type PhotoRequest = z.infer<typeof photoRequestSchema>;
 
-/** Repeating the request cannot change these answers. */
+/** Repeating the request cannot change these errors. */
 const PERMANENT_ERRORS: ErrorCode[] = ['permission_denied', 'member_inactive', 'invalid_input'];
 
 export interface PhotoContext extends Pick<
@@ -100,7 +100,7 @@ export class PhotoUploader {
     if (this.requests.getState().length > 0) this.task.requestRun();
   }
 
-  /** An item whose author has left the phone can stay queued for ever, and does not count. */
+  /** An item whose author has left the phone can stay queued indefinitely, and does not count. */
   private hasItemToUpload(): boolean {
     const { outbox, getConnection } = this.context;
     for (const item of outbox.getItems())

@@ -4,7 +4,7 @@ import type { MemberCache } from './MemberCache';
 import { Overlays } from './Overlays';
 import type { SyncContext } from './types';
 
-/** About as many items as a slow phone applies between two frames that the user would miss. */
+/** About as many items as a slow phone applies without a visible delay. */
 const SLICE_ITEM_COUNT = 50;
 
 /** The payload is not validated yet. One that throws is malformed, and the full replay reports it. */

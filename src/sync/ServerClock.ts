@@ -18,7 +18,7 @@ const clockStateSchema = z.object({
   lastServerTimeMs: z.number(),
   /** The time of the last recorded action. */
   lastActionTimeMs: z.number().default(0),
-  /** Replaces `offsetMs` while the phone's date is impossible, so that its days still pass. */
+  /** Replaces `offsetMs` while the phone's date is impossible, so that the corrected date still advances. */
   estimatedOffsetMs: z.number().optional(),
 });
 type ClockState = z.infer<typeof clockStateSchema>;
@@ -33,7 +33,7 @@ interface ClockReading {
   status: ClockStatus;
 }
 
-/** The phone's clock, corrected by its last known offset from the server's. It never runs backwards offline. */
+/** The phone's clock, corrected by its last known offset from the server's. It is monotonic while offline. */
 export class ServerClock {
   /** The uptime at which `state` was current. */
   private stateUptimeMs: number;
@@ -82,7 +82,7 @@ export class ServerClock {
     this.saveState({
       offsetMs: serverTimeMs - this.services.device.getTimeMs(),
       lastServerTimeMs: serverTimeMs,
-      // An action that was dated in the future must not hold the later ones there.
+      // An action that was dated in the future must not force later ones into the future.
       lastActionTimeMs: lastActionTimeMs > serverTimeMs + MINUTE_MS ? 0 : lastActionTimeMs,
     });
   }
@@ -99,13 +99,13 @@ export class ServerClock {
       timeMs: phoneTimeMs + offsetMs,
       status: Math.abs(offsetMs) > TOLERANCE_MS ? 'corrected' : 'right',
     };
-    // The user has set the phone's clock right since it was compared.
+    // The user has corrected the phone's clock since it was compared.
     const uncorrected: ClockReading = { timeMs: phoneTimeMs, status: 'right' };
     const estimated: ClockReading = {
       timeMs: phoneTimeMs + (estimatedOffsetMs ?? offsetMs),
       status: 'estimated',
     };
-    // When a date that was days behind catches up, a user who set it is likelier than a shop idle for that long.
+    // When a date that was days behind jumps forward, a manual correction is likelier than that many idle days.
     const wasDaysBehind = offsetMs > DAY_MS - TOLERANCE_MS;
     const candidates = wasDaysBehind
       ? [uncorrected, corrected, estimated]

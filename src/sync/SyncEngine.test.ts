@@ -133,7 +133,7 @@ describe('uploading', () => {
     ]);
   });
 
-  test('a rejected edit leaves the screen', async () => {
+  test('a rejected edit is removed from the view', async () => {
     const phone = await openOfflinePhone();
     await editProduct(phone, { details: { name: 'Agua natural' } });
     store.setDocument('phones', phone.workspace.getPhoneId(), { memberIds: [] });

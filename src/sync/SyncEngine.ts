@@ -28,7 +28,7 @@ import { Uploader } from './Uploader';
 const isStartupCollection = (collection: CollectionName) =>
   COLLECTIONS[collection].cache === 'startup';
 
-/** One member's offline copy of the store: it takes their changes and keeps them in step with the server. */
+/** One member's offline copy of the store: it takes their changes and synchronizes them with the server. */
 export class SyncEngine {
   readonly documents: DocumentView;
   readonly status;
@@ -126,7 +126,7 @@ export class SyncEngine {
     );
   }
 
-  /** Runs a write of the user's work, for which a full phone gives up its stored history. */
+  /** Runs a write of the user's work, for which a full phone evicts its stored history. */
   runWrite<Result>(write: () => Promise<Result>): Promise<Result> {
     return this.cache.runWrite(write);
   }

@@ -9,7 +9,7 @@ import { buildUploadBatch, type UploadBatch } from './uploadBatch';
 /** The waits between reads of an upload's result. They add up to about 90 s. */
 const RESULT_POLL_DELAYS_MS = [400, 600, 1000, 1500, 2500, 4000, ...Array<number>(16).fill(5000)];
 
-/** These block one author's items, and leave the other members of the phone free to upload. */
+/** These block one author's items, and do not block the uploads of the phone's other members. */
 const AUTHOR_ERRORS: ErrorCode[] = [
   'session_expired',
   'permission_denied',

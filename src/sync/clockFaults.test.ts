@@ -207,7 +207,7 @@ test('a phone that was off for a year dates its offline sales by its own clock',
   expect(getSaleTimeMs(saleId)).toBe(soldAtMs);
 });
 
-test('a date that was two days behind at the last sync, and is set right offline, is trusted', async () => {
+test('a date that was two days behind at the last sync, and is corrected offline, is trusted', async () => {
   const phone = await openPhone();
   phone.clockOffsetMs = -2 * DAY_MS;
   await phone.sync();

@@ -105,7 +105,7 @@ describe('a connection that keeps dropping', () => {
   });
 });
 
-test('history older than 35 days leaves the phone', async () => {
+test('history older than 35 days is pruned', async () => {
   const phone = await openPhone();
   await sellPieces(phone);
   await phone.sync();

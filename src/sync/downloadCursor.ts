@@ -13,7 +13,7 @@ const downloadCursorSchema = z.object({
 export type DownloadCursor = z.infer<typeof downloadCursorSchema>;
 
 const cursorWithSizesSchema = downloadCursorSchema.extend({
-  /** The least that each shard must hold for the cursor to be true. */
+  /** The least that each shard must hold for the cursor to be valid. */
   shardSizes: z.record(z.string(), z.int()).optional(),
 });
 

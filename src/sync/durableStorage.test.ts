@@ -85,7 +85,7 @@ describe('after the first launch', () => {
     await writeDurableValue(services, ITEM_KEY, 1);
   });
 
-  test('a deleted database gets its values back', async () => {
+  test('a deleted database has its values restored', async () => {
     await launchWithoutDatabase();
 
     expect(await storage.getItem(COUNTERS_KEY)).toBe('1');

@@ -67,7 +67,7 @@ export async function writeDurableValue(
   );
 }
 
-/** The copies go first, so that a crash cannot leave one to be restored. */
+/** The copies are deleted first, so that a crash cannot leave one to be restored. */
 export async function removeDurableValues(
   { storage, backupStorage }: DurableServices,
   keys: readonly string[],

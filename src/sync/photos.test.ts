@@ -91,7 +91,7 @@ describe('upload', () => {
     await waitUntil(() => store.getDocument('photos', photoId)?.memberId === store.ownerId);
   });
 
-  test('a replaced photo leaves the server', async () => {
+  test('a replaced photo is deleted from the server', async () => {
     const phone = await openPhone();
     await setPhoto(phone);
     await syncPhotos(phone);
@@ -116,7 +116,7 @@ describe('files', () => {
     expect(phone.photos.contentsById.get(photoId)).toBe(jpegBase64);
   });
 
-  test('a photo that left the screen before its turn costs no read', async () => {
+  test('a photo that left the screen while queued costs no read', async () => {
     const phone = await openPhone();
     phone.readCount = 0;
 

@@ -39,7 +39,7 @@ describe.each(SEEDS)('three phones with faults, seed %i', (seed) => {
   });
   afterAll(() => simulation.close());
 
-  test('displayed stock is right after every step', () => {
+  test('displayed stock is correct after every step', () => {
     expect(displayErrors).toEqual([]);
   });
 

@@ -70,7 +70,7 @@ describe('full storage', () => {
     });
   });
 
-  test('gives up its stored history for a new sale', async () => {
+  test('evicts its stored history for a new sale', async () => {
     const phone = await openPhone();
     for (let index = 0; index < 5; index++) await sellPieces(phone);
     await phone.sync();
@@ -82,7 +82,7 @@ describe('full storage', () => {
     expect(getReceiptNumbers()).toEqual([1, 2, 3, 4, 5, 6].map((number) => `A-000${number}`));
   });
 
-  test("keeps a queued refund in the drawer's figure after giving up its sale", async () => {
+  test("keeps a queued refund in the drawer's figure after evicting its sale", async () => {
     const phone = await openPhone();
     const saleId = await sellPieces(phone, 2);
     await phone.sync();
@@ -97,7 +97,7 @@ describe('full storage', () => {
     ]);
   });
 
-  test('downloads the history that it gave up after the next launch', async () => {
+  test('downloads the evicted history after the next launch', async () => {
     const phone = await openPhone();
     for (let index = 0; index < 5; index++) await sellPieces(phone);
     await phone.sync();

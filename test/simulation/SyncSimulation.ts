@@ -26,7 +26,7 @@ const DELIVERIES = [
   'duplicateTrigger',
 ];
 
-/** Refusals that a user can meet on the phone. Any other error fails the simulation. */
+/** Refusals that a user can get on the phone. Any other error fails the simulation. */
 const EXPECTED_ERROR_CODES = [
   'storage_failed',
   'permission_denied',
@@ -124,7 +124,7 @@ export class SyncSimulation {
     this.isNetworkReliable = true;
     while (this.lateUploadIds.length > 0) await this.processLateUpload();
     for (const phone of this.phones) phone.storage.quota = Infinity;
-    // The first round can go to refreshing tokens, and the last brings the other phones' changes.
+    // The first round may only refresh tokens, and the last downloads the other phones' changes.
     for (let round = 0; round < 4; round++)
       for (const phone of this.phones) await this.syncOnce(phone);
   }
@@ -279,7 +279,7 @@ export class SyncSimulation {
     await workspace.requeueRejectedItems();
   }
 
-  /** As far as storage can tell, the process dies after `writeCount` more writes. */
+  /** Simulates for storage that the process is killed after `writeCount` more writes. */
   private failWritesAfter(phone, writeCount) {
     let remainingCount = writeCount;
     phone.storage.beforeWrite = phone.backupStorage.beforeWrite = () => {

@@ -1,4 +1,4 @@
-// What each item means for costs, worked out from payloads without the domain's rules.
+// What each item means for costs, computed from payloads without the domain's rules.
 
 const REVERSIBLE_DELIVERY_COUNT = 3;
 

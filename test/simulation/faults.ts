@@ -1,6 +1,6 @@
 import { DAY_MS } from '@marchante/domain';
 
-// Each fault is `(simulation, phone) => Promise`, and changes the phone's surroundings.
+// Each fault is `(simulation, phone) => Promise`, and changes the phone's environment.
 
 const CLOCK_OFFSETS_MS = [0, 0, -DAY_MS, -7 * 365 * DAY_MS, 365 * DAY_MS];
 const REVOCABLE_PERMISSIONS = ['processReturns', 'manageInventory', 'managePurchasing', 'sell'];
@@ -29,7 +29,7 @@ async function changePermissions({ random, store, staffPermissions, eventNames }
   eventNames.add('permissionChange');
 }
 
-/** Leaves a full phone its space again, and fills any other. */
+/** Toggles whether the phone's storage is full. */
 async function toggleQuota({ random, eventNames }, { storage }) {
   storage.quota = storage.quota < Infinity ? Infinity : storage.getSize() + random.getInteger(3000);
   eventNames.add('storageQuota');

@@ -12,7 +12,7 @@ import { getOrOpenShiftId } from '../phoneActions';
 export const LAYAWAY_TOTAL_CENTS = 3000;
 const DOWN_PAYMENT_CENTS = 700;
 
-/** The oldest one that the phone believes open, so that phones often act on the same. */
+/** The oldest one that is open in the phone's cache, so that phones often act on the same. */
 const findLayaway = ({ workspace }) =>
   listOpenLayaways(workspace.documents.getDocuments('layaways')).sort(
     (first, second) => first.createdAtMs - second.createdAtMs,

@@ -1,6 +1,6 @@
 import { LAYAWAY_TOTAL_CENTS } from './layawayActions';
 
-// What layaways mean, worked out from payloads without the domain's rules.
+// What layaways mean, computed from payloads without the domain's rules.
 
 export const isLayawayCreation = ({ entity, op }) => entity === 'layaway' && op === 'create';
 

@@ -1,4 +1,4 @@
-// What exchanges and store credit mean, worked out from payloads without the domain's rules.
+// What exchanges and store credit mean, computed from payloads without the domain's rules.
 
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);
 

@@ -5,7 +5,7 @@ import { buildPromotionTerms, THREE_FOR_25 } from '@dev/memory/promotions';
 
 import { getOrOpenShiftId, submitSale } from '../phoneActions';
 
-// The amounts are worked out here, without the domain's rules. A piece of any product costs 10.00.
+// The amounts are computed here, without the domain's rules. A piece of any product costs 10.00.
 
 const DEPOSIT_CENTS = 337;
 const COMMISSION_CENTS = 200;

@@ -1,6 +1,6 @@
 import { isLayawayCreation } from './layawayModel';
 
-// What each item means for stock and credit, worked out from payloads without the domain's rules.
+// What each item means for stock and credit, computed from payloads without the domain's rules.
 
 const getBaseQuantity = (line, quantityMilli) => (quantityMilli * line.factorMilli) / 1000;
 const sumValues = (values) => values.reduce((sum, value) => sum + value, 0);

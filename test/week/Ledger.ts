@@ -11,7 +11,7 @@ export const getCollectedCents = ({ amountCents, roundingCents = 0 }) =>
 
 const ACCOUNT_METHODS = ['credit', 'store_credit'];
 
-/** The books as a shopkeeper would keep them on paper, in the order that things happen. It uses no app code. */
+/** The expected accounts, updated in the order of events. It uses no app code. */
 export class Ledger {
   stockByProduct = {};
   balanceByCustomer = {};

@@ -7,7 +7,7 @@ import { addTo } from './Ledger';
 export async function takePayment(week, shift) {
   const { phone, id: shiftId } = shift;
   const customerId = week.random.pickValue(week.debtorIds);
-  // A phone refuses a payment over the balance that it has heard of.
+  // A phone refuses a payment over the balance that it has downloaded.
   const amountCents = Math.min(
     Math.floor((week.ledger.balanceByCustomer[customerId] ?? 0) / 4),
     getBalance(customerId, phone.workspace.documents),
@@ -52,7 +52,7 @@ export async function payExpenseElsewhere(week, { phone, date }) {
   addTo(week.ledger.expensesByCategory, category, amountCents);
 }
 
-/** Pays a third of the newest debt that the phone has heard of, from the drawer or with other money. */
+/** Pays a third of the newest debt that the phone has downloaded, from the drawer or with other money. */
 export async function paySupplier(week, { phone, id }) {
   const [orderId, purchase] =
     Object.entries(week.ledger.purchases).findLast(

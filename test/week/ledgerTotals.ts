@@ -1,4 +1,4 @@
-// What the reports and the workbook should show, worked out from a finished Ledger without app code.
+// What the reports and the workbook should show, computed from a finished Ledger without app code.
 import { addTo, multiplyByMilli, sumBy } from './Ledger';
 
 const IVA_FACTORS = { iva16: 1.16, iva8: 1.08, iva0: 1, exempt: 1 };

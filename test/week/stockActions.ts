@@ -29,7 +29,7 @@ export async function receiveGoods(week, productId) {
   ledger.moveStock(productId, quantityMilli);
 }
 
-/** A delivery is averaged over the stock that the server has when it arrives, which `writes` tell. */
+/** A delivery is averaged over the stock that the server has when it arrives, which is read from `writes`. */
 export function recordAverageCost(week, writes) {
   const { ledger, costsByProduct } = week;
   const findDocument = (name) => writes.find(({ collection }) => collection === name)?.document;

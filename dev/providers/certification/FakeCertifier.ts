@@ -161,7 +161,7 @@ export class FakeCertifier {
     return record;
   }
 
-  /** Plays the receiver, who answers a pending cancellation in SAT's portal. */
+  /** Simulates the receiver, who answers a pending cancellation in SAT's portal. */
   answerCancellation(uuid: string, isAccepted: boolean): void {
     const record = this.findByUuid(uuid);
     requireRule(record?.cancellationStatus === 'En proceso', '205', 'No hay solicitud en proceso.');

@@ -3,7 +3,7 @@ import type { StampRecord } from './FakeCertifier';
 import type { CertificationBehavior, Fault } from './faults';
 import type { Operation } from './soap';
 
-/** Directs the fake certification server that listens on `port`. */
+/** Controls the fake certification server that listens on `port`. */
 export function createCertificationControl(port: number) {
   async function sendRequest(path: string, body?: object) {
     const response = await fetch(`http://127.0.0.1:${port}/certification/control/${path}`, {
@@ -25,7 +25,7 @@ export function createCertificationControl(port: number) {
       (await sendRequest(`issuers/${issuerRfc}`)).stamps,
     getOperations: async (issuerRfc: string): Promise<Operation[]> =>
       (await sendRequest(`issuers/${issuerRfc}`)).operations,
-    /** Changes what SAT says about a stamped document. */
+    /** Sets SAT's status of a stamped document. */
     updateStamp: (uuid: string, fields: StampControl) => sendRequest(`stamps/${uuid}`, fields),
     answerCancellation: (uuid: string, isAccepted: boolean) =>
       sendRequest(`cancellations/${uuid}`, { isAccepted }),

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { OPERATION_NAMES, type Operation } from './soap';
 
 /**
- * What happens to one request in place of its normal result. `fail` answers with a SOAP fault before acting. `lose`,
- * `garble` and `stall` act, and then answer with a fault, with text that is not XML, or never.
+ * What happens to one request in place of its normal result. `fail` responds with a SOAP fault before acting. `lose`,
+ * `garble` and `stall` act, and then respond with a fault, with text that is not XML, or never.
  */
 const effectSchema = z.union([
   z.enum(['fail', 'lose', 'garble', 'stall']),

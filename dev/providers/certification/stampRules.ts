@@ -18,7 +18,7 @@ import {
 } from '../../../functions/src/invoices/cfdi/seal';
 import { findElements, getAttribute } from '../../../functions/src/invoices/cfdi/xml';
 
-/** The provider's answer to a request that breaks a rule. */
+/** The provider's response to a request that breaks a rule. */
 export class RefusalError extends Error {
   constructor(
     readonly code: string,

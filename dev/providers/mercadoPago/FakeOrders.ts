@@ -25,7 +25,7 @@ const MODE_RESULTS: Partial<Record<Mode, OrderResult>> = {
   decline: 'failed',
   check: 'action_required',
 };
-/** In these modes an order is created, but its first request is answered with 500, and a retry with this error. */
+/** In these modes an order is created, but its first request gets status 500, and a retry with this error. */
 const RETRY_ERRORS: Partial<Record<Mode, ApiError>> = {
   lose: new ApiError(500, 'internal_error'),
   locked: new ApiError(423, 'resource_locked'),
@@ -219,7 +219,7 @@ export class FakeOrders {
       request.get('x-allow-cancelable-status') !== 'at_terminal'
     )
       throw new ApiError(409, 'cannot_cancel_order');
-    // The answer still says at_terminal: the terminal confirms afterwards.
+    // The response still has the status at_terminal: the terminal confirms afterwards.
     if (this.modes.getMode(storeId) !== 'stuck')
       setImmediate(() => void this.finishOrder(order, 'canceled'));
     return order;

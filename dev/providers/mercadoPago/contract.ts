@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler, Request } from 'express';
 import type { z } from 'zod';
 
-/** An error answer of the API. */
+/** An error response of the API. */
 export class ApiError extends Error {
   constructor(
     readonly httpStatus: number,

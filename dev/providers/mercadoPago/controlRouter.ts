@@ -18,7 +18,7 @@ const orderQuerySchema = z.object({
   webhook: z.stringbool().default(true),
 });
 
-/** The control page and its endpoints. Each POST returns once the functions have answered its webhook. */
+/** The control page and its endpoints. Each POST returns once the functions have responded to its webhook. */
 export function createControlRouter(
   modes: Modes,
   orders: FakeOrders,

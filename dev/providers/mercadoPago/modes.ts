@@ -29,7 +29,7 @@ export const MODE_DESCRIPTIONS: Record<Mode, string> = {
   fail: 'Every API request is answered with 500.',
 };
 
-/** The mode of each store, so that tests which run at the same time do not disturb each other. */
+/** The mode of each store, so that tests which run at the same time do not affect each other. */
 export class Modes {
   defaultMode: Mode = 'approve';
   private readonly modesByStoreId = new Map<string, Mode>();

@@ -7,7 +7,7 @@ export interface Webhook {
   data: { id: string; external_reference?: string; status?: string };
 }
 
-/** Posts a signed notification to the functions, and resolves with the HTTP status of their answer. */
+/** Posts a signed notification to the functions, and resolves with the HTTP status of their response. */
 export async function sendWebhook(
   functionsUrl: string,
   { type, data }: Webhook,

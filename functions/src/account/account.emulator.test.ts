@@ -149,7 +149,7 @@ describe('deleteStore', () => {
     expect((await readProviderState(store)).subscriptions).toMatchObject([{ status: 'cancelled' }]);
   });
 
-  test("frees the storefront's address", async () => {
+  test("releases the storefront's slug", async () => {
     const { store, backend } = await signInAs('owner');
     const { slug } = await backend.callFunction('updateStorefront', {
       isEnabled: true,

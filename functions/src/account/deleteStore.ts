@@ -20,7 +20,7 @@ interface StoreDeletion {
   memberIds: string[];
 }
 
-/** Stops billing and all access, then leaves the slow part to `purgeStore`. */
+/** Stops billing and all access, then defers the deletion of documents to `purgeStore`. */
 export const deleteStore = defineCallable(
   'deleteStore',
   async (input, { storeId, profile, signedInAtMs }) => {

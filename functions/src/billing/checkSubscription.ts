@@ -105,7 +105,7 @@ export async function endSubscription(location: SubscriptionLocation): Promise<S
   return refreshSubscription(location);
 }
 
-/** The receipt check: reads a subscription from Mercado Pago and brings the store's plan in line with it. */
+/** The receipt check: reads a subscription from Mercado Pago and updates the store's plan to match. */
 export async function checkSubscription(location: SubscriptionLocation): Promise<Subscription> {
   const { storeId } = location;
   const subscription = await refreshSubscription(location);

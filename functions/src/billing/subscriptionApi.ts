@@ -48,7 +48,7 @@ const toDateFields = (startsAtMs: number) => ({
   end_date: new Date(startsAtMs + DEFERRED_DURATION_MS).toISOString(),
 });
 
-/** An installment's own `processed` status also means that its retries ran out, so only its payment counts. */
+/** An installment's own `processed` status also means that its retries are exhausted, so only its payment counts. */
 function toPayment(installment: z.infer<typeof installmentSchema>): SubscriptionPayment {
   const paymentStatus = installment.payment?.status ?? '';
   const undecided = REJECTED_STATUSES.includes(paymentStatus) ? 'rejected' : 'pending';

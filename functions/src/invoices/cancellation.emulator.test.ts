@@ -35,7 +35,7 @@ test("SAT's receipt is stored", async () => {
   expect((await invoice.callFunction('getCancellationReceipt')).xml).toContain(uuid);
 });
 
-test('a request whose answer was lost is not sent again', async () => {
+test('a request whose response was lost is not sent again', async () => {
   await invoice.setFaults(['cancel_signature', 'lose']);
   await requestCancellation();
 

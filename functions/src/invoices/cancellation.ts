@@ -19,9 +19,9 @@ import { patchDocument, readDocument } from '../shared/documents';
 
 /** The provider's limit for one document. After it, only SAT's portal can cancel. */
 export const MAX_CANCELLATION_REQUEST_COUNT = 5;
-/** Gives SAT time to show an unanswered request, and keeps quick retries from using up the limit. */
+/** The delay for SAT to list a request that got no response. It also keeps quick retries from exhausting the limit. */
 export const CANCELLATION_RESEND_DELAY_MS = 15 * MINUTE_MS;
-/** A cancellation of which SAT shows no sign for this long has failed. */
+/** A cancellation that SAT does not list within this timeout has failed. */
 export const CANCELLATION_TIMEOUT_MS = 72 * HOUR_MS;
 
 async function readStatusQuery(attempt: InvoiceAttempt): Promise<StatusQuery> {
@@ -123,7 +123,7 @@ async function submitCancellation(
 /** Returns why SAT's `status`, which shows no cancellation in progress, ends the cancellation. */
 function getFailureCode(attempt: InvoiceAttempt, status: SatStatus) {
   const { reason, isSubmitted } = getCancellation(attempt);
-  // A replacement is itself a related document, so a request with reason 01 is sent all the same.
+  // A replacement is itself a related document, so a request with reason 01 is still sent.
   if (status === 'notCancellable' && (isSubmitted || reason !== '01'))
     return 'invoice_not_cancellable';
   if (status === 'cancellationRejected' && isSubmitted) return 'cancellation_rejected';
@@ -145,7 +145,9 @@ export async function advanceCancellation(attempt: InvoiceAttempt, service: Cert
   await submitCancellation(attempt, service, query);
 }
 
-/** Marks a stamped document as cancelled when SAT says so, as it does after a cancellation in its portal. */
+/**
+ * Marks a stamped document as cancelled when SAT reports that status, as it does after a cancellation in its portal.
+ */
 export async function adoptExternalCancellation(
   attempt: InvoiceAttempt,
   service: CertificationService,

@@ -28,7 +28,7 @@ async function readUnpaidSaleIds(storeId: string, sales: StoreDocument<'sales'>[
   const creditSales = sales.filter(isCreditSale);
   if (creditSales.length === 0) return new Set<string>();
   const customerIds = creditSales.map((sale) => sale.customerId);
-  // Balances are read last: a sale made in between then errs towards unpaid.
+  // Balances are read last: a sale made in between then is treated as unpaid.
   const creditMovements = await readQuery<'creditMovements'>(
     getCollectionReference(storeId, 'creditMovements').where(
       'createdAtMs',

@@ -16,7 +16,7 @@ export interface StepProgress {
   startedAtMs: number;
   /** When the last request that may have taken effect was sent. It is saved before the request leaves. */
   sentAtMs: number | null;
-  /** The provider has said that it holds a stamp. */
+  /** The provider has reported that it holds a stamp. */
   isDuplicate: boolean;
   /** Counts across steps, because the provider's limit is per document. */
   cancellationRequestCount: number;
@@ -30,7 +30,7 @@ interface StoredLease {
   progress: StepProgress;
 }
 
-/** The only attempt that may move the invoice on from the step at which it began. */
+/** The only attempt that may advance the invoice from its starting step. */
 export interface InvoiceAttempt {
   location: InvoiceLocation;
   invoice: StoreDocument<'invoices'>;
@@ -101,7 +101,7 @@ export class SupersededAttemptError extends Error {
   }
 }
 
-/** Every write of an attempt goes through here, so one that lost its lease stops before it changes or sends anything. */
+/** Every write of an attempt calls this, so one that lost its lease stops before it changes or sends anything. */
 export function runLeasedTransaction<Result>(
   { location, invoice, holderId }: InvoiceAttempt,
   run: (transaction: Transaction, current: StoreDocument<'invoices'>) => Promise<Result>,

@@ -131,7 +131,9 @@ async function releaseSaleBatch(transaction: Transaction, { location, invoice }:
   return heldSales.size === SALES_PER_TRANSACTION;
 }
 
-/** Frees the sales of a cancelled or discarded invoice, or returns them to the live invoice that it was to replace. */
+/**
+ * Releases the sales of a cancelled or discarded invoice, or returns them to the live invoice that it was to replace.
+ */
 export async function releaseSales(attempt: InvoiceAttempt): Promise<void> {
   let hasMoreSales = true;
   while (hasMoreSales)

@@ -54,7 +54,7 @@ describe('an error of our own', () => {
     expect(await draft.readInvoice()).toMatchObject(expectedFields);
   });
 
-  test('after an unanswered request is shown, and keeps the draft', async () => {
+  test('after a request without a response is shown, and keeps the draft', async () => {
     const draft = await createDraft();
     await draft.setFaults(['stamp', 'lose']);
     await expect(draft.deliverEvent()).rejects.toThrow('provider_unavailable');
@@ -169,7 +169,7 @@ test('sealing clears the returns that the document already leaves out', async ()
 });
 
 describe('reconcileInvoices', () => {
-  test('stamps a draft whose trigger has run out of retries', async () => {
+  test('stamps a draft whose trigger has exhausted its retries', async () => {
     const draft = await createDraft();
 
     await runSchedule();

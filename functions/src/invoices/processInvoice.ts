@@ -28,7 +28,7 @@ export const processInvoice = onDocumentWritten(
   },
 );
 
-/** Polls pending cancellations, and resumes drafts whose trigger has run out of retries. */
+/** Polls pending cancellations, and resumes drafts whose trigger has exhausted its retries. */
 export const reconcileInvoices = onSchedule(
   { ...INVOICE_WORK_OPTIONS, schedule: 'every 60 minutes' },
   async () => {

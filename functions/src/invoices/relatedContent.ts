@@ -111,7 +111,7 @@ function getReleasedFields(original: Invoice, content: RelatedContent): Partial<
   };
 }
 
-/** Gives the return or payment of a cancelled or discarded document back to its invoice, as undeclared. */
+/** Marks the return or payment of a cancelled or discarded document as undeclared on its invoice. */
 export function releaseRelatedContent(attempt: InvoiceAttempt, content: RelatedContent) {
   const { location } = attempt;
   return runLeasedTransaction(attempt, async (transaction) => {

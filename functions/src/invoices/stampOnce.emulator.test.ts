@@ -113,7 +113,7 @@ test.each([
   await expectOneStamp(draft);
 });
 
-describe('a refusal after an unanswered request', () => {
+describe('a refusal after a request without a response', () => {
   async function refuseAfterDelay(delayMs) {
     const draft = await createDraft();
     await draft.setFaults(['stamp', 'fail']);

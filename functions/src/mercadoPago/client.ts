@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { readSetting } from './settings';
 
-/** Two attempts fit in the 22 seconds that Mercado Pago waits for a webhook's answer. */
+/** Two attempts fit in the 22 seconds that Mercado Pago waits for a webhook's response. */
 const ATTEMPT_TIMEOUT_MS = 8000;
 const RETRY_DELAY_MS = 500;
 
@@ -16,7 +16,7 @@ const errorBodySchema = z.object({
   message: z.string().optional(),
 });
 
-/** A definite refusal: the request had no effect, and repeating it will not help. */
+/** A definite refusal: the request had no effect, and a retry would fail too. */
 export class MercadoPagoRefusal extends Error {
   constructor(
     readonly httpStatus: number,

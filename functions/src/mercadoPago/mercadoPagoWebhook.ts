@@ -71,7 +71,7 @@ export const mercadoPagoWebhook = onRequest(
       response.sendStatus(200);
     } catch (error) {
       console.warn(`The notification of ${notification.resourceId} failed`, error);
-      // Any answer but 200 makes Mercado Pago send it again.
+      // Any status but 200 makes Mercado Pago send it again.
       response.sendStatus(isRefusal(error, 400, 404) ? 200 : 503);
     }
   },

@@ -128,7 +128,7 @@ export const storefront = onRequest({ invoker: 'public' }, async (request, respo
     const reply = await buildReply(slug, request.query);
     const { status = 200, contentType = 'html', cacheControl, body } = reply;
     if (cacheControl) {
-      // Express answers 304 when the request's If-None-Match equals this ETag.
+      // Express responds with 304 when the request's If-None-Match equals this ETag.
       response.set('ETag', `"${createHash('sha256').update(body).digest('base64url')}"`);
       response.set('Cache-Control', cacheControl);
     }

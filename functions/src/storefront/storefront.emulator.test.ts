@@ -141,7 +141,7 @@ describe('the page', () => {
     expect(await fetchText(`${storefront.slug}?order=2x4f`)).toContain('está incompleto');
   });
 
-  test('answers 304 while it is unchanged', async () => {
+  test('responds with 304 while it is unchanged', async () => {
     const etag = (await fetchPage(storefront.slug)).headers.get('etag');
     // Without its own Cache-Control, fetch adds `no-cache` to a conditional request.
     const headers = { 'If-None-Match': etag, 'Cache-Control': 'max-age=0' };

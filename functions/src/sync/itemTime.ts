@@ -6,7 +6,7 @@ const MAX_DRIFT_MS = 5 * MINUTE_MS;
 /** Returns the item with a time no later than `latestTimeMs`, its arrival. */
 export function correctItemTime(item: Item, latestTimeMs: number): Item {
   const isPossible = (timeMs: number) => timeMs <= latestTimeMs + MAX_DRIFT_MS;
-  // A phone that was switched off for months doubts a date that is right.
+  // A phone that was off for months treats a correct date as invalid.
   const { doubtedTimeMs = Infinity } = item;
   const timeMs = isPossible(doubtedTimeMs) ? doubtedTimeMs : item.createdAtMs;
   return {

@@ -107,7 +107,7 @@ describe('invites', () => {
     expect(await getErrorCode(redeemCode(code))).toBeNull();
   });
 
-  test('ten wrong codes block even a right one', async () => {
+  test('ten wrong codes block even a valid one', async () => {
     const { code } = await inviteCashier(await openStore());
     for (let index = 0; index < 10; index++) await getErrorCode(redeemCode(`0000000${index}`));
 

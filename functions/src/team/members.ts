@@ -37,7 +37,7 @@ export const updateMember = defineCallable(
   },
 );
 
-/** The Auth user stays enabled, because disabling it would strand the member's queued sales. */
+/** The Auth user stays enabled, because disabling it would block the upload of the member's queued sales. */
 export const setMemberStatus = defineCallable(
   'setMemberStatus',
   async ({ memberId, status }, { storeId }) => {

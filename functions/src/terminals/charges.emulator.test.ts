@@ -92,7 +92,7 @@ describe('charge', () => {
     });
   });
 
-  test('cancelling finds and cancels an order whose creation went unanswered', async () => {
+  test('cancelling finds and cancels an order whose creation request got no response', async () => {
     await setProviderMode(store, 'lose');
     await callFunction('cancelTerminalCharge', {
       chargeId: await createCharge(),

@@ -103,7 +103,7 @@ export function readOrder({ accessToken }: SellerAccount, orderId: string): Prom
   });
 }
 
-/** Finds an order whose creation went unanswered. */
+/** Finds an order whose creation request got no response. */
 export async function findOrder(
   { accessToken }: SellerAccount,
   reference: string,
@@ -123,7 +123,9 @@ export async function findOrder(
   return data?.[0];
 }
 
-/** Only asks: a terminal can finish a payment in progress, and one with old software refuses. */
+/**
+ * The cancellation is only a request: a terminal can finish a payment in progress, and one with old software refuses.
+ */
 export async function requestOrderCancellation(
   { accessToken }: SellerAccount,
   orderId: string,

@@ -64,7 +64,7 @@ async function synchronizeOrder(
     : charge;
 }
 
-/** These rules need no answer from Mercado Pago. */
+/** These rules need no response from Mercado Pago. */
 function applyDeadlines(location: ChargeLocation): Promise<Charge> {
   return updateCharge(location, (charge) => {
     if (Date.now() > charge.deadlineMs + RESULT_DURATION_MS)

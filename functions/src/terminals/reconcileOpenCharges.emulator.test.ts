@@ -24,7 +24,7 @@ async function connectTerminal(store) {
   await callAsOwner(store, 'selectTerminal', { terminalId: TERMINAL_IDS[0] });
 }
 
-/** A new store's charge whose phone has gone. A negative `overdueMs` leaves it time. */
+/** A new store's charge that no phone polls. With a negative `overdueMs`, its deadline is in the future. */
 async function createOpenCharge({ overdueMs = 0, mode = 'stall' } = {}) {
   const store = new MemoryStore();
   await publishTestStore(store);
@@ -55,7 +55,7 @@ test('declines an overdue charge and cancels its order', async () => {
   expect((await readProviderState(store)).orders).toMatchObject([{ status: 'canceled' }]);
 });
 
-test('finds the approval of an order whose creation went unanswered', async () => {
+test('finds the approval of an order whose creation request got no response', async () => {
   muteFailureLogs();
   const { store, readCharge } = await createOpenCharge({ mode: 'lose' });
   await finishLastOrder(store, 'processed', { webhook: false });

@@ -7,7 +7,7 @@ import { terminalSecrets } from './sellerAccount';
 import { checkEachDocument } from '../shared/checkEachDocument';
 import { firestore } from '../shared/firebase';
 
-/** Finds the result of charges whose phone has gone and whose webhook was lost. */
+/** Finds the result of charges that no phone polls and whose webhook was lost. */
 export const reconcileOpenCharges = onSchedule(
   { schedule: 'every 5 minutes', secrets: terminalSecrets, timeoutSeconds: 280 },
   () =>

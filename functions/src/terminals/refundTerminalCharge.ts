@@ -11,7 +11,7 @@ import { readDocument } from '../shared/documents';
 async function refundAtProvider(location: ChargeLocation, orderId: string, totalCents: Cents) {
   const account = await readSellerAccount(location.storeId);
   try {
-    // An unanswered request, or the seller in Mercado Pago's own app, may have refunded it already.
+    // A request that got no response, or the seller in Mercado Pago's own app, may have refunded it already.
     const order = await readOrder(account, orderId);
     const { refundedCents: previousCents } = await saveOrder(location, order, account);
     if (previousCents < totalCents)

@@ -29,7 +29,7 @@ function isScan({ text, startMs, endMs, sources }: KeySequence): boolean {
   return isHidden ? text.length >= MIN_HIDDEN_SCAN_LENGTH : CODE_PATTERN.test(text);
 }
 
-/** A USB or Bluetooth scanner is a keyboard. This tells its keys from a person's by their speed, in any field. */
+/** A USB or Bluetooth scanner is a keyboard. This distinguishes its keys from typing by their speed, in any field. */
 export class ScannerInput {
   private readonly handlers: ScanHandler[] = [];
   private sequence: KeySequence | undefined;

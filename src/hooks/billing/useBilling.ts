@@ -16,7 +16,7 @@ import { usePermission } from '../useAccess';
 import { useDocumentQuery } from '../useDocumentQuery';
 import { useSyncStatus } from '../useSyncStatus';
 
-/** How long the Plan screen tells of a refused first payment. */
+/** How long the Plan screen shows a refused first payment. */
 const REFUSAL_DISPLAY_MS = 7 * DAY_MS;
 
 export function usePlanPrices() {

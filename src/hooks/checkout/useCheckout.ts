@@ -81,7 +81,7 @@ function createCheckoutActions(workspace: Workspace, feedbackStore: FeedbackStor
       const { cart: current, saveLine } = cartStore.getState();
       // The toast can outlive the sale.
       if (current.saleId !== cart.saleId) return;
-      // The customer and the discount left with the cart's only line.
+      // The customer and the discount were removed with the cart's only line.
       if (cart.lines.length === 1 && current.lines.length === 0) updateCart(() => cart);
       else saveLine(line);
     }

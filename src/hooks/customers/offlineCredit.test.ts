@@ -45,7 +45,7 @@ describe('two offline phones each add 80 at limit 1,000 and balance 900', () => 
     expect(availableCentsBeforeSale).toEqual([10_000, 10_000]);
   });
 
-  test('both sales stand', () => {
+  test('both sales are applied', () => {
     expect(store.getDocuments('sales').map((sale) => sale.status)).toEqual([
       'completed',
       'completed',

@@ -29,7 +29,7 @@ export function useAutomaticTickets(printer: PairedPrinter) {
   useEffect(
     () =>
       workspace.subscribeToPendingItems(({ queued }) => {
-        // The retry of a rejected item is no new action.
+        // The retry of a rejected item is not a new action.
         const newItems = queued.filter(({ originalId }) => !originalId);
         // The listener runs inside the save, which printing must neither delay nor fail.
         for (const item of newItems) setTimeout(() => handleItem(item));

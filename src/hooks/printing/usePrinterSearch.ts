@@ -8,7 +8,7 @@ import { useAction } from '../useAction';
 
 const SCAN_DURATION_MS = 12_000;
 
-/** Lists the Bluetooth devices nearby. Nothing touches the radio before `search`. */
+/** Lists the Bluetooth devices nearby. No Bluetooth call is made before `search`. */
 export function usePrinterSearch() {
   const { bluetooth } = useServices();
   const [devices, setDevices] = useState<BluetoothDevice[]>();
@@ -17,7 +17,9 @@ export function usePrinterSearch() {
   useEffect(() => stopSearch, []);
 
   const addDevice = (device: BluetoothDevice) =>
-    setDevices((found = []) => (found.some(({ id }) => id === device.id) ? found : [...found, device]));
+    setDevices((found = []) =>
+      found.some(({ id }) => id === device.id) ? found : [...found, device],
+    );
 
   const { run, isRunning, errorMessage, errorCode } = useAction(async () => {
     const controller = new AbortController();

@@ -14,7 +14,7 @@ import { submitProductChanges } from '@/store/catalog/submitProductChanges';
 
 import { useWorkspace } from '../appContext';
 
-/** The prices that the costs of a delivery's products call for. */
+/** The prices proposed from the costs of a delivery's products. */
 export function proposeDeliveryPrices(
   lines: readonly OrderLine[],
   documents: DocumentReader,

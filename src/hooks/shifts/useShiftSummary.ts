@@ -13,7 +13,7 @@ export type VisibleShiftSummary = Omit<ShiftSummary, 'profitCents'> & {
 
 export function useShiftSummary(shifts: readonly StoreDocument<'shifts'>[]): VisibleShiftSummary {
   const mayViewProfit = usePermission('viewProfit');
-  // A shift with no cost has no document, so only `isComplete` tells that from a cost that is not loaded.
+  // A shift with no cost has no document, so only `isComplete` distinguishes that from a cost that is not loaded.
   const costs = useDocumentQuery(
     {
       collection: 'shiftCosts',

@@ -12,7 +12,7 @@ export function useStorefront() {
     url: storefront?.isEnabled ? `${storefrontBaseUrl}/${storefront.slug}` : undefined,
     phoneNumber: storefront?.phoneNumber ?? null,
 
-    /** Resolves once the phone holds the new settings, so that the switch never jumps back. */
+    /** Resolves once the phone holds the new settings, so that the switch never shows the previous value again. */
     async updateStorefront(changes: CallableInput<'updateStorefront'>): Promise<void> {
       await workspace.callFunction('updateStorefront', changes);
       await workspace.fetchDocument('profile', PROFILE_ID);

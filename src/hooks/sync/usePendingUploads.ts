@@ -56,7 +56,7 @@ export function usePendingUploads() {
       try {
         if (needsRegistration) await registerPhone(unregisteredAuthorIds);
       } finally {
-        // One author's expired token must not hold back the items of the others.
+        // One author's expired token must not block the items of the others.
         await workspace.requeueRejectedItems();
         await workspace.syncNow();
       }

@@ -37,7 +37,7 @@ export function useChargeRequests() {
     reportResult: (chargeId: string, isPaid: boolean) =>
       sendRequest('reportTerminalResult', { chargeId, isPaid }),
     async refundCharge(chargeId: string, refundedCents: Cents) {
-      // The server pays only what its own copy of the sale owes, so a queued void or return goes first.
+      // The server pays only what its own copy of the sale owes, so a queued void or return uploads first.
       await workspace.syncNow();
       return sendRequest('refundTerminalCharge', { chargeId, refundedCents });
     },

@@ -58,7 +58,7 @@ export function usePointCharge(cartSaleId: string, amountCents: Cents) {
 
   const isCancelRequested = useRef(false);
   const send = useAction(async () => {
-    // A request without an answer may have arrived, so its retry keeps the id.
+    // A request without a response may have arrived, so its retry keeps the id.
     const id = chargeId && !charge ? chargeId : services.device.createId();
     setChargeId(id);
     const created = await requests.createCharge({

@@ -7,7 +7,7 @@ import { useDocument } from '@/hooks/useDocuments';
 
 import { SignInAgainButton } from './SignInAgainButton';
 
-/** Says whose session holds the sync up, and how that member signs in again. */
+/** Says whose session blocks the sync, and how that member signs in again. */
 export function ExpiredSessionNotice() {
   const { t } = useTranslation();
   const { member: activeMember } = useWorkspace();

@@ -166,7 +166,7 @@ describe('an interrupted enrolment', () => {
     await press('Tengo un código');
   });
 
-  test('repeats its attempt id after a restart, so that the code is not used up', async () => {
+  test('repeats its attempt id after a restart, so that the code is not consumed', async () => {
     server.callables.redeemInvite.mockRejectedValueOnce(new AppError('timeout'));
     await submitCode('Unirme');
     await relaunchApp(phone);

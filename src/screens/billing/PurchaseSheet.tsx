@@ -25,7 +25,7 @@ interface PurchaseProps {
   onPurchase(payerEmail: string): Promise<void>;
 }
 
-/** A payment outlasts the sheet, so an error that the sheet can no longer show becomes a toast. */
+/** A payment can finish after the sheet closes, so an error that the sheet can no longer show becomes a toast. */
 function usePurchase(onPurchase: PurchaseProps['onPurchase']) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();

@@ -243,7 +243,7 @@ describe('quick prices', () => {
     expect(getPriceCents()).toBe(2750);
   });
 
-  test('Undo brings the previous price back', async () => {
+  test('Undo restores the previous price', async () => {
     const getPriceCents = await changeBananaPrice();
     await press('Deshacer');
 

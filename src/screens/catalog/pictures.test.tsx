@@ -36,7 +36,7 @@ test('a photo from another phone downloads when its row shows', async () => {
   );
 });
 
-test('offline, a photo that the phone lacks gives way to the pictogram', async () => {
+test('offline, a photo that the phone lacks falls back to the pictogram', async () => {
   await openCatalog([{ name: 'Jitomate', photoId: randomUUID() }], { isConnected: false });
 
   expect(await findPictures('pictogram-tomato')).not.toHaveLength(0);

@@ -14,7 +14,7 @@ export function ChargeButton() {
   const { hideToast } = useFeedback();
 
   function openPayment(): void {
-    // A toast's Undo would lie on the cash keypad, and change the total during the payment.
+    // A toast's Undo would cover the cash keypad, and change the total during the payment.
     hideToast();
     navigation.navigate('Payment');
   }

@@ -35,7 +35,7 @@ export function CheckoutSheets() {
     if (isSheetForbidden) closeSheet();
   }, [isSheetForbidden, closeSheet]);
 
-  // On a small screen, a toast's Undo would lie on the sheet's keypad.
+  // On a small screen, a toast's Undo would cover the sheet's keypad.
   useEffect(() => {
     if (sheet) hideToast();
   }, [sheet, hideToast]);

@@ -28,7 +28,7 @@ async function enterNewProduct(name, price) {
   await press('Agregar a la venta');
 }
 
-/** Sends one key at a time and then Enter. The clock stands still, since a render in Jest is slower than a key. */
+/** Sends one key at a time and then Enter. The clock is frozen, since a render in Jest is slower than a key. */
 async function scanIntoField(label, barcode) {
   const field = screen.getByLabelText(label);
   const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
@@ -225,7 +225,7 @@ describe('an archived product', () => {
   });
 });
 
-test('Undo brings the customer back with the last line', async () => {
+test('Undo restores the customer with the last line', async () => {
   await renderCheckout();
   await scanBarcode(BARCODES.soda);
   await press('Cliente');

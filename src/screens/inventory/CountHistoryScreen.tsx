@@ -31,7 +31,7 @@ function useCountCaption({ createdAtMs, memberId }: AppliedCount): string {
     .join(' · ');
 }
 
-/** Whether the count still waits for other zones, or waited in vain. Undefined when it does neither. */
+/** Whether the count still waits for other zones, or expired while waiting. Undefined when it does neither. */
 function useOpenRounds({ openRounds }: AppliedCount) {
   const { clock } = useWorkspace();
   const { zones } = useFloorPlan();

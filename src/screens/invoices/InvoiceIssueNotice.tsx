@@ -129,7 +129,7 @@ export function InvoiceIssueNotice({ invoice, heldSales, onCancel }: InvoiceIssu
   );
 }
 
-/** Stands in for the cancel button of an invoice that the store's current seal cannot cancel. */
+/** Replaces the cancel button of an invoice that the store's current seal cannot cancel. */
 export function FormerIssuerNotice({ invoice }: InvoiceProps) {
   const { t } = useTranslation();
   const rfc = getFormerIssuerRfc(invoice, useStoreProfile().issuer);

@@ -55,7 +55,7 @@ test('a returned sale offers its credit note', async () => {
   );
 });
 
-test('a cashier who cannot invoice learns that the owner makes the credit note', async () => {
+test('a cashier who cannot invoice is shown that the owner makes the credit note', async () => {
   const memberId = store.addMember('cashier', { permissions: DEFAULT_PERMISSIONS.cashier });
   const author = { authorId: memberId };
   const lines = [{ product: store.addProduct() }];

@@ -65,7 +65,7 @@ describe('a named invoice', () => {
     expect(store.getDocuments('products')).toMatchObject([{ taxRate: 'iva16' }]);
   });
 
-  test('cannot go on while an item without a suggestion is unanswered', async () => {
+  test('cannot continue while an item without a suggestion is unanswered', async () => {
     await openEditor(addBareAmountSale());
 
     expect(screen.getByRole('button', { name: 'Falta elegir 1' })).toBeDisabled();

@@ -44,7 +44,7 @@ export function LabelsScreen() {
   const [filter, setFilter] = useState<LabelFilter>(labelCount > 0 ? 'selected' : 'all');
   const [countedProduct, setCountedProduct] = useState<Product>();
   const [isPrinting, setIsPrinting] = useState(false);
-  /** The selection that costs nothing to lose: the initial one, or the last printed. */
+  /** The selection that can be discarded without a confirmation: the initial one, or the last printed. */
   const [settledCounts, setSettledCounts] = useState<LabelCounts>(counts);
   useDiscardGuard(labelCount > 0 && counts !== settledCounts);
 

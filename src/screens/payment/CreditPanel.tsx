@@ -54,7 +54,7 @@ export function CreditPanel({ account, dueCents, onChooseCustomer, onSplit }: Cr
   );
 }
 
-/** The ways on from a payment over the limit: the owner raises it, or another method pays a part. */
+/** The options for a payment over the limit: the owner raises it, or another method pays a part. */
 function BlockedCredit({
   account: { customer, balanceCents, availableCents },
   dueCents,

@@ -319,7 +319,7 @@ describe('credit, with a limit of 1,000 and a balance of 900', () => {
     expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
   });
 
-  test('100 passes', async () => {
+  test('100 is accepted', async () => {
     const { store } = await openPayment('100');
     await selectCreditCustomer();
     await press('Terminar venta');
@@ -335,7 +335,7 @@ describe('credit, with a limit of 1,000 and a balance of 900', () => {
     expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
   });
 
-  test('200 passes once the owner raises the limit, and the sale keeps the new balance', async () => {
+  test('200 is accepted once the owner raises the limit, and the sale keeps the new balance', async () => {
     const { store } = await openPayment('200');
     await selectCreditCustomer();
     await press('Subir su límite');
@@ -347,7 +347,7 @@ describe('credit, with a limit of 1,000 and a balance of 900', () => {
     expect(screen.getByLabelText('Saldo por pagar: $1,100.00')).toBeOnTheScreen();
   });
 
-  test('100 on credit and 100 in cash pass', async () => {
+  test('100 on credit and 100 in cash are accepted', async () => {
     const { store } = await openPayment('200');
     await selectCreditCustomer();
     await press('Fiar $100.00 y cobrar el resto');

@@ -157,7 +157,7 @@ describe('20.00 off a box that becomes a piece', () => {
     expect(screen.getByText('Se quitó el descuento de $20.00')).toBeOnTheScreen();
   });
 
-  test('comes back with its box on Undo', async () => {
+  test('is restored with its box on Undo', async () => {
     await press('Deshacer');
     expect(getChargeButton('$76.00')).toBeOnTheScreen();
   });

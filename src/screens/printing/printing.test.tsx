@@ -158,7 +158,7 @@ test('a restart prints no queued sale again', async () => {
   expect(phone.printer.lines).toEqual([]);
 });
 
-test('a sale ends while a printer that is off has yet to answer', async () => {
+test('a sale ends while a printer that is off has yet to respond', async () => {
   const phone = await openCounterWithPrinter('Imprimir cada venta', 'Abrir el cajón');
   phone.printer.isOn = false;
   await sellSodaForCash();

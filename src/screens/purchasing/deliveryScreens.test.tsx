@@ -131,7 +131,7 @@ describe('milk at 28.50 that arrives at 31.00', () => {
     await waitForValue(getPrice, 3700);
   });
 
-  test('goes on to its label when asked', async () => {
+  test('navigates to its label when asked', async () => {
     await receiveRise();
     await press('Imprimir etiquetas', 'switch');
     await press('Cambiar 1 precio');

@@ -112,5 +112,5 @@ export function MissingCostSheet({ products, onClose }: MissingCostSheetProps) {
   );
 }
 
-// One height for the text and the warning keeps the keypad still.
+// One height for the text and the warning keeps the keypad's position fixed.
 const styles = StyleSheet.create({ outcome: { minHeight: 28 } });

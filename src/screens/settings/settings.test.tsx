@@ -129,7 +129,7 @@ describe('store deletion', () => {
     return app;
   }
 
-  test('needs the right password', async () => {
+  test('needs the correct password', async () => {
     const deleteStore = jest.fn();
 
     await requestDeletion('incorrecta', deleteStore);

@@ -14,7 +14,7 @@ interface BelowCostWarningProps {
   isCentered?: boolean;
 }
 
-/** Stands beside every price that is being set, and shows only when that price is below cost. */
+/** Renders beside every price that is being set, and shows only when that price is below cost. */
 export function BelowCostWarning({
   costCents,
   priceCents,

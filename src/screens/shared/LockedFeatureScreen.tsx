@@ -6,7 +6,7 @@ import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Screen } from '@/components/templates/Screen';
 
-/** Stands in a screen's place while the store's plan lacks its feature. */
+/** Replaces a screen while the store's plan lacks its feature. */
 export function LockedFeatureScreen({ feature }: { feature: Feature }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -64,5 +64,5 @@ export function PriceSheet({ product, presentation, ...sheetProps }: PriceSheetP
   );
 }
 
-// One height for the text and the warning keeps the keypad still.
+// One height for the text and the warning keeps the keypad's position fixed.
 const styles = StyleSheet.create({ outcome: { minHeight: 28 } });

@@ -27,7 +27,7 @@ export function usePayingShift() {
   }
 
   /**
-   * Resolves with undefined when the member backs out. A `cashCents` of 0 asks nothing, and gives the
+   * Resolves with undefined when the member cancels. A `cashCents` of 0 asks nothing, and gives the
    * member's own shift or null. `requiredShiftId` skips the choice.
    */
   async function choosePayingShift(cashCents: number, requiredShiftId?: string) {

@@ -221,7 +221,7 @@ test("a cashier on a shared phone sees only the count of the owner's items", asy
   expect(screen.queryByText('Venta A-0001')).toBeNull();
 });
 
-test('a failure of the server does not blame the signal', async () => {
+test('a failure of the server is not reported as a connection error', async () => {
   const phone = await createPhoneWithOfflineSale();
   phone.deliverUpload = () => Promise.reject(new AppError('server_failed'));
   phone.setConnected(true);

@@ -15,7 +15,7 @@ interface SyncNoticesProps {
   needsRegistration: boolean;
 }
 
-/** Says what holds the sync up, and what to do about it. */
+/** Says what blocks the sync, and what to do about it. */
 export function SyncNotices({ hiddenRowCount, needsRegistration }: SyncNoticesProps) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

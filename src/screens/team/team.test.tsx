@@ -70,7 +70,7 @@ describe('invites', () => {
     expect(phone.sharedItems[0].value).toMatch(/^https:\/\/wa\.me\/\?text=.*K7MP-29XQ$/);
   });
 
-  test('the code gives way to a confirmation once it is redeemed', async () => {
+  test('the code is replaced by a confirmation once it is redeemed', async () => {
     const store = new MemoryStore();
     const inviteId = addInvite(store);
     await openTeam(store);

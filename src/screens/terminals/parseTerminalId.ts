@@ -1,4 +1,4 @@
-/** The end of a serial number is enough to tell a shop's terminals apart. */
+/** The end of a serial number is enough to distinguish a shop's terminals. */
 const SERIAL_SUFFIX_LENGTH = 6;
 
 /** Splits a Point terminal's id, `<model>__<serial number>`, for display. */

@@ -130,7 +130,7 @@ describe('Point', () => {
     expect(callables.createTerminalCharge.mock.calls[0][0].knownChargeIds).toEqual([]);
   });
 
-  test('sending again after an unanswered request reuses its charge id', async () => {
+  test('sending again after a request without a response reuses its charge id', async () => {
     const { callables } = await openPayment();
     callables.createTerminalCharge = jest.fn(() => Promise.reject(new AppError('timeout')));
     await openTerminalSheet();

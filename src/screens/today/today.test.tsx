@@ -70,7 +70,7 @@ describe("today's sales", () => {
     expect(screen.getByText('Ganancia $60.00')).toBeOnTheScreen();
   });
 
-  test('stand beside those of the same weekday', async () => {
+  test('are shown with those of the same weekday', async () => {
     addSale({}, getPastOptions(7));
 
     await openToday();
@@ -152,7 +152,7 @@ describe('what waits for the owner', () => {
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  test('a row leaves once its cause is fixed', async () => {
+  test('a row is removed once its cause is fixed', async () => {
     addLossProduct();
     await openToday();
     await press(/se vende con pérdida/);

@@ -11,7 +11,7 @@ import {
 
 import { createFirestoreListeners } from './firestoreListeners';
 
-// The queries are the SDK's own. Each test plays the snapshots, which a server cannot be made to time.
+// The queries are the SDK's own. Each test emits the snapshots, which a server cannot be made to time.
 jest.mock('firebase/firestore', () => ({
   ...jest.requireActual('firebase/firestore'),
   onSnapshot: jest.fn(),
@@ -90,13 +90,13 @@ describe('listenToChanges', () => {
     expect(observer.onNext.mock.lastCall[0].lastUpdatedAtMs).toBe(9000);
   });
 
-  test('holds back a partial snapshot, which would move the cursor past missing documents', () => {
+  test('buffers a partial snapshot, which would move the cursor past missing documents', () => {
     emitChanges([buildChange('first')], { fromCache: true });
 
     expect(observer.onNext).not.toHaveBeenCalled();
   });
 
-  test('delivers the held changes when only the metadata changes', () => {
+  test('delivers the buffered changes when only the metadata changes', () => {
     emitChanges([buildChange('first')], { fromCache: true });
     emitChanges([buildChange('second')], { fromCache: true });
 

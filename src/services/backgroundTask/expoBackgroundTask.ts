@@ -14,7 +14,7 @@ export const expoBackgroundTask: BackgroundTaskService = {
   register(run) {
     defineTask(TASK_NAME, async () => {
       try {
-        // A suspended app misses network changes, and could still take itself for offline.
+        // A suspended app misses network changes, and could still have a stale offline state.
         await NetInfo.refresh();
         await run();
         return BackgroundTaskResult.Success;

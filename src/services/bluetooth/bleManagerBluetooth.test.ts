@@ -76,7 +76,7 @@ test("iOS's state is read after the user answers its dialog", async () => {
   await expect(requesting).rejects.toMatchObject({ code: 'bluetooth_denied' });
 });
 
-test('a scan with the radio off fails, where the library would never answer', async () => {
+test('a scan with the radio off fails, where the library would never resolve', async () => {
   const scanning = createBluetooth({ state: 'off' }).scan(() => {}, new AbortController().signal);
 
   await expect(scanning).rejects.toMatchObject({ code: 'bluetooth_off' });

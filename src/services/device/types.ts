@@ -3,7 +3,7 @@ import type { Unsubscribe } from '../backend/types';
 export interface DeviceService {
   /** The phone's own clock, which can be wrong. */
   getTimeMs(): number;
-  /** Whole milliseconds of a clock that the user cannot set. It can stand still while the phone sleeps. */
+  /** Whole milliseconds of a clock that the user cannot set. It can pause while the phone sleeps. */
   getUptimeMs(): number;
   /** Returns a random UUID. */
   createId(): string;

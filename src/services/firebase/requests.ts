@@ -40,7 +40,7 @@ interface FirebaseFailure {
 /** What `fetch` rejects with when no response arrives, on a phone, in Node and in a browser. */
 const FETCH_FAILURE = /fetch failed|failed to fetch|network request failed/i;
 
-/** Each SDK has one code for both a lost connection and a server error. Only its message tells them apart. */
+/** Each SDK has one code for both a lost connection and a server error. Only its message distinguishes them. */
 function toErrorCode({ code = '', message = '', customData }: FirebaseFailure): ErrorCode {
   // The Functions SDK ends its message with the HTTP status, which is 0 without a response.
   if (code === 'functions/internal' && message.endsWith('[0]')) return 'server_unreachable';

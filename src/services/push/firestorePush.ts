@@ -4,7 +4,7 @@ import PQueue from 'p-queue';
 import type { PushContext, PushCursor, PushService } from './types';
 import type { ChangeBatch, ChangeQuery, Unsubscribe } from '../backend/types';
 
-/** Older notifications are no longer news, and are not downloaded. */
+/** Older notifications are stale, and are not downloaded. */
 const MAX_AGE_MS = 3 * DAY_MS;
 /** A slow transaction can commit with an earlier timestamp, so the cursor trails by this much. */
 const CURSOR_OVERLAP_MS = 5 * MINUTE_MS;

@@ -16,7 +16,7 @@ export interface PushService {
   fetchMessages(): Promise<PushMessage[]>;
 }
 
-/** How far delivery has got, in server time. */
+/** The delivery cursor, in server time. */
 export interface PushCursor {
   sinceMs: number;
   /** When each notification since `sinceMs` was delivered, by id. */

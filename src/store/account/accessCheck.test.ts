@@ -39,7 +39,7 @@ describe.each([
     expect(getEnrolment().active).toBe(true);
   });
 
-  test('closing their sessions and deactivating them is known as a deactivation', async () => {
+  test('closing their sessions and deactivating them is reported as a deactivation', async () => {
     await applyChange(() => {
       shop.closeSessions(cashierId);
       shop.setStatus(cashierId, 'uploadOnly');
@@ -60,7 +60,7 @@ describe.each([
     expect(getEnrolment().active).toBe(false);
   });
 
-  test('deleting the store is known as such', async () => {
+  test('deleting the store is reported as a deletion', async () => {
     await applyChange(() => shop.deleteStore());
 
     await waitUntil(() => getState().session.isStoreDeleted);
@@ -108,7 +108,7 @@ describe('an ended session', () => {
     expect(getSyncStatus(phone).queuedCount).toBe(2);
   });
 
-  test('learns its reason after a failed request for it', async () => {
+  test('fetches its reason after a failed request for it', async () => {
     shop.setStatus(cashierId, 'blocked');
     const getAccountStatus = jest
       .spyOn(shop.server.callables, 'getAccountStatus')

@@ -12,7 +12,7 @@ const ACCESS_ERRORS: (ErrorCode | null)[] = ['session_expired', 'permission_deni
 
 type UpdateSession = (update: (session: StoredSession) => StoredSession) => Promise<void>;
 
-/** Runs `check` when the sync meets a new access error, and again with backoff until it resolves. */
+/** Runs `check` when the sync reports a new access error, and again with backoff until it resolves. */
 export function watchAccessErrors(workspace: Workspace, check: () => Promise<void>): Unsubscribe {
   const task = new RetryingTask(check);
   const unsubscribe = workspace.syncStatus.subscribe((status, previous) => {
@@ -30,7 +30,7 @@ export function watchAccessErrors(workspace: Workspace, check: () => Promise<voi
   };
 }
 
-/** An outdated ID token also causes `session_expired`, so only the answer to a refresh counts. */
+/** An outdated ID token also causes `session_expired`, so only the response to a refresh counts. */
 async function isTokenRefused({ auth }: Services, { connectionId }: Enrolment): Promise<boolean> {
   try {
     await auth.refreshIdentity(connectionId);

@@ -12,7 +12,7 @@ import { readStoredOutbox } from '@/sync/storedOutbox';
 const ATTEMPT_KEY = `${STORAGE_PREFIX}inviteAttempt`;
 const ITEM_KEY_PATTERN = new RegExp(`^${STORAGE_PREFIX}stores/([^/]+)/outbox/`);
 
-/** The same id until a member has enrolled, so that a lost response or a restart does not use up their code. */
+/** The same id until a member has enrolled, so that a lost response or a restart does not consume their code. */
 export async function loadAttemptId({ storage, device }: Services): Promise<string> {
   const storedId = await readStoredValue(storage, ATTEMPT_KEY, z.string());
   if (storedId) return storedId;

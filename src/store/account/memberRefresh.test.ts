@@ -39,7 +39,7 @@ function freezeClaims() {
   return phone.server.callables.repairClaims;
 }
 
-test('applies an edit that lands after the download and before the listener starts', async () => {
+test('applies an edit that commits after the download and before the listener starts', async () => {
   const { getBackend } = phone.services;
   const editOnce = jest.fn().mockImplementationOnce(editMember);
   phone.services.getBackend = (connection) => {

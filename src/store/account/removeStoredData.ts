@@ -3,7 +3,7 @@ import { removeDurableValues, type DurableServices } from '@/sync/durableStorage
 import { getMemberPrefix } from '@/sync/MemberCache';
 import { getStorePrefix, removeStoredValues } from '@/sync/storage';
 
-/** Cursors go first: after a crash, a cursor without its shards would leave documents missing for good. */
+/** Cursors are deleted first: after a crash, a cursor without its shards would leave documents missing permanently. */
 async function removeMatchingKeys(storage: KeyValueStorage, isMatch: (key: string) => boolean) {
   const keys = (await storage.getAllKeys()).filter(isMatch);
   await removeStoredValues(

@@ -61,7 +61,7 @@ describe('the copy in files', () => {
     expect(phone.workspace.member.id).toBe(cashierId);
   });
 
-  test('does not bring back a member who signed out', async () => {
+  test('does not restore a member who signed out', async () => {
     phone.setConnected(true);
     await phone.sync();
     await getState().signOut(cashierId);
@@ -100,7 +100,7 @@ describe('a stored enrolment', () => {
 });
 
 describe('a removal that is killed after any write', () => {
-  /** Lets `writeCount` writes through. Resolves with whether that interrupted `remove`. */
+  /** Allows `writeCount` writes. Resolves with whether that interrupted `remove`. */
   async function runUntilKilled(remove, writeCount) {
     let remainingCount = writeCount;
     for (const storage of getStorages())

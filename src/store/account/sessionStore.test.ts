@@ -191,7 +191,7 @@ describe('PINs', () => {
     expect(await verifyPin('2222')).toBe('pin_delayed');
   });
 
-  test('accepts the right PIN once the delay has passed', async () => {
+  test('accepts the correct PIN once the delay has passed', async () => {
     await failPin(5);
 
     phone.clockOffsetMs += 30_000;
@@ -199,7 +199,7 @@ describe('PINs', () => {
     expect(await verifyPin('2222')).toBe('verified');
   });
 
-  test('a right PIN resets the failure count', async () => {
+  test('a correct PIN resets the failure count', async () => {
     await failPin(4);
     await verifyPin('2222');
 

@@ -114,7 +114,7 @@ export function createSessionStore(services: Services) {
       await openSession(session);
     }
 
-    /** What the server decided holds also when a full phone cannot store it. */
+    /** The server's decision applies even when a full phone cannot store it. */
     function applyServerChange(update: (session: StoredSession) => StoredSession): Promise<void> {
       return changeSession(async (session) => {
         const nextSession = update(session);
@@ -131,7 +131,7 @@ export function createSessionStore(services: Services) {
       await applyServerChange((session) => mergeMember(session, member));
     }
 
-    /** Applies the cached member documents, so that an edit also holds after an offline switch. */
+    /** Applies the cached member documents, so that an edit also applies after an offline switch. */
     function refreshOtherMembers({ documents }: Workspace): Promise<void> {
       return applyServerChange((session) =>
         session.enrolments

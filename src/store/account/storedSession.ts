@@ -20,7 +20,7 @@ export const enrolmentSchema = z
     email: z.string().nullable(),
     /** With `required`, the member must choose a PIN before using the app. */
     pinStatus: z.enum(['none', 'required', 'set']).default('none'),
-    /** The server has refused this connection for good. The member can only sign in again or sign out. */
+    /** The server has refused this connection permanently. The member can only sign in again or sign out. */
     isSessionEnded: z.boolean().default(false),
   })
   .transform((enrolment) => ({ ...enrolment, permissions: resolvePermissions(enrolment) }));

@@ -36,7 +36,7 @@ test('gives results before the index is complete', async () => {
   expect(search.getValue().isIndexComplete).toBe(false);
 });
 
-test('forgives a typo once the slices are indexed', async () => {
+test('tolerates a typo once the slices are indexed', async () => {
   const { search, searchNames } = await openSearch(createLargeStore());
   await waitUntil(() => search.getValue().isIndexComplete);
 
@@ -72,7 +72,7 @@ test('puts an exact barcode match first', async () => {
   expect(searchNames('15')).toEqual(['Piña', 'Pilas 15 piezas']);
 });
 
-test('a sale does not touch the index', async () => {
+test('a sale does not update the index', async () => {
   const store = new MemoryStore();
   const product = store.addProduct({ name: 'Arroz' });
   const { search } = await openSearch(store);

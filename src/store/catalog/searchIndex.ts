@@ -30,7 +30,7 @@ export function createSearchIndex(workspace: Workspace) {
     pendingIds.delete(id);
   }
 
-  /** Indexes out of turn the pending products that have the query's barcode or contain its words. */
+  /** Indexes first the pending products that have the query's barcode or contain its words. */
   function indexPendingMatches(query: string, limit: number): void {
     if (pendingIds.size === 0) return;
     const barcodeMatch = workspace.readIndex(createBarcodeIndex)(query);

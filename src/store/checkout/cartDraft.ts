@@ -47,7 +47,7 @@ async function isSaleCommitted(workspace: Workspace, draft: CartDraft): Promise<
   const { documents } = workspace;
   if (documents.getDocument('sales', saleId) ?? documents.getDocument('layaways', saleId))
     return true;
-  // A full phone gives up that cache, and then only the used receipt number tells.
+  // A full phone evicts that cache, and then only the used receipt number shows that the sale exists.
   const isNumberUsed = (draft.receiptNumber ?? nextNumber) !== nextNumber;
   return isNumberUsed && !workspace.syncStatus.getState().hasDownloaded;
 }

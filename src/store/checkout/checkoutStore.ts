@@ -54,7 +54,7 @@ export interface CheckoutState {
   addProduct(product: StoreDocument<'products'>, presentation?: IdentifiedPresentation): void;
   /** Adds what a barcode or a scale label stands for. Returns false when neither catalog nor cart has it. */
   addByBarcode(text: string): boolean;
-  /** Like `addByBarcode`, but asks about an archived or unknown barcode. Under a sheet, the scan waits. */
+  /** Like `addByBarcode`, but asks about an archived or unknown barcode. While a sheet is open, the scan is queued. */
   scanBarcode(text: string): void;
   processPendingScan(): void;
 }

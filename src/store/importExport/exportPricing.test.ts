@@ -6,7 +6,6 @@ import { MemoryServer } from '@test/MemoryServer';
 import { buildRoundedCash, createPricingShop } from '@test/pricingShop';
 import { TestPhone } from '@test/TestPhone';
 
-
 import { exportCloses } from './exportCloses';
 import { exportSales } from './exportSales';
 
@@ -29,7 +28,7 @@ beforeEach(async () => {
 
 afterEach(() => phone.close());
 
-test('the sales export tells income from deposits, principals and rounding', async () => {
+test('the sales export separates income from deposits, principals and rounding', async () => {
   expect(parseRecords(await exportSales(phone.workspace, t, month))).toMatchObject([
     {
       Producto: 'Refresco',

@@ -2,7 +2,7 @@ import { buildWorkbook, setUpImportStore } from '@test/importFixture';
 
 const { fixture, planFile, importFile, previewProducts, getAssumptions } = setUpImportStore();
 
-describe('a doubtful cell costs that cell', () => {
+describe('an invalid cell drops only its own value', () => {
   const buildFile = (line) => `Código,Nombre,Precio,Existencia,Unidad\n1,Sal,9.00,1,\n${line}`;
 
   describe.each([

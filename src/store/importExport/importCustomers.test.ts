@@ -84,7 +84,7 @@ describe('on the Pro plan', () => {
     expect(getDebt(fixture.store)).toBe(128_650);
   });
 
-  test('namesakes with different phone numbers are two customers', async () => {
+  test('rows with one name and different phone numbers are two customers', async () => {
     fixture.store.addCustomer({ name: 'Doña Mari', phoneNumber: '2221234567' });
 
     await importFile(FILE);

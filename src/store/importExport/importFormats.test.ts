@@ -101,7 +101,7 @@ describe('files as people save them', () => {
     ).toMatchObject([{ barcodes }]);
   });
 
-  test('brackets tell the sale price from the cost and the wholesale price', async () => {
+  test('brackets distinguish the sale price from the cost and the wholesale price', async () => {
     const products = await previewProducts(
       'Producto,Precio (compra),Precio (mayoreo),Precio (venta)\nSal,5,7,9',
     );

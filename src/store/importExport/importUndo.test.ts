@@ -64,7 +64,7 @@ describe('undoing an import', () => {
     expect(imported.variant.groupId).not.toBe(undone.variant.groupId);
   });
 
-  test('gives an updated product its fields back', async () => {
+  test("restores an updated product's fields", async () => {
     const { id, name, category, barcodes, presentations } = fixture.store.addProduct({
       name: 'Sal',
     });
@@ -81,7 +81,7 @@ describe('undoing an import', () => {
     });
   });
 
-  test.each([500, undefined])('gives a product its cost of %s back', async (costCents) => {
+  test.each([500, undefined])("restores a product's cost of %s", async (costCents) => {
     fixture.store.addProduct({ name: 'Sal', costCents });
     await importFile('Nombre,Costo\nSal,7');
 

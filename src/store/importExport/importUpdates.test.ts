@@ -173,7 +173,7 @@ describe.each(['Clave', 'Código'])('a short key under %s', (header) => {
     expect(listNames()).toEqual(['LAPIZ del 2 Mirado']);
   });
 
-  test('is the same product when the owner says so', async () => {
+  test('is the same product when the owner chooses that answer', async () => {
     await importFile(buildFile('Grafito', 40), { answers: { reused_key: 'update' } });
 
     expect(listNames()).toEqual(['Grafito']);
@@ -195,7 +195,7 @@ describe('a row that matches an archived product', () => {
     expect(await getAssumptions(FILE)).toEqual([[2, 'archived_match']]);
   });
 
-  test('leaves it archived when the owner says so', async () => {
+  test('leaves it archived when the owner chooses that answer', async () => {
     await importFile(FILE, { answers: { archived_match: 'keep' } });
 
     expect(findProduct('Sal').isArchived).toBe(true);

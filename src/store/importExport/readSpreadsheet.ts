@@ -49,7 +49,7 @@ function readDelimitedText(bytes: Uint8Array, kind: ImportKind): ImportTable {
     .replace(/(^|[,;\t|]) *("[^"]*(?:""[^"]*)*")/gm, '$1$2');
   if (/^%PDF|[\u0001-\u0008]/.test(text.slice(0, 100))) throw new AppError('file_unreadable');
 
-  // Papa Parse's own guess is misled by title rows and decimal commas.
+  // Papa Parse's delimiter detection fails on title rows and decimal commas.
   const sample = text.slice(0, DELIMITER_SAMPLE_LENGTH);
   const delimiter = findHighestScoring(DELIMITERS, (candidate) =>
     scoreSheet(parseRows(sample, candidate, HEADER_SEARCH_ROW_COUNT).rows, kind),

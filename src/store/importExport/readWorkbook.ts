@@ -24,7 +24,7 @@ const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
 const hasSignature = (bytes: Uint8Array, signature: number[]) =>
   signature.every((byte, index) => bytes[index] === byte);
 
-/** Extensions mislead: eleventa names a text file .xls. */
+/** Extensions are unreliable: eleventa names a text file .xls. */
 export const isWorkbook = (bytes: Uint8Array) =>
   hasSignature(bytes, ZIP_SIGNATURE) || hasSignature(bytes, XLS_SIGNATURE);
 

@@ -91,7 +91,7 @@ function prepareCounts(workspace: Workspace, products: PlannedProduct[]): Import
         countedAtMs,
       })),
     ),
-    // A first count has no quantity to go back to.
+    // A first count has no previous quantity to restore.
     records: counts.flatMap(({ productId, currentMilli, countedMilli }): ImportRecord[] =>
       currentMilli === null
         ? []

@@ -62,7 +62,7 @@ function revertPromotions(workspace: Workspace, records: ImportRecord[]): Import
   return buildPromotionSteps(workspace, swaps);
 }
 
-/** Takes back each variance, which keeps the sales since. A product that was counted again stays as it is. */
+/** Reverts each variance, which keeps the sales since. A product that was counted again stays as it is. */
 function revertCounts(workspace: Workspace, records: ImportRecord[]): ImportStep[] {
   const lines = filterByType(records, 'count').flatMap(
     ({ productId, varianceMilli, countedAtMs }) => {
@@ -113,7 +113,7 @@ async function revertCustomer(workspace: Workspace, record: RecordOf<'customer'>
     getBalance(customerId, workspace.documents) +
     reverted.openingBalanceCents -
     current.openingBalanceCents;
-  // Taking back a debt that was partly paid would turn the payment into store credit.
+  // Reverting a debt that was partly paid would turn the payment into store credit.
   if (balanceCents < 0) reverted.openingBalanceCents = current.openingBalanceCents;
   if (balanceCents !== 0) reverted.isArchived = current.isArchived;
   await submitCustomerChanges(workspace, customerId, { before: current, after: reverted });
@@ -124,7 +124,7 @@ const revertCustomers = (workspace: Workspace, records: ImportRecord[]): ImportS
     .reverse()
     .map((record) => ({ recordCount: 1, submit: () => revertCustomer(workspace, record) }));
 
-/** The created products go first, which frees their codes for a product that is restored. */
+/** The created products are archived first, which frees their codes for a product that is restored. */
 const STEP_BUILDERS = [
   archiveProducts,
   revertProductEdits,
@@ -134,7 +134,10 @@ const STEP_BUILDERS = [
   revertCustomers,
 ];
 
-/** Takes back what is still as the last import left it, so it keeps later edits and can be repeated after a failure. */
+/**
+ * Reverts the values that are unchanged since the last import, so it keeps later edits and can be repeated after a
+ * failure.
+ */
 export async function undoImport(
   workspace: Workspace,
   kind: ImportKind,

@@ -5,7 +5,7 @@ import { getMessageText } from '@/i18n/messageTexts';
 
 import type { Workspace } from '../Workspace';
 
-/** What a press on a notification hands back. */
+/** The data that a notification's press handler receives. */
 export interface NotificationPayload {
   memberId: string;
   message: PushMessage;

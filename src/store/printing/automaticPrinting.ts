@@ -39,7 +39,7 @@ export function getAutomaticTicket(
   }
 }
 
-/** The new label of a product whose price `item` changes. A batch has none, since it could use up the roll. */
+/** The new label of a product whose price `item` changes. A batch has none, since it could exhaust the paper roll. */
 export async function buildRepricedLabel(
   item: OutboxItem,
   workspace: Workspace,

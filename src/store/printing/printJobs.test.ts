@@ -32,19 +32,22 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test.each([20, 182])('a ticket arrives whole through writes of at most %i bytes', async (length) => {
-  fakePrinter.maxWriteLength = length;
+test.each([20, 182])(
+  'a ticket arrives whole through writes of at most %i bytes',
+  async (length) => {
+    fakePrinter.maxWriteLength = length;
 
-  expect(await runTimers(printTitles('T1'))).toBeUndefined();
-  expect(fakePrinter.lines.map((line) => line.trim()).filter(Boolean)).toEqual([
-    'T1',
-    'Año nuevo',
-    '-'.repeat(32),
-    '[cut]',
-  ]);
-});
+    expect(await runTimers(printTitles('T1'))).toBeUndefined();
+    expect(fakePrinter.lines.map((line) => line.trim()).filter(Boolean)).toEqual([
+      'T1',
+      'Año nuevo',
+      '-'.repeat(32),
+      '[cut]',
+    ]);
+  },
+);
 
-test('writes without a response are paced', async () => {
+test('writes without a response are rate-limited', async () => {
   fakePrinter.hasResponse = false;
   void printTitles('T1');
 
@@ -88,7 +91,7 @@ test('a printer that is turned off in a run reports the tickets that are left', 
   });
 });
 
-test('a printer that stops answering times out', async () => {
+test('a printer that stops responding times out', async () => {
   fakePrinter.delayMs = 60_000;
 
   expect(await runTimers(printTitles('T1'))).toMatchObject({
@@ -111,14 +114,14 @@ test.each(['off', 'denied', 'unsupported'])('Bluetooth that is %s is named', asy
   expect(await printTitles('T1')).toMatchObject({ error: { code: `bluetooth_${radio}` } });
 });
 
-test('a receipt goes between the labels of a long run', async () => {
+test('a receipt prints between the labels of a long run', async () => {
   fakePrinter.delayMs = 10;
   await runTimers(Promise.all([printTitles('T1', 'T2', 'T3'), printTitles('T9')]));
 
   expect(listPrintedTitles()).toEqual(['T1', 'T9', 'T2', 'T3']);
 });
 
-test('the drawer stays shut when a slow printer reaches its pulse late', async () => {
+test('the drawer pulse is dropped when a slow printer delays it', async () => {
   fakePrinter.delayMs = 4000;
   await runTimers(Promise.all([printTitles('T1'), openCashDrawer(link, PRINTER)]));
 

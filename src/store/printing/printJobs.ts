@@ -3,7 +3,7 @@ import type { Ticket } from '@marchante/domain';
 import type { PrinterLink } from './PrinterLink';
 import type { PairedPrinter } from '../preferencesStore';
 
-/** A drawer that opened later would open with nobody at it. */
+/** After this delay, the drawer could open unattended. */
 const MAX_DRAWER_DELAY_MS = 10_000;
 
 /** The encoder is large, so only a phone that prints loads it. */

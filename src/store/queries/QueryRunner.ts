@@ -30,7 +30,7 @@ export interface Page<Name extends CollectionName> {
 }
 
 interface QueryRunnerParts {
-  /** Tells this runner's results from those of another workspace, whose cache can lack them. */
+  /** Distinguishes this runner's results from those of another workspace, whose cache can lack them. */
   id: string;
   member: CacheReader;
   engine: SyncEngine;
@@ -67,7 +67,7 @@ export class QueryRunner {
     const serverOnly = fetched.filter(
       ({ id, isDeleted }) => !isDeleted && !documents.getDocument(query.collection, id),
     );
-    // The phone's copy of a document wins, because it includes the queued changes.
+    // The phone's copy of a document takes precedence, because it includes the queued changes.
     return [...serverOnly, ...filterDocuments(getCandidates(query, documents), query.filters)];
   }
 

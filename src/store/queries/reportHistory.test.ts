@@ -61,7 +61,7 @@ describe.each(['salesSummaries', 'expenses', 'shifts'])('%s', (collection) => {
     expect(await readTwoMonths(collection)).toHaveLength(1);
   });
 
-  test('leave the phone after 63 days', async () => {
+  test('are pruned after 63 days', async () => {
     addTradingDay(65);
 
     await signIn();

@@ -55,7 +55,7 @@ describe.each(['shifts', 'shiftCosts'])('%s', (collection) => {
     return shiftId;
   }
 
-  test('leave 63 days after the close', async () => {
+  test('are pruned 63 days after the close', async () => {
     addClosedShift(store, product, getPastOptions(65));
     const { shiftId } = addClosedShift(store, product, getPastOptions(62));
 
@@ -92,7 +92,7 @@ test('an old queued item does not reopen a shift that the phone has dropped', as
 });
 
 describe('invoices', () => {
-  test('an old stamped one leaves', async () => {
+  test('an old stamped one is pruned', async () => {
     addStampedInvoice(store, { product }, OLD);
 
     expect(await listKeptIds('invoices')).toEqual([]);
@@ -137,7 +137,7 @@ describe('cost versions', () => {
 });
 
 describe('orders', () => {
-  test('an old received one leaves', async () => {
+  test('an old received one is pruned', async () => {
     addReceipt(store, { lines: [buildBox()] }, OLD);
 
     expect(await listKeptIds('purchaseOrders')).toEqual([]);

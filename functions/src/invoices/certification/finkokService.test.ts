@@ -212,7 +212,7 @@ describe('getStatus', () => {
     expect(await service.getStatus(query)).toBe(expected);
   });
 
-  test('has an unknown outcome when SAT does not answer', async () => {
+  test('has an unknown outcome when SAT does not respond', async () => {
     const { query } = await stampDocument();
     await setFault('get_sat_status', { code: '', message: 'Sin respuesta del SAT' });
 

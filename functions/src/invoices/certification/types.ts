@@ -36,7 +36,10 @@ export interface CertificationService {
   /** Lets the RFC stamp under the operator's account. It is idempotent. */
   registerIssuer(rfc: string): Promise<{ outcome: 'registered' } | ProviderError>;
   stamp(sealedXml: string): Promise<StampResult>;
-  /** Returns the result of an earlier `stamp` of the same bytes. Undefined only when the provider says that there is none. */
+  /**
+   * Returns the result of an earlier `stamp` of the same bytes. Undefined only when the provider reports that there
+   * is none.
+   */
   fetchStamp(sealedXml: string): Promise<string | undefined>;
   cancel(cancellationXml: string): Promise<CancellationResult>;
   getStatus(query: StatusQuery): Promise<SatStatus>;

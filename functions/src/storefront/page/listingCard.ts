@@ -12,7 +12,7 @@ import {
 import type { PageContext } from './pageContext';
 import { buildLink } from './pageQuery';
 
-/** The offer that stands for the listing: the first one with a photo, or else the first. */
+/** The offer that represents the listing: the first one with a photo, or else the first. */
 export const getCoverOffer = ({ offers }: Listing) =>
   offers.find((offer) => offer.product.photoId) ?? (offers[0] as Offer);
 

@@ -17,7 +17,7 @@ const pageQuerySchema = z.object({
   /** Overrides the browser's colour scheme. */
   theme: z.enum(['light', 'dark']).optional().catch(undefined),
   lang: z.enum(['es', 'en']).catch('es'),
-  /** Changes the URL of the owner's preview, so that no cache answers it. */
+  /** Changes the URL of the owner's preview, so that no cache serves it. */
   preview: z.string().max(20).catch(''),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;

@@ -5,7 +5,7 @@ import { createPageContext, type Shop } from './pageContext';
 import type { PageQuery } from './pageQuery';
 import { formatQuotedLine, formatQuoteTotal, listTotalNotes } from './quoteText';
 
-/** The order as it now stands, in the words that the order script shows and sends. */
+/** The current order, with the texts that the order script shows and sends. */
 export function buildQuoteResponse(
   lines: OfferLine[],
   { shop, catalog, query }: { shop: Shop; catalog: ListingCatalog; query: PageQuery },

@@ -18,7 +18,7 @@ export function formatQuotedLine({ quantityMilli, offer }: QuotedLine): string {
 export const formatQuoteTotal = ({ totalCents }: OrderQuote, messages: Messages) =>
   totalCents === undefined ? messages.unknownTotal : formatMoney(totalCents);
 
-/** What the total has taken off, and what it leaves out. */
+/** The discounts that the total includes, and the amounts that it excludes. */
 export function listTotalNotes({ lines, savingCents }: OrderQuote, messages: Messages): string[] {
   const openPriceNames = lines
     .filter((line) => line.totalCents === undefined)

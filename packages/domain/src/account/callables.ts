@@ -24,7 +24,7 @@ export const accountCallables = {
       store: z.object({ name: z.string(), timezone: z.string(), ownerId: z.string() }),
     }),
   },
-  /** Tells a phone whose token was refused why. Both ids are random, and only the store's phones hold them. */
+  /** Returns the reason why a phone's token was refused. Both ids are random, and only the store's phones hold them. */
   getAccountStatus: {
     access: 'anyone',
     input: z.object({ storeId: idSchema, memberId: memberIdSchema }),

@@ -5,7 +5,7 @@ import { emailSchema } from '../core/fieldSchemas';
 import { priceSchema } from '../core/units';
 import type { CallableTable } from '../definitions/callable';
 
-/** Where Mercado Pago's pages end up. The scheme is the one in app.config.js. */
+/** The final redirect URL of Mercado Pago's pages. The scheme is the one in app.config.js. */
 export const APP_RETURN_URL = 'marchante://mercado-pago';
 
 const access = { permission: 'manageStore' } as const;

@@ -11,7 +11,7 @@ export interface SubscriptionPayment {
   dueAtMs: number;
 }
 
-/** What the provider says about a subscription. */
+/** The provider's record of a subscription. */
 export interface SubscriptionReceipt {
   status: Subscription['providerStatus'];
   renewalAmountCents: number;

@@ -43,7 +43,7 @@ function getModelPricing({ edited, variants }: ProductFormContext) {
   const offered = variants.filter(({ product }) => !product.isArchived);
   const products = offered.length > 0 ? offered : edited ? [edited] : [];
   const costs = products.map(({ costCents }) => costCents);
-  // A known cost wins a tie with no cost.
+  // In a tie, a known cost takes precedence over no cost.
   costs.sort((first, second) => Number(first === null) - Number(second === null));
   return { priceCents: getMode(products.map(getPrice)), costCents: getMode(costs) ?? null };
 }

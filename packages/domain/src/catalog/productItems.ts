@@ -79,7 +79,7 @@ const newProductSchema = z.object({
   cost: newCostSchema.nullable(),
   /** Null leaves the stock unknown. */
   startingStockMilli: signedQuantitySchema.nullable(),
-  /** The id is derived from a file's row. When another phone has imported that row, its product stands. */
+  /** The id is derived from a file's row. When another phone has imported that row, its product is kept. */
   isImported: z.literal(true).optional(),
   suppliers: supplierEditsSchema.optional(),
 });
@@ -137,7 +137,7 @@ function getRejection(
   const setsHiddenCost =
     changes.some((change) => change.cost || 'isCostCleared' in change) &&
     !author?.permissions.includes('viewCost');
-  // Every product is read before the first verdict, so that the server loads them in one batch.
+  // Every product is read before the first rejection is returned, so that the server loads them in one batch.
   const rejection = changes.map((change) => getStateRejection(change, documents)).find(Boolean);
   return rejection ?? (setsHiddenCost ? 'permission_denied' : undefined);
 }

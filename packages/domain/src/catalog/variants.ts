@@ -53,8 +53,8 @@ export function sortVariants<Value extends Pick<ProductDetails, 'variant'>>(
 export const sortSizes = (sizes: readonly string[]) => sortByText(sizes, getSizeSortText);
 
 /**
- * Returns a function from each of the `previous` sizes or colours to its name among `options`. When one option has
- * gone and others have come in the same step, the first of those is its new name. A blank stands for no option.
+ * Returns a function from each of the `previous` sizes or colours to its name among `options`. When one option is
+ * removed and others are added in the same edit, the first of those is its new name. A blank stands for no option.
  */
 export function createOptionRenamer(
   previous: readonly string[],

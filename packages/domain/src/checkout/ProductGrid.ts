@@ -28,7 +28,7 @@ function sortCategories(tiles: readonly Product[], featured: readonly Product[])
 
 /**
  * The order of Checkout's tiles: favourites, best sellers, the rest by name, and last the products created
- * since the ranking, so that a new product moves no other tile. A model's oldest variant stands for it.
+ * since the ranking, so that a new product moves no other tile. A model's oldest variant represents it.
  */
 export class ProductGrid {
   readonly categories: string[];

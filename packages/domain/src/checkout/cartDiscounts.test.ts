@@ -37,7 +37,7 @@ function editFirstLine(before, editLine) {
 describe("a line's amount discount", () => {
   const fivePieces = buildCart([buildLine(piece, { quantityMilli: 5000, discount: TWENTY_OFF })]);
 
-  test('goes when its box becomes a piece', () => {
+  test('is removed when its box becomes a piece', () => {
     const before = buildCart([buildLine(box, { discount: TWENTY_OFF })]);
     const { cart, droppedCents } = editFirstLine(before, (line) =>
       setLinePresentation(line, piece),
@@ -45,7 +45,7 @@ describe("a line's amount discount", () => {
     expect([calculateCartTotal(cart), droppedCents]).toEqual([1000, 2000]);
   });
 
-  test('goes when the line shrinks to it', () => {
+  test('is removed when the line shrinks to it', () => {
     const { cart } = editFirstLine(fivePieces, (line) => setLineQuantity(line, 2000));
     expect(calculateCartTotal(cart)).toBe(2000);
   });
@@ -72,11 +72,11 @@ describe("the sale's amount discount", () => {
   const before = buildCart([buildLine(box), buildLine(piece)], TWENTY_OFF);
   const after = dropOutgrownDiscounts(before, removeCartEntry(before, before.lines[0].id)).cart;
 
-  test('goes when the sale shrinks below it', () => {
+  test('is removed when the sale shrinks below it', () => {
     expect(calculateCartTotal(after)).toBe(1000);
   });
 
-  test('comes back with its line, and a later scan stays', () => {
+  test('is restored with its line, which keeps a later scan', () => {
     const later = addCartEntry(after, buildLine(piece));
     expect(calculateCartTotal(revertCartEdit(later, { before, after }))).toBe(20_000);
   });

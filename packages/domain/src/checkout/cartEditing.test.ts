@@ -33,7 +33,7 @@ const buildCart = (...lines) => lines.reduce(addCartEntry, createEmptyCart(rando
 describe('the customer', () => {
   const customerId = randomUUID();
 
-  test('leaves with the last line', () => {
+  test('is removed with the last line', () => {
     const cart = { ...buildCart(buildLine(soda)), customerId };
 
     expect(removeCartEntry(cart, cart.lines[0].id).customerId).toBeNull();
@@ -117,7 +117,7 @@ describe('a typed price', () => {
     expect(repriceLine(line, null, store).unitPriceCents).toBe(1500);
   });
 
-  test('gives way to the catalog once it is cleared', () => {
+  test('is replaced by the catalog price once it is cleared', () => {
     const line = clearTypedPrice(setTypedPrice(buildLine(soda), 1500));
 
     expect(repriceLine(line, null, store).unitPriceCents).toBe(1900);

@@ -28,7 +28,7 @@ function getFormatter(timezone: string): Intl.DateTimeFormat {
 }
 
 /**
- * Returns the wall-clock time as `YYYY-MM-DDTHH:mm:ss`. All timezone arithmetic goes through here, and
+ * Returns the wall-clock time as `YYYY-MM-DDTHH:mm:ss`. All timezone arithmetic calls this function, and
  * it uses only `DateTimeFormat.format`, which Hermes documents on both platforms.
  */
 export function getLocalDateTime({ timestampMs, timezone }: ZonedTimestamp): string {

@@ -59,7 +59,7 @@ test('a balance always equals the sum of its movements', () => {
   );
 });
 
-test('the running balance is right without the older movements', () => {
+test('the running balance is correct without the older movements', () => {
   fc.assert(
     fc.property(actionsArbitrary, fc.nat(5), (actions, omittedCount) => {
       const [{ balanceCents, movements }] = applyActions(actions);

@@ -14,7 +14,7 @@ const compareNewestFirst = (first: LedgerEntry['movement'], second: LedgerEntry[
   Number(first.type === 'return') - Number(second.type === 'return');
 
 /**
- * Orders `movements` newest first and works the running balance back from the current `balanceCents`,
+ * Orders `movements` newest first and computes the running balance backwards from the current `balanceCents`,
  * so that it is right without the older movements.
  */
 export function buildLedger(

@@ -45,7 +45,7 @@ export interface ItemTypeDefinition<Payload = unknown> {
   getReviewReasons?(item: Item<Payload>, documents: DocumentReader): ReviewReason[];
   /**
    * Must not depend on whether the item is already applied: a phone can hold some of the changed
-   * documents before it hears the outcome.
+   * documents before it receives the outcome.
    */
   getChanges(item: Item<Payload>, documents: DocumentReader): DocumentChange[];
 }

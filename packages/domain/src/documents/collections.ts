@@ -33,7 +33,7 @@ interface CollectionPolicy {
   isOptional?: true;
 }
 
-/** The collections under `stores/{storeId}`. The rules tests hold firestore.rules to this table. */
+/** The collections under `stores/{storeId}`. The rules tests check firestore.rules against this table. */
 export const COLLECTIONS = {
   profile: { cache: 'startup', reader: 'member' },
   members: { cache: 'startup', reader: 'member' },

@@ -41,7 +41,7 @@ export interface DocumentMetadata {
   version: number;
   /** The format of the stored fields. Absent in format 1. */
   schemaVersion?: number;
-  /** When the user's action happened, which can be long before the server heard of it. */
+  /** When the user's action happened, which can be long before the server received it. */
   createdAtMs: number;
   /** A tombstone. Readers treat the document as absent. */
   isDeleted?: true;

@@ -16,7 +16,7 @@ function getCodeKey(code: Code): Code {
   return expandUpcE(barcode) ?? barcode;
 }
 
-/** Puts back what `current` has in place of each of `takenCodes`, unless that is taken too. */
+/** Restores what `current` has in place of each of `takenCodes`, unless that is taken too. */
 function removeCodes(
   details: ProductDetails,
   takenCodes: Code[],

@@ -54,7 +54,7 @@ export function removeDuplicateCodes(
     }
 }
 
-/** The products that no code tells from an earlier one with the same name. */
+/** The products that no code distinguishes from an earlier one with the same name. */
 export function findRepeatedNames(products: readonly ImportedProduct[]): Set<ImportedProduct> {
   const keys = new Set<string>();
   const repeatedProducts = new Set<ImportedProduct>();

@@ -75,7 +75,10 @@ const revertCost = (previousCents: Cents | null, createId: CreateId) =>
     ? { isCostCleared: true as const }
     : { cost: buildNewCost(previousCents, createId) };
 
-/** Returns the update that takes back what is left of `record` in `product`. The list is empty when nothing is. */
+/**
+ * Returns the update that reverts the fields of `record` that `product` still has. The list is empty when it has
+ * none.
+ */
 export function revertProductEdit(
   record: ProductEditRecord,
   product: StoreDocument<'products'>,

@@ -35,7 +35,7 @@ import {
 
 export type ImportedPresentation = Partial<Omit<Presentation, 'sortIndex'>>;
 
-/** What a file says about one product. A field that the file leaves blank is absent. */
+/** One product's fields in a file. A field that the file leaves blank is absent. */
 export interface ImportedProduct {
   /** The product's own row, then one per further presentation. */
   readers: [RowReader, ...RowReader[]];

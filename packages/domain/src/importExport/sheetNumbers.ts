@@ -40,7 +40,7 @@ export function detectDecimalSeparator(cells: readonly SheetCell[]): DecimalSepa
   return separators.size === 1 ? [...separators][0] : undefined;
 }
 
-/** The decimal separator to read an ambiguous number with, or undefined when the file does not settle it. */
+/** The decimal separator to read an ambiguous number with, or undefined when the file leaves it ambiguous. */
 function resolveSeparator(
   digits: string,
   kind: NumberKind,
@@ -62,7 +62,7 @@ function resolveSeparator(
   }
 }
 
-/** How to read a number such as `1,250` when the file does not settle it. */
+/** How to read a number such as `1,250` when the file leaves it ambiguous. */
 export type NumberReading = 'thousands' | 'decimals';
 
 /** Prices have two decimals at most, and weights rarely reach thousands. */
@@ -72,7 +72,7 @@ function guessReading(digits: string, kind: NumberKind): NumberReading {
 }
 
 /**
- * Returns undefined when `text` is not a number. When the file does not settle an ambiguous one, `chooseReading`
+ * Returns undefined when `text` is not a number. When the file does not resolve an ambiguous one, `chooseReading`
  * receives its likeliest reading and decides.
  */
 export function parseSheetNumber(

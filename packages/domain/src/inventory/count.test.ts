@@ -221,7 +221,7 @@ describe('a product on a shelf and in the storeroom', () => {
   });
 });
 
-test("a phone's sale follows its own earlier count, whatever its time says", () => {
+test("a phone's sale follows its own earlier count, regardless of its timestamp", () => {
   const store = new MemoryStore();
   const product = store.addProduct();
   const shiftId = store.openShift();

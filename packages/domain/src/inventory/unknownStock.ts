@@ -39,7 +39,7 @@ export function applyStockStart(stock: Stock, delta: StockDelta): Stock | undefi
   }
 
   const isSale = SALE_REASONS.includes(reason);
-  // A loss says nothing of what is left, so only goods that come in start the stock.
+  // A loss does not determine the remaining quantity, so only an inflow initializes the stock.
   if (isUnknown && !isSale && deltaMilli > 0)
     return {
       ...knownStock,

@@ -60,13 +60,13 @@ export const invoiceCallables = {
     input: invoiceReferenceSchema.extend({ reason: cancellationReasonSchema }),
     output: z.object({}),
   },
-  /** Gives up a cancellation that failed, so that the invoice is no longer pending. */
+  /** Discards a failed cancellation request, so that the invoice is no longer pending. */
   keepInvoice: {
     access: { permission: 'manageStore' },
     input: invoiceReferenceSchema,
     output: z.object({}),
   },
-  /** All that a cashier learns of another member's invoice. Null when it does not exist. */
+  /** All that a cashier may read of another member's invoice. Null when it does not exist. */
   getInvoiceKind: {
     access: { permission: 'issueInvoices' },
     input: invoiceReferenceSchema,

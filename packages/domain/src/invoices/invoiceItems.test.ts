@@ -54,7 +54,7 @@ describe('a request', () => {
     expect(getHolderId(freeSale)).toBeNull();
   });
 
-  test("leaves the customer's details alone until the stamp", () => {
+  test("leaves the customer's details unchanged until the stamp", () => {
     const customerId = store.addCustomer();
     addInvoice(store, [addSale()], { customerId });
 

@@ -93,7 +93,7 @@ function buildNamedFields(
     getInvoicedSales(saleIds, documents).filter((sale) => calculateNetTotal(sale) > 0),
     createTaxRateLookup(content.unlistedTaxRates, documents),
   );
-  // The request is kept, and fails when the server comes to seal it, so that the owner can supply the rates.
+  // The request is kept, and fails when the server seals it, so that the owner can supply the rates.
   if (hasUnratedLines(sales)) return { content, saleIds, amounts: null };
   const amounts = {
     saleCount: sales.length,

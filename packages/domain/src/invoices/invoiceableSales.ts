@@ -38,7 +38,7 @@ function sumLaterCharges(sale: StoredSale, customerMovements: StoredMovement[]):
 
 /**
  * Payments settle the oldest debt first, so a credit sale is paid when later charges account for the whole
- * balance. A phone that lacks some movements can only err towards unpaid.
+ * balance. A phone that lacks some movements can report a paid sale as unpaid, but never the reverse.
  */
 export function findUnpaidSaleIds(
   sales: readonly StoredSale[],

@@ -68,7 +68,7 @@ describe('the delivery of a layaway of 450.00, paid off by card', () => {
     ]);
   });
 
-  test('rules out its cancellation', () => {
+  test('prevents its cancellation', () => {
     expect([cancelLayaway(), getStockMilli()]).toEqual(['layaway_already_delivered', 9000]);
   });
 });

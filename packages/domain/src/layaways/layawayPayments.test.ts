@@ -132,7 +132,7 @@ describe('an instalment', () => {
     expect(getCustomerBalance()).toBe(-5000);
   });
 
-  test('by Point uses up its charge', () => {
+  test('by Point attaches its charge', () => {
     const payment = addApprovedCharge(store, { cartSaleId: layawayId });
 
     payLayaway(payment);

@@ -46,7 +46,7 @@ function runDocumentSteps(collection: CollectionName, document: StoreDocument): 
   return { ...(upgraded as StoreDocument), schemaVersion: SCHEMA_VERSION };
 }
 
-/** Every read of a stored document passes through here, on the server and on the phone. */
+/** Every read of a stored document calls this function, on the server and on the phone. */
 export function upgradeDocument<Name extends CollectionName>(
   collection: Name,
   stored: StoreDocument<Name>,

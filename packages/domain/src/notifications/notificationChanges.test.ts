@@ -28,13 +28,13 @@ describe('low stock', () => {
     ]);
   });
 
-  test('is silent above the minimum', () => {
+  test('sends no notification above the minimum', () => {
     sellPieces(addProduct(), 1);
 
     expect(getEvents()).toEqual([]);
   });
 
-  test('is silent for a product without a minimum', () => {
+  test('sends no notification for a product without a minimum', () => {
     sellPieces(store.addProduct({ stockMilli: 5000 }), 5);
 
     expect(getEvents()).toEqual([]);

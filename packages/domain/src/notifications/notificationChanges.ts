@@ -48,7 +48,7 @@ function getWriteEvents(write: DocumentWrite, documents: DocumentReader): Notifi
   return [];
 }
 
-/** The author hears of every attempt, and the owner of the first. */
+/** The author is notified of every attempt, and the owner of the first. */
 function getRejectionNotifications(
   item: ItemHeader,
   { rejection, ownerId }: { rejection: ErrorCode; ownerId: string },

@@ -32,7 +32,7 @@ describe('a group of several products', () => {
     expect(getLineTotals(lines)).toEqual([500, 2000]);
   });
 
-  test('bundles its dearest units', () => {
+  test('bundles its most expensive units', () => {
     const lines = [buildLine(900, 1, [THREE_FOR_25]), buildLine(1200, 3, [THREE_FOR_25])];
     expect(getLineTotals(lines)).toEqual([900, 2500]);
   });
@@ -84,7 +84,7 @@ describe('of several promotions', () => {
     expect(getLineTotals(lines)).toEqual([8500, 8100]);
   });
 
-  test('a line gives up its own when it completes a better bundle', () => {
+  test('a line drops its own promotion when it completes a better bundle', () => {
     const lines = [
       buildLine(1000, 1, [THREE_FOR_25, buildPercentage('b', 10)]),
       buildLine(1100, 2, [THREE_FOR_25]),

@@ -28,7 +28,7 @@ function listPricingDates(item: SaleItem, documents: DocumentReader): string[] {
   return Array.from({ length: earlierDayCount + 1 }, (_, age) => addBusinessDays(saleDate, -age));
 }
 
-/** An offline phone does not hear of a removal, so a removed promotion stays valid for HISTORY_DAY_COUNT days. */
+/** An offline phone does not receive a removal, so a removed promotion stays valid for HISTORY_DAY_COUNT days. */
 function wasAvailable(promotion: Promotion, item: SaleItem, documents: DocumentReader): boolean {
   return (
     item.createdAtMs <= (promotion.removedAtMs ?? Infinity) + HISTORY_DAY_COUNT * DAY_MS &&
@@ -59,7 +59,7 @@ function isValidClaim(
 
 /** Whether the sale claims a promotion that the owner did not offer for that line. */
 export function hasUnmatchedPromotion(item: SaleItem, documents: DocumentReader): boolean {
-  // Every claim is checked before the verdict, so that the server loads its documents in one batch.
+  // Every claim is checked before returning, so that the server loads its documents in one batch.
   return item.payload.lines
     .flatMap((line) => line.promotions?.map((claim) => isValidClaim(claim, line, item, documents)))
     .includes(false);

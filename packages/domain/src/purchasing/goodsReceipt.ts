@@ -51,7 +51,7 @@ const goodsReceiptSchema = z
     isOnCredit: z.boolean().optional(),
     /** The shortfall, when it stays on order. */
     backorderLines: orderLinesSchema.optional(),
-    /** The order whose reversed receipt this one corrects. It lends its ordered lines and its time. */
+    /** The order whose reversed receipt this one corrects. Its ordered lines and its time are copied. */
     reversedOrderId: idSchema.optional(),
   })
   .refine(({ lines, costs }) =>

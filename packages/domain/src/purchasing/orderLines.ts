@@ -138,7 +138,10 @@ export function buildOrderLine(source: OrderLineSource, documents: DocumentReade
 export const findMatchingOrderLine = (lines: readonly OrderLine[], line: OrderLine) =>
   lines.find((other) => getOrderLineKey(other) === getOrderLineKey(line));
 
-/** Quantities add, and the cost of `line` wins. When either was entered by its total, the totals add instead. */
+/**
+ * Quantities add, and the cost of `line` takes precedence. When either was entered by its total, the totals add
+ * instead.
+ */
 function mergeOrderLines(existing: OrderLine, line: OrderLine): OrderLine {
   const pair = [existing, line];
   const addsTotals =

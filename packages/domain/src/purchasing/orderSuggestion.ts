@@ -54,7 +54,7 @@ function createSupplierFilter(records: PurchaseRecords, supplierId: string | nul
   return (productId: string) => !suppliedByOthers.has(productId);
 }
 
-/** A week, or for a supplier who comes more often, the longest wait between visits and a day to spare. */
+/** A week, or for a supplier who comes more often, the longest wait between visits plus one day. */
 function getCoverageDayCount(visitDays: readonly number[] = []): number {
   const days = [...visitDays].sort();
   const [firstDay] = days;

@@ -107,7 +107,7 @@ describe('after a delivery', () => {
     expect(propose(shop)).toMatchObject([{ targetCents: 4000, isFallback: true }]);
   });
 
-  test('an open price is left alone', () => {
+  test('an open price is unchanged', () => {
     const shop = createPurchasingFixture({ ...MILK, isOpenPrice: true });
     shop.receive(10, 3100);
 
@@ -162,7 +162,7 @@ describe('products sold at a loss', () => {
     ['a price equal to its cost', { priceCents: 2400 }, 0],
     ['an unknown cost', { costCents: undefined }, 0],
     ['an archived product', { priceCents: 100, isArchived: true }, 0],
-  ])('count %s rightly', (_name, productOptions, expectedCount) => {
+  ])('count %s correctly', (_name, productOptions, expectedCount) => {
     expect(countLosses(createPurchasingFixture({ ...MILK, ...productOptions }))).toBe(
       expectedCount,
     );

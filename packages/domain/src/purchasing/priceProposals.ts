@@ -95,7 +95,7 @@ export function listProductsSoldAtLoss(
     if (!cost) return false;
     const costCents = getPricingCost(cost);
     const isLoss = (price: UnitPrice) => calculateUnitLoss(price, costCents) > 0;
-    // The first test spares most of a catalog the sorting of its presentations.
+    // The first condition skips the sorting of presentations for most products.
     return (
       Object.values(product.presentations).some(isLoss) &&
       listPricedPresentations(product).some(isLoss)

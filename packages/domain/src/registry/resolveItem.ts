@@ -101,7 +101,7 @@ export function resolveItem(
   documents: DocumentReader,
   failure?: ItemFailure,
 ): ItemResolution {
-  // Everything is evaluated before the first verdict, so that the server loads these reads in one batch.
+  // Everything is evaluated before the first rejection is returned, so that the server loads these reads in one batch.
   const profile = documents.getDocument('profile', PROFILE_ID);
   const author = documents.getDocument('members', item.authorId);
   const phone = documents.getDocument('phones', item.phoneId);

@@ -14,7 +14,7 @@ type RetentionRule<Name extends CollectionName> = (
 
 const getShiftUseMs: RetentionRule<'shifts'> = ({ close }) => close?.closedAtMs ?? Infinity;
 
-/** A shift without this document has no cost, so it must never leave before its shift. */
+/** A shift without this document has no cost, so it must never be pruned before its shift. */
 const getShiftCostUseMs: RetentionRule<'shiftCosts'> = ({ id, createdAtMs }, documents) => {
   const shift = documents.getDocument('shifts', id);
   return shift ? getLastUseMs('shifts', shift, documents) : createdAtMs;

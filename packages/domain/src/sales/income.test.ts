@@ -69,7 +69,7 @@ describe('a returnable product', () => {
     });
   });
 
-  test("returning a container with its ticket leaves the shop's sales alone", () => {
+  test("returning a container with its ticket leaves the shop's sales unchanged", () => {
     addReturn(shop.store, sellSodas().id, { quantitiesMilli: { 1: 1000 } });
     expect(shop.getShiftSummary().netSalesCents).toBe(6400);
   });

@@ -212,14 +212,14 @@ describe('credit with a limit of 1,000 and a balance of 900', () => {
 
   const getBalanceCents = () => store.getDocument('balances', customerId).balanceCents;
 
-  test('100 on credit passes', () => {
+  test('100 on credit is accepted', () => {
     store.addSale({ shiftId, customerId, method: 'credit', lines: [{ product }] });
 
     expect(getBalanceCents()).toBe(100_000);
     expect(getReviewReasons()).toEqual([]);
   });
 
-  test('200 paid as 100 cash and 100 credit passes', () => {
+  test('200 paid as 100 cash and 100 credit is accepted', () => {
     const payments = [buildPayment('cash', 10_000), buildPayment('credit', 10_000)];
 
     store.addSale({ shiftId, customerId, payments, lines: [{ product, quantityMilli: 2000 }] });
@@ -228,7 +228,7 @@ describe('credit with a limit of 1,000 and a balance of 900', () => {
     expect(getReviewReasons()).toEqual([]);
   });
 
-  test('two sales of 80 both stand, and the second is flagged', () => {
+  test('two sales of 80 are both applied, and the second is flagged', () => {
     const sale = {
       shiftId,
       customerId,

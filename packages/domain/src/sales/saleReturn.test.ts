@@ -57,7 +57,7 @@ describe('return', () => {
     expect([getBalanceCents(sale), getExpectedCash()]).toEqual([20_000, 50_000]);
   });
 
-  test('of a split payment uses up the credit part before cash', () => {
+  test('of a split payment refunds the credit part before cash', () => {
     const sale = addCreditSale({
       payments: [buildPayment('cash', 25_000), buildPayment('credit', 5000)],
     });

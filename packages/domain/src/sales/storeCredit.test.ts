@@ -44,7 +44,7 @@ describe('150.00 returned as store credit', () => {
     expect(getFlagReasons()).toEqual(['store_credit_exceeded']);
   });
 
-  test('comes back when the sale that spent it is voided', () => {
+  test('is restored when the sale that spent it is voided', () => {
     addVoid(store, addSale({ customerId, method: 'store_credit' }).id);
 
     expect([getBalance(customerId, store), getExpectedCash()]).toEqual([-15_000, 65_000]);

@@ -10,7 +10,7 @@ export interface StockLot {
 }
 
 export interface Product extends ProductDetails {
-  /** The cost stands in another collection because rules cannot hide a field from cashiers. */
+  /** The cost is stored in another collection because rules cannot hide a field from cashiers. */
   costVersionId: string | null;
   /** The version that the last receipt or reversal replaced, for a phone that still has that item queued. */
   replacedCostVersionId?: string | null;

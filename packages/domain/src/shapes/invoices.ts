@@ -129,8 +129,8 @@ export interface InvoiceCancellation {
 }
 
 /**
- * `draft` waits for its stamp, and `cancelling` for SAT's answer. `discarded` is a failed invoice that the
- * user gave up.
+ * `draft` waits for its stamp, and `cancelling` for SAT's answer. `discarded` is a failed invoice that the user
+ * deleted.
  */
 export type InvoiceStatus =
   'draft' | 'stamped' | 'failed' | 'cancelling' | 'cancelled' | 'discarded';

@@ -36,7 +36,7 @@ const taxpayerSchema = z.object({
 });
 export type Taxpayer = z.output<typeof taxpayerSchema>;
 
-/** Refinements also run on a malformed RFC, which must not blame the regime. */
+/** Refinements also run on a malformed RFC, which must not produce an error on the regime. */
 const hasCompatibleRegime = ({ rfc, taxRegime }: Taxpayer) =>
   getCompatibleRegimes(rfcSchema.safeParse(rfc).data).includes(taxRegime);
 const REGIME_ISSUE = { path: ['taxRegime'], message: 'incompatible_tax_regime' };

@@ -70,7 +70,7 @@ describe("the owner's action on a cashier's drawer", () => {
     expect(listRows()).toMatchObject([{ type: 'return', cashCents: -10_000 }]);
   });
 
-  test('does not take over a shift whose opening uploads later', () => {
+  test('does not become the author of a shift whose opening uploads later', () => {
     const lateShiftId = randomUUID();
     addReturn(store, sale.id, { shiftId: lateShiftId });
     store.applyItem('shift.create', lateShiftId, { openingCashCents: 50_000 }, cashier);
@@ -107,7 +107,7 @@ describe('a close whose phone was offline', () => {
     expect(explainCloseChange(getShift())).toMatchObject({ activity: [], otherCashCents: -5000 });
   });
 
-  test('has nothing to explain when its figure held', () => {
+  test('has nothing to explain when its figure is unchanged', () => {
     closeShift(30_000);
 
     expect(explainCloseChange(getShift())).toBeUndefined();

@@ -169,7 +169,7 @@ export function listShiftActivity(
 
 export interface CloseChange {
   displayedCashCents: number;
-  /** What the closing phone had not heard of, oldest first. */
+  /** The activity that the closing phone had not downloaded, oldest first. */
   activity: ShiftActivity[];
   /** The rest of the change: the phone's own items that the server lacks, or that came from the shift's phone. */
   otherCashCents: number;

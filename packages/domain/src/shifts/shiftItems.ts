@@ -21,7 +21,7 @@ import { expenseCategorySchema } from '../shapes/expenses';
 import type { Item } from '../shapes/item';
 import { cashMovementKindSchema, type Shift } from '../shapes/shifts';
 
-/** Puts `opening` under the money and the count that arrived before it. */
+/** Adds `opening` to a shift whose totals or count arrived first. */
 function addMissingOpening(
   { totals, externalActivity, close, lateClose }: Shift,
   opening: Shift,

@@ -153,7 +153,7 @@ describe('listings', () => {
     expect(getNames(getPage(catalog, { query: 'MACHO platano' }))).toEqual(['Plátano macho']);
   });
 
-  test('a search understands what checkout does', () => {
+  test('a search matches the same queries as checkout', () => {
     expect(getNames(getPage(catalog, { query: 'refrezcos' }))).toEqual(['Refresco']);
   });
 

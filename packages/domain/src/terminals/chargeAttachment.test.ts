@@ -135,7 +135,7 @@ describe('the refund owed to a card', () => {
     expect(getOwedCents(payment)).toBe(5000);
   });
 
-  test('is nothing after a return in cash', () => {
+  test('is 0 after a return in cash', () => {
     const { sale, payment } = addPointSale();
     returnPieces(sale, 1, 'cash');
 
@@ -169,7 +169,7 @@ describe('refund total of a charge that was attached to a card payment', () => {
     return { sale, charge };
   }
 
-  test('is nothing while the sale stands', () => {
+  test('is 0 while the sale is not voided', () => {
     const { charge } = addSaleAndCharge([10_000], 10_000);
 
     expect(getRefundTotal(charge)).toBe(0);

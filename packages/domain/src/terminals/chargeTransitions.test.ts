@@ -61,7 +61,7 @@ test('the cashier cannot approve a charge that is waiting for the card', () => {
   expect(applyCashierReport(buildCharge(), true)).toBeUndefined();
 });
 
-test('an order that turns up after its charge was closed opens it for cancellation', () => {
+test('an order that is found after its charge was closed opens it for cancellation', () => {
   const charge = buildCharge({ status: 'declined', orderState: 'closed', orderId: null });
 
   expect(linkOrder(charge, 'ORD1', OPEN)).toEqual({ orderId: 'ORD1', orderState: 'open' });

@@ -5,7 +5,7 @@ import type { DeclineReason, TerminalCharge } from '../shapes/terminals';
 
 export const CHARGE_TIMEOUT_MS = 2 * MINUTE_MS;
 
-/** What the provider says about a charge's order. */
+/** The provider's status of a charge's order. */
 export type OrderResult =
   | { outcome: 'open' | 'needsCheck' }
   | { outcome: 'failed'; reason: DeclineReason }
@@ -25,7 +25,7 @@ export const isOrderOpen = (charge: TerminalCharge) =>
 export const isChargeOverdue = (charge: TerminalCharge, nowMs: number) =>
   charge.status === 'pending' && isOrderOpen(charge) && nowMs >= charge.deadlineMs;
 
-/** A charge only moves forward, so results can arrive twice and in any order. */
+/** A charge's status transitions are monotonic, so results can arrive twice and in any order. */
 export function applyOrderResult(charge: TerminalCharge, result: OrderResult): ChargeUpdate {
   if (result.outcome === 'paid') {
     const isKnown = charge.status === 'approved' && !charge.isApprovedByCashier;

@@ -147,7 +147,7 @@ function GridCell({ editor, cell, index, onOpen }: GridCellProps) {
   );
 }
 
-/** A cell without a text field. Its fill tells it from one that takes typing. */
+/** A cell without a text field. Its fill distinguishes it from an editable cell. */
 function FixedCell({
   trailing,
   children,

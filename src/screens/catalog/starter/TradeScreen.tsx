@@ -124,7 +124,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  // The padding gives way to the border, so that the content stays still.
+  // The padding shrinks by the border's width, so that the content keeps its position.
   selectedTile: {
     borderWidth: 2,
     paddingVertical: SPACING.lg - 1,

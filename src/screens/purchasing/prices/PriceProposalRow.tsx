@@ -21,7 +21,7 @@ import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { BelowCostWarning } from '../../shared/BelowCostWarning';
 import { ProductPicture } from '../../shared/ProductPicture';
 
-/** On a narrower screen, or with larger text, the picture would squeeze the name. */
+/** On a narrower screen, or with larger text, the picture would leave too little width for the name. */
 const PICTURE_MIN_WIDTH = 375;
 
 interface PriceProposalRowProps {

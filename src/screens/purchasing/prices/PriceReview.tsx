@@ -33,7 +33,7 @@ import { PriceSheet } from '../../shared/PriceSheet';
 
 const EXACT_STEP_CENTS = 1;
 
-/** Under a longer list the options would be out of sight, so they go above. */
+/** Under a longer list the options would be off screen, so they render above it. */
 const MAX_ROWS_ABOVE_OPTIONS = 4;
 
 interface PriceReviewProps {

@@ -37,11 +37,11 @@ test.each([
   ['insertion', 'refressco'],
   ['transposition', 'refersco'],
   ['first letter', 'tefresco'],
-])('forgives one typo: %s', (_, query) => {
+])('tolerates one typo: %s', (_, query) => {
   expect(searchNames(['Refresco de cola', 'Arroz'], query)).toEqual(['Refresco de cola']);
 });
 
-test('does not forgive two typos in a word', () => {
+test('does not tolerate two typos in a word', () => {
   expect(searchNames(['Refresco'], 'rafresto')).toEqual([]);
 });
 

@@ -17,7 +17,7 @@ test.each(['product.create', 'product.update'])('a queued %s at 0%% becomes unse
   expect(items[type]({ details: { taxRate: 'iva0' } })).toEqual({ details: { taxRate: null } });
 });
 
-test('a queued edit of other fields leaves the rate alone', () => {
+test('a queued edit of other fields leaves the rate unchanged', () => {
   expect(items['product.update']({ details: { name: 'Pan' } })).toEqual({
     details: { name: 'Pan' },
   });
