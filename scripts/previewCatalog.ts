@@ -88,7 +88,7 @@ async function previewCatalog(): Promise<void> {
       `${t('importExport.import.products.missingColumns')} (${table.headers.join(', ')})`,
     );
 
-  const plan = planProductImport(
+  const plan = await planProductImport(
     { table, mapping, answers: DEFAULT_IMPORT_ANSWERS },
     {
       products: [],

@@ -5,11 +5,12 @@ import {
   type ImportInput,
   type ImportKind,
 } from '@marchante/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ImportPlanner } from '@/store/importExport/ImportPlanner';
 import { readLastImport, type LastImport } from '@/store/importExport/lastImport';
-import { planStoreImport, type ImportPlan } from '@/store/importExport/planStoreImport';
+import type { ImportPlan } from '@/store/importExport/planStoreImport';
 import { saveImport } from '@/store/importExport/saveImport';
 import { undoImport } from '@/store/importExport/undoImport';
 
@@ -26,11 +27,15 @@ export interface ImportSource extends ImportInput {
   fileName: string;
 }
 
+/** `planning` precedes the review, and `replanning` precedes saving when the store has changed since. */
+export type ProgressStepName = 'planning' | 'replanning' | 'saving' | 'undoing';
+
 export type ImportState =
   | { step: 'start' | 'reading' }
   | { step: 'columns'; source: ImportSource }
-  | { step: 'review'; source: ImportSource; plan: ImportPlan }
-  | { step: 'saving' | 'undoing'; progressRatio: number }
+  /** With `planningRatio`, `plan` is still that of the previous answers. */
+  | { step: 'review'; source: ImportSource; plan: ImportPlan; planningRatio?: number }
+  | { step: ProgressStepName; progressRatio: number }
   | { step: 'done'; plan: ImportPlan };
 
 /** The import that can be undone. It is read again whenever `step` changes. */
@@ -53,14 +58,21 @@ export function useImport(kind: ImportKind) {
   const { files, device } = workspace.services;
   const [state, setState] = useState<ImportState>({ step: 'start' });
   const lastImport = useLastImport(kind, state.step);
+  const planner = useMemo(() => new ImportPlanner(workspace, t), [workspace, t]);
+  useEffect(() => () => planner.cancelPlanning(), [planner]);
 
   async function paintState(nextState: ImportState): Promise<void> {
     setState(nextState);
     await device.sleep(PAINT_DELAY_MS);
   }
 
-  const showReview = (source: ImportSource) =>
-    setState({ step: 'review', source, plan: planStoreImport(workspace, source, t) });
+  const showProgress = (step: ProgressStepName) => (progressRatio: number) =>
+    setState({ step, progressRatio });
+
+  async function showReview(source: ImportSource): Promise<void> {
+    const plan = await planner.planImport(source, showProgress('planning'));
+    if (plan) setState({ step: 'review', source, plan });
+  }
 
   const pickFile = useAction(async () => {
     const file = await files.pickFile();
@@ -74,7 +86,7 @@ export function useImport(kind: ImportKind) {
       await workspace.waitUntilCacheLoaded();
       const mapping = table.detectedMapping;
       const source = { fileName: file.name, table, mapping, answers: DEFAULT_IMPORT_ANSWERS };
-      if (hasMainColumns(mapping, kind)) showReview(source);
+      if (hasMainColumns(mapping, kind)) await showReview(source);
       else setState({ step: 'columns', source });
     } catch (error) {
       setState({ step: 'start' });
@@ -84,7 +96,7 @@ export function useImport(kind: ImportKind) {
 
   const applyColumns = useAction(async (source: ImportSource) => {
     await paintState({ step: 'reading' });
-    showReview(source);
+    await showReview(source);
   });
 
   /** The answer shows as chosen at once, and its plan follows. */
@@ -92,24 +104,26 @@ export function useImport(kind: ImportKind) {
     if (state.step !== 'review') return;
     const source = { ...state.source, answers: { ...state.source.answers, ...answers } };
     await paintState({ ...state, source });
-    const plan = planStoreImport(workspace, source, t);
-    setState((latest) =>
-      latest.step === 'review' && latest.source === source ? { ...latest, plan } : latest,
+    const updateReview = (changes: { plan?: ImportPlan; planningRatio: number | undefined }) =>
+      setState((latest) =>
+        latest.step === 'review' && latest.source === source ? { ...latest, ...changes } : latest,
+      );
+    const plan = await planner.planImport(source, (planningRatio) =>
+      updateReview({ planningRatio }),
     );
+    if (plan) updateReview({ plan, planningRatio: undefined });
   }
 
   const save = useAction(async (source: ImportSource) => {
     await paintState({ step: 'saving', progressRatio: 0 });
     try {
-      // Planned again, because another phone can have changed the store since the review.
-      const plan = planStoreImport(workspace, source, t);
-      await saveImport(workspace, { plan, fileName: source.fileName }, (progressRatio) =>
-        setState({ step: 'saving', progressRatio }),
-      );
+      const plan = await planner.planImport(source, showProgress('replanning'));
+      if (!plan) return setState({ step: 'start' });
+      await saveImport(workspace, { plan, fileName: source.fileName }, showProgress('saving'));
       setState({ step: 'done', plan });
     } catch (error) {
       // The new review holds only what is still missing.
-      showReview(source);
+      await showReview(source);
       throw error;
     }
   });
@@ -125,9 +139,7 @@ export function useImport(kind: ImportKind) {
     await paintState({ step: 'undoing', progressRatio: 0 });
     try {
       await workspace.waitUntilCacheLoaded();
-      await undoImport(workspace, kind, (progressRatio) =>
-        setState({ step: 'undoing', progressRatio }),
-      );
+      await undoImport(workspace, kind, showProgress('undoing'));
       showToast({ message: t('importExport.import.undo.done') });
     } finally {
       setState({ step: 'start' });

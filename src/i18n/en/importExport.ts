@@ -100,6 +100,8 @@ export const importExport: typeof spanish = {
     pickFile: 'Choose a file',
     pickOtherFile: 'Choose another file',
     reading: 'Reading the file…',
+    planning: 'Checking the rows…',
+    replanning: 'Comparing with your store…',
     columns: 'Columns',
     columnCount: '{{readCount}} of {{totalCount}} are read',
     columnsHint: 'Tap a field to choose its column.',

@@ -100,6 +100,8 @@ export const importExport = {
     pickFile: 'Elegir archivo',
     pickOtherFile: 'Elegir otro archivo',
     reading: 'Leyendo el archivo…',
+    planning: 'Revisando las filas…',
+    replanning: 'Comparando con tu tienda…',
     columns: 'Columnas',
     columnCount: 'Se leen {{readCount}} de {{totalCount}}',
     columnsHint: 'Toca un dato para elegir su columna.',

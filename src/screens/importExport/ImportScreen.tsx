@@ -9,7 +9,7 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
-import { useImport } from '@/hooks/importExport/useImport';
+import { useImport, type ProgressStepName } from '@/hooks/importExport/useImport';
 
 import { ColumnsStep } from './ColumnsStep';
 import { DoneStep } from './DoneStep';
@@ -34,8 +34,9 @@ function ImportScreen({ kind }: { kind: ImportKind }) {
     state.step === 'columns' && hasMainColumns(state.source.mapping, kind)
       ? state.source
       : undefined;
+  const isChangingStore = 'progressRatio' in state && state.step !== 'planning';
   // Back returns from the columns to their review, and does nothing while the store is being changed.
-  usePreventRemove('progressRatio' in state || reviewedSource !== undefined, () => {
+  usePreventRemove(isChangingStore || reviewedSource !== undefined, () => {
     if (reviewedSource) void applyColumns(reviewedSource);
   });
 
@@ -59,12 +60,15 @@ function ImportScreen({ kind }: { kind: ImportKind }) {
         <ReviewStep
           source={state.source}
           plan={state.plan}
+          planningRatio={state.planningRatio}
           onAnswer={changeAnswers}
           onEditColumns={() => editColumns(state.source)}
           onPickFile={pickFile.run}
           onImport={() => void saveSource(state.source)}
         />
       );
+    case 'planning':
+    case 'replanning':
     case 'saving':
     case 'undoing':
       return <ProgressStep step={state.step} ratio={state.progressRatio} />;
@@ -83,7 +87,7 @@ function ReadingStep({ kind }: { kind: ImportKind }) {
   );
 }
 
-function ProgressStep({ step, ratio }: { step: 'saving' | 'undoing'; ratio: number }) {
+function ProgressStep({ step, ratio }: { step: ProgressStepName; ratio: number }) {
   const { t } = useTranslation();
   useFocusedKeepAwake();
   const label = t(`importExport.import.${step}`);

@@ -1,4 +1,5 @@
 import { isQuestionKind } from '@marchante/domain';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -28,10 +29,17 @@ export function OutcomeList({ outcome, entries }: { outcome: Outcome; entries: P
 
 interface AssumptionListProps extends AnswerProps {
   group: AssumptionGroup;
+  /** Replaces the footer. */
+  progress: ReactElement | undefined;
   onEditColumns(): void;
 }
 
-export function AssumptionList({ group, onEditColumns, ...answerProps }: AssumptionListProps) {
+export function AssumptionList({
+  group,
+  progress,
+  onEditColumns,
+  ...answerProps
+}: AssumptionListProps) {
   const { t } = useTranslation();
   const { kind, assumptions } = group;
   const isAboutColumns = kind === 'unread_column' || kind === 'misspelt_header';
@@ -40,13 +48,14 @@ export function AssumptionList({ group, onEditColumns, ...answerProps }: Assumpt
       title={formatGroupTitle(t, group)}
       layout="fill"
       footer={
-        isAboutColumns && (
+        progress ??
+        (isAboutColumns && (
           <Button
             icon="table-edit"
             label={t('importExport.import.columns')}
             onPress={onEditColumns}
           />
-        )
+        ))
       }
     >
       <CardList

@@ -26,6 +26,7 @@ import { groupAssumptions } from '@/i18n/importAssumptions';
 import { AssumptionGroups } from './AssumptionGroups';
 import { getCountParameters, groupByOutcome, OUTCOMES, type Outcome } from './planEntries';
 import { PlanEntryRow } from './PlanEntryRow';
+import { PlanningProgress } from './PlanningProgress';
 import { AssumptionList, OutcomeList } from './ReviewLists';
 import { BelowCostCountWarning } from '../shared/BelowCostWarning';
 
@@ -34,6 +35,8 @@ const SAMPLE_COUNT = 3;
 interface ReviewStepProps {
   source: ImportSource;
   plan: ImportPlan;
+  /** Defined while `plan` is being replaced. */
+  planningRatio: number | undefined;
   onAnswer(answers: Partial<ImportAnswers>): void;
   onEditColumns(): void;
   onPickFile(): void;
@@ -53,6 +56,7 @@ function sumNewDebts(plan: ImportPlan) {
 export function ReviewStep({
   source,
   plan,
+  planningRatio,
   onAnswer,
   onEditColumns,
   onPickFile,
@@ -61,17 +65,25 @@ export function ReviewStep({
   const { t } = useTranslation();
   const entries = useMemo(() => groupByOutcome(plan), [plan]);
   const groups = useMemo(() => groupAssumptions(plan.assumptions), [plan]);
+  const debtCents = useMemo(() => sumNewDebts(plan), [plan]);
+  const belowCostCount = useMemo(
+    () => ('products' in plan ? plan.products.filter(isPlannedBelowCost).length : 0),
+    [plan],
+  );
   const [openList, setOpenList] = useState<Outcome | AssumptionKind>();
   const openGroup = groups.find(({ kind }) => kind === openList);
   const openOutcome = OUTCOMES.find((outcome) => outcome === openList);
   usePreventRemove(Boolean(openGroup ?? openOutcome), () => setOpenList(undefined));
 
   const { fileName, table, mapping, answers } = source;
+  const progress =
+    planningRatio === undefined ? undefined : <PlanningProgress ratio={planningRatio} />;
   if (openOutcome) return <OutcomeList outcome={openOutcome} entries={entries[openOutcome]} />;
   if (openGroup)
     return (
       <AssumptionList
         group={openGroup}
+        progress={progress}
         answers={answers}
         onAnswer={onAnswer}
         onEditColumns={onEditColumns}
@@ -80,13 +92,13 @@ export function ReviewStep({
 
   const { kind } = table;
   const count = entries.create.length + entries.update.length;
-  const debtCents = sumNewDebts(plan);
   const sampleOutcome = entries.update.length > 0 ? 'update' : 'create';
   return (
     <Screen
       title={t(`importExport.import.${kind}.title`)}
       footer={
-        count > 0 ? (
+        progress ??
+        (count > 0 ? (
           <Button
             label={t(`importExport.import.${kind}.confirm`, getCountParameters(count))}
             onPress={onImport}
@@ -97,7 +109,7 @@ export function ReviewStep({
             label={t('importExport.import.pickOtherFile')}
             onPress={onPickFile}
           />
-        )
+        ))
       }
     >
       <Column gap="none">
@@ -113,9 +125,7 @@ export function ReviewStep({
           <ValueRow label={t('importExport.import.totalDebt')} value={formatMoney(debtCents)} />
         </Card>
       )}
-      {'products' in plan && (
-        <BelowCostCountWarning productCount={plan.products.filter(isPlannedBelowCost).length} />
-      )}
+      <BelowCostCountWarning productCount={belowCostCount} />
       {groups.length > 0 && (
         <Section title={t('importExport.import.assumptions')}>
           <AssumptionGroups

@@ -9,6 +9,7 @@ import {
   type CustomerImportPlan,
   type ImportField,
   type ImportInput,
+  type PlanningOptions,
   type ProductImportPlan,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
@@ -41,26 +42,35 @@ export function planStoreImport(
   workspace: Workspace,
   input: ImportInput,
   t: TFunction,
-): ImportPlan {
+  options?: PlanningOptions,
+): Promise<ImportPlan> {
   const { documents } = workspace;
   const lockedFields = listLockedFields(workspace);
   if (input.table.kind === 'customers')
-    return planCustomerImport(input, {
-      lockedFields,
-      customers: documents.getDocuments('customers'),
-      getBalance: ({ id }) => documents.getDocument('balances', id)?.balanceCents,
-    });
+    return planCustomerImport(
+      input,
+      {
+        lockedFields,
+        customers: documents.getDocuments('customers'),
+        getBalance: ({ id }) => documents.getDocument('balances', id)?.balanceCents,
+      },
+      options,
+    );
 
-  return planProductImport(input, {
-    lockedFields,
-    products: documents.getDocuments('products'),
-    promotions: documents.getDocuments('promotions'),
-    suppliers: documents.getDocuments('suppliers'),
-    canCountStock: !workspace.getAccessDenial(ITEM_TYPES['productCount.create'].access),
-    suggestsTaxRates: hasFeature(workspace.getProfile().plan, 'invoicing'),
-    getCost: (product) => getBaseUnitCost(product, documents) ?? null,
-    getStock: ({ id }) => getKnownQuantity(documents.getDocument('stock', id)) ?? null,
-    createId: workspace.services.device.createId,
-    unitLabels: getUnitLabels(t),
-  });
+  return planProductImport(
+    input,
+    {
+      lockedFields,
+      products: documents.getDocuments('products'),
+      promotions: documents.getDocuments('promotions'),
+      suppliers: documents.getDocuments('suppliers'),
+      canCountStock: !workspace.getAccessDenial(ITEM_TYPES['productCount.create'].access),
+      suggestsTaxRates: hasFeature(workspace.getProfile().plan, 'invoicing'),
+      getCost: (product) => getBaseUnitCost(product, documents) ?? null,
+      getStock: ({ id }) => getKnownQuantity(documents.getDocument('stock', id)) ?? null,
+      createId: workspace.services.device.createId,
+      unitLabels: getUnitLabels(t),
+    },
+    options,
+  );
 }

@@ -77,6 +77,13 @@ export class RowReader {
     if (source.hasExtraCells) this.addAssumption('extra_cells', 'name', { value: undefined });
   }
 
+  /** The copy's assumptions change independently. */
+  copyReader(): RowReader {
+    const reader = new RowReader(this.source, this.options);
+    reader.assumptions = [...this.assumptions];
+    return reader;
+  }
+
   /** Keeps one assumption per `kind` and `field`. Its `value` defaults to the field's text. */
   addAssumption(
     kind: AssumptionKind,

@@ -2,9 +2,10 @@ import { z } from 'zod';
 
 import { listColumnAssumptions, omitFields } from './columnAssumptions';
 import type { ImportField } from './importColumns';
-import type { ImportReview } from './importPlan';
+import type { ImportReview, PlanningOptions } from './importPlan';
 import { createRowReaders, MAX_NAME_LENGTH, type ImportInput, type RowReader } from './RowReader';
 import { isTotalLabel, type SkippedRow } from './skippedRow';
+import { createStageListener, forEachInSlices, ignoreSlice } from './slices';
 import { groupBy } from '../core/arrays';
 import { hasChangedFields } from '../core/changedFields';
 import { deriveUnusedId } from '../core/derivedId';
@@ -17,6 +18,8 @@ import type { StoreDocument } from '../documents/types';
 import { customerTaxDetailsSchema } from '../shapes/taxDetails';
 
 type Customer = StoreDocument<'customers'>;
+
+const READING_END_RATIO = 0.3;
 
 export interface CustomerImportContext {
   /** Every customer of the store, archived ones included. */
@@ -127,13 +130,19 @@ function planOpeningBalance(
 }
 
 /** Decides what importing a file of customers does to the store. Importing it again changes nothing. */
-export function planCustomerImport(
+export async function planCustomerImport(
   input: ImportInput,
   { customers, lockedFields, getBalance }: CustomerImportContext,
-): CustomerImportPlan {
+  { onSlice = ignoreSlice }: PlanningOptions = {},
+): Promise<CustomerImportPlan> {
   const { answers } = input;
   const mapping = omitFields(input.mapping, lockedFields);
-  const rows = createRowReaders({ ...input, mapping }).map(readCustomer);
+  const rows: ImportedCustomer[] = [];
+  await forEachInSlices(
+    createRowReaders({ ...input, mapping }),
+    createStageListener(onSlice, 0, READING_END_RATIO),
+    (reader) => rows.push(readCustomer(reader)),
+  );
   const matches = matchCustomers(rows, customers);
   const usedIds = new Set(customers.map(({ id }) => id));
   const identityKeys = new Set<string>();
@@ -169,11 +178,11 @@ export function planCustomerImport(
     };
   }
 
-  for (const imported of rows) {
+  await forEachInSlices(rows, createStageListener(onSlice, READING_END_RATIO, 1), (imported) => {
     const { reader, name, phoneNumber = '' } = imported;
     if (!name || isTotalLabel(name)) {
       skippedRows.push(reader.buildSkippedRow(name ? 'total_row' : 'missing_name'));
-      continue;
+      return;
     }
     const identityKey = `customer:${getNameKey(name)}/${phoneNumber}`;
     const isRepeated = identityKeys.has(identityKey) && !matches.has(imported);
@@ -183,6 +192,6 @@ export function planCustomerImport(
       skippedRows.push(reader.buildSkippedRow('declined'));
     else plannedCustomers.push(planCustomer(imported, identityKey));
     assumptions.push(...reader.assumptions.map((assumption) => ({ ...assumption, name })));
-  }
+  });
   return { customers: plannedCustomers, assumptions, skippedRows };
 }

@@ -2,13 +2,14 @@ import type { Assumption, AssumptionKind, ImportAnswers } from './assumptions';
 import { listColumnAssumptions, omitFields } from './columnAssumptions';
 import { findRepeatedNames, removeDuplicateCodes } from './duplicates';
 import type { ImportField } from './importColumns';
-import { createProductIdAllocator, indexCatalog, matchProducts } from './matchProducts';
+import { createProductIdAllocator, matchProducts } from './matchProducts';
 import { createDetailsMerger, type MergeContext } from './mergeDetails';
 import { createWholesalePlanner, type PlannedWholesale } from './planWholesale';
+import { ProductRowCache } from './ProductRowCache';
 import type { ImportedProduct } from './readProduct';
-import { readProducts } from './readProducts';
 import type { ImportInput } from './RowReader';
 import type { SkippedRow, SkipReason } from './skippedRow';
+import { createStageListener, forEachInSlices, ignoreSlice, type SliceListener } from './slices';
 import { calculateUnitLoss } from '../catalog/pricing';
 import {
   buildNewCost,
@@ -75,6 +76,16 @@ export interface ImportReview {
 export interface ProductImportPlan extends ImportReview {
   products: PlannedProduct[];
 }
+
+export interface PlanningOptions {
+  onSlice?: SliceListener;
+  /** Shared between the plans of one file. */
+  rowCache?: ProductRowCache;
+}
+
+/** The share of a first plan's time at which each stage ends. */
+const READING_END_RATIO = 0.5;
+const MATCHING_END_RATIO = 0.6;
 
 /** An existing product keeps its unit and its tracking, so these are not assumed of it. */
 const NEW_PRODUCT_KINDS: AssumptionKind[] = [
@@ -164,14 +175,27 @@ function buildChange(
 }
 
 /** Decides what importing a file of products does to the store. Importing it again changes nothing. */
-export function planProductImport(input: ImportInput, context: ImportContext): ProductImportPlan {
+export async function planProductImport(
+  input: ImportInput,
+  context: ImportContext,
+  { onSlice = ignoreSlice, rowCache = new ProductRowCache() }: PlanningOptions = {},
+): Promise<ProductImportPlan> {
   const { answers } = input;
-  const index = indexCatalog(context.products);
   const mapping = omitFields(input.mapping, context.lockedFields);
-  const { products, skippedRows } = readProducts({ ...input, mapping }, index);
+  const { index, products, skippedRows } = await rowCache.readRows(
+    { ...input, mapping },
+    context.products,
+    createStageListener(onSlice, 0, READING_END_RATIO),
+  );
   const repeatedProducts = findRepeatedNames(products);
+  await onSlice(READING_END_RATIO);
   removeDuplicateCodes(products, index, answers.duplicate_code);
-  const matches = matchProducts(products, index, answers.reused_key);
+  const matches = await matchProducts(
+    products,
+    index,
+    answers.reused_key,
+    createStageListener(onSlice, READING_END_RATIO, MATCHING_END_RATIO),
+  );
   const allocateProductId = createProductIdAllocator(index);
   const mergeDetails = createDetailsMerger(matches, answers, context);
   const planWholesale = createWholesalePlanner(context.promotions, answers.wholesale_minimum);
@@ -217,16 +241,20 @@ export function planProductImport(input: ImportInput, context: ImportContext): P
 
   const plannedProducts: PlannedProduct[] = [];
   const assumptions = listColumnAssumptions(input, context.lockedFields);
-  for (const imported of products) {
-    const planned = planProduct(imported);
-    const isSkipped = typeof planned === 'string';
-    if (!isSkipped) plannedProducts.push(planned);
-    const name = isSkipped ? imported.fields.name : planned.details.name;
-    for (const reader of imported.readers) {
-      if (isSkipped) skippedRows.push(reader.buildSkippedRow(planned));
-      if (name) assumptions.push(...reader.assumptions.map((other) => ({ ...other, name })));
-    }
-  }
+  await forEachInSlices(
+    products,
+    createStageListener(onSlice, MATCHING_END_RATIO, 1),
+    (imported) => {
+      const planned = planProduct(imported);
+      const isSkipped = typeof planned === 'string';
+      if (!isSkipped) plannedProducts.push(planned);
+      const name = isSkipped ? imported.fields.name : planned.details.name;
+      for (const reader of imported.readers) {
+        if (isSkipped) skippedRows.push(reader.buildSkippedRow(planned));
+        if (name) assumptions.push(...reader.assumptions.map((other) => ({ ...other, name })));
+      }
+    },
+  );
   return {
     products: plannedProducts,
     assumptions,

@@ -5,5 +5,6 @@ export * from './importPlan';
 export * from './importTable';
 export type { TierRule } from './planWholesale';
 export * from './productReversal';
+export { ProductRowCache } from './ProductRowCache';
 export type { ImportInput } from './RowReader';
 export type { SkippedRow, SkipReason } from './skippedRow';

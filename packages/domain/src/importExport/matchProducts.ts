@@ -1,6 +1,7 @@
 import type { ImportAnswers } from './assumptions';
 import type { ImportedProduct } from './readProduct';
 import { getPlainBarcode, isShortKey } from './sheetCodes';
+import { createStageListener, forEachInSlices, type SliceListener } from './slices';
 import { areNamesRelated } from './spelling';
 import { getAllBarcodes, getDefaultPresentation } from '../catalog/productLists';
 import { groupBy } from '../core/arrays';
@@ -98,11 +99,12 @@ const MATCHERS: ((imported: ImportedProduct, index: CatalogIndex) => Product[])[
 ];
 
 /** Pairs each imported product with the store's product that it describes. No product is paired twice. */
-export function matchProducts(
+export async function matchProducts(
   importedProducts: readonly ImportedProduct[],
   index: CatalogIndex,
   answer: ImportAnswers['reused_key'],
-): Map<ImportedProduct, Product> {
+  onSlice: SliceListener,
+): Promise<Map<ImportedProduct, Product>> {
   const matches = new Map<ImportedProduct, Product>();
   const matchedIds = new Set<string>();
   const listUnmatched = () => importedProducts.filter((imported) => !matches.has(imported));
@@ -111,19 +113,23 @@ export function matchProducts(
     matchedIds.add(product.id);
   }
 
+  const passCount = MATCHERS.length + 1;
+  const getPassListener = (passIndex: number) =>
+    createStageListener(onSlice, passIndex / passCount, (passIndex + 1) / passCount);
+
   if (index.byId.size === 0) return matches;
-  for (const findCandidates of MATCHERS)
-    for (const imported of listUnmatched()) {
+  for (const [passIndex, findCandidates] of MATCHERS.entries())
+    await forEachInSlices(listUnmatched(), getPassListener(passIndex), (imported) => {
       const product = findCandidates(imported, index).find(({ id }) => !matchedIds.has(id));
       if (product) addMatch(imported, product);
-    }
+    });
 
-  for (const imported of listUnmatched()) {
+  await forEachInSlices(listUnmatched(), getPassListener(MATCHERS.length), (imported) => {
     const match = findByKey(imported, index).find(({ product }) => !matchedIds.has(product.id));
-    if (!match) continue;
+    if (!match) return;
     imported.readers[0].addAssumption('reused_key', match.field, { otherName: match.product.name });
     if (answer === 'update') addMatch(imported, match.product);
-  }
+  });
   return matches;
 }
 

@@ -3,6 +3,7 @@ import type { CatalogIndex } from './matchProducts';
 import { readProduct, type ImportedProduct } from './readProduct';
 import { createRowReaders, type ImportInput, type RowReader } from './RowReader';
 import { isTotalLabel, type SkippedRow, type SkipReason } from './skippedRow';
+import { forEachInSlices, type SliceListener } from './slices';
 import { groupBy } from '../core/arrays';
 
 type ProductReaders = ImportedProduct['readers'];
@@ -47,8 +48,13 @@ function getSkipReason({ readers: [reader], ...product }: ImportedProduct): Skip
 }
 
 /** Reads a table's products. Every row ends in `products` or in `skippedRows`. */
-export function readProducts(input: ImportInput, index: CatalogIndex) {
+export async function readProducts(
+  input: ImportInput,
+  index: CatalogIndex,
+  onSlice: SliceListener,
+) {
   const allReaders = createRowReaders(input);
+  await onSlice(0);
   const readersByModel = groupBy(allReaders, (reader) => reader.getWord('groupKey') ?? reader);
   const readersById = groupBy(allReaders, (reader) => reader.getText('productId') ?? reader);
   const context = {
@@ -59,7 +65,8 @@ export function readProducts(input: ImportInput, index: CatalogIndex) {
   const products: ImportedProduct[] = [];
   const skippedRows: SkippedRow[] = [];
 
-  for (const readers of [...readersById.values()].flatMap(splitCopies) as ProductReaders[]) {
+  const productReaders = [...readersById.values()].flatMap(splitCopies) as ProductReaders[];
+  await forEachInSlices(productReaders, onSlice, (readers) => {
     const [reader] = readers;
     // An export repeats every field, so a blank there is not an omission.
     const groupKey = reader.getText('productId') ? undefined : reader.getWord('groupKey');
@@ -68,6 +75,6 @@ export function readProducts(input: ImportInput, index: CatalogIndex) {
     const skipReason = getSkipReason(product);
     if (skipReason) skippedRows.push(reader.buildSkippedRow(skipReason));
     else products.push(product);
-  }
+  });
   return { products, skippedRows };
 }
