@@ -6,6 +6,7 @@ import { MoreScreen } from '@/screens/more/MoreScreen';
 import { AutomaticPrinting } from '@/screens/printing/AutomaticPrinting';
 
 import { GuardedScreen } from './GuardedScreen';
+import { SecondaryTab } from './SecondaryTab';
 import { STACK_SCREEN_OPTIONS } from './stackScreenOptions';
 import { TabBar } from './TabBar';
 import { useMemberRoutes } from './useMemberRoutes';
@@ -21,11 +22,23 @@ function TabNavigator() {
     <Tabs.Navigator screenOptions={TAB_SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>
       {tabRoutes.map(([name, route]) => (
         <Tabs.Screen key={name} name={name}>
-          {() => <GuardedScreen {...route} />}
+          {() =>
+            name === 'Checkout' ? (
+              <GuardedScreen {...route} />
+            ) : (
+              <SecondaryTab>
+                <GuardedScreen {...route} />
+              </SecondaryTab>
+            )
+          }
         </Tabs.Screen>
       ))}
       <Tabs.Screen name="More">
-        {() => <MoreScreen routes={Object.fromEntries(stackRoutes)} />}
+        {() => (
+          <SecondaryTab>
+            <MoreScreen routes={Object.fromEntries(stackRoutes)} />
+          </SecondaryTab>
+        )}
       </Tabs.Screen>
     </Tabs.Navigator>
   );

@@ -1,4 +1,5 @@
-export type Tone = 'neutral' | 'accent' | 'success' | 'warning' | 'danger' | 'info';
+export const TONES = ['neutral', 'accent', 'success', 'warning', 'danger', 'info'] as const;
+export type Tone = (typeof TONES)[number];
 
 export interface Palette {
   background: string;

@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
+import { createThemedStyles } from '@/theme/themedStyles';
 import { usePalette } from '@/theme/themes';
 import {
   COMPACT_MAX_FONT_SCALE,
@@ -9,7 +9,6 @@ import {
   RADIUS,
   SPACING,
   TOUCH_TARGET_SIZE,
-  type Palette,
 } from '@/theme/tokens';
 
 import { Icon } from './Icon';
@@ -18,20 +17,27 @@ import { Touchable } from './Touchable';
 
 export type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'inverse' | 'plain';
 
-export function getButtonColors(
-  palette: Palette,
-  variant: ButtonVariant,
-): { fill: string; border: string; content: ContentColor } {
-  const dangerFill = palette.tones.danger.fill;
-  const colors = {
-    primary: { fill: palette.primary, border: palette.primary, content: 'onPrimary' },
-    secondary: { fill: palette.surface, border: palette.border, content: 'default' },
-    danger: { fill: dangerFill, border: dangerFill, content: 'danger' },
-    inverse: { fill: palette.text, border: palette.text, content: 'inverse' },
-    plain: { fill: 'transparent', border: 'transparent', content: 'primary' },
-  } as const;
-  return colors[variant];
-}
+export const BUTTON_CONTENT_COLORS: Record<ButtonVariant, ContentColor> = {
+  primary: 'onPrimary',
+  secondary: 'default',
+  danger: 'danger',
+  inverse: 'inverse',
+  plain: 'primary',
+};
+
+const getFillStyle = (backgroundColor: string, borderColor = backgroundColor) => ({
+  backgroundColor,
+  borderColor,
+});
+
+export const useButtonFillStyles = createThemedStyles((palette) => ({
+  primary: getFillStyle(palette.primary),
+  secondary: getFillStyle(palette.surface, palette.border),
+  danger: getFillStyle(palette.tones.danger.fill),
+  inverse: getFillStyle(palette.text),
+  plain: getFillStyle('transparent'),
+  grey: { ...getFillStyle(palette.border), opacity: 1 },
+}));
 
 const SIZES = {
   compact: { text: 'captionStrong', iconSize: 18 },
@@ -66,11 +72,10 @@ export function Button({
   fill,
 }: ButtonProps) {
   const palette = usePalette();
+  const fillStyles = useButtonFillStyles();
   // A disabled primary button often says why, so it turns grey instead of fading.
   const isGrey = variant === 'primary' && disabled && !isLoading;
-  const colors = isGrey
-    ? ({ fill: palette.border, border: palette.border, content: 'secondary' } as const)
-    : getButtonColors(palette, variant);
+  const color = isGrey ? 'secondary' : BUTTON_CONTENT_COLORS[variant];
   return (
     <Touchable
       aria-label={detail ? `${label} ${detail}` : label}
@@ -81,19 +86,14 @@ export function Button({
         styles.button,
         styles[size],
         fill && (size === 'compact' ? styles.fillFromLabel : styles.fill),
-        isGrey && styles.opaque,
-        { backgroundColor: colors.fill, borderColor: colors.border },
+        fillStyles[isGrey ? 'grey' : variant],
       ]}
     >
-      {isLoading && (
-        <ActivityIndicator size={18} color={getContentColor(palette, colors.content)} />
-      )}
-      {icon && !isLoading && (
-        <Icon name={icon} size={SIZES[size].iconSize} color={colors.content} />
-      )}
+      {isLoading && <ActivityIndicator color={getContentColor(palette, color)} />}
+      {icon && !isLoading && <Icon name={icon} size={SIZES[size].iconSize} color={color} />}
       <Text
         variant={SIZES[size].text}
-        color={colors.content}
+        color={color}
         align={detail ? 'left' : 'center'}
         fill={Boolean(detail)}
         style={styles.label}
@@ -102,7 +102,7 @@ export function Button({
         {label}
       </Text>
       {detail !== undefined && (
-        <Text variant="button" color={colors.content}>
+        <Text variant="button" color={color}>
           {detail}
         </Text>
       )}
@@ -129,6 +129,5 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   fillFromLabel: { flexGrow: 1, flexShrink: 1 },
-  opaque: { opacity: 1 },
   label: { flexShrink: 1 },
 });

@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
-import { usePalette } from '@/theme/themes';
 import { PRIMARY_ACTION_HEIGHT, RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
-import { getButtonColors, type ButtonVariant } from './Button';
+import { BUTTON_CONTENT_COLORS, useButtonFillStyles, type ButtonVariant } from './Button';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -28,25 +27,20 @@ export function IconButton({
   disabled,
   isRepeatable,
 }: IconButtonProps) {
-  const colors = getButtonColors(usePalette(), variant);
-  const sideLength = size === 'large' ? PRIMARY_ACTION_HEIGHT : TOUCH_TARGET_SIZE;
+  const fillStyles = useButtonFillStyles();
   return (
     <Touchable
       aria-label={label}
       disabled={disabled}
       isRepeatable={isRepeatable}
       onPress={() => onPress()}
-      style={[
-        styles.button,
-        {
-          width: sideLength,
-          height: sideLength,
-          backgroundColor: colors.fill,
-          borderColor: colors.border,
-        },
-      ]}
+      style={[styles.button, styles[size], fillStyles[variant]]}
     >
-      <Icon name={icon} size={24} color={variant === 'plain' ? 'default' : colors.content} />
+      <Icon
+        name={icon}
+        size={24}
+        color={variant === 'plain' ? 'default' : BUTTON_CONTENT_COLORS[variant]}
+      />
     </Touchable>
   );
 }
@@ -58,4 +52,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
+  regular: { width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+  large: { width: PRIMARY_ACTION_HEIGHT, height: PRIMARY_ACTION_HEIGHT },
 });

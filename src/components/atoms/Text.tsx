@@ -1,9 +1,18 @@
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
-import { usePalette } from '@/theme/themes';
-import { TYPOGRAPHY, type Palette, type Tone } from '@/theme/tokens';
+import { createThemedStyles, mapStyles } from '@/theme/themedStyles';
+import { TONES, TYPOGRAPHY, type Palette } from '@/theme/tokens';
 
-export type ContentColor = 'default' | 'secondary' | 'primary' | 'onPrimary' | 'inverse' | Tone;
+const CONTENT_COLORS = [
+  'default',
+  'secondary',
+  'primary',
+  'onPrimary',
+  'inverse',
+  ...TONES,
+] as const;
+
+export type ContentColor = (typeof CONTENT_COLORS)[number];
 
 export function getContentColor(palette: Palette, color: ContentColor): string {
   switch (color) {
@@ -21,6 +30,10 @@ export function getContentColor(palette: Palette, color: ContentColor): string {
   }
 }
 
+export const useContentColorStyles = createThemedStyles((palette) =>
+  mapStyles(CONTENT_COLORS, (color) => ({ color: getContentColor(palette, color) })),
+);
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPOGRAPHY;
   color?: ContentColor;
@@ -37,14 +50,15 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const palette = usePalette();
+  const colorStyles = useContentColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={variant === 'display' ? 1.15 : 1.6}
       style={[
         styles.text,
-        TYPOGRAPHY[variant],
-        { color: getContentColor(palette, color), textAlign: align },
+        styles[variant],
+        colorStyles[color],
+        align && styles[align],
         fill && styles.fill,
         style,
       ]}
@@ -54,7 +68,11 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  ...TYPOGRAPHY,
   text: { fontVariant: ['tabular-nums'] },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
   // Without `minWidth`, a long word such as a payment's reference widens the text past its row.
   fill: { flex: 1, minWidth: 0 },
 });

@@ -1,7 +1,7 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { usePalette } from '@/theme/themes';
+import { createThemedStyles } from '@/theme/themedStyles';
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
@@ -38,10 +38,10 @@ interface KeypadProps {
 }
 
 /** Drawn in the app, because a paired scanner hides the system keyboard and would type into a text field. */
-export function Keypad({ value, onChange, decimalCount }: KeypadProps) {
+export const Keypad = memo(function Keypad({ value, onChange, decimalCount }: KeypadProps) {
   const { t } = useTranslation();
-  const backgroundColor = usePalette().muted;
-  const minHeight = useIsShortScreen() ? TOUCH_TARGET_SIZE : 54;
+  const styles = useStyles();
+  const keyStyle = [styles.key, useIsShortScreen() && styles.shortKey];
   return (
     <Column gap="sm">
       {KEY_ROWS.map((keys) => (
@@ -53,7 +53,7 @@ export function Keypad({ value, onChange, decimalCount }: KeypadProps) {
               aria-label={key === BACKSPACE ? t('common.backspace') : key}
               disabled={key === '.' && decimalCount === 0}
               onPress={() => onChange(applyKey(value, key, decimalCount))}
-              style={[styles.key, { backgroundColor, minHeight }]}
+              style={keyStyle}
             >
               {key === BACKSPACE ? (
                 <Icon name="backspace-outline" />
@@ -66,8 +66,16 @@ export function Keypad({ value, onChange, decimalCount }: KeypadProps) {
       ))}
     </Column>
   );
-}
-
-const styles = StyleSheet.create({
-  key: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.key },
 });
+
+const useStyles = createThemedStyles(({ muted }) => ({
+  key: {
+    flex: 1,
+    minHeight: 54,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.key,
+    backgroundColor: muted,
+  },
+  shortKey: { minHeight: TOUCH_TARGET_SIZE },
+}));

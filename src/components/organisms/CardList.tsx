@@ -2,12 +2,15 @@ import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { usePalette } from '@/theme/themes';
-import { RADIUS, SPACING } from '@/theme/tokens';
+import { SPACING } from '@/theme/tokens';
 
 import { VirtualList } from './VirtualList';
+import { CardListRow } from '../molecules/CardListRow';
 
-interface CardListProps<Item> extends Pick<FlashListProps<Item>, 'onEndReached' | 'extraData'> {
+interface CardListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'onEndReached' | 'extraData' | 'drawDistance'
+> {
   items: readonly Item[];
   getKey(item: Item): string;
   /** Rows are recycled, so a row keeps no state of its own. */
@@ -32,7 +35,6 @@ export function CardList<Item>({
   hasFloatingButton,
   ...listProps
 }: CardListProps<Item>) {
-  const { surface, border } = usePalette();
   return (
     <View style={styles.list}>
       <VirtualList
@@ -45,16 +47,9 @@ export function CardList<Item>({
         ListEmptyComponent={empty}
         contentContainerStyle={hasFloatingButton ? styles.contentAboveButton : styles.content}
         renderItem={({ item, index }) => (
-          <View
-            style={[
-              styles.row,
-              index === 0 && styles.firstRow,
-              index === items.length - 1 && styles.lastRow,
-              { backgroundColor: surface, borderColor: border },
-            ]}
-          >
+          <CardListRow isFirst={index === 0} isLast={index === items.length - 1}>
             {renderRow(item)}
-          </View>
+          </CardListRow>
         )}
         {...listProps}
       />
@@ -68,11 +63,4 @@ const styles = StyleSheet.create({
   footer: { paddingTop: SPACING.md },
   content: { paddingBottom: SPACING.lg },
   contentAboveButton: { paddingBottom: 88 },
-  row: { borderWidth: 1, borderTopWidth: 0, overflow: 'hidden' },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
 });

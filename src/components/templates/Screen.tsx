@@ -2,15 +2,16 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type ViewProps } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/theme/themes';
 import { SPACING } from '@/theme/tokens';
 
+import { ScreenFooter, USUAL_FOOTER_HEIGHT } from './ScreenFooter';
 import { IconButton } from '../atoms/IconButton';
-import { Column, Row } from '../atoms/Stack';
+import { Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { ToastClearance } from '../atoms/ToastClearance';
 import { useKeyboardHeight } from '../keyboard';
@@ -22,8 +23,11 @@ interface ScreenProps {
   /** Without a title the screen has no header. */
   title?: string;
   headerRight?: ReactNode;
-  /** `scroll` scrolls the children and keeps the focused field visible. `fill` is for a CardList. */
-  layout?: 'scroll' | 'fill';
+  /**
+   * `scroll` scrolls the children and keeps the focused field visible. `readOnly` only scrolls, which mounts faster.
+   * `fill` is for a CardList.
+   */
+  layout?: 'scroll' | 'readOnly' | 'fill';
   /** The main action, pinned at the bottom and above the keyboard. */
   footer?: ReactNode;
   /** Uses a tablet's full width instead of a centred column. */
@@ -44,7 +48,7 @@ export function Screen({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(USUAL_FOOTER_HEIGHT);
 
   const isTab = tabBarHeight !== undefined;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -84,16 +88,25 @@ export function Screen({
           {headerRight}
         </Row>
       )}
-      {layout === 'scroll' ? (
+      {layout === 'scroll' && (
         <KeyboardAwareScrollView
           style={styles.fill}
-          bottomOffset={footerHeight + SPACING.xl}
+          bottomOffset={(footer ? footerHeight + bottomInset : 0) + SPACING.xl}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, styles.scrollContent, column]}
         >
           {children}
         </KeyboardAwareScrollView>
-      ) : (
+      )}
+      {layout === 'readOnly' && (
+        <ScrollView
+          style={styles.fill}
+          contentContainerStyle={[styles.content, styles.scrollContent, column]}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {layout === 'fill' && (
         <KeyboardPaddedView
           bottomOffset={bottomOffset}
           style={[styles.fill, styles.content, column]}
@@ -102,25 +115,17 @@ export function Screen({
         </KeyboardPaddedView>
       )}
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomOffset }}>
-          <View
-            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              {
-                backgroundColor: palette.surface,
-                borderColor: palette.border,
-                paddingBottom: SPACING.md + bottomInset,
-              },
-            ]}
-          >
-            <Column gap="sm" style={[styles.content, column]}>
-              {footer}
-            </Column>
-          </View>
-        </KeyboardStickyView>
-      ) : null}
-      <ToastClearance height={footer ? footerHeight - bottomInset : 0} />
+        <ScreenFooter
+          bottomInset={bottomInset}
+          bottomOffset={bottomOffset}
+          contentStyle={[styles.content, column]}
+          onHeightChange={layout === 'scroll' ? setFooterHeight : undefined}
+        >
+          {footer}
+        </ScreenFooter>
+      ) : (
+        <ToastClearance height={0} />
+      )}
     </View>
   );
 }
@@ -145,5 +150,4 @@ const styles = StyleSheet.create({
   oneWordTitle: { flexGrow: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
-  footer: { paddingTop: SPACING.md, borderTopWidth: 1 },
 });

@@ -133,6 +133,7 @@ export function usePayment(onCompleted: (saleId: string) => void, layawayTerms?:
     /** Commits an exchange that its returned goods cover. */
     finishExchange: (refund: ExchangeRefund) => submission.run(undefined, refund),
     isSubmitting: submission.isRunning,
+    isCommitting: stateBeforeCommit !== undefined,
     errorMessage: submission.errorMessage,
     partWithChange: lastPayment?.isChangeGiven && lastPayment,
     /** The charge that must be used, cancelled or refunded before any other payment. */

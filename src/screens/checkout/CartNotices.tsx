@@ -1,4 +1,5 @@
 import { formatMoney, getPricedCart, sumDiscounts, sumPayments } from '@marchante/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
@@ -11,10 +12,12 @@ import { ImpossibleDateNotice } from '../sync/ImpossibleDateNotice';
 import { OwedRefundNotice } from '../terminals/OwedRefundNotice';
 import { UnattachedChargeNotice } from '../terminals/UnattachedChargeNotice';
 
-export function CartNotices() {
+export const CartNotices = memo(function CartNotices() {
   const { t } = useTranslation();
   const hasSaveFailed = useCart((state) => state.hasSaveFailed);
-  const paidCents = useCart(({ cart }) => sumPayments(cart.payments));
+  const paidCents = useCart(({ cart, isCommitting }) =>
+    isCommitting ? 0 : sumPayments(cart.payments),
+  );
   return (
     <>
       <ImpossibleDateNotice />
@@ -31,7 +34,7 @@ export function CartNotices() {
       <SaleDiscountNotice />
     </>
   );
-}
+});
 
 /** Without the permission, which can be revoked during a sale, the discount can only be removed. */
 function SaleDiscountNotice() {

@@ -1,6 +1,4 @@
-import type { CartEntry } from '@marchante/domain';
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -8,44 +6,44 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
-import { CardList } from '@/components/organisms/CardList';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { SPACING } from '@/theme/tokens';
 
-import { CartNotices } from './CartNotices';
-import { CartRow } from './CartRow';
+import { CartEntries } from './CartEntries';
 import { CustomerBadge } from './CustomerBadge';
-import { ReturnedLines } from './ReturnedLines';
-import { SavingBanner } from '../pricing/SavingBanner';
 
 interface CartPanelProps {
   /** On a phone, where the cart takes the grid's place. */
   hasGridButton?: boolean;
+  /** Behind the grid it renders no count and no rows, which every tap on a tile would pay for. */
+  isHidden?: boolean;
 }
 
-export function CartPanel({ hasGridButton }: CartPanelProps) {
-  const { t } = useTranslation();
-  const hasLines = useCart(({ cart }) => cart.lines.length > 0 || cart.exchange !== undefined);
+export function CartPanel({ hasGridButton, isHidden }: CartPanelProps) {
   return (
     <Column fill gap="sm">
-      <CartHeader hasGridButton={hasGridButton} />
-      <CartNotices />
-      {hasLines ? (
-        <CartEntries />
-      ) : (
-        <EmptyState icon="barcode-scan" title={t('checkout.empty.title')} />
-      )}
+      <Row>
+        {!isHidden && <CartTitle />}
+        <CartControls hasGridButton={hasGridButton} />
+      </Row>
+      {!isHidden && <CartBody />}
     </Column>
   );
 }
 
-function CartHeader({ hasGridButton }: CartPanelProps) {
+function CartBody() {
+  const { t } = useTranslation();
+  const hasLines = useCart(({ cart }) => cart.lines.length > 0 || cart.exchange !== undefined);
+  if (hasLines) return <CartEntries />;
+  return <EmptyState icon="barcode-scan" title={t('checkout.empty.title')} />;
+}
+
+const CartControls = memo(function CartControls({ hasGridButton }: CartPanelProps) {
   const { t } = useTranslation();
   const { openSheet, showGrid } = useCheckoutActions();
   return (
-    <Row>
-      <CartTitle />
+    <>
       <CustomerBadge />
       <Row gap="none" style={styles.buttons}>
         {hasGridButton && (
@@ -57,9 +55,9 @@ function CartHeader({ hasGridButton }: CartPanelProps) {
           onPress={() => openSheet({ type: 'menu' })}
         />
       </Row>
-    </Row>
+    </>
   );
-}
+});
 
 function CartTitle() {
   const { t } = useTranslation();
@@ -71,31 +69,6 @@ function CartTitle() {
     <Text variant="overline" color="secondary" role="heading" fill>
       {count > 0 ? t(countKey, { count }) : t('checkout.cartTitle')}
     </Text>
-  );
-}
-
-/** The newest line is first, so that the cashier sees each scan however long the cart is. */
-function CartEntries() {
-  const lines = useCart(({ cart }) => cart.lines);
-  const exchange = useCart(({ cart }) => cart.exchange);
-  const listRef = useRef<FlashListRef<CartEntry>>(null);
-  const newestLine = lines.at(-1);
-
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [newestLine]);
-
-  return (
-    <CardList
-      ref={listRef}
-      items={[...lines].reverse()}
-      getKey={(line) => line.id}
-      renderRow={(line) => <CartRow line={line} />}
-      footer={
-        <>
-          <SavingBanner />
-          {exchange && <ReturnedLines exchange={exchange} />}
-        </>
-      }
-    />
   );
 }
 

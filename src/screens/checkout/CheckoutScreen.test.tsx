@@ -2,7 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { BARCODES, createCounterStore } from '@test/counterStore';
-import { fillField, flushUpdates, press, pressKeys, renderApp, scanBarcode } from '@test/renderApp';
+import {
+  fillField,
+  flushUpdates,
+  openTab,
+  press,
+  pressKeys,
+  renderApp,
+  scanBarcode,
+} from '@test/renderApp';
 
 const mockOnTextRender = jest.fn();
 
@@ -336,6 +344,35 @@ describe('rendering', () => {
         ...['2 productos', '1 × Agua 500 ml', '$6.00', 'Cobrar', '$9.00'],
       ]),
     );
+  });
+
+  test("a long cart's oldest line appears when the list scrolls", async () => {
+    const store = new MemoryStore();
+    const barcodes = Array.from({ length: 21 }, (_, index) => `CODE${100 + index}`);
+    for (const barcode of barcodes) store.addProduct({ name: barcode, barcodes: [barcode] });
+    await renderApp({ store });
+    for (const barcode of barcodes) await scanBarcode(barcode);
+    expect(screen.queryByLabelText('Cantidad de CODE100: 1')).toBeNull();
+
+    fireEvent.scroll(screen.getByTestId('cart-entries'), {
+      nativeEvent: {
+        contentOffset: { y: 600 },
+        layoutMeasurement: { height: 500 },
+        contentSize: { height: 1400 },
+      },
+    });
+
+    expect(screen.getByLabelText('Cantidad de CODE100: 1')).toBeOnTheScreen();
+  });
+
+  test('a sale renders nothing of a tab that was opened before', async () => {
+    await renderCheckout();
+    await openTab('Caja');
+    await screen.findByText('Abrir caja');
+
+    await openTab('Vender');
+
+    expect(screen.queryByText('Abrir caja', { includeHiddenElements: true })).toBeNull();
   });
 
   test('a render error keeps the cart', async () => {

@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/atoms/Stack';
+import { StackedPanel } from '@/components/atoms/StackedPanel';
 import { ToastClearance } from '@/components/atoms/ToastClearance';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
@@ -25,6 +26,7 @@ import { CashTotalHint } from '../pricing/CashTotalHint';
 import { SyncBadge } from '../shared/SyncBadge';
 
 const SIDE_PANEL_WIDTH = 384;
+const SYNC_BADGE = <SyncBadge />;
 
 export function CheckoutScreen() {
   const isFocused = useIsFocused();
@@ -49,11 +51,15 @@ const CheckoutLayout = memo(function CheckoutLayout() {
 
   const isTablet = width >= TABLET_MIN_WIDTH;
   const entry = { isCameraOpen, onCameraChange: setIsCameraOpen, onSearchChange: setIsSearching };
-  const grid = (
-    <GridPanel
-      width={width - 2 * SPACING.lg - (isTablet ? SIDE_PANEL_WIDTH + SPACING.lg : 0)}
-      onOpenCamera={isCameraOpen ? undefined : () => setIsCameraOpen(true)}
-    />
+  const gridWidth = width - 2 * SPACING.lg - (isTablet ? SIDE_PANEL_WIDTH + SPACING.lg : 0);
+  const grid = useMemo(
+    () => (
+      <GridPanel
+        width={gridWidth}
+        onOpenCamera={isCameraOpen ? undefined : () => setIsCameraOpen(true)}
+      />
+    ),
+    [gridWidth, isCameraOpen],
   );
 
   return (
@@ -61,20 +67,21 @@ const CheckoutLayout = memo(function CheckoutLayout() {
       isWide
       layout="fill"
       title={t('navigation.routes.Checkout')}
-      headerRight={<SyncBadge />}
+      headerRight={SYNC_BADGE}
       // The footer rides on the keyboard, where it would cover the search results.
       footer={!isTablet && !isSearching && <PhoneFooter isCameraOpen={isCameraOpen} />}
     >
       {!isLoaded && <SkeletonRows />}
       {isLoaded && !isTablet && (
         <ProductEntry {...entry}>
-          <PhonePanel isCameraOpen={isCameraOpen} grid={grid} />
+          <PhonePanels isCameraOpen={isCameraOpen} grid={grid} />
         </ProductEntry>
       )}
       {isLoaded && isTablet && (
         <Row fill gap="lg" align="stretch">
           <ProductEntry {...entry}>{grid}</ProductEntry>
           <Column style={[styles.sidePanel, { borderColor: palette.border }]}>
+            <CartNotices />
             <CartPanel />
             <SaleBar isCartVisible />
             <CashTotalHint />
@@ -87,16 +94,27 @@ const CheckoutLayout = memo(function CheckoutLayout() {
   );
 });
 
-/** A phone mounts the grid or the cart, never both. */
-function PhonePanel({ isCameraOpen, grid }: { isCameraOpen: boolean; grid: ReactNode }) {
-  if (useIsCartOpen(isCameraOpen)) return <CartPanel hasGridButton />;
+/** A phone shows the grid or the cart. */
+const PhonePanels = memo(function PhonePanels({
+  isCameraOpen,
+  grid,
+}: {
+  isCameraOpen: boolean;
+  grid: ReactNode;
+}) {
+  const isCartOpen = useIsCartOpen(isCameraOpen);
   return (
     <>
       <CartNotices />
-      {grid}
+      <Column fill>
+        <StackedPanel isShown={!isCartOpen}>{grid}</StackedPanel>
+        <StackedPanel isShown={isCartOpen}>
+          <CartPanel hasGridButton isHidden={!isCartOpen} />
+        </StackedPanel>
+      </Column>
     </>
   );
-}
+});
 
 function PhoneFooter({ isCameraOpen }: { isCameraOpen: boolean }) {
   const isCartOpen = useIsCartOpen(isCameraOpen);

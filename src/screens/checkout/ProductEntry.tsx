@@ -6,6 +6,7 @@ import { BackHandler, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Column, Row } from '@/components/atoms/Stack';
+import { StackedPanel } from '@/components/atoms/StackedPanel';
 import { Notice } from '@/components/molecules/Notice';
 import { SearchField } from '@/components/molecules/SearchField';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
@@ -20,7 +21,7 @@ interface ProductEntryProps {
   isCameraOpen: boolean;
   onCameraChange(isOpen: boolean): void;
   onSearchChange(isSearching: boolean): void;
-  /** Replaced by the results during a search. */
+  /** Hidden by the results during a search. */
   children: ReactNode;
 }
 
@@ -112,14 +113,13 @@ export function ProductEntry({
         />
       </Row>
       <MultiplierNotice />
-      {isSearching ? (
-        <SearchResults query={query} onSelected={endSearch} />
-      ) : (
-        <>
-          {isCameraOpen && <CheckoutCamera onScan={handleScan} />}
+      <Column fill>
+        <StackedPanel isShown={!isSearching}>
+          {isCameraOpen && !isSearching && <CheckoutCamera onScan={handleScan} />}
           {children}
-        </>
-      )}
+        </StackedPanel>
+        {isSearching && <SearchResults query={query} onSelected={endSearch} />}
+      </Column>
       <HardwareScannerField onScan={handleScan} />
     </Column>
   );

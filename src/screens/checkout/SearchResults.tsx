@@ -1,6 +1,8 @@
 import { getPresentations, isTypedBarcode, type ProductChoice } from '@marchante/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -37,6 +39,8 @@ export function SearchResults({ query, onSelected }: SearchResultsProps) {
   return (
     <CardList
       items={choices}
+      // A keystroke replaces the rows, so none is rendered ahead of the visible ones.
+      drawDistance={0}
       getKey={(choice) => choice.product.id}
       renderRow={(choice) => <SearchResultRow choice={choice} onSelected={onSelected} />}
       empty={
@@ -52,7 +56,21 @@ export function SearchResults({ query, onSelected }: SearchResultsProps) {
   );
 }
 
-function SearchResultRow({ choice, onSelected }: { choice: ProductChoice; onSelected(): void }) {
+interface SearchResultRowProps {
+  choice: ProductChoice;
+  onSelected(): void;
+}
+
+/** Each keystroke builds new choices, most of them for the same products. */
+const isSameRow = (previous: SearchResultRowProps, next: SearchResultRowProps) =>
+  previous.onSelected === next.onSelected &&
+  previous.choice.name === next.choice.name &&
+  shallow(previous.choice.products, next.choice.products);
+
+const SearchResultRow = memo(function SearchResultRow({
+  choice,
+  onSelected,
+}: SearchResultRowProps) {
   const { t } = useTranslation();
   const backgroundColor = usePalette().tones.accent.fill;
   const { addProduct, selectChoice } = useCheckoutActions();
@@ -103,7 +121,7 @@ function SearchResultRow({ choice, onSelected }: { choice: ProductChoice; onSele
       )}
     </>
   );
-}
+}, isSameRow);
 
 const styles = StyleSheet.create({
   // Aligned with the row's title.

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
+import { PausedRendering } from '@/components/PausedRendering';
 import { Screen } from '@/components/templates/Screen';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
@@ -88,7 +89,7 @@ export function PaymentScreen() {
 
   return (
     <>
-      {renderStep()}
+      <PausedRendering isPaused={controller.isCommitting}>{renderStep()}</PausedRendering>
       {isFocused && !shift && (
         <OpenShiftSheet onOpened={() => undefined} onClose={() => navigation.goBack()} />
       )}

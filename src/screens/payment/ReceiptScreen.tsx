@@ -48,6 +48,7 @@ export function ReceiptScreen() {
 
   return (
     <Screen
+      layout="readOnly"
       footer={
         <>
           {sale && <SaleActions sale={sale} />}

@@ -1,3 +1,5 @@
+import type { ProductGrid } from '@marchante/domain';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChipBar } from '@/components/molecules/ChipBar';
@@ -16,12 +18,23 @@ interface GridPanelProps {
 
 /** The category chips and their tiles. */
 export function GridPanel({ width, onOpenCamera }: GridPanelProps) {
-  const { t } = useTranslation();
   const grid = useProductGrid();
-  const selectedCategory = useCheckout((state) => state.category);
-  const selectCategory = useCheckout((state) => state.selectCategory);
   if (!grid) return null;
   if (grid.isEmpty) return <EmptyCatalog onOpenCamera={onOpenCamera} />;
+  return <CategoryTiles grid={grid} width={width} />;
+}
+
+/** Memoized, because `useProductGrid` renders on each change of focus. */
+const CategoryTiles = memo(function CategoryTiles({
+  grid,
+  width,
+}: {
+  grid: ProductGrid;
+  width: number;
+}) {
+  const { t } = useTranslation();
+  const selectedCategory = useCheckout((state) => state.category);
+  const selectCategory = useCheckout((state) => state.selectCategory);
 
   const hasChips = grid.categories.length > 1;
   // The selected category is gone once its last product is archived or moved.
@@ -42,4 +55,4 @@ export function GridPanel({ width, onOpenCamera }: GridPanelProps) {
       <TileList key={category} grid={grid} category={category} width={width} />
     </>
   );
-}
+});
