@@ -1,8 +1,8 @@
 import { getPeriod, listPeriodDates } from '@marchante/domain';
 
-import { useFormat } from '../useFormat';
+import { capitalize } from '@/i18n/capitalize';
 
-const capitalize = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+import { useFormat } from '../useFormat';
 
 /** The short weekday names, Monday first: `Lun`, `Mar`. */
 export function useWeekdayNames(): string[] {

@@ -7,7 +7,7 @@ import {
 } from '@marchante/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
@@ -26,17 +26,26 @@ import { StockWarning } from './StockWarning';
 import { ProductPicture } from '../shared/ProductPicture';
 
 const PICTURE_SIZE = 36;
+const NAME_MIN_WIDTH = 96;
+/** In a narrower window, a picture leaves the name less than `NAME_MIN_WIDTH`. */
+const PICTURE_MIN_WINDOW_WIDTH = 380;
+
+interface RowProps {
+  line: CartEntry;
+  hasPicture: boolean;
+}
 
 export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
+  const hasPicture = useWindowDimensions().width >= PICTURE_MIN_WINDOW_WIDTH;
   return (
     <>
-      <ProductRow line={line} />
-      {line.deposit && <ContainerRow line={line} />}
+      <ProductRow line={line} hasPicture={hasPicture} />
+      {line.deposit && <ContainerRow line={line} hasPicture={hasPicture} />}
     </>
   );
 });
 
-function ProductRow({ line }: { line: CartEntry }) {
+function ProductRow({ line, hasPicture }: RowProps) {
   const { t } = useTranslation();
   const { openSheet } = useCheckoutActions();
   const product = useDocument('products', line.productId);
@@ -46,9 +55,9 @@ function ProductRow({ line }: { line: CartEntry }) {
       <Touchable
         aria-label={t('checkout.line.edit', { name: line.name })}
         onPress={() => openSheet({ type: 'line', line })}
-        style={styles.description}
+        style={[styles.description, hasPicture && styles.descriptionWithPicture]}
       >
-        <ProductPicture product={product} size={PICTURE_SIZE} />
+        {hasPicture && <ProductPicture product={product} size={PICTURE_SIZE} />}
         <Column fill gap="none">
           <Text variant="bodyStrong" numberOfLines={3}>
             {joinUnits(line.name)}
@@ -85,14 +94,14 @@ function ProductRow({ line }: { line: CartEntry }) {
 }
 
 /** The empty containers that the customer brings, and the deposit for the others. */
-function ContainerRow({ line }: { line: CartEntry }) {
+function ContainerRow({ line, hasPicture }: RowProps) {
   const { t } = useTranslation();
   const { openSheet, saveLine } = useCheckoutActions();
   const broughtCount = countBroughtContainers(line);
   const depositCents = calculateDeposit(line);
   return (
     <Row wrap style={[styles.row, styles.containerRow]}>
-      <Text variant="caption" color="secondary" style={styles.containerLabel}>
+      <Text variant="caption" color="secondary" style={hasPicture && styles.indentedLabel}>
         {t('pricing.containers.brought')}
       </Text>
       <Row style={styles.amounts}>
@@ -120,14 +129,15 @@ const styles = StyleSheet.create({
   // A long total or large text moves the amounts under the name, instead of breaking its words.
   description: {
     flexGrow: 1,
-    flexBasis: 126,
+    flexBasis: NAME_MIN_WIDTH,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
   },
+  descriptionWithPicture: { flexBasis: PICTURE_SIZE + SPACING.sm + NAME_MIN_WIDTH },
   containerRow: { paddingTop: 0 },
-  containerLabel: { flexGrow: 1, paddingLeft: PICTURE_SIZE + SPACING.sm },
+  indentedLabel: { paddingLeft: PICTURE_SIZE + SPACING.sm },
   amounts: { gap: 6, marginLeft: 'auto' },
   total: { minWidth: 62 },
   formerAmount: { textDecorationLine: 'line-through' },

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useSupplierDebts, useTomorrowVisits } from '@/hooks/purchasing/useSupplierVisits';
 import { usePermission } from '@/hooks/useAccess';
+import { capitalize } from '@/i18n/capitalize';
 
 /** `Mañana viene Refrescos · Aparta $1,850.00 · pedido listo`. */
 export function TomorrowVisitRow({ visit }: { visit: SupplierVisit }) {
@@ -26,7 +27,7 @@ export function TomorrowVisitRow({ visit }: { visit: SupplierVisit }) {
     <ListRow
       hasChevron
       title={t('purchasing.visit.tomorrow', { name: supplier.name })}
-      subtitle={subtitleParts.filter(Boolean).join(' · ')}
+      subtitle={capitalize(subtitleParts.filter(Boolean).join(' · '))}
       leading={<IconTile icon="truck-outline" tone="info" />}
       onPress={() => navigation.navigate('Supplier', { supplierId: supplier.id })}
     />

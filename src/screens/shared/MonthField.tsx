@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/organisms/SelectField';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalize } from '@/i18n/capitalize';
 
 /** Five years, for which SAT requires records. */
 const MONTH_COUNT = 60;
@@ -21,7 +22,7 @@ export function MonthField(props: MonthFieldProps) {
   const choices = Array.from({ length: MONTH_COUNT }, (_, monthCount) => {
     const value = format(subMonths(parseISO(getToday()), monthCount), 'yyyy-MM');
     const label = formatDate(`${value}-01`, 'LLLL yyyy');
-    return { value, label: label.charAt(0).toUpperCase() + label.slice(1) };
+    return { value, label: capitalize(label) };
   });
   return <SelectField label={t('importExport.export.month')} choices={choices} {...props} />;
 }

@@ -73,6 +73,9 @@ function Drawing({ product, size, isUnframed }: DrawingProps) {
       </View>
     );
 
+  // A product in the editor has no letters until it has a name.
+  if (!product.name.trim()) return <IconTile icon="image-outline" size={size} />;
+
   const { tone } = getCategoryAppearance(product.category);
   return (
     <View style={[styles.tile, { backgroundColor: palette.tones[tone].fill }]}>

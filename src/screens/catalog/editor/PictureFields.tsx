@@ -11,7 +11,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
-import { IconTile } from '@/components/atoms/IconTile';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -148,14 +147,9 @@ interface PictureButtonProps {
 
 function PictureButton({ product, label, onPress }: PictureButtonProps) {
   const { primary, background } = usePalette();
-  const isBlank = !product.name.trim() && !product.photoId && !getProductPictogram(product);
   return (
     <Touchable aria-label={label} onPress={onPress}>
-      {isBlank ? (
-        <IconTile icon="image-outline" size={BUTTON_SIZE} />
-      ) : (
-        <ProductPicture product={product} size={BUTTON_SIZE} />
-      )}
+      <ProductPicture product={product} size={BUTTON_SIZE} />
       <View style={[styles.badge, { backgroundColor: primary, borderColor: background }]}>
         <Icon name="camera-outline" size={14} color="onPrimary" />
       </View>

@@ -17,5 +17,7 @@ export function formatTilePrice(t: TFunction, { product, products }: ProductChoi
   if (products.some((other) => getPrice(other) > getPrice(cheapest)))
     return t('checkout.grid.priceFrom', { price });
   const [{ kind, label }] = getPresentations(cheapest);
-  return kind === 'piece' || isMeasuredKind(kind) ? price : `${price} ${label.toLowerCase()}`;
+  // A bunch is stored as a piece. Other labels of a piece (`Pza`, `Par`) add nothing to the price.
+  const isPlainPiece = kind === 'piece' && label !== t('starter.units.bunch');
+  return isPlainPiece || isMeasuredKind(kind) ? price : `${price} ${label.toLowerCase()}`;
 }

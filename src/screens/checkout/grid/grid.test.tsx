@@ -29,6 +29,14 @@ describe('the grid', () => {
     expect(getButton(BREAD)).toHaveAccessibilityValue({ text: '2' });
   });
 
+  test("a tile's price names the bunch", async () => {
+    const store = createCounterStore();
+    store.addProduct({ name: 'Cilantro', label: 'Manojo', priceCents: 800 });
+    await renderCheckout(store);
+
+    expect(screen.getByText('$8 manojo')).toBeOnTheScreen();
+  });
+
   test('Undo takes back the last tap', async () => {
     await renderCheckout();
     await pressEach([BREAD, BREAD, 'Deshacer Bolillo']);
