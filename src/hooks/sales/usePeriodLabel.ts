@@ -1,16 +1,18 @@
 import type { Period } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
+import { capitalize } from '@/i18n/capitalize';
+
 import { useFormat } from '../useFormat';
 
-/** `Hoy`, `4 ene – 10 ene 2027` or `enero 2027`. */
+/** `Hoy`, `4 ene – 10 ene 2027` or `Enero 2027`. */
 export function usePeriodLabel({ unit, startDate, endDate }: Period): string {
   const { t } = useTranslation();
   const { formatDate, formatDay } = useFormat();
   const labels = {
     day: formatDay(startDate),
     week: `${formatDate(startDate, t('common.dayPattern'))} – ${formatDate(endDate)}`,
-    month: formatDate(startDate, 'LLLL y'),
+    month: capitalize(formatDate(startDate, 'LLLL y')),
   };
   return labels[unit];
 }

@@ -17,7 +17,7 @@ export const expenses: typeof spanish = {
   all: 'All expenses',
   emptyTitle: 'No expenses in this period',
   emptyMessage: 'Add the rent, power or wages to see what you really keep.',
-  sources: { drawer: 'From the drawer', other: 'From elsewhere' },
+  sources: { drawer: 'From the drawer', other: 'With other money' },
   editor: {
     category: 'What was it for?',
     categoryHint: 'Goods are not an expense: they are subtracted when you sell them.',

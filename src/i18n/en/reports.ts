@@ -52,7 +52,7 @@ export const reports: typeof spanish = {
     noCategory: 'No category',
     productCount_one: '{{count}} product',
     productCount_other: '{{count}} products',
-    cost: 'cost {{amount}}',
+    cost: 'cost\u00A0{{amount}}',
     profit: 'You earned {{amount}}',
     loss: 'You lost {{amount}}',
     lossBadge: 'Loss',

@@ -15,7 +15,7 @@ export const expenses = {
   all: 'Todos los gastos',
   emptyTitle: 'No hay gastos en este periodo',
   emptyMessage: 'Anota la renta, la luz o los sueldos para saber cuánto te queda de verdad.',
-  sources: { drawer: 'De la caja', other: 'De otro lado' },
+  sources: { drawer: 'De la caja', other: 'Con otro dinero' },
   editor: {
     category: '¿En qué fue?',
     categoryHint: 'La mercancía no es un gasto: se resta cuando la vendes.',

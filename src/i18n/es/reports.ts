@@ -50,7 +50,7 @@ export const reports = {
     noCategory: 'Sin categoría',
     productCount_one: '{{count}} producto',
     productCount_other: '{{count}} productos',
-    cost: 'costo {{amount}}',
+    cost: 'costo\u00A0{{amount}}',
     profit: 'Ganaste {{amount}}',
     loss: 'Perdiste {{amount}}',
     lossBadge: 'Pérdida',

@@ -7,7 +7,7 @@ import {
 } from '@marchante/domain';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
@@ -19,6 +19,7 @@ import { useLinePrice } from '@/hooks/checkout/useLinePrice';
 import { formatPromotionLabel } from '@/hooks/pricing/promotionLabel';
 import { useDocument } from '@/hooks/useDocuments';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { formatLinePrice } from './formatUnitPrice';
 import { LineQuantityControl } from './LineQuantityControl';
@@ -26,9 +27,6 @@ import { StockWarning } from './StockWarning';
 import { ProductPicture } from '../shared/ProductPicture';
 
 const PICTURE_SIZE = 36;
-const NAME_MIN_WIDTH = 96;
-/** In a narrower window, a picture leaves the name less than `NAME_MIN_WIDTH`. */
-const PICTURE_MIN_WINDOW_WIDTH = 380;
 
 interface RowProps {
   line: CartEntry;
@@ -36,7 +34,7 @@ interface RowProps {
 }
 
 export const CartRow = memo(function CartRow({ line }: { line: CartEntry }) {
-  const hasPicture = useWindowDimensions().width >= PICTURE_MIN_WINDOW_WIDTH;
+  const hasPicture = !useIsNarrowScreen();
   return (
     <>
       <ProductRow line={line} hasPicture={hasPicture} />
@@ -129,13 +127,13 @@ const styles = StyleSheet.create({
   // A long total or large text moves the amounts under the name, instead of breaking its words.
   description: {
     flexGrow: 1,
-    flexBasis: NAME_MIN_WIDTH,
+    flexBasis: 120,
     minHeight: TOUCH_TARGET_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  descriptionWithPicture: { flexBasis: PICTURE_SIZE + SPACING.sm + NAME_MIN_WIDTH },
+  descriptionWithPicture: { flexBasis: 140 },
   containerRow: { paddingTop: 0 },
   indentedLabel: { paddingLeft: PICTURE_SIZE + SPACING.sm },
   amounts: { gap: 6, marginLeft: 'auto' },

@@ -18,6 +18,7 @@ import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { ProductPicture } from '../shared/ProductPicture';
 
@@ -46,12 +47,13 @@ export function OrderLineRow({
   const presentation = usePresentationFormat()(line);
   const { formatDate } = useFormat();
   const product = useDocument('products', line.productId);
+  const hasPicture = !useIsNarrowScreen();
   const { name, unitCostCents, expiryDate } = line;
   const unitCost =
     unitCostCents === null ? t('purchasing.lines.noCost') : formatMoney(unitCostCents);
   return (
     <Row style={styles.row}>
-      <ProductPicture product={product} size={32} />
+      {hasPicture && <ProductPicture product={product} size={32} />}
       <Touchable
         aria-label={t('purchasing.lines.edit', { name })}
         onPress={onEdit}

@@ -9,6 +9,7 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useFormat } from '@/hooks/useFormat';
+import { capitalize } from '@/i18n/capitalize';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
@@ -53,7 +54,7 @@ export function CalendarSheet({
     >
       <PeriodArrows period={month} allowsFuture={allowsFuture} onChange={setVisibleDate}>
         <Text variant="button" align="center" fill>
-          {formatDate(month.startDate, 'LLLL y')}
+          {capitalize(formatDate(month.startDate, 'LLLL y'))}
         </Text>
       </PeriodArrows>
       <Row gap="none" aria-hidden>

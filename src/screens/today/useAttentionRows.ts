@@ -88,7 +88,7 @@ function useLayawayRow({ overdueLayaways }: Attention): OptionalRow {
   if (!layaway) return undefined;
   const amount = formatMoney(sumCents(overdueLayaways.map(calculateLayawayBalance)));
   return {
-    icon: 'package-variant-closed',
+    icon: 'tag-heart-outline',
     tone: 'warning',
     title: t('today.layaways.title', { count: overdueLayaways.length }),
     subtitle: t('today.layaways.balance', { amount }),
