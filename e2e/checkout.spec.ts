@@ -63,33 +63,50 @@ test('200 on credit is blocked at 900 of 1,000', { tag: '@check-7' }, async ({ p
   await expect(getButton(page, 'Terminar venta')).toBeDisabled();
 });
 
-test('a scan at 30 ms a key is distinguished from typing, and ends on Enter, Tab or a pause', async ({
-  page,
-}) => {
-  const errors = [];
-  page.on('pageerror', (error) => errors.push(error.message));
-  await openStore(page, createCounterStore());
-  const searchField = page.getByLabel('Buscar o escanear');
-  const typeBarcode = (barcode) => page.keyboard.type(barcode, { delay: 30 });
-  const waitForScannerFocus = () =>
+test.describe('a scan at 30 ms a key', () => {
+  let errors;
+  const typeBarcode = (page, barcode) => page.keyboard.type(barcode, { delay: 30 });
+  const waitForScannerFocus = (page) =>
     page.locator('[aria-label="Lector de códigos"]:focus').waitFor();
 
-  await searchField.pressSequentially('agua 600', { delay: 150 });
-  await page.waitForTimeout(1000);
-  await typeBarcode(BARCODES.soda);
-  await page.keyboard.press('Enter');
-  await expect(getButton(page, 'Cobrar $19.00')).toBeVisible();
-  await expect(searchField).toHaveValue('');
+  test.beforeEach(async ({ page }) => {
+    errors = [];
+    page.on('pageerror', (error) => errors.push(error.message));
+    await openStore(page, createCounterStore());
+  });
 
-  await waitForScannerFocus();
-  await typeBarcode(BARCODES.milk);
-  await page.keyboard.press('Tab');
-  await expect(getButton(page, 'Cobrar $47.50')).toBeVisible();
+  test.afterEach(() => expect(errors).toEqual([]));
 
-  await waitForScannerFocus();
-  await typeBarcode(BARCODES.water);
-  await expect(getButton(page, 'Cobrar $53.50')).toBeVisible();
-  expect(errors).toEqual([]);
+  test('is distinguished from the text typed before it', async ({ page }) => {
+    const searchField = page.getByLabel('Buscar o escanear');
+    await searchField.pressSequentially('agua 600', { delay: 150 });
+    await page.waitForTimeout(1000);
+    await typeBarcode(page, BARCODES.soda);
+    await page.keyboard.press('Enter');
+
+    await expect(getButton(page, 'Cobrar $19.00')).toBeVisible();
+    await expect(searchField).toHaveValue('');
+    await waitForScannerFocus(page);
+  });
+
+  test('ends on Tab', async ({ page }) => {
+    await scanBarcode(page, BARCODES.soda);
+    await waitForScannerFocus(page);
+    await typeBarcode(page, BARCODES.milk);
+    await page.keyboard.press('Tab');
+
+    await expect(getButton(page, 'Cobrar $47.50')).toBeVisible();
+    await waitForScannerFocus(page);
+  });
+
+  test('ends on a pause', async ({ page }) => {
+    await scanBarcode(page, BARCODES.soda);
+    await scanBarcode(page, BARCODES.milk);
+    await waitForScannerFocus(page);
+    await typeBarcode(page, BARCODES.water);
+
+    await expect(getButton(page, 'Cobrar $53.50')).toBeVisible();
+  });
 });
 
 test('a hardware scanner keeps the focus from cart to next sale', async ({ page }) => {

@@ -69,18 +69,25 @@ test(
   },
 );
 
-test('zones can be dragged and resized, but not onto another zone', async ({ page }) => {
-  const store = new MemoryStore({ plan: 'basic' });
-  addFloorPlan(store);
-  await openStore(page, store, store.addMember('stock'));
-  await openMenuEntry(page, 'Plano de la tienda');
-  await press(page, 'Editar plano');
+test.describe('a zone in the plan editor', () => {
+  let aisle;
+  let initialBox;
+  let cellWidth;
 
-  const aisle = getButton(page, 'Pasillo 1');
-  await aisle.click();
-  const initial = await aisle.boundingBox();
-  const cellWidth = (initial.width + 6) / 4;
-  async function dragByCells(locator, cellCount) {
+  test.beforeEach(async ({ page }) => {
+    const store = new MemoryStore({ plan: 'basic' });
+    addFloorPlan(store);
+    await openStore(page, store, store.addMember('stock'));
+    await openMenuEntry(page, 'Plano de la tienda');
+    await press(page, 'Editar plano');
+
+    aisle = getButton(page, 'Pasillo 1');
+    await aisle.click();
+    initialBox = await aisle.boundingBox();
+    cellWidth = (initialBox.width + 6) / 4;
+  });
+
+  async function dragByCells(page, locator, cellCount) {
     // `hover` waits until the previous tap's DoubleTapGuard is gone.
     await locator.hover();
     const { x, y, width, height } = await locator.boundingBox();
@@ -88,16 +95,38 @@ test('zones can be dragged and resized, but not onto another zone', async ({ pag
     await page.mouse.move(x + width / 2 + cellCount * cellWidth, y + height / 2, { steps: 12 });
     await page.mouse.up();
   }
+
   async function getCellOffsets() {
     const { x, width } = await aisle.boundingBox();
-    return [x - initial.x, width - initial.width].map((offset) => Math.round(offset / cellWidth));
+    return [x - initialBox.x, width - initialBox.width].map((offset) =>
+      Math.round(offset / cellWidth),
+    );
   }
 
-  await dragByCells(aisle, -1);
-  await expect.poll(getCellOffsets).toEqual([-1, 0]);
-  await dragByCells(page.getByTestId('zone-resize-handle'), 2);
-  await expect.poll(getCellOffsets).toEqual([-1, 2]);
-  await dragByCells(aisle, 2);
-  await expect(getText(page, 'Las zonas no pueden encimarse.')).toBeVisible();
-  await expect.poll(getCellOffsets).toEqual([-1, 2]);
+  test('is moved by a drag', async ({ page }) => {
+    await dragByCells(page, aisle, -1);
+
+    await expect.poll(getCellOffsets).toEqual([-1, 0]);
+  });
+
+  test.describe('that is moved and has its corner dragged', () => {
+    test.beforeEach(async ({ page }) => {
+      await dragByCells(page, aisle, -1);
+      await expect.poll(getCellOffsets).toEqual([-1, 0]);
+      await dragByCells(page, page.getByTestId('zone-resize-handle'), 2);
+    });
+
+    test('is resized', async () => {
+      await expect.poll(getCellOffsets).toEqual([-1, 2]);
+    });
+
+    test('cannot be dragged onto another zone', async ({ page }) => {
+      await expect.poll(getCellOffsets).toEqual([-1, 2]);
+
+      await dragByCells(page, aisle, 2);
+
+      await expect(getText(page, 'Las zonas no pueden encimarse.')).toBeVisible();
+      await expect.poll(getCellOffsets).toEqual([-1, 2]);
+    });
+  });
 });

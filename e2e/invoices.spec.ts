@@ -32,6 +32,34 @@ async function sellAndOpenEditor(page: Page) {
   await press(page, 'Facturar');
 }
 
+/** Opens a new store, saves its issuer on the tax details screen, and returns the issuer's RFC. */
+async function setUpIssuer(page: Page) {
+  const rfc = createIssuerRfc();
+  await openStore(page, buildStore());
+  await openMenuEntry(page, 'Facturas');
+  await press(page, 'Configurar');
+  await fillIssuer(page, rfc);
+  await press(page, 'Guardar');
+  await expect(getText(page, 'Datos fiscales guardados')).toBeVisible();
+  await expect(getText(page, 'Faltan tus datos fiscales')).toBeHidden();
+  await press(page, 'Atrás');
+  return rfc;
+}
+
+async function requestInvoice(page: Page, buttonName: string | RegExp) {
+  await openTab(page, 'Vender');
+  await sellAndOpenEditor(page);
+  await fillReceiver(page);
+  await press(page, buttonName);
+}
+
+/** Resolves with the provider's record once the invoice's screen shows its stamp. */
+async function waitForStamp(page: Page, rfc: string) {
+  await expect(getText(page, 'Folio fiscal (UUID)')).toBeVisible({ timeout: 90_000 });
+  const [record] = await certification.getStamps(rfc);
+  return record;
+}
+
 test(
   'an RFC of 11 characters disables stamping with a format error',
   { tag: '@check-8' },
@@ -50,50 +78,48 @@ test(
   },
 );
 
-test('an invoice requested offline is stamped, shared and cancelled', async ({ page }) => {
-  const rfc = createIssuerRfc();
-  await openStore(page, buildStore());
-
-  await test.step('set up the issuer', async () => {
-    await openMenuEntry(page, 'Facturas');
-    await press(page, 'Configurar');
-    await fillIssuer(page, rfc);
-    await press(page, 'Guardar');
-    await expect(getText(page, 'Datos fiscales guardados')).toBeVisible();
-    await expect(getText(page, 'Faltan tus datos fiscales')).toBeHidden();
-    await press(page, 'Atrás');
-  });
-
-  await test.step('request it offline', async () => {
-    await setConnected(page, false);
-    await openTab(page, 'Vender');
-    await sellAndOpenEditor(page);
-    await fillReceiver(page);
-    await press(page, 'Timbrar después $19.00');
-    await expect(getText(page, 'Se timbra sola al volver la señal')).toBeVisible();
-    expect(await certification.getStamps(rfc)).toEqual([]);
-  });
+test('an invoice requested offline is stamped once the connection returns', async ({ page }) => {
+  const rfc = await setUpIssuer(page);
+  await setConnected(page, false);
+  await requestInvoice(page, 'Timbrar después $19.00');
+  await expect(getText(page, 'Se timbra sola al volver la señal')).toBeVisible();
+  expect(await certification.getStamps(rfc)).toEqual([]);
 
   await setConnected(page, true);
-  await expect(getText(page, 'Folio fiscal (UUID)')).toBeVisible({ timeout: 90_000 });
-  const [record] = await certification.getStamps(rfc);
-  await expect(getText(page, record.uuid)).toBeVisible();
 
-  await test.step('share the PDF and the XML', async () => {
+  const record = await waitForStamp(page, rfc);
+  await expect(getText(page, record.uuid)).toBeVisible();
+});
+
+test.describe('a stamped invoice', () => {
+  let rfc;
+  let record;
+
+  test.beforeEach(async ({ page }) => {
+    rfc = await setUpIssuer(page);
+    await requestInvoice(page, /^Timbrar/);
+    record = await waitForStamp(page, rfc);
+  });
+
+  test('is shared as a PDF with its UUID and QR code', async ({ page }) => {
     await press(page, 'Compartir PDF');
+
     const pdfPage = page.frameLocator('#share-preview iframe');
     await expect(pdfPage.getByText(`Folio fiscal: ${record.uuid}`)).toBeAttached();
     await expect(pdfPage.locator('.qr svg')).toBeAttached();
-    await press(page, 'Close preview');
+  });
 
+  test("is shared as the provider's XML", async ({ page }) => {
     const download = page.waitForEvent('download');
     await press(page, 'XML');
+
     expect(await readFile(await (await download).path(), 'utf8')).toBe(record.stampedXml);
   });
 
-  await test.step('cancel it', async () => {
+  test('is cancelled at the provider', async ({ page }) => {
     await press(page, 'Cancelar factura');
     await requestCancellation(page, /sin sustituta/);
+
     await expect(getText(page, /^Cancelada$/)).toBeVisible();
     expect(await certification.getStamps(rfc)).toMatchObject([{ status: 'Cancelado' }]);
   });

@@ -48,32 +48,42 @@ test(
   },
 );
 
-test('an old sale is found online, partly returned and then voided', async ({ page }) => {
-  const store = new MemoryStore();
-  const createdAtMs = Date.now() - 60 * 86_400_000;
-  const product = store.addProduct({ name: 'Tenis', priceCents: 50_000, stockMilli: 5000 });
-  store.addSale(
-    {
-      shiftId: store.openShift(0, { createdAtMs }),
-      method: 'card',
-      lines: [{ product, quantityMilli: 3000 }],
-    },
-    { createdAtMs },
-  );
-  const stockReference = admin.firestore.doc(`stores/${store.storeId}/stock/${product.id}`);
+test.describe('an old sale that is found online and partly returned', () => {
+  let stockReference;
   const getStockMilli = async () => (await stockReference.get()).get('quantityMilli');
-  await openStore(page, store);
 
-  await openMenuEntry(page, 'Historial de ventas');
-  await fillField(page, 'Ticket, cliente o producto', 'z1');
-  await press(page, /^Z-0001/);
-  await press(page, 'Devolver o cambiar');
-  await press(page, 'Sumar Tenis');
-  await press(page, 'Devolver $500.00');
-  await press(page, 'Sí, devolver');
-  await expect.poll(getStockMilli).toBe(3000);
+  test.beforeEach(async ({ page }) => {
+    const store = new MemoryStore();
+    const createdAtMs = Date.now() - 60 * 86_400_000;
+    const product = store.addProduct({ name: 'Tenis', priceCents: 50_000, stockMilli: 5000 });
+    store.addSale(
+      {
+        shiftId: store.openShift(0, { createdAtMs }),
+        method: 'card',
+        lines: [{ product, quantityMilli: 3000 }],
+      },
+      { createdAtMs },
+    );
+    stockReference = admin.firestore.doc(`stores/${store.storeId}/stock/${product.id}`);
+    await openStore(page, store);
 
-  await press(page, 'Cancelar venta');
-  await press(page, 'Sí, cancelar');
-  await expect.poll(getStockMilli).toBe(5000);
+    await openMenuEntry(page, 'Historial de ventas');
+    await fillField(page, 'Ticket, cliente o producto', 'z1');
+    await press(page, /^Z-0001/);
+    await press(page, 'Devolver o cambiar');
+    await press(page, 'Sumar Tenis');
+    await press(page, 'Devolver $500.00');
+    await press(page, 'Sí, devolver');
+  });
+
+  test('restocks the returned unit', async () => {
+    await expect.poll(getStockMilli).toBe(3000);
+  });
+
+  test('restocks the other units when it is voided', async ({ page }) => {
+    await press(page, 'Cancelar venta');
+    await press(page, 'Sí, cancelar');
+
+    await expect.poll(getStockMilli).toBe(5000);
+  });
 });

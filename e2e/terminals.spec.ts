@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { getButton, getText, openMenuEntry, openStore, openTab, press } from './support/app';
+import { getButton, getText, openMenuEntry, openStore, press } from './support/app';
 import { addProduct, openPayment, pay } from './support/checkout';
 import {
   connectAccount,
@@ -14,16 +14,18 @@ import {
 import { createCounterStore } from '../test/counterStore';
 import { finishLastOrder, setProviderMode } from '../test/mercadoPagoControl';
 
-test('the owner connects a Point, and an approved charge completes the sale', async ({ page }) => {
-  const store = createCounterStore();
-  await openStore(page, store);
+test('the owner connects an account and selects a Point', async ({ page }) => {
+  await openStore(page, createCounterStore());
   await openMenuEntry(page, 'Terminal de pago');
   await connectAccount(page);
   await press(page, /^NEWLAND N950/);
-  await expect(getText(page, 'En uso')).toBeVisible();
-  await press(page, 'Atrás');
 
-  await openTab(page, 'Vender');
+  await expect(getText(page, 'En uso')).toBeVisible();
+});
+
+test('an approved charge completes the sale', async ({ page }) => {
+  const store = createCounterStore();
+  await openStoreWithTerminal(page, store);
   await addProduct(page, 'Refresco 600 ml');
   await openPayment(page, '0');
   await openTerminalSheet(page);
