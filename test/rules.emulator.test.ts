@@ -32,6 +32,15 @@ const SERVER_COLLECTIONS = [
   'credentials',
   'invoiceFiles',
   'invoiceLeases',
+  'invoiceFolios',
+  'publicCatalog',
+];
+const TOP_LEVEL_COLLECTIONS = [
+  'storeOwners',
+  'storeDeletions',
+  'storefronts',
+  'inviteCodes',
+  'rateLimits',
 ];
 const ALL_COLLECTIONS = [...COLLECTION_NAMES, ...SERVER_COLLECTIONS];
 
@@ -242,6 +251,12 @@ describe.each(CALLERS)('$name', ({ name, readsAll, readsOwn, uploads }) => {
       uploads,
     );
   });
+});
+
+test('an owner writes no top-level collection', async () => {
+  const database = connectAs('owner');
+  const createOwn = (name) => setDoc(doc(database, name, 'owner'), { storeId: 'store' });
+  expect(await filterAllowed(TOP_LEVEL_COLLECTIONS, createOwn)).toEqual([]);
 });
 
 test('a cashier with every grantable permission lists no cost, expense or profit', async () => {
