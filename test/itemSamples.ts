@@ -28,7 +28,7 @@ const NEW_EXPENSE = { businessDate: '2025-01-01', category: 'rent', amountCents:
 const NEW_PRODUCT = { name: 'Bolillo', costCents: 200, stockMilli: 40_000 };
 
 /** A store with an open shift, a product and a customer who owes 300.00. */
-export function createSampleShop() {
+function createSampleShop() {
   const store = new MemoryStore();
   setTestIssuer(store);
   const shiftId = store.openShift(50_000);

@@ -88,3 +88,13 @@ export async function scanBarcode(text) {
   fireEvent(field, 'submitEditing', { nativeEvent: { text } });
   await flushUpdates();
 }
+
+/** Waits until exactly one element shows `text`. */
+export async function expectSingleText(text) {
+  expect(await screen.findByText(text)).toBeOnTheScreen();
+}
+
+/** Waits until at least one element shows `text`. */
+export async function expectText(text) {
+  expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
+}

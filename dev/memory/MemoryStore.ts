@@ -94,6 +94,11 @@ export class MemoryStore implements ServerDocumentReader {
     return this.getDocuments(collection).filter((document) => document.createdAtMs > timestampMs);
   }
 
+  /** The reasons of every review flag, in one list. */
+  getFlagReasons() {
+    return this.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
+  }
+
   subscribe(listener: (writes: DocumentWrite[]) => void): () => void {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);

@@ -3,7 +3,7 @@ import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { create } from 'zustand';
 
 /** Android's double-tap timeout. */
-export const DOUBLE_TAP_TIMEOUT_MS = 300;
+const DOUBLE_TAP_TIMEOUT_MS = 300;
 /** How far from the first tap, in dp, the second one can land. */
 const DOUBLE_TAP_SLOP = 32;
 

@@ -25,7 +25,6 @@ beforeEach(() => {
 });
 
 const getSaleTimeMs = (saleId) => store.getDocument('sales', saleId).createdAtMs;
-const getFlagReasons = () => store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
 
 function countPieces(phone, pieceCount) {
   const { createdAtMs: countedAtMs } = phone.workspace.clock.createTimestamp();
@@ -177,7 +176,7 @@ describe('a date three days ahead', () => {
     await countPieces(phone, 10);
     await reconnect(phone);
 
-    expect([store.getDocuments('countSessions')[0].createdAtMs, getFlagReasons()]).toEqual([
+    expect([store.getDocuments('countSessions')[0].createdAtMs, store.getFlagReasons()]).toEqual([
       nowMs,
       ['time_corrected'],
     ]);

@@ -81,7 +81,7 @@ describe.each(SEEDS)('three phones with faults, seed %i', (seed) => {
   });
 
   test('no promotion that a phone knew is flagged', () => {
-    const reasons = simulation.store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
+    const reasons = simulation.store.getFlagReasons();
     expect(reasons).not.toContain('promotion_mismatch');
   });
 

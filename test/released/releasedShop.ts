@@ -12,7 +12,6 @@ import { TestPhone } from '../TestPhone';
 const { storeId, enrolments } = phoneFixture.storage['v1/session'];
 const findMemberId = (role) => enrolments.find((enrolment) => enrolment.role === role).id;
 
-export const RELEASED_STORE_ID = storeId;
 export const RELEASED_OWNER_ID = findMemberId('owner');
 export const RELEASED_CASHIER_ID = findMemberId('cashier');
 export const RELEASED_BUSINESS_DATE = '2027-01-10';
@@ -38,7 +37,7 @@ export function createReleasedServer() {
 }
 
 /** Fills `phone`'s storage as the release left it. `connect` signs one enrolment's connection in. */
-export async function installReleasedStorage(phone, connect) {
+async function installReleasedStorage(phone, connect) {
   phone.storage.values = toStoredValues(phoneFixture.storage);
   phone.secretStorage.values = toStoredValues(phoneFixture.secretStorage);
   for (const enrolment of enrolments) await connect(enrolment);

@@ -14,7 +14,7 @@ export const describeDelivery = ({ quantityMilli, factorMilli, unitCostCents }) 
 });
 
 /** One product's cost, in the order in which the server applies its deliveries and their reversals. */
-export class CostModel {
+class CostModel {
   private deliveries = [];
 
   constructor(private settledCents) {}

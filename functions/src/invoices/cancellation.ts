@@ -20,9 +20,9 @@ import { patchDocument, readDocument } from '../shared/documents';
 /** The provider's limit for one document. After it, only SAT's portal can cancel. */
 export const MAX_CANCELLATION_REQUEST_COUNT = 5;
 /** The delay for SAT to list a request that got no response. It also keeps quick retries from exhausting the limit. */
-export const CANCELLATION_RESEND_DELAY_MS = 15 * MINUTE_MS;
+const CANCELLATION_RESEND_DELAY_MS = 15 * MINUTE_MS;
 /** A cancellation that SAT does not list within this timeout has failed. */
-export const CANCELLATION_TIMEOUT_MS = 72 * HOUR_MS;
+const CANCELLATION_TIMEOUT_MS = 72 * HOUR_MS;
 
 async function readStatusQuery(attempt: InvoiceAttempt): Promise<StatusQuery> {
   const file = await runLeasedTransaction(attempt, (transaction) =>

@@ -9,7 +9,7 @@ import { getStoreReference, patchDocument, readDocument } from '../shared/docume
 import { firestore } from '../shared/firebase';
 
 /** Covers the two requests that can follow a renewal. A holder that outlives it can no longer write. */
-export const LEASE_DURATION_MS = 2 * MAX_PROVIDER_TIMEOUT_MS + MINUTE_MS;
+const LEASE_DURATION_MS = 2 * MAX_PROVIDER_TIMEOUT_MS + MINUTE_MS;
 
 /** What the attempts at one step have sent to the provider. */
 export interface StepProgress {

@@ -12,7 +12,7 @@ import { sealInvoice } from './sealInvoice';
 import { patchDocument } from '../shared/documents';
 
 /** How long after a request the provider can still be making a stamp that a search does not find. */
-export const STAMP_SETTLING_MS = MAX_PROVIDER_TIMEOUT_MS + MINUTE_MS;
+const STAMP_SETTLING_MS = MAX_PROVIDER_TIMEOUT_MS + MINUTE_MS;
 
 /** SAT refuses a document whose date is older. */
 const SEAL_LIFETIME_MS = 72 * HOUR_MS;

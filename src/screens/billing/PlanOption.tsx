@@ -1,10 +1,11 @@
-import { formatMoney, PLANS, planSchema, type Plan } from '@marchante/domain';
+import { formatShortMoney, PLANS, planSchema, type Plan } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { Icon } from '@/components/atoms/Icon';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -44,7 +45,7 @@ export function PlanOption({ plan, priceCents, isCurrent, isSelected, onSelect }
   const palette = usePalette();
   const benefits = useBenefits(plan);
   const name = t(`common.plans.${plan}`);
-  const price = priceCents === undefined ? '' : formatMoney(priceCents).replace(/\.00$/, '');
+  const price = priceCents === undefined ? '' : formatShortMoney(priceCents);
   return (
     <Touchable
       role="radio"
@@ -56,10 +57,7 @@ export function PlanOption({ plan, priceCents, isCurrent, isSelected, onSelect }
     >
       <Card style={isSelected && [styles.selected, { borderColor: palette.primary }]}>
         <Row>
-          <Icon
-            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-            color={isSelected ? 'primary' : 'secondary'}
-          />
+          <SelectionMark type="radio" isSelected={isSelected} />
           <Row fill wrap>
             <Text variant="button">{name}</Text>
             {isCurrent && <Badge tone="accent" label={t('billing.current')} />}

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Icon } from '@/components/atoms/Icon';
 import { IconTile } from '@/components/atoms/IconTile';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -78,13 +78,7 @@ export function DataExportScreen() {
               title={t(`importExport.export.kinds.${kind}.title`)}
               subtitle={t(`importExport.export.kinds.${kind}.hint`)}
               leading={<IconTile icon={icon} tone={tone} />}
-              trailing={
-                kind === selectedKind ? (
-                  <Icon name="radiobox-marked" color="primary" />
-                ) : (
-                  <Icon name="radiobox-blank" color="secondary" />
-                )
-              }
+              trailing={<SelectionMark type="radio" isSelected={kind === selectedKind} />}
             />
           </Touchable>
         ))}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
-import { Icon } from '@/components/atoms/Icon';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -47,10 +47,7 @@ export function TemplatePicker() {
               {t(`inventory.templates.${template}.description`)}
             </Text>
           </Column>
-          <Icon
-            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-            color={isSelected ? 'primary' : 'secondary'}
-          />
+          <SelectionMark type="radio" isSelected={isSelected} />
         </Card>
       </Touchable>
     );

@@ -7,6 +7,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { addFloorPlan, assignProducts } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import {
+  expectText,
   fillField,
   openMenuEntry,
   openTab,
@@ -41,7 +42,6 @@ beforeEach(() => {
 
 const renderAsClerk = (options) =>
   renderApp({ store, memberId: store.addMember('stock'), ...options });
-const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const expectStock = (product, expectedMilli) =>
   waitFor(() => expect(getStockQuantity(product.id, store)).toBe(expectedMilli));
 const getZoneIds = (product) => store.getDocument('products', product.id).zoneIds;

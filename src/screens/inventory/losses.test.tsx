@@ -5,7 +5,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addFloorPlan, assignProducts, buildCountPayload } from '@dev/memory/inventoryFixtures';
 import { createPurchasingFixture } from '@test/purchasingFixture';
-import { fillField, openTab, press, pressKeys, renderApp } from '@test/renderApp';
+import { expectText, fillField, openTab, press, pressKeys, renderApp } from '@test/renderApp';
 
 const BOX = { kind: 'box', factorMilli: 24_000, priceCents: 30_000 };
 
@@ -17,7 +17,6 @@ beforeEach(() => {
 });
 
 const renderAsClerk = () => renderApp({ store, memberId: store.addMember('stock') });
-const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const expectButton = async (name) =>
   expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
 const expectStock = (quantity) => waitFor(() => expect(shop.getStock()).toBe(quantity));

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Icon } from '@/components/atoms/Icon';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Touchable } from '@/components/atoms/Touchable';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Notice } from '@/components/molecules/Notice';
@@ -59,12 +59,7 @@ export function CancelInvoiceSheet({ invoice, onReplace, onClose }: CancelInvoic
               onPress={() => setSelectedReason(reason)}
             >
               <ListRow
-                leading={
-                  <Icon
-                    name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-                    color={isSelected ? 'primary' : 'secondary'}
-                  />
-                }
+                leading={<SelectionMark type="radio" isSelected={isSelected} />}
                 title={t(`invoices.cancellation.reasons.${reason}`)}
                 subtitle={t('invoices.cancellation.reasonKey', { reason })}
               />

@@ -66,7 +66,7 @@ function InvoicedSales({
             title={sale.receiptNumber}
             subtitle={formatDayAndTime(sale.createdAtMs)}
             value={formatMoney(calculateNetTotal(sale))}
-onPress={canOpenSales ? () => openSale(sale.id) : undefined}
+            onPress={canOpenSales ? () => openSale(sale.id) : undefined}
           />
         ))}
       </RowGroup>

@@ -11,7 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
-import { Icon } from '@/components/atoms/Icon';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Touchable } from '@/components/atoms/Touchable';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -54,13 +54,7 @@ export function InvoiceSalePickerScreen() {
     return (
       <Touchable role="checkbox" aria-checked={isSelected} onPress={() => toggleSale(sale)}>
         <ListRow
-          leading={
-            <Icon
-              name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-              size={26}
-              color={isSelected ? 'primary' : 'secondary'}
-            />
-          }
+          leading={<SelectionMark type="checkbox" isSelected={isSelected} />}
           title={sale.receiptNumber}
           subtitle={[formatDayAndTime(sale.createdAtMs), customerName].filter(Boolean).join('\n')}
           value={formatMoney(calculateNetTotal(sale))}

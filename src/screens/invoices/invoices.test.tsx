@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { addInvoice, markStamped, setTestIssuer, TEST_RECEIVER } from '@dev/sat/testInvoices';
-import { fillField, openMenuEntry, press, renderApp } from '@test/renderApp';
+import { expectSingleText, fillField, openMenuEntry, press, renderApp } from '@test/renderApp';
 
 let store, shiftId, product;
 
@@ -55,8 +55,6 @@ async function openInvoice(options) {
   return app;
 }
 
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-
 describe('the editor', () => {
   test('requests one invoice for several sales from typed details', async () => {
     await openEditor([addSale(), addSale()]);
@@ -69,7 +67,7 @@ describe('the editor', () => {
     await press(/^G01/);
     await press('Timbrar $232.00');
 
-    await expectText('Timbrando');
+    await expectSingleText('Timbrando');
     expect(store.getDocuments('invoices')).toMatchObject([
       { content: { receiver: TEST_RECEIVER }, amounts: { saleCount: 2 } },
     ]);
@@ -79,7 +77,7 @@ describe('the editor', () => {
     await openEditor([addSale()]);
     await fillField('RFC', 'FME150620KT');
 
-    await expectText(/El RFC tiene 12 o 13 caracteres/);
+    await expectSingleText(/El RFC tiene 12 o 13 caracteres/);
     expect(screen.getByRole('button', { name: /^Timbrar/ })).toBeDisabled();
   });
 
@@ -131,7 +129,7 @@ describe('the editor', () => {
     await openEditor([addSale({ customerId })], { isConnected: false });
     await press(/^Timbrar después/);
 
-    await expectText(/Se timbra sola al volver la señal/);
+    await expectSingleText(/Se timbra sola al volver la señal/);
     expect(store.getDocuments('invoices')).toEqual([]);
   });
 
@@ -139,7 +137,7 @@ describe('the editor', () => {
     store.setDocument('profile', 'current', { issuer: null });
     await openEditor([addSale()]);
 
-    await expectText('Faltan tus datos fiscales');
+    await expectSingleText('Faltan tus datos fiscales');
     expect(screen.getByRole('button', { name: /^Timbrar/ })).toBeDisabled();
   });
 });
@@ -158,7 +156,7 @@ describe('the detail', () => {
     addFailedInvoice();
     await openInvoice();
 
-    await expectText('CFDI40147: El código postal no coincide.');
+    await expectSingleText('CFDI40147: El código postal no coincide.');
   });
 
   test('corrects a failed invoice whose sale is older than the history on the phone', async () => {
@@ -168,7 +166,7 @@ describe('the detail', () => {
     await fillField('Código postal fiscal', '01000');
     await press(/^Timbrar/);
 
-    await expectText('Timbrando');
+    await expectSingleText('Timbrando');
     expect(store.requireDocument('invoices', invoiceId).content.receiver.zip).toBe('01000');
   });
 
@@ -178,7 +176,7 @@ describe('the detail', () => {
     store.applyItem('saleVoid.create', sale.id, { shiftId });
     await openInvoice();
 
-    await expectText('Una venta cambió');
+    await expectSingleText('Una venta cambió');
   });
 
   test('says why an invoice of the former RFC cannot be cancelled', async () => {
@@ -186,7 +184,7 @@ describe('the detail', () => {
     setTestIssuer(store, { rfc: 'GOMA750101AB1' });
     await openInvoice();
 
-    await expectText(/es del RFC MUPG800315AB1/);
+    await expectSingleText(/es del RFC MUPG800315AB1/);
     expect(screen.queryByRole('button', { name: 'Cancelar factura' })).toBeNull();
   });
 
@@ -201,7 +199,7 @@ describe('the detail', () => {
     await press(new RegExp(sale.receiptNumber));
     await press('Factura');
 
-    await expectText('Esta venta ya está en la factura global');
+    await expectSingleText('Esta venta ya está en la factura global');
   });
 
   test('starts reason 01 with the replacement', async () => {
@@ -212,7 +210,7 @@ describe('the detail', () => {
     await press('Hacer la sustituta');
     await press(/^Timbrar/);
 
-    await expectText('Sustituye a');
+    await expectSingleText('Sustituye a');
     expect(store.requireDocument('invoices', invoiceId).replacementInvoiceId).not.toBeNull();
   });
 
@@ -221,7 +219,7 @@ describe('the detail', () => {
     const { phone } = await openInvoice({ isConnected: false });
     await press('Compartir PDF');
 
-    await expectText(/Inténtalo cuando vuelva la señal/);
+    await expectSingleText(/Inténtalo cuando vuelva la señal/);
     expect(phone.sharedItems).toEqual([]);
   });
 });
@@ -233,7 +231,7 @@ test('the list finds an invoice by its RFC', async () => {
   await openInvoices();
   await fillField('Buscar nombre, RFC o folio', 'tso99');
 
-  await expectText('TORTILLAS DEL SOL');
+  await expectSingleText('TORTILLAS DEL SOL');
   expect(screen.queryByText('FONDA DEL MERCADO')).toBeNull();
 });
 
@@ -245,7 +243,7 @@ test('the list keeps pending an old invoice whose sale is voided now', async () 
   await openInvoices({ isConnected: false });
   await press('Ver');
 
-  await expectText('Por revisar');
+  await expectSingleText('Por revisar');
 });
 
 test("the global invoice leads to its period's failed invoice", async () => {
@@ -260,7 +258,7 @@ test("the global invoice leads to its period's failed invoice", async () => {
   await press(/^Hacer factura global/);
   await press('Abrir esa factura');
 
-  await expectText('CFDI40139');
+  await expectSingleText('CFDI40139');
 });
 
 test('the global invoice refuses a period with too many sales', async () => {
@@ -270,7 +268,7 @@ test('the global invoice refuses a period with too many sales', async () => {
   };
   await press(/^Hacer factura global/);
 
-  await expectText(/hasta 10,000 ventas/);
+  await expectSingleText(/hasta 10,000 ventas/);
   expect(screen.getByRole('button', { name: /^Timbrar/ })).toBeDisabled();
 });
 
@@ -295,7 +293,7 @@ describe('the settings', () => {
     await fillField('RFC', 'GOMA750101AB1');
     await press('Guardar');
 
-    await expectText(/con MUPG800315AB1 ya no se podrán cancelar/);
+    await expectSingleText(/con MUPG800315AB1 ya no se podrán cancelar/);
   });
 
   test('refuse a file that is too large for a seal', async () => {
@@ -303,6 +301,6 @@ describe('the settings', () => {
     phone.pickedFile = { name: 'foto.jpg', byteCount: 3_000_000 };
     await press('Elegir archivo .cer');
 
-    await expectText(/demasiado grande para ser de un sello/);
+    await expectSingleText(/demasiado grande para ser de un sello/);
   });
 });

@@ -8,7 +8,7 @@ import { buildPayment } from '@dev/memory/payloads';
 import { addReturn } from '@dev/memory/reversals';
 import { addInvoice, markStamped, setTestIssuer, TEST_RECEIVER } from '@dev/sat/testInvoices';
 import { createDeferredShop } from '@test/deferredShop';
-import { openMenuEntry, press, renderApp } from '@test/renderApp';
+import { expectSingleText, openMenuEntry, press, renderApp } from '@test/renderApp';
 
 const PRODUCTS = [{ priceCents: 11_600, taxRate: 'iva16' }, { priceCents: 5000 }];
 
@@ -38,8 +38,6 @@ async function openInvoice(name) {
   await press(name);
 }
 
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-
 test('a returned sale offers its credit note', async () => {
   const sale = shop.addCreditSale(PRODUCTS, { method: 'cash' });
   addStampedInvoice(sale);
@@ -49,7 +47,7 @@ test('a returned sale offers its credit note', async () => {
   await press('Hacer nota de crédito');
   await press('Timbrar');
 
-  await expectText('Timbrando');
+  await expectSingleText('Timbrando');
   expect(store.getDocuments('invoices')).toContainEqual(
     expect.objectContaining({ content: expect.objectContaining({ saleReturnId }) }),
   );
@@ -64,7 +62,7 @@ test('a cashier who cannot invoice is shown that the owner makes the credit note
   addReturn(store, sale.id);
   await openSale(sale, { memberId });
 
-  await expectText(/El dueño hace su nota de crédito/);
+  await expectSingleText(/El dueño hace su nota de crédito/);
 });
 
 test('an invoice with a credit note says what to cancel first', async () => {
@@ -78,7 +76,7 @@ test('an invoice with a credit note says what to cancel first', async () => {
 
   await press('Cancelar factura');
 
-  await expectText(/Cancela o descarta esos primero/);
+  await expectSingleText(/Cancela o descarta esos primero/);
 });
 
 test('the form of an unpaid sale explains PPD in place of the payment form', async () => {
@@ -86,7 +84,7 @@ test('the form of an unpaid sale explains PPD in place of the payment form', asy
 
   await press('Facturar');
 
-  await expectText('Aún no se paga completa');
+  await expectSingleText('Aún no se paga completa');
   expect(screen.queryByRole('button', { name: /^Forma de pago/ })).toBeNull();
 });
 
@@ -119,7 +117,7 @@ describe('a layaway', () => {
     await press('Facturar');
     await press('Timbrar $166.00');
 
-    await expectText('Timbrando');
+    await expectSingleText('Timbrando');
     await waitFor(() =>
       expect(store.requireDocument('layaways', layawayId).invoiceId).not.toBeNull(),
     );

@@ -5,7 +5,7 @@ import { screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { addInvoice, setTestIssuer, TEST_RECEIVER } from '@dev/sat/testInvoices';
-import { openMenuEntry, press, renderApp } from '@test/renderApp';
+import { expectSingleText, openMenuEntry, press, renderApp } from '@test/renderApp';
 
 const FAILED_FIELDS = { status: 'failed', error: { code: 'tax_rate_missing' } };
 
@@ -54,8 +54,6 @@ async function chooseRate(label) {
   await press('Confirmar IVA');
 }
 
-const expectText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
-
 describe('a named invoice', () => {
   test('saves the confirmed suggestion and applies it to the sale', async () => {
     await openEditor(addUnratedSale('Tenis escolar'));
@@ -76,7 +74,7 @@ describe('a named invoice', () => {
     await chooseRate('16%');
     await press(/^Timbrar/);
 
-    await expectText('Timbrando');
+    await expectSingleText('Timbrando');
     expect(store.getDocuments('invoices')[0].content.unlistedTaxRates).toEqual([
       { name: 'Varios', unitPriceCents: 11_600, taxRate: 'iva16' },
     ]);
@@ -103,7 +101,7 @@ describe('a named invoice', () => {
     await press('Confirmar IVA');
     await press(/^Timbrar/);
 
-    await expectText('Timbrando');
+    await expectSingleText('Timbrando');
     expect(store.requireDocument('invoices', invoiceId).amounts.totalCents).toBe(11_600);
   });
 });
@@ -114,7 +112,7 @@ describe('a global invoice', () => {
     await chooseRate('0%');
     await press(/^Timbrar \$/);
     await press('Timbrar');
-    await expectText('Timbrando');
+    await expectSingleText('Timbrando');
   }
 
   const expectedInvoice = {

@@ -3,7 +3,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { addOrder, addSupplier } from '@dev/memory/inventoryFixtures';
 import { buildDrawerPayment, createPurchasingFixture } from '@test/purchasingFixture';
-import { fillField, openMenuEntry, openTab, press, pressKeys, renderApp } from '@test/renderApp';
+import {
+  expectText,
+  fillField,
+  openMenuEntry,
+  openTab,
+  press,
+  pressKeys,
+  renderApp,
+} from '@test/renderApp';
 
 let shop, supplierId;
 
@@ -19,7 +27,6 @@ function createShop(productOptions) {
 
 beforeEach(() => createShop());
 
-const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const waitForValue = (getValue, expected) => waitFor(() => expect(getValue()).toEqual(expected));
 const getPrice = () => getDefaultPresentation(shop.getProduct()).priceCents;
 const getOrders = () => shop.store.getDocuments('purchaseOrders');

@@ -8,7 +8,15 @@ import {
   buildReceiptPayload,
 } from '@dev/memory/inventoryFixtures';
 import { MemoryStore } from '@dev/memory/MemoryStore';
-import { fillField, openMenuEntry, openTab, press, pressKeys, renderApp } from '@test/renderApp';
+import {
+  expectText,
+  fillField,
+  openMenuEntry,
+  openTab,
+  press,
+  pressKeys,
+  renderApp,
+} from '@test/renderApp';
 
 let store, soda, lines, supplierId;
 
@@ -25,7 +33,6 @@ beforeEach(() => {
   supplierId = addSupplier(store, { phoneNumber: '5512345678', email: 'ventas@valle.mx' });
 });
 
-const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const getOrder = () => store.getDocuments('purchaseOrders')[0];
 
 async function openPurchases({ memberFields, ...options } = {}) {

@@ -3,6 +3,7 @@ import {
   formatMoney,
   getReturnableQuantity,
   getSaleUnit,
+  getUnrefundedLineTotal,
   isMeasuredLine,
   ONE_UNIT,
   toMilli,
@@ -41,7 +42,7 @@ export function ReturnLineRow({ line, quantityMilli, onChange }: ReturnLineRowPr
   const stepMilli = isMeasured ? returnableMilli : ONE_UNIT;
   const limitText = t('sales.return.returnable', {
     quantity: formatMilli(returnableMilli),
-    amount: formatMoney(line.totalCents - line.refundedCents),
+    amount: formatMoney(getUnrefundedLineTotal(line)),
   });
 
   function confirmQuantity(typedMilli: number): void {

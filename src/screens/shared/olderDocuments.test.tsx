@@ -12,7 +12,15 @@ import {
   createOldStore,
   getPastOptions,
 } from '@test/oldShop';
-import { fillField, flushUpdates, openMenuEntry, openTab, press, renderApp } from '@test/renderApp';
+import {
+  expectText,
+  fillField,
+  flushUpdates,
+  openMenuEntry,
+  openTab,
+  press,
+  renderApp,
+} from '@test/renderApp';
 
 const OLD = getPastOptions(100);
 
@@ -23,7 +31,6 @@ beforeEach(() => {
   product = store.addProduct({ priceCents: 11_600, costCents: 7000, taxRate: 'iva16' });
 });
 
-const expectText = async (text) => expect((await screen.findAllByText(text))[0]).toBeOnTheScreen();
 const getRowCount = () => screen.UNSAFE_getAllByType(CardList).at(-1).props.items.length;
 const queryOlderButton = () => screen.queryByRole('button', { name: 'Ver anteriores' });
 

@@ -11,8 +11,8 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Icon } from '@/components/atoms/Icon';
 import { IconTile } from '@/components/atoms/IconTile';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Touchable } from '@/components/atoms/Touchable';
 import { Field } from '@/components/molecules/Field';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -101,12 +101,7 @@ function RoleOption({
         title={label}
         subtitle={t(`team.roleDescriptions.${role}`)}
         leading={<IconTile {...ROLE_TILES[role]} />}
-        trailing={
-          <Icon
-            name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
-            color={isSelected ? 'primary' : 'secondary'}
-          />
-        }
+        trailing={<SelectionMark type="radio" isSelected={isSelected} />}
       />
     </Touchable>
   );

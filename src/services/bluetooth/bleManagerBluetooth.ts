@@ -18,7 +18,8 @@ const isAndroid = () => Platform.OS === 'android';
 /** Before Android 12, a scan needs the location permission and a connection needs none. */
 function listPermissions(use: 'scan' | 'connect'): Permission[] {
   if (!isAndroid()) return [];
-  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } = PermissionsAndroid.PERMISSIONS;
+  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
+    PermissionsAndroid.PERMISSIONS;
   if (Number(Platform.Version) >= ANDROID_12_API_LEVEL) return [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
   return use === 'scan' ? [ACCESS_FINE_LOCATION] : [];
 }

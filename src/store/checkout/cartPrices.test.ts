@@ -45,7 +45,7 @@ async function finishSale() {
   await getState().commitSale(await getOrOpenShiftId(phone), [...payments, payment]);
   await phone.sync();
   expect(store.getDocuments('sales')).toHaveLength(1);
-  return store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
+  return store.getFlagReasons();
 }
 
 beforeEach(async () => {

@@ -1,13 +1,14 @@
 import {
-  formatMoneyInput,
-  getCollectedAmount,
-  isIncomeLine,
   calculateUnreturnedValue,
-  sumRounding,
+  formatMoneyInput,
   formatQuantityInput,
   getBusinessDayStartMs,
+  getCollectedAmount,
   getLocalDateTime,
+  getUnrefundedLineTotal,
+  isIncomeLine,
   sumDiscounts,
+  sumRounding,
   type SaleLine,
   type StoreDocument,
 } from '@marchante/domain';
@@ -57,7 +58,7 @@ export async function exportSales(
       )
       .join(' + ');
   const getIncomeCents = (sale: Sale, line: SaleLine) =>
-    sale.status === 'completed' && isIncomeLine(line) ? line.totalCents - line.refundedCents : 0;
+    sale.status === 'completed' && isIncomeLine(line) ? getUnrefundedLineTotal(line) : 0;
 
   const headers = t('importExport.export.saleColumns', { returnObjects: true });
   return formatCsv(records, [

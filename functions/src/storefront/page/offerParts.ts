@@ -18,7 +18,7 @@ import type { PageContext } from './pageContext';
 export const getOfferUnit = (offer: Offer) => getUnitSymbol(getSaleUnit(offer.kind));
 
 /** `3 por $25`. Undefined when the offer has no promotion today. */
-export function formatOfferPromotion(offer: Offer, { findPromotions, messages }: PageContext) {
+function formatOfferPromotion(offer: Offer, { findPromotions, messages }: PageContext) {
   const rule = findOfferPromotion(offer, findPromotions)?.rule;
   return rule && messages.promotions[rule.type](getPromotionLabelValues(rule, offer.kind));
 }

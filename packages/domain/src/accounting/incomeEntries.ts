@@ -1,9 +1,10 @@
 import { groupBy } from '../core/arrays';
-import { allocateCents, sumCents, toCents } from '../core/units';
+import { allocateCents, sumCents } from '../core/units';
 import type { DocumentReader } from '../documents/types';
 import { getChargedLines } from '../invoices/concepts';
 import { extractTaxes, sumTaxAmounts } from '../invoices/taxes';
 import { createTaxRateLookup } from '../invoices/unsetTaxRates';
+import { getUnrefundedLineTotal } from '../sales/refunds';
 import type { Invoice } from '../shapes/invoices';
 import type { PaymentMethod } from '../shapes/payments';
 import type { TaxRate } from '../shapes/product';
@@ -49,12 +50,10 @@ export function getInvoicingState(invoice: Invoice | undefined): InvoicingState 
   return invoice.content.kind === 'global' ? 'global' : 'named';
 }
 
-const getKeptTotal = (line: SaleLine) => toCents(line.totalCents - line.refundedCents);
-
 /** As a global invoice does: per sale and rate, with IEPS itemized. */
 function calculateTaxes(lines: readonly SaleLine[], taxRate: TaxRate | null) {
   const amounts = taxRate
-    ? lines.map((line) => ({ ...line, taxRate, grossCents: getKeptTotal(line) }))
+    ? lines.map((line) => ({ ...line, taxRate, grossCents: getUnrefundedLineTotal(line) }))
     : [];
   const { transfers } = extractTaxes(amounts);
   return {
@@ -82,7 +81,7 @@ export function listIncomeEntries(
 
   return [...linesByRate].flatMap(([taxRate, lines]) => {
     const taxes = calculateTaxes(lines, taxRate);
-    const totalShares = allocateCents(sumCents(lines.map(getKeptTotal)), weights);
+    const totalShares = allocateCents(sumCents(lines.map(getUnrefundedLineTotal)), weights);
     const iepsShares = allocateCents(taxes.iepsCents, weights);
     const ivaShares = allocateCents(taxes.ivaCents, weights);
     return sale.payments.map(({ method }, index) => {

@@ -75,3 +75,7 @@ export function repricePresentations(
     ]),
   );
 }
+
+/** False for an archived product, and for one whose price the cashier types. */
+export const hasFixedPrice = (product: { isArchived: boolean; isOpenPrice: boolean }) =>
+  !product.isArchived && !product.isOpenPrice;

@@ -33,7 +33,7 @@ const createCostVersion = (productId: string, { versionId, costCents }: NewCost)
   createDocument('costVersions', versionId, { productId, costCents });
 
 /** Creates a cost version and makes it the product's current one. */
-export function getCostChanges(productId: string, cost: NewCost): DocumentChange[] {
+function getCostChanges(productId: string, cost: NewCost): DocumentChange[] {
   return [
     createCostVersion(productId, cost),
     updateDocument('products', productId, (product) =>

@@ -7,7 +7,9 @@ import type { ProductDetails } from '../shapes/product';
 type Product = StoreDocument<'products'>;
 
 /** Barcodes are strings and scale codes are numbers, so the two never collide. */
-export const getProductCodes = (product: ProductDetails): (string | number)[] =>
+export type ProductCode = string | number;
+
+export const getProductCodes = (product: ProductDetails): ProductCode[] =>
   product.scaleCode === null
     ? getAllBarcodes(product)
     : [...getAllBarcodes(product), product.scaleCode];

@@ -103,3 +103,7 @@ export function listRestoredProducts<Value extends Pick<ProductDetails, 'variant
     ? variants
     : [product];
 }
+
+/** The same for all variants of a model. A product without variants gives its own id. */
+export const getModelId = (product: { id: string; variant?: { groupId: string } | null }) =>
+  product.variant?.groupId ?? product.id;

@@ -1,6 +1,7 @@
-import { getChoiceKey, getProductChoices, type ProductChoice } from './productChoices';
+import { getProductChoices, type ProductChoice } from './productChoices';
 import { createCategoryMatcher, getCategories } from '../catalog/categories';
 import { sortByName, sortFirstByName } from '../catalog/productLists';
+import { getModelId } from '../catalog/variants';
 import { getNameKey } from '../core/text';
 import type { StoreDocument } from '../documents/types';
 
@@ -45,12 +46,12 @@ export class ProductGrid {
     const featured: Product[] = [];
     const tiles = this.collapseModels(products);
     for (const product of tiles) {
-      if (product.isFavorite || ranks.has(getChoiceKey(product))) featured.push(product);
+      if (product.isFavorite || ranks.has(getModelId(product))) featured.push(product);
       else if (product.createdAtMs > rankedAtMs) this.added.push(product);
       else this.unranked.push(product);
     }
 
-    const getRank = (product: Product) => ranks.get(getChoiceKey(product)) ?? ranks.size;
+    const getRank = (product: Product) => ranks.get(getModelId(product)) ?? ranks.size;
     this.featured = sortByName(featured).sort(
       (first, second) =>
         Number(second.isFavorite) - Number(first.isFavorite) || getRank(first) - getRank(second),
@@ -72,7 +73,7 @@ export class ProductGrid {
     return getProductChoices(
       tiles
         .slice(0, count)
-        .flatMap((product) => this.variantsByGroupId.get(getChoiceKey(product)) ?? product),
+        .flatMap((product) => this.variantsByGroupId.get(getModelId(product)) ?? product),
     );
   }
 

@@ -1,4 +1,4 @@
-import { getChoiceKey } from './productChoices';
+import { getModelId } from '../catalog/variants';
 import { DAY_MS } from '../core/time';
 import type { DocumentReader } from '../documents/types';
 
@@ -16,7 +16,7 @@ export function rankBestSellers(documents: DocumentReader, nowMs: number): strin
     for (const { productId } of sale.lines) {
       const product = productId && documents.getDocument('products', productId);
       if (!product || product.isArchived) continue;
-      const key = getChoiceKey(product);
+      const key = getModelId(product);
       lineCounts.set(key, (lineCounts.get(key) ?? 0) + 1);
     }
   }

@@ -89,7 +89,7 @@ describe('a typed price', () => {
     store.applyItem('sale.create', cart.saleId, payload, { authorId });
     return {
       totalCents: store.getDocument('sales', cart.saleId).totalCents,
-      reasons: store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons),
+      reasons: store.getFlagReasons(),
     };
   }
 

@@ -1,3 +1,4 @@
+import { getModelId } from '../catalog/variants';
 import { groupBy } from '../core/arrays';
 import type { StoreDocument } from '../documents/types';
 
@@ -11,13 +12,9 @@ export interface ProductChoice {
   variantGroupId: string | null;
 }
 
-/** The same for all variants of a model. */
-export const getChoiceKey = (product: StoreDocument<'products'>) =>
-  product.variant?.groupId ?? product.id;
-
 /** Collapses the variants of each model into one choice. A model's only listed variant stays a product. */
 export function getProductChoices(products: readonly StoreDocument<'products'>[]): ProductChoice[] {
-  const groups = groupBy(products, getChoiceKey);
+  const groups = groupBy(products, getModelId);
   return [...groups.values()].flatMap((group) => {
     const [product] = group;
     if (!product) return [];

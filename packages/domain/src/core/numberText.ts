@@ -45,6 +45,9 @@ export function formatMoney(cents: number): string {
   return `${cents < 0 ? '−' : ''}$${groupThousands(formatMoneyInput(Math.abs(cents)))}`;
 }
 
+/** `formatMoney` without the centavos of a whole amount: `$50`, `$12.50`. */
+export const formatShortMoney = (cents: number) => formatMoney(cents).replace(/\.00$/, '');
+
 /** Formats thousandths for display, without the unit. Kilograms show their grams, as a scale does: `0.750`. */
 export function formatQuantity(milli: number, unit: 'piece' | 'kg' | 'm' | 'l'): string {
   const magnitude = Math.abs(milli);

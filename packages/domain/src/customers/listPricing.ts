@@ -29,10 +29,6 @@ export function applyPercentage(priceCents: Cents, basisPoints: number): Cents {
   return toCents(Math.min(adjustedCents, MAX_PRICE_CENTS));
 }
 
-/** The cashier types the price of an open-price product, so a list has none for it. */
-export const acceptsListPrice = (product: StoreDocument<'products'>) =>
-  !product.isArchived && !product.isOpenPrice;
-
 /** Prices every presentation from its regular price, so that applying a percentage twice does not compound. */
 export function buildPercentageEdits(
   products: readonly StoreDocument<'products'>[],

@@ -1,16 +1,14 @@
 import type { RowReader } from './RowReader';
 import { getPlainBarcode } from './sheetCodes';
-import { getProductCodes } from '../catalog/restoredCodes';
+import { getProductCodes, type ProductCode } from '../catalog/restoredCodes';
 import { expandUpcE } from '../core/barcode';
 import type { StoreDocument } from '../documents/types';
 import type { ProductDetails } from '../shapes/product';
 
 type Product = StoreDocument<'products'>;
-/** Barcodes are strings and scale codes are numbers, so the two never collide. */
-type Code = string | number;
 
 /** Eight digits can be both an EAN-8 and a UPC-E, so both readings share a key. */
-function getCodeKey(code: Code): Code {
+function getCodeKey(code: ProductCode): ProductCode {
   if (typeof code === 'number') return code;
   const barcode = getPlainBarcode(code);
   return expandUpcE(barcode) ?? barcode;
@@ -19,10 +17,13 @@ function getCodeKey(code: Code): Code {
 /** Restores what `current` has in place of each of `takenCodes`, unless that is taken too. */
 function removeCodes(
   details: ProductDetails,
-  takenCodes: Code[],
+  takenCodes: ProductCode[],
   current: Product | undefined,
 ): ProductDetails {
-  const pickFreeCode = <Value extends Code>(code: Value | null, currentCode?: Value | null) => {
+  const pickFreeCode = <Value extends ProductCode>(
+    code: Value | null,
+    currentCode?: Value | null,
+  ) => {
     if (code === null || !takenCodes.includes(code)) return code;
     return current?.isArchived ? null : (currentCode ?? null);
   };
@@ -44,7 +45,7 @@ function removeCodes(
 
 /** Returns a function that gives a planned product its codes, less those that another product on sale has by then. */
 export function createCodeAssigner(products: readonly Product[]) {
-  const ownerNamesByKey = new Map<Code, string>();
+  const ownerNamesByKey = new Map<ProductCode, string>();
   function addOwner(product: ProductDetails): void {
     for (const code of getProductCodes(product))
       ownerNamesByKey.set(getCodeKey(code), product.name);

@@ -1,18 +1,16 @@
 import type { ImportAnswers } from './assumptions';
 import { hasSameName, type CatalogIndex } from './matchProducts';
 import type { ImportedProduct } from './readProduct';
+import type { ProductCode } from '../catalog/restoredCodes';
 import { foldText } from '../core/text';
 
-/** Barcodes are strings and scale codes are numbers, so the two never collide. */
-type Code = string | number;
-
-const listCodes = ({ barcodes, presentations, fields }: ImportedProduct): Code[] => [
+const listCodes = ({ barcodes, presentations, fields }: ImportedProduct): ProductCode[] => [
   ...barcodes,
   ...presentations.flatMap(({ barcode }) => barcode ?? []),
   ...(typeof fields.scaleCode === 'number' ? [fields.scaleCode] : []),
 ];
 
-function removeCode(product: ImportedProduct, code: Code): void {
+function removeCode(product: ImportedProduct, code: ProductCode): void {
   product.barcodes = product.barcodes.filter((barcode) => barcode !== code);
   for (const presentation of product.presentations)
     if (presentation.barcode === code) delete presentation.barcode;
@@ -32,7 +30,7 @@ export function removeDuplicateCodes(
 ): void {
   const candidates = products.filter(({ fields }) => !fields.isArchived);
   if (answer === 'last') candidates.reverse();
-  const ownersByCode = new Map<Code, ImportedProduct>();
+  const ownersByCode = new Map<ProductCode, ImportedProduct>();
   for (const product of candidates)
     for (const barcode of product.barcodes) {
       const storeOwner = index.byBarcode.get(barcode)?.[0];

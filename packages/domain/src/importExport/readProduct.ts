@@ -84,7 +84,7 @@ const KIND_KEYWORDS: Keywords<PresentationKind> = [
   ['other', /^(paquete|pack)$/],
 ];
 
-export function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
+function omitUndefined<Fields extends object>(fields: Fields): Partial<Fields> {
   const definedFields: Partial<Fields> = {};
   for (const key in fields) if (fields[key] !== undefined) definedFields[key] = fields[key];
   return definedFields;

@@ -46,7 +46,7 @@ export interface OpenCountRound {
   expiresAtMs: number;
 }
 
-export function findOpenCountRound(
+function findOpenCountRound(
   product: StoreDocument<'products'>,
   documents: DocumentReader,
 ): OpenCountRound | undefined {

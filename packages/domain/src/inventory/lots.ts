@@ -13,7 +13,7 @@ export const EXPIRY_WARNING_DAY_COUNT = 7;
 const MAX_LOT_COUNT = 12;
 
 /** What `stockMilli` still holds of `lots`, oldest first. */
-export function getRemainingLots(lots: readonly StockLot[], stockMilli: number): StockLot[] {
+function getRemainingLots(lots: readonly StockLot[], stockMilli: number): StockLot[] {
   const remainingLots: StockLot[] = [];
   let unassignedMilli = stockMilli;
   for (const lot of [...lots].reverse()) {

@@ -18,7 +18,7 @@ import {
 import type { DocumentReader } from '../documents/types';
 import { sumDiscounts } from '../pricing/priceCart';
 import { isIncomeLine } from '../sales/income';
-import { getReturnableQuantity } from '../sales/refunds';
+import { getReturnableQuantity, getUnrefundedLineTotal } from '../sales/refunds';
 import type { GrossAmount, NamedInvoiceOptions } from '../shapes/invoices';
 import { isMeasuredUnit } from '../shapes/measuredUnits';
 import { BASE_PRESENTATION_KINDS, type PresentationKind } from '../shapes/product';
@@ -72,18 +72,16 @@ export function isWithholdingApplicable(
   );
 }
 
-const getKeptTotal = (line: SaleLine) => toCents(line.totalCents - line.refundedCents);
-
 /** What the unreturned quantity cost before its discount. */
 const getKeptSubtotal = (line: SaleLine) =>
   toCents(
-    getKeptTotal(line) +
+    getUnrefundedLineTotal(line) +
       scaleInteger(sumDiscounts([line]), getReturnableQuantity(line), line.quantityMilli),
   );
 
 /** An invoice holds only income. SAT refuses concepts without a value, so free and fully refunded lines are left out too. */
 export const getChargedLines = (sale: Sale) =>
-  sale.lines.filter((line) => isIncomeLine(line) && getKeptTotal(line) > 0);
+  sale.lines.filter((line) => isIncomeLine(line) && getUnrefundedLineTotal(line) > 0);
 
 /** A rate is never guessed. `applyTaxRates` fills in the unset ones that a member has chosen. */
 function requireTaxRate({ taxRate }: SaleLine) {
@@ -98,12 +96,14 @@ const toGrossAmount = (line: SaleLine, grossCents: Cents, itemizesIeps: boolean)
 });
 
 export const listGrossAmounts = (sale: Sale, itemizesIeps: boolean) =>
-  getChargedLines(sale).map((line) => toGrossAmount(line, getKeptTotal(line), itemizesIeps));
+  getChargedLines(sale).map((line) =>
+    toGrossAmount(line, getUnrefundedLineTotal(line), itemizesIeps),
+  );
 
 function calculateConceptAmounts(lines: SaleLine[], itemizesIeps: boolean) {
   const extractLineTaxes = (getGrossCents: (line: SaleLine) => Cents) =>
     extractTaxes(lines.map((line) => toGrossAmount(line, getGrossCents(line), itemizesIeps)));
-  const charged = extractLineTaxes(getKeptTotal);
+  const charged = extractLineTaxes(getUnrefundedLineTotal);
   const undiscounted = extractLineTaxes(getKeptSubtotal);
   const amountCents = toCents(Math.max(undiscounted.netCents, charged.netCents));
   return {

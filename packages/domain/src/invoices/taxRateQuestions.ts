@@ -2,6 +2,7 @@ import { createTaxRateLookup, type UnratedItem } from './unsetTaxRates';
 import { buildProductUpdates } from '../catalog/productChanges';
 import { sortByText } from '../catalog/productLists';
 import { suggestTaxRate } from '../catalog/taxRateSuggestion';
+import { getModelId } from '../catalog/variants';
 import { groupBy } from '../core/arrays';
 import { AppError } from '../core/errors';
 import type { Cents } from '../core/units';
@@ -31,8 +32,6 @@ export interface TaxRateGroup {
 }
 
 const NO_DOCUMENTS = { getDocument: () => undefined };
-
-const getModelId = (product: Product) => product.variant?.groupId ?? product.id;
 
 function buildProductQuestions(items: readonly UnratedItem[], products: readonly Product[]) {
   const soldIds = new Set(items.map((item) => item.productId));

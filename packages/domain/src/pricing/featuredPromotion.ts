@@ -1,5 +1,5 @@
 import { calculatePromotionTotal } from './promotionSavings';
-import { formatMoney, formatQuantityInput } from '../core/numberText';
+import { formatQuantityInput, formatShortMoney } from '../core/numberText';
 import { ONE_UNIT, toMilli, type Cents, type Milli } from '../core/units';
 import { getSaleUnit, getUnitSymbol } from '../shapes/measuredUnits';
 import type { PresentationKind } from '../shapes/product';
@@ -36,8 +36,6 @@ export function findFeaturedPromotion(
     .filter((promotion) => Math.round(getPrice(promotion)) < unitPriceCents)
     .sort((first, second) => getPrice(first) - getPrice(second))[0];
 }
-
-const formatShortMoney = (cents: Cents) => formatMoney(cents).replace(/\.00$/, '');
 
 /** The two figures of a label such as `2 kg por $50`, for any language. `kind` is what the rule counts. */
 export function getPromotionLabelValues(rule: PromotionRule, kind: PresentationKind) {

@@ -15,7 +15,6 @@ function sellThree(promotion, { daysAfterTuesday = 0, line = {}, ...sale } = {})
   const createdAtMs = TUESDAY_NOON_MS + daysAfterTuesday * DAY_MS;
   return store.addSale({ shiftId, lines, ...sale }, { authorId: cashierId, createdAtMs });
 }
-const getFlagReasons = () => store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
 
 beforeEach(() => {
   store = new MemoryStore();
@@ -29,7 +28,7 @@ beforeEach(() => {
 });
 
 describe('a cashier with no discount permission is not flagged for', () => {
-  afterEach(() => expect(getFlagReasons()).toEqual([]));
+  afterEach(() => expect(store.getFlagReasons()).toEqual([]));
 
   test('a promotion of the product', () => {
     expect(sellThree(addPromotion(store, { product })).totalCents).toBe(2500);
@@ -101,7 +100,7 @@ describe('the sale is applied and flagged when it claims', () => {
     ],
   ])('%s', (_name, prepareClaim) => {
     sellThree(...prepareClaim());
-    expect(getFlagReasons()).toEqual(['promotion_mismatch']);
+    expect(store.getFlagReasons()).toEqual(['promotion_mismatch']);
   });
 });
 

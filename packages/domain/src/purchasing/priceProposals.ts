@@ -1,6 +1,7 @@
 import { findCostBeforeRise, getCostHistory } from './costHistory';
 import {
   calculateUnitLoss,
+  hasFixedPrice,
   isPricedInProportion,
   repricePresentations,
   type UnitPrice,
@@ -40,8 +41,6 @@ export interface PriceProposal {
   /** The target gives FALLBACK_MARGIN_PERCENT. */
   isFallback?: boolean;
 }
-
-const hasFixedPrice = (product: Product) => !product.isArchived && !product.isOpenPrice;
 
 /** The default presentation, and those that `repricePresentations` does not keep in proportion to it. */
 function listPricedPresentations(product: Product): IdentifiedPresentation[] {

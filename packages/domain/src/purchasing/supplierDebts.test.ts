@@ -23,7 +23,6 @@ const buildPayment = (amountCents, fields = {}, options) =>
   );
 const pay = (...parameters) => shop.store.processItem(buildPayment(...parameters));
 const getDebt = () => calculateOrderDebt(shop.getOrder(orderId));
-const getFlagReasons = () => shop.store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
 
 test('a delivery on credit owes its total', () => {
   expect(getDebt()).toBe(20_000);
@@ -81,7 +80,10 @@ test("a second phone's payment of the same debt is recorded and flagged", () => 
   pay(20_000);
   pay(20_000, { shiftId });
 
-  expect([shop.getCash(shiftId), getFlagReasons()]).toEqual([30_000, ['payment_over_balance']]);
+  expect([shop.getCash(shiftId), shop.store.getFlagReasons()]).toEqual([
+    30_000,
+    ['payment_over_balance'],
+  ]);
 });
 
 test('a payment of a receipt that the server lacks stays out of its drawer', () => {

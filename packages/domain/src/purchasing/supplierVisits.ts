@@ -12,7 +12,7 @@ import { MAX_ORDER_LINE_COUNT, type OrderLine, type Supplier } from '../shapes/p
 
 type SupplierDocument = StoreDocument<'suppliers'>;
 
-export const isVisitDay = ({ visitDays, isArchived }: Supplier, businessDate: string) =>
+const isVisitDay = ({ visitDays, isArchived }: Supplier, businessDate: string) =>
   !isArchived && Boolean(visitDays?.includes(getWeekdayIndex(businessDate)));
 
 /** The first visit on or after `businessDate`. Undefined for a supplier without visit days. */

@@ -33,8 +33,6 @@ function sellTenAtCost(product, costVersionId) {
   return store.getDocument('saleCosts', store.addSale({ shiftId, lines }).id).lineCostsCents[0];
 }
 
-const getFlagReasons = () => store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
-
 describe('a sale of 10 pieces of a product that cost 5.00', () => {
   let product;
   const buildCostEdit = (versionId, costCents = 600) => ({
@@ -159,7 +157,7 @@ describe('a rejected product with a starting stock of 20 and a cost of 6.00', ()
   ])('gets its %s flagged', (_name, applyItem) => {
     applyItem();
 
-    expect(getFlagReasons()).toEqual(['missing_product']);
+    expect(store.getFlagReasons()).toEqual(['missing_product']);
   });
 });
 

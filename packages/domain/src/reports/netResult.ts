@@ -38,7 +38,7 @@ export const getPeriodTimes = ({ startDate, endDate }: Period, documents: Docume
 });
 
 /** As in the day summary, a shift belongs to the day on which it was opened. */
-export function selectPeriodSources(
+function selectPeriodSources(
   { summaries, expenses, shifts }: ResultSources,
   period: Period,
   documents: DocumentReader,

@@ -2,6 +2,7 @@ import { createCategoryResolver } from '../catalog/categories';
 import { groupBy } from '../core/arrays';
 import { scaleInteger, sumCents } from '../core/units';
 import type { DocumentReader } from '../documents/types';
+import { compareByRevenue } from '../sales/salesReport';
 import type { ProductSalesTotals, SalesSummary } from '../shapes/summaries';
 import { valueUncostedSales } from '../summaries/uncostedSales';
 
@@ -22,9 +23,6 @@ export interface CategoryResult extends MarginTotals {
   category: string | null;
   products: ProductResult[];
 }
-
-const compareByRevenue = (first: MarginTotals, second: MarginTotals) =>
-  second.revenueCents - first.revenueCents;
 
 /** Undefined when none of the revenue has a known cost. */
 export function calculateSalesMargin({ costedRevenueCents, costCents }: MarginTotals) {

@@ -20,6 +20,9 @@ const REFUND_METHOD_ORDER: PaymentMethod[] = [
 export const getReturnableQuantity = (line: SaleLine): Milli =>
   toMilli(line.quantityMilli - line.returnedMilli);
 
+export const getUnrefundedLineTotal = (line: SaleLine): Cents =>
+  toCents(line.totalCents - line.refundedCents);
+
 export function hasReturnableLines(sale: Sale): boolean {
   return sale.status === 'completed' && sale.lines.some((line) => getReturnableQuantity(line) > 0);
 }
@@ -27,7 +30,7 @@ export function hasReturnableLines(sale: Sale): boolean {
 /** The sale's income after its returns and void: without deposits, principals and cash rounding. */
 export function calculateNetTotal(sale: Sale): Cents {
   const lines = sale.status === 'voided' ? [] : sale.lines.filter(isIncomeLine);
-  return sumCents(lines.map((line) => line.totalCents - line.refundedCents));
+  return sumCents(lines.map(getUnrefundedLineTotal));
 }
 
 /** The value of the lines that can still be returned, income or not. */
@@ -40,7 +43,7 @@ export const calculateUnreturnedValue = (sale: Sale) =>
  * `quantityMilli` is positive and at most the returnable quantity.
  */
 export function calculateLineRefund(line: SaleLine, quantityMilli: Milli): Cents {
-  const unrefundedCents = BigInt(line.totalCents - line.refundedCents);
+  const unrefundedCents = BigInt(getUnrefundedLineTotal(line));
   return toCents(
     Number((unrefundedCents * BigInt(quantityMilli)) / BigInt(getReturnableQuantity(line))),
   );

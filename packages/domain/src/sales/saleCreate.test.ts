@@ -18,7 +18,6 @@ beforeEach(() => {
 const buildPayload = (options = {}) =>
   buildSalePayload({ shiftId, lines: [{ product }], ...options });
 const trySale = (payload, options) => store.tryItem('sale.create', randomUUID(), payload, options);
-const getReviewReasons = () => store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
 const getProfitCents = () =>
   summarizeShifts(store.getDocuments('shifts'), store.getDocuments('shiftCosts')).profitCents;
 
@@ -129,7 +128,7 @@ describe('rejections', () => {
 describe('review flags', () => {
   function expectAppliedWithReasons(rejection, expectedReasons) {
     expect(rejection).toBeNull();
-    expect(getReviewReasons()).toEqual(expectedReasons);
+    expect(store.getFlagReasons()).toEqual(expectedReasons);
   }
 
   function sellAsCashier(memberFields, line = {}) {
@@ -216,7 +215,7 @@ describe('credit with a limit of 1,000 and a balance of 900', () => {
     store.addSale({ shiftId, customerId, method: 'credit', lines: [{ product }] });
 
     expect(getBalanceCents()).toBe(100_000);
-    expect(getReviewReasons()).toEqual([]);
+    expect(store.getFlagReasons()).toEqual([]);
   });
 
   test('200 paid as 100 cash and 100 credit is accepted', () => {
@@ -225,7 +224,7 @@ describe('credit with a limit of 1,000 and a balance of 900', () => {
     store.addSale({ shiftId, customerId, payments, lines: [{ product, quantityMilli: 2000 }] });
 
     expect(getBalanceCents()).toBe(100_000);
-    expect(getReviewReasons()).toEqual([]);
+    expect(store.getFlagReasons()).toEqual([]);
   });
 
   test('two sales of 80 are both applied, and the second is flagged', () => {

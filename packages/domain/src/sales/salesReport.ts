@@ -46,8 +46,10 @@ export interface SalesReport extends SalesTotals {
   members: (SalesTotals & { memberId: string })[];
 }
 
-const compareByRevenue = (first: { revenueCents: number }, second: { revenueCents: number }) =>
-  second.revenueCents - first.revenueCents;
+export const compareByRevenue = (
+  first: { revenueCents: number },
+  second: { revenueCents: number },
+) => second.revenueCents - first.revenueCents;
 
 /** The shop's sales in a summary, without deposits, principals and cash rounding. */
 export const calculateSummaryIncome = ({ revenue, nonIncome }: SalesSummary) =>

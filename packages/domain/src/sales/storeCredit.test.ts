@@ -10,8 +10,6 @@ import { PROFILE_ID } from '../shapes/account';
 
 let customerId;
 
-const getFlagReasons = () => store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
-
 beforeEach(() => {
   setUpStore({ priceCents: 5000 });
   store.setDocument('profile', PROFILE_ID, { plan: 'free' });
@@ -34,14 +32,14 @@ describe('150.00 returned as store credit', () => {
   test('can be spent on the Free plan, with no flag', () => {
     addSale({ customerId, method: 'store_credit' });
 
-    expect([getBalance(customerId, store), getFlagReasons()]).toEqual([0, []]);
+    expect([getBalance(customerId, store), store.getFlagReasons()]).toEqual([0, []]);
   });
 
   test('is flagged when two phones spend it', () => {
     addSale({ customerId, method: 'store_credit' });
     addSale({ customerId, method: 'store_credit' });
 
-    expect(getFlagReasons()).toEqual(['store_credit_exceeded']);
+    expect(store.getFlagReasons()).toEqual(['store_credit_exceeded']);
   });
 
   test('is restored when the sale that spent it is voided', () => {

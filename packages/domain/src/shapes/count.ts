@@ -12,7 +12,7 @@ import {
 export const MAX_COUNT_ADDITION_COUNT = 3;
 
 /** Units added to a count line after its first entry. */
-export const countAdditionSchema = z.object({
+const countAdditionSchema = z.object({
   quantityMilli: positiveQuantitySchema,
   addedAtMs: timestampSchema,
 });

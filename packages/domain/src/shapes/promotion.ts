@@ -10,7 +10,7 @@ export const MAX_MULTI_BUY_COUNT = 99;
 const positivePriceSchema = priceSchema.min(1);
 const multiBuyCountSchema = z.int().min(1).max(MAX_MULTI_BUY_COUNT);
 
-export const promotionRuleSchema = z.discriminatedUnion('type', [
+const promotionRuleSchema = z.discriminatedUnion('type', [
   /** Each full `quantityMilli` costs `priceCents`, and the remainder its regular price. */
   z.object({
     type: z.literal('bundle'),

@@ -4,7 +4,7 @@ import type { PublicPromotion } from './publicPromotion';
 import { createCategoryMatcher, createCategoryResolver } from '../catalog/categories';
 import { sortByName, sortByText } from '../catalog/productLists';
 import { ProductSearchIndex } from '../catalog/search/ProductSearchIndex';
-import { sortVariants } from '../catalog/variants';
+import { getModelId, sortVariants } from '../catalog/variants';
 import { groupBy } from '../core/arrays';
 
 export const LISTINGS_PER_PAGE = 30;
@@ -64,7 +64,7 @@ function buildEntries(
   products: PublicProduct[],
   resolveCategory: (text: string) => string,
 ): CatalogEntry[] {
-  const models = groupBy(products, (product) => product.variant?.groupId ?? product.id);
+  const models = groupBy(products, getModelId);
   return [...models].map(([id, modelProducts]) => {
     const { name, category, variant } = modelProducts[0] as PublicProduct;
     return {

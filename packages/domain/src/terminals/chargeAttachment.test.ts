@@ -15,7 +15,6 @@ beforeEach(() => {
 });
 
 const getCharge = ({ chargeId }) => store.getDocument('payments', chargeId);
-const getReviewReasons = () => store.getDocuments('reviewFlags').flatMap((flag) => flag.reasons);
 
 function getRefundTotal(payment) {
   const charge = getCharge(payment);
@@ -38,14 +37,14 @@ describe('attachment', () => {
     const sale = store.addSale({ shiftId, lines, payments: [payment] });
 
     expect(getCharge(payment).saleId).toBe(sale.id);
-    expect(getReviewReasons()).toEqual([]);
+    expect(store.getFlagReasons()).toEqual([]);
   });
 
   test('a sale that uses a refunded charge is flagged', () => {
     const payment = addApprovedCharge(store, { refundedCents: 10_000 });
     store.addSale({ shiftId, lines, payments: [payment] });
 
-    expect(getReviewReasons()).toEqual(['terminal_charge_mismatch']);
+    expect(store.getFlagReasons()).toEqual(['terminal_charge_mismatch']);
   });
 
   test('an unattached charge moves to another cart', () => {

@@ -4,7 +4,7 @@ import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import { Icon } from '@/components/atoms/Icon';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -69,10 +69,7 @@ export const StarterRow = memo(function StarterRow({
           onPress={toggleTick}
           style={styles.label}
         >
-          <Icon
-            name={tick.value ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            color={tick.value ? 'primary' : 'secondary'}
-          />
+          <SelectionMark type="checkbox" isSelected={tick.value} />
           <ProductPicture product={product} size={36} />
           <Column gap="none" fill>
             <Text variant="bodyStrong">{name}</Text>

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  acceptsListPrice,
   applyPercentage,
   buildPercentageEdits,
   createCategoryMatcher,
   formatMoney,
   getCategories,
   getPresentations,
+  hasFixedPrice,
   isBelowCost,
   percentageTextSchema,
   type ListPrice,
@@ -78,7 +78,7 @@ function PercentageForm({ priceListId, listPrices, onClose }: PercentageSheetPro
   const direction = useController({ control, name: 'direction' }).field;
   const values = useWatch({ control });
   const allProducts = useDocuments('products');
-  const products = useMemo(() => allProducts.filter(acceptsListPrice), [allProducts]);
+  const products = useMemo(() => allProducts.filter(hasFixedPrice), [allProducts]);
   const categories = useMemo(() => getCategories(products), [products]);
   const targets = values.category
     ? products.filter(createCategoryMatcher(values.category))

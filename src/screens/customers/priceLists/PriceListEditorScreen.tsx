@@ -1,4 +1,4 @@
-import { acceptsListPrice, type StoreDocument } from '@marchante/domain';
+import { hasFixedPrice, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -41,7 +41,7 @@ function PriceListEditor({ priceList }: { priceList: StoreDocument<'priceLists'>
   const [showsListedOnly, setShowsListedOnly] = useState(false);
   const [openSheet, setOpenSheet] = useState<'details' | 'percentage'>();
   const [editedProduct, setEditedProduct] = useState<StoreDocument<'products'>>();
-  const products = useProductList(query, 'all').filter(acceptsListPrice);
+  const products = useProductList(query, 'all').filter(hasFixedPrice);
   const listPrices = useListPrices(priceList.id);
   const closeSheet = () => setOpenSheet(undefined);
 

@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Icon } from '@/components/atoms/Icon';
+import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text, type ContentColor } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -49,11 +49,7 @@ export function PriceProposalRow({ row, onToggle, onEditPrice }: PriceProposalRo
           onPress={onToggle}
           style={styles.product}
         >
-          <Icon
-            name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-            color={isSelected ? 'primary' : 'secondary'}
-            size={24}
-          />
+          <SelectionMark type="checkbox" isSelected={isSelected} />
           {width / fontScale >= PICTURE_MIN_WIDTH && <ProductPicture product={product} />}
           <Column gap="none" fill>
             <Text variant="bodyStrong" numberOfLines={3}>

@@ -3,7 +3,7 @@ import { isRequiredWord, parseQuery, type QueryWord } from './parseQuery';
 import { PENALTIES } from './penalties';
 import { buildSearchEntry, type SearchableProduct, type SearchEntry } from './searchEntry';
 import { addPenalty, Vocabulary, type TermPenalties } from './Vocabulary';
-import { sortVariants } from '../variants';
+import { getModelId, sortVariants } from '../variants';
 
 export const SEARCH_RESULT_LIMIT = 50;
 
@@ -70,7 +70,7 @@ function selectBestProducts<Product extends SearchableProduct>(
     if (rank > maxRank) return;
     const { product, sortName } = entry;
     if (product.variant && rank !== ranksByModel.get(product.variant.groupId)) return;
-    const key = product.variant?.groupId ?? product.id;
+    const key = getModelId(product);
     const result = results.get(key);
     if (result) result.products.push(product);
     else results.set(key, { rank, sortName, products: [product] });
