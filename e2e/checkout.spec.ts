@@ -91,6 +91,7 @@ test.describe('a scan at 30 ms a key', () => {
 
   test('ends on Tab', async ({ page }) => {
     await scanBarcode(page, BARCODES.soda);
+    await expect(getButton(page, 'Cobrar $19.00')).toBeVisible();
     await waitForScannerFocus(page);
     await typeBarcode(page, BARCODES.milk);
     await page.keyboard.press('Tab');
@@ -102,6 +103,7 @@ test.describe('a scan at 30 ms a key', () => {
   test('ends on a pause', async ({ page }) => {
     await scanBarcode(page, BARCODES.soda);
     await scanBarcode(page, BARCODES.milk);
+    await expect(getButton(page, 'Cobrar $47.50')).toBeVisible();
     await waitForScannerFocus(page);
     await typeBarcode(page, BARCODES.water);
 
