@@ -1,5 +1,5 @@
 import { getErrorCode } from '@marchante/domain';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/i18n/errorMessages';
@@ -8,7 +8,7 @@ import { useFeedback } from './useFeedback';
 
 /**
  * Runs what a button does. A second call is ignored while the first runs, and a failure becomes
- * `errorMessage`. That shows as a toast, unless the screen asks to show it `inline` itself.
+ * `errorMessage`. That shows as a toast, unless the screen shows it `inline` itself and is still mounted.
  */
 export function useAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
@@ -21,6 +21,14 @@ export function useAction<Parameters extends unknown[]>(
   const [isRunning, setIsRunning] = useState(false);
   // The error is kept untranslated, so that its message follows a change of language.
   const [failure, setFailure] = useState<{ error: unknown }>();
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
 
   async function run(...parameters: Parameters): Promise<void> {
     if (isLocked.current) return;
@@ -32,7 +40,8 @@ export function useAction<Parameters extends unknown[]>(
     } catch (error) {
       if (getErrorCode(error) === 'unknown') console.error(error);
       setFailure({ error });
-      if (errorDisplay === 'toast') showToast({ message: getErrorMessage(t, error) });
+      if (errorDisplay === 'toast' || !isMounted.current)
+        showToast({ message: getErrorMessage(t, error) });
     } finally {
       isLocked.current = false;
       setIsRunning(false);

@@ -1,6 +1,7 @@
 import { useAppContext } from './appContext';
 
 export function useFeedback() {
-  const { showToast, hideToast, askConfirmation } = useAppContext().feedbackStore.getState();
-  return { showToast, hideToast, askConfirmation };
+  const { showToast, hideToast, askConfirmation, dismissConfirmation } =
+    useAppContext().feedbackStore.getState();
+  return { showToast, hideToast, askConfirmation, dismissConfirmation };
 }

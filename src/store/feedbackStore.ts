@@ -20,6 +20,8 @@ interface FeedbackState {
   showToast(toast: Toast): void;
   hideToast(): void;
   askConfirmation(request: ConfirmationRequest): Promise<boolean>;
+  /** Answers the open confirmation, if any, with false. */
+  dismissConfirmation(): void;
 }
 
 export type FeedbackStore = ReturnType<typeof createFeedbackStore>;
@@ -31,8 +33,10 @@ export function createFeedbackStore() {
     confirmation: undefined,
     showToast: (toast) => set({ toast: { ...toast, id: ++toastCount } }),
     hideToast: () => set({ toast: undefined }),
+    dismissConfirmation: () => get().confirmation?.onAnswer(false),
+
     askConfirmation(request) {
-      get().confirmation?.onAnswer(false);
+      get().dismissConfirmation();
       return new Promise((resolve) => {
         const onAnswer = (isConfirmed: boolean) => {
           set({ confirmation: undefined });

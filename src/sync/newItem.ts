@@ -34,6 +34,12 @@ export function buildItemDraft(
   };
 }
 
+/** The server accepts money for a closed shift, since an offline phone cannot know. A phone that does know refuses it. */
+function namesClosedShift({ payload }: Item, documents: DocumentReader): boolean {
+  const { shiftId } = payload as { shiftId?: string | null };
+  return Boolean(shiftId && documents.getDocument('shifts', shiftId)?.close);
+}
+
 /** Throws the phone's refusal of `item`, or the rejection that the server would give it. */
 export function assertItemAccepted(
   item: Item,
@@ -45,4 +51,5 @@ export function assertItemAccepted(
   if (phoneRejection) throw phoneRejection;
   const rejection = definition.getRejection?.(item, documents);
   if (rejection) throw new AppError(rejection);
+  if (namesClosedShift(item, documents)) throw new AppError('shift_already_closed');
 }

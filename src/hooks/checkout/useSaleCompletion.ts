@@ -1,7 +1,7 @@
 import { getCashToGive, type DocumentReader, type Sale } from '@marchante/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 
 import { useWorkspace } from '../appContext';
+import { useScreenExit } from '../useScreenExit';
 
 function exchangesInvoicedGoods({ exchangeReturnId }: Sale, documents: DocumentReader): boolean {
   const saleReturn = exchangeReturnId && documents.getDocument('saleReturns', exchangeReturnId);
@@ -13,12 +13,12 @@ function exchangesInvoicedGoods({ exchangeReturnId }: Sale, documents: DocumentR
  * otherwise for Checkout.
  */
 export function useSaleCompletion(): (saleId: string) => void {
-  const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const { documents } = useWorkspace();
   return (saleId) => {
     const sale = documents.getDocument('sales', saleId);
     if (sale && getCashToGive(sale, documents) === 0 && !exchangesInvoicedGoods(sale, documents))
-      navigation.goBack();
-    else navigation.dispatch(StackActions.replace('Receipt', { saleId }));
+      closeScreen();
+    else replaceScreen('Receipt', { saleId });
   };
 }

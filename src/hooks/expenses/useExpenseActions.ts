@@ -33,9 +33,10 @@ export function useExpenseActions() {
         expenseCategory: category,
         reason: note || t(`expenses.categories.${category}`),
       }),
-    deleteExpense: (expense: StoreDocument<'expenses'>) =>
-      isInOpenDrawer(expense)
-        ? voidCashMovement(expense.id)
-        : workspace.submit('expense.delete', expense.id, {}),
+    /** `voidsCashOut` is `isInOpenDrawer` as the member confirmed it. */
+    deleteExpense: (expenseId: string, voidsCashOut: boolean) =>
+      voidsCashOut
+        ? voidCashMovement(expenseId)
+        : workspace.submit('expense.delete', expenseId, {}),
   };
 }

@@ -44,7 +44,8 @@ export function useLayawayPayment(
   // A save changes the layaway while the screen is still visible.
   const [balanceBeforeSave, setBalanceBeforeSave] = useState<Cents>();
   const balanceCents = balanceBeforeSave ?? calculateLayawayBalance(layaway);
-  const remainingCents = toCents(Math.min(amountCents - sumPayments(payments), balanceCents));
+  const requestedCents = amountCents - sumPayments(payments);
+  const remainingCents = toCents(Math.min(requestedCents, balanceCents));
 
   const isBlocking = (charge: Charge) =>
     charge.cartSaleId === layaway.id &&
@@ -84,6 +85,8 @@ export function useLayawayPayment(
     progress: { totalCents: amountCents, payments, remainingCents },
     leavesBalance: remainingCents < balanceCents,
     balanceCents,
+    /** Another phone's instalment has left less to pay than was requested. */
+    isAmountLowered: remainingCents < requestedCents,
     submitPayment: submission.run,
     isSubmitting: submission.isRunning,
     errorMessage: submission.errorMessage,

@@ -15,9 +15,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getSaleLineName } from '@/i18n/saleLineName';
+import { listCarts } from '@/store/checkout/cartDraft';
 import { createCartStore } from '@/store/checkout/cartStore';
 
 import { useWorkspace } from '../appContext';
+import { useCart } from '../checkout/useCart';
 import { useDocument } from '../useDocuments';
 
 export type ReturnDraft = ReturnType<typeof useReturnDraft>;
@@ -36,6 +38,10 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
   const [chosenMethod, setMethod] = useState<PaymentMethod>();
 
   const method = chosenMethod ?? getRefundMethods(sale)[0] ?? 'cash';
+  const unfinishedExchange = useCart(
+    (state) => listCarts(state).find(({ exchange }) => exchange?.saleId === sale.id)?.exchange,
+  );
+
   const lines = buildReturnLines(sale, quantitiesMilli).map((line): ReturnLine =>
     isWasteByLine[line.lineIndex] ? { ...line, isWaste: true } : line,
   );
@@ -69,6 +75,8 @@ export function useReturnDraft(sale: StoreDocument<'sales'>) {
     refunds,
     /** The sale's customer or, when it has none, the one chosen to receive store credit. */
     customerId,
+    /** The goods of this sale that the current or a held cart is already exchanging. */
+    unfinishedExchange,
     setCustomerId,
     setMode,
     setMethod,

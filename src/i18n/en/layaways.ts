@@ -69,6 +69,7 @@ export const layaways: typeof spanish = {
     finish: 'Save instalment',
     payOffTitle: 'Pay off and deliver',
     alreadyPaid: 'This layaway is already paid off.',
+    amountLowered: 'Another instalment arrived for this layaway. Only {{amount}} is left to pay.',
     chargeApproved: 'This instalment was already charged to a card',
     chargeUsable: 'Save it so that it counts towards the layaway, or refund it.',
     chargeTooLarge: 'The charge exceeds what is left to pay. Refund it and charge again.',

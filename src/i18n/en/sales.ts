@@ -87,6 +87,7 @@ export const sales: typeof spanish = {
     collect: 'The difference to charge is {{amount}}.',
     refund: 'They have {{amount}} left over.',
     even: 'There is no difference.',
+    unfinished: 'This sale already has an unfinished exchange of {{amount}}. Continue it in Sell.',
     saleHeld: 'The previous sale is on hold',
     keepsCustomer: "An exchange keeps its sale's customer.",
     removeTitle: 'Remove the returned goods?',
@@ -115,6 +116,7 @@ export const sales: typeof spanish = {
     sale_already_voided: 'That sale is already voided.',
     return_over_quantity: 'You cannot return more than was sold.',
     refund_mismatch: 'The refund does not match what was paid.',
+    refund_changed: 'Another phone changed the amount. Check it and confirm again.',
     shift_required: 'Open your register to refund cash.',
   },
   itemTypes: {

@@ -82,6 +82,7 @@ export const shifts: typeof spanish = {
     byDenomination: 'Bills and coins',
     counted: 'Counted cash',
     hint: 'Include the starting cash.',
+    restored: 'You left this count unfinished. Check it before you close.',
     bill: 'Bills',
     coin: 'Coins',
     billOf: '{{value}} bills',

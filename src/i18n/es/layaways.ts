@@ -67,6 +67,7 @@ export const layaways = {
     finish: 'Registrar abono',
     payOffTitle: 'Liquidar y entregar',
     alreadyPaid: 'Este apartado ya está liquidado.',
+    amountLowered: 'Llegó otro abono a este apartado. Ahora solo faltan {{amount}}.',
     chargeApproved: 'Este abono ya se cobró a una tarjeta',
     chargeUsable: 'Regístralo para que cuente en el apartado, o devuélvelo.',
     chargeTooLarge: 'El cobro pasa de lo que falta por pagar. Devuélvelo y cobra de nuevo.',

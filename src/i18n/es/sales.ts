@@ -85,6 +85,7 @@ export const sales = {
     collect: 'La diferencia por cobrar es {{amount}}.',
     refund: 'Le sobran {{amount}}.',
     even: 'No hay diferencia.',
+    unfinished: 'Esta venta ya tiene un cambio sin terminar por {{amount}}. Síguelo en Vender.',
     saleHeld: 'La venta anterior quedó en espera',
     keepsCustomer: 'Un cambio se queda con el cliente de su venta.',
     removeTitle: '¿Quitar lo que regresa?',
@@ -113,6 +114,7 @@ export const sales = {
     sale_already_voided: 'Esa venta ya está cancelada.',
     return_over_quantity: 'No se puede devolver más de lo que se vendió.',
     refund_mismatch: 'El reembolso no coincide con lo que se pagó.',
+    refund_changed: 'El importe cambió desde otro teléfono. Revísalo y confirma de nuevo.',
     shift_required: 'Abre tu caja para devolver efectivo.',
   },
   itemTypes: {

@@ -80,6 +80,7 @@ export const shifts = {
     byDenomination: 'Billetes y monedas',
     counted: 'Efectivo contado',
     hint: 'Incluye el fondo inicial.',
+    restored: 'Dejaste este conteo a medias. Revísalo antes de cerrar.',
     bill: 'Billetes',
     coin: 'Monedas',
     billOf: 'billetes de {{value}}',

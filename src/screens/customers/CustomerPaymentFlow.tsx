@@ -38,43 +38,26 @@ interface CustomerPaymentFlowProps {
 }
 
 /** Takes a payment. It counts in the member's shift, so a member without one opens it first. */
-export function CustomerPaymentFlow(props: CustomerPaymentFlowProps) {
-  const { t } = useTranslation();
-  const openShift = useOpenShift();
-  const canOpenShift = usePermission('sell');
-  if (openShift) return <PaymentSheet {...props} shiftId={openShift.id} />;
-  // The new shift reaches useOpenShift, which replaces this sheet.
-  if (canOpenShift) return <OpenShiftSheet onOpened={() => undefined} onClose={props.onClose} />;
-  return (
-    <Sheet title={t('customers.payment.title')} onClose={props.onClose}>
-      <Notice tone="warning" message={t('customers.payment.needsRegister')} />
-    </Sheet>
-  );
-}
-
-function PaymentSheet({
-  customer,
-  balanceCents,
-  shiftId,
-  onClose,
-}: CustomerPaymentFlowProps & { shiftId: string }) {
+export function CustomerPaymentFlow({ customer, balanceCents, onClose }: CustomerPaymentFlowProps) {
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const { recordPayment } = useCustomerActions();
   const { cashRounding } = useStoreProfile();
-  /** Null pays the whole debt, whose amount depends on the method. */
-  const [typedText, setTypedText] = useState<string | null>('');
+  const shift = useOpenShift();
+  /** The typed text, or the whole debt as it was when chosen, whose amount depends on the method. */
+  const [entry, setEntry] = useState<string | Cents>('');
   const [method, setMethod] = useState<CustomerPaymentMethod>('cash');
-  const wholeDebtCents =
-    method === 'cash' ? calculateCashDue(balanceCents, cashRounding) : balanceCents;
-  const amountText = typedText ?? formatMoneyInput(wholeDebtCents);
+  const amountText =
+    typeof entry === 'string'
+      ? entry
+      : formatMoneyInput(method === 'cash' ? calculateCashDue(entry, cashRounding) : entry);
   const paidCents = parseMoney(amountText) ?? ZERO_CENTS;
   const amounts = getCustomerPaymentAmounts({ method, paidCents }, balanceCents, cashRounding);
   const { amountCents, roundingCents } = amounts;
   const remainingCents = balanceCents - amountCents;
   const balance = formatMoney(balanceCents);
 
-  const save = useAction(async () => {
+  const save = useAction(async (shiftId: string) => {
     await recordPayment(customer.id, { shiftId, method, ...amounts });
     onClose();
     showToast({ message: t('customers.payment.saved', { amount: formatMoney(paidCents) }) });
@@ -88,6 +71,8 @@ function PaymentSheet({
     return t('customers.payment.remaining', { amount: formatMoney(remainingCents) });
   }
 
+  if (!shift) return <MissingShiftSheet onClose={onClose} />;
+
   return (
     <Sheet
       title={t('customers.payment.title')}
@@ -97,7 +82,7 @@ function PaymentSheet({
         <Badge
           tone="accent"
           label={t('customers.payment.payAll')}
-          onPress={() => setTypedText(null)}
+          onPress={() => setEntry(balanceCents)}
         />
       }
     >
@@ -120,14 +105,27 @@ function PaymentSheet({
           label: t(`common.paymentMethods.${value}`),
         }))}
       />
-      <Keypad value={amountText} onChange={setTypedText} decimalCount={2} />
+      <Keypad value={amountText} onChange={setEntry} decimalCount={2} />
       {save.errorMessage ? <Notice tone="danger" message={save.errorMessage} /> : null}
       <Button
         label={t('customers.payment.confirm')}
         isLoading={save.isRunning}
         disabled={amountCents === 0 || remainingCents < 0}
-        onPress={save.run}
+        onPress={() => save.run(shift.id)}
       />
+    </Sheet>
+  );
+}
+
+function MissingShiftSheet({ onClose }: { onClose(): void }) {
+  const { t } = useTranslation();
+  const canOpenShift = usePermission('sell');
+
+  // The new shift reaches useOpenShift, which replaces this sheet.
+  if (canOpenShift) return <OpenShiftSheet onOpened={() => undefined} onClose={onClose} />;
+  return (
+    <Sheet title={t('customers.payment.title')} onClose={onClose}>
+      <Notice tone="warning" message={t('customers.payment.needsRegister')} />
     </Sheet>
   );
 }

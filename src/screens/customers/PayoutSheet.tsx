@@ -37,7 +37,9 @@ export function PayoutSheet({ customer, storeCreditCents, onClose }: PayoutSheet
   const { choosePayingShift, payingShiftSheet } = usePayingShift();
   const [amountText, setAmountText] = useState('');
   const [method, setMethod] = useState<StoreCreditPayout['method']>('cash');
-  const amountCents = parseMoney(amountText) ?? storeCreditCents;
+  // Fixed at the opening, so that another phone's return cannot change the amount being handed over.
+  const [defaultCents] = useState(storeCreditCents);
+  const amountCents = parseMoney(amountText) ?? defaultCents;
   const remainingCents = storeCreditCents - amountCents;
   const amount = formatMoney(amountCents);
 

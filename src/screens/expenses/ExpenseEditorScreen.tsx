@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { expenseFormSchema, formatMoney } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -17,6 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { CategoryChips } from './CategoryChips';
@@ -26,13 +26,14 @@ const SOURCES = ['other', 'drawer'] as const;
 
 export function ExpenseEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { formatDay } = useFormat();
   const { showToast } = useFeedback();
   const { addExpense, addDrawerExpense } = useExpenseActions();
   const checkDrawer = useDrawerCheck();
   const openShift = useOpenShift();
-  const [source, setSource] = useState<(typeof SOURCES)[number]>('other');
+  // Kept when that shift closes, so that the save is refused instead of changing its source.
+  const [drawerId, setDrawerId] = useState<string>();
   const [businessDate, setBusinessDate] = useState(useScreenParams<'ExpenseEditor'>().businessDate);
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const { control, formState, handleSubmit } = useForm({
@@ -42,7 +43,7 @@ export function ExpenseEditorScreen() {
   });
   const category = useFormField({ control, name: 'category' });
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
-  const drawerId = source === 'drawer' ? openShift?.id : undefined;
+  const source = drawerId ? 'drawer' : 'other';
 
   const saving = useAction(() =>
     handleSubmit(async (values) => {
@@ -53,7 +54,7 @@ export function ExpenseEditorScreen() {
       const amount = formatMoney(values.amountCents);
       showToast({ message: t('expenses.editor.saved', { amount }) });
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     })(),
   );
 
@@ -83,12 +84,14 @@ export function ExpenseEditorScreen() {
       >
         <CategoryChips value={category.value} onChange={category.onChange} />
       </Field>
-      {openShift && (
+      {(openShift ?? drawerId) && (
         <Field label={t('expenses.editor.source')} hint={t(`expenses.editor.${source}Hint`)}>
           <SegmentedControl
             choices={SOURCES.map((value) => ({ value, label: t(`expenses.sources.${value}`) }))}
             value={source}
-            onChange={setSource}
+            onChange={(value) =>
+              setDrawerId(value === 'drawer' ? (openShift?.id ?? drawerId) : undefined)
+            }
           />
         </Field>
       )}

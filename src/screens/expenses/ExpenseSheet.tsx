@@ -26,7 +26,8 @@ export function ExpenseSheet({ expense, onClose }: ExpenseSheetProps) {
   const category = t(`expenses.categories.${expense.category}`);
 
   const deletion = useAction(async () => {
-    const drawerState = isInOpenDrawer(expense) ? 'openDrawer' : 'closedDrawer';
+    const voidsCashOut = isInOpenDrawer(expense);
+    const drawerState = voidsCashOut ? 'openDrawer' : 'closedDrawer';
     const isConfirmed = await askConfirmation({
       title: t('expenses.removal.title', { amount }),
       message: t(`expenses.removal.${expense.shiftId ? drawerState : 'other'}`),
@@ -34,7 +35,7 @@ export function ExpenseSheet({ expense, onClose }: ExpenseSheetProps) {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteExpense(expense);
+    await deleteExpense(expense.id, voidsCashOut);
     onClose();
     showToast({ message: t('expenses.removal.done') });
   });

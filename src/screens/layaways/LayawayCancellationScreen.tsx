@@ -7,7 +7,6 @@ import {
   type Cents,
   type LayawayRefundMethod,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -24,6 +23,7 @@ import { buildCancellationRows } from '@/hooks/layaways/layawayText';
 import { useLayawayActions } from '@/hooks/layaways/useLayawayActions';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { LayawayGoods } from './LayawayGoods';
@@ -42,7 +42,7 @@ function getRefundShare(keptCents: Cents, paidCents: Cents): RefundShare {
 
 function LayawayCancellation({ layaway }: LayawayProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { documents } = useWorkspace();
   const { askConfirmation, showToast } = useFeedback();
   const { cancelLayaway } = useLayawayActions(layaway.id);
@@ -67,7 +67,7 @@ function LayawayCancellation({ layaway }: LayawayProps) {
     if (!payer) return;
     await cancelLayaway({ shiftId: payer.shiftId, refunds, keptCents });
     setIsSaved(true);
-    navigation.goBack();
+    closeScreen();
     showToast({ message: t('layaways.receipt.outcomes.cancelled') });
   }, 'inline');
 

@@ -1,17 +1,20 @@
 import {
   buildChargePayment,
+  formatMoney,
   isChargeUsable,
   type Cents,
   type SalePayment,
 } from '@marchante/domain';
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '@/components/molecules/Notice';
 import { useLayawayPayment } from '@/hooks/layaways/useLayawayPayment';
 import { usePaymentAccount } from '@/hooks/payment/usePaymentAccount';
 import { usePaymentMethods } from '@/hooks/payment/usePaymentMethods';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { LayawayLoader, type LayawayProps } from './LayawayLoader';
@@ -25,6 +28,7 @@ import { TerminalPaymentSheet } from '../terminals/TerminalPaymentSheet';
 function LayawayPayment({ layaway }: LayawayProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { replaceScreen } = useScreenExit();
   const isFocused = useIsFocused();
   const shift = useOpenShift();
   const { layawayId, amountCents, isDelivery } = useScreenParams<'LayawayPayment'>();
@@ -35,8 +39,7 @@ function LayawayPayment({ layaway }: LayawayProps) {
   const controller = useLayawayPayment(layaway, {
     amountCents,
     isDelivery,
-    onCompleted: (changeCents) =>
-      navigation.dispatch(StackActions.replace('LayawayReceipt', { layawayId, changeCents })),
+    onCompleted: (changeCents) => replaceScreen('LayawayReceipt', { layawayId, changeCents }),
   });
   const { blockingCharge, balanceCents } = controller;
   if (balanceCents === 0) return <LayawayUnavailable layaway={layaway} />;
@@ -54,7 +57,19 @@ function LayawayPayment({ layaway }: LayawayProps) {
           methods={methods}
           account={account}
           finishLabel={t(isDelivery ? 'layaways.payment.payOffTitle' : 'layaways.payment.finish')}
-          notices={terminalCents === undefined && <OpenOrderNotice saleId={layawayId} />}
+          notices={
+            <>
+              {controller.isAmountLowered && (
+                <Notice
+                  tone="warning"
+                  message={t('layaways.payment.amountLowered', {
+                    amount: formatMoney(balanceCents),
+                  })}
+                />
+              )}
+              {terminalCents === undefined && <OpenOrderNotice saleId={layawayId} />}
+            </>
+          }
           onChargeTerminal={setTerminalCents}
         />
       );
@@ -85,7 +100,8 @@ function LayawayPayment({ layaway }: LayawayProps) {
       {isFocused && !shift && (
         <OpenShiftSheet onOpened={() => undefined} onClose={() => navigation.goBack()} />
       )}
-      {isFocused && terminalCents !== undefined && (
+      {/* It stays mounted under another screen, because a new one would offer an approved charge again. */}
+      {terminalCents !== undefined && (
         <TerminalPaymentSheet
           amountCents={terminalCents}
           saleId={layawayId}

@@ -15,6 +15,7 @@ import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 import { ContainerStepper } from './ContainerStepper';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
@@ -24,6 +25,7 @@ import { ProductPicture } from '../shared/ProductPicture';
 export function ContainerReturnScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const shift = useOpenShift();
   const checkDrawer = useDrawerCheck();
@@ -35,7 +37,7 @@ export function ContainerReturnScreen() {
     if (!shift || !(await checkDrawer(shift.id, totalCents))) return;
     await submitRefund(shift.id);
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
     showToast({ message: t('pricing.containers.refunded', { amount }) });
   });
 

@@ -16,6 +16,7 @@ import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { RefundMethodPicker } from './RefundMethodPicker';
@@ -31,6 +32,7 @@ const RETURN_MODES = ['refund', 'exchange'] as const;
 function ReturnForm({ sale }: SaleProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { askConfirmation, showToast } = useFeedback();
   const draft = useReturnDraft(sale);
   const { choosePayingShift, payingShiftSheet } = usePayingShift();
@@ -56,7 +58,7 @@ function ReturnForm({ sale }: SaleProps) {
     await draft.submitReturn(shiftId);
     allowLeaving();
     showToast({ message: t('sales.return.done', { amount }) });
-    navigation.goBack();
+    closeScreen();
   });
 
   function startExchange(): void {
@@ -108,6 +110,14 @@ function ReturnForm({ sale }: SaleProps) {
       )}
       {sale.status === 'voided' && (
         <Notice tone="danger" message={t('errors.sale_already_voided')} />
+      )}
+      {draft.unfinishedExchange && (
+        <Notice
+          tone="warning"
+          message={t('sales.exchange.unfinished', {
+            amount: formatMoney(draft.unfinishedExchange.totalCents),
+          })}
+        />
       )}
       {sale.invoiceId && <Notice tone="warning" message={t('sales.return.invoiced')} />}
       <Section

@@ -6,7 +6,6 @@ import {
   formatMoney,
   NON_EXPENSE_KINDS,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +23,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { CategoryChips } from '../expenses/CategoryChips';
@@ -31,7 +31,7 @@ import { CategoryChips } from '../expenses/CategoryChips';
 /** What the forms of both directions share: the amount field's props, and leaving after a save. */
 function useMovementScreen(isDirty: boolean) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { shiftId, direction } = useScreenParams<'CashMovement'>();
   const shift = useDocument('shifts', shiftId);
   const { showToast } = useFeedback();
@@ -52,7 +52,7 @@ function useMovementScreen(isDirty: boolean) {
       const amount = formatMoney(amountCents);
       showToast({ message: t(`shifts.movement.${direction}.saved`, { amount }) });
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     },
   };
 }

@@ -1,6 +1,5 @@
 import { formatMoney, parseMoney, sumDenominations, type Cents } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -8,9 +7,11 @@ import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Keypad } from '@/components/molecules/Keypad';
 import { MainFigure } from '@/components/molecules/MainFigure';
+import { Notice } from '@/components/molecules/Notice';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
 import { useUnfinishedCash } from '@/hooks/checkout/useUnfinishedCash';
+import { COUNT_MODES, useCashCount } from '@/hooks/shifts/useCashCount';
 import { useShiftClose } from '@/hooks/shifts/useShiftClose';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -21,8 +22,6 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 import { DenominationCounter } from './DenominationCounter';
 import { ShiftLoader, type ShiftProps } from './ShiftLoader';
 
-const COUNT_MODES = ['byTotal', 'byDenomination'] as const;
-
 function CloseShiftForm({ shift }: ShiftProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,11 +29,10 @@ function CloseShiftForm({ shift }: ShiftProps) {
   const name = useMemberNames()(shift.memberId);
   const { askConfirmation } = useFeedback();
   const unfinishedCents = useUnfinishedCash();
-  const [mode, setMode] = useState<(typeof COUNT_MODES)[number]>('byTotal');
-  const [totalText, setTotalText] = useState('');
-  const [counts, setCounts] = useState<Record<string, number>>({});
+  const { count, isDirty, wasRestored, updateCount, discardCount } = useCashCount(shift.id);
+  const { mode, totalText, counts } = count;
   const denominationsCents = sumDenominations(counts);
-  const { allowLeaving } = useDiscardGuard(totalText !== '' || denominationsCents > 0);
+  const { allowLeaving } = useDiscardGuard(isDirty, discardCount);
 
   // Undefined until something is typed, so that a count of 0 is deliberate.
   const countedCents = mode === 'byTotal' ? parseMoney(totalText) : denominationsCents;
@@ -71,10 +69,11 @@ function CloseShiftForm({ shift }: ShiftProps) {
         />
       }
     >
+      {wasRestored && <Notice message={t('shifts.count.restored')} />}
       <SegmentedControl
         choices={COUNT_MODES.map((value) => ({ value, label: t(`shifts.count.${value}`) }))}
         value={mode}
-        onChange={setMode}
+        onChange={(value) => updateCount({ mode: value })}
       />
       {mode === 'byTotal' ? (
         <>
@@ -88,10 +87,14 @@ function CloseShiftForm({ shift }: ShiftProps) {
               {t('shifts.count.hint')}
             </Text>
           </Column>
-          <Keypad value={totalText} onChange={setTotalText} decimalCount={2} />
+          <Keypad
+            value={totalText}
+            onChange={(value) => updateCount({ totalText: value })}
+            decimalCount={2}
+          />
         </>
       ) : (
-        <DenominationCounter counts={counts} onChange={setCounts} />
+        <DenominationCounter counts={counts} onChange={(value) => updateCount({ counts: value })} />
       )}
     </Screen>
   );

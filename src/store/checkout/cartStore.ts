@@ -60,6 +60,7 @@ export interface CartState extends CartDraft {
 export function createCartStore(workspace: Workspace) {
   const { documents, clock } = workspace;
   const createCart = () => createEmptyCart(workspace.services.device.createId());
+  let lastCommit: Promise<unknown> = Promise.resolve();
 
   async function saveDraft(fields: Partial<CartDraft>): Promise<void> {
     store.setState(fields);
@@ -78,9 +79,11 @@ export function createCartStore(workspace: Workspace) {
   }
 
   function updateCart(update: (cart: Cart) => Cart): void {
-    const { cart, isLoaded } = store.getState();
+    const { cart, isLoaded, isCommitting } = store.getState();
     // Saving now would overwrite the stored carts.
     if (!isLoaded) return void loading.then(() => updateCart(update));
+    // The commit ends by replacing the cart, which would drop this update.
+    if (isCommitting) return void lastCommit.then(() => updateCart(update));
     const updatedCart = update(cart);
     if (updatedCart === cart) return;
     const { cart: after, droppedCents } = dropOutgrownDiscounts(cart, updatedCart);
@@ -115,7 +118,7 @@ export function createCartStore(workspace: Workspace) {
 
   const refreshCartPrices = (cart: Cart) => (cart.payments.length > 0 ? cart : followCatalog(cart));
 
-  async function commitCart(
+  async function runCommit(
     submitCart: (receiptNumber: string) => Promise<unknown>,
     lastSaleId: string | null,
   ): Promise<void> {
@@ -129,6 +132,12 @@ export function createCartStore(workspace: Workspace) {
     }
     store.setState({ lastSaleId });
     updateDraft({ cart: createCart(), isCommitting: false });
+  }
+
+  function commitCart(...parameters: Parameters<typeof runCommit>): Promise<void> {
+    const commit = runCommit(...parameters);
+    lastCommit = commit.catch(() => undefined);
+    return commit;
   }
 
   const store = createStore<CartState>((_set, get) => ({

@@ -137,6 +137,7 @@ type SaleErrorCode =
   | 'sale_already_voided'
   | 'return_over_quantity'
   | 'refund_mismatch'
+  | 'refund_changed'
   | 'shift_required';
 
 type ShiftErrorCode =

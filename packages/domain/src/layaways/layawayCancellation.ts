@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { getClosedLayawayRejection, sumLayawayPayments } from './layawayBalance';
 import { buildLayawayClose, getAccountChanges, isClosableBy } from './layawayChanges';
 import { buildLayawayReturn } from './layawayReturn';
+import { AppError } from '../core/errors';
 import { idSchema } from '../core/fieldSchemas';
 import { amountSchema, positiveAmountSchema, toCents, type Cents } from '../core/units';
 import { getBalance, sumAccountMethods } from '../customers/creditChanges';
@@ -96,6 +97,12 @@ export const layawayCancellationCreate = defineItemType({
   payloadSchema: cancellationInputSchema,
   access: { permission: 'voidSales' },
   recordsMoney: () => true,
+
+  getPhoneRejection({ entityId, payload }, documents) {
+    const layaway = documents.getDocument('layaways', entityId);
+    const omitsInstalment = layaway?.status === 'open' && calculateExcess(layaway, payload) > 0;
+    return omitsInstalment ? new AppError('refund_changed') : undefined;
+  },
 
   getRejection({ entityId, payload }, documents) {
     const layaway = documents.getDocument('layaways', entityId);
