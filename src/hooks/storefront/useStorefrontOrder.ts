@@ -1,10 +1,12 @@
 import {
   buildOrderEntries,
   createEmptyCart,
+  getStorefrontOrderId,
   isCartEmpty,
   needsTypedAmount,
   priceCart,
   setTypedAmount,
+  sortNewestFirst,
   type Cart,
   type CartEntry,
   type Cents,
@@ -21,6 +23,20 @@ import { useCheckout } from '../checkout/useCheckout';
 import { useDocuments } from '../useDocuments';
 import { useIndex } from '../useIndex';
 
+/** The latest sale or layaway of the order that this phone holds, unless it was voided or cancelled. */
+function useEarlierCharge(orderId: string) {
+  const sales = useDocuments('sales');
+  const layaways = useDocuments('layaways');
+
+  return useMemo(() => {
+    const charges = [...sales, ...layaways].filter(
+      ({ storefrontOrderId, status }) =>
+        storefrontOrderId === orderId && status !== 'voided' && status !== 'cancelled',
+    );
+    return sortNewestFirst(charges).at(0);
+  }, [sales, layaways, orderId]);
+}
+
 /** A storefront order at this phone's current prices, and the ways to make it a cart. */
 export function useStorefrontOrder(orderLines: readonly OfferLine[]) {
   const workspace = useWorkspace();
@@ -30,10 +46,11 @@ export function useStorefrontOrder(orderLines: readonly OfferLine[]) {
   // `refreshLine` reads the promotions, so a change of them must render again.
   useIndex(createPromotionIndex);
   const [typedAmounts, setTypedAmounts] = useState<Record<string, Cents>>({});
-  const { entries, missingLines } = useMemo(
+  const { orderId, entries, missingLines } = useMemo(
     () => buildOrderEntries(orderLines, products),
     [orderLines, products],
   );
+  const earlierCharge = useEarlierCharge(orderId);
 
   const rows = entries.map((entry) => {
     const product = workspace.documents.getDocument('products', entry.productId ?? '');
@@ -47,13 +64,13 @@ export function useStorefrontOrder(orderLines: readonly OfferLine[]) {
     return { line, product, asksAmount, lacksAmount: asksAmount && !amountCents };
   });
   const lines = rows.filter((row) => !row.lacksAmount).map((row) => row.line);
-  const holdsOrder = (candidate: Cart) =>
-    candidate.lines.some((line) => entries.some(({ id }) => id === line.id));
+  const holdsOrder = (candidate: Cart) => getStorefrontOrderId(candidate) === orderId;
   const buildCart = () => ({ ...createEmptyCart(workspace.services.device.createId()), lines });
 
   return {
     rows,
     missingLines,
+    earlierCharge,
     priced: priceCart({ lines, discount: null }),
     isCurrent: holdsOrder(cart),
     isHeld: heldCarts.some((held) => holdsOrder(held.cart)),

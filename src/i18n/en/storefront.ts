@@ -48,6 +48,11 @@ export const storefront: typeof spanish = {
     held: 'The order is on hold',
     isCurrent: 'This order is already your sale in progress.',
     isHeld: 'This order is already among your held sales.',
+    charged: 'This order was already charged',
+    laidAway: 'This order is already on layaway',
+    chargedMessage:
+      '{{receiptNumber}} · {{time}} · {{amount}}\nGo on only if the same was ordered again.',
+    sellAgain: 'It is a repeat order',
     goToCheckout: 'Go to Sell',
     typeAmount: 'Set the price',
     amountMissing: 'Needs a price',

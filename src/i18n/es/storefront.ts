@@ -46,6 +46,11 @@ export const storefront = {
     held: 'El pedido quedó en espera',
     isCurrent: 'Este pedido ya es tu venta en curso.',
     isHeld: 'Este pedido ya está en tus ventas en espera.',
+    charged: 'Este pedido ya se cobró',
+    laidAway: 'Este pedido ya está apartado',
+    chargedMessage:
+      '{{receiptNumber}} · {{time}} · {{amount}}\nSigue solo si te pidieron lo mismo otra vez.',
+    sellAgain: 'Es otro pedido igual',
     goToCheckout: 'Ir a Vender',
     typeAmount: 'Poner precio',
     amountMissing: 'Falta precio',

@@ -23,6 +23,7 @@ import { formatPromotionLabel } from '@/hooks/pricing/promotionLabel';
 import { useStorefrontOrder, type StorefrontOrder } from '@/hooks/storefront/useStorefrontOrder';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useFormat } from '@/hooks/useFormat';
 
 import { formatLinePrice } from '../checkout/formatUnitPrice';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
@@ -57,6 +58,7 @@ export function OrderReview({ orderLines }: { orderLines: OfferLine[] }) {
         />
       )}
       <IncompleteCopyNotice />
+      <EarlierChargeNotice order={order} />
       <CartNotice order={order} />
       {missingText !== '' && (
         <Notice tone="warning" title={t('storefront.order.missingTitle')} message={missingText} />
@@ -79,6 +81,25 @@ export function OrderReview({ orderLines }: { orderLines: OfferLine[] }) {
         />
       )}
     </Screen>
+  );
+}
+
+function EarlierChargeNotice({ order: { earlierCharge } }: { order: StorefrontOrder }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormat();
+  if (!earlierCharge) return null;
+
+  const { receiptNumber, createdAtMs, totalCents, status } = earlierCharge;
+  return (
+    <Notice
+      tone="warning"
+      title={t(status === 'open' ? 'storefront.order.laidAway' : 'storefront.order.charged')}
+      message={t('storefront.order.chargedMessage', {
+        receiptNumber,
+        time: formatDayAndTime(createdAtMs),
+        amount: formatMoney(totalCents),
+      })}
+    />
   );
 }
 
@@ -148,6 +169,15 @@ function OrderAction({ order, onAskAmount }: OrderPartProps) {
   if (unpricedLine)
     return (
       <Button label={t('storefront.order.typeAmount')} onPress={() => onAskAmount(unpricedLine)} />
+    );
+  if (order.earlierCharge)
+    return (
+      <Button
+        variant="secondary"
+        size="large"
+        label={t('storefront.order.sellAgain')}
+        onPress={acceptOrder.run}
+      />
     );
   return (
     <Button

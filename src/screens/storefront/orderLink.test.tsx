@@ -5,14 +5,15 @@ import {
   getPresentations,
   PROFILE_ID,
 } from '@marchante/domain';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
 import { addPromotion } from '@dev/memory/promotions';
+import { addVoid } from '@dev/memory/reversals';
+import { applyRemoteChange, openLink } from '@test/interruptions';
 import { MemoryServer } from '@test/MemoryServer';
 import {
   fillField,
-  flushUpdates,
   launchApp,
   press,
   pressKeys,
@@ -37,11 +38,6 @@ function buildStore() {
 function buildUrl(product, slug = 'sol') {
   const offerId = getOfferId(product.id, getPresentations(product)[0]);
   return buildAppOrderUrl({ slug, orderText: formatOrder([{ offerId, quantityMilli: 3000 }]) });
-}
-
-async function openLink(phone, url) {
-  act(() => phone.openLink(url));
-  await flushUpdates();
 }
 
 const findChargeButton = (total) => screen.findByRole('button', { name: `Cobrar ${total}` });
@@ -77,6 +73,47 @@ describe('during a sale', () => {
     await relaunchApp(phone);
 
     expect(await screen.findByText(/ya está en tus ventas en espera/)).toBeOnTheScreen();
+  });
+});
+
+describe('an order that was charged', () => {
+  async function chargeOrder(options?) {
+    const { store, url } = buildStore();
+    const { phone } = await renderApp({ store, ...options });
+    await openLink(phone, url);
+    await press('Pasar a la venta');
+    await press('Cobrar $25.00');
+    await press('Abrir caja');
+    await press('Exacto');
+    return { store, phone, url };
+  }
+
+  test('names its sale, also offline and after a restart', async () => {
+    const { phone, url } = await chargeOrder({ isConnected: false });
+
+    phone.launchUrl = url;
+    await relaunchApp(phone);
+
+    expect(await screen.findByText('Este pedido ya se cobró')).toBeOnTheScreen();
+    expect(screen.getByText(/^A-0001 · .+ · \$25\.00/)).toBeOnTheScreen();
+  });
+
+  test('can be sold again as a repeat order', async () => {
+    const { phone, url } = await chargeOrder();
+    await openLink(phone, url);
+
+    await press('Es otro pedido igual');
+
+    expect(await findChargeButton('$25.00')).toBeOnTheScreen();
+  });
+
+  test('has no warning once its sale is voided', async () => {
+    const { store, phone, url } = await chargeOrder();
+    await applyRemoteChange(() => addVoid(store, store.getDocuments('sales')[0].id));
+
+    await openLink(phone, url);
+
+    expect(screen.getByRole('button', { name: 'Pasar a la venta' })).toBeOnTheScreen();
   });
 });
 

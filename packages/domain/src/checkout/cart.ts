@@ -111,11 +111,16 @@ export const calculateAmountToCharge = (cart: Cart) =>
 /** Each line keeps only the promotion that it got, so that the server has nothing to choose. */
 export function getSaleLineInputs(cart: Cart): SaleLineInput[] {
   const pricedLines = getPricedCart(cart).lines;
-  return cart.lines.map(({ id, isOpenPrice, unlistedBarcode, promotions, ...line }, index) => {
+  return cart.lines.map((entry, index) => {
+    const { id, isOpenPrice, unlistedBarcode, storefrontOrderId, promotions, ...line } = entry;
     const promotion = pricedLines[index]?.promotion;
     return promotion ? { ...line, promotions: [promotion] } : line;
   });
 }
+
+/** Undefined once no line of a storefront order is left in the cart. */
+export const getStorefrontOrderId = (cart: Cart) =>
+  cart.lines.find((line) => line.storefrontOrderId)?.storefrontOrderId;
 
 /** The base units of one product over all its lines. */
 export function getCartBaseQuantity(cart: Cart, productId: string | null): Milli {

@@ -23,6 +23,8 @@ export const cartEntrySchema = saleLineInputSchema.extend({
   isOpenPrice: z.boolean(),
   /** The scanned code of something that is not in the catalog, so that its next scan adds to this line. */
   unlistedBarcode: z.string().optional(),
+  /** The storefront order that asked for this line. */
+  storefrontOrderId: idSchema.optional(),
 });
 export type CartEntry = z.infer<typeof cartEntrySchema>;
 

@@ -1,4 +1,4 @@
-import { getSaleLineInputs, type Cart } from './cart';
+import { getSaleLineInputs, getStorefrontOrderId, type Cart } from './cart';
 import type { PaymentProgress } from './cartPayments';
 import type { CartCheckout } from './cartProgress';
 import { AppError } from '../core/errors';
@@ -31,7 +31,13 @@ export function buildCartLayaway(
 ) {
   const { customerId, discount } = cart;
   if (!customerId) throw new AppError('customer_required');
-  return { ...checkout, customerId, discount, lines: getSaleLineInputs(cart) };
+  return {
+    ...checkout,
+    customerId,
+    discount,
+    lines: getSaleLineInputs(cart),
+    storefrontOrderId: getStorefrontOrderId(cart),
+  };
 }
 
 const DOWN_PAYMENT_SHARES = [0.1, 0.2, 0.3, 0.5];

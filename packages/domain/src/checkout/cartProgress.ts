@@ -1,4 +1,4 @@
-import { calculateCartTotal, getSaleLineInputs, type Cart } from './cart';
+import { calculateCartTotal, getSaleLineInputs, getStorefrontOrderId, type Cart } from './cart';
 import {
   buildExchangeReturn,
   settleExchange,
@@ -89,6 +89,7 @@ export function buildCartPayload(
     customerId,
     discount,
     lines: getSaleLineInputs(cart),
+    storefrontOrderId: getStorefrontOrderId(cart),
     ...(changesBalance && {
       balanceAfterCents: toCents(getBalance(customerId, documents) + chargedCents - refundedCents),
     }),

@@ -35,7 +35,7 @@ const layawayInputSchema = saleInputSchema.omit({ balanceAfterCents: true }).ext
 export type LayawayInput = z.infer<typeof layawayInputSchema>;
 
 function buildLayaway(item: Item<LayawayInput>, documents: DocumentReader): Layaway {
-  const { receiptNumber, customerId, dueDate, shiftId, payments } = item.payload;
+  const { receiptNumber, customerId, dueDate, shiftId, payments, storefrontOrderId } = item.payload;
   const { lines, subtotalCents, totalCents } = priceCart(item.payload);
   return {
     receiptNumber,
@@ -52,6 +52,7 @@ function buildLayaway(item: Item<LayawayInput>, documents: DocumentReader): Laya
     close: null,
     cancellation: null,
     invoiceId: null,
+    ...(storefrontOrderId && { storefrontOrderId }),
   };
 }
 

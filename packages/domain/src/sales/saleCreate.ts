@@ -38,6 +38,7 @@ export const saleInputSchema = z.object({
   discount: discountSchema.nullable(),
   payments: z.array(salePaymentSchema).max(MAX_PAYMENT_COUNT),
   balanceAfterCents: z.int().transform(toCents).optional(),
+  storefrontOrderId: idSchema.optional(),
   /** Only in a sale from format 1, whose close keeps the profit that it showed. */
   takesMissingCostAsZero: z.literal(true).optional(),
 });
@@ -80,10 +81,12 @@ type SaleContent = Pick<
   | 'subtotalCents'
   | 'totalCents'
   | 'balanceAfterCents'
+  | 'storefrontOrderId'
 >;
 
 function getSaleContent(input: SaleInput): SaleContent {
-  const { receiptNumber, shiftId, customerId, payments, balanceAfterCents } = input;
+  const { receiptNumber, shiftId, customerId, payments, balanceAfterCents, storefrontOrderId } =
+    input;
   const { lines, subtotalCents, totalCents } = priceCart(input);
   return {
     receiptNumber,
@@ -91,6 +94,7 @@ function getSaleContent(input: SaleInput): SaleContent {
     customerId,
     payments,
     ...(balanceAfterCents !== undefined && { balanceAfterCents }),
+    ...(storefrontOrderId && { storefrontOrderId }),
     lines: lines.flatMap(buildSaleLines),
     subtotalCents,
     totalCents,

@@ -58,6 +58,8 @@ export interface Layaway {
   cancellation: LayawayCancellation | null;
   /** The live invoice, which its sale inherits. */
   invoiceId: string | null;
+  /** The storefront order that it came from. */
+  storefrontOrderId?: string;
 }
 
 export interface LayawayDocuments {

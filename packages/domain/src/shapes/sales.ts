@@ -24,6 +24,8 @@ export interface Sale {
   status: 'completed' | 'voided';
   /** The customer's balance after a sale that changed it, as the selling phone knew it. */
   balanceAfterCents?: Cents;
+  /** The storefront order that it came from. Orders with the same lines share one id. */
+  storefrontOrderId?: string;
   /** In an exchange, the id of the return that this sale replaces. */
   exchangeReturnId?: string;
   /** The delivery of the layaway with this id. `payments` are its instalments, which counted in their own shifts. */
@@ -64,6 +66,8 @@ export interface SaleReturn {
   refunds: CentsByMethod;
   /** Who received the store credit of a sale that has no customer. */
   customerId?: string;
+  /** The storefront order that it came from. Orders with the same lines share one id. */
+  storefrontOrderId?: string;
   /** In an exchange, the id of the replacement sale. In format 1, that sale can be unpaid. */
   exchangeSaleId?: string;
   /** Arrived after the shift closed, so the shift's totals exclude it. */

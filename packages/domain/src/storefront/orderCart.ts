@@ -15,7 +15,9 @@ export interface MissingOfferLine extends OfferLine {
 }
 
 export interface OrderEntries {
-  /** At shelf prices. The same order always gives the same line ids, which tell that a cart holds it. */
+  /** Derived from the order's lines, since a link holds nothing else. */
+  orderId: string;
+  /** At shelf prices. The same order always gives the same line ids. */
   entries: CartEntry[];
   missingLines: MissingOfferLine[];
 }
@@ -37,12 +39,12 @@ export function buildOrderEntries(
 ): OrderEntries {
   const productsByKey = groupBy(products, ({ id }) => getProductKey(id));
   const orderId = deriveId(formatOrder(lines));
-  const result: OrderEntries = { entries: [], missingLines: [] };
+  const result: OrderEntries = { orderId, entries: [], missingLines: [] };
   for (const line of lines) {
     const candidates = productsByKey.get(getProductKey(line.offerId)) ?? [];
     const id = deriveId(`${orderId}/${line.offerId}`);
     const [entry] = candidates.flatMap((product) => buildOrderEntry(id, line, product) ?? []);
-    if (entry) result.entries.push(entry);
+    if (entry) result.entries.push({ ...entry, storefrontOrderId: orderId });
     else result.missingLines.push({ ...line, productName: candidates[0]?.name });
   }
   return result;
