@@ -106,6 +106,14 @@ test('storefront page', async ({ page }) => {
   await openAppLink(page, appUrl.replace(/-[^-]+$/, ''));
   await expect(getButton(page, /^Guardar en espera/)).toBeVisible();
   await captureScreen(page, 'storefront-order-hold');
+  await press(page, 'Atrás');
+  await press(page, /^Cobrar \$/);
+  await press(page, 'Abrir caja');
+  await press(page, 'Exacto');
+  await expect(getButton(page, /^Última venta/)).toBeVisible();
+  await openAppLink(page, `${appUrl}-1x00000000000000`);
+  await expect(page.getByText('Este pedido ya se cobró')).toBeVisible();
+  await captureScreen(page, 'storefront-order-charged');
   await openAppLink(page, 'marchante://storefront/otra?order=1');
   await expect(page.getByText('Este pedido es de otra tienda')).toBeVisible();
   await captureScreen(page, 'storefront-order-other-store');

@@ -1,6 +1,7 @@
 import {
   buildOrderEntries,
   createEmptyCart,
+  getOrderId,
   getStorefrontOrderId,
   isCartEmpty,
   needsTypedAmount,
@@ -46,10 +47,11 @@ export function useStorefrontOrder(orderLines: readonly OfferLine[]) {
   // `refreshLine` reads the promotions, so a change of them must render again.
   useIndex(createPromotionIndex);
   const [typedAmounts, setTypedAmounts] = useState<Record<string, Cents>>({});
-  const { orderId, entries, missingLines } = useMemo(
+  const { entries, missingLines } = useMemo(
     () => buildOrderEntries(orderLines, products),
     [orderLines, products],
   );
+  const orderId = getOrderId(orderLines);
   const earlierCharge = useEarlierCharge(orderId);
 
   const rows = entries.map((entry) => {

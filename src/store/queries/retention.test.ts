@@ -77,11 +77,12 @@ describe.each(['shifts', 'shiftCosts'])('%s', (collection) => {
 });
 
 test('an old queued item does not reopen a shift that the phone has dropped', async () => {
-  const { shiftId } = addClosedShift(store, product);
+  const shiftId = store.openShift();
   await loadDocuments();
   phone.deliverUpload = () => Promise.reject(new Error('The upload is lost'));
   const movement = { shiftId, direction: 'in', amountCents: 100, reason: 'Cambio' };
   await phone.workspace.submit('cashMovement.create', randomUUID(), movement);
+  store.applyItem('shiftClose.create', shiftId, { countedCashCents: 0 });
   phone.server.getTimeMs = () => Date.now() + 70 * DAY_MS;
   phone.setConnected(true);
   await phone.sync();

@@ -15,12 +15,13 @@ export interface MissingOfferLine extends OfferLine {
 }
 
 export interface OrderEntries {
-  /** Derived from the order's lines, since a link holds nothing else. */
-  orderId: string;
   /** At shelf prices. The same order always gives the same line ids. */
   entries: CartEntry[];
   missingLines: MissingOfferLine[];
 }
+
+/** A link holds only the lines, so two orders of the same goods share one id. */
+export const getOrderId = (lines: readonly OfferLine[]) => deriveId(formatOrder(lines));
 
 function buildOrderEntry(id: string, line: OfferLine, product: Product): CartEntry | undefined {
   const { offerId, quantityMilli } = line;
@@ -38,8 +39,8 @@ export function buildOrderEntries(
   products: readonly Product[],
 ): OrderEntries {
   const productsByKey = groupBy(products, ({ id }) => getProductKey(id));
-  const orderId = deriveId(formatOrder(lines));
-  const result: OrderEntries = { orderId, entries: [], missingLines: [] };
+  const orderId = getOrderId(lines);
+  const result: OrderEntries = { entries: [], missingLines: [] };
   for (const line of lines) {
     const candidates = productsByKey.get(getProductKey(line.offerId)) ?? [];
     const id = deriveId(`${orderId}/${line.offerId}`);
