@@ -100,8 +100,7 @@ function LayawayPayment({ layaway }: LayawayProps) {
       {isFocused && !shift && (
         <OpenShiftSheet onOpened={() => undefined} onClose={() => navigation.goBack()} />
       )}
-      {/* It stays mounted under another screen, because a new one would offer an approved charge again. */}
-      {terminalCents !== undefined && (
+      {isFocused && terminalCents !== undefined && (
         <TerminalPaymentSheet
           amountCents={terminalCents}
           saleId={layawayId}

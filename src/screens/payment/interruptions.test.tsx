@@ -141,7 +141,7 @@ test('a Point charge approved under another screen is not offered again', async 
   await press('Atrás');
 
   expect(screen.queryByText('Enviar a la terminal')).toBeNull();
-  expect(await screen.findByRole('button', { name: /^Última venta/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeEnabled();
 });
 
 describe('the count of a close', () => {

@@ -57,6 +57,10 @@ export function TerminalPaymentSheet({
     return () => clearTimeout(timer);
   }, [state.phase]);
 
+  // Another screen on top unmounts the sheet. Reopened, it would offer a charge that was approved meanwhile again.
+  const reportUnmount = useEffectEvent(onClose);
+  useEffect(() => () => reportUnmount(), []);
+
   const cancel = useAction(async () => {
     if (state.phase !== 'sending' && state.phase !== 'waiting') return onClose();
     try {
