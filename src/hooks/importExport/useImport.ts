@@ -20,7 +20,7 @@ import { useFeedback } from '../useFeedback';
 
 export type { ImportPlan, LastImport };
 
-/** Long enough for the screen to draw before parsing or planning holds the thread. */
+/** Long enough for the screen to draw before parsing or planning blocks the thread. */
 const PAINT_DELAY_MS = 50;
 
 export interface ImportSource extends ImportInput {

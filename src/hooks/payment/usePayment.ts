@@ -138,7 +138,7 @@ export function usePayment(onCompleted: (saleId: string) => void, layawayTerms?:
     partWithChange: lastPayment?.isChangeGiven && lastPayment,
     /** The charge that must be used, cancelled or refunded before any other payment. */
     blockingCharge: progress.unresolvedCharges.find(({ id }) => !dismissedChargeIds.includes(id)),
-    /** Lets the sale go on without a charge that cannot be reached. */
+    /** Lets the sale continue without a charge that cannot be reached. */
     dismissCharge: (chargeId: string) => setDismissedChargeIds((ids) => [...ids, chargeId]),
     /** False for a Point charge, which only a refund undoes, and for an exchange's returned goods. */
     canRemovePayment: (payment: SalePayment) => cart.payments.includes(payment),

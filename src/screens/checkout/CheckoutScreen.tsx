@@ -68,7 +68,7 @@ const CheckoutLayout = memo(function CheckoutLayout() {
       layout="fill"
       title={t('navigation.routes.Checkout')}
       headerRight={SYNC_BADGE}
-      // The footer rides on the keyboard, where it would cover the search results.
+      // The footer is positioned above the keyboard, where it would cover the search results.
       footer={!isTablet && !isSearching && <PhoneFooter isCameraOpen={isCameraOpen} />}
     >
       {!isLoaded && <SkeletonRows />}

@@ -70,7 +70,7 @@ export function ProductEntry({
     scanBarcode(text);
   }
 
-  /** Enter after a typed code, or after a scan that was too slow to be told from typing. */
+  /** Enter after a typed code, or after a scan that was too slow to be distinguished from typing. */
   function submitSearch(text: string): void {
     const barcode = findTrailingBarcode(text);
     if (addByBarcode(text) !== false) endSearch();

@@ -5,6 +5,7 @@ import {
   countDaysUntilDue,
   formatMoney,
   formatPhoneNumber,
+  formatShortMoney,
   getPricedCart,
   listDownPaymentPresets,
   sumPayments,
@@ -33,7 +34,6 @@ import { DueDateRow } from './DueDateRow';
 import { LayawayGoods } from './LayawayGoods';
 import { PartialAmountSheet } from './PartialAmountSheet';
 import { CartCustomerSheet } from '../checkout/CartCustomerSheet';
-import { formatWholePesos } from '../payment/CashPanel';
 
 const TERM_DAY_COUNTS = [15, 30, 60];
 const DEFAULT_TERM_DAY_COUNT = 30;
@@ -105,7 +105,7 @@ export function NewLayawayScreen() {
           maxCents={totalCents}
           presets={listDownPaymentPresets(totalCents, paidCents).map((value) => ({
             value,
-            label: formatWholePesos(value),
+            label: formatShortMoney(value),
           }))}
           confirmLabel={t('layaways.continue')}
           describeRest={(amount) => t('layaways.rest', { amount })}

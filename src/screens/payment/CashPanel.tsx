@@ -1,4 +1,10 @@
-import { formatMoney, getLikelyTenders, parseMoney, type Cents } from '@marchante/domain';
+import {
+  formatMoney,
+  formatShortMoney,
+  getLikelyTenders,
+  parseMoney,
+  type Cents,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -19,8 +25,6 @@ interface CashPanelProps {
   onTender(tenderedCents: Cents): void;
 }
 
-export const formatWholePesos = (cents: Cents) => formatMoney(cents).replace(/\.00$/, '');
-
 export function CashPanel({ dueCents, tenderedText, onChangeText, onTender }: CashPanelProps) {
   const { t } = useTranslation();
   const isShortScreen = useIsShortScreen();
@@ -28,7 +32,7 @@ export function CashPanel({ dueCents, tenderedText, onChangeText, onTender }: Ca
   const changeCents = tenderedCents > 0 ? tenderedCents - dueCents : 0;
   const tenders = [
     { label: t('payment.exact'), value: dueCents },
-    ...getLikelyTenders(dueCents).map((value) => ({ label: formatWholePesos(value), value })),
+    ...getLikelyTenders(dueCents).map((value) => ({ label: formatShortMoney(value), value })),
   ];
 
   return (

@@ -1,4 +1,10 @@
-import { formatMoney, getLikelyTenders, type Cents, type StoreDocument } from '@marchante/domain';
+import {
+  formatMoney,
+  formatShortMoney,
+  getLikelyTenders,
+  type Cents,
+  type StoreDocument,
+} from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { PresetKeys } from '@/components/molecules/PresetKeys';
@@ -6,8 +12,6 @@ import { AmountSheet } from '@/components/organisms/KeypadSheet';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
-
-import { formatWholePesos } from './CashPanel';
 
 interface CreditLimitSheetProps {
   title: string;
@@ -45,7 +49,7 @@ export function CreditLimitSheet({
       onClose={onClose}
     >
       <PresetKeys
-        choices={limits.map((value) => ({ label: formatWholePesos(value), value }))}
+        choices={limits.map((value) => ({ label: formatShortMoney(value), value }))}
         onSelect={saving.run}
       />
     </AmountSheet>

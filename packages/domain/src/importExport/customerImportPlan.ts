@@ -88,8 +88,8 @@ function readCustomer(reader: RowReader) {
 type ImportedCustomer = ReturnType<typeof readCustomer>;
 
 /**
- * Pairs rows with customers by name. Relatives share a phone, so a number only tells namesakes apart, and two
- * different numbers are two people.
+ * Pairs rows with customers by name. Relatives share a phone, so a number only distinguishes customers with the same
+ * name, and two different numbers are two people.
  */
 function matchCustomers(rows: ImportedCustomer[], customers: readonly Customer[]) {
   const customersByName = groupBy(

@@ -86,7 +86,7 @@ const findByName = (imported: ImportedProduct, { byName }: CatalogIndex) =>
     (product) => lacksOtherBarcode(imported, product) && lacksOtherSku(imported, product),
   );
 
-/** From the most to the least certain. A name or a price tells apart the rows that share an id, an SKU or a name. */
+/** From the most to the least certain. A name or a price distinguishes the rows that share an id, an SKU or a name. */
 const MATCHERS: ((imported: ImportedProduct, index: CatalogIndex) => Product[])[] = [
   (imported, index) => findById(imported, index).filter((other) => hasSameName(imported, other)),
   findById,
@@ -133,7 +133,7 @@ export async function matchProducts(
   return matches;
 }
 
-/** What tells a new product from the others, from the most to the least certain. */
+/** The keys that identify a new product, from the most to the least certain. */
 function getIdentityKey({ sourceId, barcodes: [barcode], fields }: ImportedProduct): string {
   if (sourceId) return `id:${sourceId}`;
   if (barcode && !isShortKey(barcode)) return `barcode:${barcode}`;

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.card,
     borderWidth: 1,
   },
-  // The padding gives back the thicker border, so that no tile moves.
+  // The padding shrinks by the border's extra width, so that no tile moves.
   selectedTile: {
     borderWidth: 2,
     paddingVertical: SPACING.sm - 1,

@@ -37,7 +37,7 @@ describe('the grid', () => {
     expect(screen.getByText('$8 manojo')).toBeOnTheScreen();
   });
 
-  test('Undo takes back the last tap', async () => {
+  test('Undo reverts the last tap', async () => {
     await renderCheckout();
     await pressEach([BREAD, BREAD, 'Deshacer Bolillo']);
 
