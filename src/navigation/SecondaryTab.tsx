@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 /**
  * A tab other than Checkout. It keeps its state among the other tabs, and unmounts while Checkout is selected, so
- * that a sale pays for none of them.
+ * that a sale renders none of them.
  */
 export function SecondaryTab({ children }: { children: ReactNode }) {
   const { name } = useRoute();

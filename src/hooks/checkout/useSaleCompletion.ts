@@ -9,8 +9,8 @@ function exchangesInvoicedGoods({ exchangeReturnId }: Sale, documents: DocumentR
 }
 
 /**
- * Returns what leaves Payment after a sale: for the receipt when there is change to give or a credit note to offer,
- * otherwise for Checkout.
+ * Returns the function that navigates from Payment after a sale: for the receipt when there is change to give or a
+ * credit note to offer, otherwise for Checkout.
  */
 export function useSaleCompletion(): (saleId: string) => void {
   const { closeScreen, replaceScreen } = useScreenExit();

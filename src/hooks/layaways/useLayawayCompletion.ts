@@ -7,7 +7,7 @@ import { useScreenExit } from '../useScreenExit';
 /** NewLayaway and Payment. */
 const FLOW_SCREEN_COUNT = 2;
 
-/** Returns what leaves Payment after a down payment: the layaway's receipt, over Checkout. */
+/** Returns the function that navigates from Payment after a down payment: the layaway's receipt, over Checkout. */
 export function useLayawayCompletion(): (layawayId: string) => void {
   const navigation = useNavigation();
   const { closeScreen } = useScreenExit();

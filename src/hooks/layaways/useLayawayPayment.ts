@@ -65,7 +65,7 @@ export function useLayawayPayment(
     }
   }
 
-  // The instalment is saved whatever becomes of the delivery, so a failure is only a toast.
+  // The instalment is saved even when the delivery fails, so a failure is only a toast.
   const delivery = useAction(deliverLayaway);
   const submission = useAction(async (payment?: SalePayment) => {
     if (!payment || !shift) return;

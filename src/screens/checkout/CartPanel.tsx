@@ -16,7 +16,7 @@ import { CustomerBadge } from './CustomerBadge';
 interface CartPanelProps {
   /** On a phone, where the cart takes the grid's place. */
   hasGridButton?: boolean;
-  /** Behind the grid it renders no count and no rows, which every tap on a tile would pay for. */
+  /** Behind the grid it renders no count and no rows, which every tap on a tile would render again. */
   isHidden?: boolean;
 }
 

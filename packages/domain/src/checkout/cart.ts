@@ -62,7 +62,7 @@ export function saveCartEntry(cart: Cart, line: CartEntry): Cart {
 }
 
 /**
- * The customer and the sale's discount leave with the last line, so that the next shopper inherits neither.
+ * The customer and the sale's discount are removed with the last line, so that the next shopper inherits neither.
  * A customer who has paid a part or returned goods stays.
  */
 export function removeCartEntry(cart: Cart, lineId: string): Cart {
@@ -72,7 +72,7 @@ export function removeCartEntry(cart: Cart, lineId: string): Cart {
   return { ...cart, lines, customerId, discount: null };
 }
 
-/** The customer leaves too when nothing else is in the cart. */
+/** The customer is removed too when nothing else is in the cart. */
 export function removeCartExchange({ exchange, ...cart }: Cart): Cart {
   return isCartEmpty(cart) ? createEmptyCart(cart.saleId) : cart;
 }

@@ -29,7 +29,7 @@ export interface LayawayCancellation {
   refunds: CentsByMethod;
   /** The shop's income on the day of the cancellation. */
   keptCents: Cents;
-  /** Instalments that the cancelling phone had not heard of. They became store credit. */
+  /** Instalments that the cancelling phone had not downloaded. They became store credit. */
   excessCents: Cents;
   /** The shift that paid `refunds`. */
   shiftId: string | null;
