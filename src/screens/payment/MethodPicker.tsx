@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
@@ -40,6 +41,12 @@ export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
     backgroundColor: palette.tones.accent.fill,
     borderColor: palette.primary,
   };
+
+  const scrollerRef = useRef<ScrollView>(null);
+  const isSelectionOverflowing = value !== undefined && methods.indexOf(value) >= MAX_FITTING_COUNT;
+  useEffect(() => {
+    if (isSelectionOverflowing) scrollerRef.current?.scrollToEnd();
+  }, [isSelectionOverflowing]);
 
   const isScrolling = methods.length > MAX_FITTING_COUNT;
   const tiles = (
@@ -84,6 +91,7 @@ export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
   if (!isScrolling) return tiles;
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
