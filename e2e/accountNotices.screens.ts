@@ -18,6 +18,7 @@ test('legal links and an existing account', async ({ page }) => {
 
   await page.goto('/');
   await submitSignUp();
+  await press(page, 'Saltar');
   await openMenuEntry(page, 'Ajustes');
   await getButton(page, /^Términos de uso/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'settings-legal');
