@@ -7,7 +7,7 @@ import {
   type Cents,
 } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -17,12 +17,10 @@ import { joinUnits } from '@/components/joinUnits';
 import type { PriceReviewRow } from '@/hooks/purchasing/usePriceReview';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { BelowCostWarning } from '../../shared/BelowCostWarning';
 import { ProductPicture } from '../../shared/ProductPicture';
-
-/** On a narrower screen, or with larger text, the picture would leave too little width for the name. */
-const PICTURE_MIN_WIDTH = 375;
 
 interface PriceProposalRowProps {
   row: PriceReviewRow;
@@ -33,7 +31,7 @@ interface PriceProposalRowProps {
 export function PriceProposalRow({ row, onToggle, onEditPrice }: PriceProposalRowProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { width, fontScale } = useWindowDimensions();
+  const hasPicture = !useIsNarrowScreen();
   const { product, presentation, priceCents, costCents, isSelected } = row;
   const isDefault = presentation.id === getDefaultPresentation(product).id;
   const name = isDefault ? product.name : `${product.name} · ${presentation.label}`;
@@ -50,7 +48,7 @@ export function PriceProposalRow({ row, onToggle, onEditPrice }: PriceProposalRo
           style={styles.product}
         >
           <SelectionMark type="checkbox" isSelected={isSelected} />
-          {width / fontScale >= PICTURE_MIN_WIDTH && <ProductPicture product={product} />}
+          {hasPicture && <ProductPicture product={product} />}
           <Column gap="none" fill>
             <Text variant="bodyStrong" numberOfLines={3}>
               {joinUnits(name)}
