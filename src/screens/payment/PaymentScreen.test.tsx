@@ -66,6 +66,14 @@ describe('cash', () => {
 
     expect(screen.getByLabelText('Recibido: $200.00')).toBeOnTheScreen();
   });
+
+  test('a scan says that its product was not added', async () => {
+    await openPayment('185');
+
+    await scanBarcode(BARCODES.soda);
+
+    expect(screen.getByText('Regresa a la venta para agregar ese producto.')).toBeOnTheScreen();
+  });
 });
 
 test('leaving the starting cash unanswered keeps the cart', async () => {
