@@ -181,3 +181,22 @@ test('import of customers', async ({ page }) => {
   await press(page, 'Listo');
   await captureScreen(page, 'transfer-customers-imported');
 });
+
+test('a long file while an answer is applied', async ({ page }) => {
+  await openStore(page, new MemoryStore({ plan: 'free' }));
+  await openTab(page, 'Productos');
+  await press(page, 'Importar archivo');
+  await pickImportFile(page, [
+    ['Producto', 'P. Venta', 'P. Mayoreo'],
+    ...Array.from({ length: 19_000 }, (_, index) => [`Tornillo ${index}`, 3, 2]),
+  ]);
+  await expect(getButton(page, /^Importar \d+/)).toBeVisible({ timeout: 60_000 });
+  // Planning resumes on a timer of 0 ms, so without those timers it stays at its first yield.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    window.setTimeout = (handler, delayMs) => (delayMs === 0 ? 0 : setTimeout(handler, delayMs));
+  });
+  await page.getByRole('radio', { name: /6/ }).click();
+  await expect(page.getByRole('progressbar', { name: 'Revisando las filas…' })).toBeVisible();
+  await captureScreen(page, 'transfer-import-planning');
+});

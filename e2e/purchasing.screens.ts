@@ -144,6 +144,20 @@ test('a delivery, its prices and its reversal', async ({ page }) => {
   await captureScreen(page, 'purchasing-order-reversed');
 });
 
+test('a receipt that a restart interrupted', async ({ page }) => {
+  async function openReceipt() {
+    await openMenuEntry(page, 'Compras');
+    await press(page, /Enviado$/);
+    await press(page, 'Recibir mercancía');
+  }
+  await openShop(page);
+  await openReceipt();
+  await editLine(page, 'Leche entera 1 L', { Cantidad: '5' });
+  await page.reload();
+  await openReceipt();
+  await captureScreen(page, 'purchasing-receipt-restored');
+});
+
 test('a supplier, its debt and its prices', async ({ page }) => {
   await openShop(page);
   await openMenuEntry(page, 'Compras');

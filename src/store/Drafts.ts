@@ -2,7 +2,7 @@ import { SCHEMA_VERSION, upgradeDraft } from '@marchante/domain';
 import type { z } from 'zod';
 
 import type { KeyValueStorage } from '@/services/storage/types';
-import { runStorageWrite, writeStoredValue } from '@/sync/storage';
+import { removeStoredValues, runStorageWrite, writeStoredValue } from '@/sync/storage';
 import type { SyncEngine } from '@/sync/SyncEngine';
 
 /** One member's work in progress on this phone, such as the cart. Each draft has a name and a schema. */
@@ -30,14 +30,17 @@ export class Drafts {
     }
   }
 
-  /** Null clears the draft. Rejects with `storage_failed`. */
+  /** Null removes the draft. Rejects with `storage_failed`. */
   write(name: string, draft: object | null): Promise<void> {
     const value = draft && { ...draft, schemaVersion: SCHEMA_VERSION };
     const key = this.prefix + name;
     this.latestValues.set(key, value);
     // A write that is repeated after freeing space must not replace a later one.
-    return this.engine.runWrite(() =>
-      writeStoredValue(this.storage, key, this.latestValues.get(key)),
-    );
+    return this.engine.runWrite(() => {
+      const latestValue = this.latestValues.get(key);
+      return latestValue
+        ? writeStoredValue(this.storage, key, latestValue)
+        : removeStoredValues(this.storage, [key]);
+    });
   }
 }

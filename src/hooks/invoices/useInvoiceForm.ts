@@ -69,7 +69,8 @@ export function useInvoiceForm(source: InvoiceFormSource) {
   const { documents } = workspace;
   const { issuer } = useStoreProfile();
   const [defaultValues] = useState(() => buildDefaultDetails(source, workspace));
-  const mode = getMode(baseInvoice);
+  // Fixed at the start: a correction must not become a replacement when another phone stamps `baseInvoice`.
+  const [mode] = useState(getMode(baseInvoice));
   const [newInvoiceId] = useState(() => workspace.services.device.createId());
   const form = useForm({
     resolver: zodResolver(namedInvoiceDetailsSchema),

@@ -1,7 +1,6 @@
 import {
   buildReceiptCosts,
   calculateOrderTotal,
-  getCorrectionId,
   hasChangedFields,
   pickChangedFields,
   type Cents,
@@ -16,14 +15,14 @@ import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';
 
 interface ReceiptInput {
-  /** Undefined for goods that arrive with no order. */
-  orderId: string | undefined;
+  /** A new id for goods that arrive with no order. */
+  orderId: string;
   /** The reversed order that this receipt corrects. */
   reversedOrderId: string | undefined;
   supplierId: string | null;
   lines: OrderLine[];
   /** The shift whose drawer pays the total. */
-  payingShiftId: string | undefined;
+  payingShiftId: string | null;
   isOnCredit: boolean;
   backorderLines: OrderLine[] | undefined;
 }
@@ -64,9 +63,8 @@ export function useOrderActions() {
     deleteOrder: (orderId: string) => workspace.submit('purchaseOrder.delete', orderId, {}),
 
     async receiveGoods({ orderId, payingShiftId, ...receipt }: ReceiptInput) {
-      const { supplierId, lines, reversedOrderId } = receipt;
-      const newOrderId = reversedOrderId ? getCorrectionId(reversedOrderId) : createId();
-      return workspace.submit('goodsReceipt.create', orderId ?? newOrderId, {
+      const { supplierId, lines } = receipt;
+      return workspace.submit('goodsReceipt.create', orderId, {
         ...receipt,
         costs: canViewCost ? buildReceiptCosts(lines, documents, createId) : {},
         payment: payingShiftId

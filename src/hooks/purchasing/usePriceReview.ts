@@ -1,5 +1,6 @@
 import {
   buildPriceUpdates,
+  formatMoney,
   proposeMarginPrices,
   roundProposedPrice,
   type Cents,
@@ -9,10 +10,14 @@ import {
   type PriceProposal,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { submitProductChanges } from '@/store/catalog/submitProductChanges';
 
 import { useWorkspace } from '../appContext';
+import { useFeedback } from '../useFeedback';
+
+const MAX_LISTED_CONFLICT_COUNT = 4;
 
 /** The prices proposed from the costs of a delivery's products. */
 export function proposeDeliveryPrices(
@@ -46,7 +51,9 @@ const toPriceChange = (
 
 /** The member's choices over `proposals`. Every row starts selected. */
 export function usePriceReview(proposals: readonly PriceProposal[], stepCents: number) {
+  const { t } = useTranslation();
   const workspace = useWorkspace();
+  const { askConfirmation, showToast } = useFeedback();
   const [excludedKeys, setExcludedKeys] = useState<Record<string, boolean>>({});
   const [typedPrices, setTypedPrices] = useState<Record<string, Cents>>({});
 
@@ -66,6 +73,43 @@ export function usePriceReview(proposals: readonly PriceProposal[], stepCents: n
   const savePrices = (changes: PriceChange[]) =>
     submitProductChanges(workspace, buildPriceUpdates(changes, workspace.documents));
 
+  const getCurrentPrice = ({ product, presentation }: PriceProposal) =>
+    (
+      workspace.documents.getDocument('products', product.id)?.presentations[presentation.id] ??
+      presentation
+    ).priceCents;
+
+  /** Whether someone else has changed the price since the review opened. A failed attempt leaves the row's own. */
+  const hasConflict = (row: PriceReviewRow) =>
+    ![row.presentation.priceCents, row.priceCents].includes(getCurrentPrice(row));
+
+  async function confirmConflicts(): Promise<boolean> {
+    const conflicts = changedRows.filter(hasConflict);
+    if (conflicts.length === 0) return true;
+    const lines = conflicts.slice(0, MAX_LISTED_CONFLICT_COUNT).map((row) =>
+      t('prices.review.conflict.line', {
+        name: row.product.name,
+        current: formatMoney(getCurrentPrice(row)),
+        price: formatMoney(row.priceCents),
+      }),
+    );
+    const hiddenCount = conflicts.length - lines.length;
+    if (hiddenCount > 0) lines.push(t('prices.review.conflict.more', { count: hiddenCount }));
+    return askConfirmation({
+      title: t('prices.review.conflict.title', { count: conflicts.length }),
+      message: lines.join('\n'),
+      confirmLabel: t('prices.review.conflict.confirm'),
+    });
+  }
+
+  /** A price that has changed again since stays. */
+  async function restorePrices(replacements: { row: PriceReviewRow; previousCents: Cents }[]) {
+    const restored = replacements.filter(({ row }) => getCurrentPrice(row) === row.priceCents);
+    await savePrices(restored.map(({ row, previousCents }) => toPriceChange(row, previousCents)));
+    const keptCount = replacements.length - restored.length;
+    if (keptCount > 0) showToast({ message: t('prices.review.keptLater', { count: keptCount }) });
+  }
+
   return {
     rows,
     changedRows,
@@ -77,14 +121,16 @@ export function usePriceReview(proposals: readonly PriceProposal[], stepCents: n
       setExcludedKeys((current) => ({ ...current, [key]: false }));
     },
 
-    /** Resolves with the product and presentation ids of the prices that changed, and their undo. */
+    /** Resolves with the prices that changed and their undo, or with undefined when the member declines. */
     async applyPrices() {
+      if (!(await confirmConflicts())) return undefined;
       const changes = changedRows.map((row) => toPriceChange(row, row.priceCents));
-      const previousPrices = changedRows.map((row) =>
-        toPriceChange(row, row.presentation.priceCents),
-      );
+      const replacements = changedRows.map((row) => ({
+        row,
+        previousCents: hasConflict(row) ? getCurrentPrice(row) : row.presentation.priceCents,
+      }));
       await savePrices(changes);
-      return { changes, undoChanges: () => savePrices(previousPrices) };
+      return { changes, undoChanges: () => restorePrices(replacements) };
     },
   };
 }

@@ -51,6 +51,7 @@ export const common: typeof spanish = {
     hint: 'Anything older needs a connection.',
     noneRecent: 'Nothing in recent weeks',
   },
+  draftRestored: 'Your entries are back. They are not saved yet.',
   discard: {
     title: 'Leave without saving?',
     message: 'What you typed will be lost.',

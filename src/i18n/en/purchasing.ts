@@ -112,6 +112,12 @@ export const purchasing: typeof spanish = {
       noShift: 'Open your register to pay with its cash.',
       credit: 'It joins your debts to suppliers.',
     },
+    closedDrawer: {
+      title: 'Your register is no longer open',
+      message:
+        '{{amount}} cannot be taken from its cash. It will be recorded as paid with other money.',
+      confirm: 'Record it',
+    },
     title: 'Pay the supplier',
     action: 'Pay all or part',
     confirm: 'Record payment',

@@ -49,6 +49,7 @@ export const common = {
     hint: 'Lo más antiguo se consulta con conexión.',
     noneRecent: 'Nada en las últimas semanas',
   },
+  draftRestored: 'Recuperamos lo que llevabas. Aún no se guarda.',
   discard: {
     title: '¿Salir sin guardar?',
     message: 'Se perderá lo que escribiste.',

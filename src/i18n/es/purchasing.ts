@@ -110,6 +110,12 @@ export const purchasing = {
       noShift: 'Abre tu caja si pagas con su efectivo.',
       credit: 'Queda en tus deudas con proveedores.',
     },
+    closedDrawer: {
+      title: 'Tu caja ya no está abierta',
+      message:
+        'Los {{amount}} no se pueden restar de su efectivo. Quedarán como pagados con otro dinero.',
+      confirm: 'Anotar así',
+    },
     title: 'Pagar al proveedor',
     action: 'Pagar o abonar',
     confirm: 'Registrar pago',

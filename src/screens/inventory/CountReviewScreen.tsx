@@ -1,5 +1,4 @@
 import { getCountMovementLines, getZoneNames, hasVariance } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -17,13 +16,14 @@ import {
 } from '@/hooks/inventory/useZoneCount';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { CountDifferences } from './CountDifferences';
 
 export function CountReviewScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { device } = useServices();
   const { showToast } = useFeedback();
   const { zoneKey } = useScreenParams<'CountReview'>();
@@ -42,7 +42,7 @@ export function CountReviewScreen() {
   const apply = useAction(async () => {
     await applyCount(zoneKey);
     device.vibrate('success');
-    navigation.goBack();
+    closeScreen();
     showToast({
       message: zoneNames
         ? t('inventory.review.saved', { zoneNames })

@@ -8,7 +8,6 @@ import {
   toMilli,
   type StoreDocument,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -30,6 +29,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { MissingDocumentScreen } from './MissingDocumentScreen';
@@ -43,7 +43,7 @@ export function StockAdjustmentScreen() {
 
 function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const { formatStock } = useFormat();
   const checkLoss = useLossCheck();
@@ -72,7 +72,7 @@ function StockAdjustmentForm({ product }: { product: StoreDocument<'products'> }
       if (values.deltaMilli < 0 && !(await checkLoss([loss]))) return;
       await adjustStock(values);
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
       showToast({ message: t('inventory.adjustment.saved') });
     }),
   );

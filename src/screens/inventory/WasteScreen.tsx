@@ -9,9 +9,7 @@ import {
   wasteReasonSchema,
   type StoreDocument,
   type WasteLine,
-  type WasteReason,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -36,8 +34,12 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useDraftStorage } from '@/hooks/useFormDraft';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
+import { WASTE_DRAFT_TYPE, type WasteDraft } from './wasteDraft';
+import { FormDraftLoader } from '../shared/FormDraftLoader';
 import { ProductPicture } from '../shared/ProductPicture';
 import { ProductSearchSheet } from '../shared/ProductSearchSheet';
 
@@ -50,19 +52,35 @@ const NO_LINES: WasteLine[] = [];
 
 export function WasteScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  // A list of expired goods must not replace one that was typed by hand.
+  const draftName = useScreenParams<'Waste'>()?.lines ? 'waste.prefilled' : 'waste';
+  return (
+    <FormDraftLoader name={draftName} type={WASTE_DRAFT_TYPE} title={t('inventory.waste.title')}>
+      {(draft) => <WasteForm draftName={draftName} draft={draft} />}
+    </FormDraftLoader>
+  );
+}
+
+function WasteForm({ draftName, draft }: { draftName: string; draft: WasteDraft | undefined }) {
+  const { t } = useTranslation();
+  const { closeScreen } = useScreenExit();
   const workspace = useWorkspace();
+  const { device } = workspace.services;
   const { showToast } = useFeedback();
   const checkLoss = useLossCheck();
   const { lines: initialLines = NO_LINES, reason: initialReason } =
     useScreenParams<'Waste'>() ?? {};
-  const [lines, setLines] = useState(initialLines);
-  const [reason, setReason] = useState<WasteReason>(initialReason ?? 'waste');
-  const [note, setNote] = useState('');
+  const [wasteId] = useState(() => draft?.wasteId ?? device.createId());
+  const [lines, setLines] = useState(draft?.lines ?? initialLines);
+  const [reason, setReason] = useState(draft?.reason ?? initialReason ?? 'waste');
+  const [note, setNote] = useState(draft?.note ?? '');
   const [sheet, setSheet] = useState<OpenSheet>();
-  const { allowLeaving } = useDiscardGuard(
-    lines.length > 0 && (lines !== initialLines || note !== ''),
+  const isEdited = lines.length > 0 && (lines !== initialLines || note !== '');
+  const { removeDraft } = useDraftStorage(
+    draftName,
+    isEdited ? { wasteId, lines, reason, note } : null,
   );
+  const { allowLeaving } = useDiscardGuard(isEdited, removeDraft);
   const openSearch = () => setSheet({ name: 'search' });
   const closeSheet = () => setSheet(undefined);
   // It is 0 for a member whose phone holds no costs.
@@ -98,11 +116,11 @@ export function WasteScreen() {
 
   const save = useAction(async () => {
     if (!(await checkLoss(lines))) return;
-    const { device } = workspace.services;
-    await workspace.submit('waste.create', device.createId(), { reason, note, lines });
+    await workspace.submit('waste.create', wasteId, { reason, note, lines });
+    removeDraft();
     device.vibrate('success');
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
     showToast({ message: t('inventory.waste.saved', { count: lines.length }) });
   });
 

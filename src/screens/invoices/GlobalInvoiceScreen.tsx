@@ -1,5 +1,5 @@
 import { getErrorCode, type UnlistedTaxRate } from '@marchante/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,6 +17,7 @@ import { useMissingTaxRates } from '@/hooks/invoices/useTaxRates';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { getErrorMessage } from '@/i18n/errorMessages';
 
@@ -31,6 +32,7 @@ import { TaxRatesForm } from './TaxRatesForm';
 export function GlobalInvoiceScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const retry = useScreenParams<'GlobalInvoice'>();
   const { askConfirmation } = useFeedback();
   const { getToday } = useFormat();
@@ -55,8 +57,8 @@ export function GlobalInvoiceScreen() {
     });
     if (!isConfirmed) return;
     const invoiceId = await submitGlobalInvoice(unlistedTaxRates);
-    if (retry) navigation.goBack();
-    else navigation.dispatch(StackActions.replace('InvoiceDetail', { invoiceId }));
+    if (retry) closeScreen();
+    else replaceScreen('InvoiceDetail', { invoiceId });
   });
 
   if (isChoosingRates) {

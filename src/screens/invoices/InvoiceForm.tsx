@@ -4,7 +4,6 @@ import {
   paymentFormSchema,
   type NamedInvoiceDetails,
 } from '@marchante/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +23,7 @@ import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 import { InvoiceTotalsCard } from './InvoiceTotalsCard';
 import { IssuerNotice } from './IssuerNotice';
@@ -40,7 +40,7 @@ const PAYMENT_FORM_CHOICES = paymentFormSchema.options.map((value) => ({
 export function InvoiceForm(source: InvoiceFormSource) {
   const { sales, baseInvoice } = source;
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen, replaceScreen } = useScreenExit();
   const { getErrorText } = useInvoiceText();
   const invoiceForm = useInvoiceForm(source);
   const { form, mode, totals, saleError } = invoiceForm;
@@ -52,8 +52,8 @@ export function InvoiceForm(source: InvoiceFormSource) {
   const submit = useAction(async (details: NamedInvoiceDetails) => {
     const invoiceId = await invoiceForm.submitInvoice(details);
     allowLeaving();
-    if (mode === 'correct') navigation.goBack();
-    else navigation.dispatch(StackActions.replace('InvoiceDetail', { invoiceId }));
+    if (mode === 'correct') closeScreen();
+    else replaceScreen('InvoiceDetail', { invoiceId });
   });
 
   const submitProps = {

@@ -2,6 +2,7 @@ import {
   calculateOrderTotal,
   calculateShortfall,
   findMatchingOrderLine,
+  getCorrectionId,
   hasChangedFields,
   type OrderLine,
 } from '@marchante/domain';
@@ -15,56 +16,98 @@ import { useWorkspace } from '@/hooks/appContext';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
 import { useOrderLines, type OrderLinesEditor } from '@/hooks/purchasing/useOrderLines';
 import { proposeDeliveryPrices } from '@/hooks/purchasing/usePriceReview';
-import { useDrawerCheck } from '@/hooks/shifts/useDrawerCheck';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
+import { useDraftStorage } from '@/hooks/useFormDraft';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { OrderLinesList } from './OrderLinesList';
 import { OrderTotalButton } from './OrderTotalButton';
-import { PaymentSourceField, usePayingDrawerId, type PaymentSource } from './PaymentSourceField';
+import { PaymentSourceField, usePayingDrawerId, usePaymentSourceCheck } from './PaymentSourceField';
+import { RECEIPT_DRAFT_TYPE, type ReceiptDraft } from './receiptDraft';
 import { BackorderSwitch } from './Shortfall';
 import { SupplierSelect } from './SupplierSelect';
+import { FormDraftLoader } from '../shared/FormDraftLoader';
 
 export function GoodsReceiptScreen() {
+  const { t } = useTranslation();
+  const { purchaseOrderId, reversedOrderId, supplierId } = useScreenParams<'GoodsReceipt'>() ?? {};
+  const draftName = `goodsReceipt.${purchaseOrderId ?? reversedOrderId ?? supplierId ?? 'new'}`;
+  return (
+    <FormDraftLoader
+      name={draftName}
+      type={RECEIPT_DRAFT_TYPE}
+      title={t('purchasing.order.receive')}
+    >
+      {(draft) => <GoodsReceiptForm draftName={draftName} draft={draft} />}
+    </FormDraftLoader>
+  );
+}
+
+function GoodsReceiptForm({
+  draftName,
+  draft,
+}: {
+  draftName: string;
+  draft: ReceiptDraft | undefined;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { documents, services } = useWorkspace();
   const { receiveGoods } = useOrderActions();
-  const checkDrawer = useDrawerCheck();
+  const checkSource = usePaymentSourceCheck();
   const drawerId = usePayingDrawerId();
   const canViewCost = usePermission('viewCost');
   const canEditCatalog = usePermission('editCatalog');
   const params = useScreenParams<'GoodsReceipt'>() ?? {};
-  const { purchaseOrderId: orderId, reversedOrderId } = params;
-  const [order] = useState(useDocument('purchaseOrders', orderId ?? reversedOrderId));
+  const { purchaseOrderId: orderId, reversedOrderId, paymentSource = 'other' } = params;
+  const order = useDocument('purchaseOrders', orderId ?? reversedOrderId);
   const orderedLines = order?.lines ?? [];
-  const initialLines = order?.receipt?.lines ?? orderedLines;
-  const [supplierId, setSupplierId] = useState(order?.supplierId ?? params.supplierId ?? null);
-  const [source, setSource] = useState<PaymentSource>(params.paymentSource ?? 'other');
-  const [keepsShortfall, setKeepsShortfall] = useState(false);
-  const editor = useOrderLines(() => initialLines);
+  const [initialLines] = useState(order?.receipt?.lines ?? orderedLines);
+  const [initial] = useState<ReceiptDraft>(
+    () =>
+      draft ?? {
+        purchaseOrderId:
+          orderId ??
+          (reversedOrderId ? getCorrectionId(reversedOrderId) : services.device.createId()),
+        supplierId: order?.supplierId ?? params.supplierId ?? null,
+        lines: initialLines,
+        source: paymentSource === 'drawer' && !drawerId ? 'other' : paymentSource,
+        keepsShortfall: false,
+      },
+  );
+  const { purchaseOrderId } = initial;
+  const [supplierId, setSupplierId] = useState(initial.supplierId);
+  const [source, setSource] = useState(initial.source);
+  const [keepsShortfall, setKeepsShortfall] = useState(initial.keepsShortfall);
+  const editor = useOrderLines(() => initial.lines);
   const { lines } = editor;
-  const { allowLeaving } = useDiscardGuard(hasChangedFields({ lines: initialLines }, { lines }));
+  const isEdited = hasChangedFields({ lines: initialLines }, { lines });
+  const { removeDraft } = useDraftStorage(
+    draftName,
+    isEdited ? { purchaseOrderId, supplierId, lines, source, keepsShortfall } : null,
+  );
+  const { allowLeaving } = useDiscardGuard(isEdited, removeDraft);
 
   const totalCents = calculateOrderTotal(lines);
   const hasTotal = canViewCost && totalCents > 0;
   const shortfall = calculateShortfall(orderedLines, lines);
 
   const receive = useAction(async () => {
-    const payingShiftId = hasTotal && source === 'drawer' ? drawerId : undefined;
-    if (payingShiftId && !(await checkDrawer(payingShiftId, totalCents))) return;
-    const { entityId: purchaseOrderId } = await receiveGoods({
-      orderId,
+    const payer = await checkSource(hasTotal ? source : 'other', totalCents);
+    if (!payer) return;
+    await receiveGoods({
+      orderId: purchaseOrderId,
       reversedOrderId,
       supplierId,
       lines,
-      payingShiftId,
+      payingShiftId: payer.shiftId,
       isOnCredit: hasTotal && source === 'credit',
       backorderLines: keepsShortfall && shortfall.length > 0 ? shortfall : undefined,
     });
+    removeDraft();
     services.device.vibrate('success');
     allowLeaving();
     navigation.dispatch(StackActions.popTo('PurchaseOrder', { purchaseOrderId }));

@@ -15,10 +15,12 @@ import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Sheet } from '@/components/organisms/Sheet';
-import { useWorkspace } from '@/hooks/appContext';
+import { useDocumentReader } from '@/hooks/inventory/useDocumentReader';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { useAction } from '@/hooks/useAction';
+
+const REVERSAL_COLLECTIONS = ['shifts', 'stock'] as const;
 
 interface ReceiptReversalSheetProps {
   order: StoreDocument<'purchaseOrders'>;
@@ -28,13 +30,14 @@ interface ReceiptReversalSheetProps {
 
 export function ReceiptReversalSheet({ order, receipt, onClose }: ReceiptReversalSheetProps) {
   const { t } = useTranslation();
-  const { documents } = useWorkspace();
+  const documents = useDocumentReader(REVERSAL_COLLECTIONS);
   const { reverseReceipt } = useOrderActions();
   const refund = getReversalRefund(receipt, useOpenShift()?.id ?? null, documents);
-  const [isRefunded, setIsRefunded] = useState(Boolean(refund?.isPayingShift));
+  // The choice names its shift, so that it does not pass to another drawer when that shift closes.
+  const [chosenShiftId, setChosenShiftId] = useState(refund?.isPayingShift ? refund.shiftId : null);
   const debtCents = calculateOrderDebt(order);
   const recountedCount = countRecountedProducts(receipt, documents);
-  const refundShiftId = isRefunded ? refund?.shiftId : undefined;
+  const refundShiftId = chosenShiftId === refund?.shiftId ? chosenShiftId : null;
 
   const reverse = useAction(async () => {
     await reverseReceipt(
@@ -71,7 +74,7 @@ export function ReceiptReversalSheet({ order, receipt, onClose }: ReceiptReversa
             description={t(`purchasing.reversal.refundHints.${getRefundHint()}`)}
             value={Boolean(refundShiftId)}
             disabled={!refund.shiftId}
-            onChange={setIsRefunded}
+            onChange={(isRefunded) => setChosenShiftId(isRefunded ? refund.shiftId : null)}
           />
         </RowGroup>
       )}

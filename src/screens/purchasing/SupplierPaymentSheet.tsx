@@ -10,12 +10,16 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
-import { useDrawerCheck } from '@/hooks/shifts/useDrawerCheck';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
-import { PaymentSourceField, usePayingDrawerId, type PaymentSource } from './PaymentSourceField';
+import {
+  PaymentSourceField,
+  usePayingDrawerId,
+  usePaymentSourceCheck,
+  type PaymentSource,
+} from './PaymentSourceField';
 
 interface SupplierPaymentSheetProps {
   order: StoreDocument<'purchaseOrders'>;
@@ -27,19 +31,19 @@ export function SupplierPaymentSheet({ order, onClose }: SupplierPaymentSheetPro
   const { t } = useTranslation();
   const { showToast } = useFeedback();
   const { payDebt } = useOrderActions();
-  const checkDrawer = useDrawerCheck();
+  const checkSource = usePaymentSourceCheck();
   const drawerId = usePayingDrawerId();
   const supplier = useDocument('suppliers', order.supplierId);
   const [text, setText] = useState('');
-  const [source, setSource] = useState<PaymentSource>('drawer');
+  const [source, setSource] = useState<PaymentSource>(drawerId ? 'drawer' : 'other');
   const debtCents = calculateOrderDebt(order);
   const amountCents = parseMoney(text) ?? debtCents;
   const remainingCents = debtCents - amountCents;
 
   const pay = useAction(async () => {
-    const shiftId = (source === 'drawer' && drawerId) || null;
-    if (shiftId && !(await checkDrawer(shiftId, amountCents))) return;
-    await payDebt(order, { amountCents, shiftId });
+    const payer = await checkSource(source, amountCents);
+    if (!payer) return;
+    await payDebt(order, { amountCents, shiftId: payer.shiftId });
     onClose();
     showToast({ message: t('purchasing.payment.saved', { amount: formatMoney(amountCents) }) });
   }, 'inline');

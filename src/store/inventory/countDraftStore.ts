@@ -134,14 +134,17 @@ export function createCountDraftStore(workspace: Workspace) {
         for (const lines of splitIntoChunks(currentLines, MAX_COUNT_LINE_COUNT)) {
           if (zoneId) await assignCountedProducts(workspace, zoneId, lines);
           await workspace.submit('count.create', device.createId(), { countId, zoneId, lines });
-          await get().removeLines(
+          // A line that was edited during the write is another object, and stays.
+          const submittedLines = new Set(lines);
+          await saveLines(
             zoneKey,
-            lines.map((line) => line.productId),
+            getLines(zoneKey).filter((line) => !submittedLines.has(line)),
           );
         }
         // Expired lines stay in the draft, because only the phone's date may be wrong.
-        if (getLines(zoneKey).length > 0) throw new AppError('count_expired');
-        await get().selectZone(null);
+        if (getLines(zoneKey).some((line) => isCountExpired(line, nowMs)))
+          throw new AppError('count_expired');
+        if (getLines(zoneKey).length === 0) await get().selectZone(null);
       },
     };
   });

@@ -115,7 +115,10 @@ export const MAX_WASTE_LINE_COUNT = 140;
 export const wasteReasonSchema = adjustmentReasonSchema.exclude(['correction']);
 export type WasteReason = z.infer<typeof wasteReasonSchema>;
 
-const wasteLineSchema = z.object({ productId: idSchema, quantityMilli: positiveQuantitySchema });
+export const wasteLineSchema = z.object({
+  productId: idSchema,
+  quantityMilli: positiveQuantitySchema,
+});
 export type WasteLine = z.infer<typeof wasteLineSchema>;
 
 /** The loss of several products, recorded as one adjustment. */

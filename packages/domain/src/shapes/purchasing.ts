@@ -14,7 +14,7 @@ import { positiveQuantitySchema, priceSchema, type Cents } from '../core/units';
 /** Receiving writes up to three documents a line: stock, a cost version and the product. */
 export const MAX_ORDER_LINE_COUNT = 140;
 
-const orderLineSchema = z.object({
+export const orderLineSchema = z.object({
   productId: idSchema,
   name: nameSchema,
   baseUnit: baseUnitSchema,

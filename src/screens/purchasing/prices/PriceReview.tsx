@@ -26,6 +26,7 @@ import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 import { PriceProposalRow } from './PriceProposalRow';
 import { BelowCostCountWarning } from '../../shared/BelowCostWarning';
@@ -50,6 +51,7 @@ interface PriceReviewProps {
 export function PriceReview({ title, proposals, isRequested, empty, children }: PriceReviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const [stepCents, setStepCents] = useState<number>(PRICE_ROUNDING_STEPS_CENTS[0]);
   const [editedRow, setEditedRow] = useState<PriceReviewRow>();
@@ -66,9 +68,11 @@ export function PriceReview({ title, proposals, isRequested, empty, children }: 
 
   const undo = useAction((undoChanges: () => Promise<void>) => undoChanges());
   const apply = useAction(async () => {
-    const { changes, undoChanges } = await review.applyPrices();
+    const applied = await review.applyPrices();
+    if (!applied) return;
+    const { changes, undoChanges } = applied;
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
     const productIds = [...new Set(changes.map((change) => change.productId))];
     if (printsLabels) navigation.navigate('Labels', { productIds });
     showToast({
