@@ -26,6 +26,7 @@ export const common: typeof spanish = {
     supplier: 'You already have a supplier with this name.',
     member: 'Someone on your team already has this name.',
   },
+  noCosts: 'No costs',
   noResults: 'No results',
   noResultsHint: 'Check the spelling or try another word.',
   loading: 'Loading',

@@ -15,6 +15,7 @@ export const inventory: typeof spanish = {
   },
   quantity: 'Quantity',
   note: 'Note (optional)',
+  unknownStockValue: 'No data',
   stockValue: 'Value at cost',
   alsoIn: 'Also in {{zoneNames}}',
   untracked: '{{name}} does not track stock.',

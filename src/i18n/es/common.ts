@@ -24,6 +24,7 @@ export const common = {
     supplier: 'Ya tienes un proveedor con este nombre.',
     member: 'Alguien de tu equipo ya tiene este nombre.',
   },
+  noCosts: 'Sin costos',
   noResults: 'Sin resultados',
   noResultsHint: 'Revisa cómo está escrito o prueba con otra palabra.',
   loading: 'Cargando',

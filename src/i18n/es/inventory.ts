@@ -13,6 +13,7 @@ export const inventory = {
   },
   quantity: 'Cantidad',
   note: 'Nota (opcional)',
+  unknownStockValue: 'Sin datos',
   stockValue: 'Valor a costo',
   alsoIn: 'También en {{zoneNames}}',
   untracked: '{{name}} no lleva existencias.',

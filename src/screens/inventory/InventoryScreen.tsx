@@ -35,9 +35,15 @@ export function InventoryScreen() {
 
   if (isEmpty) return <EmptyInventoryScreen />;
 
+  const isValueKnown =
+    summary.valueCents > 0 || summary.missingCostCount + summary.countsByLevel.unknown === 0;
   const valueCard = (
     <Card>
-      <ValueRow isTotal label={t('inventory.stockValue')} value={formatMoney(summary.valueCents)} />
+      <ValueRow
+        isTotal
+        label={t('inventory.stockValue')}
+        value={isValueKnown ? formatMoney(summary.valueCents) : t('inventory.unknownStockValue')}
+      />
       {summary.missingCostCount > 0 && (
         <Text variant="caption" color="secondary">
           {t('inventory.list.missingCost', { count: summary.missingCostCount })}

@@ -71,6 +71,16 @@ test('an expense that is added offline is subtracted', async () => {
   expect(screen.getByLabelText('Perdiste: $30.00')).toBeOnTheScreen();
 });
 
+test('the profit of sales that all lack a cost is not zero', async () => {
+  const soda = store.addProduct({ name: 'Refresco', priceCents: 2000 });
+  store.addSale({ shiftId, lines: [{ product: soda }] });
+  await renderApp({ store });
+
+  await openTab('Caja');
+
+  expect(await screen.findByLabelText('Ganancia: Sin costos')).toBeOnTheScreen();
+});
+
 test('entering a missing cost brings its sales into the result', async () => {
   const soda = store.addProduct({ name: 'Refresco', priceCents: 2000 });
   store.addSale({ shiftId, lines: [{ product: soda }] });

@@ -1,4 +1,4 @@
-import { formatMoney, type BestSeller, type SalesReport } from '@marchante/domain';
+import { formatMoney, isProfitKnown, type BestSeller, type SalesReport } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
@@ -45,14 +45,18 @@ export function MemberSalesList({ members }: Pick<SalesReport, 'members'>) {
   return (
     <Section title={t('sales.reports.byMember')}>
       <RowGroup>
-        {members.map(({ memberId, saleCount, revenueCents, profitCents }) => (
+        {members.map(({ memberId, saleCount, revenueCents, profitCents, uncostedCents }) => (
           <ListRow
             key={memberId}
             leading={<IconTile isRound icon="account-outline" />}
             title={getMemberName(memberId)}
             subtitle={t('sales.saleCount', { count: saleCount })}
             value={formatMoney(revenueCents)}
-            detail={t('sales.reports.memberProfit', { amount: formatMoney(profitCents) })}
+            detail={
+              isProfitKnown(revenueCents, uncostedCents)
+                ? t('sales.reports.memberProfit', { amount: formatMoney(profitCents) })
+                : t('common.noCosts')
+            }
           />
         ))}
       </RowGroup>

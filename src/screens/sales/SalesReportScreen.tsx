@@ -51,6 +51,7 @@ function PeriodReport({ period }: { period: Period }) {
         saleCount={report.saleCount}
         revenueCents={report.revenueCents}
         profitCents={report.profitCents}
+        uncostedCents={report.uncostedCents}
       />
       <UncostedSalesNotice costRecords={summaries} />
       {keptCents > 0 && (

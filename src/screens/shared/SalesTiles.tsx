@@ -1,4 +1,4 @@
-import { formatMoney } from '@marchante/domain';
+import { formatMoney, isProfitKnown } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/atoms/Stack';
@@ -9,17 +9,27 @@ interface SalesTilesProps {
   revenueCents: number;
   /** Null hides the profit tile. */
   profitCents: number | null;
+  uncostedCents: number;
 }
 
-export function SalesTiles({ saleCount, revenueCents, profitCents }: SalesTilesProps) {
+export function SalesTiles({
+  saleCount,
+  revenueCents,
+  profitCents,
+  uncostedCents,
+}: SalesTilesProps) {
   const { t } = useTranslation();
+  const hasProfit = isProfitKnown(revenueCents, uncostedCents);
   return (
     <Row wrap gap="md">
       <FigureTile
         label={t('shifts.salesCount', { count: saleCount })}
         value={formatMoney(revenueCents)}
       />
-      {profitCents !== null && (
+      {profitCents !== null && !hasProfit && (
+        <FigureTile label={t('shifts.profit')} value={t('common.noCosts')} color="secondary" />
+      )}
+      {profitCents !== null && hasProfit && (
         <FigureTile
           label={t('shifts.profit')}
           value={formatMoney(profitCents)}

@@ -12,13 +12,14 @@ import { SalesTiles } from '../shared/SalesTiles';
 /** The sales, profit and payment methods of one shift or several. */
 export function ShiftSales({ shifts }: { shifts: readonly StoreDocument<'shifts'>[] }) {
   const { t } = useTranslation();
-  const { totals, netSalesCents, profitCents, costs } = useShiftSummary(shifts);
+  const { totals, netSalesCents, profitCents, uncostedCents, costs } = useShiftSummary(shifts);
   return (
     <>
       <SalesTiles
         saleCount={totals.saleCount}
         revenueCents={netSalesCents}
         profitCents={profitCents}
+        uncostedCents={uncostedCents}
       />
       <UncostedSalesNotice costRecords={costs} />
       <PaymentMethodsCard amounts={totals.sales} otherRows={buildOtherPaymentRows(t, totals)} />

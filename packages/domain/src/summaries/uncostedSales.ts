@@ -94,3 +94,7 @@ export function findMissingCosts(
   const entries = Object.entries(addUncostedSales({}, lines) ?? {});
   return Object.fromEntries(entries.filter(([, sold]) => sold.revenueCents !== 0));
 }
+
+/** False when every sale lacks a cost. The profit is then unknown, not zero. */
+export const isProfitKnown = (revenueCents: number, uncostedCents: number) =>
+  uncostedCents === 0 || revenueCents > uncostedCents;
