@@ -4,6 +4,12 @@ import { configure } from '@testing-library/react-native';
 jest.setTimeout(90_000);
 configure({ asyncUtilTimeout: 10_000 });
 
+// Hermes has no Buffer. `@exodus/bytes` looks for one as it loads, and then takes Expo's TextDecoder for Node's.
+const { Buffer } = globalThis;
+globalThis.Buffer = undefined;
+require('@exodus/bytes/encoding-lite.js');
+globalThis.Buffer = Buffer;
+
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

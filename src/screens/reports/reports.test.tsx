@@ -74,9 +74,9 @@ test('an expense that is added offline is subtracted', async () => {
 test('the profit of sales that all lack a cost is not zero', async () => {
   const soda = store.addProduct({ name: 'Refresco', priceCents: 2000 });
   store.addSale({ shiftId, lines: [{ product: soda }] });
-  await renderApp({ store });
+  await openReports();
 
-  await openTab('Caja');
+  await press(/^Ventas/);
 
   expect(await screen.findByLabelText('Ganancia: Sin costos')).toBeOnTheScreen();
 });
