@@ -30,7 +30,8 @@ export async function startPreview({ directory, port, onSpawn }: PreviewOptions)
   const previewUrl = `http://localhost:${port}`;
   await waitUntilReady(
     metro,
-    waitOn({ resources: [`tcp:localhost:${port}`], timeout: 180_000 }),
+    // Expo opens and closes the port to check that it is free, so an open port alone proves nothing.
+    waitOn({ resources: [`http-get://localhost:${port}/status`], proxy: false, timeout: 180_000 }),
     `See ${logPath}.`,
   );
 
