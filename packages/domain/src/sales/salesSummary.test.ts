@@ -3,12 +3,18 @@ import { addSale, setUpStore, store } from '@test/reversalFixture';
 
 beforeEach(() => setUpStore());
 
+const SALE_DATE = '2026-01-15';
+
 const addSaleAt = (utcTime) =>
-  addSale({}, { createdAtMs: Date.parse(`2026-01-15T${utcTime}:00Z`) });
+  addSale({}, { createdAtMs: Date.parse(`${SALE_DATE}T${utcTime}:00Z`) });
 const setTimezone = (timezone) => store.applyItem('profile.update', store.storeId, { timezone });
+/** A void also writes a summary on the day that it is made, in whichever hour the test runs. */
 const getRevenueByHour = () =>
   Object.fromEntries(
-    store.getDocuments('salesSummaries').map(({ hour, revenue }) => [hour, revenue.cash]),
+    store
+      .getDocuments('salesSummaries')
+      .filter(({ businessDate }) => businessDate === SALE_DATE)
+      .map(({ hour, revenue }) => [hour, revenue.cash]),
   );
 
 // The store starts at UTC-6. Cancun is at UTC-5, and Hermosillo at UTC-7. Each sale is 300.00.
