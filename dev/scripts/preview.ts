@@ -31,7 +31,7 @@ export async function startPreview({ directory, port, onSpawn }: PreviewOptions)
   await waitUntilReady(
     metro,
     // Expo opens and closes the port to check that it is free, so an open port alone proves nothing.
-    waitOn({ resources: [`http-get://localhost:${port}/status`], proxy: false, timeout: 180_000 }),
+    waitOn({ resources: [`http-get://localhost:${port}/status`], timeout: 180_000 }),
     `See ${logPath}.`,
   );
 
