@@ -12,3 +12,12 @@ export async function openPayment(price, { plan = 'pro', isConnected = true } = 
   await press('Abrir caja');
   return app;
 }
+
+export const selectMethod = (method) => press(method, 'radio');
+export const getSavedPayments = (store) =>
+  store.getDocuments('sales').flatMap((sale) => sale.payments);
+
+export async function payPartInCash(amount) {
+  await pressKeys(amount);
+  await press(/^Agregar pago/);
+}

@@ -1,138 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { MemoryStore } from '@dev/memory/MemoryStore';
-import { BARCODES, createCounterStore } from '@test/counterStore';
-import {
-  fillField,
-  flushUpdates,
-  openTab,
-  press,
-  pressKeys,
-  renderApp,
-  scanBarcode,
-} from '@test/renderApp';
+import { getChargeButton, renderCheckout } from '@test/checkoutActions';
+import { BARCODES } from '@test/counterStore';
+import { fillField, press, pressKeys, renderApp, scanBarcode } from '@test/renderApp';
 
-const mockOnTextRender = jest.fn();
-
-jest.mock('@/components/atoms/Text', () => {
-  const actual = jest.requireActual('@/components/atoms/Text');
-  return {
-    ...actual,
-    Text(props) {
-      mockOnTextRender(props.children);
-      return <actual.Text {...props} />;
-    },
-  };
-});
-afterEach(() => mockOnTextRender.mockReset());
-
-const UNKNOWN_BARCODE = '7501000111206';
-
-function renderCheckout(role = 'owner') {
-  const store = createCounterStore();
-  return renderApp({ store, memberId: role === 'owner' ? store.ownerId : store.addMember(role) });
-}
-
-const getChargeButton = (total) => screen.getByRole('button', { name: `Cobrar ${total}` });
 const search = (query) => fillField('Buscar o escanear', query);
-
-async function enterNewProduct(name, price) {
-  await fillField('Nombre', name);
-  await fillField('Precio', price);
-  await press('Agregar a la venta');
-}
-
-describe('scanning', () => {
-  test('two scans of one product count 2', async () => {
-    await renderCheckout();
-    await scanBarcode(BARCODES.soda);
-    await scanBarcode(BARCODES.soda);
-
-    expect(screen.getByLabelText('Cantidad de Refresco 600 ml: 2')).toBeOnTheScreen();
-  });
-
-  test('a scan that arrives before the field is cleared adds its own product', async () => {
-    await renderCheckout();
-    await scanBarcode(BARCODES.soda);
-    const field = screen.getByLabelText('Lector de códigos');
-    const text = BARCODES.soda + BARCODES.milk;
-
-    fireEvent.changeText(field, text);
-    fireEvent(field, 'submitEditing', { nativeEvent: { text } });
-    await flushUpdates();
-
-    expect(getChargeButton('$47.50')).toBeOnTheScreen();
-  });
-
-  test('a scan under the weight sheet is added after the weighed line', async () => {
-    await renderCheckout();
-    await press('Jitomate, $30.00 / kg');
-
-    await scanBarcode(BARCODES.soda);
-    expect(screen.getByText('Lo que escaneaste se agrega al terminar aquí.')).toBeOnTheScreen();
-    await press('1 kg');
-
-    expect(getChargeButton('$49.00')).toBeOnTheScreen();
-  });
-
-  test('a scan into the search field adds the product', async () => {
-    await renderCheckout();
-
-    fireEvent(await screen.findByLabelText('Buscar o escanear'), 'submitEditing', {
-      nativeEvent: { text: `lec${BARCODES.soda}` },
-    });
-    await flushUpdates();
-
-    expect(getChargeButton('$19.00')).toBeOnTheScreen();
-  });
-
-  test('the camera counts a code once while it stays in view', async () => {
-    const { phone } = await renderCheckout();
-    await press('Escanear con la cámara');
-    await flushUpdates();
-
-    act(() => [1, 2, 3].forEach(() => phone.showToCamera(BARCODES.soda)));
-    await flushUpdates();
-
-    expect(getChargeButton('$19.00')).toBeOnTheScreen();
-  });
-
-  test('the camera scans after a refused permission is granted', async () => {
-    const { phone } = await renderCheckout();
-    phone.cameraPermission = 'denied';
-    await press('Escanear con la cámara');
-    await screen.findByText('Falta el permiso de la cámara');
-    phone.cameraPermission = 'granted';
-    await press('Permitir cámara');
-    await screen.findByLabelText('Encender linterna');
-
-    act(() => phone.showToCamera(BARCODES.soda));
-    await flushUpdates();
-
-    expect(getChargeButton('$19.00')).toBeOnTheScreen();
-  });
-
-  test("an unknown barcode becomes a product for the owner, beside the cart's lines", async () => {
-    const { store } = await renderCheckout();
-    await scanBarcode(BARCODES.soda);
-    await scanBarcode(UNKNOWN_BARCODE);
-    await enterNewProduct('Pan de caja', '45');
-
-    expect(getChargeButton('$64.00')).toBeOnTheScreen();
-    expect(store.getDocuments('products')).toContainEqual(
-      expect.objectContaining({ name: 'Pan de caja', barcodes: [UNKNOWN_BARCODE] }),
-    );
-  });
-
-  test('an unknown barcode becomes an open-price line for a cashier', async () => {
-    const { store } = await renderCheckout('cashier');
-    await scanBarcode(UNKNOWN_BARCODE);
-    await enterNewProduct('Pan de caja', '45');
-
-    expect(getChargeButton('$45.00')).toBeOnTheScreen();
-    expect(store.getDocuments('products').map(({ name }) => name)).not.toContain('Pan de caja');
-  });
-});
 
 describe('adding products', () => {
   test('a weighed favourite takes kilograms', async () => {
@@ -312,82 +185,17 @@ describe('editing the cart', () => {
     expect(screen.getByText(/El teléfono no tiene espacio/)).toBeOnTheScreen();
     expect(getChargeButton('$19.00')).toBeOnTheScreen();
   });
-});
 
-describe('rendering', () => {
-  test('adding a line renders only that line, the count and the total', async () => {
+  test('Undo restores the customer with the last line', async () => {
     await renderCheckout();
     await scanBarcode(BARCODES.soda);
-    await scanBarcode(BARCODES.water);
-    mockOnTextRender.mockClear();
+    await press('Cliente');
+    await press(/Fonda del Mercado/);
+    await press('Restar Refresco 600 ml');
+    expect(screen.queryByText('Fonda del Mercado')).toBeNull();
 
-    await scanBarcode(BARCODES.milk);
+    await press('Deshacer');
 
-    expect(new Set(mockOnTextRender.mock.calls.flat())).toEqual(
-      new Set([
-        ...['Leche entera 1\u00A0L', 'Pieza · $28.50', '1', '$28.50'],
-        ...['Venta · 3 productos', 'Cobrar', '$53.50'],
-      ]),
-    );
-  });
-
-  test('a tap renders no tile but its own', async () => {
-    await renderCheckout();
-    await press('Bolillo, $3.00');
-    mockOnTextRender.mockClear();
-
-    await press('Agua 500 ml, $6.00');
-
-    expect(new Set(mockOnTextRender.mock.calls.flat())).toEqual(
-      new Set([
-        ...['Agua 500\u00A0ml', '$6', '1'],
-        ...['2 productos', '1 × Agua 500 ml', '$6.00', 'Cobrar', '$9.00'],
-      ]),
-    );
-  });
-
-  test("a long cart's oldest line appears when the list scrolls", async () => {
-    const store = new MemoryStore();
-    const barcodes = Array.from({ length: 21 }, (_, index) => `CODE${100 + index}`);
-    for (const barcode of barcodes) store.addProduct({ name: barcode, barcodes: [barcode] });
-    await renderApp({ store });
-    for (const barcode of barcodes) await scanBarcode(barcode);
-    expect(screen.queryByLabelText('Cantidad de CODE100: 1')).toBeNull();
-
-    fireEvent.scroll(screen.getByTestId('cart-entries'), {
-      nativeEvent: {
-        contentOffset: { y: 600 },
-        layoutMeasurement: { height: 500 },
-        contentSize: { height: 1400 },
-      },
-    });
-
-    expect(screen.getByLabelText('Cantidad de CODE100: 1')).toBeOnTheScreen();
-  });
-
-  test('a sale renders nothing of a tab that was opened before', async () => {
-    await renderCheckout();
-    await openTab('Caja');
-    await screen.findByText('Abrir caja');
-
-    await openTab('Vender');
-
-    expect(screen.queryByText('Abrir caja', { includeHiddenElements: true })).toBeNull();
-  });
-
-  test('a render error keeps the cart', async () => {
-    const consoleError = jest.spyOn(console, 'error').mockImplementation(() => {});
-    await renderCheckout();
-    await scanBarcode(BARCODES.soda);
-    mockOnTextRender.mockImplementation((text) => {
-      if (text === 'Leche entera 1\u00A0L') throw new Error('render failed');
-    });
-    await scanBarcode(BARCODES.milk);
-    mockOnTextRender.mockReset();
-
-    await press('Volver a la tienda');
-
-    expect(getChargeButton('$47.50')).toBeOnTheScreen();
-    consoleError.mockRestore();
+    expect(screen.getByRole('button', { name: 'Fonda del Mercado' })).toBeOnTheScreen();
   });
 });

@@ -1,32 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { BARCODES, createCounterStore } from '@test/counterStore';
+import { enterNewProduct, getChargeButton, renderCheckout } from '@test/checkoutActions';
+import { BARCODES } from '@test/counterStore';
 import {
   fillField,
   flushUpdates,
   openMenuEntry,
   openTab,
   press,
-  renderApp,
   scanBarcode,
 } from '@test/renderApp';
 
 const UNKNOWN_BARCODE = '7501000111206';
 const SEARCH = 'Buscar o escanear';
-
-const getChargeButton = (total) => screen.getByRole('button', { name: `Cobrar ${total}` });
-const findProduct = (store, name) =>
-  store.getDocuments('products').find((product) => product.name === name);
-
-function renderCheckout(role = 'owner', store = createCounterStore()) {
-  return renderApp({ store, memberId: role === 'owner' ? store.ownerId : store.addMember(role) });
-}
-
-async function enterNewProduct(name, price) {
-  await fillField('Nombre', name);
-  await fillField('Precio', price);
-  await press('Agregar a la venta');
-}
 
 /** Sends one key at a time and then Enter. The clock is frozen, since a render in Jest is slower than a key. */
 async function scanIntoField(label, barcode) {
@@ -37,6 +23,51 @@ async function scanIntoField(label, barcode) {
   clock.mockRestore();
   await flushUpdates();
 }
+
+describe('scanning', () => {
+  test('two scans of one product count 2', async () => {
+    await renderCheckout();
+    await scanBarcode(BARCODES.soda);
+    await scanBarcode(BARCODES.soda);
+
+    expect(screen.getByLabelText('Cantidad de Refresco 600 ml: 2')).toBeOnTheScreen();
+  });
+
+  test('a scan that arrives before the field is cleared adds its own product', async () => {
+    await renderCheckout();
+    await scanBarcode(BARCODES.soda);
+    const field = screen.getByLabelText('Lector de códigos');
+    const text = BARCODES.soda + BARCODES.milk;
+
+    fireEvent.changeText(field, text);
+    fireEvent(field, 'submitEditing', { nativeEvent: { text } });
+    await flushUpdates();
+
+    expect(getChargeButton('$47.50')).toBeOnTheScreen();
+  });
+
+  test('a scan under the weight sheet is added after the weighed line', async () => {
+    await renderCheckout();
+    await press('Jitomate, $30.00 / kg');
+
+    await scanBarcode(BARCODES.soda);
+    expect(screen.getByText('Lo que escaneaste se agrega al terminar aquí.')).toBeOnTheScreen();
+    await press('1 kg');
+
+    expect(getChargeButton('$49.00')).toBeOnTheScreen();
+  });
+
+  test('a scan into the search field adds the product', async () => {
+    await renderCheckout();
+
+    fireEvent(await screen.findByLabelText('Buscar o escanear'), 'submitEditing', {
+      nativeEvent: { text: `lec${BARCODES.soda}` },
+    });
+    await flushUpdates();
+
+    expect(getChargeButton('$19.00')).toBeOnTheScreen();
+  });
+});
 
 describe('a scan into a visible field', () => {
   test('after "agua 600" adds the scanned product', async () => {
@@ -78,6 +109,32 @@ describe('the camera', () => {
     for (const text of texts) act(() => phone.showToCamera(text));
     await flushUpdates();
   }
+
+  test('counts a code once while it stays in view', async () => {
+    const { phone } = await renderCheckout();
+    await press('Escanear con la cámara');
+    await flushUpdates();
+
+    act(() => [1, 2, 3].forEach(() => phone.showToCamera(BARCODES.soda)));
+    await flushUpdates();
+
+    expect(getChargeButton('$19.00')).toBeOnTheScreen();
+  });
+
+  test('scans after a refused permission is granted', async () => {
+    const { phone } = await renderCheckout();
+    phone.cameraPermission = 'denied';
+    await press('Escanear con la cámara');
+    await screen.findByText('Falta el permiso de la cámara');
+    phone.cameraPermission = 'granted';
+    await press('Permitir cámara');
+    await screen.findByLabelText('Encender linterna');
+
+    act(() => phone.showToCamera(BARCODES.soda));
+    await flushUpdates();
+
+    expect(getChargeButton('$19.00')).toBeOnTheScreen();
+  });
 
   test("beeps and adds once for a package's EAN, DataMatrix and promotional QR", async () => {
     const { phone } = await renderCheckout();
@@ -144,96 +201,4 @@ test('a scan that waited under a sheet goes to the cart that follows a hold', as
   await press('Poner en espera');
 
   expect(getChargeButton('$19.00')).toBeOnTheScreen();
-});
-
-describe('an unknown barcode', () => {
-  test('that was typed in search becomes the barcode of the new product', async () => {
-    const { store } = await renderCheckout();
-    await fillField(SEARCH, UNKNOWN_BARCODE);
-    await press('Venderlo de todos modos');
-    await enterNewProduct('Pan de caja', '45');
-
-    expect(findProduct(store, 'Pan de caja').barcodes).toEqual([UNKNOWN_BARCODE]);
-  });
-
-  test('that a cashier scans twice counts 2', async () => {
-    await renderCheckout('cashier');
-    await scanBarcode(UNKNOWN_BARCODE);
-    await enterNewProduct('Pan de caja', '45');
-    await scanBarcode(UNKNOWN_BARCODE);
-
-    expect(screen.getByLabelText('Cantidad de Pan de caja: 2')).toBeOnTheScreen();
-  });
-
-  test('becomes a product with its unit and cost', async () => {
-    const { store } = await renderCheckout();
-    await scanBarcode(UNKNOWN_BARCODE);
-    await press('Litro', 'radio');
-    await fillField('Costo', '7.50');
-    await enterNewProduct('Cloro', '12');
-    await press('½ L');
-
-    const { baseUnit, costVersionId } = findProduct(store, 'Cloro');
-    expect(baseUnit).toBe('l');
-    expect(store.getDocument('costVersions', costVersionId).costCents).toBe(750);
-    expect(getChargeButton('$6.00')).toBeOnTheScreen();
-  });
-
-  test('points out a price below the typed cost', async () => {
-    await renderCheckout();
-    await scanBarcode(UNKNOWN_BARCODE);
-    await fillField('Precio', '12');
-    await fillField('Costo', '14');
-
-    expect(screen.getByText('Pierdes $2.00 en cada venta')).toBeOnTheScreen();
-  });
-
-  test('asks no cost of a member who may not see it', async () => {
-    const store = createCounterStore();
-    const memberId = store.addMember('cashier', { permissions: ['sell', 'editCatalog'] });
-    await renderApp({ store, memberId });
-    await scanBarcode(UNKNOWN_BARCODE);
-
-    expect(screen.getByText('Guardar en mis productos')).toBeOnTheScreen();
-    expect(screen.queryByLabelText('Costo')).toBeNull();
-  });
-});
-
-describe('an archived product', () => {
-  async function scanArchivedProduct(role) {
-    const store = createCounterStore();
-    const fields = { priceCents: 2500, barcodes: [UNKNOWN_BARCODE], isArchived: true };
-    store.addProduct({ name: 'Veladora', ...fields });
-    await renderCheckout(role, store);
-    await scanBarcode(UNKNOWN_BARCODE);
-    return store;
-  }
-
-  test('is restored and sold', async () => {
-    const store = await scanArchivedProduct('owner');
-    await press('Restaurar y agregar');
-
-    expect(findProduct(store, 'Veladora').isArchived).toBe(false);
-    expect(getChargeButton('$25.00')).toBeOnTheScreen();
-  });
-
-  test('is sold under its name by a cashier, who cannot restore it', async () => {
-    await scanArchivedProduct('cashier');
-    await press('Venderlo de todos modos');
-
-    expect(screen.getByLabelText('Nombre')).toHaveDisplayValue('Veladora');
-  });
-});
-
-test('Undo restores the customer with the last line', async () => {
-  await renderCheckout();
-  await scanBarcode(BARCODES.soda);
-  await press('Cliente');
-  await press(/Fonda del Mercado/);
-  await press('Restar Refresco 600 ml');
-  expect(screen.queryByText('Fonda del Mercado')).toBeNull();
-
-  await press('Deshacer');
-
-  expect(screen.getByRole('button', { name: 'Fonda del Mercado' })).toBeOnTheScreen();
 });

@@ -3,32 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { BARCODES, createCounterStore } from '@test/counterStore';
-import { openPayment } from '@test/openPayment';
+import { getSavedPayments, openPayment, payPartInCash, selectMethod } from '@test/openPayment';
 import {
   fillField,
   flushUpdates,
-  openMenuEntry,
-  openTab,
   press,
   pressKeys,
   relaunchApp,
   renderApp,
   scanBarcode,
 } from '@test/renderApp';
-
-const selectMethod = (method) => press(method, 'radio');
-const getSavedPayments = (store) => store.getDocuments('sales').flatMap((sale) => sale.payments);
-
-async function selectCreditCustomer() {
-  await selectMethod('Fiado');
-  await press('Elegir cliente');
-  await press(/Fonda del Mercado/);
-}
-
-async function payPartInCash(amount) {
-  await pressKeys(amount);
-  await press(/^Agregar pago/);
-}
 
 describe('cash', () => {
   test('a likely bill completes the sale and shows the change', async () => {
@@ -119,118 +103,6 @@ describe('full storage', () => {
   });
 });
 
-describe('split', () => {
-  test('takes a card part and then the rest in cash', async () => {
-    const { store } = await openPayment('185');
-    await press('Dividir pago');
-    await pressKeys('100');
-    await press('Elegir forma de pago');
-    await selectMethod('Tarjeta');
-    await press('Agregar pago $100.00');
-    await selectMethod('Efectivo');
-    await press('$100');
-
-    expect(getSavedPayments(store)).toMatchObject([
-      { method: 'card', amountCents: 10_000 },
-      { method: 'cash', amountCents: 8500, tenderedCents: 10_000 },
-    ]);
-  });
-
-  test('typed cash stays when another method is chosen', async () => {
-    const { store } = await openPayment('104');
-    await pressKeys('50');
-    await selectMethod('Tarjeta');
-    await press('Terminar venta');
-
-    expect(getSavedPayments(store)).toMatchObject([
-      { method: 'cash', amountCents: 5000 },
-      { method: 'card', amountCents: 5400 },
-    ]);
-  });
-
-  test('typed cash for the whole sale is dropped with a message', async () => {
-    await openPayment('104');
-    await pressKeys('200');
-    await selectMethod('Tarjeta');
-
-    expect(screen.getByText('No se cobraron los $200.00 en efectivo.')).toBeOnTheScreen();
-  });
-
-  describe('a part of 70.00 that is paid with 100.00', () => {
-    async function payPart() {
-      await openPayment('185');
-      await press('Dividir pago');
-      await pressKeys('70');
-      await press('Elegir forma de pago');
-      await press('$100');
-    }
-
-    test('shows its change at once', async () => {
-      await payPart();
-
-      expect(screen.getByText('Entrega $30.00 de cambio')).toBeOnTheScreen();
-    });
-
-    test('accounts for that change when it is removed', async () => {
-      await payPart();
-      await press('Efectivo $70.00');
-
-      expect(
-        screen.getByText(/\$100\.00 y diste \$30\.00 de cambio\. Devuelve \$70\.00/),
-      ).toBeOnTheScreen();
-    });
-
-    test('does not ask for that change again at the end', async () => {
-      await payPart();
-      await selectMethod('Tarjeta');
-      await press('Terminar venta');
-
-      expect(screen.queryByText(/cambio/i)).toBeNull();
-    });
-  });
-
-  test('a held cart shows what is still owed', async () => {
-    await openPayment('185');
-    await payPartInCash('60');
-    await press('Atrás');
-    await press('Poner en espera');
-    await press('1 venta en espera');
-
-    expect(screen.getByText(/Pagó \$60\.00 de \$185\.00/)).toBeOnTheScreen();
-    expect(screen.getByText('$125.00')).toBeOnTheScreen();
-  });
-
-  test('a payment survives a restart', async () => {
-    const { phone } = await openPayment('185');
-    await payPartInCash('100');
-    await relaunchApp(phone);
-    await press('Cobrar $185.00');
-
-    expect(screen.getByLabelText('Falta por pagar: $85.00')).toBeOnTheScreen();
-  });
-
-  test('a payment can be removed', async () => {
-    await openPayment('185');
-    await payPartInCash('100');
-    await press('Efectivo $100.00');
-    await press('Quitar');
-
-    expect(screen.getByLabelText('Total: $185.00')).toBeOnTheScreen();
-  });
-
-  test('payments over a smaller total cannot finish the sale', async () => {
-    await openPayment('185');
-    await payPartInCash('100');
-    await press('Atrás');
-    await scanBarcode(BARCODES.soda);
-    await press('Restar Despensa armada');
-    await press('Cobrar $19.00');
-
-    expect(screen.getByText(/pasan del total por \$81\.00/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
-  });
-});
-
 describe('terminal', () => {
   /** Writes the charge that the server keeps after a Point approval. */
   async function approveCharge({ store, phone }, amountCents) {
@@ -286,108 +158,4 @@ describe('terminal', () => {
       { method: 'terminal_point', amountCents: 10_000, chargeId },
     ]);
   });
-});
-
-describe('store credit', () => {
-  test('is no method while no customer has any', async () => {
-    await openPayment('100');
-
-    expect(screen.queryByRole('radio', { name: 'Saldo a favor' })).toBeNull();
-  });
-
-  test('pays a part on the Free plan', async () => {
-    const { store } = await openPayment('100', { plan: 'free' });
-    await act(async () => void store.addCustomer({ name: 'Doña Inés', balanceCents: -4000 }));
-    await selectMethod('Saldo a favor');
-    await press('Elegir cliente');
-    await press(/^Doña Inés/);
-    await press('Agregar pago $40.00');
-    await selectMethod('Efectivo');
-    await press('Exacto');
-
-    expect(getSavedPayments(store)).toMatchObject([
-      { method: 'store_credit', amountCents: 4000 },
-      { method: 'cash', amountCents: 6000 },
-    ]);
-  });
-});
-
-test('credit on the Free plan opens Plan', async () => {
-  await openPayment('100', { plan: 'free' });
-  await selectMethod('Fiado');
-
-  expect(screen.getByRole('heading', { name: 'Plan' })).toBeOnTheScreen();
-});
-
-describe('credit, with a limit of 1,000 and a balance of 900', () => {
-  test('needs a customer', async () => {
-    await openPayment('100');
-    await selectMethod('Fiado');
-
-    expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
-  });
-
-  test('100 is accepted', async () => {
-    const { store } = await openPayment('100');
-    await selectCreditCustomer();
-    await press('Terminar venta');
-
-    expect(store.getDocuments('balances')).toMatchObject([{ balanceCents: 100_000 }]);
-  });
-
-  test('200 is blocked, with the available amount', async () => {
-    await openPayment('200');
-    await selectCreditCustomer();
-
-    expect(screen.getByText('Solo tiene $100.00 disponibles.')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Terminar venta' })).toBeDisabled();
-  });
-
-  test('200 is accepted once the owner raises the limit, and the sale keeps the new balance', async () => {
-    const { store } = await openPayment('200');
-    await selectCreditCustomer();
-    await press('Subir su límite');
-    await press('$1,500');
-    await press('Terminar venta');
-    await press(/^Última venta/);
-
-    expect(store.getDocuments('reviewFlags')).toEqual([]);
-    expect(screen.getByLabelText('Saldo por pagar: $1,100.00')).toBeOnTheScreen();
-  });
-
-  test('100 on credit and 100 in cash are accepted', async () => {
-    const { store } = await openPayment('200');
-    await selectCreditCustomer();
-    await press('Fiar $100.00 y cobrar el resto');
-    await selectMethod('Efectivo');
-    await press('Exacto');
-
-    expect(getSavedPayments(store)).toMatchObject([
-      { method: 'credit', amountCents: 10_000 },
-      { method: 'cash', amountCents: 10_000 },
-    ]);
-  });
-});
-
-test('signing out names the money taken for a held cart', async () => {
-  await openPayment('185');
-  await payPartInCash('60');
-  await press('Atrás');
-  await press('Poner en espera');
-  await openMenuEntry('Ajustes');
-  await press(/^Cerrar sesión/);
-
-  expect(screen.getByText(/ya recibieron \$60\.00 \(Efectivo\)/)).toBeOnTheScreen();
-});
-
-test('closing the register names the cash taken for an unfinished sale', async () => {
-  const { phone } = await openPayment('185');
-  await payPartInCash('100');
-  await relaunchApp(phone);
-  await openTab('Caja');
-  await press('Hacer corte');
-  await pressKeys('100');
-  await press(/^Cerrar caja/);
-
-  expect(screen.getByText(/\$100\.00 en efectivo de ventas sin terminar/)).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { GRANTABLE_PERMISSIONS, PROFILE_ID } from '@marchante/domain';
 import { act, screen } from '@testing-library/react-native';
 
 import { addPromotion } from '@dev/memory/promotions';
+import { getChargeButton } from '@test/checkoutActions';
 import { BARCODES, createCounterStore } from '@test/counterStore';
 import {
   fillField,
@@ -18,7 +19,6 @@ const CANDY_BARCODE = '7501000000012';
 const RETURNABLE_BARCODE = '7501000000029';
 let store, candy;
 
-const getChargeButton = (total) => screen.getByRole('button', { name: `Cobrar ${total}` });
 const getLivePromotions = () =>
   store.getDocuments('promotions').filter(({ removedAtMs }) => removedAtMs === null);
 const addReturnable = () =>
