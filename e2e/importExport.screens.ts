@@ -149,7 +149,7 @@ test('an update and its undo', async ({ page }) => {
     ['2', 'Mazapán', 8, 5, 30, ''],
   ]);
   await page.getByRole('radio', { name: 'Usar las del archivo' }).click();
-  await getText(page, /Existencias: 12.500 kg/).scrollIntoViewIfNeeded();
+  await getText(page, /Existencias: 12.500\skg/).scrollIntoViewIfNeeded();
   await captureScreen(page, 'transfer-import-update');
   await press(page, /^Importar \d+/);
   await press(page, 'Listo');

@@ -3,6 +3,8 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { createThemedStyles, mapStyles } from '@/theme/themedStyles';
 import { TONES, TYPOGRAPHY, type Palette } from '@/theme/tokens';
 
+import { joinUnits } from '../joinUnits';
+
 const CONTENT_COLORS = [
   'default',
   'secondary',
@@ -48,6 +50,7 @@ export function Text({
   align,
   fill,
   style,
+  children,
   ...props
 }: TextProps) {
   const colorStyles = useContentColorStyles();
@@ -63,7 +66,9 @@ export function Text({
         style,
       ]}
       {...props}
-    />
+    >
+      {typeof children === 'string' ? joinUnits(children) : children}
+    </NativeText>
   );
 }
 

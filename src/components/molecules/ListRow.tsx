@@ -7,7 +7,6 @@ import { Icon } from '../atoms/Icon';
 import { Column } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
-import { joinUnits } from '../joinUnits';
 
 interface ListRowProps {
   title: string;
@@ -38,7 +37,7 @@ export function ListRow({
       {leading}
       <Column gap="none" fill>
         <Text variant="bodyStrong" numberOfLines={3}>
-          {joinUnits(title)}
+          {title}
         </Text>
         {subtitle ? (
           <Text variant="caption" color="secondary">

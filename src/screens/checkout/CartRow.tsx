@@ -12,7 +12,6 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
-import { joinUnits } from '@/components/joinUnits';
 import { Stepper } from '@/components/molecules/Stepper';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useLinePrice } from '@/hooks/checkout/useLinePrice';
@@ -58,7 +57,7 @@ function ProductRow({ line, hasPicture }: RowProps) {
         {hasPicture && <ProductPicture product={product} size={PICTURE_SIZE} />}
         <Column fill gap="none">
           <Text variant="bodyStrong" numberOfLines={3}>
-            {joinUnits(line.name)}
+            {line.name}
           </Text>
           {/* A promotion's label replaces the price of a piece, but not the name of a box. */}
           {(!promotionRule || line.presentationKind !== 'piece') && (

@@ -29,7 +29,7 @@ test('adding a line renders only that line, the count and the total', async () =
 
   expect(new Set(mockOnTextRender.mock.calls.flat())).toEqual(
     new Set([
-      ...['Leche entera 1\u00A0L', 'Pieza · $28.50', '1', '$28.50'],
+      ...['Leche entera 1 L', 'Pieza · $28.50', '1', '$28.50'],
       ...['Venta · 3 productos', 'Cobrar', '$53.50'],
     ]),
   );
@@ -44,7 +44,7 @@ test('a tap renders no tile but its own', async () => {
 
   expect(new Set(mockOnTextRender.mock.calls.flat())).toEqual(
     new Set([
-      ...['Agua 500\u00A0ml', '$6', '1'],
+      ...['Agua 500 ml', '$6', '1'],
       ...['2 productos', '1 × Agua 500 ml', '$6.00', 'Cobrar', '$9.00'],
     ]),
   );
@@ -84,7 +84,7 @@ test('a render error keeps the cart', async () => {
   await renderCheckout();
   await scanBarcode(BARCODES.soda);
   mockOnTextRender.mockImplementation((text) => {
-    if (text === 'Leche entera 1\u00A0L') throw new Error('render failed');
+    if (text === 'Leche entera 1 L') throw new Error('render failed');
   });
   await scanBarcode(BARCODES.milk);
   mockOnTextRender.mockReset();

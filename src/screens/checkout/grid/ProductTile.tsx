@@ -9,7 +9,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
-import { joinUnits } from '@/components/joinUnits';
 import { useCart } from '@/hooks/checkout/useCart';
 import { usePromotionLabel } from '@/hooks/pricing/usePromotionLabel';
 import { usePalette } from '@/theme/themes';
@@ -56,7 +55,7 @@ export function ProductTile({ choice, onSelect }: ProductTileProps) {
     >
       <ProductPicture isUnframed product={product} size={PICTURE_SIZE} />
       <Text variant="captionStrong" align="center" numberOfLines={3} style={styles.name}>
-        {joinUnits(name)}
+        {name}
       </Text>
       <Text
         variant={promotion ? 'captionStrong' : 'caption'}

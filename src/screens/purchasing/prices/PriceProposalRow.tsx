@@ -13,7 +13,6 @@ import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text, type ContentColor } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
-import { joinUnits } from '@/components/joinUnits';
 import type { PriceReviewRow } from '@/hooks/purchasing/usePriceReview';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
@@ -51,7 +50,7 @@ export function PriceProposalRow({ row, onToggle, onEditPrice }: PriceProposalRo
           {hasPicture && <ProductPicture product={product} />}
           <Column gap="none" fill>
             <Text variant="bodyStrong" numberOfLines={3}>
-              {joinUnits(name)}
+              {name}
             </Text>
             {costCents !== undefined && <CostLines row={row} costCents={costCents} />}
           </Column>
