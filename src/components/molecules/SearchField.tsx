@@ -7,6 +7,9 @@ import { Icon } from '../atoms/Icon';
 import { IconButton } from '../atoms/IconButton';
 import { useScanFilter } from '../scanner/useScanFilter';
 
+/** The largest text scale at which every placeholder fits its field on a 360 dp screen. */
+const MAX_PLACEHOLDER_SCALE = 1.1;
+
 interface SearchFieldProps extends Pick<TextInputProps, 'onSubmitEditing' | 'autoFocus'> {
   placeholder: string;
   value: string;
@@ -31,7 +34,7 @@ export function SearchField({ trailing, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={120}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={inputProps.value ? 1.6 : MAX_PLACEHOLDER_SCALE}
         placeholderTextColor={controlStyles.placeholderColor}
         style={controlStyles.input}
         onFocus={() => setIsFocused(true)}

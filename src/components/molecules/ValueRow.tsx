@@ -28,4 +28,4 @@ export function ValueRow({ label, value, isTotal, valueColor }: ValueRowProps) {
   );
 }
 
-const styles = StyleSheet.create({ value: { maxWidth: '65%', flexShrink: 0 } });
+const styles = StyleSheet.create({ value: { maxWidth: '60%', flexShrink: 0 } });

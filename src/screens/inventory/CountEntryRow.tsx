@@ -13,6 +13,7 @@ import { Stepper } from '@/components/molecules/Stepper';
 import type { CountEntry } from '@/hooks/inventory/useCountEntry';
 import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
 import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
+import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { VarianceBadge } from './VarianceBadge';
 import { ProductPicture } from '../shared/ProductPicture';
@@ -29,6 +30,7 @@ export function CountEntryRow({ product, zoneKey, counted, entry }: CountEntryRo
   const { t } = useTranslation();
   const { zones } = useFloorPlan();
   const stockMilli = useStockQuantity(product.id);
+  const hasPicture = !useIsNarrowScreen();
   const outcome = counted?.outcome;
   const format = (milli: number) => formatQuantity(milli, product.baseUnit);
   const joinZoneNames = (zoneIds: string[]) => getZoneNames(zoneIds, zones).join(', ');
@@ -54,7 +56,7 @@ export function CountEntryRow({ product, zoneKey, counted, entry }: CountEntryRo
 
   return (
     <ListRow
-      leading={<ProductPicture product={product} size={32} />}
+      leading={hasPicture && <ProductPicture product={product} size={32} />}
       title={product.name}
       subtitle={[
         systemMilli === undefined
