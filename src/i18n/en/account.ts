@@ -109,7 +109,7 @@ export const account: typeof spanish = {
     title: 'Your session has ended',
     badge: 'Signed out',
     staff:
-      '{{name}}, the owner of {{store}} closed your sessions. Ask them for a new code to sign in again.',
+      'The owner of {{store}} closed your sessions, {{name}}. Ask them for a new code to sign in again.',
     owner: 'Your password changed or your session expired. Sign in again to continue in {{store}}.',
     saved: 'Nothing is lost: everything stays on this phone and uploads when you sign in again.',
   },

@@ -47,7 +47,7 @@ export const accounting: typeof spanish = {
     unstamped: 'Invoice not stamped',
     none: 'Not invoiced',
   },
-  keptLayaway: 'Cancelled layaway',
+  keptLayaway: 'Canceled layaway',
   onCredit: 'On credit',
   cashKinds: {
     in: 'Cash in',

@@ -51,7 +51,7 @@ export const catalog: typeof spanish = {
     editTitle: 'Edit product',
     optional: 'Optional',
     name: 'Name',
-    namePlaceholder: 'Like Whole milk 1 L',
+    namePlaceholder: 'E.g. Whole milk 1 L',
     repeatedName: 'You already have a product with this name.',
     barcode: 'Barcode',
     otherBarcode: 'Barcode {{number}}',

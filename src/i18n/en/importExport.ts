@@ -168,7 +168,7 @@ export const importExport: typeof spanish = {
       },
       layaways: {
         title: 'Layaways',
-        hint: 'Down payments, instalments and balances',
+        hint: 'Down payments, installments and balances',
         fileName: 'layaways',
       },
       closes: {

@@ -76,7 +76,7 @@ export const inventory: typeof spanish = {
     return: 'Return',
     count: 'Count',
     layaway: 'Layaway',
-    layawayCancellation: 'Cancelled layaway',
+    layawayCancellation: 'Canceled layaway',
     receive: 'Purchase',
     reversal: 'Purchase reversed',
     adjust: 'Adjustment',
@@ -184,7 +184,7 @@ export const inventory: typeof spanish = {
   },
   count: {
     pickZone: 'Tap the zone to count',
-    openPlan: 'Plan',
+    openPlan: 'Floor plan',
     noPlanTitle: 'Count zone by zone',
     noPlanMessage: 'Draw your store and count one shelf at a time while you keep selling.',
     drawPlan: 'Draw floor plan',

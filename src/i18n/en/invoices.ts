@@ -35,7 +35,7 @@ export const invoices: typeof spanish = {
   },
   creditNote: {
     missing: 'Without a credit note',
-    causes: { return: 'Return', void: 'Voided sale', layawayCancellation: 'Cancelled layaway' },
+    causes: { return: 'Return', void: 'Voided sale', layawayCancellation: 'Canceled layaway' },
     create: 'Make credit note',
     confirmTitle: 'Stamp the credit note?',
     confirmMessage:
@@ -46,9 +46,9 @@ export const invoices: typeof spanish = {
   deferral: {
     title: 'Not fully paid yet',
     message:
-      'It is invoiced as paid in instalments (PPD). Each payment, past or future, gets its complement, which is stamped automatically.',
+      'It is invoiced as paid in installments (PPD). Each payment, past or future, gets its complement, which is stamped automatically.',
     method: 'Payment method',
-    methodName: 'PPD · In instalments or deferred',
+    methodName: 'PPD · In installments or deferred',
     paid: 'Paid',
     balance: 'Left to pay',
     hint: "Each payment's complement is stamped automatically. Payments settle the oldest debt first.",
@@ -60,7 +60,7 @@ export const invoices: typeof spanish = {
     remainingBalance: 'Balance after the payment',
     missingTitle: 'A payment complement is missing',
     missingMessage:
-      'It was cancelled or discarded, and later ones are waiting. Stamp it, or cancel the invoice.',
+      'It was canceled or discarded, and later ones are waiting. Stamp it, or cancel the invoice.',
     voidedTitle: 'Its payment was voided',
     voidedMessage: "Cancel this complement. The invoice's later ones wait until then.",
   },
@@ -291,7 +291,7 @@ export const invoices: typeof spanish = {
     return_already_credited:
       'That return already has a credit note, or the invoice already leaves it out.',
     invoice_has_related_documents:
-      'SAT does not allow cancelling it while it has payment complements or credit notes. Cancel or discard those first.',
+      'SAT does not allow canceling it while it has payment complements or credit notes. Cancel or discard those first.',
     original_invoice_cancelled: 'Its invoice is no longer valid. Discard this document.',
     issuer_missing: "The store's tax details and seal certificate are missing.",
     invoice_status_changed: "The invoice's status changed. Open it again.",

@@ -3,7 +3,7 @@ import type { layaways as spanish } from '../es/layaways';
 export const layaways: typeof spanish = {
   name: 'Layaway {{receiptNumber}}',
   downPayment: 'Down payment',
-  instalment: 'Instalment',
+  instalment: 'Installment',
   balance: 'Left to pay',
   dueDate: 'Due date',
   excess: 'Moved to store credit',
@@ -21,7 +21,7 @@ export const layaways: typeof spanish = {
     open: 'Open',
     paid: 'To deliver',
     delivered: 'Delivered',
-    cancelled: 'Cancelled',
+    cancelled: 'Canceled',
   },
   list: {
     search: 'Customer, number or product',
@@ -32,7 +32,7 @@ export const layaways: typeof spanish = {
     empty: {
       open: 'You have no open layaways',
       overdue: 'No layaway is overdue',
-      closed: 'Delivered and cancelled layaways show here',
+      closed: 'Delivered and canceled layaways show here',
     },
     emptyMessage: "In Sell, add the products, open the sale's menu and tap Lay away.",
     goToCheckout: 'Go to Sell',
@@ -57,7 +57,7 @@ export const layaways: typeof spanish = {
       delivered: 'What they took',
       cancelled: 'Returned to stock',
     },
-    instalments: 'Instalments',
+    instalments: 'Installments',
     closedBy: 'By',
     openSale: 'See the sale',
     missingTitle: 'We could not find this layaway',
@@ -65,12 +65,12 @@ export const layaways: typeof spanish = {
   },
   payment: {
     action: 'Pay part',
-    title: 'Layaway instalment',
-    finish: 'Save instalment',
+    title: 'Layaway installment',
+    finish: 'Save installment',
     payOffTitle: 'Pay off and deliver',
     alreadyPaid: 'This layaway is already paid off.',
-    amountLowered: 'Another instalment arrived for this layaway. Only {{amount}} is left to pay.',
-    chargeApproved: 'This instalment was already charged to a card',
+    amountLowered: 'Another installment arrived for this layaway. Only {{amount}} is left to pay.',
+    chargeApproved: 'This installment was already charged to a card',
     chargeUsable: 'Save it so that it counts towards the layaway, or refund it.',
     chargeTooLarge: 'The charge exceeds what is left to pay. Refund it and charge again.',
   },
@@ -97,10 +97,10 @@ export const layaways: typeof spanish = {
     outcomes: {
       open: 'Payment saved',
       delivered: 'Layaway delivered',
-      cancelled: 'Layaway cancelled',
+      cancelled: 'Layaway canceled',
     },
     offline: '{{outcome}} · uploads when there is a signal',
-    saleOrigin: 'Paid in layaway instalments',
+    saleOrigin: 'Paid in layaway installments',
   },
   reminder: {
     action: 'Remind by WhatsApp',
@@ -123,14 +123,14 @@ export const layaways: typeof spanish = {
     },
     movements: {
       downPayment: 'Down payment',
-      instalment: 'Instalment',
+      instalment: 'Installment',
       refund: 'Refund',
       kept: 'Kept',
     },
   },
   errors: {
     layaway_already_delivered: 'That layaway has already been delivered.',
-    layaway_already_cancelled: 'That layaway is already cancelled.',
+    layaway_already_cancelled: 'That layaway is already canceled.',
     layaway_unpaid: 'A layaway must be paid off before it is delivered.',
   },
   itemTypes: {

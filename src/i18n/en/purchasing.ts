@@ -142,7 +142,7 @@ export const purchasing: typeof spanish = {
     action: 'Reverse receipt',
     title: 'Reverse this receipt?',
     effects: 'It leaves the stock and stops counting in the costs. What was sold does not change.',
-    debt: 'The debt of {{amount}} is cancelled.',
+    debt: 'The debt of {{amount}} is canceled.',
     next: 'You can then enter it again.',
     recounted_one: '{{count}} product was counted afterwards. Its stock does not change.',
     recounted_other: '{{count}} products were counted afterwards. Their stock does not change.',

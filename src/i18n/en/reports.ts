@@ -24,7 +24,7 @@ export const reports: typeof spanish = {
   emptyTitle: 'No sales or expenses in this period',
   laterReversals:
     '{{amount}} of sales that were voided or returned on another day are already subtracted. Their closes do not change, so they show more.',
-  keptLayaways: 'You also kept {{amount}} of cancelled layaways. It counts in “You kept”.',
+  keptLayaways: 'You also kept {{amount}} of canceled layaways. It counts in “You kept”.',
   uncosted: {
     label: 'Sales without a cost',
     besideResult: '{{amount}} more in sales without a cost',
@@ -38,7 +38,7 @@ export const reports: typeof spanish = {
     start_one: 'Enter {{count}} cost',
     start_other: 'Enter {{count}} costs',
     question: 'Cost per {{unit}} · you sell it at {{price}}',
-    units: { piece: 'piece', kg: 'kilo', m: 'metre', l: 'litre' },
+    units: { piece: 'piece', kg: 'kilo', m: 'meter', l: 'liter' },
     zeroHint: 'Enter 0 if it costs you nothing.',
     save: 'Save cost',
     noProduct:

@@ -63,7 +63,7 @@ export const sales: typeof spanish = {
     externalHint: 'Make the refund on your terminal or at your bank.',
     exchangeHint: 'The returned goods go into the sale. Nothing is recorded until it is paid.',
     debtCancelled: 'Taken off their debt',
-    debtFirstHint: 'What they owe for this sale is cancelled first.',
+    debtFirstHint: 'What they owe for this sale is canceled first.',
     chooseCustomer: 'Choose who gets the credit',
     changeCustomer: 'Change customer',
     invoiced: 'This sale has an invoice. You can make its credit note afterwards.',

@@ -49,7 +49,7 @@ export const catalog = {
     editTitle: 'Editar producto',
     optional: 'Opcional',
     name: 'Nombre',
-    namePlaceholder: 'Como Leche entera 1 L',
+    namePlaceholder: 'Ej. Leche entera 1 L',
     repeatedName: 'Ya tienes un producto con este nombre.',
     barcode: 'Código de barras',
     otherBarcode: 'Código de barras {{number}}',
