@@ -153,6 +153,9 @@ dialog {
   padding: 12px 16px max(8px, env(safe-area-inset-bottom));
   border: 0; border-radius: 20px 20px 0 0; background: var(--card); color: inherit;
 }
+dialog[open] { display: flex; flex-direction: column }
+dialog > * { flex: none }
+#order-lines { flex: 0 1 auto; min-height: 64px; overflow-y: auto }
 dialog::backdrop { background: rgb(0 0 0 / 0.55) }
 dialog li { padding-block: 8px; border-bottom: 1px solid var(--border) }
 dialog > .hint { margin-block: 4px 16px }
