@@ -44,16 +44,20 @@ function buildTotalRows(t: TFunction, sale: Sale): TicketRow[] {
   ];
 }
 
-/** The sale's receipt, to show, share or print. */
-export function useSaleTicket(sale: StoreDocument<'sales'>): Ticket {
+/** The sale's receipt, to show, share or print. `omitsVoidedRow` is for a screen that has its own notice of a void. */
+export function useSaleTicket(
+  sale: StoreDocument<'sales'>,
+  { omitsVoidedRow = false } = {},
+): Ticket {
   const { t } = useTranslation();
   const { formatDateAndTime } = useFormat();
   const { name, rfc, receiptFooter } = useStoreProfile();
   const customer = useDocument('customers', sale.customerId);
   const exchangedReturn = useDocument('saleReturns', sale.exchangeReturnId);
 
+  const hasVoidedRow = sale.status === 'voided' && !omitsVoidedRow;
   const sections: TicketRow[][] = [
-    sale.status === 'voided' ? [{ label: t('payment.ticket.voided'), isTotal: true }] : [],
+    hasVoidedRow ? [{ label: t('payment.ticket.voided'), isTotal: true }] : [],
     sale.lines.flatMap((line) => buildSaleLineRows(t, line)),
     buildTotalRows(t, sale),
     buildExchangeRows(t, exchangedReturn),

@@ -78,7 +78,7 @@ interface ReceiptProps {
 function Receipt({ sale }: ReceiptProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ticket = useSaleTicket(sale);
+  const ticket = useSaleTicket(sale, { omitsVoidedRow: true });
   const isShortScreen = useIsShortScreen();
   const mayReturn = usePermission('processReturns');
   const mayVoid = usePermission('voidSales');

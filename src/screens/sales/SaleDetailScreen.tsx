@@ -24,7 +24,7 @@ import { TerminalRefundNotice } from '../terminals/TerminalRefundNotice';
 function SaleDetail({ sale }: SaleProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const ticket = useSaleTicket(sale);
+  const ticket = useSaleTicket(sale, { omitsVoidedRow: true });
   const getMemberName = useMemberNames();
   const mayReturn = usePermission('processReturns');
   const mayVoid = usePermission('voidSales');
