@@ -15,6 +15,7 @@ import {
 } from './support/app';
 import { captureScreen } from './support/captureScreen';
 import { buildCountPayload } from '../dev/memory/inventoryFixtures';
+import { MemoryStore } from '../dev/memory/MemoryStore';
 import { buildReturnPayload, addVoid } from '../dev/memory/reversals';
 import { findProduct } from '../dev/seed/demoHistory';
 import { buildDemoStore } from '../dev/seed/demoStore';
@@ -82,6 +83,25 @@ test('result', async ({ page }) => {
   await openTab(page, 'Caja');
   await press(page, 'Resumen del día');
   await captureScreen(page, 'reports-day-difference');
+});
+
+test('a store with no costs', async ({ page }) => {
+  const store = new MemoryStore({ plan: 'basic' });
+  const product = store.addProduct({ name: 'Gelatina casera', priceCents: 1500 });
+  store.addSale({ shiftId: store.openShift(), lines: [{ product, quantityMilli: 3000 }] });
+  await openStore(page, store);
+  await openTab(page, 'Caja');
+  await captureScreen(page, 'no-costs-today');
+  await openMenuEntry(page, 'Reportes');
+  await expect(getText(page, 'Sin costos')).toBeVisible();
+  await captureScreen(page, 'no-costs-result');
+  await press(page, /^Ventas/);
+  await captureScreen(page, 'no-costs-sales');
+  await press(page, 'Atrás');
+  await press(page, 'Atrás');
+  await openMenuEntry(page, 'Inventario');
+  await expect(getText(page, 'Sin datos')).toBeVisible();
+  await captureScreen(page, 'no-costs-inventory');
 });
 
 test('expenses', async ({ page }) => {

@@ -2,6 +2,7 @@ import {
   formatMoney,
   getComparisonPeriod,
   hasResultActivity,
+  isNetResultKnown,
   type NetResult,
   type Period,
 } from '@marchante/domain';
@@ -11,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { useNetResult } from './useNetResult';
 import { useFormat } from '../useFormat';
 
-/** `$1,120.00 más que en noviembre`. Undefined while the period before loads, and when it has no figures. */
+/** `$1,120.00 más que en noviembre`. Undefined while the period before loads, and when it has no known result. */
 export function useComparisonText(period: Period, { netCents }: NetResult): string | undefined {
   const { t } = useTranslation();
   const { formatDate, getToday } = useFormat();
@@ -20,6 +21,7 @@ export function useComparisonText(period: Period, { netCents }: NetResult): stri
   const previous = useNetResult(previousPeriod);
   if (previous.error) return t('reports.comparison.offline');
   if (!previous.isComplete || !hasResultActivity(previous.result)) return undefined;
+  if (!isNetResultKnown(previous.result)) return undefined;
 
   const differenceCents = netCents - previous.result.netCents;
   const direction = differenceCents > 0 ? 'more' : 'less';

@@ -1,6 +1,7 @@
 import {
   formatMoney,
   formatSignedMoney,
+  isNetResultKnown,
   type NetResult,
   type Period,
   type Ticket,
@@ -32,12 +33,13 @@ export function useResultTicket({ startDate, endDate }: Period, result: NetResul
     label: t(`reports.lines.${line.name}`),
     value: formatResultLine(line),
   }));
+  const net = isNetResultKnown(result) ? formatMoney(netCents) : t('common.noCosts');
   const uncostedRow = { label: t('reports.uncosted.label'), value: formatMoney(uncostedCents) };
   return {
     title: useStoreProfile().name,
     subtitle: [...new Set([startDate, endDate])].map((date) => formatDate(date)).join(' – '),
     sections: [
-      [...lineRows, { label: t('reports.kept'), value: formatMoney(netCents), isTotal: true }],
+      [...lineRows, { label: t('reports.kept'), value: net, isTotal: true }],
       ...(uncostedCents === 0 ? [] : [[uncostedRow]]),
     ],
   };

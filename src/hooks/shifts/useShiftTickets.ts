@@ -1,6 +1,7 @@
 import {
   formatMoney,
   formatSignedMoney,
+  isProfitKnown,
   listCentsByMethod,
   type ShiftActivity,
   type StoreDocument,
@@ -28,6 +29,7 @@ import { useMemberNames } from '../useMemberNames';
 
 function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[] {
   const { totals, netSalesCents, profitCents, uncostedCents } = summary;
+  const hasProfit = isProfitKnown(netSalesCents, uncostedCents);
   return [
     {
       label: t('shifts.salesCount', { count: totals.saleCount }),
@@ -36,7 +38,12 @@ function buildSalesRows(t: TFunction, summary: VisibleShiftSummary): TicketRow[]
     },
     ...(profitCents === null
       ? []
-      : [{ label: t('shifts.profit'), value: formatMoney(profitCents) }]),
+      : [
+          {
+            label: t('shifts.profit'),
+            value: hasProfit ? formatMoney(profitCents) : t('common.noCosts'),
+          },
+        ]),
     ...(uncostedCents === 0
       ? []
       : [{ label: t('reports.uncosted.label'), value: formatMoney(uncostedCents) }]),

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Column, Row } from '@/components/atoms/Stack';
+import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FigureTile } from '@/components/molecules/FigureTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -39,8 +40,8 @@ export function CountDifferences({
   children,
 }: CountDifferencesProps) {
   const { t } = useTranslation();
-  // Both are 0 for a member whose phone holds no costs.
-  const { shortageCents, surplusCents } = calculateVarianceValues(
+  // Both amounts are 0 for a member whose phone holds no costs.
+  const { shortageCents, surplusCents, missingCostCount } = calculateVarianceValues(
     differences,
     useDocumentReader(COST_COLLECTIONS),
   );
@@ -60,12 +61,21 @@ export function CountDifferences({
           </Row>
           {(shortageCents > 0 || surplusCents > 0) && (
             <Card>
-              <ValueRow
-                label={t('inventory.review.shortage')}
-                value={formatMoney(shortageCents)}
-                valueColor={shortageCents > 0 ? 'danger' : 'default'}
-              />
-              <ValueRow label={t('inventory.review.surplus')} value={formatMoney(surplusCents)} />
+              {shortageCents > 0 && (
+                <ValueRow
+                  label={t('inventory.review.shortage')}
+                  value={formatMoney(shortageCents)}
+                  valueColor="danger"
+                />
+              )}
+              {surplusCents > 0 && (
+                <ValueRow label={t('inventory.review.surplus')} value={formatMoney(surplusCents)} />
+              )}
+              {missingCostCount > 0 && (
+                <Text variant="caption" color="secondary">
+                  {t('inventory.list.missingCost', { count: missingCostCount })}
+                </Text>
+              )}
             </Card>
           )}
           {children}

@@ -35,14 +35,13 @@ export function InventoryScreen() {
 
   if (isEmpty) return <EmptyInventoryScreen />;
 
-  const isValueKnown =
-    summary.valueCents > 0 || summary.missingCostCount + summary.countsByLevel.unknown === 0;
+  const { valueCents } = summary;
   const valueCard = (
     <Card>
       <ValueRow
         isTotal
         label={t('inventory.stockValue')}
-        value={isValueKnown ? formatMoney(summary.valueCents) : t('inventory.unknownStockValue')}
+        value={valueCents === null ? t('inventory.unknownStockValue') : formatMoney(valueCents)}
       />
       {summary.missingCostCount > 0 && (
         <Text variant="caption" color="secondary">

@@ -2,6 +2,7 @@ import {
   formatMoney,
   getPeriod,
   hasResultActivity,
+  isNetResultKnown,
   sumLaterReversals,
   type NetResult,
   type Period,
@@ -120,7 +121,11 @@ export function ReportsScreen() {
         <OfflineTotalsNotice />
         {hasActivity ? (
           <>
-            <ResultFigure period={period} result={result} />
+            {isNetResultKnown(result) ? (
+              <ResultFigure period={period} result={result} />
+            ) : (
+              <MainFigure label={t('reports.kept')} value={t('common.noCosts')} color="secondary" />
+            )}
             <ResultLines period={period} result={result} />
           </>
         ) : (

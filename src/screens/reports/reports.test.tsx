@@ -78,7 +78,27 @@ test('the profit of sales that all lack a cost is not zero', async () => {
 
   await press(/^Ventas/);
 
-  expect(await screen.findByLabelText('Ganancia: Sin costos')).toBeOnTheScreen();
+  // The period's tile and the chart's legend.
+  expect(await screen.findAllByLabelText('Ganancia: Sin costos')).toHaveLength(2);
+});
+
+test('the result of sales that all lack a cost is not zero', async () => {
+  const soda = store.addProduct({ name: 'Refresco', priceCents: 2000 });
+  store.addSale({ shiftId, lines: [{ product: soda }] });
+
+  await openReports();
+
+  expect(screen.getByLabelText('Te quedó: Sin costos')).toBeOnTheScreen();
+});
+
+test('the result is not compared with a day whose sales all lack a cost', async () => {
+  const soda = store.addProduct({ name: 'Refresco', priceCents: 2000 });
+  store.addSale({ shiftId, lines: [{ product: soda }] }, getYesterdayOptions());
+  sellMilk(10_000);
+
+  await openReports();
+
+  expect(screen.queryByText(/que el día anterior$/)).toBeNull();
 });
 
 test('entering a missing cost brings its sales into the result', async () => {

@@ -20,7 +20,8 @@ const MAX_AXIS_LABEL_COUNT = 7;
 
 interface ChartBar {
   revenueCents: number;
-  profitCents: number;
+  /** Null when it is unknown. */
+  profitCents: number | null;
   axisLabel: string;
   accessibilityLabel: string;
 }
@@ -35,7 +36,7 @@ interface SalesChartProps {
 export function SalesChart({ bars, selectedIndex, onSelect }: SalesChartProps) {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const ticks = getAxisTicks(bars.flatMap((bar) => [bar.revenueCents, bar.profitCents]));
+  const ticks = getAxisTicks(bars.flatMap((bar) => [bar.revenueCents, bar.profitCents ?? 0]));
   const minCents = Math.min(...ticks);
   const maxCents = Math.max(...ticks);
   const slotWidth = (width - AXIS_WIDTH - RIGHT_INSET) / bars.length;
@@ -78,11 +79,13 @@ export function SalesChart({ bars, selectedIndex, onSelect }: SalesChartProps) {
             {bars.map(({ revenueCents, profitCents, axisLabel }, index) => (
               <G key={index} transform={`translate(${AXIS_WIDTH + (index + 0.5) * slotWidth} 0)`}>
                 <Rect {...getBarShape(revenueCents)} fill={palette.primary} />
-                <Rect
-                  {...getBarShape(profitCents)}
-                  fill={palette.tones[profitCents < 0 ? 'danger' : 'success'].text}
-                  stroke={palette.surface}
-                />
+                {profitCents !== null && (
+                  <Rect
+                    {...getBarShape(profitCents)}
+                    fill={palette.tones[profitCents < 0 ? 'danger' : 'success'].text}
+                    stroke={palette.surface}
+                  />
+                )}
                 {index % labelInterval === 0 && (
                   <SvgText {...labelStyle} y={HEIGHT - 4} textAnchor="middle">
                     {axisLabel}

@@ -26,7 +26,10 @@ export function SalesChartCard({ unit, points }: { unit: PeriodUnit; points: Rep
     const name = isHourly
       ? `${Number(key)}–${Number(key) + 1} h`
       : formatDate(key, `EEE ${t('common.dayPattern')}`);
-    const amounts = { revenue: formatMoney(revenueCents), profit: formatMoney(profitCents) };
+    const amounts = {
+      revenue: formatMoney(revenueCents),
+      profit: profitCents === null ? t('common.noCosts') : formatMoney(profitCents),
+    };
     return {
       ...amounts,
       name,

@@ -1,4 +1,4 @@
-import { formatMoney } from '@marchante/domain';
+import { formatMoney, isProfitKnown } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
@@ -62,7 +62,7 @@ export function TodayCard({ totals, comparedDate, comparison }: TodaySales) {
           <Text color="secondary">
             {saleCount > 0 ? t('today.sales.count', { count: saleCount }) : t('today.sales.none')}
           </Text>
-          {revenueCents > uncostedCents && (
+          {saleCount > 0 && isProfitKnown(revenueCents, uncostedCents) && (
             <Text variant="bodyStrong" color={profitCents < 0 ? 'danger' : 'success'}>
               {t(profitCents < 0 ? 'today.sales.loss' : 'today.sales.profit', {
                 amount: formatMoney(Math.abs(profitCents)),

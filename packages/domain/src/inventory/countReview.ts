@@ -21,19 +21,21 @@ export function getCountMovementLines(products: readonly CountedProduct[]): Stoc
   );
 }
 
-/** What is missing and what is extra, at current cost. Products without a cost add nothing. */
+/** What is missing and what is extra, at current cost. `missingCostCount` is the lines that both omit. */
 export function calculateVarianceValues(
   lines: readonly StockMovementLine[],
   documents: DocumentReader,
-): { shortageCents: Cents; surplusCents: Cents } {
-  const valuesCents = lines.map(({ productId, deltaMilli }) => {
+): { shortageCents: Cents; surplusCents: Cents; missingCostCount: number } {
+  const valuesCents = lines.flatMap(({ productId, deltaMilli }) => {
     const product = documents.getDocument('products', productId);
     const unitPriceCents = product && getBaseUnitCost(product, documents);
-    return unitPriceCents ? calculateLineTotal({ unitPriceCents, quantityMilli: deltaMilli }) : 0;
+    if (unitPriceCents === undefined) return [];
+    return [calculateLineTotal({ unitPriceCents, quantityMilli: deltaMilli })];
   });
   return {
     shortageCents: sumCents(valuesCents.map((cents) => Math.max(-cents, 0))),
     surplusCents: sumCents(valuesCents.map((cents) => Math.max(cents, 0))),
+    missingCostCount: lines.length - valuesCents.length,
   };
 }
 

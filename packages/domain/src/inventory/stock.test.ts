@@ -102,6 +102,19 @@ test('the stock value omits negative stock and products without a cost', () => {
   });
 });
 
+test.each([
+  ['null when the only product has no cost', { stockMilli: 4000 }, null],
+  ['null when the only product has no stock figure', { stockMilli: null }, null],
+  ['0 when the only product is sold out', { stockMilli: 0 }, 0],
+])('the stock value is %s', (_, fields, expected) => {
+  const store = new MemoryStore();
+  const products = [store.addProduct(fields)];
+
+  const summary = summarizeInventory(products, (product) => getStockStatus(product, store));
+
+  expect(summary.valueCents).toBe(expected);
+});
+
 test('a surplus does not hide a shortage in the value of a count', () => {
   const store = new MemoryStore();
   const lines = [-2000, 1000].map((deltaMilli) => ({
@@ -112,5 +125,13 @@ test('a surplus does not hide a shortage in the value of a count', () => {
   expect(calculateVarianceValues(lines, store)).toEqual({
     shortageCents: 3000,
     surplusCents: 1500,
+    missingCostCount: 0,
   });
+});
+
+test('the value of a count reports its products without a cost', () => {
+  const store = new MemoryStore();
+  const lines = [{ productId: store.addProduct().id, deltaMilli: -2000 }];
+
+  expect(calculateVarianceValues(lines, store).missingCostCount).toBe(1);
 });

@@ -70,7 +70,8 @@ export function getStockStatus(
 
 export interface InventorySummary {
   countsByLevel: Record<StockLevel, number>;
-  valueCents: Cents;
+  /** Null when no stock has a value and some product lacks a cost or a stock figure. */
+  valueCents: Cents | null;
   /** Products in stock that `valueCents` omits. */
   missingCostCount: number;
 }
@@ -90,5 +91,6 @@ export function summarizeInventory(
     if (status.valueCents === undefined) missingCostCount++;
     else valueCents += status.valueCents;
   }
-  return { countsByLevel, valueCents: toCents(valueCents), missingCostCount };
+  const isValueKnown = valueCents > 0 || missingCostCount + countsByLevel.unknown === 0;
+  return { countsByLevel, valueCents: isValueKnown ? toCents(valueCents) : null, missingCostCount };
 }

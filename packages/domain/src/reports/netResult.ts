@@ -6,7 +6,7 @@ import type { DocumentReader, StoreDocument } from '../documents/types';
 import { sumExpenses } from '../expenses/expenseTotals';
 import { getPeriod, isInPeriod, listPeriodDates, type Period } from '../sales/periods';
 import { calculateSummaryIncome } from '../sales/salesReport';
-import { calculateGrossProfit } from '../summaries/uncostedSales';
+import { calculateGrossProfit, isProfitKnown } from '../summaries/uncostedSales';
 
 export interface ResultSources {
   summaries: readonly StoreDocument<'salesSummaries'>[];
@@ -95,6 +95,10 @@ export function getComparisonPeriod(period: Period, today: string): Period {
   const dayIndex = listPeriodDates(period).indexOf(today);
   return { ...previous, endDate: listPeriodDates(previous)[dayIndex] ?? previous.endDate };
 }
+
+/** False when the period has sales and none of them has a cost. */
+export const isNetResultKnown = ({ salesCents, uncostedCents }: NetResult) =>
+  isProfitKnown(salesCents + uncostedCents, uncostedCents);
 
 export const hasResultActivity = (result: NetResult) =>
   Object.values(result).some((cents) => cents !== 0);

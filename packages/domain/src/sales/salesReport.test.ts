@@ -78,6 +78,14 @@ test('a day has points by local hour', () => {
   ]);
 });
 
+test('a point whose sales all lack a cost has no profit', () => {
+  addSale('2026-03-11T10:00', { lines: [{ product: store.addProduct({ priceCents: 2000 }) }] });
+
+  expect(getNonZeroPoints(getReport('day', '2026-03-11'))).toEqual([
+    { key: '10', revenueCents: 2000, profitCents: null },
+  ]);
+});
+
 test('best sellers are ordered by revenue across days', () => {
   addSale('2026-03-11T10:00', {
     lines: [{ product: milk }, { product: bread, quantityMilli: 4000 }],

@@ -7,7 +7,7 @@ import { addCentsByMethod, sumAllMethods } from '../payment/paymentTotals';
 import type { NonIncome } from '../shapes/nonIncome';
 import type { CentsByMethod } from '../shapes/payments';
 import type { ProductSalesTotals, SalesSummary } from '../shapes/summaries';
-import { calculateGrossProfit } from '../summaries/uncostedSales';
+import { calculateGrossProfit, isProfitKnown } from '../summaries/uncostedSales';
 
 const BEST_SELLER_COUNT = 10;
 /** A day's chart spans at least these hours, and more when there are sales outside them. */
@@ -22,9 +22,12 @@ export interface SalesTotals {
   uncostedCents: number;
 }
 
-export interface ReportPoint extends Pick<SalesTotals, 'revenueCents' | 'profitCents'> {
+export interface ReportPoint {
   /** An hour (`08`) in a day's report, and a business date in the others. */
   key: string;
+  revenueCents: number;
+  /** Null when none of the point's sales has a cost. */
+  profitCents: number | null;
 }
 
 export interface BestSeller {
@@ -85,7 +88,9 @@ function buildPoints(
   const isHourly = period.unit === 'day';
   const groups = groupBy(summaries, (summary) => (isHourly ? summary.hour : summary.businessDate));
   return (isHourly ? listHours(summaries) : listPeriodDates(period)).map((key) => {
-    const { revenueCents, profitCents } = sumSummaries(groups.get(key) ?? [], documents);
+    const totals = sumSummaries(groups.get(key) ?? [], documents);
+    const { revenueCents, uncostedCents } = totals;
+    const profitCents = isProfitKnown(revenueCents, uncostedCents) ? totals.profitCents : null;
     return { key, revenueCents, profitCents };
   });
 }
