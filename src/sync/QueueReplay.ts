@@ -1,4 +1,5 @@
 import { getItemTypeDefinition, type OutboxItem } from '@marchante/domain';
+import { z } from 'zod';
 
 import type { MemberCache } from './MemberCache';
 import { Overlays } from './Overlays';
@@ -20,6 +21,7 @@ function isDeferred(item: OutboxItem): boolean {
 export class QueueReplay {
   /** By item id, whether its payload passes its schema. */
   private readonly validity = new Map<string, boolean>();
+  private readonly compiledSchemas = new Map<z.ZodType, z.ZodType>();
 
   constructor(
     private readonly context: SyncContext,
@@ -29,7 +31,7 @@ export class QueueReplay {
   /** A long queue leaves out its items with `isDeferredAtLaunch`, and then `isComplete` is false. */
   replayForFirstScreen(): { overlays: Overlays; isComplete: boolean } {
     const { outbox } = this.context;
-    const isComplete = outbox.getCounts().queuedCount <= SLICE_ITEM_COUNT;
+    const isComplete = !this.isQueueLong();
     const overlays = new Overlays(this.cache);
     for (const item of outbox.getItems()) {
       if (isComplete || !isDeferred(item)) this.addItem(overlays, item);
@@ -54,15 +56,31 @@ export class QueueReplay {
 
   /** An item with a malformed payload is not shown. It still uploads, and the server reports it to the owner. */
   isValid(item: OutboxItem): boolean {
-    const isValid =
-      this.validity.get(item.id) ??
-      getItemTypeDefinition(item)?.payloadSchema.safeParse(item.payload).success === true;
+    const isValid = this.validity.get(item.id) ?? this.validatePayload(item);
     this.validity.set(item.id, isValid);
     return isValid;
   }
 
   getInvalidCount(): number {
     return [...this.validity.values()].filter((isValid) => !isValid).length;
+  }
+
+  private isQueueLong(): boolean {
+    return this.context.outbox.getCounts().queuedCount > SLICE_ITEM_COUNT;
+  }
+
+  /** Compiling a schema costs about 50 validations, so only the deferred items of a long queue use one. */
+  private validatePayload(item: OutboxItem): boolean {
+    const schema = getItemTypeDefinition(item)?.payloadSchema;
+    if (!schema) return false;
+    const shouldCompile = this.isQueueLong() && isDeferred(item);
+    return z.validate(shouldCompile ? this.getCompiledSchema(schema) : schema, item.payload);
+  }
+
+  private getCompiledSchema(schema: z.ZodType): z.ZodType {
+    const compiledSchema = this.compiledSchemas.get(schema) ?? z.compile(schema);
+    this.compiledSchemas.set(schema, compiledSchema);
+    return compiledSchema;
   }
 
   private addItem(overlays: Overlays, item: OutboxItem): void {

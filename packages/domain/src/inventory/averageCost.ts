@@ -39,5 +39,5 @@ export const getPurchaseCost = ({ costCents, purchase }: ProductCost): PurchaseC
   purchase ?? { costCents };
 
 /** What a price must cover, per base unit: the goods in stock and their replacement, whichever costs more. */
-export const getPricingCost = (cost: ProductCost): Cents =>
-  toCents(Math.max(cost.costCents, getPurchaseCost(cost).costCents));
+export const getPricingCost = ({ costCents, purchase }: ProductCost): Cents =>
+  purchase && purchase.costCents > costCents ? purchase.costCents : costCents;

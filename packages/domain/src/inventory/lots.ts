@@ -35,11 +35,15 @@ export function appendLots(
   return firstDatedIndex < 0 ? [] : allLots.slice(firstDatedIndex);
 }
 
-const hasExpiryDate = (lot: StockLot): lot is StockLot & { expiryDate: string } =>
+type DatedLot = StockLot & { expiryDate: string };
+
+const hasExpiryDate = (lot: StockLot): lot is DatedLot =>
   lot.expiryDate !== null;
 
-const compareExpiry = (first: { expiryDate: string }, second: { expiryDate: string }) =>
-  Date.parse(first.expiryDate) - Date.parse(second.expiryDate);
+function compareExpiry(first: { expiryDate: string }, second: { expiryDate: string }): number {
+  if (first.expiryDate === second.expiryDate) return 0;
+  return first.expiryDate < second.expiryDate ? -1 : 1;
+}
 
 /** Takes `expiredMilli` from the lots that expire first. `stockMilli` still includes it. */
 export function removeExpiredGoods(
@@ -68,12 +72,13 @@ export function listExpiringGoods(
   documents: DocumentReader,
 ): ExpiringGoods[] {
   const lastDate = addBusinessDays(today, EXPIRY_WARNING_DAY_COUNT);
+  const isExpiring = (lot: StockLot): lot is DatedLot =>
+    hasExpiryDate(lot) && lot.expiryDate <= lastDate;
   return products
-    .filter((product) => product.lots?.length && isInventoryProduct(product))
+    .filter((product) => product.lots?.some(isExpiring) && isInventoryProduct(product))
     .flatMap((product) => {
-      const lots = getRemainingLots(product.lots ?? [], getStockQuantity(product.id, documents))
-        .filter(hasExpiryDate)
-        .filter((lot) => lot.expiryDate <= lastDate);
+      const stockMilli = getStockQuantity(product.id, documents);
+      const lots = getRemainingLots(product.lots ?? [], stockMilli).filter(isExpiring);
       return [...groupBy(lots, (lot) => lot.expiryDate)].map(([expiryDate, group]) => ({
         product,
         expiryDate,

@@ -4,7 +4,6 @@ import {
   hasFixedPrice,
   isPricedInProportion,
   repricePresentations,
-  type UnitPrice,
 } from '../catalog/pricing';
 import { buildProductUpdates } from '../catalog/productChanges';
 import type { ProductChange } from '../catalog/productItems';
@@ -12,6 +11,7 @@ import { groupBy } from '../core/arrays';
 import {
   calculateLineTotal,
   MAX_PRICE_CENTS,
+  ONE_UNIT,
   scaleInteger,
   toCents,
   type Cents,
@@ -93,12 +93,12 @@ export function listProductsSoldAtLoss(
     const cost = hasFixedPrice(product) && getCostVersion(product, documents);
     if (!cost) return false;
     const costCents = getPricingCost(cost);
-    const isLoss = (price: UnitPrice) => calculateUnitLoss(price, costCents) > 0;
-    // The first condition skips the sorting of presentations for most products.
-    return (
-      Object.values(product.presentations).some(isLoss) &&
-      listPricedPresentations(product).some(isLoss)
+    // Most products end here, without the rounding of costs and the sorting of presentations.
+    const isEveryCostCovered = Object.values(product.presentations).every(
+      ({ priceCents, factorMilli }) => priceCents * ONE_UNIT >= costCents * factorMilli,
     );
+    if (isEveryCostCovered) return false;
+    return listPricedPresentations(product).some((price) => calculateUnitLoss(price, costCents) > 0);
   });
 }
 

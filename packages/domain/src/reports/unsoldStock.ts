@@ -4,9 +4,9 @@ import type { DocumentReader, StoreDocument } from '../documents/types';
 import {
   calculateStockValue,
   getBaseUnitCost,
-  getStockQuantity,
   isInventoryProduct,
 } from '../inventory/stockFigures';
+import { getKnownQuantity } from '../inventory/unknownStock';
 import type { SalesSummary } from '../shapes/summaries';
 
 export const UNSOLD_DAY_COUNT = 60;
@@ -50,8 +50,8 @@ export function findUnsoldStock(
     const { unsoldSinceMs = stock.createdAtMs } = stock;
     if ((unsoldSinceMs ?? stock.createdAtMs) > cutoffMs) continue;
     isPeriodRecorded ||= unsoldSinceMs !== null;
-    const quantityMilli = getStockQuantity(product.id, documents);
-    if (!isInventoryProduct(product) || quantityMilli <= 0) continue;
+    const quantityMilli = getKnownQuantity(stock);
+    if (quantityMilli === undefined || quantityMilli <= 0 || !isInventoryProduct(product)) continue;
     const costCents = getBaseUnitCost(product, documents);
     const valueCents = costCents && calculateStockValue(quantityMilli, costCents);
     candidates.push({ product, quantityMilli, valueCents, unsoldSinceMs });
