@@ -65,3 +65,22 @@ describe('the first screen after a launch with a long queue', () => {
     expect(await edit).toBe(true);
   });
 });
+
+describe('a long queue with a malformed sale', () => {
+  beforeEach(async () => {
+    const { values } = phone.storage;
+    const storageKey = [...values.keys()].findLast((key) => key.includes('/outbox/'));
+    const item = JSON.parse(values.get(storageKey));
+    item.payload.lines[0].quantityMilli = -1000;
+    values.set(storageKey, JSON.stringify(item));
+    await phone.restart();
+  });
+
+  test('reports it', () => {
+    expect(getSyncStatus(phone).unreadableCount).toBe(1);
+  });
+
+  test('shows the stock without it', () => {
+    expect(getDisplayedStock(phone, product)).toBe(48_000 - (SALE_COUNT - 1) * 1000);
+  });
+});
