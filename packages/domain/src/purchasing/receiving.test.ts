@@ -1,115 +1,34 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  addOrder,
-  addSupplier,
-  buildPurchaseLine,
-  buildReceiptPayload,
-} from '@dev/memory/inventoryFixtures';
-import { MemoryStore } from '@dev/memory/MemoryStore';
+import { addOrder, addSupplier } from '@dev/memory/inventoryFixtures';
+import { createBoxFixture } from '@test/boxFixture';
 
-import {
-  buildMailUrl,
-  buildOrderLine,
-  calculateExpectedCash,
-  DAY_MS,
-  getBaseUnitCost,
-  getPresentations,
-  getStockQuantity,
-  GRANTABLE_PERMISSIONS,
-  replaceOrderLine,
-  suggestOrderLines,
-} from '..';
-
-const BOX = { kind: 'box', factorMilli: 24_000, priceCents: 30_000 };
-
-function createFixture(productOptions = {}) {
-  const store = new MemoryStore();
-  const product = store.addProduct({
-    costCents: 1000,
-    stockMilli: 6000,
-    otherPresentations: [BOX],
-    ...productOptions,
-  });
-  const buildBoxes = (boxCount, unitCostCents) =>
-    buildPurchaseLine(store, {
-      product,
-      presentationIndex: 1,
-      quantityMilli: boxCount * 1000,
-      unitCostCents,
-    });
-  return {
-    store,
-    product,
-    buildBoxes,
-    receive: (lines, { orderId = randomUUID(), authorId, ...fields } = {}) =>
-      store.tryItem('goodsReceipt.create', orderId, buildReceiptPayload(store, lines, fields), {
-        authorId,
-      }),
-    getCost: () => getBaseUnitCost(store.getDocument('products', product.id), store),
-    suggest: (fields = {}) =>
-      suggestOrderLines(
-        {
-          products: store.getDocuments('products'),
-          orders: store.getDocuments('purchaseOrders'),
-          supplierId: null,
-          nowMs: Date.now(),
-          historyStartMs: 0,
-          limit: 10,
-          ...fields,
-        },
-        store,
-      ),
-  };
-}
-
-describe('a supplier', () => {
-  test.each(['+52 1 (55) 1234-5678', '044 55 1234 5678', '55.1234.5678'])(
-    'stores the phone number %s as 10 digits',
-    (phoneNumber) => {
-      const store = new MemoryStore();
-      const supplierId = addSupplier(store, { phoneNumber });
-
-      expect(store.getDocument('suppliers', supplierId).phoneNumber).toBe('5512345678');
-    },
-  );
-
-  test('keeps its other fields when it is archived', () => {
-    const store = new MemoryStore();
-    const supplierId = addSupplier(store, { email: 'ventas@valle.mx' });
-    store.applyItem('supplier.update', supplierId, { isArchived: true });
-
-    expect(store.getDocument('suppliers', supplierId)).toMatchObject({
-      email: 'ventas@valle.mx',
-      isArchived: true,
-    });
-  });
-});
+import { calculateExpectedCash, getStockQuantity, GRANTABLE_PERMISSIONS } from '..';
 
 describe('receiving', () => {
   test('adds what arrived, in base units, and not what was ordered', () => {
-    const { store, product, buildBoxes, receive } = createFixture();
+    const { store, product, buildBoxes, receive } = createBoxFixture();
     receive([buildBoxes(2)], { orderId: addOrder(store, { lines: [buildBoxes(3)] }) });
 
     expect(getStockQuantity(product.id, store)).toBe(54_000);
   });
 
   test('sets the cost per base unit', () => {
-    const { buildBoxes, receive, getCost } = createFixture({ stockMilli: 0 });
+    const { buildBoxes, receive, getCost } = createBoxFixture({ stockMilli: 0 });
     receive([buildBoxes(2, 26_400)]);
 
     expect(getCost()).toBe(1100);
   });
 
   test('spreads the cost over a free line of the same product', () => {
-    const { buildBoxes, receive, getCost } = createFixture({ stockMilli: 0 });
+    const { buildBoxes, receive, getCost } = createBoxFixture({ stockMilli: 0 });
     receive([buildBoxes(3, 24_000), buildBoxes(1, 0)]);
 
     expect(getCost()).toBe(750);
   });
 
   test('adds no stock to an untracked product', () => {
-    const { store, product, buildBoxes, receive } = createFixture({
+    const { store, product, buildBoxes, receive } = createBoxFixture({
       tracksStock: false,
       stockMilli: 0,
     });
@@ -119,7 +38,7 @@ describe('receiving', () => {
   });
 
   test('notifies the owner', () => {
-    const { store, buildBoxes, receive } = createFixture();
+    const { store, buildBoxes, receive } = createBoxFixture();
     receive([buildBoxes(1)], {
       supplierId: addSupplier(store, { name: 'La Costeña' }),
       authorId: store.addMember('stock'),
@@ -131,7 +50,7 @@ describe('receiving', () => {
   });
 
   test('takes a payment from the drawer', () => {
-    const { store, buildBoxes, receive } = createFixture();
+    const { store, buildBoxes, receive } = createBoxFixture();
     const shiftId = store.openShift(50_000);
     receive([buildBoxes(1)], {
       payment: { shiftId, amountCents: 24_000, reason: 'Pago', movementId: randomUUID() },
@@ -141,7 +60,7 @@ describe('receiving', () => {
   });
 
   test('flags a payment from a member who may not move cash', () => {
-    const { store, buildBoxes, receive } = createFixture();
+    const { store, buildBoxes, receive } = createBoxFixture();
     const authorId = store.addMember('stock');
     const payment = {
       shiftId: store.openShift(0, { authorId }),
@@ -158,14 +77,14 @@ describe('receiving', () => {
   });
 
   test('rejects a cost from a member who may not see costs', () => {
-    const { store, buildBoxes, receive } = createFixture();
+    const { store, buildBoxes, receive } = createBoxFixture();
     const authorId = store.addMember('stock', { permissions: ['managePurchasing'] });
 
     expect(receive([buildBoxes(1, 100)], { authorId })).toBe('permission_denied');
   });
 
   test('adds the goods of an order that another phone deleted', () => {
-    const { store, product, buildBoxes, receive } = createFixture();
+    const { store, product, buildBoxes, receive } = createBoxFixture();
     const orderId = addOrder(store, { lines: [buildBoxes(1)] });
     store.applyItem('purchaseOrder.delete', orderId, {});
     receive([buildBoxes(1)], { orderId });
@@ -176,7 +95,7 @@ describe('receiving', () => {
 
 describe('a receipt that paid 240 from a drawer of 500', () => {
   function createPaidReceipt() {
-    const { store, product, buildBoxes, receive } = createFixture();
+    const { store, product, buildBoxes, receive } = createBoxFixture();
     const lines = [buildBoxes(1)];
     const orderId = addOrder(store, { lines });
     const authorId = store.addMember('stock', { permissions: GRANTABLE_PERMISSIONS.stock });
@@ -248,7 +167,7 @@ describe('a receipt that paid 240 from a drawer of 500', () => {
 
 describe('a received order', () => {
   function createReceivedOrder() {
-    const { store, buildBoxes, receive } = createFixture();
+    const { store, buildBoxes, receive } = createBoxFixture();
     const orderId = addOrder(store, { lines: [buildBoxes(1)] });
     receive([buildBoxes(1)], { orderId });
     return { store, orderId };
@@ -266,87 +185,4 @@ describe('a received order', () => {
 
     expect(store.getDocument('purchaseOrders', orderId).status).toBe('received');
   });
-});
-
-describe('order lines', () => {
-  test('repeat the last box cost when the piece cost was rounded', () => {
-    const { store, product, buildBoxes, receive } = createFixture();
-    const lastLine = buildBoxes(1, 10_000);
-    receive([lastLine]);
-    const source = {
-      product: store.getDocument('products', product.id),
-      presentation: getPresentations(product)[1],
-      quantityMilli: 1000,
-      lastLine,
-    };
-
-    expect(buildOrderLine(source, store).unitCostCents).toBe(10_000);
-  });
-
-  test('merge when one changes to the presentation of another', () => {
-    const { store, product, buildBoxes } = createFixture();
-    const pieces = buildPurchaseLine(store, { product });
-
-    expect(replaceOrderLine([buildBoxes(2), pieces], pieces, buildBoxes(1))).toEqual([
-      buildBoxes(3),
-    ]);
-  });
-});
-
-describe('a suggested order', () => {
-  test('rounds a low product up to whole boxes', () => {
-    expect(createFixture({ lowStockMilli: 20_000 }).suggest()).toMatchObject([
-      { presentationKind: 'box', quantityMilli: 2000, unitCostCents: 24_000 },
-    ]);
-  });
-
-  test('covers a week of recent sales', () => {
-    const { store, product, suggest } = createFixture({
-      stockMilli: 50_000,
-      otherPresentations: [],
-    });
-    store.addSale({ shiftId: store.openShift(), lines: [{ product, quantityMilli: 42_000 }] });
-
-    expect(suggest()).toMatchObject([{ quantityMilli: 21_000 - 8000 }]);
-  });
-
-  test('averages sales over the days that the phone holds', () => {
-    const { store, product, suggest } = createFixture({ otherPresentations: [] });
-    store.addSale({ shiftId: store.openShift(), lines: [{ product, quantityMilli: 6000 }] });
-    const nowMs = Date.now();
-
-    expect(suggest({ nowMs, historyStartMs: nowMs - 2 * DAY_MS })).toMatchObject([
-      { quantityMilli: 21_000 },
-    ]);
-  });
-
-  test('ignores sales older than two weeks', () => {
-    const { store, product, suggest } = createFixture();
-    store.addSale(
-      { shiftId: store.openShift(), lines: [{ product, quantityMilli: 6000 }] },
-      { createdAtMs: Date.now() - 15 * DAY_MS },
-    );
-
-    expect(suggest()).toEqual([]);
-  });
-
-  test('omits what a sent order already covers', () => {
-    const { store, buildBoxes, suggest } = createFixture({ lowStockMilli: 6000 });
-    store.applyItem('orderDispatch.create', addOrder(store, { lines: [buildBoxes(1)] }), {});
-
-    expect(suggest()).toEqual([]);
-  });
-
-  test('omits the products of another supplier', () => {
-    const { store, buildBoxes, receive, suggest } = createFixture({ lowStockMilli: 90_000 });
-    receive([buildBoxes(1)], { supplierId: addSupplier(store) });
-
-    expect(suggest({ supplierId: addSupplier(store) })).toEqual([]);
-  });
-});
-
-test('a mail link keeps reserved characters as text', () => {
-  expect(buildMailUrl('a+b@valle.mx', 'M&M?', '1\n2')).toBe(
-    'mailto:a%2Bb@valle.mx?subject=M%26M%3F&body=1%0D%0A2',
-  );
 });
