@@ -1,14 +1,12 @@
 import { configure } from '@testing-library/react-native';
 
+import { loadWithoutBuffer } from './loadWithoutBuffer';
+
 // With a cold cache, the first test of a file also transforms the modules that load lazily.
 jest.setTimeout(90_000);
 configure({ asyncUtilTimeout: 10_000 });
 
-// Hermes has no Buffer. `@exodus/bytes` looks for one as it loads, and then takes Expo's TextDecoder for Node's.
-const { Buffer } = globalThis;
-globalThis.Buffer = undefined;
-require('@exodus/bytes/encoding-lite.js');
-globalThis.Buffer = Buffer;
+loadWithoutBuffer(() => require('@exodus/bytes/encoding-lite.js'));
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),

@@ -1,8 +1,8 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { Card } from '../atoms/Card';
-import { Divider } from '../atoms/Divider';
 
 /** A card of a few rows with dividers between them. A long list uses CardList. */
 export function RowGroup({ children }: { children: ReactNode }) {
@@ -12,7 +12,7 @@ export function RowGroup({ children }: { children: ReactNode }) {
     <Card style={styles.card}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <Divider />}
+          {index > 0 && <Divider bold />}
           {row}
         </Fragment>
       ))}

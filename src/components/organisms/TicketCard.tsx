@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { BarcodeImage } from '../atoms/BarcodeImage';
 import { Card } from '../atoms/Card';
-import { Divider } from '../atoms/Divider';
+import { DashedDivider } from '../atoms/DashedDivider';
 import { Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { ValueRow } from '../molecules/ValueRow';
@@ -25,7 +25,7 @@ export function TicketCard({ ticket }: { ticket: Ticket }) {
       ) : null}
       {ticket.sections.map((rows, sectionIndex) => (
         <Fragment key={sectionIndex}>
-          <Divider isDashed />
+          <DashedDivider />
           {rows.map((row, rowIndex) => (
             <ValueRow key={rowIndex} {...row} />
           ))}

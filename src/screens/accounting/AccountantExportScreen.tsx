@@ -2,7 +2,6 @@ import { addBusinessDays } from '@marchante/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -10,13 +9,11 @@ import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Screen } from '@/components/templates/Screen';
 import { useWorkbookExport } from '@/hooks/accounting/useWorkbookExport';
-import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
-import { useIsCopyIncomplete, useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
 
-import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
+import { ExportFooter } from '../shared/ExportFooter';
 import { MonthField } from '../shared/MonthField';
 import { OfflineTotalsNotice } from '../shared/OfflineTotalsNotice';
 
@@ -41,37 +38,20 @@ function useDefaultMonth(): string {
 export function AccountantExportScreen() {
   const { t } = useTranslation();
   const { getToday } = useFormat();
-  const isOnline = useIsOnline();
-  const isLoading = useIsLoadingDocuments();
-  const isCopyIncomplete = useIsCopyIncomplete();
   const defaultMonth = useDefaultMonth();
   const [month, setMonth] = useState(useScreenParams<'AccountantExport'>()?.month ?? defaultMonth);
   const { isCached, shareWorkbook } = useWorkbookExport(month);
-  const share = useAction(shareWorkbook);
-  const needsConnection = !isCached && !isOnline;
 
   return (
     <Screen
       title={t('navigation.routes.AccountantExport')}
       footer={
-        <>
-          <IncompleteCopyNotice />
-          {needsConnection && (
-            <Notice
-              tone="warning"
-              icon="cloud-off-outline"
-              title={t('common.requiresConnection')}
-              message={t('importExport.export.oldMonth')}
-            />
-          )}
-          <Button
-            icon="share-variant-outline"
-            label={t('accounting.share')}
-            isLoading={share.isRunning || isLoading}
-            disabled={needsConnection || isCopyIncomplete}
-            onPress={() => void share.run()}
-          />
-        </>
+        <ExportFooter
+          label={t('accounting.share')}
+          isCached={isCached}
+          offlineMessage={t('importExport.export.oldMonth')}
+          onShare={shareWorkbook}
+        />
       }
     >
       <Text color="secondary">{t('accounting.hint')}</Text>

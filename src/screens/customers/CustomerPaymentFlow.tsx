@@ -15,10 +15,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
-import { Column } from '@/components/atoms/Stack';
-import { Text } from '@/components/atoms/Text';
 import { Keypad } from '@/components/molecules/Keypad';
-import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
@@ -29,6 +26,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 
+import { AmountOutcome } from '../shared/AmountOutcome';
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
 
 interface CustomerPaymentFlowProps {
@@ -86,17 +84,11 @@ export function CustomerPaymentFlow({ customer, balanceCents, onClose }: Custome
         />
       }
     >
-      <Column gap="none">
-        <MainFigure value={formatMoney(paidCents)} />
-        <Text
-          variant="captionStrong"
-          color={remainingCents < 0 ? 'danger' : 'secondary'}
-          align="center"
-          aria-live="polite"
-        >
-          {describeOutcome()}
-        </Text>
-      </Column>
+      <AmountOutcome
+        amountCents={paidCents}
+        outcome={describeOutcome()}
+        isRefused={remainingCents < 0}
+      />
       <SegmentedControl
         value={method}
         onChange={setMethod}

@@ -10,10 +10,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Column } from '@/components/atoms/Stack';
-import { Text } from '@/components/atoms/Text';
 import { Keypad } from '@/components/molecules/Keypad';
-import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
@@ -21,6 +18,7 @@ import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 
+import { AmountOutcome } from '../shared/AmountOutcome';
 import { usePayingShift } from '../shifts/usePayingShift';
 
 interface PayoutSheetProps {
@@ -61,17 +59,11 @@ export function PayoutSheet({ customer, storeCreditCents, onClose }: PayoutSheet
   if (payingShiftSheet) return payingShiftSheet;
   return (
     <Sheet title={t('customers.payout.action')} subtitle={customer.name} onClose={onClose}>
-      <Column gap="none">
-        <MainFigure value={amount} />
-        <Text
-          variant="captionStrong"
-          color={remainingCents < 0 ? 'danger' : 'secondary'}
-          align="center"
-          aria-live="polite"
-        >
-          {describeOutcome()}
-        </Text>
-      </Column>
+      <AmountOutcome
+        amountCents={amountCents}
+        outcome={describeOutcome()}
+        isRefused={remainingCents < 0}
+      />
       <SegmentedControl
         value={method}
         onChange={setMethod}

@@ -1,21 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
 import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { ListRow } from '@/components/molecules/ListRow';
-import { Notice } from '@/components/molecules/Notice';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Screen } from '@/components/templates/Screen';
 import { useDataExport, type ExportKind } from '@/hooks/importExport/useDataExport';
-import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsCopyIncomplete, useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
 
-import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
+import { ExportFooter } from '../shared/ExportFooter';
 import { MonthField } from '../shared/MonthField';
 
 const KINDS = [
@@ -29,39 +25,22 @@ const KINDS = [
 export function DataExportScreen() {
   const { t } = useTranslation();
   const { getToday } = useFormat();
-  const isOnline = useIsOnline();
-  const isLoading = useIsLoadingDocuments();
-  const isCopyIncomplete = useIsCopyIncomplete();
   const [selectedKind, setSelectedKind] = useState<ExportKind>('products');
   const [month, setMonth] = useState(getToday().slice(0, 7));
   const { shareExport, isCachedByKind } = useDataExport(month);
-  const share = useAction(shareExport);
-  const needsConnection = !isCachedByKind[selectedKind] && !isOnline;
 
   return (
     <Screen
       title={t('navigation.routes.DataExport')}
       footer={
-        <>
-          <IncompleteCopyNotice />
-          {needsConnection && (
-            <Notice
-              tone="warning"
-              icon="cloud-off-outline"
-              title={t('common.requiresConnection')}
-              message={t(
-                `importExport.export.${selectedKind === 'sales' ? 'oldMonth' : 'oldCloses'}`,
-              )}
-            />
+        <ExportFooter
+          label={t('importExport.export.share')}
+          isCached={isCachedByKind[selectedKind]}
+          offlineMessage={t(
+            `importExport.export.${selectedKind === 'sales' ? 'oldMonth' : 'oldCloses'}`,
           )}
-          <Button
-            icon="share-variant-outline"
-            label={t('importExport.export.share')}
-            isLoading={share.isRunning || isLoading}
-            disabled={needsConnection || isCopyIncomplete}
-            onPress={() => void share.run(selectedKind)}
-          />
-        </>
+          onShare={() => shareExport(selectedKind)}
+        />
       }
     >
       <Text color="secondary">{t('importExport.export.hint')}</Text>

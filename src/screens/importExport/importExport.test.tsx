@@ -3,16 +3,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@/i18n';
 import { MemoryStore } from '@dev/memory/MemoryStore';
+import { loadWithoutBuffer } from '@test/loadWithoutBuffer';
 import { createPickedFile } from '@test/pickedFile';
 import { openMenuEntry, openTab, press, renderApp } from '@test/renderApp';
 
-// Hermes has no Buffer. The parsers look for one as they load, and then take Expo's TextDecoder for Node's.
-beforeAll(() => {
-  const { Buffer } = globalThis;
-  globalThis.Buffer = undefined;
-  require('@/store/importExport/readSpreadsheet');
-  globalThis.Buffer = Buffer;
-});
+beforeAll(() => loadWithoutBuffer(() => require('@/store/importExport/readSpreadsheet')));
 
 function buildWorkbook(rows) {
   const { utils, write } = require('@e965/xlsx');

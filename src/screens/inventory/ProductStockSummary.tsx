@@ -9,7 +9,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { MainFigure } from '@/components/molecules/MainFigure';
@@ -47,7 +47,7 @@ export function ProductStockSummary({ product }: { product: StoreDocument<'produ
           {equivalent ? <Text color="secondary">{equivalent}</Text> : null}
           <StockLevelBadge product={product} quantityMilli={knownMilli} />
         </Column>
-        <Divider isDashed />
+        <DashedDivider />
         <ValueRow
           label={t('inventory.product.location')}
           value={getZoneNames(product.zoneIds, zones).join(', ') || t('inventory.plan.noZone')}

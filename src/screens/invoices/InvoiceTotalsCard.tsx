@@ -1,8 +1,8 @@
 import { formatMoney, formatTaxName, type InvoiceTotals } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
 import { ValueRow } from '@/components/molecules/ValueRow';
 
 export function InvoiceTotalsCard({ totals }: { totals: InvoiceTotals }) {
@@ -30,7 +30,7 @@ export function InvoiceTotalsCard({ totals }: { totals: InvoiceTotals }) {
           value={formatMoney(-tax.amountCents)}
         />
       ))}
-      <Divider />
+      <Divider bold />
       <ValueRow isTotal label={t('common.total')} value={formatMoney(totals.totalCents)} />
     </Card>
   );

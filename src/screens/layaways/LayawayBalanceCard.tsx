@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
@@ -37,7 +37,7 @@ export function LayawayBalanceCard({ layaway }: LayawayProps) {
           value={formatMoney(totalCents)}
           color={cancellation ? 'secondary' : 'default'}
         />
-        <Divider isDashed />
+        <DashedDivider />
         <ValueRow
           label={t(`layaways.status.${status}`)}
           value={formatDayAndTime(close.closedAtMs)}

@@ -3,13 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Column } from '@/components/atoms/Stack';
-import { Text } from '@/components/atoms/Text';
 import type { Choice } from '@/components/molecules/choice';
 import { Keypad } from '@/components/molecules/Keypad';
-import { MainFigure } from '@/components/molecules/MainFigure';
 import { PresetKeys } from '@/components/molecules/PresetKeys';
 import { Sheet } from '@/components/organisms/Sheet';
+
+import { AmountOutcome } from '../shared/AmountOutcome';
 
 interface PartialAmountSheetProps {
   title: string;
@@ -36,21 +35,12 @@ export function PartialAmountSheet({
   const [text, setText] = useState('');
   const amountCents = parseMoney(text) ?? ZERO_CENTS;
   const isTooLarge = amountCents > maxCents;
+  const outcome = isTooLarge
+    ? t('layaways.amountTooLarge', { amount: formatMoney(maxCents) })
+    : describeRest(formatMoney(maxCents - amountCents));
   return (
     <Sheet title={title} onClose={onClose}>
-      <Column gap="none">
-        <MainFigure value={formatMoney(amountCents)} />
-        <Text
-          variant="captionStrong"
-          color={isTooLarge ? 'danger' : 'secondary'}
-          align="center"
-          aria-live="polite"
-        >
-          {isTooLarge
-            ? t('layaways.amountTooLarge', { amount: formatMoney(maxCents) })
-            : describeRest(formatMoney(maxCents - amountCents))}
-        </Text>
-      </Column>
+      <AmountOutcome amountCents={amountCents} outcome={outcome} isRefused={isTooLarge} />
       {presets.length > 0 && <PresetKeys choices={presets} onSelect={onConfirm} />}
       <Keypad value={text} onChange={setText} decimalCount={2} />
       <Button

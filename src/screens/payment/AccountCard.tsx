@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -53,7 +53,7 @@ export function AccountCard({
           />
         )}
       </Row>
-      <Divider isDashed />
+      <DashedDivider />
       {children}
     </Card>
   );

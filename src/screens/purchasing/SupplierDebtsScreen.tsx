@@ -2,7 +2,7 @@ import { formatMoney, sumSupplierDebts } from '@marchante/domain';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { ValueRow } from '@/components/molecules/ValueRow';
@@ -24,7 +24,7 @@ export function SupplierDebtsScreen() {
   const summary = (
     <Card>
       <MainFigure label={t('purchasing.debts.owed')} value={formatMoney(sumSupplierDebts(debts))} />
-      {debts.length > 1 && <Divider isDashed />}
+      {debts.length > 1 && <DashedDivider />}
       {debts.length > 1 &&
         debts.map(({ supplierId, debtCents }) => (
           <ValueRow

@@ -3,10 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
-import { Column } from '@/components/atoms/Stack';
-import { Text } from '@/components/atoms/Text';
 import { Keypad } from '@/components/molecules/Keypad';
-import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
@@ -20,6 +17,7 @@ import {
   usePaymentSourceCheck,
   type PaymentSource,
 } from './PaymentSourceField';
+import { AmountOutcome } from '../shared/AmountOutcome';
 
 interface SupplierPaymentSheetProps {
   order: StoreDocument<'purchaseOrders'>;
@@ -58,17 +56,11 @@ export function SupplierPaymentSheet({ order, onClose }: SupplierPaymentSheetPro
 
   return (
     <Sheet title={t('purchasing.payment.title')} subtitle={supplier?.name} onClose={onClose}>
-      <Column gap="none">
-        <MainFigure value={formatMoney(amountCents)} />
-        <Text
-          variant="captionStrong"
-          color={remainingCents < 0 ? 'danger' : 'secondary'}
-          align="center"
-          aria-live="polite"
-        >
-          {describeOutcome()}
-        </Text>
-      </Column>
+      <AmountOutcome
+        amountCents={amountCents}
+        outcome={describeOutcome()}
+        isRefused={remainingCents < 0}
+      />
       <PaymentSourceField value={source} onChange={setSource} />
       <Keypad value={text} onChange={setText} decimalCount={2} />
       {pay.errorMessage ? <Notice tone="danger" message={pay.errorMessage} /> : null}

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { IconButton } from '@/components/atoms/IconButton';
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
@@ -138,7 +138,7 @@ function VisitCard({ visit, onEdit }: { visit: SupplierVisit; onEdit(): void }) 
       />
       {debtCents > 0 && (
         <>
-          <Divider isDashed />
+          <DashedDivider />
           <ValueRow label={t('purchasing.order.title')} value={formatMoney(goodsCents)} />
           <ValueRow label={t('purchasing.debts.owed')} value={formatMoney(debtCents)} />
         </>

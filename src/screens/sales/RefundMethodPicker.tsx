@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { Chip } from '@/components/atoms/Chip';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Section } from '@/components/molecules/Section';
@@ -73,7 +73,7 @@ export function RefundMethodPicker({
         ))}
         {account && accountCents > 0 && (
           <>
-            <Divider isDashed />
+            <DashedDivider />
             <ValueRow
               label={account.customer.name}
               value={describeBalance(t, account.balanceCents - accountCents)}

@@ -7,7 +7,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { ValueRow } from '@/components/molecules/ValueRow';
@@ -43,7 +43,7 @@ export function SaleReturnList({ sale }: SaleProps) {
             {getMemberName(memberId)} · {formatDayAndTime(createdAtMs)}
           </Text>
         </Row>
-        <Divider isDashed />
+        <DashedDivider />
         {lines.map(({ lineIndex, quantityMilli, refundCents, isWaste }) => {
           const line = sale.lines[lineIndex];
           return (

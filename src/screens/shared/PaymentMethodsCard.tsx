@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { Row } from '@/components/atoms/Stack';
 import { getContentColor, type ContentColor } from '@/components/atoms/Text';
 import { LegendRow } from '@/components/molecules/LegendRow';
@@ -71,7 +71,7 @@ export function PaymentMethodsCard({ amounts, otherRows = [] }: PaymentMethodsCa
           value={formatMoney(amountCents)}
         />
       ))}
-      {methods.length > 0 && otherRows.length > 0 && <Divider isDashed />}
+      {methods.length > 0 && otherRows.length > 0 && <DashedDivider />}
       {otherRows.map((row) => (
         <ValueRow key={row.label} {...row} />
       ))}

@@ -2,7 +2,7 @@ import type { TicketRow } from '@marchante/domain';
 import { Fragment } from 'react';
 
 import { Card } from '@/components/atoms/Card';
-import { Divider } from '@/components/atoms/Divider';
+import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
 
@@ -12,7 +12,7 @@ export function CashCard({ title, rows }: { title: string; rows: TicketRow[] }) 
       <Section title={title} />
       {rows.map((row) => (
         <Fragment key={row.label}>
-          {row.isTotal && <Divider isDashed />}
+          {row.isTotal && <DashedDivider />}
           <ValueRow {...row} />
         </Fragment>
       ))}
