@@ -100,7 +100,7 @@ function LayawayPayment({ layaway }: LayawayProps) {
       {isFocused && !shift && (
         <OpenShiftSheet onOpened={() => undefined} onClose={() => navigation.goBack()} />
       )}
-      {isFocused && terminalCents !== undefined && (
+      {terminalCents !== undefined && (
         <TerminalPaymentSheet
           amountCents={terminalCents}
           saleId={layawayId}

@@ -94,7 +94,7 @@ export function PaymentScreen() {
         <OpenShiftSheet onOpened={() => undefined} onClose={() => navigation.goBack()} />
       )}
       {isChoosingCustomer && <CartCustomerSheet onClose={() => setIsChoosingCustomer(false)} />}
-      {isFocused && terminalCents !== undefined && (
+      {terminalCents !== undefined && (
         <TerminalPaymentSheet
           amountCents={terminalCents}
           saleId={cart.saleId}

@@ -5,7 +5,7 @@ import {
   type Cents,
   type SalePayment,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -57,9 +57,13 @@ export function TerminalPaymentSheet({
     return () => clearTimeout(timer);
   }, [state.phase]);
 
-  // Another screen on top unmounts the sheet. Reopened, it would offer a charge that was approved meanwhile again.
-  const reportUnmount = useEffectEvent(onClose);
-  useEffect(() => () => reportUnmount(), []);
+  // A Point approval must not end the sale under another screen. A Clip reference waits for the cashier's return.
+  const isClip = brand === 'clip' && state.phase === 'idle';
+  const isPointCovered = !useIsFocused() && !isClip;
+  const closeSheet = useEffectEvent(onClose);
+  useEffect(() => {
+    if (isPointCovered) closeSheet();
+  }, [isPointCovered]);
 
   const cancel = useAction(async () => {
     if (state.phase !== 'sending' && state.phase !== 'waiting') return onClose();
@@ -81,7 +85,7 @@ export function TerminalPaymentSheet({
         <SegmentedControl choices={BRANDS} value={brand} onChange={setBrand} />
       )}
       <MainFigure value={formatMoney(charge?.amountCents ?? amountCents)} />
-      {brand === 'clip' && state.phase === 'idle' ? (
+      {isClip ? (
         <ClipPayment
           onConfirm={(reference) =>
             onPaid(buildExactPayment('terminal_clip', amountCents, reference))
