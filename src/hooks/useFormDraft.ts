@@ -50,12 +50,16 @@ export function useRestoredDraft<Draft>(name: string, type: FormDraftType<Draft>
   return { isLoading: result?.name !== name, draft: result?.draft };
 }
 
-/** Stores `draft` whenever it changes, and removes it when it is null. Call `removeDraft` after a save or a discard. */
-export function useDraftStorage(name: string, draft: object | null) {
+/**
+ * Stores `draft` whenever it changes, and removes it when it is null. Call `removeDraft` after a save or a discard.
+ * Without `name`, it stores nothing.
+ */
+export function useDraftStorage(name: string | undefined, draft: object | null) {
   const { drafts } = useWorkspace();
   // The form still holds its input after a failed write, and its save reports a full storage.
-  const writeDraft = (value: object | null) =>
-    void drafts.write(name, value).catch(() => undefined);
+  function writeDraft(value: object | null): void {
+    if (name) drafts.write(name, value).catch(() => undefined);
+  }
   const writeCurrentDraft = useEffectEvent(() => writeDraft(draft));
   const draftJson = JSON.stringify(draft);
   useEffect(() => writeCurrentDraft(), [draftJson]);

@@ -1,21 +1,23 @@
 import {
-  buildPriceUpdates,
   formatMoney,
+  PRICE_ROUNDING_STEPS_CENTS,
   proposeMarginPrices,
   roundProposedPrice,
   type Cents,
   type DocumentReader,
   type OrderLine,
-  type PriceChange,
   type PriceProposal,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { submitProductChanges } from '@/store/catalog/submitProductChanges';
+import { reverseReplacements, type PriceReplacement } from '@/store/catalog/priceChangeStore';
 
+import { getPriceRowKey, type PriceChoices } from './priceReviewDraft';
+import { usePriceChange } from './usePriceChange';
 import { useWorkspace } from '../appContext';
 import { useFeedback } from '../useFeedback';
+import { useDraftStorage } from '../useFormDraft';
 
 const MAX_LISTED_CONFLICT_COUNT = 4;
 
@@ -40,27 +42,29 @@ export interface PriceReviewRow extends PriceProposal {
   isSelected: boolean;
 }
 
-const toPriceChange = (
-  { product, presentation }: PriceProposal,
-  priceCents: Cents,
-): PriceChange => ({
-  productId: product.id,
-  presentationId: presentation.id,
-  priceCents,
-});
-
-/** The member's choices over `proposals`. Every row starts selected. */
-export function usePriceReview(proposals: readonly PriceProposal[], stepCents: number) {
+/** The member's choices over `proposals`. Every row starts selected. With `draftName`, typed prices outlast a restart. */
+export function usePriceReview(
+  proposals: readonly PriceProposal[],
+  draftName: string | undefined,
+  draft: PriceChoices | undefined,
+) {
   const { t } = useTranslation();
   const workspace = useWorkspace();
   const { askConfirmation, showToast } = useFeedback();
-  const [excludedKeys, setExcludedKeys] = useState<Record<string, boolean>>({});
-  const [typedPrices, setTypedPrices] = useState<Record<string, Cents>>({});
+  const { replacePrices } = usePriceChange();
+  const [stepCents, setStepCents] = useState(draft?.stepCents ?? PRICE_ROUNDING_STEPS_CENTS[0]);
+  const [excludedKeys, setExcludedKeys] = useState(draft?.excludedKeys ?? {});
+  const [typedPrices, setTypedPrices] = useState(draft?.typedPrices ?? {});
+  const hasTypedPrices = Object.keys(typedPrices).length > 0;
+  const { removeDraft } = useDraftStorage(
+    draftName,
+    hasTypedPrices ? { stepCents, typedPrices, excludedKeys } : null,
+  );
 
   const rows = useMemo(
     () =>
       proposals.map((proposal): PriceReviewRow => {
-        const key = `${proposal.product.id}/${proposal.presentation.id}`;
+        const key = getPriceRowKey(proposal.product.id, proposal.presentation.id);
         const priceCents = typedPrices[key] ?? roundProposedPrice(proposal, stepCents);
         return { ...proposal, key, priceCents, isSelected: !excludedKeys[key] };
       }),
@@ -69,9 +73,6 @@ export function usePriceReview(proposals: readonly PriceProposal[], stepCents: n
   const changedRows = rows.filter(
     (row) => row.isSelected && row.priceCents !== row.presentation.priceCents,
   );
-
-  const savePrices = (changes: PriceChange[]) =>
-    submitProductChanges(workspace, buildPriceUpdates(changes, workspace.documents));
 
   const getCurrentPrice = ({ product, presentation }: PriceProposal) =>
     (
@@ -103,17 +104,19 @@ export function usePriceReview(proposals: readonly PriceProposal[], stepCents: n
   }
 
   /** A price that has changed again since stays. */
-  async function restorePrices(replacements: { row: PriceReviewRow; previousCents: Cents }[]) {
-    const restored = replacements.filter(({ row }) => getCurrentPrice(row) === row.priceCents);
-    await savePrices(restored.map(({ row, previousCents }) => toPriceChange(row, previousCents)));
-    const keptCount = replacements.length - restored.length;
+  async function restorePrices(replacements: PriceReplacement[]): Promise<void> {
+    const keptCount =
+      replacements.length - (await replacePrices(reverseReplacements(replacements)));
     if (keptCount > 0) showToast({ message: t('prices.review.keptLater', { count: keptCount }) });
   }
 
   return {
     rows,
     changedRows,
-    hasTypedPrices: Object.keys(typedPrices).length > 0,
+    stepCents,
+    hasTypedPrices,
+    removeDraft,
+    setStepCents,
     toggleRow: ({ key, isSelected }: PriceReviewRow) =>
       setExcludedKeys((current) => ({ ...current, [key]: isSelected })),
     setRowPrice({ key }: PriceReviewRow, priceCents: Cents): void {
@@ -124,13 +127,15 @@ export function usePriceReview(proposals: readonly PriceProposal[], stepCents: n
     /** Resolves with the prices that changed and their undo, or with undefined when the member declines. */
     async applyPrices() {
       if (!(await confirmConflicts())) return undefined;
-      const changes = changedRows.map((row) => toPriceChange(row, row.priceCents));
-      const replacements = changedRows.map((row) => ({
-        row,
+      const changes = changedRows.map((row) => ({
+        productId: row.product.id,
+        presentationId: row.presentation.id,
         previousCents: hasConflict(row) ? getCurrentPrice(row) : row.presentation.priceCents,
+        priceCents: row.priceCents,
       }));
-      await savePrices(changes);
-      return { changes, undoChanges: () => restorePrices(replacements) };
+      await replacePrices(changes);
+      removeDraft();
+      return { changes, undoChanges: () => restorePrices(changes) };
     },
   };
 }

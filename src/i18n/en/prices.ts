@@ -46,6 +46,15 @@ export const prices: typeof spanish = {
     emptyTitle: 'Your prices cover their costs',
     emptyMessage: 'When a cost rises, the price that keeps your margin will show here.',
   },
+  unfinished: {
+    title: 'A price change did not finish',
+    review: 'Review',
+    message: 'Finish it or undo it before you make another. No price will change twice.',
+    saved: 'Already changed',
+    pending: 'Still to change',
+    finish: 'Finish the change',
+    undo: 'Go back to the earlier prices',
+  },
   percentage: {
     title: 'Raise or lower prices',
     forSupplier: 'Raise or lower their prices',

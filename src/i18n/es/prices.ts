@@ -44,6 +44,15 @@ export const prices = {
     emptyTitle: 'Tus precios cubren sus costos',
     emptyMessage: 'Cuando suba un costo, aquí verás el precio que conserva tu margen.',
   },
+  unfinished: {
+    title: 'Un cambio de precios quedó a medias',
+    review: 'Revisar',
+    message: 'Termínalo o deshazlo antes de hacer otro. Ningún precio cambiará dos veces.',
+    saved: 'Ya cambiaron',
+    pending: 'Faltan por cambiar',
+    finish: 'Terminar el cambio',
+    undo: 'Volver a los precios de antes',
+  },
   percentage: {
     title: 'Subir o bajar precios',
     forSupplier: 'Subir o bajar sus precios',

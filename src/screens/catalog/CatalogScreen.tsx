@@ -24,6 +24,7 @@ import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
 import { CatalogMenu } from './CatalogMenu';
 import { ProductFilterBar } from './ProductFilterBar';
 import { ProductRow } from './ProductRow';
+import { UnfinishedPricesNotice } from '../purchasing/prices/UnfinishedPrices';
 import { ScanSheet } from '../shared/CameraScanner';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 import { ModelRow } from '../shared/ModelRow';
@@ -48,6 +49,7 @@ export function CatalogScreen() {
       }
     >
       {!isLoading && <IncompleteCopyNotice />}
+      <UnfinishedPricesNotice />
       {counts.all + counts.archived > 0 ? <ProductBrowser /> : emptyContent}
     </Screen>
   );

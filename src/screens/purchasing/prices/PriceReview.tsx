@@ -17,6 +17,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
+import type { PriceChoices } from '@/hooks/purchasing/priceReviewDraft';
 import {
   countProposalProducts,
   usePriceReview,
@@ -42,25 +43,35 @@ interface PriceReviewProps {
   proposals: readonly PriceProposal[];
   /** The member chose the change: it can stay unrounded, and needs no button to decline it. */
   isRequested?: boolean;
+  /** Absent when the input must not be restored after a restart. */
+  draftName?: string;
+  draft?: PriceChoices;
   empty: ReactElement | null;
   /** Shown above the rows. */
   children: ReactNode;
 }
 
 /** Rounds the proposed prices, lets the member edit or skip each, and applies them in one step. */
-export function PriceReview({ title, proposals, isRequested, empty, children }: PriceReviewProps) {
+export function PriceReview({
+  title,
+  proposals,
+  isRequested,
+  draftName,
+  draft,
+  empty,
+  children,
+}: PriceReviewProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
-  const [stepCents, setStepCents] = useState<number>(PRICE_ROUNDING_STEPS_CENTS[0]);
   const [editedRow, setEditedRow] = useState<PriceReviewRow>();
   const [printsLabels, setPrintsLabels] = useState(false);
   const mayPrintLabels = usePermission(LABEL_ACCESS.permission);
   const labelFeature = useFeature(LABEL_ACCESS.feature);
-  const review = usePriceReview(proposals, stepCents);
+  const review = usePriceReview(proposals, draftName, draft);
   const { rows, changedRows } = review;
-  const { allowLeaving } = useDiscardGuard(review.hasTypedPrices);
+  const { allowLeaving } = useDiscardGuard(review.hasTypedPrices, review.removeDraft);
   const lossRows = changedRows.filter(
     ({ presentation, priceCents, costCents }) =>
       costCents !== undefined && calculateUnitLoss({ ...presentation, priceCents }, costCents) > 0,
@@ -84,8 +95,8 @@ export function PriceReview({ title, proposals, isRequested, empty, children }: 
   const options = (
     <Section title={t('prices.review.rounding')}>
       <SegmentedControl
-        value={stepCents}
-        onChange={setStepCents}
+        value={review.stepCents}
+        onChange={review.setStepCents}
         choices={[
           ...(isRequested ? [{ value: EXACT_STEP_CENTS, label: t('prices.review.exact') }] : []),
           ...PRICE_ROUNDING_STEPS_CENTS.map((value) => ({
