@@ -1,13 +1,13 @@
-import {
-  DEFAULT_IMPORT_ANSWERS,
-  hasMainColumns,
-  type ImportAnswers,
-  type ImportInput,
-  type ImportKind,
-} from '@marchante/domain';
+import { hasMainColumns, type ImportAnswers, type ImportKind } from '@marchante/domain';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import {
+  buildImportSource,
+  hasImportChoices,
+  storeImportChoices,
+  type ImportSource,
+} from '@/store/importExport/importChoices';
 import { ImportPlanner } from '@/store/importExport/ImportPlanner';
 import { readLastImport, type LastImport } from '@/store/importExport/lastImport';
 import type { ImportPlan } from '@/store/importExport/planStoreImport';
@@ -18,14 +18,11 @@ import { useWorkspace } from '../appContext';
 import { useAction } from '../useAction';
 import { useFeedback } from '../useFeedback';
 
-export type { ImportPlan, LastImport };
+export { hasImportChoices };
+export type { ImportPlan, ImportSource, LastImport };
 
 /** Long enough for the screen to draw before parsing or planning blocks the thread. */
 const PAINT_DELAY_MS = 50;
-
-export interface ImportSource extends ImportInput {
-  fileName: string;
-}
 
 /** `planning` precedes the review, and `replanning` precedes saving when the store has changed since. */
 export type ProgressStepName = 'planning' | 'replanning' | 'saving' | 'undoing';
@@ -84,9 +81,9 @@ export function useImport(kind: ImportKind) {
       const table = await readSpreadsheet(file, kind);
       // Suppliers are not among the collections that load before the first screen.
       await workspace.waitUntilCacheLoaded();
-      const mapping = table.detectedMapping;
-      const source = { fileName: file.name, table, mapping, answers: DEFAULT_IMPORT_ANSWERS };
-      if (hasMainColumns(mapping, kind)) await showReview(source);
+      const source = await buildImportSource(workspace, file.name, table);
+      if (hasImportChoices(source)) showToast({ message: t('common.draftRestored') });
+      if (hasMainColumns(source.mapping, kind)) await showReview(source);
       else setState({ step: 'columns', source });
     } catch (error) {
       setState({ step: 'start' });
@@ -95,6 +92,7 @@ export function useImport(kind: ImportKind) {
   }, 'inline');
 
   const applyColumns = useAction(async (source: ImportSource) => {
+    storeImportChoices(workspace, kind, source);
     await paintState({ step: 'reading' });
     await showReview(source);
   });
@@ -103,6 +101,7 @@ export function useImport(kind: ImportKind) {
   async function changeAnswers(answers: Partial<ImportAnswers>): Promise<void> {
     if (state.step !== 'review') return;
     const source = { ...state.source, answers: { ...state.source.answers, ...answers } };
+    storeImportChoices(workspace, kind, source);
     await paintState({ ...state, source });
     const updateReview = (changes: { plan?: ImportPlan; planningRatio: number | undefined }) =>
       setState((latest) =>
@@ -114,12 +113,15 @@ export function useImport(kind: ImportKind) {
     if (plan) updateReview({ plan, planningRatio: undefined });
   }
 
+  const discardChoices = () => storeImportChoices(workspace, kind, null);
+
   const save = useAction(async (source: ImportSource) => {
     await paintState({ step: 'saving', progressRatio: 0 });
     try {
       const plan = await planner.planImport(source, showProgress('replanning'));
       if (!plan) return setState({ step: 'start' });
       await saveImport(workspace, { plan, fileName: source.fileName }, showProgress('saving'));
+      discardChoices();
       setState({ step: 'done', plan });
     } catch (error) {
       // The new review holds only what is still missing.
@@ -153,6 +155,7 @@ export function useImport(kind: ImportKind) {
     editColumns: (source: ImportSource) => setState({ step: 'columns', source }),
     applyColumns: applyColumns.run,
     changeAnswers,
+    discardChoices,
     saveSource: save.run,
     undoLastImport: undo.run,
   };

@@ -12,14 +12,18 @@ import { ChoiceSheet } from '@/components/organisms/SelectField';
 import { Screen } from '@/components/templates/Screen';
 import type { ImportSource } from '@/hooks/importExport/useImport';
 import { usePermission } from '@/hooks/useAccess';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 
 const MAX_SAMPLE_LENGTH = 48;
 
 export function ColumnsStep({
   source,
+  returnsToReview,
   onConfirm,
 }: {
   source: ImportSource;
+  /** Back stays on the import screen. */
+  returnsToReview: boolean;
   onConfirm(source: ImportSource): void;
 }) {
   const { t } = useTranslation();
@@ -28,6 +32,7 @@ export function ColumnsStep({
   const [showsAllFields, setShowsAllFields] = useState(false);
   const [openField, setOpenField] = useState<ImportField>();
   const { kind, headers, rows } = source.table;
+  useDiscardGuard(!returnsToReview && mapping !== source.mapping);
 
   const columns = headers.map((header, columnIndex) => ({
     value: columnIndex,

@@ -27,6 +27,7 @@ function ImportScreen({ kind }: { kind: ImportKind }) {
     editColumns,
     applyColumns,
     changeAnswers,
+    discardChoices,
     saveSource,
     undoLastImport,
   } = useImport(kind);
@@ -54,7 +55,13 @@ function ImportScreen({ kind }: { kind: ImportKind }) {
     case 'reading':
       return <ReadingStep kind={kind} />;
     case 'columns':
-      return <ColumnsStep source={state.source} onConfirm={applyColumns} />;
+      return (
+        <ColumnsStep
+          source={state.source}
+          returnsToReview={reviewedSource !== undefined}
+          onConfirm={applyColumns}
+        />
+      );
     case 'review':
       return (
         <ReviewStep
@@ -62,6 +69,7 @@ function ImportScreen({ kind }: { kind: ImportKind }) {
           plan={state.plan}
           planningRatio={state.planningRatio}
           onAnswer={changeAnswers}
+          onDiscard={discardChoices}
           onEditColumns={() => editColumns(state.source)}
           onPickFile={pickFile.run}
           onImport={() => void saveSource(state.source)}

@@ -20,7 +20,12 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
-import type { ImportPlan, ImportSource } from '@/hooks/importExport/useImport';
+import {
+  hasImportChoices,
+  type ImportPlan,
+  type ImportSource,
+} from '@/hooks/importExport/useImport';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { groupAssumptions } from '@/i18n/importAssumptions';
 
 import { AssumptionGroups } from './AssumptionGroups';
@@ -38,6 +43,8 @@ interface ReviewStepProps {
   /** Defined while `plan` is being replaced. */
   planningRatio: number | undefined;
   onAnswer(answers: Partial<ImportAnswers>): void;
+  /** The member leaves without the changed columns and answers. */
+  onDiscard(): void;
   onEditColumns(): void;
   onPickFile(): void;
   onImport(): void;
@@ -58,6 +65,7 @@ export function ReviewStep({
   plan,
   planningRatio,
   onAnswer,
+  onDiscard,
   onEditColumns,
   onPickFile,
   onImport,
@@ -73,7 +81,9 @@ export function ReviewStep({
   const [openList, setOpenList] = useState<Outcome | AssumptionKind>();
   const openGroup = groups.find(({ kind }) => kind === openList);
   const openOutcome = OUTCOMES.find((outcome) => outcome === openList);
-  usePreventRemove(Boolean(openGroup ?? openOutcome), () => setOpenList(undefined));
+  const isListOpen = Boolean(openGroup ?? openOutcome);
+  usePreventRemove(isListOpen, () => setOpenList(undefined));
+  useDiscardGuard(!isListOpen && hasImportChoices(source), onDiscard);
 
   const { fileName, table, mapping, answers } = source;
   const progress =
