@@ -23,9 +23,11 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import type { Workspace } from '@/store/Workspace';
 
+import type { InvoiceFormDraft } from './invoiceFormDraft';
 import { useEarlierInvoices } from './useEarlierInvoices';
 import { useWorkspace } from '../appContext';
 import { useStoreProfile } from '../useDocuments';
+import { useDraftStorage } from '../useFormDraft';
 
 /** An error shows once typing pauses, rather than from the first character. */
 const ERROR_DELAY_MS = 900;
@@ -35,6 +37,8 @@ export interface InvoiceFormSource {
   /** A failed invoice to correct, or a stamped one to replace. */
   baseInvoice: StoreDocument<'invoices'> | undefined;
   unlistedTaxRates: UnlistedTaxRate[];
+  draftName: string;
+  draft: InvoiceFormDraft | undefined;
 }
 
 function getMode(baseInvoice: InvoiceFormSource['baseInvoice']): 'create' | 'correct' | 'replace' {
@@ -64,14 +68,18 @@ function buildDefaultDetails(
 
 /** The named invoice form, with its live totals. They are undefined while a rate is unset. */
 export function useInvoiceForm(source: InvoiceFormSource) {
-  const { sales, baseInvoice, unlistedTaxRates } = source;
+  const { sales, baseInvoice, unlistedTaxRates, draftName, draft } = source;
   const workspace = useWorkspace();
   const { documents } = workspace;
   const { issuer } = useStoreProfile();
-  const [defaultValues] = useState(() => buildDefaultDetails(source, workspace));
+  const [defaultValues] = useState(() => ({
+    ...buildDefaultDetails(source, workspace),
+    ...draft?.values,
+  }));
   // Fixed at the start: a correction must not become a replacement when another phone stamps `baseInvoice`.
   const [mode] = useState(getMode(baseInvoice));
   const [newInvoiceId] = useState(() => workspace.services.device.createId());
+  const invoiceId = baseInvoice && mode === 'correct' ? baseInvoice.id : newInvoiceId;
   const form = useForm({
     resolver: zodResolver(namedInvoiceDetailsSchema),
     mode: 'all',
@@ -79,11 +87,23 @@ export function useInvoiceForm(source: InvoiceFormSource) {
     defaultValues,
   });
   const { control, clearErrors, getValues, setValue } = form;
-  const [rfcText, customerId, itemizesIeps, requestsWithholding] = useWatch({
+  const [receiver, customerId, paymentForm, itemizesIeps, requestsWithholding] = useWatch({
     control,
-    name: ['receiver.rfc', 'customerId', 'itemizesIeps', 'withholdsIsr'],
+    name: ['receiver', 'customerId', 'paymentForm', 'itemizesIeps', 'withholdsIsr'],
   });
-  const rfc = rfcSchema.safeParse(rfcText).data;
+  const values = {
+    receiver,
+    customerId,
+    paymentForm,
+    itemizesIeps,
+    withholdsIsr: requestsWithholding,
+  };
+  const hasUnsavedInput = form.formState.isDirty || draft !== undefined;
+  const { removeDraft } = useDraftStorage(
+    draftName,
+    hasUnsavedInput ? { invoiceId, values } : null,
+  );
+  const rfc = rfcSchema.safeParse(receiver.rfc).data;
   const canWithhold = rfc !== undefined && isWithholdingApplicable(issuer, rfc);
   const withholdsIsr = canWithhold && requestsWithholding;
 
@@ -101,13 +121,13 @@ export function useInvoiceForm(source: InvoiceFormSource) {
   const lastWithholding = useEarlierInvoices(
     ['content.kind', '==', 'named'],
     findLastIsrWithholding,
-    canWithhold && mode === 'create',
+    canWithhold && mode === 'create' && !draft,
   );
   useEffect(() => {
     const isUnedited =
-      mode === 'create' && getValues('withholdsIsr') === defaultValues.withholdsIsr;
+      mode === 'create' && !draft && getValues('withholdsIsr') === defaultValues.withholdsIsr;
     if (lastWithholding !== undefined && isUnedited) setValue('withholdsIsr', lastWithholding);
-  }, [lastWithholding, mode, defaultValues, getValues, setValue]);
+  }, [lastWithholding, mode, draft, defaultValues, getValues, setValue]);
 
   const totals = useMemo(() => {
     const ratedSales = applyTaxRates(sales, createTaxRateLookup(unlistedTaxRates, documents));
@@ -130,16 +150,15 @@ export function useInvoiceForm(source: InvoiceFormSource) {
 
   /** Queues the request and returns the invoice's id. */
   async function submitInvoice(details: NamedInvoiceDetails): Promise<string> {
-    if (baseInvoice && mode === 'correct') {
-      await workspace.submit('invoice.update', baseInvoice.id, details);
-      return baseInvoice.id;
-    }
-    await workspace.submit('invoice.create', newInvoiceId, {
-      details,
-      saleIds: sales.map((sale) => sale.id),
-      replacedInvoiceId: baseInvoice?.id ?? null,
-    });
-    return newInvoiceId;
+    if (mode === 'correct') await workspace.submit('invoice.update', invoiceId, details);
+    else
+      await workspace.submit('invoice.create', invoiceId, {
+        details,
+        saleIds: sales.map((sale) => sale.id),
+        replacedInvoiceId: baseInvoice?.id ?? null,
+      });
+    removeDraft();
+    return invoiceId;
   }
 
   // Between submitting and leaving the screen, the sales already belong to the new invoice.
@@ -152,8 +171,10 @@ export function useInvoiceForm(source: InvoiceFormSource) {
     canWithhold,
     isDeferred,
     hasIeps: sales.some((sale) => sale.lines.some((line) => line.iepsBasisPoints > 0)),
-    hasInvalidRfc: rfcText.trim() !== '' && rfc === undefined,
+    hasInvalidRfc: receiver.rfc.trim() !== '' && rfc === undefined,
     saleError: isSubmitted ? undefined : getSaleInvoicingError(sales, baseInvoice?.id ?? null),
+    hasUnsavedInput,
+    removeDraft,
     selectCustomer,
     submitInvoice,
   };

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
+import { INVOICE_FORM_DRAFT_TYPE } from '@/hooks/invoices/invoiceFormDraft';
 import type { InvoiceFormSource } from '@/hooks/invoices/useInvoiceForm';
 import { useSalesById } from '@/hooks/invoices/useInvoiceSales';
 import { useMissingTaxRates } from '@/hooks/invoices/useTaxRates';
@@ -13,11 +14,15 @@ import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { InvoiceForm } from './InvoiceForm';
 import { TaxRatesForm } from './TaxRatesForm';
+import { FormDraftLoader } from '../shared/FormDraftLoader';
 
 const NO_RATES: UnlistedTaxRate[] = [];
 
 /** Asks for the missing rates first, unless this member may not choose them. */
-function InvoiceEditor({ sales, baseInvoice }: Omit<InvoiceFormSource, 'unlistedTaxRates'>) {
+function InvoiceEditor({ sales, baseInvoice }: Pick<InvoiceFormSource, 'sales' | 'baseInvoice'>) {
+  const { t } = useTranslation();
+  // Fixed at the start, because another phone's void removes a sale from `sales`.
+  const [draftName] = useState(`invoice.${baseInvoice?.id ?? sales[0]?.id}.${sales.length}`);
   const { missingItems, mayChooseRates } = useMissingTaxRates(
     listUnratedItems(sales, 'named'),
     NO_RATES,
@@ -26,7 +31,17 @@ function InvoiceEditor({ sales, baseInvoice }: Omit<InvoiceFormSource, 'unlisted
     missingItems.length > 0 && mayChooseRates ? undefined : NO_RATES,
   );
   return unlistedTaxRates ? (
-    <InvoiceForm sales={sales} baseInvoice={baseInvoice} unlistedTaxRates={unlistedTaxRates} />
+    <FormDraftLoader name={draftName} type={INVOICE_FORM_DRAFT_TYPE} title={t('invoices.invoice')}>
+      {(draft) => (
+        <InvoiceForm
+          sales={sales}
+          baseInvoice={baseInvoice}
+          unlistedTaxRates={unlistedTaxRates}
+          draftName={draftName}
+          draft={draft}
+        />
+      )}
+    </FormDraftLoader>
   ) : (
     <TaxRatesForm
       items={missingItems}

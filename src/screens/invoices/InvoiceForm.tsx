@@ -47,7 +47,7 @@ export function InvoiceForm(source: InvoiceFormSource) {
   const { control } = form;
   const customer = useDocument('customers', invoiceForm.customerId);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
-  const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
+  const { allowLeaving } = useDiscardGuard(invoiceForm.hasUnsavedInput, invoiceForm.removeDraft);
 
   const submit = useAction(async (details: NamedInvoiceDetails) => {
     const invoiceId = await invoiceForm.submitInvoice(details);
