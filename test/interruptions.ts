@@ -1,3 +1,4 @@
+import { buildAppOrderUrl } from '@marchante/domain';
 import { act } from '@testing-library/react-native';
 
 import { flushUpdates } from './renderApp';
@@ -27,3 +28,7 @@ export async function openLink(phone, url) {
   act(() => phone.openLink(url));
   await flushUpdates();
 }
+
+/** Opens the screen of an invalid storefront order over the current one. */
+export const openCoveringScreen = (phone) =>
+  openLink(phone, buildAppOrderUrl({ slug: 'luna', orderText: '' }));

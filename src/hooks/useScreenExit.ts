@@ -1,4 +1,4 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation, useRoute } from '@react-navigation/native';
 
 type RouteParams = ReactNavigation.RootParamList;
 
@@ -18,19 +18,29 @@ export function useScreenExit() {
       : undefined;
   }
 
-  return {
-    /** `screenCount` includes the screens under this one that close with it. */
-    closeScreen(screenCount = 1): void {
-      const address = getActionAddress();
-      if (address) navigation.dispatch({ ...StackActions.pop(screenCount), ...address });
-    },
-    replaceScreen<Name extends keyof RouteParams>(name: Name, params: RouteParams[Name]): void {
-      const address = getActionAddress();
-      navigation.dispatch(
-        address
-          ? { ...StackActions.replace(name, params), ...address }
-          : StackActions.push(name, params),
-      );
-    },
-  };
+  /** `screenCount` includes the screens under this one that close with it. */
+  function closeScreen(screenCount = 1): void {
+    const address = getActionAddress();
+    if (address) navigation.dispatch({ ...StackActions.pop(screenCount), ...address });
+  }
+
+  function replaceScreen<Name extends keyof RouteParams>(name: Name, params: RouteParams[Name]) {
+    const address = getActionAddress();
+    navigation.dispatch(
+      address
+        ? { ...StackActions.replace(name, params), ...address }
+        : CommonActions.navigate(name, params),
+    );
+  }
+
+  /** Like `replaceScreen`, but reuses the screen under this one when that is `name`. */
+  function returnToScreen<Name extends keyof RouteParams>(name: Name, params: RouteParams[Name]) {
+    const routes = navigation.getState()?.routes ?? [];
+    const previousRoute = routes[routes.findIndex((route) => route.key === key) - 1];
+    if (previousRoute?.name !== name) return replaceScreen(name, params);
+    navigation.dispatch({ ...CommonActions.setParams({ ...params }), source: previousRoute.key });
+    closeScreen();
+  }
+
+  return { closeScreen, replaceScreen, returnToScreen };
 }

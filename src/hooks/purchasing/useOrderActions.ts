@@ -47,9 +47,8 @@ export function useOrderActions() {
     formatCashReason(t('purchasing.receipt.paymentReason'), supplierId);
 
   return {
-    /** Creates an order, or updates the fields that differ from `initial`. Returns its id. */
-    async saveOrder(details: OrderDetails, initial?: Order) {
-      const orderId = initial?.id ?? createId();
+    /** Creates an order, or updates the fields that differ from `initial`. */
+    async saveOrder(orderId: string, details: OrderDetails, initial?: Order) {
       if (!initial) await workspace.submit('purchaseOrder.create', orderId, details);
       else if (hasChangedFields<OrderDetails>(initial, details))
         await workspace.submit(
@@ -57,7 +56,6 @@ export function useOrderActions() {
           orderId,
           pickChangedFields<OrderDetails>(initial, details),
         );
-      return orderId;
     },
 
     deleteOrder: (orderId: string) => workspace.submit('purchaseOrder.delete', orderId, {}),

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { storeProfileDetailsSchema, type StoreProfileDetails } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -8,11 +7,12 @@ import { useWorkspace } from '../appContext';
 import { useAction } from '../useAction';
 import { useDiscardGuard } from '../useDiscardGuard';
 import { useFeedback } from '../useFeedback';
+import { useScreenExit } from '../useScreenExit';
 
 /** A form over the store's profile. Saving submits only the edited fields, and leaves the screen. */
 export function useProfileForm() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const workspace = useWorkspace();
   const { showToast } = useFeedback();
   const { control, handleSubmit, formState } = useForm({
@@ -30,7 +30,7 @@ export function useProfileForm() {
       showToast({ message: t('settings.saved') });
     }
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   });
   return { control, save: handleSubmit(save.run), isSaving: save.isRunning };
 }

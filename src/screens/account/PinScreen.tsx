@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useActiveEnrolment } from '@/hooks/account/useEnrolments';
 import { useSession } from '@/hooks/appContext';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { CurrentPinEntry } from './CurrentPinEntry';
@@ -14,7 +14,7 @@ import { NewPinEntry } from './NewPinEntry';
 /** Sets or changes the active member's PIN. */
 export function PinScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const member = useActiveEnrolment();
   const lockPhone = useSession((state) => state.lockPhone);
@@ -23,7 +23,7 @@ export function PinScreen() {
 
   function leaveScreen(): void {
     showToast({ message: t('account.pin.saved') });
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

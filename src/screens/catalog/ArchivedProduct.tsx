@@ -1,5 +1,4 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -9,16 +8,17 @@ import { Screen } from '@/components/templates/Screen';
 import { useProductRestore } from '@/hooks/catalog/useProductRestore';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 export function ArchivedProduct({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const { name, productCount, restoreProduct } = useProductRestore(product);
   const restore = useAction(async () => {
     await restoreProduct();
     showToast({ message: t('catalog.archived.restored', { name }) });
-    navigation.goBack();
+    closeScreen();
   }, 'inline');
 
   return (

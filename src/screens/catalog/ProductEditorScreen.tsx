@@ -3,7 +3,6 @@ import {
   type ProductForm as ParsedForm,
   type StoreDocument,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -22,6 +21,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -75,7 +75,7 @@ interface ProductFormProps {
 
 function ProductForm({ product, showsVariant, barcode }: ProductFormProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast, askConfirmation } = useFeedback();
   const { formatStock } = useFormat();
   const { archiveProducts, restoreProducts } = useProductActions();
@@ -88,7 +88,7 @@ function ProductForm({ product, showsVariant, barcode }: ProductFormProps) {
 
   function leaveEditor(): void {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   async function confirmDroppedStock(values: ParsedForm): Promise<boolean> {

@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { customerFormSchema, toCustomerFormValues } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +13,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { ContactFields } from './ContactFields';
@@ -21,7 +21,7 @@ import { TaxDetailsSection, TermsSection } from './EditorSections';
 
 export function CustomerEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const { customerId } = useScreenParams<'CustomerEditor'>();
   const customer = useDocument('customers', customerId);
@@ -39,13 +39,13 @@ export function CustomerEditorScreen() {
     form.handleSubmit(async (draft) => {
       await saveCustomer(draft);
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }),
   );
   const restore = useAction((id: string) => setArchived(id, false));
   const archive = useAction(async (id: string) => {
     await setArchived(id, true);
-    navigation.goBack();
+    closeScreen();
     showToast({
       message: t('customers.editor.archived', { name: initial.name }),
       action: { label: t('common.undo'), onPress: () => restore.run(id) },

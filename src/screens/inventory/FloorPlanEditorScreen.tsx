@@ -5,7 +5,6 @@ import {
   type Zone,
   type ZoneDetails,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +17,7 @@ import { useFloorPlan, useFloorPlanActions } from '@/hooks/inventory/useFloorPla
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 import { EditableFloorMap } from './EditableFloorMap';
 import { ZoneControls } from './ZoneControls';
@@ -25,7 +25,7 @@ import { ZoneDetailsSheet } from './ZoneDetailsSheet';
 
 export function FloorPlanEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { device } = useServices();
   const { showToast, askConfirmation } = useFeedback();
   const { saveZones, deletePlan } = useFloorPlanActions();
@@ -40,7 +40,7 @@ export function FloorPlanEditorScreen() {
 
   function closeEditor(): void {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   function placeZone(zoneId: string, zone: Zone): void {

@@ -9,6 +9,7 @@ import { getKindKey } from '@/hooks/invoices/useInvoiceText';
 import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 interface FooterProps {
   invoice: StoreDocument<'invoices'>;
@@ -42,6 +43,7 @@ export function SharingFooter({ invoice }: FooterProps) {
 export function FailedInvoiceFooter({ invoice, onCorrect }: FooterProps & { onCorrect(): void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { askConfirmation } = useFeedback();
   const actions = useInvoiceActions(invoice);
   const retry = useAction(actions.retryInvoice);
@@ -70,7 +72,7 @@ export function FailedInvoiceFooter({ invoice, onCorrect }: FooterProps & { onCo
     });
     if (!isConfirmed) return;
     await actions.discardInvoice();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

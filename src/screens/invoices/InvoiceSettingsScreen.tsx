@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -23,6 +22,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 import { OfflineNotice } from './OfflineNotice';
 import { TaxpayerFields } from '../shared/TaxDetailsFields';
@@ -77,7 +77,7 @@ function StoredSeal({ onReplace }: { onReplace(): void }) {
 
 export function InvoiceSettingsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { askConfirmation, showToast } = useFeedback();
   const { issuer } = useStoreProfile();
   const { form, isUploadingSeal, startSealUpload, pickSealFile, saveValues } = useIssuerForm();
@@ -99,7 +99,7 @@ export function InvoiceSettingsScreen() {
     await saveValues(values);
     showToast({ message: t('invoices.settings.saved') });
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }, 'inline');
 
   return (

@@ -1,5 +1,4 @@
 import type { PromotionTarget, PromotionTerms, StoreDocument } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,6 +10,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { PromotionPreview } from './PromotionPreview';
@@ -20,7 +20,7 @@ import { TargetField } from './TargetField';
 
 export function PromotionEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const { savePromotion, removePromotion, restorePromotion } = usePromotionActions();
   const params: { promotionId?: string; target?: PromotionTarget } =
@@ -32,7 +32,7 @@ export function PromotionEditorScreen() {
 
   function leaveScreen(): void {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   const save = useAction(async (terms: PromotionTerms) => {

@@ -6,7 +6,7 @@ import {
   hasChangedFields,
   type OrderLine,
 } from '@marchante/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -21,6 +21,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useDraftStorage } from '@/hooks/useFormDraft';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { OrderLinesList } from './OrderLinesList';
@@ -55,6 +56,7 @@ function GoodsReceiptForm({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { returnToScreen } = useScreenExit();
   const { documents, services } = useWorkspace();
   const { receiveGoods } = useOrderActions();
   const checkSource = usePaymentSourceCheck();
@@ -110,7 +112,7 @@ function GoodsReceiptForm({
     removeDraft();
     services.device.vibrate('success');
     allowLeaving();
-    navigation.dispatch(StackActions.popTo('PurchaseOrder', { purchaseOrderId }));
+    returnToScreen('PurchaseOrder', { purchaseOrderId });
     if (canEditCatalog && proposeDeliveryPrices(lines, documents).length > 0)
       navigation.navigate('PriceReview', { type: 'delivery', purchaseOrderId });
   });

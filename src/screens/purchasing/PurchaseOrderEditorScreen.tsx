@@ -2,40 +2,80 @@ import {
   hasChangedFields,
   MAX_ORDER_LINE_COUNT,
   noteSchema,
+  pickChangedFields,
   type OrderDetails,
 } from '@marchante/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/TextField';
 import { Screen } from '@/components/templates/Screen';
+import { useServices } from '@/hooks/appContext';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
 import { useOrderLines, useOrderSuggestion } from '@/hooks/purchasing/useOrderLines';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useDraftStorage } from '@/hooks/useFormDraft';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
+import { ORDER_DRAFT_TYPE, type OrderDraft } from './orderDraft';
 import { OrderLinesList } from './OrderLinesList';
 import { OrderTotalButton } from './OrderTotalButton';
 import { SupplierSelect } from './SupplierSelect';
+import { FormDraftLoader } from '../shared/FormDraftLoader';
 
 export function PurchaseOrderEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { purchaseOrderId, supplierId, lines } = useScreenParams<'PurchaseOrderEditor'>() ?? {};
+  const draftName = `purchaseOrder.${purchaseOrderId ?? supplierId ?? (lines ? 'suggested' : 'new')}`;
+  const title = t(purchaseOrderId ? 'purchasing.editor.editTitle' : 'purchasing.editor.newTitle');
+  return (
+    <FormDraftLoader name={draftName} type={ORDER_DRAFT_TYPE} title={title}>
+      {(draft) => <PurchaseOrderForm title={title} draftName={draftName} draft={draft} />}
+    </FormDraftLoader>
+  );
+}
+
+interface PurchaseOrderFormProps {
+  title: string;
+  draftName: string;
+  draft: OrderDraft | undefined;
+}
+
+function PurchaseOrderForm({ title, draftName, draft }: PurchaseOrderFormProps) {
+  const { t } = useTranslation();
+  const { closeScreen, replaceScreen } = useScreenExit();
+  const { device } = useServices();
   const { showToast } = useFeedback();
   const { saveOrder } = useOrderActions();
   const { suggestLines, describeEmptySuggestion } = useOrderSuggestion();
   const params = useScreenParams<'PurchaseOrderEditor'>() ?? {};
-  const [initial] = useState(useDocument('purchaseOrders', params.purchaseOrderId));
-  const [supplierId, setSupplierId] = useState(initial?.supplierId ?? params.supplierId ?? null);
-  const [note, setNote] = useState(initial?.note ?? '');
-  const editor = useOrderLines(() => initial?.lines ?? params.lines ?? []);
+  const [order] = useState(useDocument('purchaseOrders', params.purchaseOrderId));
+  const [purchaseOrderId] = useState(
+    () => order?.id ?? draft?.purchaseOrderId ?? device.createId(),
+  );
+  const initial: OrderDetails = order ?? {
+    supplierId: params.supplierId ?? null,
+    note: '',
+    lines: params.lines ?? [],
+  };
+  const restored = { ...initial, ...draft?.changes };
+  const [supplierId, setSupplierId] = useState(restored.supplierId);
+  const [note, setNote] = useState(restored.note);
+  const editor = useOrderLines(() => restored.lines);
   const details: OrderDetails = { supplierId, note, lines: editor.lines };
+  const { removeDraft } = useDraftStorage(
+    draftName,
+    hasChangedFields(initial, details)
+      ? { purchaseOrderId, isNew: !order, changes: pickChangedFields(initial, details) }
+      : null,
+  );
   const { allowLeaving } = useDiscardGuard(
-    hasChangedFields<OrderDetails>(initial ?? { supplierId, note: '', lines: [] }, details),
+    hasChangedFields<OrderDetails>(order ?? { ...initial, lines: [] }, details),
+    removeDraft,
   );
 
   function addSuggestedLines(): void {
@@ -52,15 +92,16 @@ export function PurchaseOrderEditorScreen() {
   }
 
   const save = useAction(async () => {
-    const purchaseOrderId = await saveOrder(details, initial);
+    await saveOrder(purchaseOrderId, details, order);
+    removeDraft();
     allowLeaving();
-    if (initial) navigation.goBack();
-    else navigation.dispatch(StackActions.replace('PurchaseOrder', { purchaseOrderId }));
+    if (order) closeScreen();
+    else replaceScreen('PurchaseOrder', { purchaseOrderId });
   });
 
   return (
     <Screen
-      title={t(initial ? 'purchasing.editor.editTitle' : 'purchasing.editor.newTitle')}
+      title={title}
       layout="fill"
       footer={
         <OrderTotalButton

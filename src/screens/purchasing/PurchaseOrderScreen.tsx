@@ -12,6 +12,7 @@ import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
 import { useOrderTicket } from '@/hooks/purchasing/useOrderTicket';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { OrderStatusNotice } from './OrderStatusNotice';
@@ -42,6 +43,7 @@ export function PurchaseOrderScreen() {
 function OpenOrder({ order }: { order: StoreDocument<'purchaseOrders'> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { askConfirmation } = useFeedback();
   const { deleteOrder } = useOrderActions();
   const ticket = useOrderTicket(order);
@@ -57,7 +59,7 @@ function OpenOrder({ order }: { order: StoreDocument<'purchaseOrders'> }) {
     });
     if (!isConfirmed) return;
     await deleteOrder(purchaseOrderId);
-    navigation.goBack();
+    closeScreen();
   });
 
   const sendAction = {

@@ -1,5 +1,4 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -9,13 +8,14 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { SupplierFields, useSupplierForm } from './SupplierForm';
 
 export function SupplierEditorScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const { setArchived } = useSupplierActions();
   const supplier = useDocument('suppliers', useScreenParams<'SupplierEditor'>()?.supplierId);
@@ -25,14 +25,14 @@ export function SupplierEditorScreen() {
   const save = useAction(() =>
     form.submit(() => {
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     }),
   );
   const restore = useAction((supplierId: string) => setArchived(supplierId, false));
   const archive = useAction(async ({ id, name }: StoreDocument<'suppliers'>) => {
     await setArchived(id, true);
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
     showToast({
       message: t('purchasing.suppliers.archivedToast', { name }),
       action: { label: t('common.undo'), onPress: () => void restore.run(id) },

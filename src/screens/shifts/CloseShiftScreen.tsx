@@ -1,5 +1,4 @@
 import { formatMoney, parseMoney, sumDenominations, type Cents } from '@marchante/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
@@ -17,6 +16,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { DenominationCounter } from './DenominationCounter';
@@ -24,7 +24,7 @@ import { ShiftLoader, type ShiftProps } from './ShiftLoader';
 
 function CloseShiftForm({ shift }: ShiftProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { returnToScreen } = useScreenExit();
   const { isForced, closeShift } = useShiftClose(shift);
   const name = useMemberNames()(shift.memberId);
   const { askConfirmation } = useFeedback();
@@ -54,7 +54,7 @@ function CloseShiftForm({ shift }: ShiftProps) {
     if (!isConfirmed) return;
     await closeShift(countedCashCents);
     allowLeaving();
-    navigation.dispatch(StackActions.popTo('ShiftDetail', { shiftId: shift.id }));
+    returnToScreen('ShiftDetail', { shiftId: shift.id });
   });
 
   return (

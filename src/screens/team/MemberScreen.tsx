@@ -5,7 +5,6 @@ import {
   type MemberForm,
   type StoreDocument,
 } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import { useCallable } from '@/hooks/useCallable';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { ConnectionNotice } from './ConnectionNotice';
@@ -43,7 +43,7 @@ export function MemberScreen() {
 
 function MemberEditor({ member }: { member: StoreDocument<'members'> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { showToast } = useFeedback();
   const updateMember = useCallable('updateMember');
   const { id: memberId, displayName, role, permissions } = member;
@@ -64,7 +64,7 @@ function MemberEditor({ member }: { member: StoreDocument<'members'> }) {
     await updateMember.mutateAsync({ memberId, ...getMemberChanges(initial, edited) });
     showToast({ message: t('settings.saved') });
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -6,7 +6,6 @@ import {
   type CallableInput,
   type StaffRole,
 } from '@marchante/domain';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -22,6 +21,7 @@ import { useSeatAction } from '@/hooks/team/useSeatAction';
 import { useInviteRefresh } from '@/hooks/team/useTeam';
 import { useCallable } from '@/hooks/useCallable';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { LockedAccessNotice } from './LockedAccessNotice';
@@ -34,7 +34,7 @@ const ROLE_TILES = {
 
 export function NewMemberScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { replaceScreen } = useScreenExit();
   const inviteMember = useCallable('inviteMember');
   const refreshInvites = useInviteRefresh();
   const { control, handleSubmit, formState } = useForm({
@@ -49,7 +49,7 @@ export function NewMemberScreen() {
     const { inviteId } = await inviteMember.mutateAsync(newMember);
     await refreshInvites();
     allowLeaving();
-    navigation.dispatch(StackActions.replace('Invite', { inviteId }));
+    replaceScreen('Invite', { inviteId });
   });
 
   return (

@@ -1,5 +1,4 @@
 import { buildWhatsAppUrl, formatInviteCode, type StoreDocument } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -18,13 +17,14 @@ import { useCallable } from '@/hooks/useCallable';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useScreenExit } from '@/hooks/useScreenExit';
 
 const QR_TO_SCREEN_HEIGHT_RATIO = 0.24;
 
 /** An unused invite's QR and code, to show, share or revoke. */
 export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { sharing } = useServices();
   const { askConfirmation } = useFeedback();
   const { formatDateAndTime } = useFormat();
@@ -52,7 +52,7 @@ export function PendingInvite({ invite }: { invite: StoreDocument<'invites'> }) 
     });
     if (!isConfirmed) return;
     await revokeInvite.mutateAsync({ inviteId: invite.id });
-    navigation.goBack();
+    closeScreen();
     await refreshInvites();
   });
 

@@ -1,5 +1,4 @@
 import { hasFixedPrice, type StoreDocument } from '@marchante/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -16,6 +15,7 @@ import { useListPrices, usePriceListActions } from '@/hooks/customers/usePriceLi
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 
 import { ListPriceRow } from './ListPriceRow';
@@ -123,7 +123,7 @@ interface DetailsSheetProps {
 
 function DetailsSheet({ priceList, onClose }: DetailsSheetProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { closeScreen } = useScreenExit();
   const { askConfirmation } = useFeedback();
   const { renamePriceList, deletePriceList } = usePriceListActions();
 
@@ -136,7 +136,7 @@ function DetailsSheet({ priceList, onClose }: DetailsSheetProps) {
     });
     if (!isConfirmed) return;
     await deletePriceList(priceList.id);
-    navigation.goBack();
+    closeScreen();
   });
 
   async function saveName(name: string): Promise<void> {
