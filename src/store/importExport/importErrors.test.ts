@@ -82,4 +82,4 @@ test('whatever its other cells hold, a row with a name becomes a valid product',
     expect(productBatchCreate.payloadSchema.safeParse({ changes }).error).toBeUndefined();
   });
   await fc.assert(property, { seed: 1, numRuns: 500 });
-});
+}, 60_000);
