@@ -1,6 +1,6 @@
 import {
   calculateUnitLoss,
-  formatMoney,
+  formatShortMoney,
   LABEL_ACCESS,
   PRICE_ROUNDING_STEPS_CENTS,
   type PriceProposal,
@@ -101,7 +101,7 @@ export function PriceReview({
           ...(isRequested ? [{ value: EXACT_STEP_CENTS, label: t('prices.review.exact') }] : []),
           ...PRICE_ROUNDING_STEPS_CENTS.map((value) => ({
             value,
-            label: formatMoney(value).replace(/\.00$/, ''),
+            label: formatShortMoney(value),
           })),
         ]}
       />
