@@ -40,6 +40,12 @@ test('there is no change without sales on the same weekday', () => {
   expect(changePercent).toBeNull();
 });
 
+test("there is no change before today's first sale", () => {
+  const { changePercent } = compareAt('12:00', [buildSummary(PREVIOUS_TUESDAY, '09', 10_000)]);
+
+  expect(changePercent).toBeNull();
+});
+
 test("today's curve accumulates until the current time", () => {
   const { todayPoints } = compareAt('09:30', [
     buildSummary(TODAY, '08', 1000),

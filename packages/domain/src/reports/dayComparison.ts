@@ -19,7 +19,7 @@ export interface DayComparison {
   todayPoints: CumulativePoint[];
   /** The whole of the same weekday, a week earlier. */
   previousPoints: CumulativePoint[];
-  /** Against that day until the same time. Null when it had no sales by then. */
+  /** Against that day until the same time. Null when either day had no sales by then. */
   changePercent: number | null;
 }
 
@@ -64,6 +64,8 @@ export function compareWithPreviousWeek(
     ],
     previousPoints: buildPoints(previousSummaries),
     changePercent:
-      previousCents > 0 ? scaleInteger(todayCents - previousCents, 100, previousCents) : null,
+      previousCents > 0 && todayCents > 0
+        ? scaleInteger(todayCents - previousCents, 100, previousCents)
+        : null,
   };
 }
