@@ -26,7 +26,7 @@ export const common: typeof spanish = {
     supplier: 'You already have a supplier with this name.',
     member: 'Someone on your team already has this name.',
   },
-  noCosts: 'No costs',
+  noCosts: 'Needs costs',
   noResults: 'No results',
   noResultsHint: 'Check the spelling or try another word.',
   loading: 'Loading',

@@ -10,7 +10,7 @@ export const importAssumptions: typeof spanish = {
   wholesale_minimum: {
     title_one: '{{total}} has a wholesale price',
     title_other: '{{total}} have a wholesale price',
-    hint: 'From how many do you give it?',
+    hint: 'From what quantity?',
     answers: { '3': '3', '6': '6', '12': '12', ignore: 'Leave out' },
   },
   thousands_number: {
@@ -79,8 +79,8 @@ export const importAssumptions: typeof spanish = {
     hint: 'If you need it, choose it under Columns.',
   },
   misspelt_header: {
-    title_one: '{{total}} misspelt header',
-    title_other: '{{total}} misspelt headers',
+    title_one: '{{total}} misspelled header',
+    title_other: '{{total}} misspelled headers',
     hint: 'It was read as the closest one.',
   },
   unread_sheet: {

@@ -30,7 +30,7 @@ export const starter: typeof spanish = {
     add_other: 'Add {{count}} products',
     added_one: 'You added {{count}} product',
     added_other: 'You added {{count}} products',
-    hasErrors: 'Give a price to those marked in red, or untick them.',
+    hasErrors: 'Give a price to those marked in red, or uncheck them.',
     emptyTitle: 'You have them all',
     emptyMessage: 'Go back to choose another trade, or add your own in Products.',
   },
