@@ -3,6 +3,7 @@ import {
   formatSignedMoney,
   getCashShortage,
   getPeriod,
+  isLossValueKnown,
   listProductLosses,
   sumLateCash,
   type NetResult,
@@ -39,19 +40,36 @@ import { QueryPlaceholder } from '../shared/QueryPlaceholder';
 const formatLoss = (lossCents: number) =>
   lossCents === 0 ? formatMoney(0) : formatSignedMoney(-lossCents);
 
-function LossTotals({ result, lateCashCents }: { result: NetResult; lateCashCents: number }) {
+interface LossTotalsProps {
+  result: NetResult;
+  losses: ProductLoss[];
+  lateCashCents: number;
+}
+
+function LossTotals({ result, losses, lateCashCents }: LossTotalsProps) {
   const { t } = useTranslation();
+  const wasteLosses = losses.filter((loss) => loss.reason !== 'count');
+  const countLosses = losses.filter((loss) => loss.reason === 'count');
+  const formatSubtotal = (lossCents: number, includedLosses: ProductLoss[]) =>
+    isLossValueKnown(lossCents, includedLosses) ? formatLoss(lossCents) : t('common.noCosts');
   return (
     <Column>
       <MainFigure
         label={t(result.lossCents < 0 ? 'reports.losses.surplus' : 'reports.losses.total')}
-        value={formatMoney(Math.abs(result.lossCents))}
+        value={
+          isLossValueKnown(result.lossCents, losses)
+            ? formatMoney(Math.abs(result.lossCents))
+            : t('common.noCosts')
+        }
       />
       <Card>
-        <ValueRow label={t('reports.losses.waste')} value={formatLoss(result.wasteCents)} />
+        <ValueRow
+          label={t('reports.losses.waste')}
+          value={formatSubtotal(result.wasteCents, wasteLosses)}
+        />
         <ValueRow
           label={t('reports.losses.counts')}
-          value={formatLoss(result.countShortageCents)}
+          value={formatSubtotal(result.countShortageCents, countLosses)}
         />
         <ValueRow label={t('reports.losses.cash')} value={formatLoss(result.cashShortageCents)} />
         {lateCashCents !== 0 && (
@@ -78,7 +96,7 @@ function ProductLossRow({ loss }: { loss: ProductLoss }) {
       leading={<ProductPicture product={product} />}
       title={product?.name ?? t('sales.reports.unknownProduct')}
       subtitle={[reason, quantity].filter(Boolean).join(' · ')}
-      value={costCents === 0 && uncostedMilli !== 0 ? undefined : formatLoss(costCents)}
+      value={isLossValueKnown(costCents, [loss]) ? formatLoss(costCents) : undefined}
       trailing={
         uncostedMilli !== 0 && <Badge tone="warning" label={t('reports.uncosted.missing')} />
       }
@@ -108,10 +126,8 @@ export function LossesScreen() {
   const reader = useCostReader();
   const [period, setPeriod] = useState(useScreenParams<'Losses'>().period);
   const { result, sources, ...progress } = useNetResult(period);
-  const rows = [
-    ...listProductLosses(sources.summaries, reader),
-    ...sources.shifts.filter((shift) => getCashShortage(shift) !== 0),
-  ];
+  const losses = listProductLosses(sources.summaries, reader);
+  const rows = [...losses, ...sources.shifts.filter((shift) => getCashShortage(shift) !== 0)];
   return (
     <Screen title={t('reports.lines.losses')} layout="fill">
       <PeriodPicker period={period} onChange={(date) => setPeriod(getPeriod(period.unit, date))} />
@@ -124,7 +140,11 @@ export function LossesScreen() {
           }
           header={
             rows.length > 0 ? (
-              <LossTotals result={result} lateCashCents={sumLateCash(sources.summaries)} />
+              <LossTotals
+                result={result}
+                losses={losses}
+                lateCashCents={sumLateCash(sources.summaries)}
+              />
             ) : null
           }
           empty={

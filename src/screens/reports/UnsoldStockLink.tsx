@@ -20,7 +20,7 @@ export function UnsoldStockLink() {
         hasChevron
         leading={<IconTile icon="snail" tone="info" />}
         title={
-          valueCents > 0
+          valueCents
             ? t('reports.unsold.value', { amount: formatMoney(valueCents) })
             : t('reports.unsold.noValue')
         }

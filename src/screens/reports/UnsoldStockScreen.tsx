@@ -58,7 +58,10 @@ export function UnsoldStockScreen() {
           header={
             products.length > 0 ? (
               <Column gap="none">
-                <MainFigure label={t('reports.unsold.total')} value={formatMoney(valueCents)} />
+                <MainFigure
+                  label={t('reports.unsold.total')}
+                  value={valueCents === null ? t('common.noCosts') : formatMoney(valueCents)}
+                />
                 <Text variant="caption" color="secondary" align="center">
                   {t('reports.unsold.advice', { days })}
                 </Text>

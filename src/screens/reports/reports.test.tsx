@@ -139,6 +139,30 @@ test('the losses line lists what was lost', async () => {
   expect(screen.getByText(/^Faltante al contar · 3/)).toBeOnTheScreen();
 });
 
+test('the value of losses that all lack a cost is not zero', async () => {
+  const soda = store.addProduct({ name: 'Refresco', stockMilli: 5000 });
+  store.applyItem('productCount.create', randomUUID(), {
+    countId: randomUUID(),
+    zoneId: null,
+    lines: [{ productId: soda.id, quantityMilli: 3000, countedAtMs: Date.now() }],
+  });
+  sellMilk(1000);
+  await openReports();
+
+  await press(/^Merma y faltantes/);
+
+  expect(screen.getByLabelText('Perdiste: Sin costos')).toBeOnTheScreen();
+});
+
+test('the value of unsold stock without a cost is not zero', async () => {
+  store.addProduct({ name: 'Piñata', stockMilli: 2000 }, { createdAtMs: Date.now() - 75 * DAY_MS });
+  await openReports();
+
+  await press(/^Productos que no se mueven/);
+
+  expect(screen.getByLabelText('Detenido en mercancía: Sin costos')).toBeOnTheScreen();
+});
+
 test('stock that has not sold in 60 days is listed', async () => {
   const product = { name: 'Piñata', costCents: 11_000, stockMilli: 2000 };
   store.addProduct(product, { createdAtMs: Date.now() - 75 * DAY_MS });

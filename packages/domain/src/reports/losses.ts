@@ -10,6 +10,10 @@ export interface ProductLoss extends StockLoss {
   productId: string;
 }
 
+/** False when `lossCents`, the value of `losses`, is 0 while one of them lacks a cost. */
+export const isLossValueKnown = (lossCents: number, losses: readonly StockLoss[]) =>
+  lossCents !== 0 || losses.every((loss) => loss.uncostedMilli === 0);
+
 function applyBackfillCost(loss: ProductLoss, documents: DocumentReader): ProductLoss {
   const unitPriceCents = getBackfillCost(loss.productId, documents);
   if (unitPriceCents === undefined) return loss;

@@ -23,7 +23,8 @@ export interface UnsoldProduct {
 export interface UnsoldStock {
   /** Most valuable first. */
   products: UnsoldProduct[];
-  valueCents: Cents;
+  /** Null when none of `products` has a cost. */
+  valueCents: Cents | null;
   /** Whether stock from format 1 is left out, because only `recentSummaries` can tell whether it sold. */
   needsSummaries: boolean;
 }
@@ -64,9 +65,10 @@ export function findUnsoldStock(
   const unsoldProducts = candidates
     .filter(isUnsold)
     .sort((first, second) => (second.valueCents ?? 0) - (first.valueCents ?? 0));
+  const valuesCents = unsoldProducts.flatMap(({ valueCents }) => valueCents ?? []);
   return {
     products: unsoldProducts,
-    valueCents: sumCents(unsoldProducts.map(({ valueCents }) => valueCents ?? 0)),
+    valueCents: valuesCents.length > 0 ? sumCents(valuesCents) : null,
     needsSummaries: !isPeriodRecorded && candidates.length > 0,
   };
 }
