@@ -217,6 +217,20 @@ describe('the toast', () => {
     expect(getToastOffset()).toBe(81);
   });
 
+  test('rests on a footer that is taller than usual', async () => {
+    await renderOverlay(
+      <Screen footer={<Text>Cobrar</Text>}>
+        <Toast message="Guardado" onDismiss={jest.fn()} />
+      </Screen>,
+    );
+
+    fireEvent(screen.getByTestId('footer-toast-clearance'), 'layout', {
+      nativeEvent: { layout: { height: 140 } },
+    });
+
+    expect(getToastOffset()).toBe(140);
+  });
+
   test('rises with the pinned action over the keyboard', async () => {
     setKeyboardState({ isVisible: true, height: 300 });
     await renderScreenWithFooter();

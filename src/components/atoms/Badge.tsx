@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
-import { usePalette } from '@/theme/themes';
-import { RADIUS, type Tone } from '@/theme/tokens';
+import { createThemedStyles, mapStyles } from '@/theme/themedStyles';
+import { RADIUS, SPACING, TONES, type Tone } from '@/theme/tokens';
 
 import { Icon } from './Icon';
-import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -20,30 +19,47 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral', icon, isSingleLine, onPress }: BadgeProps) {
-  const backgroundColor = usePalette().tones[tone].fill;
-  const badge = (
-    <Row gap="xs" style={[styles.badge, onPress && styles.pressable, { backgroundColor }]}>
+  const style = [styles.badge, useToneFillStyles()[tone]];
+  const content = (
+    <>
       {icon && <Icon name={icon} size={15} color={tone} />}
       <Text
         variant="label"
         color={tone}
         numberOfLines={isSingleLine ? 1 : undefined}
-        style={styles.shrink}
+        style={styles.label}
       >
         {label}
       </Text>
-    </Row>
+    </>
   );
-  if (!onPress) return badge;
+  if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable aria-label={label} hitSlop={10} onPress={() => onPress()} style={styles.shrink}>
-      {badge}
+    <Touchable
+      aria-label={label}
+      hitSlop={10}
+      onPress={() => onPress()}
+      style={[style, styles.pressable]}
+    >
+      {content}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: RADIUS.pill, flexShrink: 1 },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    gap: SPACING.xs,
+    paddingHorizontal: 10,
+    paddingVertical: 3,
+    borderRadius: RADIUS.pill,
+  },
   pressable: { paddingVertical: 6 },
-  shrink: { flexShrink: 1 },
+  label: { flexShrink: 1 },
 });
+
+const useToneFillStyles = createThemedStyles(({ tones }) =>
+  mapStyles(TONES, (tone) => ({ backgroundColor: tones[tone].fill })),
+);

@@ -1,22 +1,29 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type LayoutChangeEvent } from 'react-native';
 
 import { Column } from './Stack';
 
-/**
- * One of several panels that fill the same parent. A hidden one stays mounted at its last height, so its lists
- * neither measure nor render until it is shown again.
- */
-export function StackedPanel({ isShown, children }: { isShown: boolean; children: ReactNode }) {
+interface StackedPanelProps {
+  isShown: boolean;
+  /** While hidden it stays at its last height, so that a virtualized list in it neither measures nor renders. */
+  keepsHeight?: boolean;
+  children: ReactNode;
+}
+
+/** One of several panels that fill the same parent. A hidden one stays mounted. */
+export function StackedPanel({ isShown, keepsHeight, children }: StackedPanelProps) {
   const [height, setHeight] = useState<number>();
-  const keepsHeight = !isShown && height !== undefined;
+  const isHeightFixed = !isShown && height !== undefined;
+
+  function saveHeight({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (isShown && layout.height > 0) setHeight(layout.height);
+  }
+
   return (
     <Column
       aria-hidden={!isShown}
-      onLayout={({ nativeEvent: { layout } }) =>
-        isShown && layout.height > 0 && setHeight(layout.height)
-      }
-      style={[styles.panel, keepsHeight ? { height } : styles.filling, !isShown && styles.hidden]}
+      onLayout={keepsHeight ? saveHeight : undefined}
+      style={[styles.panel, isHeightFixed ? { height } : styles.filling, !isShown && styles.hidden]}
     >
       {children}
     </Column>

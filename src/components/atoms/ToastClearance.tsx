@@ -5,10 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '../keyboard';
 import { SCREEN_LEVEL } from '../modalStack';
-import { useToastClearance } from '../toastOffset';
+import { useHasToast, useToastClearance } from '../toastOffset';
 
 /** Keeps the toast above `height` dp of pinned controls, which rest on the tab bar, the safe area or the keyboard. */
 export function ToastClearance({ height }: { height: number }) {
+  return useHasToast() ? <ReservedArea height={height} /> : null;
+}
+
+function ReservedArea({ height }: { height: number }) {
   const insets = useSafeAreaInsets();
   const bottomOffset = useContext(BottomTabBarHeightContext) ?? insets.bottom;
   const reservedHeight = height + Math.max(bottomOffset, useKeyboardHeight());

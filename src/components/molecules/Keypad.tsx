@@ -6,17 +6,12 @@ import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { Icon } from '../atoms/Icon';
-import { Column, Row } from '../atoms/Stack';
+import { Row } from '../atoms/Stack';
 import { Text } from '../atoms/Text';
 import { Touchable } from '../atoms/Touchable';
 
 const BACKSPACE = 'backspace';
-const KEY_ROWS = [
-  ['1', '2', '3'],
-  ['4', '5', '6'],
-  ['7', '8', '9'],
-  ['.', '0', BACKSPACE],
-];
+const KEYS = ['1', '2', '3', '4', '5', '6', '7', '8', '9', '.', '0', BACKSPACE];
 const MAX_WHOLE_DIGIT_COUNT = 6;
 
 function applyKey(text: string, key: string, decimalCount: number): string {
@@ -43,34 +38,32 @@ export const Keypad = memo(function Keypad({ value, onChange, decimalCount }: Ke
   const styles = useStyles();
   const keyStyle = [styles.key, useIsShortScreen() && styles.shortKey];
   return (
-    <Column gap="sm">
-      {KEY_ROWS.map((keys) => (
-        <Row key={keys[0]}>
-          {keys.map((key) => (
-            <Touchable
-              key={key}
-              isRepeatable
-              aria-label={key === BACKSPACE ? t('common.backspace') : key}
-              disabled={key === '.' && decimalCount === 0}
-              onPress={() => onChange(applyKey(value, key, decimalCount))}
-              style={keyStyle}
-            >
-              {key === BACKSPACE ? (
-                <Icon name="backspace-outline" />
-              ) : (
-                <Text variant="title">{key}</Text>
-              )}
-            </Touchable>
-          ))}
-        </Row>
+    <Row wrap>
+      {KEYS.map((key) => (
+        <Touchable
+          key={key}
+          isRepeatable
+          aria-label={key === BACKSPACE ? t('common.backspace') : key}
+          disabled={key === '.' && decimalCount === 0}
+          onPress={() => onChange(applyKey(value, key, decimalCount))}
+          style={keyStyle}
+        >
+          {key === BACKSPACE ? (
+            <Icon name="backspace-outline" />
+          ) : (
+            <Text variant="title">{key}</Text>
+          )}
+        </Touchable>
       ))}
-    </Column>
+    </Row>
   );
 });
 
 const useStyles = createThemedStyles(({ muted }) => ({
   key: {
-    flex: 1,
+    // Three keys fit a row, and four do not.
+    flexBasis: '26%',
+    flexGrow: 1,
     minHeight: 54,
     alignItems: 'center',
     justifyContent: 'center',

@@ -18,6 +18,11 @@ interface MainFigureProps {
 
 /** The one amount that matters on a screen. */
 export function MainFigure({ label, value, unit, color }: MainFigureProps) {
+  const figure = (
+    <Text variant={getFigureVariant(value)} color={color}>
+      {value}
+    </Text>
+  );
   return (
     <Column
       gap="none"
@@ -30,16 +35,16 @@ export function MainFigure({ label, value, unit, color }: MainFigureProps) {
           {label}
         </Text>
       ) : null}
-      <Row wrap align="baseline" justify="center" style={styles.figure}>
-        <Text variant={getFigureVariant(value)} color={color}>
-          {value}
-        </Text>
-        {unit ? (
+      {unit ? (
+        <Row wrap align="baseline" justify="center" style={styles.figure}>
+          {figure}
           <Text variant="title" color="secondary">
             {unit}
           </Text>
-        ) : null}
-      </Row>
+        </Row>
+      ) : (
+        figure
+      )}
     </Column>
   );
 }

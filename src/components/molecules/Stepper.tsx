@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { usePalette } from '@/theme/themes';
+import { createThemedStyles } from '@/theme/themedStyles';
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { Icon } from '../atoms/Icon';
@@ -20,9 +19,10 @@ interface StepperProps {
 
 export function Stepper({ label, value, onStep, onPressValue }: StepperProps) {
   const { t } = useTranslation();
+  const styles = useStyles();
   const valueText = <Text variant="bodyStrong">{value}</Text>;
   return (
-    <Row gap="none" style={[styles.stepper, { backgroundColor: usePalette().muted }]}>
+    <Row gap="none" style={styles.stepper}>
       <Touchable
         aria-label={t('common.decrease', { name: label })}
         hitSlop={{ left: 10 }}
@@ -57,8 +57,8 @@ export function Stepper({ label, value, onStep, onPressValue }: StepperProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  stepper: { borderRadius: RADIUS.key },
+const useStyles = createThemedStyles(({ muted }) => ({
+  stepper: { borderRadius: RADIUS.key, backgroundColor: muted },
   button: { width: 38, height: TOUCH_TARGET_SIZE, alignItems: 'center', justifyContent: 'center' },
   value: {
     minWidth: 28,
@@ -66,4 +66,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-});
+}));

@@ -1,6 +1,6 @@
 import { splitMultiplier } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
 
@@ -21,16 +21,21 @@ export function HardwareScannerField({ onScan }: { onScan(text: string): void })
   const fieldText = useRef('');
   // `clear()` can lose the race with the next scan, so the keys since the last scan are kept apart from the text.
   const pendingKeys = useRef('');
-  const [blurCount, setBlurCount] = useState(0);
+  const focusTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const isScreenFocused = useIsFocused();
   const shouldHoldFocus = useFocusedFieldCount((count) => isScreenFocused && count === 0);
   useScanHandler(onScan, isScreenFocused);
 
+  const scheduleFocus = useCallback(() => {
+    clearTimeout(focusTimer.current);
+    if (shouldHoldFocus)
+      focusTimer.current = setTimeout(() => inputRef.current?.focus(), REFOCUS_DELAY_MS);
+  }, [shouldHoldFocus]);
+
   useEffect(() => {
-    if (!shouldHoldFocus) return undefined;
-    const timer = setTimeout(() => inputRef.current?.focus(), REFOCUS_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [shouldHoldFocus, blurCount]);
+    scheduleFocus();
+    return () => clearTimeout(focusTimer.current);
+  }, [scheduleFocus]);
 
   function removeKeys(): void {
     pendingKeys.current = '';
@@ -76,7 +81,7 @@ export function HardwareScannerField({ onScan }: { onScan(text: string): void })
       onChangeText={handleChange}
       onKeyPress={handleKeyPress}
       onSubmitEditing={submitKeys}
-      onBlur={() => setBlurCount((count) => count + 1)}
+      onBlur={scheduleFocus}
       style={styles.hidden}
     />
   );

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/theme/themes';
@@ -24,8 +24,8 @@ interface ScreenProps {
   title?: string;
   headerRight?: ReactNode;
   /**
-   * `scroll` scrolls the children and keeps the focused field visible. `readOnly` only scrolls, which mounts faster.
-   * `fill` is for a CardList.
+   * `scroll` scrolls the children and keeps the focused field visible. `readOnly` scrolls and ignores the keyboard,
+   * which mounts faster. `fill` is for a CardList.
    */
   layout?: 'scroll' | 'readOnly' | 'fill';
   /** The main action, pinned at the bottom and above the keyboard. */
@@ -54,6 +54,15 @@ export function Screen({
   const bottomInset = isTab ? 0 : insets.bottom;
   const bottomOffset = tabBarHeight ?? bottomInset;
   const column = !isWide && styles.column;
+  const footerBar = footer && (
+    <ScreenFooter
+      bottomInset={bottomInset}
+      contentStyle={[styles.content, column]}
+      onHeightChange={layout === 'scroll' ? setFooterHeight : undefined}
+    >
+      {footer}
+    </ScreenFooter>
+  );
 
   return (
     <View
@@ -114,17 +123,11 @@ export function Screen({
           {children}
         </KeyboardPaddedView>
       )}
-      {footer ? (
-        <ScreenFooter
-          bottomInset={bottomInset}
-          bottomOffset={bottomOffset}
-          contentStyle={[styles.content, column]}
-          onHeightChange={layout === 'scroll' ? setFooterHeight : undefined}
-        >
-          {footer}
-        </ScreenFooter>
+      {!footer && <ToastClearance height={0} />}
+      {footerBar && layout !== 'readOnly' ? (
+        <KeyboardStickyView offset={{ opened: bottomOffset }}>{footerBar}</KeyboardStickyView>
       ) : (
-        <ToastClearance height={0} />
+        footerBar
       )}
     </View>
   );

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
+import { View, type LayoutChangeEvent, type StyleProp, type ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/theme/themedStyles';
 import { PRIMARY_ACTION_HEIGHT, SPACING } from '@/theme/tokens';
 
 import { Column } from '../atoms/Stack';
 import { ToastClearance } from '../atoms/ToastClearance';
+import { useHasToast } from '../toastOffset';
 
 const BORDER_WIDTH = 1;
 
@@ -16,46 +16,54 @@ export const USUAL_FOOTER_HEIGHT = PRIMARY_ACTION_HEIGHT + 2 * SPACING.md + BORD
 interface ScreenFooterProps {
   /** The safe area that the footer pads, in dp. */
   bottomInset: number;
-  /** The lowest dp of an open keyboard, which cover the tab bar or the safe area. */
-  bottomOffset: number;
   contentStyle: StyleProp<ViewStyle>;
   /** The height excludes `bottomInset`. */
   onHeightChange?(height: number): void;
   children: ReactNode;
 }
 
-/** Pins its controls at the bottom and above the keyboard, and keeps the toast above them. */
+/** Pins its controls at the bottom, and keeps the toast above them. */
 export function ScreenFooter({
   bottomInset,
-  bottomOffset,
   contentStyle,
   onHeightChange,
   children,
 }: ScreenFooterProps) {
   const styles = useStyles();
-  const [height, setHeight] = useState(USUAL_FOOTER_HEIGHT);
-
-  function saveHeight(paddedHeight: number): void {
-    // A screen under another one can measure 0.
-    if (paddedHeight === 0) return;
-    const newHeight = Math.round(paddedHeight - bottomInset);
-    setHeight(newHeight);
-    onHeightChange?.(newHeight);
-  }
-
+  const hasToast = useHasToast();
   return (
-    <KeyboardStickyView offset={{ opened: bottomOffset }}>
-      <View
-        onLayout={(event) => saveHeight(event.nativeEvent.layout.height)}
-        style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}
-      >
-        <Column gap="sm" style={contentStyle}>
-          {children}
-        </Column>
-      </View>
-      <ToastClearance height={height} />
-    </KeyboardStickyView>
+    <View
+      onLayout={onHeightChange && createLayoutHandler(bottomInset, onHeightChange)}
+      style={[styles.footer, { paddingBottom: SPACING.md + bottomInset }]}
+    >
+      <Column gap="sm" style={contentStyle}>
+        {children}
+      </Column>
+      {hasToast && <FooterToastClearance bottomInset={bottomInset} />}
+    </View>
   );
+}
+
+/** Measures the footer, which it covers. It is mounted only with a toast, so that a sale's steps measure nothing. */
+function FooterToastClearance({ bottomInset }: { bottomInset: number }) {
+  const styles = useStyles();
+  const [height, setHeight] = useState(USUAL_FOOTER_HEIGHT);
+  return (
+    <View
+      testID="footer-toast-clearance"
+      onLayout={createLayoutHandler(bottomInset, setHeight)}
+      style={styles.cover}
+    >
+      <ToastClearance height={height} />
+    </View>
+  );
+}
+
+function createLayoutHandler(bottomInset: number, onHeightChange: (height: number) => void) {
+  return ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A screen under another one can measure 0.
+    if (layout.height > 0) onHeightChange(Math.round(layout.height - bottomInset));
+  };
 }
 
 const useStyles = createThemedStyles(({ surface, border }) => ({
@@ -64,5 +72,13 @@ const useStyles = createThemedStyles(({ surface, border }) => ({
     borderTopWidth: BORDER_WIDTH,
     backgroundColor: surface,
     borderColor: border,
+  },
+  cover: {
+    position: 'absolute',
+    top: -BORDER_WIDTH,
+    bottom: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'none',
   },
 }));

@@ -20,7 +20,7 @@ interface CartPanelProps {
   isHidden?: boolean;
 }
 
-export function CartPanel({ hasGridButton, isHidden }: CartPanelProps) {
+export const CartPanel = memo(function CartPanel({ hasGridButton, isHidden }: CartPanelProps) {
   return (
     <Column fill gap="sm">
       <Row>
@@ -30,7 +30,7 @@ export function CartPanel({ hasGridButton, isHidden }: CartPanelProps) {
       {!isHidden && <CartBody />}
     </Column>
   );
-}
+});
 
 function CartBody() {
   const { t } = useTranslation();

@@ -74,12 +74,18 @@ const CheckoutLayout = memo(function CheckoutLayout() {
       {!isLoaded && <SkeletonRows />}
       {isLoaded && !isTablet && (
         <ProductEntry {...entry}>
-          <PhonePanels isCameraOpen={isCameraOpen} grid={grid} />
+          <PhonePanels isCameraOpen={isCameraOpen} isSearching={isSearching} grid={grid} />
         </ProductEntry>
       )}
       {isLoaded && isTablet && (
         <Row fill gap="lg" align="stretch">
-          <ProductEntry {...entry}>{grid}</ProductEntry>
+          <ProductEntry {...entry}>
+            <Column fill>
+              <StackedPanel keepsHeight isShown={!isSearching}>
+                {grid}
+              </StackedPanel>
+            </Column>
+          </ProductEntry>
           <Column style={[styles.sidePanel, { borderColor: palette.border }]}>
             <CartNotices />
             <CartPanel />
@@ -94,20 +100,26 @@ const CheckoutLayout = memo(function CheckoutLayout() {
   );
 });
 
+interface PhonePanelsProps {
+  isCameraOpen: boolean;
+  isSearching: boolean;
+  grid: ReactNode;
+}
+
 /** A phone shows the grid or the cart. */
 const PhonePanels = memo(function PhonePanels({
   isCameraOpen,
+  isSearching,
   grid,
-}: {
-  isCameraOpen: boolean;
-  grid: ReactNode;
-}) {
+}: PhonePanelsProps) {
   const isCartOpen = useIsCartOpen(isCameraOpen);
   return (
     <>
       <CartNotices />
       <Column fill>
-        <StackedPanel isShown={!isCartOpen}>{grid}</StackedPanel>
+        <StackedPanel keepsHeight isShown={!isCartOpen && !isSearching}>
+          {grid}
+        </StackedPanel>
         <StackedPanel isShown={isCartOpen}>
           <CartPanel hasGridButton isHidden={!isCartOpen} />
         </StackedPanel>

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
 import { Row } from '@/components/atoms/Stack';
@@ -8,7 +8,7 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import type { MethodChoice } from '@/hooks/payment/usePaymentMethods';
 import { useFeature } from '@/hooks/useAccess';
-import { usePalette } from '@/theme/themes';
+import { createThemedStyles } from '@/theme/themedStyles';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
@@ -33,14 +33,9 @@ interface MethodPickerProps {
 
 export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
   const { t } = useTranslation();
-  const palette = usePalette();
+  const styles = useStyles();
   const credit = useFeature('credit');
-  const minHeight = useIsShortScreen() ? 52 : 64;
-  const restingColors = { backgroundColor: palette.surface, borderColor: palette.border };
-  const selectedColors = {
-    backgroundColor: palette.tones.accent.fill,
-    borderColor: palette.primary,
-  };
+  const isShortScreen = useIsShortScreen();
 
   const scrollerRef = useRef<ScrollView>(null);
   const isSelectionOverflowing = value !== undefined && methods.indexOf(value) >= MAX_FITTING_COUNT;
@@ -69,8 +64,8 @@ export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
             style={[
               styles.method,
               isScrolling && styles.scrollingMethod,
-              { minHeight },
-              isSelected ? selectedColors : restingColors,
+              isShortScreen && styles.shortMethod,
+              isSelected && styles.selectedMethod,
             ]}
           >
             <Icon name={isLocked ? 'lock-outline' : METHOD_ICONS[method]} color={color} />
@@ -103,7 +98,7 @@ export function MethodPicker({ methods, value, onChange }: MethodPickerProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((palette) => ({
   group: { gap: 6, flexGrow: 1 },
   scroller: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   scrollerContent: { flexGrow: 1, paddingHorizontal: SPACING.lg },
@@ -113,11 +108,16 @@ const styles = StyleSheet.create({
   label: { minWidth: 48 },
   method: {
     flexGrow: 1,
+    minHeight: 64,
     paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
     borderRadius: RADIUS.card,
     borderWidth: 1,
+    backgroundColor: palette.surface,
+    borderColor: palette.border,
   },
-});
+  shortMethod: { minHeight: 52 },
+  selectedMethod: { backgroundColor: palette.tones.accent.fill, borderColor: palette.primary },
+}));
