@@ -38,6 +38,7 @@ export function getScopeFilters(collection: CollectionName, reader: CacheReader)
  */
 export class MemberCache {
   readonly collections = new Map<CollectionName, CollectionCache>();
+  private readonly sharedPrefix: string;
   private readonly restrictedPrefix: string;
 
   constructor(
@@ -45,12 +46,13 @@ export class MemberCache {
     storeId: string,
     readonly member: CacheReader,
   ) {
+    this.sharedPrefix = `${getStorePrefix(storeId)}cache/`;
     this.restrictedPrefix = `${getMemberPrefix(storeId, member.id)}cache/`;
     for (const collection of COLLECTION_NAMES) {
       const scope = getReadScope(collection, member.permissions);
       if (scope === 'none' || COLLECTIONS[collection].cache === 'none') continue;
       const prefix = isSharedCollection(collection)
-        ? `${getStorePrefix(storeId)}cache/`
+        ? this.sharedPrefix
         : `${this.restrictedPrefix}${scope}/`;
       this.collections.set(
         collection,
@@ -61,8 +63,12 @@ export class MemberCache {
 
   async load(isIncluded: (collection: CollectionName) => boolean): Promise<void> {
     const storageKeys = await this.storage.getAllKeys();
+    // Each cache scans the keys that it gets, and the history and the outbox can have thousands.
+    const sharedKeys = storageKeys.filter((key) => key.startsWith(this.sharedPrefix));
+    const restrictedKeys = storageKeys.filter((key) => key.startsWith(this.restrictedPrefix));
     for (const [collection, cache] of this.collections) {
-      if (isIncluded(collection)) await cache.load(storageKeys);
+      if (isIncluded(collection))
+        await cache.load(isSharedCollection(collection) ? sharedKeys : restrictedKeys);
     }
   }
 

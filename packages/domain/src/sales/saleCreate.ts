@@ -5,7 +5,6 @@ import { getAccountRefusal, getAccountReviewReasons } from './saleAccount';
 import { buildSaleLines, listStockLines } from './saleLines';
 import { getSaleReviewReasons } from './saleReview';
 import { addToSalesSummary } from './salesSummary';
-import { getItemBusinessDate } from '../account/storeTime';
 import { idSchema } from '../core/fieldSchemas';
 import { calculateLineTotal, toCents, ZERO_CENTS, type Cents } from '../core/units';
 import { getCreditChanges, isAccountMethod, sumAccountMethods } from '../customers/creditChanges';
@@ -27,7 +26,7 @@ import { MAX_SALE_LINE_COUNT, saleLineInputSchema, type SaleLine } from '../shap
 import type { Sale } from '../shapes/sales';
 import { getRetainedCash } from '../shifts/retainedCash';
 import { getShiftChanges, getShiftRejection, isLateForShift } from '../shifts/shiftTotals';
-import { getStoreHour } from '../summaries/summaryChanges';
+import { getItemSummaryKey } from '../summaries/summaryChanges';
 import { getChargeAttachments } from '../terminals/chargeAttachment';
 
 export const saleInputSchema = z.object({
@@ -108,9 +107,7 @@ export function buildSale(
 ): NewSale {
   return {
     ...content,
-    businessDate: getItemBusinessDate(item, documents),
-    hour: getStoreHour(item.createdAtMs, documents),
-    memberId: item.authorId,
+    ...getItemSummaryKey(item, documents),
     refundedCents: ZERO_CENTS,
     refunds: {},
     status: 'completed',

@@ -1,4 +1,4 @@
-import { getItemBusinessDate, getStoreTimezone } from '../account/storeTime';
+import { getStoreTimezone } from '../account/storeTime';
 import { getLocalDateTime } from '../core/time';
 import { sumCents, ZERO_CENTS } from '../core/units';
 import { upsertDocument, type DocumentChange } from '../documents/changes';
@@ -17,11 +17,17 @@ export const getStoreHour = (timestampMs: number, documents: DocumentReader) =>
   getLocalDateTime({ timestampMs, timezone: getStoreTimezone(documents) }).slice(11, 13);
 
 /** The summary of the item's author and time. */
-export const getItemSummaryKey = (item: ItemHeader, documents: DocumentReader): SummaryKey => ({
-  businessDate: getItemBusinessDate(item, documents),
-  memberId: item.authorId,
-  hour: getStoreHour(item.createdAtMs, documents),
-});
+export function getItemSummaryKey(item: ItemHeader, documents: DocumentReader): SummaryKey {
+  const dateTime = getLocalDateTime({
+    timestampMs: item.createdAtMs,
+    timezone: getStoreTimezone(documents),
+  });
+  return {
+    businessDate: dateTime.slice(0, 10),
+    memberId: item.authorId,
+    hour: dateTime.slice(11, 13),
+  };
+}
 
 /** Starts the summary when it is missing. */
 export function updateSummary(
