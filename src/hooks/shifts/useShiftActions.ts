@@ -1,4 +1,6 @@
-import type { Cents, ItemPayload } from '@marchante/domain';
+import type { ItemPayload } from '@marchante/domain';
+
+import { createShiftOpener } from '@/store/shifts/shiftOpener';
 
 import { useWorkspace } from '../appContext';
 
@@ -6,9 +8,7 @@ export function useShiftActions() {
   const workspace = useWorkspace();
   const { createId } = workspace.services.device;
   return {
-    /** Resolves with the shift id. */
-    openShift: async (openingCashCents: Cents) =>
-      (await workspace.submit('shift.create', createId(), { openingCashCents })).entityId,
+    openShift: workspace.getSingleton(createShiftOpener),
     addCashMovement: (movement: ItemPayload<'cashMovement.create'>) =>
       workspace.submit('cashMovement.create', createId(), movement),
     voidCashMovement: (movementId: string) =>
