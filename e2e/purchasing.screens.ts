@@ -180,6 +180,36 @@ test('a supplier, its debt and its prices', async ({ page }) => {
   await captureScreen(page, 'prices-percentage');
 });
 
+test('a change of prices that a restart interrupted', async ({ page }) => {
+  const store = new MemoryStore();
+  for (let index = 1; index <= 150; index++)
+    store.addProduct({ name: `Galletas ${index}`, category: 'Abarrotes', priceCents: 2000 });
+  await openStore(page, store);
+  await openTab(page, 'Productos');
+  await press(page, 'Más acciones');
+  await press(page, /^Subir o bajar precios/);
+  await press(page, /^Productos de/);
+  await press(page, /^Abarrotes/);
+  await fillField(page, 'Porcentaje', '10');
+  await page.evaluate(() => {
+    const { setItem } = Storage.prototype;
+    const itemKeys = new Set();
+    Storage.prototype.setItem = function (key, value) {
+      if (key.includes('/outbox/')) itemKeys.add(key.split('/').at(-1));
+      if (key.includes('/outbox/') && itemKeys.size > 1)
+        throw new Error(`The write of ${key} failed`);
+      setItem.call(this, key, value);
+    };
+  });
+  await press(page, 'Cambiar 150 precios');
+  await getButton(page, 'Terminar el cambio').waitFor();
+  await page.reload();
+  await openTab(page, 'Productos');
+  await captureScreen(page, 'prices-unfinished-notice');
+  await press(page, 'Revisar');
+  await captureScreen(page, 'prices-unfinished');
+});
+
 test('expiring goods and waste', async ({ page }) => {
   await openStore(page, buildShop());
   await openTab(page, 'Productos');
