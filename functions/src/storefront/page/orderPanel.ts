@@ -43,11 +43,13 @@ export function renderOrderPanel(
         <span class="order-total"></span>
       </p>
       <p class="hint"><span id="total-notes"></span> ${messages.orderHint}</p>
-      <p id="quote-failed" class="notice danger" role="alert" hidden>${messages.quoteFailed}</p>
-      <button id="send-order" class="button primary">
-        ${renderIcon('whatsapp')} ${messages.sendOrder}
-      </button>
       <button id="clear-order" class="button plain">${messages.clearOrder}</button>
+      <div class="send-bar">
+        <p id="quote-failed" class="notice danger" role="alert" hidden>${messages.quoteFailed}</p>
+        <button id="send-order" class="button primary">
+          ${renderIcon('whatsapp')} ${messages.sendOrder}
+        </button>
+      </div>
     </dialog>
     <template id="order-line">
       <li class="row">

@@ -150,15 +150,16 @@ footer a { display: inline-block; padding: 15px; text-decoration: underline }
 #line-count { min-width: 26px; padding: 3px 6px; border-radius: 13px; background: var(--on-primary); color: var(--primary); font-size: 0.875rem }
 dialog {
   width: 100%; max-width: 520px; max-height: 90vh; margin: auto auto 0;
-  padding: 12px 16px max(8px, env(safe-area-inset-bottom));
+  padding: 12px 16px 0;
   border: 0; border-radius: 20px 20px 0 0; background: var(--card); color: inherit;
 }
-dialog[open] { display: flex; flex-direction: column }
-dialog > * { flex: none }
-#order-lines { flex: 0 1 auto; min-height: 64px; overflow-y: auto }
 dialog::backdrop { background: rgb(0 0 0 / 0.55) }
 dialog li { padding-block: 8px; border-bottom: 1px solid var(--border) }
-dialog > .hint { margin-block: 4px 16px }
+dialog > .hint { margin-top: 4px }
+.send-bar {
+  position: sticky; bottom: 0; margin-inline: -16px; padding: 12px 16px max(12px, env(safe-area-inset-bottom));
+  border-top: 1px solid var(--border); background: var(--card);
+}
 #total-notes { color: var(--text) }
 .line-change { color: var(--warning); font-size: 0.8125rem; font-weight: 600 }
 .unavailable .line-name { color: var(--secondary); text-decoration: line-through }
