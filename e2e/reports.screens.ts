@@ -87,7 +87,7 @@ test('result', async ({ page }) => {
 
 test('a store with no costs', async ({ page }) => {
   const store = new MemoryStore({ plan: 'basic' });
-  const product = store.addProduct({ name: 'Gelatina casera', priceCents: 1500 });
+  const product = store.addProduct({ name: 'Gelatina casera', priceCents: 1500, stockMilli: 9000 });
   store.addSale({ shiftId: store.openShift(), lines: [{ product, quantityMilli: 3000 }] });
   await openStore(page, store);
   await openTab(page, 'Caja');

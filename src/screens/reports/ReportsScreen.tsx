@@ -131,7 +131,10 @@ export function ReportsScreen() {
         ) : (
           <EmptyResult period={period} />
         )}
-        <UncostedSalesNotice isBesideResult costRecords={sources.summaries} />
+        <UncostedSalesNotice
+          isBesideResult={isNetResultKnown(result)}
+          costRecords={sources.summaries}
+        />
         {laterReversalCents > 0 && (
           <Notice
             message={t('reports.laterReversals', { amount: formatMoney(laterReversalCents) })}

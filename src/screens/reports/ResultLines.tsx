@@ -37,7 +37,7 @@ export function ResultLines({ period, result }: { period: Period; result: NetRes
   const navigation = useNavigation();
   const palette = usePalette();
   const lines = listResultLines(result);
-  const barExtents = getBarExtents(lines.map((line) => line.amountCents));
+  const barExtents = getBarExtents(lines.map((line) => line.amountCents ?? 0));
   return (
     <RowGroup>
       {lines.map((line, index) => {
@@ -51,11 +51,11 @@ export function ResultLines({ period, result }: { period: Period; result: NetRes
           >
             <Row>
               <Text fill>{t(`reports.lines.${line.name}`)}</Text>
-              <Text variant="bodyStrong">{formatResultLine(line)}</Text>
+              <Text variant="bodyStrong">{formatResultLine(t, line)}</Text>
               <Icon name="chevron-right" color="secondary" />
             </Row>
             <View aria-hidden style={[styles.track, { backgroundColor: palette.muted }]}>
-              {line.amountCents !== 0 && (
+              {Boolean(line.amountCents) && (
                 <View style={[styles.bar, barExtents[index], { backgroundColor }]} />
               )}
             </View>

@@ -91,6 +91,15 @@ test('the result of sales that all lack a cost is not zero', async () => {
   expect(screen.getByLabelText('Te quedó: Sin costos')).toBeOnTheScreen();
 });
 
+test('the sales line shows the sales when they all lack a cost', async () => {
+  const soda = store.addProduct({ name: 'Refresco', priceCents: 2000 });
+  store.addSale({ shiftId, lines: [{ product: soda }] });
+
+  await openReports();
+
+  expect(screen.getByRole('button', { name: /^Ventas/ })).toHaveTextContent(/\$20\.00/);
+});
+
 test('the result is not compared with a day whose sales all lack a cost', async () => {
   const soda = store.addProduct({ name: 'Refresco', priceCents: 2000 });
   store.addSale({ shiftId, lines: [{ product: soda }] }, getYesterdayOptions());
@@ -106,7 +115,7 @@ test('entering a missing cost brings its sales into the result', async () => {
   store.addSale({ shiftId, lines: [{ product: soda }] });
   await openReports();
 
-  await press(/^\$20\.00 más en ventas sin costo/);
+  await press(/^\$20\.00 en ventas sin costo/);
   await press('Poner 1 costo');
   await pressKeys('14');
   await press('Guardar costo');
