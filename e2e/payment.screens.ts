@@ -101,7 +101,7 @@ test('split payment', async ({ page }) => {
   await selectPaymentMethod(page, 'Fiado');
   await press(page, 'Cambiar');
   await press(page, /Fonda del Mercado/);
-  await captureScreen(page, 'payment-credit-blocked');
+  await captureScreen(page, 'payment-credit-over-limit');
   await press(page, 'Subir su límite');
   await captureScreen(page, 'payment-credit-limit');
   await press(page, 'Cerrar');
