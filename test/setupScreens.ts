@@ -1,10 +1,12 @@
 import { configure } from '@testing-library/react-native';
 
 import { loadWithoutBuffer } from './loadWithoutBuffer';
+import { waitIfNearMidnight } from './waitIfNearMidnight';
 
 // With a cold cache, the first test of a file also transforms the modules that load lazily.
 jest.setTimeout(90_000);
 configure({ asyncUtilTimeout: 10_000 });
+beforeEach(waitIfNearMidnight);
 
 loadWithoutBuffer(() => require('@exodus/bytes/encoding-lite.js'));
 
