@@ -67,16 +67,15 @@ function PurchaseOrderForm({ title, draftName, draft }: PurchaseOrderFormProps) 
   const [note, setNote] = useState(restored.note);
   const editor = useOrderLines(() => restored.lines);
   const details: OrderDetails = { supplierId, note, lines: editor.lines };
+  const isEdited = hasChangedFields(initial, details);
   const { removeDraft } = useDraftStorage(
     draftName,
-    hasChangedFields(initial, details)
+    isEdited
       ? { purchaseOrderId, isNew: !order, changes: pickChangedFields(initial, details) }
       : null,
   );
-  const { allowLeaving } = useDiscardGuard(
-    hasChangedFields<OrderDetails>(order ?? { ...initial, lines: [] }, details),
-    removeDraft,
-  );
+  const hasUnsavedSuggestion = !order && editor.lines.length > 0;
+  const { allowLeaving } = useDiscardGuard(isEdited || hasUnsavedSuggestion, removeDraft);
 
   function addSuggestedLines(): void {
     if (editor.lines.length >= MAX_ORDER_LINE_COUNT)
