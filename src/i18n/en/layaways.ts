@@ -136,7 +136,7 @@ export const layaways: typeof spanish = {
   itemTypes: {
     'layaway.create': 'Layaway',
     'layaway.update': 'Layaway due date',
-    'layawayPayment.create': 'Layaway instalment',
+    'layawayPayment.create': 'Layaway installment',
     'layawayDelivery.create': 'Layaway delivery',
     'layawayCancellation.create': 'Layaway cancellation',
   },
