@@ -47,7 +47,10 @@ export function scaleInteger(value: number | bigint, multiplier: number, divisor
 }
 
 export function calculateLineTotal(line: { unitPriceCents: Cents; quantityMilli: Milli }): Cents {
-  return toCents(scaleInteger(line.unitPriceCents, line.quantityMilli, ONE_UNIT));
+  const { unitPriceCents, quantityMilli } = line;
+  // Whole units need no rounding, which skips the BigInt arithmetic for most lines.
+  if (quantityMilli % ONE_UNIT === 0) return toCents((quantityMilli / ONE_UNIT) * unitPriceCents);
+  return toCents(scaleInteger(unitPriceCents, quantityMilli, ONE_UNIT));
 }
 
 export function calculateBaseQuantity(line: { quantityMilli: Milli; factorMilli: Milli }): Milli {

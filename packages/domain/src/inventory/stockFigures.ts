@@ -46,8 +46,6 @@ export function getPackageEquivalent(product: Product, quantityMilli: number) {
 /** Negative stock is worth nothing. */
 export function calculateStockValue(quantityMilli: Milli, costCents: Cents): Cents {
   if (quantityMilli <= 0) return ZERO_CENTS;
-  // Whole units need no rounding, which skips the BigInt arithmetic for most of a catalog.
-  if (quantityMilli % ONE_UNIT === 0) return toCents((quantityMilli / ONE_UNIT) * costCents);
   return calculateLineTotal({ unitPriceCents: costCents, quantityMilli });
 }
 
