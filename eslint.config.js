@@ -116,11 +116,14 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    ignores: ['src/services/**'],
+    ignores: ['src/services/**', 'src/i18n/useTranslation.tsx'],
     rules: {
       'no-restricted-imports': [
         'error',
-        { patterns: ['firebase/*', '@react-native-async-storage/*', 'expo-secure-store'] },
+        {
+          patterns: ['firebase/*', '@react-native-async-storage/*', 'expo-secure-store'],
+          paths: [{ name: 'react-i18next', message: "Import from '@/i18n/useTranslation'." }],
+        },
       ],
     },
   },

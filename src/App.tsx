@@ -5,7 +5,6 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -21,6 +20,7 @@ import {
   type AppContextValue,
 } from './hooks/appContext';
 import { i18n } from './i18n';
+import { TranslationProvider } from './i18n/useTranslation';
 import { NotificationHost } from './navigation/NotificationHost';
 import { OrderLinkHost } from './navigation/OrderLinkHost';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -60,13 +60,13 @@ export function App({ runtime }: { runtime: AppRuntime }) {
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
+          <TranslationProvider>
             <QueryClientProvider client={queryClient}>
               <AppContext value={context}>
                 <ThemedApp />
               </AppContext>
             </QueryClientProvider>
-          </I18nextProvider>
+          </TranslationProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -1,7 +1,6 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
-import { I18nextProvider } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, Text, TextInput } from 'react-native';
 import {
   KeyboardController,
@@ -10,7 +9,7 @@ import {
 } from 'react-native-keyboard-controller';
 import { PaperProvider } from 'react-native-paper';
 
-import { i18n } from '@/i18n';
+import { TranslationProvider } from '@/i18n/useTranslation';
 import { THEMES } from '@/theme/themes';
 
 import { FloatingButton } from './molecules/FloatingButton';
@@ -27,7 +26,7 @@ let backListeners;
 
 function TestApp({ children }) {
   return (
-    <I18nextProvider i18n={i18n}>
+    <TranslationProvider>
       <NavigationContainer ref={navigationRef}>
         <PaperProvider theme={THEMES.light.paper}>
           <OverlayHost>
@@ -39,7 +38,7 @@ function TestApp({ children }) {
           <Toast message="Guardado" onDismiss={jest.fn()} />
         </PaperProvider>
       </NavigationContainer>
-    </I18nextProvider>
+    </TranslationProvider>
   );
 }
 
@@ -218,11 +217,7 @@ describe('the toast', () => {
   });
 
   test('rests on a footer that is taller than usual', async () => {
-    await renderOverlay(
-      <Screen footer={<Text>Cobrar</Text>}>
-        <Toast message="Guardado" onDismiss={jest.fn()} />
-      </Screen>,
-    );
+    await renderScreenWithFooter();
 
     fireEvent(screen.getByTestId('footer-toast-clearance'), 'layout', {
       nativeEvent: { layout: { height: 140 } },

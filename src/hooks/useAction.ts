@@ -1,8 +1,8 @@
 import { getErrorCode } from '@marchante/domain';
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useFeedback } from './useFeedback';
 

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Workspace } from '@/store/Workspace';
 
 import { useWorkspace } from './appContext';

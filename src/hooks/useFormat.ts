@@ -9,19 +9,19 @@ import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { formatStock } from '@/i18n/formatStock';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useWorkspace } from './appContext';
 import { useStoreProfile } from './useDocuments';
 
 /** Formats quantities and dates in the app's language and the store's timezone. */
 export function useFormat() {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const { clock } = useWorkspace();
   const { timezone } = useStoreProfile();
-  const locale = i18n.language === 'en' ? enUS : es;
+  const locale = language === 'en' ? enUS : es;
 
   return useMemo(() => {
     const getDate = (timestampMs: number) => getBusinessDate({ timestampMs, timezone });

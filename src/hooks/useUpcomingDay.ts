@@ -1,5 +1,6 @@
 import { addBusinessDays } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useFormat } from './useFormat';
 

@@ -1,12 +1,12 @@
 import type { OrderLink } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useSessionStage } from '@/hooks/account/useSessionStage';
 import { usePendingOrderLink } from '@/hooks/storefront/usePendingOrderLink';
 import { usePermission } from '@/hooks/useAccess';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 function OrderNavigator({ link, onHandled }: { link: OrderLink; onHandled(): void }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { translateErrorCode } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { createThemedStyles } from '@/theme/themedStyles';
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';

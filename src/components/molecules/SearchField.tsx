@@ -1,6 +1,7 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useControlStyles } from './Field';
 import { Icon } from '../atoms/Icon';

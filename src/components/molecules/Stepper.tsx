@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { createThemedStyles } from '@/theme/themedStyles';
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 

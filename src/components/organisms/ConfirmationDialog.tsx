@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
 import { Button } from '../atoms/Button';

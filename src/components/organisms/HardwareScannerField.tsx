@@ -1,8 +1,9 @@
 import { splitMultiplier } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { scannerInput } from '../scanner/scannerInput';
 import { isTabKey, useFocusedFieldCount } from '../scanner/useScanFilter';

@@ -1,9 +1,9 @@
 import { matchesQuery } from '@marchante/domain';
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 import { Sheet } from './Sheet';

@@ -1,6 +1,7 @@
 import { AppError } from '@marchante/domain';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useServices, useSession } from '../appContext';
 import { useAction } from '../useAction';

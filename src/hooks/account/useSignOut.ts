@@ -1,7 +1,7 @@
 import { formatMoney, getMemberOutboxStatus, listCentsByMethod } from '@marchante/domain';
 import { useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { getMemberItems } from '@/store/account/sessionStore';
 
 import { useSession, useWorkspace } from '../appContext';

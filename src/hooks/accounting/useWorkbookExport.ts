@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { exportWorkbook } from '@/store/accounting/exportWorkbook';
 import { isMonthCached } from '@/store/accounting/monthRecords';
 import { XLSX_MIME_TYPE } from '@/store/accounting/xlsx';

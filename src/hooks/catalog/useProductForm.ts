@@ -18,8 +18,8 @@ import {
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { readVariants } from '@/store/catalog/readVariants';
 import { submitProductChanges } from '@/store/catalog/submitProductChanges';
 import type { Workspace } from '@/store/Workspace';

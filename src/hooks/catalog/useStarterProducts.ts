@@ -7,15 +7,15 @@ import {
   type Trade,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { submitProductChanges } from '@/store/catalog/submitProductChanges';
 
 import { useWorkspace } from '../appContext';
 
 /** The usual products of `trades` that the catalog lacks. `addProducts` takes the form's row for each of them. */
 export function useStarterProducts(trades: readonly Trade[]) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const workspace = useWorkspace();
   const getSavedProducts = () => workspace.documents.getDocuments('products');
   const getSavedNames = () =>
@@ -23,7 +23,7 @@ export function useStarterProducts(trades: readonly Trade[]) {
 
   const [products] = useState(() => {
     const savedNames = getSavedNames();
-    return listStarterProducts(trades, i18n.language === 'en' ? 'en' : 'es').filter(
+    return listStarterProducts(trades, language === 'en' ? 'en' : 'es').filter(
       ({ name }) => !savedNames.has(getNameKey(name)),
     );
   });

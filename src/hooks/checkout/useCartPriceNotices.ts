@@ -1,8 +1,8 @@
 import { calculateCartTotal, formatMoney } from '@marchante/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { PriceNotice } from '@/store/checkout/cartPrices';
 
 import { useAppContext, useWorkspace } from '../appContext';

@@ -9,10 +9,10 @@ import {
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 import { createCartStore } from '@/store/checkout/cartStore';
 import {
   createCheckoutStore,

@@ -1,5 +1,6 @@
 import { formatMoney, removeCartExchange, type CartExchange } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useMemberCartStore } from './useCart';
 import { useFeedback } from '../useFeedback';

@@ -6,7 +6,8 @@ import {
   buildNewProductLine,
   type NewProductForm,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useCheckoutActions } from './useCheckout';
 import { useWorkspace } from '../appContext';

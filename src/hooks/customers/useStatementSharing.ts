@@ -10,8 +10,8 @@ import {
   type StoreDocument,
   type Ticket,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { filterDocuments } from '@/store/queries/storeQuery';
 
 import { getMovementLabel } from './movementLabel';

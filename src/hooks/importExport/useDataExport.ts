@@ -1,5 +1,4 @@
-import { useTranslation } from 'react-i18next';
-
+import { useTranslation } from '@/i18n/useTranslation';
 import { buildAllShiftsQuery, exportCloses } from '@/store/importExport/exportCloses';
 import { exportCustomers } from '@/store/importExport/exportCustomers';
 import { buildAllLayawaysQuery, exportLayaways } from '@/store/importExport/exportLayaways';

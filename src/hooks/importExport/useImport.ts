@@ -1,7 +1,7 @@
 import { hasMainColumns, type ImportAnswers, type ImportKind } from '@marchante/domain';
 import { useEffect, useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   buildImportSource,
   hasImportChoices,

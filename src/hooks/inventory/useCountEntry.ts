@@ -1,7 +1,7 @@
 import { ONE_UNIT, type Milli, type StoreDocument, isMeasuredKind } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { createCountDraftStore } from '@/store/inventory/countDraftStore';
 
 import { useWorkspace } from '../appContext';

@@ -9,7 +9,8 @@ import {
   type Zones,
 } from '@marchante/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useWorkspace } from '../appContext';
 import { useDocument } from '../useDocuments';

@@ -1,5 +1,6 @@
 import { getKnownQuantity, type WasteLine } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useWorkspace } from '../appContext';
 import { useFeedback } from '../useFeedback';

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useServices } from '../appContext';
 import { useBarcodeLookup, type BarcodeMatch } from '../catalog/useBarcodeLookup';

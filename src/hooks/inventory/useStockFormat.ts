@@ -4,7 +4,8 @@ import {
   type BaseUnit,
   type Product,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useFormat } from '../useFormat';
 

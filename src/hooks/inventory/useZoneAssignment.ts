@@ -1,5 +1,6 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useFeedback } from '../useFeedback';
 import { useFloorPlanActions } from './useFloorPlan';

@@ -8,9 +8,9 @@ import {
   type CountedQuantity,
 } from '@marchante/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import {
   createCountDraftStore,
   getCountZoneId,

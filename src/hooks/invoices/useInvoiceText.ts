@@ -6,9 +6,9 @@ import {
   type InvoiceError,
   type InvoicePeriod,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { translateErrorCode } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useFormat } from '../useFormat';
 

@@ -1,7 +1,7 @@
 import { buildLabelSheets, createBarcodeGenerator, type Ticket } from '@marchante/domain';
 import { useEffect, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { findLabelBarcode } from '@/store/labels/labelBarcodes';
 import { buildLabelTicket, prepareLabels } from '@/store/labels/labelTickets';
 

@@ -10,8 +10,8 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { createUnresolvedChargeIndex } from '@/store/terminals/unresolvedChargeIndex';
 
 import { useLayawayActions } from './useLayawayActions';

@@ -13,7 +13,8 @@ import {
   type Ticket,
   type TicketRow,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { buildCancellationRows, describeInstalment } from './layawayText';
 import { useServices } from '../appContext';

@@ -1,7 +1,7 @@
 import type { PushMessage } from '@marchante/domain';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { createMemberPush } from '@/store/notifications/memberPush';
 import {
   dismissMessages,

@@ -16,8 +16,8 @@ import {
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { areChargesLoading, takeCartPayment } from '@/store/checkout/cartPayment';
 
 import { useCartProgress } from './useCartProgress';

@@ -11,7 +11,8 @@ import {
   type TicketRow,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { buildCustomerRows, buildExchangeRows } from './accountTicketRows';
 import { buildSaleLineRows } from '../pricing/saleLineRows';

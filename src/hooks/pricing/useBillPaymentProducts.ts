@@ -1,6 +1,6 @@
 import { buildBillPaymentProduct, type Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { createBillPaymentIndex } from '@/store/pricing/productIndexes';
 
 import { useWorkspace } from '../appContext';

@@ -1,6 +1,6 @@
 import { findFeaturedPromotion, getPresentations, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { createPromotionIndex } from '@/store/pricing/promotionIndex';
 
 import { useIndex } from '../useIndex';

@@ -1,6 +1,7 @@
 import type { PromotionTarget, StoreDocument } from '@marchante/domain';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useWorkspace } from '../appContext';
 import { useVariantLookup } from '../catalog/useVariantLookup';

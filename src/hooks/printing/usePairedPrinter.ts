@@ -1,7 +1,7 @@
 import { getErrorCode, type Ticket } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { PairedPrinter } from '@/store/preferencesStore';
 import { openCashDrawer, printOnPrinter } from '@/store/printing/printJobs';
 

@@ -1,8 +1,8 @@
 import { formatMoney, type Ticket } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import type { BluetoothDevice } from '@/services/bluetooth/types';
 import type { PairedPrinter } from '@/store/preferencesStore';
 import { encodeBarcode } from '@/store/printing/encodeBarcode';

@@ -9,7 +9,8 @@ import {
   type OrderLine,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useWorkspace } from '../appContext';
 import { usePermission } from '../useAccess';

@@ -19,8 +19,8 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { readSuggestionSources } from '@/store/purchasing/suggestionSources';
 
 import { useWorkspace } from '../appContext';

@@ -11,7 +11,8 @@ import {
   type Ticket,
   type TicketRow,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { usePermission } from '../useAccess';
 import { useDocument, useStoreProfile } from '../useDocuments';

@@ -9,8 +9,8 @@ import {
   type PriceProposal,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { useTranslation } from '@/i18n/useTranslation';
 import { reverseReplacements, type PriceReplacement } from '@/store/catalog/priceChangeStore';
 
 import { getPriceRowKey, type PriceChoices } from './priceReviewDraft';

@@ -1,5 +1,6 @@
 import { formatPhoneNumber, type Supplier } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useWeekdayNames } from './useWeekdayNames';
 

@@ -7,7 +7,8 @@ import {
   type Period,
 } from '@marchante/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useNetResult } from './useNetResult';
 import { useFormat } from '../useFormat';

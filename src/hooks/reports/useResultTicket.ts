@@ -7,7 +7,8 @@ import {
   type Ticket,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStoreProfile } from '../useDocuments';
 import { useFormat } from '../useFormat';

@@ -1,7 +1,7 @@
 import type { Period } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { capitalize } from '@/i18n/capitalize';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useFormat } from '../useFormat';
 

@@ -12,9 +12,9 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { getSaleLineName } from '@/i18n/saleLineName';
+import { useTranslation } from '@/i18n/useTranslation';
 import { listCarts } from '@/store/checkout/cartDraft';
 import { createCartStore } from '@/store/checkout/cartStore';
 

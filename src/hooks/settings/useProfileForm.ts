@@ -1,7 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { storeProfileDetailsSchema, type StoreProfileDetails } from '@marchante/domain';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useWorkspace } from '../appContext';
 import { useAction } from '../useAction';

@@ -9,7 +9,8 @@ import {
   type TicketRow,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import {
   buildCloseChangeRows,

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStorefront } from './useStorefront';
 import { useWorkspace } from '../appContext';
@@ -11,7 +12,7 @@ import { useWorkspace } from '../appContext';
  * changes have reached the public catalog.
  */
 export function usePreviewUrl() {
-  const { i18n } = useTranslation();
+  const { language } = useTranslation();
   const workspace = useWorkspace();
   const theme = useTheme().dark ? 'dark' : 'light';
   const { url } = useStorefront();
@@ -24,7 +25,7 @@ export function usePreviewUrl() {
   useEffect(() => mutate(), [mutate]);
 
   return {
-    url: url && data && `${url}?theme=${theme}&lang=${i18n.language}&preview=${data.refreshedAtMs}`,
+    url: url && data && `${url}?theme=${theme}&lang=${language}&preview=${data.refreshedAtMs}`,
     error,
     reload: () => mutate(),
   };

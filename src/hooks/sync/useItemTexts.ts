@@ -1,7 +1,7 @@
 import { formatMoney, type ItemSummary } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { getItemTypeLabel } from '@/i18n/itemTypeLabels';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { useStockFormat } from '../inventory/useStockFormat';
 

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { FormTextField, type FormBinding } from '@/components/molecules/FormTextField';
+import { useTranslation } from '@/i18n/useTranslation';
 
 type FieldProps<Values extends FieldValues, Output> = FormBinding<Values, Output> & {
   /** Runs on the keyboard's action key. */

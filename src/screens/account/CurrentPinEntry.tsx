@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import type { Enrolment } from '@/hooks/account/useEnrolments';
 import { usePinCheck } from '@/hooks/account/usePinCheck';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PinEntry } from './PinEntry';
 import { SignInAgainSheet } from './SignInAgainSheet';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { useActiveEnrolment, type Enrolment } from '@/hooks/account/useEnrolments';
@@ -8,6 +6,7 @@ import { useWorkspace } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { NoAccessScreen } from './NoAccessScreen';
 import { SignInAgainButton } from './SignInAgainButton';

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/molecules/Notice';
 import { useExpiredMember } from '@/hooks/account/useEnrolments';
 import { useWorkspace } from '@/hooks/appContext';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SignInAgainButton } from './SignInAgainButton';
 

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import type { InviteCodeForm } from '@/hooks/account/useInviteCodeForm';
 import { useServices } from '@/hooks/appContext';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CameraScanner } from '../shared/CameraScanner';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useAuthentication } from '@/hooks/account/useAuthentication';
 import { useInviteCodeForm } from '@/hooks/account/useInviteCodeForm';
 import { useSession } from '@/hooks/appContext';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 import { InviteCodeFields } from './InviteCodeFields';

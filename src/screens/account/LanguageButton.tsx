@@ -1,16 +1,15 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { usePreferences } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LANGUAGE_CHOICES } from '../settings/languageChoices';
 
 /** Switches to the other language, for someone who cannot reach Settings yet. */
 export function LanguageButton() {
-  const { i18n } = useTranslation();
+  const { language } = useTranslation();
   const update = useAction(usePreferences((state) => state.updatePreferences));
   const [spanish, english] = LANGUAGE_CHOICES;
-  const { value, label } = i18n.language === spanish.value ? english : spanish;
+  const { value, label } = language === spanish.value ? english : spanish;
   return <Button variant="plain" label={label} onPress={() => update.run({ language: value })} />;
 }

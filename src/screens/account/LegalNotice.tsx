@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { useLegalPages } from '@/hooks/account/useLegalPages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Ends a form that creates an account. */
 export function LegalNotice() {

@@ -3,7 +3,6 @@ import { credentialsSchema } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useAuthentication } from '@/hooks/account/useAuthentication';
 import { useAction } from '@/hooks/useAction';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { EmailField } from './CredentialFields';
 import { SubmitButton } from './SubmitButton';

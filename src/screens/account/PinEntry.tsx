@@ -1,12 +1,12 @@
 import { PIN_LENGTH } from '@marchante/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/templates/Screen';
 import { useActiveEnrolment } from '@/hooks/account/useEnrolments';
@@ -7,6 +6,7 @@ import { useSession } from '@/hooks/appContext';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CurrentPinEntry } from './CurrentPinEntry';
 import { NewPinEntry } from './NewPinEntry';

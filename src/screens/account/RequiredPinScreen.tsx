@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/templates/Screen';
 import { useWorkspace } from '@/hooks/appContext';
 import { useStoreProfile } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { NewPinEntry } from './NewPinEntry';
 

@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { useActiveEnrolment } from '@/hooks/account/useEnrolments';
 import { useMemberOutbox, useSignOut } from '@/hooks/account/useSignOut';
 import { useStoreProfile } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { NoAccessScreen } from './NoAccessScreen';
 import { SignInAgainButton } from './SignInAgainButton';

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import type { Enrolment } from '@/hooks/account/useEnrolments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SignInAgainSheet } from './SignInAgainSheet';
 

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { credentialsSchema, type Credentials } from '@marchante/domain';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -11,6 +10,7 @@ import type { Enrolment } from '@/hooks/account/useEnrolments';
 import { useInviteCodeForm } from '@/hooks/account/useInviteCodeForm';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PasswordField } from './CredentialFields';
 import { InviteCodeFields } from './InviteCodeFields';

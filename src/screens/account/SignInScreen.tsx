@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { credentialsSchema, getErrorCode, type Credentials } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useAuthentication } from '@/hooks/account/useAuthentication';
 import { useSession } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BrandHeader } from './BrandHeader';
 import { EmailField, PasswordField } from './CredentialFields';

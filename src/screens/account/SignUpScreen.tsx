@@ -6,7 +6,6 @@ import {
   newStoreSchema,
 } from '@marchante/domain';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Notice } from '@/components/molecules/Notice';
@@ -16,6 +15,7 @@ import { useAuthentication } from '@/hooks/account/useAuthentication';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { EmailField, PasswordField } from './CredentialFields';
 import { LegalNotice } from './LegalNotice';

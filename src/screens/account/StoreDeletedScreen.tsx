@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { useSession } from '@/hooks/appContext';
@@ -7,6 +5,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { NoAccessScreen } from './NoAccessScreen';
 

@@ -1,9 +1,9 @@
 import { MEXICAN_TIMEZONES, type NewStore } from '@marchante/domain';
 import type { Control, FieldPath } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { FormSelectField } from '@/components/organisms/SelectField';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const TIMEZONE_NAMES = Object.keys(MEXICAN_TIMEZONES) as (keyof typeof MEXICAN_TIMEZONES)[];
 

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { useEnrolments } from '@/hooks/account/useEnrolments';
 import { useSession } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Lets the others use a shared phone whose active member has no access. */
 export function SwitchUserButton() {

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Screen } from '@/components/templates/Screen';
 import { useEnrolments } from '@/hooks/account/useEnrolments';
 import { useSession } from '@/hooks/appContext';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CurrentPinEntry } from './CurrentPinEntry';
 

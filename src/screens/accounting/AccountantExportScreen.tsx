@@ -1,6 +1,5 @@
 import { addBusinessDays } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
@@ -12,6 +11,7 @@ import { useWorkbookExport } from '@/hooks/accounting/useWorkbookExport';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ExportFooter } from '../shared/ExportFooter';
 import { MonthField } from '../shared/MonthField';

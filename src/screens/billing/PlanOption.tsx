@@ -1,5 +1,4 @@
 import { formatShortMoney, PLANS, planSchema, type Plan } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -9,6 +8,7 @@ import { SelectionMark } from '@/components/atoms/SelectionMark';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { SPACING } from '@/theme/tokens';
 

@@ -8,7 +8,6 @@ import {
   type Plan,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
@@ -21,6 +20,7 @@ import { useStoreProfile } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PlanOption } from './PlanOption';
 import { PurchaseSheet } from './PurchaseSheet';

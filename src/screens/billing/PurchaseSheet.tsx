@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { formatMoney, planPurchaseSchema, type PaidPlan } from '@marchante/domain';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -14,6 +13,7 @@ import { useWorkspace } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface PurchaseProps {
   plan: PaidPlan;

@@ -1,9 +1,9 @@
 import { getSubscriptionStatus, RENEWAL_GRACE_MS, type Subscription } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Says what happens at the end of the paid month. */
 export function SubscriptionNotice({ subscription }: { subscription: Subscription }) {

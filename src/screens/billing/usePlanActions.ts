@@ -1,11 +1,11 @@
 import { getErrorCode, type PaidPlan } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useWorkspace } from '@/hooks/appContext';
 import type { useBilling } from '@/hooks/billing/useBilling';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The Plan screen's actions, with their confirmations and result messages. */
 export function usePlanActions(billing: ReturnType<typeof useBilling>) {

@@ -1,5 +1,4 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -9,6 +8,7 @@ import { useProductRestore } from '@/hooks/catalog/useProductRestore';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function ArchivedProduct({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();

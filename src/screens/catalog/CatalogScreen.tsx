@@ -6,7 +6,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -20,6 +19,7 @@ import { useBarcodeLookup } from '@/hooks/catalog/useBarcodeLookup';
 import { useCatalogRows } from '@/hooks/catalog/useCatalogRows';
 import { useProductCounts, type ProductFilter } from '@/hooks/catalog/useProductList';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CatalogMenu } from './CatalogMenu';
 import { ProductFilterBar } from './ProductFilterBar';

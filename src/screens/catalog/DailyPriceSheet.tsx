@@ -6,7 +6,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -19,6 +18,7 @@ import { useProductActions } from '@/hooks/catalog/useProductActions';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostWarning } from '../shared/BelowCostWarning';
 

@@ -5,7 +5,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
@@ -24,6 +23,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ArchivedProduct } from './ArchivedProduct';
 import { IdentitySection } from './editor/IdentitySection';

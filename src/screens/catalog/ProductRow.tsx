@@ -1,8 +1,8 @@
 import { formatMoney, getPresentations, type StoreDocument } from '@marchante/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/molecules/ListRow';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from '../shared/ProductPicture';
 import { StockLabel } from '../shared/StockLabel';

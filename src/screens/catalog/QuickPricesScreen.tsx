@@ -5,7 +5,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -20,6 +19,7 @@ import {
   type ProductFilter,
 } from '@/hooks/catalog/useProductList';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DailyPriceSheet } from './DailyPriceSheet';
 import { ProductFilterBar } from './ProductFilterBar';

@@ -1,5 +1,4 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
@@ -8,6 +7,7 @@ import { useProductRestore } from '@/hooks/catalog/useProductRestore';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { formatProductPrice } from './formatUnitPrice';
 

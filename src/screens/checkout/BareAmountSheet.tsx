@@ -1,9 +1,9 @@
 import { buildUnlistedLine, type Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { AmountSheet } from '@/components/organisms/KeypadSheet';
 import { useServices } from '@/hooks/appContext';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Sells an amount without a product or a name. */
 export function BareAmountSheet() {

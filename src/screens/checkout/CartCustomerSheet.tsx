@@ -1,8 +1,8 @@
 import { formatMoney, sumAccountMethods, sumPaymentsByMethod } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { useCart } from '@/hooks/checkout/useCart';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CustomerPickerSheet } from '../shared/CustomerPickerSheet';
 

@@ -1,11 +1,11 @@
 import { formatMoney, getPricedCart, sumDiscounts, sumPayments } from '@marchante/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ExchangeNotice } from '../sales/ExchangeNotice';
 import { ImpossibleDateNotice } from '../sync/ImpossibleDateNotice';

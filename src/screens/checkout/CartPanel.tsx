@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
@@ -8,6 +7,7 @@ import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 import { CartEntries } from './CartEntries';

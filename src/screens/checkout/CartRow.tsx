@@ -6,7 +6,6 @@ import {
   type CartEntry,
 } from '@marchante/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/atoms/Stack';
@@ -17,6 +16,7 @@ import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useLinePrice } from '@/hooks/checkout/useLinePrice';
 import { formatPromotionLabel } from '@/hooks/pricing/promotionLabel';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 

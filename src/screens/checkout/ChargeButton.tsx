@@ -1,10 +1,10 @@
 import { calculateAmountToCharge, formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function ChargeButton() {
   const { t } = useTranslation();

@@ -1,6 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/atoms/Stack';
@@ -12,6 +11,7 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useCartPriceNotices } from '@/hooks/checkout/useCartPriceNotices';
 import { useIsCartOpen } from '@/hooks/checkout/useCheckout';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { PRIMARY_ACTION_HEIGHT, SPACING, TABLET_MIN_WIDTH } from '@/theme/tokens';
 

@@ -1,11 +1,11 @@
 import { isMeasuredLine, setLineQuantity, type CartEntry } from '@marchante/domain';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { usePermission } from '@/hooks/useAccess';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ArchivedProductSheet } from './ArchivedProductSheet';
 import { BareAmountSheet } from './BareAmountSheet';

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Names the sale's customer, or offers to choose one. */
 export function CustomerBadge() {

@@ -1,5 +1,4 @@
 import { formatMoney, isCartEmpty, type Cart } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -10,6 +9,7 @@ import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useCartProgress } from '@/hooks/payment/useCartProgress';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function HeldCartsSheet() {
   const { t } = useTranslation();

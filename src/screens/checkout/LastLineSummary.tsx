@@ -8,7 +8,6 @@ import {
   ONE_UNIT,
   type CartEntry,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -18,6 +17,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 import { COMPACT_MAX_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { CustomerBadge } from './CustomerBadge';

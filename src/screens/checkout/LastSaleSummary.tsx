@@ -1,7 +1,6 @@
 import { getCashToGive, formatMoney, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -12,6 +11,7 @@ import { useWorkspace } from '@/hooks/appContext';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
 import { usePairedPrinter } from '@/hooks/printing/usePairedPrinter';
+import { useTranslation } from '@/i18n/useTranslation';
 import { COMPACT_MAX_FONT_SCALE, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { InvoiceButton } from '../invoices/InvoiceButton';

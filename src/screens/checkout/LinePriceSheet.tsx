@@ -7,7 +7,6 @@ import {
   type CartEntry,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Keypad } from '@/components/molecules/Keypad';
@@ -15,6 +14,7 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { Sheet } from '@/components/organisms/Sheet';
 import { usePricingCost } from '@/hooks/catalog/usePricingCost';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostWarning } from '../shared/BelowCostWarning';
 

@@ -5,13 +5,13 @@ import {
   setLineQuantity,
   type CartEntry,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { Stepper } from '@/components/molecules/Stepper';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 

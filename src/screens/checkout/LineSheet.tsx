@@ -6,7 +6,6 @@ import {
   setLinePresentation,
   type CartEntry,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -16,6 +15,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { formatDiscount } from './formatDiscount';
 import { formatLinePrice } from './formatUnitPrice';

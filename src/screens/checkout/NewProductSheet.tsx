@@ -10,7 +10,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -28,6 +27,7 @@ import { useNewProduct } from '@/hooks/checkout/useNewProduct';
 import { usePermission } from '@/hooks/useAccess';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsCopyIncomplete } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostWarning } from '../shared/BelowCostWarning';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';

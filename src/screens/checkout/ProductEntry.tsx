@@ -1,7 +1,6 @@
 import { findTrailingBarcode, splitMultiplier } from '@marchante/domain';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { BackHandler, type TextInput } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
@@ -11,6 +10,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { SearchField } from '@/components/molecules/SearchField';
 import { HardwareScannerField } from '@/components/organisms/HardwareScannerField';
 import { useCheckout, useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SearchResults } from './SearchResults';
 import { CameraScanner } from '../shared/CameraScanner';

@@ -1,9 +1,9 @@
 import { formatMoney, type CartExchange } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The goods that an exchange takes back, under the cart's own lines. */
 export function ReturnedLines({ exchange }: { exchange: CartExchange }) {

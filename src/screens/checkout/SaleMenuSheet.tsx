@@ -1,6 +1,5 @@
 import { canLayAway, isCartEmpty } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -10,6 +9,7 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
 import { useCanReturnContainers } from '@/hooks/pricing/useContainerReturn';
 import { useFeature, usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { formatDiscount } from './formatDiscount';
 

@@ -1,6 +1,5 @@
 import { getPresentations, isTypedBarcode, type ProductChoice } from '@marchante/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -13,6 +12,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { CardList } from '@/components/organisms/CardList';
 import { useSearchResults } from '@/hooks/catalog/useProductSearch';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

@@ -1,11 +1,11 @@
 import type { CartEntry } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Icon } from '@/components/atoms/Icon';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { useStockShortage } from '@/hooks/checkout/useStockShortage';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function StockWarning({ line }: { line: CartEntry }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { groupBy, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -10,6 +9,7 @@ import { Section } from '@/components/molecules/Section';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useVariantLookup } from '@/hooks/catalog/useVariantLookup';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 import { formatProductPrice } from './formatUnitPrice';

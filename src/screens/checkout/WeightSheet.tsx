@@ -15,7 +15,6 @@ import {
   type MeasuredUnit,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -26,6 +25,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { formatLinePrice } from './formatUnitPrice';
 

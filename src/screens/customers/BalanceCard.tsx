@@ -1,6 +1,5 @@
 import { formatMoney, type Cents, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
@@ -9,6 +8,7 @@ import { Column, Row } from '@/components/atoms/Stack';
 import { Text, type ContentColor } from '@/components/atoms/Text';
 import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const WARNING_USAGE_RATIO = 0.6;
 const DANGER_USAGE_RATIO = 0.9;

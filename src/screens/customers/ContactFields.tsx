@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormNameField } from '@/components/molecules/FormNameField';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The name and phone number of the enclosing FormProvider. `customerId` is undefined for a new customer. */
 export function ContactFields({ customerId }: { customerId?: string }) {

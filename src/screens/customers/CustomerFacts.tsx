@@ -5,7 +5,6 @@ import {
   type Customer,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Row } from '@/components/atoms/Stack';
@@ -13,6 +12,7 @@ import { ValueRow } from '@/components/molecules/ValueRow';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useServices } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Shortcuts to dial the customer and to read their tax details. */
 export function CustomerFacts({ customer }: { customer: Customer }) {

@@ -1,9 +1,9 @@
 import { formatMoney, formatPhoneNumber, type CustomerAccount } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CustomerAvatar } from './CustomerAvatar';
 

@@ -9,7 +9,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -26,6 +25,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useCustomerAccounts } from '@/hooks/customers/useCustomerAccounts';
 import { usePermission } from '@/hooks/useAccess';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CustomerRow } from './CustomerRow';
 import { SyncBadge } from '../shared/SyncBadge';

@@ -2,7 +2,6 @@ import { BLANK_TAX_DETAILS, sortByName, type CustomerFormValues } from '@marchan
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/atoms/Stack';
 import { FormTextField } from '@/components/molecules/FormTextField';
@@ -13,6 +12,7 @@ import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { SelectField } from '@/components/organisms/SelectField';
 import { useFeature } from '@/hooks/useAccess';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TaxDetailsFields } from '../shared/TaxDetailsFields';
 

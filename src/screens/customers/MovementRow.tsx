@@ -5,7 +5,6 @@ import {
   type LedgerEntry,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -13,6 +12,7 @@ import { useWorkspace } from '@/hooks/appContext';
 import { getMovementLabel } from '@/hooks/customers/movementLabel';
 import { usePermission } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/tokens';
 

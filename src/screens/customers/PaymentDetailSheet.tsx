@@ -1,5 +1,4 @@
 import { formatMoney, getPaidAmount, getPaymentCash, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
 import { MainFigure } from '@/components/molecules/MainFigure';
@@ -12,6 +11,7 @@ import { usePermission } from '@/hooks/useAccess';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { VoidButton } from '../shifts/VoidButton';
 

@@ -7,7 +7,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Keypad } from '@/components/molecules/Keypad';
@@ -17,6 +16,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AmountOutcome } from '../shared/AmountOutcome';
 import { usePayingShift } from '../shifts/usePayingShift';

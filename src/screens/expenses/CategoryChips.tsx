@@ -1,8 +1,8 @@
 import { expenseCategorySchema, type ExpenseCategory } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/atoms/Chip';
 import { Row } from '@/components/atoms/Stack';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface CategoryChipsProps {
   value: string;

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { expenseFormSchema, formatMoney } from '@marchante/domain';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Field } from '@/components/molecules/Field';
@@ -18,6 +17,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CategoryChips } from './CategoryChips';
 import { CalendarSheet } from '../shared/CalendarSheet';

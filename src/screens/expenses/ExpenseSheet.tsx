@@ -1,5 +1,4 @@
 import { formatMoney, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { MainFigure } from '@/components/molecules/MainFigure';
@@ -10,6 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface ExpenseSheetProps {
   expense: StoreDocument<'expenses'>;

@@ -8,7 +8,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -25,6 +24,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useDatedDocuments } from '@/hooks/reports/usePeriodDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CATEGORY_ICONS } from './categoryIcons';
 import { ExpenseSheet } from './ExpenseSheet';

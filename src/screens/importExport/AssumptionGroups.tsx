@@ -7,7 +7,6 @@ import {
   type QuestionKind,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -17,6 +16,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import type { AssumptionGroup } from '@/i18n/importAssumptions';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IconName } from '@/theme/icons';
 import { SPACING } from '@/theme/tokens';
 

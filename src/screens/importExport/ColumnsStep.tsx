@@ -1,6 +1,5 @@
 import { assignColumn, hasMainColumns, IMPORT_FIELDS, type ImportField } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/templates/Screen';
 import type { ImportSource } from '@/hooks/importExport/useImport';
 import { usePermission } from '@/hooks/useAccess';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const MAX_SAMPLE_LENGTH = 48;
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { SelectionMark } from '@/components/atoms/SelectionMark';
@@ -10,6 +9,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Screen } from '@/components/templates/Screen';
 import { useDataExport, type ExportKind } from '@/hooks/importExport/useDataExport';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ExportFooter } from '../shared/ExportFooter';
 import { MonthField } from '../shared/MonthField';

@@ -1,7 +1,6 @@
 import { formatCount, type ImportKind } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -11,6 +10,7 @@ import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
 import type { ImportPlan } from '@/hooks/importExport/useImport';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { groupByOutcome, OUTCOMES } from './planEntries';
 

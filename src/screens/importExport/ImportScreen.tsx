@@ -1,6 +1,5 @@
 import { hasMainColumns, type ImportKind } from '@marchante/domain';
 import { usePreventRemove } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Column } from '@/components/atoms/Stack';
@@ -10,6 +9,7 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useFocusedKeepAwake } from '@/hooks/checkout/useFocusedKeepAwake';
 import { useImport, type ProgressStepName } from '@/hooks/importExport/useImport';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ColumnsStep } from './ColumnsStep';
 import { DoneStep } from './DoneStep';

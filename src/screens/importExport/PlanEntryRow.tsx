@@ -8,11 +8,11 @@ import {
   type PlannedProduct,
   type SkippedRow,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import {
   describeCustomerChanges,

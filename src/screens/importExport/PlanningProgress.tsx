@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Replaces the review's button while a changed answer is applied to a long file. */
 export function PlanningProgress({ ratio }: { ratio: number }) {

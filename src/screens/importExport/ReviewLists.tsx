@@ -1,6 +1,5 @@
 import { isQuestionKind } from '@marchante/domain';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
@@ -9,6 +8,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { describeAssumption, type AssumptionGroup } from '@/i18n/importAssumptions';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AnswerControl, formatGroupTitle, type AnswerProps } from './AssumptionGroups';
 import type { Outcome, PlanEntry } from './planEntries';

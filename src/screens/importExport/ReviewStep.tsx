@@ -8,7 +8,6 @@ import {
 } from '@marchante/domain';
 import { usePreventRemove } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -27,6 +26,7 @@ import {
 } from '@/hooks/importExport/useImport';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { groupAssumptions } from '@/i18n/importAssumptions';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AssumptionGroups } from './AssumptionGroups';
 import { getCountParameters, groupByOutcome, OUTCOMES, type Outcome } from './planEntries';

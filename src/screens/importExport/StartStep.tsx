@@ -1,5 +1,4 @@
 import type { ImportKind } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/templates/Screen';
 import type { LastImport } from '@/hooks/importExport/useImport';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsCopyIncomplete, useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';
 

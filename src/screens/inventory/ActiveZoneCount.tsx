@@ -2,7 +2,6 @@ import { hasVariance, WHOLE_STORE_KEY, type StoreDocument } from '@marchante/dom
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -18,6 +17,7 @@ import { useCountEntry } from '@/hooks/inventory/useCountEntry';
 import { useScanFeedback } from '@/hooks/inventory/useScanFeedback';
 import { useCountedProducts, useCountProducts, useZoneName } from '@/hooks/inventory/useZoneCount';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CountEntryRow } from './CountEntryRow';
 import { CountFloorMap } from './CountFloorMap';

@@ -5,7 +5,6 @@ import {
   type StockMovementLine,
 } from '@marchante/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -17,6 +16,7 @@ import { ValueRow } from '@/components/molecules/ValueRow';
 import { CardList } from '@/components/organisms/CardList';
 import { useDocumentReader } from '@/hooks/inventory/useDocumentReader';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { VarianceBadge } from './VarianceBadge';
 import { ProductPicture } from '../shared/ProductPicture';

@@ -5,7 +5,6 @@ import {
   type CountedProduct,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/atoms/Stack';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -13,6 +12,7 @@ import { Stepper } from '@/components/molecules/Stepper';
 import type { CountEntry } from '@/hooks/inventory/useCountEntry';
 import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
 import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 
 import { VarianceBadge } from './VarianceBadge';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { useFloorPlan, useZoneProducts } from '@/hooks/inventory/useFloorPlan';
 import { useZoneCountStatus } from '@/hooks/inventory/useZoneCount';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { ZoneAppearance } from './FloorGrid';
 import { FloorMap } from './FloorMap';

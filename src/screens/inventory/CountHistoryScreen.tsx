@@ -1,6 +1,5 @@
 import { getZoneNames, type AppliedCount } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -17,6 +16,7 @@ import { useAppliedCounts, useZoneName } from '@/hooks/inventory/useZoneCount';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CountDifferences } from './CountDifferences';
 import { ListPlaceholder } from './ListPlaceholder';

@@ -4,13 +4,13 @@ import {
   type Milli,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Row } from '@/components/atoms/Stack';
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import type { CountEntry } from '@/hooks/inventory/useCountEntry';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ReservedStockNotice } from '../layaways/ReservedStockNotice';
 

@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -23,6 +22,7 @@ import { useExpiringGoods } from '@/hooks/inventory/useExpiringGoods';
 import { usePermission } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
 import { useUpcomingDay } from '@/hooks/useUpcomingDay';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ListPlaceholder } from './ListPlaceholder';
 import { ProductPicture } from '../shared/ProductPicture';

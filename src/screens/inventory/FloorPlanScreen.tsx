@@ -1,7 +1,6 @@
 import { getZoneNames, listZones, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useProductSearch } from '@/hooks/catalog/useProductSearch';
 import { useFloorPlan, useZoneProducts } from '@/hooks/inventory/useFloorPlan';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { ZoneAppearance } from './FloorGrid';
 import { FloorMap } from './FloorMap';

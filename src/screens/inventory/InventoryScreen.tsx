@@ -1,7 +1,6 @@
 import { formatCount, formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -15,6 +14,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useInventoryList, type InventoryFilter } from '@/hooks/inventory/useInventoryList';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { InventoryRow } from './InventoryRow';
 import { InventoryShortcuts } from './InventoryShortcuts';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { useExpiringGoods } from '@/hooks/inventory/useExpiringGoods';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function InventoryShortcuts() {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Screen } from '@/components/templates/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ListPlaceholder } from './ListPlaceholder';
 

@@ -1,5 +1,4 @@
 import type { BaseUnit, ProductMovement, StockMovementReason } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -7,6 +6,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { useStockFormat } from '@/hooks/inventory/useStockFormat';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/tokens';
 

@@ -1,13 +1,13 @@
 import type { StoreDocument } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { SearchField } from '@/components/molecules/SearchField';
 import { useScanHandler } from '@/components/scanner/useScanHandler';
 import { useBarcodeLookup } from '@/hooks/catalog/useBarcodeLookup';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ScanSheet } from '../shared/CameraScanner';
 

@@ -1,7 +1,6 @@
 import type { StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -12,6 +11,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useProductMovements, useReadsAllMovements } from '@/hooks/inventory/useProductMovements';
 import { useDocument } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ListPlaceholder } from './ListPlaceholder';
 import { MissingDocumentScreen } from './MissingDocumentScreen';

@@ -6,7 +6,6 @@ import {
   ZERO_MILLI,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { DashedDivider } from '@/components/atoms/DashedDivider';
@@ -19,6 +18,7 @@ import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
 import { useStockFormat } from '@/hooks/inventory/useStockFormat';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { StockLevelBadge } from './StockLevelBadge';
 import { ReservedStockNotice } from '../layaways/ReservedStockNotice';

@@ -1,7 +1,7 @@
 import { getStockLevel, type Product } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const LEVEL_TONES = {
   unknown: 'neutral',

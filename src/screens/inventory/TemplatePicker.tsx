@@ -1,6 +1,5 @@
 import { floorPlanTemplateSchema, type FloorPlanTemplate } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
@@ -12,6 +11,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { Screen } from '@/components/templates/Screen';
 import { useFloorPlanActions } from '@/hooks/inventory/useFloorPlan';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { SPACING } from '@/theme/tokens';
 

@@ -1,7 +1,7 @@
 import { formatQuantity, type BaseUnit } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function VarianceBadge({ varianceMilli, unit }: { varianceMilli: number; unit: BaseUnit }) {
   const { t } = useTranslation();

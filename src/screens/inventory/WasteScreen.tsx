@@ -11,7 +11,6 @@ import {
   type WasteLine,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -37,6 +36,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useDraftStorage } from '@/hooks/useFormDraft';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { WASTE_DRAFT_TYPE, type WasteDraft } from './wasteDraft';
 import { FormDraftLoader } from '../shared/FormDraftLoader';

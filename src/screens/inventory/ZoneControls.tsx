@@ -1,6 +1,5 @@
 import { stepZone, type Zone, type Zones, type ZoneTransform } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -8,6 +7,7 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 const STEPS = [

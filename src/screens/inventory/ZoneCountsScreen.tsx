@@ -1,6 +1,5 @@
 import { WHOLE_STORE_KEY } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useFloorPlan } from '@/hooks/inventory/useFloorPlan';
 import { useScanFeedback } from '@/hooks/inventory/useScanFeedback';
 import { useCountDraft, useZoneCountStatus } from '@/hooks/inventory/useZoneCount';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ActiveZoneCount } from './ActiveZoneCount';
 import { CountFloorMap } from './CountFloorMap';

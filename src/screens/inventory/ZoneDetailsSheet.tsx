@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { zoneDetailsSchema, type ZoneDetails } from '@marchante/domain';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { FormNameField } from '@/components/molecules/FormNameField';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface ZoneDetailsSheetProps {
   details: ZoneDetails;

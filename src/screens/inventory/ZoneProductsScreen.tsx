@@ -5,7 +5,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -20,6 +19,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useFloorPlan, useZoneProducts } from '@/hooks/inventory/useFloorPlan';
 import { useZoneAssignment } from '@/hooks/inventory/useZoneAssignment';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { MissingDocumentScreen } from './MissingDocumentScreen';
 import { ProductPicture } from '../shared/ProductPicture';

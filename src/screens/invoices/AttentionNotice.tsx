@@ -1,8 +1,8 @@
 import { needsAttention } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Counts the invoices that wait for a member, since an old one is far down the list. */
 export function AttentionNotice({ onShow }: { onShow(): void }) {

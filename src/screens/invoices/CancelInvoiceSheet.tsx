@@ -4,7 +4,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { SelectionMark } from '@/components/atoms/SelectionMark';
@@ -16,6 +15,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
 import { getKindKey } from '@/hooks/invoices/useInvoiceText';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface CancelInvoiceSheetProps {
   invoice: StoreDocument<'invoices'>;

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/molecules/Notice';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocumentQuery } from '@/hooks/useDocumentQuery';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { UncreditedReturns } from './UncreditedReturns';
 

@@ -1,10 +1,10 @@
 import { formatMoney, type CallableOutput } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { Notice } from '@/components/molecules/Notice';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** From about this many sales, a period can need several invoices. */
 const SPLIT_HINT_SALE_COUNT = 1000;

@@ -1,7 +1,6 @@
 import { getErrorCode, type UnlistedTaxRate } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -20,6 +19,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { GlobalInvoicePreview } from './GlobalInvoicePreview';
 import { getLatestPeriod, InvoicePeriodFields } from './InvoicePeriodFields';

@@ -5,11 +5,11 @@ import {
   type Invoice,
   type InvoiceDeferral,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
 import { ValueRow } from '@/components/molecules/ValueRow';
+import { useTranslation } from '@/i18n/useTranslation';
 
 function DeferralBalance({ paidCents, balanceCents }: InvoiceDeferral) {
   const { t } = useTranslation();

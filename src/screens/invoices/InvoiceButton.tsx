@@ -1,9 +1,9 @@
 import { calculateNetTotal, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { useFeature, usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface InvoiceButtonProps {
   sale: StoreDocument<'sales'>;

@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -25,6 +24,7 @@ import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CancelInvoiceSheet } from './CancelInvoiceSheet';
 import { InvoiceBalanceCard } from './InvoiceBalanceCard';

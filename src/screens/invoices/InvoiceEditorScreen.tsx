@@ -1,6 +1,5 @@
 import { calculateNetTotal, listUnratedItems, type UnlistedTaxRate } from '@marchante/domain';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
@@ -11,6 +10,7 @@ import { useSalesById } from '@/hooks/invoices/useInvoiceSales';
 import { useMissingTaxRates } from '@/hooks/invoices/useTaxRates';
 import { useDocument } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { InvoiceForm } from './InvoiceForm';
 import { TaxRatesForm } from './TaxRatesForm';

@@ -4,13 +4,13 @@ import {
   formatTaxRegime,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 type Fact = [label: string, value: string];
 

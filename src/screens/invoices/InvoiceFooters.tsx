@@ -1,6 +1,5 @@
 import { isWaitingForTaxRates, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -10,6 +9,7 @@ import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface FooterProps {
   invoice: StoreDocument<'invoices'>;

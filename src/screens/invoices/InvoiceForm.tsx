@@ -6,7 +6,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { Controller } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -24,6 +23,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useDocument } from '@/hooks/useDocuments';
 import { useScreenExit } from '@/hooks/useScreenExit';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { InvoiceTotalsCard } from './InvoiceTotalsCard';
 import { IssuerNotice } from './IssuerNotice';

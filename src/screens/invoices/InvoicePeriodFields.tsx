@@ -5,12 +5,12 @@ import {
   type InvoicePeriod,
   type Periodicity,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/organisms/SelectField';
 import { useInvoiceText } from '@/hooks/invoices/useInvoiceText';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const SELECTABLE_PERIOD_COUNT = 36;
 

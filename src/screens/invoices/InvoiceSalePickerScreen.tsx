@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -24,6 +23,7 @@ import { useUninvoicedSales } from '@/hooks/invoices/useInvoiceSales';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 type StoredSale = StoreDocument<'sales'>;
 

@@ -1,5 +1,4 @@
 import type { Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -23,6 +22,7 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OfflineNotice } from './OfflineNotice';
 import { TaxpayerFields } from '../shared/TaxDetailsFields';

@@ -1,7 +1,7 @@
 import { getInvoiceIssue, type Invoice, type InvoiceStatus } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { Tone } from '@/theme/tokens';
 
 const STATUS_TONES: Record<InvoiceStatus, Tone> = {

@@ -1,5 +1,4 @@
 import { isWaitingForTaxRates, type InvoiceError, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useInvoiceActions } from '@/hooks/invoices/useInvoiceActions';
@@ -8,6 +7,7 @@ import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OfflineNotice } from './OfflineNotice';
 

@@ -1,9 +1,9 @@
 import { formatMoney, formatTaxName, type InvoiceTotals } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { Card } from '@/components/atoms/Card';
 import { ValueRow } from '@/components/molecules/ValueRow';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function InvoiceTotalsCard({ totals }: { totals: InvoiceTotals }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { INVOICE_FILTERS, type InvoiceFilter } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -19,6 +18,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useInvoiceList } from '@/hooks/invoices/useInvoiceList';
 import { usePermission } from '@/hooks/useAccess';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AttentionNotice } from './AttentionNotice';
 import { InvoiceRow } from './InvoiceRow';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useSealExpiry } from '@/hooks/invoices/useSealExpiry';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Shown when the store has no seal certificate, or it is about to expire. */
 export function IssuerNotice() {

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/molecules/Notice';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function OfflineNotice({ message }: { message: string }) {
   const { t } = useTranslation();

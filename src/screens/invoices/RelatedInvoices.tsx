@@ -1,9 +1,9 @@
 import { isRelatedContent, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { useDocumentQuery } from '@/hooks/useDocumentQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { InvoiceRow } from './InvoiceRow';
 

@@ -1,9 +1,9 @@
 import { formatMoney, type Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface StampButtonProps {
   totalCents: Cents | undefined;

@@ -5,7 +5,6 @@ import {
   type TaxRateGroup,
   type TaxRateQuestion,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -13,6 +12,7 @@ import { Button } from '@/components/atoms/Button';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 const LISTED_NAME_COUNT = 3;

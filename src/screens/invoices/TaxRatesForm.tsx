@@ -6,7 +6,6 @@ import type {
   UnratedItem,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
@@ -17,6 +16,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useTaxRatesForm } from '@/hooks/invoices/useTaxRates';
 import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TaxRateGroupRow, TaxRateQuestionRow } from './TaxRateRows';
 

@@ -6,7 +6,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -20,6 +19,7 @@ import { useFeature } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface UncreditedReturnsProps {
   invoice: StoreDocument<'invoices'>;

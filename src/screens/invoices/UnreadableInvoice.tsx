@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ErrorState } from '@/components/molecules/ErrorState';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { useInvoiceKind } from '@/hooks/invoices/useInvoiceKind';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const ICONS = {
   global: 'account-group-outline',

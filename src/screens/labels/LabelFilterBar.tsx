@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import type { ProductFilter } from '@/hooks/catalog/useProductList';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductFilterBar } from '../catalog/ProductFilterBar';
 

@@ -1,9 +1,9 @@
 import { listLabelBarcodes, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { ListRow } from '@/components/molecules/ListRow';
 import { Stepper } from '@/components/molecules/Stepper';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { formatProductPrice } from '../checkout/formatUnitPrice';
 import { ProductPicture } from '../shared/ProductPicture';

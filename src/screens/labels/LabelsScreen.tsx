@@ -7,7 +7,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -28,6 +27,7 @@ import {
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LabelFilterBar, type LabelFilter } from './LabelFilterBar';
 import { LabelRow } from './LabelRow';

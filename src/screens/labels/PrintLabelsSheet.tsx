@@ -1,6 +1,5 @@
 import { formatCount, LABELS_PER_SHEET } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -11,6 +10,7 @@ import { TicketCard } from '@/components/organisms/TicketCard';
 import { useLabelPreview, useLabelPrinting } from '@/hooks/labels/useLabelPrinting';
 import type { LabelSelection } from '@/hooks/labels/useLabelSelection';
 import { usePairedPrinter } from '@/hooks/printing/usePairedPrinter';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const PAPERS = ['sheets', 'roll'] as const;
 

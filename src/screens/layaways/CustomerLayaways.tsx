@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { useOpenLayaways } from '@/hooks/layaways/useLayawayList';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LayawayRow } from './LayawayRow';
 

@@ -1,5 +1,4 @@
 import { calculateLayawayBalance, formatMoney, sumLayawayPayments } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
@@ -12,6 +11,7 @@ import { ValueRow } from '@/components/molecules/ValueRow';
 import { buildCancellationRows, describeLayawayStatus } from '@/hooks/layaways/layawayText';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { LayawayProps } from './LayawayLoader';
 

@@ -8,7 +8,6 @@ import {
   type LayawayRefundMethod,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -25,6 +24,7 @@ import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LayawayGoods } from './LayawayGoods';
 import { LayawayLoader, type LayawayProps } from './LayawayLoader';

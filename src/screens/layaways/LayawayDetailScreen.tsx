@@ -1,6 +1,5 @@
 import { formatMoney, formatPhoneNumber, getCollectedAmount } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -19,6 +18,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DueDateRow } from './DueDateRow';
 import { LayawayBalanceCard } from './LayawayBalanceCard';

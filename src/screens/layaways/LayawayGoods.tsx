@@ -1,10 +1,10 @@
 import { formatMoney, ONE_UNIT, type SaleLine } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { describeStoredLine } from '@/hooks/pricing/saleLineRows';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from '../shared/ProductPicture';
 

@@ -1,6 +1,7 @@
 import type { StoreDocument } from '@marchante/domain';
 import type { ComponentType } from 'react';
-import { useTranslation } from 'react-i18next';
+
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DocumentLoader } from '../shared/DocumentLoader';
 

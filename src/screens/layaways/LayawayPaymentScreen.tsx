@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useLayawayPayment } from '@/hooks/layaways/useLayawayPayment';
@@ -16,6 +15,7 @@ import { usePaymentMethods } from '@/hooks/payment/usePaymentMethods';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LayawayLoader, type LayawayProps } from './LayawayLoader';
 import { LayawayUnavailable } from './LayawayUnavailable';

@@ -1,6 +1,5 @@
 import { calculateLayawayBalance, formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -13,6 +12,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useLayawayTicket } from '@/hooks/layaways/useLayawayTicket';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 import { LayawayLoader, type LayawayProps } from './LayawayLoader';

@@ -1,6 +1,5 @@
 import { calculateLayawayBalance, formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -10,6 +9,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { describeLayawayStatus } from '@/hooks/layaways/layawayText';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 import type { LayawayProps } from './LayawayLoader';

@@ -1,10 +1,10 @@
 import { toInvoicedSale } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { useLayawayMessages, useLayawayTicket } from '@/hooks/layaways/useLayawayTicket';
 import { useTicketPrinting } from '@/hooks/printing/useTicketPrinting';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { LayawayProps } from './LayawayLoader';
 import { InvoiceButton } from '../invoices/InvoiceButton';

@@ -1,10 +1,10 @@
 import { getClosedLayawayRejection } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Screen } from '@/components/templates/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { LayawayProps } from './LayawayLoader';
 

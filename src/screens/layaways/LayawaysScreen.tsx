@@ -6,7 +6,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -21,6 +20,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useLayawayList, type LayawayFilter } from '@/hooks/layaways/useLayawayList';
 import { useFeature } from '@/hooks/useAccess';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LayawayRow } from './LayawayRow';
 import { LockedFeatureScreen } from '../shared/LockedFeatureScreen';

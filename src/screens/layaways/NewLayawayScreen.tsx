@@ -13,7 +13,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -29,6 +28,7 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useCartProgress } from '@/hooks/payment/useCartProgress';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DueDateRow } from './DueDateRow';
 import { LayawayGoods } from './LayawayGoods';

@@ -1,7 +1,6 @@
 import { calculateLayawayBalance, type Cents } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -9,6 +8,7 @@ import { useLayawayActions } from '@/hooks/layaways/useLayawayActions';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { LayawayProps } from './LayawayLoader';
 import { PartialAmountSheet } from './PartialAmountSheet';

@@ -1,12 +1,12 @@
 import { formatMoney, parseMoney, ZERO_CENTS, type Cents } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import type { Choice } from '@/components/molecules/choice';
 import { Keypad } from '@/components/molecules/Keypad';
 import { PresetKeys } from '@/components/molecules/PresetKeys';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AmountOutcome } from '../shared/AmountOutcome';
 

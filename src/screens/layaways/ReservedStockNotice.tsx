@@ -1,9 +1,9 @@
 import { sumMilli, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useOpenLayaways } from '@/hooks/layaways/useLayawayList';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** What open layaways hold of a product. It is in the shop but not in its stock, so a count must leave it out. */
 export function ReservedStockNotice({ product }: { product: StoreDocument<'products'> }) {

@@ -1,6 +1,5 @@
 import { getCheapestPlan, hasFeature, type Feature } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -9,6 +8,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { useStoreProfile } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { MENU_SECTIONS, type MenuRoute } from './menuSections';
 import { SyncBadge } from '../shared/SyncBadge';

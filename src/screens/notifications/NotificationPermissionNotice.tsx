@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Notice } from '@/components/molecules/Notice';
@@ -6,6 +5,7 @@ import {
   useAreNotificationsBlocked,
   useNotificationSwitch,
 } from '@/hooks/notifications/useNotifications';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Explains why nothing appears although the switch is on. */
 export function NotificationPermissionNotice() {

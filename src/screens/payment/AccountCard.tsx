@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -8,6 +7,7 @@ import { DashedDivider } from '@/components/atoms/DashedDivider';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface CustomerChoiceProps {
   onChooseCustomer?(): void;

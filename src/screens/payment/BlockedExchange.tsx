@@ -1,5 +1,4 @@
 import type { CartExchange, ErrorCode } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useExchangeRemoval } from '@/hooks/checkout/useExchangeRemoval';
 import { useDocumentQuery } from '@/hooks/useDocumentQuery';
 import { translateErrorCode } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Stops an exchange before any money is taken. It downloads a sale that has left the phone's history. */
 export function BlockedExchange({

@@ -5,7 +5,6 @@ import {
   parseMoney,
   type Cents,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -13,6 +12,7 @@ import { Column } from '@/components/atoms/Stack';
 import { Text, type ContentColor } from '@/components/atoms/Text';
 import { Keypad } from '@/components/molecules/Keypad';
 import { PresetKeys } from '@/components/molecules/PresetKeys';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 

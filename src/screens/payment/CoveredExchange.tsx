@@ -10,12 +10,12 @@ import {
   type Sale,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import type { CartPaymentController } from '@/hooks/payment/usePayment';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PaymentLayout } from './PaymentLayout';
 import { RefundMethodPicker } from '../sales/RefundMethodPicker';

@@ -1,9 +1,9 @@
 import { formatMoney } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import type { PaymentController } from '@/hooks/payment/paymentController';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PaymentLayout } from './PaymentLayout';
 

@@ -5,13 +5,13 @@ import {
   type Cents,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { PresetKeys } from '@/components/molecules/PresetKeys';
 import { AmountSheet } from '@/components/organisms/KeypadSheet';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface CreditLimitSheetProps {
   title: string;

@@ -1,12 +1,12 @@
 import { formatMoney, toCents, type Cents } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import type { PaymentAccount } from '@/hooks/payment/usePaymentAccount';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AccountCard, MissingCustomer } from './AccountCard';
 import { CreditLimitSheet } from './CreditLimitSheet';

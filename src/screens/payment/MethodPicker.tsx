@@ -1,5 +1,4 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -8,6 +7,7 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import type { MethodChoice } from '@/hooks/payment/usePaymentMethods';
 import { useFeature } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 import { createThemedStyles } from '@/theme/themedStyles';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING } from '@/theme/tokens';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';

@@ -11,7 +11,6 @@ import {
   type SalePayment,
 } from '@marchante/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -26,6 +25,7 @@ import type { MethodChoice } from '@/hooks/payment/usePaymentMethods';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CashPanel } from './CashPanel';
 import { CreditPanel } from './CreditPanel';

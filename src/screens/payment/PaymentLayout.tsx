@@ -1,6 +1,5 @@
 import { calculateChange, formatMoney, type Cents, type SalePayment } from '@marchante/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -11,6 +10,7 @@ import { HardwareScannerField } from '@/components/organisms/HardwareScannerFiel
 import { Screen } from '@/components/templates/Screen';
 import type { PaymentController } from '@/hooks/payment/paymentController';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 interface PaymentLayoutProps {

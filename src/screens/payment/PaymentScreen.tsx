@@ -1,7 +1,6 @@
 import { calculateAmountToCharge, type Cents, type SalePayment } from '@marchante/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -16,6 +15,7 @@ import { usePayment } from '@/hooks/payment/usePayment';
 import { usePaymentMethods } from '@/hooks/payment/usePaymentMethods';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BlockedExchange } from './BlockedExchange';
 import { CoveredExchange } from './CoveredExchange';

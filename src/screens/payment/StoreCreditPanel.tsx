@@ -1,9 +1,9 @@
 import { formatMoney, type Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import type { PaymentAccount } from '@/hooks/payment/usePaymentAccount';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { AccountCard, MissingCustomer } from './AccountCard';
 

@@ -6,13 +6,13 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import type { PaymentController } from '@/hooks/payment/paymentController';
 import { useChargePolling } from '@/hooks/terminals/useChargeRequests';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PaymentLayout } from './PaymentLayout';
 import { ChargeMessage } from '../terminals/ChargeMessage';

@@ -3,7 +3,6 @@ import { billPaymentFormSchema, formatMoney, getDefaultPresentation } from '@mar
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -18,6 +17,7 @@ import { useProductNames } from '@/hooks/catalog/useProductNames';
 import { useBillPaymentProducts } from '@/hooks/pricing/useBillPaymentProducts';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from '../shared/ProductPicture';
 

@@ -1,9 +1,9 @@
 import { countContainers, ONE_UNIT, setBroughtContainers, type CartEntry } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { PresetKeys } from '@/components/molecules/PresetKeys';
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Asks how many empty containers the customer brings for a line. A preset saves at once. */
 export function BroughtContainersSheet({ line }: { line: CartEntry }) {

@@ -1,10 +1,10 @@
 import { calculateAmountToCharge, calculateCashDue, formatMoney } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/atoms/Text';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useStoreProfile } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 /** The cart's total in cash. Renders nothing when rounding leaves it alone, or once a part is paid. */

@@ -1,9 +1,9 @@
 import { ONE_UNIT } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Stepper } from '@/components/molecules/Stepper';
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const MAX_CONTAINER_COUNT = 9999;
 

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { buildNonIncomeRows, type NonIncomeTotals } from '@/hooks/pricing/nonIncomeRows';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CashCard } from '../shifts/CashCard';
 

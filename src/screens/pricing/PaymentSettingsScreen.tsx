@@ -1,6 +1,5 @@
 import { calculateCashDue, formatMoney, toCents, type CashRounding } from '@marchante/domain';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -12,6 +11,7 @@ import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { Screen } from '@/components/templates/Screen';
 import { useProfileForm } from '@/hooks/settings/useProfileForm';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BillPaymentSection } from './BillPaymentSection';
 

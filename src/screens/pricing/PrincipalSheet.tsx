@@ -1,9 +1,9 @@
 import { formatMoney, toCents, type CartEntry, type Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { PresetKeys } from '@/components/molecules/PresetKeys';
 import { AmountSheet } from '@/components/organisms/KeypadSheet';
 import { useCheckoutActions } from '@/hooks/checkout/useCheckout';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const PRESETS = [20, 50, 100, 200].map((pesos) => ({
   label: `$${pesos}`,

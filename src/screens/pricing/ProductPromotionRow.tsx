@@ -1,6 +1,5 @@
 import type { PromotionTarget, StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useFeaturedPromotion } from '@/hooks/pricing/usePromotionLabel';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** For the owner: opens the product's promotion of today, or starts one for it or for its model. */
 export function ProductPromotionRow({ product }: { product: StoreDocument<'products'> }) {

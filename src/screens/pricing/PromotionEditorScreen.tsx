@@ -1,6 +1,5 @@
 import type { PromotionTarget, PromotionTerms, StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Screen } from '@/components/templates/Screen';
@@ -12,6 +11,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PromotionPreview } from './PromotionPreview';
 import { RuleSection } from './RuleSection';

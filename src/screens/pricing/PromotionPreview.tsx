@@ -5,12 +5,12 @@ import {
   promotionRuleFormSchema,
 } from '@marchante/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useWorkspace } from '@/hooks/appContext';
 import { formatPromotionLabel } from '@/hooks/pricing/promotionLabel';
 import type { PromotionForm } from '@/hooks/pricing/usePromotionForm';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostCountWarning } from '../shared/BelowCostWarning';
 

@@ -1,12 +1,12 @@
 import { getPromotionUnit, getPresentations, getUnitKey } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { ListRow } from '@/components/molecules/ListRow';
 import { formatPromotionLabel } from '@/hooks/pricing/promotionLabel';
 import type { PromotionListEntry } from '@/hooks/pricing/usePromotionList';
 import { useScheduleText } from '@/hooks/pricing/useScheduleText';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TargetPicture } from './TargetPicture';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { FloatingButton } from '@/components/molecules/FloatingButton';
@@ -9,6 +8,7 @@ import { SearchField } from '@/components/molecules/SearchField';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { usePromotionList } from '@/hooks/pricing/usePromotionList';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PromotionRow } from './PromotionRow';
 import { ListPlaceholder } from '../inventory/ListPlaceholder';

@@ -1,7 +1,6 @@
 import { getSaleUnit, getUnitKey, getUnitSymbol, listPromotionUnits } from '@marchante/domain';
 import { useMemo } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/atoms/Chip';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -9,6 +8,7 @@ import { Field } from '@/components/molecules/Field';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Section } from '@/components/molecules/Section';
 import type { PromotionForm } from '@/hooks/pricing/usePromotionForm';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { RuleTypePicker } from './RuleTypePicker';
 

@@ -1,10 +1,10 @@
 import type { PromotionRule } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

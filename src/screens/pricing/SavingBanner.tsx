@@ -1,11 +1,11 @@
 import { findNextOffer, formatMoney, getPricedCart, sumDiscounts } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { useCart } from '@/hooks/checkout/useCart';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

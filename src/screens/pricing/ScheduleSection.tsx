@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -14,6 +13,7 @@ import { Section } from '@/components/molecules/Section';
 import type { PromotionForm } from '@/hooks/pricing/usePromotionForm';
 import { useScheduleText } from '@/hooks/pricing/useScheduleText';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { COMPACT_MAX_FONT_SCALE, RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 

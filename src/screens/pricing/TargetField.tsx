@@ -1,7 +1,6 @@
 import type { PromotionTarget } from '@marchante/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { Text } from '@/components/atoms/Text';
@@ -11,6 +10,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import type { PromotionForm } from '@/hooks/pricing/usePromotionForm';
 import { useTargetDescription } from '@/hooks/pricing/useTargetDescription';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TargetPicture } from './TargetPicture';
 import { TargetSheet } from './TargetSheet';

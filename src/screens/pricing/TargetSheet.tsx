@@ -6,7 +6,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -17,6 +16,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useCategories } from '@/hooks/catalog/useCategories';
 import { useProductSearch } from '@/hooks/catalog/useProductSearch';
 import { useTargetDescription } from '@/hooks/pricing/useTargetDescription';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TargetPicture } from './TargetPicture';
 import { formatProductPrice } from '../checkout/formatUnitPrice';

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -15,6 +13,7 @@ import type { PairedPrinter } from '@/hooks/printing/usePairedPrinter';
 import { usePrinterSettings } from '@/hooks/printing/usePrinterSettings';
 import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PAPER_CHOICES } from '../settings/paperChoices';
 

@@ -1,9 +1,9 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
 import { useTicketPrinting } from '@/hooks/printing/useTicketPrinting';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function PrintSaleButton({ sale }: { sale: StoreDocument<'sales'> }) {
   const { t } = useTranslation();

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -14,6 +13,7 @@ import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { usePrinterSearch } from '@/hooks/printing/usePrinterSearch';
 import { usePrinterPairing } from '@/hooks/printing/usePrinterSettings';
+import { useTranslation } from '@/i18n/useTranslation';
 
 type Search = ReturnType<typeof usePrinterSearch>;
 

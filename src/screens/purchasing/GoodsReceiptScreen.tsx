@@ -8,7 +8,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { Screen } from '@/components/templates/Screen';
@@ -23,6 +22,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useDraftStorage } from '@/hooks/useFormDraft';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OrderLinesList } from './OrderLinesList';
 import { OrderTotalButton } from './OrderTotalButton';

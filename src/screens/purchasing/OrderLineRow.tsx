@@ -6,7 +6,6 @@ import {
   type Cents,
   type OrderLine,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/atoms/Stack';
@@ -17,6 +16,7 @@ import { usePresentationFormat } from '@/hooks/purchasing/useOrderTicket';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';
 

@@ -12,7 +12,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -24,6 +23,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import type { OrderLinesEditor } from '@/hooks/purchasing/useOrderLines';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ExpiryField } from './ExpiryField';
 import { PresentationChips } from '../shared/PresentationChips';

@@ -5,7 +5,6 @@ import {
   type OrderLine,
 } from '@marchante/domain';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -15,6 +14,7 @@ import { Section } from '@/components/molecules/Section';
 import { CardList } from '@/components/organisms/CardList';
 import type { BarcodeMatch } from '@/hooks/catalog/useBarcodeLookup';
 import type { OrderLinesEditor } from '@/hooks/purchasing/useOrderLines';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OrderLineRow } from './OrderLineRow';
 import { OrderLineSheet } from './OrderLineSheet';

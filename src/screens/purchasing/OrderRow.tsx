@@ -8,7 +8,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -16,6 +15,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { getOrderState, ORDER_APPEARANCES } from './orderAppearance';
 

@@ -1,9 +1,9 @@
 import { getOrderTimeMs, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { getOrderState, ORDER_APPEARANCES } from './orderAppearance';
 

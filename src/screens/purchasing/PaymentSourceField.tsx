@@ -1,5 +1,4 @@
 import { formatMoney, type Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Column } from '@/components/atoms/Stack';
@@ -9,6 +8,7 @@ import { useDrawerCheck } from '@/hooks/shifts/useDrawerCheck';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { usePermission } from '@/hooks/useAccess';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** With `credit`, nothing is paid yet. */
 export const paymentSourceSchema = z.enum(['drawer', 'other', 'credit']);

@@ -6,7 +6,6 @@ import {
   type OrderDetails,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { TextField } from '@/components/molecules/TextField';
 import { Screen } from '@/components/templates/Screen';
@@ -20,6 +19,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useDraftStorage } from '@/hooks/useFormDraft';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ORDER_DRAFT_TYPE, type OrderDraft } from './orderDraft';
 import { OrderLinesList } from './OrderLinesList';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { Column } from '@/components/atoms/Stack';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useOrderSuggestion } from '@/hooks/purchasing/useOrderLines';
 import { useOrderList, type OrderFilter } from '@/hooks/purchasing/useOrderList';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OrderRow } from './OrderRow';
 import { PurchasingAlerts } from './PurchasingAlerts';

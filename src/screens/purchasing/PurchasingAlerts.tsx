@@ -1,6 +1,5 @@
 import { formatMoney, sumSupplierDebts, type SupplierVisit } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -8,6 +7,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { useSupplierDebts, useTomorrowVisits } from '@/hooks/purchasing/useSupplierVisits';
 import { usePermission } from '@/hooks/useAccess';
 import { capitalize } from '@/i18n/capitalize';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** `Mañana viene Refrescos · Aparta $1,850.00 · pedido listo`. */
 export function TomorrowVisitRow({ visit }: { visit: SupplierVisit }) {

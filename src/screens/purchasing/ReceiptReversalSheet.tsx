@@ -7,7 +7,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -19,6 +18,7 @@ import { useDocumentReader } from '@/hooks/inventory/useDocumentReader';
 import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
 import { useOpenShift } from '@/hooks/shifts/useOpenShift';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const REVERSAL_COLLECTIONS = ['shifts', 'stock'] as const;
 

@@ -9,7 +9,6 @@ import {
 } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -25,6 +24,7 @@ import { useOrderTicket } from '@/hooks/purchasing/useOrderTicket';
 import { proposeDeliveryPrices } from '@/hooks/purchasing/usePriceReview';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OrderStatusNotice } from './OrderStatusNotice';
 import type { PaymentSource } from './PaymentSourceField';

@@ -1,6 +1,5 @@
 import { calculateOrderTotal, formatPhoneNumber, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -12,6 +11,7 @@ import { useOrderSending, type OrderChannel } from '@/hooks/purchasing/useOrderS
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface SendOrderSheetProps {
   order: StoreDocument<'purchaseOrders'>;

@@ -6,7 +6,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/atoms/Stack';
@@ -16,6 +15,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { useOrderLineFormat } from '@/hooks/purchasing/useOrderTicket';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 function MissingLines({ title, lines }: { title: string; lines: OrderLine[] }) {

@@ -1,5 +1,4 @@
 import { formatMoney, sumSupplierDebts } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { DashedDivider } from '@/components/atoms/DashedDivider';
@@ -10,6 +9,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useSupplierDebts } from '@/hooks/purchasing/useSupplierVisits';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OrderRow } from './OrderRow';
 import { ListPlaceholder } from '../inventory/ListPlaceholder';

@@ -1,5 +1,4 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Screen } from '@/components/templates/Screen';
@@ -10,6 +9,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SupplierFields, useSupplierForm } from './SupplierForm';
 

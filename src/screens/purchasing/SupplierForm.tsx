@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { formatPhoneNumber, supplierDetailsSchema, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Chip } from '@/components/atoms/Chip';
 import { Row } from '@/components/atoms/Stack';
@@ -12,6 +11,7 @@ import { FormTextField } from '@/components/molecules/FormTextField';
 import { useSupplierActions } from '@/hooks/purchasing/useSupplierActions';
 import { useWeekdayNames } from '@/hooks/purchasing/useWeekdayNames';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function useSupplierForm(supplier?: StoreDocument<'suppliers'>) {
   const { saveSupplier } = useSupplierActions();

@@ -1,6 +1,5 @@
 import { calculateOrderDebt, formatMoney, parseMoney, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Keypad } from '@/components/molecules/Keypad';
@@ -10,6 +9,7 @@ import { useOrderActions } from '@/hooks/purchasing/useOrderActions';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import {
   PaymentSourceField,

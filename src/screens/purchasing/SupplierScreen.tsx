@@ -8,7 +8,6 @@ import {
   type SupplierVisit,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -31,6 +30,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useUpcomingDay } from '@/hooks/useUpcomingDay';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OrderRow } from './OrderRow';
 import { MissingDocumentScreen } from '../inventory/MissingDocumentScreen';

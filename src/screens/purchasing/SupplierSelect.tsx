@@ -1,6 +1,5 @@
 import { sortByName } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -9,6 +8,7 @@ import { SelectField } from '@/components/organisms/SelectField';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SupplierFields, useSupplierForm } from './SupplierForm';
 

@@ -1,7 +1,6 @@
 import { formatMoney, matchesQuery, sortByName } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ChipBar } from '@/components/molecules/ChipBar';
@@ -16,6 +15,7 @@ import { useSupplierCaption } from '@/hooks/purchasing/useSupplierCaption';
 import { useSupplierDebts } from '@/hooks/purchasing/useSupplierVisits';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ListPlaceholder } from '../inventory/ListPlaceholder';
 

@@ -4,7 +4,6 @@ import {
   formatSignedMoney,
   type Period,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
@@ -12,6 +11,7 @@ import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { useDatedDocuments } from '@/hooks/reports/usePeriodDocuments';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const STEPS = ['laterReversalCents', 'earlierSaleReversalCents', 'otherCents'] as const;
 

@@ -7,11 +7,11 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from '../shared/ProductPicture';
 

@@ -9,7 +9,6 @@ import {
   type ProductResult,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
 import { ChipBar } from '@/components/molecules/ChipBar';
@@ -22,6 +21,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useCostReader } from '@/hooks/reports/useCostReader';
 import { useDatedDocuments } from '@/hooks/reports/usePeriodDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CategoryMarginRow, ProductMarginRow } from './MarginRows';
 import { PeriodPicker } from '../shared/PeriodPicker';

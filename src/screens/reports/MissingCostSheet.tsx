@@ -11,7 +11,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -23,6 +22,7 @@ import { MainFigure } from '@/components/molecules/MainFigure';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useProductActions } from '@/hooks/catalog/useProductActions';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostWarning } from '../shared/BelowCostWarning';
 

@@ -6,7 +6,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -19,6 +18,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useCostReader } from '@/hooks/reports/useCostReader';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { MissingCostSheet } from './MissingCostSheet';
 import { ProductPicture } from '../shared/ProductPicture';

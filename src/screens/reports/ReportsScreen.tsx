@@ -10,7 +10,6 @@ import {
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -25,6 +24,7 @@ import { useComparisonText } from '@/hooks/reports/useComparisonText';
 import { useNetResult } from '@/hooks/reports/useNetResult';
 import { useResultTicket } from '@/hooks/reports/useResultTicket';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ResultLines } from './ResultLines';
 import { UncostedSalesNotice } from './UncostedSalesNotice';

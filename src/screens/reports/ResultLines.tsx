@@ -1,6 +1,5 @@
 import { sumCents, type NetResult, type Period } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -9,6 +8,7 @@ import { getContentColor, Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { formatResultLine, listResultLines } from '@/hooks/reports/useResultTicket';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { SPACING } from '@/theme/tokens';
 

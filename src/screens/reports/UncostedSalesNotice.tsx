@@ -1,7 +1,6 @@
 import { findMissingCosts, formatMoney, sumCents, type UncostedSales } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -9,6 +8,7 @@ import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useCostReader } from '@/hooks/reports/useCostReader';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

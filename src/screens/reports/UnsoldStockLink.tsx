@@ -1,11 +1,11 @@
 import { formatMoney, UNSOLD_DAY_COUNT } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useUnsoldStock } from '@/hooks/reports/useUnsoldStock';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Renders nothing when all the stock has sold. */
 export function UnsoldStockLink() {

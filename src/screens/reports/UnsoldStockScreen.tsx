@@ -1,6 +1,5 @@
 import { DAY_MS, formatMoney, UNSOLD_DAY_COUNT, type UnsoldProduct } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Column } from '@/components/atoms/Stack';
@@ -12,6 +11,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useUnsoldStock } from '@/hooks/reports/useUnsoldStock';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from '../shared/ProductPicture';
 import { QueryPlaceholder } from '../shared/QueryPlaceholder';

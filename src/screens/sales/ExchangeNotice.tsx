@@ -1,9 +1,9 @@
 import { calculateCartTotal, formatMoney, type CartExchange } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useCart } from '@/hooks/checkout/useCart';
 import { useExchangeRemoval } from '@/hooks/checkout/useExchangeRemoval';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The difference between the cart and the goods that it replaces. Renders nothing for any other cart. */
 export function ExchangeNotice() {

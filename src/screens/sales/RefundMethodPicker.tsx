@@ -5,7 +5,6 @@ import {
   type CentsByMethod,
   type PaymentMethod,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -17,6 +16,7 @@ import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
 import { describeBalance } from '@/hooks/customers/movementLabel';
 import type { PaymentAccount } from '@/hooks/payment/usePaymentAccount';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { getRefundLabel } from './refundText';
 

@@ -1,5 +1,4 @@
 import { formatMoney, isProfitKnown, type BestSeller, type SalesReport } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -8,6 +7,7 @@ import { Section } from '@/components/molecules/Section';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from '../shared/ProductPicture';
 

@@ -10,7 +10,6 @@ import {
   type SaleLine,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -18,6 +17,7 @@ import { Stepper } from '@/components/molecules/Stepper';
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useFeedback } from '@/hooks/useFeedback';
 import { getSaleLineName } from '@/i18n/saleLineName';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface ReturnLineRowProps {
   line: SaleLine;

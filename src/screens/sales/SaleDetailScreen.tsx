@@ -1,6 +1,5 @@
 import { hasReturnableLines } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -12,6 +11,7 @@ import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
 import { usePermission } from '@/hooks/useAccess';
 import { useMemberNames } from '@/hooks/useMemberNames';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SaleLoader, type SaleProps } from './SaleLoader';
 import { SaleReturnList } from './SaleReturnList';

@@ -4,7 +4,6 @@ import {
   listCentsByMethod,
   type PaymentMethod,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { DashedDivider } from '@/components/atoms/DashedDivider';
@@ -16,6 +15,7 @@ import { useSaleReturns } from '@/hooks/sales/useSaleReturns';
 import { useSaleRefunds } from '@/hooks/terminals/useSaleRefunds';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { SaleProps } from './SaleLoader';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';

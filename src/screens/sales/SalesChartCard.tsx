@@ -1,11 +1,11 @@
 import { formatMoney, type PeriodUnit, type ReportPoint } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { LegendRow } from '@/components/molecules/LegendRow';
 import { Section } from '@/components/molecules/Section';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SalesChart } from './SalesChart';
 

@@ -1,6 +1,5 @@
 import { formatMoney, getPeriod } from '@marchante/domain';
 import { useDeferredValue, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -17,6 +16,7 @@ import { usePermission } from '@/hooks/useAccess';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { SaleRow } from './SaleRow';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';

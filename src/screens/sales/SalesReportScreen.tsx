@@ -1,7 +1,6 @@
 import { formatMoney, getPeriod, sumKeptLayaways, type Period } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { Row } from '@/components/atoms/Stack';
@@ -16,6 +15,7 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useSalesReport } from '@/hooks/sales/useSalesReport';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BestSellerList, MemberSalesList } from './ReportLists';
 import { SalesChartCard } from './SalesChartCard';

@@ -1,9 +1,9 @@
 import { getVoidRefunds } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useSaleVoid } from '@/hooks/sales/useSaleVoid';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { describeRefunds } from './refundText';
 import type { SaleProps } from './SaleLoader';

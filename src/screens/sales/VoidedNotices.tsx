@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/molecules/Notice';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { SaleProps } from './SaleLoader';
 import { CreditNoteOffer } from '../invoices/CreditNoteOffer';

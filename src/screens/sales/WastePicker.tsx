@@ -1,10 +1,10 @@
 import { describeSaleLine } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import type { ReturnDraft } from '@/hooks/sales/useReturnDraft';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { SaleProps } from './SaleLoader';
 

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Text } from '@/components/atoms/Text';
 import { Notice } from '@/components/molecules/Notice';
 import { Screen } from '@/components/templates/Screen';
 import { useAccountDeletion } from '@/hooks/settings/useAccountDeletion';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DeletionConsequences } from './DeletionConsequences';
 import { SubmitButton } from '../account/SubmitButton';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Icon } from '@/components/atoms/Icon';
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { useLegalPages } from '@/hooks/account/useLegalPages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const PAGE_ICONS = {
   privacyNotice: 'shield-lock-outline',

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -13,6 +12,7 @@ import { usePreferences } from '@/hooks/appContext';
 import { useNotificationSwitch } from '@/hooks/notifications/useNotifications';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LANGUAGE_CHOICES } from './languageChoices';
 import { NotificationPermissionNotice } from '../notifications/NotificationPermissionNotice';

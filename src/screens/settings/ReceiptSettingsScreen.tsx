@@ -1,6 +1,5 @@
 import { formatMoney, toCents } from '@marchante/domain';
 import { useController, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Field } from '@/components/molecules/Field';
@@ -10,6 +9,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { TicketCard } from '@/components/organisms/TicketCard';
 import { Screen } from '@/components/templates/Screen';
 import { useProfileForm } from '@/hooks/settings/useProfileForm';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PAPER_CHOICES } from './paperChoices';
 

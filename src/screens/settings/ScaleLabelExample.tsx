@@ -1,11 +1,11 @@
 import { hasValidCheckDigit, type ScaleLabelLayout } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
 import { Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

@@ -1,6 +1,5 @@
 import type { ScaleLabelLayout } from '@marchante/domain';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -8,6 +7,7 @@ import { Field } from '@/components/molecules/Field';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { Screen } from '@/components/templates/Screen';
 import { useProfileForm } from '@/hooks/settings/useProfileForm';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ScaleLabelExample } from './ScaleLabelExample';
 

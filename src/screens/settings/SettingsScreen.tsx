@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -8,6 +7,7 @@ import { Section } from '@/components/molecules/Section';
 import { Screen } from '@/components/templates/Screen';
 import { useActiveEnrolment, useEnrolments } from '@/hooks/account/useEnrolments';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LegalSection } from './LegalSection';
 import { PreferenceSection } from './PreferenceSection';

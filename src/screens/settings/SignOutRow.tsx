@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import type { Enrolment } from '@/hooks/account/useEnrolments';
 import { useSignOut } from '@/hooks/account/useSignOut';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function SignOutRow({ member, title }: { member: Enrolment; title: string }) {
   const { t } = useTranslation();

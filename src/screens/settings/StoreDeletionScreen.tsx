@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { credentialsSchema } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
@@ -11,6 +10,7 @@ import { useAccountDeletion } from '@/hooks/settings/useAccountDeletion';
 import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DeletionConsequences } from './DeletionConsequences';
 import { PasswordField } from '../account/CredentialFields';

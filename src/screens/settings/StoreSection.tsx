@@ -1,6 +1,5 @@
 import { getCheapestPlan } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { useFeature } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const FREE_LINKS = [
   { route: 'StoreDetails', icon: 'storefront-outline' },

@@ -1,9 +1,9 @@
 import { calculateUnitLoss, formatMoney, type Cents, type Milli } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Row } from '@/components/atoms/Stack';
 import { Notice } from '@/components/molecules/Notice';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface BelowCostWarningProps {
   /** Per base unit, usually from `usePricingCost`. */

@@ -1,6 +1,5 @@
 import { getPeriod, getWeekdayIndex, listPeriodDates } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -10,6 +9,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalize } from '@/i18n/capitalize';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 

@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Notice } from '@/components/molecules/Notice';
 import { useServices } from '@/hooks/appContext';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface CameraPermissionGateProps {
   deniedMessage: string;

@@ -1,12 +1,12 @@
 import { getCameraCodeKey } from '@marchante/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Sheet } from '@/components/organisms/Sheet';
 import { usePreferences, useServices } from '@/hooks/appContext';
+import { useTranslation } from '@/i18n/useTranslation';
 import { DARK_PALETTE, RADIUS, SPACING } from '@/theme/tokens';
 
 import { CameraPermissionGate } from './CameraPermissionGate';

@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { customerDetailsSchema, searchCustomerAccounts } from '@marchante/domain';
 import { useMemo, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -17,6 +16,7 @@ import { useCustomerAccounts } from '@/hooks/customers/useCustomerAccounts';
 import { useCustomerActions } from '@/hooks/customers/useCustomerActions';
 import { usePermission } from '@/hooks/useAccess';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ContactFields } from '../customers/ContactFields';
 import { CustomerRow } from '../customers/CustomerRow';

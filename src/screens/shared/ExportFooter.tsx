@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
 import { useAction } from '@/hooks/useAction';
 import { useIsCopyIncomplete, useIsLoadingDocuments, useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { IncompleteCopyNotice } from './IncompleteCopyNotice';
 

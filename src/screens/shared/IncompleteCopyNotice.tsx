@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/molecules/Notice';
 import { useIsCopyIncomplete } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Renders nothing once the phone has downloaded every collection. */
 export function IncompleteCopyNotice() {

@@ -1,9 +1,9 @@
 import { getErrorCode } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import type { QueryProgress } from '@/hooks/useDocumentQuery';
 import { getErrorMessage } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface MissingDocumentsNoticeProps {
   progress: QueryProgress;

@@ -5,12 +5,12 @@ import {
   type ProductChoice,
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useTotalStock } from '@/hooks/catalog/useTotalStock';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from './ProductPicture';
 

@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { subMonths } from 'date-fns/subMonths';
-import { useTranslation } from 'react-i18next';
 
 import { SelectField } from '@/components/organisms/SelectField';
 import { useFormat } from '@/hooks/useFormat';
 import { capitalize } from '@/i18n/capitalize';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Five years, for which SAT requires records. */
 const MONTH_COUNT = 60;

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The empty state of a list whose older rows have not loaded. */
 export function NoRecentDocuments() {

@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import type { QueryProgress } from '@/hooks/useDocumentQuery';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { MissingDocumentsNotice } from './MissingDocumentsNotice';
 

@@ -1,9 +1,9 @@
 import type { Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { AmountSheet } from '@/components/organisms/KeypadSheet';
 import { useShiftActions } from '@/hooks/shifts/useShiftActions';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Asks for the starting cash and opens the member's shift on this phone. */
 export function OpenShiftSheet({

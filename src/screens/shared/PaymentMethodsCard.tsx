@@ -5,7 +5,6 @@ import {
   type PaymentMethod,
   type TicketRow,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -15,6 +14,7 @@ import { getContentColor, type ContentColor } from '@/components/atoms/Text';
 import { LegendRow } from '@/components/molecules/LegendRow';
 import { Section } from '@/components/molecules/Section';
 import { ValueRow } from '@/components/molecules/ValueRow';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 
 const METHOD_COLORS: Record<PaymentMethod, ContentColor> = {

@@ -1,10 +1,10 @@
 import { addBusinessDays, type Period } from '@marchante/domain';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface PeriodArrowsProps {
   period: Period;

@@ -7,13 +7,13 @@ import {
   type Presentation,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { AmountSheet } from '@/components/organisms/KeypadSheet';
 import { usePricingCost } from '@/hooks/catalog/usePricingCost';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostWarning } from './BelowCostWarning';
 

@@ -1,10 +1,10 @@
 import type { Milli, StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
 import { useStockActions } from '@/hooks/inventory/useStockActions';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ReservedStockNotice } from '../layaways/ReservedStockNotice';
 

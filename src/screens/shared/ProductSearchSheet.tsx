@@ -1,6 +1,5 @@
 import { getPresentations, type ProductChoice, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -14,6 +13,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useScanHandler } from '@/components/scanner/useScanHandler';
 import { useBarcodeLookup, type BarcodeMatch } from '@/hooks/catalog/useBarcodeLookup';
 import { useSearchResults } from '@/hooks/catalog/useProductSearch';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CameraScanner } from './CameraScanner';
 import { ModelRow } from './ModelRow';

@@ -1,9 +1,9 @@
 import type { FallbackProps } from 'react-error-boundary';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 
 /** Replaces the app after a render error. The cart and the outbox live outside React, so they survive it. */

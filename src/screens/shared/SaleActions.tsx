@@ -1,11 +1,11 @@
 import type { StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { useSaleTicket } from '@/hooks/payment/useSaleTicket';
 import { useTicketSharing } from '@/hooks/useTicketSharing';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ShareTicketSheet } from './ShareTicketSheet';
 import { InvoiceButton } from '../invoices/InvoiceButton';

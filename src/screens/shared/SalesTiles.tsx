@@ -1,8 +1,8 @@
 import { formatMoney, isProfitKnown } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/atoms/Stack';
 import { FigureTile } from '@/components/molecules/FigureTile';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface SalesTilesProps {
   saleCount: number;

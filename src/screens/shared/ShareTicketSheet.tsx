@@ -1,11 +1,11 @@
 import type { Ticket } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useTicketSharing } from '@/hooks/useTicketSharing';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface ShareTicketSheetProps {
   ticket: Ticket;

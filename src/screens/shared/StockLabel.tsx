@@ -1,10 +1,10 @@
 import { getStockLevel, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Text } from '@/components/atoms/Text';
 import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** A product's stock, as a badge when it needs attention. Nothing while it is untracked or unknown. */
 export function StockLabel({ product }: { product: StoreDocument<'products'> }) {

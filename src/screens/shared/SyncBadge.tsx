@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { useQueuedRowCount } from '@/hooks/sync/usePendingUploads';
 import { useIsCopyIncomplete, useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The sync status for a screen's header. It opens Pending uploads. */
 export function SyncBadge() {

@@ -7,10 +7,10 @@ import {
   type CustomerTaxDetails,
 } from '@marchante/domain';
 import { useWatch, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormTextField, type FormBinding } from '@/components/molecules/FormTextField';
 import { FormSelectField } from '@/components/organisms/SelectField';
+import { useTranslation } from '@/i18n/useTranslation';
 
 function useTaxField<Values extends FieldValues, Output>({
   control,

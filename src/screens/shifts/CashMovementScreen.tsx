@@ -8,7 +8,6 @@ import {
 } from '@marchante/domain';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Chip } from '@/components/atoms/Chip';
@@ -25,6 +24,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CategoryChips } from '../expenses/CategoryChips';
 

@@ -1,5 +1,4 @@
 import { formatMoney, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -14,6 +13,7 @@ import { useDocument } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface CashMovementSheetProps {
   movement: StoreDocument<'cashMovements'>;

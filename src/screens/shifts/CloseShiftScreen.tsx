@@ -1,5 +1,4 @@
 import { formatMoney, parseMoney, sumDenominations, type Cents } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
@@ -18,6 +17,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useMemberNames } from '@/hooks/useMemberNames';
 import { useScreenExit } from '@/hooks/useScreenExit';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { DenominationCounter } from './DenominationCounter';
 import { ShiftLoader, type ShiftProps } from './ShiftLoader';

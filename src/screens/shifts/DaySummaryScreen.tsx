@@ -1,6 +1,5 @@
 import { getPeriod } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { ErrorState } from '@/components/molecules/ErrorState';
@@ -14,6 +13,7 @@ import { buildDayCashRows } from '@/hooks/shifts/shiftRows';
 import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
 import { useDayTicket } from '@/hooks/shifts/useShiftTickets';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CashCard } from './CashCard';
 import { DifferenceBanner } from './DifferenceBanner';

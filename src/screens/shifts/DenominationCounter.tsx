@@ -6,7 +6,6 @@ import {
   type Denomination,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -14,6 +13,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { Stepper } from '@/components/molecules/Stepper';
 import { QuantitySheet } from '@/components/organisms/KeypadSheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const DENOMINATIONS_BY_KIND = [...groupBy(DENOMINATIONS, (denomination) => denomination.kind)];
 

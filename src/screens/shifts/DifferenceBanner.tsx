@@ -1,11 +1,11 @@
 import { formatMoney, type CashCount } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { describeDifference } from '@/hooks/shifts/shiftRows';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING, type Tone } from '@/theme/tokens';
 

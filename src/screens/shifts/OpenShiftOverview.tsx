@@ -1,6 +1,5 @@
 import { calculateExpectedCash, formatMoney, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -9,6 +8,7 @@ import { Row } from '@/components/atoms/Stack';
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { useCanReturnContainers } from '@/hooks/pricing/useContainerReturn';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ShiftSales } from './ShiftSales';
 

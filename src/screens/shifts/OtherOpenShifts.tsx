@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { useOtherOpenShifts } from '@/hooks/shifts/useShifts';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ShiftRow } from './ShiftRow';
 

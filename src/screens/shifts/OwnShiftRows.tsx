@@ -1,6 +1,5 @@
 import { calculateExpectedCash, formatMoney, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { Touchable } from '@/components/atoms/Touchable';
@@ -8,6 +7,7 @@ import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useCanReturnContainers } from '@/hooks/pricing/useContainerReturn';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The owner's own drawer, in little room. `shift` is undefined while it is closed. */
 export function OwnShiftRows({ shift }: { shift: StoreDocument<'shifts'> | undefined }) {

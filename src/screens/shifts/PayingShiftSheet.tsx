@@ -1,6 +1,5 @@
 import { calculateExpectedCash, formatMoney, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
@@ -9,6 +8,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { usePayingShiftLookup } from '@/hooks/shifts/useShifts';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OpenShiftSheet } from '../shared/OpenShiftSheet';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const MOVEMENT_BUTTONS = [
   { direction: 'in', icon: 'cash-plus' },

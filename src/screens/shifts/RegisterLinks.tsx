@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useWorkspace } from '@/hooks/appContext';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const LINKS = [
   {

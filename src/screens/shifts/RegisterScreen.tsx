@@ -1,6 +1,5 @@
 import type { StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useFocusedOpenShift } from '@/hooks/shifts/useOpenShift';
 import { usePermission } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OpenShiftOverview } from './OpenShiftOverview';
 import { OtherOpenShifts } from './OtherOpenShifts';

@@ -1,6 +1,5 @@
 import { formatMoney, sumCents, type ShiftActivity, type StoreDocument } from '@marchante/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Notice } from '@/components/molecules/Notice';
@@ -8,6 +7,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { useShiftActivity } from '@/hooks/shifts/useShiftActivity';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ShiftActivityRow } from './ShiftActivityRow';
 import { MissingDocumentsNotice } from '../shared/MissingDocumentsNotice';

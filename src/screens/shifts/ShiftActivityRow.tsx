@@ -1,13 +1,13 @@
 import { formatSignedMoney, type ShiftActivity } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IconName } from '@/theme/icons';
 
 import { CashMovementSheet } from './CashMovementSheet';

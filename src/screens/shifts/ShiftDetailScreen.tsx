@@ -1,6 +1,5 @@
 import { formatMoney } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/atoms/Card';
 import { Text } from '@/components/atoms/Text';
@@ -17,6 +16,7 @@ import { useShiftTicket } from '@/hooks/shifts/useShiftTickets';
 import { useFormat } from '@/hooks/useFormat';
 import { useMemberNames } from '@/hooks/useMemberNames';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CashCard } from './CashCard';
 import { DifferenceBanner } from './DifferenceBanner';

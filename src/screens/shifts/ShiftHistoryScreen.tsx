@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useClosedShifts } from '@/hooks/shifts/useShifts';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ShiftRow } from './ShiftRow';
 import { NoRecentDocuments } from '../shared/NoRecentDocuments';

@@ -1,12 +1,12 @@
 import { calculateNetSales, formatMoney, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { ListRow } from '@/components/molecules/ListRow';
 import { describeDifference } from '@/hooks/shifts/shiftRows';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { getDifferenceTone } from './DifferenceBanner';
 

@@ -1,8 +1,8 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { buildOtherPaymentRows } from '@/hooks/shifts/shiftRows';
 import { useShiftSummary } from '@/hooks/shifts/useShiftSummary';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { NonIncomeCard } from '../pricing/NonIncomeCard';
 import { UncostedSalesNotice } from '../reports/UncostedSalesNotice';

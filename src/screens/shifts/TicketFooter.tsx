@@ -1,12 +1,12 @@
 import type { Ticket } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconButton } from '@/components/atoms/IconButton';
 import { Row } from '@/components/atoms/Stack';
 import { useTicketSharing } from '@/hooks/useTicketSharing';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ShareTicketSheet } from '../shared/ShareTicketSheet';
 

@@ -1,10 +1,10 @@
 import { getVoidShiftId, type VoidTarget } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { useWorkspace } from '@/hooks/appContext';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { usePayingShift } from './usePayingShift';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
 import { QrCode } from '@/components/atoms/QrCode';
 import { Text } from '@/components/atoms/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const QR_CODE_SIZE = 156;
 

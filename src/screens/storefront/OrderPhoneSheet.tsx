@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { storefrontContactSchema } from '@marchante/domain';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { FormTextField } from '@/components/molecules/FormTextField';
@@ -9,6 +8,7 @@ import { Notice } from '@/components/molecules/Notice';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useStorefront } from '@/hooks/storefront/useStorefront';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface OrderPhoneSheetProps {
   publishesOnSave: boolean;

@@ -9,7 +9,6 @@ import {
 } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -24,6 +23,7 @@ import { useStorefrontOrder, type StorefrontOrder } from '@/hooks/storefront/use
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { formatLinePrice } from '../checkout/formatUnitPrice';
 import { IncompleteCopyNotice } from '../shared/IncompleteCopyNotice';

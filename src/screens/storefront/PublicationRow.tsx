@@ -1,10 +1,10 @@
 import { formatMoney, getDefaultPresentation, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useSetPublished } from '@/hooks/storefront/usePublication';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export function PublicationRow({ product }: { product: StoreDocument<'products'> }) {
   const { t } = useTranslation();

@@ -1,7 +1,6 @@
 import { parseOrder } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -11,6 +10,7 @@ import { useCart } from '@/hooks/checkout/useCart';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { OrderReview } from './OrderReview';
 

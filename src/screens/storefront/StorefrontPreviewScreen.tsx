@@ -1,6 +1,5 @@
 import { AppError } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/atoms/IconButton';
@@ -9,6 +8,7 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { Screen } from '@/components/templates/Screen';
 import { useServices } from '@/hooks/appContext';
 import { usePreviewUrl } from '@/hooks/storefront/usePreviewUrl';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { SPACING } from '@/theme/tokens';
 

@@ -1,6 +1,5 @@
 import type { StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -20,6 +19,7 @@ import { useSetPublished } from '@/hooks/storefront/usePublication';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PublicationRow } from './PublicationRow';
 import { ProductFilterBar } from '../catalog/ProductFilterBar';

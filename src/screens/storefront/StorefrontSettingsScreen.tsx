@@ -1,7 +1,6 @@
 import { formatPhoneNumber } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -18,6 +17,7 @@ import { useStorefront } from '@/hooks/storefront/useStorefront';
 import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { LinkCard } from './LinkCard';
 import { OrderPhoneSheet } from './OrderPhoneSheet';

@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/molecules/Notice';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Shown while the phone's date cannot be right, and actions get an estimated time. */
 export function ImpossibleDateNotice() {

@@ -1,5 +1,4 @@
 import { getItemType } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -12,6 +11,7 @@ import { useItemTexts } from '@/hooks/sync/useItemTexts';
 import type { PendingRow } from '@/hooks/sync/usePendingUploads';
 import { useFormat } from '@/hooks/useFormat';
 import { translateErrorCode } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 interface PendingUploadRowProps {

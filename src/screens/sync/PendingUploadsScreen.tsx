@@ -1,5 +1,4 @@
 import type { OutboxItem } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -10,6 +9,7 @@ import { usePendingUploads } from '@/hooks/sync/usePendingUploads';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useIsCopyIncomplete, useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PendingUploadRow } from './PendingUploadRow';
 import { SyncNotices } from './SyncNotices';

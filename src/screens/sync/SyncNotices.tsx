@@ -1,10 +1,9 @@
-import { useTranslation } from 'react-i18next';
-
 import { Column } from '@/components/atoms/Stack';
 import { Notice } from '@/components/molecules/Notice';
 import { usePendingPhotoCount } from '@/hooks/catalog/usePhotos';
 import { useIsOnline, useSyncStatus } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ImpossibleDateNotice } from './ImpossibleDateNotice';
 import { ExpiredSessionNotice } from '../account/ExpiredSessionNotice';

@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { useSwitchUser } from '@/hooks/account/useSwitchUser';
 import { useWorkspace } from '@/hooks/appContext';
 import { useStoreProfile } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { MemberAvatar } from './MemberAvatar';
 

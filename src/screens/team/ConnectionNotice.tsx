@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
-
 import { Notice } from '@/components/molecules/Notice';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Says, while the phone is offline, that the team cannot be changed. */
 export function ConnectionNotice() {

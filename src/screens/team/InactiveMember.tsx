@@ -1,5 +1,4 @@
 import { getMemberStatus, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -10,6 +9,7 @@ import { useWorkspace } from '@/hooks/appContext';
 import { useSeatAction } from '@/hooks/team/useSeatAction';
 import { useCallable } from '@/hooks/useCallable';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { LockedAccessNotice } from './LockedAccessNotice';

@@ -1,6 +1,5 @@
 import { getInviteStatus } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -10,6 +9,7 @@ import { Screen } from '@/components/templates/Screen';
 import { useWorkspace } from '@/hooks/appContext';
 import { useInvites } from '@/hooks/team/useTeam';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PendingInvite } from './PendingInvite';
 

@@ -1,9 +1,9 @@
 import { getBlockingFeature, getCheapestPlan, type Permission } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useStoreProfile } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Warns that a member with `permissions` would take a seat and find every screen locked by the plan. */
 export function LockedAccessNotice({ permissions }: { permissions: readonly Permission[] }) {

@@ -7,13 +7,13 @@ import {
   type MemberAccess,
   type Permission,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Field } from '@/components/molecules/Field';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const PERMISSION_GROUPS = [
   { name: 'counter', permissions: ['sell', 'moveCash', 'applyDiscounts', 'processReturns'] },

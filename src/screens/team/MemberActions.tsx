@@ -1,6 +1,5 @@
 import { getMemberStatus, UPLOAD_PERIOD_DAY_COUNT, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '@/components/atoms/Button';
@@ -13,6 +12,7 @@ import { useInviteRefresh } from '@/hooks/team/useTeam';
 import { useAction } from '@/hooks/useAction';
 import { useCallable } from '@/hooks/useCallable';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** The status change that is offered in each status, besides reactivation. */
 const STATUS_CHANGES = {

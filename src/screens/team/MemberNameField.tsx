@@ -1,9 +1,9 @@
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { FormNameField } from '@/components/molecules/FormNameField';
 import type { FormBinding } from '@/components/molecules/FormTextField';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** `memberId` is undefined for a new member. */
 export function MemberNameField<Values extends FieldValues, Output>({

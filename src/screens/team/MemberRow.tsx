@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/molecules/ListRow';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { MemberAvatar, type MemberSummary } from './MemberAvatar';
 

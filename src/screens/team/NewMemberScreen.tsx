@@ -7,7 +7,6 @@ import {
   type StaffRole,
 } from '@marchante/domain';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -22,6 +21,7 @@ import { useInviteRefresh } from '@/hooks/team/useTeam';
 import { useCallable } from '@/hooks/useCallable';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useScreenExit } from '@/hooks/useScreenExit';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { LockedAccessNotice } from './LockedAccessNotice';

@@ -1,5 +1,4 @@
 import { buildWhatsAppUrl, formatInviteCode, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
@@ -18,6 +17,7 @@ import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormat } from '@/hooks/useFormat';
 import { useScreenExit } from '@/hooks/useScreenExit';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const QR_TO_SCREEN_HEIGHT_RATIO = 0.24;
 

@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -23,6 +22,7 @@ import { useMemberNames } from '@/hooks/useMemberNames';
 import { useIsOnline } from '@/hooks/useSyncStatus';
 import { translateErrorCode } from '@/i18n/errorMessages';
 import { es } from '@/i18n/translations';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ReviewRow } from './ReviewRow';
 

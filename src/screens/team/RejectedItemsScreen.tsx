@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { Notice } from '@/components/molecules/Notice';
@@ -8,6 +7,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useRejectedItems } from '@/hooks/team/useRejectedItems';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { RejectedItemRow } from './RejectedItemRow';
 import { ListPlaceholder } from '../inventory/ListPlaceholder';

@@ -1,6 +1,5 @@
 import type { StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -10,6 +9,7 @@ import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useReviewFlags } from '@/hooks/team/useReviewFlags';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ReviewFlagRow, SelectableFlagRow } from './ReviewFlagRow';
 import { useFlagResolution } from './useFlagResolution';

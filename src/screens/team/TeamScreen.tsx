@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Button } from '@/components/atoms/Button';
@@ -19,6 +18,7 @@ import { useTeam } from '@/hooks/team/useTeam';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import type { MemberSummary } from './MemberAvatar';

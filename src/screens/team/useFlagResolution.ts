@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import { useReviewFlagUpdate } from '@/hooks/team/useReviewFlags';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Resolving offers Undo. `onResolved` runs only when it succeeds. */
 export function useFlagResolution(onResolved?: () => void) {

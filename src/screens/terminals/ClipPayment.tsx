@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { salePaymentSchema } from '@marchante/domain';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 const clipFormSchema = z.object({
   reference: salePaymentSchema.shape.reference.unwrap().min(1, 'required'),

@@ -1,8 +1,8 @@
 import { formatMoney, isOrderOpen } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useUnresolvedCharges } from '@/hooks/terminals/useSaleCharges';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Warns while a cart's cancelled or dismissed charge can still take the card. */
 export function OpenOrderNotice({ saleId }: { saleId: string }) {

@@ -1,9 +1,9 @@
 import { formatMoney, getOwedRefund } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useUnresolvedCharges } from '@/hooks/terminals/useSaleCharges';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Shows the oldest refund that a void or return still owes to a Point payment's card, until it is made. */
 export function OwedRefundNotice() {

@@ -1,9 +1,9 @@
 import type { StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { useChargeRequests } from '@/hooks/terminals/useChargeRequests';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ChargeMessage } from './ChargeMessage';
 import { TerminalCheck } from './TerminalCheck';

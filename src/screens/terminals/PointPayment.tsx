@@ -1,5 +1,4 @@
 import { CHARGE_TIMEOUT_MS } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { ProgressBar } from '@/components/atoms/ProgressBar';
@@ -10,6 +9,7 @@ import type { PointCharge } from '@/hooks/terminals/usePointCharge';
 import { usePermission } from '@/hooks/useAccess';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ChargeMessage } from './ChargeMessage';
 import { parseTerminalId } from './parseTerminalId';

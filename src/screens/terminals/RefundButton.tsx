@@ -1,10 +1,10 @@
 import { formatMoney, type Cents, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { useChargeRequests } from '@/hooks/terminals/useChargeRequests';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 export interface RefundButtonProps {
   charge: StoreDocument<'payments'>;

@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
 import { useChargeRequests } from '@/hooks/terminals/useChargeRequests';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ChargeMessage } from './ChargeMessage';
 

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { Badge } from '@/components/atoms/Badge';
@@ -13,6 +12,7 @@ import { RowGroup } from '@/components/molecules/RowGroup';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import type { useTerminalAccount } from '@/hooks/terminals/useTerminalAccount';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { parseTerminalId } from './parseTerminalId';
 

@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { MainFigure } from '@/components/molecules/MainFigure';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
@@ -16,6 +15,7 @@ import { usePointCharge } from '@/hooks/terminals/usePointCharge';
 import { useAction } from '@/hooks/useAction';
 import { useStoreProfile } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ClipPayment } from './ClipPayment';
 import { PointPayment } from './PointPayment';

@@ -1,9 +1,9 @@
 import { formatMoney, type StoreDocument } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Column } from '@/components/atoms/Stack';
 import { Notice } from '@/components/molecules/Notice';
 import { useSaleRefunds } from '@/hooks/terminals/useSaleRefunds';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { RefundButton, type RefundButtonProps } from './RefundButton';
 

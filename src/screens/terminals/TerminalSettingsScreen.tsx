@@ -1,5 +1,4 @@
 import { getErrorCode } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { IconTile } from '@/components/atoms/IconTile';
@@ -13,6 +12,7 @@ import { useTerminalAccount } from '@/hooks/terminals/useTerminalAccount';
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TerminalList } from './TerminalList';
 

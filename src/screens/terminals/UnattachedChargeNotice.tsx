@@ -1,9 +1,9 @@
 import { formatMoney, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
 import { useUnattachedCharges } from '@/hooks/terminals/useUnattachedCharges';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { UnattachedChargeSheet } from './UnattachedChargeSheet';
 

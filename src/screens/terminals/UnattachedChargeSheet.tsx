@@ -1,6 +1,5 @@
 import { formatMoney, type StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column } from '@/components/atoms/Stack';
@@ -10,6 +9,7 @@ import { useChargeAttachment } from '@/hooks/terminals/useUnattachedCharges';
 import { useAction } from '@/hooks/useAction';
 import { useDocument } from '@/hooks/useDocuments';
 import { useFormat } from '@/hooks/useFormat';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ChargeMessage } from './ChargeMessage';
 import { PendingCharge } from './PendingCharge';

@@ -1,12 +1,12 @@
 import { OVERDUE_DAY_COUNT } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
 import { CardList } from '@/components/organisms/CardList';
 import { Screen } from '@/components/templates/Screen';
 import { useOverdueAccounts } from '@/hooks/today/useOverdueAccounts';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CustomerRow } from '../customers/CustomerRow';
 

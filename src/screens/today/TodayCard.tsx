@@ -1,6 +1,5 @@
 import { formatMoney, isProfitKnown } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
@@ -11,6 +10,7 @@ import { getFigureVariant } from '@/components/molecules/MainFigure';
 import type { TodaySales } from '@/hooks/today/useTodaySales';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CumulativeSalesChart } from './CumulativeSalesChart';
 

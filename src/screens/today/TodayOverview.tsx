@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { IconTile } from '@/components/atoms/IconTile';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
@@ -8,6 +6,7 @@ import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { useAttention, type Attention } from '@/hooks/today/useAttention';
 import { useTodaySales } from '@/hooks/today/useTodaySales';
 import { useIsCopyIncomplete, useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { TodayCard } from './TodayCard';
 import { useAttentionRows } from './useAttentionRows';

@@ -7,13 +7,13 @@ import {
   sumSupplierDebts,
 } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { useSealExpiry } from '@/hooks/invoices/useSealExpiry';
 import type { Attention } from '@/hooks/today/useAttention';
 import { useFeature } from '@/hooks/useAccess';
 import { useFormat } from '@/hooks/useFormat';
 import { useUpcomingDay } from '@/hooks/useUpcomingDay';
+import { useTranslation } from '@/i18n/useTranslation';
 import type { IconName } from '@/theme/icons';
 import type { Tone } from '@/theme/tokens';
 

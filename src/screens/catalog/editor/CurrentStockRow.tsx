@@ -1,12 +1,12 @@
 import type { StoreDocument } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
 import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useFeature, usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductCountSheet } from '../../shared/ProductCountSheet';
 import { StockLabel } from '../../shared/StockLabel';

@@ -6,7 +6,6 @@ import {
   type BaseUnit,
 } from '@marchante/domain';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -16,6 +15,7 @@ import { FormTextField } from '@/components/molecules/FormTextField';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { useCategories } from '@/hooks/catalog/useCategories';
 import { useProductNames } from '@/hooks/catalog/useProductNames';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BarcodeField, type EditorProps } from './fields';
 import { PictureField } from './PictureFields';

@@ -6,12 +6,12 @@ import {
   type Cents,
 } from '@marchante/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
 import { usePricingCost } from '@/hooks/catalog/usePricingCost';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { EditorProps } from './fields';
 import { BelowCostWarning } from '../../shared/BelowCostWarning';

@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createOptionFormSchema } from '@marchante/domain';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { FormTextField } from '@/components/molecules/FormTextField';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface OptionSheetProps {
   axis: 'sizes' | 'colors';

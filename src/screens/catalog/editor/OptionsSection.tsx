@@ -6,7 +6,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Column, Row } from '@/components/atoms/Stack';
@@ -16,6 +15,7 @@ import { Section } from '@/components/molecules/Section';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { TextField } from '@/components/molecules/TextField';
 import { FormSelectField } from '@/components/organisms/SelectField';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { EditorSwitch, MoneyField, type EditorProps } from './fields';
 import { useIsBillPayment } from './useIsBillPayment';

@@ -1,8 +1,8 @@
 import { formatVariantName, type VariantCell } from '@marchante/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/molecules/Notice';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { EditorProps } from './fields';
 import { formatShortList, formatTypedAmount } from './variantText';

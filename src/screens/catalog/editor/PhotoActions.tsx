@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
@@ -8,6 +7,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { useServices } from '@/hooks/appContext';
 import { usePhotoCreation } from '@/hooks/catalog/usePhotos';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PhotoCamera } from './PhotoCamera';
 

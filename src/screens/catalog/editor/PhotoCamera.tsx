@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
 import { useServices } from '@/hooks/appContext';
 import type { PhotoCameraHandle } from '@/hooks/catalog/usePhotos';
+import { useTranslation } from '@/i18n/useTranslation';
 import { DARK_PALETTE, RADIUS } from '@/theme/tokens';
 
 import { CameraPermissionGate } from '../../shared/CameraPermissionGate';

@@ -6,7 +6,6 @@ import {
   type PictogramGroup,
 } from '@marchante/domain';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { PictogramImage } from '@/components/atoms/PictogramImage';
@@ -15,6 +14,7 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { ChipBar } from '@/components/molecules/ChipBar';
 import { SearchField } from '@/components/molecules/SearchField';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 
@@ -39,7 +39,7 @@ interface PictogramPickerProps {
 }
 
 export function PictogramPicker({ product, initialGroup, onSelect }: PictogramPickerProps) {
-  const { t, i18n } = useTranslation();
+  const { t, language } = useTranslation();
   const [query, setQuery] = useState('');
   const [group, setGroup] = useState(initialGroup);
   const isSearching = query.trim() !== '';
@@ -82,7 +82,7 @@ export function PictogramPicker({ product, initialGroup, onSelect }: PictogramPi
         {entries.map((entry) => (
           <Option
             key={entry.name}
-            label={(i18n.language === 'es' && entry.keywords[0]) || getEnglishLabel(entry)}
+            label={(language === 'es' && entry.keywords[0]) || getEnglishLabel(entry)}
             {...getOptionProps(entry.name)}
           >
             <PictogramImage pictogram={entry.name} size={PICTURE_SIZE} />

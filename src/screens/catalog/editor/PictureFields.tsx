@@ -7,7 +7,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/atoms/Icon';
@@ -16,6 +15,7 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { Field } from '@/components/molecules/Field';
 import { Sheet } from '@/components/organisms/Sheet';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { SPACING } from '@/theme/tokens';
 

@@ -5,7 +5,6 @@ import {
   type PresentationKind,
 } from '@marchante/domain';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Card } from '@/components/atoms/Card';
@@ -17,6 +16,7 @@ import { useFormField } from '@/components/molecules/FormTextField';
 import { Section } from '@/components/molecules/Section';
 import { TextField } from '@/components/molecules/TextField';
 import { useServices } from '@/hooks/appContext';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BarcodeField, type EditorProps } from './fields';
 import { MarginLabel } from './MarginLabel';

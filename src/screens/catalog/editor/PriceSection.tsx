@@ -1,12 +1,12 @@
 import { taxRateSchema } from '@marchante/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/atoms/Stack';
 import { Field } from '@/components/molecules/Field';
 import { Section } from '@/components/molecules/Section';
 import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { MoneyField, type EditorProps } from './fields';
 import { MarginLabel } from './MarginLabel';

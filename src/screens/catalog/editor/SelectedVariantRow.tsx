@@ -1,10 +1,10 @@
 import { formatVariantName, type StoreDocument } from '@marchante/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import type { EditorProps } from './fields';
 import { VariantDetailsSheet } from './VariantDetailsSheet';

@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Column, Row } from '@/components/atoms/Stack';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { CurrentStockRow } from './CurrentStockRow';
 import { EditorSwitch, QuantityField, type EditorProps } from './fields';

@@ -1,12 +1,12 @@
 import { formatVariantName } from '@marchante/domain';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Row } from '@/components/atoms/Stack';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Sheet } from '@/components/organisms/Sheet';
 import { usePermission } from '@/hooks/useAccess';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BarcodeField, EditorSwitch, MoneyField, type EditorProps } from './fields';
 import { MarginLabel } from './MarginLabel';

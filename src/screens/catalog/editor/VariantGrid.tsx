@@ -2,7 +2,6 @@ import { formatQuantity, formatVariantName, groupBy, type VariantCell } from '@m
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/atoms/Card';
@@ -16,6 +15,7 @@ import { TextField } from '@/components/molecules/TextField';
 import { useStockQuantity } from '@/hooks/inventory/useStockQuantity';
 import { useFeature, usePermission } from '@/hooks/useAccess';
 import { useDocument } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 

@@ -6,7 +6,6 @@ import {
 } from '@marchante/domain';
 import { useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { IconButton } from '@/components/atoms/IconButton';
@@ -15,6 +14,7 @@ import { useFormField } from '@/components/molecules/FormTextField';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Section } from '@/components/molecules/Section';
 import { TextField } from '@/components/molecules/TextField';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { EditorSwitch, type EditorProps } from './fields';
 import { OptionSheet } from './OptionSheet';

@@ -1,13 +1,13 @@
 import { normalizeBarcode, type ProductFormValues } from '@marchante/domain';
 import { useState } from 'react';
 import { useController, useWatch, type FieldPathByValue } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/atoms/IconButton';
 import { FormTextField, useFormField } from '@/components/molecules/FormTextField';
 import { SwitchRow } from '@/components/molecules/SwitchRow';
 import { TextField, type TextFieldProps } from '@/components/molecules/TextField';
 import type { ProductEditor } from '@/hooks/catalog/useProductForm';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ScanSheet } from '../../shared/CameraScanner';
 

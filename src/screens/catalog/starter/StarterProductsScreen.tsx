@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { groupBy, starterFormSchema } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Text } from '@/components/atoms/Text';
@@ -15,6 +14,7 @@ import { useAction } from '@/hooks/useAction';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenParams } from '@/hooks/useScreenParams';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { StarterRow } from './StarterRow';
 import { StepHeader } from './StepHeader';

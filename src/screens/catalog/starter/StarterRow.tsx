@@ -1,7 +1,6 @@
 import type { StarterForm, StarterFormValues, StarterProduct } from '@marchante/domain';
 import { memo, useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { SelectionMark } from '@/components/atoms/SelectionMark';
@@ -10,6 +9,7 @@ import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useControlStyles } from '@/components/molecules/Field';
 import { useFormField } from '@/components/molecules/FormTextField';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 
 import { ProductPicture } from '../../shared/ProductPicture';

@@ -1,5 +1,4 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
@@ -7,6 +6,7 @@ import { IconButton } from '@/components/atoms/IconButton';
 import { ProgressBar } from '@/components/atoms/ProgressBar';
 import { Column, Row } from '@/components/atoms/Stack';
 import { Text } from '@/components/atoms/Text';
+import { useTranslation } from '@/i18n/useTranslation';
 import { SPACING } from '@/theme/tokens';
 
 const STEP_COUNT = 2;

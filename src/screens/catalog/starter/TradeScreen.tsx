@@ -1,7 +1,6 @@
 import { splitIntoChunks, TRADES, type Pictogram, type Trade } from '@marchante/domain';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
@@ -14,6 +13,7 @@ import { Touchable } from '@/components/atoms/Touchable';
 import { ListRow } from '@/components/molecules/ListRow';
 import { RowGroup } from '@/components/molecules/RowGroup';
 import { Screen } from '@/components/templates/Screen';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/atoms/Button';
@@ -7,6 +6,7 @@ import { EmptyState } from '@/components/molecules/EmptyState';
 import { SkeletonRows } from '@/components/molecules/SkeletonRows';
 import { usePermission } from '@/hooks/useAccess';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface EmptyCatalogProps {
   /** Absent while the camera is open. */

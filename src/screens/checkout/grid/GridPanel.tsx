@@ -1,10 +1,10 @@
 import type { ProductGrid } from '@marchante/domain';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { ChipBar } from '@/components/molecules/ChipBar';
 import { useCheckout } from '@/hooks/checkout/useCheckout';
 import { useProductGrid } from '@/hooks/checkout/useProductGrid';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { EmptyCatalog } from './EmptyCatalog';
 import { TileList } from './TileList';

@@ -4,13 +4,13 @@ import {
   isMeasuredKind,
   type ProductChoice,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import { useCart } from '@/hooks/checkout/useCart';
 import { usePromotionLabel } from '@/hooks/pricing/usePromotionLabel';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING } from '@/theme/tokens';
 

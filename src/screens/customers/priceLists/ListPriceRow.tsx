@@ -5,12 +5,12 @@ import {
   type ListPrice,
   type StoreDocument,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/atoms/Badge';
 import { Text } from '@/components/atoms/Text';
 import { ListRow } from '@/components/molecules/ListRow';
 import { usePricingCost } from '@/hooks/catalog/usePricingCost';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { ProductPicture } from '../../shared/ProductPicture';
 

@@ -10,7 +10,6 @@ import {
   type StoreDocument,
 } from '@marchante/domain';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/atoms/Button';
@@ -21,6 +20,7 @@ import { Sheet } from '@/components/organisms/Sheet';
 import { usePricingCost } from '@/hooks/catalog/usePricingCost';
 import { usePriceListActions } from '@/hooks/customers/usePriceLists';
 import { useAction } from '@/hooks/useAction';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostWarning } from '../../shared/BelowCostWarning';
 

@@ -13,7 +13,6 @@ import {
 } from '@marchante/domain';
 import { useMemo } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button } from '@/components/atoms/Button';
@@ -27,6 +26,7 @@ import { usePriceListActions } from '@/hooks/customers/usePriceLists';
 import { useAction } from '@/hooks/useAction';
 import { useDocuments } from '@/hooks/useDocuments';
 import { useFeedback } from '@/hooks/useFeedback';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { BelowCostCountWarning } from '../../shared/BelowCostWarning';
 

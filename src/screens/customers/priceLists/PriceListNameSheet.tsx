@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { priceListDetailsSchema } from '@marchante/domain';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { FormNameField } from '@/components/molecules/FormNameField';
 import { Sheet } from '@/components/organisms/Sheet';
 import { useAction } from '@/hooks/useAction';
 import { useDocuments } from '@/hooks/useDocuments';
+import { useTranslation } from '@/i18n/useTranslation';
 
 interface NameFormProps {
   /** Undefined for a new list. */

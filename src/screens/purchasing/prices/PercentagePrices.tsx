@@ -7,7 +7,6 @@ import {
   sortByName,
 } from '@marchante/domain';
 import { useMemo, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Row } from '@/components/atoms/Stack';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -16,6 +15,7 @@ import { SegmentedControl } from '@/components/molecules/SegmentedControl';
 import { TextField } from '@/components/molecules/TextField';
 import { SelectField } from '@/components/organisms/SelectField';
 import { useWorkspace } from '@/hooks/appContext';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PriceReview } from './PriceReview';
 

@@ -6,7 +6,6 @@ import {
   getDefaultPresentation,
   type Cents,
 } from '@marchante/domain';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SelectionMark } from '@/components/atoms/SelectionMark';
@@ -14,6 +13,7 @@ import { Column, Row } from '@/components/atoms/Stack';
 import { Text, type ContentColor } from '@/components/atoms/Text';
 import { Touchable } from '@/components/atoms/Touchable';
 import type { PriceReviewRow } from '@/hooks/purchasing/usePriceReview';
+import { useTranslation } from '@/i18n/useTranslation';
 import { usePalette } from '@/theme/themes';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '@/theme/tokens';
 import { useIsNarrowScreen } from '@/theme/useIsNarrowScreen';

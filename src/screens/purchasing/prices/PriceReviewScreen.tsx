@@ -5,7 +5,6 @@ import {
   sortByName,
 } from '@marchante/domain';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/atoms/Text';
 import { EmptyState } from '@/components/molecules/EmptyState';
@@ -17,6 +16,7 @@ import { usePriceChange } from '@/hooks/purchasing/usePriceChange';
 import { countProposalProducts, proposeDeliveryPrices } from '@/hooks/purchasing/usePriceReview';
 import { useScreenParams } from '@/hooks/useScreenParams';
 import { useIsLoadingDocuments } from '@/hooks/useSyncStatus';
+import { useTranslation } from '@/i18n/useTranslation';
 
 import { PercentagePrices } from './PercentagePrices';
 import { PriceReview } from './PriceReview';

@@ -1,6 +1,5 @@
 import { formatCount } from '@marchante/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/atoms/Button';
 import { Card } from '@/components/atoms/Card';
@@ -17,6 +16,7 @@ import {
 import { useAction } from '@/hooks/useAction';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useScreenExit } from '@/hooks/useScreenExit';
+import { useTranslation } from '@/i18n/useTranslation';
 
 /** Renders nothing unless a change of prices is unfinished. */
 export function UnfinishedPricesNotice() {
