@@ -1,5 +1,6 @@
 import {
   addNonIncome,
+  isNetResultKnown,
   sumCents,
   sumExpenses,
   sumExpensesByCategory,
@@ -84,7 +85,10 @@ function buildResultBlock(t: TFunction, { result }: MonthRecords): Block {
     createMoneyRow(t('reports.lines.cost'), 0 - result.costCents),
     createMoneyRow(t('reports.lines.expenses'), 0 - result.expenseCents),
     createMoneyRow(t('reports.lines.losses'), 0 - result.lossCents),
-    createMoneyRow(t('reports.kept'), result.netCents),
+    [
+      t('reports.kept'),
+      isNetResultKnown(result) ? createMoneyCell(result.netCents) : t('common.noCosts'),
+    ],
     createMoneyRow(t('reports.uncosted.label'), result.uncostedCents),
   ];
 }

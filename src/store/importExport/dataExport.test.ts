@@ -122,3 +122,14 @@ test('closes include profit and the difference, and omit open shifts', async () 
     { Efectivo: '200.00', Ganancia: '50.00', 'Efectivo esperado': '700.00', Diferencia: '-10.00' },
   ]);
 });
+
+test('a close in which no sale has a cost has an empty profit', async () => {
+  const store = new MemoryStore();
+  const shiftId = store.openShift();
+  store.addSale({ shiftId, lines: [{ product: store.addProduct({ priceCents: 20_000 }) }] });
+  store.applyItem('shiftClose.create', shiftId, { countedCashCents: 20_000 });
+
+  expect(parseRecords(await exportCloses((await openPhone(store)).workspace, t))).toMatchObject([
+    { Ganancia: '', 'Ventas sin costo': '200.00' },
+  ]);
+});

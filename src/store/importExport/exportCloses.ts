@@ -2,6 +2,7 @@ import {
   formatMoneyInput,
   getLocalDateTime,
   groupBy,
+  isProfitKnown,
   paymentMethodSchema,
   sumAllMethods,
   summarizeShifts,
@@ -39,6 +40,11 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
   const summarizeClose = (close: Close) =>
     summarizeShifts([close], costsByShiftId.get(close.id) ?? [], documents);
 
+  function formatProfit(close: Close): string | undefined {
+    const { netSalesCents, uncostedCents, profitCents } = summarizeClose(close);
+    return isProfitKnown(netSalesCents, uncostedCents) ? formatMoneyInput(profitCents) : undefined;
+  }
+
   const headers = t('importExport.export.closeColumns', { returnObjects: true });
   return formatCsv(closes, [
     [headers.openedAt, ({ createdAtMs }) => formatTime(createdAtMs)],
@@ -56,7 +62,7 @@ export async function exportCloses(workspace: Workspace, t: TFunction): Promise<
       ),
     ),
     createMoneyColumn(headers.refunds, ({ totals }) => sumAllMethods(totals.refunds)),
-    createMoneyColumn(headers.profit, (close) => summarizeClose(close).profitCents),
+    [headers.profit, formatProfit],
     createMoneyColumn(headers.customerPayments, ({ totals }) =>
       sumAllMethods(totals.customerPayments),
     ),
