@@ -37,8 +37,7 @@ export function appendLots(
 
 type DatedLot = StockLot & { expiryDate: string };
 
-const hasExpiryDate = (lot: StockLot): lot is DatedLot =>
-  lot.expiryDate !== null;
+const hasExpiryDate = (lot: StockLot): lot is DatedLot => lot.expiryDate !== null;
 
 function compareExpiry(first: { expiryDate: string }, second: { expiryDate: string }): number {
   if (first.expiryDate === second.expiryDate) return 0;

@@ -98,7 +98,9 @@ export function listProductsSoldAtLoss(
       ({ priceCents, factorMilli }) => priceCents * ONE_UNIT >= costCents * factorMilli,
     );
     if (isEveryCostCovered) return false;
-    return listPricedPresentations(product).some((price) => calculateUnitLoss(price, costCents) > 0);
+    return listPricedPresentations(product).some(
+      (price) => calculateUnitLoss(price, costCents) > 0,
+    );
   });
 }
 
