@@ -44,7 +44,7 @@ export function ScreenFooter({
   );
 }
 
-/** Measures the footer, which it covers. It is mounted only with a toast, so that a sale's steps measure nothing. */
+/** Measures the footer, which it covers. It is mounted only with a toast, so that a scan renders no footer twice. */
 function FooterToastClearance({ bottomInset }: { bottomInset: number }) {
   const styles = useStyles();
   const [height, setHeight] = useState(USUAL_FOOTER_HEIGHT);

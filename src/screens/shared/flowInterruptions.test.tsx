@@ -95,7 +95,7 @@ describe.each([
     await press(flow.submitName);
   });
 
-  test('its result opens over the tabs after Back', async () => {
+  test('Back leaves the tabs in the stack', async () => {
     await returnToTabs();
     await resumeWrites();
 

@@ -3,6 +3,7 @@ import {
   calculateMargin,
   calculateUnitLoss,
   formatMoney,
+  formatShortMoney,
   getDefaultPresentation,
   type Cents,
 } from '@marchante/domain';
@@ -87,10 +88,7 @@ function CostLines({ row, costCents }: { row: PriceReviewRow; costCents: Cents }
   const { presentation, rise } = row;
   const { priceCents, factorMilli } = presentation;
   const formatCost = (unitPriceCents: Cents) =>
-    formatMoney(calculateLineTotal({ unitPriceCents, quantityMilli: factorMilli })).replace(
-      /\.00$/,
-      '',
-    );
+    formatShortMoney(calculateLineTotal({ unitPriceCents, quantityMilli: factorMilli }));
   const getMargin = (price: Cents, cost: Cents) =>
     calculateMargin({ priceCents: price, factorMilli, costCents: cost }).percent;
 
